@@ -1,0 +1,113 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const folders = (...names) => ({
+  regex: `^(\\.\\.?/)+(${names.join('|')})/`,
+  message: 'This folder is behind a wall: see docs/architecture.md.',
+});
+
+const NODE = { regex: '^node:', message: 'This code also runs on phones.' };
+
+const PHONE_LIBRARIES = {
+  regex:
+    '^(@notifee/|@react-native-(firebase|community|async-storage|documents)/|@bam\\.tech/|@dr\\.pogodin/|react-native-(keychain|image-picker|permissions|share|keyboard-controller|background-fetch))',
+  message:
+    'Phone-only libraries stay in phone/, and are handed in as services.',
+};
+
+const SCREEN_LIBRARIES = {
+  regex: '^(react|@react-|@rneui/)',
+  message: 'This code also runs in Node, without screens.',
+};
+
+const wall = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const TOOLING = ['dev', 'test', 'bench'];
+const APP_WALLS = [
+  folders('server', 'phone', 'web', ...TOOLING),
+  NODE,
+  PHONE_LIBRARIES,
+];
+
+const onEveryDevice = Object.fromEntries(
+  [
+    'AbortController',
+    'FormData',
+    'console',
+    'setTimeout',
+    'clearTimeout',
+    'setInterval',
+    'clearInterval',
+  ].map(name => [name, 'readonly']),
+);
+
+export default [
+  { ignores: ['android/', 'ios/', 'dist/', 'data/', 'test-results/'] },
+  js.configs.recommended,
+  react.configs.flat.recommended,
+  react.configs.flat['jsx-runtime'],
+  reactHooks.configs['recommended-latest'],
+  {
+    settings: { react: { version: 'detect' } },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: 'error',
+      'no-shadow': 'error',
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react/prop-types': 'off',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+
+  {
+    files: [
+      '{server,dev,test,bench,scripts}/**',
+      '*.config.{js,mjs}',
+      '.prettierrc.js',
+    ],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['{web,bench,dev/screens,test/browser}/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: ['{src,phone}/**', 'index.js'],
+    languageOptions: { globals: onEveryDevice },
+  },
+  // Fixtures name what they need by destructuring, even when that is nothing.
+  { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
+
+  wall(
+    ['domain/**'],
+    folders('src', 'server', 'phone', 'web', ...TOOLING),
+    NODE,
+    SCREEN_LIBRARIES,
+    PHONE_LIBRARIES,
+  ),
+  wall(['server/**'], folders('src', 'phone', 'web', ...TOOLING)),
+  wall(['src/**'], ...APP_WALLS),
+  wall(['src/{API,Controllers,Redux}/**'], ...APP_WALLS, SCREEN_LIBRARIES),
+  wall(['phone/**', 'index.js'], folders('server', 'web', ...TOOLING), NODE),
+  wall(['web/**'], folders('server', 'phone', ...TOOLING), NODE),
+  {
+    files: ['domain/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], CallExpression[callee.name='moment'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
+          message: 'Rules are pure: the time and new ids are handed to them.',
+        },
+      ],
+    },
+  },
+];
