@@ -1,0 +1,5 @@
+import { interventions } from './interventions.js';
+
+export const entities = [interventions];
+
+export const commands = [];

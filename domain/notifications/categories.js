@@ -1,0 +1,8 @@
+export const CATEGORIES = [
+  'assignment',
+  'intervention',
+  'quality',
+  'order',
+  'request',
+  'appointment',
+];

@@ -1,0 +1,43 @@
+const categoryOf = code => code.split('.')[0];
+
+const wants = (records, userId, category) => {
+  const user = records.get('users', userId);
+  const switches = records.get('preferences', userId)?.notifyCategories;
+  return user?.active && switches?.[category] !== false;
+};
+
+const summaryOf = group => ({
+  ...group.at(-1),
+  code: `${categoryOf(group[0].code)}.several`,
+  params: { count: group.length },
+});
+
+/**
+ * Turns the notices of one request into notifications, still without ids.
+ * A notice is `{ to, code, params, target: [entity, id], bulk? }`, and its code
+ * starts with its category. A person's `bulk` notices of one category become one.
+ */
+export const notificationsFor = (notices, { records, actor }) => {
+  const groups = new Map();
+  notices.forEach(({ to, ...notice }, index) => {
+    const category = categoryOf(notice.code);
+    for (const userId of new Set(to)) {
+      if (userId === actor.id || !wants(records, userId, category)) continue;
+      const name = `${userId} ${notice.bulk ? category : index}`;
+      if (!groups.has(name)) groups.set(name, []);
+      groups.get(name).push({ ...notice, userId });
+    }
+  });
+
+  return [...groups.values()]
+    .map(group => (group.length > 1 ? summaryOf(group) : group[0]))
+    .map(({ userId, code, params = {}, target: [targetType, targetId] }) => ({
+      userId,
+      category: categoryOf(code),
+      code,
+      params,
+      targetType,
+      targetId,
+      read: false,
+    }));
+};

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { wordNotification } from './wording.js';
+
+export const notifications = {
+  name: 'notifications',
+  readers: 'owner',
+  audience: ({ userId }) => [userId],
+  settledOn: ({ createdAt }) => createdAt.slice(0, 10),
+  datedBy: 'createdAt',
+  present: (notification, { records, actor: { locale }, timeZone }) => ({
+    ...notification,
+    ...wordNotification(notification, { records, locale, timeZone }),
+  }),
+};
+
+export const markRead = {
+  method: 'PATCH',
+  entity: 'notifications',
+  schema: z.object({ read: z.boolean() }),
+  judgedByState: true,
+  allows: () => true,
+  apply: ({ record, input }) => ({
+    save: { notifications: [{ ...record, ...input }] },
+  }),
+};

@@ -1,0 +1,28 @@
+import { dateAt, timeAt } from '../time/zone.js';
+import { formatDate } from '../translations/formats.js';
+import { translatorFor } from '../translations/translator.js';
+
+/**
+ * A notification stores a code and ids, never names, so it reads in the
+ * reader's language of today and an erased person leaves no trace in it.
+ * `siteId` gives {{site}}, `userId` {{person}}, `date` {{day}}, and `at`
+ * {{day}} and {{time}}. Other parameters pass as they are.
+ */
+export const wordNotification = (
+  { code, params },
+  { records, locale, timeZone },
+) => {
+  const t = translatorFor(locale);
+  const date = params.at ? dateAt(params.at, timeZone) : params.date;
+  const values = {
+    site: records.get('sites', params.siteId)?.name,
+    person: records.get('users', params.userId)?.displayName,
+    day: date && formatDate(date, locale, 'weekday'),
+    time: params.at && timeAt(params.at, timeZone),
+    ...params,
+  };
+  return {
+    title: t(`notices.${code}.title`, values),
+    body: t(`notices.${code}.body`, values),
+  };
+};

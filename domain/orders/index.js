@@ -1,0 +1,3 @@
+export const entities = [];
+
+export const commands = [];

@@ -1,0 +1,34 @@
+export const ROLES = ['agent', 'supervisor', 'manager'];
+
+export const isManager = user => user.role === 'manager';
+
+export const isLead = user => user.role === 'supervisor' || isManager(user);
+
+export const supervisorIdOf = (records, user) =>
+  records.get('teams', user?.teamId)?.supervisorId ?? null;
+
+/** A manager leads everyone, and a supervisor the agents of their teams. */
+export const leads = (records, actor, userId) => {
+  if (actor.role !== 'supervisor') return isManager(actor);
+  const user = records.get('users', userId);
+  return supervisorIdOf(records, user) === actor.id && !isLead(user);
+};
+
+export const reaches = (records, actor, userId) =>
+  actor.id === userId || leads(records, actor, userId);
+
+export const activeManagers = records =>
+  records.where('users', { role: 'manager', active: true });
+
+/** Who hears of this person's work: their supervisor, or else the managers. */
+export const responsibleLeadIds = (records, userId) => {
+  const user = records.get('users', userId);
+  const supervisor = records.get('users', supervisorIdOf(records, user));
+  return supervisor?.active && leads(records, supervisor, userId)
+    ? [supervisor.id]
+    : activeManagers(records).map(({ id }) => id);
+};
+
+export const managersOnly = ({ actor }) => isManager(actor);
+
+export const leadsOnly = ({ actor }) => isLead(actor);

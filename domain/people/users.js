@@ -1,0 +1,120 @@
+import { z } from 'zod';
+import { defaultPreferences } from '../preferences/preferences.js';
+import { EVERYONE } from '../records/audience.js';
+import {
+  optionalText,
+  requiredText,
+  setOf,
+  someOf,
+  uuid,
+  withDefaults,
+} from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
+import { LANGUAGES } from '../translations/languages.js';
+import {
+  ROLES,
+  activeManagers,
+  isManager,
+  leads,
+  managersOnly,
+  supervisorIdOf,
+} from './roles.js';
+
+/** The part of a user that this reader may see. */
+const present = (user, { records, actor }) => {
+  if (user.id === actor.id) return user;
+  const { login, phone, email, staffNumber, ...rest } = user;
+  const { locale, mustChangePassword, ...known } = rest;
+  const colleague = { ...known, pushTokens: [] };
+  const contact = { ...colleague, phone, email, staffNumber };
+
+  if (isManager(actor))
+    return { ...contact, login, locale, mustChangePassword };
+  if (leads(records, actor, user.id)) return contact;
+  return supervisorIdOf(records, actor) === user.id
+    ? { ...colleague, phone }
+    : colleague;
+};
+
+export const users = {
+  name: 'users',
+  audience: () => EVERYONE,
+  sets: ['pushTokens'],
+  present,
+};
+
+export const login = requiredText(254).toLowerCase().normalize();
+
+export const newPassword = z.string().min(8, 'password_too_short').max(200);
+
+const isEmail = value => value === null || z.regexes.unicodeEmail.test(value);
+
+const fields = {
+  login,
+  displayName: requiredText(120),
+  role: z.enum(ROLES).nullable(),
+  teamId: uuid.nullable(),
+  active: z.boolean(),
+  staffNumber: optionalText(40),
+  phone: optionalText(40),
+  email: optionalText(254).refine(isEmail, 'not_an_email'),
+  locale: z.enum(LANGUAGES),
+};
+
+const pushTokens = setOf(requiredText(4096), { max: 20 });
+
+const teamProblem = (records, teamId) =>
+  teamId && !records.get('teams', teamId) && 'unknown';
+
+export const inviteUser = {
+  method: 'POST',
+  entity: 'users',
+  schema: withDefaults(
+    { id: uuid, ...fields, locale: fields.locale.optional() },
+    {
+      role: null,
+      teamId: null,
+      active: true,
+      staffNumber: null,
+      phone: null,
+      email: null,
+    },
+  ),
+  allows: managersOnly,
+  apply: ({ records, actor, input }) => {
+    refuseFields({ teamId: teamProblem(records, input.teamId) });
+    const user = {
+      ...input,
+      locale: input.locale ?? actor.locale,
+      pushTokens: [],
+      mustChangePassword: true,
+    };
+    return { save: { users: [user], preferences: [defaultPreferences(user)] } };
+  },
+};
+
+const OWN_FIELDS = ['locale', 'pushTokens'];
+
+const isLastManager = (records, user) =>
+  isManager(user) && user.active && activeManagers(records).length === 1;
+
+export const editUser = {
+  method: 'PATCH',
+  entity: 'users',
+  schema: someOf({ ...fields, pushTokens }),
+  allows: ({ actor, record, input }) =>
+    actor.id === record.id
+      ? isManager(actor) ||
+        Object.keys(input).every(name => OWN_FIELDS.includes(name))
+      : isManager(actor) && !input.pushTokens,
+  apply: ({ records, record, input }) => {
+    const user = { ...record, ...input };
+    const mustStay = isLastManager(records, record);
+    refuseFields({
+      teamId: teamProblem(records, input.teamId),
+      role: mustStay && !isManager(user) && 'last_manager',
+      active: mustStay && !user.active && 'last_manager',
+    });
+    return { save: { users: [user] } };
+  },
+};

@@ -1,0 +1,60 @@
+import { setOf, uuid } from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
+
+export const PHOTO_LIMIT = 10;
+export const PHOTO_LONG_SIDE = 1600;
+export const PHOTO_QUALITY = 70;
+
+/** The entity behind each `ownerType`. */
+export const OWNER_ENTITIES = {
+  report: 'reports',
+  quality: 'quality-checks',
+  request: 'requests',
+};
+
+export const photoIds = setOf(uuid, { max: PHOTO_LIMIT });
+
+export const photoIdsOf = record =>
+  record?.photoIds ?? (record?.photoId ? [record.photoId] : []);
+
+/**
+ * Keeps photo records in step with the ids that an outcome's records list: a
+ * new id waits for its upload, and one that was taken out goes.
+ */
+export const withPhotoRecords = (outcome, { records, actor }) => {
+  const added = [];
+  const dropped = [];
+
+  for (const [ownerType, entity] of Object.entries(OWNER_ENTITIES)) {
+    for (const owner of outcome.save?.[entity] ?? []) {
+      const before = photoIdsOf(records.get(entity, owner.id));
+      const after = photoIdsOf(owner);
+      const fresh = after.filter(id => !before.includes(id));
+      const isTaken = fresh.map(id => records.get('photos', id)).some(Boolean);
+      refuseFields({
+        [owner.photoIds ? 'photoIds' : 'photoId']: isTaken && 'taken',
+      });
+
+      dropped.push(...before.filter(id => !after.includes(id)));
+      added.push(
+        ...fresh.map(id => ({
+          id,
+          ownerType,
+          ownerId: owner.id,
+          addedBy: actor.id,
+          status: 'pending',
+          objectKey: null,
+          width: null,
+          height: null,
+          uploadedAt: null,
+        })),
+      );
+    }
+  }
+
+  return {
+    ...outcome,
+    save: { ...outcome.save, photos: added },
+    remove: { ...outcome.remove, photos: dropped },
+  };
+};

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { CATEGORIES } from '../notifications/categories.js';
+import { requiredText, setOf, someOf } from '../records/fields.js';
+
+export const THEMES = ['system', 'light', 'dark'];
+
+/** Each user has one record, under their own id. */
+export const preferences = {
+  name: 'preferences',
+  readers: 'owner',
+  audience: ({ userId }) => [userId],
+  sets: ['sidebarPins'],
+};
+
+export const defaultPreferences = user => ({
+  id: user.id,
+  userId: user.id,
+  // Null follows the defaults of whichever role the user has.
+  dashboardWidgets: null,
+  sidebarPins: [],
+  notifyCategories: Object.fromEntries(CATEGORIES.map(name => [name, true])),
+  theme: 'system',
+});
+
+const schema = someOf({
+  dashboardWidgets: setOf(requiredText(40), { max: 20 }).nullable(),
+  sidebarPins: setOf(requiredText(40), { max: 20 }),
+  notifyCategories: z.partialRecord(z.enum(CATEGORIES), z.boolean()),
+  theme: z.enum(THEMES),
+});
+
+const saveOwn = ({ records, actor, input }) => {
+  const current =
+    records.get('preferences', actor.id) ?? defaultPreferences(actor);
+  const notifyCategories = {
+    ...current.notifyCategories,
+    ...input.notifyCategories,
+  };
+  return {
+    id: actor.id,
+    save: { preferences: [{ ...current, ...input, notifyCategories }] },
+  };
+};
+
+export const setPreferences = {
+  method: 'POST',
+  entity: 'preferences',
+  schema,
+  allows: () => true,
+  apply: saveOwn,
+};
+
+export const editPreferences = { ...setPreferences, method: 'PATCH' };

@@ -1,0 +1,24 @@
+import { isLead, isManager, reaches } from '../people/roles.js';
+
+/** The audience of a record that the whole organisation reads. */
+export const EVERYONE = null;
+
+export const audienceOf = (...userIds) =>
+  [...new Set(userIds.flat().filter(Boolean))].sort();
+
+/**
+ * A record is read by its audience, their supervisors and the managers. An
+ * entity's `readers` narrows that to the 'owner' or widens it to all 'leads'.
+ * The database's `can_read` says the same in SQL.
+ */
+export const canRead = (entity, record, { records, actor, today }) => {
+  if (entity.readers === 'leads' && isLead(actor)) return true;
+  if (entity.readers !== 'owner' && isManager(actor)) return true;
+
+  const audience = entity.audience(record, records, today);
+  if (audience === EVERYONE || audience.includes(actor.id)) return true;
+  return (
+    entity.readers !== 'owner' &&
+    audience.some(userId => reaches(records, actor, userId))
+  );
+};

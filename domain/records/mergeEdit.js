@@ -1,0 +1,53 @@
+import isEqual from 'fast-deep-equal';
+import { Refusal } from './refusal.js';
+
+const mergeSet = (current, seen, wanted) => [
+  ...current.filter(item => wanted.includes(item) || !seen.includes(item)),
+  ...wanted.filter(item => !seen.includes(item) && !current.includes(item)),
+];
+
+/**
+ * Settles an edit against the record as it now stands. `base` holds the values
+ * that the writer saw. Gives the values to store, and those of other writers
+ * that it `replaced`; refuses when a later edit holds one of the same fields.
+ */
+export const mergeEdit = ({ record, input, base = {}, time, sets = [] }) => {
+  const merged = { ...input };
+  const contested = [];
+
+  for (const [name, wanted] of Object.entries(input)) {
+    if (!(name in record) || isEqual(record[name], wanted)) continue;
+    if (isEqual(record[name], base[name])) continue;
+    if (sets.includes(name) && Array.isArray(base[name])) {
+      merged[name] = mergeSet(record[name], base[name], wanted);
+    } else {
+      contested.push(name);
+    }
+  }
+
+  if (contested.length > 0 && time < record.updatedAt) {
+    throw new Refusal('changed', {
+      current: record,
+      fields: Object.fromEntries(contested.map(name => [name, 'changed'])),
+    });
+  }
+
+  const replaced = contested
+    .filter(name => name in base)
+    .map(name => [name, record[name]]);
+  return {
+    merged,
+    replaced: replaced.length > 0 ? Object.fromEntries(replaced) : undefined,
+  };
+};
+
+/** The body of an edit: the values that differ from `seen`, with their base. */
+export const editOf = (seen, values) => {
+  const body = { base: {} };
+  for (const [name, value] of Object.entries(values)) {
+    if (isEqual(seen[name] ?? '', value ?? '')) continue;
+    body[name] = value;
+    if (name in seen) body.base[name] = seen[name];
+  }
+  return body;
+};

@@ -1,0 +1,5 @@
+import { createReport, editReport, reports } from './reports.js';
+
+export const entities = [reports];
+
+export const commands = [createReport, editReport];

@@ -1,0 +1,76 @@
+import { interventions } from '../interventions/interventions.js';
+import { photoIds } from '../photos/attachments.js';
+import { audienceOf, canRead } from '../records/audience.js';
+import {
+  optionalText,
+  requiredText,
+  someOf,
+  text,
+  uuid,
+  withDefaults,
+} from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
+
+export const TITLE_LENGTH = 120;
+export const BODY_LENGTH = 2000;
+
+export const reports = {
+  name: 'reports',
+  audience: ({ authorId, interventionId }, records) =>
+    audienceOf(
+      authorId,
+      records.get('interventions', interventionId)?.agentIds,
+    ),
+  follows: {
+    interventions: ({ id }, records) =>
+      records.where('reports', { interventionId: id }),
+  },
+  settledOn: ({ updatedAt }) => updatedAt.slice(0, 10),
+  busy: true,
+  datedBy: 'createdAt',
+  sets: ['photoIds'],
+  filters: ['interventionId'],
+};
+
+const fields = {
+  title: requiredText(TITLE_LENGTH),
+  body: text(BODY_LENGTH),
+  photoIds,
+  interventionId: optionalText(100),
+};
+
+const refuseUnknownLink = context => {
+  const { records, input } = context;
+  const intervention = records.get('interventions', input.interventionId);
+  const isKnown = intervention && canRead(interventions, intervention, context);
+  refuseFields({
+    interventionId: input.interventionId && !isKnown && 'unknown',
+  });
+};
+
+export const createReport = {
+  method: 'POST',
+  entity: 'reports',
+  schema: withDefaults(
+    { id: uuid, ...fields },
+    { body: '', photoIds: [], interventionId: null },
+  ),
+  allows: () => true,
+  apply: context => {
+    refuseUnknownLink(context);
+    const { actor, input } = context;
+    return { save: { reports: [{ ...input, authorId: actor.id }] } };
+  },
+};
+
+export const editReport = {
+  method: 'PATCH',
+  entity: 'reports',
+  schema: someOf(fields),
+  allows: ({ actor, record }) => record.authorId === actor.id,
+  apply: context => {
+    refuseUnknownLink(context);
+    const { record, input } = context;
+    return { save: { reports: [{ ...record, ...input }] } };
+  },
+};

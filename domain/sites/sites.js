@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { managersOnly } from '../people/roles.js';
+import { EVERYONE } from '../records/audience.js';
+import {
+  optionalText,
+  requiredText,
+  someOf,
+  text,
+  uuid,
+  withDefaults,
+} from '../records/fields.js';
+import { translatorFor } from '../translations/translator.js';
+
+export const sites = { name: 'sites', audience: () => EVERYONE };
+
+const fields = {
+  name: requiredText(120),
+  clientName: optionalText(120),
+  addressText: text(300),
+  active: z.boolean(),
+};
+
+// It shares the site's id, so a phone that is offline can already plan on it.
+const wholeSiteSector = (site, locale) => ({
+  id: site.id,
+  siteId: site.id,
+  name: translatorFor(locale)('common.wholeSite'),
+  tasks: [],
+  active: true,
+});
+
+export const createSite = {
+  method: 'POST',
+  entity: 'sites',
+  schema: withDefaults(
+    { id: uuid, ...fields },
+    { clientName: null, addressText: '', active: true },
+  ),
+  allows: managersOnly,
+  apply: ({ actor, input }) => ({
+    save: { sites: [input], sectors: [wholeSiteSector(input, actor.locale)] },
+  }),
+};
+
+export const editSite = {
+  method: 'PATCH',
+  entity: 'sites',
+  schema: someOf(fields),
+  allows: managersOnly,
+  apply: ({ record, input }) => ({
+    save: { sites: [{ ...record, ...input }] },
+  }),
+};

@@ -1,0 +1,16 @@
+/** Text without case or accents, for searching and matching. */
+export const fold = text =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** A test that passes when its texts hold every word of the query. */
+export const matcherFor = query => {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return () => true;
+  return (...texts) => {
+    const haystack = fold(texts.join(' '));
+    return words.every(word => haystack.includes(word));
+  };
+};

@@ -1,0 +1,36 @@
+// Calendar dates are `YYYY-MM-DD` strings. They sort as text, and their
+// arithmetic runs on day numbers: moment's parser is too slow on a phone.
+
+const DAY_MS = 86_400_000;
+
+export const MINUTE_MS = 60_000;
+
+export const dayNumber = date => Date.parse(date) / DAY_MS;
+
+const dateOfDay = day => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (date, days) => dateOfDay(dayNumber(date) + days);
+
+export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
+
+/** 1 for Monday to 7 for Sunday. Day 0 was a Thursday. */
+export const weekdayOf = date => ((dayNumber(date) + 3) % 7) + 1;
+
+/** Counts Monday-based weeks, for rhythms such as every other week. */
+export const weekNumber = date => Math.floor((dayNumber(date) + 3) / 7);
+
+export const mondayOf = date => addDays(date, 1 - weekdayOf(date));
+
+export const datesBetween = (from, to) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) =>
+    addDays(from, days),
+  );
+
+export const minutesOfDay = time =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const addMinutes = (instant, minutes) =>
+  new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();
+
+export const minutesBetween = (from, to) =>
+  (Date.parse(to) - Date.parse(from)) / MINUTE_MS;

@@ -1,0 +1,8 @@
+export default {
+  home: {
+    goodMorning: 'Good morning',
+    goodAfternoon: 'Good afternoon',
+    goodEvening: 'Good evening',
+    openMenu: 'Open the menu',
+  },
+};

@@ -1,0 +1,43 @@
+import admin from './admin.js';
+import appointments from './appointments.js';
+import common from './common.js';
+import errors from './errors.js';
+import home from './home.js';
+import hours from './hours.js';
+import imports from './imports.js';
+import insights from './insights.js';
+import interventions from './interventions.js';
+import notifications from './notifications.js';
+import orders from './orders.js';
+import phone from './phone.js';
+import photos from './photos.js';
+import planning from './planning.js';
+import quality from './quality.js';
+import reports from './reports.js';
+import requests from './requests.js';
+import settings from './settings.js';
+import signIn from './signIn.js';
+import sync from './sync.js';
+
+export default [
+  admin,
+  appointments,
+  common,
+  errors,
+  home,
+  hours,
+  imports,
+  insights,
+  interventions,
+  notifications,
+  orders,
+  phone,
+  photos,
+  planning,
+  quality,
+  reports,
+  requests,
+  settings,
+  signIn,
+  sync,
+];

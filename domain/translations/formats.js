@@ -1,0 +1,27 @@
+import moment from 'moment';
+import 'moment/locale/es.js';
+import 'moment/locale/fr.js';
+import 'moment/locale/pt.js';
+import { translatorFor } from './translator.js';
+
+// Importing a locale makes it the default one.
+moment.locale('en');
+
+/** A calendar date in one of the styles under `dateStyles` in the strings. */
+export const formatDate = (date, locale, style) =>
+  moment
+    .utc(Date.parse(date))
+    .locale(locale)
+    .format(translatorFor(locale)(`dateStyles.${style}`));
+
+/** "45 min", "2 h" or "1 h 56", which all four languages read. */
+export const formatMinutes = total => {
+  const whole = Math.round(Math.abs(total));
+  const sign = total < 0 && whole > 0 ? '−' : '';
+  const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
+  if (hours === 0) return `${sign}${minutes} min`;
+  if (minutes === 0) return `${sign}${hours} h`;
+  return `${sign}${hours} h ${String(minutes).padStart(2, '0')}`;
+};
+
+export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,0 +1,8 @@
+export default {
+  home: {
+    goodMorning: 'Bonjour',
+    goodAfternoon: 'Bonjour',
+    goodEvening: 'Bonsoir',
+    openMenu: 'Ouvrir le menu',
+  },
+};

@@ -1,0 +1,18 @@
+export default {
+  fieldNames: {
+    title: 'Titre',
+    body: 'Ce qui s’est passé',
+  },
+  reports: {
+    report: 'Rapport',
+    new: 'Nouveau rapport',
+    edit: 'Modifier le rapport',
+    save: 'Enregistrer',
+    saved: 'Rapport enregistré',
+    author: 'Auteur',
+    search: 'Rechercher un rapport',
+    none: 'Aucun rapport',
+    noneHint:
+      'Notez ce que vous constatez sur place, avec des photos. Cela fonctionne sans réseau.',
+  },
+};
