@@ -1,0 +1,54 @@
+import { signed } from '@tidyround/domain/records/runWrite';
+import { addMinutes } from '@tidyround/domain/time/dates';
+import { asOwner } from '../db/transaction.js';
+import { newTemporaryPassword } from './passwords.js';
+
+const TEMPORARY_MINUTES = 7 * 24 * 60;
+
+/** `passwordHash` is null with no password, and once a temporary one expires. */
+export const findAccount = async ({ pool, clock }, login) => {
+  const { rows } = await pool.query(
+    `select u.id, u.org_id as "orgId", o.time_zone as "timeZone",
+            a.password_hash as "passwordHash"
+     from users u
+     join organizations o on o.id = u.org_id
+     left join accounts a on (a.org_id, a.user_id) = (u.org_id, u.id)
+       and (a.temporary_until is null or a.temporary_until > $2)
+     where u.login = $1`,
+    [login, clock.now()],
+  );
+  return rows[0];
+};
+
+/** Stores a password's hash and ends the user's sign-ins. Needs the owner's role. */
+export const storePassword = (db, user, { hash, isTemporary, now }) =>
+  db.query(
+    `with ended as (delete from sign_ins where org_id = $1 and user_id = $2)
+     insert into accounts (org_id, user_id, password_hash, temporary_until)
+     values ($1, $2, $3, $4)
+     on conflict (org_id, user_id)
+       do update set password_hash = $3, temporary_until = $4`,
+    [
+      user.orgId,
+      user.id,
+      hash,
+      isTemporary ? addMinutes(now, TEMPORARY_MINUTES) : null,
+    ],
+  );
+
+/** Saves the user with it, which wakes their waiting pulls to be signed out. */
+export const setPassword = ({ store }, caller, userId, { hash, isTemporary }) =>
+  store.transact(caller, async ({ db, now, records, decide, stage }) => {
+    const user = await decide(() => records.get('users', userId));
+    const users = [{ ...user, mustChangePassword: isTemporary }];
+    stage(signed({ save: { users } }, { ...caller, records, time: now }));
+    await asOwner(db, () =>
+      storePassword(db, user, { hash, isTemporary, now }),
+    );
+  });
+
+export const resetPassword = async (context, caller, userId) => {
+  const { password, hash } = await newTemporaryPassword();
+  await setPassword(context, caller, userId, { hash, isTemporary: true });
+  return password;
+};

@@ -1,0 +1,34 @@
+import { isLead, isManager } from '@tidyround/domain/people/roles';
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { Router } from 'express';
+import { resetPassword } from './accounts.js';
+
+export const peopleRoutes = context => {
+  const { pool, store } = context;
+
+  const reset = async ({ caller, params }, res) => {
+    if (!isManager(caller.actor)) throw new Refusal('forbidden');
+    const user = await store.read(caller, ({ records, decide }) =>
+      decide(() => records.get('users', params.id)),
+    );
+    if (!user?.login) throw new Refusal('not_found');
+    const temporaryPassword = await resetPassword(context, caller, user.id);
+    res.json({ id: user.id, login: user.login, temporaryPassword });
+  };
+
+  // Kept out of the user records, or every pull would cause another.
+  const lastContacts = async ({ caller: { actor, reach } }, res) => {
+    if (!isLead(actor)) throw new Refusal('forbidden');
+    const { rows } = await pool.query(
+      `select user_id as "userId", last_contact_at as at from accounts
+       where org_id = $1 and last_contact_at is not null
+         and ($2 or user_id = any ($3))`,
+      [actor.orgId, isManager(actor), reach],
+    );
+    res.json({ items: rows });
+  };
+
+  return Router()
+    .post('/users/:id/reset-password', reset)
+    .get('/last-contacts', lastContacts);
+};

@@ -1,0 +1,54 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createTurns } from '../records/turns.js';
+import { hashToken } from './tokens.js';
+
+const WINDOW_SECONDS = 15 * 60;
+
+// Loose for a login or an address alone: a stranger must not lock a colleague
+// out, and a whole depot shares one address.
+const LIMITS = [
+  {
+    name: 'pair',
+    failures: 5,
+    keyOf: ({ login, address }) => `${address} ${login}`,
+  },
+  { name: 'login', failures: 50, keyOf: ({ login }) => login },
+  { name: 'address', failures: 300, keyOf: ({ address }) => address },
+];
+
+/** Gives `guarded({ login, address }, check)`, which counts the checks that fail. */
+export const createThrottle = pool => {
+  const inTurn = createTurns();
+  const limiters = LIMITS.map(({ name, failures, keyOf }) => ({
+    keyOf,
+    limiter: new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'throttle',
+      tableCreated: true,
+      keyPrefix: name,
+      points: failures,
+      duration: WINDOW_SECONDS,
+    }),
+  }));
+
+  const onEach = (action, attempt) =>
+    Promise.all(
+      limiters.map(({ limiter, keyOf }) =>
+        limiter[action](hashToken(String(keyOf(attempt))).toString('hex')),
+      ),
+    );
+
+  // In turn, so that guesses sent together cannot all slip under the limit.
+  return (attempt, check) =>
+    inTurn(attempt.login, async () => {
+      const counts = await onEach('get', attempt);
+      if (counts.some(count => count?.remainingPoints === 0)) {
+        throw new Refusal('too_many_requests');
+      }
+      const passed = await check();
+      if (!passed) await onEach('penalty', attempt);
+      return passed;
+    });
+};

@@ -1,0 +1,68 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { addMinutes } from '@tidyround/domain/time/dates';
+import { createHash, randomBytes } from 'node:crypto';
+
+const ACCESS_MINUTES = 15;
+const REFRESH_MINUTES = 60 * 24 * 60;
+
+const newToken = () => randomBytes(32).toString('base64url');
+
+export const hashToken = token => createHash('sha256').update(token).digest();
+
+// `steps` ends in `sign_in (id, parent_hash)`, and its values start at $5.
+const issue = async ({ pool, clock }, steps, values) => {
+  const [accessToken, refreshToken] = [newToken(), newToken()];
+  const { rowCount } = await pool.query(
+    `with ${steps}
+     insert into tokens (sign_in_id, parent_hash, kind, hash, expires_at)
+     select sign_in.id, sign_in.parent_hash, issued.* from sign_in, (values
+       ('access', $1::bytea, $2::timestamptz), ('refresh', $3, $4)) as issued`,
+    [
+      hashToken(accessToken),
+      addMinutes(clock.now(), ACCESS_MINUTES),
+      hashToken(refreshToken),
+      addMinutes(clock.now(), REFRESH_MINUTES),
+      ...values,
+    ],
+  );
+  if (rowCount === 0) throw new Refusal('unauthenticated');
+  return { accessToken, refreshToken };
+};
+
+/** Opens nothing if the password was reset while it was being checked. */
+export const openSignIn = (context, { orgId, id, passwordHash }) =>
+  issue(
+    context,
+    `sign_in as (
+       insert into sign_ins (org_id, user_id)
+       select org_id, user_id from accounts
+       where org_id = $5 and user_id = $6 and password_hash = $7 for share
+       returning id, null::bytea as parent_hash)`,
+    [orgId, id, passwordHash],
+  );
+
+/**
+ * A refresh token stays good until one of its successors is used, so a lost
+ * reply signs nobody out.
+ */
+export const rotateTokens = (context, refreshToken) =>
+  issue(
+    context,
+    `sign_in as (
+       select s.id, t.hash as parent_hash
+       from tokens t join sign_ins s on s.id = t.sign_in_id
+       where t.hash = $5 and t.kind = 'refresh' and t.expires_at > $6
+       for update of s),
+     retired as (
+       delete from tokens t using sign_in
+       where t.sign_in_id = sign_in.id and (t.expires_at <= $6
+         or (t.kind = 'refresh' and t.hash <> $5 and t.parent_hash is distinct from $5)))`,
+    [hashToken(refreshToken), context.clock.now()],
+  );
+
+export const closeSignIn = ({ pool }, refreshToken) =>
+  pool.query(
+    `delete from sign_ins where id =
+       (select sign_in_id from tokens where hash = $1 and kind = 'refresh')`,
+    [hashToken(refreshToken)],
+  );

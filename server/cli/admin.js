@@ -1,0 +1,78 @@
+import { login as loginField } from '@tidyround/domain/people/users';
+import { parse } from '@tidyround/domain/records/fields';
+import { translatorFor } from '@tidyround/domain/translations/translator';
+import { program } from 'commander';
+import { findAccount, resetPassword } from '../auth/accounts.js';
+import { createOrganization } from '../auth/createOrganization.js';
+import { createContext } from '../createContext.js';
+import { refusalFor } from '../db/failures.js';
+import { migrate } from '../db/migrate.js';
+import { createPool } from '../db/pool.js';
+import { serverCaller } from '../records/store.js';
+import { databaseConnection } from './settings.js';
+import { SetupProblem, explainingSetup } from './setupProblems.js';
+
+const wordOption = ([field, code]) => {
+  const option = field.replace(/[A-Z]/g, '-$&').toLowerCase();
+  return `--${option}: ${translatorFor('en')(`fieldErrors.${code}`)}`;
+};
+
+const withDatabase =
+  task =>
+  async (...args) => {
+    const pool = createPool(databaseConnection());
+    try {
+      await migrate(pool);
+      await task(await createContext({ pool }), ...args);
+    } catch (error) {
+      const { fields } = refusalFor(error);
+      if (!fields) throw error;
+      throw new SetupProblem(Object.entries(fields).map(wordOption).join('\n'));
+    } finally {
+      await pool.end();
+    }
+  };
+
+const printSlip = (slip, { json }) =>
+  console.log(
+    json
+      ? JSON.stringify(slip)
+      : `Login: ${slip.login}\nTemporary password, good for 7 days: ${slip.temporaryPassword}`,
+  );
+
+const createOrg = async (context, options) =>
+  printSlip(await createOrganization(context, options), options);
+
+const resetLogin = async (context, typed, options) => {
+  const login = parse(loginField, typed);
+  const account = await findAccount(context, login);
+  if (!account) throw new SetupProblem(`Nobody has the login "${login}".`);
+
+  const caller = serverCaller({
+    id: account.orgId,
+    timeZone: account.timeZone,
+  });
+  const temporaryPassword = await resetPassword(context, caller, account.id);
+  printSlip({ login, temporaryPassword }, options);
+};
+
+program.name('npm run -s admin --').description('Operator tasks for Tidyround');
+
+program
+  .command('create-org')
+  .description('create an organisation and its first manager')
+  .requiredOption('--name <name>', "the organisation's name")
+  .requiredOption('--time-zone <zone>', 'such as Europe/Paris')
+  .requiredOption('--login <login>', "the manager's username or e-mail")
+  .requiredOption('--display-name <name>', "the manager's name")
+  .option('--locale <language>', 'en, fr, es or pt', 'en')
+  .option('--json', 'print JSON')
+  .action(withDatabase(createOrg));
+
+program
+  .command('reset-password <login>')
+  .description('give someone a temporary password, and end their sign-ins')
+  .option('--json', 'print JSON')
+  .action(withDatabase(resetLogin));
+
+await explainingSetup(() => program.parseAsync());

@@ -1,0 +1,21 @@
+import { migrate } from '../db/migrate.js';
+import { createPool } from '../db/pool.js';
+import { builtApp } from '../http/builtApp.js';
+import { createFolderStore } from '../photos/folderStore.js';
+import { serve } from './serve.js';
+import { databaseConnection, photoDir } from './settings.js';
+import { explainingSetup } from './setupProblems.js';
+
+await explainingSetup(async () => {
+  const pool = createPool(databaseConnection());
+  await migrate(pool);
+
+  const browserApp = builtApp();
+  const photoStore = createFolderStore(photoDir());
+  const { url } = await serve({ pool, photoStore, browserApp });
+  console.log(
+    browserApp
+      ? `Tidyround is at ${url}/app/`
+      : `Tidyround's API is at ${url} (npm run build adds the browser app)`,
+  );
+});

@@ -1,0 +1,31 @@
+import { createThrottle } from './auth/throttle.js';
+import { describeTables } from './db/tables.js';
+import { createLog } from './log.js';
+import { createStore } from './records/store.js';
+
+const systemClock = { now: () => new Date().toISOString() };
+
+/** What routes, jobs and operator commands work with. The database is migrated. */
+export const createContext = async ({
+  pool,
+  photoStore,
+  clock = systemClock,
+  log = createLog(),
+  channels = {},
+  trustProxy = false,
+}) => {
+  const tables = await describeTables(pool);
+  const store = createStore({ pool, tables, clock, log });
+  const throttle = createThrottle(pool);
+  return {
+    pool,
+    photoStore,
+    clock,
+    log,
+    channels,
+    trustProxy,
+    tables,
+    store,
+    throttle,
+  };
+};

@@ -1,0 +1,26 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+
+const UNIQUE_VIOLATION = '23505';
+const INSUFFICIENT_PRIVILEGE = '42501';
+
+// Lost connections, full disks, lock time-outs and shutdowns.
+const PASSING_CODES = /^(08|40|53|55P03|57|25P03|E[A-Z_]+$)/;
+// pg reports its own connection faults with no code.
+const PASSING_MESSAGES =
+  /^Connection terminated|connection error|trying to connect/;
+
+/** What a caller is told of any error. */
+export const refusalFor = error => {
+  if (error instanceof Refusal) return error;
+  if (error.code === INSUFFICIENT_PRIVILEGE) return new Refusal('forbidden');
+
+  // A unique constraint named `<field>_taken` is a rule about that field.
+  const [, field] = /^(\w+)_taken$/.exec(error.constraint) ?? [];
+  if (error.code === UNIQUE_VIOLATION && field) {
+    return new Refusal('invalid', { fields: { [field]: 'taken' } });
+  }
+
+  const willPass =
+    PASSING_CODES.test(error.code) || PASSING_MESSAGES.test(error.message);
+  return new Refusal(willPass ? 'unavailable' : 'server_error');
+};

@@ -1,0 +1,60 @@
+import pg from 'pg';
+
+const arrayOf = ids => `{${ids.filter(Boolean).join()}}`;
+
+const setLocal = settings =>
+  Object.entries(settings)
+    .map(([name, value]) => `set local "${name}" = ${pg.escapeLiteral(value)}`)
+    .join(';');
+
+const inTransaction = async (pool, begin, work) => {
+  const db = await pool.connect();
+  try {
+    await db.query(begin);
+    const result = await work(db);
+    await db.query('commit');
+    db.release();
+    return result;
+  } catch (error) {
+    await db.query('rollback').then(() => db.release(), db.release);
+    throw error;
+  }
+};
+
+/** One consistent view of what the policies let this caller read. */
+export const readTransaction = (pool, { actor, reach }, work) =>
+  inTransaction(
+    pool,
+    `begin isolation level repeatable read read only; ${setLocal({
+      role: 'tidyround_request',
+      'request.org': actor.orgId,
+      'request.role': actor.role,
+      'request.users': arrayOf([actor.id]),
+      'request.reach': arrayOf(reach),
+    })}`,
+    work,
+  );
+
+/** Sees the whole organisation, for actors who share it and one role. */
+export const writeTransaction = (pool, actors, work) =>
+  inTransaction(
+    pool,
+    `begin; ${setLocal({
+      role: 'tidyround_request',
+      lock_timeout: '15s',
+      idle_in_transaction_session_timeout: '60s',
+      'request.org': actors[0].orgId,
+      'request.role': actors[0].role,
+      'request.users': arrayOf(actors.map(({ id }) => id)),
+      'request.writing': 'on',
+    })}`,
+    work,
+  );
+
+/** Reaches the tables of secrets from inside a write transaction. */
+export const asOwner = async (db, work) => {
+  await db.query('set local role none');
+  const result = await work();
+  await db.query('set local role tidyround_request');
+  return result;
+};

@@ -1,0 +1,57 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import compression from 'compression';
+import express from 'express';
+import { requireCaller } from '../auth/callers.js';
+import { peopleRoutes } from '../auth/peopleRoutes.js';
+import { signInRoutes } from '../auth/signInRoutes.js';
+import { photoRoutes } from '../photos/routes.js';
+import { recordRoutes } from '../records/routes.js';
+import { listRoutes } from '../sync/listRoutes.js';
+import { syncRoute } from '../sync/syncRoute.js';
+import { answerErrors } from './answerErrors.js';
+import { apiHeaders, pageHeaders } from './securityHeaders.js';
+
+const PUBLIC_ROUTES = [signInRoutes];
+
+const SIGNED_IN_ROUTES = [
+  syncRoute,
+  photoRoutes,
+  peopleRoutes,
+  listRoutes,
+  recordRoutes,
+];
+
+// `?cursor=` means the same as leaving it out.
+const parseQuery = text =>
+  Object.fromEntries(
+    [...new URLSearchParams(text)].filter(([, value]) => value),
+  );
+
+export const createApp = (context, browserApp) => {
+  const app = express()
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('query parser', parseQuery)
+    .set('trust proxy', context.trustProxy)
+    .use(compression());
+
+  if (browserApp) {
+    app.get('/', (req, res) => res.redirect('/app/'));
+    app.all('/app{/*path}', pageHeaders, browserApp);
+  }
+
+  return app
+    .use(apiHeaders)
+    .get('/health', async (req, res) => {
+      await context.pool.query('select');
+      res.json({ status: 'ok' });
+    })
+    .use('/auth', express.json({ limit: '4kb' }))
+    .use(PUBLIC_ROUTES.map(routes => routes(context)))
+    .use(requireCaller(context), express.json({ limit: '4mb' }))
+    .use(SIGNED_IN_ROUTES.map(routes => routes(context)))
+    .use(() => {
+      throw new Refusal('not_found');
+    })
+    .use(answerErrors(context.log));
+};

@@ -1,0 +1,18 @@
+import { Logger, run } from 'graphile-worker';
+
+/** Each job is `{ name, cron, run(context) }`, and is safe to run twice. */
+const JOBS = [];
+
+/** Runs the timed jobs. However many servers call this, one takes each run. */
+export const startJobs = context =>
+  run({
+    pgPool: context.pool,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') context.log.error(message);
+    }),
+    crontab: JOBS.map(({ name, cron }) => `${cron} ${name} ?max=3`).join('\n'),
+    taskList: Object.fromEntries(
+      JOBS.map(job => [job.name, () => job.run(context)]),
+    ),
+  });

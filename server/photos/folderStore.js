@@ -1,0 +1,23 @@
+import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+const syncFolder = async folder => {
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+};
+
+/** Keeps photos as files that never change, one folder per organisation. */
+export const createFolderStore = root => ({
+  put: async (key, bytes) => {
+    const file = path.join(root, key);
+    await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
+    await writeFile(file, bytes, { flag: 'wx', flush: true });
+    // The phone deletes its copy on our answer, so the name must be on disk too.
+    if (process.platform !== 'win32') await syncFolder(path.dirname(file));
+  },
+  get: key => readFile(path.join(root, key)),
+  remove: key => rm(path.join(root, key), { force: true }),
+});
+
+export const thumbKeyOf = objectKey =>
+  objectKey.replace(/\.jpg$/, '.thumb.jpg');

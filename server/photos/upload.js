@@ -1,0 +1,67 @@
+import { OWNER_ENTITIES } from '@tidyround/domain/photos/attachments';
+import { parse, uuid } from '@tidyround/domain/records/fields';
+import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
+import { signed } from '@tidyround/domain/records/runWrite';
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { thumbKeyOf } from './folderStore.js';
+import { preparePhoto } from './prepare.js';
+
+const schema = z.object({
+  id: uuid,
+  ownerType: z.enum(Object.keys(OWNER_ENTITIES)),
+  ownerId: uuid,
+});
+
+const awaitedPhoto = (records, actor, { id, ownerType, ownerId }) => {
+  const owner = records.get(OWNER_ENTITIES[ownerType], ownerId);
+  const photo = records.get('photos', id);
+  if (!owner)
+    throw new Refusal('not_found', { fields: { ownerId: 'unknown' } });
+
+  const isListed = photo?.ownerId === ownerId && photo.ownerType === ownerType;
+  refuseFields({ id: !isListed && 'not_listed' });
+  if (photo.addedBy !== actor.id) throw new Refusal('forbidden');
+  return photo;
+};
+
+/** Stores the picture of a photo that a record lists. A repeat changes nothing. */
+export const uploadPhoto = async (
+  { store, photoStore },
+  caller,
+  fields,
+  bytes,
+) => {
+  const input = parse(schema, fields);
+  const { actor } = caller;
+  const find = ({ records, decide }) =>
+    decide(() => awaitedPhoto(records, actor, input));
+
+  const known = await store.read(caller, find);
+  if (known.objectKey) return known;
+
+  // The files come first, so a row never points at nothing.
+  const { full, thumb, width, height } = await preparePhoto(bytes);
+  const objectKey = `${actor.orgId}/${randomUUID()}.jpg`;
+  await Promise.all([
+    photoStore.put(objectKey, full),
+    photoStore.put(thumbKeyOf(objectKey), thumb),
+  ]);
+
+  return store.transact(caller, async ledger => {
+    const { records, now, stage } = ledger;
+    const photo = await find(ledger);
+    if (photo.objectKey) return photo;
+
+    const stored = {
+      status: 'uploaded',
+      objectKey,
+      width,
+      height,
+      uploadedAt: now,
+    };
+    const photos = [{ ...photo, ...stored }];
+    stage(signed({ save: { photos } }, { records, actor, time: now }));
+    return records.get('photos', photo.id);
+  });
+};

@@ -1,0 +1,68 @@
+import { parse, requiredText } from '@tidyround/domain/records/fields';
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { entities } from '@tidyround/domain/records/registry';
+import { parsePath } from '@tidyround/domain/records/route';
+import { Router } from 'express';
+import { z } from 'zod';
+import { withInvitations } from '../auth/invitations.js';
+import { present } from './answers.js';
+import { BATCH_LIMIT } from './store.js';
+
+const writeSchema = z.object({
+  key: requiredText(200).optional(),
+  method: z.enum(['POST', 'PATCH', 'DELETE']),
+  path: z.string(),
+  body: z
+    .unknown()
+    .optional()
+    .transform(body => body ?? {}),
+});
+
+const batchSchema = z.object({ writes: z.array(writeSchema) });
+
+const COLLECTIONS = entities.map(({ name }) => `/${name}`);
+const MEMBERS = COLLECTIONS.map(path => `${path}/:id`);
+
+export const recordRoutes = context => {
+  const { store } = context;
+
+  const run = async (caller, writes) =>
+    withInvitations(context, writes, await store.write(caller, writes));
+
+  const writeOne = async (req, res) => {
+    const { method, path, body } = req;
+    const key = req.get('Idempotency-Key');
+    const write = parse(writeSchema, { key, method, path, body });
+    const [result] = await run(req.caller, [write]);
+    res.status(result.status).json(result.body);
+  };
+
+  const writeBatch = async (req, res) => {
+    if (req.body?.writes?.length > BATCH_LIMIT) {
+      throw new Refusal('too_large', { fields: { writes: 'too_many' } });
+    }
+    const results = await run(req.caller, parse(batchSchema, req.body).writes);
+    res.json({
+      results: results.map(({ status, body }) => ({ status, body })),
+    });
+  };
+
+  const readOne = async (req, res) => {
+    const { entity, id } = parsePath(req.path);
+    const shown = await store.read(req.caller, ({ records, decide }) =>
+      decide(() => {
+        const record = records.get(entity.name, id);
+        if (!record) throw new Refusal('not_found');
+        return present(entity, record, { ...req.caller, records });
+      }),
+    );
+    res.json(shown);
+  };
+
+  return Router()
+    .post('/batch', writeBatch)
+    .post(COLLECTIONS, writeOne)
+    .patch(MEMBERS, writeOne)
+    .delete(MEMBERS, writeOne)
+    .get(MEMBERS, readOne);
+};

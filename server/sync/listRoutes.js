@@ -1,0 +1,94 @@
+import {
+  anyInstant,
+  date,
+  parse,
+  requiredText,
+  uuid,
+} from '@tidyround/domain/records/fields';
+import { entities } from '@tidyround/domain/records/registry';
+import { addDays } from '@tidyround/domain/time/dates';
+import { instantOf } from '@tidyround/domain/time/zone';
+import { Router } from 'express';
+import { z } from 'zod';
+import { cursorAt, cursorSchema, formatCursor } from './cursor.js';
+import { pageSql, pull, withJsonField } from './pull.js';
+
+const position = z.union([cursorSchema, anyInstant]);
+
+const querySchemaFor = ({ filters = [] }, { byField }) =>
+  z
+    .object({
+      updatedSince: position,
+      since: position,
+      from: date,
+      to: date,
+      ...Object.fromEntries(
+        filters.map(field => [
+          field,
+          byField.get(field).type === 'uuid' ? uuid : requiredText(100),
+        ]),
+      ),
+    })
+    .partial();
+
+const cursorFrom = (since, caller) => {
+  if (typeof since !== 'string') return since;
+  const stamp = Math.max(0, Math.min(Date.parse(since), caller.clock.stamp));
+  return cursorAt(stamp, caller);
+};
+
+/** `[test, value]` pairs for the dates and filters that a query names. */
+const testsFor = (entity, { byField }, query, timeZone) => {
+  const tests = (entity.filters ?? []).map(field => [
+    `t.${byField.get(field).column} =`,
+    query[field],
+  ]);
+  if (entity.datedBy) {
+    const { column, type } = byField.get(entity.datedBy);
+    const startOf = day =>
+      type === 'date' ? day : instantOf(day, '00:00', timeZone);
+    const lastDay = entity.lastsUntilSettled
+      ? `coalesce(t.settled_on, 'infinity')`
+      : `t.${column}`;
+    tests.push(
+      [`${lastDay} >=`, query.from && startOf(query.from)],
+      [`t.${column} <`, query.to && startOf(addDays(query.to, 1))],
+    );
+  }
+  return tests.filter(([, value]) => value !== undefined);
+};
+
+export const listRoutes = ({ store, tables }) => {
+  const router = Router();
+
+  for (const entity of entities) {
+    const table = tables.get(entity.name);
+    const querySchema = querySchemaFor(entity, table);
+
+    router.get(`/${entity.name}`, async ({ caller, query: asked }, res) => {
+      const query = parse(querySchema, asked);
+      const tests = testsFor(entity, table, query, caller.timeZone);
+      const condition = tests.map(([test], index) => `${test} $${index + 4}`);
+      const cursor = cursorFrom(query.updatedSince ?? query.since, caller);
+      const page = await pull(store, caller, cursor, {
+        text: pageSql(
+          tables,
+          [entity],
+          () => condition.join(' and ') || 'true',
+        ),
+        values: tests.map(([, value]) => value),
+      });
+
+      const items = page.changes[entity.name] ?? [];
+      res.type('json').send(
+        withJsonField('items', `[${items.join()}]`, {
+          removed: page.removed[entity.name] ?? [],
+          updatedSince: formatCursor(page.cursor),
+          more: page.more,
+          reset: page.reset,
+        }),
+      );
+    });
+  }
+  return router;
+};
