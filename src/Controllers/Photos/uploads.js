@@ -1,0 +1,92 @@
+import { healthAnswer, recordAnswer } from '../../API/answers.js';
+import { selectOutbox } from '../../Redux/selectors.js';
+import { createAlarm } from '../Sync/alarm.js';
+
+const RETRY_AFTER_MS = [2000, 10_000, 30_000];
+const OFFLINE_PAUSE_MS = 5000;
+const IDLE_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Uploads photos one at a time, beside the sync loop, once their record has gone. */
+export const createUploads = ({ services, store, signal }, { api, outbox }) => {
+  const { clock, photos: files } = services;
+  const alarm = createAlarm(signal);
+  const retryTimes = new Map();
+
+  const answers = () =>
+    api({ path: '/health', answer: healthAnswer }).then(
+      () => true,
+      () => false,
+    );
+
+  const post = ({ id, ownerType, ownerId }, file) => {
+    const body = new FormData();
+    Object.entries({ id, ownerType, ownerId, file }).forEach(part =>
+      body.append(...part),
+    );
+    return api({
+      method: 'POST',
+      path: '/photos',
+      body,
+      answer: recordAnswer,
+      timeout: UPLOAD_TIMEOUT_MS,
+    });
+  };
+
+  const update = async (photo, changes) => {
+    if (outbox.photos().includes(photo))
+      await outbox.put({ photos: [{ ...photo, ...changes }] });
+  };
+
+  const countFailure = photo => {
+    const delay = RETRY_AFTER_MS[photo.failures];
+    retryTimes.set(photo.id, delay ? clock.now() + delay : 0);
+    return update(photo, {
+      failures: photo.failures + 1,
+      state: delay ? 'waiting' : 'failed',
+    });
+  };
+
+  const upload = async photo => {
+    const file = await files.uploadPart(photo.id);
+    if (!file) return update(photo, { state: 'missing' });
+
+    const error = await post(photo, file).then(
+      () => undefined,
+      failure => failure,
+    );
+    const wasTakenOut = error?.fields?.id === 'not_listed';
+    if (!error || wasTakenOut) {
+      await outbox.drop({ photos: [photo] });
+      return wasTakenOut ? files.remove(photo.id) : files.release(photo.id);
+    }
+    // Time offline uses up no try.
+    if (await answers()) return countFailure(photo);
+    return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);
+  };
+
+  const waitFor = ({ id }) => (retryTimes.get(id) ?? 0) - clock.now();
+
+  return {
+    wake: alarm.ring,
+
+    run: async () => {
+      while (!signal.aborted) {
+        const woken = alarm.reset();
+        const state = store.getState();
+        const waiting = state.sync.isReachable
+          ? selectOutbox(state).waitingPhotos
+          : [];
+        const next = waiting.find(photo => waitFor(photo) <= 0);
+        if (next) {
+          await upload(next).catch(error => {
+            retryTimes.set(next.id, clock.now() + OFFLINE_PAUSE_MS);
+            if (!signal.aborted) services.reportError(error);
+          });
+        } else {
+          await clock.sleep(Math.min(IDLE_MS, ...waiting.map(waitFor)), woken);
+        }
+      }
+    },
+  };
+};

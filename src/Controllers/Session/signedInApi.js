@@ -1,0 +1,45 @@
+import { NetworkFault, createClient } from '../../API/client.js';
+
+const ENDS_SIGN_IN = [
+  'unauthenticated',
+  'not_authorised',
+  'password_change_required',
+];
+
+/** The client for one account. Once `signal` aborts it sends and delivers nothing. */
+export const createSignedInApi = ({
+  services,
+  vault,
+  account,
+  signal,
+  onEnded,
+}) => {
+  const call = createClient(services.http, account.serverUrl);
+  let accessToken;
+
+  const send = async (request, token) => {
+    if (signal.aborted) throw new NetworkFault();
+    const answer = await call({ signal, ...request, token });
+    if (signal.aborted) throw new NetworkFault();
+    return answer;
+  };
+
+  const sendOrRefresh = async request => {
+    const token = (accessToken ??= (await vault.tokensOf(account)).accessToken);
+    try {
+      return await send(request, token);
+    } catch (error) {
+      if (error.code !== 'unauthenticated') throw error;
+      ({ accessToken } = await vault.refresh(account, token, signal));
+      return send(request, accessToken);
+    }
+  };
+
+  return request =>
+    sendOrRefresh(request).catch(error => {
+      if (!ENDS_SIGN_IN.includes(error.code)) throw error;
+      if (!signal.aborted) onEnded(error.code);
+      // The account was refused, not the request: no write may be dropped for it.
+      throw new NetworkFault();
+    });
+};

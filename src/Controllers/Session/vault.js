@@ -1,0 +1,85 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { emptyAnswer, signInAnswer } from '../../API/answers.js';
+import { createClient } from '../../API/client.js';
+import { keysOf } from '../Storage/shelves.js';
+
+const holderOf = account => keysOf(account)('tokens');
+
+/** The tokens of whoever is signed in, and those still to be revoked. */
+export const createVault = ({ secrets, tabs, http }) => {
+  const read = async () => ({
+    toRevoke: [],
+    ...JSON.parse((await secrets.get()) ?? '{}'),
+  });
+
+  const update = change =>
+    tabs.exclusive('secrets', async () =>
+      secrets.set(JSON.stringify(change(await read()))),
+    );
+
+  const withTokens = (account, { accessToken, refreshToken }) => ({
+    holder: holderOf(account),
+    serverUrl: account.serverUrl,
+    accessToken,
+    refreshToken,
+  });
+
+  const tokensOf = async account => {
+    const { current } = await read();
+    if (current?.holder !== holderOf(account))
+      throw new Refusal('unauthenticated');
+    return current;
+  };
+
+  const post = ({ serverUrl, refreshToken }, path, answer, signal) =>
+    createClient(
+      http,
+      serverUrl,
+    )({ method: 'POST', path, body: { refreshToken }, answer, signal });
+
+  return {
+    tokensOf,
+
+    keep: (account, tokens) =>
+      update(held => ({ ...held, current: withTokens(account, tokens) })),
+
+    /** However many calls and tabs find `staleToken` refused, one of them refreshes. */
+    refresh: (account, staleToken, signal) =>
+      tabs.exclusive('refresh', async () => {
+        const tokens = await tokensOf(account);
+        if (tokens.accessToken !== staleToken) return tokens;
+
+        const fresh = withTokens(
+          account,
+          await post(tokens, '/auth/refresh', signInAnswer, signal),
+        );
+        await update(held =>
+          held.current?.refreshToken === tokens.refreshToken
+            ? { ...held, current: fresh }
+            : held,
+        );
+        return fresh;
+      }),
+
+    retire: () =>
+      update(({ current, toRevoke }) => ({
+        toRevoke: toRevoke.concat(current ?? []),
+      })),
+
+    revokeRetired: async () => {
+      for (const tokens of (await read()).toRevoke) {
+        const isRevoked = await post(tokens, '/auth/logout', emptyAnswer).then(
+          () => true,
+          () => false,
+        );
+        if (!isRevoked) continue;
+        await update(held => ({
+          ...held,
+          toRevoke: held.toRevoke.filter(
+            each => each.refreshToken !== tokens.refreshToken,
+          ),
+        }));
+      }
+    },
+  };
+};

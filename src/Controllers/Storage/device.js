@@ -1,0 +1,40 @@
+import { languageOf } from '@tidyround/domain/translations/languages';
+import { deviceChanged } from '../../Redux/device.js';
+
+const DEVICE_KEY = 'device';
+
+// Less than this is the network's delay, not the clock's error.
+const CLOCK_TOLERANCE_MS = 2000;
+
+/** This device's settings, and its clock as the server would read it. */
+export const createDevice = ({ services, store, shelves }) => {
+  const settings = () => store.getState().device;
+
+  const change = changes => {
+    store.dispatch(deviceChanged(changes));
+    return shelves.set([[DEVICE_KEY, settings()]]).catch(services.reportError);
+  };
+
+  return {
+    change,
+
+    load: async () => {
+      const defaults = {
+        language: languageOf(services.language),
+        serverUrl: services.serverUrl,
+      };
+      store.dispatch(
+        deviceChanged({ ...defaults, ...(await shelves.get(DEVICE_KEY)) }),
+      );
+    },
+
+    now: () =>
+      new Date(services.clock.now() + settings().clockOffset).toISOString(),
+
+    hearTime: async serverTime => {
+      const clockOffset = Date.parse(serverTime) - services.clock.now();
+      const drift = Math.abs(clockOffset - settings().clockOffset);
+      if (drift > CLOCK_TOLERANCE_MS) await change({ clockOffset });
+    },
+  };
+};

@@ -1,0 +1,7 @@
+/** Lets a loop be woken. `reset` gives a signal that aborts at the next `ring`. */
+export const createAlarm = stopSignal => {
+  let controller = new AbortController();
+  const ring = () => controller.abort();
+  stopSignal.addEventListener('abort', ring);
+  return { ring, reset: () => (controller = new AbortController()).signal };
+};

@@ -1,0 +1,17 @@
+import { entities } from '@tidyround/domain/records/registry';
+import { settledOn, windowStart } from '@tidyround/domain/records/window';
+
+/** A test for the records of an entity that are older than a device keeps. */
+const isOlderThanWindow = (entity, { records, role, today }) => {
+  const firstDay = windowStart(entity, role, today);
+  return record => (settledOn(entity, record, records) ?? firstDay) < firstDay;
+};
+
+/** The changes that take those records off the device. */
+export const expiredChanges = context =>
+  entities.flatMap(entity =>
+    context.records
+      .all(entity.name)
+      .filter(isOlderThanWindow(entity, context))
+      .map(({ id }) => ({ entity: entity.name, id, record: null })),
+  );

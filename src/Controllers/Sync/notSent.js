@@ -1,0 +1,114 @@
+/** The code of a stuck write that the user moved to "Not sent". */
+const SET_ASIDE = 'set_aside';
+
+/** The code of a write that follows another one there. */
+const DEPENDS = 'depends';
+
+const needs = (write, other) =>
+  other.method === 'POST' &&
+  write.position > other.position &&
+  `${write.path} ${JSON.stringify(write.body)}`.includes(other.recordId);
+
+/** The writes that name a record which `first`, or one of them, creates. */
+const dependentsOf = (first, writes) =>
+  writes
+    .reduce(
+      (chain, write) =>
+        chain.some(other => needs(write, other)) ? [...chain, write] : chain,
+      [first],
+    )
+    .slice(1);
+
+const without = (object, names) =>
+  Object.fromEntries(
+    Object.entries(object).filter(([name]) => !names.includes(name)),
+  );
+
+/** The fields in which a write lost against a later edit. */
+export const contestedFields = ({ error, current }) =>
+  error.code === 'changed' && current ? Object.keys(error.fields ?? {}) : [];
+
+/** What the user can do with the writes under "Not sent". Each takes a write's id. */
+export const createNotSent = ({ services, device }, outbox) => {
+  const inState = state =>
+    outbox.writes().filter(write => write.state === state);
+
+  const onWrite = action => async id => {
+    const write = outbox.writes().find(each => each.id === id);
+    if (write) await action(write);
+  };
+
+  const requeue = writes => {
+    const last = outbox.writes().at(-1).position;
+    return outbox.put({
+      writes: writes.map((write, index) => ({
+        ...without(write, ['error', 'current']),
+        // The server may have applied a write that it never refused.
+        key: [SET_ASIDE, DEPENDS].includes(write.error.code)
+          ? write.key
+          : services.newId(),
+        state: 'waiting',
+        position: last + index + 1,
+      })),
+    });
+  };
+
+  const discard = async write => {
+    const photos = outbox
+      .photos()
+      .filter(({ writeId }) => writeId === write.id);
+    await outbox.drop({ writes: [write], photos });
+    await Promise.all(photos.map(({ id }) => services.photos.remove(id)));
+  };
+
+  return {
+    discard: onWrite(discard),
+
+    /** Clears the note that a write replaced someone's change. */
+    dismiss: onWrite(write => outbox.drop({ writes: [write] })),
+
+    sendAgain: onWrite(write =>
+      requeue([write, ...dependentsOf(write, inState('refused'))]),
+    ),
+
+    /** The write was edited and queued anew, so those that waited for it go too. */
+    supersede: onWrite(async write => {
+      await requeue(dependentsOf(write, inState('refused')));
+      await discard(write);
+    }),
+
+    setAside: onWrite(write => {
+      const refuse = code => each => ({
+        ...each,
+        state: 'refused',
+        error: { code },
+      });
+      const dependents = dependentsOf(write, inState('waiting'));
+      return outbox.put({
+        writes: [refuse(SET_ASIDE)(write), ...dependents.map(refuse(DEPENDS))],
+      });
+    }),
+
+    preferMine: onWrite(write => {
+      const seen = contestedFields(write).map(name => [
+        name,
+        write.current[name],
+      ]);
+      const base = { ...write.body.base, ...Object.fromEntries(seen) };
+      return requeue([
+        { ...write, body: { ...write.body, base, updatedAt: device.now() } },
+      ]);
+    }),
+
+    /** Gives up the contested fields only: the rest of the edit is still sent. */
+    keepCurrent: onWrite(write => {
+      const contested = contestedFields(write);
+      const base = without(write.body.base ?? {}, contested);
+      return Object.keys(base).length === 0
+        ? discard(write)
+        : requeue([
+            { ...write, body: { ...without(write.body, contested), base } },
+          ]);
+    }),
+  };
+};

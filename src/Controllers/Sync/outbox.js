@@ -1,0 +1,43 @@
+import { outboxChanged, outboxLoaded } from '../../Redux/outbox.js';
+
+/** The queued writes and photos, one storage key each. The disk comes before the screen. */
+export const createOutbox = ({ store, shelves, keyOf, dispatch, share }) => {
+  const pairs = (kind, entries) =>
+    entries.map(entry => [keyOf(kind, entry.id), entry]);
+  const keys = (kind, entries) => entries.map(({ id }) => keyOf(kind, id));
+
+  const erase = ({ writes = [], photos = [] }) =>
+    shelves.remove([...keys('photo', photos), ...keys('write', writes)]);
+
+  return {
+    writes: () => store.getState().outbox.writes,
+    photos: () => store.getState().outbox.photos,
+
+    load: async () => {
+      const [writes, photos] = await Promise.all([
+        shelves.getUnder(keyOf('write')),
+        shelves.getUnder(keyOf('photo')),
+      ]);
+      dispatch(outboxLoaded({ writes, photos }));
+    },
+
+    put: async ({ writes = [], photos = [] }) => {
+      await shelves.set([...pairs('write', writes), ...pairs('photo', photos)]);
+      share(outboxChanged({ writes, photos }));
+    },
+
+    /** Not stored: after a restart the write goes again, and its key makes that harmless. */
+    markSent: writes => share(outboxChanged({ writes })),
+
+    erase,
+
+    drop: async ({ writes = [], photos = [] }) => {
+      await erase({ writes, photos });
+      share(
+        outboxChanged({
+          removedIds: [...writes, ...photos].map(({ id }) => id),
+        }),
+      );
+    },
+  };
+};

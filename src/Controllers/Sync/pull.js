@@ -1,0 +1,103 @@
+import { readSnapshot, withChanges } from '@tidyround/domain/records/snapshot';
+import { dateAt } from '@tidyround/domain/time/zone';
+import { syncAnswer } from '../../API/answers.js';
+import { recordsStored } from '../../Redux/records.js';
+import { syncChanged } from '../../Redux/sync.js';
+import { CACHE } from '../Storage/shelves.js';
+import { expiredChanges } from './deviceWindow.js';
+
+const WAIT_SECONDS = 25;
+
+// A first sync is large, and a basement's signal is slow.
+const PAGE_TIMEOUT_MS = 180_000;
+
+const changesIn = ({ changes, removed }) => [
+  ...Object.entries(removed).flatMap(([entity, ids]) =>
+    ids.map(id => ({ entity, id, record: null })),
+  ),
+  ...Object.entries(changes).flatMap(([entity, records]) =>
+    records.map(record => ({ entity, id: record.id, record })),
+  ),
+];
+
+/** Brings the cache up to date. Nothing shows until the last page is stored. */
+export const createPuller = (context, { api, cache, outbox }) => {
+  const { store, shelves, device, account, keyOf, dispatch, share } = context;
+  const syncedAtKey = keyOf(CACHE, 'syncedAt');
+  let prunedOn;
+
+  const fetchPages = async waitUntil => {
+    const pulled = { changes: [], reset: false, cursor: cache.cursor() };
+    let options = waitUntil
+      ? { params: { wait: WAIT_SECONDS }, signal: waitUntil }
+      : { timeout: PAGE_TIMEOUT_MS };
+    for (let more = true; more; options = { timeout: PAGE_TIMEOUT_MS }) {
+      const params = { ...options.params, cursor: pulled.cursor };
+      const page = await api({
+        ...options,
+        path: '/sync',
+        params,
+        answer: syncAnswer,
+      });
+      pulled.changes = (page.reset ? [] : pulled.changes).concat(
+        changesIn(page),
+      );
+      pulled.reset ||= page.reset;
+      pulled.cursor = page.cursor;
+      pulled.serverTime = page.serverTime;
+      ({ more } = page);
+    }
+    return pulled;
+  };
+
+  const withExpired = ({ changes, reset }, today) => {
+    if (prunedOn === today) return changes;
+    const before = reset ? {} : store.getState().records.snapshot;
+    const records = readSnapshot(withChanges(before, changes));
+    const { role } = records.get('users', account.user.id);
+    return changes.concat(expiredChanges({ records, role, today }));
+  };
+
+  return {
+    load: async () => {
+      const changes = await cache.load();
+      if (!changes) return;
+      dispatch(recordsStored({ changes, reset: true }));
+      dispatch(
+        syncChanged({ lastSyncedAt: (await shelves.get(syncedAtKey)) ?? null }),
+      );
+    },
+
+    /** With a `waitUntil` signal, the server holds an empty answer until there is news. */
+    pull: async waitUntil => {
+      const sent = outbox.writes().filter(({ state }) => state === 'sent');
+      const pulled = await fetchPages(sent.length === 0 && waitUntil);
+      const { reset, cursor, serverTime } = pulled;
+      const today = dateAt(serverTime, account.timeZone);
+      const changes = withExpired(pulled, today);
+      await device.hearTime(serverTime);
+
+      if (cursor !== cache.cursor() || changes.length + sent.length > 0) {
+        const settled = sent.filter(({ replaced }) => !replaced);
+        const noted = sent.filter(({ replaced }) => replaced);
+        await cache.store({ changes, reset, cursor });
+        share(
+          recordsStored({
+            changes,
+            reset,
+            settledIds: settled.map(({ id }) => id),
+          }),
+        );
+        await outbox.erase({ writes: settled });
+        if (noted.length > 0) {
+          await outbox.put({
+            writes: noted.map(write => ({ ...write, state: 'replaced' })),
+          });
+        }
+      }
+      prunedOn = today;
+      share(syncChanged({ isReachable: true, lastSyncedAt: serverTime }));
+      await shelves.set([[syncedAtKey, serverTime]]);
+    },
+  };
+};

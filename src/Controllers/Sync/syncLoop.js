@@ -1,0 +1,75 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { NetworkFault } from '../../API/client.js';
+import { syncChanged } from '../../Redux/sync.js';
+import { createAlarm } from './alarm.js';
+import { sendQueue } from './sendQueue.js';
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+// The jitter keeps a company's phones from all coming back at the same instant.
+const backOff = failures =>
+  Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) *
+  (0.5 + Math.random() / 2);
+
+/** One request at a time: send the queue, pull, wait. It never gives up. */
+export const createSyncLoop = (
+  { services, signal, share },
+  { api, outbox, puller },
+) => {
+  const alarm = createAlarm(signal);
+  let waitingForRound = [];
+
+  const succeeds = step =>
+    step.then(
+      () => true,
+      error => {
+        const isExpected =
+          error instanceof NetworkFault || error instanceof Refusal;
+        if (!isExpected && !signal.aborted) services.reportError(error);
+        return false;
+      },
+    );
+
+  const round = async waitUntil => {
+    const hasSent = await succeeds(sendQueue(api, outbox));
+    // Pulls go on while a write is stuck.
+    const hasPulled = await succeeds(puller.pull(hasSent && waitUntil));
+    if (hasSent && waitUntil?.aborted) return true;
+    share(
+      syncChanged({ isReachable: hasPulled, isStuck: hasPulled && !hasSent }),
+    );
+    return hasSent && hasPulled;
+  };
+
+  return {
+    /** Cuts the wait short, for a new write. */
+    wake: alarm.ring,
+
+    /** Resolves once a whole round, begun after this call, has ended either way. */
+    syncNow: () =>
+      new Promise(resolve => {
+        waitingForRound.push(resolve);
+        alarm.ring();
+        if (signal.aborted) resolve();
+      }),
+
+    run: async () => {
+      let failures = 0;
+      let isCaughtUp = false;
+      while (!signal.aborted) {
+        const woken = alarm.reset();
+        const callers = waitingForRound;
+        waitingForRound = [];
+
+        isCaughtUp = await round(
+          isCaughtUp && callers.length === 0 ? woken : undefined,
+        );
+        callers.forEach(resolve => resolve());
+        failures = isCaughtUp ? 0 : failures + 1;
+        if (failures > 0) await services.clock.sleep(backOff(failures), woken);
+      }
+      waitingForRound.forEach(resolve => resolve());
+    },
+  };
+};

@@ -1,0 +1,5 @@
+/**
+ * Work that runs beside sync while a user is signed in, in one tab only. Each
+ * takes the workspace, and stops when its `signal` aborts.
+ */
+export const COMPANIONS = [];

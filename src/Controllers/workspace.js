@@ -1,0 +1,115 @@
+import { outboxChanged } from '../Redux/outbox.js';
+import { COMPANIONS } from './companions.js';
+import { createPhotos } from './Photos/photos.js';
+import { createUploads } from './Photos/uploads.js';
+import { createSignedInApi } from './Session/signedInApi.js';
+import { createCache } from './Storage/cache.js';
+import { createDrafts } from './Storage/drafts.js';
+import { keysOf } from './Storage/shelves.js';
+import { createHistory } from './Sync/history.js';
+import { createNotSent } from './Sync/notSent.js';
+import { createOutbox } from './Sync/outbox.js';
+import { createPuller } from './Sync/pull.js';
+import { createSubmit } from './Sync/submit.js';
+import { createSyncLoop } from './Sync/syncLoop.js';
+
+const queuesWrite = action =>
+  outboxChanged.match(action) &&
+  action.payload.writes?.some(({ state }) => state === 'waiting');
+
+/** Everything that belongs to one signed-in user. Once closed, it touches nothing. */
+export const createWorkspace = shared => {
+  const { services, store, shelves, device, account } = shared;
+  const { tabs, connectivity, reportError } = services;
+  const controller = new AbortController();
+  const { signal } = controller;
+  const keyOf = keysOf(account);
+  const topic = keyOf('tabs');
+  let isLeading = false;
+
+  const dispatch = action => {
+    if (signal.aborted) return;
+    store.dispatch(action);
+    if (queuesWrite(action)) loop.wake();
+    uploads.wake();
+  };
+
+  const context = {
+    ...shared,
+    signal,
+    keyOf,
+    dispatch,
+    /** Dispatches here and in this user's other tabs. */
+    share: action => {
+      dispatch(action);
+      if (!signal.aborted) tabs.post({ topic, action });
+    },
+    shelves: {
+      ...shelves,
+      set: pairs =>
+        signal.aborted
+          ? Promise.reject(new Error('Signed out'))
+          : shelves.set(pairs),
+    },
+  };
+
+  const api = createSignedInApi(context);
+  const cache = createCache(context);
+  const outbox = createOutbox(context);
+  const puller = createPuller(context, { api, cache, outbox });
+  const loop = createSyncLoop(context, { api, outbox, puller });
+  const uploads = createUploads(context, { api, outbox });
+  const photos = createPhotos(context, { api, outbox });
+  const notSent = createNotSent(context, outbox);
+
+  const untilClosed = unsubscribe =>
+    signal.addEventListener('abort', unsubscribe);
+
+  const syncNow = async () =>
+    isLeading ? loop.syncNow() : tabs.post({ topic, wantsSync: true });
+
+  const hear = message => {
+    if (message.action) dispatch(message.action);
+    if (message.wantsSync && isLeading) loop.syncNow();
+  };
+
+  const lead = async hasTakenOver => {
+    isLeading = true;
+    // The tab that led may have closed between storing something and telling of it.
+    if (hasTakenOver) await outbox.load();
+    if (hasTakenOver && (await cache.isBehind())) await puller.load();
+    COMPANIONS.forEach(start => start(workspace));
+    await Promise.all([loop.run(), uploads.run()]);
+  };
+
+  const workspace = {
+    ...context,
+    ...createSubmit(context, outbox, notSent),
+    api,
+    photos,
+    notSent,
+    syncNow,
+    now: device.now,
+    drafts: createDrafts({ shelves, keyOf }, photos),
+    history: createHistory(context, api),
+
+    load: () => {
+      const loading = Promise.all([puller.load(), outbox.load()]);
+      untilClosed(
+        tabs.subscribe(message => {
+          if (message.topic === topic)
+            loading.then(() => hear(message), reportError);
+        }),
+      );
+      return loading;
+    },
+
+    start: () => {
+      untilClosed(connectivity.subscribe(syncNow));
+      tabs.lead(lead, signal).catch(reportError);
+    },
+
+    close: () => controller.abort(),
+  };
+  return workspace;
+};

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.js';
+import { jpeg, picture } from '../support/pictures.js';
+
+const listPhoto = async agent => {
+  const id = randomUUID();
+  const report = await agent.create('reports', {
+    title: 'Leak',
+    photoIds: [id],
+  });
+  return { id, ownerType: 'report', ownerId: report.id };
+};
+
+test('a photo is stored upright, within 1600 px and without its position', async ({
+  company: { agent, supervisor },
+}) => {
+  const photo = await listPhoto(agent);
+  const sideways = await picture(4000, 3000)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 0/1' },
+    })
+    .jpeg()
+    .toBuffer();
+
+  const { body } = await agent.upload('/photos', photo, sideways);
+  const stored = await sharp(
+    await supervisor.read(`/photos/${photo.id}/file`),
+  ).metadata();
+  const thumb = await sharp(
+    await supervisor.read(`/photos/${photo.id}/file?size=thumb`),
+  ).metadata();
+
+  expect(body).toMatchObject({ status: 'uploaded', width: 1200, height: 1600 });
+  expect([stored.width, stored.height, stored.exif]).toEqual([
+    1200,
+    1600,
+    undefined,
+  ]);
+  expect([thumb.width, thumb.height]).toEqual([300, 400]);
+});
+
+test('a file that is no whole picture is refused', async ({
+  company: { agent },
+}) => {
+  const photo = await listPhoto(agent);
+  const drawing =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+
+  for (const bytes of [
+    'plain text',
+    drawing,
+    (await jpeg()).subarray(0, 900),
+  ]) {
+    const { status, body } = await agent.upload('/photos', photo, bytes);
+    expect([status, body.error?.fields]).toEqual([
+      400,
+      { file: 'not_a_picture' },
+    ]);
+  }
+  expect((await agent.read(`/photos/${photo.id}`)).status).toBe('pending');
+});
+
+test("listing someone else's photo grants nothing", async ({
+  company: { agent, outsider },
+}) => {
+  const photo = await listPhoto(agent);
+  await agent.upload('/photos', photo, await jpeg());
+
+  expect(
+    (await outsider.post('/reports', { title: 'Mine', photoIds: [photo.id] }))
+      .status,
+  ).toBe(400);
+  expect((await outsider.get(`/photos/${photo.id}/file`)).status).toBe(404);
+  expect((await outsider.upload('/photos', photo, await jpeg())).status).toBe(
+    404,
+  );
+});

@@ -1,0 +1,9 @@
+import { launchOptions } from '../../dev/chromium.js';
+import { explainingSetup } from '../../server/cli/setupProblems.js';
+import prepareTemplate from './template.js';
+
+await explainingSetup(async () => {
+  launchOptions();
+  const dropTemplate = await prepareTemplate();
+  await dropTemplate();
+});
