@@ -1,0 +1,4 @@
+import { launch } from '../../web/launch.js';
+import { standIns } from '../standIns/index.js';
+
+launch(standIns);

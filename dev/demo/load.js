@@ -1,0 +1,38 @@
+import { addAppointments } from './appointments.js';
+import { foundCompany } from './company.js';
+import { addInstructions } from './instructions.js';
+import { DEMO_LOGINS } from './logins.js';
+import { readOldNotifications } from './notifications.js';
+import { addOrders } from './orders.js';
+import { addChecks } from './quality.js';
+import { addReports } from './reports.js';
+import { addRequests } from './requests.js';
+import { planRounds } from './rounds.js';
+import { createStudio } from './studio.js';
+import { addWork } from './work.js';
+
+// Each chapter takes the studio, with whatever the earlier ones gave.
+const CHAPTERS = [
+  foundCompany,
+  planRounds,
+  addInstructions,
+  addWork,
+  addReports,
+  addChecks,
+  addAppointments,
+  addOrders,
+  addRequests,
+  readOldNotifications,
+];
+
+export const loadDemoOnce = async services => {
+  const found = await services.pool.query(
+    'select from users where login = $1',
+    [DEMO_LOGINS.manager],
+  );
+  if (found.rowCount > 0) return;
+
+  console.log('Loading the demo company…');
+  const demo = await createStudio(services);
+  for (const chapter of CHAPTERS) Object.assign(demo, await chapter(demo));
+};

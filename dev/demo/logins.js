@@ -1,0 +1,7 @@
+export const DEMO_PASSWORD = 'sparkling-floors';
+
+export const DEMO_LOGINS = {
+  agent: 'a.diallo',
+  supervisor: 'k.meunier',
+  manager: 'e.novak',
+};

@@ -1,0 +1,1 @@
+export const addReports = async () => ({});

@@ -1,0 +1,72 @@
+const WORKDAYS = [1, 2, 3, 4, 5];
+const EVERY_DAY = [...WORKDAYS, 6, 7];
+
+const ROUNDS = {
+  karim: [
+    [['awa'], 'Harbour Point', 'Floor 2 offices', '08:00', '10:00', EVERY_DAY],
+    [['awa'], 'Linden Clinic', 'Reception', '10:30', '12:30', EVERY_DAY],
+    [['awa'], 'Maple School', 'Gym', '14:00', '16:00', WORKDAYS],
+    [
+      ['maria', 'jo'],
+      'Corn Exchange',
+      'Entrance hall',
+      '06:00',
+      '08:00',
+      WORKDAYS,
+    ],
+    [['jo'], 'Central Depot', '', '22:00', '02:00', [1, 2, 3, 4]],
+    [['lena'], 'Maple School', 'Canteen', '11:00', '13:00', WORKDAYS],
+    [['maria'], 'Town Library', 'Reading room', '17:30', '20:00', WORKDAYS],
+    [['maria'], 'Town Library', '', '09:00', '12:00', [6]],
+    [['tom'], 'Linden Clinic', 'Consulting rooms', '07:30', '09:30', WORKDAYS],
+    [['tom'], 'Harbour Point', 'Washrooms', '18:00', '20:00', [1, 3, 5]],
+  ],
+  sofia: [
+    [['ines'], 'Riverside Hotel', 'Lobby', '05:30', '08:00', WORKDAYS],
+    [
+      ['rita'],
+      'Riverside Hotel',
+      'Breakfast room',
+      '11:00',
+      '13:00',
+      [2, 4, 6, 7],
+    ],
+    [
+      ['pavel', 'yusuf'],
+      'Foundry Studios',
+      'Open space',
+      '18:30',
+      '21:00',
+      [1, 3, 5],
+    ],
+  ],
+};
+
+export const HISTORY_DAYS = 56;
+
+/** Plans the weekly rounds from 8 weeks ago, and gives their `assignments`. */
+export const planRounds = async ({ create, at, day, people, placeOf }) => {
+  const assignments = [];
+  for (const [planner, rounds] of Object.entries(ROUNDS)) {
+    for (const [crew, site, sector, start, end, weekdays] of rounds) {
+      assignments.push(
+        await create(
+          people[planner],
+          at(-HISTORY_DAYS - 6, '10:00'),
+          'assignments',
+          {
+            ...placeOf(site, sector),
+            agentIds: crew.map(name => people[name].id),
+            date: day(-HISTORY_DAYS),
+            start,
+            end,
+            endsNextDay: end < start,
+            weeklyRepeat: true,
+            weekdays,
+          },
+        ),
+      );
+    }
+  }
+  return { assignments };
+};

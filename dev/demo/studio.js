@@ -1,0 +1,86 @@
+import { addDays } from '@tidyround/domain/time/dates';
+import { dateAt, instantOf, timeZoneNamed } from '@tidyround/domain/time/zone';
+import { randomUUID } from 'node:crypto';
+import { createContext } from '../../server/createContext.js';
+import { uploadPhoto } from '../../server/photos/upload.js';
+import { drawPicture } from './pictures.js';
+
+/** Park and Miller's generator: the same demo every time. */
+export const seededRandom = seed => {
+  let state = seed;
+  const next = () => (state = (state * 48_271) % 2_147_483_647) / 2_147_483_647;
+  const between = (low, high) => low + Math.floor(next() * (high - low + 1));
+  return {
+    between,
+    chance: odds => next() < odds,
+    oneOf: items => items[between(0, items.length - 1)],
+  };
+};
+
+/** Runs the real commands as any person at any past time, on a clock of its own. */
+export const createStudio = async services => {
+  const timeZone =
+    timeZoneNamed(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
+  const now = new Date().toISOString();
+  const today = dateAt(now, timeZone);
+  let time = now;
+  const context = await createContext({
+    ...services,
+    clock: { now: () => time },
+  });
+
+  const callerOf = actor => ({ actor, reach: [actor.id], timeZone });
+  const travelTo = instant => (time = instant < now ? instant : now);
+
+  const write = async (actor, instant, method, path, body) => {
+    travelTo(instant);
+    const [result] = await context.store.write(callerOf(actor), [
+      { method, path, body },
+    ]);
+    if (result.status >= 300) {
+      throw new Error(
+        `The demo's ${method} ${path} gave ${JSON.stringify(result.body)}`,
+      );
+    }
+    return result.body;
+  };
+
+  return {
+    context,
+    timeZone,
+    now,
+    today,
+    travelTo,
+    callerOf,
+    random: seededRandom(20_270_104),
+
+    /** The date `days` from today. */
+    day: days => addDays(today, days),
+
+    /** The instant `days` from today, at a time of day. */
+    at: (days, timeOfDay) =>
+      instantOf(addDays(today, days), timeOfDay, timeZone),
+
+    create: (actor, instant, entity, fields) =>
+      write(actor, instant, 'POST', `/${entity}`, fields),
+
+    edit: (actor, instant, entity, id, fields) =>
+      write(actor, instant, 'PATCH', `/${entity}/${id}`, fields),
+
+    /** Calls `createOwner(photoIds)`, then uploads a drawing of each named scene. */
+    withPictures: async (actor, ownerType, scenes, createOwner) => {
+      const ids = scenes.map(() => randomUUID());
+      const owner = await createOwner(ids);
+      for (const [index, id] of ids.entries()) {
+        const fields = { id, ownerType, ownerId: owner.id };
+        await uploadPhoto(
+          context,
+          callerOf(actor),
+          fields,
+          await drawPicture(scenes[index]),
+        );
+      }
+      return owner;
+    },
+  };
+};

@@ -1,0 +1,41 @@
+import { Router } from 'express';
+import path from 'node:path';
+import { createServer as createVite } from 'vite';
+import { serve } from '../server/cli/serve.js';
+import { photoDir } from '../server/cli/settings.js';
+import { explainingSetup } from '../server/cli/setupProblems.js';
+import { migrate } from '../server/db/migrate.js';
+import { createPool } from '../server/db/pool.js';
+import { createFolderStore } from '../server/photos/folderStore.js';
+import { createDatabaseIfMissing, localConnection } from './database.js';
+import { loadDemoOnce } from './demo/load.js';
+import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
+
+await explainingSetup(async () => {
+  const connection = localConnection();
+  await createDatabaseIfMissing(connection.database);
+  const pool = createPool(connection);
+  await migrate(pool);
+
+  const photoStore = createFolderStore(photoDir());
+  await loadDemoOnce({ pool, photoStore });
+
+  const browserApp = Router();
+  const { server, url } = await serve({ pool, photoStore, browserApp });
+  const vite = await createVite({
+    configFile: path.join(import.meta.dirname, '../vite.config.mjs'),
+    root: path.join(import.meta.dirname, 'browser'),
+    logLevel: 'warn',
+    server: { middlewareMode: true, hmr: { server } },
+  });
+  browserApp
+    .get(/^\/app$/, (req, res) => res.redirect('/app/'))
+    .use(vite.middlewares);
+
+  console.log(
+    `\nTidyround is at ${url}/app/\n\nDemo logins, all with the password ${DEMO_PASSWORD}:`,
+  );
+  for (const [role, login] of Object.entries(DEMO_LOGINS)) {
+    console.log(`  ${role.padEnd(12)}${login}`);
+  }
+});

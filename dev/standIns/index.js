@@ -1,0 +1,4 @@
+import { DemoLogins } from './DemoLogins.js';
+
+/** What the dev entries of the browser and the phone add to their services. */
+export const standIns = { SignInExtras: DemoLogins };

@@ -1,0 +1,64 @@
+import { i18n } from '@tidyround/domain/translations/translator';
+import { useEffect, useLayoutEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import { Provider, useSelector } from 'react-redux';
+import { Clock } from './Context/Clock.js';
+import {
+  EngineContext,
+  WorkspaceContext,
+  useEngine,
+} from './Context/Engine.js';
+import { Theme } from './Context/Theme.js';
+import { Toasts } from './Controls/Toasts.js';
+import { AppNavigator } from './Navigation/AppNavigator.js';
+import { selectLanguage } from './Redux/selectors.js';
+import { ChoosePasswordScreen } from './Screens/SignIn/ChoosePasswordScreen.js';
+import { SignInScreen } from './Screens/SignIn/SignInScreen.js';
+
+const Session = () => {
+  const engine = useEngine();
+  const { status } = useSelector(state => state.session);
+  const language = useSelector(selectLanguage);
+
+  useEffect(() => {
+    engine.start();
+  }, [engine]);
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  if (status === 'starting') return null;
+  if (status === 'signedOut') return <SignInScreen />;
+  if (status === 'choosingPassword') return <ChoosePasswordScreen />;
+  return (
+    <WorkspaceContext value={engine.workspace()}>
+      <Clock>
+        <AppNavigator />
+      </Clock>
+    </WorkspaceContext>
+  );
+};
+
+/** Each entry makes the `engine` from its own services. */
+export const App = ({ engine }) => (
+  <EngineContext value={engine}>
+    <Provider store={engine.store}>
+      <I18nextProvider i18n={i18n}>
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <Theme>
+              <Session />
+              <Toasts />
+            </Theme>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </I18nextProvider>
+    </Provider>
+  </EngineContext>
+);

@@ -1,0 +1,22 @@
+import { Circle } from './Icon.js';
+import { Text } from './Text.js';
+
+const initialsOf = name => {
+  const letters = name.split(/\s+/).map(([first]) => first);
+  return [letters[0], letters.length > 1 ? letters.at(-1) : '']
+    .join('')
+    .toUpperCase();
+};
+
+export const Avatar = ({ name = '', size = 30, tone = 'brand', style }) => (
+  <Circle role="img" aria-label={name} size={size} tone={tone} style={style}>
+    <Text
+      variant="small"
+      tone={tone}
+      allowFontScaling={false}
+      style={{ fontSize: Math.round(size * 0.36), lineHeight: size * 0.6 }}
+    >
+      {initialsOf(name)}
+    </Text>
+  </Circle>
+);

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useWorkspace } from '../../Context/Engine.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { Caption } from '../Text.js';
+import { TableHead, TableRow } from './Table.js';
+
+const keyOf = ({ id }) => id;
+const typeOf = ({ heading }) => (heading ? 'heading' : 'item');
+
+// Otherwise a row added to a newest-first list lands above the top edge.
+const STAY_AT_TOP = { disabled: true };
+
+/**
+ * Draws the visible `items` as cards (`renderCard`) or, on a wide screen, as a
+ * table of `columns`: `{ title, render, flex or width, isMain, hasButtons }`.
+ * An item `{ id, heading }` is a caption. Rows are recycled, so they hold no state.
+ */
+export const List = ({
+  items,
+  renderCard,
+  columns,
+  onOpen,
+  header,
+  footer,
+  empty,
+}) => {
+  const { syncNow } = useWorkspace();
+  const isWide = useIsWide();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isTable = isWide && Boolean(columns);
+
+  const refresh = () => {
+    setIsRefreshing(true);
+    syncNow().finally(() => setIsRefreshing(false));
+  };
+
+  const renderItem = ({ item, index }) => {
+    if (item.heading) {
+      return (
+        <View style={isTable ? styles.tableHeading : styles.heading}>
+          <Caption>{item.heading}</Caption>
+        </View>
+      );
+    }
+    if (!isTable) return <View style={styles.card}>{renderCard(item)}</View>;
+    return (
+      <TableRow
+        columns={columns}
+        item={item}
+        isLast={index === items.length - 1}
+        onOpen={onOpen}
+      />
+    );
+  };
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      contentContainerStyle={isWide ? styles.wideContent : styles.content}
+      ListHeaderComponent={
+        <>
+          {header && <View style={styles.card}>{header}</View>}
+          {isTable && items.length > 0 && <TableHead columns={columns} />}
+        </>
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // The last card scrolls clear of the floating button.
+  content: { paddingHorizontal: 12, paddingBottom: 112 },
+  wideContent: { paddingHorizontal: 24, paddingBottom: 24 },
+  card: { paddingBottom: 10 },
+  heading: { paddingTop: 4, paddingBottom: 8 },
+  tableHeading: { paddingHorizontal: 16, paddingVertical: 10 },
+});

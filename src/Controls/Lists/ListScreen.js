@@ -1,0 +1,149 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { makeStyles } from '@rneui/themed';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { RADIUS } from '../../Themes/metrics.js';
+import { Button } from '../Button.js';
+import { Line } from '../Layout.js';
+import { Frame } from '../Screen/Screen.js';
+import { EmptyState, Loading } from '../States.js';
+import { List } from './List.js';
+import { SearchPill } from './SearchPill.js';
+
+const FloatingButton = props => {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <Button
+      icon="plus"
+      style={[styles.floating, { bottom: 16 + (isAboveTabs ? 0 : bottom) }]}
+      {...props}
+    />
+  );
+};
+
+const Nothing = ({ isFiltered, empty, create }) => {
+  const { t } = useTranslation();
+  const isFilled = useSelector(state => state.records.isFilled);
+  if (!isFilled) return <Loading />;
+  if (isFiltered) {
+    return (
+      <EmptyState
+        icon="magnify"
+        message={t('common.noResults')}
+        hint={t('common.noResultsHint')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      action={
+        create && { icon: 'plus', title: create.label, onPress: create.onPress }
+      }
+      {...empty}
+    />
+  );
+};
+
+/**
+ * A List under a header. `search` holds a SearchPill's props, `chips` are its
+ * filters, and `create` is `{ title, label, onPress }`: a short and a full name.
+ * `children`, when given, take the List's place.
+ */
+export const ListScreen = ({
+  title,
+  frame,
+  search,
+  chips,
+  create,
+  empty,
+  isFiltered,
+  children,
+  ...list
+}) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [isSearching, setIsSearching] = useState(false);
+  const showsSearch = isSearching || Boolean(search?.value);
+  const isNarrowed = isFiltered || Boolean(search?.value);
+  const emptyOffersCreate =
+    list.items?.length === 0 && !isNarrowed && !children;
+
+  const searchAction = search && {
+    icon: showsSearch ? 'magnify-close' : 'magnify',
+    label: t(showsSearch ? 'common.closeSearch' : 'common.search'),
+    onPress: () => {
+      search.onChange('');
+      setIsSearching(!showsSearch);
+    },
+  };
+
+  const toolbar = isWide ? (
+    <Line style={styles.wideToolbar}>
+      <Line fill wrap>
+        {chips}
+      </Line>
+      {search && <SearchPill {...search} style={styles.wideSearch} />}
+      {create && !emptyOffersCreate && <Button small icon="plus" {...create} />}
+    </Line>
+  ) : (
+    <View style={styles.toolbar}>
+      {showsSearch && (
+        <SearchPill autoFocus {...search} style={styles.search} />
+      )}
+      {chips && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {chips}
+        </ScrollView>
+      )}
+    </View>
+  );
+
+  return (
+    <Frame title={title} action={isWide ? undefined : searchAction} {...frame}>
+      {toolbar}
+      {children || (
+        <List
+          {...list}
+          empty={
+            <Nothing isFiltered={isNarrowed} empty={empty} create={create} />
+          }
+        />
+      )}
+      {create && !isWide && !emptyOffersCreate && (
+        <FloatingButton {...create} />
+      )}
+    </Frame>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  toolbar: { paddingTop: 12 },
+  search: { marginHorizontal: 12, marginBottom: 10 },
+  chips: { flexGrow: 1, gap: 8, paddingHorizontal: 12, paddingBottom: 10 },
+  wideToolbar: {
+    alignItems: 'flex-start',
+    paddingHorizontal: 24,
+    paddingTop: 20,
+    paddingBottom: 16,
+  },
+  wideSearch: { width: 260 },
+  floating: {
+    position: 'absolute',
+    end: 16,
+    paddingHorizontal: 20,
+    borderRadius: RADIUS.round,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+}));

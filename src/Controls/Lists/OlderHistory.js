@@ -1,0 +1,51 @@
+import { entityNamed } from '@tidyround/domain/records/registry';
+import { windowStart } from '@tidyround/domain/records/window';
+import { addDays } from '@tidyround/domain/time/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { useWorkspace } from '../../Context/Engine.js';
+import { useAttempt } from '../../Hooks/useFailure.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useMe, useRecord } from '../../Hooks/useRecords.js';
+import { Button } from '../Button.js';
+import { Column } from '../Layout.js';
+import { Text } from '../Text.js';
+
+const STEP_DAYS = 30;
+
+/** A list's foot, which reads a month more of these entities from the server per tap. */
+export const OlderHistory = ({ entities }) => {
+  const { t } = useTranslation();
+  const { history } = useWorkspace();
+  const { role, orgId } = useMe();
+  const organization = useRecord('organizations', orgId);
+  const today = useToday();
+  const format = useFormat();
+  const attempt = useAttempt();
+  const [firstDay, setFirstDay] = useState(() =>
+    windowStart(entityNamed(entities[0]), role, today),
+  );
+  if (!organization || organization.createdAt >= firstDay) return null;
+
+  const showOlder = async () => {
+    const range = { from: addDays(firstDay, -STEP_DAYS), to: firstDay };
+    await Promise.all(entities.map(entity => history.fetchList(entity, range)));
+    setFirstDay(range.from);
+  };
+
+  return (
+    <Column style={{ alignItems: 'center', paddingTop: 12 }}>
+      <Text variant="secondary">
+        {t('common.shownSince', { day: format.day(firstDay) })}
+      </Text>
+      <Button
+        small
+        kind="plain"
+        icon="history"
+        title={t('common.showOlder')}
+        onPress={() => attempt(showOlder)}
+      />
+    </Column>
+  );
+};

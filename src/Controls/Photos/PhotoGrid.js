@@ -1,0 +1,110 @@
+import { makeStyles } from '@rneui/themed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWorkspace } from '../../Context/Engine.js';
+import { TARGET } from '../../Themes/metrics.js';
+import { StatusChip } from '../Chips.js';
+import { Circle, Icon, IconCircle } from '../Icon.js';
+import { Touchable } from '../Touchable.js';
+import { PhotoViewer } from './PhotoViewer.js';
+import { Thumbnail } from './Thumbnail.js';
+import { usePhotoState } from './usePhoto.js';
+
+const BADGES = {
+  waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
+  uploaded: { icon: 'cloud-check', tone: 'good' },
+};
+
+const Tile = ({ id, number, onOpen, onRemove }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { photos } = useWorkspace();
+  const state = usePhotoState(id);
+
+  return (
+    <View style={styles.tile}>
+      <Touchable label={t('photos.open', { number })} onPress={onOpen}>
+        <Thumbnail id={id} />
+      </Touchable>
+      {onRemove && (
+        <Touchable
+          label={t('photos.remove', { number })}
+          onPress={() => onRemove(id)}
+          style={styles.corner}
+        >
+          <Circle size={28} style={styles.dark}>
+            <Icon name="close" size={18} tone="onHeader" />
+          </Circle>
+        </Touchable>
+      )}
+      {!onRemove && BADGES[state] && (
+        <View
+          role="img"
+          aria-label={t(`photos.states.${state}`)}
+          style={[styles.corner, styles.untouchable]}
+        >
+          <IconCircle size={28} {...BADGES[state]} />
+        </View>
+      )}
+      {state === 'failed' && (
+        <Touchable onPress={() => photos.retry(id)} style={styles.foot}>
+          <StatusChip icon="refresh" tone="bad" label={t('photos.retry')} />
+        </Touchable>
+      )}
+      {state === 'missing' && (
+        <View style={styles.foot}>
+          <StatusChip tone="bad" label={t('photos.states.missing')} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+/** Three to a row, each with its upload's state. A tap opens the viewer. */
+export const PhotoGrid = ({ ids, onRemove }) => {
+  const styles = useStyles();
+  const [opened, setOpened] = useState(null);
+  if (ids.length === 0) return null;
+  return (
+    <View style={styles.grid}>
+      {ids.map((id, index) => (
+        <Tile
+          key={id}
+          id={id}
+          number={index + 1}
+          onOpen={() => setOpened(index)}
+          onRemove={onRemove}
+        />
+      ))}
+      {opened !== null && (
+        <PhotoViewer ids={ids} start={opened} onClose={() => setOpened(null)} />
+      )}
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  tile: { width: '33.33%', padding: 4 },
+  corner: {
+    position: 'absolute',
+    top: 2,
+    end: 2,
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  foot: {
+    position: 'absolute',
+    bottom: 4,
+    start: 8,
+    end: 8,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dark: { backgroundColor: colors.scrim },
+  untouchable: { pointerEvents: 'none' },
+}));

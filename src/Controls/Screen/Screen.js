@@ -1,0 +1,104 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { createContext, useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../Context/Engine.js';
+import { useGoBack } from '../../Hooks/useGoBack.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { READABLE_WIDTH } from '../../Themes/metrics.js';
+import { Line } from '../Layout.js';
+import { SyncBanner } from '../Sync/SyncBanner.js';
+import { Header } from './Header.js';
+
+/** The names of the screens that the tabs or the open sidebar lead to. They have no Back. */
+export const RootScreens = createContext([]);
+
+/** The header, the sync banner and a fixed `footer`, around children that do not scroll. */
+export const Frame = ({ footer, hidesBanner, children, ...header }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { KeyboardArea = View } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const isRoot = useContext(RootScreens).includes(useRoute().name);
+  const back = {
+    icon: 'chevron-left',
+    size: 28,
+    label: t('common.back'),
+    onPress: goBack,
+  };
+
+  useEffect(
+    () => navigation.setOptions({ title: header.title }),
+    [navigation, header.title],
+  );
+
+  return (
+    <KeyboardArea role="main" style={styles.frame}>
+      <Header leading={isRoot ? undefined : back} {...header} />
+      {!hidesBanner && <SyncBanner />}
+      {children}
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <Line gap={10} style={styles.readable}>
+            {footer}
+          </Line>
+        </View>
+      )}
+    </KeyboardArea>
+  );
+};
+
+/** A Frame around a scrolling column of cards, of readable width unless `isFullWidth`. */
+export const Screen = ({
+  isFullWidth,
+  scrollRef,
+  contentRef,
+  children,
+  ...frame
+}) => {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          isWide && styles.roomy,
+          !frame.footer && { paddingBottom: bottom + 12 },
+        ]}
+      >
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.readable, isFullWidth && styles.full]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+    </Frame>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.page },
+  roomy: { padding: 12 },
+  readable: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+    padding: 12,
+    gap: 10,
+  },
+  full: { maxWidth: '100%' },
+  footer: {
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}));

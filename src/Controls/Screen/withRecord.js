@@ -1,0 +1,43 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useWorkspace } from '../../Context/Engine.js';
+import { useOnline } from '../../Hooks/useOnline.js';
+import { useRecord } from '../../Hooks/useRecords.js';
+import { EmptyState, LoadFailure, Loading } from '../States.js';
+import { Screen } from './Screen.js';
+
+// It may be older than the device's window, so the server is asked before it is called gone.
+const Absent = ({ entity, id }) => {
+  const { t } = useTranslation();
+  const { history } = useWorkspace();
+  const isFilled = useSelector(state => state.records.isFilled);
+  const load = useCallback(
+    () => history.fetchOne(entity, id),
+    [history, entity, id],
+  );
+  const { error, reload } = useOnline(isFilled && load);
+
+  if (error?.code === 'not_found') {
+    return <EmptyState icon="file-hidden" message={t('refusals.not_found')} />;
+  }
+  return error ? <LoadFailure error={error} onRetry={reload} /> : <Loading />;
+};
+
+/**
+ * Hands a screen the `record` that its route's `id` names, and stands in for it
+ * while there is none. A route with no id, such as a new record's form, passes.
+ */
+export const withRecord = (entity, titleKey, RecordScreen) =>
+  function WithRecord(props) {
+    const { t } = useTranslation();
+    const id = props.route.params?.id;
+    const record = useRecord(entity, id);
+    if (record || !id)
+      return <RecordScreen key={id} {...props} record={record} />;
+    return (
+      <Screen title={t(titleKey)}>
+        <Absent entity={entity} id={id} />
+      </Screen>
+    );
+  };

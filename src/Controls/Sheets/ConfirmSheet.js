@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button.js';
+import { Text } from '../Text.js';
+import { Sheet } from './Sheet.js';
+
+/** Closes after `onConfirm`, unless that gives false. */
+export const ConfirmSheet = ({
+  title,
+  message,
+  confirmTitle,
+  tone,
+  onConfirm,
+  onClose,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const confirm = async () => {
+    if ((await onConfirm()) !== false) onClose();
+  };
+
+  const footer = (
+    <>
+      <Button kind="outline" title={t('common.back')} onPress={onClose} />
+      <Button fill tone={tone} title={confirmTitle} onPress={confirm} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      {Boolean(message) && <Text>{message}</Text>}
+      {children}
+    </Sheet>
+  );
+};

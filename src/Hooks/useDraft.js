@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { useServices, useWorkspace } from '../Context/Engine.js';
+
+/**
+ * Keeps a form's values on disk as they change, and brings them back. `origin`
+ * is a ref to whatever else the draft must remember. With no name it does nothing.
+ */
+export const useDraft = (name, { watch, reset, getValues }, origin) => {
+  const { drafts } = useWorkspace();
+  const { reportError } = useServices();
+  const [pristine] = useState(() => ({
+    values: getValues(),
+    origin: origin.current,
+  }));
+  const [isKept, setIsKept] = useState(false);
+  const [wasRestored, setWasRestored] = useState(false);
+
+  useEffect(() => {
+    if (!name) return undefined;
+    let isUntouched = true;
+
+    drafts.read(name).then(draft => {
+      if (!draft || !isUntouched) return;
+      origin.current = draft.origin;
+      reset({ ...pristine.values, ...draft.values });
+      setWasRestored(true);
+      setIsKept(true);
+    }, reportError);
+
+    const { unsubscribe } = watch((values, change) => {
+      // A reset names no field.
+      if (!change.name) return;
+      isUntouched = false;
+      drafts.keep(name, { values, origin: origin.current }).then(
+        () => setIsKept(true),
+        () => setIsKept(false),
+      );
+    });
+    return () => {
+      isUntouched = false;
+      unsubscribe();
+    };
+  }, [name, drafts, origin, pristine, reportError, reset, watch]);
+
+  return {
+    isKept,
+    wasRestored,
+    clear: () => name && drafts.clear(name).catch(reportError),
+    discard: async () => {
+      await drafts.discard(name);
+      origin.current = pristine.origin;
+      reset(pristine.values);
+      setWasRestored(false);
+      setIsKept(false);
+    },
+  };
+};

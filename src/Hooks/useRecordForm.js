@@ -1,0 +1,79 @@
+import { useRoute } from '@react-navigation/native';
+import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { useServices, useWorkspace } from '../Context/Engine.js';
+import { toast } from '../Controls/Toasts.js';
+import { useDraft } from './useDraft.js';
+import { useForm } from './useForm.js';
+import { useGoBack } from './useGoBack.js';
+
+const pick = (source = {}, names) =>
+  Object.fromEntries(
+    names
+      .filter(name => source[name] !== undefined)
+      .map(name => [name, source[name]]),
+  );
+
+/**
+ * A form with a draft, that queues `create`, or `edit` with the changed fields
+ * when it has a `record`. `blank` names its fields and their starting values.
+ * The route's `notSentId` opens a write from "Not sent" instead.
+ * `form.submit(extraFields)` adds fields that the form does not hold.
+ */
+export const useRecordForm = ({
+  create,
+  edit,
+  record,
+  blank,
+  toFields = values => values,
+  draftName = record?.id ?? 'new',
+  savedMessage,
+  onSaved,
+}) => {
+  const { submit } = useWorkspace();
+  const { newId } = useServices();
+  const goBack = useGoBack();
+  const { notSentId } = useRoute().params ?? {};
+  const notSent = useSelector(state =>
+    state.outbox.writes.find(({ id }) => id === notSentId),
+  );
+
+  const [start] = useState(() => {
+    const names = Object.keys(blank);
+    const stored = { ...blank, ...pick(record, names) };
+    return {
+      values: { ...stored, ...pick(notSent?.body, names) },
+      // What the user saw when they began, however the record changes meanwhile.
+      origin: {
+        id: record?.id ?? notSent?.body.id ?? newId(),
+        seen: record && toFields(stored),
+      },
+    };
+  });
+  const origin = useRef(start.origin);
+
+  const save = async (values, extraFields) => {
+    const { id, seen } = origin.current;
+    const fields = {
+      ...(seen ? editOf(seen, toFields(values)) : toFields(values)),
+      ...extraFields,
+    };
+    const isUnchanged = Object.keys(fields).every(name => name === 'base');
+    const savedId = isUnchanged
+      ? id
+      : await submit(
+          seen ? edit : create,
+          { id, ...fields },
+          { replacesId: notSentId },
+        );
+    draft.clear();
+    toast(savedMessage);
+    (onSaved ?? goBack)(savedId);
+  };
+
+  const form = useForm({ values: start.values, save });
+  const name = `${(create ?? edit).entity}/${notSentId ?? draftName}`;
+  const draft = useDraft(draftName && name, form, origin);
+  return { ...form, draft };
+};

@@ -1,0 +1,77 @@
+import { DrawerActions } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../Controls/Icon.js';
+import { Text } from '../Controls/Text.js';
+import { Touchable } from '../Controls/Touchable.js';
+import { useMe } from '../Hooks/useRecords.js';
+import { TARGET } from '../Themes/metrics.js';
+import { TABS, openTo } from './menu.js';
+
+const Tab = ({ name, icon, isCurrent, onPress }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const tone = isCurrent ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isCurrent}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+      <Text
+        tone={tone}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {t(`menu.${name}`)}
+      </Text>
+    </Touchable>
+  );
+};
+
+export const TabBar = ({ state, navigation, insets }) => {
+  const styles = useStyles();
+  const current = state.routeNames[state.index];
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {openTo(useMe(), TABS).map(({ name, icon }) => (
+        <Tab
+          key={name}
+          name={name}
+          icon={icon}
+          isCurrent={name === current}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+      <Tab
+        name="More"
+        icon="menu"
+        isCurrent={false}
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
+    </View>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  // Each tab grows from its label's width, so that six fit on the smallest phone.
+  tab: {
+    flexGrow: 1,
+    minWidth: TARGET,
+    minHeight: 60,
+    gap: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+}));

@@ -1,0 +1,34 @@
+import { adminRoutes } from '../Screens/Admin/routes.js';
+import { appointmentRoutes } from '../Screens/Appointments/routes.js';
+import { homeRoutes } from '../Screens/Home/routes.js';
+import { hoursRoutes } from '../Screens/Hours/routes.js';
+import { importRoutes } from '../Screens/Imports/routes.js';
+import { insightRoutes } from '../Screens/Insights/routes.js';
+import { interventionRoutes } from '../Screens/Interventions/routes.js';
+import { notificationRoutes } from '../Screens/Notifications/routes.js';
+import { orderRoutes } from '../Screens/Orders/routes.js';
+import { planningRoutes } from '../Screens/Planning/routes.js';
+import { qualityRoutes } from '../Screens/Quality/routes.js';
+import { reportRoutes } from '../Screens/Reports/routes.js';
+import { requestRoutes } from '../Screens/Requests/routes.js';
+import { settingsRoutes } from '../Screens/Settings/routes.js';
+import { syncRoutes } from '../Screens/Sync/routes.js';
+
+/** Each is `{ name, path, component }`, and `isFor(user)` unless it is for everyone. */
+export const ROUTES = [
+  ...homeRoutes,
+  ...planningRoutes,
+  ...interventionRoutes,
+  ...reportRoutes,
+  ...qualityRoutes,
+  ...orderRoutes,
+  ...requestRoutes,
+  ...appointmentRoutes,
+  ...notificationRoutes,
+  ...hoursRoutes,
+  ...insightRoutes,
+  ...syncRoutes,
+  ...adminRoutes,
+  ...importRoutes,
+  ...settingsRoutes,
+];

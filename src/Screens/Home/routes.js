@@ -1,0 +1,3 @@
+import { HomeScreen } from './HomeScreen.js';
+
+export const homeRoutes = [{ name: 'Home', path: '', component: HomeScreen }];

@@ -1,0 +1,1 @@
+export const InterventionsWidget = () => null;

@@ -1,0 +1,39 @@
+import { Card } from '../../../Controls/Card.js';
+import { IconCircle } from '../../../Controls/Icon.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { Thumbnail } from '../../../Controls/Photos/Thumbnail.js';
+import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+
+export const ReportPicture = ({ report: { photoIds }, size }) =>
+  photoIds.length > 0 ? (
+    <Thumbnail id={photoIds[0]} size={size} />
+  ) : (
+    <IconCircle icon="file-document-outline" size={size} />
+  );
+
+export const ReportItem = ({ report, author, site, onPress }) => {
+  const format = useFormat();
+  return (
+    <Card onPress={onPress}>
+      <Line gap={12}>
+        <ReportPicture report={report} size={60} />
+        <Column fill gap={2}>
+          <Text variant="title" numberOfLines={2}>
+            {report.title}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {dotted(site?.name, author?.displayName)}
+          </Text>
+          <Line spread wrap gap={4}>
+            <Text variant="secondary">
+              {format.dayAndTime(report.createdAt)}
+            </Text>
+            <SyncMark id={report.id} />
+          </Line>
+        </Column>
+      </Line>
+    </Card>
+  );
+};

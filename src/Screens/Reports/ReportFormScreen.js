@@ -1,0 +1,58 @@
+import {
+  BODY_LENGTH,
+  TITLE_LENGTH,
+  createReport,
+  editReport,
+} from '@tidyround/domain/reports/reports';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { TextField } from '../../Controls/Forms/TextField.js';
+import { PhotoField } from '../../Controls/Photos/PhotoField.js';
+import { withRecord } from '../../Controls/Screen/withRecord.js';
+import { useRecordForm } from '../../Hooks/useRecordForm.js';
+
+const ReportForm = ({ record, route }) => {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    create: createReport,
+    edit: editReport,
+    record,
+    blank: {
+      title: '',
+      body: '',
+      photoIds: [],
+      interventionId: route.params?.interventionId ?? null,
+    },
+    savedMessage: t('reports.saved'),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(record ? 'reports.edit' : 'reports.new')}
+      saveTitle={t('reports.save')}
+    >
+      <TextField
+        name="title"
+        icon="format-title"
+        label={t('fieldNames.title')}
+        limit={TITLE_LENGTH}
+        isRequired
+      />
+      <TextField
+        name="body"
+        icon="text"
+        label={t('fieldNames.body')}
+        limit={BODY_LENGTH}
+        multiline
+      />
+      <PhotoField />
+    </FormScreen>
+  );
+};
+
+export const ReportFormScreen = withRecord(
+  'reports',
+  'reports.edit',
+  ReportForm,
+);

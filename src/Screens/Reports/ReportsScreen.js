@@ -1,0 +1,121 @@
+import { isLead } from '@tidyround/domain/people/roles';
+import { matcherFor } from '@tidyround/domain/text/search';
+import { newestFirst } from '@tidyround/domain/text/sorting';
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { optionsOf } from '../../Controls/Forms/options.js';
+import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
+import { SyncMark } from '../../Controls/Sync/SyncMark.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useAll, useMe, useRecords } from '../../Hooks/useRecords.js';
+import { ReportItem, ReportPicture } from './Items/ReportItem.js';
+
+const useRows = ({ siteId, authorId, query }) => {
+  const records = useRecords();
+  const rows = useMemo(
+    () =>
+      newestFirst(records.all('reports')).map(report => ({
+        id: report.id,
+        report,
+        author: records.get('users', report.authorId),
+        site: records.get(
+          'sites',
+          records.get('interventions', report.interventionId)?.siteId,
+        ),
+      })),
+    [records],
+  );
+
+  return useMemo(() => {
+    const matches = matcherFor(query);
+    return rows.filter(
+      ({ report, author, site }) =>
+        (!siteId || site?.id === siteId) &&
+        (!authorId || report.authorId === authorId) &&
+        matches(report.title, report.body, author?.displayName, site?.name),
+    );
+  }, [rows, siteId, authorId, query]);
+};
+
+export const ReportsScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const sites = useAll('sites');
+  const users = useAll('users');
+  const { siteId, authorId } = route.params ?? {};
+  const [query, setQuery] = useState('');
+  const rows = useRows({ siteId, authorId, query: useDeferredValue(query) });
+
+  const open = ({ id }) => navigation.navigate('Report', { id });
+  const filter = name => value =>
+    navigation.setParams({ [name]: value ?? undefined });
+
+  const columns = [
+    {
+      width: 60,
+      render: ({ report }) => <ReportPicture report={report} size={44} />,
+    },
+    {
+      title: t('fieldNames.title'),
+      flex: 2,
+      isMain: true,
+      render: ({ report }) => report.title,
+    },
+    { title: t('fieldNames.siteId'), render: ({ site }) => site?.name },
+    { title: t('reports.author'), render: ({ author }) => author?.displayName },
+    {
+      title: t('fieldNames.date'),
+      render: ({ report }) => capitalise(format.dayAndTime(report.createdAt)),
+    },
+    { width: 170, render: ({ id }) => <SyncMark id={id} always /> },
+  ];
+
+  return (
+    <ListScreen
+      title={t('menu.Reports')}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('reports.search'),
+      }}
+      chips={
+        <>
+          <FilterChip
+            title={t('fieldNames.siteId')}
+            options={optionsOf(sites)}
+            value={siteId}
+            onChange={filter('siteId')}
+          />
+          {isLead(me) && (
+            <FilterChip
+              title={t('reports.author')}
+              options={optionsOf(users)}
+              value={authorId}
+              onChange={filter('authorId')}
+            />
+          )}
+        </>
+      }
+      create={{
+        title: t('reports.report'),
+        label: t('reports.new'),
+        onPress: () => navigation.navigate('ReportForm'),
+      }}
+      items={rows}
+      isFiltered={Boolean(siteId || authorId)}
+      renderCard={row => <ReportItem {...row} onPress={() => open(row)} />}
+      columns={columns}
+      onOpen={open}
+      empty={{
+        icon: 'file-document-outline',
+        message: t('reports.none'),
+        hint: t('reports.noneHint'),
+      }}
+      footer={<OlderHistory entities={['reports', 'interventions']} />}
+    />
+  );
+};

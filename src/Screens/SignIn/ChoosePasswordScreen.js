@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { useEngine } from '../../Context/Engine.js';
+import { Button } from '../../Controls/Button.js';
+import { Form, FormFailure } from '../../Controls/Forms/Field.js';
+import { PasswordField } from '../../Controls/Forms/TextField.js';
+import { Text } from '../../Controls/Text.js';
+import { useForm } from '../../Hooks/useForm.js';
+import { Welcome } from './Controls/Welcome.js';
+
+export const ChoosePasswordScreen = () => {
+  const { t } = useTranslation();
+  const { choosePassword, signOut } = useEngine();
+  const form = useForm({
+    values: { newPassword: '' },
+    save: ({ newPassword }) => choosePassword(newPassword),
+  });
+
+  return (
+    <Welcome title={t('signIn.choosePassword')}>
+      <Form form={form}>
+        <Text tone="muted">{t('signIn.choosePasswordWhy')}</Text>
+        <PasswordField
+          isNew
+          autoFocus
+          name="newPassword"
+          label={t('signIn.newPassword')}
+          hint={t('signIn.passwordRule')}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        <FormFailure />
+        <Button title={t('signIn.savePassword')} onPress={form.submit} />
+        <Button
+          kind="plain"
+          title={t('signIn.backToSignIn')}
+          onPress={signOut}
+        />
+      </Form>
+    </Welcome>
+  );
+};

@@ -1,0 +1,140 @@
+import { makeStyles, useTheme } from '@rneui/themed';
+import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEngine, useServices } from '../../../Context/Engine.js';
+import { Button } from '../../../Controls/Button.js';
+import { Logo } from '../../../Controls/Logo.js';
+import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
+import { Text } from '../../../Controls/Text.js';
+import { useIsWide } from '../../../Hooks/useIsWide.js';
+import { RADIUS } from '../../../Themes/metrics.js';
+
+const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
+  ([value, title]) => ({ value, title }),
+);
+
+const LanguageButton = ({ style }) => {
+  const { t, i18n } = useTranslation();
+  const { device } = useEngine();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        kind="plain"
+        icon="translate"
+        title={LANGUAGE_NAMES[i18n.language]}
+        onPress={() => setIsOpen(true)}
+        style={style}
+      />
+      {isOpen && (
+        <PickerSheet
+          title={t('common.language')}
+          options={LANGUAGE_OPTIONS}
+          value={i18n.language}
+          onChange={language => device.change({ language })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+/** The mark and the language, around each step of signing in. */
+export const Welcome = ({ title, children }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { mode } = useTheme().theme;
+  const { KeyboardArea = View } = useServices();
+  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+
+  return (
+    <KeyboardArea role="main" style={styles.page}>
+      <StatusBar
+        barStyle={mode === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isWide && styles.sideBySide]}
+      >
+        <View
+          style={[
+            styles.hero,
+            { paddingTop: top + 72 },
+            isWide && styles.wideHero,
+          ]}
+        >
+          <LanguageButton style={[styles.language, { top: top + 16 }]} />
+          <Logo size={isWide ? 120 : 84} />
+          <Text variant="figure" tone="brand">
+            Tidyround
+          </Text>
+          <Text tone="muted" center>
+            {t('signIn.motto')}
+          </Text>
+        </View>
+        <View
+          style={[
+            styles.side,
+            isWide && styles.wideSide,
+            { paddingBottom: bottom + 24 },
+          ]}
+        >
+          <View style={styles.form}>
+            <Text
+              role="heading"
+              aria-level={1}
+              variant="figure"
+              tone="brand"
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {children}
+          </View>
+          <Text variant="secondary" center>
+            {t('signIn.accountsAreProvided')}
+          </Text>
+        </View>
+      </ScrollView>
+    </KeyboardArea>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.card },
+  content: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
+  hero: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingBottom: 56,
+    borderBottomStartRadius: RADIUS.hero,
+    borderBottomEndRadius: RADIUS.hero,
+    backgroundColor: colors.brandTint,
+  },
+  wideHero: { flex: 1, margin: 16, borderRadius: RADIUS.hero },
+  language: {
+    position: 'absolute',
+    end: 16,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.card,
+  },
+  side: {
+    flexGrow: 1,
+    gap: 24,
+    padding: 20,
+    paddingTop: 28,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  wideSide: { flex: 1, justifyContent: 'center' },
+  form: { width: '100%', maxWidth: 420, gap: 14 },
+  title: { fontSize: 24, lineHeight: 30 },
+}));

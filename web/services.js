@@ -1,0 +1,25 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { connectivity } from './connectivity.js';
+import { DateTimeInput } from './DateTimeInput.js';
+import { files } from './files.js';
+import { photos } from './photos.js';
+import { tabs } from './tabs.js';
+
+const secretStorage = createAsyncStorage('tidyround-secrets');
+
+export const services = {
+  serverUrl: location.origin,
+  language: navigator.language,
+  fontFamily: '"Inter Variable", system-ui, sans-serif',
+  newId: () => crypto.randomUUID(),
+  storage: createAsyncStorage('tidyround'),
+  secrets: {
+    get: () => secretStorage.getItem('tokens'),
+    set: value => secretStorage.setItem('tokens', value),
+  },
+  connectivity,
+  tabs,
+  photos,
+  files,
+  DateTimeInput,
+};
