@@ -46,6 +46,43 @@ const onEveryDevice = Object.fromEntries(
   ].map(name => [name, 'readonly']),
 );
 
+const ON_PHONES = ['{domain,src,phone}/**', 'index.js'];
+
+const lacking = (object, properties) =>
+  properties.map(property => ({
+    object,
+    property,
+    message: 'Phones lack this: Hermes and React Native do not provide it.',
+  }));
+
+// Globals such as structuredClone, TextDecoder and crypto are left to no-undef.
+const PHONES_LACK = [
+  ...lacking(undefined, ['toSorted', 'toSpliced', 'formatToParts']),
+  ...lacking(undefined, ['isWellFormed', 'toWellFormed', 'throwIfAborted']),
+  ...lacking(undefined, ['difference', 'symmetricDifference']),
+  ...lacking(undefined, ['isSubsetOf', 'isSupersetOf', 'isDisjointFrom']),
+  ...lacking('Object', ['groupBy']),
+  ...lacking('Map', ['groupBy']),
+  ...lacking('Array', ['fromAsync']),
+  ...lacking('Promise', ['try', 'withResolvers']),
+  ...lacking('RegExp', ['escape']),
+  ...lacking('Intl', ['RelativeTimeFormat', 'ListFormat', 'DisplayNames']),
+  ...lacking('Intl', ['DurationFormat', 'Segmenter', 'Locale']),
+  ...lacking('Intl', ['supportedValuesOf']),
+];
+
+const ITERATOR_HELPERS = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+  message: 'Hermes has no iterator helpers: spread it into an array first.',
+};
+
+const SET_METHODS = {
+  selector:
+    'CallExpression[callee.property.name=/^(union|intersection)$/][callee.object.name!="z"]',
+  message: 'Hermes has no set operations.',
+};
+
 export default [
   { ignores: ['android/', 'ios/', 'dist/', 'data/', 'test-results/'] },
   js.configs.recommended,
@@ -82,6 +119,7 @@ export default [
     files: ['{src,phone}/**', 'index.js'],
     languageOptions: { globals: onEveryDevice },
   },
+  { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   // Fixtures name what they need by destructuring, even when that is nothing.
   { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
 
@@ -98,10 +136,20 @@ export default [
   wall(['phone/**', 'index.js'], folders('server', 'web', ...TOOLING), NODE),
   wall(['web/**'], folders('server', 'phone', ...TOOLING), NODE),
   {
+    files: ON_PHONES,
+    rules: {
+      'no-restricted-globals': ['error', 'Iterator', 'FinalizationRegistry'],
+      'no-restricted-properties': ['error', ...PHONES_LACK],
+      'no-restricted-syntax': ['error', ITERATOR_HELPERS, SET_METHODS],
+    },
+  },
+  {
     files: ['domain/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ITERATOR_HELPERS,
+        SET_METHODS,
         {
           selector:
             "NewExpression[callee.name='Date'][arguments.length=0], CallExpression[callee.name='moment'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now'], MemberExpression[object.name='Math'][property.name='random']",
