@@ -9,7 +9,8 @@ import { refusalFor } from '../db/failures.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { serverCaller } from '../records/store.js';
-import { databaseConnection } from './settings.js';
+import { backUp, restore } from './backups.js';
+import { databaseConnection, photoDir } from './settings.js';
 import { SetupProblem, explainingSetup } from './setupProblems.js';
 
 const wordOption = ([field, code]) => {
@@ -74,5 +75,30 @@ program
   .description('give someone a temporary password, and end their sign-ins')
   .option('--json', 'print JSON')
   .action(withDatabase(resetLogin));
+
+program
+  .command('backup <folder>')
+  .description('copy the database and its photos, while the server runs')
+  .action(async folder => {
+    const { copied, gone } = await backUp(
+      databaseConnection(),
+      photoDir(),
+      folder,
+    );
+    console.log(`Backed up the database and ${copied} photos to ${folder}.`);
+    if (gone > 0) {
+      throw new SetupProblem(
+        `${gone} photos were not in ${photoDir()}: check PHOTO_DIR, and back up again.`,
+      );
+    }
+  });
+
+program
+  .command('restore <folder>')
+  .description('load a backup into an empty database')
+  .action(async folder => {
+    await restore(databaseConnection(), photoDir(), folder);
+    console.log(`Restored ${folder}. Every device will reload its records.`);
+  });
 
 await explainingSetup(() => program.parseAsync());

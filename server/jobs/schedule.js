@@ -1,7 +1,8 @@
 import { Logger, run } from 'graphile-worker';
+import { housekeeping } from './housekeeping.js';
 
 /** Each job is `{ name, cron, run(context) }`, and is safe to run twice. */
-const JOBS = [];
+const JOBS = [housekeeping];
 
 /** Runs the timed jobs. However many servers call this, one takes each run. */
 export const startJobs = context =>

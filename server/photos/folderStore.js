@@ -1,4 +1,12 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
+import {
+  mkdir,
+  open,
+  readFile,
+  readdir,
+  rm,
+  stat,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 
 const syncFolder = async folder => {
@@ -16,6 +24,16 @@ export const createFolderStore = root => ({
     if (process.platform !== 'win32') await syncFolder(path.dirname(file));
   },
   get: key => readFile(path.join(root, key)),
+  /** Each `{ key, storedAt }` in an organisation's folder. */
+  list: async orgId => {
+    const folder = path.join(root, orgId);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    return (await readdir(folder)).map(name => ({
+      key: `${orgId}/${name}`,
+      storedAt: async () =>
+        (await stat(path.join(folder, name))).mtime.toISOString(),
+    }));
+  },
   remove: key => rm(path.join(root, key), { force: true }),
 });
 

@@ -1,0 +1,105 @@
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { cp, mkdir, readFile, readdir, rename } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import pg from 'pg';
+import { PHOTO_FILES_LOCK } from '../jobs/housekeeping.js';
+import { thumbKeyOf } from '../photos/folderStore.js';
+import { SetupProblem } from './setupProblems.js';
+
+const REQUEST_ROLE_SQL = new URL(
+  '../db/migrations/000_request_role.sql',
+  import.meta.url,
+);
+
+const partsOf = folder => ({
+  dump: path.resolve(folder, 'database.dump'),
+  photos: path.resolve(folder, 'photos'),
+});
+
+const withClient = async (connection, work) => {
+  const client = new pg.Client(connection);
+  await client.connect();
+  return work(client).finally(() => client.end());
+};
+
+// The password goes by the environment, where other users of the machine cannot see it.
+const runTool = (tool, { host, port, user, password, database }, args) =>
+  promisify(execFile)(tool, ['--dbname', database, '--no-password', ...args], {
+    env: {
+      ...process.env,
+      PGHOST: host,
+      PGPORT: port,
+      PGUSER: user,
+      PGPASSWORD: password ?? '',
+    },
+  }).catch(({ code, stderr }) => {
+    throw new SetupProblem(
+      code === 'ENOENT'
+        ? `${tool} was not found: install PostgreSQL's client programs.`
+        : stderr.trim(),
+    );
+  });
+
+/** Copies one moment of the database, and the photos that it had then. */
+export const backUp = (connection, photoDir, folder) =>
+  withClient(connection, async client => {
+    const { dump, photos } = partsOf(folder);
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    if ((await readdir(folder)).length > 0) {
+      throw new SetupProblem(
+        `${folder} is not empty: give each backup a folder of its own.`,
+      );
+    }
+
+    await client.query('select pg_advisory_lock_shared($1)', [
+      PHOTO_FILES_LOCK,
+    ]);
+    await client.query('begin isolation level repeatable read');
+    const { rows } = await client.query(
+      `select pg_export_snapshot() as snapshot,
+              array(select object_key from photos where object_key is not null) as keys`,
+    );
+    const [{ snapshot, keys }] = rows;
+    await runTool('pg_dump', client, [
+      '--format=custom',
+      '--exclude-schema=graphile_worker',
+      `--snapshot=${snapshot}`,
+      `--file=${dump}.part`,
+    ]);
+
+    await mkdir(photos);
+    const present = keys.filter(key => existsSync(path.join(photoDir, key)));
+    for (const key of [...present, ...present.map(thumbKeyOf)]) {
+      await cp(path.join(photoDir, key), path.join(photos, key));
+    }
+    // Named last, so that a backup which was cut short cannot be restored.
+    await rename(`${dump}.part`, dump);
+    return { copied: present.length, gone: keys.length - present.length };
+  });
+
+export const restore = (connection, photoDir, folder) =>
+  withClient(connection, async client => {
+    const { dump, photos } = partsOf(folder);
+    if (!existsSync(dump))
+      throw new SetupProblem(`${folder} holds no finished backup.`);
+    const tables = await client.query(
+      'select from pg_tables where schemaname = current_schema()',
+    );
+    if (tables.rowCount > 0) {
+      throw new SetupProblem(
+        'This database is not empty: create a new one, and name it in DATABASE_URL.',
+      );
+    }
+
+    await cp(photos, photoDir, { recursive: true });
+    // A dump holds grants, but not the role that they name.
+    await client.query(await readFile(REQUEST_ROLE_SQL, 'utf8'));
+    await runTool('pg_restore', client, [
+      '--no-owner',
+      '--single-transaction',
+      dump,
+    ]);
+    await client.query('update clocks set epoch = default');
+  });

@@ -1,0 +1,55 @@
+import { addMinutes } from '@tidyround/domain/time/dates';
+import { thumbKeyOf } from '../photos/folderStore.js';
+import { forEachOrganization } from './organizations.js';
+
+const DAY_MINUTES = 24 * 60;
+const REMOVAL_DAYS = 90;
+
+/** The advisory lock that a backup holds, so that no file it lists is swept away. */
+export const PHOTO_FILES_LOCK = 7_001;
+
+const forgetOldRemovals = ({ pool, clock }) =>
+  pool.query(
+    `with forgotten as (delete from removals where stamp < $1 returning org_id, stamp)
+     update clocks set pruned_to = greatest(pruned_to, latest.stamp)
+     from (select org_id, max(stamp) as stamp from forgotten group by org_id) latest
+     where clocks.org_id = latest.org_id`,
+    [Date.parse(addMinutes(clock.now(), -REMOVAL_DAYS * DAY_MINUTES))],
+  );
+
+const forgetExpiredSignIns = ({ pool, clock }) =>
+  pool.query(
+    `delete from sign_ins s
+     where not exists (select from tokens where sign_in_id = s.id and expires_at > $1)`,
+    [clock.now()],
+  );
+
+const sweepPhotoFiles = async ({ pool, clock, photoStore }, orgId) => {
+  const { rows } = await pool.query(
+    `select pg_try_advisory_xact_lock($2) as "isFree",
+            array(select object_key from photos where org_id = $1 and object_key is not null) as keys`,
+    [orgId, PHOTO_FILES_LOCK],
+  );
+  const [{ isFree, keys }] = rows;
+  if (!isFree) return;
+
+  const inUse = new Set([...keys, ...keys.map(thumbKeyOf)]);
+  // A file is stored before its row commits, so a young one may still get its row.
+  const yesterday = addMinutes(clock.now(), -DAY_MINUTES);
+  for (const { key, storedAt } of await photoStore.list(orgId)) {
+    if (!inUse.has(key) && (await storedAt()) < yesterday)
+      await photoStore.remove(key);
+  }
+};
+
+export const housekeeping = {
+  name: 'housekeeping',
+  cron: '40 2 * * *',
+  run: async context => {
+    await forgetOldRemovals(context);
+    await forgetExpiredSignIns(context);
+    await forEachOrganization(context, ({ actor }) =>
+      sweepPhotoFiles(context, actor.orgId),
+    );
+  },
+};
