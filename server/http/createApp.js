@@ -9,6 +9,7 @@ import { recordRoutes } from '../records/routes.js';
 import { listRoutes } from '../sync/listRoutes.js';
 import { syncRoute } from '../sync/syncRoute.js';
 import { answerErrors } from './answerErrors.js';
+import { readJson } from './readJson.js';
 import { apiHeaders, pageHeaders } from './securityHeaders.js';
 
 const PUBLIC_ROUTES = [signInRoutes];
@@ -46,9 +47,9 @@ export const createApp = (context, browserApp) => {
       await context.pool.query('select');
       res.json({ status: 'ok' });
     })
-    .use('/auth', express.json({ limit: '4kb' }))
+    .use('/auth', readJson('4kb'))
     .use(PUBLIC_ROUTES.map(routes => routes(context)))
-    .use(requireCaller(context), express.json({ limit: '4mb' }))
+    .use(requireCaller(context), readJson('4mb'))
     .use(SIGNED_IN_ROUTES.map(routes => routes(context)))
     .use(() => {
       throw new Refusal('not_found');
