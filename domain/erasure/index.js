@@ -1,3 +1,9 @@
-export const entities = [];
+import {
+  completeDeletion,
+  deletionRequests,
+  requestDeletion,
+} from './deletionRequests.js';
 
-export const commands = [];
+export const entities = [deletionRequests];
+
+export const commands = [requestDeletion, completeDeletion];

@@ -9,8 +9,9 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
-import { refuseFields } from '../records/refusal.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
 import { LANGUAGES } from '../translations/languages.js';
+import { translatorFor } from '../translations/translator.js';
 import {
   ROLES,
   activeManagers,
@@ -20,12 +21,16 @@ import {
   supervisorIdOf,
 } from './roles.js';
 
+/** What stands in for an erased person's name. */
+export const formerName = locale => translatorFor(locale)('erasure.formerName');
+
 /** The part of a user that this reader may see. */
 const present = (user, { records, actor }) => {
   if (user.id === actor.id) return user;
   const { login, phone, email, staffNumber, ...rest } = user;
   const { locale, mustChangePassword, ...known } = rest;
   const colleague = { ...known, pushTokens: [] };
+  if (user.erasedAt) colleague.displayName = formerName(actor.locale);
   const contact = { ...colleague, phone, email, staffNumber };
 
   if (isManager(actor))
@@ -88,6 +93,7 @@ export const inviteUser = {
       locale: input.locale ?? actor.locale,
       pushTokens: [],
       mustChangePassword: true,
+      erasedAt: null,
     };
     return { save: { users: [user], preferences: [defaultPreferences(user)] } };
   },
@@ -95,7 +101,7 @@ export const inviteUser = {
 
 const OWN_FIELDS = ['locale', 'pushTokens'];
 
-const isLastManager = (records, user) =>
+export const isLastManager = (records, user) =>
   isManager(user) && user.active && activeManagers(records).length === 1;
 
 export const editUser = {
@@ -108,6 +114,7 @@ export const editUser = {
         Object.keys(input).every(name => OWN_FIELDS.includes(name))
       : isManager(actor) && !input.pushTokens,
   apply: ({ records, record, input }) => {
+    if (record.erasedAt) throw new Refusal('forbidden', { reason: 'erased' });
     const user = { ...record, ...input };
     const mustStay = isLastManager(records, record);
     refuseFields({

@@ -8,8 +8,9 @@ export const audienceOf = (...userIds) =>
 
 /**
  * A record is read by its audience, their supervisors and the managers. An
- * entity's `readers` narrows that to the 'owner' or widens it to all 'leads'.
- * The database's `can_read` says the same in SQL.
+ * entity's `readers` narrows that to the 'owner', keeps it 'private' from
+ * supervisors, or widens it to all 'leads'. The database's `can_read` says the
+ * same in SQL.
  */
 export const canRead = (entity, record, { records, actor, today }) => {
   if (entity.readers === 'leads' && isLead(actor)) return true;
@@ -18,7 +19,7 @@ export const canRead = (entity, record, { records, actor, today }) => {
   const audience = entity.audience(record, records, today);
   if (audience === EVERYONE || audience.includes(actor.id)) return true;
   return (
-    entity.readers !== 'owner' &&
+    !['owner', 'private'].includes(entity.readers) &&
     audience.some(userId => reaches(records, actor, userId))
   );
 };

@@ -7,4 +7,5 @@ export const RECORD_SCREENS = {
   appointments: { detail: 'Appointment', form: 'AppointmentForm' },
   orders: { detail: 'Order', form: 'OrderForm' },
   requests: { detail: 'Request', form: 'RequestForm' },
+  'deletion-requests': { detail: 'DeletionRequests' },
 };

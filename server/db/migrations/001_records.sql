@@ -22,6 +22,8 @@ create function can_read(readers text) returns text language sql immutable
       (select request_setting('writing') is not null)
       or case %s
         when 'owner' then audience && (select request_users())
+        when 'private' then audience && (select request_users())
+          or (select request_role() = 'manager')
         else (select request_role() = 'manager')
           or (%1$s = 'leads' and (select request_role() = 'supervisor'))
           or audience is null

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { activeManagers, isManager, managersOnly } from '../people/roles.js';
+import { isLastManager } from '../people/users.js';
+import { uuid } from '../records/fields.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
+import { erasureOf } from './erasure.js';
+
+export const deletionRequests = {
+  name: 'deletion-requests',
+  readers: 'private',
+  audience: ({ userId }) => [userId],
+  filters: ['userId'],
+};
+
+export const pendingDeletionOf = (records, userId) =>
+  records
+    .where('deletion-requests', { userId })
+    .find(({ status }) => status === 'pending');
+
+/** Anyone asks for themselves; a manager may also name a leaver. */
+export const requestDeletion = {
+  method: 'POST',
+  entity: 'deletion-requests',
+  schema: z.object({ id: uuid, userId: uuid.optional() }),
+  allows: ({ actor, input: { userId = actor.id } }) =>
+    userId === actor.id || isManager(actor),
+  apply: ({ records, actor, input: { id, userId = actor.id } }) => {
+    const user = records.get('users', userId);
+    const pending = pendingDeletionOf(records, userId);
+    const managerIds = activeManagers(records).map(manager => manager.id);
+    refuseFields({ userId: user ? user.erasedAt && 'erased' : 'unknown' });
+    if (pending) return { id: pending.id };
+
+    const request = { id, userId, requestedBy: actor.id, status: 'pending' };
+    return {
+      save: { 'deletion-requests': [request] },
+      notices: [
+        {
+          to: managerIds,
+          code: 'request.deletionAsked',
+          params: { userId },
+          target: ['deletion-requests', id],
+        },
+      ],
+    };
+  },
+};
+
+export const completeDeletion = {
+  method: 'PATCH',
+  entity: 'deletion-requests',
+  schema: z.object({ status: z.literal('done') }),
+  judgedByState: true,
+  allows: managersOnly,
+  apply: context => {
+    const { records, record, input } = context;
+    if (record.status === 'done') return {};
+
+    const user = records.get('users', record.userId);
+    if (isLastManager(records, user)) {
+      throw new Refusal('invalid', {
+        reason: 'last_manager',
+        fields: { status: 'last_manager' },
+      });
+    }
+    const { save, remove } = erasureOf(user, context);
+    return {
+      save: { ...save, 'deletion-requests': [{ ...record, ...input }] },
+      remove,
+    };
+  },
+};

@@ -1,0 +1,75 @@
+import { isManager } from '@tidyround/domain/people/roles';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual, useSelector } from 'react-redux';
+import { Card } from '../../Controls/Card.js';
+import { StatusChip } from '../../Controls/Chips.js';
+import { Column, Divider } from '../../Controls/Layout.js';
+import { ProgressBar } from '../../Controls/ProgressBar.js';
+import { Row } from '../../Controls/Row.js';
+import { Text } from '../../Controls/Text.js';
+import { useMe } from '../../Hooks/useRecords.js';
+import { useOpen } from '../../Navigation/useOpen.js';
+import { selectRecords } from '../../Redux/selectors.js';
+
+const STEPS = [
+  // The manager is a user from the start.
+  {
+    kind: 'people',
+    icon: 'account-multiple-outline',
+    entity: 'users',
+    given: 1,
+  },
+  { kind: 'sites', icon: 'office-building-outline', entity: 'sites' },
+  {
+    kind: 'catalogue',
+    icon: 'package-variant-closed',
+    entity: 'catalogue-items',
+  },
+  { kind: 'planning', icon: 'calendar-text-outline', entity: 'assignments' },
+];
+
+const selectDoneKinds = state =>
+  STEPS.filter(
+    ({ entity, given = 0 }) => selectRecords(state).all(entity).length > given,
+  ).map(({ kind }) => kind);
+
+/** Leads a new organisation's manager to a first planning, then shows nothing. */
+export const SetupSteps = () => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const me = useMe();
+  const isFilled = useSelector(state => state.records.isFilled);
+  const done = useSelector(selectDoneKinds, shallowEqual);
+  if (!isManager(me) || !isFilled || done.includes('planning')) return null;
+
+  const doneMark = (
+    <StatusChip label={t('common.done')} icon="check" tone="good" />
+  );
+  return (
+    <Card isWidget>
+      <Column>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {t('setup.title')}
+        </Text>
+        <Text variant="secondary">
+          {t('setup.progress', { done: done.length, total: STEPS.length })}
+        </Text>
+      </Column>
+      <ProgressBar value={done.length / STEPS.length} />
+      {STEPS.map(({ kind, icon }, index) => (
+        <Fragment key={kind}>
+          {index > 0 && <Divider />}
+          <Row
+            icon={icon}
+            title={t(`setup.${kind}.title`)}
+            onPress={() => open('Import', { kind })}
+            {...(done.includes(kind)
+              ? { tone: 'good', aside: doneMark }
+              : { subtitle: t(`setup.${kind}.hint`) })}
+          />
+        </Fragment>
+      ))}
+    </Card>
+  );
+};
