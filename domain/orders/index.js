@@ -1,3 +1,23 @@
-export const entities = [];
+import {
+  catalogueItems,
+  createCatalogueItem,
+  editCatalogueItem,
+} from './catalogue.js';
+import {
+  createOrder,
+  decideOrder,
+  deleteOrder,
+  deliverOrder,
+  orders,
+} from './orders.js';
 
-export const commands = [];
+export const entities = [catalogueItems, orders];
+
+export const commands = [
+  createCatalogueItem,
+  editCatalogueItem,
+  createOrder,
+  decideOrder,
+  deliverOrder,
+  deleteOrder,
+];

@@ -1,0 +1,156 @@
+import { z } from 'zod';
+import { leads, managersOnly, responsibleLeadIds } from '../people/roles.js';
+import { optionalText, uuid, withDefaults } from '../records/fields.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
+import { orderLines } from './lines.js';
+
+export const ORDER_STATUSES = ['pending', 'approved', 'delivered', 'rejected'];
+
+export const NOTE_LENGTH = 500;
+
+export const isOpenOrder = ({ status }) =>
+  status === 'pending' || status === 'approved';
+
+export const orders = {
+  name: 'orders',
+  audience: ({ requesterId }) => [requesterId],
+  settledOn: order =>
+    isOpenOrder(order) ? null : order.updatedAt.slice(0, 10),
+  datedBy: 'createdAt',
+  filters: ['siteId'],
+};
+
+const noticeOf = (name, { id, siteId }, actor) => ({
+  code: `order.${name}`,
+  params: { siteId, userId: actor.id },
+  target: ['orders', id],
+});
+
+const refuseUnless = (order, status) => {
+  if (order.status !== status) {
+    const reason = `order_${order.status}`;
+    throw new Refusal('changed', { current: order, reason });
+  }
+};
+
+const moved = (order, actor) => ({
+  save: { orders: [order] },
+  notices: [
+    {
+      ...noticeOf(order.status, order, actor),
+      to: [order.requesterId],
+      bulk: order.status === 'delivered',
+    },
+  ],
+});
+
+export const createOrder = {
+  method: 'POST',
+  entity: 'orders',
+  schema: withDefaults(
+    {
+      id: uuid,
+      siteId: uuid,
+      lines: orderLines,
+      note: optionalText(NOTE_LENGTH),
+    },
+    { note: null },
+  ),
+  allows: () => true,
+  apply: ({ records, actor, input }) => {
+    const to = responsibleLeadIds(records, actor.id);
+    const items = input.lines.map(({ itemId }) =>
+      records.get('catalogue-items', itemId),
+    );
+    refuseFields({
+      siteId: !records.get('sites', input.siteId) && 'unknown',
+      lines: items.includes(undefined) && 'unknown',
+    });
+
+    const order = {
+      ...input,
+      lines: items.map(({ name, unit }, at) => ({
+        ...input.lines[at],
+        name,
+        unit,
+      })),
+      requesterId: actor.id,
+      status: 'pending',
+      rejectReason: null,
+      decidedBy: null,
+      decidedAt: null,
+      deliveredBy: null,
+      deliveredAt: null,
+    };
+    return {
+      save: { orders: [order] },
+      notices: [{ ...noticeOf('new', order, actor), to }],
+    };
+  },
+};
+
+export const decideOrder = {
+  method: 'PATCH',
+  entity: 'orders',
+  schema: withDefaults(
+    {
+      status: z.enum(['approved', 'rejected']),
+      rejectReason: optionalText(NOTE_LENGTH),
+    },
+    { rejectReason: null },
+  ),
+  judgedByState: true,
+  allows: ({ records, actor, record }) =>
+    leads(records, actor, record.requesterId),
+  apply: ({ record, input: { status, rejectReason }, actor, time }) => {
+    const isRejected = status === 'rejected';
+    refuseUnless(record, 'pending');
+    refuseFields({ rejectReason: isRejected && !rejectReason && 'required' });
+    const decision = {
+      status,
+      rejectReason: isRejected ? rejectReason : null,
+      decidedBy: actor.id,
+      decidedAt: time,
+    };
+    return moved({ ...record, ...decision }, actor);
+  },
+};
+
+export const deliverOrder = {
+  method: 'PATCH',
+  entity: 'orders',
+  when: ({ status }) => status === 'delivered',
+  schema: z.object({ status: z.literal('delivered') }),
+  judgedByState: true,
+  allows: managersOnly,
+  apply: ({ record, input, actor, time }) => {
+    refuseFields({ status: record.status === 'pending' && 'skipped_step' });
+    refuseUnless(record, 'approved');
+    const delivery = { ...input, deliveredBy: actor.id, deliveredAt: time };
+    return moved({ ...record, ...delivery }, actor);
+  },
+};
+
+export const deleteOrder = {
+  method: 'DELETE',
+  entity: 'orders',
+  schema: z.object({}),
+  judgedByState: true,
+  allows: ({ actor, record }) => record.requesterId === actor.id,
+  apply: ({ records, record }) => {
+    // The lead's "New order" would open nothing.
+    const notifications = records
+      .where('notifications', { targetId: record.id, targetType: 'orders' })
+      .map(({ id }) => id);
+    refuseUnless(record, 'pending');
+    return { remove: { orders: [record.id], notifications } };
+  },
+};
+
+const NEXT_COMMANDS = { pending: decideOrder, approved: deliverOrder };
+
+/** Whether the order's next step is this user's to take. */
+export const orderAwaits = (records, actor, order) =>
+  Boolean(
+    NEXT_COMMANDS[order.status]?.allows({ records, actor, record: order }),
+  );

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
+import {
+  date,
+  requiredText,
+  text,
+  uuid,
+  withDefaults,
+} from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
+import { absenceProblems } from './absences.js';
+import {
+  DESCRIPTION_LENGTH,
+  REQUEST_TYPES,
+  SUBJECT_LENGTH,
+  requestNotice,
+  withEntry,
+} from './requests.js';
+
+const schema = withDefaults(
+  {
+    id: uuid,
+    type: z.enum(REQUEST_TYPES),
+    subject: requiredText(SUBJECT_LENGTH),
+    description: text(DESCRIPTION_LENGTH),
+    photoId: uuid.nullable(),
+    siteId: uuid.nullable(),
+    firstDay: date.nullable(),
+    lastDay: date.nullable(),
+    onBehalfOf: uuid.nullable(),
+  },
+  {
+    description: '',
+    photoId: null,
+    siteId: null,
+    firstDay: null,
+    lastDay: null,
+    onBehalfOf: null,
+  },
+);
+
+const filed = (context, state) => {
+  const { records, actor } = context;
+  const { onBehalfOf, ...fields } = context.input;
+  const isAbsence = fields.type === 'absence';
+  refuseFields({
+    onBehalfOf: onBehalfOf && !records.get('users', onBehalfOf) && 'unknown',
+    siteId: fields.siteId && !records.get('sites', fields.siteId) && 'unknown',
+    ...(isAbsence && absenceProblems(fields)),
+  });
+
+  const request = {
+    ...fields,
+    ...(!isAbsence && { firstDay: null, lastDay: null }),
+    ...state,
+    authorId: onBehalfOf ?? actor.id,
+    createdBy: actor.id,
+    history: [],
+  };
+  return withEntry(
+    request,
+    context,
+    request.outcome && { outcome: request.outcome },
+  );
+};
+
+const announced = (request, { records, actor }, toAuthor, toLeads) => {
+  const { authorId } = request;
+  const leadIds = responsibleLeadIds(records, authorId).filter(
+    id => id !== authorId,
+  );
+  return {
+    save: { requests: [request] },
+    notices: [
+      requestNotice(toAuthor, request, actor, [authorId]),
+      requestNotice(toLeads, request, { id: authorId }, leadIds),
+    ],
+  };
+};
+
+export const createRequest = {
+  method: 'POST',
+  entity: 'requests',
+  schema,
+  allows: ({ records, actor, input }) =>
+    reaches(records, actor, input.onBehalfOf ?? actor.id),
+  apply: context => {
+    const state = { status: 'open', assigneeId: null, outcome: null };
+    return announced(filed(context, state), context, 'filed', 'new');
+  },
+};
+
+/** A lead who is told of an absence files and accepts it in one write. */
+export const markAbsent = {
+  method: 'POST',
+  entity: 'requests',
+  when: ({ onBehalfOf, outcome }) => Boolean(onBehalfOf && outcome),
+  schema: schema.extend({
+    type: z.literal('absence'),
+    outcome: z.literal('accepted'),
+  }),
+  allows: ({ records, actor, input }) =>
+    leads(records, actor, input.onBehalfOf),
+  apply: context => {
+    const state = { status: 'resolved', assigneeId: context.actor.id };
+    return announced(filed(context, state), context, 'markedAbsent', 'absent');
+  },
+};

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { leads, responsibleLeadIds } from '../people/roles.js';
+import {
+  date,
+  optionalText,
+  requiredText,
+  someOf,
+  uuid,
+} from '../records/fields.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
+import { ABSENCE_OUTCOMES, absenceProblems } from './absences.js';
+import {
+  REQUEST_STATUSES,
+  isUnresolved,
+  requestNotice,
+  withEntry,
+} from './requests.js';
+
+const COMMENT_LENGTH = 1000;
+const HISTORY_LIMIT = 200;
+
+const fields = {
+  comment: optionalText(COMMENT_LENGTH),
+  assigneeId: uuid.nullable(),
+  outcome: z.enum(ABSENCE_OUTCOMES).nullable(),
+};
+
+export const canProcess = (records, user, request) =>
+  Boolean(user?.active) && leads(records, user, request.authorId);
+
+/** Whether the request is this user's to move on: theirs, or nobody's yet. */
+export const requestAwaits = (records, actor, request) =>
+  isUnresolved(request) &&
+  canProcess(records, actor, request) &&
+  (assigneeOf(records, request) ?? actor).id === actor.id;
+
+// An assignee lapses when they leave, or the author changes team.
+const assigneeOf = (records, request) => {
+  const assignee = records.get('users', request.assigneeId);
+  return canProcess(records, assignee, request) ? assignee : undefined;
+};
+
+const processorsOnly = ({ records, actor, record }) =>
+  leads(records, actor, record.authorId);
+
+const isReplay = ({ record, key, actor }) =>
+  record.history.some(({ id, by }) => id === key && by === actor.id);
+
+const outcomeProblem = request =>
+  request.type === 'absence' && !isUnresolved(request)
+    ? !request.outcome && 'required'
+    : request.outcome && 'not_editable';
+
+/** Saves what the input changes as one history entry, and tells those concerned. */
+const process = context => {
+  const { records, record, actor } = context;
+  const { comment = null, ...wanted } = context.input;
+  const changes = Object.fromEntries(
+    Object.entries(wanted).filter(([name, value]) => record[name] !== value),
+  );
+  const hasChanges = Object.keys(changes).length > 0;
+  if (!hasChanges && !comment) return {};
+
+  const request = { ...record, ...changes };
+  const { assigneeId, outcome, status } = changes;
+  refuseFields({
+    assigneeId: assigneeId && !assigneeOf(records, request) && 'cannot_process',
+    outcome: outcomeProblem(request),
+    ...(request.type === 'absence'
+      ? absenceProblems(request)
+      : {
+          firstDay: request.firstDay && 'not_editable',
+          lastDay: request.lastDay && 'not_editable',
+        }),
+  });
+  if (status) request.assigneeId ??= actor.id;
+
+  const news = outcome ?? status ?? (hasChanges ? 'changed' : 'comment');
+  return {
+    save: { requests: [withEntry(request, context, { comment, ...changes })] },
+    notices: [
+      requestNotice(news, request, actor, [request.authorId]),
+      requestNotice('assigned', request, actor, assigneeId ? [assigneeId] : []),
+    ],
+  };
+};
+
+export const moveRequest = {
+  method: 'PATCH',
+  entity: 'requests',
+  when: body => 'status' in body,
+  schema: someOf(fields).extend({ status: z.enum(REQUEST_STATUSES) }),
+  judgedByState: true,
+  allows: processorsOnly,
+  apply: context => {
+    const { record, input } = context;
+    const steps =
+      REQUEST_STATUSES.indexOf(input.status) -
+      REQUEST_STATUSES.indexOf(record.status);
+    if (steps < 1) throw new Refusal('changed', { current: record });
+    refuseFields({ status: steps > 1 && 'skipped_step' });
+    return process(context);
+  },
+};
+
+const AMENDABLE = ['assigneeId', 'outcome', 'firstDay', 'lastDay'];
+
+/** Hands a request to another lead, or corrects an absence: people come back early. */
+export const amendRequest = {
+  method: 'PATCH',
+  entity: 'requests',
+  when: body => AMENDABLE.some(name => name in body),
+  schema: someOf({ ...fields, firstDay: date, lastDay: date }),
+  allows: processorsOnly,
+  apply: context => (isReplay(context) ? {} : process(context)),
+};
+
+export const commentOnRequest = {
+  method: 'PATCH',
+  entity: 'requests',
+  schema: z.object({ comment: requiredText(COMMENT_LENGTH) }),
+  judgedByState: true,
+  allows: () => true,
+  apply: context => {
+    if (isReplay(context)) return {};
+    const { records, record, input, actor } = context;
+    const assignee = assigneeOf(records, record);
+    const leadIds = assignee
+      ? [assignee.id]
+      : responsibleLeadIds(records, record.authorId);
+    refuseFields({
+      comment: record.history.length >= HISTORY_LIMIT && 'too_many',
+    });
+    return {
+      save: { requests: [withEntry(record, context, input)] },
+      notices: [
+        requestNotice('comment', record, actor, [record.authorId, ...leadIds]),
+      ],
+    };
+  },
+};

@@ -1,0 +1,49 @@
+export const REQUEST_TYPES = ['absence', 'equipment', 'incident', 'other'];
+
+/** In the order in which a request passes through them. */
+export const REQUEST_STATUSES = ['open', 'in_progress', 'resolved', 'closed'];
+
+export const SUBJECT_LENGTH = 120;
+export const DESCRIPTION_LENGTH = 2000;
+
+export const isUnresolved = ({ status }) =>
+  status === 'open' || status === 'in_progress';
+
+export const nextStatusOf = ({ status }) =>
+  REQUEST_STATUSES[REQUEST_STATUSES.indexOf(status) + 1];
+
+/** `authorId` is whose request it is, also when a lead (`createdBy`) filed it. */
+export const requests = {
+  name: 'requests',
+  audience: ({ authorId }) => [authorId],
+  settledOn: request => {
+    if (isUnresolved(request)) return null;
+    const changedOn = request.updatedAt.slice(0, 10);
+    return request.lastDay > changedOn ? request.lastDay : changedOn;
+  },
+  datedBy: 'createdAt',
+  filters: ['authorId'],
+};
+
+/** The request with this write at the end of its history. */
+export const withEntry = (request, { key, time, actor }, details) => ({
+  ...request,
+  history: [
+    ...request.history,
+    {
+      id: key,
+      at: time,
+      by: actor.id,
+      status: request.status,
+      comment: null,
+      ...details,
+    },
+  ],
+});
+
+export const requestNotice = (name, request, actor, to) => ({
+  to,
+  code: `request.${name}`,
+  params: { type: request.type, userId: actor.id },
+  target: ['requests', request.id],
+});
