@@ -4,6 +4,7 @@ import express from 'express';
 import { requireCaller } from '../auth/callers.js';
 import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
+import { reportPdfRoute } from '../documents/reportPdf.js';
 import { photoRoutes } from '../photos/routes.js';
 import { recordRoutes } from '../records/routes.js';
 import { listRoutes } from '../sync/listRoutes.js';
@@ -17,6 +18,7 @@ const PUBLIC_ROUTES = [signInRoutes];
 const SIGNED_IN_ROUTES = [
   syncRoute,
   photoRoutes,
+  reportPdfRoute,
   peopleRoutes,
   listRoutes,
   recordRoutes,

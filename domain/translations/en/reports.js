@@ -15,4 +15,12 @@ export default {
     noneHint:
       'Note what you find on site, with photos. It works without signal.',
   },
+  pdf: {
+    page: 'Page {{page}} of {{pages}}',
+    missingGlyphs:
+      '{{mark}} stands for a character that cannot be printed here. The app shows the full text.',
+    address: 'Address',
+    client: 'Client',
+    share: 'Share PDF',
+  },
 };

@@ -14,4 +14,12 @@ export default {
     none: 'Aún no hay informes',
     noneHint: 'Anote lo que encuentre, con fotos. Funciona sin cobertura.',
   },
+  pdf: {
+    page: 'Página {{page}} de {{pages}}',
+    missingGlyphs:
+      '{{mark}} sustituye a un carácter que no se puede imprimir aquí. La aplicación muestra el texto completo.',
+    address: 'Dirección',
+    client: 'Cliente',
+    share: 'Compartir PDF',
+  },
 };

@@ -15,4 +15,12 @@ export default {
     noneHint:
       'Notez ce que vous constatez sur place, avec des photos. Cela fonctionne sans réseau.',
   },
+  pdf: {
+    page: 'Page {{page}} sur {{pages}}',
+    missingGlyphs:
+      '{{mark}} remplace un caractère impossible à imprimer ici. L’application affiche le texte complet.',
+    address: 'Adresse',
+    client: 'Client',
+    share: 'Partager le PDF',
+  },
 };

@@ -14,4 +14,12 @@ export default {
     none: 'Ainda não há relatórios',
     noneHint: 'Registe o que encontrar no local, com fotos. Funciona sem rede.',
   },
+  pdf: {
+    page: 'Página {{page}} de {{pages}}',
+    missingGlyphs:
+      '{{mark}} substitui um carácter que não pode ser impresso aqui. A aplicação mostra o texto completo.',
+    address: 'Morada',
+    client: 'Cliente',
+    share: 'Partilhar PDF',
+  },
 };

@@ -1,0 +1,83 @@
+import { makeRoom } from './pdf.js';
+import { GAP, INK, START, WIDTH } from './pdfStyle.js';
+import { heightOfText, writeText } from './pdfText.js';
+
+const PADDING = 12;
+const FIGURE_HEIGHT = 66;
+
+export const inRowsOf = (length, items) =>
+  Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>
+    items.slice(row * length, (row + 1) * length),
+  );
+
+/** Shares the page's width between `count` columns. Gives the place of one. */
+export const columnOf = (index, count) => {
+  const width = (WIDTH - GAP * (count - 1)) / count;
+  return { x: START + index * (width + GAP), width };
+};
+
+export const drawPanel = ({ doc }, { x = START, y, width = WIDTH, height }) =>
+  doc.roundedRect(x, y, width, height, 6).fill(INK.panel);
+
+/** `kind` says what the document is, in small capitals above its title. */
+export const drawTitle = (pdf, { kind, title, subtitle }) => {
+  writeText(pdf, kind.toUpperCase(), { variant: 'caption', tone: 'brand' });
+  pdf.doc.y += 2;
+  writeText(pdf, title, { variant: 'title' });
+  if (subtitle) writeText(pdf, subtitle, { tone: 'muted' });
+  pdf.doc.y += GAP;
+};
+
+/** A heading, which moves to the next page unless `keepWith` points fit under it. */
+export const drawSection = (pdf, title, keepWith = 60) => {
+  pdf.doc.y += GAP;
+  makeRoom(pdf, 24 + keepWith);
+  writeText(pdf, title, { variant: 'section' });
+  pdf.doc.y += 4;
+};
+
+export const drawParagraph = (pdf, text, options) => {
+  writeText(pdf, text, options);
+  pdf.doc.y += GAP;
+};
+
+/** `[label, value]` pairs, two to a row on a grey panel. Empty values are left out. */
+export const drawFacts = (pdf, facts) => {
+  const width = WIDTH / 2 - 2 * PADDING;
+  const value = { variant: 'label', width };
+  const rows = inRowsOf(
+    2,
+    facts.filter(([, text]) => text),
+  );
+  const heights = rows.map(
+    row =>
+      20 + Math.max(...row.map(([, text]) => heightOfText(pdf, text, value))),
+  );
+  const height = heights.reduce((sum, each) => sum + each, PADDING + 2);
+  const top = makeRoom(pdf, height);
+  drawPanel(pdf, { y: top, height });
+
+  let y = top + PADDING;
+  rows.forEach((row, index) => {
+    row.forEach(([label, text], column) => {
+      const x = START + PADDING + (column * WIDTH) / 2;
+      writeText(pdf, label, { variant: 'small', x, y, width, lines: 1 });
+      writeText(pdf, text, { ...value, x, y: y + 12 });
+    });
+    y += heights[index];
+  });
+  pdf.doc.y = top + height + GAP;
+};
+
+/** A row of up to five `{ label, value, tone }` tiles. */
+export const drawFigures = (pdf, figures) => {
+  const y = makeRoom(pdf, FIGURE_HEIGHT);
+  figures.forEach(({ label, value, tone }, index) => {
+    const { x, width } = columnOf(index, figures.length);
+    const inside = { x: x + GAP, width: width - 2 * GAP };
+    drawPanel(pdf, { x, y, width, height: FIGURE_HEIGHT });
+    writeText(pdf, value, { ...inside, variant: 'figure', tone, y: y + GAP });
+    writeText(pdf, label, { ...inside, variant: 'small', y: y + 36, lines: 2 });
+  });
+  pdf.doc.y = y + FIGURE_HEIGHT + GAP;
+};

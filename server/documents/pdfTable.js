@@ -1,0 +1,61 @@
+import { drawRule, makeRoom } from './pdf.js';
+import { drawPanel } from './pdfBlocks.js';
+import { GAP, START, WIDTH } from './pdfStyle.js';
+import { heightOfText, writeText } from './pdfText.js';
+
+const PADDING = 6;
+const HEAD_HEIGHT = 22;
+
+const placed = columns => {
+  const unit = WIDTH / columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
+  let next = START;
+  return columns.map(({ flex = 1, ...column }) => {
+    const x = next + PADDING;
+    next += flex * unit;
+    return { ...column, x, width: flex * unit - 2 * PADDING };
+  });
+};
+
+const drawHead = (pdf, columns) => {
+  const { y } = pdf.doc;
+  drawPanel(pdf, { y, height: HEAD_HEIGHT });
+  for (const { title, ...column } of columns) {
+    const line = { variant: 'caption', y: y + PADDING, lines: 1 };
+    writeText(pdf, title, { ...column, ...line });
+  }
+  pdf.doc.y = y + HEAD_HEIGHT;
+};
+
+// Line breaks could make a row taller than a page.
+const cellOf = (content, column) => {
+  const cell = content?.text === undefined ? { text: content } : content;
+  const text = String(cell.text ?? '').replace(/\s*[\r\n]\s*/g, ' ');
+  return { ...column, ...cell, text };
+};
+
+/**
+ * `columns` are `{ title, flex, align, variant }`, and each row lists its cells: a
+ * value, or `{ text, tone, variant }`. The head is repeated on every page.
+ */
+export const drawTable = (pdf, { columns, rows }) => {
+  const { doc } = pdf;
+  const places = placed(columns);
+  let headedPage;
+
+  for (const row of rows) {
+    const cells = row.map((content, index) => cellOf(content, places[index]));
+    const heights = cells.map(cell => heightOfText(pdf, cell.text, cell));
+    const height = Math.max(...heights) + 1.5 * PADDING;
+    makeRoom(pdf, height + (headedPage ? 0 : HEAD_HEIGHT));
+    if (doc.page !== headedPage) drawHead(pdf, places);
+    headedPage = doc.page;
+
+    const { y } = doc;
+    for (const cell of cells) {
+      writeText(pdf, cell.text, { ...cell, y: y + PADDING });
+    }
+    drawRule(pdf, y + height);
+    doc.y = y + height;
+  }
+  doc.y += GAP;
+};

@@ -1,0 +1,63 @@
+import { create as openFont } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { INK, START, TYPE, WIDTH } from './pdfStyle.js';
+
+const { resolve } = createRequire(import.meta.url);
+
+const fontFile = name =>
+  readFileSync(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+
+export const FONT_FILES = {
+  regular: fontFile('DejaVuSans'),
+  bold: fontFile('DejaVuSans-Bold'),
+};
+
+const FONTS = {
+  regular: openFont(FONT_FILES.regular),
+  bold: openFont(FONT_FILES.bold),
+};
+
+export const MISSING_MARK = '\uFFFD';
+
+const LINE_GAP = 2.5;
+
+// A character that the font lacks would otherwise vanish without a sign.
+const printable = (text, font) =>
+  String(text ?? '')
+    .normalize()
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/\t/g, ' ')
+    .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+    .replace(/[^\n -~]/gu, character =>
+      FONTS[font].hasGlyphForCodePoint(character.codePointAt(0))
+        ? character
+        : MISSING_MARK,
+    );
+
+const prepare = ({ doc }, text, { variant = 'body', width = WIDTH, size }) => {
+  const type = TYPE[variant];
+  doc.font(type.font).fontSize(size ?? type.size);
+  return [printable(text, type.font), { width, lineGap: LINE_GAP }];
+};
+
+export const heightOfText = (pdf, text, options = {}) =>
+  pdf.doc.heightOfString(...prepare(pdf, text, options));
+
+/**
+ * All text goes through here. It flows on from the last block, over pages, unless
+ * given `x` and `y`. `variant` names a TYPE, and `lines` cuts it short with "…".
+ */
+export const writeText = (pdf, text, options = {}) => {
+  const { doc } = pdf;
+  const { x = START, y = doc.y, variant = 'body', align, lines } = options;
+  const [shown, layout] = prepare(pdf, text, options);
+  const limit = lines && {
+    height: lines * (doc.currentLineHeight(true) + LINE_GAP),
+    ellipsis: true,
+  };
+  pdf.hasMissingGlyphs ||= shown.includes(MISSING_MARK);
+  doc
+    .fillColor(INK[options.tone ?? TYPE[variant].tone ?? 'text'])
+    .text(shown, x, y, { ...layout, align, ...limit });
+};
