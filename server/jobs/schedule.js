@@ -5,15 +5,15 @@ import { housekeeping } from './housekeeping.js';
 const JOBS = [housekeeping];
 
 /** Runs the timed jobs. However many servers call this, one takes each run. */
-export const startJobs = context =>
+export const startJobs = (context, jobs = JOBS) =>
   run({
     pgPool: context.pool,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => {
       if (level === 'error') context.log.error(message);
     }),
-    crontab: JOBS.map(({ name, cron }) => `${cron} ${name} ?max=3`).join('\n'),
+    crontab: jobs.map(({ name, cron }) => `${cron} ${name} ?max=3`).join('\n'),
     taskList: Object.fromEntries(
-      JOBS.map(job => [job.name, () => job.run(context)]),
+      jobs.map(job => [job.name, () => job.run(context)]),
     ),
   });

@@ -31,6 +31,9 @@ export const createDevice = async (
   const device = {
     disk: createDisk(),
     network: online,
+    clockErrorMs,
+    /** Called before each use of the disk. */
+    onStep: () => {},
     /** "METHOD /path" of every request so far, waiting pulls left out. */
     requests: [],
     errors: [],
@@ -101,12 +104,15 @@ export const createDevice = async (
   const launch = () => {
     const thisLife = (life = { isOver: false });
     device.engine = createEngine({
-      ...memoryServices(device.disk, () => thisLife.isOver && never),
+      ...memoryServices(device.disk, () => {
+        if (!thisLife.isOver) device.onStep();
+        return thisLife.isOver && never;
+      }),
       serverUrl: server.url,
       newId: randomUUID,
       http: axios.create({ adapter, proxy: false }),
       clock: {
-        now: () => Date.parse(server.clock.now()) + clockErrorMs,
+        now: () => Date.parse(server.clock.now()) + device.clockErrorMs,
         sleep,
       },
       connectivity: { subscribe: () => () => {} },

@@ -1,0 +1,130 @@
+import { createReport } from '@tidyround/domain/reports/reports';
+import { randomUUID } from 'node:crypto';
+import { utimes } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, onTestFinished } from 'vitest';
+import { onCluster } from '../../dev/database.js';
+import { createServer } from '../../server/createServer.js';
+import { createPool } from '../../server/db/pool.js';
+import { housekeeping } from '../../server/jobs/housekeeping.js';
+import { createFolderStore } from '../../server/photos/folderStore.js';
+import { offline } from '../support/device.js';
+import { test } from '../support/fixtures.js';
+import { jpeg } from '../support/pictures.js';
+import { admin } from '../support/processes.js';
+
+const DAY_MINUTES = 24 * 60;
+
+const titlesOf = reports => reports.map(({ title }) => title);
+
+const reportWithPhoto = async (agent, title) => {
+  const id = randomUUID();
+  const { id: ownerId } = await agent.create('reports', {
+    title,
+    photoIds: [id],
+  });
+  return (
+    await agent.upload(
+      '/photos',
+      { id, ownerType: 'report', ownerId },
+      await jpeg(),
+    )
+  ).body;
+};
+
+test('after a restore, a device that was ahead resets and keeps its queue', async ({
+  server,
+  company: { agent },
+  deviceOf,
+}) => {
+  const photo = await reportWithPhoto(agent, 'Before the backup');
+  const phone = await deviceOf(agent);
+  const folder = path.join(server.photoDir, 'backup');
+  expect(await admin(server, 'backup', folder)).toMatchObject({
+    code: 0,
+    stderr: '',
+  });
+
+  await agent.create('reports', { title: 'After the backup' });
+  await phone.sync();
+  await phone.connect(offline);
+  await phone.submit(createReport, { title: 'Still queued' });
+  expect(phone.records().all('reports')).toHaveLength(3);
+
+  const connection = {
+    ...server.connection,
+    database: `${server.connection.database}_restored`,
+  };
+  const photoDir = path.join(server.photoDir, 'restored');
+  await onCluster(`create database ${connection.database}`);
+  expect((await admin(server, 'restore', folder)).stderr).toMatch(/not empty/);
+  expect(
+    await admin({ connection, photoDir }, 'restore', folder),
+  ).toMatchObject({ code: 0, stderr: '' });
+
+  const pool = createPool(connection);
+  const photoStore = createFolderStore(photoDir);
+  const restored = await createServer({
+    pool,
+    photoStore,
+    clock: server.clock,
+  });
+  onTestFinished(() => restored.close(0).then(() => pool.end()));
+  const url = await restored.listen(0, '127.0.0.1');
+  await phone.connect((sent, deliver) => {
+    sent.baseURL = url;
+    return deliver();
+  });
+
+  expect(titlesOf(phone.records().all('reports'))).toEqual([
+    'Before the backup',
+    'Still queued',
+  ]);
+  expect(phone.outbox().waiting).toEqual([]);
+  expect(await photoStore.get(photo.objectKey)).toEqual(
+    await server.photoStore.get(photo.objectKey),
+  );
+});
+
+test('housekeeping deletes only the old files that no record holds', async ({
+  server,
+  company: { agent, orgId },
+}) => {
+  const kept = await reportWithPhoto(agent, 'Kept');
+  const dropped = await reportWithPhoto(agent, 'Dropped');
+  await agent.edit('reports', dropped.ownerId, { photoIds: [] });
+  const keys = async () =>
+    (await server.photoStore.list(orgId)).map(({ key }) => key);
+  const now = new Date(server.clock.now());
+  for (const key of await keys())
+    await utimes(path.join(server.photoDir, key), now, now);
+
+  await housekeeping.run(server.context);
+  expect(await keys()).toHaveLength(4);
+
+  server.clock.advance(2 * DAY_MINUTES);
+  await housekeeping.run(server.context);
+  expect(await keys()).toEqual([
+    kept.objectKey,
+    kept.objectKey.replace('.jpg', '.thumb.jpg'),
+  ]);
+});
+
+test('a cursor from before the forgotten removals resets', async ({
+  server,
+  company: { agent },
+}) => {
+  const { id } = await agent.create('reports', {
+    title: 'Leak',
+    photoIds: [randomUUID()],
+  });
+  const before = await agent.read('/sync');
+  await agent.edit('reports', id, { photoIds: [] });
+  server.clock.advance(50 * DAY_MINUTES);
+  const after = await agent.read('/sync');
+  server.clock.advance(50 * DAY_MINUTES);
+  await housekeeping.run(server.context);
+
+  expect((await agent.read(`/sync?cursor=${before.cursor}`)).reset).toBe(true);
+  expect((await agent.read(`/sync?cursor=${after.cursor}`)).reset).toBe(false);
+});
