@@ -1,3 +1,15 @@
-export const entities = [];
+import { askAnotherTime, confirmAppointment } from './answers.js';
+import { appointments } from './appointments.js';
+import { addFollowUp, closeAppointment } from './followUp.js';
+import { createAppointment, editAppointment } from './scheduling.js';
 
-export const commands = [];
+export const entities = [appointments];
+
+export const commands = [
+  createAppointment,
+  editAppointment,
+  confirmAppointment,
+  askAnotherTime,
+  addFollowUp,
+  closeAppointment,
+];

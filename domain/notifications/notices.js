@@ -16,10 +16,12 @@ const summaryOf = group => ({
  * Turns the notices of one request into notifications, still without ids.
  * A notice is `{ to, code, params, target: [entity, id], bulk? }`, and its code
  * starts with its category. A person's `bulk` notices of one category become one.
+ * One with a `holds(records)` test is dropped when a later write made it untrue.
  */
 export const notificationsFor = (notices, { records, actor }) => {
   const groups = new Map();
-  notices.forEach(({ to, ...notice }, index) => {
+  notices.forEach(({ to, holds, ...notice }, index) => {
+    if (holds && !holds(records)) return;
     const category = categoryOf(notice.code);
     for (const userId of new Set(to)) {
       if (userId === actor.id || !wants(records, userId, category)) continue;

@@ -1,3 +1,17 @@
-export const entities = [];
+import { checks, createCheck, editCheck } from './checks.js';
+import {
+  createTemplate,
+  deleteTemplate,
+  editTemplate,
+  templates,
+} from './templates.js';
 
-export const commands = [];
+export const entities = [templates, checks];
+
+export const commands = [
+  createTemplate,
+  editTemplate,
+  deleteTemplate,
+  createCheck,
+  editCheck,
+];

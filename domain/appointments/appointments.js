@@ -1,0 +1,55 @@
+import { leads, responsibleLeadIds } from '../people/roles.js';
+import { Refusal } from '../records/refusal.js';
+import { addMinutes } from '../time/dates.js';
+
+export const hasOpenFollowUp = ({ followUpDue, followUpDone }) =>
+  followUpDue !== null && !followUpDone;
+
+export const appointments = {
+  name: 'appointments',
+  audience: ({ agentId }) => [agentId],
+  settledOn: appointment =>
+    appointment.status === 'scheduled' || hasOpenFollowUp(appointment)
+      ? null
+      : [appointment.at, appointment.updatedAt].sort()[1].slice(0, 10),
+  datedBy: 'at',
+  filters: ['agentId'],
+};
+
+export const endOf = ({ at, durationMin }) => addMinutes(at, durationMin);
+
+/** Its status, with 'scheduled' told apart by the agent's answer. */
+export const stateOf = ({ status, confirmed, timeRequest }) => {
+  if (status !== 'scheduled') return status;
+  if (timeRequest) return 'to_move';
+  return confirmed ? 'confirmed' : 'to_confirm';
+};
+
+export const refuseUnlessScheduled = appointment => {
+  if (appointment.status === 'scheduled') return;
+  throw new Refusal('changed', {
+    reason: 'appointment_closed',
+    current: appointment,
+  });
+};
+
+const noticeTo = (to, name, { id, agentId, at }) => ({
+  to,
+  code: `appointment.${name}`,
+  params: { userId: agentId, at },
+  target: ['appointments', id],
+});
+
+export const tellAgent = (name, appointment) =>
+  noticeTo([appointment.agentId], name, appointment);
+
+/** Once the organiser no longer leads the agent, whoever does is told instead. */
+export const tellOrganiser = (name, appointment, records) => {
+  const { organiserId, agentId } = appointment;
+  const organiser = records.get('users', organiserId);
+  const to =
+    organiser?.active && leads(records, organiser, agentId)
+      ? [organiserId]
+      : responsibleLeadIds(records, agentId);
+  return noticeTo(to, name, appointment);
+};

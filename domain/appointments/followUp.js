@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { leadsItsAgent } from '../people/ledAgent.js';
+import { date, optionalText, requiredText, someOf } from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
+import {
+  hasOpenFollowUp,
+  refuseUnlessScheduled,
+  tellAgent,
+  tellOrganiser,
+} from './appointments.js';
+
+const TEXT_LENGTH = 2000;
+
+const followUp = requiredText(TEXT_LENGTH);
+
+export const resultFields = {
+  outcome: optionalText(TEXT_LENGTH),
+  followUpDue: date.nullable(),
+  followUpDone: z.boolean(),
+};
+
+export const isFollowUpDue = (appointment, today) =>
+  hasOpenFollowUp(appointment) && appointment.followUpDue <= today;
+
+// Notes written offline arrive late, and take their place by their own time.
+const withNote = ({ followUpNotes }, note) => {
+  const notes = [...followUpNotes.filter(({ id }) => id !== note.id), note];
+  notes.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  return { followUpNotes: notes, followUp: notes.at(-1).text };
+};
+
+/** The record with a lead's input: a note is appended, and a new due date is open again. */
+export const withResults = ({ record, input, actor, key, time }) => {
+  const { followUp: text, followUpDue = record.followUpDue } = input;
+  const isDueAgain =
+    followUpDue !== record.followUpDue || Boolean(text && input.followUpDue);
+  const appointment = {
+    ...record,
+    ...(isDueAgain && { followUpDone: false }),
+    ...input,
+    ...(text && withNote(record, { id: key, at: time, by: actor.id, text })),
+  };
+  refuseFields({
+    outcome:
+      appointment.status === 'done' &&
+      !appointment.outcome &&
+      ('status' in input || 'outcome' in input) &&
+      'required',
+  });
+  return appointment;
+};
+
+export const closeAppointment = {
+  method: 'PATCH',
+  entity: 'appointments',
+  when: body => 'status' in body,
+  schema: someOf({
+    ...resultFields,
+    followUp,
+    cancelReason: optionalText(500),
+  }).extend({ status: z.enum(['scheduled', 'done', 'cancelled']) }),
+  judgedByState: true,
+  allows: leadsItsAgent,
+  apply: context => {
+    refuseUnlessScheduled(context.record);
+    const appointment = withResults(context);
+    const isCancelled = appointment.status === 'cancelled';
+    return {
+      save: { appointments: [appointment] },
+      notices: isCancelled ? [tellAgent('cancelled', appointment)] : [],
+    };
+  },
+};
+
+export const addFollowUp = {
+  method: 'PATCH',
+  entity: 'appointments',
+  when: body => 'followUp' in body && !('status' in body),
+  schema: someOf(resultFields).extend({ followUp }),
+  judgedByState: true,
+  allows: leadsItsAgent,
+  apply: context => ({ save: { appointments: [withResults(context)] } }),
+};
+
+/** The outcome of telling the organiser that a follow-up is due, once per due date. */
+export const remindOfFollowUp = (appointment, records) => ({
+  save: {
+    appointments: [{ ...appointment, remindedFor: appointment.followUpDue }],
+  },
+  notices: [tellOrganiser('followUpDue', appointment, records)],
+});

@@ -1,0 +1,99 @@
+import { z } from 'zod';
+import { leadsItsAgent, refuseUnlessLed } from '../people/ledAgent.js';
+import { leadsOnly } from '../people/roles.js';
+import { checks } from '../quality/checks.js';
+import {
+  instant,
+  optionalText,
+  someOf,
+  uuid,
+  withDefaults,
+} from '../records/fields.js';
+import { linkProblem } from '../records/links.js';
+import { refuseFields } from '../records/refusal.js';
+import {
+  appointments,
+  refuseUnlessScheduled,
+  tellAgent,
+} from './appointments.js';
+import { resultFields, withResults } from './followUp.js';
+
+export const APPOINTMENT_TYPES = ['interview', 'training', 'review'];
+export const DEFAULT_MINUTES = 30;
+export const NOTES_LENGTH = 1000;
+
+const fields = {
+  at: instant,
+  durationMin: z.int().min(5).max(720),
+  type: z.enum(APPOINTMENT_TYPES),
+  place: optionalText(300),
+  notes: optionalText(NOTES_LENGTH),
+};
+
+const links = { checkId: uuid.nullable(), previousId: uuid.nullable() };
+
+const UNANSWERED = { confirmed: false, timeRequest: null };
+
+export const createAppointment = {
+  method: 'POST',
+  entity: 'appointments',
+  schema: withDefaults(
+    { id: uuid, agentId: uuid, ...fields, ...links },
+    {
+      durationMin: DEFAULT_MINUTES,
+      place: null,
+      notes: null,
+      checkId: null,
+      previousId: null,
+    },
+  ),
+  allows: leadsOnly,
+  apply: context => {
+    const { actor, input } = context;
+    const problems = {
+      checkId: linkProblem(checks, input.checkId, context),
+      previousId: linkProblem(appointments, input.previousId, context),
+    };
+    refuseUnlessLed(context, input.agentId);
+    refuseFields(problems);
+
+    const appointment = {
+      ...input,
+      ...UNANSWERED,
+      organiserId: actor.id,
+      status: 'scheduled',
+      outcome: null,
+      cancelReason: null,
+      followUp: null,
+      followUpNotes: [],
+      followUpDue: null,
+      followUpDone: false,
+      remindedFor: null,
+    };
+    return {
+      save: { appointments: [appointment] },
+      notices: [tellAgent('new', appointment)],
+    };
+  },
+};
+
+export const editAppointment = {
+  method: 'PATCH',
+  entity: 'appointments',
+  schema: someOf({ ...fields, ...resultFields }),
+  allows: leadsItsAgent,
+  apply: context => {
+    const { record } = context;
+    const edited = withResults(context);
+    const isMoved = ['at', 'durationMin', 'place'].some(
+      name => edited[name] !== record[name],
+    );
+    if (!isMoved) return { save: { appointments: [edited] } };
+
+    refuseUnlessScheduled(record);
+    return {
+      save: { appointments: [{ ...edited, ...UNANSWERED }] },
+      notices: [tellAgent('moved', edited)],
+    };
+  },
+};

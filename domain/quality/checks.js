@@ -1,0 +1,126 @@
+import { z } from 'zod';
+import { leadsItsAgent, refuseUnlessLed } from '../people/ledAgent.js';
+import { isManager, leadsOnly } from '../people/roles.js';
+import { photoIds } from '../photos/attachments.js';
+import {
+  date,
+  optionalText,
+  someOf,
+  text,
+  uuid,
+  withDefaults,
+} from '../records/fields.js';
+import { linkProblem } from '../records/links.js';
+import { refuseFields } from '../records/refusal.js';
+import { placeProblems } from '../sites/sectors.js';
+import { changesBetween, sinceLastHandover } from './history.js';
+import { TOP_RATING, scoreOf } from './score.js';
+import { ITEM_LIMIT, itemLabel } from './templates.js';
+
+export const COMMENT_LENGTH = 1000;
+
+export const checks = {
+  name: 'quality-checks',
+  audience: ({ agentId }) => [agentId],
+  settledOn: check => [check.date, check.updatedAt.slice(0, 10)].sort()[1],
+  datedBy: 'date',
+  sets: ['photoIds'],
+  filters: ['siteId', 'sectorId', 'agentId'],
+  // What was written while it was about a colleague is not for this agent.
+  present: (check, { actor }) =>
+    actor.id === check.agentId && !isManager(actor)
+      ? { ...check, history: sinceLastHandover(check.history) }
+      : check,
+};
+
+const item = withDefaults(
+  {
+    label: itemLabel,
+    rating: z.int().min(0).max(TOP_RATING),
+    note: optionalText(500),
+  },
+  { note: null },
+);
+
+const fields = {
+  siteId: uuid,
+  sectorId: uuid,
+  agentId: uuid,
+  date,
+  items: z.array(item).min(1).max(ITEM_LIMIT),
+  comment: text(COMMENT_LENGTH),
+  photoIds,
+};
+
+const noticeOf = (code, { id, agentId, siteId, score, date: day }) => ({
+  to: [agentId],
+  code,
+  params: { siteId, score, date: day },
+  target: [checks.name, id],
+  holds: records => records.get(checks.name, id).agentId === agentId,
+});
+
+export const createCheck = {
+  method: 'POST',
+  entity: checks.name,
+  schema: withDefaults(
+    { id: uuid, ...fields, recheckOf: uuid.nullable() },
+    { comment: '', photoIds: [], recheckOf: null },
+  ),
+  allows: leadsOnly,
+  apply: context => {
+    const { records, actor, input } = context;
+    const problems = {
+      ...placeProblems(records, input),
+      recheckOf: linkProblem(checks, input.recheckOf, context),
+    };
+    refuseUnlessLed(context, input.agentId);
+    refuseFields(problems);
+
+    const check = {
+      ...input,
+      score: scoreOf(input.items),
+      inspectorId: actor.id,
+      history: [],
+    };
+    return {
+      save: { [checks.name]: [check] },
+      notices: [noticeOf('quality.new', check)],
+    };
+  },
+};
+
+const handOver = (records, before, check) => ({
+  notices: [noticeOf('quality.new', check)],
+  remove: {
+    notifications: records
+      .where('notifications', { targetId: before.id, userId: before.agentId })
+      .map(({ id }) => id),
+  },
+});
+
+export const editCheck = {
+  method: 'PATCH',
+  entity: checks.name,
+  schema: someOf(fields),
+  allows: leadsItsAgent,
+  apply: context => {
+    const { records, record, input, actor, key, time } = context;
+    const check = { ...record, ...input };
+    check.score = scoreOf(check.items);
+    const problems = placeProblems(records, check);
+    refuseUnlessLed(context, check.agentId);
+    refuseFields(problems);
+
+    const changes = changesBetween(record, check);
+    const isReplay = record.history.some(({ id }) => id === key);
+    if (isReplay || Object.keys(changes).length === 0) return {};
+    const entry = { id: key, at: time, by: actor.id, changes };
+    check.history = [...record.history, entry];
+
+    const save = { [checks.name]: [check] };
+    if (changes.agentId) return { save, ...handOver(records, record, check) };
+    const notices = changes.score ? [noticeOf('quality.changed', check)] : [];
+    return { save, notices };
+  },
+};
