@@ -10,20 +10,29 @@ import {
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
-import { addDays, datesBetween, weekdayOf } from '../time/dates.js';
+import { addDays, weekdayOf } from '../time/dates.js';
+import { crewNotice } from './crewNotices.js';
+import { firstVisitDate } from './visits.js';
+
+/** Null while it goes on. A cancelled series shows for a week, not for ever. */
+export const lastDayShown = assignment => {
+  if (!assignment.weeklyRepeat) return assignment.date;
+  return assignment.cancelled
+    ? addDays(assignment.date, 6)
+    : assignment.repeatUntil;
+};
 
 export const assignments = {
   name: 'assignments',
   audience: ({ agentIds, createdBy }) => audienceOf(agentIds, createdBy),
-  settledOn: assignment =>
-    assignment.weeklyRepeat ? assignment.repeatUntil : assignment.date,
+  settledOn: lastDayShown,
   datedBy: 'date',
   lastsUntilSettled: true,
   sets: ['agentIds'],
   filters: ['seriesId'],
 };
 
-const fields = {
+export const assignmentFields = {
   siteId: uuid,
   sectorId: uuid,
   agentIds: setOf(uuid, { min: 1, max: 50 }),
@@ -37,21 +46,69 @@ const fields = {
   repeatUntil: date.nullable(),
 };
 
-const endProblem = ({ start, end, endsNextDay }) =>
+export const endProblem = ({ start, end, endsNextDay }) =>
   endsNextDay
     ? end >= start && 'shift_too_long'
     : end <= start && 'end_not_after_start';
 
-const firstVisitDate = (from, weekdays) =>
-  datesBetween(from, addDays(from, 6)).find(day =>
-    weekdays.includes(weekdayOf(day)),
-  );
+/** Refuses a plan that cannot be worked, or a crew change beyond the actor's team. */
+export const refuseBadPlan = ({ records, actor }, plan, crewBefore = []) => {
+  const { agentIds, weeklyRepeat, weekdays, repeatUntil } = plan;
+  const added = agentIds.filter(id => !crewBefore.includes(id));
+  const removed = crewBefore.filter(id => !agentIds.includes(id));
+  const newcomers = added.map(id => records.get('users', id));
+  refuseFields({
+    ...placeProblems(records, plan),
+    agentIds: newcomers.some(user => !user) && 'unknown',
+    end: endProblem(plan),
+    weekdays: weeklyRepeat && weekdays?.length === 0 && 'required',
+    repeatUntil: repeatUntil && repeatUntil < plan.date && 'before_first_day',
+  });
+  if (![...added, ...removed].every(id => reaches(records, actor, id))) {
+    throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
+  }
+};
+
+export const singleDay = day => ({
+  date: day,
+  weeklyRepeat: false,
+  weekdays: [weekdayOf(day)],
+  everyWeeks: 1,
+  rhythmFrom: day,
+  repeatUntil: null,
+});
+
+/** The fields that say on which days a plan has visits, with their defaults. */
+export const scheduleFor = plan => {
+  if (!plan.weeklyRepeat) return singleDay(plan.date);
+  const weekdays = plan.weekdays ?? [weekdayOf(plan.date)];
+  return {
+    date: plan.date,
+    weeklyRepeat: true,
+    weekdays,
+    everyWeeks: plan.everyWeeks,
+    rhythmFrom: firstVisitDate(plan.date, weekdays),
+    repeatUntil: plan.repeatUntil,
+  };
+};
+
+export const newSeries = plan => ({
+  ...plan,
+  ...scheduleFor(plan),
+  seriesId: plan.id,
+  skippedDates: [],
+  originalDate: null,
+  cancelled: false,
+  cancelReason: null,
+  formerAgentIds: [],
+  formerSchedules: [],
+});
 
 export const createAssignment = {
   method: 'POST',
   entity: 'assignments',
   schema: withDefaults(
-    { id: uuid, ...fields },
+    { id: uuid, ...assignmentFields },
     {
       endsNextDay: false,
       weeklyRepeat: false,
@@ -61,48 +118,14 @@ export const createAssignment = {
     },
   ),
   allows: leadsOnly,
-  apply: ({ records, actor, input }) => {
-    const { id, agentIds, siteId, weeklyRepeat, repeatUntil } = input;
-    const weekdays = (weeklyRepeat && input.weekdays) || [
-      weekdayOf(input.date),
-    ];
-    const crew = agentIds.map(agentId => records.get('users', agentId));
-    refuseFields({
-      ...placeProblems(records, input),
-      agentIds: crew.includes(undefined) && 'unknown',
-      end: endProblem(input),
-      weekdays: weekdays.length === 0 && 'required',
-      repeatUntil:
-        repeatUntil && repeatUntil < input.date && 'before_first_day',
-    });
-    if (!agentIds.every(agentId => reaches(records, actor, agentId))) {
-      throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
-    }
-
-    const assignment = {
-      ...input,
-      weekdays,
-      seriesId: id,
-      rhythmFrom: firstVisitDate(input.date, weekdays),
-      skippedDates: [],
-      originalDate: null,
-      cancelled: false,
-      cancelReason: null,
-      formerAgentIds: [],
-      createdBy: actor.id,
+  apply: context => {
+    const { actor, input } = context;
+    const assignment = newSeries({ ...input, createdBy: actor.id });
+    refuseBadPlan(context, assignment);
+    const { agentIds, rhythmFrom } = assignment;
+    return {
+      save: { assignments: [assignment] },
+      notices: [crewNotice(agentIds, 'assignment.new', assignment, rhythmFrom)],
     };
-    const notice = {
-      to: agentIds,
-      code: 'assignment.new',
-      params: {
-        siteId,
-        date: assignment.rhythmFrom,
-        start: input.start,
-        end: input.end,
-      },
-      target: ['assignments', id],
-      bulk: true,
-    };
-    return { save: { assignments: [assignment] }, notices: [notice] };
   },
 };

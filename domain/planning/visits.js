@@ -7,18 +7,26 @@ const dayOf = date => ({
   week: weekNumber(date),
 });
 
-const occursOn = (assignment, { date, weekday, week }) => {
-  if (!assignment.weeklyRepeat) return assignment.date === date;
-  const { repeatUntil, everyWeeks } = assignment;
+const isScheduled = (schedule, { date, weekday, week }) => {
+  const { repeatUntil, everyWeeks } = schedule;
+  if (repeatUntil !== null && date > repeatUntil) return false;
+  if (!schedule.weeklyRepeat) return schedule.date === date;
   return (
-    date >= assignment.date &&
-    (repeatUntil === null || date <= repeatUntil) &&
-    assignment.weekdays.includes(weekday) &&
-    !assignment.skippedDates.includes(date) &&
+    date >= schedule.date &&
+    schedule.weekdays.includes(weekday) &&
     (everyWeeks === 1 ||
-      (week - weekNumber(assignment.rhythmFrom)) % everyWeeks === 0)
+      (week - weekNumber(schedule.rhythmFrom)) % everyWeeks === 0)
   );
 };
+
+const occursOn = (assignment, day) =>
+  isScheduled(assignment, day) && !assignment.skippedDates.includes(day.date);
+
+const visitOf = (assignment, date) => ({
+  id: `${assignment.seriesId}_${assignment.originalDate ?? date}`,
+  date,
+  assignment,
+});
 
 /**
  * The dated occurrences of assignments, as `{ id, date, assignment }`. A visit
@@ -28,31 +36,52 @@ export const expandVisits = (assignments, from, to) => {
   const visits = [];
   for (const day of datesBetween(from, to).map(dayOf)) {
     for (const assignment of assignments) {
-      if (!occursOn(assignment, day)) continue;
-      const id = `${assignment.seriesId}_${assignment.originalDate ?? day.date}`;
-      visits.push({ id, date: day.date, assignment });
+      if (occursOn(assignment, day)) visits.push(visitOf(assignment, day.date));
     }
   }
   return visits;
 };
 
-/** The visit of a series on a date, from the id of any part of that series. */
+export const firstVisitDate = (from, weekdays) =>
+  datesBetween(from, addDays(from, 6)).find(day =>
+    weekdays.includes(weekdayOf(day)),
+  );
+
+const wasScheduled = (assignment, day) =>
+  [assignment, ...assignment.formerSchedules].some(schedule =>
+    isScheduled(schedule, day),
+  );
+
+/**
+ * The visit of a series on a date, from the id of any part of that series.
+ * The date may be one that the visit has since left. A visit that an edit took
+ * off the plan comes back as cancelled: a phone may have started it offline.
+ */
 export const findVisit = (records, assignmentId, date) => {
-  const seriesId =
-    records.get('assignments', assignmentId)?.seriesId ?? assignmentId;
+  const named = records.get('assignments', assignmentId);
+  const seriesId = named?.seriesId ?? assignmentId;
+  const day = dayOf(date);
   const parts = records.where('assignments', { seriesId });
-  const moved = parts.find(({ originalDate }) => originalDate === date);
-  const [visit] = moved
-    ? expandVisits([moved], moved.date, moved.date)
-    : expandVisits(parts, date, date);
-  return visit;
+  const once = [named, ...parts].filter(
+    part => part && wasScheduled(part, day),
+  );
+  const holder =
+    once.find(part => part === named && !part.weeklyRepeat) ??
+    parts.find(part => part.originalDate === date) ??
+    parts.find(part => part.weeklyRepeat && occursOn(part, day)) ??
+    once[0];
+  if (!holder) return undefined;
+
+  const visitDate = holder.weeklyRepeat ? date : holder.date;
+  return occursOn(holder, dayOf(visitDate))
+    ? visitOf(holder, visitDate)
+    : visitOf({ ...holder, cancelled: true }, visitDate);
 };
 
-export const visitTimes = ({ date, assignment }, timeZone) => ({
-  startsAt: instantOf(date, assignment.start, timeZone),
-  endsAt: instantOf(
-    assignment.endsNextDay ? addDays(date, 1) : date,
-    assignment.end,
-    timeZone,
-  ),
+export const lastDayOf = ({ date, assignment }) =>
+  assignment.endsNextDay ? addDays(date, 1) : date;
+
+export const visitTimes = (visit, timeZone) => ({
+  startsAt: instantOf(visit.date, visit.assignment.start, timeZone),
+  endsAt: instantOf(lastDayOf(visit), visit.assignment.end, timeZone),
 });
