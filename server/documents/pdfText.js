@@ -1,6 +1,7 @@
 import { create as openFont } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { inVisualOrder } from './pdfDirection.js';
 import { INK, START, TYPE, WIDTH } from './pdfStyle.js';
 
 const { resolve } = createRequire(import.meta.url);
@@ -38,7 +39,9 @@ const printable = (text, font) =>
 const prepare = ({ doc }, text, { variant = 'body', width = WIDTH, size }) => {
   const type = TYPE[variant];
   doc.font(type.font).fontSize(size ?? type.size);
-  return [printable(text, type.font), { width, lineGap: LINE_GAP }];
+  const fits = line => doc.widthOfString(`${line}\n`) < width;
+  const shown = inVisualOrder(printable(text, type.font), fits);
+  return [shown, { width, lineGap: LINE_GAP }];
 };
 
 export const heightOfText = (pdf, text, options = {}) =>
