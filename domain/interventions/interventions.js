@@ -1,14 +1,73 @@
 import { audienceOf } from '../records/audience.js';
+import { Refusal } from '../records/refusal.js';
+
+export const STATUSES = [
+  'planned',
+  'in_progress',
+  'paused',
+  'done',
+  'cancelled',
+];
 
 export const isClosed = ({ status }) =>
   status === 'done' || status === 'cancelled';
 
+export const workTimesOf = (records, { id }) =>
+  records.where('work-times', { interventionId: id });
+
+const lastDayOf = ({ date, endedAt }) =>
+  endedAt > date ? endedAt.slice(0, 10) : date;
+
 export const interventions = {
   name: 'interventions',
-  audience: ({ agentIds, createdBy }) => audienceOf(agentIds, createdBy),
+  // Whoever has time on it keeps reading it, even once off the crew.
+  audience: (intervention, records) =>
+    audienceOf(
+      intervention.agentIds,
+      intervention.createdBy,
+      workTimesOf(records, intervention).map(({ userId }) => userId),
+    ),
+  follows: {
+    'work-times': ({ interventionId }, records) => [
+      records.get('interventions', interventionId),
+    ],
+  },
   settledOn: intervention =>
-    isClosed(intervention) ? intervention.date : null,
+    isClosed(intervention) ? lastDayOf(intervention) : null,
   busy: true,
   datedBy: 'date',
-  sets: ['agentIds', 'doneTasks'],
+  sets: ['agentIds'],
+  filters: ['siteId', 'checkId'],
 };
+
+/** An intervention that nobody has started, with its sector's tasks. */
+export const newIntervention = (records, fields) => ({
+  assignmentId: null,
+  formerAgentIds: [],
+  description: '',
+  plannedStart: null,
+  plannedEnd: null,
+  status: 'planned',
+  startedAt: null,
+  endedAt: null,
+  cancelReason: null,
+  tasks: records.get('sectors', fields.sectorId)?.tasks ?? [],
+  doneTasks: [],
+  history: [],
+  checkId: null,
+  ...fields,
+});
+
+export const noticeAbout = ({ id, siteId, date }, name, to, userId) => ({
+  to,
+  code: `intervention.${name}`,
+  params: { siteId, date, userId },
+  target: ['interventions', id],
+});
+
+/** The refusal of a change that the intervention's status rules out. */
+export const ruledOut = intervention =>
+  new Refusal('changed', {
+    current: intervention,
+    reason: `intervention_${isClosed(intervention) ? intervention.status : 'moved'}`,
+  });

@@ -1,7 +1,8 @@
 import isEqual from 'fast-deep-equal';
 import { Refusal } from './refusal.js';
 
-const mergeSet = (current, seen, wanted) => [
+/** Applies to `current` what a writer added to and removed from the list they had `seen`. */
+export const mergeSet = (current, seen, wanted) => [
   ...current.filter(item => wanted.includes(item) || !seen.includes(item)),
   ...wanted.filter(item => !seen.includes(item) && !current.includes(item)),
 ];

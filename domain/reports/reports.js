@@ -1,3 +1,4 @@
+import { standingFlags } from '../interventions/flags.js';
 import { interventions } from '../interventions/interventions.js';
 import { photoIds } from '../photos/attachments.js';
 import { audienceOf, canRead } from '../records/audience.js';
@@ -40,12 +41,22 @@ const fields = {
 };
 
 const refuseUnknownLink = context => {
-  const { records, input } = context;
+  const { records, actor, input } = context;
   const intervention = records.get('interventions', input.interventionId);
-  const isKnown = intervention && canRead(interventions, intervention, context);
+  const isKnown =
+    intervention &&
+    (canRead(interventions, intervention, context) ||
+      intervention.formerAgentIds.includes(actor.id));
   refuseFields({
     interventionId: input.interventionId && !isKnown && 'unknown',
   });
+};
+
+// Written by someone who was taken off the work, or after it was called off.
+const flagsOf = ({ records, actor, input }) => {
+  const work = records.get('interventions', input.interventionId);
+  const crew = work ? [...work.agentIds, ...work.formerAgentIds] : [];
+  return crew.includes(actor.id) ? standingFlags(work, actor.id) : [];
 };
 
 export const createReport = {
@@ -59,7 +70,8 @@ export const createReport = {
   apply: context => {
     refuseUnknownLink(context);
     const { actor, input } = context;
-    return { save: { reports: [{ ...input, authorId: actor.id }] } };
+    const report = { ...input, authorId: actor.id, flags: flagsOf(context) };
+    return { save: { reports: [report] } };
   },
 };
 

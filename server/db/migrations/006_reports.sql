@@ -6,6 +6,7 @@ create table reports (
   title text not null check (length(title) <= 120),
   body text not null check (length(body) <= 2000),
   photo_ids jsonb not null,
+  flags jsonb not null,
   foreign key (org_id, intervention_id) references interventions,
   foreign key (org_id, author_id) references users
 );

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { reaches } from '../people/roles.js';
+import { findVisit, visitTimes } from '../planning/visits.js';
+import { date, uuid } from '../records/fields.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
+import { isStartTime } from './flags.js';
+import { newIntervention } from './interventions.js';
+import { moveOf } from './moves.js';
+import { outcomeOf } from './status.js';
+
+/** A visit's intervention, or the one that its first start would create. */
+export const interventionOf = (visit, { records, timeZone }) => {
+  const { id, assignment } = visit;
+  const stored = records.get('interventions', id);
+  if (stored) return stored;
+
+  const { startsAt, endsAt } = visitTimes(visit, timeZone);
+  return newIntervention(records, {
+    id,
+    adHoc: false,
+    assignmentId: assignment.id,
+    siteId: assignment.siteId,
+    sectorId: assignment.sectorId,
+    agentIds: assignment.agentIds,
+    formerAgentIds: assignment.formerAgentIds,
+    date: visit.date,
+    plannedStart: startsAt,
+    plannedEnd: endsAt,
+    status: assignment.cancelled ? 'cancelled' : 'planned',
+    cancelReason: assignment.cancelReason,
+    createdBy: assignment.createdBy,
+  });
+};
+
+// An edit may have taken the day out of the series while a phone still showed it.
+const droppedVisit = (assignment, { input, time, timeZone }) => {
+  const id = `${assignment.seriesId}_${input.date}`;
+  const visit = {
+    id,
+    date: input.date,
+    assignment: { ...assignment, cancelled: true },
+  };
+  const wasEdited = assignment.updatedAt > assignment.createdAt;
+  return wasEdited && isStartTime(visitTimes(visit, timeZone), time, timeZone)
+    ? visit
+    : undefined;
+};
+
+const concerns = ({ agentIds, formerAgentIds, createdBy }, context) =>
+  formerAgentIds.includes(context.actor.id) ||
+  [...agentIds, createdBy].some(userId =>
+    reaches(context.records, context.actor, userId),
+  );
+
+export const startVisit = {
+  method: 'POST',
+  entity: 'interventions',
+  when: body => !body.adHoc && ('assignmentId' in body || !body.siteId),
+  schema: z.object({ assignmentId: uuid, date }),
+  allows: () => true,
+  apply: context => {
+    const { records, input } = context;
+    const named = records.get('assignments', input.assignmentId);
+    const visit =
+      findVisit(records, input.assignmentId, input.date) ??
+      (named && droppedVisit(named, context));
+    const intervention = visit && interventionOf(visit, context);
+    const work = intervention ?? named;
+    if (!work || !concerns(work, context)) {
+      throw new Refusal('not_found', { fields: { assignmentId: 'unknown' } });
+    }
+    refuseFields({ date: !visit && 'not_a_visit_day' });
+
+    const start = { ...context, input: { status: 'in_progress' } };
+    const move = moveOf(intervention, start);
+    if (move) return outcomeOf(move, context);
+    // Starting closed work again only shows it.
+    if (records.get('interventions', visit.id)) return { id: visit.id };
+    throw new Refusal('changed', { reason: 'intervention_cancelled' });
+  },
+};

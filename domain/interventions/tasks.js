@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { requiredText, setOf } from '../records/fields.js';
+import { mergeSet } from '../records/mergeEdit.js';
+import { isClockOpen, ownEvents } from './clock.js';
+import { isClosed, ruledOut } from './interventions.js';
+import { wasOnCrew } from './status.js';
+import { workTimeOf } from './workTimes.js';
+
+/** The ticked tasks, with those that colleagues ticked after it was closed. */
+export const doneTasksOf = ({ tasks, doneTasks }, workTimes) =>
+  tasks.filter(
+    task =>
+      doneTasks.includes(task) ||
+      workTimes.some(({ lateTasks }) => lateTasks.includes(task)),
+  );
+
+export const tickTasks = {
+  method: 'PATCH',
+  entity: 'interventions',
+  when: body => 'doneTasks' in body,
+  schema: z.object({ doneTasks: setOf(requiredText(200), { max: 100 }) }),
+  judgedByState: true,
+  admits: wasOnCrew,
+  allows: () => true,
+  apply: ({ records, actor, record, input, base }) => {
+    // A phone may have copied an older task list, whose ticks mean nothing here.
+    const ticked = current => {
+      const seen = Array.isArray(base?.doneTasks) ? base.doneTasks : current;
+      const merged = mergeSet(current, seen, input.doneTasks);
+      return record.tasks.filter(task => merged.includes(task));
+    };
+    if (!isClosed(record)) {
+      const doneTasks = ticked(record.doneTasks);
+      return { save: { interventions: [{ ...record, doneTasks }] } };
+    }
+
+    // Closed work never changes, so late ticks go with their owner's time.
+    const mine = workTimeOf(records, record, actor.id);
+    if (!isClockOpen(ownEvents(mine.events))) throw ruledOut(record);
+    const lateTasks = ticked(mine.lateTasks);
+    return { save: { 'work-times': [{ ...mine, lateTasks }] } };
+  },
+};
