@@ -1,14 +1,19 @@
 import { z } from 'zod';
 import { uuid } from '../records/fields.js';
-import { byName } from '../text/sorting.js';
+import { byName, sortBy } from '../text/sorting.js';
 
 export const MAX_QUANTITY = 999;
+
+export const quantity = z.int().min(1).max(MAX_QUANTITY);
+
+/** Anything but digits stays text, and is refused: "1.000" is a thousand to many. */
+export const typedQuantity = text => (/^\d+$/.test(text) ? Number(text) : text);
 
 const hasEachItemOnce = lines =>
   new Set(lines.map(({ itemId }) => itemId)).size === lines.length;
 
 export const orderLines = z
-  .array(z.object({ itemId: uuid, qty: z.int().min(1).max(MAX_QUANTITY) }))
+  .array(z.object({ itemId: uuid, qty: quantity }))
   .min(1)
   .max(200)
   .refine(hasEachItemOnce, 'item_twice');
@@ -22,4 +27,21 @@ export const totalsOf = orders => {
     totals.set(key, { ...line, qty: line.qty + (totals.get(key)?.qty ?? 0) });
   }
   return byName([...totals.values()]);
+};
+
+/** An order's site and lines, less whatever has been archived since. */
+export const repeatOf = ({ siteId, lines }, records) => ({
+  siteId: records.get('sites', siteId)?.active ? siteId : null,
+  lines: lines
+    .filter(({ itemId }) => records.get('catalogue-items', itemId)?.active)
+    .map(({ itemId, qty }) => ({ itemId, qty })),
+});
+
+/** The items of these orders as they appear in them, then the others by name. */
+export const usualFirst = (items, orders) => {
+  const ranks = new Map();
+  for (const { itemId } of orders.flatMap(({ lines }) => lines)) {
+    if (!ranks.has(itemId)) ranks.set(itemId, ranks.size);
+  }
+  return sortBy(byName(items), ({ id }) => ranks.get(id) ?? ranks.size);
 };

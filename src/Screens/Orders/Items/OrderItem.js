@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../Controls/Card.js';
+import { Line } from '../../../Controls/Layout.js';
+import { Note } from '../../../Controls/Note.js';
+import { Row } from '../../../Controls/Row.js';
+import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { Touchable } from '../../../Controls/Touchable.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useAwaitsMe } from '../Controls/OrderButtons.js';
+import { OrderLines } from '../Controls/OrderLines.js';
+import { OrderStatus } from '../Controls/OrderStatus.js';
+
+const LINES_SHOWN = 5;
+
+export const OrderItem = ({
+  order,
+  site,
+  requester,
+  buttons,
+  hasMovedOn,
+  onPress,
+}) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const awaitsMe = useAwaitsMe(order);
+  const isSynced = useSyncState(order.id) === 'synced';
+  const { id, status, note, rejectReason } = order;
+
+  return (
+    <Card>
+      <Touchable onPress={onPress} style={{ gap: 10 }}>
+        <Row
+          icon="package-variant-closed"
+          title={site}
+          subtitle={dotted(
+            requester,
+            format.day(format.dateOf(order.createdAt)),
+          )}
+          aside={<OrderStatus order={order} />}
+        />
+        <OrderLines lines={order.lines} limit={LINES_SHOWN} />
+        {Boolean(note) && (
+          <Text variant="secondary" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
+        {Boolean(rejectReason) && (
+          <Text tone="bad" numberOfLines={2}>
+            {rejectReason}
+          </Text>
+        )}
+      </Touchable>
+      {hasMovedOn && !rejectReason && (
+        <Note tone="good">{t(`orders.steps.${status}`)}</Note>
+      )}
+      {awaitsMe && !hasMovedOn && <Line>{buttons}</Line>}
+      {!isSynced && (
+        <Line>
+          <SyncMark id={id} />
+        </Line>
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,148 @@
+import {
+  ORDER_STATUSES,
+  deliverOrder,
+  isOpenOrder,
+} from '@tidyround/domain/orders/orders';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckRow } from '../../Controls/CheckRow.js';
+import { Chip } from '../../Controls/Chips.js';
+import { optionsOf } from '../../Controls/Forms/options.js';
+import { Column } from '../../Controls/Layout.js';
+import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
+import { toggled } from '../../Controls/Sheets/PickerSheet.js';
+import { useCan } from '../../Hooks/useCommands.js';
+import { useAll } from '../../Hooks/useRecords.js';
+import { OrderButtons } from './Controls/OrderButtons.js';
+import { PickingList } from './Controls/PickingList.js';
+import { RepeatCard } from './Controls/RepeatCard.js';
+import { OrderItem } from './Items/OrderItem.js';
+import { useOrderColumns } from './Items/useOrderColumns.js';
+import { useMyOrders } from './useMyOrders.js';
+import { useOrderRows } from './useOrderRows.js';
+import { useOrderSteps } from './useOrderSteps.js';
+
+export const OrdersScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { siteId, status: asked } = route.params ?? {};
+  const status = ORDER_STATUSES.includes(asked) ? asked : 'pending';
+  const [query, setQuery] = useState('');
+  const [tickedIds, setTickedIds] = useState([]);
+  const { rows, countOf } = useOrderRows({
+    status,
+    siteId,
+    query: useDeferredValue(query),
+  });
+  const [lastOrder] = useMyOrders();
+  const sites = useAll('sites');
+  const steps = useOrderSteps();
+
+  const hasMovedOn = ({ order }) => order.status !== status;
+  const current = rows.filter(row => !hasMovedOn(row));
+  const ticked = current.filter(({ id }) => tickedIds.includes(id));
+  const isPicking =
+    useCan(deliverOrder) && status === 'approved' && current.length > 0;
+  const open = ({ id }) => navigation.navigate('Order', { id });
+
+  const buttonsOf = ({ id, order }) => (
+    <>
+      {isPicking && (
+        <Column style={{ flex: 0.9 }}>
+          <CheckRow
+            title={t('orders.select')}
+            isChecked={tickedIds.includes(id)}
+            onPress={() => setTickedIds(toggled(tickedIds, id))}
+          />
+        </Column>
+      )}
+      <OrderButtons small order={order} steps={steps} />
+    </>
+  );
+  const columns = useOrderColumns(row => !hasMovedOn(row) && buttonsOf(row));
+
+  const chips = (
+    <>
+      {ORDER_STATUSES.map(each => (
+        <Chip
+          key={each}
+          role="radio"
+          title={t(`orders.lists.${each}`)}
+          count={isOpenOrder({ status: each }) ? countOf(each) : 0}
+          isSelected={each === status}
+          onPress={() => navigation.setParams({ status: each })}
+        />
+      ))}
+      <FilterChip
+        title={t('fieldNames.siteId')}
+        options={optionsOf(sites, { chosen: siteId })}
+        value={siteId}
+        onChange={id => navigation.setParams({ siteId: id ?? undefined })}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ListScreen
+        title={t('menu.Orders')}
+        search={{
+          value: query,
+          onChange: setQuery,
+          placeholder: t('orders.search'),
+        }}
+        chips={chips}
+        create={
+          !isPicking && {
+            title: t('orders.order'),
+            label: t('orders.new'),
+            onPress: () => navigation.navigate('OrderForm'),
+          }
+        }
+        frame={{
+          footer: isPicking && (
+            <PickingList
+              rows={ticked.length > 0 ? ticked : current}
+              onDeliver={steps.deliver}
+            />
+          ),
+        }}
+        header={
+          status === 'pending' &&
+          lastOrder && (
+            <RepeatCard
+              order={lastOrder}
+              onPress={() =>
+                navigation.navigate('OrderForm', { repeatId: lastOrder.id })
+              }
+            />
+          )
+        }
+        items={rows}
+        isFiltered={Boolean(siteId)}
+        renderCard={row => (
+          <OrderItem
+            {...row}
+            buttons={buttonsOf(row)}
+            hasMovedOn={hasMovedOn(row)}
+            onPress={() => open(row)}
+          />
+        )}
+        columns={columns}
+        onOpen={open}
+        empty={{
+          icon: 'package-variant-closed',
+          message: t(`orders.none.${status}`),
+          hint: t('orders.noneHint'),
+        }}
+        footer={
+          isOpenOrder({ status }) ? null : (
+            <OlderHistory entities={['orders']} />
+          )
+        }
+      />
+      {steps.sheet}
+    </>
+  );
+};
