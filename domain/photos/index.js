@@ -1,6 +1,6 @@
-import { photos } from './photos.js';
+import { photos, withdrawPhoto } from './photos.js';
 
 export const entities = [photos];
 
-// Photo records follow the writes of their owners, and the upload.
-export const commands = [];
+// Otherwise photo records follow the writes of their owners, and the upload.
+export const commands = [withdrawPhoto];

@@ -1,4 +1,6 @@
+import { z } from 'zod';
 import { entities as qualityEntities } from '../quality/index.js';
+import { Refusal } from '../records/refusal.js';
 import { settledOn } from '../records/window.js';
 import { entities as reportEntities } from '../reports/index.js';
 import { entities as requestEntities } from '../requests/index.js';
@@ -32,4 +34,23 @@ export const photos = {
   ),
   datedBy: 'createdAt',
   filters: ['ownerId'],
+};
+
+/** Takes a photo that will never be uploaded out of its record, which would wait for ever. */
+export const withdrawPhoto = {
+  method: 'DELETE',
+  entity: 'photos',
+  schema: z.object({}),
+  judgedByState: true,
+  allows: ({ actor, record }) => record.addedBy === actor.id,
+  apply: ({ records, record: photo }) => {
+    const { entity, record } = ownerOf(photo, records);
+    if (!record) throw new Refusal('not_found');
+    if (photo.objectKey) throw new Refusal('changed', { current: photo });
+
+    const rest = record.photoIds
+      ? { photoIds: record.photoIds.filter(id => id !== photo.id) }
+      : { photoId: null };
+    return { save: { [entity.name]: [{ ...record, ...rest }] } };
+  },
 };

@@ -1,7 +1,5 @@
-import { standingFlags } from '../interventions/flags.js';
-import { interventions } from '../interventions/interventions.js';
 import { photoIds } from '../photos/attachments.js';
-import { audienceOf, canRead } from '../records/audience.js';
+import { audienceOf } from '../records/audience.js';
 import {
   optionalText,
   requiredText,
@@ -10,7 +8,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
-import { refuseFields } from '../records/refusal.js';
+import { judgeLink } from './link.js';
 
 export const TITLE_LENGTH = 120;
 export const BODY_LENGTH = 2000;
@@ -40,23 +38,9 @@ const fields = {
   interventionId: optionalText(100),
 };
 
-const refuseUnknownLink = context => {
-  const { records, actor, input } = context;
-  const intervention = records.get('interventions', input.interventionId);
-  const isKnown =
-    intervention &&
-    (canRead(interventions, intervention, context) ||
-      intervention.formerAgentIds.includes(actor.id));
-  refuseFields({
-    interventionId: input.interventionId && !isKnown && 'unknown',
-  });
-};
-
-// Written by someone who was taken off the work, or after it was called off.
-const flagsOf = ({ records, actor, input }) => {
-  const work = records.get('interventions', input.interventionId);
-  const crew = work ? [...work.agentIds, ...work.formerAgentIds] : [];
-  return crew.includes(actor.id) ? standingFlags(work, actor.id) : [];
+const saveLinked = (report, context) => {
+  const { flags, notices } = judgeLink(report, context);
+  return { save: { reports: [{ ...report, flags }] }, notices };
 };
 
 export const createReport = {
@@ -67,12 +51,8 @@ export const createReport = {
     { body: '', photoIds: [], interventionId: null },
   ),
   allows: () => true,
-  apply: context => {
-    refuseUnknownLink(context);
-    const { actor, input } = context;
-    const report = { ...input, authorId: actor.id, flags: flagsOf(context) };
-    return { save: { reports: [report] } };
-  },
+  apply: context =>
+    saveLinked({ ...context.input, authorId: context.actor.id }, context),
 };
 
 export const editReport = {
@@ -81,8 +61,10 @@ export const editReport = {
   schema: someOf(fields),
   allows: ({ actor, record }) => record.authorId === actor.id,
   apply: context => {
-    refuseUnknownLink(context);
     const { record, input } = context;
-    return { save: { reports: [{ ...record, ...input }] } };
+    const report = { ...record, ...input };
+    return report.interventionId === record.interventionId
+      ? { save: { reports: [report] } }
+      : saveLinked(report, context);
   },
 };

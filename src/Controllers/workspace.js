@@ -59,8 +59,9 @@ export const createWorkspace = shared => {
   const puller = createPuller(context, { api, cache, outbox });
   const loop = createSyncLoop(context, { api, outbox, puller });
   const uploads = createUploads(context, { api, outbox });
-  const photos = createPhotos(context, { api, outbox });
   const notSent = createNotSent(context, outbox);
+  const { submit, submitAll } = createSubmit(context, outbox, notSent);
+  const photos = createPhotos(context, { api, outbox, submit });
 
   const untilClosed = unsubscribe =>
     signal.addEventListener('abort', unsubscribe);
@@ -84,7 +85,8 @@ export const createWorkspace = shared => {
 
   const workspace = {
     ...context,
-    ...createSubmit(context, outbox, notSent),
+    submit,
+    submitAll,
     api,
     photos,
     notSent,

@@ -31,7 +31,7 @@ export const useRecordForm = ({
   savedMessage,
   onSaved,
 }) => {
-  const { submit } = useWorkspace();
+  const workspace = useWorkspace();
   const { newId } = useServices();
   const goBack = useGoBack();
   const { notSentId } = useRoute().params ?? {};
@@ -62,11 +62,12 @@ export const useRecordForm = ({
     const isUnchanged = Object.keys(fields).every(name => name === 'base');
     const savedId = isUnchanged
       ? id
-      : await submit(
+      : await workspace.submit(
           seen ? edit : create,
           { id, ...fields },
           { replacesId: notSentId },
         );
+    if (isUnchanged && notSentId) await workspace.notSent.discard(notSentId);
     draft.clear();
     toast(savedMessage);
     (onSaved ?? goBack)(savedId);

@@ -26,5 +26,12 @@ export default {
       too_many_other:
         'There is room for {{count}} photos. Remove one to add another.',
     },
+    previous: 'Previous photo',
+    next: 'Next photo',
+    position: '{{number}} of {{total}}',
+    needsConnection:
+      'This photo is not on this device yet. It will show once you are online.',
+    notUploaded:
+      'This photo has not been uploaded from the device that took it.',
   },
 };

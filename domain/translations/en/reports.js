@@ -2,6 +2,7 @@ export default {
   fieldNames: {
     title: 'Title',
     body: 'What happened',
+    interventionId: 'Linked intervention',
   },
   reports: {
     report: 'Report',
@@ -14,6 +15,22 @@ export default {
     none: 'No reports yet',
     noneHint:
       'Note what you find on site, with photos. It works without signal.',
+    notLinked: 'No intervention',
+    linkElsewhere: 'An intervention that is not on this device',
+    suggestions: {
+      done: 'Work completed',
+      damage: 'Damage found',
+      leak: 'Water leak',
+      noAccess: 'No access',
+      supplies: 'Low supplies',
+    },
+    flagged: 'To review',
+    flags: {
+      off_crew:
+        'Its author had been taken off this work when the report arrived.',
+      cancelled: 'This work had been cancelled when the report arrived.',
+    },
+    syncFirst: 'The PDF can be made once this report has synced.',
   },
   pdf: {
     page: 'Page {{page}} of {{pages}}',
@@ -22,5 +39,13 @@ export default {
     address: 'Address',
     client: 'Client',
     share: 'Share PDF',
+  },
+  notices: {
+    intervention: {
+      reportFlagged: {
+        title: 'Report to review',
+        body: '{{person}} reported from {{site}} without being expected there on {{day}}.',
+      },
+    },
   },
 };

@@ -24,5 +24,11 @@ export default {
       too_many_one: 'Solo cabe {{count}} foto. Quítela para añadir otra.',
       too_many_other: 'Caben {{count}} fotos. Quite una para añadir otra.',
     },
+    previous: 'Foto anterior',
+    next: 'Foto siguiente',
+    position: '{{number}} de {{total}}',
+    needsConnection:
+      'Esta foto aún no está en este dispositivo. Se mostrará cuando haya conexión.',
+    notUploaded: 'Esta foto no se ha subido desde el dispositivo que la tomó.',
   },
 };

@@ -2,6 +2,7 @@ export default {
   fieldNames: {
     title: 'Título',
     body: 'Qué ha pasado',
+    interventionId: 'Intervención vinculada',
   },
   reports: {
     report: 'Informe',
@@ -13,6 +14,22 @@ export default {
     search: 'Buscar informes',
     none: 'Aún no hay informes',
     noneHint: 'Anote lo que encuentre, con fotos. Funciona sin cobertura.',
+    notLinked: 'Ninguna intervención',
+    linkElsewhere: 'Una intervención que no está en este dispositivo',
+    suggestions: {
+      done: 'Trabajo terminado',
+      damage: 'Daño detectado',
+      leak: 'Fuga de agua',
+      noAccess: 'Sin acceso',
+      supplies: 'Falta material',
+    },
+    flagged: 'Por revisar',
+    flags: {
+      off_crew:
+        'Su autor ya no estaba asignado a este trabajo cuando llegó el informe.',
+      cancelled: 'Este trabajo estaba cancelado cuando llegó el informe.',
+    },
+    syncFirst: 'El PDF estará disponible cuando se sincronice este informe.',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',
@@ -21,5 +38,13 @@ export default {
     address: 'Dirección',
     client: 'Cliente',
     share: 'Compartir PDF',
+  },
+  notices: {
+    intervention: {
+      reportFlagged: {
+        title: 'Informe por revisar',
+        body: '{{person}} hizo un informe en {{site}}, donde ya no se le esperaba el {{day}}.',
+      },
+    },
   },
 };

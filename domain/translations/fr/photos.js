@@ -26,5 +26,12 @@ export default {
       too_many_other:
         'Il y a de la place pour {{count}} photos. Retirez-en une pour en ajouter une autre.',
     },
+    previous: 'Photo précédente',
+    next: 'Photo suivante',
+    position: '{{number}} sur {{total}}',
+    needsConnection:
+      'Cette photo n’est pas encore sur cet appareil. Elle s’affichera dès le retour du réseau.',
+    notUploaded:
+      'Cette photo n’a pas été envoyée depuis l’appareil qui l’a prise.',
   },
 };

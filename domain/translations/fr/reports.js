@@ -2,6 +2,7 @@ export default {
   fieldNames: {
     title: 'Titre',
     body: 'Ce qui s’est passé',
+    interventionId: 'Intervention liée',
   },
   reports: {
     report: 'Rapport',
@@ -14,6 +15,22 @@ export default {
     none: 'Aucun rapport',
     noneHint:
       'Notez ce que vous constatez sur place, avec des photos. Cela fonctionne sans réseau.',
+    notLinked: 'Aucune intervention',
+    linkElsewhere: 'Une intervention absente de cet appareil',
+    suggestions: {
+      done: 'Travail terminé',
+      damage: 'Dégât constaté',
+      leak: 'Fuite d’eau',
+      noAccess: 'Accès impossible',
+      supplies: 'Stock faible',
+    },
+    flagged: 'À vérifier',
+    flags: {
+      off_crew:
+        'Son auteur avait été retiré de cette intervention à l’arrivée du rapport.',
+      cancelled: 'Cette intervention était annulée à l’arrivée du rapport.',
+    },
+    syncFirst: 'Le PDF sera disponible une fois ce rapport synchronisé.',
   },
   pdf: {
     page: 'Page {{page}} sur {{pages}}',
@@ -22,5 +39,13 @@ export default {
     address: 'Adresse',
     client: 'Client',
     share: 'Partager le PDF',
+  },
+  notices: {
+    intervention: {
+      reportFlagged: {
+        title: 'Rapport à vérifier',
+        body: '{{person}} a fait un rapport à {{site}} alors que sa venue n’était plus prévue le {{day}}.',
+      },
+    },
   },
 };

@@ -23,5 +23,11 @@ export default {
       too_many_one: 'Só cabe {{count}} foto. Remova-a para juntar outra.',
       too_many_other: 'Cabem {{count}} fotos. Remova uma para juntar outra.',
     },
+    previous: 'Foto anterior',
+    next: 'Foto seguinte',
+    position: '{{number}} de {{total}}',
+    needsConnection:
+      'Esta foto ainda não está neste dispositivo. Aparecerá quando houver ligação.',
+    notUploaded: 'Esta foto não foi enviada pelo dispositivo que a tirou.',
   },
 };

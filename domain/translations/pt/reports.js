@@ -2,6 +2,7 @@ export default {
   fieldNames: {
     title: 'Título',
     body: 'O que aconteceu',
+    interventionId: 'Intervenção associada',
   },
   reports: {
     report: 'Relatório',
@@ -13,6 +14,23 @@ export default {
     search: 'Pesquisar relatórios',
     none: 'Ainda não há relatórios',
     noneHint: 'Registe o que encontrar no local, com fotos. Funciona sem rede.',
+    notLinked: 'Nenhuma intervenção',
+    linkElsewhere: 'Uma intervenção que não está neste dispositivo',
+    suggestions: {
+      done: 'Trabalho concluído',
+      damage: 'Dano detetado',
+      leak: 'Fuga de água',
+      noAccess: 'Sem acesso',
+      supplies: 'Falta material',
+    },
+    flagged: 'A rever',
+    flags: {
+      off_crew:
+        'O autor já tinha sido retirado deste trabalho quando o relatório chegou.',
+      cancelled:
+        'Este trabalho tinha sido cancelado quando o relatório chegou.',
+    },
+    syncFirst: 'O PDF fica disponível quando este relatório for sincronizado.',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',
@@ -21,5 +39,13 @@ export default {
     address: 'Morada',
     client: 'Cliente',
     share: 'Partilhar PDF',
+  },
+  notices: {
+    intervention: {
+      reportFlagged: {
+        title: 'Relatório a rever',
+        body: '{{person}} fez um relatório em {{site}}, onde a sua presença já não estava prevista ({{day}}).',
+      },
+    },
   },
 };

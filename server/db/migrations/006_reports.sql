@@ -6,12 +6,14 @@ create table reports (
   title text not null check (length(title) <= 120),
   body text not null check (length(body) <= 2000),
   photo_ids jsonb not null,
+  -- Why its author was not expected on the intervention, when it was linked.
   flags jsonb not null,
   foreign key (org_id, intervention_id) references interventions,
   foreign key (org_id, author_id) references users
 );
 call sync_table('reports');
 create index on reports (org_id, intervention_id);
+create index on reports (org_id, created_at);
 
 create table photos (
   id uuid,
@@ -27,3 +29,4 @@ create table photos (
   foreign key (org_id, added_by) references users
 );
 call sync_table('photos', deleters => '{agent,supervisor,manager}');
+create index on photos (org_id, owner_id);

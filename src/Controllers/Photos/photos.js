@@ -1,5 +1,8 @@
+import { withdrawPhoto } from '@tidyround/domain/photos/photos';
+import { selectRecords } from '../../Redux/selectors.js';
+
 /** What screens do with photos: show them, try them again and give them up. */
-export const createPhotos = ({ services }, { api, outbox }) => {
+export const createPhotos = ({ services, store }, { api, outbox, submit }) => {
   const files = services.photos;
   const downloads = new Map();
 
@@ -38,7 +41,10 @@ export const createPhotos = ({ services }, { api, outbox }) => {
         })),
       }),
 
+    /** Gives up an upload. Its record stops listing the photo, and so stops waiting. */
     discard: async id => {
+      const photo = selectRecords(store.getState()).get('photos', id);
+      if (photo?.status === 'pending') await submit(withdrawPhoto, { id });
       await outbox.drop({ photos: queued(id) });
       await files.remove(id);
     },

@@ -4,10 +4,18 @@ const SET_ASIDE = 'set_aside';
 /** The code of a write that follows another one there. */
 const DEPENDS = 'depends';
 
-const needs = (write, other) =>
-  other.method === 'POST' &&
-  write.position > other.position &&
-  `${write.path} ${JSON.stringify(write.body)}`.includes(other.recordId);
+// An edit of part of a series creates a record too.
+const idCreatedBy = ({ method, recordId, body }) =>
+  method === 'POST' ? recordId : body.newId;
+
+const needs = (write, other) => {
+  const id = idCreatedBy(other);
+  return (
+    Boolean(id) &&
+    write.position > other.position &&
+    `${write.path} ${JSON.stringify(write.body)}`.includes(id)
+  );
+};
 
 /** The writes that name a record which `first`, or one of them, creates. */
 const dependentsOf = (first, writes) =>
@@ -29,12 +37,13 @@ export const contestedFields = ({ error, current }) =>
   error.code === 'changed' && current ? Object.keys(error.fields ?? {}) : [];
 
 /** What the user can do with the writes under "Not sent". Each takes a write's id. */
-export const createNotSent = ({ services, device }, outbox) => {
+export const createNotSent = ({ services, store, device }, outbox) => {
   const inState = state =>
     outbox.writes().filter(write => write.state === state);
 
-  const onWrite = action => async id => {
-    const write = outbox.writes().find(each => each.id === id);
+  // The write may have moved on since the tap, or in another tab.
+  const on = (state, action) => async id => {
+    const write = inState(state).find(each => each.id === id);
     if (write) await action(write);
   };
 
@@ -54,30 +63,32 @@ export const createNotSent = ({ services, device }, outbox) => {
   };
 
   const discard = async write => {
+    // A write that was set aside may have arrived, and then its photos are awaited.
+    const awaited = store.getState().records.snapshot.photos;
     const photos = outbox
       .photos()
-      .filter(({ writeId }) => writeId === write.id);
+      .filter(({ id, writeId }) => writeId === write.id && !awaited?.has(id));
     await outbox.drop({ writes: [write], photos });
     await Promise.all(photos.map(({ id }) => services.photos.remove(id)));
   };
 
   return {
-    discard: onWrite(discard),
+    discard: on('refused', discard),
 
     /** Clears the note that a write replaced someone's change. */
-    dismiss: onWrite(write => outbox.drop({ writes: [write] })),
+    dismiss: on('replaced', write => outbox.drop({ writes: [write] })),
 
-    sendAgain: onWrite(write =>
+    sendAgain: on('refused', write =>
       requeue([write, ...dependentsOf(write, inState('refused'))]),
     ),
 
     /** The write was edited and queued anew, so those that waited for it go too. */
-    supersede: onWrite(async write => {
+    supersede: on('refused', async write => {
       await requeue(dependentsOf(write, inState('refused')));
       await discard(write);
     }),
 
-    setAside: onWrite(write => {
+    setAside: on('waiting', write => {
       const refuse = code => each => ({
         ...each,
         state: 'refused',
@@ -89,7 +100,7 @@ export const createNotSent = ({ services, device }, outbox) => {
       });
     }),
 
-    preferMine: onWrite(write => {
+    preferMine: on('refused', write => {
       const seen = contestedFields(write).map(name => [
         name,
         write.current[name],
@@ -101,7 +112,7 @@ export const createNotSent = ({ services, device }, outbox) => {
     }),
 
     /** Gives up the contested fields only: the rest of the edit is still sent. */
-    keepCurrent: onWrite(write => {
+    keepCurrent: on('refused', write => {
       const contested = contestedFields(write);
       const base = without(write.body.base ?? {}, contested);
       return Object.keys(base).length === 0

@@ -1,58 +1,96 @@
-import { useTheme } from '@rneui/themed';
-import { useCallback } from 'react';
+import { makeStyles } from '@rneui/themed';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, View, useWindowDimensions } from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWorkspace } from '../../Context/Engine.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
-import { Loading } from '../States.js';
+import { Line } from '../Layout.js';
+import { Text } from '../Text.js';
+import { Slide } from './Slide.js';
 
+const STEPS_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
+
+// The library's default is too quick for a gloved thumb.
+const DOUBLE_TAP_MS = 300;
+
+const renderSlide = ({ id, style }) => <Slide id={id} style={style} />;
+const renderNothing = () => null;
+
+/** Pinch or double-tap to zoom; swipe, or use the arrows or their keys, to move on. */
 export const PhotoViewer = ({ ids, start, onClose }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme().theme;
-  const { top } = useSafeAreaInsets();
-  const { photos } = useWorkspace();
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const [chosen, setChosen] = useState(start);
+  const index = Math.min(chosen, ids.length - 1);
 
-  const load = useCallback(() => {
-    const bestOf = id =>
-      photos
-        .uriOf(id, 'full')
-        .catch(() => photos.uriOf(id, 'thumb'))
-        .catch(() => '');
-    return Promise.all(ids.map(async id => ({ url: await bestOf(id) })));
-  }, [photos, ids]);
-  const { data: images } = useOnline(load);
+  const step = by => setChosen((index + by + ids.length) % ids.length);
+  const arrow = (name, icon, by) => (
+    <IconButton
+      icon={icon}
+      size={30}
+      tone="onHeader"
+      label={t(`photos.${name}`)}
+      onPress={() => step(by)}
+    />
+  );
 
   return (
     <Modal transparent aria-label={t('photos.photo')} onRequestClose={onClose}>
       <View
-        style={{
-          flex: 1,
-          justifyContent: 'center',
-          backgroundColor: colors.viewer,
-        }}
+        style={styles.viewer}
+        onKeyDown={({ nativeEvent }) =>
+          step(STEPS_BY_KEY[nativeEvent.key] ?? 0)
+        }
       >
-        {images ? (
-          <ImageViewer
-            imageUrls={images}
-            index={start}
-            saveToLocalByLongPress={false}
-            enableSwipeDown
-            onCancel={onClose}
-          />
-        ) : (
-          <Loading />
-        )}
         <IconButton
           icon="close"
           tone="onHeader"
           label={t('common.close')}
           onPress={onClose}
-          style={{ position: 'absolute', top: top + 8, end: 8 }}
+          style={[styles.floating, { top: top + 12, end: 12 }]}
+        />
+        {ids.length > 1 && (
+          <Line
+            style={[styles.floating, styles.pager, { bottom: bottom + 24 }]}
+          >
+            {arrow('previous', 'chevron-left', -1)}
+            <Text variant="label" tone="onHeader" aria-live="polite">
+              {t('photos.position', { number: index + 1, total: ids.length })}
+            </Text>
+            {arrow('next', 'chevron-right', 1)}
+          </Line>
+        )}
+        <ImageViewer
+          // It measures itself and its pictures only once.
+          key={[width, height, ...ids].join()}
+          imageUrls={ids.map(id => ({ url: '', width, height, props: { id } }))}
+          index={index}
+          onChange={setChosen}
+          renderImage={renderSlide}
+          renderIndicator={renderNothing}
+          doubleClickInterval={DOUBLE_TAP_MS}
+          saveToLocalByLongPress={false}
+          enableSwipeDown
+          onCancel={onClose}
         />
       </View>
     </Modal>
   );
 };
+
+const useStyles = makeStyles(({ colors }) => ({
+  viewer: { flex: 1, userSelect: 'none', backgroundColor: colors.viewer },
+  floating: {
+    position: 'absolute',
+    zIndex: 1,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: colors.onHeaderTint,
+    backgroundColor: colors.scrim,
+  },
+  pager: { alignSelf: 'center' },
+}));

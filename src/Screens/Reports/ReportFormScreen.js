@@ -1,3 +1,4 @@
+import { runningInterventionId } from '@tidyround/domain/reports/link';
 import {
   BODY_LENGTH,
   TITLE_LENGTH,
@@ -5,14 +6,21 @@ import {
   editReport,
 } from '@tidyround/domain/reports/reports';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
+import { selectMe, selectRecords } from '../../Redux/selectors.js';
+import { InterventionField } from './Controls/InterventionField.js';
+import { TitleSuggestions } from './Controls/TitleSuggestions.js';
 
 const ReportForm = ({ record, route }) => {
   const { t } = useTranslation();
+  const runningId = useSelector(state =>
+    runningInterventionId(selectRecords(state), selectMe(state)?.id),
+  );
   const form = useRecordForm({
     create: createReport,
     edit: editReport,
@@ -21,7 +29,7 @@ const ReportForm = ({ record, route }) => {
       title: '',
       body: '',
       photoIds: [],
-      interventionId: route.params?.interventionId ?? null,
+      interventionId: route.params?.interventionId ?? runningId,
     },
     savedMessage: t('reports.saved'),
   });
@@ -38,7 +46,9 @@ const ReportForm = ({ record, route }) => {
         label={t('fieldNames.title')}
         limit={TITLE_LENGTH}
         isRequired
-      />
+      >
+        <TitleSuggestions />
+      </TextField>
       <TextField
         name="body"
         icon="text"
@@ -47,6 +57,7 @@ const ReportForm = ({ record, route }) => {
         multiline
       />
       <PhotoField />
+      <InterventionField />
     </FormScreen>
   );
 };

@@ -8,10 +8,9 @@ import { optionsOf } from '../../Controls/Forms/options.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
-import { SyncMark } from '../../Controls/Sync/SyncMark.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useAll, useMe, useRecords } from '../../Hooks/useRecords.js';
-import { ReportItem, ReportPicture } from './Items/ReportItem.js';
+import { ReportItem, ReportMarks, ReportPicture } from './Items/ReportItem.js';
 
 const useRows = ({ siteId, authorId, query }) => {
   const records = useRecords();
@@ -71,7 +70,12 @@ export const ReportsScreen = ({ navigation, route }) => {
       title: t('fieldNames.date'),
       render: ({ report }) => capitalise(format.dayAndTime(report.createdAt)),
     },
-    { width: 170, render: ({ id }) => <SyncMark id={id} always /> },
+    {
+      title: t('fieldNames.photoIds'),
+      width: 80,
+      render: ({ report }) => report.photoIds.length || '–',
+    },
+    { width: 170, render: ({ report }) => <ReportMarks report={report} /> },
   ];
 
   return (

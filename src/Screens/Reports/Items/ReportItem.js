@@ -1,4 +1,7 @@
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
 import { Card } from '../../../Controls/Card.js';
+import { StatusChip } from '../../../Controls/Chips.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Thumbnail } from '../../../Controls/Photos/Thumbnail.js';
@@ -12,6 +15,22 @@ export const ReportPicture = ({ report: { photoIds }, size }) =>
   ) : (
     <IconCircle icon="file-document-outline" size={size} />
   );
+
+export const ReportMarks = ({ report: { id, flags } }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      {flags.length > 0 && (
+        <StatusChip
+          icon="flag-outline"
+          tone="warning"
+          label={t('reports.flagged')}
+        />
+      )}
+      <SyncMark id={id} />
+    </>
+  );
+};
 
 export const ReportItem = ({ report, author, site, onPress }) => {
   const format = useFormat();
@@ -28,9 +47,9 @@ export const ReportItem = ({ report, author, site, onPress }) => {
           </Text>
           <Line spread wrap gap={4}>
             <Text variant="secondary">
-              {format.dayAndTime(report.createdAt)}
+              {capitalise(format.dayAndTime(report.createdAt))}
             </Text>
-            <SyncMark id={report.id} />
+            <ReportMarks report={report} />
           </Line>
         </Column>
       </Line>

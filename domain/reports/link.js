@@ -1,0 +1,58 @@
+import { clockState } from '../interventions/clock.js';
+import { standingFlags } from '../interventions/flags.js';
+import { interventions } from '../interventions/interventions.js';
+import { workTimeOf } from '../interventions/workTimes.js';
+import { isLead, responsibleLeadIds } from '../people/roles.js';
+import { linkProblem } from '../records/links.js';
+import { refuseFields } from '../records/refusal.js';
+import { newestFirst } from '../text/sorting.js';
+
+const flagsFor = (intervention, actor) => {
+  // Whoever calls a job off often reports why.
+  const hasClosedIt = intervention.history.at(-1)?.by === actor.id;
+  return standingFlags(intervention, actor.id).filter(
+    flag => !isLead(actor) && !(flag === 'cancelled' && hasClosedIt),
+  );
+};
+
+/**
+ * Gives a newly linked report's `flags` and `notices`. Someone who was taken off
+ * the work while offline is let in and flagged; a stranger to it is refused.
+ */
+export const judgeLink = ({ id, interventionId }, context) => {
+  if (!interventionId) return { flags: [], notices: [] };
+  const { records, actor } = context;
+  const intervention = records.get('interventions', interventionId);
+  refuseFields({
+    interventionId:
+      !intervention?.formerAgentIds.includes(actor.id) &&
+      linkProblem(interventions, interventionId, context),
+  });
+
+  const flags = flagsFor(intervention, actor);
+  const isNews =
+    flags.length > 0 &&
+    workTimeOf(records, intervention, actor.id).flags.length === 0;
+  if (!isNews) return { flags, notices: [] };
+
+  const { siteId, date } = intervention;
+  const notice = {
+    to: responsibleLeadIds(records, actor.id),
+    code: 'intervention.reportFlagged',
+    params: { siteId, date, userId: actor.id },
+    target: ['reports', id],
+  };
+  return { flags, notices: [notice] };
+};
+
+/** The intervention on which this person's clock runs, or else is paused; or null. */
+export const runningInterventionId = (records, userId) => {
+  const mine = records.where('work-times', { userId });
+  const [latest] = ['running', 'paused'].flatMap(state =>
+    newestFirst(
+      mine.filter(({ events }) => clockState(events) === state),
+      'updatedAt',
+    ),
+  );
+  return latest?.interventionId ?? null;
+};

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip } from '../../../Controls/Chips.js';
+import { useField } from '../../../Controls/Forms/Field.js';
+
+const SUGGESTIONS = ['done', 'damage', 'leak', 'noAccess', 'supplies'];
+
+/** Common titles, one tap each, for as long as the title is empty. */
+export const TitleSuggestions = () => {
+  const { t } = useTranslation();
+  const { value, onChange } = useField('title');
+  if (value) return null;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ gap: 8 }}
+    >
+      {SUGGESTIONS.map(name => t(`reports.suggestions.${name}`)).map(title => (
+        <Chip key={title} title={title} onPress={() => onChange(title)} />
+      ))}
+    </ScrollView>
+  );
+};
