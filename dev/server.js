@@ -10,6 +10,7 @@ import { createFolderStore } from '../server/photos/folderStore.js';
 import { createDatabaseIfMissing, localConnection } from './database.js';
 import { loadDemoOnce } from './demo/load.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
+import { consoleChannels } from './standIns/consoleChannels.js';
 
 await explainingSetup(async () => {
   const connection = localConnection();
@@ -21,7 +22,12 @@ await explainingSetup(async () => {
   await loadDemoOnce({ pool, photoStore });
 
   const browserApp = Router();
-  const { server, url } = await serve({ pool, photoStore, browserApp });
+  const { server, url } = await serve({
+    pool,
+    photoStore,
+    browserApp,
+    channels: consoleChannels,
+  });
   const vite = await createVite({
     configFile: path.join(import.meta.dirname, '../vite.config.mjs'),
     root: path.join(import.meta.dirname, 'browser'),

@@ -66,7 +66,9 @@ const fields = {
   locale: z.enum(LANGUAGES),
 };
 
-const pushTokens = setOf(requiredText(4096), { max: 20 });
+export const MOST_PUSH_TOKENS = 20;
+
+const pushTokens = setOf(requiredText(4096), { max: MOST_PUSH_TOKENS });
 
 const teamProblem = (records, teamId) =>
   teamId && !records.get('teams', teamId) && 'unknown';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../notifications/categories.js';
 import { requiredText, setOf, someOf } from '../records/fields.js';
+import { subjectOf } from './layout.js';
 
 export const THEMES = ['system', 'light', 'dark'];
 
@@ -9,7 +10,7 @@ export const preferences = {
   name: 'preferences',
   readers: 'owner',
   audience: ({ userId }) => [userId],
-  sets: ['sidebarPins'],
+  sets: ['sidebarPins', 'notifyCategories'],
 };
 
 export const defaultPreferences = user => ({
@@ -22,9 +23,11 @@ export const defaultPreferences = user => ({
   theme: 'system',
 });
 
+const names = setOf(requiredText(40).refine(subjectOf, 'unknown'), { max: 20 });
+
 const schema = someOf({
-  dashboardWidgets: setOf(requiredText(40), { max: 20 }).nullable(),
-  sidebarPins: setOf(requiredText(40), { max: 20 }),
+  dashboardWidgets: names.nullable(),
+  sidebarPins: names,
   notifyCategories: z.partialRecord(z.enum(CATEGORIES), z.boolean()),
   theme: z.enum(THEMES),
 });

@@ -7,6 +7,16 @@ export const mergeSet = (current, seen, wanted) => [
   ...wanted.filter(item => !seen.includes(item) && !current.includes(item)),
 ];
 
+const isMap = value => value?.constructor === Object;
+
+// A map of switches is the set of those that are on.
+const mergeSwitches = (current, seen, wanted) => ({
+  ...current,
+  ...Object.fromEntries(
+    Object.entries(wanted).filter(([name, isOn]) => isOn !== seen[name]),
+  ),
+});
+
 /**
  * Settles an edit against the record as it now stands. `base` holds the values
  * that the writer saw. Gives the values to store, and those of other writers
@@ -19,8 +29,11 @@ export const mergeEdit = ({ record, input, base = {}, time, sets = [] }) => {
   for (const [name, wanted] of Object.entries(input)) {
     if (!(name in record) || isEqual(record[name], wanted)) continue;
     if (isEqual(record[name], base[name])) continue;
-    if (sets.includes(name) && Array.isArray(base[name])) {
-      merged[name] = mergeSet(record[name], base[name], wanted);
+    const versions = [record[name], base[name], wanted];
+    if (sets.includes(name) && versions.every(Array.isArray)) {
+      merged[name] = mergeSet(...versions);
+    } else if (sets.includes(name) && versions.every(isMap)) {
+      merged[name] = mergeSwitches(...versions);
     } else {
       contested.push(name);
     }

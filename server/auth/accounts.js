@@ -20,10 +20,11 @@ export const findAccount = async ({ pool, clock }, login) => {
   return rows[0];
 };
 
-/** Stores a password's hash and ends the user's sign-ins. Needs the owner's role. */
+/** Stores a password's hash and ends the user's sign-ins and code. Needs the owner's role. */
 export const storePassword = (db, user, { hash, isTemporary, now }) =>
   db.query(
-    `with ended as (delete from sign_ins where org_id = $1 and user_id = $2)
+    `with ended as (delete from sign_ins where org_id = $1 and user_id = $2),
+       voided as (delete from sign_in_codes where org_id = $1 and user_id = $2)
      insert into accounts (org_id, user_id, password_hash, temporary_until)
      values ($1, $2, $3, $4)
      on conflict (org_id, user_id)

@@ -3,10 +3,11 @@ import { parse } from '@tidyround/domain/records/fields';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { Router } from 'express';
 import { z } from 'zod';
-import { findAccount, setPassword } from './accounts.js';
-import { callerFor, identify } from './callers.js';
-import { hashPassword, verifyPassword } from './passwords.js';
+import { findAccount } from './accounts.js';
+import { identify } from './callers.js';
+import { verifyPassword } from './passwords.js';
 import { closeSignIn, openSignIn, rotateTokens } from './tokens.js';
+import { welcome, welcomeWithPassword } from './welcome.js';
 
 const secret = z.string().min(1).max(200);
 const loginSchema = z.object({ login, password: secret });
@@ -23,29 +24,11 @@ export const signInRoutes = context => {
     return account;
   };
 
-  const welcome = async tokens => {
-    const { actor, timeZone } = await callerFor(
-      context,
-      tokens.accessToken,
-    ).catch(async error => {
-      if (error.code === 'not_authorised') {
-        await closeSignIn(context, tokens.refreshToken);
-      }
-      throw error;
-    });
-    return {
-      ...tokens,
-      user: actor,
-      timeZone,
-      serverTime: context.clock.now(),
-    };
-  };
-
   const signIn = async (req, res) => {
     const input = parse(loginSchema, req.body ?? {});
     const attempt = { login: input.login, address: req.ip };
     const account = await provenAccount(attempt, input.password);
-    res.json(await welcome(await openSignIn(context, account)));
+    res.json(await welcome(context, await openSignIn(context, account)));
   };
 
   const changePassword = async (req, res) => {
@@ -61,21 +44,14 @@ export const signInRoutes = context => {
         input.newPassword === input.currentPassword && 'same_password',
     });
 
-    const hash = await hashPassword(input.newPassword);
-    await setPassword(context, caller, account.id, {
-      hash,
-      isTemporary: false,
-    });
-    const tokens = await openSignIn(context, {
-      ...account,
-      passwordHash: hash,
-    });
-    res.json(await welcome(tokens));
+    res.json(
+      await welcomeWithPassword(context, caller, account, input.newPassword),
+    );
   };
 
   const refresh = async (req, res) => {
     const { refreshToken } = parse(tokenSchema, req.body ?? {});
-    res.json(await welcome(await rotateTokens(context, refreshToken)));
+    res.json(await welcome(context, await rotateTokens(context, refreshToken)));
   };
 
   const signOut = async (req, res) => {

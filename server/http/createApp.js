@@ -3,6 +3,7 @@ import compression from 'compression';
 import express from 'express';
 import { requireCaller } from '../auth/callers.js';
 import { peopleRoutes } from '../auth/peopleRoutes.js';
+import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
 import { reportPdfRoute } from '../documents/reportPdf.js';
 import { photoRoutes } from '../photos/routes.js';
@@ -13,7 +14,7 @@ import { answerErrors } from './answerErrors.js';
 import { readJson } from './readJson.js';
 import { apiHeaders, pageHeaders } from './securityHeaders.js';
 
-const PUBLIC_ROUTES = [signInRoutes];
+const PUBLIC_ROUTES = [signInRoutes, recoveryRoutes];
 
 const SIGNED_IN_ROUTES = [
   syncRoute,

@@ -24,6 +24,8 @@ export const signInAnswer = z.object({
   serverTime: z.iso.datetime(),
 });
 
+export const recoveryAnswer = z.object({ sendsCodes: z.boolean() });
+
 export const batchAnswer = z.object({
   results: z.array(z.object({ status: z.int(), body: z.any() })).min(1),
 });

@@ -1,5 +1,7 @@
+import { listenForPush } from './push.js';
+
 /**
  * Work that runs beside sync while a user is signed in, in one tab only. Each
  * takes the workspace, and stops when its `signal` aborts.
  */
-export const COMPANIONS = [];
+export const COMPANIONS = [listenForPush];

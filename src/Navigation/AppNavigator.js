@@ -1,28 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import {
-  createDrawerNavigator,
-  useDrawerStatus,
-} from '@react-navigation/drawer';
+import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
 import { useMe } from '../Hooks/useRecords.js';
 import { linking } from './linking.js';
-import { MORE, TABS, isTab, openTo } from './menu.js';
+import { DESK_ROOTS, PHONE_ROOTS, isTab, openTo } from './menu.js';
 import { ROUTES } from './routes.js';
-import { Sidebar } from './Sidebar.js';
+import { withSections } from './sections.js';
+import { Sidebar } from './Sidebar/Sidebar.js';
 import { TabBar } from './TabBar.js';
 
 const Drawer = createDrawerNavigator();
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
-
-const PHONE_ROOTS = TABS.map(({ name }) => name);
-const DESK_ROOTS = [...TABS, ...MORE].map(({ name }) => name);
 
 const documentTitle = {
   formatter: options =>
@@ -60,31 +55,11 @@ const Main = () => {
   );
 };
 
-/** The menu item under which the open screen was reached. */
-const currentItemOf = drawerState => {
-  const stack = drawerState.routes[0].state?.routes ?? [];
-  const tabs = stack[0]?.state;
-  const listed = stack.findLast(({ name }) => DESK_ROOTS.includes(name));
-  return listed?.name ?? tabs?.routes[tabs.index ?? 0].name ?? 'Home';
-};
-
-// A closed drawer is only moved aside, where the keyboard would still reach it.
-const DrawerContent = ({ state, navigation }) => {
-  const isWide = useIsWide();
-  const isShown = useDrawerStatus() === 'open' || isWide;
-  return (
-    <View style={{ flex: 1 }}>
-      {isShown && (
-        <Sidebar navigation={navigation} current={currentItemOf(state)} />
-      )}
-    </View>
-  );
-};
-
 /** A drawer around a stack around the role's tabs. */
 export const AppNavigator = () => {
   const { colors, mode } = useTheme().theme;
   const isWide = useIsWide();
+  const { width } = useWindowDimensions();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -107,13 +82,20 @@ export const AppNavigator = () => {
     >
       <RootScreens value={isWide ? DESK_ROOTS : PHONE_ROOTS}>
         <Drawer.Navigator
-          drawerContent={props => <DrawerContent {...props} />}
+          UNSTABLE_router={withSections}
+          drawerContent={props => <Sidebar {...props} />}
           screenOptions={{
             headerShown: false,
             // The screen's edge belongs to the Back gesture.
             swipeEdgeWidth: 0,
             drawerType: isWide ? 'permanent' : 'front',
-            drawerStyle: { width: isWide ? 236 : 296 },
+            drawerStyle: isWide
+              ? { width: 236 }
+              : {
+                  width: Math.min(320, width - 40),
+                  borderTopRightRadius: 0,
+                  borderBottomRightRadius: 0,
+                },
           }}
         >
           <Drawer.Screen name="Main" component={Main} />

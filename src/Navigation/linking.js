@@ -1,3 +1,4 @@
+import { getPathFromState } from '@react-navigation/native';
 import { isTab } from './menu.js';
 import { ROUTES } from './routes.js';
 
@@ -7,6 +8,9 @@ const pathsOf = routes =>
 /** Every screen's address: /app/reports/… in a browser, tidyround://app/reports/… on a phone. */
 export const linking = {
   prefixes: ['tidyround://'],
+  // Without its last slash, Home would lie outside the service worker's scope.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/app$/, '/app/'),
   config: {
     path: 'app',
     screens: {

@@ -8,19 +8,40 @@ export const TABS = [
   { name: 'Quality', icon: 'star-check-outline', isFor: isLead },
 ];
 
-export const MORE = [
+const DAILY = [
   { name: 'Orders', icon: 'package-variant-closed' },
   { name: 'Requests', icon: 'message-alert-outline' },
   { name: 'Appointments', icon: 'calendar-account-outline' },
   { name: 'Notifications', icon: 'bell-outline' },
   { name: 'Hours', icon: 'clock-check-outline' },
   { name: 'Insights', icon: 'chart-line', isFor: isLead },
-  { name: 'Sync', icon: 'cloud-sync-outline' },
+];
+
+const SET_UP = [
   { name: 'Admin', icon: 'shield-account-outline', isFor: isManager },
   { name: 'Settings', icon: 'cog-outline' },
 ];
 
-export const isTab = name => TABS.some(tab => tab.name === name);
+/** The phone's sidebar. Each of these can be pinned. */
+export const MORE = [
+  ...DAILY,
+  { name: 'Sync', icon: 'cloud-sync-outline' },
+  ...SET_UP,
+];
+
+/** The desk's sidebar, where Sync is in every header instead. */
+export const DESK_GROUPS = [TABS, DAILY, SET_UP];
+
+const namesOf = items => items.map(({ name }) => name);
+
+export const PHONE_ROOTS = namesOf(TABS);
+
+export const DESK_ROOTS = namesOf(DESK_GROUPS.flat());
+
+export const isTab = name => PHONE_ROOTS.includes(name);
+
+export const menuIconOf = name =>
+  [...TABS, ...MORE].find(item => item.name === name).icon;
 
 /** The menu items or routes that this user may open. */
 export const openTo = (user, items) =>

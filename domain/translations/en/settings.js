@@ -1,1 +1,39 @@
-export default {};
+export default {
+  settings: {
+    display: 'Display',
+    account: 'Account',
+    themes: {
+      system: 'Same as the device',
+      light: 'Light',
+      dark: 'Dark',
+    },
+    widgetsShown: '{{shown}} of {{total}}',
+    widgetsHint:
+      'Tick what Home shows, and set the order with the arrows. Your other devices follow.',
+    moveUp: 'Move up: {{title}}',
+    moveDown: 'Move down: {{title}}',
+    restoreWidgets: 'Restore the usual layout',
+    pinsHint:
+      'Pinned items are tiles on Home, and come first in the More menu on a phone.',
+    notificationsHint:
+      'You are told nothing about a category that is off, on any device.',
+    changePassword: 'Change password',
+    currentPassword: 'Current password',
+    passwordChanged: 'Password changed',
+    otherDevicesSignOut:
+      'You stay signed in here. Your other devices will ask for the new password.',
+    about: 'About',
+    organization: 'Organisation',
+    signedInAs: 'Signed in as',
+    timeZone: 'Time zone of the planning',
+    server: 'Server',
+    whoHoldsData:
+      'Your organisation keeps your data on this server. Ask a manager about it, or for help with the app.',
+  },
+  fieldNames: {
+    theme: 'Appearance',
+    dashboardWidgets: 'Home widgets',
+    sidebarPins: 'Pinned items',
+    notifyCategories: 'Notifications',
+  },
+};

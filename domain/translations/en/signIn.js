@@ -18,5 +18,21 @@ export default {
       '{{count}} change has not been sent. It stays on this device, and goes when you sign in here again.',
     unsentWork_other:
       '{{count}} changes have not been sent. They stay on this device, and go when you sign in here again.',
+    forgot: 'Forgot your password?',
+    askManager:
+      'Ask a manager to reset it. They will give you a temporary password, and you will then choose your own.',
+    howCodesWork:
+      'We will send a code to the e-mail address or phone that your organisation has for you.',
+    sendCode: 'Send a code',
+    codeMayBeSent:
+      'If this account has an e-mail address or a phone, a code is on its way. If none comes, ask a manager.',
+    code: 'Code',
+    askAgain: 'Ask for another code',
+    codeSubject: 'Your Tidyround code',
+    codeMessage:
+      '{{code}} is your Tidyround code for choosing a new password. It lasts {{minutes}} minutes. Give it to nobody.',
+  },
+  fieldErrors: {
+    wrong_code: 'This code is wrong, or no longer valid.',
   },
 };

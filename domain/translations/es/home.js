@@ -4,5 +4,18 @@ export default {
     goodAfternoon: 'Buenas tardes',
     goodEvening: 'Buenas noches',
     openMenu: 'Abrir el menú',
+    pinned: 'Fijados',
+    pin: 'Fijar {{title}}',
+    unpin: 'Dejar de fijar {{title}}',
+    shortcuts: 'Accesos directos',
+    customise: 'Personalizar el inicio',
+    widgets: {
+      assignments: 'Asignaciones de hoy',
+      interventions: 'Servicios abiertos',
+      orders: 'Pedidos pendientes',
+      requests: 'Solicitudes abiertas',
+      quality: 'Últimas notas de calidad',
+      appointments: 'Próximas citas',
+    },
   },
 };

@@ -18,5 +18,21 @@ export default {
       '{{count}} cambio no se ha enviado. Se queda en este dispositivo y se enviará cuando vuelva a entrar aquí.',
     unsentWork_other:
       '{{count}} cambios no se han enviado. Se quedan en este dispositivo y se enviarán cuando vuelva a entrar aquí.',
+    forgot: '¿Olvidó su contraseña?',
+    askManager:
+      'Pida a un gerente que la restablezca. Recibirá una contraseña temporal y después elegirá la suya.',
+    howCodesWork:
+      'Enviaremos un código al correo o al teléfono que su organización tiene registrado.',
+    sendCode: 'Enviar un código',
+    codeMayBeSent:
+      'Si esta cuenta tiene correo o teléfono, hay un código en camino. Si no llega, diríjase a un gerente.',
+    code: 'Código',
+    askAgain: 'Pedir otro código',
+    codeSubject: 'Su código de Tidyround',
+    codeMessage:
+      '{{code}} es su código de Tidyround para elegir una nueva contraseña. Es válido {{minutes}} minutos. No se lo dé a nadie.',
+  },
+  fieldErrors: {
+    wrong_code: 'Este código es incorrecto o ya no es válido.',
   },
 };

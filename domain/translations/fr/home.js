@@ -4,5 +4,18 @@ export default {
     goodAfternoon: 'Bonjour',
     goodEvening: 'Bonsoir',
     openMenu: 'Ouvrir le menu',
+    pinned: 'Épinglés',
+    pin: 'Épingler {{title}}',
+    unpin: 'Désépingler {{title}}',
+    shortcuts: 'Raccourcis',
+    customise: 'Personnaliser l’accueil',
+    widgets: {
+      assignments: 'Affectations du jour',
+      interventions: 'Interventions ouvertes',
+      orders: 'Commandes en attente',
+      requests: 'Demandes ouvertes',
+      quality: 'Dernières notes qualité',
+      appointments: 'Prochains rendez-vous',
+    },
   },
 };

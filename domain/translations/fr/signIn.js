@@ -18,5 +18,21 @@ export default {
       '{{count}} modification n’a pas été envoyée. Elle reste sur cet appareil et partira à votre prochaine connexion ici.',
     unsentWork_other:
       '{{count}} modifications n’ont pas été envoyées. Elles restent sur cet appareil et partiront à votre prochaine connexion ici.',
+    forgot: 'Mot de passe oublié ?',
+    askManager:
+      'Demandez à un responsable de le réinitialiser. Vous recevrez un mot de passe temporaire, puis choisirez le vôtre.',
+    howCodesWork:
+      'Nous enverrons un code à l’adresse e-mail ou au téléphone connus de votre organisation.',
+    sendCode: 'Envoyer un code',
+    codeMayBeSent:
+      'Si ce compte a une adresse e-mail ou un téléphone, un code est en route. Si rien n’arrive, adressez-vous à un responsable.',
+    code: 'Code',
+    askAgain: 'Demander un autre code',
+    codeSubject: 'Votre code Tidyround',
+    codeMessage:
+      '{{code}} est votre code Tidyround pour choisir un nouveau mot de passe. Il est valable {{minutes}} minutes. Ne le donnez à personne.',
+  },
+  fieldErrors: {
+    wrong_code: 'Ce code est incorrect ou n’est plus valable.',
   },
 };

@@ -4,5 +4,18 @@ export default {
     goodAfternoon: 'Boa tarde',
     goodEvening: 'Boa noite',
     openMenu: 'Abrir o menu',
+    pinned: 'Afixados',
+    pin: 'Afixar {{title}}',
+    unpin: 'Desafixar {{title}}',
+    shortcuts: 'Atalhos',
+    customise: 'Personalizar o início',
+    widgets: {
+      assignments: 'Atribuições de hoje',
+      interventions: 'Serviços em aberto',
+      orders: 'Encomendas pendentes',
+      requests: 'Pedidos em aberto',
+      quality: 'Últimas notas de qualidade',
+      appointments: 'Próximas reuniões',
+    },
   },
 };

@@ -18,5 +18,21 @@ export default {
       '{{count}} alteração não foi enviada. Fica neste dispositivo e segue quando voltar a entrar aqui.',
     unsentWork_other:
       '{{count}} alterações não foram enviadas. Ficam neste dispositivo e seguem quando voltar a entrar aqui.',
+    forgot: 'Esqueceu a palavra-passe?',
+    askManager:
+      'Peça a um gestor que a reponha. Vai receber uma palavra-passe temporária e depois escolher a sua.',
+    howCodesWork:
+      'Vamos enviar um código para o e-mail ou telemóvel registado na sua organização.',
+    sendCode: 'Enviar um código',
+    codeMayBeSent:
+      'Se esta conta tiver e-mail ou telemóvel, vai receber um código. Se não chegar, fale com um gestor.',
+    code: 'Código',
+    askAgain: 'Pedir outro código',
+    codeSubject: 'O seu código Tidyround',
+    codeMessage:
+      '{{code}} é o seu código Tidyround para escolher uma nova palavra-passe. É válido por {{minutes}} minutos. Não o dê a ninguém.',
+  },
+  fieldErrors: {
+    wrong_code: 'Este código está errado ou já não é válido.',
   },
 };

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { selectLanguage } from '../../Redux/selectors.js';
 import { signedIn, signedOut } from '../../Redux/session.js';
 import { CACHE } from '../Storage/shelves.js';
 import { createWorkspace } from '../workspace.js';
@@ -7,7 +8,7 @@ const ACCOUNT_KEY = 'account';
 
 /** Opens and closes the signed-in user's workspace, in this tab and the others. */
 export const createSession = shared => {
-  const { services, store, shelves, vault } = shared;
+  const { services, store, shelves, device, vault } = shared;
   const { tabs, reportError } = services;
   const mutex = new Mutex();
   const alone = work =>
@@ -15,6 +16,9 @@ export const createSession = shared => {
   let workspace;
 
   const close = endedBy => {
+    // Sign-in stays in the language of the last user.
+    if (workspace)
+      device.change({ language: selectLanguage(store.getState()) });
     workspace?.close();
     workspace = undefined;
     store.dispatch(signedOut(endedBy));

@@ -1,47 +1,87 @@
-import { signInAnswer } from '../../API/answers.js';
+import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { pathOf } from '@tidyround/domain/records/route';
+import {
+  recordAnswer,
+  recoveryAnswer,
+  signInAnswer,
+} from '../../API/answers.js';
 import { createClient } from '../../API/client.js';
 import { passwordNeeded } from '../../Redux/session.js';
 
-/** The steps from a login and a password to an open session. */
+/** Every way to an open session: a password, a temporary one, or a code. */
 export const createSignIn = ({ services, store, device }, session) => {
   // Held in memory only, until the user has chosen a password of their own.
   let temporary;
+  let pickedLanguage;
 
-  const post = async (path, body, token) => {
-    const { serverUrl } = store.getState().device;
-    const call = createClient(services.http, serverUrl);
-    const { user, timeZone, serverTime, ...tokens } = await call({
-      method: 'POST',
-      path,
-      body,
+  const serverUrl = () => store.getState().device.serverUrl;
+  const call = request => createClient(services.http, serverUrl())(request);
+  const post = (path, body, options) =>
+    call({ method: 'POST', path, body, answer: signInAnswer, ...options });
+
+  // Not worth failing a sign-in for: Settings offers the language too.
+  const withPickedLanguage = async (user, token) => {
+    const locale = pickedLanguage ?? user.locale;
+    pickedLanguage = undefined;
+    if (locale === user.locale) return user;
+    return call({
+      method: 'PATCH',
+      path: pathOf('users', user.id),
+      body: editOf(user, { locale }),
       token,
-      answer: signInAnswer,
-    });
+      answer: recordAnswer,
+    }).catch(() => user);
+  };
+
+  const enter = async ({ user, timeZone, serverTime, ...tokens }) => {
+    temporary = undefined;
     await device.hearTime(serverTime);
-    return { account: { serverUrl, user, timeZone }, tokens };
+    const account = {
+      serverUrl: serverUrl(),
+      user: await withPickedLanguage(user, tokens.accessToken),
+      timeZone,
+    };
+    await session.begin(account, tokens);
   };
 
   return {
+    /** Shows this language now, and makes it that of whoever signs in next. */
+    pickLanguage: language => {
+      pickedLanguage = language;
+      return device.change({ language });
+    },
+
     signIn: async ({ login, password }) => {
-      const { account, tokens } = await post('/auth/login', {
-        login,
-        password,
-      });
-      if (!account.user.mustChangePassword)
-        return session.begin(account, tokens);
-      temporary = { password, token: tokens.accessToken };
+      const answer = await post('/auth/login', { login, password });
+      if (!answer.user.mustChangePassword) return enter(answer);
+      temporary = { password, refreshToken: answer.refreshToken };
       return store.dispatch(passwordNeeded());
     },
 
     choosePassword: async newPassword => {
-      const body = { currentPassword: temporary.password, newPassword };
-      const { account, tokens } = await post(
-        '/auth/password',
-        body,
-        temporary.token,
-      );
-      temporary = undefined;
-      await session.begin(account, tokens);
+      const { password, refreshToken } = temporary;
+      // The first access token may have run out while the user was thinking.
+      const { accessToken } = await post('/auth/refresh', { refreshToken });
+      const body = { currentPassword: password, newPassword };
+      await enter(await post('/auth/password', body, { token: accessToken }));
     },
+
+    changePassword: ({ currentPassword, newPassword }) =>
+      session.workspace().api({
+        method: 'POST',
+        path: '/auth/password',
+        body: { currentPassword, newPassword },
+        answer: signInAnswer,
+        replacesTokens: true,
+      }),
+
+    /** `{ sendsCodes }`: whether this server can help with a forgotten password. */
+    readRecovery: () => call({ path: '/auth/forgot', answer: recoveryAnswer }),
+
+    askForCode: login =>
+      post('/auth/forgot', { login }, { answer: recoveryAnswer }),
+
+    redeemCode: async ({ login, code, newPassword }) =>
+      enter(await post('/auth/reset', { login, code, newPassword })),
   };
 };

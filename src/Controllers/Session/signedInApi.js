@@ -6,6 +6,9 @@ const ENDS_SIGN_IN = [
   'password_change_required',
 ];
 
+// A pull that waits on a refreshed token can still lose it to a change of password.
+const MOST_REFRESHES = 2;
+
 /** The client for one account. Once `signal` aborts it sends and delivers nothing. */
 export const createSignedInApi = ({
   services,
@@ -24,14 +27,17 @@ export const createSignedInApi = ({
     return answer;
   };
 
-  const sendOrRefresh = async request => {
+  const sendOrRefresh = async (request, refreshesLeft = MOST_REFRESHES) => {
     const token = (accessToken ??= (await vault.tokensOf(account)).accessToken);
+    const { replacesTokens, ...sent } = request;
     try {
-      return await send(request, token);
+      return await (replacesTokens
+        ? vault.exchange(account, () => send(sent, token))
+        : send(sent, token));
     } catch (error) {
-      if (error.code !== 'unauthenticated') throw error;
+      if (error.code !== 'unauthenticated' || refreshesLeft === 0) throw error;
       ({ accessToken } = await vault.refresh(account, token, signal));
-      return send(request, accessToken);
+      return sendOrRefresh(request, refreshesLeft - 1);
     }
   };
 

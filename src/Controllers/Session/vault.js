@@ -37,29 +37,34 @@ export const createVault = ({ secrets, tabs, http }) => {
       serverUrl,
     )({ method: 'POST', path, body: { refreshToken }, answer, signal });
 
+  /** Swaps the tokens for those that `obtain` gives. Refreshes wait until it is done. */
+  const exchange = (account, obtain) =>
+    tabs.exclusive('refresh', async () => {
+      const tokens = await tokensOf(account);
+      const fresh = withTokens(account, await obtain(tokens));
+      if (fresh.accessToken === tokens.accessToken) return tokens;
+      await update(held =>
+        held.current?.refreshToken === tokens.refreshToken
+          ? { ...held, current: fresh }
+          : held,
+      );
+      return fresh;
+    });
+
   return {
     tokensOf,
+    exchange,
 
     keep: (account, tokens) =>
       update(held => ({ ...held, current: withTokens(account, tokens) })),
 
     /** However many calls and tabs find `staleToken` refused, one of them refreshes. */
     refresh: (account, staleToken, signal) =>
-      tabs.exclusive('refresh', async () => {
-        const tokens = await tokensOf(account);
-        if (tokens.accessToken !== staleToken) return tokens;
-
-        const fresh = withTokens(
-          account,
-          await post(tokens, '/auth/refresh', signInAnswer, signal),
-        );
-        await update(held =>
-          held.current?.refreshToken === tokens.refreshToken
-            ? { ...held, current: fresh }
-            : held,
-        );
-        return fresh;
-      }),
+      exchange(account, tokens =>
+        tokens.accessToken === staleToken
+          ? post(tokens, '/auth/refresh', signInAnswer, signal)
+          : tokens,
+      ),
 
     retire: () =>
       update(({ current, toRevoke }) => ({

@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWorkspace } from '../../Context/Engine.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useRefresh } from '../../Hooks/useRefresh.js';
 import { Caption } from '../Text.js';
 import { TableHead, TableRow } from './Table.js';
 
@@ -26,15 +25,9 @@ export const List = ({
   footer,
   empty,
 }) => {
-  const { syncNow } = useWorkspace();
   const isWide = useIsWide();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refresh = useRefresh();
   const isTable = isWide && Boolean(columns);
-
-  const refresh = () => {
-    setIsRefreshing(true);
-    syncNow().finally(() => setIsRefreshing(false));
-  };
 
   const renderItem = ({ item, index }) => {
     if (item.heading) {
@@ -63,8 +56,7 @@ export const List = ({
       getItemType={typeOf}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...refresh}
       contentContainerStyle={isWide ? styles.wideContent : styles.content}
       ListHeaderComponent={
         <>

@@ -1,25 +1,72 @@
-import { ScrollView, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useWorkspace } from '../../Context/Engine.js';
+import { Button } from '../../Controls/Button.js';
+import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useRefresh } from '../../Hooks/useRefresh.js';
 import { RADIUS } from '../../Themes/metrics.js';
-import { AppointmentsWidget } from '../Appointments/AppointmentsWidget.js';
-import { InterventionsWidget } from '../Interventions/InterventionsWidget.js';
-import { OrdersWidget } from '../Orders/OrdersWidget.js';
-import { TodayWidget } from '../Planning/TodayWidget.js';
-import { QualityWidget } from '../Quality/QualityWidget.js';
-import { RequestsWidget } from '../Requests/RequestsWidget.js';
+import { SetupSteps } from '../Admin/SetupSteps.js';
 import { Greeting } from './Pages/Greeting.js';
+import { Tiles } from './Pages/Tiles.js';
+import { Widgets } from './Pages/Widgets.js';
 
-export const HomeScreen = () => (
-  <View role="main" style={{ flex: 1 }}>
-    <Greeting />
-    <ScrollView contentContainerStyle={{ padding: 12, gap: 10 }}>
-      <SyncBanner style={{ borderRadius: RADIUS.card }} />
-      <TodayWidget />
-      <InterventionsWidget />
-      <AppointmentsWidget />
-      <QualityWidget />
-      <OrdersWidget />
-      <RequestsWidget />
-    </ScrollView>
-  </View>
-);
+const FirstSync = () => {
+  const { syncNow } = useWorkspace();
+  const isOffline = useSelector(state => state.sync.isReachable === false);
+  if (!isOffline) return <Loading />;
+  return <LoadFailure error={{ code: 'unreachable' }} onRetry={syncNow} />;
+};
+
+export const HomeScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const refresh = useRefresh();
+  const isFilled = useSelector(state => state.records.isFilled);
+
+  return (
+    <View role="main" style={styles.screen}>
+      <Greeting />
+      <ScrollView
+        refreshControl={<RefreshControl {...refresh} />}
+        contentContainerStyle={isWide ? styles.wideContent : styles.content}
+      >
+        <SyncBanner style={styles.banner} />
+        {isFilled ? (
+          <>
+            <SetupSteps />
+            {isWide && <Tiles />}
+            <Widgets />
+            {!isWide && <Tiles />}
+            <Button
+              small
+              kind="plain"
+              icon="tune-variant"
+              title={t('home.customise')}
+              onPress={() => navigation.navigate('HomeWidgets')}
+              style={styles.customise}
+            />
+          </>
+        ) : (
+          <FirstSync />
+        )}
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { padding: 12, gap: 10 },
+  wideContent: {
+    width: '100%',
+    maxWidth: 1400,
+    alignSelf: 'center',
+    padding: 24,
+    gap: 16,
+  },
+  banner: { borderRadius: RADIUS.card },
+  customise: { alignSelf: 'center' },
+});

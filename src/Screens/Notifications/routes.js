@@ -1,1 +1,9 @@
-export const notificationRoutes = [];
+import { NotificationsScreen } from './NotificationsScreen.js';
+
+export const notificationRoutes = [
+  {
+    name: 'Notifications',
+    path: 'notifications',
+    component: NotificationsScreen,
+  },
+];

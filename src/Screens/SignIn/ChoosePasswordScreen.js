@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../Context/Engine.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
-import { PasswordField } from '../../Controls/Forms/TextField.js';
 import { Text } from '../../Controls/Text.js';
 import { useForm } from '../../Hooks/useForm.js';
+import { NewPasswordField } from './Controls/NewPasswordField.js';
 import { Welcome } from './Controls/Welcome.js';
 
 export const ChoosePasswordScreen = () => {
@@ -19,15 +19,7 @@ export const ChoosePasswordScreen = () => {
     <Welcome title={t('signIn.choosePassword')}>
       <Form form={form}>
         <Text tone="muted">{t('signIn.choosePasswordWhy')}</Text>
-        <PasswordField
-          isNew
-          autoFocus
-          name="newPassword"
-          label={t('signIn.newPassword')}
-          hint={t('signIn.passwordRule')}
-          enterKeyHint="go"
-          onSubmitEditing={form.submit}
-        />
+        <NewPasswordField autoFocus />
         <FormFailure />
         <Button title={t('signIn.savePassword')} onPress={form.submit} />
         <Button

@@ -1,19 +1,23 @@
 import { refuseFields } from '@tidyround/domain/records/refusal';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../Context/Engine.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
-import { PasswordField, TextField } from '../../Controls/Forms/TextField.js';
+import { PasswordField } from '../../Controls/Forms/TextField.js';
 import { Note } from '../../Controls/Note.js';
 import { useForm } from '../../Hooks/useForm.js';
+import { LoginField } from './Controls/LoginField.js';
 import { Welcome } from './Controls/Welcome.js';
+import { ForgotPasswordScreen } from './ForgotPasswordScreen.js';
 
 export const SignInScreen = () => {
   const { t } = useTranslation();
   const { signIn, services } = useEngine();
   const { SignInExtras } = services;
   const endedBy = useSelector(state => state.session.endedBy);
+  const [hasForgotten, setHasForgotten] = useState(false);
 
   const form = useForm({
     values: { login: '', password: '' },
@@ -26,21 +30,22 @@ export const SignInScreen = () => {
     },
   });
 
+  if (hasForgotten) {
+    return (
+      <ForgotPasswordScreen
+        login={form.getValues('login')}
+        onBack={() => setHasForgotten(false)}
+      />
+    );
+  }
   return (
     <Welcome title={t('signIn.title')}>
       <Form form={form}>
         {endedBy && !form.failure && (
           <Note tone="warning">{t(`refusals.${endedBy}`)}</Note>
         )}
-        <TextField
-          name="login"
-          label={t('fieldNames.login')}
-          inputIcon="account-outline"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoComplete="username"
+        <LoginField
           enterKeyHint="next"
-          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField
@@ -54,6 +59,12 @@ export const SignInScreen = () => {
           title={t('signIn.title')}
           onPress={form.submit}
           style={{ marginTop: 12 }}
+        />
+        <Button
+          small
+          kind="plain"
+          title={t('signIn.forgot')}
+          onPress={() => setHasForgotten(true)}
         />
         {SignInExtras && <SignInExtras />}
       </Form>

@@ -7,18 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine, useServices } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Logo } from '../../../Controls/Logo.js';
-import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { Text } from '../../../Controls/Text.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { RADIUS } from '../../../Themes/metrics.js';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(
-  ([value, title]) => ({ value, title }),
-);
+import { LanguageSheet } from './LanguageSheet.js';
 
 const LanguageButton = ({ style }) => {
-  const { t, i18n } = useTranslation();
-  const { device } = useEngine();
+  const { i18n } = useTranslation();
+  const { pickLanguage } = useEngine();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -31,11 +27,8 @@ const LanguageButton = ({ style }) => {
         style={style}
       />
       {isOpen && (
-        <PickerSheet
-          title={t('common.language')}
-          options={LANGUAGE_OPTIONS}
-          value={i18n.language}
-          onChange={language => device.change({ language })}
+        <LanguageSheet
+          onChange={pickLanguage}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,0 +1,31 @@
+import { setPassword } from './accounts.js';
+import { callerFor } from './callers.js';
+import { hashPassword } from './passwords.js';
+import { closeSignIn, openSignIn } from './tokens.js';
+
+/** The answer to a sign-in, or a refusal if the account is not authorised. */
+export const welcome = async (context, tokens) => {
+  const { actor, timeZone } = await callerFor(
+    context,
+    tokens.accessToken,
+  ).catch(async error => {
+    if (error.code === 'not_authorised') {
+      await closeSignIn(context, tokens.refreshToken);
+    }
+    throw error;
+  });
+  return { ...tokens, user: actor, timeZone, serverTime: context.clock.now() };
+};
+
+/** Stores the password that a user chose, which ends their sign-ins, and opens a new one. */
+export const welcomeWithPassword = async (
+  context,
+  caller,
+  account,
+  password,
+) => {
+  const hash = await hashPassword(password);
+  await setPassword(context, caller, account.id, { hash, isTemporary: false });
+  const tokens = await openSignIn(context, { ...account, passwordHash: hash });
+  return welcome(context, tokens);
+};

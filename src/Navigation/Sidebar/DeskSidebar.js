@@ -1,0 +1,54 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Divider, Line } from '../../Controls/Layout.js';
+import { Logo } from '../../Controls/Logo.js';
+import { Text } from '../../Controls/Text.js';
+import { useMe } from '../../Hooks/useRecords.js';
+import { DESK_GROUPS, openTo } from '../menu.js';
+import { MenuBadge } from '../MenuBadge.js';
+import { currentSectionOf, openSection } from '../sections.js';
+import { Identity } from './Identity.js';
+import { SidebarItem } from './SidebarItem.js';
+
+export const DeskSidebar = ({ state, navigation }) => {
+  const { t } = useTranslation();
+  const me = useMe();
+  const current = currentSectionOf(state);
+
+  return (
+    <>
+      <Line gap={10} style={styles.brand}>
+        <Logo size={34} />
+        <Text variant="heading" tone="brand">
+          Tidyround
+        </Text>
+      </Line>
+      <ScrollView contentContainerStyle={styles.groups}>
+        {DESK_GROUPS.map((group, at) => (
+          <Fragment key={at}>
+            {at > 0 && <Divider />}
+            <View>
+              {openTo(me, group).map(({ name, icon }) => (
+                <SidebarItem
+                  key={name}
+                  icon={icon}
+                  title={t(`menu.${name}`)}
+                  badge={<MenuBadge name={name} />}
+                  isCurrent={name === current}
+                  onPress={() => navigation.dispatch(openSection(name))}
+                />
+              ))}
+            </View>
+          </Fragment>
+        ))}
+      </ScrollView>
+      <Identity size={38} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  brand: { paddingHorizontal: 10, paddingBottom: 12 },
+  groups: { gap: 4 },
+});

@@ -1,0 +1,43 @@
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { DeskSidebar } from './DeskSidebar.js';
+import { PhoneSidebar } from './PhoneSidebar.js';
+
+/** True from when the drawer is asked to open until it has slid shut. */
+const useIsInSight = ({ state, descriptors }) => {
+  const { navigation } = descriptors[state.routes[0].key];
+  const isOpen = useDrawerStatus() === 'open';
+  const [isShut, setIsShut] = useState(true);
+  if (isOpen && isShut) setIsShut(false);
+
+  useEffect(
+    () =>
+      navigation.addListener('transitionEnd', ({ data }) =>
+        setIsShut(data.closing),
+      ),
+    [navigation],
+  );
+  return !isShut;
+};
+
+export const Sidebar = drawer => {
+  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isInSight = useIsInSight(drawer);
+  // A shut drawer is only moved aside, where the keyboard would still reach it.
+  if (!isWide && !isInSight) return null;
+
+  const insets = { paddingTop: top + 16, paddingBottom: bottom + 16 };
+  return (
+    <View role="navigation" style={[styles.sidebar, insets]}>
+      {isWide ? <DeskSidebar {...drawer} /> : <PhoneSidebar {...drawer} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  sidebar: { flex: 1, gap: 4, paddingHorizontal: 12 },
+});

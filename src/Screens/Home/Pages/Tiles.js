@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../Controls/Card.js';
+import { IconCircle } from '../../../Controls/Icon.js';
+import { Line } from '../../../Controls/Layout.js';
+import { Text } from '../../../Controls/Text.js';
+import { useIsWide } from '../../../Hooks/useIsWide.js';
+import { MenuBadge } from '../../../Navigation/MenuBadge.js';
+import { usePins } from '../../../Navigation/usePins.js';
+
+const UNTIL_PINNED = ['Orders', 'Requests'];
+
+const Tile = ({ name, icon, title }) => {
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  return (
+    <Card
+      label={title}
+      onPress={() => navigation.navigate(name)}
+      style={isWide ? styles.wideTile : styles.tile}
+    >
+      <IconCircle icon={icon} />
+      <Text variant={isWide ? 'label' : 'caption'} tone="text" center>
+        {title}
+      </Text>
+      <View style={isWide ? styles.wideBadge : styles.badge}>
+        <MenuBadge name={name} />
+      </View>
+    </Card>
+  );
+};
+
+export const Tiles = () => {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { items, pinned } = usePins();
+  const shown =
+    pinned.length > 0
+      ? pinned
+      : items.filter(({ name }) => UNTIL_PINNED.includes(name));
+
+  return (
+    <Line
+      wrap
+      role="group"
+      aria-label={t('home.shortcuts')}
+      gap={isWide ? 16 : 8}
+      style={styles.tiles}
+    >
+      <Tile name="ReportForm" icon="camera-outline" title={t('reports.new')} />
+      {shown.map(({ name, icon }) => (
+        <Tile key={name} name={name} icon={icon} title={t(`menu.${name}`)} />
+      ))}
+    </Line>
+  );
+};
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 2,
+    paddingVertical: 12,
+  },
+  wideTile: {
+    flexGrow: 1,
+    flexBasis: 210,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  badge: { position: 'absolute', top: 4, end: 4 },
+  wideBadge: { marginStart: 'auto' },
+});

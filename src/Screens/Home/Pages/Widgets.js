@@ -1,0 +1,50 @@
+import { widgetsOf } from '@tidyround/domain/preferences/layout';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { useIsWide } from '../../../Hooks/useIsWide.js';
+import { usePreferences } from '../../../Hooks/usePreferences.js';
+import { useMe } from '../../../Hooks/useRecords.js';
+import { AppointmentsWidget } from '../../Appointments/AppointmentsWidget.js';
+import { InterventionsWidget } from '../../Interventions/InterventionsWidget.js';
+import { OrdersWidget } from '../../Orders/OrdersWidget.js';
+import { TodayWidget } from '../../Planning/TodayWidget.js';
+import { QualityWidget } from '../../Quality/QualityWidget.js';
+import { RequestsWidget } from '../../Requests/RequestsWidget.js';
+
+const CARDS = {
+  assignments: TodayWidget,
+  interventions: InterventionsWidget,
+  orders: OrdersWidget,
+  requests: RequestsWidget,
+  quality: QualityWidget,
+  appointments: AppointmentsWidget,
+};
+
+const COLUMNS = [0, 1];
+
+export const Widgets = () => {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const [{ dashboardWidgets }] = usePreferences();
+
+  const cards = widgetsOf(useMe(), dashboardWidgets).map(name => {
+    const Widget = CARDS[name];
+    return (
+      <View key={name} role="region" aria-label={t(`home.widgets.${name}`)}>
+        <Widget />
+      </View>
+    );
+  });
+  if (!isWide) return cards;
+
+  return (
+    <Line gap={16} style={{ alignItems: 'flex-start' }}>
+      {COLUMNS.map(column => (
+        <Column key={column} fill gap={16}>
+          {cards.filter((card, at) => at % COLUMNS.length === column)}
+        </Column>
+      ))}
+    </Line>
+  );
+};

@@ -1,0 +1,87 @@
+import { CATEGORIES } from '@tidyround/domain/notifications/categories';
+import { markRead } from '@tidyround/domain/notifications/notifications';
+import { newestFirst } from '@tidyround/domain/text/sorting';
+import { instantOf } from '@tidyround/domain/time/zone';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../Context/Engine.js';
+import { Chip } from '../../Controls/Chips.js';
+import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { useAttempt } from '../../Hooks/useFailure.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useAll } from '../../Hooks/useRecords.js';
+import { categoryTitle } from './categoryLists.js';
+import { NotificationItem } from './Items/NotificationItem.js';
+import { useOpenNotification } from './useOpenNotification.js';
+
+const ofCategory = (notifications, category) =>
+  notifications.filter(each => !category || each.category === category);
+
+// Working out a date is slow on a phone, so it is done once a day, not once a row.
+const withDayHeadings = (notifications, format) => {
+  let dayStart;
+  return notifications.flatMap(notification => {
+    if (notification.createdAt >= dayStart) return [notification];
+    const date = format.dateOf(notification.createdAt);
+    dayStart = instantOf(date, '00:00', format.timeZone);
+    return [{ id: date, heading: format.day(date) }, notification];
+  });
+};
+
+export const NotificationsScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { submitAll } = useWorkspace();
+  const attempt = useAttempt();
+  const format = useFormat();
+  const open = useOpenNotification();
+  const notifications = useAll('notifications');
+  const { category } = route.params ?? {};
+
+  const items = useMemo(
+    () =>
+      withDayHeadings(newestFirst(ofCategory(notifications, category)), format),
+    [notifications, category, format],
+  );
+  const unread = notifications.filter(({ read }) => !read);
+  const marks = ofCategory(unread, category).map(({ id }) => [
+    markRead,
+    { id, read: true },
+  ]);
+  const markAll = {
+    icon: 'check-all',
+    label: t('notifications.markAllRead'),
+    onPress: () =>
+      attempt(() => submitAll(marks), t('notifications.markedRead')),
+  };
+
+  return (
+    <ListScreen
+      title={t('menu.Notifications')}
+      frame={{ action: marks.length > 0 ? markAll : undefined }}
+      chips={
+        notifications.length > 0 &&
+        [undefined, ...CATEGORIES].map(each => (
+          <Chip
+            key={each ?? 'all'}
+            title={each ? categoryTitle(t, each) : t('notifications.all')}
+            count={ofCategory(unread, each).length}
+            isSelected={each === category}
+            onPress={() => navigation.setParams({ category: each })}
+          />
+        ))
+      }
+      items={items}
+      renderCard={notification => (
+        <NotificationItem
+          notification={notification}
+          onPress={() => open(notification)}
+        />
+      )}
+      empty={{
+        icon: 'bell-sleep-outline',
+        message: t(category ? 'notifications.noneHere' : 'notifications.none'),
+        hint: t('notifications.noneHint'),
+      }}
+    />
+  );
+};

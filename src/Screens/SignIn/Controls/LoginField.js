@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../Controls/Forms/TextField.js';
+
+export const LoginField = props => {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      name="login"
+      label={t('fieldNames.login')}
+      inputIcon="account-outline"
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete="username"
+      submitBehavior="submit"
+      {...props}
+    />
+  );
+};
