@@ -124,5 +124,9 @@ export default {
     deleteMessage: 'Se eliminará para todos y no se entregará nada.',
     deleteConfirm: 'Eliminar',
     deleted: 'Pedido eliminado',
+    widget: 'Pedidos pendientes',
+    oldestFrom: 'El más antiguo: {{day}}',
+    toDeliver: '{{total}} por entregar',
+    nothingWaits: 'Nada pendiente',
   },
 };

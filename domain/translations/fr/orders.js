@@ -126,5 +126,9 @@ export default {
       'Elle sera retirée pour tout le monde et rien ne sera livré.',
     deleteConfirm: 'Supprimer',
     deleted: 'Commande supprimée',
+    widget: 'Commandes en attente',
+    oldestFrom: 'La plus ancienne : {{day}}',
+    toDeliver: '{{total}} à livrer',
+    nothingWaits: 'Rien en attente',
   },
 };

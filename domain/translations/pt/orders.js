@@ -124,5 +124,9 @@ export default {
     deleteMessage: 'Será removida para todos e nada será entregue.',
     deleteConfirm: 'Eliminar',
     deleted: 'Encomenda eliminada',
+    widget: 'Encomendas pendentes',
+    oldestFrom: 'A mais antiga: {{day}}',
+    toDeliver: '{{total}} por entregar',
+    nothingWaits: 'Nada pendente',
   },
 };

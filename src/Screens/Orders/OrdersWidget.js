@@ -1,1 +1,33 @@
-export const OrdersWidget = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { newestFirst } from '@tidyround/domain/text/sorting';
+import { useTranslation } from 'react-i18next';
+import { CountWidget } from '../../Controls/CountWidget.js';
+import { dotted } from '../../Controls/Text.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useWhere } from '../../Hooks/useRecords.js';
+
+export const OrdersWidget = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const pending = useWhere('orders', { status: 'pending' });
+  const approved = useWhere('orders', { status: 'approved' }).length;
+  const oldest = newestFirst(pending).at(-1);
+  const summary = dotted(
+    oldest &&
+      t('orders.oldestFrom', {
+        day: format.day(format.dateOf(oldest.createdAt)),
+      }),
+    approved > 0 && t('orders.toDeliver', { total: approved }),
+  );
+
+  return (
+    <CountWidget
+      icon="package-variant-closed"
+      title={t('orders.widget')}
+      subtitle={summary || t('orders.nothingWaits')}
+      count={pending.length}
+      onPress={() => navigation.navigate('Orders')}
+    />
+  );
+};

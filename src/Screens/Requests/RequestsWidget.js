@@ -1,1 +1,28 @@
-export const RequestsWidget = () => null;
+import { useNavigation } from '@react-navigation/native';
+import {
+  REQUEST_TYPES,
+  isUnresolved,
+} from '@tidyround/domain/requests/requests';
+import { useTranslation } from 'react-i18next';
+import { CountWidget } from '../../Controls/CountWidget.js';
+import { useAll } from '../../Hooks/useRecords.js';
+
+export const RequestsWidget = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unresolved = useAll('requests').filter(isUnresolved);
+  const summary = REQUEST_TYPES.flatMap(type => {
+    const count = unresolved.filter(request => request.type === type).length;
+    return count > 0 ? [t(`requests.counts.${type}`, { count })] : [];
+  });
+
+  return (
+    <CountWidget
+      icon="message-alert-outline"
+      title={t('requests.widget')}
+      subtitle={summary.join(', ') || t('requests.allAnswered')}
+      count={unresolved.length}
+      onPress={() => navigation.navigate('Requests')}
+    />
+  );
+};

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DateField } from '../../../Controls/Forms/DateTimeField.js';
+import { useParentForm } from '../../../Controls/Forms/Field.js';
+import { Line } from '../../../Controls/Layout.js';
+
+/** The form's `firstDay` and `lastDay`. A later first day takes the last one along. */
+export const AbsenceDays = () => {
+  const { t } = useTranslation();
+  const { watch, setValue } = useParentForm();
+
+  useEffect(
+    () =>
+      watch(({ firstDay, lastDay }, { name }) => {
+        if (name === 'firstDay' && firstDay > lastDay)
+          setValue('lastDay', firstDay);
+      }).unsubscribe,
+    [watch, setValue],
+  );
+
+  return (
+    <Line wrap gap={10} style={styles.line}>
+      {['firstDay', 'lastDay'].map(name => (
+        <View key={name} style={styles.day}>
+          <DateField name={name} label={t(`fieldNames.${name}`)} />
+        </View>
+      ))}
+    </Line>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start' },
+  day: { flexGrow: 1, flexBasis: 160 },
+});

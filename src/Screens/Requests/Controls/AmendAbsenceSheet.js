@@ -1,0 +1,44 @@
+import { ABSENCE_OUTCOMES } from '@tidyround/domain/requests/absences';
+import { amendRequest } from '@tidyround/domain/requests/processing';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '../../../Controls/Forms/ChoiceField.js';
+import { Note } from '../../../Controls/Note.js';
+import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { useRecordForm } from '../../../Hooks/useRecordForm.js';
+import { AbsenceDays } from './AbsenceDays.js';
+
+export const AmendAbsenceSheet = ({ request, onClose }) => {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    edit: amendRequest,
+    record: request,
+    blank: { firstDay: null, lastDay: null, outcome: null },
+    draftName: null,
+    savedMessage: t('requests.saved'),
+    onSaved: onClose,
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('requests.amend')}
+      confirmTitle={t('common.save')}
+      onClose={onClose}
+    >
+      <AbsenceDays />
+      {Boolean(request.outcome) && (
+        <ChoiceField
+          name="outcome"
+          label={t('requests.decision')}
+          options={ABSENCE_OUTCOMES.map(value => ({
+            value,
+            title: t(`requests.states.${value}`),
+          }))}
+        />
+      )}
+      {request.outcome === 'accepted' && (
+        <Note>{t('requests.coverStays')}</Note>
+      )}
+    </FormSheet>
+  );
+};

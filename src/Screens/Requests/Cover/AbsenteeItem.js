@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../Controls/Avatar.js';
+import { Button } from '../../../Controls/Button.js';
+import { Card } from '../../../Controls/Card.js';
+import { Divider, Line } from '../../../Controls/Layout.js';
+import { Note } from '../../../Controls/Note.js';
+import { Row } from '../../../Controls/Row.js';
+import { Text } from '../../../Controls/Text.js';
+import { useDaysText } from '../useDaysText.js';
+import { OfferRow } from './OfferRow.js';
+import { useCover } from './useCover.js';
+
+const BestOffer = ({ absentee, visits, onChoose }) => {
+  const { t } = useTranslation();
+  const { offers, give } = useCover({ absentee, visits, enough: 1 });
+  const [best] = offers;
+  const total = visits.length;
+  const chooser = { small: true, kind: 'outline', onPress: onChoose };
+
+  if (!best?.freeCount) {
+    return (
+      <>
+        <Note tone="warning">{t('cover.nobody')}</Note>
+        {best && <Button {...chooser} title={t('cover.chooseAnyway')} />}
+      </>
+    );
+  }
+  return (
+    <>
+      <Divider />
+      <Text variant="caption">{t('cover.suggested', { count: total })}</Text>
+      <OfferRow offer={best} total={total} />
+      <Line>
+        <Button {...chooser} fill title={t('cover.someoneElse')} />
+        <Button
+          small
+          fill
+          icon="check"
+          title={t('cover.give', { count: best.freeCount })}
+          onPress={() => give(best)}
+        />
+      </Line>
+    </>
+  );
+};
+
+export const AbsenteeItem = ({ user, absences, toCover, onChoose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const daysText = useDaysText();
+  const [absence] = absences;
+
+  return (
+    <Card>
+      <Row
+        leading={<Avatar name={user.displayName} size={38} tone="muted" />}
+        title={t(user.active ? 'cover.isAbsent' : 'cover.isDisabled')}
+        subtitle={
+          user.active
+            ? absences.map(daysText).join(', ')
+            : t('cover.disabledHint')
+        }
+        onPress={
+          absence && (() => navigation.navigate('Request', { id: absence.id }))
+        }
+      />
+      {toCover.length > 0 ? (
+        <BestOffer absentee={user} visits={toCover} onChoose={onChoose} />
+      ) : (
+        <Note tone="good">{t('cover.nothing')}</Note>
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,161 @@
+import { isAbsent } from '@tidyround/domain/requests/absences';
+import { addDays } from '@tidyround/domain/time/dates';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../Context/Clock.js';
+import { Chip } from '../../../Controls/Chips.js';
+import { Column } from '../../../Controls/Layout.js';
+import { List } from '../../../Controls/Lists/List.js';
+import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
+import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
+import { EmptyState } from '../../../Controls/States.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { READABLE_WIDTH } from '../../../Themes/metrics.js';
+import { useDaysText } from '../useDaysText.js';
+import { useTeamOptions } from '../useTeamOptions.js';
+import { AbsenteeItem } from './AbsenteeItem.js';
+import { CoverVisitItem } from './CoverVisitItem.js';
+import { MarkAbsentCard } from './MarkAbsentCard.js';
+import { OffersSheet } from './OffersSheet.js';
+import { USUAL_DAYS, useAbsentees } from './useAbsentees.js';
+
+const itemsOf = ({ user, absences, visits, toCover }) => [
+  { id: `name ${user.id}`, heading: user.displayName },
+  { id: user.id, user, absences, toCover },
+  ...visits.map(visit => ({
+    id: `${user.id} ${visit.id}`,
+    user,
+    visit,
+    toCover: toCover.includes(visit) ? [visit] : [],
+  })),
+];
+
+const PeriodChips = ({ from, to, onChange }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const daysText = useDaysText();
+  const isShown = period => period.from === from && period.to === to;
+  const usual = [
+    { title: t('cover.today'), from: today, to: today },
+    {
+      title: t('cover.twoWeeks'),
+      from: today,
+      to: addDays(today, USUAL_DAYS - 1),
+    },
+  ];
+  const other = { title: daysText({ firstDay: from, lastDay: to }), from, to };
+
+  return (usual.some(isShown) ? usual : [other, ...usual]).map(
+    ({ title, ...period }) => (
+      <Chip
+        key={title}
+        role="radio"
+        title={title}
+        isSelected={isShown(period)}
+        onPress={() => onChange(period)}
+      />
+    ),
+  );
+};
+
+export const CoverScreen = ({
+  navigation: { setParams },
+  route: { params },
+}) => {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const team = useTeamOptions();
+  const { from, to, absentees } = useAbsentees(params);
+  const [isPicking, setIsPicking] = useState(false);
+  const [offeredId, setOfferedId] = useState(null);
+
+  const agent = records.get('users', params?.agentId);
+  const isMarking =
+    team.some(({ value }) => value === agent?.id) &&
+    !isAbsent(records, agent.id, from);
+  const items = absentees
+    .filter(({ user }) => !agent || user === agent)
+    .flatMap(itemsOf);
+  const offered = items.find(({ id }) => id === offeredId);
+
+  const renderCard = item => {
+    const onChoose = () => setOfferedId(item.id);
+    return item.visit ? (
+      <CoverVisitItem
+        visit={item.visit}
+        isCovered={item.toCover.length === 0}
+        onChoose={onChoose}
+      />
+    ) : (
+      <AbsenteeItem {...item} onChoose={onChoose} />
+    );
+  };
+
+  const chips = (
+    <>
+      {agent && (
+        <Chip
+          isSelected
+          icon="close"
+          title={agent.displayName}
+          onPress={() => setParams({ agentId: undefined })}
+        />
+      )}
+      <PeriodChips from={from} to={to} onChange={setParams} />
+    </>
+  );
+  const marking = isMarking && (
+    <MarkAbsentCard
+      key={`${agent.id} ${from}`}
+      agentId={agent.id}
+      name={agent.displayName}
+      day={from}
+      onSaved={setParams}
+    />
+  );
+  const empty = (
+    <EmptyState
+      icon="account-check-outline"
+      tone="good"
+      message={t('cover.none')}
+      hint={t('cover.noneHint')}
+    />
+  );
+  const create = {
+    title: t('requests.types.absence'),
+    label: t('cover.markSomeone'),
+    onPress: () => setIsPicking(true),
+  };
+
+  return (
+    <ListScreen
+      title={t('cover.title')}
+      chips={chips}
+      create={!isMarking && create}
+    >
+      <Column fill style={{ maxWidth: READABLE_WIDTH }}>
+        <List
+          header={marking}
+          items={items}
+          renderCard={renderCard}
+          empty={isMarking ? null : empty}
+        />
+      </Column>
+      {isPicking && (
+        <PickerSheet
+          title={t('cover.whoIsAbsent')}
+          options={team}
+          onChange={agentId => setParams({ agentId })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+      {offered?.toCover.length > 0 && (
+        <OffersSheet
+          absentee={offered.user}
+          visits={offered.toCover}
+          onClose={() => setOfferedId(null)}
+        />
+      )}
+    </ListScreen>
+  );
+};

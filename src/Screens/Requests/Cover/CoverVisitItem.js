@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../Controls/Button.js';
+import { Card } from '../../../Controls/Card.js';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { Line } from '../../../Controls/Layout.js';
+import { Row } from '../../../Controls/Row.js';
+import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
+import { dotted } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+
+export const CoverVisitItem = ({
+  visit: { date, assignment },
+  isCovered,
+  onChoose,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const records = useRecords();
+  const { id, siteId, start, end, agentIds } = assignment;
+  const names = agentIds
+    .map(userId => records.get('users', userId)?.displayName)
+    .join(', ');
+
+  return (
+    <Card>
+      <Row
+        title={records.get('sites', siteId)?.name}
+        subtitle={dotted(
+          capitalise(format.date(date, 'weekdayShort')),
+          `${start}–${end}`,
+        )}
+        onPress={() => navigation.navigate('Visit', { id, date })}
+        action={
+          !isCovered && (
+            <Button
+              small
+              kind="outline"
+              title={t('cover.giveTo')}
+              onPress={onChoose}
+            />
+          )
+        }
+      />
+      {isCovered && (
+        <Line wrap gap={4}>
+          <StatusChip
+            icon="check"
+            tone="good"
+            label={t('cover.coveredBy', { names })}
+          />
+          <SyncMark id={id} />
+        </Line>
+      )}
+    </Card>
+  );
+};

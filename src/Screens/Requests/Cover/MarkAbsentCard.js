@@ -1,0 +1,51 @@
+import { markAbsent } from '@tidyround/domain/requests/filing';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../Controls/Avatar.js';
+import { Button } from '../../../Controls/Button.js';
+import { Card } from '../../../Controls/Card.js';
+import { Form, FormFailure } from '../../../Controls/Forms/Field.js';
+import { Row } from '../../../Controls/Row.js';
+import { useRecordForm } from '../../../Hooks/useRecordForm.js';
+import { AbsenceDays } from '../Controls/AbsenceDays.js';
+
+/** `onSaved` is given the absence's days, as `{ from, to }`. */
+export const MarkAbsentCard = ({ agentId, name, day, onSaved }) => {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    create: markAbsent,
+    blank: { firstDay: day, lastDay: day },
+    toFields: days => ({
+      ...days,
+      type: 'absence',
+      outcome: 'accepted',
+      subject: t('requests.timeOff'),
+      onBehalfOf: agentId,
+    }),
+    draftName: null,
+    savedMessage: t('notices.request.markedAbsent.title'),
+    onSaved: () =>
+      onSaved({
+        from: form.getValues('firstDay'),
+        to: form.getValues('lastDay'),
+      }),
+  });
+
+  return (
+    <Card>
+      <Row
+        leading={<Avatar name={name} size={38} />}
+        title={name}
+        subtitle={t('cover.markHint')}
+      />
+      <Form form={form}>
+        <AbsenceDays />
+        <FormFailure />
+      </Form>
+      <Button
+        icon="calendar-remove-outline"
+        title={t('cover.mark')}
+        onPress={form.submit}
+      />
+    </Card>
+  );
+};

@@ -1,0 +1,36 @@
+import { editAssignment } from '@tidyround/domain/planning/editAssignment';
+import { handOver, suggestCover } from '@tidyround/domain/requests/cover';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices, useWorkspace } from '../../../Context/Engine.js';
+import { useAttempt } from '../../../Hooks/useFailure.js';
+import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+
+/** The `offers` for an absentee's visits, and `give(offer)`, which takes one up. */
+export const useCover = ({ absentee, visits, enough, query }) => {
+  const { t } = useTranslation();
+  const { submitAll } = useWorkspace();
+  const { newId } = useServices();
+  const records = useRecords();
+  const actor = useMe();
+  const attempt = useAttempt();
+
+  const offers = useMemo(
+    () => suggestCover({ absentee, visits, enough, query }, { records, actor }),
+    [absentee, visits, enough, query, records, actor],
+  );
+
+  const give = offer => {
+    const { id, displayName: name } = offer.user;
+    const steps = offer.visits.map(visit => [
+      editAssignment,
+      { ...handOver(visit, absentee.id, id), newId: newId() },
+    ]);
+    return attempt(
+      () => submitAll(steps),
+      t('cover.given', { count: steps.length, name }),
+    );
+  };
+
+  return { offers, give };
+};

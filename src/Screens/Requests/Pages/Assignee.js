@@ -1,0 +1,56 @@
+import { editOf } from '@tidyround/domain/records/mergeEdit';
+import {
+  amendRequest,
+  canProcess,
+} from '@tidyround/domain/requests/processing';
+import { isUnresolved } from '@tidyround/domain/requests/requests';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { optionsOf } from '../../../Controls/Forms/options.js';
+import { Row } from '../../../Controls/Row.js';
+import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
+import { useRun } from '../../../Hooks/useCommands.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+
+export const Assignee = ({ request, isProcessor }) => {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const run = useRun();
+  const [isPicking, setIsPicking] = useState(false);
+  const assignee = records.get('users', request.assigneeId);
+
+  const assign = assigneeId =>
+    run(
+      amendRequest,
+      { id: request.id, ...editOf(request, { assigneeId }), assigneeId },
+      t('requests.saved'),
+    );
+
+  return (
+    <>
+      <Row
+        icon="account-wrench-outline"
+        tone={assignee ? 'brand' : 'muted'}
+        title={assignee?.displayName ?? t('requests.nobodyYet')}
+        subtitle={t('fieldNames.assigneeId')}
+        onPress={
+          isProcessor && isUnresolved(request) && (() => setIsPicking(true))
+        }
+      />
+      {isPicking && (
+        <PickerSheet
+          title={t('fieldNames.assigneeId')}
+          options={optionsOf(
+            records
+              .all('users')
+              .filter(user => canProcess(records, user, request)),
+            { subtitleOf: ({ role }) => t(`roles.${role}`) },
+          )}
+          value={request.assigneeId}
+          onChange={assign}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,103 @@
+import { createRequest } from '@tidyround/domain/requests/filing';
+import {
+  DESCRIPTION_LENGTH,
+  REQUEST_TYPES,
+  SUBJECT_LENGTH,
+} from '@tidyround/domain/requests/requests';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { Section } from '../../Controls/Card.js';
+import { ChoiceField } from '../../Controls/Forms/ChoiceField.js';
+import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { PickerField } from '../../Controls/Forms/PickerField.js';
+import { SiteField } from '../../Controls/Forms/PlaceFields.js';
+import { TextField } from '../../Controls/Forms/TextField.js';
+import { Note } from '../../Controls/Note.js';
+import { PhotoField } from '../../Controls/Photos/PhotoField.js';
+import { useRecordForm } from '../../Hooks/useRecordForm.js';
+import { AbsenceDays } from './Controls/AbsenceDays.js';
+import { useTeamOptions } from './useTeamOptions.js';
+
+export const RequestFormScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const team = useTeamOptions();
+  const timeOff = t('requests.timeOff');
+
+  const form = useRecordForm({
+    create: createRequest,
+    blank: {
+      type: route.params?.type ?? null,
+      siteId: route.params?.siteId ?? null,
+      onBehalfOf: null,
+      firstDay: today,
+      lastDay: today,
+      subject: '',
+      description: '',
+      photoId: null,
+    },
+    toFields: ({ firstDay, lastDay, siteId, ...values }) =>
+      values.type === 'absence'
+        ? {
+            ...values,
+            firstDay,
+            lastDay,
+            subject: values.subject.trim() || timeOff,
+          }
+        : { ...values, siteId },
+    savedMessage: t('requests.saved'),
+  });
+  const isAbsence = form.watch('type') === 'absence';
+
+  return (
+    <FormScreen
+      form={form}
+      title={t('requests.new')}
+      saveTitle={t('requests.send')}
+    >
+      <ChoiceField
+        name="type"
+        icon="shape-outline"
+        label={t('fieldNames.type')}
+        options={REQUEST_TYPES.map(value => ({
+          value,
+          title: t(`requests.types.${value}`),
+        }))}
+        isRequired
+      />
+      {team.length > 0 && (
+        <PickerField
+          name="onBehalfOf"
+          icon="account-outline"
+          label={t('fieldNames.onBehalfOf')}
+          options={[{ value: null, title: t('requests.myself') }, ...team]}
+        />
+      )}
+      {isAbsence && (
+        <Section icon="calendar-remove-outline" title={t('requests.days')}>
+          <AbsenceDays />
+          <Note icon="shield-lock-outline">
+            {t('requests.noMedicalDetail')}
+          </Note>
+        </Section>
+      )}
+      <TextField
+        name="subject"
+        icon="format-title"
+        label={t('fieldNames.subject')}
+        placeholder={isAbsence ? timeOff : undefined}
+        limit={SUBJECT_LENGTH}
+        isRequired={!isAbsence}
+      />
+      <TextField
+        name="description"
+        icon="text"
+        label={t('fieldNames.description')}
+        limit={DESCRIPTION_LENGTH}
+        multiline
+      />
+      {!isAbsence && <SiteField />}
+      <PhotoField name="photoId" />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,73 @@
+import { moveRequest } from '@tidyround/domain/requests/processing';
+import { nextStatusOf } from '@tidyround/domain/requests/requests';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../Controls/Avatar.js';
+import { Card, Section } from '../../Controls/Card.js';
+import { StatusChip } from '../../Controls/Chips.js';
+import { Divider, Line } from '../../Controls/Layout.js';
+import { PhotoGrid } from '../../Controls/Photos/PhotoGrid.js';
+import { Row } from '../../Controls/Row.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { withRecord } from '../../Controls/Screen/withRecord.js';
+import { Text, dotted } from '../../Controls/Text.js';
+import { useCan } from '../../Hooks/useCommands.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useRecord } from '../../Hooks/useRecords.js';
+import { NextStep } from './Controls/NextStep.js';
+import { RequestStatus } from './Controls/RequestStatus.js';
+import { TYPE_LOOKS } from './looks.js';
+import { Absence } from './Pages/Absence.js';
+import { Assignee } from './Pages/Assignee.js';
+import { RequestHistory } from './Pages/RequestHistory.js';
+
+const Request = ({ record: request }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { type, subject, description, photoId } = request;
+  const author = useRecord('users', request.authorId)?.displayName;
+  const site = useRecord('sites', request.siteId)?.name;
+  const isProcessor = useCan(moveRequest, request);
+
+  return (
+    <Screen
+      title={t('requests.request')}
+      footer={
+        isProcessor && nextStatusOf(request) && <NextStep request={request} />
+      }
+    >
+      <Card>
+        <Text variant="heading">{subject}</Text>
+        <Line wrap gap={6}>
+          <StatusChip
+            label={t(`requests.types.${type}`)}
+            {...TYPE_LOOKS[type]}
+          />
+          <RequestStatus request={request} />
+        </Line>
+        {Boolean(description) && <Text selectable>{description}</Text>}
+        <Divider />
+        <Row
+          leading={<Avatar name={author} size={38} />}
+          title={author}
+          subtitle={dotted(site, format.dayAndTime(request.createdAt))}
+        />
+        <Assignee request={request} isProcessor={isProcessor} />
+      </Card>
+      {type === 'absence' && (
+        <Absence request={request} isProcessor={isProcessor} />
+      )}
+      {Boolean(photoId) && (
+        <Section icon="camera-outline" title={t('fieldNames.photoId')}>
+          <PhotoGrid ids={[photoId]} />
+        </Section>
+      )}
+      <RequestHistory request={request} />
+    </Screen>
+  );
+};
+
+export const RequestScreen = withRecord(
+  'requests',
+  'requests.request',
+  Request,
+);
