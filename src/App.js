@@ -1,6 +1,7 @@
 import { i18n } from '@tidyround/domain/translations/translator';
-import { useEffect, useLayoutEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   SafeAreaProvider,
@@ -14,30 +15,52 @@ import {
   useEngine,
 } from './Context/Engine.js';
 import { Theme } from './Context/Theme.js';
+import { Mishap, SafetyNet } from './Controls/Screen/Mishap.js';
 import { Toasts } from './Controls/Toasts.js';
 import { AppNavigator } from './Navigation/AppNavigator.js';
 import { selectLanguage } from './Redux/selectors.js';
 import { ChoosePasswordScreen } from './Screens/SignIn/ChoosePasswordScreen.js';
 import { SignInScreen } from './Screens/SignIn/SignInScreen.js';
 
+const Starting = () => {
+  const { t } = useTranslation();
+  const engine = useEngine();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) return;
+    engine.start().catch(error => {
+      engine.services.reportError(error);
+      setHasFailed(true);
+    });
+  }, [engine, hasFailed]);
+
+  return (
+    hasFailed && (
+      <Mishap
+        message={t('mishap.start')}
+        hint={t('mishap.startHint')}
+        onRetry={() => setHasFailed(false)}
+      />
+    )
+  );
+};
+
 const Session = () => {
   const engine = useEngine();
   const { status } = useSelector(state => state.session);
   const language = useSelector(selectLanguage);
 
-  useEffect(() => {
-    engine.start();
-  }, [engine]);
-
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
 
-  if (status === 'starting') return null;
+  if (status === 'starting') return <Starting />;
   if (status === 'signedOut') return <SignInScreen />;
   if (status === 'choosingPassword') return <ChoosePasswordScreen />;
   return (
     <WorkspaceContext value={engine.workspace()}>
+      <StatusBar barStyle="light-content" />
       <Clock>
         <AppNavigator />
       </Clock>
@@ -53,7 +76,9 @@ export const App = ({ engine }) => (
         <GestureHandlerRootView style={{ flex: 1 }}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <Theme>
-              <Session />
+              <SafetyNet>
+                <Session />
+              </SafetyNet>
               <Toasts />
             </Theme>
           </SafeAreaProvider>

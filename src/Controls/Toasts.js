@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { RADIUS } from '../Themes/metrics.js';
@@ -10,12 +10,15 @@ import { Text } from './Text.js';
 // Clear of the tabs, a floating button and a form's foot.
 const BOTTOM_OFFSET = 144;
 
-export const toast = (message, tone = 'good') =>
+export const toast = (message, tone = 'good') => {
+  // A browser reads an alert aloud by itself, and a phone does not.
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     text1: message,
     props: { tone },
     visibilityTime: tone === 'good' ? 2500 : 6000,
   });
+};
 
 const Bubble = ({ text1, props: { tone }, isVisible }) => {
   const styles = useStyles();

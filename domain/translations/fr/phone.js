@@ -1,1 +1,39 @@
-export default {};
+export default {
+  notices: {
+    reminder: {
+      visit: {
+        title: 'Passage à {{time}}',
+        body: '{{site}}',
+      },
+      appointment: {
+        title: 'Rendez-vous à {{time}}',
+        body: 'Avec {{person}}',
+      },
+      clock: {
+        title: 'Votre temps est toujours compté',
+        body: '{{site}} : la fin était prévue à {{time}}.',
+      },
+    },
+  },
+  server: {
+    title: 'Serveur',
+    named: 'Serveur : {{host}}',
+    why: 'Votre organisation vous donne cette adresse avec votre identifiant.',
+    address: 'Adresse du serveur',
+    use: 'Utiliser ce serveur',
+  },
+  fieldErrors: {
+    not_an_address: 'Ce n’est pas une adresse de serveur.',
+    not_https: 'Utilisez une adresse sécurisée, commençant par https://.',
+    no_server:
+      'Aucun serveur Tidyround ne répond ici. Vérifiez l’adresse et votre connexion.',
+  },
+  mishap: {
+    screen: 'Cet écran a rencontré un problème',
+    workIsSafe:
+      'Votre travail et vos brouillons sont conservés sur cet appareil.',
+    start: 'Tidyround n’a pas pu ouvrir ses données',
+    startHint:
+      'Rien n’a été supprimé. Libérez de l’espace ou redémarrez cet appareil, puis réessayez.',
+  },
+};

@@ -62,10 +62,11 @@ export const Screen = ({
 }) => {
   const styles = useStyles();
   const isWide = useIsWide();
+  const { KeyboardScroll = ScrollView } = useServices();
   const { bottom } = useSafeAreaInsets();
   return (
     <Frame {...frame}>
-      <ScrollView
+      <KeyboardScroll
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
@@ -80,7 +81,7 @@ export const Screen = ({
         >
           {children}
         </View>
-      </ScrollView>
+      </KeyboardScroll>
     </Frame>
   );
 };

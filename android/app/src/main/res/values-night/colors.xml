@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#7DB8F0</color>
+</resources>

@@ -1,0 +1,3 @@
+import { launch } from './phone/launch.js';
+
+launch();

@@ -1,0 +1,88 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useTheme } from '@rneui/themed';
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { useToday } from '../src/Context/Clock.js';
+import { ConfirmSheet } from '../src/Controls/Sheets/ConfirmSheet.js';
+import { Text } from '../src/Controls/Text.js';
+import { Touchable } from '../src/Controls/Touchable.js';
+import { reportError } from './crashReports.js';
+
+const MONDAY = 1;
+
+// The pickers deal in instants of the phone's zone, and we in what its clock
+// shows. A date stands at noon, and a time on a day with no clock change.
+const WALL_CLOCK = {
+  date: { format: 'YYYY-MM-DD', complete: date => `${date}T12:00` },
+  time: { format: 'HH:mm', complete: time => `2001-01-10T${time}` },
+};
+
+const toPicker = (mode, value) =>
+  moment(WALL_CLOCK[mode].complete(value)).toDate();
+
+const fromPicker = (mode, date) => moment(date).format(WALL_CLOCK[mode].format);
+
+const IosSheet = ({ mode, label, start, colorScheme, onChange, onClose }) => {
+  const { t, i18n } = useTranslation();
+  const { colors } = useTheme().theme;
+  const [value, setValue] = useState(start);
+  return (
+    <ConfirmSheet
+      title={label}
+      confirmTitle={t('common.done')}
+      onConfirm={() => onChange(value)}
+      onClose={onClose}
+    >
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={toPicker(mode, value)}
+        onValueChange={(event, date) => setValue(fromPicker(mode, date))}
+        // This region has weeks from Monday and 24 hours, as the rest of the app does.
+        locale={`${i18n.language}_GB`}
+        themeVariant={colorScheme}
+        accentColor={colors.brand}
+        style={{ alignSelf: 'center' }}
+      />
+    </ConfirmSheet>
+  );
+};
+
+export const DateTimeInput = ({ value, text, style, ...field }) => {
+  const { mode, label, onChange } = field;
+  const today = useToday();
+  const [isOpen, setIsOpen] = useState(false);
+  const start = value ?? (mode === 'date' ? today : '08:00');
+
+  const open = () => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios') return setIsOpen(true);
+    return DateTimePickerAndroid.open({
+      mode,
+      value: toPicker(mode, start),
+      is24Hour: true,
+      firstDayOfWeek: MONDAY,
+      onValueChange: (event, date) => onChange(fromPicker(mode, date)),
+      onError: reportError,
+    });
+  };
+
+  return (
+    <>
+      <Touchable
+        label={`${label}: ${text}`}
+        onPress={open}
+        style={{ flex: 1, flexDirection: 'row' }}
+      >
+        <Text style={style}>{text}</Text>
+      </Touchable>
+      {isOpen && (
+        <IosSheet {...field} start={start} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+};

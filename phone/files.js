@@ -1,0 +1,48 @@
+import { CachesDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import { removeIfThere, uriOfPath, writeBytes } from './disk.js';
+
+// Android lets other apps read from the cache only.
+const SHARED = `${CachesDirectoryPath}/shared`;
+
+const noneIfCancelled = error => {
+  if (error.code === errorCodes.OPERATION_CANCELED) return [];
+  throw error;
+};
+
+/** The receiving app may read a file long after the sheet has closed, so they stay until sign-out. */
+export const clearSharedFiles = () => removeIfThere(SHARED);
+
+export const files = {
+  share: async ({ name, type, bytes }) => {
+    const path = `${SHARED}/${name}`;
+    await mkdir(SHARED);
+    await removeIfThere(path);
+    await writeBytes(path, bytes);
+    await Share.open({ url: uriOfPath(path), type, failOnCancel: false });
+  },
+
+  pickSpreadsheet: async () => {
+    const [file] = await pick({
+      type: [types.csv, types.xlsx, types.plainText],
+    }).catch(noneIfCancelled);
+    if (!file) return null;
+
+    // The right to read what was picked lapses, and it is sent twice: to preview, then to save.
+    const name = file.name ?? 'spreadsheet';
+    const [copy] = await keepLocalCopy({
+      files: [{ uri: file.uri, fileName: name }],
+      destination: 'cachesDirectory',
+    });
+    if (copy.status !== 'success') throw new Error(copy.copyError);
+
+    const type = file.type ?? 'application/octet-stream';
+    return { name, size: file.size, part: { uri: copy.localUri, name, type } };
+  },
+};

@@ -1,0 +1,84 @@
+import {
+  CachesDirectoryPath,
+  TemporaryDirectoryPath,
+} from '@dr.pogodin/react-native-fs';
+import { PHOTO_LONG_SIDE } from '@tidyround/domain/photos/attachments';
+import { Mutex } from 'async-mutex';
+import { Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
+import { reportError } from './crashReports.js';
+import { pathOfUri, removeIfThere } from './disk.js';
+import { keepPhoto } from './photoFiles.js';
+import { shrink } from './shrink.js';
+
+const CAMERA = Platform.select({
+  ios: PERMISSIONS.IOS.CAMERA,
+  android: PERMISSIONS.ANDROID.CAMERA,
+});
+
+const OPTIONS = {
+  mediaType: 'photo',
+  presentationStyle: 'fullScreen',
+  // So that a photo is of a size to send even if the resizer never answers.
+  ...Platform.select({
+    ios: { maxWidth: PHOTO_LONG_SIDE, maxHeight: PHOTO_LONG_SIDE },
+  }),
+};
+
+// The picker never asks: without the permission, iOS shows a black camera.
+const openCamera = async () => {
+  const status = await request(CAMERA);
+  if (status === RESULTS.GRANTED) return launchCamera(OPTIONS);
+  const isMissing = status === RESULTS.UNAVAILABLE;
+  return { errorCode: isMissing ? 'camera_unavailable' : 'permission' };
+};
+
+const problemOf = (errorCode, source) => {
+  if (errorCode === 'permission') return 'denied';
+  return source === 'camera' ? 'unavailable' : 'not_a_picture';
+};
+
+// iOS spells the same folder with and without /private.
+const isTemporary = path =>
+  [CachesDirectoryPath, TemporaryDirectoryPath].some(folder =>
+    path.includes(folder.replace(/^\/private/, '')),
+  );
+
+/** The picker's copies are large, and say where they were taken. The gallery's own files stay. */
+const removeCopies = assets =>
+  Promise.all(
+    assets
+      .flatMap(({ uri = '', originalPath = '' }) => [uri, originalPath])
+      .filter(isTemporary)
+      .map(uri => removeIfThere(pathOfUri(uri)).catch(reportError)),
+  );
+
+const keepAll = async (assets, { limit, newId }) => {
+  const ids = [];
+  let problem = assets.length > limit ? 'too_many' : undefined;
+  for (const { uri } of assets.slice(0, limit)) {
+    const small = uri && (await shrink(uri).catch(() => null));
+    if (small) {
+      ids.push(newId());
+      await keepPhoto(ids.at(-1), pathOfUri(small));
+    } else {
+      problem = 'not_a_picture';
+    }
+  }
+  return { ids, problem };
+};
+
+const pick = async ({ source, limit, newId }) => {
+  const { assets = [], errorCode } = await (source === 'camera'
+    ? openCamera()
+    : launchImageLibrary({ ...OPTIONS, selectionLimit: limit }));
+  if (errorCode) return { ids: [], problem: problemOf(errorCode, source) };
+  return keepAll(assets, { limit, newId }).finally(() => removeCopies(assets));
+};
+
+// A second launch would take over the first one's answer.
+const picking = new Mutex();
+
+export const pickPhotos = async wish =>
+  picking.isLocked() ? { ids: [] } : picking.runExclusive(() => pick(wish));

@@ -1,0 +1,31 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { openSettings } from 'react-native-permissions';
+import uuid from 'react-native-uuid';
+import { serverUrl } from '../app.json';
+import { connectivity } from './connectivity.js';
+import { reportError } from './crashReports.js';
+import { DateTimeInput } from './DateTimeInput.js';
+import { files } from './files.js';
+import { KeyboardArea, KeyboardScroll } from './Keyboard.js';
+import { notifier } from './notifier.js';
+import { photoFiles } from './photoFiles.js';
+import { pickPhotos } from './pickPhotos.js';
+import { secrets } from './secrets.js';
+
+export const services = {
+  serverUrl,
+  serverSchemes: ['https'],
+  language: new Intl.DateTimeFormat().resolvedOptions().locale,
+  newId: () => uuid.v4(),
+  storage: createAsyncStorage('tidyround'),
+  secrets,
+  connectivity,
+  photos: { ...photoFiles, pick: pickPhotos },
+  files,
+  notifier,
+  reportError,
+  openSettings: () => openSettings().catch(reportError),
+  DateTimeInput,
+  KeyboardArea,
+  KeyboardScroll,
+};

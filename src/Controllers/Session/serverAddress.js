@@ -1,0 +1,30 @@
+import { refuseFields } from '@tidyround/domain/records/refusal';
+import { healthAnswer } from '../../API/answers.js';
+import { createClient } from '../../API/client.js';
+
+// Any path is dropped, since people paste the browser app's address.
+const ADDRESS =
+  /^(?:([a-z]+):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?(?::\d{1,5})?)(?:[/?#]\S*)?$/;
+
+const CHECK_TIMEOUT_MS = 10_000;
+
+/** Makes a typed address the one to sign in at, once our server has answered there. */
+export const chooseServer = async ({ services, device }, address) => {
+  const typed = address.trim().toLowerCase();
+  const [, scheme = 'https', host] = typed.match(ADDRESS) ?? [];
+  refuseFields({
+    address:
+      (!typed && 'required') ||
+      (!host && 'not_an_address') ||
+      (!services.serverSchemes.includes(scheme) && 'not_https'),
+  });
+
+  const serverUrl = `${scheme}://${host}`;
+  const call = createClient(services.http, serverUrl);
+  await call({
+    path: '/health',
+    answer: healthAnswer,
+    timeout: CHECK_TIMEOUT_MS,
+  }).catch(() => refuseFields({ address: 'no_server' }));
+  await device.change({ serverUrl });
+};

@@ -1,0 +1,66 @@
+import { makeStyles } from '@rneui/themed';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useServices } from '../../Context/Engine.js';
+import { Button } from '../Button.js';
+import { EmptyState } from '../States.js';
+
+/** A whole screen for something that went wrong on the device, with the ways out. */
+export const Mishap = ({ message, hint, onRetry, onBack }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <ScrollView
+      role="alert"
+      style={styles.page}
+      contentContainerStyle={styles.content}
+    >
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="warning"
+        message={message}
+        hint={hint}
+        action={{ title: t('common.tryAgain'), onPress: onRetry }}
+      />
+      {onBack && (
+        <Button
+          small
+          kind="plain"
+          icon="chevron-left"
+          title={t('common.back')}
+          onPress={onBack}
+          style={styles.back}
+        />
+      )}
+    </ScrollView>
+  );
+};
+
+/** Reports whatever its children throw as they are drawn, and takes their place. */
+export const SafetyNet = ({ navigation, children }) => {
+  const { t } = useTranslation();
+  const { reportError } = useServices();
+  const fallback = ({ resetErrorBoundary }) => (
+    <Mishap
+      message={t('mishap.screen')}
+      hint={t('mishap.workIsSafe')}
+      onRetry={resetErrorBoundary}
+      onBack={navigation?.canGoBack() && navigation.goBack}
+    />
+  );
+  return (
+    <ErrorBoundary
+      fallbackRender={fallback}
+      onError={error => reportError(error)}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+};
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  back: { marginTop: -36 },
+}));

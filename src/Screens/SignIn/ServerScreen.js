@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useEngine } from '../../Context/Engine.js';
+import { chooseServer } from '../../Controllers/Session/serverAddress.js';
+import { Button } from '../../Controls/Button.js';
+import { Form, FormFailure } from '../../Controls/Forms/Field.js';
+import { TextField } from '../../Controls/Forms/TextField.js';
+import { Text } from '../../Controls/Text.js';
+import { useForm } from '../../Hooks/useForm.js';
+import { Welcome } from './Controls/Welcome.js';
+
+export const hostOf = serverUrl => serverUrl.replace('https://', '');
+
+export const ServerScreen = ({ serverUrl, onBack }) => {
+  const { t } = useTranslation();
+  const engine = useEngine();
+  const form = useForm({
+    values: { address: hostOf(serverUrl) },
+    save: ({ address }) => chooseServer(engine, address).then(onBack),
+  });
+
+  return (
+    <Welcome title={t('server.title')}>
+      <Form form={form}>
+        <Text tone="muted">{t('server.why')}</Text>
+        <TextField
+          name="address"
+          label={t('server.address')}
+          inputIcon="server-outline"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+        />
+        <FormFailure />
+        <Button title={t('server.use')} onPress={form.submit} />
+        {Boolean(serverUrl) && (
+          <Button
+            kind="plain"
+            title={t('signIn.backToSignIn')}
+            onPress={onBack}
+          />
+        )}
+      </Form>
+    </Welcome>
+  );
+};
