@@ -1,3 +1,4 @@
+import { sortBy } from '../text/sorting.js';
 import { addDays, datesBetween, weekNumber, weekdayOf } from '../time/dates.js';
 import { instantOf } from '../time/zone.js';
 
@@ -41,6 +42,9 @@ export const expandVisits = (assignments, from, to) => {
   }
   return visits;
 };
+
+export const inTimeOrder = visits =>
+  sortBy(visits, ({ id, date, assignment }) => date + assignment.start + id);
 
 export const firstVisitDate = (from, weekdays) =>
   datesBetween(from, addDays(from, 6)).find(day =>

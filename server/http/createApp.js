@@ -7,6 +7,7 @@ import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
 import { reportPdfRoute } from '../documents/reportPdf.js';
 import { photoRoutes } from '../photos/routes.js';
+import { planningRoutes } from '../planning/routes.js';
 import { recordRoutes } from '../records/routes.js';
 import { listRoutes } from '../sync/listRoutes.js';
 import { syncRoute } from '../sync/syncRoute.js';
@@ -21,6 +22,7 @@ const SIGNED_IN_ROUTES = [
   photoRoutes,
   reportPdfRoute,
   peopleRoutes,
+  planningRoutes,
   listRoutes,
   recordRoutes,
 ];

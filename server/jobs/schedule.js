@@ -1,8 +1,10 @@
 import { Logger, run } from 'graphile-worker';
 import { housekeeping } from './housekeeping.js';
+import { instructionReaders } from './instructionReaders.js';
+import { missingStarts } from './missingStarts.js';
 
 /** Each job is `{ name, cron, run(context) }`, and is safe to run twice. */
-const JOBS = [housekeeping];
+const JOBS = [missingStarts, instructionReaders, housekeeping];
 
 /** Runs the timed jobs. However many servers call this, one takes each run. */
 export const startJobs = (context, jobs = JOBS) =>
