@@ -1,4 +1,6 @@
 import { isLead, reaches } from '../people/roles.js';
+import { checks } from '../quality/checks.js';
+import { canRead } from '../records/audience.js';
 import {
   date,
   requiredText,
@@ -39,10 +41,9 @@ const refuseStrangers = ({ records, actor }, userIds) => {
   }
 };
 
-const checkProblem = ({ records, actor }, checkId) => {
-  const check = records.get('quality-checks', checkId);
-  const people = check ? [check.agentId, check.inspectorId] : [];
-  return !people.some(id => reaches(records, actor, id)) && 'unknown';
+const checkProblem = (context, checkId) => {
+  const check = context.records.get('quality-checks', checkId);
+  return !(check && canRead(checks, check, context)) && 'unknown';
 };
 
 const saved = (intervention, added, removed = []) => ({

@@ -3,7 +3,6 @@ import { reaches } from '../people/roles.js';
 import { findVisit, visitTimes } from '../planning/visits.js';
 import { date, uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { isStartTime } from './flags.js';
 import { newIntervention } from './interventions.js';
 import { moveOf } from './moves.js';
 import { outcomeOf } from './status.js';
@@ -32,20 +31,6 @@ export const interventionOf = (visit, { records, timeZone }) => {
   });
 };
 
-// An edit may have taken the day out of the series while a phone still showed it.
-const droppedVisit = (assignment, { input, time, timeZone }) => {
-  const id = `${assignment.seriesId}_${input.date}`;
-  const visit = {
-    id,
-    date: input.date,
-    assignment: { ...assignment, cancelled: true },
-  };
-  const wasEdited = assignment.updatedAt > assignment.createdAt;
-  return wasEdited && isStartTime(visitTimes(visit, timeZone), time, timeZone)
-    ? visit
-    : undefined;
-};
-
 const concerns = ({ agentIds, formerAgentIds, createdBy }, context) =>
   formerAgentIds.includes(context.actor.id) ||
   [...agentIds, createdBy].some(userId =>
@@ -61,15 +46,13 @@ export const startVisit = {
   apply: context => {
     const { records, input } = context;
     const named = records.get('assignments', input.assignmentId);
-    const visit =
-      findVisit(records, input.assignmentId, input.date) ??
-      (named && droppedVisit(named, context));
+    const visit = findVisit(records, input.assignmentId, input.date);
     const intervention = visit && interventionOf(visit, context);
     const work = intervention ?? named;
     if (!work || !concerns(work, context)) {
       throw new Refusal('not_found', { fields: { assignmentId: 'unknown' } });
     }
-    refuseFields({ date: !visit && 'not_a_visit_day' });
+    refuseFields({ date: !visit && 'no_visit' });
 
     const start = { ...context, input: { status: 'in_progress' } };
     const move = moveOf(intervention, start);

@@ -6,6 +6,7 @@ import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
 import { reportPdfRoute } from '../documents/reportPdf.js';
+import { hoursRoutes } from '../hours/routes.js';
 import { photoRoutes } from '../photos/routes.js';
 import { planningRoutes } from '../planning/routes.js';
 import { recordRoutes } from '../records/routes.js';
@@ -23,6 +24,7 @@ const SIGNED_IN_ROUTES = [
   reportPdfRoute,
   peopleRoutes,
   planningRoutes,
+  hoursRoutes,
   listRoutes,
   recordRoutes,
 ];

@@ -86,7 +86,7 @@ describe('a visit', () => {
     const wrongDay = await tapsOnVisit(agent, assignment, '2027-03-03').start(
       '08:00',
     );
-    expect(wrongDay.body.error.fields).toEqual({ date: 'not_a_visit_day' });
+    expect(wrongDay.body.error.fields).toEqual({ date: 'no_visit' });
     expect((await agent.post('/interventions', {})).body.error.fields).toEqual({
       assignmentId: 'required',
       date: 'required',

@@ -5,7 +5,6 @@ export default {
     intervention_moved: 'El estado del servicio no lo permite.',
   },
   fieldErrors: {
-    not_a_visit_day: 'La asignación no tiene visita ese día.',
     work_begun: 'No se puede cambiar una vez iniciado el trabajo.',
   },
   notices: {
@@ -34,6 +33,43 @@ export default {
         title: 'Sus servicios han cambiado',
         body: '{{count}} servicios son nuevos o han cambiado.',
       },
+    },
+  },
+  interventions: {
+    statuses: {
+      planned: 'Planificado',
+      in_progress: 'En curso',
+      paused: 'En pausa',
+      done: 'Terminado',
+      cancelled: 'Cancelado',
+    },
+    steps: {
+      start: 'Iniciar servicio',
+      pause: 'Pausar',
+      resume: 'Reanudar',
+      complete: 'Terminar',
+      finish: 'Cerrar mi tiempo',
+    },
+    taken: {
+      start: 'Servicio iniciado',
+      pause: 'Pausa registrada',
+      resume: 'Servicio reanudado',
+      complete: 'Servicio terminado',
+      finish: 'Su tiempo queda registrado',
+    },
+    completeQuestion: '¿Terminar este servicio?',
+    completeConfirm: 'Sí, terminar',
+    unticked_one: '{{count}} tarea sin marcar:',
+    unticked_other: '{{count}} tareas sin marcar:',
+    allTicked: 'Todas las tareas están marcadas.',
+    othersGoOn:
+      'Aún trabajando: {{names}}. Cada persona cierra su propio tiempo.',
+    stopsClocks: 'El tiempo de {{names}} se detendrá y quedará por revisar.',
+    handover: {
+      title: 'Su tiempo corre en otro servicio',
+      pause: 'Pausarlo y empezar aquí',
+      complete: 'Terminarlo y empezar aquí',
+      finish: 'Cerrar mi tiempo y empezar aquí',
     },
   },
 };

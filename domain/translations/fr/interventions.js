@@ -5,7 +5,6 @@ export default {
     intervention_moved: 'Le statut de l’intervention ne le permet pas.',
   },
   fieldErrors: {
-    not_a_visit_day: 'L’affectation n’a pas de passage ce jour-là.',
     work_begun: 'Ce champ ne peut plus changer une fois le travail commencé.',
   },
   notices: {
@@ -34,6 +33,44 @@ export default {
         title: 'Vos interventions ont changé',
         body: '{{count}} interventions sont nouvelles ou modifiées.',
       },
+    },
+  },
+  interventions: {
+    statuses: {
+      planned: 'Planifiée',
+      in_progress: 'En cours',
+      paused: 'En pause',
+      done: 'Terminée',
+      cancelled: 'Annulée',
+    },
+    steps: {
+      start: 'Démarrer l’intervention',
+      pause: 'Pause',
+      resume: 'Reprendre',
+      complete: 'Terminer',
+      finish: 'Finir mon temps',
+    },
+    taken: {
+      start: 'Intervention démarrée',
+      pause: 'Pause enregistrée',
+      resume: 'Intervention reprise',
+      complete: 'Intervention terminée',
+      finish: 'Votre temps est enregistré',
+    },
+    completeQuestion: 'Terminer cette intervention ?',
+    completeConfirm: 'Oui, terminer',
+    unticked_one: '{{count}} tâche n’est pas cochée :',
+    unticked_other: '{{count}} tâches ne sont pas cochées :',
+    allTicked: 'Toutes les tâches sont cochées.',
+    othersGoOn:
+      'Encore au travail : {{names}}. Chacun termine son propre temps.',
+    stopsClocks:
+      'Le temps de {{names}} sera arrêté et signalé pour vérification.',
+    handover: {
+      title: 'Votre temps tourne ailleurs',
+      pause: 'Mettre en pause et démarrer ici',
+      complete: 'Terminer et démarrer ici',
+      finish: 'Finir mon temps et démarrer ici',
     },
   },
 };

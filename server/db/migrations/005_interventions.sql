@@ -32,6 +32,7 @@ create table interventions (
 call sync_table('interventions');
 create index on interventions (org_id, date);
 create index on interventions (org_id, site_id, date);
+create index on interventions (org_id, site_id, status);
 create index on interventions (org_id, check_id) where check_id is not null;
 
 create table work_times (

@@ -1,0 +1,63 @@
+import { totalsBy } from '@tidyround/domain/hours/totals';
+import { timeAt } from '@tidyround/domain/time/zone';
+
+const NAME_WIDTH = 26;
+
+const columnsFor = ({ t, records, timeZone }) => {
+  const column = (name, valueOf, kind, width) => ({
+    title: t(name),
+    valueOf,
+    kind,
+    width,
+  });
+  const text = (name, valueOf) => column(name, valueOf, 'text', NAME_WIDTH);
+  const minutes = field =>
+    column(`hours.columns.${field}`, row => row[field], 'whole');
+  const time = field =>
+    column(
+      `hours.columns.${field}`,
+      row => row[field] && timeAt(row[field], timeZone),
+    );
+  const user = id => records.get('users', id);
+
+  const person = field => [
+    column('hours.columns.staffNumber', row => user(row[field]).staffNumber),
+    text('hours.person', row => user(row[field]).displayName),
+    text(
+      'fieldNames.teamId',
+      row => records.get('teams', user(row[field]).teamId)?.name,
+    ),
+  ];
+  const amounts = [
+    ...['plannedMin', 'workedMin', 'differenceMin'].map(minutes),
+    column('hours.columns.workedHours', row => row.workedMin / 60, 'decimal'),
+  ];
+
+  return {
+    visits: [
+      column('fieldNames.date', row => row.date, 'date', 12),
+      ...person('userId'),
+      text('fieldNames.siteId', row => records.get('sites', row.siteId).name),
+      ...['startedAt', 'endedAt'].map(time),
+      ...amounts,
+      text('hours.columns.flags', ({ flags }) =>
+        flags.map(flag => t(`hours.flags.${flag}`)).join(' / '),
+      ),
+      minutes('recordedMin'),
+      text('hours.columns.reason', row => row.correction?.reason),
+      text('hours.columns.by', row => user(row.correction?.by)?.displayName),
+    ],
+    people: [...person('id'), ...amounts],
+    sites: [text('fieldNames.siteId', row => row.name), ...amounts],
+    weeks: [column('hours.week', row => row.id, 'date', 12), ...amounts],
+  };
+};
+
+/** Every entry on the first sheet, then the totals by person, site and week. */
+export const hoursSheets = (entries, context) =>
+  Object.entries(columnsFor(context)).map(([view, columns]) => ({
+    name: context.t(`hours.views.${view}`),
+    columns,
+    rows:
+      view === 'visits' ? entries : totalsBy(view, entries, context.records),
+  }));
