@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { leadsItsAgent } from '../people/ledAgent.js';
 import { date, optionalText, requiredText, someOf } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
+import { sortBy } from '../text/sorting.js';
 import {
   hasOpenFollowUp,
   refuseUnlessScheduled,
@@ -19,13 +20,14 @@ export const resultFields = {
   followUpDone: z.boolean(),
 };
 
-export const isFollowUpDue = (appointment, today) =>
-  hasOpenFollowUp(appointment) && appointment.followUpDue <= today;
+/** Those with a due date that is not ticked off, the most urgent first. */
+export const openFollowUps = appointments =>
+  sortBy(appointments.filter(hasOpenFollowUp), each => each.followUpDue);
 
 // Notes written offline arrive late, and take their place by their own time.
 const withNote = ({ followUpNotes }, note) => {
-  const notes = [...followUpNotes.filter(({ id }) => id !== note.id), note];
-  notes.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  const others = followUpNotes.filter(({ id }) => id !== note.id);
+  const notes = sortBy([...others, note], ({ at }) => at);
   return { followUpNotes: notes, followUp: notes.at(-1).text };
 };
 

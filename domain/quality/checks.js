@@ -18,6 +18,7 @@ import { TOP_RATING, scoreOf } from './score.js';
 import { ITEM_LIMIT, itemLabel } from './templates.js';
 
 export const COMMENT_LENGTH = 1000;
+export const NOTE_LENGTH = 500;
 
 export const checks = {
   name: 'quality-checks',
@@ -37,7 +38,7 @@ const item = withDefaults(
   {
     label: itemLabel,
     rating: z.int().min(0).max(TOP_RATING),
-    note: optionalText(500),
+    note: optionalText(NOTE_LENGTH),
   },
   { note: null },
 );

@@ -1,10 +1,11 @@
 import { Logger, run } from 'graphile-worker';
+import { dueFollowUps } from './dueFollowUps.js';
 import { housekeeping } from './housekeeping.js';
 import { instructionReaders } from './instructionReaders.js';
 import { missingStarts } from './missingStarts.js';
 
 /** Each job is `{ name, cron, run(context) }`, and is safe to run twice. */
-const JOBS = [missingStarts, instructionReaders, housekeeping];
+const JOBS = [dueFollowUps, missingStarts, instructionReaders, housekeeping];
 
 /** Runs the timed jobs. However many servers call this, one takes each run. */
 export const startJobs = (context, jobs = JOBS) =>

@@ -1,13 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { TARGET } from '../Themes/metrics.js';
 import { Icon, IconCircle } from './Icon.js';
 import { Column, Line } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const WIDTH_FOR_STATUS = 375;
+
 /**
  * An `icon` (or any `leading` element), a title over a subtitle, and an `aside`.
  * `onPress` adds a chevron. `action` is a button that stands beside the row.
+ * A `status` chip takes the chevron's place, or goes under the text on a small phone.
  */
 export const Row = ({
   icon,
@@ -17,10 +20,13 @@ export const Row = ({
   subtitle,
   subtitleTone,
   aside,
+  status,
   action,
   onPress,
 }) => {
   const Frame = onPress ? Touchable : View;
+  const { width, fontScale } = useWindowDimensions();
+  const isBeside = Boolean(status) && width / fontScale >= WIDTH_FOR_STATUS;
   return (
     <Line>
       <Frame style={styles.row} {...(onPress && { onPress })}>
@@ -32,9 +38,13 @@ export const Row = ({
               {subtitle}
             </Text>
           )}
+          {status && !isBeside && <Line style={styles.under}>{status}</Line>}
         </Column>
         {aside}
-        {onPress && !action && <Icon name="chevron-right" tone="muted" />}
+        {isBeside && status}
+        {onPress && !action && !isBeside && (
+          <Icon name="chevron-right" tone="muted" />
+        )}
       </Frame>
       {action}
     </Line>
@@ -49,4 +59,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
+  under: { paddingTop: 4 },
 });

@@ -18,6 +18,7 @@ const pick = (source = {}, names) =>
 /**
  * A form with a draft, that queues `create`, or `edit` with the changed fields
  * when it has a `record`. `blank` names its fields and their starting values.
+ * `toFields` and `toValues` convert where the form's shape is not the record's.
  * The route's `notSentId` opens a write from "Not sent" instead.
  * `form.submit(extraFields)` adds fields that the form does not hold.
  */
@@ -27,6 +28,7 @@ export const useRecordForm = ({
   record,
   blank,
   toFields = values => values,
+  toValues = fields => fields,
   draftName = record?.id ?? 'new',
   savedMessage,
   onSaved,
@@ -41,9 +43,9 @@ export const useRecordForm = ({
 
   const [start] = useState(() => {
     const names = Object.keys(blank);
-    const stored = { ...blank, ...pick(record, names) };
+    const stored = { ...blank, ...pick(record && toValues(record), names) };
     return {
-      values: { ...stored, ...pick(notSent?.body, names) },
+      values: { ...stored, ...pick(notSent && toValues(notSent.body), names) },
       // What the user saw when they began, however the record changes meanwhile.
       origin: {
         id: record?.id ?? notSent?.body.id ?? newId(),

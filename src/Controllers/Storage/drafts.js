@@ -9,7 +9,14 @@ export const createDrafts = ({ shelves, keyOf }, photos) => {
   return {
     read,
     clear,
-    keep: (name, draft) => shelves.set([[draftKey(name), draft]]),
+    keep: (name, draft) => shelves.set([[draftKey(name), { ...draft, name }]]),
+
+    /** The drafts named `<entity>/<name>`, each with that last part as its `name`. */
+    list: async entity =>
+      (await shelves.getUnder(draftKey(`${entity}/`))).map(draft => ({
+        ...draft,
+        name: draft.name.slice(entity.length + 1),
+      })),
 
     /** Clears the draft together with the photos that only it holds. */
     discard: async name => {

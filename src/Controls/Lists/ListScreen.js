@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { Button } from '../Button.js';
-import { Line } from '../Layout.js';
+import { Column, Line } from '../Layout.js';
 import { Frame } from '../Screen/Screen.js';
 import { EmptyState, Loading } from '../States.js';
 import { List } from './List.js';
@@ -53,6 +53,7 @@ const Nothing = ({ isFiltered, empty, create }) => {
 /**
  * A List under a header. `search` holds a SearchPill's props, `chips` are its
  * filters, and `create` is `{ title, label, onPress }`: a short and a full name.
+ * `side` stands beside the List on a desk, and heads it on a phone.
  * `children`, when given, take the List's place.
  */
 export const ListScreen = ({
@@ -63,6 +64,7 @@ export const ListScreen = ({
   create,
   empty,
   isFiltered,
+  side,
   children,
   ...list
 }) => {
@@ -114,12 +116,22 @@ export const ListScreen = ({
     <Frame title={title} action={isWide ? undefined : searchAction} {...frame}>
       {toolbar}
       {children || (
-        <List
-          {...list}
-          empty={
-            <Nothing isFiltered={isNarrowed} empty={empty} create={create} />
-          }
-        />
+        <View style={styles.panes}>
+          {isWide && side && <View style={styles.side}>{side}</View>}
+          <Column fill>
+            <List
+              header={!isWide && side}
+              {...list}
+              empty={
+                <Nothing
+                  isFiltered={isNarrowed}
+                  empty={empty}
+                  create={create}
+                />
+              }
+            />
+          </Column>
+        </View>
       )}
       {create && !isWide && !emptyOffersCreate && (
         <FloatingButton {...create} />
@@ -139,6 +151,8 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: 16,
   },
   wideSearch: { width: 260 },
+  panes: { flex: 1, flexDirection: 'row' },
+  side: { width: 384, paddingStart: 24 },
   floating: {
     position: 'absolute',
     end: 16,

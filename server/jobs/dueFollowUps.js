@@ -1,0 +1,32 @@
+import { remindOfFollowUp } from '@tidyround/domain/appointments/followUp';
+import { dateAt, timeAt } from '@tidyround/domain/time/zone';
+import { forEachOrganization } from './organizations.js';
+
+// A due date begins at midnight, which is no time to make a phone ring.
+const EARLIEST = '07:00';
+
+const UNTOLD = `not t.follow_up_done and t.follow_up_due <= $2
+  and t.reminded_for is distinct from t.follow_up_due`;
+
+const remindOrganisers = async ({ store, clock }, caller) => {
+  const now = clock.now();
+  if (timeAt(now, caller.timeZone) < EARLIEST) return;
+
+  await store.transact(caller, async ledger => {
+    const today = dateAt(now, caller.timeZone);
+    const due = await ledger.select('appointments', UNTOLD, [today]);
+    const outcomes = await ledger.decide(() =>
+      due.map(appointment => remindOfFollowUp(appointment, ledger.records)),
+    );
+    // Left unsigned: a reminder is no edit, and must not win a conflict with one.
+    outcomes.forEach(ledger.stage);
+    ledger.notify(outcomes.flatMap(({ notices }) => notices));
+  });
+};
+
+export const dueFollowUps = {
+  name: 'due_follow_ups',
+  cron: '*/15 * * * *',
+  run: context =>
+    forEachOrganization(context, caller => remindOrganisers(context, caller)),
+};

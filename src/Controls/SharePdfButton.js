@@ -1,0 +1,29 @@
+import { pathOf } from '@tidyround/domain/records/route';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useShareFile } from '../Hooks/useShareFile.js';
+import { selectOutbox } from '../Redux/selectors.js';
+import { Button } from './Button.js';
+import { toast } from './Toasts.js';
+
+/** The server makes a record's PDF, so it must first have the record as it shows here. */
+export const SharePdfButton = ({ entity, id, fileName, ...button }) => {
+  const { t } = useTranslation();
+  const share = useShareFile();
+  const isWaiting = useSelector(state =>
+    selectOutbox(state).waiting.some(({ recordId }) => recordId === id),
+  );
+  const press = () =>
+    isWaiting
+      ? toast(t('pdf.syncFirst'), 'warning')
+      : share(fileName, 'pdf', { path: `${pathOf(entity, id)}/pdf` });
+  return (
+    <Button
+      fill
+      icon="share-variant-outline"
+      title={t('pdf.share')}
+      onPress={press}
+      {...button}
+    />
+  );
+};
