@@ -5,6 +5,7 @@ import { requireCaller } from '../auth/callers.js';
 import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
+import { checkPdfRoute } from '../documents/checkPdf.js';
 import { reportPdfRoute } from '../documents/reportPdf.js';
 import { hoursRoutes } from '../hours/routes.js';
 import { photoRoutes } from '../photos/routes.js';
@@ -22,6 +23,7 @@ const SIGNED_IN_ROUTES = [
   syncRoute,
   photoRoutes,
   reportPdfRoute,
+  checkPdfRoute,
   peopleRoutes,
   planningRoutes,
   hoursRoutes,
