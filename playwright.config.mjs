@@ -16,6 +16,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

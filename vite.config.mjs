@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const root = import.meta.dirname;
 
@@ -11,6 +12,35 @@ const jsxInJs = {
     id.endsWith('.js') && !id.includes('node_modules')
       ? transformWithOxc(code, id, { lang: 'jsx' })
       : undefined,
+};
+
+const brand = '#085CA7';
+
+const icon = (size, purpose) => ({
+  src: `icon-${size}.png`,
+  sizes: `${size}x${size}`,
+  type: 'image/png',
+  purpose,
+});
+
+// The service worker holds the app's own files. Records and photos are the engine's.
+const installable = {
+  // The page's security policy forbids an inline script.
+  injectRegister: 'script-defer',
+  manifest: {
+    name: 'Tidyround',
+    short_name: 'Tidyround',
+    theme_color: brand,
+    background_color: brand,
+    icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
+  },
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,svg,ttf,woff2}', 'assets/*.png'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    // A new release shows at the next load: an open form is never reloaded.
+    skipWaiting: true,
+    clientsClaim: true,
+  },
 };
 
 const plain = ['.js', '.mjs', '.jsx', '.ts', '.tsx'];
@@ -31,7 +61,7 @@ export default defineConfig(({ mode }) => {
     publicDir: path.join(root, 'web/public'),
     cacheDir: path.join(root, 'node_modules/.vite'),
     base: '/app/',
-    plugins: [jsxInJs],
+    plugins: [jsxInJs, VitePWA(installable)],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

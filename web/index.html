@@ -8,6 +8,7 @@
     />
     <meta name="theme-color" content="#085CA7" />
     <link rel="icon" href="/mark.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Tidyround</title>
   </head>
   <body>

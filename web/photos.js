@@ -2,11 +2,11 @@ import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
 } from '@tidyround/domain/photos/attachments';
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get, set } from 'idb-keyval';
 import { chooseFiles } from './files.js';
+import { viewedPhotos } from './viewedPhotos.js';
 
 const kept = createStore('tidyround-kept-photos', 'files');
-const viewed = createStore('tidyround-viewed-photos', 'files');
 const addresses = new Map();
 
 const forgetAddress = name => {
@@ -72,7 +72,7 @@ export const photos = {
 
   uriOf: async name => {
     if (addresses.has(name)) return addresses.get(name);
-    const picture = (await get(name, kept)) ?? (await get(name, viewed));
+    const picture = (await get(name, kept)) ?? (await viewedPhotos.get(name));
     if (picture && !addresses.has(name))
       addresses.set(name, URL.createObjectURL(picture));
     return addresses.get(name) ?? null;
@@ -80,11 +80,10 @@ export const photos = {
 
   uploadPart: async id => (await get(id, kept)) ?? null,
 
-  keepViewed: (name, bytes) =>
-    set(name, new Blob([bytes], { type: 'image/jpeg' }), viewed),
+  keepViewed: viewedPhotos.keep,
 
   release: async id => {
-    await set(id, await get(id, kept), viewed);
+    await viewedPhotos.keep(id, await get(id, kept));
     await del(id, kept);
   },
 
@@ -92,6 +91,6 @@ export const photos = {
 
   clearViewed: () => {
     [...addresses.keys()].forEach(forgetAddress);
-    return clear(viewed);
+    return viewedPhotos.clear();
   },
 };
