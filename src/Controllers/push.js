@@ -1,6 +1,7 @@
 import { MOST_PUSH_TOKENS, editUser } from '@tidyround/domain/people/users';
 import { editOf } from '@tidyround/domain/records/mergeEdit';
 import { selectMe } from '../Redux/selectors.js';
+import { until } from '../Redux/watch.js';
 
 /**
  * What an entry may hand in as `services.pushChannel`. Notifications arrive with
@@ -13,13 +14,6 @@ import { selectMe } from '../Redux/selectors.js';
  *   Gives a function that removes the listener.
  * @property {() => Promise<void>} unregister  Makes the token worthless.
  */
-
-const until = (store, holds) =>
-  new Promise(resolve => {
-    const check = () => holds(store.getState()) && resolve(unsubscribe());
-    const unsubscribe = store.subscribe(check);
-    check();
-  });
 
 // The token takes the place of the one that this device held before.
 const keepToken = async ({ store, device, submit }, pushToken) => {

@@ -5,6 +5,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { SafetyNet } from '../Controls/Screen/Mishap.js';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
 import { useMe } from '../Hooks/useRecords.js';
@@ -14,6 +15,7 @@ import { ROUTES } from './routes.js';
 import { withSections } from './sections.js';
 import { Sidebar } from './Sidebar/Sidebar.js';
 import { TabBar } from './TabBar.js';
+import { useNotificationTaps } from './useNotificationTaps.js';
 
 const Drawer = createDrawerNavigator();
 const Stack = createStackNavigator();
@@ -24,9 +26,16 @@ const documentTitle = {
     options?.title ? `${options.title} · Tidyround` : 'Tidyround',
 };
 
+const inSafetyNet = props => <SafetyNet {...props} />;
+
 const screensOf = (Navigator, routes) =>
   routes.map(({ name, component }) => (
-    <Navigator.Screen key={name} name={name} component={component} />
+    <Navigator.Screen
+      key={name}
+      name={name}
+      component={component}
+      layout={inSafetyNet}
+    />
   ));
 
 const Tabs = () => {
@@ -44,6 +53,7 @@ const Tabs = () => {
 };
 
 const Main = () => {
+  useNotificationTaps();
   const routes = openTo(useMe(), ROUTES).filter(({ name }) => !isTab(name));
   return (
     <Stack.Navigator

@@ -35,4 +35,12 @@ export default {
     startHint:
       'Nothing was deleted. Free some space or restart this device, then try again.',
   },
+  phoneChannels: {
+    assignment: 'Planning and visits',
+    intervention: 'Interventions and running clocks',
+    quality: 'Quality checks',
+    order: 'Supply orders',
+    request: 'Requests',
+    appointment: 'Appointments',
+  },
 };

@@ -36,4 +36,12 @@ export default {
     startHint:
       'No se ha borrado nada. Libere espacio o reinicie este dispositivo y vuelva a intentarlo.',
   },
+  phoneChannels: {
+    assignment: 'Planificación y visitas',
+    intervention: 'Intervenciones y tiempo en curso',
+    quality: 'Controles de calidad',
+    order: 'Pedidos de suministros',
+    request: 'Solicitudes',
+    appointment: 'Citas',
+  },
 };

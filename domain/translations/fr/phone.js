@@ -36,4 +36,12 @@ export default {
     startHint:
       'Rien n’a été supprimé. Libérez de l’espace ou redémarrez cet appareil, puis réessayez.',
   },
+  phoneChannels: {
+    assignment: 'Planning et passages',
+    intervention: 'Interventions et temps en cours',
+    quality: 'Contrôles qualité',
+    order: 'Commandes de fournitures',
+    request: 'Demandes',
+    appointment: 'Rendez-vous',
+  },
 };

@@ -36,4 +36,12 @@ export default {
     startHint:
       'Nada foi apagado. Liberte espaço ou reinicie este dispositivo e tente novamente.',
   },
+  phoneChannels: {
+    assignment: 'Planeamento e visitas',
+    intervention: 'Intervenções e tempo em curso',
+    quality: 'Controlos de qualidade',
+    order: 'Encomendas de material',
+    request: 'Pedidos',
+    appointment: 'Reuniões',
+  },
 };

@@ -21,7 +21,7 @@ const selectNotifications = state =>
 const channelsIn = language =>
   CATEGORIES.map(id => ({
     id,
-    name: translatorFor(language)(`categories.${id}`),
+    name: translatorFor(language)(`phoneChannels.${id}`),
   }));
 
 /** Shows each new notification on the device once, and takes it back when it is read or gone. */

@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { useServices } from '../../Context/Engine.js';
 import { Button } from '../Button.js';
 import { EmptyState } from '../States.js';
+import { PageStatusBar } from './PageStatusBar.js';
 
 /** A whole screen for something that went wrong on the device, with the ways out. */
 export const Mishap = ({ message, hint, onRetry, onBack }) => {
@@ -16,6 +17,7 @@ export const Mishap = ({ message, hint, onRetry, onBack }) => {
       style={styles.page}
       contentContainerStyle={styles.content}
     >
+      <PageStatusBar />
       <EmptyState
         icon="alert-circle-outline"
         tone="warning"

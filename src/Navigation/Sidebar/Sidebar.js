@@ -2,6 +2,7 @@ import { useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageStatusBar } from '../../Controls/Screen/PageStatusBar.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { DeskSidebar } from './DeskSidebar.js';
 import { PhoneSidebar } from './PhoneSidebar.js';
@@ -33,6 +34,7 @@ export const Sidebar = drawer => {
   const insets = { paddingTop: top + 16, paddingBottom: bottom + 16 };
   return (
     <View role="navigation" style={[styles.sidebar, insets]}>
+      {!isWide && <PageStatusBar />}
       {isWide ? <DeskSidebar {...drawer} /> : <PhoneSidebar {...drawer} />}
     </View>
   );

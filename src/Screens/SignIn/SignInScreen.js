@@ -11,12 +11,15 @@ import { useForm } from '../../Hooks/useForm.js';
 import { LoginField } from './Controls/LoginField.js';
 import { Welcome } from './Controls/Welcome.js';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen.js';
+import { ServerScreen, hostOf } from './ServerScreen.js';
 
 export const SignInScreen = () => {
   const { t } = useTranslation();
   const { signIn, services } = useEngine();
   const { SignInExtras } = services;
   const endedBy = useSelector(state => state.session.endedBy);
+  const serverUrl = useSelector(state => state.device.serverUrl);
+  const [asksServer, setAsksServer] = useState(false);
   const [hasForgotten, setHasForgotten] = useState(false);
 
   const form = useForm({
@@ -30,6 +33,11 @@ export const SignInScreen = () => {
     },
   });
 
+  if (asksServer || !serverUrl) {
+    return (
+      <ServerScreen serverUrl={serverUrl} onBack={() => setAsksServer(false)} />
+    );
+  }
   if (hasForgotten) {
     return (
       <ForgotPasswordScreen
@@ -66,6 +74,16 @@ export const SignInScreen = () => {
           title={t('signIn.forgot')}
           onPress={() => setHasForgotten(true)}
         />
+        {services.serverSchemes && (
+          <Button
+            small
+            kind="plain"
+            tone="muted"
+            icon="server-outline"
+            title={t('server.named', { host: hostOf(serverUrl) })}
+            onPress={() => setAsksServer(true)}
+          />
+        )}
         {SignInExtras && <SignInExtras />}
       </Form>
     </Welcome>

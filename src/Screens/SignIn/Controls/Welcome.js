@@ -1,12 +1,13 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { makeStyles } from '@rneui/themed';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine, useServices } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Logo } from '../../../Controls/Logo.js';
+import { PageStatusBar } from '../../../Controls/Screen/PageStatusBar.js';
 import { Text } from '../../../Controls/Text.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { RADIUS } from '../../../Themes/metrics.js';
@@ -40,17 +41,14 @@ const LanguageButton = ({ style }) => {
 export const Welcome = ({ title, children }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { mode } = useTheme().theme;
-  const { KeyboardArea = View } = useServices();
+  const { KeyboardArea = View, KeyboardScroll = ScrollView } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
 
   return (
     <KeyboardArea role="main" style={styles.page}>
-      <StatusBar
-        barStyle={mode === 'dark' ? 'light-content' : 'dark-content'}
-      />
-      <ScrollView
+      <PageStatusBar />
+      <KeyboardScroll
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isWide && styles.sideBySide]}
       >
@@ -93,7 +91,7 @@ export const Welcome = ({ title, children }) => {
             {t('signIn.accountsAreProvided')}
           </Text>
         </View>
-      </ScrollView>
+      </KeyboardScroll>
     </KeyboardArea>
   );
 };
