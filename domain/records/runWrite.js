@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { withPhotoRecords } from '../photos/attachments.js';
+import { minutesBetween } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
 import { canRead } from './audience.js';
 import { anyInstant, parse } from './fields.js';
@@ -22,6 +23,12 @@ const capped = (updatedAt, now) =>
   new Date(
     Math.max(0, Math.min(Date.parse(updatedAt), Date.parse(now))),
   ).toISOString();
+
+const YEAR_MINUTES = 365 * 24 * 60;
+
+// Work dated by a clock that fell back to 1970 would drop out of every list.
+const believable = (time, now) =>
+  minutesBetween(time, now) > YEAR_MINUTES ? now : time;
 
 /** Adds the fields that every record carries to those an outcome saves. */
 export const signed = (outcome, { records, actor, time }) => {
@@ -59,7 +66,7 @@ const create = (command, entity, context) => {
 };
 
 const change = (command, entity, context) => {
-  const { records, id, input, base, time } = context;
+  const { records, id, input, base, claimedTime: time } = context;
   const record = command.target
     ? command.target(context)
     : records.get(entity.name, id);
@@ -98,12 +105,14 @@ const refuseStrayFields = (body, schema) =>
 export const runWrite = (write, { records, actor, timeZone, now }) => {
   const { entity, id, command } = route(write);
   const { updatedAt = now, base } = parse(envelope, write.body);
+  const claimedTime = capped(updatedAt, now);
   const context = {
     records,
     actor,
     timeZone,
     today: dateAt(now, timeZone),
-    time: capped(updatedAt, now),
+    time: believable(claimedTime, now),
+    claimedTime,
     key: write.key,
     id,
     base,

@@ -200,3 +200,20 @@ test('a write that is set aside takes its dependents along, and brings them back
   await phone.sync();
   expect(titlesOf(await agent.list('reports'))).toEqual(['Other', 'Edited']);
 });
+
+test('work saved after the clock fell back to 1970 is dated today', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  await phone.connect(offline);
+  phone.clockErrorMs = -Date.parse('2027-03-04');
+  const id = await phone.submit(createReport, { title: 'On the phone' });
+  const direct = await agent.create('reports', {
+    title: 'By the API',
+    updatedAt: '1970-01-01T08:00:00Z',
+  });
+
+  expect(phone.records().get('reports', id).createdAt).toMatch(/^2027-03-04/);
+  expect(direct.createdAt).toMatch(/^2027-03-04/);
+});

@@ -9,6 +9,7 @@ const CLOCK_TOLERANCE_MS = 2000;
 /** This device's settings, and its clock as the server would read it. */
 export const createDevice = ({ services, store, shelves }) => {
   const settings = () => store.getState().device;
+  let setBack = 0;
 
   const change = changes => {
     store.dispatch(deviceChanged(changes));
@@ -28,8 +29,13 @@ export const createDevice = ({ services, store, shelves }) => {
       );
     },
 
-    now: () =>
-      new Date(services.clock.now() + settings().clockOffset).toISOString(),
+    now: () => {
+      const corrected = services.clock.now() + settings().clockOffset;
+      // A flat battery can set the clock back. Time then runs on from the last contact.
+      const behind = Date.parse(store.getState().sync.lastSyncedAt) - corrected;
+      setBack = behind > 2 * CLOCK_TOLERANCE_MS ? Math.max(setBack, behind) : 0;
+      return new Date(corrected + setBack).toISOString();
+    },
 
     hearTime: async serverTime => {
       const clockOffset = Date.parse(serverTime) - services.clock.now();
