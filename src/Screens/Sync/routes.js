@@ -1,1 +1,5 @@
-export const syncRoutes = [];
+import { SyncScreen } from './SyncScreen.js';
+
+export const syncRoutes = [
+  { name: 'Sync', path: 'sync', component: SyncScreen },
+];

@@ -1,0 +1,51 @@
+import { makeStyles } from '@rneui/themed';
+import { photoIdsOf } from '@tidyround/domain/photos/attachments';
+import { View } from 'react-native';
+import { FieldError } from '../../../Controls/Forms/Field.js';
+import { PhotoGrid } from '../../../Controls/Photos/PhotoGrid.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { RADIUS } from '../../../Themes/metrics.js';
+import { useWording } from '../useWording.js';
+import { wordValue } from '../wordValue.js';
+
+/** One field of a write. `whose` tells two versions apart, and `code` is its error. */
+export const ValueBox = ({ entity, name, value, whose, code }) => {
+  const styles = useStyles();
+  const wording = useWording();
+  const { t } = wording;
+  const photoIds = photoIdsOf({ [name]: value });
+  return (
+    <View style={styles.box}>
+      <Text variant="caption">
+        {dotted(t(`fieldNames.${name}`), whose && t(`sync.whose.${whose}`))}
+      </Text>
+      {photoIds.length > 0 ? (
+        <PhotoGrid ids={photoIds} />
+      ) : (
+        <Text selectable>{wordValue(name, value, { ...wording, entity })}</Text>
+      )}
+      <FieldError name={name} code={code} />
+    </View>
+  );
+};
+
+/** The write's value of each field in `others`, over the other one. */
+export const BothValues = ({ write: { entity, body }, others, whose }) =>
+  others.flatMap(([name, value]) => [
+    <ValueBox
+      key={name}
+      {...{ entity, name }}
+      value={body[name]}
+      whose="mine"
+    />,
+    <ValueBox key={`${name} ${whose}`} {...{ entity, name, value, whose }} />,
+  ]);
+
+const useStyles = makeStyles(({ colors }) => ({
+  box: {
+    gap: 4,
+    padding: 12,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.page,
+  },
+}));

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { wordRefusal } from '@tidyround/domain/records/refusal';
+import { useWorkspace } from '../../../Context/Engine.js';
+import { Choice, DiscardChoice } from '../Controls/Choice.js';
+import { ValueBox } from '../Controls/ValueBox.js';
+import { WriteCard } from '../Controls/WriteCard.js';
+import { formFor } from '../formFor.js';
+import { useWording } from '../useWording.js';
+import { isContent } from '../wordValue.js';
+import { wordWrite } from '../wordWrite.js';
+
+const isFilled = value =>
+  Array.isArray(value) ? value.length > 0 : value || value === 0;
+
+// In an edit, an emptied field is a change too.
+const shownFields = ({ method, body, error }) =>
+  Object.keys(body)
+    .filter(isContent)
+    .filter(
+      name =>
+        method === 'PATCH' || isFilled(body[name]) || error.fields?.[name],
+    );
+
+export const RefusedItem = ({ write }) => {
+  const wording = useWording();
+  const navigation = useNavigation();
+  const { notSent } = useWorkspace();
+  const { t, records } = wording;
+  const { id, entity, body, error } = write;
+  const form = formFor(write, records);
+
+  const buttons = (
+    <>
+      <DiscardChoice
+        question={t('sync.discardChange')}
+        onDiscard={() => notSent.discard(id)}
+      />
+      {form && (
+        <Choice
+          kind="outline"
+          title={t('common.edit')}
+          onPress={() => navigation.navigate(...form)}
+        />
+      )}
+      <Choice
+        title={t('sync.sendAgain')}
+        onPress={() => notSent.sendAgain(id)}
+      />
+    </>
+  );
+  return (
+    <WriteCard
+      words={wordWrite(write, wording)}
+      reason={wordRefusal(t, error)}
+      buttons={buttons}
+    >
+      {shownFields(write).map(name => (
+        <ValueBox
+          key={name}
+          entity={entity}
+          name={name}
+          value={body[name]}
+          code={error.fields?.[name]}
+        />
+      ))}
+    </WriteCard>
+  );
+};

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useWorkspace } from '../../Context/Engine.js';
+import { contestedFields } from '../../Controllers/Sync/notSent.js';
+import { ShowMore } from '../../Controls/Lists/ShowMore.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { EmptyState } from '../../Controls/States.js';
+import { Caption, dotted } from '../../Controls/Text.js';
+import { selectOutbox } from '../../Redux/selectors.js';
+import { ConflictItem } from './Items/ConflictItem.js';
+import { FailedPhotoItem } from './Items/FailedPhotoItem.js';
+import { RefusedItem } from './Items/RefusedItem.js';
+import { ReplacedItem } from './Items/ReplacedItem.js';
+import { Connection } from './Pages/Connection.js';
+import { Waiting } from './Pages/Waiting.js';
+
+const FIRST_CARDS = 10;
+
+const Group = ({ state, count, children }) => {
+  const { t } = useTranslation();
+  if (count === 0) return null;
+  return (
+    <>
+      <Caption>{dotted(t(`sync.states.${state}`), count)}</Caption>
+      {children}
+    </>
+  );
+};
+
+const renderRefused = write =>
+  contestedFields(write).length > 0 ? (
+    <ConflictItem write={write} />
+  ) : (
+    <RefusedItem write={write} />
+  );
+
+export const SyncScreen = () => {
+  const { t } = useTranslation();
+  const { syncNow } = useWorkspace();
+  const { waitingCount, notSentCount, refused, failedPhotos, replaced } =
+    useSelector(selectOutbox);
+
+  return (
+    <Screen
+      title={t('menu.Sync')}
+      action={{ icon: 'refresh', label: t('sync.now'), onPress: syncNow }}
+      hidesBanner
+    >
+      <Connection />
+      <Group state="waiting" count={waitingCount}>
+        <Waiting />
+      </Group>
+      <Group state="failed" count={notSentCount}>
+        <ShowMore
+          first={FIRST_CARDS}
+          items={refused}
+          renderItem={renderRefused}
+        />
+        <ShowMore
+          first={FIRST_CARDS}
+          items={failedPhotos}
+          renderItem={photo => <FailedPhotoItem photo={photo} />}
+        />
+      </Group>
+      <Group state="replaced" count={replaced.length}>
+        <ShowMore
+          first={FIRST_CARDS}
+          items={replaced}
+          renderItem={write => <ReplacedItem write={write} />}
+        />
+      </Group>
+      {waitingCount + notSentCount + replaced.length === 0 && (
+        <EmptyState
+          icon="check-all"
+          tone="good"
+          message={t('sync.nothingWaiting')}
+          hint={t('sync.nothingWaitingHint')}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,33 @@
+import {
+  createAppointment,
+  editAppointment,
+} from '@tidyround/domain/appointments/scheduling';
+import {
+  createAdHoc,
+  editIntervention,
+} from '@tidyround/domain/interventions/adHoc';
+import { createOrder } from '@tidyround/domain/orders/orders';
+import { createAssignment } from '@tidyround/domain/planning/assignments';
+import { editAssignment } from '@tidyround/domain/planning/editAssignment';
+import { createCheck, editCheck } from '@tidyround/domain/quality/checks';
+import { route } from '@tidyround/domain/records/route';
+import { createReport, editReport } from '@tidyround/domain/reports/reports';
+import { createRequest } from '@tidyround/domain/requests/filing';
+import { RECORD_SCREENS } from '../../Navigation/recordScreens.js';
+
+const MADE_IN_FORMS = [
+  ...[createAssignment, editAssignment, createAdHoc, editIntervention],
+  ...[createReport, editReport, createCheck, editCheck],
+  ...[createAppointment, editAppointment, createOrder, createRequest],
+];
+
+/** The `[screen, params]` in which a write that was not sent can be edited, if any. */
+export const formFor = (write, records) => {
+  const { id, entity, recordId, method, body } = write;
+  const isEdit = method === 'PATCH';
+  const stillFits = isEdit === Boolean(records.get(entity, recordId));
+  if (!stillFits || !MADE_IN_FORMS.includes(route(write).command)) return null;
+
+  const edited = isEdit && { id: recordId, ...(body.on && { date: body.on }) };
+  return [RECORD_SCREENS[entity].form, { notSentId: id, ...edited }];
+};

@@ -1,0 +1,90 @@
+import { date, instant } from '@tidyround/domain/records/fields';
+import { addDays } from '@tidyround/domain/time/dates';
+import {
+  capitalise,
+  formatMinutes,
+} from '@tidyround/domain/translations/formats';
+import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+
+const A_MONDAY = '2024-01-01';
+
+// They steer a write, and hold nothing that its author typed or chose.
+const PLUMBING = [
+  ...[
+    'id',
+    'newId',
+    'base',
+    'updatedAt',
+    'scope',
+    'adHoc',
+    'pushTokens',
+    'read',
+  ],
+  ...['assignmentId', 'checkId', 'recheckOf', 'previousId'],
+  ...[
+    'confirmedFor',
+    'insteadOf',
+    'dashboardWidgets',
+    'sidebarPins',
+    'notifyCategories',
+    'theme',
+  ],
+];
+
+/** Whether "Not sent" shows this field of a write. */
+export const isContent = name => !PLUMBING.includes(name);
+
+const nameIn =
+  entity =>
+  (id, { records, t }) => {
+    const record = records.get(entity, id);
+    return record?.name ?? record?.displayName ?? t('sync.unknownRecord');
+  };
+
+const person = nameIn('users');
+
+const WORDS_BY_FIELD = {
+  siteId: nameIn('sites'),
+  sectorId: nameIn('sectors'),
+  teamId: nameIn('teams'),
+  agentId: person,
+  agentIds: person,
+  assigneeId: person,
+  onBehalfOf: person,
+  supervisorId: person,
+  userId: person,
+  interventionId: (id, wording) =>
+    nameIn('sites')(wording.records.get('interventions', id)?.siteId, wording),
+  lines: ({ itemId, qty }, wording) =>
+    `${qty} × ${nameIn('catalogue-items')(itemId, wording)}`,
+  items: ({ label, rating, note }) =>
+    `${label} · ${rating}/5${note ? ` · ${note}` : ''}`,
+  weekdays: (weekday, { format }) =>
+    format.date(addDays(A_MONDAY, weekday - 1), 'weekdayName'),
+  durationMin: formatMinutes,
+  workedMin: formatMinutes,
+  locale: language => LANGUAGE_NAMES[language],
+  role: (role, { t }) => t(`roles.${role}`),
+  status: (status, { t }) => t(`sync.actions.${status}`),
+  type: (type, { t, entity }) => t(`${entity}.types.${type}`),
+  outcome: (outcome, { t, entity }) =>
+    entity === 'requests' ? t(`requests.outcomes.${outcome}`) : outcome,
+};
+
+const byShape = (value, { t, format }) => {
+  if (typeof value === 'boolean') return t(value ? 'sync.yes' : 'sync.no');
+  if (date.safeParse(value).success) return format.date(value, 'full');
+  return instant.safeParse(value).success
+    ? capitalise(format.dayAndTime(value))
+    : String(value);
+};
+
+const ON_ONE_LINE = ['agentIds', 'weekdays'];
+
+/** Any field's value in the reader's words: names for ids, local dates, lists spelt out. */
+export const wordValue = (name, value, wording) => {
+  const word = WORDS_BY_FIELD[name] ?? byShape;
+  const parts = [value ?? []].flat().map(part => word(part, wording));
+  const separator = ON_ONE_LINE.includes(name) ? ', ' : '\n';
+  return parts.join(separator) || wording.t('sync.empty');
+};

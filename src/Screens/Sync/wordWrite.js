@@ -1,0 +1,91 @@
+import { startVisit } from '@tidyround/domain/interventions/startVisit';
+import {
+  OWNER_ENTITIES,
+  photoIdsOf,
+} from '@tidyround/domain/photos/attachments';
+import { route } from '@tidyround/domain/records/route';
+
+const ICONS = {
+  assignments: 'calendar-text-outline',
+  interventions: 'broom',
+  'work-times': 'clock-check-outline',
+  reports: 'file-document-outline',
+  photos: 'camera-outline',
+  'quality-checks': 'star-check-outline',
+  appointments: 'calendar-account-outline',
+  orders: 'package-variant-closed',
+  requests: 'message-alert-outline',
+  notifications: 'bell-outline',
+  users: 'account-outline',
+  sites: 'office-building-outline',
+};
+
+const ACTION_ICONS = {
+  started: 'play',
+  in_progress: 'play',
+  paused: 'pause',
+  done: 'check',
+  doneTasks: 'format-list-checks',
+};
+
+// An edit that holds one of these fields is named after it.
+const TELLING_FIELDS = [
+  'cancelled',
+  'doneTasks',
+  'confirmed',
+  'timeRequest',
+  'followUp',
+  'read',
+];
+
+const actionOf = write => {
+  const { method, body } = write;
+  if (method === 'DELETE') return 'deleted';
+  if (method === 'POST')
+    return route(write).command === startVisit && 'started';
+  return body.status ?? TELLING_FIELDS.find(name => body[name]) ?? 'edited';
+};
+
+const subjectOf = (fields, records) =>
+  fields.title ??
+  fields.subject ??
+  fields.name ??
+  fields.displayName ??
+  records.get('sites', fields.siteId)?.name ??
+  records.get('users', fields.agentId ?? fields.userId)?.displayName;
+
+const sizeOf = ({ method, body }, t) => {
+  const count = photoIdsOf(body).length;
+  if (body.lines) return t('sync.itemCount', { count: body.lines.length });
+  return method === 'POST' && count > 0 && t('sync.photoCount', { count });
+};
+
+/** A queued write as an `icon`, a `title` and some `details`: "Started", "Harbour Point". */
+export const wordWrite = (write, { records, t }) => {
+  const { entity, recordId, body, current } = write;
+  const known =
+    records.get(entity, recordId) ??
+    current ??
+    records.get('assignments', body.assignmentId);
+  const action = actionOf(write);
+  const isStep = entity === 'interventions' && action in ACTION_ICONS;
+  const [title, ...details] = [
+    !isStep && t(`sync.entities.${entity}`),
+    action && t(`sync.actions.${action}`),
+    subjectOf({ ...body, ...known }, records),
+    sizeOf(write, t),
+  ].filter(Boolean);
+  const icon = isStep ? ACTION_ICONS[action] : ICONS[entity];
+  return { icon: icon ?? 'cog-outline', title, details };
+};
+
+/** The same for a photo's upload, by the record that holds it. */
+export const wordUpload = ({ ownerType, ownerId }, { records, t }) => {
+  const entity = OWNER_ENTITIES[ownerType];
+  const subject = subjectOf(records.get(entity, ownerId) ?? {}, records);
+  return {
+    icon: ICONS.photos,
+    title: t('sync.entities.photos'),
+    details: [subject ?? t(`sync.entities.${entity}`)],
+  };
+};
