@@ -3,16 +3,16 @@ import { leads } from '../people/roles.js';
 import { requiredText, uuid } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { noticeAbout } from './interventions.js';
-import { aligned, workTimeOf } from './workTimes.js';
-
-export const REASON_LENGTH = 500;
+import { startVisit } from './startVisit.js';
+import { changeStatus } from './status.js';
+import { aligned, workTimeId, workTimeOf } from './workTimes.js';
 
 const correction = z.object({
   workedMin: z
     .int()
     .min(0)
     .max(24 * 60),
-  reason: requiredText(REASON_LENGTH),
+  reason: requiredText(500),
 });
 
 const mayCorrect = ({ records, actor }, userId) =>
@@ -63,4 +63,20 @@ export const addHours = {
     const workTime = workTimeOf(records, work, input.userId);
     return corrected(aligned(workTime, work, timeZone), context);
   },
+};
+
+/** The `[command, fields]` steps that correct an entry of hours. */
+export const correctionWrites = (records, entry, fields) => {
+  const { interventionId, userId, assignmentId, date } = entry;
+  const id = workTimeId(interventionId, userId);
+  if (records.get('work-times', id)) return [[correctHours, { id, ...fields }]];
+
+  const add = [addHours, { interventionId, userId, ...fields }];
+  if (records.get('interventions', interventionId)) return [add];
+  // Nobody started the visit, so the lead vouches that it was done.
+  return [
+    [startVisit, { assignmentId, date }],
+    [changeStatus, { id: interventionId, status: 'done' }],
+    add,
+  ];
 };

@@ -1,13 +1,9 @@
 import { audienceOf } from '../records/audience.js';
 import { Refusal } from '../records/refusal.js';
 
-export const STATUSES = [
-  'planned',
-  'in_progress',
-  'paused',
-  'done',
-  'cancelled',
-];
+export const OPEN_STATUSES = ['in_progress', 'paused', 'planned'];
+
+export const STATUSES = [...OPEN_STATUSES, 'done', 'cancelled'];
 
 export const isClosed = ({ status }) =>
   status === 'done' || status === 'cancelled';

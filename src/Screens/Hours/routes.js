@@ -1,1 +1,5 @@
-export const hoursRoutes = [];
+import { HoursScreen } from './HoursScreen.js';
+
+export const hoursRoutes = [
+  { name: 'Hours', path: 'hours', component: HoursScreen },
+];

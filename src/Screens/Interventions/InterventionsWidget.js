@@ -1,1 +1,32 @@
-export const InterventionsWidget = () => null;
+import { OPEN_STATUSES } from '@tidyround/domain/interventions/interventions';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual, useSelector } from 'react-redux';
+import { CountWidget } from '../../Controls/CountWidget.js';
+import { dotted } from '../../Controls/Text.js';
+import { useOpen } from '../../Navigation/useOpen.js';
+import { selectRecords } from '../../Redux/selectors.js';
+
+const selectCounts = state =>
+  OPEN_STATUSES.map(
+    status => selectRecords(state).where('interventions', { status }).length,
+  );
+
+export const InterventionsWidget = () => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const counts = useSelector(selectCounts, shallowEqual);
+  const parts = counts.map(
+    (total, at) =>
+      total > 0 && t(`interventions.counts.${OPEN_STATUSES[at]}`, { total }),
+  );
+
+  return (
+    <CountWidget
+      icon="broom"
+      title={t('interventions.widget')}
+      subtitle={dotted(...parts) || t('interventions.noneOpen')}
+      count={counts.reduce((sum, count) => sum + count)}
+      onPress={() => open('Interventions', { status: 'open' })}
+    />
+  );
+};

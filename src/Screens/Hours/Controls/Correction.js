@@ -1,0 +1,36 @@
+import { correctHours } from '@tidyround/domain/interventions/corrections';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../Controls/Button.js';
+import { useCan } from '../../../Hooks/useCommands.js';
+import { useRecord } from '../../../Hooks/useRecords.js';
+import { CorrectionSheet } from './CorrectionSheet.js';
+
+export const CorrectButton = ({ entry, onPress }) => {
+  const { t } = useTranslation();
+  const name = useRecord('users', entry.userId)?.displayName;
+  return (
+    useCan(correctHours, entry) && (
+      <IconButton
+        icon="pencil-outline"
+        label={t('hours.correctFor', { name })}
+        onPress={() => onPress(entry)}
+      />
+    )
+  );
+};
+
+/** `open(entry)` shows the `sheet` in which a lead corrects it. */
+export const useCorrection = onSaved => {
+  const [entry, setEntry] = useState(null);
+  return {
+    open: setEntry,
+    sheet: entry && (
+      <CorrectionSheet
+        entry={entry}
+        onSaved={onSaved}
+        onClose={() => setEntry(null)}
+      />
+    ),
+  };
+};

@@ -1,0 +1,89 @@
+import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../Controls/Avatar.js';
+import { Card } from '../../../Controls/Card.js';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { IconCircle } from '../../../Controls/Icon.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { ProgressBar } from '../../../Controls/ProgressBar.js';
+import { Text } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { formatDifference } from '../wording.js';
+
+const ICONS = { sites: 'office-building-outline', weeks: 'calendar-week' };
+
+export const TotalsName = ({ view, totals: { name, count } }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Line fill gap={10}>
+      {ICONS[view] ? (
+        <IconCircle icon={ICONS[view]} />
+      ) : (
+        <Avatar name={name} size={38} />
+      )}
+      <Column fill>
+        <Text variant="title">
+          {view === 'weeks'
+            ? t('hours.weekOf', { day: format.date(name, 'dayShort') })
+            : name}
+        </Text>
+        <Text variant="secondary">{t('hours.visitCount', { count })}</Text>
+      </Column>
+    </Line>
+  );
+};
+
+export const TotalsBar = ({ totals: { workedMin, plannedMin } }) => (
+  <ProgressBar value={workedMin / Math.max(plannedMin, 1)} />
+);
+
+export const ReviewMark = ({ totals: { reviewCount: total } }) => {
+  const { t } = useTranslation();
+  return (
+    total > 0 && (
+      <StatusChip
+        icon="flag-outline"
+        tone="warning"
+        label={t('hours.reviewTotal', { total })}
+      />
+    )
+  );
+};
+
+/** The time worked, over the time planned. */
+export const WorkedOfPlanned = ({ workedMin, plannedMin }) => {
+  const { t } = useTranslation();
+  return (
+    <Column style={{ alignItems: 'flex-end' }}>
+      <Text variant="title">{formatMinutes(workedMin)}</Text>
+      <Text variant="secondary">
+        {plannedMin > 0
+          ? t('hours.ofPlanned', { planned: formatMinutes(plannedMin) })
+          : t('hours.unplanned')}
+      </Text>
+    </Column>
+  );
+};
+
+export const TotalsItem = ({ view, totals, onPress }) => (
+  <Card onPress={onPress}>
+    <Line>
+      <TotalsName view={view} totals={totals} />
+      <WorkedOfPlanned {...totals} />
+    </Line>
+    <Line gap={10}>
+      <Column fill>
+        <TotalsBar totals={totals} />
+      </Column>
+      <Column style={{ minWidth: 64, alignItems: 'flex-end' }}>
+        <Text variant="caption">{formatDifference(totals.differenceMin)}</Text>
+      </Column>
+    </Line>
+    {totals.reviewCount > 0 && (
+      <Line>
+        <ReviewMark totals={totals} />
+      </Line>
+    )}
+  </Card>
+);

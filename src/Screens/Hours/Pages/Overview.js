@@ -1,0 +1,70 @@
+import { totalsOf } from '@tidyround/domain/hours/totals';
+import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../Controls/Button.js';
+import { Card } from '../../../Controls/Card.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { Note } from '../../../Controls/Note.js';
+import { ProgressBar } from '../../../Controls/ProgressBar.js';
+import { Text } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { formatDifference } from '../wording.js';
+
+const Figure = ({ value, label, variant = 'heading' }) => (
+  <Column>
+    <Text variant={variant}>{value}</Text>
+    <Text variant="secondary">{label}</Text>
+  </Column>
+);
+
+export const Overview = ({ entries, partialFrom, onReview }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { workedMin, plannedMin, differenceMin, reviewCount } = useMemo(
+    () => totalsOf(entries),
+    [entries],
+  );
+  const review = onReview && (
+    <Button
+      small
+      kind="plain"
+      tone="warning"
+      title={t('hours.review')}
+      onPress={onReview}
+    />
+  );
+
+  return (
+    <Column gap={10}>
+      {Boolean(partialFrom) && (
+        <Note tone="warning" icon="cloud-off-outline">
+          {t('hours.partial', { day: format.day(partialFrom) })}
+        </Note>
+      )}
+      <Card>
+        <Line spread wrap style={{ alignItems: 'flex-end', maxWidth: 480 }}>
+          <Figure
+            variant="figure"
+            value={formatMinutes(workedMin)}
+            label={t('hours.worked')}
+          />
+          <Figure
+            value={formatMinutes(plannedMin)}
+            label={t('hours.planned')}
+          />
+          <Figure
+            value={formatDifference(differenceMin)}
+            label={t('hours.soFar')}
+          />
+        </Line>
+        {plannedMin > 0 && <ProgressBar value={workedMin / plannedMin} />}
+      </Card>
+      {reviewCount > 0 && (
+        <Note tone="warning" icon="flag-outline" action={review}>
+          {t('hours.reviewCount', { count: reviewCount })}
+        </Note>
+      )}
+    </Column>
+  );
+};

@@ -1,0 +1,75 @@
+import { hoursOf } from '@tidyround/domain/hours/hours';
+import { workTimes } from '@tidyround/domain/interventions/workTimes';
+import { reaches } from '@tidyround/domain/people/roles';
+import { windowStart } from '@tidyround/domain/records/window';
+import { useCallback, useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { z } from 'zod';
+import { useMinute, useToday } from '../../Context/Clock.js';
+import { useWorkspace } from '../../Context/Engine.js';
+import { useOnline } from '../../Hooks/useOnline.js';
+import { useAll, useMe } from '../../Hooks/useRecords.js';
+import { selectMe, selectRecords } from '../../Redux/selectors.js';
+
+const answer = z.looseObject({ items: z.array(z.any()) });
+
+const selectReach = state => {
+  const records = selectRecords(state);
+  const me = selectMe(state);
+  return records.all('users').filter(({ id }) => reaches(records, me, id));
+};
+
+/** The first day for which this device holds all of its user's hours. */
+export const useFirstDayHeld = () =>
+  windowStart(workTimes, useMe().role, useToday());
+
+const useHoursOnDevice = (from, to, isWanted) => {
+  const { timeZone } = useWorkspace().account;
+  const now = useMinute();
+  const assignments = useAll('assignments');
+  const times = useAll('work-times');
+  const people = useSelector(selectReach, shallowEqual);
+
+  return useMemo(() => {
+    if (!isWanted) return undefined;
+    const ids = new Set(people.map(({ id }) => id));
+    const includes = id => ids.has(id);
+    return hoursOf({
+      assignments,
+      workTimes: times,
+      from,
+      to,
+      now,
+      timeZone,
+      includes,
+    });
+  }, [isWanted, assignments, times, people, from, to, now, timeZone]);
+};
+
+/**
+ * A period's `entries`, from the device where it holds them all and otherwise
+ * from the server. Failing that, it gives those since `partialFrom`.
+ */
+export const useHours = ({ from, to }) => {
+  const { api } = useWorkspace();
+  const firstDay = useFirstDayHeld();
+  const isHeld = from >= firstDay;
+  const load = useCallback(
+    () => api({ path: '/hours', params: { from, to }, answer }),
+    [api, from, to],
+  );
+  const { data, error, reload } = useOnline(!isHeld && load);
+  const isPartial = Boolean(error) && to >= firstDay;
+  const held = useHoursOnDevice(
+    isHeld ? from : firstDay,
+    to,
+    isHeld || isPartial,
+  );
+
+  return {
+    entries: held ?? data?.items,
+    partialFrom: isPartial ? firstDay : undefined,
+    error,
+    reload,
+  };
+};

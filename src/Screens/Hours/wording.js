@@ -1,0 +1,20 @@
+import { daysBetween } from '@tidyround/domain/time/dates';
+import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../Hooks/useFormat.js';
+
+export const formatDifference = minutes =>
+  minutes === null ? '–' : `${minutes > 0 ? '+' : ''}${formatMinutes(minutes)}`;
+
+/** Words when someone worked, such as "22:00–02:05 +1". Gives nothing before they start. */
+export const useClockWording = () => {
+  const { t } = useTranslation();
+  const { time, dateOf } = useFormat();
+  return ({ clock, startedAt, endedAt }) => {
+    if (clock === 'idle') return undefined;
+    if (clock !== 'stopped')
+      return t(`hours.clocks.${clock}`, { time: time(startedAt) });
+    const days = daysBetween(dateOf(startedAt), dateOf(endedAt));
+    return `${time(startedAt)}–${time(endedAt)}${days > 0 ? ` +${days}` : ''}`;
+  };
+};

@@ -1,0 +1,135 @@
+import {
+  DESCRIPTION_LENGTH,
+  createAdHoc,
+  editIntervention,
+} from '@tidyround/domain/interventions/adHoc';
+import { isLead, reaches } from '@tidyround/domain/people/roles';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { useWorkspace } from '../../Context/Engine.js';
+import { Button } from '../../Controls/Button.js';
+import { DateField } from '../../Controls/Forms/DateTimeField.js';
+import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { optionsOf } from '../../Controls/Forms/options.js';
+import { PickerField } from '../../Controls/Forms/PickerField.js';
+import { PlaceFields } from '../../Controls/Forms/PlaceFields.js';
+import { TextField } from '../../Controls/Forms/TextField.js';
+import { withRecord } from '../../Controls/Screen/withRecord.js';
+import { useAttempt } from '../../Hooks/useFailure.js';
+import { useRecordForm } from '../../Hooks/useRecordForm.js';
+import { useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useHandover } from './Controls/Handover.js';
+import { stepWrite } from './stepWrite.js';
+
+const blankFor = (
+  { siteId = null, sectorId = siteId, ...params },
+  me,
+  today,
+) => ({
+  siteId,
+  sectorId,
+  description: params.description ?? '',
+  agentIds: [params.agentId ?? []].flat(),
+  // An agent's draft may be finished on another day, so it holds no date.
+  date: isLead(me) ? today : null,
+  checkId: params.checkId ?? null,
+});
+
+const CrewField = ({ chosen }) => {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const me = useMe();
+  const people = records
+    .all('users')
+    .filter(
+      ({ id, role }) =>
+        chosen.includes(id) || (role && reaches(records, me, id)),
+    );
+  return (
+    <PickerField
+      name="agentIds"
+      icon="account-multiple-outline"
+      label={t('fieldNames.agentIds')}
+      placeholder={t('interventions.myself')}
+      options={optionsOf(people, { chosen })}
+    />
+  );
+};
+
+const InterventionForm = ({ record, route, navigation }) => {
+  const { t } = useTranslation();
+  const { submitAll } = useWorkspace();
+  const me = useMe();
+  const attempt = useAttempt();
+  const params = route.params ?? {};
+  const writesBeforeStart = useRef(null);
+
+  const showCreated = async id => {
+    const writes = writesBeforeStart.current;
+    if (writes)
+      await attempt(() => submitAll([...writes, stepWrite({ id }, 'start')]));
+    navigation.replace('Intervention', { id });
+  };
+  const form = useRecordForm({
+    create: createAdHoc,
+    edit: editIntervention,
+    record,
+    blank: blankFor(params, me, useToday()),
+    draftName: record?.id ?? params.checkId ?? params.siteId ?? 'new',
+    savedMessage: t('interventions.saved'),
+    onSaved: record ? undefined : showCreated,
+  });
+  const save = (writes = null) => {
+    writesBeforeStart.current = writes;
+    return form.submit();
+  };
+  const handover = useHandover(save);
+
+  const agentIds = form.watch('agentIds');
+  const isMine = agentIds.length === 0 || agentIds.includes(me.id);
+  const isPlanned = !record || record.status === 'planned';
+  const saveButton = { title: t('common.save'), onPress: () => save() };
+  const footer =
+    !record && isMine
+      ? {
+          saveTitle: t('interventions.startNow'),
+          onSave: handover.begin,
+          footerStart: <Button kind="outline" {...saveButton} />,
+        }
+      : { saveTitle: saveButton.title, onSave: saveButton.onPress };
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(record ? 'interventions.edit' : 'interventions.adHoc')}
+      {...footer}
+    >
+      {isPlanned && <PlaceFields />}
+      <TextField
+        name="description"
+        icon="text"
+        label={t('fieldNames.description')}
+        placeholder={t('interventions.descriptionHint')}
+        limit={DESCRIPTION_LENGTH}
+        isRequired
+        multiline
+      />
+      {isLead(me) && <CrewField chosen={agentIds} />}
+      {isLead(me) && isPlanned && (
+        <DateField
+          name="date"
+          icon="calendar-outline"
+          label={t('interventions.dueDate')}
+        />
+      )}
+      {handover.sheet}
+    </FormScreen>
+  );
+};
+
+export const InterventionFormScreen = withRecord(
+  'interventions',
+  'interventions.edit',
+  InterventionForm,
+);

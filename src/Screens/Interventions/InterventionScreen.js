@@ -1,0 +1,89 @@
+import { interventions } from '@tidyround/domain/interventions/interventions';
+import { windowStart } from '@tidyround/domain/records/window';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { useWorkspace } from '../../Context/Engine.js';
+import { Section } from '../../Controls/Card.js';
+import { Note } from '../../Controls/Note.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { withRecord } from '../../Controls/Screen/withRecord.js';
+import { Text } from '../../Controls/Text.js';
+import { useOnline } from '../../Hooks/useOnline.js';
+import { useMe, useWhere } from '../../Hooks/useRecords.js';
+import { SiteInstructions } from '../Planning/Controls/SiteInstructions.js';
+import { useInterventionMenu } from './Controls/InterventionMenu.js';
+import { WorkActions } from './Controls/WorkActions.js';
+import { CrewTime } from './Pages/CrewTime.js';
+import { LinkedCheck } from './Pages/LinkedCheck.js';
+import { Summary } from './Pages/Summary.js';
+import { Tasks } from './Pages/Tasks.js';
+import { WorkReports } from './Pages/WorkReports.js';
+import { WorkTimeline } from './Pages/WorkTimeline.js';
+import { useSteps } from './useSteps.js';
+
+// Work from before the device's window comes without its times and reports.
+const useOlderDetails = intervention => {
+  const { id } = intervention;
+  const { history } = useWorkspace();
+  const firstDay = windowStart(interventions, useMe().role, useToday());
+  const load = useCallback(
+    () =>
+      Promise.all(
+        ['work-times', 'reports'].map(entity =>
+          history.fetchList(entity, { interventionId: id }),
+        ),
+      ),
+    [history, id],
+  );
+  const isOlder =
+    (interventions.settledOn(intervention) ?? firstDay) < firstDay;
+  return useOnline(isOlder && load);
+};
+
+const Intervention = ({ record: intervention }) => {
+  const { t } = useTranslation();
+  const { id, siteId, description, cancelReason, checkId } = intervention;
+  const times = useWhere('work-times', { interventionId: id });
+  const steps = useSteps(intervention);
+  const menu = useInterventionMenu(intervention);
+  const older = useOlderDetails(intervention);
+  const work = { intervention, times };
+
+  return (
+    <Screen
+      title={t('interventions.intervention')}
+      action={menu.action}
+      footer={steps.length > 0 && <WorkActions intervention={intervention} />}
+    >
+      <Summary {...work} />
+      {Boolean(older.error) && (
+        <Note tone="warning">{t('interventions.olderOffline')}</Note>
+      )}
+      {Boolean(cancelReason) && (
+        <Note tone="warning" icon="cancel">
+          {t('interventions.cancelledFor', { reason: cancelReason })}
+        </Note>
+      )}
+      {steps.includes('finish') && <Note>{t('interventions.finishHint')}</Note>}
+      {Boolean(description) && (
+        <Section icon="text" title={t('fieldNames.description')}>
+          <Text selectable>{description}</Text>
+        </Section>
+      )}
+      <LinkedCheck id={checkId} />
+      <SiteInstructions siteId={siteId} />
+      <Tasks {...work} isEditable={steps.length > 0} />
+      <WorkTimeline {...work} />
+      <WorkReports interventionId={id} />
+      <CrewTime {...work} />
+      {menu.sheet}
+    </Screen>
+  );
+};
+
+export const InterventionScreen = withRecord(
+  'interventions',
+  'interventions.intervention',
+  Intervention,
+);

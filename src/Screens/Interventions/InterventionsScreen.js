@@ -1,0 +1,92 @@
+import { STATUSES } from '@tidyround/domain/interventions/interventions';
+import { isLead } from '@tidyround/domain/people/roles';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../Controls/Chips.js';
+import { optionsOf } from '../../Controls/Forms/options.js';
+import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
+import { useAll, useMe } from '../../Hooks/useRecords.js';
+import { PersonFilter } from '../Hours/Controls/PersonFilter.js';
+import { InterventionItem } from './Items/InterventionItem.js';
+import { useInterventionColumns } from './Items/useInterventionColumns.js';
+import { STATUS_FILTERS, useInterventionRows } from './useInterventionRows.js';
+
+const FILTER_TITLES = { all: 'common.all', open: 'interventions.open' };
+
+export const InterventionsScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const me = useMe();
+  const sites = useAll('sites');
+  const columns = useInterventionColumns();
+  const { siteId, agentId, status: asked } = route.params ?? {};
+  const status = STATUS_FILTERS.includes(asked) ? asked : 'all';
+  const [query, setQuery] = useState('');
+  const { rows, counts } = useInterventionRows({
+    status,
+    siteId,
+    agentId,
+    query: useDeferredValue(query),
+  });
+
+  const open = ({ id }) => navigation.navigate('Intervention', { id });
+  const filter = name => value =>
+    navigation.setParams({ [name]: value ?? undefined });
+
+  const chips = (
+    <>
+      {STATUS_FILTERS.map(name => (
+        <Chip
+          key={name}
+          role="radio"
+          title={t(FILTER_TITLES[name] ?? `interventions.statuses.${name}`)}
+          count={counts[name]}
+          isSelected={name === status}
+          onPress={() => navigation.setParams({ status: name })}
+        />
+      ))}
+      <FilterChip
+        title={t('fieldNames.siteId')}
+        options={optionsOf(sites, { chosen: siteId })}
+        value={siteId}
+        onChange={filter('siteId')}
+      />
+      {isLead(me) && (
+        <PersonFilter value={agentId} onChange={filter('agentId')} />
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t('menu.Interventions')}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('interventions.search'),
+      }}
+      chips={chips}
+      create={{
+        title: t('interventions.adHoc'),
+        label: t('interventions.new'),
+        onPress: () => navigation.navigate('InterventionForm'),
+      }}
+      items={rows}
+      isFiltered={Boolean(siteId || agentId) || STATUSES.includes(status)}
+      renderCard={row => (
+        <InterventionItem intervention={row} onPress={() => open(row)} />
+      )}
+      columns={columns}
+      onOpen={open}
+      empty={{
+        icon: 'broom',
+        message: t(
+          status === 'open' ? 'interventions.noneOpen' : 'interventions.none',
+        ),
+        hint: t('interventions.noneHint'),
+      }}
+      footer={<OlderHistory entities={['interventions', 'work-times']} />}
+    />
+  );
+};

@@ -1,0 +1,115 @@
+import { countedTime, needsReview } from '@tidyround/domain/hours/hours';
+import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useMinute, useToday } from '../../../Context/Clock.js';
+import { Card } from '../../../Controls/Card.js';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { IconCircle } from '../../../Controls/Icon.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { useMe, useRecord, useWhere } from '../../../Hooks/useRecords.js';
+import { selectRecords } from '../../../Redux/selectors.js';
+import { InterventionStatus } from '../Controls/InterventionStatus.js';
+import { useWhen } from '../useWhen.js';
+
+const useCountedTimes = ({ id }) => {
+  const now = useMinute();
+  return useWhere('work-times', { interventionId: id }).map(time =>
+    countedTime(time, now),
+  );
+};
+
+export const CrewNames = ({ intervention: { agentIds }, ...text }) => {
+  const names = useSelector(state =>
+    agentIds
+      .map(id => selectRecords(state).get('users', id)?.displayName)
+      .join(', '),
+  );
+  return <Text {...text}>{names}</Text>;
+};
+
+export const WorkedTime = ({ intervention, variant }) => {
+  const times = useCountedTimes(intervention);
+  const total = times.reduce((sum, { workedMin }) => sum + workedMin, 0);
+  return (
+    times.length > 0 && <Text variant={variant}>{formatMinutes(total)}</Text>
+  );
+};
+
+export const Marks = ({ intervention }) => {
+  const { t } = useTranslation();
+  const { id, status, date } = intervention;
+  const isOverdue = date < useToday() && status === 'planned';
+  return (
+    <>
+      <InterventionStatus status={status} />
+      {isOverdue && (
+        <StatusChip
+          icon="clock-alert-outline"
+          tone="bad"
+          label={t('interventions.overdue')}
+        />
+      )}
+      {useCountedTimes(intervention).some(needsReview) && (
+        <StatusChip
+          icon="flag-outline"
+          tone="warning"
+          label={t('hours.toReview')}
+        />
+      )}
+      <SyncMark id={id} />
+    </>
+  );
+};
+
+export const Place = ({ intervention }) => {
+  const { adHoc, siteId, sectorId, description } = intervention;
+  const site = useRecord('sites', siteId);
+  const sector = useRecord('sectors', sectorId);
+  const isWholeSite = sectorId === siteId;
+  return (
+    <Line fill gap={10}>
+      <IconCircle icon={adHoc ? 'lightning-bolt-outline' : 'broom'} />
+      <Column fill>
+        <Text variant="title" numberOfLines={2}>
+          {site?.name}
+        </Text>
+        <Text variant="secondary" numberOfLines={2}>
+          {dotted(!(description && isWholeSite) && sector?.name, description)}
+        </Text>
+      </Column>
+    </Line>
+  );
+};
+
+export const InterventionItem = ({ intervention, onPress }) => {
+  const when = useWhen();
+  const isMineAlone = intervention.agentIds.join() === useMe().id;
+  return (
+    <Card onPress={onPress}>
+      <Line>
+        <Place intervention={intervention} />
+        <WorkedTime intervention={intervention} variant="title" />
+      </Line>
+      <Line spread wrap gap={6}>
+        <Column style={{ flexShrink: 1 }}>
+          <Text variant="secondary" tone="text">
+            {when(intervention)}
+          </Text>
+          {!isMineAlone && (
+            <CrewNames
+              intervention={intervention}
+              variant="secondary"
+              numberOfLines={1}
+            />
+          )}
+        </Column>
+        <Line wrap gap={6} style={{ flexShrink: 1 }}>
+          <Marks intervention={intervention} />
+        </Line>
+      </Line>
+    </Card>
+  );
+};

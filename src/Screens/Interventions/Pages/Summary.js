@@ -1,0 +1,98 @@
+import { clockState, workedMs } from '@tidyround/domain/interventions/clock';
+import { plannedMinutes } from '@tidyround/domain/interventions/workTimes';
+import { MINUTE_MS } from '@tidyround/domain/time/dates';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSecond } from '../../../Context/Clock.js';
+import { Card } from '../../../Controls/Card.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { ProgressBar } from '../../../Controls/ProgressBar.js';
+import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { useMe, useRecord } from '../../../Hooks/useRecords.js';
+import { InterventionStatus } from '../Controls/InterventionStatus.js';
+import { useWhen } from '../useWhen.js';
+
+// The bar turns amber once the work has taken this share of its slot.
+const OVERRUN = 1.25;
+
+const twoDigits = value => String(Math.floor(value) % 60).padStart(2, '0');
+
+const formatClock = ms => {
+  const seconds = ms / 1000;
+  return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+};
+
+const elapsedMs = ({ events, corrections }, now) =>
+  corrections.length > 0
+    ? corrections.at(-1).workedMin * MINUTE_MS
+    : workedMs(events, now);
+
+const WorkClock = ({ intervention, times, now }) => {
+  const { t } = useTranslation();
+  const ms = Math.max(0, ...times.map(time => elapsedMs(time, now)));
+  const plannedMs = plannedMinutes(intervention) * MINUTE_MS;
+  const onPlanTone = intervention.status === 'done' ? 'good' : 'brand';
+  return (
+    <>
+      <Line spread wrap>
+        <Text
+          role="timer"
+          aria-label={`${t('hours.worked')} ${formatClock(ms)}`}
+          variant="figure"
+          tone={times.length > 0 ? 'text' : 'muted'}
+          style={styles.clock}
+        >
+          {formatClock(ms)}
+        </Text>
+        <SyncMark id={intervention.id} always />
+      </Line>
+      {plannedMs > 0 && (
+        <ProgressBar
+          value={ms / plannedMs}
+          tone={ms > plannedMs * OVERRUN ? 'warning' : onPlanTone}
+        />
+      )}
+    </>
+  );
+};
+
+const RunningClock = props => <WorkClock {...props} now={useSecond()} />;
+
+/** The place, the status and a clock: the user's own, or else the crew's longest. */
+export const Summary = ({ intervention, times }) => {
+  const me = useMe();
+  const when = useWhen();
+  const site = useRecord('sites', intervention.siteId);
+  const sector = useRecord('sectors', intervention.sectorId);
+  const mine = times.filter(({ userId }) => userId === me.id);
+  const shown = mine.length > 0 ? mine : times;
+  const isRunning = shown.some(
+    ({ events }) => clockState(events) === 'running',
+  );
+  const Clock = isRunning ? RunningClock : WorkClock;
+
+  return (
+    <Card>
+      <Column>
+        <Line spread>
+          <Text variant="title">{site?.name}</Text>
+          <InterventionStatus status={intervention.status} />
+        </Line>
+        <Text variant="secondary">
+          {dotted(sector?.name, when(intervention))}
+        </Text>
+        {intervention.adHoc && Boolean(site?.addressText) && (
+          <Text variant="secondary" selectable>
+            {site.addressText}
+          </Text>
+        )}
+      </Column>
+      <Clock intervention={intervention} times={shown} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  clock: { fontSize: 38, lineHeight: 46, fontVariant: ['tabular-nums'] },
+});
