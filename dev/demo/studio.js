@@ -71,11 +71,13 @@ export const createStudio = async services => {
     withPictures: async (actor, ownerType, scenes, createOwner) => {
       const ids = scenes.map(() => randomUUID());
       const owner = await createOwner(ids);
+      // An inspector reads a check through the agent whom it is about.
+      const caller = { ...callerOf(actor), reach: [owner.agentId ?? actor.id] };
       for (const [index, id] of ids.entries()) {
         const fields = { id, ownerType, ownerId: owner.id };
         await uploadPhoto(
           context,
-          callerOf(actor),
+          caller,
           fields,
           await drawPicture(scenes[index]),
         );
