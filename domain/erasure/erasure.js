@@ -1,4 +1,6 @@
 import { formerName } from '../people/users.js';
+import { withEntry } from '../requests/requests.js';
+import { translatorFor } from '../translations/translator.js';
 
 // The role and team stay, so that past work keeps its readers; payroll needs the staff number.
 const formerEmployee = (user, { actor, time }) => ({
@@ -14,6 +16,32 @@ const formerEmployee = (user, { actor, time }) => ({
   erasedAt: time,
 });
 
+// Nobody is left to answer, so what was still open is closed.
+const blankRequest = (request, context) => {
+  const blank = {
+    ...request,
+    subject: translatorFor(context.actor.locale)('erasure.erasedText'),
+    description: '',
+    photoId: null,
+    status: 'closed',
+    history: request.history.map(entry => ({ ...entry, comment: null })),
+  };
+  return request.status === 'closed' ? blank : withEntry(blank, context);
+};
+
+const blankAppointment = appointment => ({
+  ...appointment,
+  status: appointment.status === 'done' ? 'done' : 'cancelled',
+  place: null,
+  notes: null,
+  timeRequest: null,
+  outcome: null,
+  cancelReason: null,
+  followUp: null,
+  followUpNotes: [],
+  followUpDue: null,
+});
+
 /** Everything that erasing a person changes. The database closes their account with it. */
 export const erasureOf = (user, context) => {
   const theirs = (entity, field) =>
@@ -22,6 +50,10 @@ export const erasureOf = (user, context) => {
   return {
     save: {
       users: [formerEmployee(user, context)],
+      requests: theirs('requests', 'authorId').map(request =>
+        blankRequest(request, context),
+      ),
+      appointments: theirs('appointments', 'agentId').map(blankAppointment),
       teams: theirs('teams', 'supervisorId').map(team => ({
         ...team,
         supervisorId: null,

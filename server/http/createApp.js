@@ -8,6 +8,7 @@ import { signInRoutes } from '../auth/signInRoutes.js';
 import { checkPdfRoute } from '../documents/checkPdf.js';
 import { reportPdfRoute } from '../documents/reportPdf.js';
 import { hoursRoutes } from '../hours/routes.js';
+import { importRoutes } from '../imports/routes.js';
 import { photoRoutes } from '../photos/routes.js';
 import { planningRoutes } from '../planning/routes.js';
 import { recordRoutes } from '../records/routes.js';
@@ -25,6 +26,7 @@ const SIGNED_IN_ROUTES = [
   reportPdfRoute,
   checkPdfRoute,
   peopleRoutes,
+  importRoutes,
   planningRoutes,
   hoursRoutes,
   listRoutes,

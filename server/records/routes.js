@@ -5,6 +5,7 @@ import { parsePath } from '@tidyround/domain/records/route';
 import { Router } from 'express';
 import { z } from 'zod';
 import { withInvitations } from '../auth/invitations.js';
+import { eraseFiles } from '../erasure/eraseFiles.js';
 import { present } from './answers.js';
 import { BATCH_LIMIT } from './store.js';
 
@@ -26,8 +27,11 @@ const MEMBERS = COLLECTIONS.map(path => `${path}/:id`);
 export const recordRoutes = context => {
   const { store } = context;
 
-  const run = async (caller, writes) =>
-    withInvitations(context, writes, await store.write(caller, writes));
+  const run = async (caller, writes) => {
+    const results = await store.write(caller, writes);
+    await eraseFiles(context, writes);
+    return withInvitations(context, writes, results);
+  };
 
   const writeOne = async (req, res) => {
     const { method, path, body } = req;

@@ -23,6 +23,7 @@ export default {
       visits: 'Visits, and hours with the staff number',
       work: 'Reports, quality checks and orders',
     },
+    erasedText: 'Text erased',
   },
   refusals: {
     erased:
@@ -60,5 +61,14 @@ export default {
       title: 'Plan the first week',
       hint: 'Who cleans where, and when',
     },
+  },
+  slips: {
+    title_one: 'Login slip',
+    title_other: 'Login slips',
+    address: 'Address',
+    login: 'Username',
+    password: 'Temporary password',
+    howTo:
+      'Open the Tidyround app, or this address in a browser. Sign in within 7 days, then choose your own password.',
   },
 };

@@ -24,6 +24,7 @@ export default {
       visits: 'Las visitas, y las horas con el número de empleado',
       work: 'Los informes, controles de calidad y pedidos',
     },
+    erasedText: 'Texto borrado',
   },
   refusals: {
     erased: 'Los datos de esta persona se borraron y ya no se pueden cambiar.',
@@ -60,5 +61,14 @@ export default {
       title: 'Planifique la primera semana',
       hint: 'Quién limpia dónde y cuándo',
     },
+  },
+  slips: {
+    title_one: 'Ficha de acceso',
+    title_other: 'Fichas de acceso',
+    address: 'Dirección',
+    login: 'Usuario',
+    password: 'Contraseña provisional',
+    howTo:
+      'Abra la aplicación Tidyround, o esta dirección en un navegador. Inicie sesión antes de 7 días y elija su contraseña.',
   },
 };

@@ -24,6 +24,7 @@ export default {
       visits: 'Les passages, et les heures avec le matricule',
       work: 'Les rapports, contrôles qualité et commandes',
     },
+    erasedText: 'Texte effacé',
   },
   refusals: {
     erased:
@@ -61,5 +62,14 @@ export default {
       title: 'Planifiez la première semaine',
       hint: 'Qui intervient où, et quand',
     },
+  },
+  slips: {
+    title_one: 'Fiche de connexion',
+    title_other: 'Fiches de connexion',
+    address: 'Adresse',
+    login: 'Identifiant',
+    password: 'Mot de passe provisoire',
+    howTo:
+      'Ouvrez l’application Tidyround, ou cette adresse dans un navigateur. Connectez-vous sous 7 jours, puis choisissez votre mot de passe.',
   },
 };

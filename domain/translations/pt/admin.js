@@ -24,6 +24,7 @@ export default {
       visits: 'As visitas, e as horas com o número de colaborador',
       work: 'Os relatórios, controlos de qualidade e encomendas',
     },
+    erasedText: 'Texto apagado',
   },
   refusals: {
     erased:
@@ -61,5 +62,14 @@ export default {
       title: 'Planeie a primeira semana',
       hint: 'Quem limpa onde e quando',
     },
+  },
+  slips: {
+    title_one: 'Ficha de acesso',
+    title_other: 'Fichas de acesso',
+    address: 'Endereço',
+    login: 'Utilizador',
+    password: 'Palavra-passe provisória',
+    howTo:
+      'Abra a aplicação Tidyround, ou este endereço num navegador. Inicie sessão no prazo de 7 dias e escolha a sua palavra-passe.',
   },
 };

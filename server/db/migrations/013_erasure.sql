@@ -7,7 +7,7 @@ create table deletion_requests (
   foreign key (org_id, user_id) references users,
   foreign key (org_id, requested_by) references users
 );
-call sync_table('deletion_requests', updaters => '{manager}');
+call sync_table('deletion_requests', readers => 'private', updaters => '{manager}');
 create index on deletion_requests (org_id, user_id);
 create index on notifications (org_id, user_id);
 

@@ -1,0 +1,26 @@
+import moment from 'moment';
+import '../translations/formats.js';
+import { LANGUAGES } from '../translations/languages.js';
+import { bare } from './vocabulary.js';
+
+/** Gives a name's number, from any start of it that has one meaning in all our languages. */
+const numbering = namesIn => {
+  const lists = LANGUAGES.map(language =>
+    namesIn(moment.localeData(language)).map(bare),
+  );
+  return word => {
+    const numbers = lists.flatMap(names =>
+      names.flatMap((name, index) =>
+        name.startsWith(word) ? [index + 1] : [],
+      ),
+    );
+    return new Set(numbers).size === 1 ? numbers[0] : undefined;
+  };
+};
+
+export const monthNamed = numbering(locale => locale.months());
+
+export const weekdayNamed = numbering(locale => {
+  const [sunday, ...others] = locale.weekdays();
+  return [...others, sunday];
+});

@@ -1,0 +1,76 @@
+import { ROLES } from '../people/roles.js';
+import { LANGUAGES } from '../translations/languages.js';
+import { orderSettledBy, readingsOf } from './dates.js';
+import { IMPORT_KINDS } from './kinds.js';
+import { readTime } from './times.js';
+import { dictionaryOf } from './vocabulary.js';
+import { readWeekdays } from './weekdays.js';
+
+const DATE_COLUMNS = ['date', 'until'];
+
+// What people and programs write in a cell that has no value.
+const NOTHING = /^([-–—]+|#?n\/a|null)$/i;
+
+const spelt = names =>
+  dictionaryOf(names.map(name => [name, `imports.words.${name}`]));
+
+const languageNamed = spelt(LANGUAGES);
+
+const yesOrNo = dictionaryOf([
+  [true, 'imports.words.yes'],
+  [false, 'imports.words.no'],
+]);
+
+const wholeNumber = text =>
+  /^\d+([.,]0+)?$/.test(text) ? parseInt(text, 10) : undefined;
+
+// Each gives undefined for text that it cannot read.
+const READERS = {
+  role: [spelt(ROLES), 'unknown_role'],
+  language: [text => languageNamed(text.split(/[-_]/)[0]), 'unknown_language'],
+  start: [readTime, 'not_a_time'],
+  end: [readTime, 'not_a_time'],
+  days: [readWeekdays, 'not_weekdays'],
+  everyWeeks: [wholeNumber, 'not_whole'],
+  endsNextDay: [yesOrNo, 'not_yes_or_no'],
+};
+
+const readDate = (text, order) => {
+  const readings = readingsOf(text);
+  const { dmy, mdy } = readings;
+  if (!order && dmy !== mdy) return { code: 'ambiguous_date' };
+  return { value: readings[order ?? 'dmy'], code: 'not_a_date' };
+};
+
+const readCell = (column, text, dateOrder) => {
+  if (DATE_COLUMNS.includes(column)) return readDate(text, dateOrder);
+  const [read, code] = READERS[column] ?? [String];
+  return { value: read(text), code };
+};
+
+/**
+ * Gives `readRow(row)`, which gives a row's `values`, and its `problems` by column.
+ * `dateOrder` is the user's answer, for a file whose dates do not settle it.
+ */
+export const rowReaderFor = (kind, rows, dateOrder) => {
+  const dates = rows.flatMap(({ texts }) =>
+    DATE_COLUMNS.flatMap(column => texts[column] ?? []),
+  );
+  const order = orderSettledBy(dates) ?? dateOrder;
+  const { required } = IMPORT_KINDS[kind];
+
+  return ({ texts }) => {
+    const values = {};
+    const problems = {};
+    for (const [column, text] of Object.entries(texts)) {
+      if (NOTHING.test(text)) continue;
+      const { value, code } = readCell(column, text, order);
+      if (value === undefined) problems[column] = code;
+      else values[column] = value;
+    }
+    for (const column of required) {
+      if (!(column in values)) problems[column] ??= 'required';
+    }
+    return { values, problems };
+  };
+};

@@ -1,0 +1,54 @@
+import { refuseFields } from '../records/refusal.js';
+import { fold } from '../text/search.js';
+
+/** Equal for two spellings of one name: case, accents, quotes, dashes and spacing aside. */
+export const nameKey = name =>
+  fold(name)
+    .replace(/[\s'‘’"“”«»\-–—]+/g, ' ')
+    .trim();
+
+/** Finds records by a key of their `field`. `add` takes those that the file makes. */
+export const lookupBy = (records, field, keyOf = nameKey) => {
+  const groups = new Map();
+  const add = record => {
+    if (!record[field]) return;
+    const key = keyOf(record[field]);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(record);
+  };
+  records.forEach(add);
+  return { add, find: text => (text && groups.get(keyOf(text))) || [] };
+};
+
+/** The one match, if any. A record in use hides archived ones; more is refused. */
+export const onlyMatch = (matches, column) => {
+  const inUse = matches.filter(({ active }) => active !== false);
+  const found = inUse.length > 0 ? inUse : matches;
+  refuseFields({ [column]: found.length > 1 && 'ambiguous' });
+  return found[0];
+};
+
+/** The fields that a row gives and that say something else than the record. */
+export const changesTo = (record, fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) =>
+        value !== undefined &&
+        nameKey(String(value)) !== nameKey(String(record[name] ?? '')),
+    ),
+  );
+
+/** Gives `agree(id, values)`, which refuses what contradicts an earlier row on that record. */
+export const createAgreement = (code = 'contradicts') => {
+  const said = new Map();
+  return (id, values) => {
+    const earlier = said.get(id) ?? {};
+    const news = changesTo(earlier, values);
+    refuseFields(
+      Object.fromEntries(
+        Object.keys(news).map(column => [column, column in earlier && code]),
+      ),
+    );
+    said.set(id, { ...earlier, ...news });
+  };
+};

@@ -1,0 +1,93 @@
+import { createLoginMaker, loginFor } from '../people/logins.js';
+import { createTeam, editTeam } from '../people/teams.js';
+import { editUser, inviteUser } from '../people/users.js';
+import { refuseFields } from '../records/refusal.js';
+import { createDirectory, personKey, unpadded } from './directory.js';
+import { createAgreement, lookupBy, nameKey, onlyMatch } from './matching.js';
+
+const loginsIn = rows =>
+  rows.flatMap(({ texts }) => texts.login?.toLowerCase() ?? []);
+
+/** The logins that these rows may ask for, before any number is added. */
+export const loginStems = rows => [
+  ...loginsIn(rows),
+  ...rows.flatMap(({ texts }) => (texts.name ? loginFor(texts.name) : [])),
+];
+
+/** Gives `isRepeat(row, user)`. Two rows may describe one person only in the same words. */
+const createRegister = () => {
+  const rowsByMark = new Map();
+  return (row, user) => {
+    const name = personKey(row.name);
+    const isNameOnly = !row.staffNumber && !row.login;
+    const marks = [
+      user && `user ${user.id}`,
+      row.staffNumber && `number ${nameKey(row.staffNumber)}`,
+      row.login && `login ${row.login.toLowerCase()}`,
+    ].filter(Boolean);
+    const words = nameKey(JSON.stringify(row));
+    const earlier = [...marks, `${isNameOnly ? 'name' : 'name only'} ${name}`]
+      .map(mark => rowsByMark.get(mark))
+      .find(Boolean);
+    refuseFields({ name: earlier && earlier !== words && 'person_twice' });
+
+    marks.push(`name ${name}`, ...(isNameOnly ? [`name only ${name}`] : []));
+    marks.forEach(mark => rowsByMark.set(mark, words));
+    return Boolean(earlier);
+  };
+};
+
+// Another spelling of the same name or number is no reason to replace it.
+const unlessSame = (keyOf, stored, given) =>
+  stored && given && keyOf(stored) === keyOf(given) ? undefined : given;
+
+const start = ({ records, create, update, rows, takenLogins }) => {
+  const directory = createDirectory(records.all('users'));
+  const teams = lookupBy(records.all('teams'), 'name');
+  const isRepeat = createRegister();
+  const agreeOnSupervisor = createAgreement('two_supervisors');
+  const nextLogin = createLoginMaker(
+    new Set([...takenLogins, ...loginsIn(rows)]),
+  );
+
+  const teamNamed = name => {
+    if (teams.find(name).length === 0) teams.add(create(createTeam, { name }));
+    return records.get('teams', onlyMatch(teams.find(name), 'team').id);
+  };
+
+  return row => {
+    const known = directory.described(row);
+    if (isRepeat(row, known)) return;
+    const login = row.login?.toLowerCase();
+    refuseFields({
+      login: login !== known?.login && takenLogins.has(login) && 'taken',
+    });
+
+    const team = row.team && teamNamed(row.team);
+    const leadsTeam = team && (row.role ?? known?.role) === 'supervisor';
+    const fields = {
+      displayName: unlessSame(personKey, known?.displayName, row.name),
+      staffNumber: unlessSame(unpadded, known?.staffNumber, row.staffNumber),
+      login: known ? login : (login ?? nextLogin(row.name)),
+      role: known ? row.role : (row.role ?? 'agent'),
+      teamId: leadsTeam ? undefined : team?.id,
+      phone: row.phone,
+      email: row.email,
+      locale: row.language,
+    };
+    const user = known
+      ? update(editUser, known, fields)
+      : create(inviteUser, fields);
+    if (leadsTeam) {
+      agreeOnSupervisor(team.id, { team: user.id });
+      update(editTeam, team, { supervisorId: user.id });
+    }
+  };
+};
+
+export const people = {
+  reads: ['users', 'teams'],
+  makes: ['users'],
+  columnOfField: { 'users.displayName': 'name', 'teams.name': 'team' },
+  start,
+};

@@ -1,0 +1,111 @@
+import { createOverlay } from '../records/overlay.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
+import { pathOf } from '../records/route.js';
+import { runWrite } from '../records/runWrite.js';
+import { catalogue } from './catalogue.js';
+import { changesTo } from './matching.js';
+import { people } from './people.js';
+import { planning } from './planning.js';
+import { sites } from './sites.js';
+
+/**
+ * An importer `reads` some entities whole, and a row is new when it `makes` one
+ * of these. `start` gives the function that saves a row's values or refuses them.
+ */
+const IMPORTERS = { people, sites, catalogue, planning };
+
+/** By entity, the stored records that these rows may match. */
+export const recordsToMatch = (kind, rows, records) => {
+  const dates = new Set(rows.flatMap(({ values }) => values.date ?? []));
+  return {
+    ...Object.fromEntries(
+      IMPORTERS[kind].reads.map(entity => [entity, records.all(entity)]),
+    ),
+    assignments: [...dates].flatMap(date =>
+      records.where('assignments', { date }),
+    ),
+  };
+};
+
+const problemsOf = work => {
+  try {
+    work();
+    return {};
+  } catch (error) {
+    if (error instanceof Refusal && error.fields) return error.fields;
+    throw error;
+  }
+};
+
+/**
+ * Runs rows through the commands that the forms use, on top of `context.records`,
+ * and saves nothing. `outcomes` are then ready to stage, unless there are `errors`.
+ */
+export const createRehearsal = (
+  kind,
+  { newId, rows, takenLogins, ...context },
+) => {
+  const { start, makes, columnOfField } = IMPORTERS[kind];
+  const { records, stage } = createOverlay(context.records);
+  const result = { rows: [], errors: [], created: {}, outcomes: [] };
+  let action;
+
+  const write = ({ method, entity }, id, body) => {
+    const request = { method, path: pathOf(entity, id), body };
+    const problems = problemsOf(() =>
+      result.outcomes.push(runWrite(request, { ...context, records })),
+    );
+    refuseFields(
+      Object.fromEntries(
+        Object.entries(problems)
+          .filter(([field]) => !field.includes('.'))
+          .map(([field, code]) => [
+            columnOfField[`${entity}.${field}`] ?? field,
+            code,
+          ]),
+      ),
+    );
+    const outcome = result.outcomes.at(-1);
+    stage(outcome);
+    if (action !== 'create') action = 'update';
+    return records.get(entity, outcome.id);
+  };
+
+  const create = (command, fields) => {
+    const { entity } = command;
+    const record = write(command, undefined, { id: newId(), ...fields });
+    (result.created[entity] ??= []).push(record);
+    if (makes.includes(entity)) action = 'create';
+    return record;
+  };
+
+  const update = (command, record, fields) => {
+    const changes = changesTo(record, fields);
+    if (Object.keys(changes).length === 0) return record;
+    return write(command, record.id, { ...changes, base: record });
+  };
+
+  const saveRow = start({ records, create, update, rows, takenLogins });
+
+  const run = ({ line, texts, values, problems, fault }) => {
+    action = 'unchanged';
+    const found = fault
+      ? [[null, fault]]
+      : Object.entries(
+          problemsOf(() => {
+            refuseFields(problems);
+            saveRow(values);
+          }),
+        );
+    result.errors.push(
+      ...found.map(([column, code]) => ({ line, column, code })),
+    );
+    result.rows.push(
+      found.length > 0
+        ? { line, action: 'error', values: texts }
+        : { line, action, values },
+    );
+  };
+
+  return { run, result };
+};

@@ -1,0 +1,66 @@
+import {
+  createSiteInstructions,
+  editSiteInstructions,
+} from '../planning/siteInstructions.js';
+import { createSector, editSector } from '../sites/sectors.js';
+import { createSite, editSite } from '../sites/sites.js';
+import { createAgreement } from './matching.js';
+import { createPlaces } from './places.js';
+
+const tasksIn = text => [
+  ...new Set(
+    text
+      .split(/[\n;|]/)
+      .map(task => task.trim())
+      .filter(Boolean),
+  ),
+];
+
+const start = ({ records, create, update }) => {
+  const places = createPlaces(records);
+  const agree = createAgreement();
+
+  const saveSite = ({ site: name, address, client, instructions }) => {
+    const fields = { addressText: address, clientName: client };
+    if (!places.siteNamed(name))
+      places.addSite(create(createSite, { name, ...fields }));
+    const site = places.siteNamed(name);
+    agree(site.id, { address, client, instructions });
+    return update(editSite, site, fields);
+  };
+
+  const saveSector = (site, { sector: name, tasks: text }) => {
+    const tasks = text && tasksIn(text);
+    if (!places.sectorNamed(site, name)) {
+      places.addSector(create(createSector, { siteId: site.id, name, tasks }));
+    }
+    const sector = places.sectorNamed(site, name);
+    agree(sector.id, { tasks });
+    update(editSector, sector, { tasks });
+  };
+
+  const saveInstructions = ({ id: siteId }, text) => {
+    const known = records.get('site-instructions', siteId);
+    if (known) update(editSiteInstructions, known, { text });
+    else create(createSiteInstructions, { siteId, text });
+  };
+
+  return row => {
+    const site = saveSite(row);
+    saveSector(site, row);
+    if (row.instructions) saveInstructions(site, row.instructions);
+  };
+};
+
+export const sites = {
+  reads: ['sites', 'sectors', 'site-instructions'],
+  makes: ['sites', 'sectors'],
+  columnOfField: {
+    'sites.name': 'site',
+    'sites.addressText': 'address',
+    'sites.clientName': 'client',
+    'sectors.name': 'sector',
+    'site-instructions.text': 'instructions',
+  },
+  start,
+};

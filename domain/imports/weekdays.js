@@ -1,0 +1,51 @@
+import { fold } from '../text/search.js';
+import { weekdayNamed } from './calendarNames.js';
+import { dictionaryOf } from './vocabulary.js';
+
+const LONGEST_LIST = 200;
+
+const groupNamed = dictionaryOf([
+  [[1, 2, 3, 4, 5, 6, 7], 'imports.words.everyDay'],
+  [[1, 2, 3, 4, 5], 'imports.words.workingDays'],
+  [[6, 7], 'imports.words.weekend'],
+]);
+
+const linkNamed = dictionaryOf([
+  ['', 'imports.words.and'],
+  ['-', 'imports.words.to'],
+]);
+
+const dayOf = word =>
+  /^[1-7]$/.test(word)
+    ? word
+    : (weekdayNamed(word) ?? weekdayNamed(word.replace(/s$/, '')));
+
+const daysFrom = (first, last) =>
+  Array.from(
+    { length: ((last - first + 7) % 7) + 1 },
+    (_, step) => ((first - 1 + step) % 7) + 1,
+  );
+
+/** Weekday numbers from "Mon Wed", "lun-ven", "de lunes a viernes", "2ª a 6ª" and the like. */
+export const readWeekdays = text => {
+  if (text.length > LONGEST_LIST) return undefined;
+  const words = fold(text)
+    // Portuguese counts from Sunday.
+    .replace(/([2-6])\.?ª/g, (_, ordinal) => ` ${ordinal - 1} `)
+    .replace(/-?feiras?/g, '')
+    .replace(/[–—>]/g, '-')
+    .match(/[a-z]+|\d|-/g);
+  // Now "1-5" or "135". Three or more days joined by dashes are a list.
+  const digits = (words ?? [])
+    .map(word =>
+      word === '-' ? word : (linkNamed(word) ?? dayOf(word) ?? '?'),
+    )
+    .join('')
+    .replace(/\d(-\d){2,}/g, list => list.replaceAll('-', ''))
+    .replace(/(\d)-(\d)/g, (_, first, last) =>
+      daysFrom(Number(first), Number(last)).join(''),
+    );
+  return /^\d+$/.test(digits)
+    ? [...new Set(digits)].sort().map(Number)
+    : groupNamed(text);
+};

@@ -1,0 +1,116 @@
+import { login } from '@tidyround/domain/people/users';
+import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
+import { parse, requiredText } from '@tidyround/domain/records/fields';
+import { LANGUAGES } from '@tidyround/domain/translations/languages';
+import { translatorFor } from '@tidyround/domain/translations/translator';
+import { setImmediate } from 'node:timers/promises';
+import { z } from 'zod';
+import { createPdf, makeRoom, sendPdf } from './pdf.js';
+import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
+import { GAP, INK } from './pdfStyle.js';
+import { writeText } from './pdfText.js';
+
+const PER_ROW = 2;
+const HEIGHT = 216;
+const PADDING = 14;
+const VALUE_SIZE = 13;
+const VALUE_LENGTH = 20;
+
+const schema = z.object({
+  address: requiredText(200).optional(),
+  slips: z
+    .array(
+      z.object({
+        displayName: requiredText(120),
+        login,
+        temporaryPassword: requiredText(40),
+        locale: z.enum(LANGUAGES).optional(),
+      }),
+    )
+    .min(1)
+    .max(MOST_ROWS),
+});
+
+// What must be typed is never cut short: it shrinks instead.
+const sizeFor = value =>
+  Math.max(5, VALUE_SIZE * Math.min(1, VALUE_LENGTH / value.length));
+
+const drawSlip = (pdf, slip, { x, y, width }) => {
+  const t = translatorFor(slip.locale ?? pdf.locale);
+  const inside = { x: x + PADDING, width: width - 2 * PADDING };
+  const inPanel = { x: inside.x + GAP, width: inside.width - 2 * GAP };
+
+  pdf.doc
+    .save()
+    .roundedRect(x, y, width, HEIGHT, 6)
+    .dash(3)
+    .lineWidth(0.5)
+    .stroke(INK.muted)
+    .restore();
+  writeText(pdf, `Tidyround · ${pdf.organizationName}`, {
+    ...inside,
+    y: y + PADDING,
+    variant: 'caption',
+    tone: 'brand',
+    lines: 1,
+  });
+  writeText(pdf, slip.displayName, {
+    ...inside,
+    y: y + 28,
+    variant: 'section',
+    tone: 'text',
+    lines: 1,
+  });
+  drawPanel(pdf, { ...inside, y: y + 50, height: 114 });
+  [
+    [t('slips.address'), slip.address],
+    [t('slips.login'), slip.login],
+    [t('slips.password'), slip.temporaryPassword],
+  ].forEach(([label, value], index) => {
+    const top = y + 59 + index * 34;
+    writeText(pdf, label, { ...inPanel, y: top, variant: 'small' });
+    writeText(pdf, value, {
+      ...inPanel,
+      y: top + 11,
+      variant: 'label',
+      size: sizeFor(value),
+    });
+  });
+  writeText(pdf, t('slips.howTo'), {
+    ...inside,
+    y: y + 172,
+    variant: 'small',
+    lines: 3,
+  });
+};
+
+/** Lays out the slips that the manager was just given: the server keeps no readable password. */
+export const sendSlips =
+  ({ store }) =>
+  async (req, res) => {
+    const { actor } = req.caller;
+    const { slips, address = `${req.protocol}://${req.host}` } = parse(
+      schema,
+      req.body ?? {},
+    );
+    const organization = await store.read(req.caller, ({ records, decide }) =>
+      decide(() => records.get('organizations', actor.orgId)),
+    );
+    const pdf = createPdf({
+      title: translatorFor(actor.locale)('slips.title', {
+        count: slips.length,
+      }),
+      organizationName: organization.name,
+      locale: actor.locale,
+    });
+
+    for (const row of inRowsOf(PER_ROW, slips)) {
+      const y = makeRoom(pdf, HEIGHT);
+      row.forEach((slip, index) =>
+        drawSlip(pdf, { ...slip, address }, { ...columnOf(index, PER_ROW), y }),
+      );
+      pdf.doc.y = y + HEIGHT + GAP;
+      await setImmediate();
+    }
+    await sendPdf(res, pdf);
+  };

@@ -1,0 +1,208 @@
+import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
+import { LANGUAGES } from '@tidyround/domain/translations/languages';
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { expect } from 'vitest';
+import { test } from '../support/fixtures.js';
+import {
+  csv,
+  errorsOf,
+  importFile,
+  sendFile,
+  workbook,
+} from '../support/imports.js';
+import { jpeg } from '../support/pictures.js';
+
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+const alteredWorkbook = async alter => {
+  const parts = unzipSync(await workbook([['site'], ['Depot']]));
+  return zipSync(
+    { ...parts, [SHEET]: strToU8(alter(strFromU8(parts[SHEET]))) },
+    { level: 1 },
+  );
+};
+
+test.for(LANGUAGES)(
+  'every heading of the templates in %s is read back',
+  async (locale, { company: { manager } }) => {
+    await manager.edit('users', manager.id, { locale });
+    for (const kind of Object.keys(IMPORT_KINDS)) {
+      const template = await manager.read(
+        `/imports/${kind}/template?format=${kind === 'planning' ? 'xlsx' : 'csv'}`,
+      );
+      expect(await importFile(manager, kind, template)).toMatchObject({
+        errors: [],
+        ignoredColumns: [],
+        rows: [],
+      });
+    }
+  },
+);
+
+test('a missing or doubled heading is named', async ({
+  company: { manager },
+}) => {
+  const answer = await importFile(
+    manager,
+    'planning',
+    csv('March', 'site,agents,date,start,start', 'a,b,c,d,e'),
+  );
+  expect(errorsOf(answer)).toEqual([
+    '2 end missing_column',
+    '2 start column_twice',
+  ]);
+});
+
+test.for([
+  [
+    'over 5 MB',
+    413,
+    'file_too_large',
+    () => Buffer.alloc(5 * 1024 * 1024 + 1, 'a'),
+  ],
+  [
+    'over 10,000 rows',
+    413,
+    'too_many_rows',
+    () => csv('site', 'Depot\n'.repeat(10_001)),
+  ],
+  [
+    'of separators without end',
+    413,
+    'too_many_columns',
+    () => csv('site', ';'.repeat(20_000)),
+  ],
+  [
+    'that unpacks to over 40 MB',
+    413,
+    'workbook_too_large',
+    () => alteredWorkbook(xml => xml + ' '.repeat(42_000_000)),
+  ],
+  [
+    'with a cell in the far corner',
+    413,
+    'workbook_too_large',
+    () =>
+      alteredWorkbook(xml =>
+        xml.replace('r="2"', 'r="1048576"').replace('r="A2"', 'r="XFD1048576"'),
+      ),
+  ],
+  ['that is a picture', 400, 'not_a_spreadsheet', jpeg],
+  [
+    'that is another archive',
+    400,
+    'not_a_spreadsheet',
+    () => zipSync({ 'a.xml': strToU8('<a/>') }),
+  ],
+  ['of empty lines', 400, 'empty_file', () => csv('', ' ')],
+])(
+  'a file %s is refused',
+  async ([, status, code, make], { company: { manager } }) => {
+    const answer = await sendFile(manager, 'sites', await make());
+    expect([answer.status, answer.body.error.fields]).toEqual([
+      status,
+      { file: code },
+    ]);
+  },
+);
+
+const SOUND_FILES = [
+  [
+    'people',
+    csv(
+      'name,role,team,login,staff number',
+      'Ana Lima,supervisor,Est,,1',
+      'Bo Kim,agent,Est,bo.kim,2',
+    ),
+  ],
+  [
+    'sites',
+    csv(
+      'site;address;sector;tasks',
+      'Depot;"1, Mill Lane";Hall;Mop|Dust',
+      'Yard;;;',
+    ),
+  ],
+  ['catalogue', csv('item\tunit', 'Gloves\tbox', 'Bleach\tcan')],
+  [
+    'planning',
+    csv(
+      'site,agents,date,start,end,days,until',
+      'Harbour Point,Awa Diallo,15/03/2027,6h30,8:30,lun-ven,2027-04-01',
+      'Harbour Point,Jo Okafor,16/03/2027,9,10,,',
+    ),
+  ],
+];
+
+const damaged = (bytes, wounds) =>
+  wounds.reduce((file, [place, cut, insert]) => {
+    const at = place % file.length;
+    return Buffer.concat([
+      file.subarray(0, at),
+      Buffer.from(insert),
+      file.subarray(at + cut),
+    ]);
+  }, bytes);
+
+const wound = fc.tuple(
+  fc.noBias(fc.nat()),
+  fc.nat(3),
+  fc.oneof(
+    fc.uint8Array({ maxLength: 2 }),
+    fc.constantFrom(
+      ...'",;\t\n\r\0-9',
+      '__proto__',
+      'constructor',
+      '\u202e',
+      'x'.repeat(400),
+    ),
+  ),
+);
+
+test('a damaged file is saved whole or not at all, and never fails the server', async ({
+  server,
+  company: { manager, orgId },
+}) => {
+  const stamp = async () =>
+    (
+      await server.pool.query('select stamp from clocks where org_id = $1', [
+        orgId,
+      ])
+    ).rows;
+  const book = ['sites', await workbook([['site'], ['Annex']])];
+  const file = fc.constantFrom(
+    ...SOUND_FILES,
+    ...SOUND_FILES,
+    ...SOUND_FILES,
+    book,
+  );
+
+  await fc.assert(
+    fc.asyncProperty(
+      file,
+      fc.array(wound, { minLength: 1, maxLength: 3 }),
+      async ([kind, bytes], wounds) => {
+        const before = await stamp();
+        const { status, body } = await sendFile(
+          manager,
+          kind,
+          damaged(bytes, wounds),
+        );
+        expect([200, 400]).toContain(status);
+        if (body.saved) {
+          const again = await importFile(
+            manager,
+            kind,
+            damaged(bytes, wounds),
+            '',
+          );
+          expect([again.errors, again.added]).toEqual([[], {}]);
+        } else {
+          expect(await stamp()).toEqual(before);
+        }
+      },
+    ),
+    { seed: 6, numRuns: 120 },
+  );
+});
