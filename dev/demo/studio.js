@@ -21,7 +21,7 @@ export const seededRandom = seed => {
 export const createStudio = async services => {
   const timeZone =
     timeZoneNamed(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
-  const now = new Date().toISOString();
+  const now = services.clock?.now() ?? new Date().toISOString();
   const today = dateAt(now, timeZone);
   let time = now;
   const context = await createContext({

@@ -1,16 +1,29 @@
-import { getPathFromState } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+} from '@react-navigation/native';
 import { isTab } from './menu.js';
 import { ROUTES } from './routes.js';
 
 const pathsOf = routes =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
+// React Navigation drops a last slash, and /app is outside the service worker's scope.
+const withHomeSlash = {
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+  getStateFromPath: (path, config) => {
+    const state = getStateFromPath(path, config);
+    if (state) delete findFocusedRoute(state).path;
+    return state;
+  },
+};
+
 /** Every screen's address: /app/reports/… in a browser, tidyround://app/reports/… on a phone. */
 export const linking = {
   prefixes: ['tidyround://'],
-  // Without its last slash, Home would lie outside the service worker's scope.
-  getPathFromState: (state, config) =>
-    getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+  ...withHomeSlash,
   config: {
     path: 'app',
     screens: {
