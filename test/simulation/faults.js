@@ -1,0 +1,59 @@
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+const anAgent = ({ random, company }) =>
+  random.oneOf([company.agent, company.colleague, company.outsider]);
+
+/** A network over both servers, which loses and repeats messages as often as `device.loss` says. */
+export const networkFor =
+  (device, { random, servers }) =>
+  async (request, deliver) => {
+    const isLost = () => random.chance(device.loss);
+    const send = async () => {
+      request.baseURL = random.oneOf(servers.urls());
+      const response = await deliver();
+      device.witness.overhear(request, response);
+      return response;
+    };
+
+    if (isLost()) throw new Error('The request was lost');
+    if (isLost() && !request.params?.wait) await send();
+    const response = await send();
+    if (isLost()) throw new Error('The reply was lost');
+    return response;
+  };
+
+export const FAULTS = {
+  'no signal': device => (device.loss = 1),
+  'a weak signal': device => (device.loss = 0.3),
+  'a full disk': device => (device.disk.isFull = true),
+  'a wrong clock': (device, { random }) =>
+    (device.clockErrorMs = random.oneOf([-57, 1, 0.001]) * YEAR_MS),
+  'a kill at a storage step': (device, { random }) => {
+    let steps = random.between(1, 8);
+    device.onStep = () => --steps === 0 && device.die();
+  },
+  'expired tokens': (device, { server }) => server.clock.advance(16),
+  'a team move': (device, world) => {
+    const { manager, north, south } = world.company;
+    return manager.edit('users', anAgent(world).id, {
+      teamId: world.random.oneOf([north, south]).id,
+    });
+  },
+  'a disabled account': (device, world) =>
+    world.company.manager.edit('users', anAgent(world).id, { active: false }),
+  'a server restart': (device, { servers }) => servers.restartOne(),
+};
+
+/** Ends every fault of this device, and signs its user in again if need be. */
+export const heal = async (device, { company }) => {
+  Object.assign(device, { loss: 0, onStep: () => {} });
+  device.disk.isFull = false;
+  const { id, active } = await company.manager.read(
+    `/users/${device.person.id}`,
+  );
+  if (!active) await company.manager.edit('users', id, { active: true });
+
+  if (device.isDead) await device.revive();
+  if (device.workspace()) await device.sync();
+  if (!device.workspace()) await device.signIn(device.person);
+};

@@ -1,0 +1,164 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import assert from 'node:assert/strict';
+import { seededRandom } from '../../dev/demo/studio.js';
+import { createCompany } from '../support/company.js';
+import { createDevice } from '../support/device.js';
+import { START } from '../support/server.js';
+import { chooseAction } from './actions.js';
+import {
+  checkCache,
+  checkPhotos,
+  checkRepeats,
+  checkWrites,
+} from './checks.js';
+import { FAULTS, heal, networkFor } from './faults.js';
+import { openServers } from './servers.js';
+import { createWitness } from './witness.js';
+
+const USERS = [
+  'manager',
+  'supervisor',
+  'supervisor',
+  'otherSupervisor',
+  'agent',
+  'agent',
+  'colleague',
+  'outsider',
+];
+const WRITES_BETWEEN_CHECKS = 250;
+const FULL_DISK = 'The disk refused the write';
+
+const openDevice = async (person, world) => {
+  const device = await createDevice(world.server);
+  const beBorn = () => {
+    device.isDead = false;
+    device.death = new Promise(resolve => {
+      device.die = () => {
+        device.kill();
+        resolve((device.isDead = true));
+      };
+    });
+  };
+  beBorn();
+  Object.assign(device, {
+    person,
+    loss: 0,
+    witness: createWitness(),
+    network: networkFor(device, world),
+    revive: () => {
+      beBorn();
+      return device.restart();
+    },
+  });
+  await device.signIn(person);
+  return device;
+};
+
+// True when the screen would have said "saved".
+const tap = async (device, world) => {
+  const step = await chooseAction(device, world);
+  if (!step || !device.workspace()) return false;
+  try {
+    await device.submit(...step);
+  } catch (error) {
+    if (
+      error instanceof Refusal ||
+      error.message === FULL_DISK ||
+      !device.workspace()
+    )
+      return false;
+    throw error;
+  }
+  device
+    .outbox()
+    .waiting.forEach(({ key }) => device.witness.savedKeys.add(key));
+  if (world.random.chance(0.1) && device.workspace()) await device.sync();
+  return true;
+};
+
+const drain = async (device, world) => {
+  for (let round = 0; round < 500; round++) {
+    await heal(device, world);
+    const { waitingCount, failedPhotos } = device.outbox();
+    if (waitingCount + failedPhotos.length === 0) return;
+    for (const { id } of failedPhotos)
+      await device.workspace().photos.retry(id);
+    device.passTime(0.2);
+  }
+  assert.fail('A queue never emptied');
+};
+
+const checkEverything = async (devices, world, totals) => {
+  await Promise.all(devices.map(device => drain(device, world)));
+  for (const device of devices) {
+    await device.sync();
+    await checkCache(device);
+    // What is on its disk must say the same as what was in its memory.
+    await device.restart();
+    await device.sync();
+    await checkCache(device);
+    checkWrites(device);
+    await checkRepeats(device, world);
+    assert.deepEqual(
+      device.errors.filter(({ message }) => message !== FULL_DISK),
+      [],
+    );
+
+    const { refused } = device.outbox();
+    totals.notSent += refused.length;
+    for (const { id } of refused) await device.workspace().notSent.discard(id);
+    device.witness = createWitness();
+  }
+  totals.photos = await checkPhotos(world);
+};
+
+/**
+ * Eight devices save `operations` writes in a new company while faults strike.
+ * The seed chooses the taps and faults; the requests race as they will.
+ */
+export const simulate = async (server, { seed, operations, sabotage }) => {
+  server.clock.set(START);
+  const random = seededRandom(seed);
+  const company = await createCompany(server);
+  await company.manager.create('catalogue-items', {
+    name: 'Bin bags',
+    unit: 'roll',
+  });
+  const world = {
+    server,
+    company,
+    random,
+    servers: await openServers(server, sabotage),
+  };
+  const devices = await Promise.all(
+    USERS.map(name => openDevice(company[name], world)),
+  );
+  const totals = { writes: 0, faults: 0, notSent: 0, photos: 0 };
+
+  try {
+    while (totals.writes < operations) {
+      const device = random.oneOf(devices);
+      if (random.chance(0.04)) {
+        await random.oneOf(Object.values(FAULTS))(device, world);
+        totals.faults++;
+      } else if (random.chance(0.05)) {
+        await heal(device, world);
+      } else if (
+        !device.isDead &&
+        (await Promise.race([
+          tap(device, world),
+          device.death.then(() => false),
+        ]))
+      ) {
+        const isDue =
+          ++totals.writes % WRITES_BETWEEN_CHECKS === 0 ||
+          totals.writes === operations;
+        if (isDue) await checkEverything(devices, world, totals);
+      }
+    }
+    return totals;
+  } finally {
+    devices.forEach(device => device.kill());
+    await world.servers.stop();
+  }
+};
