@@ -38,23 +38,17 @@ const changeOneOff = (part, changes) => {
     originalDate: part.originalDate ?? (isMoved ? part.date : null),
   };
   const becomesRun = plan.weeklyRepeat && !part.originalDate;
-  const after = revise(part, {
-    ...changes,
-    ...(becomesRun ? scheduleFor(plan) : asOneOff),
-  });
-  if (becomesRun || !plan.weeklyRepeat) return { before: part, after };
+  const schedule = becomesRun ? scheduleFor(plan) : asOneOff;
+  const revision = {
+    before: part,
+    after: revise(part, { ...changes, ...schedule }),
+  };
+  if (becomesRun || !plan.weeklyRepeat) return { revisions: [revision] };
 
   // A moved visit keeps its id, which one of its repeats might also claim.
-  const repeats = newSeries({
-    ...plan,
-    ...scheduleFor(plan),
-    id: derivedId(part.id, plan.date),
-  });
-  return {
-    before: part,
-    after,
-    alongside: [{ ...repeats, date: addDays(plan.date, 1) }],
-  };
+  const repeats = newSeries({ ...plan, id: derivedId(part.id, plan.date) });
+  const after = { ...repeats, date: addDays(plan.date, 1) };
+  return { revisions: [revision, { before: part, after }] };
 };
 
 const changeSeriesDay = (context, { date, assignment: part }, changes) => {
@@ -67,9 +61,12 @@ const changeSeriesDay = (context, { date, assignment: part }, changes) => {
   );
   const isSplit = part.weeklyRepeat;
   const before = isSplit ? standInFor(part, date, splitId(context)) : part;
+  const after = revise(before, {
+    ...changes,
+    ...singleDay(changes.date ?? date),
+  });
   return {
-    before,
-    after: revise(before, { ...changes, ...singleDay(changes.date ?? date) }),
+    revisions: [{ before, after }],
     alongside: isSplit
       ? [{ ...part, skippedDates: [...part.skippedDates, date] }]
       : [],
@@ -83,16 +80,16 @@ export const changeDay = (context, visit, changes) => {
   const reason = lockOn(visit, context);
   if (reason) throw new Refusal('changed', { reason, current: assignment });
 
-  const { alongside = [], ...revision } = isOneOff(assignment)
+  const { revisions, alongside = [] } = isOneOff(assignment)
     ? changeOneOff(assignment, changes)
     : changeSeriesDay(context, visit, changes);
-  const { date } = revision.after;
-  const isMovedBack = date !== visit.date && date < today;
+  const [{ after }] = revisions;
+  const isMovedBack = after.date !== visit.date && after.date < today;
   refuseFields({
     date: isMovedBack && !isBackdated(visit, timeZone) && 'day_is_past',
     weekdays:
       changes.weeklyRepeat && changes.weekdays?.length === 0 && 'required',
   });
-  refuseBadPlan(context, revision.after, assignment.agentIds);
-  return { revisions: [revision], alongside };
+  refuseBadPlan(context, after, assignment.agentIds);
+  return { revisions, alongside };
 };

@@ -8,16 +8,13 @@ import { changeDay, isOneOff } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
 import { noticesOfEdit } from './crewNotices.js';
 import { runsFrom } from './parts.js';
-import { findVisit } from './visits.js';
+import { findPlannedVisit } from './visits.js';
 
 const isFollowing = (named, { scope }) =>
   scope === 'following' && !isOneOff(named);
 
-const plannedVisit = (records, named, on) => {
-  const visit = findVisit(records, named.id, isOneOff(named) ? named.date : on);
-  const stored = visit && records.get('assignments', visit.assignment.id);
-  return isEqual(stored, visit?.assignment) ? visit : undefined;
-};
+const plannedVisit = (records, named, on) =>
+  findPlannedVisit(records, named.id, isOneOff(named) ? named.date : on);
 
 /** A series as it stands from a day on: what "this and following" starts from. */
 export const seriesFrom = (records, named, on) => {

@@ -4,6 +4,7 @@
 import isEqual from 'fast-deep-equal';
 import { refuseFields } from '../records/refusal.js';
 import { singleDay } from './assignments.js';
+import { formerAgentsOf } from './visits.js';
 
 const SCHEDULES_REMEMBERED = 20;
 
@@ -19,14 +20,13 @@ const scheduleOf = part => ({
 /** Changes a part, and remembers the crew and dates that an offline phone may hold. */
 export const revise = (part, changes) => {
   const next = { ...part, ...changes };
-  const everyone = new Set([...part.formerAgentIds, ...part.agentIds]);
   const outdated = [scheduleOf(part)].filter(
     schedule => !isEqual(schedule, scheduleOf(next)),
   );
   return {
     ...next,
     cancelReason: next.cancelled ? next.cancelReason : null,
-    formerAgentIds: [...everyone].filter(id => !next.agentIds.includes(id)),
+    formerAgentIds: formerAgentsOf([part], next.agentIds),
     formerSchedules: [...part.formerSchedules, ...outdated].slice(
       -SCHEDULES_REMEMBERED,
     ),

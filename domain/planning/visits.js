@@ -51,35 +51,66 @@ export const firstVisitDate = (from, weekdays) =>
     weekdays.includes(weekdayOf(day)),
   );
 
+/** Everyone who was ever on these parts, and is not in the `crew`. */
+export const formerAgentsOf = (parts, crew) => {
+  const everyone = parts.flatMap(part => [
+    ...part.formerAgentIds,
+    ...part.agentIds,
+  ]);
+  return [...new Set(everyone)].filter(id => !crew.includes(id));
+};
+
 const wasScheduled = (assignment, day) =>
   [assignment, ...assignment.formerSchedules].some(schedule =>
     isScheduled(schedule, day),
   );
 
-/**
- * The visit of a series on a date, from the id of any part of that series.
- * The date may be one that the visit has since left. A visit that an edit took
- * off the plan comes back as cancelled: a phone may have started it offline.
- */
-export const findVisit = (records, assignmentId, date) => {
+const locate = (records, assignmentId, date) => {
   const named = records.get('assignments', assignmentId);
   const seriesId = named?.seriesId ?? assignmentId;
   const day = dayOf(date);
   const parts = records.where('assignments', { seriesId });
-  const once = [named, ...parts].filter(
+  const holders = [named, ...parts].filter(
     part => part && wasScheduled(part, day),
   );
   const holder =
-    once.find(part => part === named && !part.weeklyRepeat) ??
+    holders.find(part => part === named && !part.weeklyRepeat) ??
     parts.find(part => part.originalDate === date) ??
     parts.find(part => part.weeklyRepeat && occursOn(part, day)) ??
-    once[0];
-  if (!holder) return undefined;
+    holders[0];
+  if (!holder) return {};
 
-  const visitDate = holder.weeklyRepeat ? date : holder.date;
-  return occursOn(holder, dayOf(visitDate))
-    ? visitOf(holder, visitDate)
-    : visitOf({ ...holder, cancelled: true }, visitDate);
+  const visit = visitOf(holder, holder.weeklyRepeat ? date : holder.date);
+  return { visit, holders, isPlanned: occursOn(holder, dayOf(visit.date)) };
+};
+
+/** The visit of a series on a date, or moved from it, by the id of any of its parts. */
+export const findPlannedVisit = (records, assignmentId, date) => {
+  const { visit, isPlanned } = locate(records, assignmentId, date);
+  return isPlanned ? visit : undefined;
+};
+
+/**
+ * The same for a phone that was offline while the series was edited. A visit
+ * that is off the plan comes back as cancelled, and whoever ever had it is
+ * among its former agents.
+ */
+export const findVisit = (records, assignmentId, date) => {
+  const { visit, holders, isPlanned } = locate(records, assignmentId, date);
+  if (!visit) return undefined;
+
+  const { assignment } = visit;
+  return {
+    ...visit,
+    assignment: {
+      ...assignment,
+      cancelled: assignment.cancelled || !isPlanned,
+      formerAgentIds: formerAgentsOf(
+        [assignment, ...holders],
+        assignment.agentIds,
+      ),
+    },
+  };
 };
 
 export const lastDayOf = ({ date, assignment }) =>
