@@ -1,1 +1,19 @@
-export const appointmentRoutes = [];
+import { isLead } from '@tidyround/domain/people/roles';
+import { AppointmentFormScreen } from './AppointmentFormScreen.js';
+import { AppointmentScreen } from './AppointmentScreen.js';
+import { AppointmentsScreen } from './AppointmentsScreen.js';
+
+export const appointmentRoutes = [
+  { name: 'Appointments', path: 'appointments', component: AppointmentsScreen },
+  {
+    name: 'AppointmentForm',
+    path: 'appointments/form',
+    component: AppointmentFormScreen,
+    isFor: isLead,
+  },
+  {
+    name: 'Appointment',
+    path: 'appointments/:id',
+    component: AppointmentScreen,
+  },
+];

@@ -1,1 +1,21 @@
-export const qualityRoutes = [];
+import { isLead } from '@tidyround/domain/people/roles';
+import { CheckFormScreen } from './CheckFormScreen.js';
+import { CheckScreen } from './CheckScreen.js';
+import { ChecksScreen } from './ChecksScreen.js';
+
+export const qualityRoutes = [
+  { name: 'Quality', path: 'quality', component: ChecksScreen, isFor: isLead },
+  {
+    name: 'MyChecks',
+    path: 'my-checks',
+    component: ChecksScreen,
+    isFor: user => !isLead(user),
+  },
+  {
+    name: 'CheckForm',
+    path: 'quality/form',
+    component: CheckFormScreen,
+    isFor: isLead,
+  },
+  { name: 'Check', path: 'quality/:id', component: CheckScreen },
+];

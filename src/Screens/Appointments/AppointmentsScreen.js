@@ -1,0 +1,104 @@
+import { createAppointment } from '@tidyround/domain/appointments/scheduling';
+import { date as dateField } from '@tidyround/domain/records/fields';
+import { addDays } from '@tidyround/domain/time/dates';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { Card } from '../../Controls/Card.js';
+import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { MonthCalendar } from '../../Controls/MonthCalendar.js';
+import { Note } from '../../Controls/Note.js';
+import { useCan } from '../../Hooks/useCommands.js';
+import { useHistoryRange } from '../../Hooks/useHistoryRange.js';
+import { AppointmentFilters } from './Controls/AppointmentFilters.js';
+import { AppointmentRow, FollowUpRow } from './Items/AppointmentRow.js';
+import { useAgenda } from './useAgenda.js';
+
+export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const organises = useCan(createAppointment);
+  const { agentId, type, state } = params;
+  const date = dateField.safeParse(params.date).data;
+  const thisMonth = today.slice(0, 7);
+  const [query, setQuery] = useState('');
+  const [shownMonth, setShownMonth] = useState(date?.slice(0, 7) ?? thisMonth);
+
+  const month = shownMonth === thisMonth ? undefined : shownMonth;
+  const filters = { agentId, type, state, date, month };
+  const { items, marks } = useAgenda({
+    ...filters,
+    query: useDeferredValue(query),
+  });
+  const firstDay = `${shownMonth}-01`;
+  const { error } = useHistoryRange(
+    'appointments',
+    firstDay,
+    addDays(firstDay, 30),
+  );
+
+  const calendar = (
+    <Card style={{ padding: 4 }}>
+      <MonthCalendar
+        value={date}
+        marks={marks}
+        onChange={day =>
+          navigation.setParams({ date: day === date ? undefined : day })
+        }
+        onMonthChange={first => setShownMonth(first.slice(0, 7))}
+      />
+      {error && <Note tone="warning">{t('common.historyNeedsServer')}</Note>}
+      {date && !marks[date] && items.length > 0 && (
+        <Note icon="calendar-blank-outline">
+          {t('appointments.noneThatDay')}
+        </Note>
+      )}
+    </Card>
+  );
+
+  const renderCard = ({ appointment, isFollowUp, showsDay }) => {
+    const Item = isFollowUp ? FollowUpRow : AppointmentRow;
+    return (
+      <Card style={{ paddingVertical: 10 }}>
+        <Item
+          appointment={appointment}
+          showsDay={showsDay}
+          onPress={() =>
+            navigation.navigate('Appointment', { id: appointment.id })
+          }
+        />
+      </Card>
+    );
+  };
+
+  const nothing = month ? 'appointments.noneThatMonth' : 'appointments.none';
+  return (
+    <ListScreen
+      title={t('menu.Appointments')}
+      search={{
+        value: query,
+        onChange: setQuery,
+        placeholder: t('appointments.search'),
+      }}
+      chips={
+        <AppointmentFilters filters={filters} onChange={navigation.setParams} />
+      }
+      create={
+        organises && {
+          title: t('appointments.appointment'),
+          label: t('appointments.new'),
+          onPress: () =>
+            navigation.navigate('AppointmentForm', { agentId, date }),
+        }
+      }
+      side={calendar}
+      items={items}
+      isFiltered={Boolean(agentId || type || state)}
+      renderCard={renderCard}
+      empty={{
+        icon: 'calendar-account-outline',
+        message: t(date ? 'appointments.noneThatDay' : nothing),
+      }}
+    />
+  );
+};

@@ -1,0 +1,60 @@
+import { APPOINTMENT_TYPES } from '@tidyround/domain/appointments/scheduling';
+import { isLead } from '@tidyround/domain/people/roles';
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../Controls/Chips.js';
+import { optionsOf } from '../../../Controls/Forms/options.js';
+import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { dotted } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useLedPeople } from '../../../Hooks/useLedPeople.js';
+import { useMe } from '../../../Hooks/useRecords.js';
+import { FOLLOW_UP } from '../useAgenda.js';
+import { STATE_LOOKS } from './StateChips.js';
+
+const STATES = [...Object.keys(STATE_LOOKS), FOLLOW_UP];
+
+export const AppointmentFilters = ({ filters, onChange }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const people = useLedPeople();
+  const day = filters.date && capitalise(format.day(filters.date));
+  const worded = (section, values) =>
+    values.map(value => ({
+      value,
+      title: t(`appointments.${section}.${value}`),
+    }));
+
+  const chips = [
+    isLead(useMe()) && [
+      'agentId',
+      t('fieldNames.agentId'),
+      optionsOf(people, { chosen: filters.agentId }),
+    ],
+    ['type', t('fieldNames.type'), worded('types', APPOINTMENT_TYPES)],
+    ['state', t('fieldNames.status'), worded('states', STATES)],
+  ];
+
+  return (
+    <>
+      {day && (
+        <Chip
+          isSelected
+          icon="close"
+          title={day}
+          label={dotted(t('common.clear'), day)}
+          onPress={() => onChange({ date: undefined })}
+        />
+      )}
+      {chips.filter(Boolean).map(([name, title, options]) => (
+        <FilterChip
+          key={name}
+          title={title}
+          options={options}
+          value={filters[name]}
+          onChange={value => onChange({ [name]: value ?? undefined })}
+        />
+      ))}
+    </>
+  );
+};

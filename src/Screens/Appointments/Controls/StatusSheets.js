@@ -1,0 +1,75 @@
+import { askAnotherTime } from '@tidyround/domain/appointments/answers';
+import { closeAppointment } from '@tidyround/domain/appointments/followUp';
+import { editAppointment } from '@tidyround/domain/appointments/scheduling';
+import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../Controls/Forms/TextField.js';
+import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
+import { useNoteForm } from '../useNoteForm.js';
+
+const presetsOf = (t, key) => Object.values(t(key, { returnObjects: true }));
+
+export const AnotherTimeSheet = ({ appointment: { id, at }, onClose }) => {
+  const { t } = useTranslation();
+  return (
+    <ReasonSheet
+      command={askAnotherTime}
+      fields={{ id, insteadOf: at }}
+      name="timeRequest"
+      tone="brand"
+      title={t('appointments.askAnotherTime')}
+      placeholder={t('appointments.whenSuits')}
+      presets={presetsOf(t, 'appointments.timePresets')}
+      confirmTitle={t('appointments.sendRequest')}
+      savedMessage={t('appointments.requestSaved')}
+      onClose={onClose}
+    />
+  );
+};
+
+export const CancelSheet = ({ appointment: { id }, onClose }) => {
+  const { t } = useTranslation();
+  return (
+    <ReasonSheet
+      command={closeAppointment}
+      fields={{ id, status: 'cancelled' }}
+      name="cancelReason"
+      title={t('appointments.cancelQuestion')}
+      placeholder={t('appointments.optionalReason')}
+      presets={presetsOf(t, 'appointments.cancelPresets')}
+      confirmTitle={t('appointments.cancel')}
+      savedMessage={t('appointments.cancelled')}
+      onClose={onClose}
+    />
+  );
+};
+
+/** Marks a scheduled appointment done, or corrects the outcome of one that is. */
+export const OutcomeSheet = ({ appointment, onClose }) => {
+  const { t } = useTranslation();
+  const closes = appointment.status === 'scheduled';
+  const form = useNoteForm({
+    id: appointment.id,
+    values: { outcome: appointment.outcome ?? '' },
+    command: closes ? closeAppointment : editAppointment,
+    toFields: values =>
+      closes ? { ...values, status: 'done' } : editOf(appointment, values),
+    savedMessage: t('appointments.outcomeSaved'),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('appointments.outcomeQuestion')}
+      confirmTitle={t(closes ? 'appointments.markDone' : 'common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        name="outcome"
+        label={t('appointments.outcome')}
+        hint={t('appointments.visibleToAgent')}
+        multiline
+      />
+    </FormSheet>
+  );
+};

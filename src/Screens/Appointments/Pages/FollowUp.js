@@ -1,0 +1,125 @@
+import { addFollowUp } from '@tidyround/domain/appointments/followUp';
+import { editAppointment } from '@tidyround/domain/appointments/scheduling';
+import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../Context/Clock.js';
+import { Button } from '../../../Controls/Button.js';
+import { Section } from '../../../Controls/Card.js';
+import { CheckRow } from '../../../Controls/CheckRow.js';
+import { DateField } from '../../../Controls/Forms/DateTimeField.js';
+import { TextField } from '../../../Controls/Forms/TextField.js';
+import { Column, Divider, Line } from '../../../Controls/Layout.js';
+import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { Text } from '../../../Controls/Text.js';
+import { Timeline } from '../../../Controls/Timeline.js';
+import { useCan, useRun } from '../../../Hooks/useCommands.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { DueChip } from '../Controls/StateChips.js';
+import { useNoteForm } from '../useNoteForm.js';
+
+const NoteSheet = ({ id, onClose }) => {
+  const { t } = useTranslation();
+  const form = useNoteForm({
+    id,
+    values: { followUp: '', followUpDue: null },
+    command: addFollowUp,
+    // A note with no date of its own leaves the standing one alone.
+    toFields: values => ({
+      ...values,
+      followUpDue: values.followUpDue ?? undefined,
+    }),
+    savedMessage: t('appointments.noteSaved'),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('appointments.addNote')}
+      confirmTitle={t('appointments.saveNote')}
+      onClose={onClose}
+    >
+      <TextField
+        name="followUp"
+        label={t('fieldNames.note')}
+        hint={t('appointments.visibleToAgent')}
+        multiline
+      />
+      <DateField
+        name="followUpDue"
+        label={t('fieldNames.followUpDue')}
+        hint={t('appointments.dueHint')}
+        isClearable
+      />
+    </FormSheet>
+  );
+};
+
+const DueDate = ({ appointment, canTick }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const run = useRun();
+  const { id, followUpDue, followUpDone } = appointment;
+  const isLate = followUpDue < useToday() && !followUpDone;
+  const tick = editOf(appointment, { followUpDone: !followUpDone });
+  return (
+    <Line>
+      <Column fill>
+        <CheckRow
+          title={t('fieldNames.followUpDone')}
+          subtitle={t('appointments.dueOn', { day: format.day(followUpDue) })}
+          isChecked={followUpDone}
+          disabled={!canTick}
+          onPress={() => run(editAppointment, { id, ...tick })}
+        />
+      </Column>
+      {isLate && <DueChip date={followUpDue} />}
+    </Line>
+  );
+};
+
+export const FollowUp = ({ appointment }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const writes = useCan(addFollowUp, appointment);
+  const [isWriting, setIsWriting] = useState(false);
+  const { id, followUpNotes, followUpDue } = appointment;
+  const isEmpty = followUpNotes.length === 0 && !followUpDue;
+  if (isEmpty && !writes) return null;
+
+  const entries = followUpNotes.map(({ at, by, ...note }) => ({
+    ...note,
+    icon: 'note-text-outline',
+    tone: 'muted',
+    title: records.get('users', by)?.displayName,
+    time: format.dayAndTime(at),
+  }));
+
+  return (
+    <Section
+      icon="flag-outline"
+      title={t('fieldNames.followUp')}
+      aside={writes && t('appointments.visibleToAgent')}
+    >
+      {isEmpty && <Text tone="muted">{t('appointments.noNotes')}</Text>}
+      <Timeline entries={entries} />
+      {followUpDue && (
+        <>
+          <Divider />
+          <DueDate appointment={appointment} canTick={writes} />
+        </>
+      )}
+      {writes && (
+        <Button
+          small
+          kind="outline"
+          icon="plus"
+          title={t('appointments.addNote')}
+          onPress={() => setIsWriting(true)}
+        />
+      )}
+      {isWriting && <NoteSheet id={id} onClose={() => setIsWriting(false)} />}
+    </Section>
+  );
+};

@@ -1,0 +1,97 @@
+import {
+  hasOpenFollowUp,
+  stateOf,
+} from '@tidyround/domain/appointments/appointments';
+import { openFollowUps } from '@tidyround/domain/appointments/followUp';
+import { matcherFor } from '@tidyround/domain/text/search';
+import { sortBy } from '@tidyround/domain/text/sorting';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useAll } from '../../Hooks/useRecords.js';
+import { useDescribe } from './useDescribe.js';
+
+export const FOLLOW_UP = 'follow_up';
+
+const isInState = (appointment, state) =>
+  state === FOLLOW_UP
+    ? hasOpenFollowUp(appointment)
+    : stateOf(appointment) === state;
+
+const under = (heading, rows) =>
+  rows.length > 0 ? [{ id: heading, heading }, ...rows] : [];
+
+const useMatching = ({ agentId, type, state, query }) => {
+  const appointments = useAll('appointments');
+  const describe = useDescribe();
+  return useMemo(() => {
+    const matches = matcherFor(query);
+    return sortBy(appointments, ({ at }) => at).filter(
+      each =>
+        (!agentId || each.agentId === agentId) &&
+        (!type || each.type === type) &&
+        (!state || isInState(each, state)) &&
+        (!query ||
+          matches(
+            describe.title(each),
+            each.place,
+            each.notes,
+            each.followUp,
+            each.outcome,
+          )),
+    );
+  }, [appointments, describe, agentId, type, state, query]);
+};
+
+/**
+ * The calendar's `marks`, and the list's `items`: the follow-ups that are due, then
+ * the chosen `date` or `month`, or else all that is open and after it all that is past.
+ */
+export const useAgenda = ({ date, month, ...filters }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const describe = useDescribe();
+  const matching = useMatching(filters);
+  const listsFollowUps = filters.state === FOLLOW_UP;
+
+  return useMemo(() => {
+    const days = new Map();
+    for (const appointment of matching) {
+      const day = format.dateOf(appointment.at);
+      if (!days.has(day)) days.set(day, []);
+      days.get(day).push({ id: appointment.id, appointment });
+    }
+
+    const followUps = openFollowUps(matching)
+      .filter(({ followUpDue }) => listsFollowUps || followUpDue <= today)
+      .map(appointment => ({
+        id: `${FOLLOW_UP} ${appointment.id}`,
+        appointment,
+        isFollowUp: true,
+      }));
+    const items = under(t('appointments.followUpDue'), followUps);
+    const marks = {};
+    const earlier = [];
+    const span = date ?? month;
+
+    for (const [day, rows] of days) {
+      marks[day] = t('appointments.count', { count: rows.length });
+      if (span ? !day.startsWith(span) : listsFollowUps) continue;
+      const isPast = row =>
+        !span && day < today && row.appointment.status !== 'scheduled';
+      items.push(
+        ...under(
+          describe.day(day),
+          rows.filter(row => !isPast(row)),
+        ),
+      );
+      earlier.push(
+        ...rows.filter(isPast).map(row => ({ ...row, showsDay: true })),
+      );
+    }
+    items.push(...under(t('appointments.earlier'), earlier.reverse()));
+    return { items, marks };
+  }, [matching, date, month, listsFollowUps, today, format, describe, t]);
+};

@@ -1,0 +1,38 @@
+import { endOf } from '@tidyround/domain/appointments/appointments';
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { dotted } from '../../Controls/Text.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useMe, useRecords } from '../../Hooks/useRecords.js';
+
+export const TYPE_ICONS = {
+  interview: 'account-voice',
+  training: 'school-outline',
+  review: 'clipboard-account-outline',
+};
+
+/** The words for an appointment. Its title names the agent to everyone but them. */
+export const useDescribe = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const year = useToday().slice(0, 4);
+  const myId = useMe().id;
+
+  return useMemo(() => {
+    const type = appointment => t(`appointments.types.${appointment.type}`);
+    const agent = ({ agentId }) =>
+      agentId !== myId && records.get('users', agentId)?.displayName;
+    return {
+      type,
+      title: appointment => dotted(type(appointment), agent(appointment)),
+      day: date =>
+        format.date(date, date.startsWith(year) ? 'weekday' : 'full'),
+      start: ({ at }) => capitalise(format.dayAndTime(at)),
+      slot: appointment =>
+        `${format.time(appointment.at)}–${format.time(endOf(appointment))}`,
+    };
+  }, [t, format, records, myId, year]);
+};

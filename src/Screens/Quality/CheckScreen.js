@@ -1,0 +1,50 @@
+import { editCheck } from '@tidyround/domain/quality/checks';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../Controls/Card.js';
+import { PhotoSection } from '../../Controls/Photos/PhotoSection.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { withRecord } from '../../Controls/Screen/withRecord.js';
+import { SharePdfButton } from '../../Controls/SharePdfButton.js';
+import { Text } from '../../Controls/Text.js';
+import { useCan } from '../../Hooks/useCommands.js';
+import { CheckSummary } from './Pages/CheckSummary.js';
+import { ItemResults } from './Pages/ItemResults.js';
+import { NextSteps } from './Pages/NextSteps.js';
+import { StepsTaken } from './Pages/StepsTaken.js';
+import { useCheckNames } from './useCheckNames.js';
+
+const Check = ({ record: check, navigation }) => {
+  const { t } = useTranslation();
+  const { id, comment, photoIds } = check;
+  const { site } = useCheckNames(check);
+  const canEdit = useCan(editCheck, check);
+  const edit = canEdit && {
+    icon: 'pencil-outline',
+    label: t('common.edit'),
+    onPress: () => navigation.navigate('CheckForm', { id }),
+  };
+  const share = (
+    <SharePdfButton
+      entity="quality-checks"
+      id={id}
+      fileName={`${t('quality.check')} ${site} ${check.date}`}
+    />
+  );
+
+  return (
+    <Screen title={t('quality.check')} action={edit} footer={share}>
+      <CheckSummary check={check} />
+      {Boolean(comment) && (
+        <Section icon="comment-text-outline" title={t('quality.comment')}>
+          <Text selectable>{comment}</Text>
+        </Section>
+      )}
+      <PhotoSection ids={photoIds} />
+      <ItemResults items={check.items} />
+      <StepsTaken check={check} />
+      {canEdit && <NextSteps check={check} />}
+    </Screen>
+  );
+};
+
+export const CheckScreen = withRecord('quality-checks', 'quality.check', Check);

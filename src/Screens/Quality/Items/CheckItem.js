@@ -1,0 +1,36 @@
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { Card } from '../../../Controls/Card.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { ScoreRing } from '../../../Controls/ScoreRing.js';
+import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { BandChip } from '../Controls/BandChip.js';
+
+export const CheckItem = ({ check, site, sector, agent, onPress }) => {
+  const format = useFormat();
+  return (
+    <Card onPress={onPress}>
+      <Line gap={12}>
+        <ScoreRing score={check.score} size={56} />
+        <Column fill gap={2}>
+          <Text variant="title" numberOfLines={2}>
+            {site}
+          </Text>
+          <Text variant="secondary" numberOfLines={2}>
+            {dotted(sector, agent)}
+          </Text>
+          <Line spread wrap gap={4}>
+            <Text variant="secondary">
+              {capitalise(format.day(check.date))}
+            </Text>
+            <Line wrap gap={4}>
+              <SyncMark id={check.id} />
+              <BandChip score={check.score} />
+            </Line>
+          </Line>
+        </Column>
+      </Line>
+    </Card>
+  );
+};

@@ -1,0 +1,36 @@
+import { wordChanges } from '@tidyround/domain/quality/wording';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../../Controls/Sheets/Sheet.js';
+import { Timeline } from '../../../Controls/Timeline.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+
+export const HistorySheet = ({ check, onClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const { locale } = useMe();
+  const signature = (userId, instant) => ({
+    title: records.get('users', userId)?.displayName,
+    time: format.dayAndTime(instant),
+  });
+
+  const creation = {
+    id: check.id,
+    icon: 'star-check-outline',
+    text: t('quality.created'),
+    ...signature(check.inspectorId, check.createdAt),
+  };
+  const edits = check.history.map(({ id, at, by, changes }) => ({
+    id,
+    icon: 'pencil-outline',
+    text: wordChanges(changes, { records, locale }).join('\n'),
+    ...signature(by, at),
+  }));
+
+  return (
+    <Sheet title={t('quality.history')} onClose={onClose}>
+      <Timeline entries={[creation, ...edits].reverse()} />
+    </Sheet>
+  );
+};
