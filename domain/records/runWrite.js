@@ -60,7 +60,10 @@ const create = (command, entity, context) => {
   if (!existing) return { id: input.id, ...command.apply(context) };
 
   refuseFields({ id: !canRead(entity, existing, context) && 'taken' });
-  const isRepeat = Object.keys(editOf(existing, input).base).length === 0;
+  // The schema drops what a command added inside a field, such as a line's name.
+  const { base } = editOf(existing, input);
+  const sent = command.schema.safeParse({ ...input, ...base }).data ?? existing;
+  const isRepeat = Object.keys(editOf(sent, input).base).length === 0;
   if (!isRepeat) throw new Refusal('changed', { current: existing });
   return { id: existing.id };
 };

@@ -16,11 +16,11 @@ export const absenceProblems = ({ firstDay, lastDay }) => ({
   lastDay: lastDayProblem(firstDay, lastDay),
 });
 
-/** The accepted absence that keeps this person away on a date, if there is one. */
-export const absenceOn = (records, userId, date) =>
+/** A person's accepted absences that touch these days. */
+export const absencesBetween = (records, userId, from, to) =>
   records
     .where('requests', { authorId: userId, outcome: 'accepted' })
-    .find(({ firstDay, lastDay }) => firstDay <= date && date <= lastDay);
+    .filter(({ firstDay, lastDay }) => firstDay <= to && from <= lastDay);
 
 export const isAbsent = (records, userId, date) =>
-  Boolean(absenceOn(records, userId, date));
+  absencesBetween(records, userId, date, date).length > 0;

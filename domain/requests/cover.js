@@ -1,4 +1,5 @@
 import { isLead, isManager, reaches } from '../people/roles.js';
+import { isOneOff } from '../planning/changeDay.js';
 import { findOverlaps } from '../planning/overlaps.js';
 import { isUnavailable, visitState } from '../planning/visitState.js';
 import { expandVisits } from '../planning/visits.js';
@@ -6,6 +7,7 @@ import { matcherFor } from '../text/search.js';
 import { byName, sortBy } from '../text/sorting.js';
 import { addDays } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
+import { absencesBetween } from './absences.js';
 
 /** Gives a function from a user's id to the live assignments that list them. */
 const assignmentsBy = (records, userIdsOf) => {
@@ -19,8 +21,21 @@ const assignmentsBy = (records, userIdsOf) => {
   return userId => lists.get(userId) ?? [];
 };
 
-const crewAndReplaced = ({ agentIds, formerAgentIds, weeklyRepeat }) =>
-  weeklyRepeat ? agentIds : [...agentIds, ...formerAgentIds];
+const crewAndReplaced = records => assignment => {
+  const { agentIds, formerAgentIds, seriesId, weeklyRepeat } = assignment;
+  if (weeklyRepeat) return agentIds;
+  // Someone who left the series for good was not replaced on this day.
+  const isUsual = userId =>
+    isOneOff(assignment) ||
+    records
+      .where('assignments', { seriesId })
+      .some(
+        run =>
+          run.agentIds.includes(userId) &&
+          run.skippedDates.includes(assignment.originalDate),
+      );
+  return [...agentIds, ...formerAgentIds.filter(isUsual)];
+};
 
 /**
  * Those of the actor's people who are absent or disabled between two dates, as
@@ -28,14 +43,12 @@ const crewAndReplaced = ({ agentIds, formerAgentIds, weeklyRepeat }) =>
  */
 export const absenteesBetween = (from, to, context) => {
   const { records, actor, now, timeZone } = context;
-  const assignmentsOf = assignmentsBy(records, crewAndReplaced);
+  const assignmentsOf = assignmentsBy(records, crewAndReplaced(records));
   // Last night's shift may not be over.
   const firstDate = from === dateAt(now, timeZone) ? addDays(from, -1) : from;
 
   const absenteeOf = user => {
-    const absences = records
-      .where('requests', { authorId: user.id, outcome: 'accepted' })
-      .filter(({ firstDay, lastDay }) => firstDay <= to && from <= lastDay);
+    const absences = absencesBetween(records, user.id, from, to);
     if (user.active && absences.length === 0) return [];
 
     const isTheirs = visit => visit.assignment.agentIds.includes(user.id);

@@ -6,7 +6,7 @@ import { Card } from '../../../Controls/Card.js';
 import { Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
-import { Text } from '../../../Controls/Text.js';
+import { Text, dotted } from '../../../Controls/Text.js';
 import { useDaysText } from '../useDaysText.js';
 import { OfferRow } from './OfferRow.js';
 import { useCover } from './useCover.js';
@@ -54,17 +54,19 @@ export const AbsenteeItem = ({ user, absences, toCover, onChoose }) => {
   return (
     <Card>
       <Row
-        leading={<Avatar name={user.displayName} size={38} tone="muted" />}
-        title={t(user.active ? 'cover.isAbsent' : 'cover.isDisabled')}
+        leading={<Avatar name={user.displayName} size={38} tone="warning" />}
+        title={user.displayName}
         subtitle={
           user.active
-            ? absences.map(daysText).join(', ')
-            : t('cover.disabledHint')
+            ? dotted(t('cover.isAbsent'), ...absences.map(daysText))
+            : t('cover.isDisabled')
         }
+        subtitleTone="warning"
         onPress={
           absence && (() => navigation.navigate('Request', { id: absence.id }))
         }
       />
+      {!user.active && <Note>{t('cover.disabledHint')}</Note>}
       {toCover.length > 0 ? (
         <BestOffer absentee={user} visits={toCover} onChoose={onChoose} />
       ) : (

@@ -20,7 +20,6 @@ import { OffersSheet } from './OffersSheet.js';
 import { USUAL_DAYS, useAbsentees } from './useAbsentees.js';
 
 const itemsOf = ({ user, absences, visits, toCover }) => [
-  { id: `name ${user.id}`, heading: user.displayName },
   { id: user.id, user, absences, toCover },
   ...visits.map(visit => ({
     id: `${user.id} ${visit.id}`,

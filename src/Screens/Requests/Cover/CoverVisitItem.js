@@ -26,7 +26,7 @@ export const CoverVisitItem = ({
     .join(', ');
 
   return (
-    <Card>
+    <Card style={{ marginStart: 16 }}>
       <Row
         title={records.get('sites', siteId)?.name}
         subtitle={dotted(
