@@ -1,3 +1,4 @@
+import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { isManager } from '@tidyround/domain/people/roles';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,28 +12,17 @@ import { Text } from '../../Controls/Text.js';
 import { useMe } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { selectRecords } from '../../Redux/selectors.js';
+import { SUBJECTS } from './subjects.js';
 
-const STEPS = [
-  // The manager is a user from the start.
-  {
-    kind: 'people',
-    icon: 'account-multiple-outline',
-    entity: 'users',
-    given: 1,
-  },
-  { kind: 'sites', icon: 'office-building-outline', entity: 'sites' },
-  {
-    kind: 'catalogue',
-    icon: 'package-variant-closed',
-    entity: 'catalogue-items',
-  },
-  { kind: 'planning', icon: 'calendar-text-outline', entity: 'assignments' },
-];
+const STEPS = Object.keys(IMPORT_KINDS);
 
+// The manager is one of the people from the start.
 const selectDoneKinds = state =>
   STEPS.filter(
-    ({ entity, given = 0 }) => selectRecords(state).all(entity).length > given,
-  ).map(({ kind }) => kind);
+    kind =>
+      selectRecords(state).all(SUBJECTS[kind].entity).length >
+      (kind === 'people' ? 1 : 0),
+  );
 
 /** Leads a new organisation's manager to a first planning, then shows nothing. */
 export const SetupSteps = () => {
@@ -57,11 +47,11 @@ export const SetupSteps = () => {
         </Text>
       </Column>
       <ProgressBar value={done.length / STEPS.length} />
-      {STEPS.map(({ kind, icon }, index) => (
+      {STEPS.map((kind, index) => (
         <Fragment key={kind}>
           {index > 0 && <Divider />}
           <Row
-            icon={icon}
+            icon={SUBJECTS[kind].icon}
             title={t(`setup.${kind}.title`)}
             onPress={() => open('Import', { kind })}
             {...(done.includes(kind)

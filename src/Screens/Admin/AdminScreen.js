@@ -1,0 +1,149 @@
+import { editOrganization } from '@tidyround/domain/people/organizations';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../Controls/Button.js';
+import { Card } from '../../Controls/Card.js';
+import { StatusChip } from '../../Controls/Chips.js';
+import { TextField } from '../../Controls/Forms/TextField.js';
+import { IconCircle } from '../../Controls/Icon.js';
+import { Column } from '../../Controls/Layout.js';
+import { Row } from '../../Controls/Row.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { FormSheet } from '../../Controls/Sheets/FormSheet.js';
+import { Caption } from '../../Controls/Text.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useRecordForm } from '../../Hooks/useRecordForm.js';
+import { useMe, useRecord, useRecords } from '../../Hooks/useRecords.js';
+import { SUBJECTS } from './subjects.js';
+
+const OrganizationSheet = ({ organization, onClose }) => {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    edit: editOrganization,
+    record: organization,
+    blank: { name: '' },
+    draftName: null,
+    savedMessage: t('admin.saved'),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('admin.rename')}
+      confirmTitle={t('common.save')}
+      onClose={onClose}
+    >
+      <TextField
+        name="name"
+        label={t('fieldNames.name')}
+        hint={t('admin.renameHint')}
+      />
+    </FormSheet>
+  );
+};
+
+const Organization = () => {
+  const { t } = useTranslation();
+  const organization = useRecord('organizations', useMe().orgId);
+  const [isRenaming, setIsRenaming] = useState(false);
+  if (!organization) return null;
+  return (
+    <Card>
+      <Row
+        leading={<IconCircle icon="domain" size={48} />}
+        title={organization.name}
+        subtitle={t('admin.timeZone', {
+          zone: organization.timeZone.replaceAll('_', ' '),
+        })}
+        action={
+          <IconButton
+            icon="pencil-outline"
+            label={t('admin.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+        }
+      />
+      {isRenaming && (
+        <OrganizationSheet
+          organization={organization}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const Group = ({ title, rows }) => {
+  const isWide = useIsWide();
+  return (
+    <Column gap={8} style={styles.group}>
+      <Caption>{title}</Caption>
+      <Column gap={10} style={isWide && styles.sideBySide}>
+        {rows.map(row => (
+          <Card key={row.title} style={isWide && styles.tile}>
+            <Row {...row} />
+          </Card>
+        ))}
+      </Column>
+    </Column>
+  );
+};
+
+export const AdminScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+
+  const rowOf = name => {
+    const { icon, entity, list } = SUBJECTS[name];
+    const count = records
+      .all(entity)
+      .filter(
+        ({ active, status }) => active !== false && status !== 'done',
+      ).length;
+    return {
+      icon,
+      title: t(`admin.${name}.title`),
+      subtitle: t(`admin.${name}.summary`),
+      aside: count > 0 && (
+        <StatusChip
+          label={format.number(count)}
+          tone={name === 'deletions' ? 'warning' : 'brand'}
+        />
+      ),
+      onPress: () => navigation.navigate(list),
+    };
+  };
+  const importRow = {
+    icon: 'file-upload-outline',
+    title: t('imports.title'),
+    subtitle: t('imports.summary'),
+    onPress: () => navigation.navigate('Import', { kind: 'people' }),
+  };
+
+  return (
+    <Screen title={t('menu.Admin')} isFullWidth>
+      <Organization />
+      <Group
+        title={t('admin.groups.staff')}
+        rows={['people', 'teams'].map(rowOf)}
+      />
+      <Group
+        title={t('admin.groups.work')}
+        rows={['sites', 'checklists', 'catalogue'].map(rowOf)}
+      />
+      <Group
+        title={t('admin.groups.data')}
+        rows={[importRow, rowOf('deletions')]}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: { paddingTop: 8 },
+  sideBySide: { flexDirection: 'row' },
+  tile: { flex: 1, justifyContent: 'center', minHeight: 104 },
+});

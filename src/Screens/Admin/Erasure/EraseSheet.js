@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { recordAnswer } from '../../../API/answers.js';
+import { useWorkspace } from '../../../Context/Engine.js';
+import { Note } from '../../../Controls/Note.js';
+import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { toast } from '../../../Controls/Toasts.js';
+import { useForm } from '../../../Hooks/useForm.js';
+import { WhatGoesAndStays } from './WhatGoesAndStays.js';
+
+/** Never queued: the manager must know that it is done, and only the server holds it all. */
+export const EraseSheet = ({ user, onClose }) => {
+  const { t } = useTranslation();
+  const { api } = useWorkspace();
+  const send = (method, path, body) =>
+    api({ method, path, body, answer: recordAnswer });
+
+  const form = useForm({
+    save: async () => {
+      // This gives the person's own request, if they have made one.
+      const { id } = await send('POST', '/deletion-requests', {
+        userId: user.id,
+      });
+      await send('PATCH', `/deletion-requests/${id}`, { status: 'done' });
+      toast(t('erasure.done'));
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('erasure.confirmTitle', { name: user.displayName })}
+      confirmTitle={t('erasure.confirm')}
+      tone="bad"
+      onClose={onClose}
+    >
+      {!form.failure && (
+        <>
+          <Note tone="warning">{t('erasure.confirmWarning')}</Note>
+          <WhatGoesAndStays />
+        </>
+      )}
+    </FormSheet>
+  );
+};

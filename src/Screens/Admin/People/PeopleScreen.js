@@ -1,0 +1,103 @@
+import { byName } from '@tidyround/domain/text/sorting';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../Controls/Button.js';
+import { optionsOf } from '../../../Controls/Forms/options.js';
+import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { Note } from '../../../Controls/Note.js';
+import { dotted } from '../../../Controls/Text.js';
+import { useAll, useRecords } from '../../../Hooks/useRecords.js';
+import { AdminList } from '../Controls/AdminList.js';
+import { accountStateOf, accountStatus } from './accounts.js';
+import { ResetSheet } from './ResetSheet.js';
+import { teamsOf } from './teamsOf.js';
+import { useLastContact } from './useLastContact.js';
+
+const useRows = teamId => {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const lastContactOf = useLastContact();
+
+  return useMemo(
+    () =>
+      byName(records.all('users'))
+        .map(user => ({ user, teams: teamsOf(records, user) }))
+        .filter(({ teams }) => !teamId || teams.some(({ id }) => id === teamId))
+        .map(({ user, teams }) => {
+          const role = user.role && t(`roles.${user.role}`);
+          const team = teams.map(({ name }) => name).join(', ');
+          return {
+            id: user.id,
+            user,
+            title: user.displayName,
+            subtitle: dotted(role, team),
+            cells: [
+              role,
+              team,
+              user.staffNumber,
+              user.login,
+              lastContactOf(user),
+            ],
+            status: accountStatus(t, user),
+            views: [user.active ? 'active' : 'disabled', accountStateOf(user)],
+            isPerson: true,
+          };
+        }),
+    [records, teamId, lastContactOf, t],
+  );
+};
+
+export const PeopleScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const teams = useAll('teams');
+  const { teamId, view } = route.params ?? {};
+  const rows = useRows(teamId);
+  const [isResetting, setIsResetting] = useState(false);
+  const invited = rows
+    .filter(({ views }) => views.includes('invited'))
+    .map(({ user }) => user);
+
+  const reprint = (
+    <Button
+      small
+      kind="plain"
+      title={t('slips.renew')}
+      onPress={() => setIsResetting(true)}
+    />
+  );
+
+  return (
+    <>
+      <AdminList
+        subject="people"
+        rows={rows}
+        headings={[
+          t('fieldNames.role'),
+          t('fieldNames.teamId'),
+          t('fieldNames.staffNumber'),
+          t('slips.login'),
+          t('admin.people.lastContact'),
+        ]}
+        views={['active', 'invited', 'disabled']}
+        chips={
+          <FilterChip
+            title={t('fieldNames.teamId')}
+            options={optionsOf(teams)}
+            value={teamId}
+            onChange={value =>
+              navigation.setParams({ teamId: value ?? undefined })
+            }
+          />
+        }
+        header={
+          view === 'invited' &&
+          invited.length > 0 && <Note action={reprint}>{t('slips.lost')}</Note>
+        }
+        onOpen={({ id }) => navigation.navigate('Person', { id })}
+      />
+      {isResetting && (
+        <ResetSheet users={invited} onClose={() => setIsResetting(false)} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,91 @@
+import { ROLES, isLead } from '@tidyround/domain/people/roles';
+import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+import { useTranslation } from 'react-i18next';
+import { ChoiceField } from '../../../Controls/Forms/ChoiceField.js';
+import { useField } from '../../../Controls/Forms/Field.js';
+import { optionsOf } from '../../../Controls/Forms/options.js';
+import { PickerField } from '../../../Controls/Forms/PickerField.js';
+import { TextField } from '../../../Controls/Forms/TextField.js';
+import { useAll } from '../../../Hooks/useRecords.js';
+
+const AS_TYPED = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+};
+
+/** `login` holds further props for the username's field. */
+export const PersonFields = ({ login }) => {
+  const { t } = useTranslation();
+  const teams = useAll('teams');
+  const role = useField('role').value;
+  return (
+    <>
+      <TextField
+        name="displayName"
+        icon="account-outline"
+        label={t('fieldNames.displayName')}
+        autoCapitalize="words"
+        autoComplete="off"
+        isRequired
+      />
+      <ChoiceField
+        name="role"
+        icon="shield-account-outline"
+        label={t('fieldNames.role')}
+        hint={t(`admin.roleHints.${role ?? 'none'}`)}
+        options={[
+          ...ROLES.map(value => ({ value, title: t(`roles.${value}`) })),
+          { value: null, title: t('admin.states.noRole') },
+        ]}
+      />
+      {!isLead({ role }) && (
+        <PickerField
+          name="teamId"
+          icon="account-group-outline"
+          label={t('fieldNames.teamId')}
+          options={[
+            { value: null, title: t('admin.people.noTeam') },
+            ...optionsOf(teams),
+          ]}
+        />
+      )}
+      <TextField
+        name="login"
+        icon="key-outline"
+        label={t('slips.login')}
+        {...AS_TYPED}
+        {...login}
+      />
+      <TextField
+        name="staffNumber"
+        icon="badge-account-horizontal-outline"
+        label={t('fieldNames.staffNumber')}
+        {...AS_TYPED}
+      />
+      <TextField
+        name="phone"
+        icon="phone-outline"
+        label={t('fieldNames.phone')}
+        inputMode="tel"
+        {...AS_TYPED}
+      />
+      <TextField
+        name="email"
+        icon="email-outline"
+        label={t('fieldNames.email')}
+        inputMode="email"
+        {...AS_TYPED}
+      />
+      <ChoiceField
+        name="locale"
+        icon="translate"
+        label={t('common.language')}
+        options={Object.entries(LANGUAGE_NAMES).map(([value, title]) => ({
+          value,
+          title,
+        }))}
+      />
+    </>
+  );
+};

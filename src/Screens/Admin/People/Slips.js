@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../../Context/Engine.js';
+import { Avatar } from '../../../Controls/Avatar.js';
+import { Button } from '../../../Controls/Button.js';
+import { Card } from '../../../Controls/Card.js';
+import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
+import { Note } from '../../../Controls/Note.js';
+import { Row } from '../../../Controls/Row.js';
+import { Sheet } from '../../../Controls/Sheets/Sheet.js';
+import { useShareFile } from '../../../Hooks/useShareFile.js';
+import { Facts } from '../Controls/Facts.js';
+
+/** Prints or shares the slips as one PDF. */
+export const SlipsButton = ({ slips, ...button }) => {
+  const { t } = useTranslation();
+  const share = useShareFile();
+  const address = useWorkspace().account.serverUrl;
+  const count = slips.length;
+  const request = {
+    method: 'POST',
+    path: '/login-slips',
+    body: { address, slips },
+    timeout: 0,
+  };
+  return (
+    <Button
+      icon="printer-outline"
+      title={t('slips.print', { count })}
+      onPress={() => share(t('slips.title', { count }), 'pdf', request)}
+      {...button}
+    />
+  );
+};
+
+export const SlipsSheet = ({ slips, onClose }) => {
+  const { t } = useTranslation();
+  const { serverUrl } = useWorkspace().account;
+  const count = slips.length;
+  return (
+    <Sheet
+      title={t('slips.title', { count })}
+      onClose={onClose}
+      footer={<SlipsButton fill slips={slips} />}
+    >
+      <Note tone="warning">{t('slips.shownOnce', { count })}</Note>
+      <ShowMore
+        items={slips}
+        first={2}
+        renderItem={slip => (
+          <Card>
+            <Row
+              leading={<Avatar name={slip.displayName} size={38} />}
+              title={slip.displayName}
+            />
+            <Facts
+              facts={[
+                [t('slips.address'), serverUrl],
+                [t('slips.login'), slip.login],
+                [t('slips.password'), slip.temporaryPassword],
+              ]}
+            />
+          </Card>
+        )}
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,37 @@
+import { createSite, editSite } from '@tidyround/domain/sites/sites';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../Controls/Forms/TextField.js';
+import { withRecord } from '../../../Controls/Screen/withRecord.js';
+import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';
+
+const SiteForm = ({ record, navigation }) => {
+  const { t } = useTranslation();
+  return (
+    <AdminForm
+      title={record?.name ?? t('admin.sites.new')}
+      create={createSite}
+      edit={editSite}
+      record={record}
+      blank={{ name: '', clientName: '', addressText: '', active: true }}
+      onSaved={
+        record ? undefined : id => navigation.replace('SiteSetup', { id })
+      }
+    >
+      <NameField />
+      <TextField
+        name="clientName"
+        icon="briefcase-outline"
+        label={t('fieldNames.clientName')}
+      />
+      <TextField
+        name="addressText"
+        icon="map-marker-outline"
+        label={t('fieldNames.addressText')}
+        multiline
+      />
+      {record && <InUseField />}
+    </AdminForm>
+  );
+};
+
+export const SiteFormScreen = withRecord('sites', 'admin.sites.one', SiteForm);

@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { templateOf } from '@tidyround/domain/quality/templates';
+import { byName, sortBy } from '@tidyround/domain/text/sorting';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../Controls/Button.js';
+import { Card, Section } from '../../../Controls/Card.js';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { Divider } from '../../../Controls/Layout.js';
+import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
+import { Row } from '../../../Controls/Row.js';
+import { Screen } from '../../../Controls/Screen/Screen.js';
+import { withRecord } from '../../../Controls/Screen/withRecord.js';
+import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
+import { useAll, useRecord, useWhere } from '../../../Hooks/useRecords.js';
+import { Facts } from '../Controls/Facts.js';
+
+const ArchivedMark = () => {
+  const { t } = useTranslation();
+  return (
+    <StatusChip
+      label={t('admin.states.archived')}
+      icon="archive-outline"
+      tone="warning"
+    />
+  );
+};
+
+const Sectors = ({ siteId }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sectors = useWhere('sectors', { siteId });
+  const rankOf = ({ id, active }) => Number(id !== siteId) + Number(!active);
+  return (
+    <Section icon="floor-plan" title={t('admin.sectors.title')}>
+      <ShowMore
+        items={sortBy(byName(sectors), rankOf)}
+        first={20}
+        isDivided
+        renderItem={({ id, name, tasks, active }) => (
+          <Row
+            title={name}
+            subtitle={
+              tasks.length > 0
+                ? t('admin.sectors.taskCount', { count: tasks.length })
+                : t('admin.sectors.noTasks')
+            }
+            aside={active ? <SyncMark id={id} /> : <ArchivedMark />}
+            onPress={() => navigation.navigate('SectorForm', { id })}
+          />
+        )}
+      />
+      <Button
+        small
+        kind="outline"
+        icon="plus"
+        title={t('admin.sectors.new')}
+        onPress={() => navigation.navigate('SectorForm', { siteId })}
+      />
+    </Section>
+  );
+};
+
+const SiteSetup = ({ record: site, navigation }) => {
+  const { t } = useTranslation();
+  const { id } = site;
+  const instructions = useRecord('site-instructions', id)?.text;
+  const template = templateOf(useAll('checklist-templates'), id);
+  const opens =
+    (screen, params = { id }) =>
+    () =>
+      navigation.navigate(screen, params);
+
+  return (
+    <Screen
+      title={t('admin.sites.one')}
+      action={{
+        icon: 'pencil-outline',
+        label: t('common.edit'),
+        onPress: opens('SiteForm'),
+      }}
+    >
+      <Card>
+        <Row
+          icon="office-building-outline"
+          title={site.name}
+          aside={site.active ? <SyncMark id={id} /> : <ArchivedMark />}
+        />
+        <Facts
+          facts={[
+            [t('fieldNames.clientName'), site.clientName],
+            [t('fieldNames.addressText'), site.addressText],
+          ]}
+        />
+      </Card>
+      <Sectors siteId={id} />
+      <Card>
+        <Row
+          icon="key-outline"
+          title={t('planning.instructions')}
+          subtitle={instructions || t('admin.sites.instructionsHint')}
+          onPress={opens('InstructionsForm')}
+        />
+        <Divider />
+        <Row
+          icon="format-list-checks"
+          title={t('admin.checklists.one')}
+          subtitle={
+            template
+              ? t('admin.checklists.itemCount', {
+                  count: template.labels.length,
+                })
+              : t('admin.checklists.usesDefault')
+          }
+          onPress={opens(
+            'ChecklistForm',
+            template ? { id: template.id } : { siteId: id },
+          )}
+        />
+        <Divider />
+        <Row
+          icon="chart-line"
+          title={t('admin.sites.history')}
+          subtitle={t('admin.sites.historyHint')}
+          onPress={opens('Site')}
+        />
+      </Card>
+    </Screen>
+  );
+};
+
+export const SiteSetupScreen = withRecord(
+  'sites',
+  'admin.sites.one',
+  SiteSetup,
+);

@@ -1,0 +1,91 @@
+import { isLead } from '@tidyround/domain/people/roles';
+import { createTeam, editTeam } from '@tidyround/domain/people/teams';
+import { editUser } from '@tidyround/domain/people/users';
+import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices, useWorkspace } from '../../../Context/Engine.js';
+import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
+import { optionsOf } from '../../../Controls/Forms/options.js';
+import { PickerField } from '../../../Controls/Forms/PickerField.js';
+import { withRecord } from '../../../Controls/Screen/withRecord.js';
+import { toast } from '../../../Controls/Toasts.js';
+import { useDraft } from '../../../Hooks/useDraft.js';
+import { useForm } from '../../../Hooks/useForm.js';
+import { useGoBack } from '../../../Hooks/useGoBack.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { NameField } from '../Controls/AdminForm.js';
+
+// A team does not list its agents: each of them names it.
+const stepsFor = ({ id, seen, isNew }, { agentIds, ...fields }) => {
+  const move = teamId => userId => [editUser, { id: userId, teamId }];
+  return [
+    isNew
+      ? [createTeam, { id, ...fields }]
+      : [editTeam, { id, ...editOf(seen, fields) }],
+    ...agentIds.filter(userId => !seen.agentIds.includes(userId)).map(move(id)),
+    ...seen.agentIds
+      .filter(userId => !agentIds.includes(userId))
+      .map(move(null)),
+  ];
+};
+
+const TeamForm = ({ record: team }) => {
+  const { t } = useTranslation();
+  const { submitAll } = useWorkspace();
+  const { newId } = useServices();
+  const goBack = useGoBack();
+  const records = useRecords();
+  const users = records.where('users', { active: true });
+  const agents = users.filter(user => !isLead(user));
+
+  const seen = {
+    name: team?.name ?? '',
+    supervisorId: team?.supervisorId ?? null,
+    agentIds: agents
+      .filter(({ teamId }) => teamId === team?.id)
+      .map(({ id }) => id),
+  };
+  const origin = useRef({ id: team?.id ?? newId(), seen, isNew: !team });
+  const form = useForm({
+    values: seen,
+    save: async values => {
+      await submitAll(stepsFor(origin.current, values));
+      draft.clear();
+      toast(t('admin.saved'));
+      goBack();
+    },
+  });
+  const draft = useDraft(`teams/${team?.id ?? 'new'}`, form, origin);
+
+  return (
+    <FormScreen
+      form={{ ...form, draft }}
+      title={team?.name ?? t('admin.teams.new')}
+      saveTitle={t('common.save')}
+    >
+      <NameField />
+      <PickerField
+        name="supervisorId"
+        icon="account-tie-outline"
+        label={t('fieldNames.supervisorId')}
+        hint={t('admin.teams.supervisorHint')}
+        options={[
+          { value: null, title: t('admin.teams.unled') },
+          ...optionsOf(users.filter(isLead)),
+        ]}
+      />
+      <PickerField
+        name="agentIds"
+        icon="account-multiple-outline"
+        label={t('fieldNames.agentIds')}
+        hint={t('admin.teams.agentsHint')}
+        options={optionsOf(agents, {
+          subtitleOf: ({ teamId }) => records.get('teams', teamId)?.name,
+        })}
+      />
+    </FormScreen>
+  );
+};
+
+export const TeamFormScreen = withRecord('teams', 'admin.teams.one', TeamForm);

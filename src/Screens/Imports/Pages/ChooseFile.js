@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
+import { headingOf } from '@tidyround/domain/imports/vocabulary';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../Controls/Button.js';
+import { Section } from '../../../Controls/Card.js';
+import { Chip } from '../../../Controls/Chips.js';
+import { Line } from '../../../Controls/Layout.js';
+import { Note } from '../../../Controls/Note.js';
+import { Screen } from '../../../Controls/Screen/Screen.js';
+import { Text } from '../../../Controls/Text.js';
+import { useShareFile } from '../../../Hooks/useShareFile.js';
+import { Facts } from '../../Admin/Controls/Facts.js';
+import { SUBJECTS } from '../../Admin/subjects.js';
+
+const Columns = ({ kind }) => {
+  const { t } = useTranslation();
+  const share = useShareFile();
+  const { columns, required } = IMPORT_KINDS[kind];
+  const factOf = column => [
+    headingOf(t, column) + (required.includes(column) ? ' *' : ''),
+    t(`imports.examples.${column}`),
+  ];
+
+  return (
+    <Section
+      icon="table-large"
+      title={t('imports.columns')}
+      aside={t('imports.required')}
+    >
+      <Facts facts={columns.map(factOf)} />
+      <Line>
+        {['xlsx', 'csv'].map(format => (
+          <Button
+            key={format}
+            fill
+            small
+            kind="outline"
+            icon="download-outline"
+            title={t(`imports.templates.${format}`)}
+            onPress={() =>
+              share(t(`imports.kinds.${kind}`), format, {
+                path: `/imports/${kind}/template`,
+                params: { format },
+              })
+            }
+          />
+        ))}
+      </Line>
+    </Section>
+  );
+};
+
+export const ChooseFile = ({ kind, job }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={t('imports.title')}
+      footer={
+        <Button
+          fill
+          icon="file-upload-outline"
+          title={t('imports.choose')}
+          onPress={job.choose}
+        />
+      }
+    >
+      <Line wrap role="radiogroup" aria-label={t('imports.what')}>
+        {Object.keys(IMPORT_KINDS).map(name => (
+          <Chip
+            key={name}
+            role="radio"
+            title={t(`imports.kinds.${name}`)}
+            isSelected={name === kind}
+            onPress={() => navigation.setParams({ kind: name })}
+          />
+        ))}
+      </Line>
+      {job.failure && <Note tone="bad">{job.failure}</Note>}
+      <Note>{t(`imports.intros.${kind}`)}</Note>
+      <Columns kind={kind} />
+      <Text variant="secondary" center>
+        {t('imports.limits')}
+      </Text>
+      <Button
+        kind="plain"
+        icon="plus"
+        title={t('imports.byHand')}
+        onPress={() => navigation.navigate(SUBJECTS[kind].form)}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,64 @@
+import { headingOf } from '@tidyround/domain/imports/vocabulary';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../Controls/Card.js';
+import { Column } from '../../../Controls/Layout.js';
+import { List } from '../../../Controls/Lists/List.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+
+export const ErrorList = ({ result: { rows, errors }, header }) => {
+  const { t } = useTranslation();
+  const items = useMemo(() => {
+    const valuesByLine = new Map(
+      rows.map(({ line, values }) => [line, values]),
+    );
+    return errors.map(error => ({
+      ...error,
+      id: `${error.line} ${error.column}`,
+      value: valuesByLine.get(error.line)?.[error.column],
+    }));
+  }, [rows, errors]);
+
+  const columnOf = ({ column }) => column && headingOf(t, column);
+  const problemOf = ({ code }) => (
+    <Text tone="bad">
+      {t([
+        `imports.problems.${code}`,
+        `fieldErrors.${code}`,
+        'fieldErrors.invalid',
+      ])}
+    </Text>
+  );
+
+  const renderCard = error => (
+    <Card>
+      <Column gap={2}>
+        <Text variant="title">
+          {dotted(`${t('imports.line')} ${error.line}`, columnOf(error))}
+        </Text>
+        {Boolean(error.value) && (
+          <Text tone="muted" numberOfLines={2}>
+            {error.value}
+          </Text>
+        )}
+        {problemOf(error)}
+      </Column>
+    </Card>
+  );
+
+  const columns = [
+    { title: t('imports.line'), width: 64, render: ({ line }) => line },
+    { title: t('imports.column'), isMain: true, render: columnOf },
+    { title: t('imports.inFile'), render: ({ value }) => value },
+    { title: t('imports.problem'), flex: 3, render: problemOf },
+  ];
+
+  return (
+    <List
+      items={items}
+      header={header}
+      renderCard={renderCard}
+      columns={columns}
+    />
+  );
+};

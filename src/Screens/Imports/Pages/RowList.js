@@ -1,0 +1,83 @@
+import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
+import { headingOf } from '@tidyround/domain/imports/vocabulary';
+import { addDays, mondayOf } from '@tidyround/domain/time/dates';
+import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../Controls/Card.js';
+import { List } from '../../../Controls/Lists/List.js';
+import { Row } from '../../../Controls/Row.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { Facts } from '../../Admin/Controls/Facts.js';
+import { ActionChip } from '../Controls/ActionChip.js';
+
+const useCellText = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const fullDate = date => format.date(date, 'full');
+  const writers = {
+    role: role => t(`roles.${role}`),
+    language: language => LANGUAGE_NAMES[language],
+    date: fullDate,
+    until: fullDate,
+    days: (days, { date }) =>
+      days
+        .map(day =>
+          format.date(addDays(mondayOf(date), day - 1), 'weekdayName'),
+        )
+        .join(' '),
+    endsNextDay: isSo => (isSo ? t('imports.yes') : ''),
+  };
+  return ({ values }, column) =>
+    column in values ? (writers[column] ?? String)(values[column], values) : '';
+};
+
+/** The rows as they were understood, so that a misread shows before it is saved. */
+export const RowList = ({ kind, rows, header }) => {
+  const { t } = useTranslation();
+  const textOf = useCellText();
+  const items = useMemo(
+    () => rows.map(row => ({ ...row, id: String(row.line) })),
+    [rows],
+  );
+  const shown = IMPORT_KINDS[kind].columns.filter(column =>
+    rows.some(({ values }) => column in values),
+  );
+  const [main, ...others] = shown;
+
+  const renderCard = row => (
+    <Card>
+      <Row
+        title={textOf(row, main)}
+        subtitle={`${t('imports.line')} ${row.line}`}
+        aside={<ActionChip action={row.action} />}
+      />
+      <Facts
+        facts={others.map(column => [
+          headingOf(t, column),
+          textOf(row, column),
+        ])}
+      />
+    </Card>
+  );
+
+  const columns = [
+    { title: t('imports.line'), width: 64, render: ({ line }) => line },
+    ...shown.map(column => ({
+      title: headingOf(t, column),
+      isMain: column === main,
+      width: column === 'start' || column === 'end' ? 68 : undefined,
+      render: row => textOf(row, column),
+    })),
+    { width: 140, render: ({ action }) => <ActionChip action={action} /> },
+  ];
+
+  return (
+    <List
+      items={items}
+      header={header}
+      renderCard={renderCard}
+      columns={columns}
+    />
+  );
+};

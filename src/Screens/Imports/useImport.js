@@ -1,0 +1,94 @@
+import { MOST_BYTES } from '@tidyround/domain/imports/kinds';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useServices, useWorkspace } from '../../Context/Engine.js';
+import { useWordFailure } from '../../Hooks/useFailure.js';
+
+const PROGRESS_EVERY_MS = 500;
+// Making ten thousand passwords takes minutes.
+const TIMEOUT_MS = 15 * 60_000;
+
+const importAnswer = z.looseObject({
+  rows: z.array(z.any()),
+  errors: z.array(z.any()),
+});
+const progressAnswer = z.object({ progress: z.looseObject({}).nullable() });
+
+/** Sends the file, and asks the server how far it is until the answer comes. */
+const sendWithProgress = async (api, { kind, file, params }, onProgress) => {
+  const body = new FormData();
+  body.append('file', file.part);
+  let isRunning = true;
+  const timer = setInterval(async () => {
+    // The import itself reports a lost connection.
+    const { progress } = await api({
+      path: '/imports/progress',
+      answer: progressAnswer,
+    }).catch(() => ({}));
+    if (isRunning && progress) onProgress(progress);
+  }, PROGRESS_EVERY_MS);
+
+  try {
+    return await api({
+      method: 'POST',
+      path: `/imports/${kind}`,
+      params,
+      body,
+      answer: importAnswer,
+      timeout: TIMEOUT_MS,
+      onUploadProgress: ({ loaded, total }) =>
+        isRunning && onProgress({ step: 'sending', done: loaded, total }),
+    });
+  } finally {
+    isRunning = false;
+    clearInterval(timer);
+  }
+};
+
+/** One file's way from the picker, through its preview, to being saved. */
+export const useImport = kind => {
+  const { t } = useTranslation();
+  const { api } = useWorkspace();
+  const { files } = useServices();
+  const wordFailure = useWordFailure();
+  const [job, setJob] = useState({});
+  const [progress, setProgress] = useState(null);
+  const [failure, setFailure] = useState(null);
+
+  const fail = error =>
+    setFailure(
+      error.fields?.file
+        ? t(`fieldErrors.${error.fields.file}`)
+        : wordFailure(error),
+    );
+
+  const send = async ({ file, dateOrder }, commit) => {
+    setFailure(null);
+    setProgress({ step: 'sending', done: 0, total: 1 });
+    await sendWithProgress(
+      api,
+      { kind, file, params: { commit, dateOrder } },
+      setProgress,
+    ).then(result => setJob({ file, dateOrder, result }), fail);
+    setProgress(null);
+  };
+
+  const choose = async () => {
+    const file = await files.pickSpreadsheet().catch(fail);
+    if (!file) return;
+    setJob({});
+    if (file.size > MOST_BYTES) setFailure(t('imports.tooLarge'));
+    else if (file.size === 0) setFailure(t('fieldErrors.empty_file'));
+    else await send({ file });
+  };
+
+  return {
+    ...job,
+    progress,
+    failure,
+    choose,
+    settleDates: dateOrder => send({ ...job, dateOrder }),
+    commit: () => send(job, true),
+  };
+};
