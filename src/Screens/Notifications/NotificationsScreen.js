@@ -1,7 +1,9 @@
 import { CATEGORIES } from '@tidyround/domain/notifications/categories';
 import { markRead } from '@tidyround/domain/notifications/notifications';
+import { wordNotification } from '@tidyround/domain/notifications/wording';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { instantOf } from '@tidyround/domain/time/zone';
+import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../Context/Engine.js';
@@ -9,9 +11,15 @@ import { Chip } from '../../Controls/Chips.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useAll } from '../../Hooks/useRecords.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useRecords } from '../../Hooks/useRecords.js';
 import { categoryTitle } from './categoryLists.js';
-import { NotificationItem } from './Items/NotificationItem.js';
+import {
+  CategoryIcon,
+  Headline,
+  NotificationItem,
+  UnreadDot,
+} from './Items/NotificationItem.js';
 import { useOpenNotification } from './useOpenNotification.js';
 
 const ofCategory = (notifications, category) =>
@@ -29,19 +37,44 @@ const withDayHeadings = (notifications, format) => {
 };
 
 export const NotificationsScreen = ({ navigation, route }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { submitAll } = useWorkspace();
   const attempt = useAttempt();
   const format = useFormat();
   const open = useOpenNotification();
-  const notifications = useAll('notifications');
+  const isWide = useIsWide();
+  const records = useRecords();
+  const notifications = records.all('notifications');
   const { category } = route.params ?? {};
 
-  const items = useMemo(
-    () =>
-      withDayHeadings(newestFirst(ofCategory(notifications, category)), format),
-    [notifications, category, format],
-  );
+  const items = useMemo(() => {
+    const sorted = newestFirst(ofCategory(notifications, category));
+    return isWide ? sorted : withDayHeadings(sorted, format);
+  }, [notifications, category, isWide, format]);
+
+  // The server's wording is in the language that the user had when it was sent.
+  const reader = { records, locale: i18n.language, timeZone: format.timeZone };
+  const worded = item => ({ ...item, ...wordNotification(item, reader) });
+
+  const columns = [
+    { width: 56, render: item => <CategoryIcon {...item} /> },
+    {
+      title: t('fieldNames.title'),
+      render: item => <Headline {...worded(item)} />,
+    },
+    {
+      title: t('fieldNames.description'),
+      flex: 2,
+      render: item => worded(item).body,
+    },
+    {
+      title: t('fieldNames.date'),
+      width: 190,
+      render: item => capitalise(format.dayAndTime(item.createdAt)),
+    },
+    { width: 32, render: item => <UnreadDot {...item} /> },
+  ];
+
   const unread = notifications.filter(({ read }) => !read);
   const marks = ofCategory(unread, category).map(({ id }) => [
     markRead,
@@ -73,10 +106,12 @@ export const NotificationsScreen = ({ navigation, route }) => {
       items={items}
       renderCard={notification => (
         <NotificationItem
-          notification={notification}
+          notification={worded(notification)}
           onPress={() => open(notification)}
         />
       )}
+      columns={columns}
+      onOpen={open}
       empty={{
         icon: 'bell-sleep-outline',
         message: t(category ? 'notifications.noneHere' : 'notifications.none'),
