@@ -40,7 +40,7 @@ const concerns = ({ agentIds, formerAgentIds, createdBy }, context) =>
 export const startVisit = {
   method: 'POST',
   entity: 'interventions',
-  when: body => !body.adHoc && ('assignmentId' in body || !body.siteId),
+  when: body => !body.adHoc && ('assignmentId' in body || !('siteId' in body)),
   schema: z.object({ assignmentId: uuid, date }),
   allows: () => true,
   apply: context => {

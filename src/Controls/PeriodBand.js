@@ -78,6 +78,7 @@ export const PeriodBand = ({ period, onChange }) => {
   const arrow = (icon, label, steps) => (
     <IconButton
       icon={icon}
+      size={34}
       tone="onHeader"
       label={label}
       onPress={() => onChange(shiftPeriod(period, steps))}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { tapsOn, test, timeOf, workNoticesOf } from '../support/work.js';
+import { tapsOn } from '../support/taps.js';
+import { test, timeOf, workNoticesOf } from '../support/work.js';
 
 const jobAt = place => ({
   adHoc: true,

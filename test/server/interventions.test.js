@@ -1,11 +1,6 @@
 import { describe, expect } from 'vitest';
-import {
-  at,
-  tapsOnVisit,
-  test,
-  timeOf,
-  workNoticesOf,
-} from '../support/work.js';
+import { at, tapsOnVisit } from '../support/taps.js';
+import { test, timeOf, workNoticesOf } from '../support/work.js';
 
 const planCrew = async ({ plan, agent, colleague, supervisor }) => {
   const assignment = await plan({ agentIds: [agent.id, colleague.id] });

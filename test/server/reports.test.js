@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { accepted } from '../support/client.js';
 import { jpeg } from '../support/pictures.js';
-import { tapsOn, test, workNoticesOf } from '../support/work.js';
+import { tapsOn } from '../support/taps.js';
+import { test, workNoticesOf } from '../support/work.js';
 
 const giveWork = ({ supervisor, place }, ...crew) =>
   supervisor.create('interventions', {

@@ -71,6 +71,10 @@ export default {
       xlsx: 'Every visit, with totals by person, site and week',
       csv: 'Every visit, for payroll software',
     },
+    units: {
+      hours: 'Hours',
+      minutes: 'Minutes',
+    },
   },
   fieldErrors: {
     period_too_long: 'Choose a period of a year at most.',

@@ -73,6 +73,10 @@ export default {
       xlsx: 'Todas las visitas, con totales por persona, centro y semana',
       csv: 'Todas las visitas, para el programa de nóminas',
     },
+    units: {
+      hours: 'Horas',
+      minutes: 'Minutos',
+    },
   },
   fieldErrors: {
     period_too_long: 'Elija un periodo de un año como máximo.',

@@ -73,6 +73,10 @@ export default {
       xlsx: 'Tous les passages, avec les totaux par personne, site et semaine',
       csv: 'Tous les passages, pour le logiciel de paie',
     },
+    units: {
+      hours: 'Heures',
+      minutes: 'Minutes',
+    },
   },
   fieldErrors: {
     period_too_long: 'Choisissez une période d’un an au plus.',

@@ -71,6 +71,10 @@ export default {
       xlsx: 'Todas as visitas, com totais por pessoa, local e semana',
       csv: 'Todas as visitas, para o programa de salários',
     },
+    units: {
+      hours: 'Horas',
+      minutes: 'Minutos',
+    },
   },
   fieldErrors: {
     period_too_long: 'Escolha um período de um ano, no máximo.',

@@ -1,0 +1,213 @@
+import readExcelFile from 'read-excel-file/node';
+import { describe, expect } from 'vitest';
+import { at, tapsOnVisit } from '../support/taps.js';
+import { test, workNoticesOf } from '../support/work.js';
+
+const MONDAY = '2027-03-01';
+const WEEK = `/hours?from=${MONDAY}&to=2027-03-07`;
+
+const hoursOf = async (person, query = '') =>
+  (await person.read(WEEK + query)).items;
+
+const work = async (person, assignment, start, end) => {
+  const taps = tapsOnVisit(person, assignment);
+  await taps.start(start);
+  await taps.complete(end);
+  return `/work-times/${taps.id}_${person.id}`;
+};
+
+test('each reader gets the hours of the people within their reach', async ({
+  company,
+}) => {
+  const { agent, colleague, outsider, supervisor, manager, south, plan } =
+    company;
+  const assignment = await plan(
+    { agentIds: [agent.id, colleague.id, outsider.id] },
+    manager,
+  );
+  await work(agent, assignment, '08:00', '09:01');
+  await work(colleague, assignment, '08:00', '09:02');
+  await work(outsider, assignment, '08:00', '09:03');
+
+  const minutes = async (...asked) =>
+    (await hoursOf(...asked)).map(({ workedMin }) => workedMin);
+  expect(await minutes(agent)).toEqual([61]);
+  expect(await minutes(agent, `&userId=${colleague.id}`)).toEqual([]);
+  expect(await minutes(supervisor)).toEqual([61, 62]);
+  expect(await minutes(manager)).toEqual([61, 62, 63]);
+  expect(await minutes(manager, `&teamId=${south.id}`)).toEqual([63]);
+});
+
+test('a night counts on its first day, by the clocks as they change', async ({
+  company: { agent, plan },
+}) => {
+  await plan({
+    date: '2027-03-27',
+    start: '22:00',
+    end: '06:00',
+    endsNextDay: true,
+  });
+  expect(
+    (await agent.read('/hours?from=2027-03-27&to=2027-03-28')).items,
+  ).toMatchObject([
+    { date: '2027-03-27', plannedMin: 420, workedMin: 0, differenceMin: null },
+  ]);
+});
+
+test('a visit started on Monday and completed on Wednesday comes first, until it is corrected', async ({
+  company,
+}) => {
+  const { agent, supervisor, plan } = company;
+  await plan({ date: MONDAY, start: '05:00', end: '06:00' });
+  const awa = tapsOnVisit(agent, await plan({ date: MONDAY }), MONDAY);
+  await awa.start('08:00');
+  expect((await hoursOf(supervisor))[0]).toMatchObject({
+    workedMin: 0,
+    flags: ['left_running'],
+  });
+
+  await awa.complete('08:00', { updatedAt: at('08:00', '2027-03-03') });
+  expect(await hoursOf(supervisor)).toMatchObject([
+    { date: MONDAY, plannedMin: 120, workedMin: 2880, flags: ['over_plan'] },
+    { plannedMin: 60, workedMin: 0, differenceMin: -60 },
+  ]);
+
+  const corrected = await supervisor.edit(
+    'work-times',
+    `${awa.id}_${agent.id}`,
+    {
+      workedMin: 120,
+      reason: 'Forgot to complete',
+    },
+  );
+  expect(corrected.events.at(-1).at).toBe('2027-03-03T07:00:00.000Z');
+  expect((await hoursOf(agent))[1]).toMatchObject({
+    workedMin: 120,
+    recordedMin: 2880,
+    correction: { reason: 'Forgot to complete', by: supervisor.id },
+  });
+  expect(await workNoticesOf(agent)).toEqual([
+    'Your hours were corrected: Harbour Point · Monday 1 March · by Karim Meunier',
+  ]);
+});
+
+test('only a person’s lead corrects their hours, with a reason', async ({
+  company,
+}) => {
+  const { agent, supervisor, otherSupervisor, plan } = company;
+  const assignment = await plan({ agentIds: [agent.id, supervisor.id] });
+  const awas = await work(agent, assignment, '08:00', '10:00');
+  const karims = await work(supervisor, assignment, '08:00', '10:00');
+  const correction = { workedMin: 180, reason: 'Extra floor' };
+
+  expect((await agent.patch(awas, correction)).status).toBe(403);
+  expect((await supervisor.patch(karims, correction)).status).toBe(403);
+  expect((await otherSupervisor.patch(awas, correction)).status).toBe(404);
+  const { body } = await supervisor.patch(awas, { workedMin: -1, reason: ' ' });
+  expect(body.error.fields).toEqual({
+    workedMin: 'out_of_range',
+    reason: 'required',
+  });
+});
+
+test('a lead adds the hours of a crew member who recorded none', async ({
+  company,
+}) => {
+  const { agent, colleague, supervisor, plan } = company;
+  const karim = tapsOnVisit(supervisor, await plan());
+  await karim.start('08:00');
+  const add = ({ id }) =>
+    supervisor.post('/work-times', {
+      interventionId: karim.id,
+      userId: id,
+      workedMin: 115,
+      reason: 'Flat battery',
+    });
+
+  expect((await add(colleague)).body.error.fields).toEqual({
+    userId: 'unknown',
+  });
+  await add(agent);
+  expect(await hoursOf(agent)).toMatchObject([
+    { workedMin: 115, recordedMin: 0, differenceMin: -5 },
+  ]);
+});
+
+test('a bad period or format names its field', async ({
+  company: { agent },
+}) => {
+  const fieldsOf = async path => (await agent.get(path)).body.error.fields;
+  expect(await fieldsOf('/hours?to=2027-02-30')).toEqual({
+    from: 'required',
+    to: 'invalid',
+  });
+  expect(await fieldsOf(`/hours?from=${MONDAY}&to=2027-02-01`)).toEqual({
+    to: 'before_first_day',
+  });
+  expect(await fieldsOf(`/hours?from=${MONDAY}&to=2029-01-01`)).toEqual({
+    to: 'period_too_long',
+  });
+  expect(await fieldsOf(`${WEEK}&format=pdf`)).toEqual({ format: 'invalid' });
+});
+
+describe('an export', () => {
+  const NAMES = ['=1+1', '@SUM(1,2)', '- annex', 'Hall\u0008 <Été> & "Co"'];
+
+  const exportOf = async ({ agent, manager, plan }, format) => {
+    for (const [index, name] of NAMES.entries()) {
+      const { id } = await manager.create('sites', { name });
+      const [start, end] = [`0${index}:00`, `0${index + 1}:00`];
+      const assignment = await plan({ siteId: id, sectorId: id, start, end });
+      await work(agent, assignment, start, `0${index}:45`);
+    }
+    return manager.read(`${WEEK}&format=${format}`);
+  };
+
+  test('as CSV keeps names as text and differences as numbers', async ({
+    company,
+  }) => {
+    const lines = String(await exportOf(company, 'csv')).split('\r\n');
+    expect(lines.slice(0, 4)).toEqual([
+      '\ufeffDate,Staff number,Person,Team,Site,Start,End,Planned (min),Worked (min),Difference (min),Worked (h),Flags,Recorded (min),Reason for correction,Corrected by',
+      `2027-03-04,,Awa Diallo,North team,'=1+1,00:00,00:45,60,45,-15,0.75,,45,,`,
+      `2027-03-04,,Awa Diallo,North team,"'@SUM(1,2)",01:00,01:45,60,45,-15,0.75,,45,,`,
+      `2027-03-04,,Awa Diallo,North team,'- annex,02:00,02:45,60,45,-15,0.75,,45,,`,
+    ]);
+  });
+
+  test('as CSV takes semicolons and decimal commas in French', async ({
+    company,
+  }) => {
+    await company.manager.edit('users', company.manager.id, { locale: 'fr' });
+    const lines = String(await exportOf(company, 'csv')).split('\r\n');
+    expect(lines[0]).toContain('Prévu (min);Travaillé (min);Écart (min)');
+    expect(lines[2]).toBe(
+      `2027-03-04;;Awa Diallo;North team;'@SUM(1,2);01:00;01:45;60;45;-15;0,75;;45;;`,
+    );
+  });
+
+  test('as XLSX holds typed cells, and totals by person, site and week', async ({
+    company,
+  }) => {
+    const [visits, people, sites, weeks] = await readExcelFile(
+      await exportOf(company, 'xlsx'),
+    );
+    expect(visits.data.slice(1).map(row => [row[4], row[9]])).toEqual([
+      ['=1+1', -15],
+      ['@SUM(1,2)', -15],
+      ['- annex', -15],
+      ['Hall <Été> & "Co"', -15],
+    ]);
+    expect(people.data[1]).toEqual([
+      null,
+      'Awa Diallo',
+      'North team',
+      240,
+      180,
+      -60,
+      3,
+    ]);
+    expect(sites.data[1]).toEqual(['- annex', 60, 45, -15, 0.75]);
+    expect(weeks.data[1]).toEqual([new Date(MONDAY), 240, 180, -60, 3]);
+  });
+});
