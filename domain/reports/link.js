@@ -1,11 +1,9 @@
-import { clockState } from '../interventions/clock.js';
 import { standingFlags } from '../interventions/flags.js';
 import { interventions } from '../interventions/interventions.js';
 import { workTimeOf } from '../interventions/workTimes.js';
 import { isLead, responsibleLeadIds } from '../people/roles.js';
 import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
-import { newestFirst } from '../text/sorting.js';
 
 const flagsFor = (intervention, actor) => {
   // Whoever calls a job off often reports why.
@@ -43,16 +41,4 @@ export const judgeLink = ({ id, interventionId }, context) => {
     target: ['reports', id],
   };
   return { flags, notices: [notice] };
-};
-
-/** The intervention on which this person's clock runs, or else is paused; or null. */
-export const runningInterventionId = (records, userId) => {
-  const mine = records.where('work-times', { userId });
-  const [latest] = ['running', 'paused'].flatMap(state =>
-    newestFirst(
-      mine.filter(({ events }) => clockState(events) === state),
-      'updatedAt',
-    ),
-  );
-  return latest?.interventionId ?? null;
 };

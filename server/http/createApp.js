@@ -9,6 +9,7 @@ import { checkPdfRoute } from '../documents/checkPdf.js';
 import { reportPdfRoute } from '../documents/reportPdf.js';
 import { hoursRoutes } from '../hours/routes.js';
 import { importRoutes } from '../imports/routes.js';
+import { insightRoutes } from '../insights/routes.js';
 import { photoRoutes } from '../photos/routes.js';
 import { planningRoutes } from '../planning/routes.js';
 import { recordRoutes } from '../records/routes.js';
@@ -24,6 +25,7 @@ const SIGNED_IN_ROUTES = [
   syncRoute,
   photoRoutes,
   reportPdfRoute,
+  insightRoutes,
   checkPdfRoute,
   peopleRoutes,
   importRoutes,

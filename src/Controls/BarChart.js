@@ -4,71 +4,81 @@ import { chartColor } from '../Themes/colors.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const Bar = ({
+  name,
+  value,
+  figure = value ?? '–',
+  tick,
+  tone = 'brand',
+  parts,
+  scale,
+  onPress,
+}) => {
+  const { colors } = useTheme().theme;
+  const Frame = onPress ? Touchable : View;
+  const height = Math.max(3, value * scale);
+  return (
+    <Frame
+      aria-label={parts ? name : `${name}: ${figure}`}
+      style={styles.column}
+      {...(onPress ? { onPress } : { role: 'img' })}
+    >
+      <Text variant="secondary" center numberOfLines={1}>
+        {figure}
+      </Text>
+      <View
+        style={[
+          styles.bar,
+          parts && styles.slim,
+          { height, backgroundColor: colors.border },
+        ]}
+      >
+        {(parts ?? [{ value, tone }]).map(part => (
+          <View
+            key={part.tone}
+            style={{
+              flexGrow: value ? part.value / value : 0,
+              backgroundColor: chartColor(colors, part.tone),
+            }}
+          />
+        ))}
+      </View>
+      {tick && (
+        <Text variant="secondary" center numberOfLines={1} style={styles.tick}>
+          {tick}
+        </Text>
+      )}
+    </Frame>
+  );
+};
+
 /**
  * Each bar is `{ name, value, figure, tick, tone, onPress }`. `name` is read
- * aloud, `tick` stands under the bar, and a null value leaves a gap.
+ * aloud, `tick` stands under the bar, and a null value leaves a gap. A stacked
+ * bar also lists its `{ value, tone }` `parts`, from the bottom up.
  */
 export const BarChart = ({
   bars,
   most = Math.max(1, ...bars.map(bar => bar.value)),
   height = 56,
-}) => {
-  const { colors } = useTheme().theme;
-  return (
-    <View style={styles.chart}>
-      {bars.map(
-        ({
-          name,
-          value,
-          figure = value ?? '–',
-          tick,
-          tone = 'brand',
-          onPress,
-        }) => {
-          const Frame = onPress ? Touchable : View;
-          const backgroundColor = value
-            ? chartColor(colors, tone)
-            : colors.border;
-          return (
-            <Frame
-              key={name}
-              aria-label={`${name}: ${figure}`}
-              style={styles.column}
-              {...(onPress ? { onPress } : { role: 'img' })}
-            >
-              <Text variant="secondary" center numberOfLines={1}>
-                {figure}
-              </Text>
-              <View
-                style={[
-                  styles.bar,
-                  {
-                    backgroundColor,
-                    height: Math.max(3, (value / most) * height),
-                  },
-                ]}
-              />
-              {tick && (
-                <Text
-                  variant="secondary"
-                  center
-                  numberOfLines={1}
-                  style={styles.tick}
-                >
-                  {tick}
-                </Text>
-              )}
-            </Frame>
-          );
-        },
-      )}
-    </View>
-  );
-};
+  gap = 8,
+}) => (
+  <View style={[styles.chart, { gap }]}>
+    {bars.map(bar => (
+      <Bar key={bar.name} {...bar} scale={height / most} />
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', gap: 8 },
+  chart: { flexDirection: 'row' },
   column: { flex: 1, gap: 2, justifyContent: 'flex-end' },
-  bar: { borderTopStartRadius: 4, borderTopEndRadius: 4 },
+  bar: {
+    flexDirection: 'column-reverse',
+    overflow: 'hidden',
+    borderTopStartRadius: 4,
+    borderTopEndRadius: 4,
+  },
+  slim: { width: '100%', maxWidth: 44, alignSelf: 'center' },
   tick: { fontSize: 11 },
 });

@@ -30,7 +30,6 @@ export default {
         'Its author had been taken off this work when the report arrived.',
       cancelled: 'This work had been cancelled when the report arrived.',
     },
-    syncFirst: 'The PDF can be made once this report has synced.',
   },
   pdf: {
     page: 'Page {{page}} of {{pages}}',

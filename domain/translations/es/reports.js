@@ -29,7 +29,6 @@ export default {
         'Su autor ya no estaba asignado a este trabajo cuando llegó el informe.',
       cancelled: 'Este trabajo estaba cancelado cuando llegó el informe.',
     },
-    syncFirst: 'El PDF estará disponible cuando se sincronice este informe.',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',

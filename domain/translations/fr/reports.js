@@ -30,7 +30,6 @@ export default {
         'Son auteur avait été retiré de cette intervention à l’arrivée du rapport.',
       cancelled: 'Cette intervention était annulée à l’arrivée du rapport.',
     },
-    syncFirst: 'Le PDF sera disponible une fois ce rapport synchronisé.',
   },
   pdf: {
     page: 'Page {{page}} sur {{pages}}',

@@ -30,7 +30,6 @@ export default {
       cancelled:
         'Este trabalho tinha sido cancelado quando o relatório chegou.',
     },
-    syncFirst: 'O PDF fica disponível quando este relatório for sincronizado.',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',

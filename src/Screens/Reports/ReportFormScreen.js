@@ -1,4 +1,4 @@
-import { runningInterventionId } from '@tidyround/domain/reports/link';
+import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import {
   BODY_LENGTH,
   TITLE_LENGTH,
@@ -18,8 +18,8 @@ import { TitleSuggestions } from './Controls/TitleSuggestions.js';
 
 const ReportForm = ({ record, route }) => {
   const { t } = useTranslation();
-  const runningId = useSelector(state =>
-    runningInterventionId(selectRecords(state), selectMe(state)?.id),
+  const running = useSelector(state =>
+    runningInterventionOf(selectRecords(state), selectMe(state)?.id),
   );
   const form = useRecordForm({
     create: createReport,
@@ -29,7 +29,7 @@ const ReportForm = ({ record, route }) => {
       title: '',
       body: '',
       photoIds: [],
-      interventionId: route.params?.interventionId ?? runningId,
+      interventionId: route.params?.interventionId ?? running?.id ?? null,
     },
     savedMessage: t('reports.saved'),
   });

@@ -68,7 +68,7 @@ const WORDS_BY_FIELD = {
   status: (status, { t }) => t(`sync.actions.${status}`),
   type: (type, { t, entity }) => t(`${entity}.types.${type}`),
   outcome: (outcome, { t, entity }) =>
-    entity === 'requests' ? t(`requests.outcomes.${outcome}`) : outcome,
+    entity === 'requests' ? t(`requests.states.${outcome}`) : outcome,
 };
 
 const byShape = (value, { t, format }) => {

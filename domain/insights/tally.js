@@ -1,0 +1,45 @@
+const COUNTERS = [
+  ...['planned', 'done', 'missed', 'cancelled', 'started', 'onTime', 'extra'],
+  ...['plannedMin', 'workedMin', 'differenceMin'],
+];
+
+/** Counts of visits, extra jobs and minutes, which add up over days and sites. */
+export const emptyTally = () =>
+  Object.fromEntries(COUNTERS.map(name => [name, 0]));
+
+export const sumOf = tallies => {
+  const total = emptyTally();
+  for (const tally of tallies) {
+    COUNTERS.forEach(name => (total[name] += tally[name]));
+  }
+  return total;
+};
+
+/** A cancelled visit is no longer part of the plan. */
+export const countVisit = (tally, { outcome, isOnTime }) => {
+  if (outcome !== 'open') tally[outcome] += 1;
+  if (outcome === 'cancelled') return tally;
+  tally.planned += 1;
+  if (isOnTime !== null) tally.started += 1;
+  if (isOnTime) tally.onTime += 1;
+  return tally;
+};
+
+export const countExtraJob = tally => {
+  tally.extra += 1;
+};
+
+export const countHours = (tally, entry) => {
+  tally.plannedMin += entry.plannedMin;
+  tally.workedMin += entry.workedMin;
+  tally.differenceMin += entry.differenceMin ?? 0;
+};
+
+// Rounded down, so that 100% means every one.
+const percent = (part, whole) =>
+  whole > 0 ? Math.floor((part * 100) / whole) : null;
+
+/** Of the visits that are over. Null when there is none. */
+export const percentDone = ({ done, missed }) => percent(done, done + missed);
+
+export const percentOnTime = ({ onTime, started }) => percent(onTime, started);

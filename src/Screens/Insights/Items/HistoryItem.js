@@ -1,0 +1,72 @@
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { Row } from '../../../Controls/Row.js';
+import { ScoreRing } from '../../../Controls/ScoreRing.js';
+import { dotted } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { useOpen } from '../../../Navigation/useOpen.js';
+import { ReportPicture } from '../../Reports/Items/ReportItem.js';
+import { wordPeople } from '../wording.js';
+
+const LOOKS = {
+  done: { icon: 'check', tone: 'good' },
+  late: { icon: 'clock-alert-outline', tone: 'warning' },
+  missed: { icon: 'close', tone: 'bad' },
+  cancelled: { icon: 'cancel', tone: 'muted' },
+  open: { icon: 'clock-outline', tone: 'muted' },
+};
+
+const Outcome = ({ visit: { outcome, isOnTime } }) => {
+  const { t } = useTranslation();
+  const name = outcome === 'done' && isOnTime === false ? 'late' : outcome;
+  return <StatusChip label={t(`insights.outcomes.${name}`)} {...LOOKS[name]} />;
+};
+
+const ROWS = {
+  visits: visit => ({
+    icon: 'calendar-check-outline',
+    detail: `${visit.start}–${visit.end}`,
+    status: <Outcome visit={visit} />,
+    people: visit.agentIds,
+    target: ['Visit', { id: visit.assignmentId, date: visit.date }],
+  }),
+  extraJobs: ({ id, agentIds }, t) => ({
+    icon: 'broom',
+    detail: t('insights.extraWork'),
+    people: agentIds,
+    target: ['Intervention', { id }],
+  }),
+  checks: ({ id, score, agentId }, t) => ({
+    leading: <ScoreRing score={score} size={38} />,
+    detail: t('insights.check'),
+    people: [agentId],
+    target: ['Check', { id }],
+  }),
+  reports: report => ({
+    leading: <ReportPicture report={report} size={38} />,
+    people: [report.authorId],
+    target: ['Report', { id: report.id }],
+  }),
+};
+
+export const HistoryItem = ({ entry }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const open = useOpen();
+  const { detail, people, target, ...row } = ROWS[entry.kind](entry, t);
+  return (
+    <Row
+      {...row}
+      title={entry.title ?? records.get('sectors', entry.sectorId)?.name}
+      subtitle={dotted(
+        capitalise(format.day(entry.date)),
+        detail,
+        wordPeople(people, records),
+      )}
+      onPress={() => open(...target)}
+    />
+  );
+};

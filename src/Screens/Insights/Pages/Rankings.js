@@ -1,0 +1,97 @@
+import { TOP_RATING, bandOf, scoreOf } from '@tidyround/domain/quality/score';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
+import { ProgressBar } from '../../../Controls/ProgressBar.js';
+import { Text } from '../../../Controls/Text.js';
+import { Touchable } from '../../../Controls/Touchable.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { useOpen } from '../../../Navigation/useOpen.js';
+import { TARGET } from '../../../Themes/metrics.js';
+import { Panel } from '../Controls/Grid.js';
+
+const Ranking = ({ rows, nameOf, onOpen, empty, ...panel }) => {
+  const { t } = useTranslation();
+  const renderItem = row => (
+    <Touchable onPress={() => onOpen(row)} style={styles.row}>
+      <Line>
+        <Column fill>
+          <Text numberOfLines={2}>{nameOf(row)}</Text>
+        </Column>
+        <Text variant="secondary">
+          {t('insights.checkCount', { count: row.count })}
+        </Text>
+        <Text variant="label" tone={bandOf(row.score)}>
+          {row.figure ?? row.score}
+        </Text>
+      </Line>
+      <ProgressBar value={row.score / 100} tone={bandOf(row.score)} />
+    </Touchable>
+  );
+  return (
+    <Panel
+      empty={rows.length === 0 && (empty || t('insights.noChecks'))}
+      {...panel}
+    >
+      <ShowMore first={5} items={rows} renderItem={renderItem} />
+    </Panel>
+  );
+};
+
+export const SiteScores = ({ figures, scope: { from, to } }) => {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const open = useOpen();
+  return (
+    <Ranking
+      icon="star-check-outline"
+      title={t('insights.qualityBySite')}
+      rows={figures.quality.sites}
+      nameOf={({ id }) => records.get('sites', id)?.name}
+      onOpen={({ id }) => open('Site', { id, from, to, show: 'checks' })}
+    />
+  );
+};
+
+export const AgentScores = ({ figures, scope: { siteId } }) => {
+  const { t } = useTranslation();
+  const records = useRecords();
+  const open = useOpen();
+  return (
+    <Ranking
+      icon="account-star-outline"
+      title={t('insights.qualityByAgent')}
+      rows={figures.quality.agents}
+      nameOf={({ id }) => records.get('users', id)?.displayName}
+      onOpen={({ id }) => open('Quality', { agentId: id, siteId })}
+    />
+  );
+};
+
+export const WeakestItems = ({ figures: { quality } }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpen();
+  const rows = quality.items.map(item => ({
+    ...item,
+    id: item.label,
+    score: scoreOf([item]),
+    figure: `${format.number(item.rating)}/${TOP_RATING}`,
+  }));
+  return (
+    <Ranking
+      icon="trending-down"
+      title={t('insights.weakestItems')}
+      empty={quality.count > 0 && t('insights.fullMarks')}
+      rows={rows}
+      nameOf={({ label }) => label}
+      onOpen={({ worstCheckId }) => open('Check', { id: worstCheckId })}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET, justifyContent: 'center', gap: 6 },
+});

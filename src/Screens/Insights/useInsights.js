@@ -1,0 +1,46 @@
+import { addDays } from '@tidyround/domain/time/dates';
+import { periodOr, weekOf } from '@tidyround/domain/time/period';
+import { useCallback } from 'react';
+import { z } from 'zod';
+import { useToday } from '../../Context/Clock.js';
+import { useWorkspace } from '../../Context/Engine.js';
+import { useOnline } from '../../Hooks/useOnline.js';
+
+const insightsAnswer = z.looseObject({ days: z.array(z.any()) });
+const historyAnswer = z.looseObject({ visits: z.array(z.any()) });
+
+/** The period in a route's params, or else this week and the three before it. */
+export const usePeriod = params => {
+  const { from, to } = weekOf(useToday());
+  return periodOr({ from: addDays(from, -21), to }, params);
+};
+
+export const useInsights = ({ from, to, teamId, siteId }) => {
+  const { api } = useWorkspace();
+  return useOnline(
+    useCallback(
+      () =>
+        api({
+          path: '/insights',
+          params: { from, to, teamId, siteId },
+          answer: insightsAnswer,
+        }),
+      [api, from, to, teamId, siteId],
+    ),
+  );
+};
+
+export const useSiteHistory = ({ from, to, siteId }) => {
+  const { api } = useWorkspace();
+  return useOnline(
+    useCallback(
+      () =>
+        api({
+          path: `/sites/${siteId}/history`,
+          params: { from, to },
+          answer: historyAnswer,
+        }),
+      [api, from, to, siteId],
+    ),
+  );
+};

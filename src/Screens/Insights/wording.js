@@ -1,0 +1,24 @@
+import { formatMinutes } from '@tidyround/domain/translations/formats';
+
+const DAY_MIN = 24 * 60;
+
+export const NO_FIGURE = '–';
+
+export const wordPercent = (value, t) =>
+  value === null ? NO_FIGURE : t('insights.percent', { value });
+
+/** From ten hours on, minutes are only noise. */
+export const wordHours = (minutes, format) =>
+  minutes < 600
+    ? formatMinutes(minutes)
+    : `${format.number(Math.round(minutes / 60))} h`;
+
+export const wordWait = (minutes, { t, format }) => {
+  if (minutes === null) return NO_FIGURE;
+  return minutes < 2 * DAY_MIN
+    ? wordHours(minutes, format)
+    : t('insights.days', { number: Math.round(minutes / DAY_MIN) });
+};
+
+export const wordPeople = (userIds, records) =>
+  userIds.map(id => records.get('users', id)?.displayName).join(', ');

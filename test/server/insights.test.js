@@ -1,0 +1,277 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { accepted } from '../support/client.js';
+import { readPdf } from '../support/pdf.js';
+import { jpeg } from '../support/pictures.js';
+import { at, tapsOn, tapsOnVisit, test } from '../support/work.js';
+
+const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [1, 2, 3, 4].map(
+  day => `2027-03-0${day}`,
+);
+const WEEK = 'from=2027-03-01&to=2027-03-07';
+
+const work = async (person, assignment, date, start, end) => {
+  const taps = tapsOnVisit(person, assignment, date);
+  await accepted(taps.start(start));
+  await accepted(taps.complete(end, { updatedAt: at(end, date) }));
+  return taps.id;
+};
+
+const check = (lead, place, { id: agentId }, floors, bins) =>
+  lead.create('quality-checks', {
+    ...place,
+    agentId,
+    date: TUESDAY,
+    items: [
+      { label: 'Floors', rating: floors },
+      { label: 'Bins', rating: bins },
+    ],
+  });
+
+/**
+ * By Thursday night. Awa, at Harbour Point from 08:00 to 10:00, Monday to Saturday:
+ * 14 minutes late, 15 minutes late, missed, early, to come, cancelled; and a
+ * 30-minute extra job. Tom, of the other team, did his one hour at the depot.
+ */
+const liveAWeek = async (server, company) => {
+  const { manager, supervisor, agent, outsider, place, plan } = company;
+  server.clock.set(at('06:00', MONDAY));
+  const { id: depotId } = await manager.create('sites', { name: 'Depot' });
+  const depot = { siteId: depotId, sectorId: depotId };
+  const round = await plan({
+    date: MONDAY,
+    weeklyRepeat: true,
+    weekdays: [1, 2, 3, 4, 5, 6],
+  });
+  const once = await plan(
+    { ...depot, agentIds: [outsider.id], end: '09:00' },
+    manager,
+  );
+  await supervisor.edit('assignments', round.id, {
+    scope: 'day',
+    on: '2027-03-06',
+    newId: randomUUID(),
+    cancelled: true,
+    cancelReason: 'Awa is on leave',
+  });
+
+  server.clock.set(at('22:00'));
+  await work(agent, round, MONDAY, '08:14', '10:14');
+  await work(agent, round, TUESDAY, '08:15', '10:00');
+  const interventionId = await work(agent, round, THURSDAY, '07:50', '10:00');
+  await work(outsider, once, THURSDAY, '08:00', '09:00');
+  const extra = await agent.create('interventions', {
+    ...place,
+    adHoc: true,
+    description: 'Spill in the lift',
+  });
+  await accepted(tapsOn(agent, extra.id).resume('11:00'));
+  await accepted(tapsOn(agent, extra.id).complete('11:30'));
+
+  await check(supervisor, place, agent, 5, 4);
+  await check(supervisor, place, agent, 4, 3);
+  const worst = await check(manager, depot, outsider, 3, 1);
+  return { depotId, worst, interventionId };
+};
+
+test('a week’s visits, hours and quality match a count by hand', async ({
+  server,
+  company,
+}) => {
+  const { manager, agent, outsider, site } = company;
+  const { depotId, worst } = await liveAWeek(server, company);
+  const { totals, days, sites, missedVisits, quality } = await manager.read(
+    `/insights?${WEEK}`,
+  );
+
+  expect(totals).toEqual({
+    ...{ planned: 6, done: 4, missed: 1, cancelled: 1 },
+    ...{ started: 4, onTime: 3, extra: 1 },
+    plannedMin: 5 * 120 + 60,
+    workedMin: 120 + 105 + 130 + 60 + 30,
+    differenceMin: 0 - 15 - 120 + 10 + 0 + 30,
+  });
+  expect(days.map(({ done }) => done)).toEqual([1, 1, 0, 2, 0, 0, 0]);
+  expect(sites.find(({ id }) => id === depotId)).toMatchObject({
+    planned: 1,
+    done: 1,
+    workedMin: 60,
+  });
+  expect(missedVisits).toMatchObject([
+    { date: WEDNESDAY, agentIds: [agent.id] },
+  ]);
+  expect(quality).toEqual({
+    count: 3,
+    score: 67,
+    sites: [
+      { id: depotId, count: 1, score: 40 },
+      { id: site.id, count: 2, score: 80 },
+    ],
+    agents: [
+      { id: outsider.id, count: 1, score: 40 },
+      { id: agent.id, count: 2, score: 80 },
+    ],
+    items: [
+      { label: 'Bins', count: 3, rating: 2.7, worstCheckId: worst.id },
+      { label: 'Floors', count: 3, rating: 4, worstCheckId: worst.id },
+    ],
+  });
+
+  // The first of this period's slices ends on the Tuesday.
+  const longer = await manager.read('/insights?from=2027-01-31&to=2027-03-07');
+  expect(longer.totals).toEqual(totals);
+});
+
+test('a supervisor’s figures are their team’s, which a manager gets by team or by site', async ({
+  server,
+  company,
+}) => {
+  const { manager, supervisor, north, south, site } = company;
+  await liveAWeek(server, company);
+  const own = await supervisor.read(`/insights?${WEEK}`);
+
+  expect(own).toMatchObject({
+    totals: { planned: 5, done: 3, workedMin: 385 },
+    quality: { count: 2, score: 80 },
+  });
+  expect(await manager.read(`/insights?${WEEK}&teamId=${north.id}`)).toEqual(
+    own,
+  );
+  expect(await manager.read(`/insights?${WEEK}&siteId=${site.id}`)).toEqual(
+    own,
+  );
+  expect(
+    await supervisor.read(`/insights?${WEEK}&teamId=${south.id}`),
+  ).toMatchObject({
+    totals: { planned: 0, workedMin: 0 },
+    quality: { count: 0, score: null },
+  });
+});
+
+test('the time that orders and requests take is a median of those that got that far', async ({
+  company,
+}) => {
+  const { manager, supervisor, otherSupervisor, agent, site } = company;
+  const item = await manager.create('catalogue-items', { name: 'Bin bags' });
+  const file = async (entity, fields, steps) => {
+    const { id } = await agent.create(entity, {
+      ...fields,
+      updatedAt: at('08:00'),
+    });
+    for (const [status, time] of Object.entries(steps)) {
+      await manager.edit(entity, id, { status, updatedAt: at(time) });
+    }
+  };
+  const order = { siteId: site.id, lines: [{ itemId: item.id, qty: 1 }] };
+  await file('orders', order, { approved: '08:10', delivered: '12:00' });
+  await file('orders', order, { approved: '08:30' });
+  await file('orders', order, { approved: '20:00' });
+  await file('orders', order, {});
+  const request = { type: 'equipment', subject: 'Vacuum' };
+  await file('requests', request, {
+    in_progress: '08:45',
+    resolved: '11:00',
+    closed: '15:00',
+  });
+  await file('requests', request, {});
+  await supervisor.create('requests', {
+    ...{
+      type: 'absence',
+      subject: 'Away',
+      firstDay: THURSDAY,
+      lastDay: THURSDAY,
+    },
+    ...{ onBehalfOf: agent.id, outcome: 'accepted' },
+  });
+
+  expect(await supervisor.read(`/insights?${WEEK}`)).toMatchObject({
+    orders: { count: 4, open: 3, decisionMin: 30, deliveryMin: 240 },
+    requests: { count: 3, open: 1, answerMin: 45, resolutionMin: 180 },
+  });
+  expect(await otherSupervisor.read(`/insights?${WEEK}`)).toMatchObject({
+    orders: { count: 0, decisionMin: null },
+    requests: { count: 0, answerMin: null },
+  });
+});
+
+test('the client PDF holds the site’s visits, extra work, scores and photos, and nothing about people', async ({
+  server,
+  company,
+}) => {
+  const { manager, supervisor, agent, site } = company;
+  const { interventionId } = await liveAWeek(server, company);
+  const [id, stillOnPhone] = [randomUUID(), randomUUID()];
+  const report = await agent.create('reports', {
+    title: 'Carpet cleaned',
+    interventionId,
+    photoIds: [id, stillOnPhone],
+  });
+  await accepted(
+    agent.upload(
+      '/photos',
+      { id, ownerType: 'report', ownerId: report.id },
+      await jpeg(),
+    ),
+  );
+
+  const path = `/sites/${site.id}/pdf?${WEEK}`;
+  const { text, pictureSizes } = await readPdf(await manager.read(path));
+  expect(text).toContain(
+    '5 Visits planned 3 Visits done 1 Visits missed 1 Extra work 80 Average score',
+  );
+  expect(text).toContain('Wed 3 Mar Floor 2 offices 08:00–10:00 Missed');
+  expect(text).toContain('Thu 4 Mar Floor 2 offices Spill in the lift');
+  expect(text).toContain('Tue 2 Mar Floor 2 offices 90 / 100');
+  expect(text).toContain('4 Mar · Carpet cleaned');
+  expect(text).not.toMatch(/Awa|leave|Depot|one supervisor/);
+  expect(pictureSizes).toHaveLength(1);
+  expect((await readPdf(await supervisor.read(path))).text).toContain(
+    'one supervisor',
+  );
+});
+
+test('a site’s history holds only what its reader may see', async ({
+  server,
+  company,
+}) => {
+  await liveAWeek(server, company);
+  const path = `/sites/${company.site.id}/history?${WEEK}`;
+  const { visits, checks } = await company.supervisor.read(path);
+
+  expect(visits.map(({ outcome }) => outcome).join()).toBe(
+    'done,done,missed,done,open,cancelled',
+  );
+  expect(checks).toMatchObject([{ score: 90 }, { score: 70 }]);
+  expect(await company.otherSupervisor.read(path)).toMatchObject({
+    visits: [],
+    extraJobs: [],
+    checks: [],
+  });
+});
+
+test('agents, unknown sites and bad periods are refused', async ({
+  company: { manager, agent, site },
+}) => {
+  const fieldsOf = async path => (await manager.get(path)).body.error.fields;
+
+  for (const path of [
+    '/insights',
+    `/sites/${site.id}/history`,
+    `/sites/${site.id}/pdf`,
+  ]) {
+    expect((await agent.get(`${path}?${WEEK}`)).status).toBe(403);
+    expect(await fieldsOf(`${path}?to=soon`)).toEqual({
+      from: 'required',
+      to: 'invalid',
+    });
+    expect(await fieldsOf(`${path}?from=2020-01-01&to=2027-01-01`)).toEqual({
+      to: 'period_too_long',
+    });
+  }
+  expect(await fieldsOf(`/insights?${WEEK}&teamId=north`)).toEqual({
+    teamId: 'invalid',
+  });
+  for (const id of [randomUUID(), 'nowhere']) {
+    expect((await manager.get(`/sites/${id}/pdf?${WEEK}`)).status).toBe(404);
+  }
+});
