@@ -9,7 +9,14 @@ const initialsOf = name => {
 };
 
 export const Avatar = ({ name = '', size = 30, tone = 'brand', style }) => (
-  <Circle role="img" aria-label={name} size={size} tone={tone} style={style}>
+  <Circle
+    accessible
+    role="img"
+    aria-label={name}
+    size={size}
+    tone={tone}
+    style={style}
+  >
     <Text
       variant="small"
       tone={tone}

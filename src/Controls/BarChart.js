@@ -21,7 +21,7 @@ const Bar = ({
     <Frame
       aria-label={parts ? name : `${name}: ${figure}`}
       style={styles.column}
-      {...(onPress ? { onPress } : { role: 'img' })}
+      {...(onPress ? { onPress } : { accessible: true, role: 'img' })}
     >
       <Text variant="secondary" center numberOfLines={1}>
         {figure}

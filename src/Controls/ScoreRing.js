@@ -13,6 +13,7 @@ export const ScoreRing = ({ score, size = 48 }) => {
   const fontSize = Math.round(size * 0.33);
   return (
     <View
+      accessible
       role="img"
       aria-label={
         score === null ? t('quality.noScore') : t('quality.scoreOf', { score })

@@ -5,7 +5,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SafetyNet } from '../Controls/Screen/Mishap.js';
+import { ScreenSafetyNet } from '../Controls/Screen/Mishap.js';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
 import { useMe } from '../Hooks/useRecords.js';
@@ -26,7 +26,7 @@ const documentTitle = {
     options?.title ? `${options.title} · Tidyround` : 'Tidyround',
 };
 
-const inSafetyNet = props => <SafetyNet {...props} />;
+const inSafetyNet = props => <ScreenSafetyNet {...props} />;
 
 const screensOf = (Navigator, routes) =>
   routes.map(({ name, component }) => (

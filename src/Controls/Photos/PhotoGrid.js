@@ -40,6 +40,7 @@ const Tile = ({ id, number, onOpen, onRemove }) => {
       )}
       {!onRemove && BADGES[state] && (
         <View
+          accessible
           role="img"
           aria-label={t(`photos.states.${state}`)}
           style={[styles.corner, styles.untouchable]}

@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useServices } from '../../Context/Engine.js';
+import { useGoBack } from '../../Hooks/useGoBack.js';
 import { Button } from '../Button.js';
 import { EmptyState } from '../States.js';
 import { PageStatusBar } from './PageStatusBar.js';
@@ -40,7 +41,7 @@ export const Mishap = ({ message, hint, onRetry, onBack }) => {
 };
 
 /** Reports whatever its children throw as they are drawn, and takes their place. */
-export const SafetyNet = ({ navigation, children }) => {
+export const SafetyNet = ({ onBack, children }) => {
   const { t } = useTranslation();
   const { reportError } = useServices();
   const fallback = ({ resetErrorBoundary }) => (
@@ -48,7 +49,7 @@ export const SafetyNet = ({ navigation, children }) => {
       message={t('mishap.screen')}
       hint={t('mishap.workIsSafe')}
       onRetry={resetErrorBoundary}
-      onBack={navigation?.canGoBack() && navigation.goBack}
+      onBack={onBack}
     />
   );
   return (
@@ -60,6 +61,10 @@ export const SafetyNet = ({ navigation, children }) => {
     </ErrorBoundary>
   );
 };
+
+export const ScreenSafetyNet = ({ children }) => (
+  <SafetyNet onBack={useGoBack()}>{children}</SafetyNet>
+);
 
 const useStyles = makeStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
