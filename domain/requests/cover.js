@@ -9,6 +9,9 @@ import { addDays } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
 import { absencesBetween } from './absences.js';
 
+// Weighing hundreds of people against weeks of visits would freeze a phone.
+const MOST_COMPARED = 40;
+
 /** Gives a function from a user's id to the live assignments that list them. */
 const assignmentsBy = (records, userIdsOf) => {
   const lists = new Map();
@@ -48,7 +51,7 @@ export const absenteesBetween = (from, to, context) => {
   const firstDate = from === dateAt(now, timeZone) ? addDays(from, -1) : from;
 
   const absenteeOf = user => {
-    const absences = absencesBetween(records, user.id, from, to);
+    const absences = absencesBetween(records, user.id, firstDate, to);
     if (user.active && absences.length === 0) return [];
 
     const isTheirs = visit => visit.assignment.agentIds.includes(user.id);
@@ -62,7 +65,8 @@ export const absenteesBetween = (from, to, context) => {
         ),
       ({ date, assignment }) => date + assignment.start,
     );
-    if (absences.length + visits.length === 0) return [];
+    const isBack = absences.every(({ lastDay }) => lastDay < from);
+    if (isBack && visits.length === 0) return [];
     return [{ user, absences, visits, toCover: visits.filter(isTheirs) }];
   };
 
@@ -136,11 +140,13 @@ export const suggestCover = (
     );
 
   const offers = [];
-  let whollyFree = 0;
+  let [partlyFree, whollyFree] = [0, 0];
   for (const candidate of candidates) {
     const offer = withOffer(candidate, visits, records);
     if (offer.visits.length > 0) offers.push(offer);
-    if (offer.freeCount === visits.length && ++whollyFree === enough) break;
+    if (offer.freeCount === visits.length) whollyFree++;
+    else if (offer.freeCount > 0) partlyFree++;
+    if (whollyFree === enough || partlyFree === MOST_COMPARED) break;
   }
   return sortBy(offers, ({ freeCount }) => -freeCount);
 };

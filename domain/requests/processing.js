@@ -28,17 +28,17 @@ const fields = {
 export const canProcess = (records, user, request) =>
   Boolean(user?.active) && leads(records, user, request.authorId);
 
-/** Whether the request is this user's to move on: theirs, or nobody's yet. */
-export const requestAwaits = (records, actor, request) =>
-  isUnresolved(request) &&
-  canProcess(records, actor, request) &&
-  (assigneeOf(records, request) ?? actor).id === actor.id;
-
 // An assignee lapses when they leave, or the author changes team.
 const assigneeOf = (records, request) => {
   const assignee = records.get('users', request.assigneeId);
   return canProcess(records, assignee, request) ? assignee : undefined;
 };
+
+/** Whether the request is this user's to move on: theirs, or nobody's yet. */
+export const requestAwaits = (records, actor, request) =>
+  isUnresolved(request) &&
+  canProcess(records, actor, request) &&
+  (assigneeOf(records, request) ?? actor).id === actor.id;
 
 const processorsOnly = ({ records, actor, record }) =>
   leads(records, actor, record.authorId);
@@ -52,7 +52,7 @@ const outcomeProblem = request =>
     : request.outcome && 'not_editable';
 
 /** Saves what the input changes as one history entry, and tells those concerned. */
-const process = context => {
+const processed = context => {
   const { records, record, actor } = context;
   const { comment = null, ...wanted } = context.input;
   const changes = Object.fromEntries(
@@ -99,7 +99,7 @@ export const moveRequest = {
       REQUEST_STATUSES.indexOf(record.status);
     if (steps < 1) throw new Refusal('changed', { current: record });
     refuseFields({ status: steps > 1 && 'skipped_step' });
-    return process(context);
+    return processed(context);
   },
 };
 
@@ -112,7 +112,7 @@ export const amendRequest = {
   when: body => AMENDABLE.some(name => name in body),
   schema: someOf({ ...fields, firstDay: date, lastDay: date }),
   allows: processorsOnly,
-  apply: context => (isReplay(context) ? {} : process(context)),
+  apply: context => (isReplay(context) ? {} : processed(context)),
 };
 
 export const commentOnRequest = {

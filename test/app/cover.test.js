@@ -169,3 +169,22 @@ test('a disabled agent’s visits are to cover, last night’s included, unless 
     },
   ]);
 });
+
+test('an absence that ended yesterday shows only while its night shift is under way', async ({
+  company: { agent, colleague, plan },
+  openCover,
+}) => {
+  await plan({
+    ...DAILY,
+    date: YESTERDAY,
+    start: '23:00',
+    end: '08:30',
+    endsNextDay: true,
+  });
+  const { mark, absentees } = await openCover();
+  await mark(agent, YESTERDAY, YESTERDAY);
+  await mark(colleague, YESTERDAY, YESTERDAY);
+  expect(absentees()).toMatchObject([
+    { user: { id: agent.id }, toCover: [{ date: YESTERDAY }] },
+  ]);
+});

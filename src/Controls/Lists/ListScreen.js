@@ -54,6 +54,7 @@ const Nothing = ({ isFiltered, empty, create }) => {
  * A List under a header. `search` holds a SearchPill's props, `chips` are its
  * filters, and `create` is `{ title, label, onPress }`: a short and a full name.
  * `side` stands beside the List on a desk, and heads it on a phone.
+ * A new `listKey` starts the List again from its top.
  * `children`, when given, take the List's place.
  */
 export const ListScreen = ({
@@ -65,6 +66,7 @@ export const ListScreen = ({
   empty,
   isFiltered,
   side,
+  listKey,
   children,
   ...list
 }) => {
@@ -120,6 +122,7 @@ export const ListScreen = ({
           {isWide && side && <View style={styles.side}>{side}</View>}
           <Column fill>
             <List
+              key={listKey}
               header={!isWide && side}
               {...list}
               empty={

@@ -60,7 +60,7 @@ export const OrdersScreen = ({ navigation, route }) => {
       <OrderButtons small order={order} steps={steps} />
     </>
   );
-  const columns = useOrderColumns(row => !hasMovedOn(row) && buttonsOf(row));
+  const columns = useOrderColumns(buttonsOf, hasMovedOn);
 
   const chips = (
     <>
@@ -119,6 +119,7 @@ export const OrdersScreen = ({ navigation, route }) => {
             />
           )
         }
+        listKey={status}
         items={rows}
         isFiltered={Boolean(siteId)}
         renderCard={row => (

@@ -1,11 +1,12 @@
+import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { moveRequest } from '@tidyround/domain/requests/processing';
 import { nextStatusOf } from '@tidyround/domain/requests/requests';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../Controls/Avatar.js';
-import { Card, Section } from '../../Controls/Card.js';
+import { Card } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';
 import { Divider, Line } from '../../Controls/Layout.js';
-import { PhotoGrid } from '../../Controls/Photos/PhotoGrid.js';
+import { PhotoSection } from '../../Controls/Photos/PhotoSection.js';
 import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
@@ -23,7 +24,7 @@ import { RequestHistory } from './Pages/RequestHistory.js';
 const Request = ({ record: request }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { type, subject, description, photoId } = request;
+  const { type, subject, description } = request;
   const author = useRecord('users', request.authorId)?.displayName;
   const site = useRecord('sites', request.siteId)?.name;
   const isProcessor = useCan(moveRequest, request);
@@ -56,11 +57,7 @@ const Request = ({ record: request }) => {
       {type === 'absence' && (
         <Absence request={request} isProcessor={isProcessor} />
       )}
-      {Boolean(photoId) && (
-        <Section icon="camera-outline" title={t('fieldNames.photoId')}>
-          <PhotoGrid ids={[photoId]} />
-        </Section>
-      )}
+      <PhotoSection ids={photoIdsOf(request)} />
       <RequestHistory request={request} />
     </Screen>
   );

@@ -68,7 +68,7 @@ export const RequestsScreen = ({ navigation, route }) => {
     },
     {
       title: t('fieldNames.status'),
-      width: 220,
+      width: 160,
       render: ({ request }) => <RequestStatus request={request} />,
     },
   ];
@@ -112,6 +112,7 @@ export const RequestsScreen = ({ navigation, route }) => {
         onPress: () => navigation.navigate('RequestForm'),
       }}
       header={isLead(me) && <CoverCard />}
+      listKey={shownList}
       items={rowsIn(shownList)}
       isFiltered={Boolean(type)}
       renderCard={row => <RequestItem {...row} onPress={() => open(row)} />}

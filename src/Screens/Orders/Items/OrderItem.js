@@ -11,7 +11,22 @@ import { useAwaitsMe } from '../Controls/OrderButtons.js';
 import { OrderLines } from '../Controls/OrderLines.js';
 import { OrderStatus } from '../Controls/OrderStatus.js';
 
-const LINES_SHOWN = 5;
+export const LINES_SHOWN = 5;
+
+export const OrderRemarks = ({ order: { note, rejectReason } }) => (
+  <>
+    {Boolean(note) && (
+      <Text variant="secondary" numberOfLines={2}>
+        {note}
+      </Text>
+    )}
+    {Boolean(rejectReason) && (
+      <Text tone="bad" numberOfLines={2}>
+        {rejectReason}
+      </Text>
+    )}
+  </>
+);
 
 export const OrderItem = ({
   order,
@@ -25,7 +40,7 @@ export const OrderItem = ({
   const format = useFormat();
   const awaitsMe = useAwaitsMe(order);
   const isSynced = useSyncState(order.id) === 'synced';
-  const { id, status, note, rejectReason } = order;
+  const { id, status, rejectReason } = order;
 
   return (
     <Card>
@@ -40,16 +55,7 @@ export const OrderItem = ({
           aside={<OrderStatus order={order} />}
         />
         <OrderLines lines={order.lines} limit={LINES_SHOWN} />
-        {Boolean(note) && (
-          <Text variant="secondary" numberOfLines={2}>
-            {note}
-          </Text>
-        )}
-        {Boolean(rejectReason) && (
-          <Text tone="bad" numberOfLines={2}>
-            {rejectReason}
-          </Text>
-        )}
+        <OrderRemarks order={order} />
       </Touchable>
       {hasMovedOn && !rejectReason && (
         <Note tone="good">{t(`orders.steps.${status}`)}</Note>

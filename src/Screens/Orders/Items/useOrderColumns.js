@@ -1,45 +1,54 @@
-import { isLead } from '@tidyround/domain/people/roles';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../Controls/Layout.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe } from '../../../Hooks/useRecords.js';
+import { useAwaitsMe } from '../Controls/OrderButtons.js';
+import { OrderLines } from '../Controls/OrderLines.js';
 import { OrderStatus } from '../Controls/OrderStatus.js';
+import { LINES_SHOWN, OrderRemarks } from './OrderItem.js';
 
-export const useOrderColumns = renderButtons => {
+const StepOrStatus = ({ order, buttons, hasMovedOn }) =>
+  useAwaitsMe(order) && !hasMovedOn ? buttons : <OrderStatus order={order} />;
+
+export const useOrderColumns = (buttonsOf, hasMovedOn) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const me = useMe();
 
   return [
     {
       title: t('fieldNames.siteId'),
       render: ({ order, site, requester }) => (
-        <Column fill>
+        <Column fill gap={2} style={{ alignItems: 'flex-start' }}>
           <Text variant="label">{site}</Text>
           <Text variant="secondary">
             {dotted(requester, format.dayAndTime(order.createdAt))}
           </Text>
+          <SyncMark id={order.id} />
         </Column>
       ),
     },
     {
       title: t('fieldNames.lines'),
       flex: 1.6,
-      render: ({ order }) =>
-        order.lines.map(({ qty, name }) => `${qty} × ${name}`).join(', '),
+      render: ({ order }) => (
+        <Column fill gap={6}>
+          <OrderLines lines={order.lines} limit={LINES_SHOWN} />
+          <OrderRemarks order={order} />
+        </Column>
+      ),
     },
     {
       title: t('fieldNames.status'),
-      width: 160,
-      render: ({ id, order }) => (
-        <>
-          <OrderStatus order={order} />
-          <SyncMark id={id} />
-        </>
+      width: 290,
+      hasButtons: true,
+      render: row => (
+        <StepOrStatus
+          order={row.order}
+          buttons={buttonsOf(row)}
+          hasMovedOn={hasMovedOn(row)}
+        />
       ),
     },
-    isLead(me) && { width: 290, hasButtons: true, render: renderButtons },
-  ].filter(Boolean);
+  ];
 };

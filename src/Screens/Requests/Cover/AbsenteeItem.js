@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
-import { Divider, Line } from '../../../Controls/Layout.js';
+import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text, dotted } from '../../../Controls/Text.js';
@@ -30,16 +30,20 @@ const BestOffer = ({ absentee, visits, onChoose }) => {
     <>
       <Divider />
       <Text variant="caption">{t('cover.suggested', { count: total })}</Text>
-      <OfferRow offer={best} total={total} />
-      <Line>
-        <Button {...chooser} fill title={t('cover.someoneElse')} />
-        <Button
-          small
-          fill
-          icon="check"
-          title={t('cover.give', { count: best.freeCount })}
-          onPress={() => give(best)}
-        />
+      <Line wrap gap={10}>
+        <Column style={{ flexGrow: 6, flexBasis: 240 }}>
+          <OfferRow offer={best} total={total} />
+        </Column>
+        <Line style={{ flexGrow: 1, flexBasis: 260 }}>
+          <Button {...chooser} fill title={t('cover.someoneElse')} />
+          <Button
+            small
+            fill
+            icon="check"
+            title={t('cover.give', { count: best.freeCount })}
+            onPress={() => give(best)}
+          />
+        </Line>
       </Line>
     </>
   );

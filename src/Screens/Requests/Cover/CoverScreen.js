@@ -4,13 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
 import { Chip } from '../../../Controls/Chips.js';
-import { Column } from '../../../Controls/Layout.js';
 import { List } from '../../../Controls/Lists/List.js';
 import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { EmptyState } from '../../../Controls/States.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
-import { READABLE_WIDTH } from '../../../Themes/metrics.js';
 import { useDaysText } from '../useDaysText.js';
 import { useTeamOptions } from '../useTeamOptions.js';
 import { AbsenteeItem } from './AbsenteeItem.js';
@@ -132,14 +130,13 @@ export const CoverScreen = ({
       chips={chips}
       create={!isMarking && create}
     >
-      <Column fill style={{ maxWidth: READABLE_WIDTH }}>
-        <List
-          header={marking}
-          items={items}
-          renderCard={renderCard}
-          empty={isMarking ? null : empty}
-        />
-      </Column>
+      <List
+        header={marking}
+        items={items}
+        renderCard={renderCard}
+        empty={isMarking ? null : empty}
+      />
+
       {isPicking && (
         <PickerSheet
           title={t('cover.whoIsAbsent')}

@@ -11,6 +11,8 @@ import { dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 
+const UNBROKEN_DASH = '–\u2060';
+
 export const CoverVisitItem = ({
   visit: { date, assignment },
   isCovered,
@@ -31,7 +33,7 @@ export const CoverVisitItem = ({
         title={records.get('sites', siteId)?.name}
         subtitle={dotted(
           capitalise(format.date(date, 'weekdayShort')),
-          `${start}–${end}`,
+          `${start}${UNBROKEN_DASH}${end}`,
         )}
         onPress={() => navigation.navigate('Visit', { id, date })}
         action={
