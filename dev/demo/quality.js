@@ -49,7 +49,7 @@ const rated = (ratings, notes = {}) =>
   }));
 
 const addRoutineChecks = async ({ random }, inspect) => {
-  for (let daysAgo = HISTORY_DAYS; daysAgo > 3; daysAgo -= 1) {
+  for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo -= 1) {
     const beat = BEATS[daysAgo % BEATS.length];
     const [, , site, , usual] = beat;
     // Standards rise over the weeks, so that the trend has a story to tell.

@@ -67,6 +67,7 @@ export const closeAppointment = {
     refuseUnlessScheduled(context.record);
     const appointment = withResults(context);
     const isCancelled = appointment.status === 'cancelled';
+    if (!isCancelled) appointment.cancelReason = null;
     return {
       save: { appointments: [appointment] },
       notices: isCancelled ? [tellAgent('cancelled', appointment)] : [],

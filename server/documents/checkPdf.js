@@ -107,7 +107,7 @@ const layOut = (found, pictures, { actor: { locale }, timeZone }) => {
     drawParagraph(pdf, check.comment);
   }
   drawItems(pdf, check.items);
-  drawPhotos(pdf, pictures);
+  drawPhotos(pdf, pictures, { perRow: 3 });
   return pdf;
 };
 

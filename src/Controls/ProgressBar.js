@@ -1,17 +1,20 @@
 import { useTheme } from '@rneui/themed';
-import { View } from 'react-native';
+import { Bar } from 'react-native-progress';
 import { chartColor } from '../Themes/colors.js';
 
 /** `value` runs from 0 to 1. The figure beside it speaks for it. */
 export const ProgressBar = ({ value, tone = 'brand' }) => {
   const { colors } = useTheme().theme;
-  const bar = { height: 8, borderRadius: 4 };
-  const width = `${Math.min(Math.max(value, 0), 1) * 100}%`;
   return (
-    <View aria-hidden style={[bar, { backgroundColor: colors.border }]}>
-      <View
-        style={[bar, { width, backgroundColor: chartColor(colors, tone) }]}
-      />
-    </View>
+    <Bar
+      aria-hidden
+      animated={false}
+      progress={value || 0}
+      width={null}
+      height={8}
+      borderWidth={0}
+      color={chartColor(colors, tone)}
+      unfilledColor={colors.border}
+    />
   );
 };

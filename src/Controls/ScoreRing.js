@@ -2,7 +2,7 @@ import { useTheme } from '@rneui/themed';
 import { bandOf } from '@tidyround/domain/quality/score';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
+import Svg, { Circle } from 'react-native-svg';
 import { chartColor } from '../Themes/colors.js';
 import { Text } from './Text.js';
 
@@ -11,6 +11,11 @@ export const ScoreRing = ({ score, size = 48 }) => {
   const { t } = useTranslation();
   const { colors } = useTheme().theme;
   const fontSize = Math.round(size * 0.33);
+  const strokeWidth = Math.round(size / 10);
+  const middle = size / 2;
+  const r = middle - strokeWidth / 2;
+  const ring = { cx: middle, cy: middle, r, strokeWidth, fill: 'none' };
+  const around = 2 * Math.PI * r;
   return (
     <View
       accessible
@@ -19,16 +24,15 @@ export const ScoreRing = ({ score, size = 48 }) => {
         score === null ? t('quality.noScore') : t('quality.scoreOf', { score })
       }
     >
-      <Circle
-        animated={false}
-        size={size}
-        progress={(score ?? 0) / 100}
-        thickness={Math.round(size / 10)}
-        borderWidth={0}
-        color={chartColor(colors, bandOf(score))}
-        unfilledColor={colors.border}
-        fill="none"
-      />
+      <Svg width={size} height={size}>
+        <Circle {...ring} stroke={colors.border} />
+        <Circle
+          {...ring}
+          stroke={chartColor(colors, bandOf(score))}
+          strokeDasharray={[(around * score) / 100, around]}
+          transform={`rotate(-90 ${middle} ${middle})`}
+        />
+      </Svg>
       <View style={[StyleSheet.absoluteFill, styles.middle]}>
         <Text
           variant="figure"

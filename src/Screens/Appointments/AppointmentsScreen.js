@@ -5,14 +5,25 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { Card } from '../../Controls/Card.js';
+import { Column } from '../../Controls/Layout.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { MonthCalendar } from '../../Controls/MonthCalendar.js';
 import { Note } from '../../Controls/Note.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useHistoryRange } from '../../Hooks/useHistoryRange.js';
+import { TARGET } from '../../Themes/metrics.js';
 import { AppointmentFilters } from './Controls/AppointmentFilters.js';
 import { AppointmentRow, FollowUpRow } from './Items/AppointmentRow.js';
 import { useAgenda } from './useAgenda.js';
+
+// On the smallest phones it takes some of the margin, so that each day is a full target.
+const CALENDAR_CARD = {
+  width: '100%',
+  minWidth: 7 * TARGET + 4,
+  alignSelf: 'center',
+  paddingHorizontal: 1,
+  paddingVertical: 4,
+};
 
 export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
   const { t } = useTranslation();
@@ -38,22 +49,24 @@ export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
   );
 
   const calendar = (
-    <Card style={{ padding: 4 }}>
-      <MonthCalendar
-        value={date}
-        marks={marks}
-        onChange={day =>
-          navigation.setParams({ date: day === date ? undefined : day })
-        }
-        onMonthChange={first => setShownMonth(first.slice(0, 7))}
-      />
+    <Column gap={10}>
+      <Card style={CALENDAR_CARD}>
+        <MonthCalendar
+          value={date}
+          marks={marks}
+          onChange={day =>
+            navigation.setParams({ date: day === date ? undefined : day })
+          }
+          onMonthChange={first => setShownMonth(first.slice(0, 7))}
+        />
+      </Card>
       {error && <Note tone="warning">{t('common.historyNeedsServer')}</Note>}
       {date && !marks[date] && items.length > 0 && (
         <Note icon="calendar-blank-outline">
           {t('appointments.noneThatDay')}
         </Note>
       )}
-    </Card>
+    </Column>
   );
 
   const renderCard = ({ appointment, isFollowUp, showsDay }) => {

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
 import { StateChip } from '../Controls/StateChips.js';
 import { TYPE_ICONS, useDescribe } from '../useDescribe.js';
-import { previewOf } from './AppointmentRow.js';
 
 /** A row that leads to an appointment from a record that is linked to it. */
 export const AppointmentLink = ({ appointment, title }) => {
@@ -13,10 +11,7 @@ export const AppointmentLink = ({ appointment, title }) => {
     <Row
       icon={TYPE_ICONS[appointment.type]}
       title={title ?? describe.type(appointment)}
-      subtitle={dotted(
-        describe.start(appointment),
-        previewOf(appointment.outcome),
-      )}
+      subtitle={describe.start(appointment)}
       status={<StateChip appointment={appointment} />}
       onPress={() => navigation.push('Appointment', { id: appointment.id })}
     />

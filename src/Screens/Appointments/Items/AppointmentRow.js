@@ -8,7 +8,7 @@ import { TYPE_ICONS, useDescribe } from '../useDescribe.js';
 
 const PREVIEW_LENGTH = 80;
 
-export const previewOf = text => {
+const previewOf = text => {
   const letters = [...(text ?? '').replace(/\s+/g, ' ')];
   const ending = letters.length > PREVIEW_LENGTH ? '…' : '';
   return letters.slice(0, PREVIEW_LENGTH).join('') + ending;

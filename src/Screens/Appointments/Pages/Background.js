@@ -3,7 +3,7 @@ import { latestFirst } from '@tidyround/domain/quality/trend';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../Controls/Card.js';
-import { Line } from '../../../Controls/Layout.js';
+import { Column, Line } from '../../../Controls/Layout.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { Text } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
@@ -82,7 +82,10 @@ export const Background = ({ appointment }) => {
       {earlier.length > 0 && (
         <Section icon="history" title={t('appointments.earlier')}>
           {earlier.slice(0, SHOWN).map(other => (
-            <AppointmentLink key={other.id} appointment={other} />
+            <Column key={other.id} gap={4}>
+              <AppointmentLink appointment={other} />
+              {other.outcome && <Text numberOfLines={3}>{other.outcome}</Text>}
+            </Column>
           ))}
         </Section>
       )}

@@ -19,17 +19,21 @@ import { useRecords } from '../../../Hooks/useRecords.js';
 import { DueChip } from '../Controls/StateChips.js';
 import { useNoteForm } from '../useNoteForm.js';
 
-const NoteSheet = ({ id, onClose }) => {
+// A note with no date leaves the standing one alone, and a date with no note only moves it.
+const noteOrDate = (appointment, { followUp, followUpDue }) => {
+  if (!followUpDue) return { followUp };
+  return followUp.trim()
+    ? { followUp, followUpDue }
+    : editOf(appointment, { followUpDue });
+};
+
+const NoteSheet = ({ appointment, onClose }) => {
   const { t } = useTranslation();
   const form = useNoteForm({
-    id,
+    id: appointment.id,
     values: { followUp: '', followUpDue: null },
     command: addFollowUp,
-    // A note with no date of its own leaves the standing one alone.
-    toFields: values => ({
-      ...values,
-      followUpDue: values.followUpDue ?? undefined,
-    }),
+    toFields: values => noteOrDate(appointment, values),
     savedMessage: t('appointments.noteSaved'),
   });
   return (
@@ -84,7 +88,7 @@ export const FollowUp = ({ appointment }) => {
   const records = useRecords();
   const writes = useCan(addFollowUp, appointment);
   const [isWriting, setIsWriting] = useState(false);
-  const { id, followUpNotes, followUpDue } = appointment;
+  const { followUpNotes, followUpDue } = appointment;
   const isEmpty = followUpNotes.length === 0 && !followUpDue;
   if (isEmpty && !writes) return null;
 
@@ -119,7 +123,12 @@ export const FollowUp = ({ appointment }) => {
           onPress={() => setIsWriting(true)}
         />
       )}
-      {isWriting && <NoteSheet id={id} onClose={() => setIsWriting(false)} />}
+      {isWriting && (
+        <NoteSheet
+          appointment={appointment}
+          onClose={() => setIsWriting(false)}
+        />
+      )}
     </Section>
   );
 };
