@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Count } from '../Controls/Chips.js';
 import { selectOutbox, selectUnreadCount } from '../Redux/selectors.js';
@@ -11,9 +12,18 @@ const BADGES = {
   Sync: { select: state => selectOutbox(state).notSentCount, tone: 'bad' },
 };
 
-/** How much awaits the user behind a menu item. */
-export const MenuBadge = ({ name }) => {
+/** How much awaits the user behind a menu item. It lies over the item's button, and lets taps through. */
+export const MenuBadge = ({ name, style }) => {
   const badge = BADGES[name];
   const count = useSelector(state => badge?.select(state));
-  return count > 0 && <Count value={count} tone={badge.tone} />;
+  if (!count) return null;
+  return (
+    <View style={[styles.badge, style]}>
+      <Count value={count} tone={badge.tone} />
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -68,6 +68,8 @@ export const Screen = ({
     <Frame {...frame}>
       <KeyboardScroll
         ref={scrollRef}
+        // Lets a keyboard scroll a screen that has no button.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           isWide && styles.roomy,

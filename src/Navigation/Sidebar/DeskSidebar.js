@@ -6,7 +6,6 @@ import { Logo } from '../../Controls/Logo.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe } from '../../Hooks/useRecords.js';
 import { DESK_GROUPS, openTo } from '../menu.js';
-import { MenuBadge } from '../MenuBadge.js';
 import { currentSectionOf, openSection } from '../sections.js';
 import { Identity } from './Identity.js';
 import { SidebarItem } from './SidebarItem.js';
@@ -32,9 +31,10 @@ export const DeskSidebar = ({ state, navigation }) => {
               {openTo(me, group).map(({ name, icon }) => (
                 <SidebarItem
                   key={name}
+                  name={name}
                   icon={icon}
                   title={t(`menu.${name}`)}
-                  badge={<MenuBadge name={name} />}
+
                   isCurrent={name === current}
                   onPress={() => navigation.dispatch(openSection(name))}
                 />

@@ -8,7 +8,6 @@ import { Caption, Text } from '../../Controls/Text.js';
 import { RELEASE } from '../../release.js';
 import { SignOutSheet } from '../../Screens/SignIn/SignOutSheet.js';
 import { RADIUS } from '../../Themes/metrics.js';
-import { MenuBadge } from '../MenuBadge.js';
 import { useOpen } from '../useOpen.js';
 import { usePins } from '../usePins.js';
 import { Identity } from './Identity.js';
@@ -31,9 +30,10 @@ export const PhoneSidebar = ({ navigation }) => {
     return (
       <SidebarItem
         key={name}
+        name={name}
         icon={icon}
         title={title}
-        badge={<MenuBadge name={name} />}
+
         onPress={() => go(name)}
         action={
           <IconButton

@@ -4,12 +4,13 @@ import { Line } from '../../Controls/Layout.js';
 import { Text } from '../../Controls/Text.js';
 import { Touchable } from '../../Controls/Touchable.js';
 import { RADIUS, TARGET } from '../../Themes/metrics.js';
+import { MenuBadge } from '../MenuBadge.js';
 
 /** `action` is a button that stands beside the item. */
 export const SidebarItem = ({
+  name,
   icon,
   title,
-  badge,
   action,
   isCurrent,
   onPress,
@@ -18,22 +19,23 @@ export const SidebarItem = ({
   const tone = isCurrent ? 'brand' : 'text';
   return (
     <Line gap={0}>
-      <Touchable
-        label={title}
-        aria-current={isCurrent ? 'page' : undefined}
-        onPress={onPress}
-        style={[
-          styles.item,
-          action && styles.besideAction,
-          isCurrent && styles.current,
-        ]}
-      >
-        <Icon name={icon} tone={tone} />
-        <Text tone={tone} style={[styles.title, isCurrent && styles.bold]}>
-          {title}
-        </Text>
-        {badge}
-      </Touchable>
+      <Line fill>
+        <Touchable
+          aria-current={isCurrent ? 'page' : undefined}
+          onPress={onPress}
+          style={[
+            styles.item,
+            action && styles.besideAction,
+            isCurrent && styles.current,
+          ]}
+        >
+          <Icon name={icon} tone={tone} />
+          <Text tone={tone} style={[styles.title, isCurrent && styles.bold]}>
+            {title}
+          </Text>
+        </Touchable>
+        <MenuBadge name={name} style={{ end: action ? 0 : 12 }} />
+      </Line>
       {action}
     </Line>
   );
@@ -43,13 +45,14 @@ const useStyles = makeStyles(({ colors }) => ({
   item: {
     flex: 1,
     minHeight: TARGET,
-    paddingHorizontal: 12,
+    paddingStart: 12,
+    paddingEnd: 40,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
     borderRadius: RADIUS.field,
   },
-  besideAction: { minHeight: 48, paddingEnd: 0 },
+  besideAction: { minHeight: 48 },
   current: { backgroundColor: colors.brandTint },
   title: { flex: 1, fontWeight: '500' },
   bold: { fontWeight: '700' },

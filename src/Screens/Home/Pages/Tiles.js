@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../../Controls/Card.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
@@ -15,19 +15,18 @@ const Tile = ({ name, icon, title }) => {
   const navigation = useNavigation();
   const isWide = useIsWide();
   return (
-    <Card
-      label={title}
-      onPress={() => navigation.navigate(name)}
-      style={isWide ? styles.wideTile : styles.tile}
-    >
-      <IconCircle icon={icon} />
-      <Text variant={isWide ? 'label' : 'caption'} tone="text" center>
-        {title}
-      </Text>
-      <View style={isWide ? styles.wideBadge : styles.badge}>
-        <MenuBadge name={name} />
-      </View>
-    </Card>
+    <Line style={[styles.slot, { flexBasis: isWide ? 210 : '30%' }]}>
+      <Card
+        onPress={() => navigation.navigate(name)}
+        style={isWide ? styles.wideTile : styles.tile}
+      >
+        <IconCircle icon={icon} />
+        <Text variant={isWide ? 'label' : 'caption'} tone="text" center>
+          {title}
+        </Text>
+      </Card>
+      <MenuBadge name={name} style={isWide ? styles.wideBadge : styles.badge} />
+    </Line>
   );
 };
 
@@ -58,20 +57,16 @@ export const Tiles = () => {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
+  slot: { flexGrow: 1 },
   tile: {
-    flexGrow: 1,
-    flexBasis: '30%',
+    flex: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 2,
     paddingVertical: 12,
   },
-  wideTile: {
-    flexGrow: 1,
-    flexBasis: 210,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  badge: { position: 'absolute', top: 4, end: 4 },
-  wideBadge: { marginStart: 'auto' },
+  wideTile: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  badge: { top: 4, end: 4 },
+  wideBadge: { end: 14 },
 });
