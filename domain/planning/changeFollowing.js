@@ -99,18 +99,22 @@ const changeRuns = (context, { from, until, details, rhythm, standIns }) => {
 
 /** One-day changes end with the series, and otherwise stay, unless the edit began on one. */
 const changeStandIns = (context, { from, until, details, standIns }) => {
-  const { records, record } = context;
+  const { records, record, id } = context;
   const isOpen = part =>
     part.date >= from &&
     canRead(assignments, part, context) &&
     !isStarted(records, { id: `${part.seriesId}_${part.originalDate}` });
-  const { cancelled, cancelReason } = details;
+  const { cancelled, cancelReason } = { ...record, ...details };
+  // Those that were cancelled with the series come back with it.
+  const followsSeries = part =>
+    'cancelled' in details &&
+    (cancelled ? !part.cancelled : part.cancelReason === record.cancelReason);
 
   return standIns.filter(isOpen).map(before => ({
     before,
     after: revise(before, {
-      ...(before.id === record.id && details),
-      ...(cancelled && !before.cancelled && { cancelled, cancelReason }),
+      ...(before.id === id && detailsFor(before, details, context)),
+      ...(followsSeries(before) && { cancelled, cancelReason }),
       ...(until !== undefined && {
         repeatUntil: until !== null && until < before.date ? until : null,
       }),

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { leadsOnly } from '../people/roles.js';
 import { date, optionalText, someOf, uuid } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
+import { addDays } from '../time/dates.js';
 import { assignmentFields } from './assignments.js';
-import { changeDay, isOneOff } from './changeDay.js';
+import { changeDay, isOneOff, lockOn } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
 import { noticesOfEdit } from './crewNotices.js';
 import { runsFrom } from './parts.js';
@@ -20,15 +21,20 @@ const plannedVisit = (records, named, on) =>
 export const seriesFrom = (records, named, on) => {
   const runs = runsFrom(records, named.seriesId, on);
   if (runs.length === 0) return { ...named, date: on };
-  const isOnStandIn = !named.weeklyRepeat && named.date === on;
-  return {
-    ...(isOnStandIn ? named : runs[0]),
-    date: on,
-    weeklyRepeat: true,
-    weekdays: runs[0].weekdays,
-    everyWeeks: runs[0].everyWeeks,
-    repeatUntil: runs.at(-1).repeatUntil,
-  };
+  return { ...runs[0], date: on, repeatUntil: runs.at(-1).repeatUntil };
+};
+
+/** The `{ scope, on }` with which a visit, or its series, can still be changed. */
+export const scopesFor = (visit, context) => {
+  const { records, today } = context;
+  const isLocked = Boolean(lockOn(visit, context));
+  const firstOpen = isLocked ? addDays(visit.date, 1) : visit.date;
+  const on = firstOpen < today ? today : firstOpen;
+  const goesOn = runsFrom(records, visit.assignment.seriesId, on).length > 0;
+  return [
+    !isLocked && { scope: 'day', on: visit.date },
+    goesOn && { scope: 'following', on },
+  ].filter(Boolean);
 };
 
 // Conflicts are judged against the part that now holds the day, not the one named.

@@ -1,9 +1,8 @@
 import { addDays, minutesOfDay } from '../time/dates.js';
 import { scheduleFor } from './assignments.js';
-import { expandVisits } from './visits.js';
+import { LONGEST_GAP_DAYS, expandVisits } from './visits.js';
 
 const DAY_MINUTES = 1440;
-const HORIZON_DAYS = 371;
 
 const spanOf = ({ start, end, endsNextDay }) => [
   minutesOfDay(start),
@@ -25,7 +24,7 @@ const firstClash = (plan, other, days) => {
   const otherFrom = addDays(other.date, -days);
   const from = otherFrom > plan.date ? otherFrom : plan.date;
   const bothRepeat = plan.weeklyRepeat && other.weeklyRepeat;
-  const to = bothRepeat ? addDays(from, HORIZON_DAYS) : from;
+  const to = bothRepeat ? addDays(from, LONGEST_GAP_DAYS) : from;
   for (const { date } of expandVisits([plan], from, to)) {
     const day = addDays(date, days);
     const [visit] = expandVisits([other], day, day);

@@ -2,6 +2,11 @@ import { sortBy } from '../text/sorting.js';
 import { addDays, datesBetween, weekNumber, weekdayOf } from '../time/dates.js';
 import { instantOf } from '../time/zone.js';
 
+/** The slowest rhythm has a visit within this many days. */
+export const LONGEST_GAP_DAYS = 371;
+
+const INSTANTS_REMEMBERED = 20_000;
+
 const dayOf = date => ({
   date,
   weekday: weekdayOf(date),
@@ -45,6 +50,17 @@ export const expandVisits = (assignments, from, to) => {
 
 export const inTimeOrder = visits =>
   sortBy(visits, ({ id, date, assignment }) => date + assignment.start + id);
+
+/** An assignment's next visit, or its last once it has ended. */
+export const nearestVisit = (assignment, today) => {
+  const { date, repeatUntil } = assignment;
+  const from = date > today ? date : today;
+  const last = repeatUntil ?? date;
+  return (
+    expandVisits([assignment], from, addDays(from, LONGEST_GAP_DAYS))[0] ??
+    expandVisits([assignment], addDays(last, -LONGEST_GAP_DAYS), last).at(-1)
+  );
+};
 
 export const firstVisitDate = (from, weekdays) =>
   datesBetween(from, addDays(from, 6)).find(day =>
@@ -116,7 +132,19 @@ export const findVisit = (records, assignmentId, date) => {
 export const lastDayOf = ({ date, assignment }) =>
   assignment.endsNextDay ? addDays(date, 1) : date;
 
+// A week's thousands of visits share a few hundred times, and zones are slow to ask.
+const instants = new Map();
+
+const rememberedInstant = (date, time, timeZone) => {
+  const key = date + time + timeZone;
+  if (!instants.has(key)) {
+    if (instants.size >= INSTANTS_REMEMBERED) instants.clear();
+    instants.set(key, instantOf(date, time, timeZone));
+  }
+  return instants.get(key);
+};
+
 export const visitTimes = (visit, timeZone) => ({
-  startsAt: instantOf(visit.date, visit.assignment.start, timeZone),
-  endsAt: instantOf(lastDayOf(visit), visit.assignment.end, timeZone),
+  startsAt: rememberedInstant(visit.date, visit.assignment.start, timeZone),
+  endsAt: rememberedInstant(lastDayOf(visit), visit.assignment.end, timeZone),
 });

@@ -231,6 +231,6 @@ test('a period is needed, runs forwards and lasts at most a year', async ({
     to: 'before_first_day',
   });
   expect(await faultOf('from=2027-03-04&to=2029-03-04')).toEqual({
-    to: 'out_of_range',
+    to: 'period_too_long',
   });
 });

@@ -15,9 +15,11 @@ const STAY_AT_TOP = { disabled: true };
  * Draws the visible `items` as cards (`renderCard`) or, on a wide screen, as a
  * table of `columns`: `{ title, render, flex or width, isMain, hasButtons }`.
  * An item `{ id, heading }` is a caption. Rows are recycled, so they hold no state.
+ * A new `listKey` starts the list again from its top.
  */
 export const List = ({
   items,
+  listKey,
   renderCard,
   columns,
   onOpen,
@@ -50,6 +52,7 @@ export const List = ({
 
   return (
     <FlashList
+      key={listKey}
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}

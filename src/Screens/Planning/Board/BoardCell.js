@@ -1,0 +1,121 @@
+import { useTheme } from '@rneui/themed';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { Icon } from '../../../Controls/Icon.js';
+import { Line } from '../../../Controls/Layout.js';
+import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { Touchable } from '../../../Controls/Touchable.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { RADIUS, TARGET } from '../../../Themes/metrics.js';
+import { useStateLook } from '../Controls/VisitState.js';
+import { useOpenVisit } from '../useOpenVisit.js';
+import { slotText, usePlanWords } from '../usePlanWords.js';
+
+const FIRST_VISITS = 5;
+const ORDINARY_STATES = ['planned', 'done', 'unknown'];
+
+const VisitBlock = ({ visit, namesCrew, dayName, lastContactOf }) => {
+  const { colors } = useTheme().theme;
+  const words = usePlanWords();
+  const open = useOpenVisit();
+  const { assignment, state } = visit;
+  const { label, icon, tone } = useStateLook(state);
+  const subject = namesCrew ? words.crew(assignment) : words.site(assignment);
+  const contact = state === 'no_start' && lastContactOf(assignment.agentIds);
+  const lines = [subject, !ORDINARY_STATES.includes(state) && label, contact];
+
+  return (
+    <Touchable
+      label={dotted(dayName, slotText(assignment), subject, label, contact)}
+      onPress={() => open(visit)}
+      style={[styles.block, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Line gap={2}>
+        {state !== 'planned' && <Icon name={icon} size={13} tone={tone} />}
+        <Text
+          variant="small"
+          tone={tone}
+          style={state === 'cancelled' && styles.struck}
+        >
+          {slotText(assignment)}
+        </Text>
+      </Line>
+      {lines.filter(Boolean).map((line, index) => (
+        <Text
+          key={index}
+          variant="small"
+          tone={tone}
+          numberOfLines={2}
+          style={styles.plain}
+        >
+          {line}
+        </Text>
+      ))}
+    </Touchable>
+  );
+};
+
+/** One row's day: its visits, or a button that plans one. */
+export const BoardCell = ({ row, day, lastContactOf, onPlan }) => {
+  const { t } = useTranslation();
+  const dayName = useFormat().date(day, 'weekday');
+  const visits = row.visits.filter(({ date }) => date === day);
+  const isAbsent = row.absentDays?.includes(day);
+
+  if (visits.length === 0 && !isAbsent && onPlan && row.kind !== 'cover') {
+    return (
+      <Touchable
+        label={dotted(t('planning.new'), row.name, dayName)}
+        onPress={() => onPlan({ date: day, [`${row.kind}Id`]: row.id })}
+        style={styles.empty}
+      >
+        {({ hovered, focused }) => (
+          <Icon name="plus" tone={hovered || focused ? 'brand' : 'border'} />
+        )}
+      </Touchable>
+    );
+  }
+  return (
+    <>
+      {isAbsent && (
+        <StatusChip
+          icon="account-off-outline"
+          tone="muted"
+          label={t('planning.absent')}
+        />
+      )}
+      <ShowMore
+        items={visits}
+        first={FIRST_VISITS}
+        renderItem={visit => (
+          <VisitBlock
+            visit={visit}
+            namesCrew={row.kind === 'site'}
+            dayName={dayName}
+            lastContactOf={lastContactOf}
+          />
+        )}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+    borderRadius: RADIUS.field,
+  },
+  plain: { fontWeight: '400' },
+  struck: { textDecorationLine: 'line-through' },
+  empty: {
+    flex: 1,
+    minHeight: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { weekOf } from '@tidyround/domain/time/period';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../../Context/Clock.js';
+import { Chip } from '../../../Controls/Chips.js';
+import { Line } from '../../../Controls/Layout.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { Touchable } from '../../../Controls/Touchable.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { TARGET } from '../../../Themes/metrics.js';
+import { WeekArrows } from '../Controls/WeekArrows.js';
+
+const GROUPINGS = ['agent', 'site'];
+
+const weekName = ({ from, to }, format) =>
+  from.slice(0, 7) === to.slice(0, 7)
+    ? `${Number(from.slice(8))}–${format.date(to, 'full')}`
+    : `${format.date(from, 'dayShort')} – ${format.date(to, 'full')}`;
+
+/** The week and its grouping, above a line of `children`. */
+export const BoardToolbar = ({ date, by, onChange, onJump, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const week = weekName(weekOf(date), useFormat());
+
+  return (
+    <>
+      <Line gap={0} style={styles.week}>
+        <WeekArrows date={date} onChange={onChange} tone="text">
+          <Touchable
+            label={dotted(week, t('planning.jump'))}
+            onPress={onJump}
+            style={styles.name}
+          >
+            <Text variant="heading" center>
+              {week}
+            </Text>
+          </Touchable>
+        </WeekArrows>
+        <Chip title={t('planning.today')} onPress={() => onChange(today)} />
+      </Line>
+      <Line>
+        {GROUPINGS.map(name => (
+          <Chip
+            key={name}
+            title={t(`planning.by.${name}`)}
+            isSelected={name === by}
+            onPress={() => navigation.setParams({ by: name })}
+          />
+        ))}
+      </Line>
+      <Line wrap style={styles.filters}>
+        {children}
+      </Line>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  week: { marginStart: -10, marginEnd: 16, flexShrink: 1 },
+  // Wide enough that the arrows stay put from one week to the next.
+  name: {
+    minWidth: 220,
+    minHeight: TARGET,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
+  filters: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../../Context/Clock.js';
+import { Button } from '../../../Controls/Button.js';
+import { MonthCalendar } from '../../../Controls/MonthCalendar.js';
+import { Sheet } from '../../../Controls/Sheets/Sheet.js';
+
+export const DateSheet = ({ date, onChange, onClose }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const choose = day => {
+    onClose();
+    onChange(day);
+  };
+  const footer = (
+    <Button
+      fill
+      kind="outline"
+      icon="calendar-today"
+      title={t('planning.today')}
+      onPress={() => choose(today)}
+    />
+  );
+  return (
+    <Sheet title={t('planning.jump')} onClose={onClose} footer={footer}>
+      <MonthCalendar value={date} onChange={choose} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,25 @@
+import { addDays } from '@tidyround/domain/time/dates';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../Controls/Button.js';
+
+/** "Previous week" and "Next week", on either side of its children. */
+export const WeekArrows = ({ date, onChange, children, ...look }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconButton
+        icon="chevron-left"
+        label={t('planning.previousWeek')}
+        onPress={() => onChange(addDays(date, -7))}
+        {...look}
+      />
+      {children}
+      <IconButton
+        icon="chevron-right"
+        label={t('planning.nextWeek')}
+        onPress={() => onChange(addDays(date, 7))}
+        {...look}
+      />
+    </>
+  );
+};

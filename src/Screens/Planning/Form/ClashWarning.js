@@ -1,0 +1,73 @@
+import {
+  createAssignment,
+  endProblem,
+} from '@tidyround/domain/planning/assignments';
+import { findOverlaps } from '@tidyround/domain/planning/overlaps';
+import { isAbsent } from '@tidyround/domain/requests/absences';
+import { useTranslation } from 'react-i18next';
+import { useParentForm } from '../../../Controls/Forms/Field.js';
+import { Column } from '../../../Controls/Layout.js';
+import { Note } from '../../../Controls/Note.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { slotText, usePlanWords } from '../usePlanWords.js';
+
+const CLASHES_NAMED = 3;
+
+const slotSchema = createAssignment.schema.omit({
+  id: true,
+  siteId: true,
+  sectorId: true,
+});
+
+const clashesOf = (records, slot, { visit, series }) => {
+  const others = records
+    .all('assignments')
+    .filter(({ seriesId }) => seriesId !== series?.seriesId);
+  const keepsRhythm = series?.everyWeeks === slot.everyWeeks;
+  const rhythmFrom = keepsRhythm ? series.rhythmFrom : undefined;
+  return findOverlaps(others, { ...slot, rhythmFrom }).filter(
+    clash => clash.visit.id !== visit?.id,
+  );
+};
+
+/** Warns, and never blocks. The `visit` or `series` being edited is no clash. */
+export const ClashWarning = edited => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = usePlanWords();
+  const records = useRecords();
+  const slot = slotSchema.safeParse(useParentForm().watch()).data;
+  if (!slot || endProblem(slot)) return null;
+
+  const clashes = clashesOf(records, slot, edited);
+  const unnamed = clashes.length - CLASHES_NAMED;
+  const warnings = [
+    ...slot.agentIds
+      .filter(id => isAbsent(records, id, slot.date))
+      .map(id =>
+        t('planning.absentWarning', {
+          name: words.nameOf(id),
+          day: format.date(slot.date, 'weekday'),
+        }),
+      ),
+    ...clashes.slice(0, CLASHES_NAMED).map(({ visit, agentIds }) =>
+      t('planning.overlap', {
+        names: words.crew({ agentIds }),
+        site: words.site(visit.assignment),
+        day: format.date(visit.date, 'weekdayShort'),
+        slot: slotText(visit.assignment),
+      }),
+    ),
+    ...(unnamed > 0 ? [t('planning.moreOverlaps', { count: unnamed })] : []),
+  ];
+  if (warnings.length === 0) return null;
+
+  return (
+    <Column role="status">
+      <Note tone="warning">
+        {[...warnings, t('planning.canStillSave')].join('\n')}
+      </Note>
+    </Column>
+  );
+};

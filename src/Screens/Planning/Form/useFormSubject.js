@@ -1,0 +1,86 @@
+import { isOneOff } from '@tidyround/domain/planning/changeDay';
+import { seriesFrom } from '@tidyround/domain/planning/editAssignment';
+import { findPlannedVisit } from '@tidyround/domain/planning/visits';
+import { useSelector } from 'react-redux';
+import { useToday } from '../../../Context/Clock.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { dateParam } from '../dateParam.js';
+
+// Null weekdays follow the date, until the user picks some.
+const NO_REPEAT = {
+  weeklyRepeat: false,
+  weekdays: null,
+  everyWeeks: 1,
+  repeatUntil: null,
+};
+
+const blankOn = (date, { siteId = null, agentId }) => ({
+  siteId,
+  sectorId: siteId,
+  agentIds: agentId ? [agentId] : [],
+  date,
+  start: null,
+  end: null,
+  endsNextDay: false,
+  ...NO_REPEAT,
+});
+
+const onDay = (assignment, date) => ({
+  ...assignment,
+  ...(!assignment.weeklyRepeat && NO_REPEAT),
+  date,
+});
+
+const copyInto = (blank, source, records) => {
+  const { date } = blank;
+  const { repeatUntil } = seriesFrom(records, source, date);
+  const copy = {
+    ...onDay(source, date),
+    repeatUntil: repeatUntil >= date ? repeatUntil : null,
+  };
+  return Object.fromEntries(Object.keys(blank).map(name => [name, copy[name]]));
+};
+
+/**
+ * What the route asks the form to work on: a new assignment, a copy, a one-off,
+ * or the `scope` of a series from the day `on`.
+ */
+export const useFormSubject = (named, route) => {
+  const records = useRecords();
+  const today = useToday();
+  const params = route.params ?? {};
+  const notSent = useSelector(state =>
+    state.outbox.writes.find(({ id }) => id === params.notSentId),
+  );
+  const on = dateParam(route) ?? today;
+  const blank = blankOn(on, params);
+
+  if (!named) {
+    const { copyOf, agentId, siteId } = params;
+    const source = records.get('assignments', copyOf);
+    return {
+      blank: source ? copyInto(blank, source, records) : blank,
+      draftName: ['new', on, copyOf, agentId, siteId].filter(Boolean).join(),
+    };
+  }
+  if (isOneOff(named)) {
+    const visit = findPlannedVisit(records, named.id, named.date);
+    return { blank, visit, record: onDay(named, named.date) };
+  }
+
+  const isOneDay = (notSent?.body ?? params).scope === 'day';
+  const scope = isOneDay ? 'day' : 'following';
+  const visit = isOneDay && findPlannedVisit(records, named.id, on);
+  const plan = isOneDay
+    ? { ...(visit?.assignment ?? named), ...NO_REPEAT, date: visit?.date ?? on }
+    : seriesFrom(records, named, on);
+  const record = { ...plan, id: named.id };
+  return {
+    scope,
+    on,
+    visit,
+    blank,
+    record,
+    draftName: [named.id, scope, on].join(),
+  };
+};

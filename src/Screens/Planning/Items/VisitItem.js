@@ -1,0 +1,84 @@
+import { countedTime } from '@tidyround/domain/hours/hours';
+import { workTimesOf } from '@tidyround/domain/interventions/interventions';
+import { isLead } from '@tidyround/domain/people/roles';
+import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMinute } from '../../../Context/Clock.js';
+import { Avatar } from '../../../Controls/Avatar.js';
+import { Card } from '../../../Controls/Card.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { Text } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { VisitState } from '../Controls/VisitState.js';
+import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
+import { useOpenVisit } from '../useOpenVisit.js';
+import { endText, usePlanWords } from '../usePlanWords.js';
+
+const FACES = 3;
+
+/** What has happened at a visit so far, in a few words. */
+const useProgressText = ({ id, state, assignment }, lastContactOf) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const now = useMinute();
+  const work = records.get('interventions', id);
+
+  if (state === 'no_start') return lastContactOf(assignment.agentIds);
+  if (state === 'cancelled') return (work ?? assignment).cancelReason;
+  if (!work?.startedAt) return undefined;
+  if (state !== 'done')
+    return t('planning.since', { time: format.time(work.startedAt) });
+  const minutes = workTimesOf(records, work).map(
+    time => countedTime(time, now).workedMin,
+  );
+  return minutes.length > 0 ? formatMinutes(Math.max(...minutes)) : undefined;
+};
+
+export const VisitItem = ({ visit, lastContactOf }) => {
+  const words = usePlanWords();
+  const open = useOpenVisit();
+  const progress = useProgressText(visit, lastContactOf);
+  const { assignment } = visit;
+  const { agentIds } = assignment;
+  const rhythm = !isLead(useMe()) && words.rhythm(assignment);
+
+  return (
+    <Card onPress={() => open(visit)}>
+      <Line gap={10} style={styles.top}>
+        <Column style={styles.slot}>
+          <Text variant="title">{assignment.start}</Text>
+          <Text variant="secondary">{endText(assignment)}</Text>
+        </Column>
+        <Column fill>
+          <Text variant="title">{words.site(assignment)}</Text>
+          <Text variant="secondary">{words.sector(assignment)}</Text>
+        </Column>
+      </Line>
+      <Line wrap>
+        <Line gap={4} style={styles.crew}>
+          {agentIds.slice(0, FACES).map(id => (
+            <Avatar key={id} name={words.nameOf(id)} />
+          ))}
+          {agentIds.length > FACES && (
+            <Text variant="caption">+{agentIds.length - FACES}</Text>
+          )}
+          <Text variant="secondary" numberOfLines={2} style={styles.note}>
+            {progress || rhythm || words.crew(assignment)}
+          </Text>
+        </Line>
+        <VisitState state={visit.state} />
+        <VisitSyncMark visit={visit} />
+      </Line>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  slot: { minWidth: 56 },
+  crew: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  note: { flex: 1, marginStart: 4 },
+});

@@ -1,0 +1,178 @@
+import { createAssignment } from '@tidyround/domain/planning/assignments';
+import { filterVisits, needsAttention } from '@tidyround/domain/planning/board';
+import { weekOf } from '@tidyround/domain/time/period';
+import { capitalise } from '@tidyround/domain/translations/formats';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { Chip } from '../../Controls/Chips.js';
+import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { useCan } from '../../Hooks/useCommands.js';
+import { useFormat } from '../../Hooks/useFormat.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useRecords } from '../../Hooks/useRecords.js';
+import { BoardToolbar } from './Board/BoardToolbar.js';
+import { WeekBoard, useBoardRows } from './Board/WeekBoard.js';
+import { DateSheet } from './Controls/DateSheet.js';
+import { HistoryNote } from './Controls/HistoryNote.js';
+import { PlanningFilters } from './Controls/PlanningFilters.js';
+import { WeekStrip } from './Controls/WeekStrip.js';
+import { dateParam } from './dateParam.js';
+import { VisitItem } from './Items/VisitItem.js';
+import { useLastContacts } from './useLastContacts.js';
+import { useVisits } from './useVisits.js';
+
+const SPANS = ['day', 'week'];
+
+const underDayHeadings = (visits, format) =>
+  visits.flatMap((visit, index) =>
+    visit.date === visits[index - 1]?.date
+      ? visit
+      : [
+          { id: visit.date, heading: format.date(visit.date, 'weekday') },
+          visit,
+        ],
+  );
+
+const useFilters = ({ siteId, agentId, teamId, attention }, typed) => {
+  const query = useDeferredValue(typed);
+  return useMemo(
+    () => ({ siteId, agentId, teamId, attention: Boolean(attention), query }),
+    [siteId, agentId, teamId, attention, query],
+  );
+};
+
+export const PlanningScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const records = useRecords();
+  const today = useToday();
+  const isWide = useIsWide();
+  const [query, setQuery] = useState('');
+  const [isJumping, setIsJumping] = useState(false);
+
+  const params = route.params ?? {};
+  const date = dateParam(route) ?? today;
+  const span = isWide || params.span === 'week' ? 'week' : 'day';
+  const by = params.by === 'site' ? 'site' : 'agent';
+  const { from, to } =
+    span === 'week' ? weekOf(date) : { from: date, to: date };
+  const filters = useFilters(params, query);
+  const { visits: all, history } = useVisits(from, to);
+  const visits = useMemo(
+    () => filterVisits(all, records, filters),
+    [all, records, filters],
+  );
+  const board = useBoardRows(isWide && visits, { from, to, by, filters });
+  const items = useMemo(
+    () =>
+      span === 'week' && !isWide ? underDayHeadings(visits, format) : visits,
+    [span, isWide, visits, format],
+  );
+  const lastContactOf = useLastContacts(visits);
+
+  // Today is left out of the address, so that the screen rolls over at midnight.
+  const goTo = (day, others) =>
+    navigation.setParams({ date: day === today ? undefined : day, ...others });
+  const jump = () => setIsJumping(true);
+  const plan = cell => {
+    const { siteId, agentId } = filters;
+    navigation.navigate('AssignmentForm', { date, siteId, agentId, ...cell });
+  };
+  const canPlan = useCan(createAssignment);
+
+  const filterChips = (
+    <PlanningFilters
+      filters={filters}
+      attentionCount={visits.filter(needsAttention).length}
+    />
+  );
+  const deskProps = {
+    title: t('menu.Planning'),
+    chips: (
+      <BoardToolbar date={date} by={by} onChange={goTo} onJump={jump}>
+        {filterChips}
+      </BoardToolbar>
+    ),
+    children: board.rows.length > 0 && (
+      <WeekBoard
+        {...board}
+        note={<HistoryNote {...history} />}
+        lastContactOf={lastContactOf}
+        onPlan={canPlan && plan}
+      />
+    ),
+  };
+  const phoneProps = {
+    title: capitalise(format.date(date, 'month')),
+    frame: {
+      leading: {
+        icon: 'calendar-month-outline',
+        label: t('planning.jump'),
+        onPress: jump,
+      },
+      band: (
+        <WeekStrip
+          date={date}
+          isWholeWeek={span === 'week'}
+          onChange={goTo}
+          onPickDay={day => goTo(day, { span: undefined })}
+        />
+      ),
+    },
+    chips: (
+      <>
+        {SPANS.map(name => (
+          <Chip
+            key={name}
+            title={t(`planning.spans.${name}`)}
+            isSelected={name === span}
+            onPress={() => navigation.setParams({ span: name })}
+          />
+        ))}
+        {filterChips}
+      </>
+    ),
+  };
+
+  const nothing = span === 'day' && date === today ? 'today' : span;
+  return (
+    <>
+      <ListScreen
+        search={{
+          value: query,
+          onChange: setQuery,
+          placeholder: t('planning.search'),
+        }}
+        create={
+          canPlan && {
+            title: t('planning.assignment'),
+            label: t('planning.new'),
+            onPress: plan,
+          }
+        }
+        items={items}
+        listKey={`${from} ${to}`}
+        isFiltered={Object.values(filters).some(Boolean)}
+        header={
+          (history.isLoading || history.error) && <HistoryNote {...history} />
+        }
+        renderCard={visit => (
+          <VisitItem visit={visit} lastContactOf={lastContactOf} />
+        )}
+        empty={{
+          icon: 'calendar-blank-outline',
+          message: t(`planning.none.${nothing}`),
+        }}
+        {...(isWide ? deskProps : phoneProps)}
+      />
+      {isJumping && (
+        <DateSheet
+          date={date}
+          onChange={goTo}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
+    </>
+  );
+};

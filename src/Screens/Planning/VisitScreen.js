@@ -1,0 +1,100 @@
+import {
+  findPlannedVisit,
+  nearestVisit,
+} from '@tidyround/domain/planning/visits';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../Context/Clock.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { withRecord } from '../../Controls/Screen/withRecord.js';
+import { EmptyState, LoadFailure, Loading } from '../../Controls/States.js';
+import { useRecords } from '../../Hooks/useRecords.js';
+import { useOpen } from '../../Navigation/useOpen.js';
+import {
+  VisitActions,
+  useVisitSteps,
+} from '../Interventions/Controls/VisitActions.js';
+import { HistoryNote } from './Controls/HistoryNote.js';
+import { SiteInstructions } from './Controls/SiteInstructions.js';
+import { dateParam } from './dateParam.js';
+import { useVisitStates } from './useVisits.js';
+import { Crew } from './Visit/Crew.js';
+import { LeadButtons } from './Visit/LeadButtons.js';
+import { PlannedTasks } from './Visit/PlannedTasks.js';
+import { usePlanChanges } from './Visit/usePlanChanges.js';
+import { VisitSummary } from './Visit/VisitSummary.js';
+
+const PlannedVisit = ({ visit, history }) => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  const changes = usePlanChanges(visit);
+  const footer = useVisitSteps(visit).length > 0 && (
+    <VisitActions
+      visit={visit}
+      onStarted={id => open('Intervention', { id })}
+    />
+  );
+  const edit = changes.edit && {
+    icon: 'pencil-outline',
+    label: t('common.edit'),
+    onPress: changes.edit,
+  };
+
+  return (
+    <Screen title={t('planning.assignment')} action={edit} footer={footer}>
+      <HistoryNote {...history} />
+      <VisitSummary visit={visit} />
+      <SiteInstructions siteId={visit.assignment.siteId} />
+      <Crew visit={visit} />
+      <PlannedTasks visit={visit} />
+      <LeadButtons visit={visit} changes={changes} />
+      {changes.sheet}
+    </Screen>
+  );
+};
+
+const NoVisit = ({ date, history }) => {
+  const { t } = useTranslation();
+  const open = useOpen();
+  if (history.isLoading) return <Loading />;
+  if (history.error)
+    return <LoadFailure error={history.error} onRetry={history.reload} />;
+  return (
+    <EmptyState
+      icon="calendar-remove-outline"
+      message={t('planning.gone')}
+      hint={t('planning.goneHint')}
+      action={{
+        title: t('planning.open'),
+        onPress: () => open('Planning', { date }),
+      }}
+    />
+  );
+};
+
+const Visit = ({ record, route }) => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const asked = dateParam(route);
+  const date = useMemo(
+    () => asked ?? nearestVisit(record, today)?.date ?? record.date,
+    [asked, record, today],
+  );
+  const visit = findPlannedVisit(useRecords(), record.id, date);
+  const day = visit?.date ?? date;
+  const { withState, history } = useVisitStates(day, day);
+
+  return visit ? (
+    <PlannedVisit visit={withState(visit)} history={history} />
+  ) : (
+    <Screen title={t('planning.assignment')}>
+      <NoVisit date={date} history={history} />
+    </Screen>
+  );
+};
+
+export const VisitScreen = withRecord(
+  'assignments',
+  'planning.assignment',
+  Visit,
+);
