@@ -1,3 +1,6 @@
+import { addDays, addMinutes, mondayOf } from '@tidyround/domain/time/dates';
+import { randomUUID } from 'node:crypto';
+
 const WORKDAYS = [1, 2, 3, 4, 5];
 const EVERY_DAY = [...WORKDAYS, 6, 7];
 
@@ -44,8 +47,38 @@ const ROUNDS = {
 
 export const HISTORY_DAYS = 56;
 
+const changeNextWeek = async (
+  { edit, at, day, people, placeOf },
+  assignments,
+) => {
+  const nextWeek = weekday => addDays(mondayOf(day(7)), weekday - 1);
+  const change = (site, sector, weekday, fields) => {
+    const { sectorId } = placeOf(site, sector);
+    const { id } = assignments.find(round => round.sectorId === sectorId);
+    return edit(people.karim, at(-1, '16:20'), 'assignments', id, {
+      scope: 'day',
+      on: nextWeek(weekday),
+      newId: randomUUID(),
+      ...fields,
+    });
+  };
+  await change('Maple School', 'Gym', 3, {
+    cancelled: true,
+    cancelReason: 'The gym is set up for exams',
+  });
+  await change('Harbour Point', 'Washrooms', 3, { date: nextWeek(4) });
+};
+
+// The studio writes without syncing, so no phone would ever have been heard from.
+const hearFromPhones = ({ context, now, people }) =>
+  context.pool.query(
+    'update accounts set last_contact_at = $1 where org_id = $2',
+    [addMinutes(now, -95), people.karim.orgId],
+  );
+
 /** Plans the weekly rounds from 8 weeks ago, and gives their `assignments`. */
-export const planRounds = async ({ create, at, day, people, placeOf }) => {
+export const planRounds = async demo => {
+  const { create, at, day, people, placeOf } = demo;
   const assignments = [];
   for (const [planner, rounds] of Object.entries(ROUNDS)) {
     for (const [crew, site, sector, start, end, weekdays] of rounds) {
@@ -68,5 +101,7 @@ export const planRounds = async ({ create, at, day, people, placeOf }) => {
       );
     }
   }
+  await changeNextWeek(demo, assignments);
+  await hearFromPhones(demo);
   return { assignments };
 };

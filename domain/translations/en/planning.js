@@ -130,6 +130,7 @@ export default {
     scopes: {
       day: 'This day',
       following: 'This and following',
+      later: 'Later visits',
     },
     scopeNotes: {
       day: 'Only the visit of {{day}} changes.',
@@ -156,6 +157,7 @@ export default {
       toCover: 'To cover',
     },
     cover: 'Cover',
+    cancelLater: 'Cancel later visits',
   },
   fieldNames: {
     start: 'Start',

@@ -130,6 +130,7 @@ export default {
     scopes: {
       day: 'Este día',
       following: 'Este día y los siguientes',
+      later: 'Las visitas siguientes',
     },
     scopeNotes: {
       day: 'Solo cambia la visita del {{day}}.',
@@ -156,6 +157,7 @@ export default {
       toCover: 'Por cubrir',
     },
     cover: 'Cubrir',
+    cancelLater: 'Cancelar las siguientes',
   },
   fieldNames: {
     start: 'Inicio',

@@ -130,6 +130,7 @@ export default {
     scopes: {
       day: 'Ce jour',
       following: 'Ce jour et les suivants',
+      later: 'Les passages suivants',
     },
     scopeNotes: {
       day: 'Seul le passage du {{day}} change.',
@@ -156,6 +157,7 @@ export default {
       toCover: 'À remplacer',
     },
     cover: 'Remplacer',
+    cancelLater: 'Annuler la suite',
   },
   fieldNames: {
     start: 'Début',

@@ -130,6 +130,7 @@ export default {
     scopes: {
       day: 'Este dia',
       following: 'Este dia e os seguintes',
+      later: 'As visitas seguintes',
     },
     scopeNotes: {
       day: 'Só muda a visita de {{day}}.',
@@ -156,6 +157,7 @@ export default {
       toCover: 'A substituir',
     },
     cover: 'Substituir',
+    cancelLater: 'Cancelar as seguintes',
   },
   fieldNames: {
     start: 'Início',

@@ -1,8 +1,7 @@
 import { createAssignment } from '@tidyround/domain/planning/assignments';
-import { filterVisits, needsAttention } from '@tidyround/domain/planning/board';
-import { weekOf } from '@tidyround/domain/time/period';
+import { needsAttention } from '@tidyround/domain/planning/board';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { Chip } from '../../Controls/Chips.js';
@@ -10,17 +9,15 @@ import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
-import { useRecords } from '../../Hooks/useRecords.js';
 import { BoardToolbar } from './Board/BoardToolbar.js';
 import { WeekBoard, useBoardRows } from './Board/WeekBoard.js';
 import { DateSheet } from './Controls/DateSheet.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
 import { PlanningFilters } from './Controls/PlanningFilters.js';
 import { WeekStrip } from './Controls/WeekStrip.js';
-import { dateParam } from './dateParam.js';
 import { VisitItem } from './Items/VisitItem.js';
 import { useLastContacts } from './useLastContacts.js';
-import { useVisits } from './useVisits.js';
+import { usePlanningView } from './usePlanningView.js';
 
 const SPANS = ['day', 'week'];
 
@@ -34,35 +31,16 @@ const underDayHeadings = (visits, format) =>
         ],
   );
 
-const useFilters = ({ siteId, agentId, teamId, attention }, typed) => {
-  const query = useDeferredValue(typed);
-  return useMemo(
-    () => ({ siteId, agentId, teamId, attention: Boolean(attention), query }),
-    [siteId, agentId, teamId, attention, query],
-  );
-};
-
 export const PlanningScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
   const today = useToday();
   const isWide = useIsWide();
   const [query, setQuery] = useState('');
   const [isJumping, setIsJumping] = useState(false);
 
-  const params = route.params ?? {};
-  const date = dateParam(route) ?? today;
-  const span = isWide || params.span === 'week' ? 'week' : 'day';
-  const by = params.by === 'site' ? 'site' : 'agent';
-  const { from, to } =
-    span === 'week' ? weekOf(date) : { from: date, to: date };
-  const filters = useFilters(params, query);
-  const { visits: all, history } = useVisits(from, to);
-  const visits = useMemo(
-    () => filterVisits(all, records, filters),
-    [all, records, filters],
-  );
+  const { date, span, from, to, by, filters, visits, history } =
+    usePlanningView(route, query);
   const board = useBoardRows(isWide && visits, { from, to, by, filters });
   const items = useMemo(
     () =>

@@ -37,7 +37,7 @@ const PlannedVisit = ({ visit, history }) => {
   const edit = changes.edit && {
     icon: 'pencil-outline',
     label: t('common.edit'),
-    onPress: changes.edit,
+    onPress: changes.edit.onPress,
   };
 
   return (
@@ -46,8 +46,8 @@ const PlannedVisit = ({ visit, history }) => {
       <VisitSummary visit={visit} />
       <SiteInstructions siteId={visit.assignment.siteId} />
       <Crew visit={visit} />
-      <PlannedTasks visit={visit} />
       <LeadButtons visit={visit} changes={changes} />
+      <PlannedTasks visit={visit} />
       {changes.sheet}
     </Screen>
   );

@@ -16,15 +16,17 @@ import { slotText, usePlanWords } from '../usePlanWords.js';
 const FIRST_VISITS = 5;
 const ORDINARY_STATES = ['planned', 'done', 'unknown'];
 
-const VisitBlock = ({ visit, namesCrew, dayName, lastContactOf }) => {
+const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
   const { colors } = useTheme().theme;
   const words = usePlanWords();
   const open = useOpenVisit();
   const { assignment, state } = visit;
   const { label, icon, tone } = useStateLook(state);
-  const subject = namesCrew ? words.crew(assignment) : words.site(assignment);
+  const subject =
+    rowKind === 'site' ? words.crew(assignment) : words.site(assignment);
   const contact = state === 'no_start' && lastContactOf(assignment.agentIds);
-  const lines = [subject, !ORDINARY_STATES.includes(state) && label, contact];
+  const remark = rowKind === 'cover' ? words.crew(assignment) : label;
+  const lines = [subject, !ORDINARY_STATES.includes(state) && remark, contact];
 
   return (
     <Touchable
@@ -92,7 +94,7 @@ export const BoardCell = ({ row, day, lastContactOf, onPlan }) => {
         renderItem={visit => (
           <VisitBlock
             visit={visit}
-            namesCrew={row.kind === 'site'}
+            rowKind={row.kind}
             dayName={dayName}
             lastContactOf={lastContactOf}
           />

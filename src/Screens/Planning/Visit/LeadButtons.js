@@ -60,14 +60,12 @@ export const LeadButtons = ({
     },
     changes.cancel && {
       icon: 'calendar-remove-outline',
-      title: t('planning.cancel'),
       tone: 'bad',
-      onPress: changes.cancel,
+      ...changes.cancel,
     },
     changes.restore && {
       icon: 'restore',
-      title: t('planning.restore'),
-      onPress: changes.restore,
+      ...changes.restore,
     },
   ];
 

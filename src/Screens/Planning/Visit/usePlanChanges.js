@@ -22,7 +22,7 @@ const SCOPE_ICONS = {
 };
 const CANCEL_REASONS = ['closed', 'client', 'holiday', 'mistake'];
 
-/** Whichever of `edit`, `cancel` and `restore` apply to a visit, and the `sheet` that they open. */
+/** Whichever of the `edit`, `cancel` and `restore` buttons apply, and the `sheet` that they open. */
 export const usePlanChanges = visit => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -40,17 +40,18 @@ export const usePlanChanges = visit => {
   });
   if (!useCan(editAssignment) || scopes.length === 0) return {};
 
+  const isLaterOnly = scopes[0].scope !== 'day';
   const close = () => setSheet(null);
   const daysText = ({ scope, on }) => {
     const day = format.date(on, 'weekday');
     return scope === 'day' ? capitalise(day) : t('planning.from', { day });
   };
 
-  const withScope = (title, act) => () => {
+  const askScope = (title, act) => {
     if (scopes.every(({ scope }) => scope === 'day')) return act(scopes[0]);
     const items = scopes.map(choice => ({
       icon: SCOPE_ICONS[choice.scope],
-      title: t(`planning.scopes.${choice.scope}`),
+      title: t(`planning.scopes.${isLaterOnly ? 'later' : choice.scope}`),
       subtitle: daysText(choice),
       onPress: () => act(choice),
     }));
@@ -87,11 +88,19 @@ export const usePlanChanges = visit => {
       t('planning.restored'),
     );
 
+  const withScope = (title, act) => ({
+    title,
+    onPress: () => askScope(title, act),
+  });
+
   return cancelled
     ? { sheet, restore: withScope(t('planning.restore'), restore) }
     : {
         sheet,
         edit: withScope(t('planning.edit'), edit),
-        cancel: withScope(t('planning.cancel'), cancel),
+        cancel: withScope(
+          t(isLaterOnly ? 'planning.cancelLater' : 'planning.cancel'),
+          cancel,
+        ),
       };
 };
