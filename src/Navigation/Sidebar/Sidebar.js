@@ -7,33 +7,37 @@ import { useIsWide } from '../../Hooks/useIsWide.js';
 import { DeskSidebar } from './DeskSidebar.js';
 import { PhoneSidebar } from './PhoneSidebar.js';
 
+// The drawer's own `transitionEnd` event reaches no listener.
+const SLIDE_MS = 500;
+
 /** True from when the drawer is asked to open until it has slid shut. */
-const useIsInSight = ({ state, descriptors }) => {
-  const { navigation } = descriptors[state.routes[0].key];
-  const isOpen = useDrawerStatus() === 'open';
+const useIsInSight = isOpen => {
   const [isShut, setIsShut] = useState(true);
   if (isOpen && isShut) setIsShut(false);
 
-  useEffect(
-    () =>
-      navigation.addListener('transitionEnd', ({ data }) =>
-        setIsShut(data.closing),
-      ),
-    [navigation],
-  );
+  useEffect(() => {
+    if (isOpen || isShut) return undefined;
+    const timer = setTimeout(() => setIsShut(true), SLIDE_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen, isShut]);
   return !isShut;
 };
 
 export const Sidebar = drawer => {
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isInSight = useIsInSight(drawer);
+  const isOpen = useDrawerStatus() === 'open';
+  const isInSight = useIsInSight(isOpen);
   // A shut drawer is only moved aside, where the keyboard would still reach it.
   if (!isWide && !isInSight) return null;
 
   const insets = { paddingTop: top + 16, paddingBottom: bottom + 16 };
   return (
-    <View role="navigation" style={[styles.sidebar, insets]}>
+    <View
+      role="navigation"
+      aria-hidden={!isWide && !isOpen}
+      style={[styles.sidebar, insets]}
+    >
       {!isWide && <PageStatusBar />}
       {isWide ? <DeskSidebar {...drawer} /> : <PhoneSidebar {...drawer} />}
     </View>

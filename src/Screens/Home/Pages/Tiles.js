@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card } from '../../../Controls/Card.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
@@ -11,11 +11,17 @@ import { usePins } from '../../../Navigation/usePins.js';
 
 const UNTIL_PINNED = ['Orders', 'Requests'];
 
+const LETTER_WIDTH = 8.4;
+
 const Tile = ({ name, icon, title }) => {
   const navigation = useNavigation();
   const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
+  // Three to a row, unless that would break a word.
+  const letters = Math.max(...title.split(' ').map(word => word.length));
+  const basis = Math.max(width * 0.28, letters * LETTER_WIDTH * fontScale);
   return (
-    <Line style={[styles.slot, { flexBasis: isWide ? 210 : '30%' }]}>
+    <Line style={isWide ? styles.wideSlot : { flexGrow: 1, flexBasis: basis }}>
       <Card
         onPress={() => navigation.navigate(name)}
         style={isWide ? styles.wideTile : styles.tile}
@@ -57,7 +63,7 @@ export const Tiles = () => {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  slot: { flexGrow: 1 },
+  wideSlot: { flexGrow: 1, flexBasis: 210 },
   tile: {
     flex: 1,
     alignSelf: 'stretch',
