@@ -8,7 +8,7 @@ export const Timeline = ({ entries }) =>
     <Line key={id} gap={10} style={{ alignItems: 'flex-start' }}>
       <IconCircle icon={icon} tone={tone} size={28} />
       <Column fill gap={2} style={{ paddingTop: 3 }}>
-        <Line spread style={{ alignItems: 'baseline' }}>
+        <Line spread wrap style={{ alignItems: 'baseline', rowGap: 0 }}>
           <Text variant="label">
             {title}{' '}
             <Text variant="secondary" style={{ fontWeight: '400' }}>

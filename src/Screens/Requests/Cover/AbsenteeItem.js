@@ -39,7 +39,6 @@ const BestOffer = ({ absentee, visits, onChoose }) => {
           <Button
             small
             fill
-            icon="check"
             title={t('cover.give', { count: best.freeCount })}
             onPress={() => give(best)}
           />
