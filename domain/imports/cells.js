@@ -7,6 +7,8 @@ import { dictionaryOf } from './vocabulary.js';
 import { readWeekdays } from './weekdays.js';
 
 const DATE_COLUMNS = ['date', 'until'];
+const MULTILINE_COLUMNS = ['address', 'tasks', 'instructions', 'agents'];
+const LONGEST_CELL = 25_000;
 
 // What people and programs write in a cell that has no value.
 const NOTHING = /^([-–—]+|#?n\/a|null)$/i;
@@ -43,9 +45,13 @@ const readDate = (text, order) => {
 };
 
 const readCell = (column, text, dateOrder) => {
-  if (DATE_COLUMNS.includes(column)) return readDate(text, dateOrder);
+  if (text.length > LONGEST_CELL) return { code: 'too_long' };
+  const line = text.replace(/\s+/g, ' ');
+  if (/\p{Cc}/u.test(line)) return { code: 'bad_characters' };
+  if (MULTILINE_COLUMNS.includes(column)) return { value: text };
+  if (DATE_COLUMNS.includes(column)) return readDate(line, dateOrder);
   const [read, code] = READERS[column] ?? [String];
-  return { value: read(text), code };
+  return { value: read(line), code };
 };
 
 /**

@@ -6,12 +6,12 @@ import { createDirectory, personKey, unpadded } from './directory.js';
 import { createAgreement, lookupBy, nameKey, onlyMatch } from './matching.js';
 
 const loginsIn = rows =>
-  rows.flatMap(({ texts }) => texts.login?.toLowerCase() ?? []);
+  rows.flatMap(({ values }) => values.login?.toLowerCase() ?? []);
 
 /** The logins that these rows may ask for, before any number is added. */
 export const loginStems = rows => [
   ...loginsIn(rows),
-  ...rows.flatMap(({ texts }) => (texts.name ? loginFor(texts.name) : [])),
+  ...rows.flatMap(({ values }) => (values.name ? loginFor(values.name) : [])),
 ];
 
 /** Gives `isRepeat(row, user)`. Two rows may describe one person only in the same words. */

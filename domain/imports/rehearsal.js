@@ -48,7 +48,9 @@ export const createRehearsal = (
   const { start, makes, columnOfField } = IMPORTERS[kind];
   const { records, stage } = createOverlay(context.records);
   const result = { rows: [], errors: [], created: {}, outcomes: [] };
-  let action;
+  const columnOf = (entity, field) =>
+    columnOfField[`${entity}.${field}`] ?? field;
+  let row;
 
   const write = ({ method, entity }, id, body) => {
     const request = { method, path: pathOf(entity, id), body };
@@ -59,15 +61,12 @@ export const createRehearsal = (
       Object.fromEntries(
         Object.entries(problems)
           .filter(([field]) => !field.includes('.'))
-          .map(([field, code]) => [
-            columnOfField[`${entity}.${field}`] ?? field,
-            code,
-          ]),
+          .map(([field, code]) => [columnOf(entity, field), code]),
       ),
     );
     const outcome = result.outcomes.at(-1);
     stage(outcome);
-    if (action !== 'create') action = 'update';
+    if (row.action !== 'create') row.action = 'update';
     return records.get(entity, outcome.id);
   };
 
@@ -75,20 +74,26 @@ export const createRehearsal = (
     const { entity } = command;
     const record = write(command, undefined, { id: newId(), ...fields });
     (result.created[entity] ??= []).push(record);
-    if (makes.includes(entity)) action = 'create';
+    if (makes.includes(entity)) row.action = 'create';
     return record;
   };
 
   const update = (command, record, fields) => {
     const changes = changesTo(record, fields);
     if (Object.keys(changes).length === 0) return record;
+    for (const field of Object.keys(changes)) {
+      const column = columnOf(command.entity, field);
+      if (column in row.values && record[field]?.length > 0) {
+        row.replaces = { ...row.replaces, [column]: record[field] };
+      }
+    }
     return write(command, record.id, { ...changes, base: record });
   };
 
   const saveRow = start({ records, create, update, rows, takenLogins });
 
   const run = ({ line, texts, values, problems, fault }) => {
-    action = 'unchanged';
+    row = { line, action: 'unchanged', values };
     const found = fault
       ? [[null, fault]]
       : Object.entries(
@@ -101,9 +106,7 @@ export const createRehearsal = (
       ...found.map(([column, code]) => ({ line, column, code })),
     );
     result.rows.push(
-      found.length > 0
-        ? { line, action: 'error', values: texts }
-        : { line, action, values },
+      found.length > 0 ? { line, action: 'error', values: texts } : row,
     );
   };
 

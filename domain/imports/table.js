@@ -6,7 +6,9 @@ export const HEAD_ROWS = 30;
 
 const LONGEST_HEADING = 80;
 
-const tidy = cell =>
+const hasText = cell => /[\p{L}\p{N}]/u.test(cell);
+
+const tidy = (cell = '') =>
   cell
     .normalize()
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
@@ -16,11 +18,9 @@ const tidy = cell =>
     // Payroll exports write ="007" to keep the zeros.
     .replace(/^="(.*)"$/, '$1');
 
-/** A sheet is a list of these. An empty row gives undefined. */
+/** A sheet is a list of these. A row with no letter or digit, such as a ruler, gives undefined. */
 export const sheetRow = (line, cells) =>
-  cells.some(cell => /\S/.test(cell))
-    ? { line, cells: cells.map(tidy) }
-    : undefined;
+  cells.some(hasText) ? { line, cells } : undefined;
 
 const knownHeadings = ({ columns, unlisted = [], borrows = {} }) =>
   new Map(
@@ -93,8 +93,7 @@ const withWholeName = ({ firstName, lastName, ...texts }) => {
 };
 
 /** The rows under the headings, as `{ line, texts }` with no empty cell in `texts`. */
-export const readTable = (kind, sheets) => {
-  const headings = findHeadings(kind, sheets);
+export const readTable = (kind, headings) => {
   const { sheet, index, places, row: head } = headings;
   const used = new Set([...places.values()].map(place => place.index));
   const headText = head.cells.join('\n');
@@ -102,13 +101,15 @@ export const readTable = (kind, sheets) => {
   const textsOf = cells =>
     Object.fromEntries(
       [...places]
-        .map(([column, place]) => [column, cells[place.index]])
+        .map(([column, place]) => [column, tidy(cells[place.index])])
         .filter(([, text]) => text),
     );
 
   return {
     errors: headingErrors(kind, headings),
-    ignoredColumns: head.cells.filter((cell, at) => cell && !used.has(at)),
+    ignoredColumns: head.cells
+      .filter((cell, at) => hasText(cell) && !used.has(at))
+      .map(tidy),
     rows: sheet
       .slice(index + 1)
       .filter(({ cells }) => cells.join('\n') !== headText)
@@ -118,7 +119,7 @@ export const readTable = (kind, sheets) => {
         // A separator inside an unquoted cell shifts every cell after it.
         fault:
           fault ||
-          (cells.slice(head.cells.length).some(Boolean) && 'extra_cells'),
+          (cells.slice(head.cells.length).some(hasText) && 'extra_cells'),
       })),
   };
 };

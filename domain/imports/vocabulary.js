@@ -3,7 +3,8 @@ import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
 
 /** A heading or keyword, however it was cased, accented, spaced or punctuated. */
-export const bare = text => fold(text).replace(/[^a-z0-9]/g, '');
+export const bare = text =>
+  fold(text.replaceAll('º', '').normalize('NFKC')).replace(/[^a-z0-9]/g, '');
 
 /** The spellings that the strings of all languages list under this key, the usual ones first. */
 export const spellingsOf = key => {

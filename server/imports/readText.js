@@ -10,7 +10,12 @@ import Papa from 'papaparse';
 import { fileRefusal } from './fileRefusal.js';
 
 const SEPARATORS = [';', '\t', ',', '|'];
-const MOST_COLUMNS = 16_384;
+const FILLERS = new Set([...SEPARATORS, ' ', '\r', '\n']);
+
+// These bound the time that an odd file can hold the server.
+const TOP_LENGTH = 100_000;
+const MOST_LINES = 5 * MOST_ROWS;
+const ENDLESS_LINE = /^.{50000}/m;
 
 const detectEncodings = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
@@ -20,6 +25,13 @@ const decode = bytes => {
   return iconv.decode(bytes, encoding);
 };
 
+// Excel writes a line of separators for every row that was ever formatted.
+const withoutEmptyEnd = text => {
+  let end = text.length;
+  while (FILLERS.has(text[end - 1])) end -= 1;
+  return text.slice(0, end);
+};
+
 const split = (text, delimiter, mostRows) => {
   const sheet = [];
   let line = 0;
@@ -27,7 +39,7 @@ const split = (text, delimiter, mostRows) => {
     delimiter,
     newline: '\n',
     step: ({ data: cells, errors }, parser) => {
-      if (cells.length > MOST_COLUMNS) throw fileRefusal('too_many_columns');
+      if (line >= MOST_LINES) throw fileRefusal('too_many_rows');
       const row = sheetRow(++line, cells);
       if (row) sheet.push({ ...row, fault: errors.length > 0 && 'bad_quotes' });
       if (sheet.length > mostRows) parser.abort();
@@ -38,10 +50,16 @@ const split = (text, delimiter, mostRows) => {
 
 /** The one sheet of a CSV file. Its separator is the one that reveals the most headings. */
 export const readText = (kind, bytes) => {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const tops = SEPARATORS.map(separator => split(text, separator, HEAD_ROWS));
+  const text = withoutEmptyEnd(decode(bytes)).replace(/\r\n?/g, '\n');
+  if (ENDLESS_LINE.test(text)) throw fileRefusal('line_too_long');
+
+  const top = text.slice(0, TOP_LENGTH);
+  const tops = SEPARATORS.map(separator => split(top, separator, HEAD_ROWS));
   const best = findHeadings(kind, tops);
-  return best
-    ? [split(text, SEPARATORS[tops.indexOf(best.sheet)], HEAD_ROWS + MOST_ROWS)]
-    : [];
+  if (!best) return [];
+
+  const mostRows = HEAD_ROWS + MOST_ROWS;
+  const sheet = split(text, SEPARATORS[tops.indexOf(best.sheet)], mostRows);
+  if (sheet.length > mostRows) throw fileRefusal('too_many_rows');
+  return [{ sheet }];
 };

@@ -28,8 +28,14 @@ const open = async bytes => {
   }
 };
 
+/** Each `{ name, sheet }` of a workbook that holds anything. */
 export const readWorkbook = async bytes => {
   const { sheets, problem } = await inTurn('workbook', () => open(bytes));
   if (problem) throw fileRefusal(problem);
-  return sheets.map(rows => rows.flatMap(row => sheetRow(...row) ?? []));
+  return sheets
+    .map(({ name, rows }) => ({
+      name,
+      sheet: rows.flatMap(row => sheetRow(...row) ?? []),
+    }))
+    .filter(({ sheet }) => sheet.length > 0);
 };

@@ -58,19 +58,14 @@ export const importRoutes = context => {
 
   const importFile = async ({ caller, params: { kind }, query, file }, res) => {
     const { commit, dateOrder } = parse(optionsSchema, query);
-    const { rows, errors, ignoredColumns } = await readFile(
-      kind,
-      file.buffer,
-      dateOrder,
-    );
+    const { rows, ...findings } = await readFile(kind, file.buffer, dateOrder);
     const answer = {
+      ...findings,
       rows: [],
-      errors,
-      ignoredColumns,
       added: {},
       saved: false,
     };
-    if (errors.length > 0) return res.json(answer);
+    if (answer.errors.length > 0) return res.json(answer);
 
     const report = (step, done, total) => {
       // With nobody left to take the slips, the accounts could never be opened.

@@ -50,13 +50,14 @@ const read = async bytes => {
   if (!parts) return { problem: 'workbook_too_large' };
   const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
   return {
-    sheets: sheets.map(({ data }) =>
-      data.flatMap((cells, index) =>
+    sheets: sheets.map(({ sheet: name, data }) => ({
+      name,
+      rows: data.flatMap((cells, index) =>
         cells.some(cell => cell !== null)
           ? [[index + 1, cells.map(spell)]]
           : [],
       ),
-    ),
+    })),
   };
 };
 

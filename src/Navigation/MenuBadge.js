@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Count } from '../Controls/Chips.js';
 import { selectOutbox, selectUnreadCount } from '../Redux/selectors.js';
+import { selectDeletionCount } from '../Screens/Admin/selectors.js';
 import { selectOrderCount } from '../Screens/Orders/selectors.js';
 import { selectRequestCount } from '../Screens/Requests/selectors.js';
 
 const BADGES = {
   Orders: { select: selectOrderCount },
   Requests: { select: selectRequestCount },
+  Admin: { select: selectDeletionCount },
   Notifications: { select: selectUnreadCount, tone: 'bad' },
   Sync: { select: state => selectOutbox(state).notSentCount, tone: 'bad' },
 };

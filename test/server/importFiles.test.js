@@ -68,10 +68,16 @@ test.for([
     () => csv('site', 'Depot\n'.repeat(10_001)),
   ],
   [
+    'whose repeated headings hide its length',
+    413,
+    'too_many_rows',
+    () => csv('site\nDepot\n'.repeat(10_001)),
+  ],
+  [
     'of separators without end',
     413,
-    'too_many_columns',
-    () => csv('site', ';'.repeat(20_000)),
+    'line_too_long',
+    () => csv('site', ';'.repeat(60_000), 'Depot'),
   ],
   [
     'that unpacks to over 40 MB',
@@ -205,4 +211,18 @@ test('a damaged file is saved whole or not at all, and never fails the server', 
     ),
     { seed: 6, numRuns: 120 },
   );
+});
+
+test('the sheets that were not read are named', async ({
+  company: { manager },
+}) => {
+  const answer = await importFile(
+    manager,
+    'sites',
+    await workbook([['site'], ['Depot']], [['site'], ['Yard']]),
+  );
+  expect(answer).toMatchObject({
+    added: { sites: 1 },
+    ignoredSheets: ['Sheet 2'],
+  });
 });

@@ -52,7 +52,15 @@ test('a site needs only a name, under any title', async ({
   const { rows } = await importFile(
     manager,
     'sites',
-    csv('Sites', '', 'Nombre', 'Torre Sol, planta 2', '=1+1'),
+    csv(
+      'Sites',
+      '',
+      'Nombre',
+      'Torre Sol, planta 2',
+      '=1+1',
+      '-----',
+      ';\r\n'.repeat(60_000),
+    ),
   );
   expect(rows).toEqual([
     { line: 4, action: 'create', values: { site: 'Torre Sol, planta 2' } },

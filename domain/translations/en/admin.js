@@ -1,7 +1,6 @@
 export default {
   erasure: {
     formerName: 'Former employee',
-    mine: 'Delete my data',
     how: 'You ask, and a manager of your organisation erases your data. Your account works until then.',
     ask: 'Request data deletion',
     askTitle: 'Ask for your data to be deleted?',
@@ -29,6 +28,7 @@ export default {
       'This cannot be undone. Work that their phone has not sent yet will never arrive.',
     confirm: 'Erase for good',
     done: 'Data erased',
+    title: 'My data',
   },
   refusals: {
     erased:
@@ -209,14 +209,12 @@ export default {
       title: 'Quality checklists',
       summary: 'What a quality check rates',
       one: 'Checklist',
-      new: 'Checklist for a site',
       default: 'Default checklist',
       usesDefault: 'Uses the default checklist',
       useDefault: 'Use the default checklist',
       deleteWarning:
         'This site’s own checklist is deleted. Past checks stay as they are.',
       delete: 'Delete checklist',
-      whichSite: 'For which site?',
       effect:
         'New quality checks start from these items. Past ones keep their own.',
       itemCount_one: '{{count}} item',

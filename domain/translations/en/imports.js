@@ -123,7 +123,6 @@ export default {
       unchanged: 'Already here',
       error: 'To correct',
     },
-    ignored: 'Columns left out: {{columns}}',
     correct:
       'Nothing was saved. Correct these lines in your file, then choose it again.',
     nothingNew: 'This file holds nothing new.',
@@ -163,15 +162,17 @@ export default {
       until: '2027-12-31',
       endsNextDay: 'yes, for a night shift',
     },
+    ignoredColumns: 'Columns left out: {{names}}',
+    ignoredSheets: 'Only one sheet is read. Left out: {{names}}',
   },
   fieldErrors: {
     too_many_rows:
       'This file has more than 10,000 rows. Split it into several.',
-    too_many_columns: 'This file has more columns than a spreadsheet can hold.',
     workbook_too_large:
       'This workbook holds too much to open. Copy the list into a new one.',
     not_a_spreadsheet:
       'This file cannot be read. Save it as XLSX or CSV, with no password.',
     empty_file: 'This file has no rows.',
+    line_too_long: 'This file has a line of over 50,000 characters.',
   },
 };

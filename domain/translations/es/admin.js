@@ -1,7 +1,6 @@
 export default {
   erasure: {
     formerName: 'Antiguo empleado',
-    mine: 'Eliminar mis datos',
     how: 'Usted lo solicita y un gerente de su organización borra sus datos. Su cuenta funciona hasta entonces.',
     ask: 'Solicitar la eliminación',
     askTitle: '¿Solicitar la eliminación de sus datos?',
@@ -30,6 +29,7 @@ export default {
       'No se puede deshacer. El trabajo que su teléfono aún no haya enviado no llegará nunca.',
     confirm: 'Borrar para siempre',
     done: 'Datos borrados',
+    title: 'Mis datos',
   },
   refusals: {
     erased: 'Los datos de esta persona se borraron y ya no se pueden cambiar.',
@@ -199,7 +199,7 @@ export default {
       tasksHint: 'Lo que los agentes marcan en cada visita',
     },
     catalogue: {
-      title: 'Catálogo de suministros',
+      title: 'Suministros',
       summary: 'Lo que pueden pedir los agentes',
       one: 'Artículo',
       new: 'Nuevo artículo',
@@ -210,21 +210,19 @@ export default {
       title: 'Listas de control',
       summary: 'Lo que puntúa un control de calidad',
       one: 'Lista de control',
-      new: 'Lista de control para un centro',
       default: 'Lista predeterminada',
       usesDefault: 'Usa la lista predeterminada',
       useDefault: 'Usar la lista predeterminada',
       deleteWarning:
         'Se elimina la lista propia de este centro. Los controles anteriores no cambian.',
       delete: 'Eliminar la lista',
-      whichSite: '¿Para qué centro?',
       effect:
         'Los nuevos controles parten de estos puntos. Los anteriores conservan los suyos.',
       itemCount_one: '{{count}} punto',
       itemCount_other: '{{count}} puntos',
     },
     deletions: {
-      title: 'Solicitudes de eliminación',
+      title: 'Eliminaciones',
       summary: 'Borre los datos a petición o tras una baja',
       one: 'Baja',
       new: 'Borrar tras una baja',

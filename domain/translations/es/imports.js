@@ -125,7 +125,6 @@ export default {
       unchanged: 'Ya consta',
       error: 'Por corregir',
     },
-    ignored: 'Columnas omitidas: {{columns}}',
     correct:
       'No se ha guardado nada. Corrija estas líneas en su archivo y vuelva a elegirlo.',
     nothingNew: 'Este archivo no contiene nada nuevo.',
@@ -165,15 +164,16 @@ export default {
       until: '31/12/2027',
       endsNextDay: 'sí, para un turno de noche',
     },
+    ignoredColumns: 'Columnas omitidas: {{names}}',
+    ignoredSheets: 'Solo se lee una hoja. Omitidas: {{names}}',
   },
   fieldErrors: {
     too_many_rows: 'Este archivo supera las 10 000 filas. Divídalo en varios.',
-    too_many_columns:
-      'Este archivo tiene más columnas de las que admite una hoja de cálculo.',
     workbook_too_large:
       'Este libro es demasiado grande. Copie la lista en uno nuevo.',
     not_a_spreadsheet:
       'No se puede leer este archivo. Guárdelo como XLSX o CSV, sin contraseña.',
     empty_file: 'Este archivo no tiene filas.',
+    line_too_long: 'Este archivo tiene una línea de más de 50 000 caracteres.',
   },
 };

@@ -1,7 +1,6 @@
 export default {
   erasure: {
     formerName: 'Ancien salarié',
-    mine: 'Supprimer mes données',
     how: 'Vous faites la demande, puis un responsable de votre organisation efface vos données. Votre compte fonctionne jusque-là.',
     ask: 'Demander la suppression',
     askTitle: 'Demander la suppression de vos données ?',
@@ -30,6 +29,7 @@ export default {
       'C’est irréversible. Le travail que son téléphone n’a pas encore envoyé n’arrivera jamais.',
     confirm: 'Effacer définitivement',
     done: 'Données effacées',
+    title: 'Mes données',
   },
   refusals: {
     erased:
@@ -202,7 +202,7 @@ export default {
       tasksHint: 'Ce que les agents cochent à chaque passage',
     },
     catalogue: {
-      title: 'Catalogue de fournitures',
+      title: 'Fournitures',
       summary: 'Ce que les agents peuvent commander',
       one: 'Article',
       new: 'Nouvel article',
@@ -213,21 +213,19 @@ export default {
       title: 'Grilles de contrôle',
       summary: 'Ce que note un contrôle qualité',
       one: 'Grille',
-      new: 'Grille pour un site',
       default: 'Grille par défaut',
       usesDefault: 'Utilise la grille par défaut',
       useDefault: 'Utiliser la grille par défaut',
       deleteWarning:
         'La grille propre à ce site est supprimée. Les contrôles passés ne changent pas.',
       delete: 'Supprimer la grille',
-      whichSite: 'Pour quel site ?',
       effect:
         'Les nouveaux contrôles partent de ces points. Les anciens gardent les leurs.',
       itemCount_one: '{{count}} point',
       itemCount_other: '{{count}} points',
     },
     deletions: {
-      title: 'Demandes de suppression',
+      title: 'Suppressions',
       summary: 'Effacez les données sur demande ou après un départ',
       one: 'Départ',
       new: 'Effacer après un départ',

@@ -124,7 +124,6 @@ export default {
       unchanged: 'Déjà présent',
       error: 'À corriger',
     },
-    ignored: 'Colonnes ignorées : {{columns}}',
     correct:
       'Rien n’a été enregistré. Corrigez ces lignes dans votre fichier, puis choisissez-le de nouveau.',
     nothingNew: 'Ce fichier ne contient rien de nouveau.',
@@ -164,15 +163,17 @@ export default {
       until: '31/12/2027',
       endsNextDay: 'oui, pour une nuit',
     },
+    ignoredColumns: 'Colonnes ignorées : {{names}}',
+    ignoredSheets: 'Une seule feuille est lue. Ignorées : {{names}}',
   },
   fieldErrors: {
     too_many_rows: 'Ce fichier dépasse 10 000 lignes. Divisez-le en plusieurs.',
-    too_many_columns:
-      'Ce fichier a plus de colonnes qu’un tableur n’en accepte.',
     workbook_too_large:
       'Ce classeur est trop volumineux. Copiez la liste dans un nouveau classeur.',
     not_a_spreadsheet:
       'Ce fichier est illisible. Enregistrez-le en XLSX ou CSV, sans mot de passe.',
     empty_file: 'Ce fichier ne contient aucune ligne.',
+    line_too_long:
+      'Ce fichier contient une ligne de plus de 50 000 caractères.',
   },
 };

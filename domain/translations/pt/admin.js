@@ -1,7 +1,6 @@
 export default {
   erasure: {
     formerName: 'Antigo colaborador',
-    mine: 'Eliminar os meus dados',
     how: 'Faz o pedido e um gestor da sua organização apaga os seus dados. A sua conta funciona até lá.',
     ask: 'Pedir a eliminação',
     askTitle: 'Pedir a eliminação dos seus dados?',
@@ -30,6 +29,7 @@ export default {
       'Não é possível anular. O trabalho que o telemóvel ainda não enviou nunca chegará.',
     confirm: 'Apagar de vez',
     done: 'Dados apagados',
+    title: 'Os meus dados',
   },
   refusals: {
     erased:
@@ -201,7 +201,7 @@ export default {
       tasksHint: 'O que os agentes assinalam em cada visita',
     },
     catalogue: {
-      title: 'Catálogo de consumíveis',
+      title: 'Consumíveis',
       summary: 'O que os agentes podem encomendar',
       one: 'Artigo',
       new: 'Novo artigo',
@@ -212,21 +212,19 @@ export default {
       title: 'Listas de controlo',
       summary: 'O que um controlo de qualidade avalia',
       one: 'Lista de controlo',
-      new: 'Lista de controlo para um local',
       default: 'Lista predefinida',
       usesDefault: 'Usa a lista predefinida',
       useDefault: 'Usar a lista predefinida',
       deleteWarning:
         'A lista própria deste local é eliminada. Os controlos anteriores não mudam.',
       delete: 'Eliminar a lista',
-      whichSite: 'Para que local?',
       effect:
         'Os novos controlos partem destes pontos. Os anteriores mantêm os seus.',
       itemCount_one: '{{count}} ponto',
       itemCount_other: '{{count}} pontos',
     },
     deletions: {
-      title: 'Pedidos de eliminação',
+      title: 'Eliminações',
       summary: 'Apague os dados a pedido ou após uma saída',
       one: 'Saída',
       new: 'Apagar após uma saída',

@@ -123,7 +123,6 @@ export default {
       unchanged: 'Já consta',
       error: 'Por corrigir',
     },
-    ignored: 'Colunas ignoradas: {{columns}}',
     correct:
       'Nada foi guardado. Corrija estas linhas no ficheiro e volte a escolhê-lo.',
     nothingNew: 'Este ficheiro não tem nada de novo.',
@@ -163,16 +162,17 @@ export default {
       until: '31/12/2027',
       endsNextDay: 'sim, para um turno da noite',
     },
+    ignoredColumns: 'Colunas ignoradas: {{names}}',
+    ignoredSheets: 'Só é lida uma folha. Ignoradas: {{names}}',
   },
   fieldErrors: {
     too_many_rows:
       'Este ficheiro tem mais de 10 000 linhas. Divida-o em vários.',
-    too_many_columns:
-      'Este ficheiro tem mais colunas do que uma folha de cálculo aceita.',
     workbook_too_large:
       'Este livro é demasiado grande. Copie a lista para um novo.',
     not_a_spreadsheet:
       'Não é possível ler este ficheiro. Guarde-o como XLSX ou CSV, sem palavra-passe.',
     empty_file: 'Este ficheiro não tem linhas.',
+    line_too_long: 'Este ficheiro tem uma linha com mais de 50 000 caracteres.',
   },
 };

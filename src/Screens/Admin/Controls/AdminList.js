@@ -39,8 +39,9 @@ const AdminItem = ({ row, picture, onPress }) => {
 
 /**
  * One subject's list. A row is `{ id, title, cells }`, with a cell under each of
- * `headings`, and may have a `subtitle`, a `status` chip, `isPerson`, and the
+ * `headings`, and may have a `subtitle`, a `status` chip, an `icon` or `isPerson`, and the
  * names of the `views` that show it. The route's `view` picks one.
+ * `onOpen` and `onCreate` lead to the subject's form; a null `onCreate` hides its button.
  */
 export const AdminList = ({
   subject,
@@ -66,7 +67,7 @@ export const AdminList = ({
     row.isPerson ? (
       <Avatar name={row.title} size={38} />
     ) : (
-      <IconCircle icon={icon} />
+      <IconCircle icon={row.icon ?? icon} />
     );
 
   const toolbar = (
@@ -98,11 +99,13 @@ export const AdminList = ({
       title={t(`admin.${subject}.title`)}
       search={{ value: query, onChange: setQuery }}
       chips={views.length > 0 && toolbar}
-      create={{
-        title: t(`admin.${subject}.one`),
-        label: t(`admin.${subject}.new`),
-        onPress: onCreate ?? (() => navigation.navigate(form)),
-      }}
+      create={
+        onCreate !== null && {
+          title: t(`admin.${subject}.one`),
+          label: t(`admin.${subject}.new`),
+          onPress: onCreate ?? (() => navigation.navigate(form)),
+        }
+      }
       items={rowsIn(view).filter(row => matches(row.title, ...row.cells))}
       isFiltered={view !== views[0]}
       renderCard={row => (

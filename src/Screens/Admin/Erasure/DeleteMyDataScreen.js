@@ -55,7 +55,7 @@ export const DeleteMyDataScreen = () => {
   );
 
   return (
-    <Screen title={t('erasure.mine')} footer={!request && ask}>
+    <Screen title={t('erasure.title')} footer={!request && ask}>
       {request ? <Asked request={request} /> : <Note>{t('erasure.how')}</Note>}
       {isLastManager(records, me) && (
         <Note tone="warning">{t('refusals.last_manager')}</Note>

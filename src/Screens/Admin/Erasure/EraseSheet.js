@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { recordAnswer } from '../../../API/answers.js';
 import { useWorkspace } from '../../../Context/Engine.js';
 import { Note } from '../../../Controls/Note.js';
-import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { toast } from '../../../Controls/Toasts.js';
 import { useForm } from '../../../Hooks/useForm.js';
 import { WhatGoesAndStays } from './WhatGoesAndStays.js';
@@ -26,19 +26,16 @@ export const EraseSheet = ({ user, onClose }) => {
   });
 
   return (
-    <FormSheet
-      form={form}
+    <ConfirmSheet
       title={t('erasure.confirmTitle', { name: user.displayName })}
       confirmTitle={t('erasure.confirm')}
       tone="bad"
+      onConfirm={form.submit}
       onClose={onClose}
     >
-      {!form.failure && (
-        <>
-          <Note tone="warning">{t('erasure.confirmWarning')}</Note>
-          <WhatGoesAndStays />
-        </>
-      )}
-    </FormSheet>
+      {form.failure && <Note tone="bad">{form.failure}</Note>}
+      <Note tone="warning">{t('erasure.confirmWarning')}</Note>
+      <WhatGoesAndStays />
+    </ConfirmSheet>
   );
 };

@@ -65,7 +65,7 @@ const Invitation = () => {
 
   return (
     <FormScreen
-      form={{ ...form, draft }}
+      form={{ ...form, draft: slip ? undefined : draft }}
       title={t('admin.people.new')}
       saveTitle={t('admin.people.invite')}
     >

@@ -33,7 +33,7 @@ const DateQuestion = ({ text, onAnswer }) => {
 
 const Summary = ({ job: { file, result, failure, choose }, children }) => {
   const { t } = useTranslation();
-  const { rows, ignoredColumns } = result;
+  const { rows } = result;
   return (
     <Column gap={10}>
       <Card>
@@ -54,13 +54,15 @@ const Summary = ({ job: { file, result, failure, choose }, children }) => {
         {children}
       </Card>
       {failure && <Note tone="bad">{failure}</Note>}
-      {ignoredColumns.length > 0 && (
-        <Note tone="warning">
-          {t('imports.ignored', {
-            columns: ignoredColumns.join(', ').slice(0, 300),
-          })}
-        </Note>
-      )}
+      {['ignoredSheets', 'ignoredColumns']
+        .filter(name => result[name].length > 0)
+        .map(name => (
+          <Note key={name} tone="warning">
+            {t(`imports.${name}`, {
+              names: result[name].join(', ').slice(0, 300),
+            })}
+          </Note>
+        ))}
     </Column>
   );
 };

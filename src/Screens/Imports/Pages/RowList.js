@@ -11,6 +11,8 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { Facts } from '../../Admin/Controls/Facts.js';
 import { ActionChip } from '../Controls/ActionChip.js';
 
+const FLEX = { site: 1.3, agents: 1.5, start: 0.6, end: 0.6, endsNextDay: 0.8 };
+
 const useCellText = () => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,8 +30,11 @@ const useCellText = () => {
         .join(' '),
     endsNextDay: isSo => (isSo ? t('imports.yes') : ''),
   };
-  return ({ values }, column) =>
-    column in values ? (writers[column] ?? String)(values[column], values) : '';
+  return ({ values, replaces }, column) =>
+    [replaces?.[column], values[column]]
+      .filter(value => value !== undefined)
+      .map(value => (writers[column] ?? String)(value, values))
+      .join(' → ');
 };
 
 /** The rows as they were understood, so that a misread shows before it is saved. */
@@ -66,7 +71,7 @@ export const RowList = ({ kind, rows, header }) => {
     ...shown.map(column => ({
       title: headingOf(t, column),
       isMain: column === main,
-      width: column === 'start' || column === 'end' ? 68 : undefined,
+      flex: FLEX[column],
       render: row => textOf(row, column),
     })),
     { width: 140, render: ({ action }) => <ActionChip action={action} /> },
