@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useServices, useWorkspace } from '../Context/Engine.js';
 
 /**
@@ -32,7 +32,8 @@ export const useDraft = (name, { watch, reset, getValues }, origin) => {
       if (!change.name) return;
       isUntouched = false;
       drafts.keep(name, { values, origin: origin.current }).then(
-        () => setIsKept(true),
+        // This redraws the whole form, which must not hold up the tap behind it.
+        () => startTransition(() => setIsKept(true)),
         () => setIsKept(false),
       );
     });

@@ -51,6 +51,16 @@ export const FormFailure = () => {
   return failure && <Note tone="bad">{failure}</Note>;
 };
 
+/** A ref that tells the form where a field is, so that it can scroll to its error. */
+export const useFieldView = (fieldViews, name) =>
+  useCallback(
+    view => {
+      if (view) fieldViews.set(name, view);
+      else fieldViews.delete(name);
+    },
+    [fieldViews, name],
+  );
+
 /** The label and error around a control. With an `icon` it is a card of its own. */
 export const Field = ({
   field: { name, code },
@@ -64,13 +74,7 @@ export const Field = ({
   children,
 }) => {
   const { fieldViews } = useParentForm();
-  const register = useCallback(
-    view => {
-      if (view) fieldViews.set(name, view);
-      else fieldViews.delete(name);
-    },
-    [fieldViews, name],
-  );
+  const register = useFieldView(fieldViews, name);
 
   const content = (
     <>

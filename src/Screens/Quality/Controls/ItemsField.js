@@ -43,7 +43,8 @@ const useSiteChecklist = () => {
 /** The form's `items`. Rows get plain values and steady callbacks, so a tap redraws only its own. */
 export const ItemsField = () => {
   const { t } = useTranslation();
-  const { getValues, setValue, clearErrors, fieldCodes } = useParentForm();
+  const { getValues, setValue, clearErrors, fieldCodes, fieldViews } =
+    useParentForm();
   const field = useField('items');
   const checklist = useSiteChecklist();
   const [leftOut, setLeftOut] = useState([]);
@@ -88,6 +89,7 @@ export const ItemsField = () => {
           {...item}
           index={index}
           isMissing={'items' in fieldCodes && item.rating === null}
+          fieldViews={fieldViews}
           onChange={change}
           onLeaveOut={leaveOut}
         />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
-import { Field, FieldError } from '../../../Controls/Forms/Field.js';
+import { FieldError, useFieldView } from '../../../Controls/Forms/Field.js';
 import { Input } from '../../../Controls/Forms/Input.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
@@ -21,70 +21,70 @@ export const RatingItem = memo(function RatingItem({
   rating,
   note,
   isMissing,
+  fieldViews,
   onChange,
   onLeaveOut,
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [isNoting, setIsNoting] = useState(false);
+  const register = useFieldView(fieldViews, `items.${index}.rating`);
   const showsNote = isNoting || note !== null;
   const change = part => onChange(index, { label, rating, note, ...part });
 
   return (
-    <Field field={{ name: `items.${index}.rating` }}>
-      <Card style={isMissing && styles.missing}>
-        <Line gap={0} style={styles.head}>
-          <Column fill style={styles.label}>
-            <Text variant="label">{label}</Text>
-          </Column>
-          <IconButton
-            icon="minus-circle-outline"
-            size={22}
-            tone="muted"
-            label={t('quality.leaveOut', { label })}
-            onPress={() => onLeaveOut(index)}
-          />
-          <IconButton
-            icon="comment-plus-outline"
-            size={22}
-            label={t('quality.addNote', { label })}
-            disabled={showsNote}
-            onPress={() => setIsNoting(true)}
-          />
-        </Line>
-        <Line gap={0} role="radiogroup" aria-label={label} style={styles.scale}>
-          {RATINGS.map(value => (
-            <Touchable
-              key={value}
-              role="radio"
-              aria-checked={value === rating}
-              onPress={() => change({ rating: value })}
-              style={styles.target}
-            >
-              <View style={[styles.chip, value === rating && styles.chosen]}>
-                <Text
-                  variant="label"
-                  tone={value === rating ? 'onBrand' : 'text'}
-                >
-                  {value}
-                </Text>
-              </View>
-            </Touchable>
-          ))}
-        </Line>
-        {showsNote && (
-          <Input
-            label={t('quality.noteOn', { label })}
-            placeholder={t('quality.noteHint')}
-            value={note ?? ''}
-            maxLength={NOTE_LENGTH}
-            autoFocus={isNoting}
-            onChangeText={text => change({ note: text })}
-          />
-        )}
-        <FieldError name="rating" code={isMissing && 'required'} />
-      </Card>
-    </Field>
+    <Card ref={register} style={isMissing && styles.missing}>
+      <Line gap={0} style={styles.head}>
+        <Column fill style={styles.label}>
+          <Text variant="label">{label}</Text>
+        </Column>
+        <IconButton
+          icon="minus-circle-outline"
+          size={22}
+          tone="muted"
+          label={t('quality.leaveOut', { label })}
+          onPress={() => onLeaveOut(index)}
+        />
+        <IconButton
+          icon="comment-plus-outline"
+          size={22}
+          label={t('quality.addNote', { label })}
+          disabled={showsNote}
+          onPress={() => setIsNoting(true)}
+        />
+      </Line>
+      <Line gap={0} role="radiogroup" aria-label={label} style={styles.scale}>
+        {RATINGS.map(value => (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={value === rating}
+            onPress={() => change({ rating: value })}
+            style={styles.target}
+          >
+            <View style={[styles.chip, value === rating && styles.chosen]}>
+              <Text
+                variant="label"
+                tone={value === rating ? 'onBrand' : 'text'}
+              >
+                {value}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </Line>
+      {showsNote && (
+        <Input
+          label={t('quality.noteOn', { label })}
+          placeholder={t('quality.noteHint')}
+          value={note ?? ''}
+          maxLength={NOTE_LENGTH}
+          autoFocus={isNoting}
+          onChangeText={text => change({ note: text })}
+        />
+      )}
+      <FieldError name="rating" code={isMissing && 'required'} />
+    </Card>
   );
 });
 
