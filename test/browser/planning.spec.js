@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../support/server.js';
 import {
+  chooseAgent,
+  chooseSite,
+  fillSlot,
+  planMorning,
+} from './assignmentForm.js';
+import {
   DESK,
   button,
   goOffline,
@@ -9,22 +15,6 @@ import {
   tab,
   test,
 } from './support.js';
-
-const fillSlot = async (page, start, end) => {
-  await page.getByLabel('Start', { exact: true }).fill(start);
-  await page.getByLabel('End', { exact: true }).fill(end);
-};
-
-const chooseSite = async page => {
-  await button(page, /^Site:/).click();
-  await page.getByRole('radio', { name: /Harbour Point/ }).click();
-};
-
-const chooseAgent = async (page, name) => {
-  await button(page, /^Agents:/).click();
-  await page.getByRole('checkbox', { name }).click();
-  await button(page, 'Done').click();
-};
 
 const statusesOf = person => async () =>
   (await person.list('interventions')).map(({ status }) => status);
@@ -37,12 +27,7 @@ test('acceptance check 3: assignment to intervention', async ({
     deviceOf(company.supervisor),
     deviceOf(company.agent),
   ]);
-  await tab(lead, 'Planning').click();
-  await button(lead, 'New assignment').click();
-  await chooseSite(lead);
-  await chooseAgent(lead, 'Awa Diallo');
-  await fillSlot(lead, '08:00', '10:00');
-  await button(lead, 'Save assignment').click();
+  await planMorning(lead);
 
   await button(agent, 'Notifications · 1 unread').click();
   await button(agent, /New assignment/).click();

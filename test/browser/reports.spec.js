@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { readPdf } from '../support/pdf.js';
-import { picture } from '../support/pictures.js';
+import { jpeg, picture } from '../support/pictures.js';
 import {
   addPhotos,
   button,
@@ -128,4 +128,27 @@ test('a draft outlives the app behind the camera and a full disk, and its photo 
     body: 'Taped for now.',
   });
   expect([width, height, exif]).toEqual([1200, 1600, undefined]);
+});
+
+test('a report with one photo takes five taps from Home, two of them in the camera', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  const shot = {
+    name: 'shot.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await jpeg(),
+  };
+  phone.on('filechooser', camera => camera.setFiles(shot));
+
+  await button(phone, 'New report').click();
+  await button(phone, 'Take photo').click();
+  await expect(shown(phone, '1 / 10')).toBeVisible();
+  await textbox(phone, 'Title').fill('Broken blind');
+  await button(phone, 'Save report').click();
+
+  await expect
+    .poll(() => agent.list('photos'))
+    .toMatchObject([{ status: 'uploaded' }]);
 });

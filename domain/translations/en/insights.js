@@ -42,7 +42,7 @@ export default {
       late: 'Started late',
       missed: 'Missed',
       cancelled: 'Cancelled',
-      open: 'Planned',
+      open: 'To do',
     },
     qualityBySite: 'Quality by site',
     qualityByAgent: 'Quality by agent',

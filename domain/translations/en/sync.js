@@ -104,4 +104,14 @@ export default {
   common: {
     showMore: 'Show {{number}} more',
   },
+  fieldNames: {
+    locale: 'Language',
+    cancelled: 'Cancelled',
+    cancelReason: 'Reason for cancelling',
+    on: 'Day concerned',
+    text: 'Text',
+    userId: 'Person',
+    outcome: 'Outcome',
+    confirmed: 'Confirmed',
+  },
 };

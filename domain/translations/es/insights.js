@@ -42,7 +42,7 @@ export default {
       late: 'Con retraso',
       missed: 'No hecha',
       cancelled: 'Cancelada',
-      open: 'Prevista',
+      open: 'Pendiente',
     },
     qualityBySite: 'Calidad por centro',
     qualityByAgent: 'Calidad por agente',

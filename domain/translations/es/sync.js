@@ -104,4 +104,14 @@ export default {
   common: {
     showMore: 'Ver {{number}} más',
   },
+  fieldNames: {
+    locale: 'Idioma',
+    cancelled: 'Cancelación',
+    cancelReason: 'Motivo de la cancelación',
+    on: 'Día afectado',
+    text: 'Texto',
+    userId: 'Persona',
+    outcome: 'Resultado',
+    confirmed: 'Confirmación',
+  },
 };

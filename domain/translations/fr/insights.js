@@ -43,7 +43,7 @@ export default {
       late: 'En retard',
       missed: 'Manqué',
       cancelled: 'Annulé',
-      open: 'Prévu',
+      open: 'À faire',
     },
     qualityBySite: 'Qualité par site',
     qualityByAgent: 'Qualité par agent',

@@ -105,4 +105,14 @@ export default {
   common: {
     showMore: 'Voir {{number}} de plus',
   },
+  fieldNames: {
+    locale: 'Langue',
+    cancelled: 'Annulation',
+    cancelReason: 'Motif de l’annulation',
+    on: 'Jour concerné',
+    text: 'Texte',
+    userId: 'Personne',
+    outcome: 'Résultat',
+    confirmed: 'Confirmation',
+  },
 };

@@ -43,7 +43,7 @@ export default {
       late: 'Com atraso',
       missed: 'Em falta',
       cancelled: 'Cancelada',
-      open: 'Prevista',
+      open: 'Por fazer',
     },
     qualityBySite: 'Qualidade por local',
     qualityByAgent: 'Qualidade por agente',

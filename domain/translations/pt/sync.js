@@ -104,4 +104,14 @@ export default {
   common: {
     showMore: 'Ver mais {{number}}',
   },
+  fieldNames: {
+    locale: 'Idioma',
+    cancelled: 'Cancelamento',
+    cancelReason: 'Motivo do cancelamento',
+    on: 'Dia em causa',
+    text: 'Texto',
+    userId: 'Pessoa',
+    outcome: 'Resultado',
+    confirmed: 'Confirmação',
+  },
 };

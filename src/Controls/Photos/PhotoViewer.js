@@ -83,7 +83,13 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  viewer: { flex: 1, userSelect: 'none', backgroundColor: colors.viewer },
+  viewer: {
+    flex: 1,
+    backgroundColor: colors.viewer,
+    // A browser would otherwise zoom the whole page, and select it on a drag.
+    touchAction: 'none',
+    userSelect: 'none',
+  },
   floating: {
     position: 'absolute',
     zIndex: 1,

@@ -21,12 +21,19 @@ const MADE_IN_FORMS = [
   ...[createAppointment, editAppointment, createOrder, createRequest],
 ];
 
+// Buttons and sheets send these through the same commands. A form would drop them.
+const NOT_IN_FORMS = ['cancelled', 'outcome', 'followUpDue', 'followUpDone'];
+
+const isFromForm = write =>
+  MADE_IN_FORMS.includes(route(write).command) &&
+  !NOT_IN_FORMS.some(name => name in write.body);
+
 /** The `[screen, params]` in which a write that was not sent can be edited, if any. */
 export const formFor = (write, records) => {
   const { id, entity, recordId, method, body } = write;
   const isEdit = method === 'PATCH';
   const stillFits = isEdit === Boolean(records.get(entity, recordId));
-  if (!stillFits || !MADE_IN_FORMS.includes(route(write).command)) return null;
+  if (!stillFits || !isFromForm(write)) return null;
 
   const edited = isEdit && { id: recordId, ...(body.on && { date: body.on }) };
   return [RECORD_SCREENS[entity].form, { notSentId: id, ...edited }];

@@ -60,7 +60,7 @@ const sizeOf = ({ method, body }, t) => {
   return method === 'POST' && count > 0 && t('sync.photoCount', { count });
 };
 
-/** A queued write as an `icon`, a `title` and some `details`: "Started", "Harbour Point". */
+/** A queued write as an `icon`, a `title`, and `details` that include its `subject`. */
 export const wordWrite = (write, { records, t }) => {
   const { entity, recordId, body, current } = write;
   const known =
@@ -69,23 +69,23 @@ export const wordWrite = (write, { records, t }) => {
     records.get('assignments', body.assignmentId);
   const action = actionOf(write);
   const isStep = entity === 'interventions' && action in ACTION_ICONS;
+  const subject = subjectOf({ ...body, ...known }, records);
   const [title, ...details] = [
     !isStep && t(`sync.entities.${entity}`),
     action && t(`sync.actions.${action}`),
-    subjectOf({ ...body, ...known }, records),
+    subject,
     sizeOf(write, t),
   ].filter(Boolean);
   const icon = isStep ? ACTION_ICONS[action] : ICONS[entity];
-  return { icon: icon ?? 'cog-outline', title, details };
+  return { icon: icon ?? 'cog-outline', title, subject, details };
 };
 
 /** The same for a photo's upload, by the record that holds it. */
 export const wordUpload = ({ ownerType, ownerId }, { records, t }) => {
   const entity = OWNER_ENTITIES[ownerType];
-  const subject = subjectOf(records.get(entity, ownerId) ?? {}, records);
-  return {
-    icon: ICONS.photos,
-    title: t('sync.entities.photos'),
-    details: [subject ?? t(`sync.entities.${entity}`)],
-  };
+  const subject =
+    subjectOf(records.get(entity, ownerId) ?? {}, records) ??
+    t(`sync.entities.${entity}`);
+  const title = t('sync.entities.photos');
+  return { icon: ICONS.photos, title, subject, details: [subject] };
 };

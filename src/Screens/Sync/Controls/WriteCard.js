@@ -16,7 +16,7 @@ export const WriteCard = ({
     <Row
       icon={icon}
       tone={tone}
-      title={dotted(words.title, ...words.details)}
+      title={dotted(words.title, words.subject)}
       subtitle={reason}
     />
     {children}
