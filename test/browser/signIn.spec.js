@@ -39,3 +39,14 @@ test('an invited agent chooses a password, and signing out reaches every tab', a
   await button(second.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeVisible();
 });
+
+test('with no channel, a forgotten password is for a manager to reset', async ({
+  deviceOf,
+}) => {
+  const page = await deviceOf();
+  await textbox(page, 'Username or e-mail').fill('awa');
+  await button(page, 'Forgot your password?').click();
+  await expect(shown(page, /^Ask a manager to reset it/)).toBeVisible();
+  await button(page, 'Back to sign-in').click();
+  await expect(textbox(page, 'Username or e-mail')).toHaveValue('awa');
+});
