@@ -1,7 +1,7 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 import { chartColor } from '../Themes/colors.js';
-import { Text } from './Text.js';
+import { Text, dotted } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const Bar = ({
@@ -17,9 +17,11 @@ const Bar = ({
   const { colors } = useTheme().theme;
   const Frame = onPress ? Touchable : View;
   const height = Math.max(3, value * scale);
+  const label = parts ? name : `${name}: ${figure}`;
   return (
     <Frame
-      aria-label={parts ? name : `${name}: ${figure}`}
+      // Voice control finds a button by the words that it shows.
+      aria-label={onPress ? dotted(String(figure), tick, name) : label}
       style={styles.column}
       {...(onPress ? { onPress } : { accessible: true, role: 'img' })}
     >

@@ -20,7 +20,7 @@ test('a manager goes from the dashboard to a day’s visits, and to a site’s h
   await expect(headline('Visits done')).toContainText('50%1 of 2');
   await expect(headline('Hours worked')).toContainText('2 h1 h under plan');
 
-  await button(desk, '4 March · Done 1 · Missed 1 · Still to do 0').click();
+  await button(desk, / 4 March · Done 1 · Missed 1 · Still to do 0$/).click();
   await expect(desk).toHaveURL(/planning\?date=2027-03-04$/);
 
   await button(desk.getByRole('navigation'), 'Insights').click();

@@ -30,7 +30,11 @@ const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
 
   return (
     <Touchable
-      label={dotted(dayName, slotText(assignment), subject, label, contact)}
+      label={dotted(
+        dayName,
+        slotText(assignment),
+        ...new Set([...lines, label]),
+      )}
       onPress={() => open(visit)}
       style={[styles.block, { backgroundColor: colors[`${tone}Tint`] }]}
     >

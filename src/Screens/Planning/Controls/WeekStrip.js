@@ -17,6 +17,7 @@ const Day = ({ day, isSelected, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const isToday = day === useToday();
+  const name = capitalise(format.date(day, 'weekdayName').replace('.', ''));
   const text = {
     tone: isSelected ? 'header' : 'onHeader',
     maxFontSizeMultiplier: 1.2,
@@ -24,7 +25,10 @@ const Day = ({ day, isSelected, onPress }) => {
   };
   return (
     <Touchable
-      label={dotted(format.date(day, 'weekday'), isToday && t('common.today'))}
+      label={dotted(
+        `${name} ${format.date(day, 'day')}`,
+        isToday && t('common.today'),
+      )}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
@@ -35,7 +39,7 @@ const Day = ({ day, isSelected, onPress }) => {
       ]}
     >
       <Text variant="small" style={styles.name} {...text}>
-        {capitalise(format.date(day, 'weekdayName').replace('.', ''))}
+        {name}
       </Text>
       <Text variant="title" {...text}>
         {Number(day.slice(8))}
