@@ -2,38 +2,36 @@ import { editCheck } from '@tidyround/domain/quality/checks';
 import { editOf } from '@tidyround/domain/records/mergeEdit';
 import { expect } from 'vitest';
 import { offline, online } from '../support/device.js';
-import { test } from '../support/fixtures.js';
+import { test as base } from '../support/fixtures.js';
 import { inspect } from '../support/quality.js';
 import { START } from '../support/server.js';
 
-/** Two leads hold one check with no signal. Each `edit` comes a minute after the last. */
-const twoLeadsOffline = async ({ server, company, deviceOf }, firstOptions) => {
-  const { id } = await inspect(company);
-  const first = await deviceOf(company.supervisor, firstOptions);
-  const second = await deviceOf(company.manager);
-  await Promise.all([first.connect(offline), second.connect(offline)]);
-  return {
-    first,
-    second,
-    stored: () => company.manager.read(`/quality-checks/${id}`),
-    edit: async (device, values) => {
-      const seen = device.records().get('quality-checks', id);
-      await device.submit(editCheck, { id, ...editOf(seen, values) });
-      server.clock.advance(1);
-    },
-  };
-};
+const test = base.extend({
+  /** Two leads hold one check with no signal. Each `edit` comes a minute after the last. */
+  twoLeadsOffline: ({ server, company, deviceOf }, provide) =>
+    provide(async firstOptions => {
+      const { id } = await inspect(company);
+      const first = await deviceOf(company.supervisor, firstOptions);
+      const second = await deviceOf(company.manager);
+      await Promise.all([first.connect(offline), second.connect(offline)]);
+      return {
+        first,
+        second,
+        stored: () => company.manager.read(`/quality-checks/${id}`),
+        edit: async (device, values) => {
+          const seen = device.records().get('quality-checks', id);
+          await device.submit(editCheck, { id, ...editOf(seen, values) });
+          server.clock.advance(1);
+        },
+      };
+    }),
+});
 
 test('one lead’s comment and another’s sector both survive', async ({
-  server,
   company,
-  deviceOf,
+  twoLeadsOffline,
 }) => {
-  const { first, second, edit, stored } = await twoLeadsOffline({
-    server,
-    company,
-    deviceOf,
-  });
+  const { first, second, edit, stored } = await twoLeadsOffline();
   await edit(first, { comment: 'Descale weekly.' });
   await edit(second, { sectorId: company.site.id });
   await second.connect(online);
@@ -47,15 +45,9 @@ test('one lead’s comment and another’s sector both survive', async ({
 });
 
 test('a later comment that arrives first stands, and the other lead still has their text', async ({
-  server,
-  company,
-  deviceOf,
+  twoLeadsOffline,
 }) => {
-  const { first, second, edit, stored } = await twoLeadsOffline({
-    server,
-    company,
-    deviceOf,
-  });
+  const { first, second, edit, stored } = await twoLeadsOffline();
   await edit(first, { comment: 'Earlier' });
   await edit(second, { comment: 'Later' });
   await second.connect(online);
@@ -73,11 +65,10 @@ test.for([
   ['in 1970', -Date.parse(START)],
 ])(
   'a later comment replaces one from a phone whose clock is %s, and the history keeps both',
-  async ([, clockErrorMs], { server, company, deviceOf }) => {
-    const { first, second, edit, stored } = await twoLeadsOffline(
-      { server, company, deviceOf },
-      { clockErrorMs },
-    );
+  async ([, clockErrorMs], { twoLeadsOffline }) => {
+    const { first, second, edit, stored } = await twoLeadsOffline({
+      clockErrorMs,
+    });
     await edit(first, { comment: 'Earlier' });
     await edit(second, { comment: 'Later' });
     await first.connect(online);

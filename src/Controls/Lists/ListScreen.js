@@ -77,7 +77,7 @@ export const ListScreen = ({
   const showsSearch = isSearching || Boolean(search?.value);
   const isNarrowed = isFiltered || Boolean(search?.value);
   const emptyOffersCreate =
-    list.items?.length === 0 && !isNarrowed && !children;
+    list.items?.length === 0 && !isNarrowed && !children && !side;
 
   const searchAction = search && {
     icon: showsSearch ? 'magnify-close' : 'magnify',
@@ -129,7 +129,7 @@ export const ListScreen = ({
                 <Nothing
                   isFiltered={isNarrowed}
                   empty={empty}
-                  create={create}
+                  create={emptyOffersCreate && create}
                 />
               }
             />

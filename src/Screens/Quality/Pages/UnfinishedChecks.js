@@ -5,13 +5,18 @@ import { useServices, useWorkspace } from '../../../Context/Engine.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { dotted } from '../../../Controls/Text.js';
+import { useRecord } from '../../../Hooks/useRecords.js';
 import { useCheckNames } from '../useCheckNames.js';
 
-const UnfinishedCheck = ({ name, values, origin }) => {
+const UnfinishedCheck = ({ name, values }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { site, sector, agent } = useCheckNames(values);
-  const params = origin.seen ? { id: origin.id } : { draft: name };
+  // An edit's draft is named after its check, which may have left this device since.
+  const edited = useRecord('quality-checks', name);
+  if (!edited && !name.startsWith('new')) return null;
+
+  const params = edited ? { id: edited.id } : { draft: name };
   return (
     <Card>
       <Row
