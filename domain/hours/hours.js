@@ -1,8 +1,7 @@
 import { clockState, workedMinutes } from '../interventions/clock.js';
 import { isLeftRunning } from '../interventions/flags.js';
-import { plannedMinutes, workTimeId } from '../interventions/workTimes.js';
+import { plannedMinutes } from '../interventions/workTimes.js';
 import { expandVisits, visitTimes } from '../planning/visits.js';
-import { sortBy } from '../text/sorting.js';
 
 const NO_TIME = { events: [], flags: [], corrections: [] };
 
@@ -45,31 +44,46 @@ const slotFinder = timeZone => {
   };
 };
 
-const NO_SLOT = { plannedStart: null, plannedMin: 0 };
+const NO_SLOT = { plannedMin: 0 };
 
 const entryOf = (work, slot, workTime, now) => {
   const time = countedTime(workTime, now);
+  const isUnstarted = time.clock === 'idle';
   const isOver =
     time.correction ||
     time.clock === 'stopped' ||
-    (time.clock === 'idle' && slot.plannedEnd <= now);
+    (isUnstarted && slot.plannedEnd <= now);
   return {
     userId: work.userId,
     date: work.date,
     siteId: work.siteId,
     interventionId: work.interventionId,
-    assignmentId: work.assignmentId ?? null,
-    plannedStart: slot.plannedStart,
+    // Only unstarted visits need these two, which would add a fifth to a month's size.
+    assignmentId: isUnstarted ? work.assignmentId : undefined,
+    plannedStart: isUnstarted ? slot.plannedStart : undefined,
     plannedMin: slot.plannedMin,
     differenceMin: isOver ? time.workedMin - slot.plannedMin : null,
     ...time,
   };
 };
 
-const orderOf = entry =>
-  (needsReview(entry) ? '0' : '1') +
-  entry.date +
-  (entry.plannedStart ?? entry.startedAt);
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+const startOf = entry => entry.plannedStart ?? entry.startedAt ?? '';
+
+const inReviewOrder = (a, b) =>
+  needsReview(b) - needsReview(a) ||
+  compare(a.date, b.date) ||
+  compare(startOf(a), startOf(b));
+
+const byPersonAndVisit = workTimes => {
+  const people = new Map();
+  for (const time of workTimes) {
+    if (!people.has(time.userId)) people.set(time.userId, new Map());
+    people.get(time.userId).set(time.interventionId, time);
+  }
+  return people;
+};
 
 /**
  * One entry per person and visit, planned or worked, for the people that
@@ -85,12 +99,10 @@ export const hoursOf = ({
   timeZone,
   includes = () => true,
 }) => {
-  const unplanned = new Map(
-    workTimes
-      .filter(
-        ({ date, userId }) => date >= from && date <= to && includes(userId),
-      )
-      .map(time => [workTimeId(time.interventionId, time.userId), time]),
+  const unmatched = byPersonAndVisit(
+    workTimes.filter(
+      ({ date, userId }) => date >= from && date <= to && includes(userId),
+    ),
   );
   const slotOf = slotFinder(timeZone);
   const live = assignments.filter(({ cancelled }) => !cancelled);
@@ -100,15 +112,17 @@ export const hoursOf = ({
     const { id: interventionId, date, assignment } = visit;
     const { id: assignmentId, siteId, agentIds } = assignment;
     for (const userId of agentIds.filter(includes)) {
-      const id = workTimeId(interventionId, userId);
+      const times = unmatched.get(userId);
       const work = { userId, date, siteId, interventionId, assignmentId };
-      const workTime = unplanned.get(id) ?? NO_TIME;
+      const workTime = times?.get(interventionId) ?? NO_TIME;
       entries.push(entryOf(work, slotOf(visit), workTime, now));
-      unplanned.delete(id);
+      times?.delete(interventionId);
     }
   }
-  unplanned.forEach(time => entries.push(entryOf(time, NO_SLOT, time, now)));
-  return sortBy(entries, orderOf);
+  for (const times of unmatched.values()) {
+    times.forEach(time => entries.push(entryOf(time, NO_SLOT, time, now)));
+  }
+  return entries.sort(inReviewOrder);
 };
 
 /** A test for the entries of a person, a site and a team, each of which is optional. */

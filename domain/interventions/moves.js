@@ -104,8 +104,13 @@ const moveAsWorker = (intervention, before, context) => {
  * the actor's work time if they record any. Null when the state rules say no.
  */
 export const moveOf = (intervention, context) => {
-  const { records, actor, input } = context;
+  const { records, actor, input, key } = context;
   const mine = workTimeOf(records, intervention, actor.id);
+  const isReplay = [...mine.events, ...intervention.history].some(
+    ({ id, by = actor.id }) => id === key && by === actor.id,
+  );
+  if (isReplay) return { intervention };
+
   const recordsTime =
     !isLead(actor) ||
     intervention.agentIds.includes(actor.id) ||

@@ -65,10 +65,12 @@ const PeriodSheet = ({ period, onChange, onClose }) => {
 const usePeriodName = period => {
   const format = useFormat();
   const { from, to } = period;
-  const style = to.slice(0, 4) === useToday().slice(0, 4) ? 'dayShort' : 'full';
-  return isMonth(period)
-    ? capitalise(format.date(from, 'month'))
-    : `${format.date(from, 'dayShort')} – ${format.date(to, style)}`;
+  const year = to.slice(0, 4);
+  const isThisYear = useToday().startsWith(year);
+  if (isMonth(period)) return capitalise(format.date(from, 'month'));
+
+  const days = [from, to].map(day => format.date(day, 'dayShort')).join(' – ');
+  return isThisYear ? days : `${days} ${year}`;
 };
 
 /** A header's band, which steps through periods `{ from, to }` or picks one. */

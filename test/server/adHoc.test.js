@@ -66,6 +66,9 @@ test('bad input names its field', async ({ company }) => {
   expect(await fieldsOf(agent, { sectorId: randomUUID() })).toEqual({
     sectorId: 'unknown',
   });
+  expect(await fieldsOf(supervisor, { checkId: randomUUID() })).toEqual({
+    checkId: 'unknown',
+  });
   expect(await fieldsOf(agent, { agentIds: [colleague.id] })).toEqual({
     agentIds: 'not_in_team',
   });

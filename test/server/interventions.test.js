@@ -40,6 +40,15 @@ describe('a visit', () => {
     });
   });
 
+  test('counts from the earlier start when one person used two phones', async ({
+    company: { agent, plan },
+  }) => {
+    const awa = tapsOnVisit(agent, await plan());
+    await awa.start('08:40');
+    await awa.start('08:00');
+    expect((await timeOf(agent)).events).toEqual(['start 08:00']);
+  });
+
   test('is read-only once done, and still takes a report', async ({
     company: { agent, supervisor, plan },
   }) => {

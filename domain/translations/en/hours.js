@@ -103,4 +103,7 @@ export default {
       lastMonth: 'Last month',
     },
   },
+  refusals: {
+    period_too_full: 'This period holds too many visits. Choose a shorter one.',
+  },
 };

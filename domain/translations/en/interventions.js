@@ -123,6 +123,7 @@ export default {
     },
     addReport: 'Add report',
     crewTime: 'Time by person',
+    formTitle: 'Ad-hoc intervention',
   },
   fieldNames: {
     doneTasks: 'Tasks',

@@ -105,4 +105,8 @@ export default {
       lastMonth: 'Mes pasado',
     },
   },
+  refusals: {
+    period_too_full:
+      'Este periodo tiene demasiadas visitas. Elija uno más corto.',
+  },
 };

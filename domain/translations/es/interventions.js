@@ -123,6 +123,7 @@ export default {
     },
     addReport: 'Añadir informe',
     crewTime: 'Tiempo por persona',
+    formTitle: 'Servicio puntual',
   },
   fieldNames: {
     doneTasks: 'Tareas',

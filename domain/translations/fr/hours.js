@@ -33,7 +33,7 @@ export default {
     worked: 'Travaillé',
     recorded: 'Enregistré',
     difference: 'Écart',
-    soFar: 'Écart à ce jour',
+    soFar: 'Écart actuel',
     ofPlanned: 'sur {{planned}}',
     unplanned: 'imprévu',
     weekOf: 'Semaine du {{day}}',
@@ -104,5 +104,9 @@ export default {
       thisMonth: 'Ce mois-ci',
       lastMonth: 'Mois dernier',
     },
+  },
+  refusals: {
+    period_too_full:
+      'Cette période contient trop de passages. Choisissez-en une plus courte.',
   },
 };

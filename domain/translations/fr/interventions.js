@@ -68,7 +68,7 @@ export default {
       'Le temps de {{names}} sera arrêté et signalé pour vérification.',
     handover: {
       title: 'Votre temps tourne ailleurs',
-      pause: 'Mettre en pause et démarrer ici',
+      pause: 'Suspendre et démarrer ici',
       complete: 'Terminer et démarrer ici',
       finish: 'Finir mon temps et démarrer ici',
     },
@@ -125,6 +125,7 @@ export default {
     },
     addReport: 'Ajouter un rapport',
     crewTime: 'Temps par personne',
+    formTitle: 'Travail ponctuel',
   },
   fieldNames: {
     doneTasks: 'Tâches',

@@ -103,4 +103,8 @@ export default {
       lastMonth: 'Mês passado',
     },
   },
+  refusals: {
+    period_too_full:
+      'Este período tem demasiadas visitas. Escolha um mais curto.',
+  },
 };

@@ -123,6 +123,7 @@ export default {
     },
     addReport: 'Adicionar relatório',
     crewTime: 'Tempo por pessoa',
+    formTitle: 'Serviço pontual',
   },
   fieldNames: {
     doneTasks: 'Tarefas',

@@ -1,23 +1,15 @@
 import { hoursOf } from '@tidyround/domain/hours/hours';
 import { workTimes } from '@tidyround/domain/interventions/workTimes';
-import { reaches } from '@tidyround/domain/people/roles';
 import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback, useMemo } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
 import { z } from 'zod';
 import { useMinute, useToday } from '../../Context/Clock.js';
 import { useWorkspace } from '../../Context/Engine.js';
 import { useOnline } from '../../Hooks/useOnline.js';
+import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
 import { useAll, useMe } from '../../Hooks/useRecords.js';
-import { selectMe, selectRecords } from '../../Redux/selectors.js';
 
 const answer = z.looseObject({ items: z.array(z.any()) });
-
-const selectReach = state => {
-  const records = selectRecords(state);
-  const me = selectMe(state);
-  return records.all('users').filter(({ id }) => reaches(records, me, id));
-};
 
 /** The first day for which this device holds all of its user's hours. */
 export const useFirstDayHeld = () =>
@@ -28,7 +20,7 @@ const useHoursOnDevice = (from, to, isWanted) => {
   const now = useMinute();
   const assignments = useAll('assignments');
   const times = useAll('work-times');
-  const people = useSelector(selectReach, shallowEqual);
+  const people = useReachedPeople();
 
   return useMemo(() => {
     if (!isWanted) return undefined;

@@ -3,22 +3,21 @@ import {
   createAdHoc,
   editIntervention,
 } from '@tidyround/domain/interventions/adHoc';
-import { isLead, reaches } from '@tidyround/domain/people/roles';
+import { isLead } from '@tidyround/domain/people/roles';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { useWorkspace } from '../../Context/Engine.js';
 import { Button } from '../../Controls/Button.js';
+import { CrewField } from '../../Controls/Forms/CrewField.js';
 import { DateField } from '../../Controls/Forms/DateTimeField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
-import { optionsOf } from '../../Controls/Forms/options.js';
-import { PickerField } from '../../Controls/Forms/PickerField.js';
 import { PlaceFields } from '../../Controls/Forms/PlaceFields.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useMe } from '../../Hooks/useRecords.js';
 import { useHandover } from './Controls/Handover.js';
 import { stepWrite } from './stepWrite.js';
 
@@ -35,27 +34,6 @@ const blankFor = (
   date: isLead(me) ? today : null,
   checkId: params.checkId ?? null,
 });
-
-const CrewField = ({ chosen }) => {
-  const { t } = useTranslation();
-  const records = useRecords();
-  const me = useMe();
-  const people = records
-    .all('users')
-    .filter(
-      ({ id, role }) =>
-        chosen.includes(id) || (role && reaches(records, me, id)),
-    );
-  return (
-    <PickerField
-      name="agentIds"
-      icon="account-multiple-outline"
-      label={t('fieldNames.agentIds')}
-      placeholder={t('interventions.myself')}
-      options={optionsOf(people, { chosen })}
-    />
-  );
-};
 
 const InterventionForm = ({ record, route, navigation }) => {
   const { t } = useTranslation();
@@ -102,7 +80,7 @@ const InterventionForm = ({ record, route, navigation }) => {
   return (
     <FormScreen
       form={form}
-      title={t(record ? 'interventions.edit' : 'interventions.adHoc')}
+      title={t(record ? 'interventions.edit' : 'interventions.formTitle')}
       {...footer}
     >
       {isPlanned && <PlaceFields />}
@@ -115,7 +93,7 @@ const InterventionForm = ({ record, route, navigation }) => {
         isRequired
         multiline
       />
-      {isLead(me) && <CrewField chosen={agentIds} />}
+      {isLead(me) && <CrewField placeholder={t('interventions.myself')} />}
       {isLead(me) && isPlanned && (
         <DateField
           name="date"

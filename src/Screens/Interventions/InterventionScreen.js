@@ -49,6 +49,7 @@ const Intervention = ({ record: intervention }) => {
   const menu = useInterventionMenu(intervention);
   const older = useOlderDetails(intervention);
   const work = { intervention, times };
+  const isFlagged = times.some(({ flags }) => flags.length > 0);
 
   return (
     <Screen
@@ -66,17 +67,18 @@ const Intervention = ({ record: intervention }) => {
         </Note>
       )}
       {steps.includes('finish') && <Note>{t('interventions.finishHint')}</Note>}
+      {isFlagged && <CrewTime {...work} />}
       {Boolean(description) && (
         <Section icon="text" title={t('fieldNames.description')}>
           <Text selectable>{description}</Text>
         </Section>
       )}
       <LinkedCheck id={checkId} />
-      <SiteInstructions siteId={siteId} />
+      {steps.length > 0 && <SiteInstructions siteId={siteId} />}
       <Tasks {...work} isEditable={steps.length > 0} />
       <WorkTimeline {...work} />
       <WorkReports interventionId={id} />
-      <CrewTime {...work} />
+      {!isFlagged && <CrewTime {...work} />}
       {menu.sheet}
     </Screen>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../Controls/Chips.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { PersonFilter } from '../../../Controls/Lists/PersonFilter.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
-import { PersonFilter } from './PersonFilter.js';
 
 export const VIEWS = ['people', 'visits', 'sites', 'weeks'];
 

@@ -43,7 +43,12 @@ export const Overview = ({ entries, partialFrom, onReview }) => {
         </Note>
       )}
       <Card>
-        <Line spread wrap style={{ alignItems: 'flex-end', maxWidth: 480 }}>
+        <Line
+          spread
+          wrap
+          gap={12}
+          style={{ alignItems: 'flex-end', maxWidth: 480 }}
+        >
           <Figure
             variant="figure"
             value={formatMinutes(workedMin)}

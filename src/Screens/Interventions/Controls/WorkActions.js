@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useWorkspace } from '../../../Context/Engine.js';
@@ -19,6 +19,19 @@ const LOOKS = {
   finish: { icon: 'stop' },
 };
 
+const DOUBLE_TAP_MS = 400;
+
+// A step puts other buttons under the thumb, which a double tap must not reach.
+const useRest = () => {
+  const [isResting, setIsResting] = useState(false);
+  useEffect(() => {
+    if (!isResting) return undefined;
+    const timer = setTimeout(() => setIsResting(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [isResting]);
+  return [isResting, () => setIsResting(true)];
+};
+
 /** One row of the user's next steps. `start` is the write for a visit's first start. */
 export const WorkActions = ({ intervention, start, onStarted }) => {
   const { t } = useTranslation();
@@ -26,8 +39,10 @@ export const WorkActions = ({ intervention, start, onStarted }) => {
   const attempt = useAttempt();
   const steps = useSteps(intervention);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isResting, rest] = useRest();
 
   const take = async (step, earlierWrites = []) => {
+    rest();
     const write = (step === 'start' && start) || stepWrite(intervention, step);
     const isSaved = await attempt(
       () => submitAll([...earlierWrites, write]),
@@ -54,6 +69,7 @@ export const WorkActions = ({ intervention, start, onStarted }) => {
           <Button
             key={step}
             fill
+            disabled={isResting}
             title={t(`interventions.steps.${step}`)}
             onPress={presses[step]}
             {...LOOKS[step]}
