@@ -33,6 +33,13 @@ export const refuseUnlessScheduled = appointment => {
   });
 };
 
+/** A write that waited on a phone must not bring back notes about an erased person. */
+export const refuseIfErased = (records, { agentId }) => {
+  if (records.get('users', agentId)?.erasedAt) {
+    throw new Refusal('forbidden', { reason: 'erased' });
+  }
+};
+
 const noticeTo = (to, name, { id, agentId, at }) => ({
   to,
   code: `appointment.${name}`,

@@ -5,6 +5,7 @@ import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
 import {
   hasOpenFollowUp,
+  refuseIfErased,
   refuseUnlessScheduled,
   tellAgent,
   tellOrganiser,
@@ -32,7 +33,8 @@ const withNote = ({ followUpNotes }, note) => {
 };
 
 /** The record with a lead's input: a note is appended, and a new due date is open again. */
-export const withResults = ({ record, input, actor, key, time }) => {
+export const withResults = ({ records, record, input, actor, key, time }) => {
+  refuseIfErased(records, record);
   const { followUp: text, followUpDue = record.followUpDue } = input;
   const isDueAgain =
     followUpDue !== record.followUpDue || Boolean(text && input.followUpDue);

@@ -13,6 +13,7 @@ import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
 import {
   appointments,
+  refuseIfErased,
   refuseUnlessScheduled,
   tellAgent,
 } from './appointments.js';
@@ -49,12 +50,13 @@ export const createAppointment = {
   ),
   allows: leadsOnly,
   apply: context => {
-    const { actor, input } = context;
+    const { records, actor, input } = context;
     const problems = {
       checkId: linkProblem(checks, input.checkId, context),
       previousId: linkProblem(appointments, input.previousId, context),
     };
     refuseUnlessLed(context, input.agentId);
+    refuseIfErased(records, input);
     refuseFields(problems);
 
     const appointment = {

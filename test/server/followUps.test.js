@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { dueFollowUps } from '../../server/jobs/dueFollowUps.js';
 import { test } from '../support/fixtures.js';
-import { book, noticesOf } from '../support/quality.js';
+import { appointmentFields, book, noticesOf } from '../support/quality.js';
 
 const holdWithFollowUp = async company =>
   company.supervisor.edit('appointments', (await book(company)).id, {
@@ -100,4 +100,24 @@ test('an open follow-up stays on devices for months, and a ticked one neither st
   const records = (await deviceOf(supervisor)).records();
   expect(records.all('appointments')).toMatchObject([{ id: open.id }]);
   expect(records.all('notifications')).toMatchObject([{ targetId: open.id }]);
+});
+
+test('notes that arrive after the agent was erased are refused', async ({
+  company,
+}) => {
+  const { manager, supervisor, agent } = company;
+  const { id } = await holdWithFollowUp(company);
+  const request = await agent.create('deletion-requests');
+  await manager.edit('deletion-requests', request.id, { status: 'done' });
+
+  await supervisor.patch(`/appointments/${id}`, {
+    followUp: 'Written offline',
+  });
+  await supervisor.post(
+    '/appointments',
+    appointmentFields(company, { notes: 'Booked offline' }),
+  );
+  expect(await manager.list('appointments')).toMatchObject([
+    { id, followUp: null, followUpNotes: [] },
+  ]);
 });
