@@ -62,15 +62,19 @@ const PeriodSheet = ({ period, onChange, onClose }) => {
   );
 };
 
+const getYear = day => day.slice(0, 4);
+
 const usePeriodName = period => {
   const format = useFormat();
   const { from, to } = period;
-  const year = to.slice(0, 4);
-  const isThisYear = useToday().startsWith(year);
+  const today = useToday();
   if (isMonth(period)) return capitalise(format.date(from, 'month'));
 
-  const days = [from, to].map(day => format.date(day, 'dayShort')).join(' – ');
-  return isThisYear ? days : `${days} ${year}`;
+  const spansYears = getYear(from) !== getYear(to);
+  const isCurrentYear = getYear(to) === getYear(today);
+  const formatDay = (day, includesYear) =>
+    format.date(day, 'dayShort') + (includesYear ? ` ${getYear(day)}` : '');
+  return `${formatDay(from, spansYears)} – ${formatDay(to, spansYears || !isCurrentYear)}`;
 };
 
 /** A header's band, which steps through periods `{ from, to }` or picks one. */

@@ -1,7 +1,8 @@
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { LANGUAGES } from '@tidyround/domain/translations/languages';
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zip } from 'fflate';
+import { promisify } from 'node:util';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.js';
 import {
@@ -15,9 +16,12 @@ import { jpeg } from '../support/pictures.js';
 
 const SHEET = 'xl/worksheets/sheet1.xml';
 
+// zipSync would block the event loop that the test server shares.
+const createZip = promisify(zip);
+
 const alteredWorkbook = async alter => {
   const parts = unzipSync(await workbook([['site'], ['Depot']]));
-  return zipSync(
+  return createZip(
     { ...parts, [SHEET]: strToU8(alter(strFromU8(parts[SHEET]))) },
     { level: 1 },
   );
@@ -99,7 +103,7 @@ test.for([
     'that is another archive',
     400,
     'not_a_spreadsheet',
-    () => zipSync({ 'a.xml': strToU8('<a/>') }),
+    () => createZip({ 'a.xml': strToU8('<a/>') }),
   ],
   ['of empty lines', 400, 'empty_file', () => csv('', ' ')],
 ])(

@@ -3,7 +3,8 @@ import { expect } from 'vitest';
 import { accepted } from '../support/client.js';
 import { readPdf } from '../support/pdf.js';
 import { jpeg } from '../support/pictures.js';
-import { at, tapsOn, tapsOnVisit, test } from '../support/work.js';
+import { at, tapsOn, tapsOnVisit } from '../support/taps.js';
+import { test } from '../support/work.js';
 
 const [MONDAY, TUESDAY, WEDNESDAY, THURSDAY] = [1, 2, 3, 4].map(
   day => `2027-03-0${day}`,

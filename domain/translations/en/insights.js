@@ -1,6 +1,7 @@
 export default {
   dateStyles: {
     monthShort: 'MMM',
+    quarter: '[Q]Q',
   },
   insights: {
     refresh: 'Refresh',

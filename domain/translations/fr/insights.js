@@ -1,6 +1,7 @@
 export default {
   dateStyles: {
     monthShort: 'MMM',
+    quarter: '[T]Q',
   },
   insights: {
     refresh: 'Actualiser',

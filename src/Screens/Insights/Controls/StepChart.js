@@ -10,13 +10,19 @@ import { chartColor } from '../../../Themes/colors.js';
 /** As many bars as stay wide enough for a thumb. */
 const PHONE_BARS = 7;
 
-const tickOf = ({ from }, unit, count, format) => {
+const TICK_STYLES = {
+  week: 'dayShort',
+  month: 'monthShort',
+  quarter: 'quarter',
+};
+
+const formatTick = ({ from }, unit, barCount, format) => {
   if (unit === 'day') {
-    return count > PHONE_BARS
+    return barCount > PHONE_BARS
       ? String(Number(from.slice(8)))
       : format.date(from, 'weekdayName');
   }
-  return format.date(from, unit === 'week' ? 'dayShort' : 'monthShort');
+  return format.date(from, TICK_STYLES[unit]);
 };
 
 const Key = ({ label, tone }) => {
@@ -61,7 +67,7 @@ export const StepChart = ({
       ),
       value: parts.reduce((sum, { value }) => sum + value, 0),
       figure: figureOf(step) > 0 ? format.number(figureOf(step)) : '',
-      tick: tickOf(step, unit, steps.length, format),
+      tick: formatTick(step, unit, steps.length, format),
       onPress: () => onOpen(step),
     };
   });
