@@ -8,5 +8,7 @@ const err = ({ name, code, constraint, stack }) => ({
   stack,
 });
 
-export const createLog = (destination = pino.destination(2)) =>
-  pino({ serializers: { err } }, destination);
+// Writes to stderr are synchronous, so a killed process loses no log line.
+export const createLog = (
+  destination = pino.destination({ dest: 2, sync: true }),
+) => pino({ serializers: { err } }, destination);
