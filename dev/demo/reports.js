@@ -58,7 +58,7 @@ const FINDINGS = [
   ],
 ];
 
-const VISITS_PER_REPORT = 24;
+const VISITS_PER_REPORT = 16;
 const REPORTS_BY_DEMO_AGENT = 5;
 
 const pickWork = (interventions, { awa }) => {

@@ -1,4 +1,4 @@
-import { NO_START_MINUTES, visitState } from '../planning/visitState.js';
+import { NO_START_MINUTES, getVisitState } from '../planning/visitState.js';
 import { readSnapshot } from '../records/snapshot.js';
 
 const FINAL_STATES = ['done', 'missed', 'cancelled'];
@@ -25,7 +25,7 @@ export const outcomesOf = (visits, interventions, { now, timeZone }) => {
       start,
       end,
     } = visit.assignment;
-    const state = visitState(visit, context);
+    const state = getVisitState(visit, context);
     const minutesLate = byId.get(visit.id)?.minutesLate ?? null;
     return {
       id: visit.id,

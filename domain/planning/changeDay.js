@@ -8,7 +8,7 @@ import {
   singleDay,
 } from './assignments.js';
 import { derivedId, revise, splitId, standInFor } from './parts.js';
-import { isStarted } from './visitState.js';
+import { isBackdated, isStarted } from './visitState.js';
 import { lastDayOf, visitTimes } from './visits.js';
 
 const REPEAT_FIELDS = ['weeklyRepeat', 'weekdays', 'everyWeeks', 'repeatUntil'];
@@ -16,15 +16,15 @@ const REPEAT_FIELDS = ['weeklyRepeat', 'weekdays', 'everyWeeks', 'repeatUntil'];
 export const isOneOff = ({ id, seriesId, weeklyRepeat }) =>
   id === seriesId && !weeklyRepeat;
 
-// Nobody was ever expected at it, so a slip in its date can be put right.
-const isBackdated = (visit, timeZone) =>
-  isOneOff(visit.assignment) &&
-  visitTimes(visit, timeZone).endsAt <= visit.assignment.createdAt;
+// A backdated one-off stays editable, because its date may be a typing error.
+const isCorrectable = (visit, context) =>
+  isOneOff(visit.assignment) && isBackdated(visit, context);
 
-/** Why a visit can no longer change, if it cannot. */
-export const lockOn = (visit, { records, today, time, timeZone }) => {
+/** Returns the refusal reason if `visit` is immutable, otherwise undefined. */
+export const getLockReason = (visit, context) => {
+  const { records, today, time, timeZone } = context;
   if (isStarted(records, visit)) return 'visit_started';
-  if (visit.date >= today || isBackdated(visit, timeZone)) return undefined;
+  if (visit.date >= today || isCorrectable(visit, context)) return undefined;
   const isNightUnderWay =
     lastDayOf(visit) === today && time < visitTimes(visit, timeZone).endsAt;
   return isNightUnderWay ? undefined : 'visit_past';
@@ -75,9 +75,9 @@ const changeSeriesDay = (context, { date, assignment: part }, changes) => {
 
 /** Changes one visit: a one-off assignment, or "this day" of a series. */
 export const changeDay = (context, visit, changes) => {
-  const { today, timeZone } = context;
+  const { today } = context;
   const { assignment } = visit;
-  const reason = lockOn(visit, context);
+  const reason = getLockReason(visit, context);
   if (reason) throw new Refusal('changed', { reason, current: assignment });
 
   const { revisions, alongside = [] } = isOneOff(assignment)
@@ -86,7 +86,7 @@ export const changeDay = (context, visit, changes) => {
   const [{ after }] = revisions;
   const isMovedBack = after.date !== visit.date && after.date < today;
   refuseFields({
-    date: isMovedBack && !isBackdated(visit, timeZone) && 'day_is_past',
+    date: isMovedBack && !isCorrectable(visit, context) && 'day_is_past',
     weekdays:
       changes.weeklyRepeat && changes.weekdays?.length === 0 && 'required',
   });

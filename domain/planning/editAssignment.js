@@ -5,7 +5,7 @@ import { date, optionalText, someOf, uuid } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { addDays } from '../time/dates.js';
 import { assignmentFields } from './assignments.js';
-import { changeDay, isOneOff, lockOn } from './changeDay.js';
+import { changeDay, isOneOff, getLockReason } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
 import { noticesOfEdit } from './crewNotices.js';
 import { runsFrom } from './parts.js';
@@ -27,7 +27,7 @@ export const seriesFrom = (records, named, on) => {
 /** The `{ scope, on }` with which a visit, or its series, can still be changed. */
 export const scopesFor = (visit, context) => {
   const { records, today } = context;
-  const isLocked = Boolean(lockOn(visit, context));
+  const isLocked = Boolean(getLockReason(visit, context));
   const firstOpen = isLocked ? addDays(visit.date, 1) : visit.date;
   const on = firstOpen < today ? today : firstOpen;
   const goesOn = runsFrom(records, visit.assignment.seriesId, on).length > 0;

@@ -1,20 +1,24 @@
 import { responsibleLeadIds } from '../people/roles.js';
 import { minutesBetween } from '../time/dates.js';
-import { NO_START_MINUTES, isStarted, isUnavailable } from './visitState.js';
+import {
+  NO_START_MINUTES,
+  isBackdated,
+  isStarted,
+  isUnavailable,
+} from './visitState.js';
 import { visitTimes } from './visits.js';
 
 // After an outage, news of a visit that ended long ago helps nobody.
 const STALE_MINUTES = 180;
 
-/** Tells the leads of whoever is expected at a visit that no start has come. */
-export const noStartNotices = (visit, { records, now, timeZone }) => {
-  const { id, siteId, start, agentIds, cancelled, createdAt } =
-    visit.assignment;
+/** Builds one notice per responsible lead if the start of `visit` is overdue. */
+export const buildNoStartNotices = (visit, { records, now, timeZone }) => {
+  const { id, siteId, start, agentIds, cancelled } = visit.assignment;
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
   const isDue =
     minutesBetween(startsAt, now) >= NO_START_MINUTES &&
     minutesBetween(endsAt, now) < STALE_MINUTES &&
-    endsAt > createdAt;
+    !isBackdated(visit, { records, timeZone });
   if (!isDue || cancelled || isStarted(records, visit)) return [];
 
   const agentByLead = new Map(

@@ -76,18 +76,21 @@ export const formerAgentsOf = (parts, crew) => {
   return [...new Set(everyone)].filter(id => !crew.includes(id));
 };
 
-const wasScheduled = (assignment, day) =>
-  [assignment, ...assignment.formerSchedules].some(schedule =>
+/** Whether the current or a former schedule of `assignment` includes `date`. */
+export const wasScheduledOn = (assignment, date) => {
+  const day = dayOf(date);
+  return [assignment, ...assignment.formerSchedules].some(schedule =>
     isScheduled(schedule, day),
   );
+};
 
-const locate = (records, assignmentId, date) => {
+const locateVisit = (records, assignmentId, date) => {
   const named = records.get('assignments', assignmentId);
   const seriesId = named?.seriesId ?? assignmentId;
   const day = dayOf(date);
   const parts = records.where('assignments', { seriesId });
   const holders = [named, ...parts].filter(
-    part => part && wasScheduled(part, day),
+    part => part && wasScheduledOn(part, date),
   );
   const holder =
     holders.find(part => part === named && !part.weeklyRepeat) ??
@@ -102,7 +105,7 @@ const locate = (records, assignmentId, date) => {
 
 /** The visit of a series on a date, or moved from it, by the id of any of its parts. */
 export const findPlannedVisit = (records, assignmentId, date) => {
-  const { visit, isPlanned } = locate(records, assignmentId, date);
+  const { visit, isPlanned } = locateVisit(records, assignmentId, date);
   return isPlanned ? visit : undefined;
 };
 
@@ -112,7 +115,11 @@ export const findPlannedVisit = (records, assignmentId, date) => {
  * among its former agents.
  */
 export const findVisit = (records, assignmentId, date) => {
-  const { visit, holders, isPlanned } = locate(records, assignmentId, date);
+  const { visit, holders, isPlanned } = locateVisit(
+    records,
+    assignmentId,
+    date,
+  );
   if (!visit) return undefined;
 
   const { assignment } = visit;

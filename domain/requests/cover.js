@@ -1,7 +1,7 @@
 import { isLead, isManager, reaches } from '../people/roles.js';
 import { isOneOff } from '../planning/changeDay.js';
 import { findOverlaps } from '../planning/overlaps.js';
-import { isUnavailable, visitState } from '../planning/visitState.js';
+import { isUnavailable, getVisitState } from '../planning/visitState.js';
 import { expandVisits } from '../planning/visits.js';
 import { matcherFor } from '../text/search.js';
 import { byName, sortBy } from '../text/sorting.js';
@@ -60,7 +60,7 @@ export const absenteesBetween = (from, to, context) => {
         .filter(({ date }) => isUnavailable(records, user.id, date))
         .filter(visit =>
           isTheirs(visit)
-            ? visitState(visit, context) === 'to_cover'
+            ? getVisitState(visit, context) === 'to_cover'
             : visit.date >= from,
         ),
       ({ date, assignment }) => date + assignment.start,

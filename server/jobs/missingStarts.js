@@ -1,4 +1,4 @@
-import { noStartNotices } from '@tidyround/domain/planning/noStart';
+import { buildNoStartNotices } from '@tidyround/domain/planning/noStart';
 import { addDays } from '@tidyround/domain/time/dates';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { loadVisits } from '../planning/loadVisits.js';
@@ -18,7 +18,7 @@ const findUntold = async (reader, { now, timeZone }) => {
     untold
       .map(visit => ({
         ...visit,
-        notices: noStartNotices(visit, { records, now, timeZone }),
+        notices: buildNoStartNotices(visit, { records, now, timeZone }),
       }))
       .filter(({ notices }) => notices.length > 0),
   );

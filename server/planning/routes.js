@@ -1,4 +1,4 @@
-import { visitState } from '@tidyround/domain/planning/visitState';
+import { getVisitState } from '@tidyround/domain/planning/visitState';
 import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { parsePeriod } from '@tidyround/domain/time/period';
@@ -19,7 +19,7 @@ const itemOf = (visit, context) => {
     siteId,
     sectorId,
     agentIds,
-    state: visitState(visit, context),
+    state: getVisitState(visit, context),
   };
 };
 

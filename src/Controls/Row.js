@@ -1,11 +1,10 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../Hooks/useIsNarrow.js';
 import { TARGET } from '../Themes/metrics.js';
 import { Icon, IconCircle } from './Icon.js';
 import { Column, Line } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
-
-const WIDTH_FOR_STATUS = 375;
 
 /**
  * An `icon` (or any `leading` element), a title over a subtitle, and an `aside`.
@@ -25,8 +24,8 @@ export const Row = ({
   onPress,
 }) => {
   const Frame = onPress ? Touchable : View;
-  const { width, fontScale } = useWindowDimensions();
-  const isBeside = Boolean(status) && width / fontScale >= WIDTH_FOR_STATUS;
+  const isNarrow = useIsNarrow();
+  const isBeside = Boolean(status) && !isNarrow;
   return (
     <Line>
       <Frame style={styles.row} {...(onPress && { onPress })}>

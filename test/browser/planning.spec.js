@@ -166,7 +166,7 @@ test('a visit before the device’s window is not called missed until the server
   await tab(page, 'Planning').click();
   await button(page, 'Week').click();
   await button(page, 'Go to a date').click();
-  await button(page, 'Thu 4 March').click();
+  await button(page, 'Thursday 4 March').click();
   await expect(shown(page, 'Not loaded')).toHaveCount(2);
 
   await goOnline(page);

@@ -111,6 +111,61 @@ test('past days and started visits never change', async ({
   ]);
 });
 
+test('editing a series on the evening of a missed visit leaves it missed', async ({
+  server,
+  company: { plan, supervisor },
+}) => {
+  const series = await plan({
+    weeklyRepeat: true,
+    weekdays: [4, 5],
+    repeatUntil: '2027-03-11',
+  });
+  server.clock.set('2027-03-05T18:00:00Z');
+  await change(supervisor, series, 'following', '2027-03-05', { end: '11:00' });
+  expect(await march(supervisor)).toEqual([
+    '04 08:00 missed',
+    '05 08:00 missed',
+    '11 08:00',
+  ]);
+});
+
+test('a weekday added after its slot has ended is not missed', async ({
+  server,
+  company: { plan, supervisor },
+}) => {
+  const series = await plan({ weeklyRepeat: true, repeatUntil: '2027-03-11' });
+  server.clock.set('2027-03-05T18:00:00Z');
+  await change(supervisor, series, 'following', '2027-03-05', {
+    weekdays: [4, 5],
+  });
+  expect(await march(supervisor)).toEqual([
+    '04 08:00 missed',
+    '05 08:00',
+    '11 08:00',
+  ]);
+});
+
+test('restoring a series leaves a separately cancelled visit cancelled', async ({
+  company: { plan, supervisor },
+}) => {
+  const series = await plan({ weeklyRepeat: true });
+  await change(supervisor, series, 'day', '2027-03-18', { start: '07:00' });
+  await change(supervisor, series, 'day', '2027-03-25', {
+    ...CANCEL,
+    cancelReason: 'Public holiday',
+  });
+  await change(supervisor, series, 'following', '2027-03-11', CANCEL);
+  await change(supervisor, series, 'following', '2027-03-11', {
+    cancelled: false,
+  });
+  expect(await march(supervisor)).toEqual([
+    '04 08:00',
+    '11 08:00',
+    '18 07:00',
+    '25 08:00 cancelled',
+  ]);
+});
+
 test('those added, kept and taken off are each told once', async ({
   company: { plan, manager, agent, colleague, outsider },
 }) => {

@@ -5,13 +5,14 @@ import { Loading } from '../States.js';
 import { Text } from '../Text.js';
 import { usePhotoState, usePhotoUri } from './usePhoto.js';
 
-const Absence = ({ id }) => {
+const UnavailableMessage = ({ id }) => {
   const { t } = useTranslation();
-  const isUploaded = usePhotoState(id) === 'uploaded';
+  // A photo older than the sync window has no cached record, so no state.
+  const isUploaded = (usePhotoState(id) ?? 'uploaded') === 'uploaded';
   return (
     <>
       <Icon name="image-off-outline" size={48} tone="onHeader" />
-      <Text tone="onHeader" center style={styles.absence}>
+      <Text tone="onHeader" center style={styles.message}>
         {t(isUploaded ? 'photos.needsConnection' : 'photos.notUploaded')}
       </Text>
     </>
@@ -34,12 +35,12 @@ export const Slide = ({ id, style }) => {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!uri && (full.error ? <Absence id={id} /> : <Loading />)}
+      {!uri && (full.error ? <UnavailableMessage id={id} /> : <Loading />)}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   slide: { alignItems: 'center', justifyContent: 'center' },
-  absence: { padding: 24 },
+  message: { padding: 24 },
 });

@@ -1,6 +1,6 @@
 import { interventions } from '@tidyround/domain/interventions/interventions';
 import { lastDayShown } from '@tidyround/domain/planning/assignments';
-import { visitState } from '@tidyround/domain/planning/visitState';
+import { getVisitState } from '@tidyround/domain/planning/visitState';
 import { expandVisits, inTimeOrder } from '@tidyround/domain/planning/visits';
 import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback, useMemo } from 'react';
@@ -28,7 +28,7 @@ export const useVisitStates = (from, to) => {
   const withState = useCallback(
     visit => {
       const { id, date, assignment } = visit;
-      let state = visitState(visit, { records, now, timeZone });
+      let state = getVisitState(visit, { records, now, timeZone });
       if (state === 'missed' && date < firstHeld) {
         state = olderStatuses ? (olderStatuses.get(id) ?? state) : 'unknown';
       }

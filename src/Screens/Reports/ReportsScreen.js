@@ -68,6 +68,7 @@ export const ReportsScreen = ({ navigation, route }) => {
     { title: t('reports.author'), render: ({ author }) => author?.displayName },
     {
       title: t('fieldNames.date'),
+      flex: 1.4,
       render: ({ report }) => capitalise(format.dayAndTime(report.createdAt)),
     },
     {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
-import { Button } from '../../../Controls/Button.js';
 import { Row } from '../../../Controls/Row.js';
 import { toast } from '../../../Controls/Toasts.js';
+import { RowButton } from './RowButton.js';
 
 const MAP_SEARCH = Platform.select({
   ios: 'https://maps.apple.com/?q=',
@@ -20,9 +20,7 @@ export const CallButton = ({ user }) => {
   const digits = user?.phone?.replace(/\(0\)|[^\d+]/g, '');
   if (!digits) return null;
   return (
-    <Button
-      small
-      kind="outline"
+    <RowButton
       icon="phone"
       title={t('planning.call')}
       label={`${t('planning.call')} ${user.displayName}`}

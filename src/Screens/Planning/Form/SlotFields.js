@@ -31,8 +31,8 @@ export const SlotFields = ({ hasDate, children }) => {
         <TimeField fill name="start" label={t('fieldNames.start')} />
         <TimeField fill name="end" label={t('fieldNames.end')} />
       </Line>
-      {children}
       <SwitchField name="endsNextDay" title={t('fieldNames.endsNextDay')} />
+      {children}
     </Section>
   );
 };

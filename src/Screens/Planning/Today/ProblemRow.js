@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { isUnavailable } from '@tidyround/domain/planning/visitState';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../Controls/Avatar.js';
-import { Button } from '../../../Controls/Button.js';
 import { Row } from '../../../Controls/Row.js';
 import { dotted } from '../../../Controls/Text.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';
 import { CallButton } from '../Controls/links.js';
+import { RowButton } from '../Controls/RowButton.js';
 import { useStateLook } from '../Controls/VisitState.js';
 import { useOpenVisit } from '../useOpenVisit.js';
 import { usePlanWords } from '../usePlanWords.js';
@@ -20,7 +20,7 @@ export const ProblemRow = ({ visit, lastContactOf }) => {
   const me = useMe();
   const open = useOpenVisit();
   const { date, assignment, state } = visit;
-  const { label, tone } = useStateLook(state);
+  const { label, icon, tone } = useStateLook(state);
 
   const crew = assignment.agentIds
     .map(id => records.get('users', id))
@@ -43,12 +43,7 @@ export const ProblemRow = ({ visit, lastContactOf }) => {
       onPress={() => open(visit)}
       action={
         state === 'to_cover' ? (
-          <Button
-            small
-            kind="outline"
-            title={t('planning.cover')}
-            onPress={cover}
-          />
+          <RowButton icon={icon} title={t('planning.cover')} onPress={cover} />
         ) : (
           toCall && <CallButton user={toCall} />
         )
