@@ -3,7 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { localConnection, onCluster } from '../../dev/database.js';
+import { restore } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
+import { migrate } from '../../server/db/migrate.js';
 import { createPool } from '../../server/db/pool.js';
 import { createFolderStore } from '../../server/photos/folderStore.js';
 
@@ -20,19 +22,27 @@ const runningClock = () => {
   };
 };
 
-/** A copy of the migrated template, which is dropped with it. */
-export const createDatabase = async () => {
-  const template = process.env.TEST_TEMPLATE;
-  const database = `${template}_${randomBytes(4).toString('hex')}`;
+/** The name starts with TEST_TEMPLATE, so the global teardown drops the database. */
+const createDatabase = async template => {
+  const database = `${process.env.TEST_TEMPLATE}_${randomBytes(4).toString('hex')}`;
   await onCluster(`create database ${database} template ${template}`);
   return { ...localConnection(), database };
 };
 
-/** The real server, on a database and a photo folder of its own. */
-export const startServer = async (services = {}) => {
-  const connection = await createDatabase();
+/**
+ * Starts the real server on its own database and photo directory. Both are
+ * empty, or restored from `backupDirectory` and migrated.
+ */
+export const startServer = async ({ backupDirectory, ...services } = {}) => {
+  const connection = await createDatabase(
+    backupDirectory ? 'template0' : process.env.TEST_TEMPLATE,
+  );
   const pool = createPool({ ...connection, max: 5 });
   const photoDir = await mkdtemp(path.join(tmpdir(), 'tidyround-'));
+  if (backupDirectory) {
+    await restore(connection, photoDir, backupDirectory);
+    await migrate(pool);
+  }
   const photoStore = createFolderStore(photoDir);
   const clock = runningClock();
   const api = await createServer({ pool, photoStore, clock, ...services });

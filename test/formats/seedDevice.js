@@ -1,0 +1,34 @@
+import { createReport } from '@tidyround/domain/reports/reports';
+import { offline } from '../support/device.js';
+
+const DELETE_ORDER = { method: 'DELETE', entity: 'orders' };
+const EDIT_INTERVENTION = { method: 'PATCH', entity: 'interventions' };
+
+const createRefusedWrite = async (device, supervisor) => {
+  const onlineNetwork = device.network;
+  const [order] = device.records().all('orders');
+  await device.connect(offline);
+  await device.submit(DELETE_ORDER, { id: order.id });
+  await supervisor.edit('orders', order.id, { status: 'approved' });
+  await device.connect(onlineNetwork);
+};
+
+/** Leaves a refused write, two queued writes, a queued photo and a draft on an agent's `device`. */
+export const seedDevice = async (device, { supervisor }) => {
+  await createRefusedWrite(device, supervisor);
+
+  await device.connect(offline);
+  const [intervention] = device.records().all('interventions');
+  await device.submit(createReport, {
+    title: 'Queued report',
+    interventionId: intervention.id,
+    photoIds: [await device.takePhoto()],
+  });
+  await device.submit(EDIT_INTERVENTION, {
+    id: intervention.id,
+    status: 'done',
+  });
+  await device.workspace().drafts.keep('reports/new', {
+    values: { title: 'Draft report', photoIds: [await device.takePhoto()] },
+  });
+};
