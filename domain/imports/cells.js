@@ -6,7 +6,7 @@ import { readTime } from './times.js';
 import { dictionaryOf } from './vocabulary.js';
 import { readWeekdays } from './weekdays.js';
 
-const DATE_COLUMNS = ['date', 'until'];
+export const DATE_COLUMNS = ['date', 'until'];
 const MULTILINE_COLUMNS = ['address', 'tasks', 'instructions', 'agents'];
 const LONGEST_CELL = 25_000;
 

@@ -18,7 +18,7 @@ export const IMPORT_KINDS = {
       'language',
     ],
     required: ['name'],
-    unlisted: ['firstName', 'lastName'],
+    unlisted: ['firstName', 'lastName', 'secondLastName'],
   },
   sites: {
     columns: ['site', 'address', 'client', 'sector', 'tasks', 'instructions'],

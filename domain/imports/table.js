@@ -84,12 +84,15 @@ const headingErrors = (kind, { row: { line }, places }) => {
 };
 
 // Beside "Prénom", "Nom" is the last name; beside "Apellidos", "Nombre" is the first.
-const withWholeName = ({ firstName, lastName, ...texts }) => {
-  const parts = [firstName, lastName].filter(Boolean);
-  if (parts.length === 0) return texts;
-  const isWhole = parts.every(part => ` ${texts.name} `.includes(` ${part} `));
-  const name = [firstName, parts.length === 1 && texts.name, lastName];
-  return isWhole ? texts : { ...texts, name: name.filter(Boolean).join(' ') };
+const joinNameColumns = ({ firstName, lastName, secondLastName, ...texts }) => {
+  const lastNames = [lastName, secondLastName].filter(Boolean).join(' ');
+  const parts = [firstName, lastNames].filter(Boolean);
+  const hasFullName = parts.every(part =>
+    ` ${texts.name} `.includes(` ${part} `),
+  );
+  if (hasFullName) return texts;
+  const words = [firstName, parts.length === 1 && texts.name, lastNames];
+  return { ...texts, name: words.filter(Boolean).join(' ') };
 };
 
 /** The rows under the headings, as `{ line, texts }` with no empty cell in `texts`. */
@@ -115,7 +118,7 @@ export const readTable = (kind, headings) => {
       .filter(({ cells }) => cells.join('\n') !== headText)
       .map(({ line, cells, fault }) => ({
         line,
-        texts: withWholeName(textsOf(cells)),
+        texts: joinNameColumns(textsOf(cells)),
         // A separator inside an unquoted cell shifts every cell after it.
         fault:
           fault ||

@@ -15,10 +15,30 @@ const linkNamed = dictionaryOf([
   ['-', 'imports.words.to'],
 ]);
 
-const dayOf = word =>
+// Monday to Sunday in English, French, Spanish and Portuguese.
+const INITIALS_BY_LANGUAGE = ['mtwtfss', 'lmmjvsd', 'lmxjvsd', 'stqqssd'];
+
+/** Returns the weekday of `initial` if the languages that match all `words` agree on it. */
+const parseInitial = (initial, words) => {
+  const letters = words.filter(
+    word => /^[a-z]$/.test(word) && linkNamed(word) === undefined,
+  );
+  const weekdays = INITIALS_BY_LANGUAGE.filter(initials =>
+    letters.every(letter => initials.includes(letter)),
+  ).flatMap(initials =>
+    [...initials].flatMap((letter, index) =>
+      letter === initial ? [index + 1] : [],
+    ),
+  );
+  return new Set(weekdays).size === 1 ? weekdays[0] : undefined;
+};
+
+const parseWeekday = (word, words) =>
   /^[1-7]$/.test(word)
     ? word
-    : (weekdayNamed(word) ?? weekdayNamed(word.replace(/s$/, '')));
+    : (weekdayNamed(word) ??
+      weekdayNamed(word.replace(/s$/, '')) ??
+      parseInitial(word, words));
 
 const daysFrom = (first, last) =>
   Array.from(
@@ -38,7 +58,9 @@ export const readWeekdays = text => {
   // Now "1-5" or "135". Three or more days joined by dashes are a list.
   const digits = (words ?? [])
     .map(word =>
-      word === '-' ? word : (linkNamed(word) ?? dayOf(word) ?? '?'),
+      word === '-'
+        ? word
+        : (linkNamed(word) ?? parseWeekday(word, words) ?? '?'),
     )
     .join('')
     .replace(/\d(-\d){2,}/g, list => list.replaceAll('-', ''))

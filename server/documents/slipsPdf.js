@@ -7,14 +7,14 @@ import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { createPdf, makeRoom, sendPdf } from './pdf.js';
 import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
-import { GAP, INK } from './pdfStyle.js';
+import { GAP, INK, TYPE } from './pdfStyle.js';
 import { writeText } from './pdfText.js';
 
 const PER_ROW = 2;
 const HEIGHT = 216;
 const PADDING = 14;
-const VALUE_SIZE = 13;
-const VALUE_LENGTH = 20;
+const MAX_VALUE_SIZE = 13;
+const MIN_VALUE_SIZE = 5;
 
 const schema = z.object({
   address: requiredText(200).optional(),
@@ -31,9 +31,17 @@ const schema = z.object({
     .max(MOST_ROWS),
 });
 
-// What must be typed is never cut short: it shrinks instead.
-const sizeFor = value =>
-  Math.max(5, VALUE_SIZE * Math.min(1, VALUE_LENGTH / value.length));
+// Credentials are never truncated: the font shrinks until `value` fits `width`.
+const getValueFontSize = ({ doc }, value, width) => {
+  const widthPerPoint = doc
+    .font(TYPE.label.font)
+    .fontSize(1)
+    .widthOfString(`${value} `);
+  return Math.max(
+    MIN_VALUE_SIZE,
+    Math.min(MAX_VALUE_SIZE, width / widthPerPoint),
+  );
+};
 
 const drawSlip = (pdf, slip, { x, y, width }) => {
   const t = translatorFor(slip.locale ?? pdf.locale);
@@ -63,7 +71,8 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
   });
   drawPanel(pdf, { ...inside, y: y + 50, height: 114 });
   [
-    [t('slips.address'), slip.address],
+    // Browsers and the phone app both default to HTTPS.
+    [t('slips.address'), slip.address.replace(/^https:\/\//, '')],
     [t('slips.login'), slip.login],
     [t('slips.password'), slip.temporaryPassword],
   ].forEach(([label, value], index) => {
@@ -73,7 +82,7 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
       ...inPanel,
       y: top + 11,
       variant: 'label',
-      size: sizeFor(value),
+      size: getValueFontSize(pdf, value, inPanel.width),
     });
   });
   writeText(pdf, t('slips.howTo'), {

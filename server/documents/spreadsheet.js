@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
 
 // A sheet is `{ name, columns, rows }`. A column is `{ title, valueOf, kind, width }`,
-// where `kind` is 'text' unless it is 'whole', 'decimal' or 'date'.
+// where `kind` is 'text' unless it is 'whole', 'decimal' or 'date'. In an XLSX file,
+// a sheet's `blankRowCount` adds empty rows whose text columns are formatted as text.
 
 export const SPREADSHEET_FORMATS = ['csv', 'xlsx'];
 
@@ -42,6 +43,14 @@ const XLSX_WRITERS = {
   date: value => ({ value: new Date(value), type: Date, format: 'yyyy-mm-dd' }),
 };
 
+// In a cell with Excel's default format, a typed 007 becomes 7.
+const createBlankRows = ({ columns, blankRowCount = 0 }) =>
+  Array(blankRowCount).fill(
+    columns.map(({ kind = 'text' }) =>
+      kind === 'text' ? { type: String, format: '@' } : null,
+    ),
+  );
+
 const toXlsx = sheets =>
   writeExcelFile(
     sheets.map(sheet => ({
@@ -56,6 +65,7 @@ const toXlsx = sheets =>
           fontWeight: 'bold',
         })),
         ...cellsOf(sheet, XLSX_WRITERS),
+        ...createBlankRows(sheet),
       ],
     })),
   ).toBuffer();

@@ -1,3 +1,4 @@
+import { DATE_COLUMNS } from '@tidyround/domain/imports/cells';
 import { DATE_ORDERS } from '@tidyround/domain/imports/dates';
 import {
   IMPORT_KINDS,
@@ -19,6 +20,8 @@ import {
 import { receiveFile } from '../http/receiveFile.js';
 import { previewRows, saveRows } from './importRows.js';
 import { readFile } from './readFile.js';
+
+const TEMPLATE_ROW_COUNT = 500;
 
 const optionsSchema = z.object({
   commit: z.stringbool().default(false),
@@ -43,13 +46,14 @@ const sendTemplate = ({ caller, params: { kind }, query }, res) => {
   const name = t(`imports.kinds.${kind}`);
   const columns = IMPORT_KINDS[kind].columns.map(column => ({
     title: headingOf(t, column),
+    kind: DATE_COLUMNS.includes(column) ? 'date' : 'text',
     width: 22,
   }));
   return sendSpreadsheet(res, {
     name,
     format,
     locale,
-    sheets: [{ name, columns, rows: [] }],
+    sheets: [{ name, columns, rows: [], blankRowCount: TEMPLATE_ROW_COUNT }],
   });
 };
 

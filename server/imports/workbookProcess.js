@@ -2,6 +2,7 @@
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { buffer } from 'node:stream/consumers';
 import readExcelFile from 'read-excel-file/node';
+import { parseNumber, restoreLeadingZeros } from './leadingZeros.js';
 
 const MOST_UNPACKED_BYTES = 40 * 1024 * 1024;
 // Small, because a slice can unpack to a thousand times its size.
@@ -45,10 +46,11 @@ const spellDate = value => {
 const spell = value =>
   value instanceof Date ? spellDate(value) : String(value ?? '');
 
-const read = async bytes => {
+const readSheets = async bytes => {
   const parts = unpack(bytes);
   if (!parts) return { problem: 'workbook_too_large' };
-  const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
+  const archive = zipSync(restoreLeadingZeros(parts), { level: 0 });
+  const sheets = await readExcelFile(Buffer.from(archive), { parseNumber });
   return {
     sheets: sheets.map(({ sheet: name, data }) => ({
       name,
@@ -61,7 +63,7 @@ const read = async bytes => {
   };
 };
 
-const answer = await read(await buffer(process.stdin)).catch(() => ({
+const answer = await readSheets(await buffer(process.stdin)).catch(() => ({
   problem: 'not_a_spreadsheet',
 }));
 process.stdout.write(JSON.stringify(answer));

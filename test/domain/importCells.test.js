@@ -81,6 +81,8 @@ test.each([
       'lun. – ven.',
       'de lunes a viernes',
       'L-V',
+      'M-F',
+      'L, M, X, J y V',
       '2ª a 6ª',
       'segunda-feira a sexta-feira',
       '1-5',
@@ -96,10 +98,14 @@ test.each([
       'seg, qua e sex',
       'Fridays, Mondays and Weds',
       '135',
+      'M/W/F',
     ],
   ],
   [[1, 6, 7], ['Sat-Mon']],
-  [undefined, ['M', 'T', 'Mon-', 'Mon except holidays', '8', 'sometimes']],
+  [
+    undefined,
+    ['M', 'T', 'L M J', 'Mon-', 'Mon except holidays', '8', 'sometimes'],
+  ],
 ])('spellings of the weekdays %j', (days, texts) => {
   expect(texts.map(readWeekdays)).toEqual(texts.map(() => days));
 });

@@ -4,6 +4,7 @@ export default {
       name: 'Name, Full name, Display name, Employee name, Employee, Staff, Person, Cleaner, Agent',
       firstName: 'First name, Given name, Forename',
       lastName: 'Last name, Surname, Family name',
+      secondLastName: 'Second last name, Second surname',
       role: 'Role, Profile, Position',
       team: 'Team, Team name, Crew',
       staffNumber:
@@ -47,6 +48,7 @@ export default {
       to: 'to, through, thru',
     },
     problems: {
+      required: 'This cell is empty. Fill it in.',
       missing_column: 'No column has this heading.',
       column_twice: 'Two columns have this heading. Keep one.',
       extra_cells: 'This line has more cells than there are headings.',

@@ -3,8 +3,10 @@ export default {
     headings: {
       name: 'Nombre, Nombre completo, Nombre y apellidos, Apellidos y nombre, Empleado, Trabajador, Agente',
       firstName: 'Nombre de pila',
-      lastName: 'Apellidos, Apellido',
-      role: 'Rol, Perfil, Función, Cargo',
+      lastName:
+        'Apellidos, Apellido, Primer apellido, Apellido 1, Apellido paterno',
+      secondLastName: 'Segundo apellido, Apellido 2, Apellido materno',
+      role: 'Rol, Perfil, Función, Cargo, Puesto',
       team: 'Equipo, Cuadrilla',
       staffNumber:
         'Número de empleado, N.º de empleado, N.º empleado, Matrícula',
@@ -12,7 +14,7 @@ export default {
       email: 'Correo, Correo electrónico',
       login: 'Usuario, Nombre de usuario',
       language: 'Idioma, Lengua',
-      site: 'Centro, Nombre del centro, Centros, Sitio',
+      site: 'Centro, Nombre del centro, Centro de trabajo, Centros, Sitio',
       address: 'Dirección',
       client: 'Cliente, Nombre del cliente',
       sector: 'Sector, Zona',
@@ -47,6 +49,7 @@ export default {
       to: 'a, al',
     },
     problems: {
+      required: 'Esta celda está vacía. Rellénela.',
       missing_column: 'Ninguna columna tiene este encabezado.',
       column_twice: 'Dos columnas tienen este encabezado. Deje una.',
       extra_cells: 'Esta línea tiene más celdas que encabezados.',

@@ -4,6 +4,7 @@ export default {
       name: 'Nom, Nom complet, Nom et prénom, Nom prénom, Prénom nom, Prénom et nom, Salarié, Employé, Collaborateur',
       firstName: 'Prénom, Prénoms',
       lastName: 'Nom de famille',
+      secondLastName: 'Second nom de famille',
       role: 'Rôle, Profil, Fonction',
       team: 'Équipe',
       staffNumber: 'Matricule, N° matricule, Numéro de matricule, N° salarié',
@@ -32,7 +33,8 @@ export default {
     words: {
       agent:
         'agent, agent d’entretien, agente d’entretien, agent de service, agente de service, agent de propreté, agente de propreté',
-      supervisor: 'superviseur, superviseuse, chef d’équipe, cheffe d’équipe',
+      supervisor:
+        'superviseur, superviseuse, chef d’équipe, cheffe d’équipe, chef de site, cheffe de site, responsable de secteur',
       manager: 'responsable, gérant, gérante',
       en: 'anglais',
       fr: 'français',
@@ -47,6 +49,7 @@ export default {
       to: 'au, à',
     },
     problems: {
+      required: 'Cette cellule est vide. Remplissez-la.',
       missing_column: 'Aucune colonne ne porte ce titre.',
       column_twice: 'Deux colonnes portent ce titre. Gardez-en une.',
       extra_cells: 'Cette ligne a plus de cellules que de titres.',

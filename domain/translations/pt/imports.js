@@ -4,6 +4,7 @@ export default {
       name: 'Nome, Nome completo, Colaborador, Funcionário, Trabalhador',
       firstName: 'Nome próprio, Primeiro nome',
       lastName: 'Apelido, Apelidos, Sobrenome, Último nome',
+      secondLastName: 'Segundo apelido',
       role: 'Função, Perfil, Papel',
       team: 'Equipa',
       staffNumber:
@@ -46,6 +47,7 @@ export default {
       to: 'a, até',
     },
     problems: {
+      required: 'Esta célula está vazia. Preencha-a.',
       missing_column: 'Nenhuma coluna tem este cabeçalho.',
       column_twice: 'Duas colunas têm este cabeçalho. Mantenha uma.',
       extra_cells: 'Esta linha tem mais células do que cabeçalhos.',
