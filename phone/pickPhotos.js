@@ -69,11 +69,12 @@ const keepAll = async (assets, { limit, newId }) => {
   return { ids, problem };
 };
 
-const pick = async ({ source, limit, newId }) => {
+const pick = async ({ source, limit, newId, onSelect }) => {
   const { assets = [], errorCode } = await (source === 'camera'
     ? openCamera()
     : launchImageLibrary({ ...OPTIONS, selectionLimit: limit }));
   if (errorCode) return { ids: [], problem: problemOf(errorCode, source) };
+  onSelect?.(assets.length);
   return keepAll(assets, { limit, newId }).finally(() => removeCopies(assets));
 };
 

@@ -46,19 +46,20 @@ const isCameraDenied = () =>
   );
 
 export const photos = {
-  pick: async ({ source, limit, newId }) => {
+  pick: async ({ source, limit, newId, onSelect }) => {
     if (source === 'camera' && (await isCameraDenied()))
       return { ids: [], problem: 'denied' };
-    const chosen = await chooseFiles({
+    const files = await chooseFiles({
       accept: 'image/*',
       ...(source === 'camera'
         ? { capture: 'environment' }
         : { multiple: limit > 1 }),
     });
+    onSelect?.(files.length);
 
     const ids = [];
-    let problem = chosen.length > limit ? 'too_many' : undefined;
-    for (const file of chosen.slice(0, limit)) {
+    let problem = files.length > limit ? 'too_many' : undefined;
+    for (const file of files.slice(0, limit)) {
       const picture = await shrink(file).catch(() => null);
       if (picture) {
         ids.push(newId());

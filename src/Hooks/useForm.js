@@ -5,6 +5,7 @@ import { useWordFailure } from './useFailure.js';
 /**
  * react-hook-form, judged by `save`: a Refusal's codes land under their fields,
  * and any other failure in `failure`. The values stay either way.
+ * A field adds a promise to `pendingUpdates` to delay `save` until its value is set.
  */
 export const useForm = ({ values, save }) => {
   const form = useHookForm({ defaultValues: values });
@@ -12,15 +13,17 @@ export const useForm = ({ values, save }) => {
   const [failure, setFailure] = useState(null);
   const [fieldCodes, setFieldCodes] = useState({});
   const fieldViews = useRef(new Map()).current;
+  const pendingUpdates = useRef([]).current;
   const isSaving = useRef(false);
 
-  /** Gives true once saved. Its arguments reach `save` after the values. */
+  /** Calls `save(values, ...extras)` and returns whether it succeeded. */
   const submit = async (...extras) => {
     if (isSaving.current) return false;
     isSaving.current = true;
     form.clearErrors();
     setFailure(null);
     try {
+      await Promise.all(pendingUpdates);
       await save(form.getValues(), ...extras);
       return true;
     } catch (error) {
@@ -36,5 +39,5 @@ export const useForm = ({ values, save }) => {
     }
   };
 
-  return { ...form, submit, failure, fieldCodes, fieldViews };
+  return { ...form, submit, failure, fieldCodes, fieldViews, pendingUpdates };
 };

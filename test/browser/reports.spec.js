@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { readPdf } from '../support/pdf.js';
 import { jpeg, picture } from '../support/pictures.js';
+import { tapsOnVisit } from '../support/taps.js';
 import {
   addPhotos,
   button,
@@ -151,4 +152,50 @@ test('a report with one photo takes five taps from Home, two of them in the came
   await expect
     .poll(() => agent.list('photos'))
     .toMatchObject([{ status: 'uploaded' }]);
+});
+
+test('Save waits for a photo that is still being resized', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const page = await deviceOf(agent);
+  await beginReport(page, 'Broken blind');
+  const decoder = await page.evaluateHandle(() => {
+    const { createImageBitmap } = globalThis;
+    const { promise, resolve } = Promise.withResolvers();
+    globalThis.createImageBitmap = file =>
+      promise.then(() => createImageBitmap(file));
+    return { unblock: resolve };
+  });
+
+  await addPhotos(page, 1);
+  await button(page, 'Save report').click();
+  await decoder.evaluate(({ unblock }) => unblock());
+
+  await expect
+    .poll(() => agent.list('reports'))
+    .toMatchObject([{ photoIds: [expect.any(String)] }]);
+});
+
+test('an earlier draft is offered separately and does not replace the link of a new report', async ({
+  company: { agent, plan },
+  deviceOf,
+}) => {
+  const page = await deviceOf(agent);
+  await beginReport(page, 'Lost badge');
+  await button(page, 'Close').click();
+  await tapsOnVisit(agent, await plan()).start('07:45');
+
+  await tab(page, 'Interventions').click();
+  await button(page, /Harbour Point.*In progress/).click();
+  await button(page, 'Add report').click();
+  await expect(
+    button(page, /^Linked intervention: Harbour Point/),
+  ).toBeVisible();
+
+  await button(page, /^Unfinished report/).click();
+  await expect(textbox(page, 'Title')).toHaveValue('Lost badge');
+  await expect(
+    button(page, 'Linked intervention: No intervention'),
+  ).toBeVisible();
 });

@@ -10,6 +10,8 @@ export default {
     edit: 'Edit report',
     save: 'Save report',
     saved: 'Report saved',
+    unfinished: 'Unfinished report',
+    bodyHint: 'What did you find, and what did you do?',
     author: 'Author',
     search: 'Search reports',
     none: 'No reports yet',

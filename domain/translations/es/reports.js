@@ -10,6 +10,8 @@ export default {
     edit: 'Editar el informe',
     save: 'Guardar informe',
     saved: 'Informe guardado',
+    unfinished: 'Informe sin terminar',
+    bodyHint: '¿Qué ha encontrado y qué ha hecho?',
     author: 'Autor',
     search: 'Buscar informes',
     none: 'Aún no hay informes',

@@ -10,6 +10,8 @@ export default {
     edit: 'Modifier le rapport',
     save: 'Enregistrer',
     saved: 'Rapport enregistré',
+    unfinished: 'Rapport inachevé',
+    bodyHint: 'Qu’avez-vous constaté, et qu’avez-vous fait ?',
     author: 'Auteur',
     search: 'Rechercher un rapport',
     none: 'Aucun rapport',

@@ -10,6 +10,8 @@ export default {
     edit: 'Editar o relatório',
     save: 'Guardar relatório',
     saved: 'Relatório guardado',
+    unfinished: 'Relatório por terminar',
+    bodyHint: 'O que encontrou e o que fez?',
     author: 'Autor',
     search: 'Pesquisar relatórios',
     none: 'Ainda não há relatórios',

@@ -38,40 +38,50 @@ const SettingsLink = () => {
   );
 };
 
-const listOf = value =>
+const toArray = value =>
   Array.isArray(value) ? value : [value].filter(Boolean);
 
-/** Holds a list of up to 10 photo ids, or a single id when its value is no list. */
+/** Edits an array of up to PHOTO_LIMIT photo ids, or one id if the value is not an array. */
 export const PhotoField = ({ name = 'photoIds' }) => {
   const { t } = useTranslation();
   const services = useServices();
   const { photos } = useWorkspace();
-  const { getValues } = useParentForm();
+  const { getValues, pendingUpdates } = useParentForm();
   const attempt = useAttempt();
   const field = useField(name);
-  const [problem, setProblem] = useState(null);
+  const [errorCode, setErrorCode] = useState(null);
+  const [resizingCount, setResizingCount] = useState(0);
 
   const limit = Array.isArray(field.value) ? PHOTO_LIMIT : 1;
-  const ids = listOf(field.value);
-  const change = next => field.onChange(limit === 1 ? (next[0] ?? null) : next);
+  const ids = toArray(field.value);
+  const remainingCount = limit - ids.length - resizingCount;
+  const setIds = next => field.onChange(limit === 1 ? (next[0] ?? null) : next);
 
-  const add = async source => {
-    const room = limit - ids.length;
-    if (room <= 0) return setProblem('too_many');
-    // Saves the draft: the system may end the app behind the camera.
-    change(ids);
-    const picked = await services.photos.pick({
-      source,
-      limit: room,
-      newId: services.newId,
-    });
-    change([...listOf(getValues(name)), ...picked.ids]);
-    return setProblem(picked.problem);
+  const pickPhotos = async (source, onSelect) => {
+    // Writes the draft, because the OS may kill the app while the camera is open.
+    setIds(ids);
+    const result = await services.photos
+      .pick({ source, limit: remainingCount, newId: services.newId, onSelect })
+      .finally(() => setResizingCount(0));
+    setIds([...toArray(getValues(name)), ...result.ids]);
+    setErrorCode(result.problem);
   };
 
-  const remove = id => {
-    change(ids.filter(other => other !== id));
-    setProblem(null);
+  const addPhotos = source => {
+    if (remainingCount <= 0) return setErrorCode('too_many');
+    const update = attempt(() =>
+      pickPhotos(source, selectedCount => {
+        setResizingCount(Math.min(selectedCount, remainingCount));
+        // Resizing can take seconds, and a save must not omit these photos.
+        pendingUpdates.push(update);
+      }),
+    );
+    return update;
+  };
+
+  const removePhoto = id => {
+    setIds(ids.filter(other => other !== id));
+    setErrorCode(null);
     return attempt(() => photos.abandon(id));
   };
 
@@ -82,14 +92,18 @@ export const PhotoField = ({ name = 'photoIds' }) => {
       label={t(`fieldNames.${name}`)}
       aside={`${ids.length} / ${limit}`}
     >
-      <PhotoGrid ids={ids} onRemove={remove} />
+      <PhotoGrid
+        ids={ids}
+        placeholderCount={resizingCount}
+        onRemove={removePhoto}
+      />
       <Line>
         <Button
           small
           fill
           icon="camera"
           title={t('photos.take')}
-          onPress={() => attempt(() => add('camera'))}
+          onPress={() => addPhotos('camera')}
         />
         <Button
           small
@@ -97,15 +111,15 @@ export const PhotoField = ({ name = 'photoIds' }) => {
           kind="outline"
           icon="image-multiple-outline"
           title={t('photos.gallery')}
-          onPress={() => attempt(() => add('gallery'))}
+          onPress={() => addPhotos('gallery')}
         />
       </Line>
-      {problem && (
+      {errorCode && (
         <Note tone="warning">
-          {t(`photos.problems.${problem}`, { count: limit })}
+          {t(`photos.problems.${errorCode}`, { count: limit })}
         </Note>
       )}
-      {problem === 'denied' && <SettingsLink />}
+      {errorCode === 'denied' && <SettingsLink />}
     </Field>
   );
 };

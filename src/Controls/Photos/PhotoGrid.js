@@ -1,14 +1,14 @@
-import { makeStyles } from '@rneui/themed';
+import { makeStyles, useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useWorkspace } from '../../Context/Engine.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { StatusChip } from '../Chips.js';
 import { Circle, Icon, IconCircle } from '../Icon.js';
 import { Touchable } from '../Touchable.js';
 import { PhotoViewer } from './PhotoViewer.js';
-import { Thumbnail } from './Thumbnail.js';
+import { Thumbnail, ThumbnailFrame } from './Thumbnail.js';
 import { usePhotoState } from './usePhoto.js';
 
 const BADGES = {
@@ -62,11 +62,30 @@ const Tile = ({ id, number, onOpen, onRemove }) => {
   );
 };
 
-/** Three to a row, each with its upload's state. A tap opens the viewer. */
-export const PhotoGrid = ({ ids, onRemove }) => {
+const PlaceholderTile = () => {
   const styles = useStyles();
-  const [opened, setOpened] = useState(null);
-  if (ids.length === 0) return null;
+  const { t } = useTranslation();
+  const { colors } = useTheme().theme;
+  return (
+    <View style={styles.tile}>
+      <ThumbnailFrame>
+        <ActivityIndicator
+          color={colors.brand}
+          aria-label={t('common.loading')}
+        />
+      </ThumbnailFrame>
+    </View>
+  );
+};
+
+/**
+ * Three thumbnails per row, each with its upload state, followed by
+ * `placeholderCount` spinners. A tap opens the viewer.
+ */
+export const PhotoGrid = ({ ids, placeholderCount = 0, onRemove }) => {
+  const styles = useStyles();
+  const [viewerIndex, setViewerIndex] = useState(null);
+  if (ids.length + placeholderCount === 0) return null;
   return (
     <View style={styles.grid}>
       {ids.map((id, index) => (
@@ -74,12 +93,19 @@ export const PhotoGrid = ({ ids, onRemove }) => {
           key={id}
           id={id}
           number={index + 1}
-          onOpen={() => setOpened(index)}
+          onOpen={() => setViewerIndex(index)}
           onRemove={onRemove}
         />
       ))}
-      {opened !== null && (
-        <PhotoViewer ids={ids} start={opened} onClose={() => setOpened(null)} />
+      {Array.from({ length: placeholderCount }, (_, index) => (
+        <PlaceholderTile key={index} />
+      ))}
+      {viewerIndex !== null && (
+        <PhotoViewer
+          ids={ids}
+          start={viewerIndex}
+          onClose={() => setViewerIndex(null)}
+        />
       )}
     </View>
   );

@@ -5,13 +5,17 @@ import { RADIUS } from '../../Themes/metrics.js';
 import { Icon } from '../Icon.js';
 import { usePhotoUri } from './usePhoto.js';
 
-/** A square of `size`, or as wide as its parent. */
-export const Thumbnail = ({ id, size = '100%' }) => {
+/** A square with side `size`, which defaults to the parent's width. */
+export const ThumbnailFrame = ({ size = '100%', children }) => {
   const styles = useStyles();
+  return <View style={[styles.square, { width: size }]}>{children}</View>;
+};
+
+export const Thumbnail = ({ id, size }) => {
   const { t } = useTranslation();
-  const { uri, error } = usePhotoUri(id, 'thumb');
+  const { uri } = usePhotoUri(id, 'thumb');
   return (
-    <View style={[styles.square, { width: size }]}>
+    <ThumbnailFrame size={size}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -20,13 +24,9 @@ export const Thumbnail = ({ id, size = '100%' }) => {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon
-          name={error ? 'image-off-outline' : 'image-outline'}
-          size={26}
-          tone="muted"
-        />
+        <Icon name="image-outline" size={26} tone="muted" />
       )}
-    </View>
+    </ThumbnailFrame>
   );
 };
 

@@ -5,6 +5,7 @@ import {
   createReport,
   editReport,
 } from '@tidyround/domain/reports/reports';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
@@ -14,25 +15,34 @@ import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';
 import { InterventionField } from './Controls/InterventionField.js';
+import {
+  ReportDrafts,
+  getNewDraftName,
+  useReportDrafts,
+} from './Controls/ReportDrafts.js';
 import { TitleSuggestions } from './Controls/TitleSuggestions.js';
 
-const ReportForm = ({ record, route }) => {
+const ReportForm = ({ record, route: { params = {} }, navigation }) => {
   const { t } = useTranslation();
   const running = useSelector(state =>
     runningInterventionOf(selectRecords(state), selectMe(state)?.id),
   );
+  // An empty `interventionId` param selects no link, even while a clock is running.
+  const [interventionId] = useState(
+    (params.interventionId ?? running?.id) || null,
+  );
+  const draftName = record?.id ?? getNewDraftName(interventionId);
   const form = useRecordForm({
     create: createReport,
     edit: editReport,
     record,
-    blank: {
-      title: '',
-      body: '',
-      photoIds: [],
-      interventionId: route.params?.interventionId ?? running?.id ?? null,
-    },
+    blank: { title: '', body: '', photoIds: [], interventionId },
+    draftName,
     savedMessage: t('reports.saved'),
   });
+  const otherDrafts = useReportDrafts().filter(
+    ({ name }) => name !== draftName,
+  );
 
   return (
     <FormScreen
@@ -40,6 +50,12 @@ const ReportForm = ({ record, route }) => {
       title={t(record ? 'reports.edit' : 'reports.new')}
       saveTitle={t('reports.save')}
     >
+      {!record && !params.notSentId && (
+        <ReportDrafts
+          drafts={otherDrafts}
+          onOpen={draftParams => navigation.replace('ReportForm', draftParams)}
+        />
+      )}
       <TextField
         name="title"
         icon="format-title"
@@ -53,6 +69,7 @@ const ReportForm = ({ record, route }) => {
         name="body"
         icon="text"
         label={t('fieldNames.body')}
+        placeholder={t('reports.bodyHint')}
         limit={BODY_LENGTH}
         multiline
       />

@@ -9,7 +9,9 @@ import { FilterChip } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
+import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
 import { useAll, useMe, useRecords } from '../../Hooks/useRecords.js';
+import { ReportDrafts, useReportDrafts } from './Controls/ReportDrafts.js';
 import { ReportItem, ReportMarks, ReportPicture } from './Items/ReportItem.js';
 
 const useRows = ({ siteId, authorId, query }) => {
@@ -44,13 +46,15 @@ export const ReportsScreen = ({ navigation, route }) => {
   const format = useFormat();
   const me = useMe();
   const sites = useAll('sites');
-  const users = useAll('users');
+  const authors = useReachedPeople();
+  const drafts = useReportDrafts();
   const { siteId, authorId } = route.params ?? {};
   const [query, setQuery] = useState('');
   const rows = useRows({ siteId, authorId, query: useDeferredValue(query) });
 
-  const open = ({ id }) => navigation.navigate('Report', { id });
-  const filter = name => value =>
+  const openForm = params => navigation.navigate('ReportForm', params);
+  const openReport = ({ id }) => navigation.navigate('Report', { id });
+  const createFilterSetter = name => value =>
     navigation.setParams({ [name]: value ?? undefined });
 
   const columns = [
@@ -91,16 +95,16 @@ export const ReportsScreen = ({ navigation, route }) => {
         <>
           <FilterChip
             title={t('fieldNames.siteId')}
-            options={optionsOf(sites)}
+            options={optionsOf(sites, { chosen: siteId })}
             value={siteId}
-            onChange={filter('siteId')}
+            onChange={createFilterSetter('siteId')}
           />
           {isLead(me) && (
             <FilterChip
               title={t('reports.author')}
-              options={optionsOf(users)}
+              options={optionsOf(authors, { chosen: authorId })}
               value={authorId}
-              onChange={filter('authorId')}
+              onChange={createFilterSetter('authorId')}
             />
           )}
         </>
@@ -108,13 +112,18 @@ export const ReportsScreen = ({ navigation, route }) => {
       create={{
         title: t('reports.report'),
         label: t('reports.new'),
-        onPress: () => navigation.navigate('ReportForm'),
+        onPress: () => openForm(),
       }}
+      header={
+        drafts.length > 0 && <ReportDrafts drafts={drafts} onOpen={openForm} />
+      }
       items={rows}
       isFiltered={Boolean(siteId || authorId)}
-      renderCard={row => <ReportItem {...row} onPress={() => open(row)} />}
+      renderCard={row => (
+        <ReportItem {...row} onPress={() => openReport(row)} />
+      )}
       columns={columns}
-      onOpen={open}
+      onOpen={openReport}
       empty={{
         icon: 'file-document-outline',
         message: t('reports.none'),

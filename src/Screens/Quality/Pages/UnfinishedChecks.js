@@ -1,9 +1,9 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useServices, useWorkspace } from '../../../Context/Engine.js';
-import { Card } from '../../../Controls/Card.js';
-import { Row } from '../../../Controls/Row.js';
+import {
+  DraftCard,
+  useStoredDrafts,
+} from '../../../Controls/Forms/DraftCard.js';
 import { dotted } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 import { useCheckNames } from '../useCheckNames.js';
@@ -18,29 +18,16 @@ const UnfinishedCheck = ({ name, values }) => {
 
   const params = edited ? { id: edited.id } : { draft: name };
   return (
-    <Card>
-      <Row
-        icon="history"
-        tone="warning"
-        title={t('quality.unfinished')}
-        subtitle={dotted(site, sector, agent)}
-        onPress={() => navigation.navigate('CheckForm', params)}
-      />
-    </Card>
+    <DraftCard
+      title={t('quality.unfinished')}
+      subtitle={dotted(site, sector, agent)}
+      onPress={() => navigation.navigate('CheckForm', params)}
+    />
   );
 };
 
-/** The drafts on this device, wherever they were begun. */
-export const UnfinishedChecks = () => {
-  const { drafts } = useWorkspace();
-  const { reportError } = useServices();
-  const [unfinished, setUnfinished] = useState([]);
-  useFocusEffect(
-    useCallback(() => {
-      drafts.list('quality-checks').then(setUnfinished, reportError);
-    }, [drafts, reportError]),
-  );
-  return unfinished.map(draft => (
+/** One card per stored draft of a quality check. */
+export const UnfinishedChecks = () =>
+  useStoredDrafts('quality-checks').map(draft => (
     <UnfinishedCheck key={draft.name} {...draft} />
   ));
-};

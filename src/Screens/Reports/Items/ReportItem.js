@@ -2,9 +2,12 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
-import { IconCircle } from '../../../Controls/Icon.js';
+import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
-import { Thumbnail } from '../../../Controls/Photos/Thumbnail.js';
+import {
+  Thumbnail,
+  ThumbnailFrame,
+} from '../../../Controls/Photos/Thumbnail.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -13,7 +16,9 @@ export const ReportPicture = ({ report: { photoIds }, size }) =>
   photoIds.length > 0 ? (
     <Thumbnail id={photoIds[0]} size={size} />
   ) : (
-    <IconCircle icon="file-document-outline" size={size} />
+    <ThumbnailFrame size={size}>
+      <Icon name="file-document-outline" size={26} tone="brand" />
+    </ThumbnailFrame>
   );
 
 export const ReportMarks = ({ report: { id, flags } }) => {
@@ -33,7 +38,9 @@ export const ReportMarks = ({ report: { id, flags } }) => {
 };
 
 export const ReportItem = ({ report, author, site, onPress }) => {
+  const { t } = useTranslation();
   const format = useFormat();
+  const photoCount = report.photoIds.length;
   return (
     <Card onPress={onPress}>
       <Line gap={12}>
@@ -47,7 +54,10 @@ export const ReportItem = ({ report, author, site, onPress }) => {
           </Text>
           <Line spread wrap gap={4}>
             <Text variant="secondary">
-              {capitalise(format.dayAndTime(report.createdAt))}
+              {dotted(
+                capitalise(format.dayAndTime(report.createdAt)),
+                photoCount > 1 && t('sync.photoCount', { count: photoCount }),
+              )}
             </Text>
             <ReportMarks report={report} />
           </Line>

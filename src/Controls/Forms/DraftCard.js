@@ -1,0 +1,24 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useServices, useWorkspace } from '../../Context/Engine.js';
+import { Card } from '../Card.js';
+import { Row } from '../Row.js';
+
+/** The stored `{ name, values }` drafts of `entity`, reloaded when the screen gains focus. */
+export const useStoredDrafts = entity => {
+  const { drafts } = useWorkspace();
+  const { reportError } = useServices();
+  const [storedDrafts, setStoredDrafts] = useState([]);
+  useFocusEffect(
+    useCallback(() => {
+      drafts.list(entity).then(setStoredDrafts, reportError);
+    }, [drafts, entity, reportError]),
+  );
+  return storedDrafts;
+};
+
+export const DraftCard = rowProps => (
+  <Card>
+    <Row icon="history" tone="warning" {...rowProps} />
+  </Card>
+);
