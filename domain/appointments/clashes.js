@@ -2,8 +2,20 @@ import { findOverlaps } from '../planning/overlaps.js';
 import { dateAt, timeAt } from '../time/zone.js';
 import { endOf } from './appointments.js';
 
-/** The agent's `visits` and other `appointments` that overlap this one. Touching is no overlap. */
-export const clashesOf = (appointment, { records, timeZone }) => {
+/** Returns the agent's scheduled appointments in the interval. Adjacent ones are excluded. */
+export const findAppointmentsDuring = (
+  records,
+  agentId,
+  { startsAt, endsAt },
+) =>
+  records
+    .where('appointments', { agentId, status: 'scheduled' })
+    .filter(
+      appointment => appointment.at < endsAt && startsAt < endOf(appointment),
+    );
+
+/** Returns the agent's `visits` and other `appointments` that overlap `appointment`. */
+export const findClashes = (appointment, { records, timeZone }) => {
   const { id, agentId, at } = appointment;
   const endsAt = endOf(appointment);
   const date = dateAt(at, timeZone);
@@ -16,10 +28,9 @@ export const clashesOf = (appointment, { records, timeZone }) => {
   });
   return {
     visits: overlaps.map(({ visit }) => visit),
-    appointments: records
-      .where('appointments', { agentId, status: 'scheduled' })
-      .filter(
-        other => other.id !== id && other.at < endsAt && at < endOf(other),
-      ),
+    appointments: findAppointmentsDuring(records, agentId, {
+      startsAt: at,
+      endsAt,
+    }).filter(other => other.id !== id),
   };
 };

@@ -1,119 +1,76 @@
+import { endOf } from '../appointments/appointments.js';
+import { findAppointmentsDuring } from '../appointments/clashes.js';
 import { isLead, isManager, reaches } from '../people/roles.js';
-import { isOneOff } from '../planning/changeDay.js';
 import { findOverlaps } from '../planning/overlaps.js';
-import { isUnavailable, getVisitState } from '../planning/visitState.js';
-import { expandVisits } from '../planning/visits.js';
+import { isUnavailable } from '../planning/visitState.js';
+import { visitTimes } from '../planning/visits.js';
 import { matcherFor } from '../text/search.js';
 import { byName, sortBy } from '../text/sorting.js';
-import { addDays } from '../time/dates.js';
-import { dateAt } from '../time/zone.js';
-import { absencesBetween } from './absences.js';
+import { timeAt } from '../time/zone.js';
+import { indexAssignmentsByUser } from './absentees.js';
 
-// Weighing hundreds of people against weeks of visits would freeze a phone.
-const MOST_COMPARED = 40;
+// Comparing hundreds of candidates over weeks of visits would block the UI thread.
+const MAX_PARTIAL_OFFERS = 40;
 
-/** Gives a function from a user's id to the live assignments that list them. */
-const assignmentsBy = (records, userIdsOf) => {
-  const lists = new Map();
-  for (const assignment of records.all('assignments')) {
-    for (const userId of assignment.cancelled ? [] : userIdsOf(assignment)) {
-      if (!lists.has(userId)) lists.set(userId, []);
-      lists.get(userId).push(assignment);
-    }
-  }
-  return userId => lists.get(userId) ?? [];
-};
+/** Returns the candidate's overlapping slot, if any. An appointment has no `siteId`. */
+const findConflict = ({ user, assignments }, visit, { records, timeZone }) => {
+  const { start, end, endsNextDay } = visit.assignment;
+  const [overlap] = findOverlaps(assignments, {
+    agentIds: [user.id],
+    date: visit.date,
+    start,
+    end,
+    endsNextDay,
+  });
+  if (overlap) return overlap.visit.assignment;
 
-const crewAndReplaced = records => assignment => {
-  const { agentIds, formerAgentIds, seriesId, weeklyRepeat } = assignment;
-  if (weeklyRepeat) return agentIds;
-  // Someone who left the series for good was not replaced on this day.
-  const isUsual = userId =>
-    isOneOff(assignment) ||
-    records
-      .where('assignments', { seriesId })
-      .some(
-        run =>
-          run.agentIds.includes(userId) &&
-          run.skippedDates.includes(assignment.originalDate),
-      );
-  return [...agentIds, ...formerAgentIds.filter(isUsual)];
-};
-
-/**
- * Those of the actor's people who are absent or disabled between two dates, as
- * `{ user, absences, visits, toCover }`. `visits` holds those already given away too.
- */
-export const absenteesBetween = (from, to, context) => {
-  const { records, actor, now, timeZone } = context;
-  const assignmentsOf = assignmentsBy(records, crewAndReplaced(records));
-  // Last night's shift may not be over.
-  const firstDate = from === dateAt(now, timeZone) ? addDays(from, -1) : from;
-
-  const absenteeOf = user => {
-    const absences = absencesBetween(records, user.id, firstDate, to);
-    if (user.active && absences.length === 0) return [];
-
-    const isTheirs = visit => visit.assignment.agentIds.includes(user.id);
-    const visits = sortBy(
-      expandVisits(assignmentsOf(user.id), firstDate, to)
-        .filter(({ date }) => isUnavailable(records, user.id, date))
-        .filter(visit =>
-          isTheirs(visit)
-            ? getVisitState(visit, context) === 'to_cover'
-            : visit.date >= from,
-        ),
-      ({ date, assignment }) => date + assignment.start,
-    );
-    const isBack = absences.every(({ lastDay }) => lastDay < from);
-    if (isBack && visits.length === 0) return [];
-    return [{ user, absences, visits, toCover: visits.filter(isTheirs) }];
+  const [appointment] = findAppointmentsDuring(
+    records,
+    user.id,
+    visitTimes(visit, timeZone),
+  );
+  if (!appointment) return undefined;
+  return {
+    start: timeAt(appointment.at, timeZone),
+    end: timeAt(endOf(appointment), timeZone),
   };
-
-  const people = records
-    .all('users')
-    .filter(({ id }) => reaches(records, actor, id));
-  return byName(people).flatMap(absenteeOf);
 };
 
-const withOffer = (candidate, visits, records) => {
-  const { user, assignments, knownSites } = candidate;
-  const possible = visits.filter(
+const buildOffer = (candidate, visits, context) => {
+  const { user, knownSiteCount } = candidate;
+  const eligibleVisits = visits.filter(
     ({ date, assignment }) =>
       !assignment.agentIds.includes(user.id) &&
-      !isUnavailable(records, user.id, date),
+      !isUnavailable(context.records, user.id, date),
   );
-  const clashes = possible.map(
-    ({ date, assignment: { start, end, endsNextDay } }) =>
-      findOverlaps(assignments, {
-        agentIds: [user.id],
-        date,
-        start,
-        end,
-        endsNextDay,
-      }),
+  const conflicts = eligibleVisits.map(visit =>
+    findConflict(candidate, visit, context),
   );
-  const free = possible.filter((_, at) => clashes[at].length === 0);
+  const freeVisits = eligibleVisits.filter((_, index) => !conflicts[index]);
   return {
     user,
-    knowsSite: knownSites > 0,
-    freeCount: free.length,
-    visits: free.length > 0 ? free : possible,
-    clash: clashes.flat()[0]?.visit,
+    knowsSite: knownSiteCount > 0,
+    freeCount: freeVisits.length,
+    visits: freeVisits.length > 0 ? freeVisits : eligibleVisits,
+    conflict: conflicts.find(Boolean),
   };
 };
 
 /**
- * Who could take an absentee's visits, as `{ user, knowsSite, freeCount, visits, clash }`:
- * the freest first, then those who know the sites, then team-mates. `visits` are
- * those that they are free for or, failing any, those that would overlap their
- * own. It stops looking once `enough` people are free for them all.
+ * Returns `{ user, knowsSite, freeCount, visits, conflict }` offers, sorted by
+ * `freeCount`, then known sites, then team. An offer's `visits` are those with
+ * no conflict or, if there are none, all eligible ones. The search stops once
+ * `limit` candidates are free for every visit.
  */
 export const suggestCover = (
-  { absentee, visits, enough, query = '' },
-  { records, actor },
+  { absentee, visits, limit, query = '' },
+  context,
 ) => {
-  const assignmentsOf = assignmentsBy(records, ({ agentIds }) => agentIds);
+  const { records, actor } = context;
+  const getAssignments = indexAssignmentsByUser(
+    records,
+    ({ agentIds }) => agentIds,
+  );
   const siteIds = [
     ...new Set(visits.map(({ assignment }) => assignment.siteId)),
   ];
@@ -128,25 +85,29 @@ export const suggestCover = (
     );
   const candidates = byName(people)
     .map(user => {
-      const assignments = assignmentsOf(user.id);
-      const knows = id => assignments.some(({ siteId }) => siteId === id);
-      return { user, assignments, knownSites: siteIds.filter(knows).length };
+      const assignments = getAssignments(user.id);
+      const knownSiteCount = siteIds.filter(id =>
+        assignments.some(({ siteId }) => siteId === id),
+      ).length;
+      return { user, assignments, knownSiteCount };
     })
     .sort(
       (a, b) =>
-        b.knownSites - a.knownSites ||
+        b.knownSiteCount - a.knownSiteCount ||
         isLead(a.user) - isLead(b.user) ||
         isTeamMate(b) - isTeamMate(a),
     );
 
   const offers = [];
-  let [partlyFree, whollyFree] = [0, 0];
+  let fullOfferCount = 0;
+  let partialOfferCount = 0;
   for (const candidate of candidates) {
-    const offer = withOffer(candidate, visits, records);
+    const offer = buildOffer(candidate, visits, context);
     if (offer.visits.length > 0) offers.push(offer);
-    if (offer.freeCount === visits.length) whollyFree++;
-    else if (offer.freeCount > 0) partlyFree++;
-    if (whollyFree === enough || partlyFree === MOST_COMPARED) break;
+    if (offer.freeCount === visits.length) fullOfferCount++;
+    else if (offer.freeCount > 0) partialOfferCount++;
+    if (fullOfferCount === limit) break;
+    if (partialOfferCount === MAX_PARTIAL_OFFERS) break;
   }
   return sortBy(offers, ({ freeCount }) => -freeCount);
 };

@@ -1,14 +1,12 @@
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
-import {
-  absenteesBetween,
-  handOver,
-  suggestCover,
-} from '@tidyround/domain/requests/cover';
+import { findAbsentees } from '@tidyround/domain/requests/absentees';
+import { handOver, suggestCover } from '@tidyround/domain/requests/cover';
 import { markAbsent } from '@tidyround/domain/requests/filing';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { offline, online } from '../support/device.js';
 import { test as base } from '../support/fixtures.js';
+import { book } from '../support/quality.js';
 import { START, TODAY } from '../support/server.js';
 
 const [YESTERDAY, FRIDAY, SATURDAY] = [
@@ -32,7 +30,7 @@ const test = base.extend({
       });
       return {
         phone,
-        absentees: () => absenteesBetween(TODAY, SATURDAY, context()),
+        absentees: () => findAbsentees(TODAY, SATURDAY, context()),
         offersFor: ({ user, toCover }) =>
           suggestCover({ absentee: user, visits: toCover }, context()),
         mark: ({ id }, firstDay, lastDay) =>
@@ -186,5 +184,36 @@ test('an absence that ended yesterday shows only while its night shift is under 
   await mark(colleague, YESTERDAY, YESTERDAY);
   expect(absentees()).toMatchObject([
     { user: { id: agent.id }, toCover: [{ date: YESTERDAY }] },
+  ]);
+});
+
+test('a candidate with an overlapping appointment is not free', async ({
+  company,
+  openCover,
+}) => {
+  const { agent, colleague, plan } = company;
+  await plan({ date: FRIDAY, start: '13:00', end: '15:00' });
+  await book(company, { agentId: colleague.id });
+  const { mark, absentees, offersFor } = await openCover();
+  await mark(agent, FRIDAY, FRIDAY);
+
+  expect(offersFor(absentees()[0]).at(-1)).toMatchObject({
+    user: { id: colleague.id },
+    freeCount: 0,
+    conflict: { start: '14:00', end: '14:30' },
+  });
+});
+
+test('an absence that outlasts the period lists its later visits', async ({
+  company,
+  openCover,
+}) => {
+  await company.plan(DAILY);
+  const { mark, absentees } = await openCover();
+  await mark(company.agent, TODAY, '2027-03-08');
+
+  expect(absentees()[0].laterVisits).toMatchObject([
+    { date: '2027-03-07' },
+    { date: '2027-03-08' },
   ]);
 });

@@ -1,4 +1,4 @@
-import { clashesOf } from '@tidyround/domain/appointments/clashes';
+import { findClashes } from '@tidyround/domain/appointments/clashes';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { writeTransaction } from '../../server/db/transaction.js';
@@ -219,7 +219,7 @@ test('a clash names the agent’s night shift and appointment, but not slots tha
 
   const records = (await deviceOf(company.supervisor)).records();
   expect(
-    clashesOf(sixToSeven, { records, timeZone: 'Europe/Paris' }),
+    findClashes(sixToSeven, { records, timeZone: 'Europe/Paris' }),
   ).toMatchObject({
     visits: [{ assignment: { id: night.id } }],
     appointments: [{ id: overlapping.id }],

@@ -151,6 +151,9 @@ export default {
     twoWeeks: 'Next 2 weeks',
     count_one: '{{count}} visit to cover',
     count_other: '{{count}} visits to cover',
+    laterCount_one: '{{count}} later visit needs cover.',
+    laterCount_other: '{{count}} later visits need cover.',
+    showLater: 'Show',
     nothing: 'Nothing to cover',
     none: 'Nobody is away',
     noneHint:
@@ -177,8 +180,10 @@ export default {
     free: 'Free',
     partlyFree: 'Free for {{free}} of {{total}}',
     busy: 'Busy at {{site}}, {{start}}–{{end}}',
+    hasAppointment: 'Has an appointment, {{start}}–{{end}}',
     knowsSite: 'Knows the site',
     nobody: 'Nobody is free at these times',
+    replacementAbsent: 'The replacement is away too',
     coveredBy: 'Covered by {{names}}',
   },
 };

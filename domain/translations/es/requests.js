@@ -151,6 +151,9 @@ export default {
     twoWeeks: 'Próximas 2 semanas',
     count_one: '{{count}} visita por cubrir',
     count_other: '{{count}} visitas por cubrir',
+    laterCount_one: 'Queda {{count}} visita posterior por cubrir.',
+    laterCount_other: 'Quedan {{count}} visitas posteriores por cubrir.',
+    showLater: 'Ver',
     nothing: 'Nada por cubrir',
     none: 'No falta nadie',
     noneHint:
@@ -177,8 +180,10 @@ export default {
     free: 'Libre',
     partlyFree: 'Libre para {{free}} de {{total}}',
     busy: 'Ya está en {{site}}, {{start}}–{{end}}',
+    hasAppointment: 'Tiene una cita, {{start}}–{{end}}',
     knowsSite: 'Conoce el centro',
     nobody: 'Nadie está libre a estas horas',
+    replacementAbsent: 'El sustituto también falta',
     coveredBy: 'Cubierta por {{names}}',
   },
 };

@@ -153,6 +153,9 @@ export default {
     twoWeeks: 'Sur 2 semaines',
     count_one: '{{count}} passage à remplacer',
     count_other: '{{count}} passages à remplacer',
+    laterCount_one: '{{count}} passage reste à remplacer ensuite.',
+    laterCount_other: '{{count}} passages restent à remplacer ensuite.',
+    showLater: 'Voir',
     nothing: 'Rien à remplacer',
     none: 'Aucune absence',
     noneHint:
@@ -180,8 +183,10 @@ export default {
     free: 'Disponible',
     partlyFree: 'Disponible pour {{free}} sur {{total}}',
     busy: 'Déjà à {{site}}, {{start}}–{{end}}',
+    hasAppointment: 'En rendez-vous, {{start}}–{{end}}',
     knowsSite: 'Connaît le site',
     nobody: 'Personne n’est disponible à ces heures',
+    replacementAbsent: 'Le remplaçant est aussi absent',
     coveredBy: 'Assuré par {{names}}',
   },
 };

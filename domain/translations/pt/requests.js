@@ -151,6 +151,9 @@ export default {
     twoWeeks: 'Próximas 2 semanas',
     count_one: '{{count}} visita por cobrir',
     count_other: '{{count}} visitas por cobrir',
+    laterCount_one: 'Falta cobrir {{count}} visita posterior.',
+    laterCount_other: 'Falta cobrir {{count}} visitas posteriores.',
+    showLater: 'Ver',
     nothing: 'Nada por cobrir',
     none: 'Ninguém está ausente',
     noneHint:
@@ -178,8 +181,10 @@ export default {
     free: 'Livre',
     partlyFree: 'Livre para {{free}} de {{total}}',
     busy: 'Já está em {{site}}, {{start}}–{{end}}',
+    hasAppointment: 'Tem uma reunião, {{start}}–{{end}}',
     knowsSite: 'Conhece o local',
     nobody: 'Ninguém está livre a estas horas',
+    replacementAbsent: 'O substituto também falta',
     coveredBy: 'Coberta por {{names}}',
   },
 };

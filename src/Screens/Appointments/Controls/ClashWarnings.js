@@ -1,4 +1,4 @@
-import { clashesOf } from '@tidyround/domain/appointments/clashes';
+import { findClashes } from '@tidyround/domain/appointments/clashes';
 import { isAbsent } from '@tidyround/domain/requests/absences';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export const ClashWarnings = ({ id }) => {
   });
   if (!agentId || !isWholeSlot({ date, time })) return null;
 
-  const { visits, appointments } = clashesOf(
+  const { visits, appointments } = findClashes(
     joinAt({ id, agentId, date, time, durationMin }, timeZone),
     { records, timeZone },
   );

@@ -20,7 +20,7 @@ const slotSchema = createAssignment.schema.omit({
   sectorId: true,
 });
 
-const clashesOf = (records, slot, { visit, series }) => {
+const findClashes = (records, slot, { visit, series }) => {
   const others = records
     .all('assignments')
     .filter(({ seriesId }) => seriesId !== series?.seriesId);
@@ -40,7 +40,7 @@ export const ClashWarning = edited => {
   const slot = slotSchema.safeParse(useParentForm().watch()).data;
   if (!slot || endProblem(slot)) return null;
 
-  const clashes = clashesOf(records, slot, edited);
+  const clashes = findClashes(records, slot, edited);
   const unnamed = clashes.length - CLASHES_NAMED;
   const warnings = [
     ...slot.agentIds

@@ -13,7 +13,7 @@ import { useCover } from './useCover.js';
 
 const BestOffer = ({ absentee, visits, onChoose }) => {
   const { t } = useTranslation();
-  const { offers, give } = useCover({ absentee, visits, enough: 1 });
+  const { offers, acceptOffer } = useCover({ absentee, visits, limit: 1 });
   const [best] = offers;
   const total = visits.length;
   const chooser = { small: true, kind: 'outline', onPress: onChoose };
@@ -40,7 +40,7 @@ const BestOffer = ({ absentee, visits, onChoose }) => {
             small
             fill
             title={t('cover.give', { count: best.freeCount })}
-            onPress={() => give(best)}
+            onPress={() => acceptOffer(best)}
           />
         </Line>
       </Line>
@@ -48,7 +48,15 @@ const BestOffer = ({ absentee, visits, onChoose }) => {
   );
 };
 
-export const AbsenteeItem = ({ user, absences, toCover, onChoose }) => {
+/** `laterVisits` still need cover, but fall after the selected period. */
+export const AbsenteeItem = ({
+  user,
+  absences,
+  toCover,
+  laterVisits,
+  onChoose,
+  onExtendPeriod,
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const daysText = useDaysText();
@@ -70,9 +78,25 @@ export const AbsenteeItem = ({ user, absences, toCover, onChoose }) => {
         }
       />
       {!user.active && <Note>{t('cover.disabledHint')}</Note>}
-      {toCover.length > 0 ? (
+      {toCover.length > 0 && (
         <BestOffer absentee={user} visits={toCover} onChoose={onChoose} />
-      ) : (
+      )}
+      {laterVisits.length > 0 && (
+        <Note
+          tone="warning"
+          action={
+            <Button
+              small
+              kind="plain"
+              title={t('cover.showLater')}
+              onPress={() => onExtendPeriod(laterVisits.at(-1).date)}
+            />
+          }
+        >
+          {t('cover.laterCount', { count: laterVisits.length })}
+        </Note>
+      )}
+      {toCover.length === 0 && laterVisits.length === 0 && (
         <Note tone="good">{t('cover.nothing')}</Note>
       )}
     </Card>

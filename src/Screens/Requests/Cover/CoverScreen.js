@@ -1,24 +1,22 @@
 import { isAbsent } from '@tidyround/domain/requests/absences';
-import { addDays } from '@tidyround/domain/time/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../../Context/Clock.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { List } from '../../../Controls/Lists/List.js';
 import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { EmptyState } from '../../../Controls/States.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
-import { useDaysText } from '../useDaysText.js';
 import { useTeamOptions } from '../useTeamOptions.js';
 import { AbsenteeItem } from './AbsenteeItem.js';
 import { CoverVisitItem } from './CoverVisitItem.js';
 import { MarkAbsentCard } from './MarkAbsentCard.js';
 import { OffersSheet } from './OffersSheet.js';
-import { USUAL_DAYS, useAbsentees } from './useAbsentees.js';
+import { PeriodChips } from './PeriodChips.js';
+import { useAbsentees } from './useAbsentees.js';
 
-const itemsOf = ({ user, absences, visits, toCover }) => [
-  { id: user.id, user, absences, toCover },
+const buildListItems = ({ user, absences, visits, toCover, laterVisits }) => [
+  { id: user.id, user, absences, toCover, laterVisits },
   ...visits.map(visit => ({
     id: `${user.id} ${visit.id}`,
     user,
@@ -26,34 +24,6 @@ const itemsOf = ({ user, absences, visits, toCover }) => [
     toCover: toCover.includes(visit) ? [visit] : [],
   })),
 ];
-
-const PeriodChips = ({ from, to, onChange }) => {
-  const { t } = useTranslation();
-  const today = useToday();
-  const daysText = useDaysText();
-  const isShown = period => period.from === from && period.to === to;
-  const usual = [
-    { title: t('cover.today'), from: today, to: today },
-    {
-      title: t('cover.twoWeeks'),
-      from: today,
-      to: addDays(today, USUAL_DAYS - 1),
-    },
-  ];
-  const other = { title: daysText({ firstDay: from, lastDay: to }), from, to };
-
-  return (usual.some(isShown) ? usual : [other, ...usual]).map(
-    ({ title, ...period }) => (
-      <Chip
-        key={title}
-        role="radio"
-        title={title}
-        isSelected={isShown(period)}
-        onPress={() => onChange(period)}
-      />
-    ),
-  );
-};
 
 export const CoverScreen = ({
   navigation: { setParams },
@@ -72,7 +42,7 @@ export const CoverScreen = ({
     !isAbsent(records, agent.id, from);
   const items = absentees
     .filter(({ user }) => !agent || user === agent)
-    .flatMap(itemsOf);
+    .flatMap(buildListItems);
   const offered = items.find(({ id }) => id === offeredId);
 
   const renderCard = item => {
@@ -84,7 +54,11 @@ export const CoverScreen = ({
         onChoose={onChoose}
       />
     ) : (
-      <AbsenteeItem {...item} onChoose={onChoose} />
+      <AbsenteeItem
+        {...item}
+        onChoose={onChoose}
+        onExtendPeriod={lastDay => setParams({ from, to: lastDay })}
+      />
     );
   };
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isUnavailable } from '@tidyround/domain/planning/visitState';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../Controls/Button.js';
@@ -23,7 +24,9 @@ export const CoverVisitItem = ({
   const format = useFormat();
   const records = useRecords();
   const { id, siteId, start, end, agentIds } = assignment;
+  // The replacement may have become unavailable too.
   const names = agentIds
+    .filter(userId => !isUnavailable(records, userId, date))
     .map(userId => records.get('users', userId)?.displayName)
     .join(', ');
 
@@ -49,11 +52,19 @@ export const CoverVisitItem = ({
       />
       {isCovered && (
         <Line wrap gap={4}>
-          <StatusChip
-            icon="check"
-            tone="good"
-            label={t('cover.coveredBy', { names })}
-          />
+          {names ? (
+            <StatusChip
+              icon="check"
+              tone="good"
+              label={t('cover.coveredBy', { names })}
+            />
+          ) : (
+            <StatusChip
+              icon="alert-outline"
+              tone="warning"
+              label={t('cover.replacementAbsent')}
+            />
+          )}
           <SyncMark id={id} />
         </Line>
       )}

@@ -4,17 +4,18 @@ import { Row } from '../../../Controls/Row.js';
 import { dotted } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 
-/** Someone who could take some of `total` visits, and why they are suggested or not. */
+/** A cover candidate, with their availability for `total` visits. */
 export const OfferRow = ({ offer, total, onPress }) => {
   const { t } = useTranslation();
-  const { user, freeCount, knowsSite, clash } = offer;
-  const { siteId, start, end } = clash?.assignment ?? {};
+  const { user, freeCount, knowsSite, conflict } = offer;
+  const { siteId, start, end } = conflict ?? {};
   const site = useRecord('sites', siteId)?.name;
   const tone = freeCount === total ? 'good' : 'warning';
 
-  const availability = () => {
+  const formatAvailability = () => {
     if (freeCount === total) return t('cover.free');
     if (freeCount > 0) return t('cover.partlyFree', { free: freeCount, total });
+    if (!siteId) return t('cover.hasAppointment', { start, end });
     return t('cover.busy', { site, start, end });
   };
 
@@ -22,7 +23,7 @@ export const OfferRow = ({ offer, total, onPress }) => {
     <Row
       leading={<Avatar name={user.displayName} size={38} tone={tone} />}
       title={user.displayName}
-      subtitle={dotted(availability(), knowsSite && t('cover.knowsSite'))}
+      subtitle={dotted(formatAvailability(), knowsSite && t('cover.knowsSite'))}
       subtitleTone={tone}
       onPress={onPress}
     />

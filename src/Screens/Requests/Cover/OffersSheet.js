@@ -7,27 +7,32 @@ import { Text } from '../../../Controls/Text.js';
 import { OfferRow } from './OfferRow.js';
 import { useCover } from './useCover.js';
 
-const SHOWN = 7;
+const MAX_OFFERS = 7;
 
 export const OffersSheet = ({ absentee, visits, onClose }) => {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState(null);
-  const query = useDeferredValue(typed ?? '');
-  const { offers, give } = useCover({ absentee, visits, enough: SHOWN, query });
+  const [searchText, setSearchText] = useState(null);
+  const query = useDeferredValue(searchText ?? '');
+  const { offers, acceptOffer } = useCover({
+    absentee,
+    visits,
+    limit: MAX_OFFERS,
+    query,
+  });
   const count = visits.length;
 
   return (
     <Sheet title={t('cover.whoTakes', { count })} onClose={onClose}>
       <Text variant="secondary">{t('cover.onlyThoseDays')}</Text>
-      {(offers.length >= SHOWN || typed !== null) && (
-        <SearchPill value={typed ?? ''} onChange={setTyped} />
+      {(offers.length >= MAX_OFFERS || searchText !== null) && (
+        <SearchPill value={searchText ?? ''} onChange={setSearchText} />
       )}
-      {offers.slice(0, SHOWN).map(offer => (
+      {offers.slice(0, MAX_OFFERS).map(offer => (
         <OfferRow
           key={offer.user.id}
           offer={offer}
           total={count}
-          onPress={async () => (await give(offer)) && onClose()}
+          onPress={async () => (await acceptOffer(offer)) && onClose()}
         />
       ))}
       {offers.length === 0 && (

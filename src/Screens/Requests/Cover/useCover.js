@@ -4,23 +4,29 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useWorkspace } from '../../../Context/Engine.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';
 
-/** The `offers` for an absentee's visits, and `give(offer)`, which takes one up. */
-export const useCover = ({ absentee, visits, enough, query }) => {
+/** Returns the `offers` for an absentee's visits, and `acceptOffer(offer)`. */
+export const useCover = ({ absentee, visits, limit, query }) => {
   const { t } = useTranslation();
   const { submitAll } = useWorkspace();
   const { newId } = useServices();
   const records = useRecords();
   const actor = useMe();
+  const { timeZone } = useFormat();
   const attempt = useAttempt();
 
   const offers = useMemo(
-    () => suggestCover({ absentee, visits, enough, query }, { records, actor }),
-    [absentee, visits, enough, query, records, actor],
+    () =>
+      suggestCover(
+        { absentee, visits, limit, query },
+        { records, actor, timeZone },
+      ),
+    [absentee, visits, limit, query, records, actor, timeZone],
   );
 
-  const give = offer => {
+  const acceptOffer = offer => {
     const { id, displayName: name } = offer.user;
     const steps = offer.visits.map(visit => [
       editAssignment,
@@ -32,5 +38,5 @@ export const useCover = ({ absentee, visits, enough, query }) => {
     );
   };
 
-  return { offers, give };
+  return { offers, acceptOffer };
 };
