@@ -88,13 +88,16 @@ const refuseFixedFields = (record, edited) => {
   refuseFields(Object.fromEntries(changed.map(name => [name, 'work_begun'])));
 };
 
+const isSelfAssigned = ({ createdBy, agentIds }, actor) =>
+  [createdBy, ...agentIds].every(userId => userId === actor.id);
+
 export const editIntervention = {
   method: 'PATCH',
   entity: 'interventions',
   schema: someOf(fields),
-  // Moving work that a lead gave them would show an agent another site's codes.
+  // Moving work that a lead assigned would give its crew another site's instructions.
   allows: ({ actor, record, input }) =>
-    (record.adHoc && (isLead(actor) || record.createdBy === actor.id)) ||
+    (record.adHoc && (isLead(actor) || isSelfAssigned(record, actor))) ||
     Object.keys(input).join() === 'description',
   apply: context => {
     const { records, record, input } = context;

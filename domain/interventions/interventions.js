@@ -1,4 +1,4 @@
-import { audienceOf } from '../records/audience.js';
+import { audienceOf, getLeadAlias } from '../records/audience.js';
 import { Refusal } from '../records/refusal.js';
 
 export const OPEN_STATUSES = ['in_progress', 'paused', 'planned'];
@@ -20,7 +20,7 @@ export const interventions = {
   audience: (intervention, records) =>
     audienceOf(
       intervention.agentIds,
-      intervention.createdBy,
+      getLeadAlias(intervention.createdBy),
       workTimesOf(records, intervention).map(({ userId }) => userId),
     ),
   follows: {

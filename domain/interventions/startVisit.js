@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { reaches } from '../people/roles.js';
+import { isLead, reaches } from '../people/roles.js';
 import { findVisit, visitTimes } from '../planning/visits.js';
 import { date, uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
@@ -31,11 +31,13 @@ export const interventionOf = (visit, { records, timeZone }) => {
   });
 };
 
-const concerns = ({ agentIds, formerAgentIds, createdBy }, context) =>
-  formerAgentIds.includes(context.actor.id) ||
-  [...agentIds, createdBy].some(userId =>
-    reaches(context.records, context.actor, userId),
-  );
+const canStartWork = (
+  { agentIds, formerAgentIds, createdBy },
+  { records, actor },
+) =>
+  formerAgentIds.includes(actor.id) ||
+  (isLead(actor) && createdBy === actor.id) ||
+  agentIds.some(userId => reaches(records, actor, userId));
 
 export const startVisit = {
   method: 'POST',
@@ -49,7 +51,7 @@ export const startVisit = {
     const visit = findVisit(records, input.assignmentId, input.date);
     const intervention = visit && interventionOf(visit, context);
     const work = intervention ?? named;
-    if (!work || !concerns(work, context)) {
+    if (!work || !canStartWork(work, context)) {
       throw new Refusal('not_found', { fields: { assignmentId: 'unknown' } });
     }
     refuseFields({ date: !visit && 'no_visit' });

@@ -1,4 +1,4 @@
-import { audienceOf } from '../records/audience.js';
+import { audienceOf, getLeadAlias } from '../records/audience.js';
 import { minutesBetween } from '../time/dates.js';
 import { isClockOpen, ownEvents } from './clock.js';
 import { flagsOf } from './flags.js';
@@ -9,7 +9,7 @@ export const workTimes = {
   audience: ({ interventionId, userId }, records) => {
     const { agentIds, createdBy } =
       records.get('interventions', interventionId) ?? {};
-    return audienceOf(userId, agentIds, createdBy);
+    return audienceOf(userId, agentIds, getLeadAlias(createdBy));
   },
   follows: {
     interventions: (intervention, records) =>

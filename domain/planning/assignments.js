@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { leadsOnly, reaches } from '../people/roles.js';
-import { audienceOf } from '../records/audience.js';
+import { audienceOf, getLeadAlias } from '../records/audience.js';
 import {
   date,
   setOf,
@@ -24,7 +24,8 @@ export const lastDayShown = assignment => {
 
 export const assignments = {
   name: 'assignments',
-  audience: ({ agentIds, createdBy }) => audienceOf(agentIds, createdBy),
+  audience: ({ agentIds, createdBy }) =>
+    audienceOf(agentIds, getLeadAlias(createdBy)),
   settledOn: lastDayShown,
   datedBy: 'date',
   lastsUntilSettled: true,

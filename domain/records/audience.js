@@ -7,6 +7,14 @@ export const audienceOf = (...userIds) =>
   [...new Set(userIds.flat().filter(Boolean))].sort();
 
 /**
+ * A user's second id in audiences, which is theirs only while they are a lead.
+ * It grants what they planned for others, so that a demotion revokes all of it
+ * without rewriting a record. It is `userId` with the UUID version set to 0.
+ */
+export const getLeadAlias = userId =>
+  userId && `${userId.slice(0, 14)}0${userId.slice(15)}`;
+
+/**
  * A record is read by its audience, their supervisors and the managers. An
  * entity's `readers` narrows that to the 'owner', keeps it 'private' from
  * supervisors, or widens it to all 'leads'. The database's `can_read` says the
@@ -18,6 +26,7 @@ export const canRead = (entity, record, { records, actor, today }) => {
 
   const audience = entity.audience(record, records, today);
   if (audience === EVERYONE || audience.includes(actor.id)) return true;
+  if (isLead(actor) && audience.includes(getLeadAlias(actor.id))) return true;
   return (
     !['owner', 'private'].includes(entity.readers) &&
     audience.some(userId => reaches(records, actor, userId))

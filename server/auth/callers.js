@@ -1,3 +1,5 @@
+import { isLead } from '@tidyround/domain/people/roles';
+import { getLeadAlias } from '@tidyround/domain/records/audience';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { hashToken } from './tokens.js';
 
@@ -26,8 +28,8 @@ const callerSql = tables => `
   left join teams team on (team.org_id, team.id) = (u.org_id, u.team_id)
   where k.hash = $1 and k.kind = 'access' and k.expires_at > $2`;
 
-/** Who holds this token, read afresh so that a change of rights binds at once. */
-export const callerFor = async ({ pool, tables, clock }, accessToken) => {
+/** Loads the holder of `accessToken`. It is never cached, so a change of rights applies at once. */
+export const loadCaller = async ({ pool, tables, clock }, accessToken) => {
   const now = clock.now();
   const { rows } = await pool.query({
     name: 'find caller',
@@ -44,13 +46,14 @@ export const callerFor = async ({ pool, tables, clock }, accessToken) => {
       [caller.actor.orgId, caller.actor.id, now],
     );
   }
+  if (isLead(caller.actor)) caller.reach.push(getLeadAlias(caller.actor.id));
   return caller;
 };
 
 export const identify = (context, req) => {
   const [, token] = /^Bearer (\S+)$/i.exec(req.get('Authorization')) ?? [];
   if (!token) throw new Refusal('unauthenticated');
-  return callerFor(context, token);
+  return loadCaller(context, token);
 };
 
 /** The same, but a temporary password is not enough. */

@@ -1,11 +1,11 @@
 import { setPassword } from './accounts.js';
-import { callerFor } from './callers.js';
+import { loadCaller } from './callers.js';
 import { hashPassword } from './passwords.js';
 import { closeSignIn, openSignIn } from './tokens.js';
 
 /** The answer to a sign-in, or a refusal if the account is not authorised. */
 export const welcome = async (context, tokens) => {
-  const { actor, timeZone } = await callerFor(
+  const { actor, timeZone } = await loadCaller(
     context,
     tokens.accessToken,
   ).catch(async error => {

@@ -48,6 +48,8 @@ create table preferences (
   foreign key (org_id, user_id) references users
 );
 call sync_table('preferences', readers => 'owner', deleters => '{manager}');
+create policy only_owners_update on preferences as restrictive for update using (true)
+  with check (user_id = any (request_users()));
 
 create table notifications (
   id uuid,

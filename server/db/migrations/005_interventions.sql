@@ -57,6 +57,8 @@ call sync_table('work_times');
 create index on work_times (org_id, intervention_id);
 create index on work_times (org_id, date);
 
+create policy agents_insert_no_corrections on work_times as restrictive for insert
+  with check ((select request_role() <> 'agent') or corrections = '[]');
 create trigger only_leads_correct_hours before update on work_times for each row
   when (request_role() = 'agent' and old.corrections <> new.corrections)
   execute function refuse_change();

@@ -15,6 +15,11 @@ call sync_table('reports');
 create index on reports (org_id, intervention_id);
 create index on reports (org_id, created_at);
 
+create trigger only_authors_edit_reports before update on reports for each row
+  when ((old.author_id, old.title, old.body) <> (new.author_id, new.title, new.body)
+    and old.author_id <> all (request_users()))
+  execute function refuse_change();
+
 create table photos (
   id uuid,
   like record_columns,

@@ -11,6 +11,10 @@ call sync_table('deletion_requests', readers => 'private', updaters => '{manager
 create index on deletion_requests (org_id, user_id);
 create index on notifications (org_id, user_id);
 
+create policy own_and_pending on deletion_requests as restrictive for insert
+  with check (request_role() = 'manager'
+    or (status = 'pending' and user_id = any (request_users())));
+
 alter table users
   add erased_at timestamptz,
   add check (erased_at is null or (not active and num_nonnulls(login, phone, email) = 0));
