@@ -1,0 +1,108 @@
+import { entities } from '@tidyround/domain/records/registry';
+import readExcelFile from 'read-excel-file/node';
+import { START, TODAY } from '../../support/server.js';
+import {
+  createRecord,
+  createUploadedPhoto,
+  moveToNewSite,
+} from './factories.js';
+
+const PERIOD = { from: TODAY, to: TODAY };
+
+const containsId = id => body => JSON.stringify(body).includes(id);
+
+const buildGet = entity => async subject => ({
+  id: (await createRecord(entity, subject)).id,
+});
+
+const buildList =
+  ({ name, filters = [] }) =>
+  async subject => {
+    const record = await createRecord(name, subject);
+    const filterValues = filters.map(field => [field, record[field] ?? '']);
+    return {
+      query: {
+        ...PERIOD,
+        updatedSince: START,
+        ...Object.fromEntries(filterValues),
+      },
+    };
+  };
+
+const buildDownload = (ownerType, size) => async subject => ({
+  id: (await createUploadedPhoto(subject, ownerType)).id,
+  query: { size },
+});
+
+/** A view of a new site, which holds only what `createContent` adds. */
+const buildSiteView = (createContent, query, hasContent) => async subject => {
+  const movedSubject = await moveToNewSite(subject);
+  await createContent(movedSubject);
+  const { id } = movedSubject.site;
+  return { id, query: { ...PERIOD, siteId: id, ...query }, hasContent };
+};
+
+const buildHoursView = (format, hasContent) =>
+  buildSiteView(
+    subject => createRecord('interventions', subject),
+    { format },
+    hasContent,
+  );
+
+const buildQualityView = hasContent =>
+  buildSiteView(
+    subject => createUploadedPhoto(subject, 'quality'),
+    {},
+    hasContent,
+  );
+
+/** The routes that return records, which the read table covers by entity. */
+export const RECORD_READ_OPERATIONS = {
+  ...Object.fromEntries(
+    entities.flatMap(entity => [
+      [`GET /${entity.name}`, buildList(entity)],
+      [`GET /${entity.name}/:id`, buildGet(entity.name)],
+    ]),
+  ),
+  'GET /sync': async ({ user }) => ({
+    query: { cursor: (await user.read('/teams')).updatedSince },
+  }),
+};
+
+/** `hasContent(body)` tells whether a filtered view includes the subject's data. */
+export const VIEW_OPERATIONS = {
+  'GET /photos/:id/file report': buildDownload('report', 'full'),
+  'GET /photos/:id/file quality': buildDownload('quality', 'thumb'),
+  'GET /photos/:id/file request': buildDownload('request', 'full'),
+  'GET /reports/:id/pdf': buildGet('reports'),
+  'GET /quality-checks/:id/pdf': buildGet('quality-checks'),
+  'GET /visits': async subject => ({
+    query: PERIOD,
+    hasContent: containsId((await createRecord('assignments', subject)).id),
+  }),
+  'GET /hours json': buildHoursView('', ({ items }) => items.length > 0),
+  'GET /hours csv': buildHoursView('csv', file => file.includes(TODAY)),
+  'GET /hours xlsx': buildHoursView('xlsx', async file =>
+    (await readExcelFile(file)).some(({ data }) => data.length > 1),
+  ),
+  'GET /insights': buildQualityView(({ quality }) => quality.count > 0),
+  'GET /sites/:id/history': buildQualityView(({ checks }) => checks.length > 0),
+  'GET /sites/:id/pdf': buildQualityView(file =>
+    file.includes('/Subtype /Image'),
+  ),
+  'GET /last-contacts': async ({ user }) => {
+    await user.read('/teams');
+    return { hasContent: containsId(user.id) };
+  },
+  'GET /imports/progress': () => ({}),
+  'GET /imports/:kind/template': () => ({
+    id: 'people',
+    query: { format: 'csv' },
+  }),
+  'POST /login-slips': () => ({
+    body: {
+      address: 'https://example.com',
+      slips: [{ displayName: 'Ana', login: 'ana', temporaryPassword: 'abcd' }],
+    },
+  }),
+};

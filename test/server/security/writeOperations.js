@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import { csv } from '../../support/imports.js';
+import { TOMORROW_AT_TWO } from '../../support/quality.js';
+import { TODAY } from '../../support/server.js';
+import {
+  RECORD_TEXT,
+  buildBody,
+  createJpeg,
+  createPendingPhoto,
+  createRecord,
+} from './factories.js';
+
+const buildPost = entity => async subject => ({
+  body: await buildBody(entity, subject),
+});
+
+const buildPatch = (entity, body) => async subject => ({
+  id: (await createRecord(entity, subject)).id,
+  body,
+});
+
+const buildDelete = entity => buildPatch(entity, undefined);
+
+const buildRename = entity => buildPatch(entity, { name: 'Renamed' });
+
+const buildAdHocBody = ({ place, user }) => ({
+  id: randomUUID(),
+  ...place,
+  adHoc: true,
+  description: RECORD_TEXT,
+  agentIds: [user.id],
+});
+
+const buildRequestOnBehalf = fields => async subject => ({
+  body: await buildBody('requests', subject, {
+    onBehalfOf: subject.user.id,
+    ...fields,
+  }),
+});
+
+export const WRITE_OPERATIONS = {
+  'PATCH /organizations/:id': buildRename('organizations'),
+  'POST /users': buildPost('users'),
+  'PATCH /users/:id locale': buildPatch('users', { locale: 'en' }),
+  'PATCH /users/:id pushTokens': buildPatch('users', { pushTokens: ['abc'] }),
+  'PATCH /users/:id phone': buildPatch('users', { phone: '06 39 98 00 09' }),
+  'PATCH /users/:id role': buildPatch('users', { role: 'manager' }),
+  'POST /users/:id/reset-password': ({ user }) => ({ id: user.id }),
+  'POST /deletion-requests': buildPost('deletion-requests'),
+  'PATCH /deletion-requests/:id': buildPatch('deletion-requests', {
+    status: 'done',
+  }),
+  'POST /preferences': () => ({ body: { theme: 'dark' } }),
+  'PATCH /preferences/:id': buildPatch('preferences', {
+    notifyCategories: { order: true },
+  }),
+  'PATCH /notifications/:id': buildPatch('notifications', { read: true }),
+
+  'POST /teams': buildPost('teams'),
+  'PATCH /teams/:id': buildRename('teams'),
+  'POST /sites': buildPost('sites'),
+  'PATCH /sites/:id': buildRename('sites'),
+  'POST /sectors': buildPost('sectors'),
+  'PATCH /sectors/:id': buildRename('sectors'),
+  'POST /site-instructions': buildPost('site-instructions'),
+  'PATCH /site-instructions/:id': buildPatch('site-instructions', {
+    text: 'Code 4711',
+  }),
+  'POST /catalogue-items': buildPost('catalogue-items'),
+  'PATCH /catalogue-items/:id': buildRename('catalogue-items'),
+  'POST /checklist-templates': buildPost('checklist-templates'),
+  'PATCH /checklist-templates/:id': buildPatch('checklist-templates', {
+    labels: ['Floors'],
+  }),
+  'DELETE /checklist-templates/:id': buildDelete('checklist-templates'),
+  'POST /imports/:kind': () => ({
+    id: 'sites',
+    query: { commit: true, dateOrder: 'dmy' },
+    file: csv('site,sector', 'Depot,Hall'),
+  }),
+
+  'POST /assignments': buildPost('assignments'),
+  'PATCH /assignments/:id one-off': buildPatch('assignments', { end: '11:00' }),
+  'PATCH /assignments/:id series': async subject => ({
+    id: (await createRecord('assignments', subject, { weeklyRepeat: true })).id,
+    body: {
+      scope: 'following',
+      on: '2027-03-11',
+      newId: randomUUID(),
+      end: '11:00',
+    },
+  }),
+  'POST /interventions visit': buildPost('interventions'),
+  'POST /interventions ad-hoc': subject => ({ body: buildAdHocBody(subject) }),
+  'PATCH /interventions/:id ad-hoc': async subject => ({
+    id: (await subject.user.create('interventions', buildAdHocBody(subject)))
+      .id,
+    body: { description: 'Edited', date: TODAY },
+  }),
+  'PATCH /interventions/:id status': buildPatch('interventions', {
+    status: 'done',
+  }),
+  'PATCH /interventions/:id tasks': buildPatch('interventions', {
+    doneTasks: ['Empty the bins'],
+  }),
+  'POST /work-times': buildPost('work-times'),
+  'PATCH /work-times/:id': buildPatch('work-times', {
+    workedMin: 60,
+    reason: 'Left early',
+  }),
+
+  'POST /reports linked': async subject => ({
+    body: await buildBody('reports', subject, {
+      interventionId: (await createRecord('interventions', subject)).id,
+    }),
+  }),
+  'PATCH /reports/:id': buildPatch('reports', { title: 'Edited' }),
+  'POST /photos': async subject => ({
+    body: await createPendingPhoto(subject),
+    file: await createJpeg(),
+  }),
+  'DELETE /photos/:id': async subject => ({
+    id: (await createPendingPhoto(subject)).id,
+  }),
+  'POST /quality-checks': buildPost('quality-checks'),
+  'PATCH /quality-checks/:id': buildPatch('quality-checks', {
+    comment: 'Edited',
+  }),
+
+  'POST /appointments': buildPost('appointments'),
+  'PATCH /appointments/:id edit': buildPatch('appointments', {
+    place: 'Depot',
+  }),
+  'PATCH /appointments/:id follow-up': buildPatch('appointments', {
+    followUp: 'Called',
+  }),
+  'PATCH /appointments/:id close': buildPatch('appointments', {
+    status: 'cancelled',
+  }),
+  'PATCH /appointments/:id confirm': buildPatch('appointments', {
+    confirmed: true,
+    confirmedFor: TOMORROW_AT_TWO,
+  }),
+  'PATCH /appointments/:id reschedule': buildPatch('appointments', {
+    timeRequest: 'Monday',
+    insteadOf: TOMORROW_AT_TWO,
+  }),
+
+  'POST /orders': buildPost('orders'),
+  'PATCH /orders/:id decide': buildPatch('orders', { status: 'approved' }),
+  'PATCH /orders/:id deliver': async subject => {
+    const { id } = await createRecord('orders', subject);
+    await subject.admin.edit('orders', id, { status: 'approved' });
+    return { id, body: { status: 'delivered' } };
+  },
+  'DELETE /orders/:id': buildDelete('orders'),
+
+  'POST /requests file': buildRequestOnBehalf(),
+  'POST /requests accepted-absence': buildRequestOnBehalf({
+    outcome: 'accepted',
+  }),
+  'PATCH /requests/:id comment': buildPatch('requests', { comment: 'Noted' }),
+  'PATCH /requests/:id status': buildPatch('requests', {
+    status: 'in_progress',
+  }),
+  'PATCH /requests/:id amend': buildPatch('requests', {
+    lastDay: '2027-04-03',
+  }),
+
+  'POST /batch decide-order': async subject => {
+    const { id } = await createRecord('orders', subject);
+    const body = { status: 'approved' };
+    const write = {
+      key: randomUUID(),
+      method: 'PATCH',
+      path: `/orders/${id}`,
+      body,
+    };
+    return { body: { writes: [write] } };
+  },
+};
