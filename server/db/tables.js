@@ -22,26 +22,28 @@ const update = (name, key, columns) => `
   from ${recordset([key, ...columns])}
   where t.org_id = $1 and t.id = r.id`;
 
-const describe = (name, columns) => {
+const describeTable = (name, columns) => {
   const byField = new Map(columns.map(column => [column.field, column]));
   const key = byField.get('id');
   const isForSync = ({ field }) => SYNC_FIELDS.includes(field);
-  const given = columns.filter(({ field }) => field !== 'orgId');
-  const shown = columns.filter(column => !isForSync(column));
+  const writableColumns = columns.filter(({ field }) => field !== 'orgId');
+  const publicColumns = columns.filter(column => !isForSync(column));
+  // `t` is the stored row, and `r` the record with the API's names and formats.
+  const projection = `lateral (
+    select ${list(publicColumns, c => `${wireValue(c)} as "${c.field}"`)}) r`;
   return {
     name,
     byField,
-    // `t` is the stored row and `r` the record, as the API names and spells it.
-    source: `${name} t, lateral (
-      select ${list(shown, c => `${wireValue(c)} as "${c.field}"`)}) r`,
+    projection,
+    source: `${name} t, ${projection}`,
     // Each of these takes the organisation's id and a JSON list of rows.
     insert: `
-      insert into ${name} (org_id, ${list(given, c => c.column)})
-      select $1, r.* from ${recordset(given)}`,
+      insert into ${name} (org_id, ${list(writableColumns, c => c.column)})
+      select $1, r.* from ${recordset(writableColumns)}`,
     update: update(
       name,
       key,
-      given.filter(column => column !== key),
+      writableColumns.filter(column => column !== key),
     ),
     restamp: update(name, key, columns.filter(isForSync)),
     delete: `
@@ -68,7 +70,7 @@ export const describeTables = async pool => {
           column: row.quoted,
           type: row.udt_name,
         }));
-      return [entity.name, describe(name, columns)];
+      return [entity.name, describeTable(name, columns)];
     }),
   );
 };

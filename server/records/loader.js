@@ -2,6 +2,22 @@ import { createTables } from '@tidyround/domain/records/table';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+const buildSelectSql = (table, condition) => `
+  select row_to_json(r) as record, t.audience, t.settled_on as "settledOn"
+  from ${table.source}
+  where t.org_id = $1 and (${condition})`;
+
+// Takes one array of values per field. `offset 0` keeps the subquery as one index
+// lookup per key; without statistics, a join or `= any` reads the whole organisation.
+const buildLookupSql = (table, fields) => {
+  const columns = fields.map(field => table.byField.get(field));
+  const arrays = columns.map(({ type }, index) => `$${index + 2}::${type}[]`);
+  const names = columns.map(({ column }) => column);
+  const condition = names.map(name => `t.${name} = keys.${name}`).join(' and ');
+  return `select matches.* from unnest(${arrays}) as keys (${names}),
+    lateral (${buildSelectSql(table, condition)} offset 0) matches`;
+};
+
 /**
  * Lets pure rules read the database. `records` answers from memory and notes
  * what it lacked; `decide` runs a rule, fetches all of that together, and runs
@@ -13,14 +29,8 @@ export const createLoader = ({ db, tables, orgId }) => {
   const asked = new Set();
   let lacking = new Map();
 
-  const fetch = async (entity, condition, values, name) => {
-    const { rows } = await db.query({
-      name,
-      text: `select row_to_json(r) as record, t.audience, t.settled_on as "settledOn"
-             from ${tables.get(entity).source}
-             where t.org_id = $1 and (${condition})`,
-      values: [orgId, ...values],
-    });
+  const fetchRecords = async (entity, { name, text, values }) => {
+    const { rows } = await db.query({ name, text, values: [orgId, ...values] });
     return rows.map(({ record, ...syncState }) => {
       tableOf(entity).set(record.id, record);
       syncStates.set(record, syncState);
@@ -28,17 +38,20 @@ export const createLoader = ({ db, tables, orgId }) => {
     });
   };
 
-  const fetchMatches = (shape, { entity, matches }) => {
-    const { byField } = tables.get(entity);
-    const fields = Object.keys(matches[0]);
-    const tests = fields.map((field, index) => {
-      const { column, type } = byField.get(field);
-      return `t.${column} = any ($${index + 2}::${type}[])`;
+  const selectRecords = (entity, condition, values = []) =>
+    fetchRecords(entity, {
+      text: buildSelectSql(tables.get(entity), condition),
+      values,
     });
-    const values = fields.map(field => [
-      ...new Set(matches.map(match => match[field])),
-    ]);
-    return fetch(entity, tests.join(' and ') || 'true', values, shape);
+
+  const fetchMatches = (statementName, { entity, matches }) => {
+    const fields = Object.keys(matches[0]);
+    if (fields.length === 0) return selectRecords(entity, 'true');
+    return fetchRecords(entity, {
+      name: statementName,
+      text: buildLookupSql(tables.get(entity), fields),
+      values: fields.map(field => matches.map(match => match[field])),
+    });
   };
 
   const canExist = (entity, [field, value]) =>
@@ -86,8 +99,7 @@ export const createLoader = ({ db, tables, orgId }) => {
     records: { get, where, all: entity => where(entity, {}) },
     decide,
     /** Records by an SQL condition on `t`, whose values start at `$2`. */
-    select: (entity, condition, values = []) =>
-      fetch(entity, condition, values),
+    select: selectRecords,
     /** The audience and `settledOn` with which a fetched record is stored. */
     syncStateOf: record => syncStates.get(record),
   };

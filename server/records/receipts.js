@@ -2,19 +2,21 @@ export const receiptName = (userId, key) => `${userId} ${key}`;
 
 /** The receipts of earlier writes with these requests' idempotency keys. */
 export const findReceipts = async (db, orgId, requests) => {
-  const asked = requests.flatMap(({ caller, writes }) =>
+  const keys = requests.flatMap(({ caller, writes }) =>
     writes.filter(({ key }) => key).map(({ key }) => [caller.actor.id, key]),
   );
-  if (asked.length === 0) return new Map();
+  if (keys.length === 0) return new Map();
 
+  // `limit 1` keeps the subquery as one index lookup per key, instead of a join.
   const { rows } = await db.query({
     name: 'find receipts',
-    text: `select user_id as "userId", key, status,
-                  error_code as "errorCode", record_id as "recordId"
-           from unnest($2::uuid[], $3::text[]) as asked (user_id, key)
-           join receipts using (user_id, key)
-           where org_id = $1`,
-    values: [orgId, asked.map(([id]) => id), asked.map(([, key]) => key)],
+    text: `select receipt.* from unnest($2::uuid[], $3::text[]) as keys (user_id, key), lateral (
+             select user_id as "userId", key, status,
+                    error_code as "errorCode", record_id as "recordId"
+             from receipts
+             where (org_id, user_id, key) = ($1, keys.user_id, keys.key)
+             limit 1) receipt`,
+    values: [orgId, keys.map(([userId]) => userId), keys.map(([, key]) => key)],
   });
   return new Map(rows.map(row => [receiptName(row.userId, row.key), row]));
 };

@@ -11,7 +11,8 @@ import { instantOf } from '@tidyround/domain/time/zone';
 import { Router } from 'express';
 import { z } from 'zod';
 import { cursorAt, cursorSchema, formatCursor } from './cursor.js';
-import { pageSql, pull, withJsonField } from './pull.js';
+import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
+import { pullPage, withJsonField } from './pull.js';
 
 const position = z.union([cursorSchema, anyInstant]);
 
@@ -65,19 +66,22 @@ export const listRoutes = ({ store, tables }) => {
     const table = tables.get(entity.name);
     const querySchema = querySchemaFor(entity, table);
 
-    router.get(`/${entity.name}`, async ({ caller, query: asked }, res) => {
-      const query = parse(querySchema, asked);
+    router.get(`/${entity.name}`, async ({ caller, query: rawQuery }, res) => {
+      const query = parse(querySchema, rawQuery);
       const tests = testsFor(entity, table, query, caller.timeZone);
-      const condition = tests.map(([test], index) => `${test} $${index + 4}`);
+      const conditions = tests.map(
+        ([test], index) => `${test} $${FIRST_CONDITION_PARAMETER + index}`,
+      );
+      const sql = buildPageSql(
+        tables,
+        [entity],
+        () => conditions.join(' and ') || 'true',
+      );
       const cursor = cursorFrom(query.updatedSince ?? query.since, caller);
-      const page = await pull(store, caller, cursor, {
-        text: pageSql(
-          tables,
-          [entity],
-          () => condition.join(' and ') || 'true',
-        ),
-        values: tests.map(([, value]) => value),
-      });
+      const conditionValues = tests.map(([, value]) => value);
+      const queryRows = async (db, values) =>
+        (await db.query(sql, [...values, ...conditionValues])).rows;
+      const page = await pullPage(store, caller, cursor, queryRows);
 
       const items = page.changes[entity.name] ?? [];
       res.type('json').send(

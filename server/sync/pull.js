@@ -1,31 +1,9 @@
 import { entityNamed } from '@tidyround/domain/records/registry';
 import { present } from '../records/answers.js';
 import { startingPoint } from './cursor.js';
-
-export const PAGE_ROWS = 12_000;
+import { PAGE_SIZE } from './pageSql.js';
 
 const append = (groups, name, item) => (groups[name] ??= []).push(item);
-
-/**
- * The SQL of a page. It takes the organisation, the cursor's stamp and its
- * `filledAt`; `conditionFor` narrows each entity, with values from `$4` on.
- */
-export const pageSql = (tables, entities, conditionFor) => {
-  const changes = entities.map(
-    entity => `(
-      select t.stamp, '${entity.name}' as entity, row_to_json(r)::text as json, null as id
-      from ${tables.get(entity.name).source}
-      where t.org_id = $1 and t.stamp > $2 and (${conditionFor(entity)})
-      order by t.stamp)`,
-  );
-  const removals = `(
-    select stamp, entity, null, id from removals
-    where org_id = $1 and stamp > greatest($2::bigint, $3::bigint)
-      and entity in (${entities.map(({ name }) => `'${name}'`)})
-    order by stamp)`;
-  return `${[...changes, removals].join(' union all ')}
-    order by stamp limit ${PAGE_ROWS}`;
-};
 
 const readClock = async (db, orgId) => {
   const { rows } = await db.query({
@@ -54,32 +32,35 @@ const reallyGone = (removed, records) =>
     ])
     .filter(([, ids]) => ids.length > 0);
 
-/** One page after `cursor`: JSON texts in `changes` and ids in `removed`, by entity. */
-export const pull = async (store, caller, cursor, { values, ...query }) => {
-  const { from, reset } = startingPoint(cursor, caller);
-  if (from.stamp === caller.clock.stamp) {
-    return { changes: {}, removed: {}, cursor: from, more: false, reset };
+/**
+ * Reads one page after `cursor`: JSON texts in `changes` and ids in `removed`,
+ * by entity. `queryRows(db, values, start)` returns the rows of a query from
+ * `buildPageSql`, in the order in which to send them.
+ */
+export const pullPage = async (store, caller, cursor, queryRows) => {
+  const { from: start, reset } = startingPoint(cursor, caller);
+  if (start.stamp === caller.clock.stamp) {
+    return { changes: {}, removed: {}, cursor: start, more: false, reset };
   }
 
   return store.read(caller, async ({ db, records, decide }) => {
     const { orgId } = caller.actor;
-    const { rows } = await db.query({
-      ...query,
-      values: [orgId, from.stamp, from.filledAt, ...values],
-    });
-    const more = rows.length === PAGE_ROWS;
-    const stamp = more ? rows.at(-1).stamp : await readClock(db, orgId);
+    const clockStamp = await readClock(db, orgId);
+    const values = [orgId, start.stamp, clockStamp, start.filledAt];
+    const rows = await queryRows(db, values, start);
+    const more = rows.length === PAGE_SIZE;
+    const stamp = more ? Math.max(...rows.map(row => row.stamp)) : clockStamp;
 
     const changes = {};
     const removed = {};
-    for (const { entity, json, id } of rows) {
+    for (const { entity, json, removedId } of rows) {
       if (json) append(changes, entity, json);
-      else append(removed, entity, id);
+      else append(removed, entity, removedId);
     }
     return decide(() => ({
       changes: Object.fromEntries(presented(changes, { ...caller, records })),
       removed: Object.fromEntries(reallyGone(removed, records)),
-      cursor: { ...from, stamp },
+      cursor: { ...start, stamp },
       more,
       reset,
     }));

@@ -41,6 +41,16 @@ create type record_columns as (
   settled_on date
 );
 
+-- Indexes `target` by `org_id` and `columns`. The predicate limits the index to
+-- queries on the first of `columns`. Without it, the planner also picks the index
+-- for `org_id` alone until the table is analysed, and a lookup reads every row.
+create procedure create_org_index(target regclass, variadic columns text[])
+language plpgsql as $$
+begin
+  execute format('create index on %s (org_id, %s) where %s is not null',
+    target, array_to_string(columns, ', '), columns[1]);
+end $$;
+
 -- Finishes a table that has an `id` and is `like record_columns`. The last
 -- three arguments are the roles that may insert, update and delete its rows.
 create procedure sync_table(
@@ -64,7 +74,7 @@ begin
       alter updated_at set not null,
       alter stamp set not null,
       enable row level security;
-    create index on %1$s (org_id, stamp);
+    create index on %1$s (org_id, settled_on) where stamp is not null;
     grant select, insert, update, delete on %1$s to tidyround_request;
     create policy reads on %1$s for select using (%2$s);
     create policy inserts on %1$s for insert with check (%3$s);
@@ -73,6 +83,7 @@ begin
     create policy deletes on %1$s for delete using (%5$s);
   $sql$, target, can_read(quote_literal(readers)),
     format(may_write, inserters), format(may_write, updaters), format(may_write, deleters));
+  call create_org_index(target, 'stamp');
 end $$;
 
 -- A policy cannot compare a row with its old self, so triggers guard columns.

@@ -14,7 +14,7 @@ create table users (
   must_change_password boolean not null
 );
 call sync_table('users', inserters => '{manager}');
-create index on users (org_id, team_id);
+call create_org_index('users', 'team_id');
 
 create policy self_or_manager on users as restrictive for update using (true)
   with check (request_role() = 'manager' or id = any (request_users()));
@@ -64,7 +64,7 @@ create table notifications (
   foreign key (org_id, user_id) references users
 );
 call sync_table('notifications', readers => 'owner', deleters => '{agent,supervisor,manager}');
-create index on notifications (org_id, target_id);
+call create_org_index('notifications', 'target_id');
 
 -- Secrets. The request role has no grant on these three tables.
 

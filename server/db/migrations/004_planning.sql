@@ -30,9 +30,10 @@ create table assignments (
 );
 call sync_table('assignments',
   inserters => '{supervisor,manager}', updaters => '{supervisor,manager}');
-create index on assignments (org_id, series_id);
-create index on assignments (org_id, site_id);
-create index on assignments (org_id, settled_on);
+call create_org_index('assignments', 'series_id');
+call create_org_index('assignments', 'site_id');
+create index on assignments (org_id, settled_on) where date is not null;
+call create_org_index('assignments', 'date');
 
 create table site_instructions (
   id uuid,

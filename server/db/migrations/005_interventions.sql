@@ -30,9 +30,9 @@ create table interventions (
   foreign key (org_id, created_by) references users
 );
 call sync_table('interventions');
-create index on interventions (org_id, date);
-create index on interventions (org_id, site_id, date);
-create index on interventions (org_id, site_id, status);
+call create_org_index('interventions', 'date');
+call create_org_index('interventions', 'site_id', 'date');
+call create_org_index('interventions', 'site_id', 'status');
 create index on interventions (org_id, check_id) where check_id is not null;
 
 create table work_times (
@@ -54,8 +54,8 @@ create table work_times (
   foreign key (org_id, site_id) references sites
 );
 call sync_table('work_times');
-create index on work_times (org_id, intervention_id);
-create index on work_times (org_id, date);
+call create_org_index('work_times', 'intervention_id');
+call create_org_index('work_times', 'date');
 
 create policy agents_insert_no_corrections on work_times as restrictive for insert
   with check ((select request_role() <> 'agent') or corrections = '[]');

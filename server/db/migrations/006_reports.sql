@@ -12,8 +12,8 @@ create table reports (
   foreign key (org_id, author_id) references users
 );
 call sync_table('reports');
-create index on reports (org_id, intervention_id);
-create index on reports (org_id, created_at);
+call create_org_index('reports', 'intervention_id');
+call create_org_index('reports', 'created_at');
 
 create trigger only_authors_edit_reports before update on reports for each row
   when ((old.author_id, old.title, old.body) <> (new.author_id, new.title, new.body)
@@ -34,4 +34,4 @@ create table photos (
   foreign key (org_id, added_by) references users
 );
 call sync_table('photos', deleters => '{agent,supervisor,manager}');
-create index on photos (org_id, owner_id);
+call create_org_index('photos', 'owner_id');

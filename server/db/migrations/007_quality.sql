@@ -32,8 +32,8 @@ create table quality_checks (
 call sync_table('quality_checks',
   inserters => '{supervisor,manager}', updaters => '{supervisor,manager}');
 alter table quality_checks add foreign key (org_id, recheck_of) references quality_checks;
-create index on quality_checks (org_id, date);
-create index on quality_checks (org_id, site_id, date);
+call create_org_index('quality_checks', 'date');
+call create_org_index('quality_checks', 'site_id', 'date');
 
 create policy supervisors_only_check_others on quality_checks as restrictive for insert
   with check (request_role() = 'manager' or inspector_id <> agent_id);

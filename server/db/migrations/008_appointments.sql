@@ -28,8 +28,8 @@ create table appointments (
 );
 call sync_table('appointments', inserters => '{supervisor,manager}');
 alter table appointments add foreign key (org_id, previous_id) references appointments;
-create index on appointments (org_id, at);
-create index on appointments (org_id, agent_id);
+call create_org_index('appointments', 'at');
+call create_org_index('appointments', 'agent_id');
 create index on appointments (org_id, follow_up_due) where not follow_up_done;
 
 create trigger agents_only_answer before update on appointments for each row

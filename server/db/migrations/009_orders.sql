@@ -27,7 +27,7 @@ create table orders (
 );
 call sync_table('orders',
   updaters => '{supervisor,manager}', deleters => '{agent,supervisor,manager}');
-create index on orders (org_id, site_id);
+call create_org_index('orders', 'site_id');
 
 -- A manager's batch may create an order and decide it before either is saved.
 create policy starts_pending on orders as restrictive for insert

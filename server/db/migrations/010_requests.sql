@@ -22,7 +22,7 @@ create table requests (
   foreign key (org_id, site_id) references sites
 );
 call sync_table('requests');
-create index on requests (org_id, author_id, outcome);
+call create_org_index('requests', 'author_id', 'outcome');
 
 create policy agents_file_open_ones on requests as restrictive for insert
   with check (request_role() <> 'agent' or (status = 'open' and outcome is null));

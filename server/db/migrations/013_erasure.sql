@@ -8,8 +8,8 @@ create table deletion_requests (
   foreign key (org_id, requested_by) references users
 );
 call sync_table('deletion_requests', readers => 'private', updaters => '{manager}');
-create index on deletion_requests (org_id, user_id);
-create index on notifications (org_id, user_id);
+call create_org_index('deletion_requests', 'user_id');
+call create_org_index('notifications', 'user_id');
 
 create policy own_and_pending on deletion_requests as restrictive for insert
   with check (request_role() = 'manager'

@@ -1,0 +1,34 @@
+export const PAGE_SIZE = 12_000;
+
+/** The first parameter that the result of `getCondition` may use. */
+export const FIRST_CONDITION_PARAMETER = 5;
+
+// Rows are sorted before they become JSON, so only those on the page are serialised.
+const buildChangesSql = (entity, table, condition) => `(
+  select t.stamp, '${entity.name}' as entity, row_to_json(r)::text as json,
+    ${table.byField.has('siteId') ? 't.site_id::text' : `''`} as "siteId",
+    null as "removedId"
+  from (
+    select * from ${table.name} t
+    where t.org_id = $1 and t.stamp > $2 and t.stamp <= $3 and (${condition})
+    order by t.stamp limit ${PAGE_SIZE}) t, ${table.projection}
+  order by t.stamp)`;
+
+const buildRemovalsSql = entities => `(
+  select stamp, entity, null, '', id from removals
+  where org_id = $1 and stamp > greatest($2::bigint, $4::bigint) and stamp <= $3
+    and entity in (${entities.map(({ name }) => `'${name}'`)})
+  order by stamp)`;
+
+/**
+ * Builds the query for one page. Its parameters are the organisation's id, the
+ * cursor's stamp, the clock's stamp and the cursor's `filledAt`.
+ * `getCondition(entity)` returns a further SQL condition on the row `t`.
+ */
+export const buildPageSql = (tables, entities, getCondition = () => 'true') => {
+  const branches = entities.map(entity =>
+    buildChangesSql(entity, tables.get(entity.name), getCondition(entity)),
+  );
+  return `${[...branches, buildRemovalsSql(entities)].join(' union all ')}
+    order by stamp limit ${PAGE_SIZE}`;
+};
