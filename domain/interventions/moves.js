@@ -99,9 +99,16 @@ const moveAsWorker = (intervention, before, context) => {
   };
 };
 
+/** Whether the actor's change to `status` updates their own work time. */
+export const recordsOwnTime = (intervention, status, { records, actor }) =>
+  !isLead(actor) ||
+  intervention.agentIds.includes(actor.id) ||
+  workTimeOf(records, intervention, actor.id).events.length > 0 ||
+  (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');
+
 /**
- * What asking for `input.status` does: `{ intervention, mine }`, where `mine` is
- * the actor's work time if they record any. Null when the state rules say no.
+ * Applies `input.status` and returns `{ intervention, mine }`, where `mine` is the
+ * actor's work time if they record any. Returns null for an illegal transition.
  */
 export const moveOf = (intervention, context) => {
   const { records, actor, input, key } = context;
@@ -111,13 +118,7 @@ export const moveOf = (intervention, context) => {
   );
   if (isReplay) return { intervention };
 
-  const recordsTime =
-    !isLead(actor) ||
-    intervention.agentIds.includes(actor.id) ||
-    mine.events.length > 0 ||
-    (intervention.formerAgentIds.includes(actor.id) &&
-      input.status === 'in_progress');
-  return recordsTime
+  return recordsOwnTime(intervention, input.status, context)
     ? moveAsWorker(intervention, mine, context)
     : moveAsLead(intervention, context);
 };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isClosed } from '../interventions/interventions.js';
+import { OPEN_STATUSES, isClosed } from '../interventions/interventions.js';
 import { managersOnly } from '../people/roles.js';
 import { audienceOf } from '../records/audience.js';
 import { someOf, text, uuid } from '../records/fields.js';
@@ -8,8 +8,6 @@ import { refuseFields } from '../records/refusal.js';
 import { expandVisits, lastDayOf } from './visits.js';
 
 export const INSTRUCTIONS_LENGTH = 2000;
-
-const OPEN_STATUSES = ['planned', 'in_progress', 'paused'];
 
 const hasWorkLeft = (assignment, records, today) => {
   const { weeklyRepeat, date, repeatUntil } = assignment;

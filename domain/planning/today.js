@@ -1,44 +1,60 @@
+import { clockState } from '../interventions/clock.js';
 import { interventionOf } from '../interventions/startVisit.js';
-import { stepsFor } from '../interventions/steps.js';
+import { runningInterventionOf, stepsFor } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
+import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './visitState.js';
 import { visitTimes } from './visits.js';
 
-const UNDER_WAY = ['in_progress', 'paused'];
+const ACTIVE_STATES = ['in_progress', 'paused'];
 
-// A running clock comes first, then a paused one, then what is still to start.
-const URGENCY = { pause: 1, resume: 2, start: 3 };
-const LATE_START = 4;
+// A longer pause is not a break, and must not hide the next visit's Start button.
+const MAX_BREAK_MINUTES = 8 * 60;
 
 const hasEnded = (visit, { now, timeZone }) =>
   visitTimes(visit, timeZone).endsAt <= now;
 
-const urgencyOf = (visit, context) => {
-  const { records, actor } = context;
-  if (!visit.assignment.agentIds.includes(actor.id)) return undefined;
-  const [step] = stepsFor(interventionOf(visit, context), context);
-  if (step !== 'start') return URGENCY[step];
-  if (isUnavailable(records, actor.id, visit.date)) return undefined;
-  return hasEnded(visit, context) ? LATE_START : URGENCY.start;
+const getLastEventTime = ({ events }) => events.at(-1).at;
+
+const findPausedIntervention = ({ records, actor, now }) => {
+  const pausedTimes = records
+    .where('work-times', { userId: actor.id })
+    .filter(
+      workTime =>
+        clockState(workTime.events) === 'paused' &&
+        minutesBetween(getLastEventTime(workTime), now) < MAX_BREAK_MINUTES,
+    );
+  const latest = sortBy(pausedTimes, getLastEventTime).at(-1);
+  return records.get('interventions', latest?.interventionId);
 };
 
-/**
- * From the visits of yesterday to tomorrow, with their states: today's `visits`
- * and last night's until they end, those of them that are `expected`, and the
- * `current` one for the actor to work on.
- */
-export const todaysVisits = (nearby, context) => {
-  const { today } = context;
-  const goesOn = visit =>
-    UNDER_WAY.includes(visit.state) || !hasEnded(visit, context);
-  const visits = nearby.filter(
-    visit => visit.date === today || (visit.date < today && goesOn(visit)),
+/** The intervention, planned or ad-hoc, on which the actor is working or taking a break. */
+export const findActiveIntervention = context =>
+  runningInterventionOf(context.records, context.actor.id) ??
+  findPausedIntervention(context);
+
+/** The first of the time-ordered `visits` that the actor can start. Ended visits rank last. */
+export const findNextVisit = (visits, context) => {
+  const { records, actor } = context;
+  const startableVisits = visits.filter(
+    visit =>
+      visit.assignment.agentIds.includes(actor.id) &&
+      !isUnavailable(records, actor.id, visit.date) &&
+      stepsFor(interventionOf(visit, context), context).includes('start'),
   );
-  const urgency = visit => urgencyOf(visit, context);
-  const [current] = sortBy(
-    nearby.filter(urgency),
-    visit => urgency(visit) + visit.date + visit.assignment.start,
+  return (
+    startableVisits.find(visit => !hasEnded(visit, context)) ??
+    startableVisits[0]
   );
-  const expected = visits.filter(({ state }) => state !== 'cancelled');
-  return { visits, expected, current };
+};
+
+/** Keeps the `visits` dated today, and earlier ones that are active or have not ended. */
+export const filterTodaysVisits = (visits, context) => {
+  const isOngoing = visit =>
+    ACTIVE_STATES.includes(visit.state) || !hasEnded(visit, context);
+  return visits.filter(
+    visit =>
+      visit.date === context.today ||
+      (visit.date < context.today && isOngoing(visit)),
+  );
 };

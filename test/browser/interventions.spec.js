@@ -28,9 +28,10 @@ test('from Home, offline, a visit starts in one tap, pauses in one and completes
   await button(page, 'Pause').click();
   await button(page, 'Resume').click();
   await button(page, 'Complete').click();
-  await expect(shown(page, /^3 tasks are not ticked/)).toContainText(
-    'Empty the bins',
-  );
+  await expect(shown(page, /^3 tasks are not ticked/)).toBeVisible();
+  await expect(
+    page.getByRole('checkbox', { name: 'Empty the bins' }),
+  ).not.toBeChecked();
   await button(page, 'Yes, complete').click();
   await expect(shown(page, /4 changes waiting to sync/)).toBeVisible();
 

@@ -57,10 +57,14 @@ export default {
       complete: 'Intervention completed',
       finish: 'Your time is recorded',
     },
+    startForCrewQuestion: 'Start it for the agents?',
+    startForCrewHint:
+      'This changes the status and records no time: agents start their own. The plan of started work cannot be changed.',
+    startConfirm: 'Yes, start',
     completeQuestion: 'Complete this intervention?',
     completeConfirm: 'Yes, complete',
-    unticked_one: '{{count}} task is not ticked:',
-    unticked_other: '{{count}} tasks are not ticked:',
+    unticked_one: '{{count}} task is not ticked.',
+    unticked_other: '{{count}} tasks are not ticked.',
     allTicked: 'Every task is ticked.',
     othersGoOn:
       'Still at work: {{names}}. Each person finishes their own time.',

@@ -75,6 +75,7 @@ export default {
       site: 'By site',
     },
     needsAttention: 'Needs attention',
+    allClear: 'Nothing needs attention',
     absenceAndCover: 'Absence and cover',
     none: {
       today: 'No assignments today',
@@ -90,6 +91,7 @@ export default {
     loadingOlder: 'Loading older visits…',
     lastContact: 'Last contact {{when}}',
     noContact: 'No contact yet',
+    without: 'Without {{names}}',
     since: 'Since {{time}}',
     started: 'Started {{when}}',
     everyDay: 'Every day',

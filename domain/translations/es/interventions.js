@@ -57,10 +57,14 @@ export default {
       complete: 'Servicio terminado',
       finish: 'Su tiempo queda registrado',
     },
+    startForCrewQuestion: '¿Iniciar en nombre de los agentes?',
+    startForCrewHint:
+      'Cambia el estado, pero no registra tiempo: cada agente inicia el suyo. Un trabajo iniciado ya no se puede replanificar.',
+    startConfirm: 'Sí, iniciar',
     completeQuestion: '¿Terminar este servicio?',
     completeConfirm: 'Sí, terminar',
-    unticked_one: '{{count}} tarea sin marcar:',
-    unticked_other: '{{count}} tareas sin marcar:',
+    unticked_one: '{{count}} tarea sin marcar.',
+    unticked_other: '{{count}} tareas sin marcar.',
     allTicked: 'Todas las tareas están marcadas.',
     othersGoOn:
       'Aún trabajando: {{names}}. Cada persona cierra su propio tiempo.',

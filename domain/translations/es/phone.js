@@ -38,7 +38,7 @@ export default {
   },
   phoneChannels: {
     assignment: 'Planificación y visitas',
-    intervention: 'Intervenciones y tiempo en curso',
+    intervention: 'Servicios y tiempo en curso',
     quality: 'Controles de calidad',
     order: 'Pedidos de suministros',
     request: 'Solicitudes',

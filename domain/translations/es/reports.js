@@ -2,7 +2,7 @@ export default {
   fieldNames: {
     title: 'Título',
     body: 'Qué ha pasado',
-    interventionId: 'Intervención vinculada',
+    interventionId: 'Servicio vinculado',
   },
   reports: {
     report: 'Informe',
@@ -16,8 +16,8 @@ export default {
     search: 'Buscar informes',
     none: 'Aún no hay informes',
     noneHint: 'Anote lo que encuentre, con fotos. Funciona sin cobertura.',
-    notLinked: 'Ninguna intervención',
-    linkElsewhere: 'Una intervención que no está en este dispositivo',
+    notLinked: 'Ningún servicio',
+    linkElsewhere: 'Un servicio que no está en este dispositivo',
     suggestions: {
       done: 'Trabajo terminado',
       damage: 'Daño detectado',

@@ -68,7 +68,7 @@ export default {
       sectors: 'Sector',
       assignments: 'Asignación',
       'site-instructions': 'Instrucciones del centro',
-      interventions: 'Intervención',
+      interventions: 'Servicio',
       'work-times': 'Horas',
       reports: 'Informe',
       'checklist-templates': 'Lista de control',

@@ -10,7 +10,7 @@ export default {
   notices: {
     intervention: {
       given: {
-        title: 'Nouvelle intervention ponctuelle',
+        title: 'Intervention ponctuelle',
         body: '{{site}} · pour le {{day}}',
       },
       withdrawn: {
@@ -57,10 +57,14 @@ export default {
       complete: 'Intervention terminée',
       finish: 'Votre temps est enregistré',
     },
+    startForCrewQuestion: 'Démarrer pour les agents ?',
+    startForCrewHint:
+      'Le statut change, mais aucun temps n’est compté : chaque agent démarre le sien. Un travail commencé ne peut plus être replanifié.',
+    startConfirm: 'Oui, démarrer',
     completeQuestion: 'Terminer cette intervention ?',
     completeConfirm: 'Oui, terminer',
-    unticked_one: '{{count}} tâche n’est pas cochée :',
-    unticked_other: '{{count}} tâches ne sont pas cochées :',
+    unticked_one: '{{count}} tâche n’est pas cochée.',
+    unticked_other: '{{count}} tâches ne sont pas cochées.',
     allTicked: 'Toutes les tâches sont cochées.',
     othersGoOn:
       'Encore au travail : {{names}}. Chacun termine son propre temps.',
@@ -85,7 +89,7 @@ export default {
     noneOpen: 'Rien en cours',
     noneHint:
       'Les passages apparaissent ici une fois démarrés. Pour un imprévu, ajoutez une intervention ponctuelle.',
-    adHoc: 'Intervention ponctuelle',
+    adHoc: 'Intervention',
     new: 'Nouvelle intervention ponctuelle',
     edit: 'Modifier l’intervention',
     saved: 'Intervention enregistrée',

@@ -75,6 +75,7 @@ export default {
       site: 'Par site',
     },
     needsAttention: 'À traiter',
+    allClear: 'Rien à traiter',
     absenceAndCover: 'Remplacement',
     none: {
       today: 'Aucune affectation aujourd’hui',
@@ -90,6 +91,7 @@ export default {
     loadingOlder: 'Chargement des passages plus anciens…',
     lastContact: 'Dernier contact {{when}}',
     noContact: 'Aucun contact',
+    without: 'Sans {{names}}',
     since: 'Depuis {{time}}',
     started: 'Début : {{when}}',
     everyDay: 'Tous les jours',

@@ -57,10 +57,14 @@ export default {
       complete: 'Serviço concluído',
       finish: 'O seu tempo ficou registado',
     },
+    startForCrewQuestion: 'Iniciar em nome dos agentes?',
+    startForCrewHint:
+      'Muda o estado, mas não regista tempo: cada agente inicia o seu. Um trabalho iniciado já não pode ser replaneado.',
+    startConfirm: 'Sim, iniciar',
     completeQuestion: 'Concluir este serviço?',
     completeConfirm: 'Sim, concluir',
-    unticked_one: '{{count}} tarefa por assinalar:',
-    unticked_other: '{{count}} tarefas por assinalar:',
+    unticked_one: '{{count}} tarefa por assinalar.',
+    unticked_other: '{{count}} tarefas por assinalar.',
     allTicked: 'Todas as tarefas estão assinaladas.',
     othersGoOn:
       'Ainda a trabalhar: {{names}}. Cada pessoa fecha o seu próprio tempo.',

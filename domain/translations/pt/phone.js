@@ -38,7 +38,7 @@ export default {
   },
   phoneChannels: {
     assignment: 'Planeamento e visitas',
-    intervention: 'Intervenções e tempo em curso',
+    intervention: 'Serviços e tempo em curso',
     quality: 'Controlos de qualidade',
     order: 'Encomendas de material',
     request: 'Pedidos',

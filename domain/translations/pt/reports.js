@@ -2,7 +2,7 @@ export default {
   fieldNames: {
     title: 'Título',
     body: 'O que aconteceu',
-    interventionId: 'Intervenção associada',
+    interventionId: 'Serviço associado',
   },
   reports: {
     report: 'Relatório',
@@ -16,8 +16,8 @@ export default {
     search: 'Pesquisar relatórios',
     none: 'Ainda não há relatórios',
     noneHint: 'Registe o que encontrar no local, com fotos. Funciona sem rede.',
-    notLinked: 'Nenhuma intervenção',
-    linkElsewhere: 'Uma intervenção que não está neste dispositivo',
+    notLinked: 'Nenhum serviço',
+    linkElsewhere: 'Um serviço que não está neste dispositivo',
     suggestions: {
       done: 'Trabalho concluído',
       damage: 'Dano detetado',

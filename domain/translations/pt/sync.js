@@ -68,7 +68,7 @@ export default {
       sectors: 'Setor',
       assignments: 'Atribuição',
       'site-instructions': 'Instruções do local',
-      interventions: 'Intervenção',
+      interventions: 'Serviço',
       'work-times': 'Horas',
       reports: 'Relatório',
       'checklist-templates': 'Lista de verificação',

@@ -15,11 +15,12 @@ const STAY_AT_TOP = { disabled: true };
  * Draws the visible `items` as cards (`renderCard`) or, on a wide screen, as a
  * table of `columns`: `{ title, render, flex or width, isMain, hasButtons }`.
  * An item `{ id, heading }` is a caption. Rows are recycled, so they hold no state.
- * A new `listKey` starts the list again from its top.
+ * A new `listKey` remounts the list, scrolled to `initialScrollIndex` or to the top.
  */
 export const List = ({
   items,
   listKey,
+  initialScrollIndex,
   renderCard,
   columns,
   onOpen,
@@ -54,6 +55,7 @@ export const List = ({
     <FlashList
       key={listKey}
       data={items}
+      initialScrollIndex={initialScrollIndex}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}

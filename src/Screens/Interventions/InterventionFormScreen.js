@@ -21,6 +21,8 @@ import { useMe } from '../../Hooks/useRecords.js';
 import { useHandover } from './Controls/Handover.js';
 import { stepWrite } from './stepWrite.js';
 
+const valuesSchema = createAdHoc.schema.omit({ id: true });
+
 const blankFor = (
   { siteId = null, sectorId = siteId, ...params },
   me,
@@ -43,10 +45,13 @@ const InterventionForm = ({ record, route, navigation }) => {
   const params = route.params ?? {};
   const writesBeforeStart = useRef(null);
 
-  const showCreated = async id => {
+  const handleCreated = async id => {
     const writes = writesBeforeStart.current;
     if (writes)
-      await attempt(() => submitAll([...writes, stepWrite({ id }, 'start')]));
+      await attempt(
+        () => submitAll([...writes, stepWrite({ id }, 'start')]),
+        t('interventions.taken.start'),
+      );
     navigation.replace('Intervention', { id });
   };
   const form = useRecordForm({
@@ -56,23 +61,28 @@ const InterventionForm = ({ record, route, navigation }) => {
     blank: blankFor(params, me, useToday()),
     draftName: record?.id ?? params.checkId ?? params.siteId ?? 'new',
     savedMessage: t('interventions.saved'),
-    onSaved: record ? undefined : showCreated,
+    onSaved: record ? undefined : handleCreated,
   });
-  const save = (writes = null) => {
+  const submitForm = (writes = null) => {
     writesBeforeStart.current = writes;
     return form.submit();
   };
-  const handover = useHandover(save);
+  const handover = useHandover(submitForm);
+  // Invalid values are submitted directly, to show their errors before any prompt.
+  const submitAndStart = () =>
+    valuesSchema.safeParse(form.getValues()).success
+      ? handover.begin()
+      : submitForm();
 
   const agentIds = form.watch('agentIds');
   const isMine = agentIds.length === 0 || agentIds.includes(me.id);
   const isPlanned = !record || record.status === 'planned';
-  const saveButton = { title: t('common.save'), onPress: () => save() };
+  const saveButton = { title: t('common.save'), onPress: () => submitForm() };
   const footer =
     !record && isMine
       ? {
           saveTitle: t('interventions.startNow'),
-          onSave: handover.begin,
+          onSave: submitAndStart,
           footerStart: <Button kind="outline" {...saveButton} />,
         }
       : { saveTitle: saveButton.title, onSave: saveButton.onPress };

@@ -37,7 +37,7 @@ export const PlanningScreen = ({ navigation, route }) => {
   const today = useToday();
   const isWide = useIsWide();
   const [query, setQuery] = useState('');
-  const [isJumping, setIsJumping] = useState(false);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
 
   const { date, span, from, to, by, filters, visits, history } =
     usePlanningView(route, query);
@@ -50,10 +50,10 @@ export const PlanningScreen = ({ navigation, route }) => {
   const lastContactOf = useLastContacts(visits);
 
   // Today is left out of the address, so that the screen rolls over at midnight.
-  const goTo = (day, others) =>
+  const selectDate = (day, others) =>
     navigation.setParams({ date: day === today ? undefined : day, ...others });
-  const jump = () => setIsJumping(true);
-  const plan = cell => {
+  const openDateSheet = () => setIsDateSheetOpen(true);
+  const openForm = cell => {
     const { siteId, agentId } = filters;
     navigation.navigate('AssignmentForm', { date, siteId, agentId, ...cell });
   };
@@ -68,7 +68,12 @@ export const PlanningScreen = ({ navigation, route }) => {
   const deskProps = {
     title: t('menu.Planning'),
     chips: (
-      <BoardToolbar date={date} by={by} onChange={goTo} onJump={jump}>
+      <BoardToolbar
+        date={date}
+        by={by}
+        onChange={selectDate}
+        onJump={openDateSheet}
+      >
         {filterChips}
       </BoardToolbar>
     ),
@@ -77,7 +82,7 @@ export const PlanningScreen = ({ navigation, route }) => {
         {...board}
         note={<HistoryNote {...history} />}
         lastContactOf={lastContactOf}
-        onPlan={canPlan && plan}
+        onPlan={canPlan && openForm}
       />
     ),
   };
@@ -87,14 +92,14 @@ export const PlanningScreen = ({ navigation, route }) => {
       leading: {
         icon: 'calendar-month-outline',
         label: t('planning.jump'),
-        onPress: jump,
+        onPress: openDateSheet,
       },
       band: (
         <WeekStrip
           date={date}
           isWholeWeek={span === 'week'}
-          onChange={goTo}
-          onPickDay={day => goTo(day, { span: undefined })}
+          onChange={selectDate}
+          onPickDay={day => selectDate(day, { span: undefined })}
         />
       ),
     },
@@ -113,7 +118,13 @@ export const PlanningScreen = ({ navigation, route }) => {
     ),
   };
 
-  const nothing = span === 'day' && date === today ? 'today' : span;
+  const { attention, ...otherFilters } = filters;
+  const period = span === 'day' && date === today ? 'today' : span;
+  const emptyState = attention
+    ? { icon: 'check-all', tone: 'good', message: t('planning.allClear') }
+    : { icon: 'calendar-blank-outline', message: t(`planning.none.${period}`) };
+  const todayHeadingIndex = items.findIndex(({ id }) => id === today);
+
   return (
     <>
       <ListScreen
@@ -126,29 +137,29 @@ export const PlanningScreen = ({ navigation, route }) => {
           canPlan && {
             title: t('planning.assignment'),
             label: t('planning.new'),
-            onPress: plan,
+            onPress: openForm,
           }
         }
         items={items}
         listKey={`${from} ${to}`}
-        isFiltered={Object.values(filters).some(Boolean)}
+        initialScrollIndex={
+          todayHeadingIndex > 0 ? todayHeadingIndex : undefined
+        }
+        isFiltered={Object.values(otherFilters).some(Boolean)}
         header={
           (history.isLoading || history.error) && <HistoryNote {...history} />
         }
         renderCard={visit => (
           <VisitItem visit={visit} lastContactOf={lastContactOf} />
         )}
-        empty={{
-          icon: 'calendar-blank-outline',
-          message: t(`planning.none.${nothing}`),
-        }}
+        empty={emptyState}
         {...(isWide ? deskProps : phoneProps)}
       />
-      {isJumping && (
+      {isDateSheetOpen && (
         <DateSheet
           date={date}
-          onChange={goTo}
-          onClose={() => setIsJumping(false)}
+          onChange={selectDate}
+          onClose={() => setIsDateSheetOpen(false)}
         />
       )}
     </>

@@ -7,7 +7,7 @@ import { Row } from '../../Controls/Row.js';
 import { dotted } from '../../Controls/Text.js';
 import { useMe, useWhere } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
-import { CurrentVisit } from './Today/CurrentVisit.js';
+import { CurrentWork } from './Today/CurrentWork.js';
 import { OtherVisits } from './Today/OtherVisits.js';
 import { TeamDay } from './Today/TeamDay.js';
 import { useTodaysVisits } from './Today/useTodaysVisits.js';
@@ -25,32 +25,41 @@ const Heading = ({ subtitle }) => {
   );
 };
 
-const AgentCard = ({ visits, expected, current }) => {
+const AgentCard = ({
+  visits,
+  expectedVisits,
+  activeIntervention,
+  nextVisit,
+}) => {
   const { t } = useTranslation();
-  const total = expected.length;
-  const done = expected.filter(({ state }) => state === 'done').length;
+  const currentId = (activeIntervention ?? nextVisit)?.id;
+  const total = expectedVisits.length;
+  const done = expectedVisits.filter(({ state }) => state === 'done').length;
   return (
     <Card isWidget>
-      {current && (
+      {currentId && (
         <>
-          <CurrentVisit visit={current} />
+          <CurrentWork
+            activeIntervention={activeIntervention}
+            nextVisit={nextVisit}
+          />
           <Divider />
         </>
       )}
       <Heading subtitle={total > 0 && t('planning.doneOf', { done, total })} />
       <OtherVisits
-        visits={visits.filter(visit => visit !== current)}
-        showsNextDay={!current}
+        visits={visits.filter(({ id }) => id !== currentId)}
+        showsNextDay={!currentId}
       />
     </Card>
   );
 };
 
-const LeadCard = ({ expected, current }) => {
+const LeadCard = ({ expectedVisits, activeIntervention, nextVisit }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const teams = useWhere('teams', { supervisorId: useMe().id });
-  const count = expected.length;
+  const count = expectedVisits.length;
   const team = teams.length === 1 && teams[0].name;
   return (
     <Card isWidget>
@@ -58,7 +67,7 @@ const LeadCard = ({ expected, current }) => {
         subtitle={count > 0 && dotted(team, t('planning.visits', { count }))}
       />
       {count > 0 ? (
-        <TeamDay visits={expected} />
+        <TeamDay visits={expectedVisits} />
       ) : (
         <Button
           small
@@ -68,10 +77,13 @@ const LeadCard = ({ expected, current }) => {
           onPress={() => open('AssignmentForm')}
         />
       )}
-      {current && (
+      {(activeIntervention || nextVisit) && (
         <>
           <Divider />
-          <CurrentVisit visit={current} />
+          <CurrentWork
+            activeIntervention={activeIntervention}
+            nextVisit={nextVisit}
+          />
         </>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { interventionOf } from '@tidyround/domain/interventions/startVisit';
 import {
   findPlannedVisit,
   nearestVisit,
@@ -8,12 +9,11 @@ import { useToday } from '../../Context/Clock.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { EmptyState, LoadFailure, Loading } from '../../Controls/States.js';
+import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecords } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
-import {
-  VisitActions,
-  useVisitSteps,
-} from '../Interventions/Controls/VisitActions.js';
+import { WorkActions } from '../Interventions/Controls/WorkActions.js';
+import { useSteps } from '../Interventions/useSteps.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
 import { SiteInstructions } from './Controls/SiteInstructions.js';
 import { dateParam } from './dateParam.js';
@@ -28,8 +28,12 @@ const PlannedVisit = ({ visit, history }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const changes = usePlanChanges(visit);
-  const footer = useVisitSteps(visit).length > 0 && (
-    <VisitActions
+  const records = useRecords();
+  const { timeZone } = useFormat();
+  const intervention = interventionOf(visit, { records, timeZone });
+  const footer = useSteps(intervention).length > 0 && (
+    <WorkActions
+      intervention={intervention}
       visit={visit}
       onStarted={id => open('Intervention', { id })}
     />

@@ -1,4 +1,3 @@
-import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import {
   BODY_LENGTH,
   TITLE_LENGTH,
@@ -7,13 +6,12 @@ import {
 } from '@tidyround/domain/reports/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { selectMe, selectRecords } from '../../Redux/selectors.js';
+import { useRunningIntervention } from '../Interventions/useRunningIntervention.js';
 import { InterventionField } from './Controls/InterventionField.js';
 import {
   ReportDrafts,
@@ -24,9 +22,7 @@ import { TitleSuggestions } from './Controls/TitleSuggestions.js';
 
 const ReportForm = ({ record, route: { params = {} }, navigation }) => {
   const { t } = useTranslation();
-  const running = useSelector(state =>
-    runningInterventionOf(selectRecords(state), selectMe(state)?.id),
-  );
+  const running = useRunningIntervention();
   // An empty `interventionId` param selects no link, even while a clock is running.
   const [interventionId] = useState(
     (params.interventionId ?? running?.id) || null,

@@ -2,57 +2,77 @@ import {
   isClockOpen,
   workedMinutes,
 } from '@tidyround/domain/interventions/clock';
-import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { doneTasksOf } from '@tidyround/domain/interventions/tasks';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMinute } from '../../../Context/Clock.js';
+import { Column } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text } from '../../../Controls/Text.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useWhere } from '../../../Hooks/useRecords.js';
+import { usePlanWords } from '../../Planning/usePlanWords.js';
+import { TaskCheckbox } from './TaskCheckbox.js';
 
-/** What to know before completing: the time so far, unticked tasks, and who is still at work. */
+const RemainingTasks = ({ intervention, workTimes }) => {
+  const { t } = useTranslation();
+  const { id, tasks } = intervention;
+  const doneTasks = doneTasksOf(intervention, workTimes);
+  const remainingTasks = tasks.filter(task => !doneTasks.includes(task));
+  const count = remainingTasks.length;
+  // Fixed at mount, so that a tick does not move the other rows.
+  const [listedTasks] = useState(remainingTasks);
+
+  return (
+    <Column>
+      {count > 0 ? (
+        <Note tone="warning">{t('interventions.unticked', { count })}</Note>
+      ) : (
+        <Note tone="good">{t('interventions.allTicked')}</Note>
+      )}
+      {listedTasks.map(task => (
+        <TaskCheckbox
+          key={task}
+          interventionId={id}
+          task={task}
+          isChecked={doneTasks.includes(task)}
+        />
+      ))}
+    </Column>
+  );
+};
+
+/** Shows the user's worked time, the unticked tasks and the colleagues whose clocks are open. */
 export const CompletionSummary = ({ intervention }) => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const labels = usePlanWords();
   const me = useMe();
   const now = useMinute();
-  const { siteId, sectorId, agentIds, tasks } = intervention;
-  const times = workTimesOf(records, intervention);
-  const mine = times.find(({ userId }) => userId === me.id);
-  const done = doneTasksOf(intervention, times);
-  const unticked = tasks.filter(task => !done.includes(task));
-  const names = times
-    .filter(time => time !== mine && isClockOpen(time.events))
-    .map(({ userId }) => records.get('users', userId)?.displayName)
+  const workTimes = useWhere('work-times', { interventionId: intervention.id });
+  const ownTime = workTimes.find(({ userId }) => userId === me.id);
+  const names = workTimes
+    .filter(workTime => workTime !== ownTime && isClockOpen(workTime.events))
+    .map(({ userId }) => labels.nameOf(userId))
     .join(', ');
-  const stopsClocks = !mine && !agentIds.includes(me.id);
+  const stopsClocks = !ownTime && !intervention.agentIds.includes(me.id);
 
   return (
     <>
       <Row
         icon="office-building-outline"
-        title={records.get('sites', siteId)?.name}
-        subtitle={records.get('sectors', sectorId)?.name}
+        title={labels.site(intervention)}
+        subtitle={labels.sector(intervention)}
         aside={
-          mine && (
+          ownTime && (
             <Text variant="heading">
-              {formatMinutes(workedMinutes(mine.events, now))}
+              {formatMinutes(workedMinutes(ownTime.events, now))}
             </Text>
           )
         }
       />
-      {unticked.length > 0 && (
-        <Note tone="warning">
-          {[
-            t('interventions.unticked', { count: unticked.length }),
-            ...unticked,
-          ].join('\n• ')}
-        </Note>
-      )}
-      {tasks.length > 0 && unticked.length === 0 && (
-        <Note tone="good">{t('interventions.allTicked')}</Note>
+      {intervention.tasks.length > 0 && (
+        <RemainingTasks intervention={intervention} workTimes={workTimes} />
       )}
       {Boolean(names) && (
         <Note icon="account-clock-outline">

@@ -1,57 +1,58 @@
 import { isClosed } from '@tidyround/domain/interventions/interventions';
-import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
 import { Button } from '../../../Controls/Button.js';
+import { Column } from '../../../Controls/Layout.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
-import { selectMe, selectRecords } from '../../../Redux/selectors.js';
 import { stepWrite } from '../stepWrite.js';
+import { useRunningIntervention } from '../useRunningIntervention.js';
 import { CompletionSummary } from './CompletionSummary.js';
 
 const HandoverSheet = ({ running, onChoose, onClose }) => {
   const { t } = useTranslation();
-  const choice = step => ({
+  const getButtonProps = step => ({
     title: t(`interventions.handover.${step}`),
     onPress: async () => {
       await onChoose([stepWrite(running, step)]);
       onClose();
     },
   });
-  return (
-    <Sheet title={t('interventions.handover.title')} onClose={onClose}>
-      <CompletionSummary intervention={running} />
-      <Button kind="outline" icon="pause" {...choice('pause')} />
+  const footer = (
+    <Column fill gap={8}>
+      <Button kind="outline" icon="pause" {...getButtonProps('pause')} />
       <Button
         icon="check"
-        {...choice(isClosed(running) ? 'finish' : 'complete')}
+        {...getButtonProps(isClosed(running) ? 'finish' : 'complete')}
       />
+    </Column>
+  );
+  return (
+    <Sheet
+      title={t('interventions.handover.title')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <CompletionSummary intervention={running} />
     </Sheet>
   );
 };
 
 /**
- * Nobody works in two places at once. `begin` calls `start` with the writes to
- * queue first, after asking in `sheet` what becomes of any running work.
+ * A user has at most one running clock. `begin` calls `onStart` with the writes
+ * that stop the current one, which the user chooses in `sheet`.
  */
-export const useHandover = start => {
-  const store = useStore();
-  const [running, setRunning] = useState(null);
-
-  const begin = () => {
-    const state = store.getState();
-    const found = runningInterventionOf(
-      selectRecords(state),
-      selectMe(state).id,
-    );
-    return found ? setRunning(found) : start([]);
-  };
-  const sheet = running && (
+export const useHandover = onStart => {
+  const [promptedId, setPromptedId] = useState(null);
+  const running = useRunningIntervention();
+  const sheet = running?.id === promptedId && (
     <HandoverSheet
       running={running}
-      onChoose={start}
-      onClose={() => setRunning(null)}
+      onChoose={onStart}
+      onClose={() => setPromptedId(null)}
     />
   );
-  return { begin, sheet };
+  return {
+    begin: () => (running ? setPromptedId(running.id) : onStart([])),
+    sheet,
+  };
 };

@@ -1,17 +1,21 @@
+import { recordsOwnTime } from '@tidyround/domain/interventions/moves';
+import { startVisit } from '@tidyround/domain/interventions/startVisit';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useWorkspace } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
+import { selectMe, selectRecords } from '../../../Redux/selectors.js';
 import { stepWrite } from '../stepWrite.js';
 import { useSteps } from '../useSteps.js';
 import { CompletionSummary } from './CompletionSummary.js';
 import { useHandover } from './Handover.js';
 
-const LOOKS = {
+const BUTTON_PROPS = {
   start: { icon: 'play' },
   pause: { icon: 'pause', kind: 'outline' },
   resume: { icon: 'play', kind: 'outline' },
@@ -21,44 +25,69 @@ const LOOKS = {
 
 const DOUBLE_TAP_MS = 400;
 
-// A step puts other buttons under the thumb, which a double tap must not reach.
-const useRest = () => {
-  const [isResting, setIsResting] = useState(false);
+// Each step replaces the buttons, so a double tap would submit a second step.
+const useCooldown = () => {
+  const [isActive, setIsActive] = useState(false);
   useEffect(() => {
-    if (!isResting) return undefined;
-    const timer = setTimeout(() => setIsResting(false), DOUBLE_TAP_MS);
+    if (!isActive) return undefined;
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [isResting]);
-  return [isResting, () => setIsResting(true)];
+  }, [isActive]);
+  return { isActive, start: () => setIsActive(true) };
 };
 
-/** One row of the user's next steps. `start` is the write for a visit's first start. */
-export const WorkActions = ({ intervention, start, onStarted }) => {
+const buildStartWrite = ({ assignment, date }) => [
+  startVisit,
+  { assignmentId: assignment.id, date },
+];
+
+/**
+ * One button per step that the user can take on `intervention`. Pass `visit`
+ * when the intervention may not be stored yet.
+ */
+export const WorkActions = ({ intervention, visit, onStarted }) => {
   const { t } = useTranslation();
   const { submitAll } = useWorkspace();
   const attempt = useAttempt();
   const steps = useSteps(intervention);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [isResting, rest] = useRest();
+  const cooldown = useCooldown();
+  const startsOwnClock = useSelector(state =>
+    recordsOwnTime(intervention, 'in_progress', {
+      records: selectRecords(state),
+      actor: selectMe(state),
+    }),
+  );
 
-  const take = async (step, earlierWrites = []) => {
-    rest();
-    const write = (step === 'start' && start) || stepWrite(intervention, step);
+  // A sync can replace `intervention` or its steps while a confirmation is open.
+  const [confirmation, setConfirmation] = useState(null);
+  const requestConfirmation = step =>
+    setConfirmation({ step, id: intervention.id });
+  const isConfirming = step =>
+    confirmation?.step === step &&
+    confirmation.id === intervention.id &&
+    steps.includes(step);
+
+  const submitStep = async (step, precedingWrites = []) => {
+    cooldown.start();
+    const write =
+      step === 'start' && visit
+        ? buildStartWrite(visit)
+        : stepWrite(intervention, step);
     const isSaved = await attempt(
-      () => submitAll([...earlierWrites, write]),
+      () => submitAll([...precedingWrites, write]),
       t(`interventions.taken.${step}`),
     );
     if (isSaved && step === 'start') onStarted?.(intervention.id);
     return isSaved;
   };
-  const handover = useHandover(writes => take(steps[0], writes));
+  const handover = useHandover(writes => submitStep(steps[0], writes));
 
-  const presses = {
-    start: handover.begin,
-    resume: handover.begin,
-    pause: () => take('pause'),
-    finish: () => take('finish'),
-    complete: () => setIsConfirming(true),
+  const pressHandlers = {
+    start: startsOwnClock ? handover.begin : () => requestConfirmation('start'),
+    resume: startsOwnClock ? handover.begin : () => submitStep('resume'),
+    pause: () => submitStep('pause'),
+    finish: () => submitStep('finish'),
+    complete: () => requestConfirmation('complete'),
   };
 
   if (steps.length === 0) return null;
@@ -69,20 +98,30 @@ export const WorkActions = ({ intervention, start, onStarted }) => {
           <Button
             key={step}
             fill
-            disabled={isResting}
+            kind={startsOwnClock ? 'solid' : 'outline'}
+            disabled={cooldown.isActive}
             title={t(`interventions.steps.${step}`)}
-            onPress={presses[step]}
-            {...LOOKS[step]}
+            onPress={pressHandlers[step]}
+            {...BUTTON_PROPS[step]}
           />
         ))}
       </Line>
       {handover.sheet}
-      {isConfirming && (
+      {isConfirming('start') && (
+        <ConfirmSheet
+          title={t('interventions.startForCrewQuestion')}
+          message={t('interventions.startForCrewHint')}
+          confirmTitle={t('interventions.startConfirm')}
+          onConfirm={() => submitStep('start')}
+          onClose={() => setConfirmation(null)}
+        />
+      )}
+      {isConfirming('complete') && (
         <ConfirmSheet
           title={t('interventions.completeQuestion')}
           confirmTitle={t('interventions.completeConfirm')}
-          onConfirm={() => take('complete')}
-          onClose={() => setIsConfirming(false)}
+          onConfirm={() => submitStep('complete')}
+          onClose={() => setConfirmation(null)}
         >
           <CompletionSummary intervention={intervention} />
         </ConfirmSheet>

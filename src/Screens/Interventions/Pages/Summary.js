@@ -1,15 +1,17 @@
 import { clockState, workedMs } from '@tidyround/domain/interventions/clock';
+import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { plannedMinutes } from '@tidyround/domain/interventions/workTimes';
 import { MINUTE_MS } from '@tidyround/domain/time/dates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSecond } from '../../../Context/Clock.js';
 import { Card } from '../../../Controls/Card.js';
-import { Column, Line } from '../../../Controls/Layout.js';
+import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, dotted } from '../../../Controls/Text.js';
 import { useMe, useRecord } from '../../../Hooks/useRecords.js';
+import { AddressRow } from '../../Planning/Controls/links.js';
 import { InterventionStatus } from '../Controls/InterventionStatus.js';
 import { useWhen } from '../useWhen.js';
 
@@ -40,7 +42,6 @@ const WorkClock = ({ intervention, times, now }) => {
           role="timer"
           aria-label={`${t('hours.worked')} ${formatClock(ms)}`}
           variant="figure"
-          tone={times.length > 0 ? 'text' : 'muted'}
           style={styles.clock}
         >
           {formatClock(ms)}
@@ -59,18 +60,36 @@ const WorkClock = ({ intervention, times, now }) => {
 
 const RunningClock = props => <WorkClock {...props} now={useSecond()} />;
 
-/** The place, the status and a clock: the user's own, or else the crew's longest. */
-export const Summary = ({ intervention, times }) => {
-  const me = useMe();
-  const when = useWhen();
-  const site = useRecord('sites', intervention.siteId);
-  const sector = useRecord('sectors', intervention.sectorId);
-  const mine = times.filter(({ userId }) => userId === me.id);
-  const shown = mine.length > 0 ? mine : times;
-  const isRunning = shown.some(
+const NoClock = ({ intervention }) => {
+  const { t } = useTranslation();
+  return (
+    <Line spread wrap>
+      <Text tone="muted">{t('hours.noTime')}</Text>
+      <SyncMark id={intervention.id} always />
+    </Line>
+  );
+};
+
+const Clock = props => {
+  const { times } = props;
+  if (times.length === 0) return <NoClock {...props} />;
+  const isRunning = times.some(
     ({ events }) => clockState(events) === 'running',
   );
-  const Clock = isRunning ? RunningClock : WorkClock;
+  return isRunning ? <RunningClock {...props} /> : <WorkClock {...props} />;
+};
+
+/** Shows the site, the status and a clock: the user's own, or else the crew's longest. */
+export const Summary = ({ intervention, times }) => {
+  const me = useMe();
+  const formatSchedule = useWhen();
+  const site = useRecord('sites', intervention.siteId);
+  const sector = useRecord('sectors', intervention.sectorId);
+  const ownTimes = times.filter(({ userId }) => userId === me.id);
+  const clockTimes = ownTimes.length > 0 ? ownTimes : times;
+  // A planned visit shows the address on its assignment.
+  const address =
+    intervention.adHoc && !isClosed(intervention) && site?.addressText;
 
   return (
     <Card>
@@ -80,15 +99,16 @@ export const Summary = ({ intervention, times }) => {
           <InterventionStatus status={intervention.status} />
         </Line>
         <Text variant="secondary">
-          {dotted(sector?.name, when(intervention))}
+          {dotted(sector?.name, formatSchedule(intervention))}
         </Text>
-        {intervention.adHoc && Boolean(site?.addressText) && (
-          <Text variant="secondary" selectable>
-            {site.addressText}
-          </Text>
-        )}
       </Column>
-      <Clock intervention={intervention} times={shown} />
+      <Clock intervention={intervention} times={clockTimes} />
+      {Boolean(address) && (
+        <>
+          <Divider />
+          <AddressRow address={address} />
+        </>
+      )}
     </Card>
   );
 };

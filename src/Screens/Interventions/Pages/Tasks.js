@@ -1,13 +1,12 @@
-import { doneTasksOf, tickTasks } from '@tidyround/domain/interventions/tasks';
+import { doneTasksOf } from '@tidyround/domain/interventions/tasks';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../Controls/Card.js';
-import { CheckRow } from '../../../Controls/CheckRow.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
-import { useRun } from '../../../Hooks/useCommands.js';
+import { TaskCheckbox } from '../Controls/TaskCheckbox.js';
 
-const PastTask = ({ title, isChecked }) => {
+const ReadOnlyTask = ({ task, isChecked }) => {
   const { t } = useTranslation();
   return (
     <Line gap={13} style={{ paddingStart: 3, paddingVertical: 4 }}>
@@ -16,7 +15,7 @@ const PastTask = ({ title, isChecked }) => {
         tone={isChecked ? 'good' : 'warning'}
       />
       <Column fill>
-        <Text>{title}</Text>
+        <Text>{task}</Text>
       </Column>
       {!isChecked && (
         <Text variant="secondary" tone="warning">
@@ -29,24 +28,17 @@ const PastTask = ({ title, isChecked }) => {
 
 export const Tasks = ({ intervention, times, isEditable }) => {
   const { t } = useTranslation();
-  const run = useRun();
   const { id, tasks } = intervention;
-  const done = doneTasksOf(intervention, times);
-  const Task = isEditable ? CheckRow : PastTask;
+  const doneTasks = doneTasksOf(intervention, times);
+  const Task = isEditable ? TaskCheckbox : ReadOnlyTask;
   if (tasks.length === 0) return null;
-
-  // A write names only its own task, so it cannot undo a colleague's tick.
-  const toggle = task => {
-    const [seen, doneTasks] = done.includes(task) ? [[task], []] : [[], [task]];
-    return run(tickTasks, { id, doneTasks, base: { doneTasks: seen } });
-  };
 
   return (
     <Section
       icon="format-list-checks"
       title={t('fieldNames.doneTasks')}
       aside={t('interventions.tasksDone', {
-        done: done.length,
+        done: doneTasks.length,
         total: tasks.length,
       })}
     >
@@ -54,9 +46,9 @@ export const Tasks = ({ intervention, times, isEditable }) => {
         {tasks.map(task => (
           <Task
             key={task}
-            title={task}
-            isChecked={done.includes(task)}
-            onPress={() => toggle(task)}
+            interventionId={id}
+            task={task}
+            isChecked={doneTasks.includes(task)}
           />
         ))}
       </Column>

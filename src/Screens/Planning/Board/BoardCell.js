@@ -10,6 +10,7 @@ import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { RADIUS, TARGET } from '../../../Themes/metrics.js';
 import { useStateLook } from '../Controls/VisitState.js';
+import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
 import { useOpenVisit } from '../useOpenVisit.js';
 import { slotText, usePlanWords } from '../usePlanWords.js';
 
@@ -59,6 +60,7 @@ const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
           {line}
         </Text>
       ))}
+      <VisitSyncMark visit={visit} />
     </Touchable>
   );
 };

@@ -1,6 +1,7 @@
 import { countedTime } from '@tidyround/domain/hours/hours';
 import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
+import { isUnavailable } from '@tidyround/domain/planning/visitState';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,20 +19,27 @@ import { endText, usePlanWords } from '../usePlanWords.js';
 
 const FACES = 3;
 
-/** What has happened at a visit so far, in a few words. */
-const useProgressText = ({ id, state, assignment }, lastContactOf) => {
+/** Returns a short description of the visit's state, or undefined. */
+const useProgressText = ({ id, date, state, assignment }, lastContactOf) => {
   const { t } = useTranslation();
   const format = useFormat();
   const records = useRecords();
+  const labels = usePlanWords();
   const now = useMinute();
-  const work = records.get('interventions', id);
+  const intervention = records.get('interventions', id);
 
   if (state === 'no_start') return lastContactOf(assignment.agentIds);
-  if (state === 'cancelled') return (work ?? assignment).cancelReason;
-  if (!work?.startedAt) return undefined;
+  if (state === 'to_cover') {
+    const agentIds = assignment.agentIds.filter(userId =>
+      isUnavailable(records, userId, date),
+    );
+    return t('planning.without', { names: labels.crew({ agentIds }) });
+  }
+  if (state === 'cancelled') return (intervention ?? assignment).cancelReason;
+  if (!intervention?.startedAt) return undefined;
   if (state !== 'done')
-    return t('planning.since', { time: format.time(work.startedAt) });
-  const minutes = workTimesOf(records, work).map(
+    return t('planning.since', { time: format.time(intervention.startedAt) });
+  const minutes = workTimesOf(records, intervention).map(
     time => countedTime(time, now).workedMin,
   );
   return minutes.length > 0 ? formatMinutes(Math.max(...minutes)) : undefined;

@@ -70,7 +70,7 @@ export const LeadButtons = ({
   ];
 
   return (
-    <Line wrap>
+    <Line wrap style={styles.grid}>
       {buttons.filter(Boolean).map(button => (
         <Button
           key={button.icon}
@@ -95,4 +95,7 @@ export const LeadButtons = ({
   );
 };
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '40%' } });
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  button: { flexGrow: 1, flexBasis: 150, gap: 6, paddingHorizontal: 6 },
+});

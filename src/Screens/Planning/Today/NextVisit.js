@@ -10,37 +10,38 @@ import { Row } from '../../../Controls/Row.js';
 import { Caption, dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
-import { VisitActions } from '../../Interventions/Controls/VisitActions.js';
 import { VisitState } from '../Controls/VisitState.js';
 import { useOpenVisit } from '../useOpenVisit.js';
 import { slotText, usePlanWords } from '../usePlanWords.js';
 
-/** The visit that the user is on, or should start next, with its buttons. */
-export const CurrentVisit = ({ visit }) => {
+/** The visit that the user should start next. A colleague may have started it already. */
+export const NextVisit = ({ visit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const words = usePlanWords();
+  const labels = usePlanWords();
   const openVisit = useOpenVisit();
   const { id, date, assignment, state } = visit;
-  const work = useRecord('interventions', id);
-  const wait = minutesBetween(
+  const intervention = useRecord('interventions', id);
+  const minutesUntilStart = minutesBetween(
     useMinute(),
     visitTimes(visit, format.timeZone).startsAt,
   );
-  const when =
+  const dayLabel =
     date === useToday()
-      ? t(work ? 'planning.now' : 'planning.next')
+      ? t(intervention ? 'planning.now' : 'planning.next')
       : format.day(date);
 
   return (
     <>
       <Line spread wrap gap={4}>
-        <Caption>{dotted(when, slotText(assignment))}</Caption>
-        {state === 'planned' && wait > 0 ? (
+        <Caption>{dotted(dayLabel, slotText(assignment))}</Caption>
+        {state === 'planned' && minutesUntilStart > 0 ? (
           <StatusChip
             icon="clock-outline"
-            label={t('planning.startsIn', { time: formatMinutes(wait) })}
+            label={t('planning.startsIn', {
+              time: formatMinutes(minutesUntilStart),
+            })}
           />
         ) : (
           <VisitState state={state} />
@@ -48,13 +49,14 @@ export const CurrentVisit = ({ visit }) => {
       </Line>
       <Row
         icon="office-building-outline"
-        title={words.site(assignment)}
-        subtitle={dotted(words.sector(assignment), words.address(assignment))}
+        title={labels.site(assignment)}
+        subtitle={dotted(labels.sector(assignment), labels.address(assignment))}
         onPress={() =>
-          work ? navigation.navigate('Intervention', { id }) : openVisit(visit)
+          intervention
+            ? navigation.navigate('Intervention', { id })
+            : openVisit(visit)
         }
       />
-      <VisitActions key={id} visit={visit} />
     </>
   );
 };
