@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { randomUUID } from 'node:crypto';
 
 /** One request. Gives `{ status, headers, body }`, where a file's body is a Buffer. */
@@ -34,13 +35,21 @@ export const clientFor = (server, { user, ...tokens }) => {
       ...headers,
     });
 
+  // Refresh tokens rotate, so concurrent requests must share one refresh.
+  const refreshMutex = new Mutex();
+  const refreshTokens = expiredAccessToken =>
+    refreshMutex.runExclusive(async () => {
+      if (tokens.accessToken !== expiredAccessToken) return;
+      const response = await request(server, 'POST', '/auth/refresh', tokens);
+      if (response.status === 200) Object.assign(tokens, response.body);
+    });
+
   const send = async (...args) => {
-    const answer = await authorised(...args);
-    if (answer.body?.error?.code !== 'unauthenticated') return answer;
-    const refreshed = await request(server, 'POST', '/auth/refresh', tokens);
-    if (refreshed.status !== 200) return answer;
-    Object.assign(tokens, refreshed.body);
-    return authorised(...args);
+    const { accessToken } = tokens;
+    const response = await authorised(...args);
+    if (response.body?.error?.code !== 'unauthenticated') return response;
+    await refreshTokens(accessToken);
+    return tokens.accessToken === accessToken ? response : authorised(...args);
   };
 
   const post = (path, body, headers) => send('POST', path, body, headers);
