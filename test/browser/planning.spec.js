@@ -44,7 +44,7 @@ test('acceptance check 4: time validation', async ({ company, deviceOf }) => {
   await button(page, 'Plan a visit').click();
   await fillSlot(page, '08:00', '07:00');
   await button(page, 'Save assignment').click();
-  await expect(shown(page, 'Fill this in.').first()).toBeVisible();
+  await expect(shown(page, 'Choose a site.')).toBeVisible();
   await expect(error).toBeVisible();
 
   await chooseSite(page);

@@ -20,6 +20,17 @@ export default {
     set_aside: 'You set this aside so that the rest could be sent.',
     depends: 'It needs an earlier change that was not sent.',
   },
+  errorsByField: {
+    siteId: {
+      required: 'Choose a site.',
+    },
+    sectorId: {
+      required: 'Choose a sector.',
+    },
+    agentId: {
+      required: 'Choose an agent.',
+    },
+  },
   fieldErrors: {
     required: 'Fill this in.',
     invalid: 'This value is not valid.',

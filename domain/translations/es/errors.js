@@ -21,6 +21,17 @@ export default {
     set_aside: 'Lo apartó para poder enviar el resto.',
     depends: 'Depende de un cambio anterior que no se envió.',
   },
+  errorsByField: {
+    siteId: {
+      required: 'Elija un centro.',
+    },
+    sectorId: {
+      required: 'Elija un sector.',
+    },
+    agentId: {
+      required: 'Elija un agente.',
+    },
+  },
   fieldErrors: {
     required: 'Rellene este campo.',
     invalid: 'Este valor no es válido.',

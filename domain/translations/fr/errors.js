@@ -21,6 +21,17 @@ export default {
     set_aside: 'Vous l’avez mis de côté pour que le reste soit envoyé.',
     depends: 'Il dépend d’une modification précédente non envoyée.',
   },
+  errorsByField: {
+    siteId: {
+      required: 'Choisissez un site.',
+    },
+    sectorId: {
+      required: 'Choisissez un secteur.',
+    },
+    agentId: {
+      required: 'Choisissez un agent.',
+    },
+  },
   fieldErrors: {
     required: 'Renseignez ce champ.',
     invalid: 'Cette valeur n’est pas valide.',

@@ -21,6 +21,17 @@ export default {
     set_aside: 'Pôs isto de parte para que o resto fosse enviado.',
     depends: 'Depende de uma alteração anterior que não foi enviada.',
   },
+  errorsByField: {
+    siteId: {
+      required: 'Escolha um local.',
+    },
+    sectorId: {
+      required: 'Escolha um setor.',
+    },
+    agentId: {
+      required: 'Escolha um agente.',
+    },
+  },
   fieldErrors: {
     required: 'Preencha este campo.',
     invalid: 'Este valor não é válido.',
