@@ -63,7 +63,7 @@ test('the form refuses an empty order and bad quantities, and a pending order ca
     .poll(() => company.agent.list('orders'))
     .toMatchObject([{ lines: [{ qty: 2 }] }]);
 
-  await shown(page, '2 × bottle').click();
+  await shown(page, 'Descaler 1 L · bottle').click();
   await button(page, 'Delete order').click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No pending orders')).toBeVisible();
@@ -108,7 +108,7 @@ test('a manager picks the totals of the selected orders, and delivers them toget
   await page.getByRole('checkbox').nth(1).click();
   await button(page, 'Picking list · 2 orders').click();
   await expect(page.getByRole('dialog')).toContainText(
-    'Bin bags 50 L8 × rollDescaler 1 L4 × bottle',
+    'Bin bags 50 L · roll× 8Descaler 1 L · bottle× 4',
   );
   await button(page, 'Mark 2 orders delivered').click();
 
@@ -119,4 +119,20 @@ test('a manager picks the totals of the selected orders, and delivers them toget
       { status: 'delivered' },
       { status: 'delivered' },
     ]);
+});
+
+test('repeating the last order keeps a quantity that is already entered', async ({
+  company,
+  deviceOf,
+}) => {
+  const { order } = await stockUp(company);
+  await order();
+  const page = await deviceOf(company.agent);
+  await button(page, 'Orders').click();
+  await button(page, 'New order').click();
+  await textbox(page, 'Quantity: Descaler 1 L').fill('7');
+  await button(page, /^Repeat last order/).click();
+
+  await expect(textbox(page, 'Quantity: Bin bags 50 L')).toHaveValue('4');
+  await expect(textbox(page, 'Quantity: Descaler 1 L')).toHaveValue('7');
 });

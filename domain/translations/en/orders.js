@@ -114,6 +114,7 @@ export default {
     someLeftOut: 'Items that are no longer in the catalogue were left out.',
     noSuchItem: 'No item has this name. You can ask for it in the note.',
     emptyCatalogue: 'The catalogue is empty. A manager fills it in Admin.',
+    openCatalogue: 'Open the catalogue',
     noteHint: 'Where to leave it, or by when you need it',
     more: 'One more: {{name}}',
     fewer: 'One fewer: {{name}}',

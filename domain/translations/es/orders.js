@@ -115,6 +115,7 @@ export default {
     noSuchItem: 'Ningún artículo tiene este nombre. Puede pedirlo en la nota.',
     emptyCatalogue:
       'El catálogo está vacío. Un gerente lo completa en Administración.',
+    openCatalogue: 'Abrir el catálogo',
     noteHint: 'Dónde dejarlo o para cuándo lo necesita',
     more: 'Uno más: {{name}}',
     fewer: 'Uno menos: {{name}}',

@@ -116,6 +116,7 @@ export default {
       'Aucun article ne porte ce nom. Vous pouvez le demander dans la note.',
     emptyCatalogue:
       'Le catalogue est vide. Un responsable le remplit dans Administration.',
+    openCatalogue: 'Ouvrir le catalogue',
     noteHint: 'Où déposer la commande, ou pour quand',
     more: 'Un de plus : {{name}}',
     fewer: 'Un de moins : {{name}}',

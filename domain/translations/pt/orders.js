@@ -115,6 +115,7 @@ export default {
     noSuchItem: 'Nenhum artigo tem este nome. Pode pedi-lo na nota.',
     emptyCatalogue:
       'O catálogo está vazio. Um gestor preenche-o em Administração.',
+    openCatalogue: 'Abrir o catálogo',
     noteHint: 'Onde deixar, ou para quando precisa',
     more: 'Mais um: {{name}}',
     fewer: 'Menos um: {{name}}',

@@ -11,6 +11,7 @@ import { SiteField } from '../../Controls/Forms/PlaceFields.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { Note } from '../../Controls/Note.js';
 import { Text } from '../../Controls/Text.js';
+import { useCurrentSiteId } from '../../Hooks/useCurrentSiteId.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { useAll, useRecords } from '../../Hooks/useRecords.js';
 import { LinesField } from './Controls/LinesField.js';
@@ -24,31 +25,42 @@ const toFields = ({ lines, ...values }) => ({
 
 export const OrderFormScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { repeatId, siteId = null } = route.params ?? {};
+  const { repeatId } = route.params ?? {};
+  const currentSiteId = useCurrentSiteId();
   const records = useRecords();
   const items = useAll('catalogue-items');
   const myOrders = useMyOrders();
-  const [model, setModel] = useState(() => records.get('orders', repeatId));
-  const repeated = model && repeatOf(model, records);
+  const [sourceOrder, setSourceOrder] = useState(() =>
+    records.get('orders', repeatId),
+  );
+  const repeated = sourceOrder && repeatOf(sourceOrder, records);
 
   const form = useRecordForm({
     create: createOrder,
-    blank: { siteId, lines: [], note: '', ...repeated },
+    blank: { siteId: currentSiteId, lines: [], note: '', ...repeated },
     toFields,
     draftName: repeatId ?? 'new',
     savedMessage: t('orders.saved'),
   });
-  const count = form.watch('lines').length;
+  const lineCount = form.watch('lines').length;
   const catalogue = useMemo(
-    () => usualFirst(items, model ? [model, ...myOrders] : myOrders),
-    [items, model, myOrders],
+    () =>
+      usualFirst(items, sourceOrder ? [sourceOrder, ...myOrders] : myOrders),
+    [items, sourceOrder, myOrders],
   );
 
-  const repeatLast = () => {
-    setModel(myOrders[0]);
-    Object.entries(repeatOf(myOrders[0], records)).forEach(field =>
-      form.setValue(...field),
+  // Quantities that are already entered take precedence over the repeated ones.
+  const repeatLastOrder = () => {
+    const [lastOrder] = myOrders;
+    const { siteId, lines } = repeatOf(lastOrder, records);
+    const enteredLines = form.getValues('lines');
+    const enteredIds = enteredLines.map(({ itemId }) => itemId);
+    const addedLines = lines.filter(
+      ({ itemId }) => !enteredIds.includes(itemId),
     );
+    setSourceOrder(lastOrder);
+    if (siteId) form.setValue('siteId', siteId);
+    form.setValue('lines', [...enteredLines, ...addedLines]);
     form.clearErrors();
   };
 
@@ -58,13 +70,15 @@ export const OrderFormScreen = ({ route }) => {
       title={t('orders.new')}
       saveTitle={t('orders.send')}
       footerStart={
-        count > 0 && <Text variant="label">{t('orders.items', { count })}</Text>
+        lineCount > 0 && (
+          <Text variant="label">{t('orders.items', { count: lineCount })}</Text>
+        )
       }
     >
       {myOrders.length > 0 && !repeatId && (
-        <RepeatCard order={myOrders[0]} onPress={repeatLast} />
+        <RepeatCard order={myOrders[0]} onPress={repeatLastOrder} />
       )}
-      {repeated?.lines.length < model?.lines.length && (
+      {repeated?.lines.length < sourceOrder?.lines.length && (
         <Note tone="warning">{t('orders.someLeftOut')}</Note>
       )}
       <SiteField isRequired />

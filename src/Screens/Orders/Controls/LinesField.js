@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { createCatalogueItem } from '@tidyround/domain/orders/catalogue';
 import { quantity, typedQuantity } from '@tidyround/domain/orders/lines';
 import { matcherFor } from '@tidyround/domain/text/search';
 import { useState } from 'react';
@@ -9,9 +11,10 @@ import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { SearchPill } from '../../../Controls/Lists/SearchPill.js';
 import { Note } from '../../../Controls/Note.js';
 import { Text } from '../../../Controls/Text.js';
+import { useCan } from '../../../Hooks/useCommands.js';
 import { Stepper } from './Stepper.js';
 
-const PAGE = 8;
+const PAGE_SIZE = 8;
 
 const CatalogueRow = ({ item: { name, unit }, value, onChange }) => {
   const isInvalid =
@@ -31,17 +34,36 @@ const CatalogueRow = ({ item: { name, unit }, value, onChange }) => {
   );
 };
 
+const EmptyCatalogue = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canAddItems = useCan(createCatalogueItem);
+  return (
+    <>
+      <Note>{t('orders.emptyCatalogue')}</Note>
+      {canAddItems && (
+        <Button
+          small
+          kind="outline"
+          title={t('orders.openCatalogue')}
+          onPress={() => navigation.navigate('Catalogue')}
+        />
+      )}
+    </>
+  );
+};
+
 /** The form's `lines`, chosen from `catalogue` with steppers. */
 export const LinesField = ({ catalogue }) => {
   const { t } = useTranslation();
   const field = useField('lines');
   const [query, setQuery] = useState('');
-  const [limit, setLimit] = useState(PAGE);
+  const [limit, setLimit] = useState(PAGE_SIZE);
 
   const quantities = new Map(
     field.value.map(({ itemId, qty }) => [itemId, String(qty)]),
   );
-  const change = (id, value) =>
+  const setQuantity = (id, value) =>
     field.onChange(
       [...new Map(quantities).set(id, value)]
         .filter(([, qty]) => qty !== '')
@@ -49,10 +71,12 @@ export const LinesField = ({ catalogue }) => {
     );
 
   const matches = matcherFor(query);
-  const found = catalogue.filter(
+  const matchingItems = catalogue.filter(
     ({ id, name, active }) => (active || quantities.has(id)) && matches(name),
   );
-  const shown = found.filter(({ id }, at) => at < limit || quantities.has(id));
+  const visibleItems = matchingItems.filter(
+    ({ id }, index) => index < limit || quantities.has(id),
+  );
 
   return (
     <Section icon="format-list-bulleted" title={t('fieldNames.lines')}>
@@ -63,24 +87,25 @@ export const LinesField = ({ catalogue }) => {
           placeholder={t('orders.searchCatalogue')}
         />
       </Field>
-      {shown.map(item => (
+      {visibleItems.map(item => (
         <CatalogueRow
           key={item.id}
           item={item}
           value={quantities.get(item.id) ?? ''}
-          onChange={value => change(item.id, value)}
+          onChange={value => setQuantity(item.id, value)}
         />
       ))}
-      {found.length === 0 && (
-        <Note>{t(query ? 'orders.noSuchItem' : 'orders.emptyCatalogue')}</Note>
-      )}
-      {shown.length < found.length && (
+      {matchingItems.length === 0 &&
+        (query ? <Note>{t('orders.noSuchItem')}</Note> : <EmptyCatalogue />)}
+      {visibleItems.length < matchingItems.length && (
         <Button
           small
           kind="plain"
           icon="chevron-down"
-          title={t('orders.moreItems', { count: found.length - shown.length })}
-          onPress={() => setLimit(limit + 3 * PAGE)}
+          title={t('orders.moreItems', {
+            count: matchingItems.length - visibleItems.length,
+          })}
+          onPress={() => setLimit(limit + 3 * PAGE_SIZE)}
         />
       )}
     </Section>

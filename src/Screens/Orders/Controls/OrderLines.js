@@ -5,21 +5,25 @@ import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 
-/** Items with their quantities, on a grey ground. Those past `limit` are only counted. */
+/**
+ * Lists the first `limit` lines and counts the rest. A unit is free text that
+ * cannot be pluralised, so it follows the item's name rather than the quantity.
+ */
 export const OrderLines = ({ lines, limit = lines.length }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Column gap={6} style={styles.ground}>
+    <Column gap={6} style={styles.container}>
       {lines.slice(0, limit).map(({ itemId, name, qty, unit }) => (
         <Line key={`${itemId} ${unit}`} gap={12} style={styles.line}>
           <Column fill>
-            <Text>{name}</Text>
+            <Text>
+              {name}
+              {Boolean(unit) && <Text variant="secondary"> ·&nbsp;{unit}</Text>}
+            </Text>
           </Column>
-          <Text variant="label" style={styles.quantity}>
-            {[format.number(qty), unit].filter(Boolean).join(' × ')}
-          </Text>
+          <Text variant="label">×&nbsp;{format.number(qty)}</Text>
         </Line>
       ))}
       {lines.length > limit && (
@@ -32,11 +36,10 @@ export const OrderLines = ({ lines, limit = lines.length }) => {
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  ground: {
+  container: {
     padding: 12,
     borderRadius: RADIUS.field,
     backgroundColor: colors.page,
   },
   line: { alignItems: 'flex-start' },
-  quantity: { maxWidth: '50%' },
 }));

@@ -52,7 +52,7 @@ export const OrderItem = ({
             requester,
             format.day(format.dateOf(order.createdAt)),
           )}
-          aside={<OrderStatus order={order} />}
+          status={<OrderStatus order={order} />}
         />
         <OrderLines lines={order.lines} limit={LINES_SHOWN} />
         <OrderRemarks order={order} />
