@@ -78,3 +78,31 @@ test('offline, 6 taps from Home mark an agent absent and cover all of today’s 
       ],
     });
 });
+
+test('accepting an open absence records both status steps', async ({
+  company: { agent, supervisor },
+  deviceOf,
+}) => {
+  const { id } = await agent.create('requests', {
+    type: 'absence',
+    subject: 'Moving house',
+    firstDay: TODAY,
+    lastDay: TODAY,
+  });
+  const page = await deviceOf(supervisor);
+  await button(page, /^Open requests/).click();
+  await button(page, /^Moving house/).click();
+  await button(page, 'Accept').click();
+  await button(page.getByRole('dialog'), 'Accept').click();
+
+  await expect
+    .poll(() => agent.read(`/requests/${id}`))
+    .toMatchObject({
+      outcome: 'accepted',
+      history: [
+        { status: 'open' },
+        { status: 'in_progress' },
+        { status: 'resolved' },
+      ],
+    });
+});

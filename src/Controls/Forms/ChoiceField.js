@@ -3,27 +3,34 @@ import { Line } from '../Layout.js';
 import { toggled } from '../Sheets/PickerSheet.js';
 import { Field, useField } from './Field.js';
 
-/** A few `options` as chips: one of them, or several when the field holds a list. */
-export const ChoiceField = ({ name, options, ...frame }) => {
+const GRID_CELL = { flexGrow: 1, flexBasis: '40%', maxWidth: '50%' };
+
+/** Renders `options` as chips, multi-select if the value is an array. `isGrid` gives two equal columns. */
+export const ChoiceField = ({ name, options, isGrid, ...frame }) => {
   const field = useField(name);
-  const picksSeveral = Array.isArray(field.value);
+  const isMultiSelect = Array.isArray(field.value);
   return (
     <Field field={field} {...frame}>
       <Line
         wrap
-        role={picksSeveral ? 'group' : 'radiogroup'}
+        role={isMultiSelect ? 'group' : 'radiogroup'}
         aria-label={frame.label}
       >
         {options.map(({ value, title }) => (
           <Chip
             key={value}
-            role={picksSeveral ? 'checkbox' : 'radio'}
+            role={isMultiSelect ? 'checkbox' : 'radio'}
             title={title}
+            style={isGrid && GRID_CELL}
             isSelected={
-              picksSeveral ? field.value.includes(value) : field.value === value
+              isMultiSelect
+                ? field.value.includes(value)
+                : field.value === value
             }
             onPress={() =>
-              field.onChange(picksSeveral ? toggled(field.value, value) : value)
+              field.onChange(
+                isMultiSelect ? toggled(field.value, value) : value,
+              )
             }
           />
         ))}

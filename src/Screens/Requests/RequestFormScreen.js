@@ -4,6 +4,7 @@ import {
   REQUEST_TYPES,
   SUBJECT_LENGTH,
 } from '@tidyround/domain/requests/requests';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { Section } from '../../Controls/Card.js';
@@ -14,21 +15,23 @@ import { SiteField } from '../../Controls/Forms/PlaceFields.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { Note } from '../../Controls/Note.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
+import { useCurrentSiteId } from '../../Hooks/useCurrentSiteId.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { AbsenceDays } from './Controls/AbsenceDays.js';
 import { useTeamOptions } from './useTeamOptions.js';
 
-export const RequestFormScreen = ({ route }) => {
+export const RequestFormScreen = () => {
   const { t } = useTranslation();
   const today = useToday();
   const team = useTeamOptions();
+  const currentSiteId = useCurrentSiteId();
   const timeOff = t('requests.timeOff');
 
   const form = useRecordForm({
     create: createRequest,
     blank: {
-      type: route.params?.type ?? null,
-      siteId: route.params?.siteId ?? null,
+      type: null,
+      siteId: currentSiteId,
       onBehalfOf: null,
       firstDay: today,
       lastDay: today,
@@ -48,6 +51,12 @@ export const RequestFormScreen = ({ route }) => {
     savedMessage: t('requests.saved'),
   });
   const isAbsence = form.watch('type') === 'absence';
+  const { clearErrors } = form;
+
+  // An absence has a default subject, so an earlier `required` error is stale.
+  useEffect(() => {
+    if (isAbsence) clearErrors('subject');
+  }, [isAbsence, clearErrors]);
 
   return (
     <FormScreen
@@ -63,6 +72,7 @@ export const RequestFormScreen = ({ route }) => {
           value,
           title: t(`requests.types.${value}`),
         }))}
+        isGrid
         isRequired
       />
       {team.length > 0 && (

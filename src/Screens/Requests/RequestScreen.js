@@ -1,6 +1,7 @@
 import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { moveRequest } from '@tidyround/domain/requests/processing';
 import { nextStatusOf } from '@tidyround/domain/requests/requests';
+import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../Controls/Avatar.js';
 import { Card } from '../../Controls/Card.js';
@@ -50,7 +51,9 @@ const Request = ({ record: request }) => {
         <Row
           leading={<Avatar name={author} size={38} />}
           title={author}
-          subtitle={dotted(site, format.dayAndTime(request.createdAt))}
+          subtitle={capitalise(
+            dotted(site, format.dayAndTime(request.createdAt)),
+          )}
         />
         <Assignee request={request} isProcessor={isProcessor} />
       </Card>

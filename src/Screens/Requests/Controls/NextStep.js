@@ -1,50 +1,48 @@
-import { moveRequest } from '@tidyround/domain/requests/processing';
 import { nextStatusOf } from '@tidyround/domain/requests/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../Controls/Button.js';
-import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
+import { Column, Line } from '../../../Controls/Layout.js';
 import { STATE_LOOKS } from '../looks.js';
+import { TransitionSheet } from './TransitionSheet.js';
 
-const QUIET = ['refused', 'closed'];
-
-const movesOf = request => {
-  const status = nextStatusOf(request);
-  return request.type === 'absence' && status === 'resolved'
-    ? ['refused', 'accepted'].map(outcome => ({ status, outcome }))
-    : [{ status }];
-};
-
-const nameOf = ({ status, outcome }) => outcome ?? status;
-
-/** The buttons that move a request one step on, with an optional comment. */
+/** The buttons that advance a request's status, or accept or refuse an absence. */
 export const NextStep = ({ request }) => {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState(null);
+  const [targetState, setTargetState] = useState(null);
+  const nextStatus = nextStatusOf(request);
+  const needsOutcome = request.type === 'absence' && !request.outcome;
+
+  const getButtonProps = state => ({
+    icon: STATE_LOOKS[state].icon,
+    title: t(`requests.moves.${state}`),
+    onPress: () => setTargetState(state),
+  });
 
   return (
     <>
-      {movesOf(request).map(move => (
+      {needsOutcome ? (
+        <Column fill gap={8}>
+          {nextStatus === 'in_progress' && (
+            <Button small kind="plain" {...getButtonProps(nextStatus)} />
+          )}
+          <Line gap={10}>
+            <Button fill kind="outline" {...getButtonProps('refused')} />
+            <Button fill {...getButtonProps('accepted')} />
+          </Line>
+        </Column>
+      ) : (
         <Button
-          key={nameOf(move)}
           fill
-          kind={QUIET.includes(nameOf(move)) ? 'outline' : 'solid'}
-          icon={STATE_LOOKS[nameOf(move)].icon}
-          title={t(`requests.moves.${nameOf(move)}`)}
-          onPress={() => setChosen(move)}
+          kind={nextStatus === 'closed' ? 'outline' : 'solid'}
+          {...getButtonProps(nextStatus)}
         />
-      ))}
-      {chosen && (
-        <ReasonSheet
-          title={request.subject}
-          tone={chosen.outcome === 'refused' ? 'bad' : 'brand'}
-          confirmTitle={t(`requests.moves.${nameOf(chosen)}`)}
-          command={moveRequest}
-          fields={{ id: request.id, ...chosen }}
-          name="comment"
-          placeholder={t('requests.optionalComment')}
-          savedMessage={t(`notices.request.${nameOf(chosen)}.title`)}
-          onClose={() => setChosen(null)}
+      )}
+      {targetState && (
+        <TransitionSheet
+          request={request}
+          targetState={targetState}
+          onClose={() => setTargetState(null)}
         />
       )}
     </>
