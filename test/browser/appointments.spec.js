@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { book } from '../support/quality.js';
 import { DESK, button, shown, test, textbox } from './support.js';
 
 test('an appointment warns of a clash, is moved at the agent’s request, and ends with an outcome', async ({
@@ -52,4 +53,16 @@ test('an appointment warns of a clash, is moved at the agent’s request, and en
   await button(karim, 'Mark as done').click();
   await expect(shown(awa, 'Takes on the clinic round.')).toBeVisible();
   await expect(button(awa, 'Confirm')).toHaveCount(0);
+});
+
+test('a past appointment stays on its organiser’s Home while it has no outcome', async ({
+  company,
+  deviceOf,
+}) => {
+  await book(company, { at: '2027-03-03T09:00:00.000Z' });
+  const page = await deviceOf(company.supervisor);
+
+  await expect(
+    button(page, /^Training · Awa Diallo Yesterday 10:00/),
+  ).toBeVisible();
 });

@@ -36,6 +36,14 @@ export default {
     previous: 'Previous month',
     next: 'Next month',
   },
+  errorsByField: {
+    outcome: {
+      required: 'Write the outcome in a few words.',
+    },
+    timeRequest: {
+      required: 'Say when would suit you.',
+    },
+  },
   fieldNames: {
     at: 'Date and time',
     durationMin: 'Length',
@@ -54,6 +62,8 @@ export default {
     saved: 'Appointment saved',
     search: 'Search appointments',
     none: 'No appointments yet',
+    noneHint:
+      'Interviews, training and reviews show here, with their follow-up.',
     noneThatDay: 'No appointments on this day',
     noneThatMonth: 'No appointments in this month',
     noneUpcoming: 'Nothing scheduled',
@@ -108,6 +118,7 @@ export default {
     whyCancelled: 'Why it was cancelled',
     outcome: 'Outcome',
     outcomeQuestion: 'How did it go?',
+    awaitingOutcome: 'Outcome to record',
     editOutcome: 'Edit the outcome',
     outcomeSaved: 'Outcome saved',
     markDone: 'Mark as done',

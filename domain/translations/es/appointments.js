@@ -36,6 +36,14 @@ export default {
     previous: 'Mes anterior',
     next: 'Mes siguiente',
   },
+  errorsByField: {
+    outcome: {
+      required: 'Escriba el resultado en pocas palabras.',
+    },
+    timeRequest: {
+      required: 'Indique cuándo le vendría bien.',
+    },
+  },
   fieldNames: {
     at: 'Fecha y hora',
     durationMin: 'Duración',
@@ -54,6 +62,8 @@ export default {
     saved: 'Cita guardada',
     search: 'Buscar citas',
     none: 'Aún no hay citas',
+    noneHint:
+      'Aquí aparecen las entrevistas, formaciones y evaluaciones, con su seguimiento.',
     noneThatDay: 'No hay citas este día',
     noneThatMonth: 'No hay citas en este mes',
     noneUpcoming: 'Nada programado',
@@ -108,6 +118,7 @@ export default {
     whyCancelled: 'Motivo de la cancelación',
     outcome: 'Resultado',
     outcomeQuestion: '¿Cómo ha ido?',
+    awaitingOutcome: 'Resultado por anotar',
     editOutcome: 'Editar el resultado',
     outcomeSaved: 'Resultado guardado',
     markDone: 'Marcar como realizada',

@@ -36,6 +36,14 @@ export default {
     previous: 'Mois précédent',
     next: 'Mois suivant',
   },
+  errorsByField: {
+    outcome: {
+      required: 'Notez la conclusion en quelques mots.',
+    },
+    timeRequest: {
+      required: 'Indiquez le moment qui vous convient.',
+    },
+  },
   fieldNames: {
     at: 'Date et heure',
     durationMin: 'Durée',
@@ -54,6 +62,8 @@ export default {
     saved: 'Rendez-vous enregistré',
     search: 'Rechercher',
     none: 'Aucun rendez-vous pour l’instant',
+    noneHint:
+      'Les entretiens, formations et bilans s’affichent ici, avec leur suivi.',
     noneThatDay: 'Aucun rendez-vous ce jour-là',
     noneThatMonth: 'Aucun rendez-vous ce mois-là',
     noneUpcoming: 'Rien de prévu',
@@ -108,6 +118,7 @@ export default {
     whyCancelled: 'Motif de l’annulation',
     outcome: 'Conclusion',
     outcomeQuestion: 'Comment cela s’est-il passé ?',
+    awaitingOutcome: 'Conclusion à noter',
     editOutcome: 'Modifier la conclusion',
     outcomeSaved: 'Conclusion enregistrée',
     markDone: 'Marquer comme terminé',

@@ -36,6 +36,14 @@ export default {
     previous: 'Mês anterior',
     next: 'Mês seguinte',
   },
+  errorsByField: {
+    outcome: {
+      required: 'Escreva o resultado em poucas palavras.',
+    },
+    timeRequest: {
+      required: 'Indique quando lhe convém.',
+    },
+  },
   fieldNames: {
     at: 'Data e hora',
     durationMin: 'Duração',
@@ -54,6 +62,8 @@ export default {
     saved: 'Reunião guardada',
     search: 'Pesquisar reuniões',
     none: 'Ainda não há reuniões',
+    noneHint:
+      'As entrevistas, formações e avaliações aparecem aqui, com o seu acompanhamento.',
     noneThatDay: 'Sem reuniões neste dia',
     noneThatMonth: 'Sem reuniões neste mês',
     noneUpcoming: 'Nada agendado',
@@ -108,6 +118,7 @@ export default {
     whyCancelled: 'Motivo do cancelamento',
     outcome: 'Resultado',
     outcomeQuestion: 'Como correu?',
+    awaitingOutcome: 'Resultado por registar',
     editOutcome: 'Editar o resultado',
     outcomeSaved: 'Resultado guardado',
     markDone: 'Marcar como realizada',

@@ -15,6 +15,7 @@ import { ChoiceField } from '../../Controls/Forms/ChoiceField.js';
 import { DateField, TimeField } from '../../Controls/Forms/DateTimeField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
+import { Column, Line } from '../../Controls/Layout.js';
 import { Note } from '../../Controls/Note.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -87,8 +88,14 @@ const AppointmentForm = ({ record, route: { params = {} } }) => {
         }))}
       />
       <Section icon="calendar-clock-outline" title={t('fieldNames.at')}>
-        <DateField name="date" label={t('fieldNames.date')} />
-        <TimeField name="time" label={t('appointments.time')} />
+        <Line wrap gap={10} style={{ alignItems: 'flex-start' }}>
+          <Column style={{ flexGrow: 3, flexBasis: 180 }}>
+            <DateField name="date" label={t('fieldNames.date')} />
+          </Column>
+          <Column style={{ flexGrow: 2, flexBasis: 130 }}>
+            <TimeField name="time" label={t('appointments.time')} />
+          </Column>
+        </Line>
         <ChoiceField
           name="durationMin"
           label={t('fieldNames.durationMin')}

@@ -28,20 +28,22 @@ const CALENDAR_CARD = {
 export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
   const { t } = useTranslation();
   const today = useToday();
-  const organises = useCan(createAppointment);
+  const canCreate = useCan(createAppointment);
   const { agentId, type, state } = params;
   const date = dateField.safeParse(params.date).data;
   const thisMonth = today.slice(0, 7);
   const [query, setQuery] = useState('');
-  const [shownMonth, setShownMonth] = useState(date?.slice(0, 7) ?? thisMonth);
+  const [visibleMonth, setVisibleMonth] = useState(
+    date?.slice(0, 7) ?? thisMonth,
+  );
 
-  const month = shownMonth === thisMonth ? undefined : shownMonth;
+  const month = visibleMonth === thisMonth ? undefined : visibleMonth;
   const filters = { agentId, type, state, date, month };
   const { items, marks } = useAgenda({
     ...filters,
     query: useDeferredValue(query),
   });
-  const firstDay = `${shownMonth}-01`;
+  const firstDay = `${visibleMonth}-01`;
   const { error } = useHistoryRange(
     'appointments',
     firstDay,
@@ -57,7 +59,7 @@ export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
           onChange={day =>
             navigation.setParams({ date: day === date ? undefined : day })
           }
-          onMonthChange={first => setShownMonth(first.slice(0, 7))}
+          onMonthChange={first => setVisibleMonth(first.slice(0, 7))}
         />
       </Card>
       {error && <Note tone="warning">{t('common.historyNeedsServer')}</Note>}
@@ -84,7 +86,7 @@ export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
     );
   };
 
-  const nothing = month ? 'appointments.noneThatMonth' : 'appointments.none';
+  const emptyKey = month ? 'appointments.noneThatMonth' : 'appointments.none';
   return (
     <ListScreen
       title={t('menu.Appointments')}
@@ -97,7 +99,7 @@ export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
         <AppointmentFilters filters={filters} onChange={navigation.setParams} />
       }
       create={
-        organises && {
+        canCreate && {
           title: t('appointments.appointment'),
           label: t('appointments.new'),
           onPress: () =>
@@ -110,7 +112,8 @@ export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
       renderCard={renderCard}
       empty={{
         icon: 'calendar-account-outline',
-        message: t(date ? 'appointments.noneThatDay' : nothing),
+        message: t(date ? 'appointments.noneThatDay' : emptyKey),
+        hint: t('appointments.noneHint'),
       }}
     />
   );

@@ -12,22 +12,53 @@ import { useAll, useMe, useWhere } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { AppointmentRow, FollowUpRow } from './Items/AppointmentRow.js';
 
-const SHOWN = 3;
+const MAX_ROWS = 3;
+
+const RowGroup = ({ title, appointments, renderRow }) =>
+  appointments.length > 0 && (
+    <>
+      <Divider />
+      <Caption>{dotted(title, appointments.length)}</Caption>
+      {appointments.slice(0, MAX_ROWS).map(renderRow)}
+    </>
+  );
 
 export const AppointmentsWidget = () => {
   const { t } = useTranslation();
   const open = useOpen();
   const now = useMinute();
+  const me = useMe();
   const followUps = openFollowUps(useAll('appointments'));
-  const upcoming = sortBy(
+  const scheduled = sortBy(
     useWhere('appointments', { status: 'scheduled' }),
     ({ at }) => at,
-  ).filter(appointment => endOf(appointment) > now);
+  );
+  const upcoming = scheduled.filter(appointment => endOf(appointment) > now);
+  const awaitingOutcome = scheduled.filter(
+    appointment =>
+      endOf(appointment) <= now && appointment.organiserId === me.id,
+  );
 
-  // An agent's appointments need no heading, so their rows lead to the list.
-  const hasHeading = isLead(useMe()) || upcoming.length === 0;
+  // Without the heading row, the appointment rows open the list instead.
+  const hasHeading = isLead(me) || upcoming.length === 0;
   const openList = () => open('Appointments');
-  const openOne = ({ id }) => open('Appointment', { id });
+  const openDetail = ({ id }) => open('Appointment', { id });
+
+  const renderAppointment = appointment => (
+    <AppointmentRow
+      key={appointment.id}
+      appointment={appointment}
+      showsDay
+      onPress={hasHeading ? () => openDetail(appointment) : openList}
+    />
+  );
+  const renderFollowUp = appointment => (
+    <FollowUpRow
+      key={appointment.id}
+      appointment={appointment}
+      onPress={() => openDetail(appointment)}
+    />
+  );
 
   return (
     <Card isWidget>
@@ -45,29 +76,17 @@ export const AppointmentsWidget = () => {
         />
       )}
       {hasHeading && upcoming.length > 0 && <Divider />}
-      {upcoming.slice(0, SHOWN).map(appointment => (
-        <AppointmentRow
-          key={appointment.id}
-          appointment={appointment}
-          showsDay
-          onPress={hasHeading ? () => openOne(appointment) : openList}
-        />
-      ))}
-      {followUps.length > 0 && (
-        <>
-          <Divider />
-          <Caption>
-            {dotted(t('appointments.followUpDue'), followUps.length)}
-          </Caption>
-        </>
-      )}
-      {followUps.slice(0, SHOWN).map(appointment => (
-        <FollowUpRow
-          key={appointment.id}
-          appointment={appointment}
-          onPress={() => openOne(appointment)}
-        />
-      ))}
+      {upcoming.slice(0, MAX_ROWS).map(renderAppointment)}
+      <RowGroup
+        title={t('appointments.awaitingOutcome')}
+        appointments={awaitingOutcome}
+        renderRow={renderAppointment}
+      />
+      <RowGroup
+        title={t('appointments.followUpDue')}
+        appointments={followUps}
+        renderRow={renderFollowUp}
+      />
     </Card>
   );
 };
