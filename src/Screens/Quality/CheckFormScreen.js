@@ -46,14 +46,20 @@ const CheckForm = ({ record, route: { params = {} }, navigation }) => {
   const today = useToday();
   const [blank] = useState(() => newCheck(store.getState(), params, today));
 
-  // One draft per starting point, so that a round of checks can be left half done.
-  const start = ['new', blank.sectorId, blank.agentId, blank.recheckOf];
+  // One draft per initial sector, agent and re-check, so that several can coexist.
+  const draftNameParts = [
+    'new',
+    blank.sectorId,
+    blank.agentId,
+    blank.recheckOf,
+  ];
   const form = useRecordForm({
     create: createCheck,
     edit: editCheck,
     record,
     blank,
-    draftName: record?.id ?? params.draft ?? start.filter(Boolean).join('_'),
+    draftName:
+      record?.id ?? params.draft ?? draftNameParts.filter(Boolean).join('_'),
     savedMessage: t('quality.saved'),
     onSaved: record ? undefined : id => navigation.replace('Check', { id }),
   });
@@ -66,7 +72,7 @@ const CheckForm = ({ record, route: { params = {} }, navigation }) => {
       footerStart={<LiveScore />}
     >
       <SubjectFields startsFolded={Boolean(blank.siteId && blank.agentId)} />
-      <ItemsField />
+      <ItemsField isNewCheck={!record} />
       <TextField
         name="comment"
         icon="text"

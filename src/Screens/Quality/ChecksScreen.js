@@ -10,6 +10,7 @@ import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { Note } from '../../Controls/Note.js';
 import { ScoreRing } from '../../Controls/ScoreRing.js';
 import { SyncMark } from '../../Controls/Sync/SyncMark.js';
+import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { BandChip } from './Controls/BandChip.js';
@@ -19,7 +20,7 @@ import { CheckItem } from './Items/CheckItem.js';
 import { UnfinishedChecks } from './Pages/UnfinishedChecks.js';
 import { useCheckRows } from './useCheckRows.js';
 
-const columnsOf = (t, format) => [
+const buildColumns = (t, format) => [
   {
     title: t('quality.score'),
     width: 190,
@@ -36,16 +37,20 @@ const columnsOf = (t, format) => [
   { title: t('quality.inspector'), render: row => row.inspector },
   {
     title: t('fieldNames.date'),
-    render: ({ check }) => capitalise(format.day(check.date)),
+    render: ({ check }) => (
+      <>
+        <Text>{capitalise(format.day(check.date))}</Text>
+        <SyncMark id={check.id} />
+      </>
+    ),
   },
-  { render: ({ id }) => <SyncMark id={id} always /> },
 ];
 
 /** The Quality tab of a lead, and an agent's own results. */
 export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const inspects = useCan(createCheck);
+  const canCreate = useCan(createCheck);
   const [query, setQuery] = useState('');
   const { siteId, agentId, band } = params;
   const period = Object.keys(PERIODS).find(name => name === params.period);
@@ -59,7 +64,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
 
   const header = (
     <Column gap={10}>
-      {inspects && <UnfinishedChecks />}
+      {canCreate && <UnfinishedChecks />}
       {lacksHistory && (
         <Note tone="warning">{t('common.historyNeedsServer')}</Note>
       )}
@@ -78,7 +83,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
 
   return (
     <ListScreen
-      title={t(inspects ? 'menu.Quality' : 'quality.mine')}
+      title={t(canCreate ? 'menu.Quality' : 'quality.mine')}
       search={{
         value: query,
         onChange: setQuery,
@@ -86,7 +91,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
       }}
       chips={<CheckFilters filters={filters} onChange={navigation.setParams} />}
       create={
-        inspects && {
+        canCreate && {
           title: t('quality.checkShort'),
           label: t('quality.new'),
           onPress: () => navigation.navigate('CheckForm', { siteId, agentId }),
@@ -96,12 +101,12 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
       items={rows}
       isFiltered={Object.values(filters).some(Boolean)}
       renderCard={row => <CheckItem {...row} onPress={() => open(row)} />}
-      columns={columnsOf(t, format)}
+      columns={buildColumns(t, format)}
       onOpen={open}
       empty={{
         icon: 'star-check-outline',
         message: t('quality.none'),
-        hint: t(inspects ? 'quality.noneHint' : 'quality.noneMineHint'),
+        hint: t(canCreate ? 'quality.noneHint' : 'quality.noneMineHint'),
       }}
       footer={period ? null : <OlderHistory entities={['quality-checks']} />}
     />

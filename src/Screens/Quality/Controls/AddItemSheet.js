@@ -18,6 +18,10 @@ export const AddItemSheet = ({ suggestions, onAdd, onClose }) => {
     save: values => onAdd(parse(newItem, values).label),
   });
 
+  const submitAndClose = async () => {
+    if (await form.submit()) onClose();
+  };
+
   return (
     <FormSheet
       form={form}
@@ -25,7 +29,13 @@ export const AddItemSheet = ({ suggestions, onAdd, onClose }) => {
       confirmTitle={t('quality.add')}
       onClose={onClose}
     >
-      <TextField name="label" label={t('quality.item')} />
+      <TextField
+        name="label"
+        label={t('quality.item')}
+        autoFocus={suggestions.length === 0}
+        enterKeyHint="done"
+        onSubmitEditing={submitAndClose}
+      />
       {suggestions.length > 0 && (
         <>
           <Text variant="caption">{t('quality.leftOut')}</Text>

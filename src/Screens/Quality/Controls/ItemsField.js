@@ -18,14 +18,25 @@ const absentFrom = (items, labels) =>
     label => !items.some(item => item.label === label),
   );
 
-// Another site brings its own checklist, but whatever was rated or noted stays.
-const useSiteChecklist = () => {
+// Labels may repeat, so a key includes the label's occurrence number.
+const buildRowKeys = items => {
+  const occurrences = new Map();
+  return items.map(({ label }) => {
+    const occurrence = (occurrences.get(label) ?? 0) + 1;
+    occurrences.set(label, occurrence);
+    return `${occurrence} ${label}`;
+  });
+};
+
+// In a new check, changing the site loads its checklist and keeps rated or noted items.
+const useSiteChecklist = isNewCheck => {
   const { subscribe, getValues, setValue } = useParentForm();
   const templates = useAll('checklist-templates');
   const { locale } = useMe();
   const siteId = useField('siteId').value;
 
   useEffect(() => {
+    if (!isNewCheck) return undefined;
     const callback = ({ name, values }) => {
       if (name !== 'siteId' || values.siteId === siteId) return;
       const kept = getValues('items').filter(
@@ -35,63 +46,61 @@ const useSiteChecklist = () => {
       setValue('items', [...kept, ...absentFrom(kept, labels).map(unrated)]);
     };
     return subscribe({ formState: { values: true }, callback });
-  }, [subscribe, getValues, setValue, templates, siteId, locale]);
+  }, [subscribe, getValues, setValue, templates, siteId, locale, isNewCheck]);
 
   return checklistFor(templates, siteId, locale);
 };
 
-/** The form's `items`. Rows get plain values and steady callbacks, so a tap redraws only its own. */
-export const ItemsField = () => {
+/** The form's `items`. Rows get primitive props and stable callbacks, so a tap re-renders one row. */
+export const ItemsField = ({ isNewCheck }) => {
   const { t } = useTranslation();
   const { getValues, setValue, clearErrors, fieldCodes, fieldViews } =
     useParentForm();
   const field = useField('items');
-  const checklist = useSiteChecklist();
-  const [leftOut, setLeftOut] = useState([]);
+  const checklist = useSiteChecklist(isNewCheck);
+  const [removedItems, setRemovedItems] = useState([]);
   const [isAdding, setIsAdding] = useState(false);
   const items = field.value;
 
-  const splice = useCallback(
-    (...change) => {
-      const next = [...getValues('items')];
-      const removed = next.splice(...change);
-      setValue('items', next);
-      return removed;
+  const updateItem = useCallback(
+    (index, item) => {
+      const updatedItems = [...getValues('items')];
+      updatedItems[index] = item;
+      setValue('items', updatedItems);
     },
     [getValues, setValue],
   );
-  const change = useCallback((index, item) => splice(index, 1, item), [splice]);
-  const leaveOut = useCallback(
+  const removeItem = useCallback(
     index => {
-      const removed = splice(index, 1);
-      setLeftOut(earlier => [...removed, ...earlier]);
+      const updatedItems = [...getValues('items')];
+      const [removedItem] = updatedItems.splice(index, 1);
+      setValue('items', updatedItems);
+      setRemovedItems(previous => [removedItem, ...previous]);
     },
-    [splice],
+    [getValues, setValue],
   );
 
-  // An item that was left out by mistake comes back with its rating and note.
-  const add = label => {
-    const item = leftOut.find(each => each.label === label) ?? unrated(label);
-    splice(items.length, 0, item);
+  // Re-adding a removed label restores its rating and note.
+  const addItem = label => {
+    const removedItem = removedItems.find(item => item.label === label);
+    setValue('items', [...items, removedItem ?? unrated(label)]);
     clearErrors('items');
   };
 
   const isUnrated = field.code === 'required' && items.length > 0;
-  const seen = new Map();
-  const keyOf = label =>
-    `${seen.set(label, (seen.get(label) ?? 0) + 1).get(label)} ${label}`;
+  const keys = buildRowKeys(items);
 
   return (
     <>
       {items.map((item, index) => (
         <RatingItem
-          key={keyOf(item.label)}
+          key={keys[index]}
           {...item}
           index={index}
           isMissing={'items' in fieldCodes && item.rating === null}
           fieldViews={fieldViews}
-          onChange={change}
-          onLeaveOut={leaveOut}
+          onChange={updateItem}
+          onLeaveOut={removeItem}
         />
       ))}
       <Field field={isUnrated ? { name: field.name } : field}>
@@ -106,10 +115,10 @@ export const ItemsField = () => {
       {isAdding && (
         <AddItemSheet
           suggestions={absentFrom(items, [
-            ...leftOut.map(({ label }) => label),
+            ...removedItems.map(({ label }) => label),
             ...checklist,
           ])}
-          onAdd={add}
+          onAdd={addItem}
           onClose={() => setIsAdding(false)}
         />
       )}
