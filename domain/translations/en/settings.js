@@ -16,7 +16,7 @@ export default {
     pinsHint:
       'Pinned items are tiles on Home, and come first in the More menu on a phone.',
     notificationsHint:
-      'You are told nothing about a category that is off, on any device.',
+      'A category that is off sends no notifications, on any of your devices.',
     changePassword: 'Change password',
     currentPassword: 'Current password',
     passwordChanged: 'Password changed',

@@ -15,9 +15,9 @@ export default {
     signOutQuestion: 'Sign out?',
     signOutMessage: 'You will need a connection to sign in again.',
     unsentWork_one:
-      '{{count}} change has not been sent. It stays on this device, and goes when you sign in here again.',
+      '{{count}} change has not been sent. It stays on this device, and is sent when you sign in here again.',
     unsentWork_other:
-      '{{count}} changes have not been sent. They stay on this device, and go when you sign in here again.',
+      '{{count}} changes have not been sent. They stay on this device, and are sent when you sign in here again.',
     forgot: 'Forgot your password?',
     askManager:
       'Ask a manager to reset it. They will give you a temporary password, and you will then choose your own.',

@@ -37,9 +37,7 @@ export const HomeScreen = ({ navigation }) => {
         {isFilled ? (
           <>
             <SetupSteps />
-            {isWide && <Tiles />}
-            <Widgets />
-            {!isWide && <Tiles />}
+            <Widgets shortcuts={<Tiles />} />
             <Button
               small
               kind="plain"

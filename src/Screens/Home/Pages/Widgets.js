@@ -23,7 +23,8 @@ const CARDS = {
 
 const COLUMNS = [0, 1];
 
-export const Widgets = () => {
+/** On a phone `shortcuts` follow the first widget, so that they need no scrolling. */
+export const Widgets = ({ shortcuts }) => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [{ dashboardWidgets }] = usePreferences();
@@ -36,15 +37,27 @@ export const Widgets = () => {
       </View>
     );
   });
-  if (!isWide) return cards;
+  if (!isWide) {
+    const [firstCard, ...otherCards] = cards;
+    return (
+      <>
+        {firstCard}
+        {shortcuts}
+        {otherCards}
+      </>
+    );
+  }
 
   return (
-    <Line gap={16} style={{ alignItems: 'flex-start' }}>
-      {COLUMNS.map(column => (
-        <Column key={column} fill gap={16}>
-          {cards.filter((card, at) => at % COLUMNS.length === column)}
-        </Column>
-      ))}
-    </Line>
+    <>
+      {shortcuts}{' '}
+      <Line gap={16} style={{ alignItems: 'flex-start' }}>
+        {COLUMNS.map(column => (
+          <Column key={column} fill gap={16}>
+            {cards.filter((card, index) => index % COLUMNS.length === column)}
+          </Column>
+        ))}
+      </Line>
+    </>
   );
 };

@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine, useServices } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
@@ -12,6 +12,9 @@ import { Text } from '../../../Controls/Text.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 import { LanguageSheet } from './LanguageSheet.js';
+
+// Below this window height the hero shrinks, so that the form fits without scrolling.
+const COMPACT_HEIGHT = 720;
 
 const LanguageButton = ({ style }) => {
   const { i18n } = useTranslation();
@@ -44,6 +47,8 @@ export const Welcome = ({ title, children }) => {
   const { KeyboardArea = View, KeyboardScroll = ScrollView } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT && !isWide;
+  const phoneLogoSize = isCompact ? 56 : 84;
 
   return (
     <KeyboardArea role="main" style={styles.page}>
@@ -56,11 +61,12 @@ export const Welcome = ({ title, children }) => {
           style={[
             styles.hero,
             { paddingTop: top + 72 },
+            isCompact && styles.compactHero,
             isWide && styles.wideHero,
           ]}
         >
           <LanguageButton style={[styles.language, { top: top + 16 }]} />
-          <Logo size={isWide ? 120 : 84} />
+          <Logo size={isWide ? 120 : phoneLogoSize} />
           <Text variant="figure" tone="brand">
             Tidyround
           </Text>
@@ -110,6 +116,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomEndRadius: RADIUS.hero,
     backgroundColor: colors.brandTint,
   },
+  compactHero: { gap: 4, paddingBottom: 20 },
   wideHero: { flex: 1, margin: 16, borderRadius: RADIUS.hero },
   language: {
     position: 'absolute',
