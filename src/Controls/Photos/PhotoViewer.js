@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View, useWindowDimensions } from 'react-native';
+import { Modal, Platform, View, useWindowDimensions } from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../Themes/metrics.js';
@@ -86,9 +86,8 @@ const useStyles = makeStyles(({ colors }) => ({
   viewer: {
     flex: 1,
     backgroundColor: colors.viewer,
-    // A browser would otherwise zoom the whole page, and select it on a drag.
-    touchAction: 'none',
-    userSelect: 'none',
+    // Disables the browser's page zoom on pinch and text selection on drag.
+    ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }),
   },
   floating: {
     position: 'absolute',

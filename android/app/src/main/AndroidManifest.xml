@@ -17,6 +17,7 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- supportsRtl is false because all four languages are left-to-right. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -27,7 +28,8 @@
       android:enableOnBackInvokedCallback="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:theme="@style/SplashTheme"

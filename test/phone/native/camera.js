@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import sharp from 'sharp';
+
+const SHARP_FIT_BY_MODE = {
+  contain: 'inside',
+  cover: 'outside',
+  stretch: 'fill',
+};
+
+export const createCameraModules = phone => {
+  let isCameraGranted = false;
+
+  const createFilePath = (directoryName, extension) =>
+    path.join(
+      phone.getDirectory(directoryName),
+      `${randomUUID()}.${extension}`,
+    );
+
+  const writeAsset = ({ buffer }) => {
+    const filePath = createFilePath('temporary', 'jpg');
+    writeFileSync(filePath, buffer);
+    return { uri: pathToFileURL(filePath).href };
+  };
+
+  // Ignores `options.selectionLimit`, as the pickers of older Android versions do.
+  const launchImageLibrary = (options, callback) =>
+    callback(
+      phone.selectedFiles.length > 0
+        ? { assets: phone.selectedFiles.map(writeAsset) }
+        : { didCancel: true },
+    );
+
+  // Without the permission, iOS never calls back and Android reports 'others'.
+  const launchCamera = (options, callback) => {
+    if (isCameraGranted) launchImageLibrary(options, callback);
+    else if (!phone.isIos) callback({ errorCode: 'others' });
+  };
+
+  const createResizedImage = async (
+    uri,
+    width,
+    height,
+    format,
+    quality,
+    ...options
+  ) => {
+    const [mode, onlyScaleDown, rotation, , keepMeta] = options;
+    if (phone.isResizerUnresponsive) await new Promise(() => {});
+    const filePath = createFilePath('caches', format);
+    const image = sharp(fileURLToPath(uri), { autoOrient: true })
+      .rotate(rotation)
+      .resize(width, height, {
+        fit: SHARP_FIT_BY_MODE[mode],
+        withoutEnlargement: onlyScaleDown,
+      })
+      .toFormat(format, { quality: Math.trunc(quality) });
+    await (keepMeta ? image.keepExif() : image).toFile(filePath);
+    return { uri: pathToFileURL(filePath).href, path: filePath };
+  };
+
+  return {
+    RNPermissions: {
+      request: async () => {
+        isCameraGranted = phone.cameraPermission === 'granted';
+        return phone.cameraPermission;
+      },
+      openSettings: async () => {
+        phone.hasOpenedSettings = true;
+      },
+    },
+    ImagePicker: { launchImageLibrary, launchCamera },
+    ImageResizer: { createResizedImage },
+  };
+};

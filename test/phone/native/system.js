@@ -1,0 +1,74 @@
+const DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+
+const createFirebaseModules = ({ tags, reports }) => ({
+  NativeRNFBTurboApp: {
+    getConstants: () => ({
+      NATIVE_FIREBASE_APPS: [{ appConfig: { name: '[DEFAULT]' }, options: {} }],
+      FIREBASE_RAW_JSON: '{}',
+    }),
+  },
+  NativeRNFBTurboCrashlytics: {
+    getConstants: () => ({ isCrashlyticsCollectionEnabled: true }),
+    setUserId: async id => {
+      tags.userId = id;
+    },
+    setAttribute: async (name, value) => {
+      tags[name] = value;
+    },
+    recordErrorPromise: async ({ message }) =>
+      reports.push({ message, ...tags }),
+  },
+});
+
+/** Android's date or time dialog. It confirms `phone.selectedDate`, or cancels if that is null. */
+const createDialogModule = (phone, confirmAction) => ({
+  open: async () =>
+    phone.selectedDate
+      ? {
+          action: confirmAction,
+          timestamp: phone.selectedDate.getTime(),
+          utcOffset: 0,
+        }
+      : { action: 'dismissedAction' },
+});
+
+export const createSystemModules = (phone, { emitEvent, runHeadlessTask }) => {
+  let onFetchFinished;
+
+  phone.setAppState = state => {
+    phone.appState = state;
+    emitEvent('appStateDidChange', { app_state: state });
+  };
+
+  /** Resolves when the app calls `finish`, after which the system may suspend it. */
+  phone.runBackgroundFetch = () =>
+    new Promise(resolve => {
+      onFetchFinished = resolve;
+      const event = { taskId: 'fetch', timeout: false };
+      if (phone.isIos) emitEvent('fetch', event);
+      else runHeadlessTask('BackgroundFetch', event);
+    });
+
+  phone.pressBackButton = () => emitEvent('hardwareBackPress');
+
+  return {
+    DeviceInfo: {
+      getConstants: () => ({
+        Dimensions: { window: DIMENSIONS, screen: DIMENSIONS },
+      }),
+    },
+    AppState: {
+      getConstants: () => ({ initialAppState: phone.appState }),
+      getCurrentAppState: () => {},
+    },
+    RNBackgroundFetch: {
+      configure: async () => 2, // STATUS_AVAILABLE
+      finish: () => onFetchFinished(),
+    },
+    RNCDatePicker: createDialogModule(phone, 'dateSetAction'),
+    RNCTimePicker: createDialogModule(phone, 'timeSetAction'),
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    ...(phone.hasFirebase && createFirebaseModules(phone.crashlytics)),
+  };
+};

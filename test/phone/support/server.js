@@ -1,0 +1,24 @@
+// Runs the real server in a child process, because Jest's sandbox emulates the phone.
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { PASSWORD, createCompany } from '../../support/company.js';
+import { startServer } from '../../support/server.js';
+import prepareTemplate from '../../support/template.js';
+
+const dropDatabases = await prepareTemplate();
+const server = await startServer();
+
+// Responds to every request with a new company fixture.
+const fixtureServer = createServer(async (request, response) => {
+  const company = await createCompany(server);
+  response.end(
+    JSON.stringify({ ...company, url: server.url, password: PASSWORD }),
+  );
+}).listen(0, '127.0.0.1');
+await once(fixtureServer, 'listening');
+process.send(`http://127.0.0.1:${fixtureServer.address().port}`);
+
+await once(process, 'disconnect');
+fixtureServer.close();
+await server.stop();
+await dropDatabases();

@@ -1,0 +1,14 @@
+import { fork } from 'node:child_process';
+
+export default async function startServer({ rootDir }) {
+  const serverProcess = fork('test/phone/support/server.js', { cwd: rootDir });
+  globalThis.serverProcess = serverProcess;
+  process.env.FIXTURE_SERVER_URL = await new Promise((resolve, reject) => {
+    serverProcess.once('message', resolve);
+    serverProcess.once('exit', code =>
+      reject(
+        new Error(`The test server exited with code ${code} before listening`),
+      ),
+    );
+  });
+}

@@ -1,0 +1,28 @@
+const { createTransformer } = require('babel-jest');
+
+// Matches Metro: compile for Hermes, and load each module on first use.
+const babelTransformer = createTransformer({
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      {
+        unstable_transformProfile: 'hermes-stable',
+        lazyImportExportTransform: () => true,
+      },
+    ],
+  ],
+});
+
+// Jest caches per project, but the output is identical for iOS and Android.
+const resultCache = new Map();
+
+module.exports = {
+  getCacheKey: babelTransformer.getCacheKey,
+
+  process: (source, filePath, options) => {
+    const key = `${filePath}\0${source}`;
+    if (!resultCache.has(key))
+      resultCache.set(key, babelTransformer.process(source, filePath, options));
+    return resultCache.get(key);
+  },
+};
