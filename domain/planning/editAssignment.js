@@ -64,6 +64,12 @@ const applyEdit = context => {
   return changeDay(context, visit, changes);
 };
 
+// A derived id is predictable, so it can be made to name any other assignment.
+const isIdInOtherSeries = ({ records, record }, { id }) => {
+  const stored = records.get('assignments', id);
+  return Boolean(stored) && stored.seriesId !== record.seriesId;
+};
+
 export const editAssignment = {
   method: 'PATCH',
   entity: 'assignments',
@@ -85,6 +91,9 @@ export const editAssignment = {
     if (real.length === 0) return {};
 
     const parts = [...alongside, ...revisions.map(({ after }) => after)];
+    refuseFields({
+      id: parts.some(part => isIdInOtherSeries(context, part)) && 'taken',
+    });
     const isChanged = part =>
       !isEqual(part, context.records.get('assignments', part.id));
     return {

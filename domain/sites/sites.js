@@ -9,6 +9,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
 import { translatorFor } from '../translations/translator.js';
 
 export const sites = { name: 'sites', audience: () => EVERYONE };
@@ -37,9 +38,11 @@ export const createSite = {
     { clientName: null, addressText: '', active: true },
   ),
   allows: managersOnly,
-  apply: ({ actor, input }) => ({
-    save: { sites: [input], sectors: [wholeSiteSector(input, actor.locale)] },
-  }),
+  apply: ({ records, actor, input }) => {
+    refuseFields({ id: records.get('sectors', input.id) && 'taken' });
+    const sector = wholeSiteSector(input, actor.locale);
+    return { save: { sites: [input], sectors: [sector] } };
+  },
 };
 
 export const editSite = {

@@ -6,10 +6,10 @@ import { resetPassword } from './accounts.js';
 export const peopleRoutes = context => {
   const { pool, store } = context;
 
-  const reset = async ({ caller, params }, res) => {
+  const resetUserPassword = async ({ caller, params }, res) => {
     if (!isManager(caller.actor)) throw new Refusal('forbidden');
     const user = await store.read(caller, ({ records, decide }) =>
-      decide(() => records.get('users', params.id)),
+      decide(() => records.get('users', params.id.toLowerCase())),
     );
     if (!user?.login) throw new Refusal('not_found');
     const temporaryPassword = await resetPassword(context, caller, user.id);
@@ -29,6 +29,6 @@ export const peopleRoutes = context => {
   };
 
   return Router()
-    .post('/users/:id/reset-password', reset)
+    .post('/users/:id/reset-password', resetUserPassword)
     .get('/last-contacts', lastContacts);
 };

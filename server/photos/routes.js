@@ -17,10 +17,10 @@ export const photoRoutes = context => {
     res.status(201).json(await uploadPhoto(context, caller, body, file.buffer));
   };
 
-  const download = async ({ caller, params, query }, res) => {
+  const downloadPhoto = async ({ caller, params, query }, res) => {
     const { size } = parse(querySchema, query);
     const photo = await store.read(caller, ({ records, decide }) =>
-      decide(() => records.get('photos', params.id)),
+      decide(() => records.get('photos', params.id.toLowerCase())),
     );
     if (!photo?.objectKey) throw new Refusal('not_found');
 
@@ -31,5 +31,5 @@ export const photoRoutes = context => {
 
   return Router()
     .post('/photos', receiveFile(MOST_BYTES), upload)
-    .get('/photos/:id/file', download);
+    .get('/photos/:id/file', downloadPhoto);
 };
