@@ -1,5 +1,4 @@
 import { parse, uuid } from '@tidyround/domain/records/fields';
-import { Refusal } from '@tidyround/domain/records/refusal';
 import { parsePeriod } from '@tidyround/domain/time/period';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { Router } from 'express';
@@ -10,8 +9,6 @@ import {
 } from '../documents/spreadsheet.js';
 import { hoursSheets } from './hoursSheets.js';
 import { readHours } from './readHours.js';
-
-const MOST_ENTRIES = 100_000;
 
 const options = z
   .object({
@@ -31,12 +28,6 @@ export const hoursRoutes = context =>
       to,
       ...filters,
     });
-    if (entries.length > MOST_ENTRIES) {
-      throw new Refusal('too_large', {
-        reason: 'period_too_full',
-        fields: { to: 'too_many' },
-      });
-    }
     if (!format) return res.json({ items: entries });
 
     const { locale } = caller.actor;

@@ -1,18 +1,28 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import express from 'express';
 
-const DEEPEST_NESTING = 16;
+const MAX_DEPTH = 16;
 
-const nestsDeeperThan = (levels, value) =>
-  typeof value === 'object' &&
-  value !== null &&
-  (levels === 0 ||
-    Object.values(value).some(inner => nestsDeeperThan(levels - 1, inner)));
+// `{}` takes 2 bytes in a body and about 60 in the heap, so a size limit is not enough.
+const MAX_CONTAINER_COUNT = 100_000;
 
-const refuseDeepNesting = (req, res, next) => {
-  if (nestsDeeperThan(DEEPEST_NESTING, req.body))
+const isContainer = value => typeof value === 'object' && value !== null;
+
+/** Counts the objects and arrays in `value`, and refuses nesting past MAX_DEPTH. */
+const countContainers = (value, depth = 1) => {
+  if (!isContainer(value)) return 0;
+  if (depth > MAX_DEPTH) throw new Refusal('too_large');
+  return Object.values(value).reduce(
+    (count, child) => count + countContainers(child, depth + 1),
+    1,
+  );
+};
+
+const checkBodyShape = (req, res, next) => {
+  if (countContainers(req.body) > MAX_CONTAINER_COUNT) {
     throw new Refusal('too_large');
+  }
   next();
 };
 
-export const readJson = limit => [express.json({ limit }), refuseDeepNesting];
+export const readJson = limit => [express.json({ limit }), checkBodyShape];

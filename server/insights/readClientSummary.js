@@ -1,10 +1,14 @@
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { loadPictures } from '../documents/pdfPhotos.js';
+import { checkRowCount } from '../planning/periodLimit.js';
 import { readSiteHistory } from './readSiteHistory.js';
 import { readInScope } from './scope.js';
 
 // Keeps the file small enough to send by e-mail.
 const MOST_PHOTOS = 36;
+
+// The PDF's pages stay in memory until the last one is drawn.
+const MAX_VISIT_COUNT = 10_000;
 
 const uploadedPhotosOf = (owners, records) =>
   sortBy(owners, ({ date }) => date)
@@ -32,6 +36,7 @@ export const readClientSummary = async (context, caller, scope) => {
     scope,
     gather,
   );
+  checkRowCount(found.visits.length, MAX_VISIT_COUNT);
   const latest = photos.slice(-MOST_PHOTOS);
   const files = await loadPictures(context.photoStore, latest, 'thumb');
   return {

@@ -23,9 +23,7 @@ export const readWork = async scope => {
     (!siteId || work.siteId === siteId) &&
     (!team || work.agentIds.some(id => team.has(id)));
 
-  const visits = (await loadVisits(scope, from, to)).filter(({ assignment }) =>
-    isInScope(assignment),
-  );
+  const visits = await loadVisits(scope, from, to, isInScope);
   return {
     visits: outcomesOf(visits, await rowsOf(STARTED_VISITS), scope),
     extraJobs: (await rowsOf(EXTRA_JOBS)).filter(isInScope),

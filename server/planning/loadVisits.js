@@ -1,12 +1,20 @@
 import { expandVisits } from '@tidyround/domain/planning/visits';
+import { checkPeriodSize } from './periodLimit.js';
 
-/** The visits of a period, from what `store.read` or a ledger hands its work. */
-export const loadVisits = async ({ select }, from, to) => {
-  const assignments = await select(
+/** Loads a period's visits, for the assignments that `isIncluded` accepts. */
+export const loadVisits = async (
+  { select },
+  from,
+  to,
+  isIncluded = () => true,
+) => {
+  const candidates = await select(
     'assignments',
     `t.date <= $3 and (t.settled_on is null or t.settled_on >= $2
        or (t.cancelled and t.weekly_repeat))`,
     [from, to],
   );
+  const assignments = candidates.filter(isIncluded);
+  checkPeriodSize(assignments, { from, to });
   return expandVisits(assignments, from, to);
 };

@@ -1,11 +1,8 @@
 import { getVisitState } from '@tidyround/domain/planning/visitState';
 import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
-import { Refusal } from '@tidyround/domain/records/refusal';
 import { parsePeriod } from '@tidyround/domain/time/period';
 import { Router } from 'express';
 import { loadVisits } from './loadVisits.js';
-
-const MOST_VISITS = 100_000;
 
 const itemOf = (visit, context) => {
   const { id, start, end, siteId, sectorId, agentIds } = visit.assignment;
@@ -28,9 +25,6 @@ export const planningRoutes = ({ store, clock }) =>
     const { from, to } = parsePeriod(query);
     const items = await store.read(caller, async reader => {
       const visits = await loadVisits(reader, from, to);
-      if (visits.length > MOST_VISITS) {
-        throw new Refusal('too_large', { fields: { to: 'too_many' } });
-      }
       const { records, decide } = reader;
       const context = { records, now: clock.now(), timeZone: caller.timeZone };
       const sorted = inTimeOrder(visits);

@@ -23,7 +23,7 @@ const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 1);
 const REQUESTS_PER_RUN = 8;
 
 // Any of these can lock its subject out, so each run gets a new user.
-const ACCOUNT_OPERATION = /^(POST|PATCH) \/(auth|users\/|deletion-requests\/)/;
+const ACCOUNT_OPERATION = /^(POST|PATCH) \/(auth|users\/|deletion-requests)/;
 
 /** A tenant with `ids`: a record of every entity, none of which a caller depends on. */
 const createFuzzTenant = async server => {
