@@ -87,6 +87,15 @@ export default defineConfig(({ mode }) => {
         moduleTypes,
         // The libraries' 'use client' lines mean nothing without server components.
         checks: { moduleLevelDirective: false },
+        // These packages omit `sideEffects`, so all their components would load at launch.
+        treeshake: {
+          moduleSideEffects: [
+            {
+              test: /node_modules.(@rneui|react-native-calendars)/,
+              sideEffects: false,
+            },
+          ],
+        },
       },
     },
   };

@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS } from '../Themes/metrics.js';
 import { IconCircle } from './Icon.js';
 import { Column, Line } from './Layout.js';

@@ -1,5 +1,6 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { View } from 'react-native';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../Themes/metrics.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';

@@ -1,14 +1,15 @@
 import { useTheme } from '@rneui/themed';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 /** Children side by side. `spread` pushes the first and the last apart. */
 export const Line = ({ gap = 8, spread, wrap, fill, style, ...props }) => (
   <View
     style={[
-      { flexDirection: 'row', alignItems: 'center', gap },
-      spread && { justifyContent: 'space-between' },
-      wrap && { flexWrap: 'wrap' },
-      fill && { flex: 1 },
+      styles.line,
+      gap > 0 && { gap },
+      spread && styles.spread,
+      wrap && styles.wrap,
+      fill && styles.lineFill,
       style,
     ]}
     {...props}
@@ -16,10 +17,21 @@ export const Line = ({ gap = 8, spread, wrap, fill, style, ...props }) => (
 );
 
 export const Column = ({ gap = 0, fill, style, ...props }) => (
-  <View style={[{ gap }, fill && { flex: 1, minWidth: 0 }, style]} {...props} />
+  <View
+    style={[gap > 0 && { gap }, fill && styles.columnFill, style]}
+    {...props}
+  />
 );
 
 export const Divider = () => {
   const { colors } = useTheme().theme;
   return <View style={{ height: 1, backgroundColor: colors.border }} />;
 };
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  lineFill: { flex: 1 },
+  columnFill: { flex: 1, minWidth: 0 },
+});

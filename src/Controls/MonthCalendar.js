@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { addDays, datesBetween, mondayOf } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import moment from 'moment';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
 import { useToday } from '../Context/Clock.js';
 import { useFormat } from '../Hooks/useFormat.js';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../Themes/metrics.js';
 import { IconButton } from './Button.js';
 import { Column, Line } from './Layout.js';

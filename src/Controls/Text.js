@@ -1,19 +1,20 @@
-import { useTheme } from '@rneui/themed';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { TYPE } from '../Themes/metrics.js';
 
-const QUIET = ['secondary', 'caption'];
+const MUTED_VARIANTS = ['secondary', 'caption'];
 
 /** `variant` is a name from TYPE, and `tone` a colour of the theme. */
 export const Text = ({ variant = 'body', tone, center, style, ...props }) => {
-  const { colors, fontFamily } = useTheme().theme;
-  const color = colors[tone ?? (QUIET.includes(variant) ? 'muted' : 'text')];
-  const textAlign = center ? 'center' : undefined;
+  const variantStyles = useVariantStyles();
+  const toneStyles = useToneStyles();
+  const defaultTone = MUTED_VARIANTS.includes(variant) ? 'muted' : 'text';
   return (
     <NativeText
       style={[
-        TYPE[variant],
-        { color, fontFamily, textAlign, flexShrink: 1 },
+        variantStyles[variant],
+        toneStyles[tone ?? defaultTone],
+        center && styles.centered,
         style,
       ]}
       {...props}
@@ -35,3 +36,20 @@ export const Caption = ({ children }) => (
 
 /** Joins the parts that are there with a middle dot. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+
+const useVariantStyles = makeStyles(({ fontFamily }) =>
+  Object.fromEntries(
+    Object.entries(TYPE).map(([variant, font]) => [
+      variant,
+      { ...font, fontFamily, flexShrink: 1 },
+    ]),
+  ),
+);
+
+const useToneStyles = makeStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([tone, color]) => [tone, { color }]),
+  ),
+);

@@ -1,7 +1,7 @@
-import { makeStyles } from '@rneui/themed';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS } from '../Themes/metrics.js';
 import { Icon } from './Icon.js';
 import { Line } from './Layout.js';

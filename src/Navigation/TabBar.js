@@ -1,11 +1,11 @@
 import { DrawerActions } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../Controls/Icon.js';
 import { Text } from '../Controls/Text.js';
 import { Touchable } from '../Controls/Touchable.js';
 import { useMe } from '../Hooks/useRecords.js';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { TARGET } from '../Themes/metrics.js';
 import { TABS, openTo } from './menu.js';
 

@@ -1,11 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { makeStyles } from '@rneui/themed';
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { Button } from '../Button.js';
 import { Column, Line } from '../Layout.js';

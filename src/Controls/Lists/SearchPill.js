@@ -1,5 +1,5 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Input } from '../Forms/Input.js';

@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { isValidElement } from 'react';
 import { View } from 'react-native';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';

@@ -1,8 +1,9 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useWorkspace } from '../../Context/Engine.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { StatusChip } from '../Chips.js';
 import { Circle, Icon, IconCircle } from '../Icon.js';

@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { Icon } from '../Icon.js';
 import { usePhotoUri } from './usePhoto.js';

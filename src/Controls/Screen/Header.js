@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { selectUnreadCount } from '../../Redux/selectors.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Line } from '../Layout.js';

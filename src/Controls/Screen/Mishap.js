@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useServices } from '../../Context/Engine.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { Button } from '../Button.js';
 import { EmptyState } from '../States.js';
 import { PageStatusBar } from './PageStatusBar.js';

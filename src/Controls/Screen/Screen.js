@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../Context/Engine.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { READABLE_WIDTH } from '../../Themes/metrics.js';
 import { Line } from '../Layout.js';
 import { SyncBanner } from '../Sync/SyncBanner.js';

@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View, useWindowDimensions } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Column, Line } from '../Layout.js';

@@ -1,8 +1,8 @@
-import { makeStyles } from '@rneui/themed';
 import { Icon } from '../../Controls/Icon.js';
 import { Line } from '../../Controls/Layout.js';
 import { Text } from '../../Controls/Text.js';
 import { Touchable } from '../../Controls/Touchable.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../../Themes/metrics.js';
 import { MenuBadge } from '../MenuBadge.js';
 

@@ -1,5 +1,4 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
-import { makeStyles } from '@rneui/themed';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,6 +12,7 @@ import { Text, dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { useMe } from '../../../Hooks/useRecords.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 
 const greetingAt = time => {

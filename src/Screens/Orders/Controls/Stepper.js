@@ -1,10 +1,10 @@
-import { makeStyles } from '@rneui/themed';
 import { MAX_QUANTITY } from '@tidyround/domain/orders/lines';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { IconButton } from '../../../Controls/Button.js';
 import { useInputStyles } from '../../../Controls/Forms/Input.js';
 import { Line } from '../../../Controls/Layout.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS, TYPE } from '../../../Themes/metrics.js';
 
 /** `value` is the quantity as it was typed, and '' for none. */

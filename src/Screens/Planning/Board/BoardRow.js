@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { IconCircle } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Text, dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { useStateLook } from '../Controls/VisitState.js';
 import { BoardCell } from './BoardCell.js';
 

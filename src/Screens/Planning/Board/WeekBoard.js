@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { FlashList } from '@shopify/flash-list';
 import { boardRows } from '@tidyround/domain/planning/board';
 import { datesBetween } from '@tidyround/domain/time/dates';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column } from '../../../Controls/Layout.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 import { BoardHead, BoardRow } from './BoardRow.js';
 

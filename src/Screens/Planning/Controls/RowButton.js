@@ -1,6 +1,6 @@
-import { makeStyles } from '@rneui/themed';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { useIsNarrow } from '../../../Hooks/useIsNarrow.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 
 /** A Row's `action`. On a narrow screen it omits `title` and shows only `icon`. */

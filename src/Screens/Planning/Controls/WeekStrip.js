@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { weekOf } from '@tidyround/domain/time/period';
 import { capitalise } from '@tidyround/domain/translations/formats';
@@ -9,6 +8,7 @@ import { Line } from '../../../Controls/Layout.js';
 import { Text, dotted } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { BUTTON_HEIGHT, RADIUS } from '../../../Themes/metrics.js';
 import { WeekArrows } from './WeekArrows.js';
 

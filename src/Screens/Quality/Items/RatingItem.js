@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { NOTE_LENGTH } from '@tidyround/domain/quality/checks';
 import { TOP_RATING } from '@tidyround/domain/quality/score';
 import { memo, useState } from 'react';
@@ -11,6 +10,7 @@ import { Input } from '../../../Controls/Forms/Input.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../../../Themes/metrics.js';
 
 const RATINGS = Array.from({ length: TOP_RATING + 1 }, (_, value) => value);

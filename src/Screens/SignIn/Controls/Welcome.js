@@ -1,4 +1,3 @@
-import { makeStyles } from '@rneui/themed';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { Logo } from '../../../Controls/Logo.js';
 import { PageStatusBar } from '../../../Controls/Screen/PageStatusBar.js';
 import { Text } from '../../../Controls/Text.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 import { LanguageSheet } from './LanguageSheet.js';
 

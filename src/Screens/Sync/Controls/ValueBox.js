@@ -1,9 +1,9 @@
-import { makeStyles } from '@rneui/themed';
 import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { View } from 'react-native';
 import { FieldError } from '../../../Controls/Forms/Field.js';
 import { PhotoGrid } from '../../../Controls/Photos/PhotoGrid.js';
 import { Text, dotted } from '../../../Controls/Text.js';
+import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 import { useWording } from '../useWording.js';
 import { wordValue } from '../wordValue.js';

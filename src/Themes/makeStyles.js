@@ -1,0 +1,16 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useTheme } from '@rneui/themed';
+import { StyleSheet } from 'react-native';
+
+/**
+ * Returns a hook for the style sheet of `createStyles(theme)`, created once per
+ * theme. @rneui's `makeStyles` creates it again for each mounted component.
+ */
+export const makeStyles = createStyles => {
+  const getStyleSheet = weakMapMemoize(theme =>
+    StyleSheet.create(createStyles(theme)),
+  );
+  return function useStyles() {
+    return getStyleSheet(useTheme().theme);
+  };
+};
