@@ -1,3 +1,5 @@
+import { nearestVisit } from './visits.js';
+
 const ONE_DAY = {
   changed: 'assignment.changed',
   removed: 'assignment.removed',
@@ -27,18 +29,25 @@ const codeFor = (userId, { before, after }) => {
   return crewOf(before).includes(userId) ? codes.changed : 'assignment.new';
 };
 
-/** Tells each person once, of the first `{ before, after }` that concerns them. */
-export const noticesOfEdit = revisions => {
-  const byPerson = new Map();
+// A notification opens the visit on its date, and a run may have none on `part.date`.
+const getFirstVisitDate = part =>
+  (part.weeklyRepeat && nearestVisit(part, part.date)?.date) || part.date;
+
+/** Builds one notice per user, for the first `{ before, after }` revision that affects them. */
+export const buildEditNotices = revisions => {
+  const noticesByUserId = new Map();
   for (const revision of revisions) {
     const { before, after } = revision;
     for (const userId of [...crewOf(before), ...crewOf(after)]) {
-      if (byPerson.has(userId)) continue;
-      // Someone who was taken off knows the visit as it was.
-      const known = after.agentIds.includes(userId) ? after : before;
+      if (noticesByUserId.has(userId)) continue;
+      // A removed agent knows only the previous values.
+      const part = after.agentIds.includes(userId) ? after : before;
       const code = codeFor(userId, revision);
-      byPerson.set(userId, crewNotice([userId], code, known, known.date));
+      noticesByUserId.set(
+        userId,
+        crewNotice([userId], code, part, getFirstVisitDate(part)),
+      );
     }
   }
-  return [...byPerson.values()];
+  return [...noticesByUserId.values()];
 };

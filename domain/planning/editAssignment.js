@@ -7,7 +7,7 @@ import { addDays } from '../time/dates.js';
 import { assignmentFields } from './assignments.js';
 import { changeDay, isOneOff, getLockReason } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
-import { noticesOfEdit } from './crewNotices.js';
+import { buildEditNotices } from './crewNotices.js';
 import { runsFrom } from './parts.js';
 import { findPlannedVisit } from './visits.js';
 
@@ -98,7 +98,7 @@ export const editAssignment = {
       !isEqual(part, context.records.get('assignments', part.id));
     return {
       save: { assignments: parts.filter(isChanged) },
-      notices: noticesOfEdit(real),
+      notices: buildEditNotices(real),
     };
   },
 };

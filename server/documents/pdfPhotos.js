@@ -6,13 +6,16 @@ import { writeText } from './pdfText.js';
 
 const CAPTION_HEIGHT = 26;
 
-/** Reads the files of photo records, as `{ bytes }`. One that is not uploaded yet has none. */
+/** Returns `{ bytes, isPortrait }` per photo record. A pending upload has no `bytes`. */
 export const loadPictures = (photoStore, photos, size = 'full') =>
   Promise.all(
     photos.map(async photo => {
       const key = photo?.objectKey;
-      const stored = key && (size === 'thumb' ? thumbKeyOf(key) : key);
-      return { bytes: stored && (await photoStore.get(stored)) };
+      const fileKey = key && (size === 'thumb' ? thumbKeyOf(key) : key);
+      return {
+        bytes: fileKey && (await photoStore.get(fileKey)),
+        isPortrait: photo?.height > photo?.width,
+      };
     }),
   );
 
@@ -32,19 +35,31 @@ const drawPicture = (pdf, { bytes, caption }, frame) => {
   if (caption) writeText(pdf, caption, { ...small, y: y + height + 4 });
 };
 
-/** A "Photos" section of `{ bytes, caption }` pictures, or nothing when there are none. */
+// A full-width portrait frame would not fit under the text on an A4 page.
+const getFrameHeight = (row, perRow) => {
+  const isPortraitRow = perRow > 1 && row.every(({ isPortrait }) => isPortrait);
+  return columnOf(0, perRow).width * (isPortraitRow ? 4 / 3 : 3 / 4);
+};
+
+/** Draws a "Photos" section of `{ bytes, isPortrait, caption }`, unless `pictures` is empty. */
 export const drawPhotos = (pdf, pictures, { perRow = 2 } = {}) => {
   if (pictures.length === 0) return;
-  const height = columnOf(0, perRow).width * 0.75;
-  const hasCaptions = pictures.some(({ caption }) => caption);
-  const rowHeight = height + (hasCaptions ? CAPTION_HEIGHT : 0);
+  const rows = inRowsOf(perRow, pictures);
+  const captionHeight = pictures.some(({ caption }) => caption)
+    ? CAPTION_HEIGHT
+    : 0;
 
-  drawSection(pdf, pdf.t('fieldNames.photoIds'), rowHeight);
-  for (const row of inRowsOf(perRow, pictures)) {
-    const y = makeRoom(pdf, rowHeight);
+  drawSection(
+    pdf,
+    pdf.t('fieldNames.photoIds'),
+    getFrameHeight(rows[0], perRow) + captionHeight,
+  );
+  for (const row of rows) {
+    const height = getFrameHeight(row, perRow);
+    const y = makeRoom(pdf, height + captionHeight);
     row.forEach((picture, index) =>
       drawPicture(pdf, picture, { ...columnOf(index, perRow), y, height }),
     );
-    pdf.doc.y = y + rowHeight + GAP;
+    pdf.doc.y = y + height + captionHeight + GAP;
   }
 };

@@ -194,6 +194,20 @@ test('those added, kept and taken off are each told once', async ({
   expect(await march(agent)).toEqual(['04 08:00']);
 });
 
+test('a notification of new weekdays names the first visit on them', async ({
+  company: { plan, supervisor, agent },
+}) => {
+  const series = await plan({ weeklyRepeat: true });
+  await change(supervisor, series, 'following', '2027-03-11', {
+    weekdays: [1],
+  });
+  expect(await agent.list('notifications')).toContainEqual(
+    expect.objectContaining({
+      body: 'Harbour Point · from Monday 15 March, 08:00–10:00',
+    }),
+  );
+});
+
 test('a supervisor adds and removes only their own agents and themselves', async ({
   company,
 }) => {

@@ -116,6 +116,8 @@ export default {
     goneHint: 'It was removed, or given to someone else.',
     newCheck: 'New check',
     whoIsAbsent: 'Who is absent?',
+    enterHours: 'Enter hours',
+    whoWorked: 'Who worked?',
     duplicate: 'Duplicate',
     cancel: 'Cancel visit',
     cancelAll: 'Cancel these visits',

@@ -116,6 +116,8 @@ export default {
     goneHint: 'Se ha retirado o se ha asignado a otra persona.',
     newCheck: 'Nuevo control',
     whoIsAbsent: '¿Quién está ausente?',
+    enterHours: 'Registrar horas',
+    whoWorked: '¿Quién ha trabajado?',
     duplicate: 'Duplicar',
     cancel: 'Cancelar la visita',
     cancelAll: 'Cancelar estas visitas',

@@ -116,6 +116,8 @@ export default {
     goneHint: 'Il a été retiré ou confié à quelqu’un d’autre.',
     newCheck: 'Nouveau contrôle',
     whoIsAbsent: 'Qui faut-il remplacer ?',
+    enterHours: 'Saisir les heures',
+    whoWorked: 'Qui a travaillé ?',
     duplicate: 'Dupliquer',
     cancel: 'Annuler le passage',
     cancelAll: 'Annuler ces passages',

@@ -116,6 +116,8 @@ export default {
     goneHint: 'Foi retirada ou atribuída a outra pessoa.',
     newCheck: 'Novo controlo',
     whoIsAbsent: 'Quem está ausente?',
+    enterHours: 'Registar horas',
+    whoWorked: 'Quem trabalhou?',
     duplicate: 'Duplicar',
     cancel: 'Cancelar a visita',
     cancelAll: 'Cancelar estas visitas',

@@ -32,10 +32,13 @@ export const CrewNames = ({ intervention: { agentIds }, ...text }) => {
 
 export const WorkedTime = ({ intervention, variant }) => {
   const times = useCountedTimes(intervention);
-  const total = times.reduce((sum, { workedMin }) => sum + workedMin, 0);
-  return (
-    times.length > 0 && <Text variant={variant}>{formatMinutes(total)}</Text>
+  const totalMinutes = times.reduce((sum, { workedMin }) => sum + workedMin, 0);
+  // A clock that was left running counts as zero, so the total would mislead.
+  const isTotalUnknown = times.some(
+    ({ flags, correction }) => flags.includes('left_running') && !correction,
   );
+  if (times.length === 0 || isTotalUnknown) return null;
+  return <Text variant={variant}>{formatMinutes(totalMinutes)}</Text>;
 };
 
 export const Marks = ({ intervention }) => {

@@ -22,16 +22,16 @@ const SCOPE_ICONS = {
 };
 const CANCEL_REASONS = ['closed', 'client', 'holiday', 'mistake'];
 
-/** Whichever of the `edit`, `cancel` and `restore` buttons apply, and the `sheet` that they open. */
+/** Returns props for the applicable `edit`, `cancel` and `restore` buttons, and their `sheet`. */
 export const usePlanChanges = visit => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { newId } = useServices();
   const format = useFormat();
-  const words = usePlanWords();
+  const labels = usePlanWords();
   const run = useRun();
   const [sheet, setSheet] = useState(null);
-  const { id, cancelled } = visit.assignment;
+  const { id, cancelled, cancelReason } = visit.assignment;
   const scopes = scopesFor(visit, {
     records: useRecords(),
     today: useToday(),
@@ -41,27 +41,39 @@ export const usePlanChanges = visit => {
   if (!useCan(editAssignment) || scopes.length === 0) return {};
 
   const isLaterOnly = scopes[0].scope !== 'day';
-  const close = () => setSheet(null);
-  const daysText = ({ scope, on }) => {
+  const closeSheet = () => setSheet(null);
+  const formatDays = ({ scope, on }) => {
     const day = format.date(on, 'weekday');
     return scope === 'day' ? capitalise(day) : t('planning.from', { day });
   };
 
-  const askScope = (title, act) => {
-    if (scopes.every(({ scope }) => scope === 'day')) return act(scopes[0]);
+  const selectScope = (title, onSelect) => {
+    if (scopes.every(({ scope }) => scope === 'day'))
+      return onSelect(scopes[0]);
     const items = scopes.map(choice => ({
       icon: SCOPE_ICONS[choice.scope],
       title: t(`planning.scopes.${isLaterOnly ? 'later' : choice.scope}`),
-      subtitle: daysText(choice),
-      onPress: () => act(choice),
+      subtitle: formatDays(choice),
+      onPress: () => onSelect(choice),
     }));
-    return setSheet(<MenuSheet title={title} items={items} onClose={close} />);
+    return setSheet(
+      <MenuSheet title={title} items={items} onClose={closeSheet} />,
+    );
   };
 
-  const edit = ({ scope, on }) =>
+  // Without `base`, a later edit of any other field would count as a conflict.
+  const buildToggleFields = choice => ({
+    id,
+    ...choice,
+    newId: newId(),
+    cancelled: !cancelled,
+    base: cancelled ? { cancelled } : { cancelled, cancelReason },
+  });
+
+  const openForm = ({ scope, on }) =>
     navigation.navigate('AssignmentForm', { id, date: on, scope });
 
-  const cancel = choice =>
+  const openCancelSheet = choice =>
     setSheet(
       <ReasonSheet
         title={t('planning.whyCancel')}
@@ -69,38 +81,34 @@ export const usePlanChanges = visit => {
           choice.scope === 'day' ? 'planning.cancel' : 'planning.cancelAll',
         )}
         command={editAssignment}
-        fields={{ id, ...choice, newId: newId(), cancelled: true }}
+        fields={buildToggleFields(choice)}
         name="cancelReason"
         presets={CANCEL_REASONS.map(name => t(`planning.reasons.${name}`))}
         savedMessage={t('planning.cancelled')}
-        onClose={close}
+        onClose={closeSheet}
       >
         <Text tone="muted">
-          {dotted(words.site(visit.assignment), daysText(choice))}
+          {dotted(labels.site(visit.assignment), formatDays(choice))}
         </Text>
       </ReasonSheet>,
     );
 
-  const restore = choice =>
-    run(
-      editAssignment,
-      { id, ...choice, newId: newId(), cancelled: false },
-      t('planning.restored'),
-    );
+  const restoreVisits = choice =>
+    run(editAssignment, buildToggleFields(choice), t('planning.restored'));
 
-  const withScope = (title, act) => ({
+  const getButtonProps = (title, onSelect) => ({
     title,
-    onPress: () => askScope(title, act),
+    onPress: () => selectScope(title, onSelect),
   });
 
   return cancelled
-    ? { sheet, restore: withScope(t('planning.restore'), restore) }
+    ? { sheet, restore: getButtonProps(t('planning.restore'), restoreVisits) }
     : {
         sheet,
-        edit: withScope(t('planning.edit'), edit),
-        cancel: withScope(
+        edit: getButtonProps(t('planning.edit'), openForm),
+        cancel: getButtonProps(
           t(isLaterOnly ? 'planning.cancelLater' : 'planning.cancel'),
-          cancel,
+          openCancelSheet,
         ),
       };
 };
