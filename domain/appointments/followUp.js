@@ -25,6 +25,17 @@ export const resultFields = {
 export const openFollowUps = appointments =>
   sortBy(appointments.filter(hasOpenFollowUp), each => each.followUpDue);
 
+/**
+ * Returns the `editAppointment` fields that toggle `followUpDone`. They include
+ * `followUpDue`, so that the write conflicts with a due date set afterwards.
+ */
+export const buildFollowUpToggle = ({ id, followUpDue, followUpDone }) => ({
+  id,
+  followUpDue,
+  followUpDone: !followUpDone,
+  base: { followUpDue, followUpDone },
+});
+
 // Notes written offline arrive late, and take their place by their own time.
 const withNote = ({ followUpNotes }, note) => {
   const others = followUpNotes.filter(({ id }) => id !== note.id);

@@ -1,7 +1,9 @@
+import { buildFollowUpToggle } from '@tidyround/domain/appointments/followUp';
 import { expect } from 'vitest';
 import { dueFollowUps } from '../../server/jobs/dueFollowUps.js';
 import { test } from '../support/fixtures.js';
 import { appointmentFields, book, noticesOf } from '../support/quality.js';
+import { START } from '../support/server.js';
 
 const holdWithFollowUp = async company =>
   company.supervisor.edit('appointments', (await book(company)).id, {
@@ -120,4 +122,22 @@ test('notes that arrive after the agent was erased are refused', async ({
   expect(await manager.list('appointments')).toMatchObject([
     { id, followUp: null, followUpNotes: [] },
   ]);
+});
+
+test('a completion queued offline does not close a follow-up that was set later', async ({
+  company,
+}) => {
+  const { supervisor, manager } = company;
+  const { id } = await book(company);
+  const original = await supervisor.edit('appointments', id, {
+    followUpDue: '2027-03-08',
+  });
+  const queuedToggle = { ...buildFollowUpToggle(original), updatedAt: START };
+  await manager.edit('appointments', id, { followUpDue: '2027-03-22' });
+  await supervisor.patch(`/appointments/${id}`, queuedToggle);
+
+  expect(await manager.read(`/appointments/${id}`)).toMatchObject({
+    followUpDue: '2027-03-22',
+    followUpDone: false,
+  });
 });

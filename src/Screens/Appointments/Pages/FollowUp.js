@@ -1,4 +1,7 @@
-import { addFollowUp } from '@tidyround/domain/appointments/followUp';
+import {
+  addFollowUp,
+  buildFollowUpToggle,
+} from '@tidyround/domain/appointments/followUp';
 import { editAppointment } from '@tidyround/domain/appointments/scheduling';
 import { editOf } from '@tidyround/domain/records/mergeEdit';
 import { useState } from 'react';
@@ -59,13 +62,12 @@ const NoteSheet = ({ appointment, onClose }) => {
   );
 };
 
-const DueDate = ({ appointment, canTick }) => {
+const DueDate = ({ appointment, canEdit }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const run = useRun();
-  const { id, followUpDue, followUpDone } = appointment;
+  const { followUpDue, followUpDone } = appointment;
   const isLate = followUpDue < useToday() && !followUpDone;
-  const tick = editOf(appointment, { followUpDone: !followUpDone });
   return (
     <Line>
       <Column fill>
@@ -73,8 +75,8 @@ const DueDate = ({ appointment, canTick }) => {
           title={t('fieldNames.followUpDone')}
           subtitle={t('appointments.dueOn', { day: format.day(followUpDue) })}
           isChecked={followUpDone}
-          disabled={!canTick}
-          onPress={() => run(editAppointment, { id, ...tick })}
+          disabled={!canEdit}
+          onPress={() => run(editAppointment, buildFollowUpToggle(appointment))}
         />
       </Column>
       {isLate && <DueChip date={followUpDue} />}
@@ -86,11 +88,11 @@ export const FollowUp = ({ appointment }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const records = useRecords();
-  const writes = useCan(addFollowUp, appointment);
+  const canEdit = useCan(addFollowUp, appointment);
   const [isWriting, setIsWriting] = useState(false);
   const { followUpNotes, followUpDue } = appointment;
   const isEmpty = followUpNotes.length === 0 && !followUpDue;
-  if (isEmpty && !writes) return null;
+  if (isEmpty && !canEdit) return null;
 
   const entries = followUpNotes.map(({ at, by, ...note }) => ({
     ...note,
@@ -104,17 +106,17 @@ export const FollowUp = ({ appointment }) => {
     <Section
       icon="flag-outline"
       title={t('fieldNames.followUp')}
-      aside={writes && t('appointments.visibleToAgent')}
+      aside={canEdit && t('appointments.visibleToAgent')}
     >
       {isEmpty && <Text tone="muted">{t('appointments.noNotes')}</Text>}
       <Timeline entries={entries} />
       {followUpDue && (
         <>
           <Divider />
-          <DueDate appointment={appointment} canTick={writes} />
+          <DueDate appointment={appointment} canEdit={canEdit} />
         </>
       )}
-      {writes && (
+      {canEdit && (
         <Button
           small
           kind="outline"
