@@ -1,6 +1,5 @@
 import { isLead, reaches } from '../people/roles.js';
 import { checks } from '../quality/checks.js';
-import { canRead } from '../records/audience.js';
 import {
   date,
   requiredText,
@@ -9,6 +8,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { linkProblem } from '../records/links.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { dateAt } from '../time/zone.js';
@@ -41,11 +41,6 @@ const refuseStrangers = ({ records, actor }, userIds) => {
   }
 };
 
-const checkProblem = (context, checkId) => {
-  const check = context.records.get('quality-checks', checkId);
-  return !(check && canRead(checks, check, context)) && 'unknown';
-};
-
 const saved = (intervention, added, removed = []) => ({
   save: { interventions: [intervention] },
   notices: [
@@ -67,7 +62,7 @@ export const createAdHoc = {
     const agentIds = input.agentIds.length > 0 ? input.agentIds : [actor.id];
     refuseFields({
       ...placeProblems(records, input),
-      checkId: input.checkId && checkProblem(context, input.checkId),
+      checkId: linkProblem(checks, input.checkId, context),
     });
     refuseStrangers(context, agentIds);
 
