@@ -58,7 +58,7 @@ export default {
     commented: 'Commentaire ajouté',
     history: 'Historique',
     filedFor: 'Au nom de {{name}}',
-    assignedTo: 'En charge : {{name}}',
+    assignedTo: 'Responsable : {{name}}',
     newFirstDay: 'Nouveau premier jour : {{day}}',
     newLastDay: 'Nouveau dernier jour : {{day}}',
     widget: 'Demandes en cours',
@@ -144,7 +144,7 @@ export default {
     firstDay: 'Premier jour',
     lastDay: 'Dernier jour',
     onBehalfOf: 'Au nom de',
-    assigneeId: 'En charge',
+    assigneeId: 'Responsable',
   },
   cover: {
     title: 'Remplacements',

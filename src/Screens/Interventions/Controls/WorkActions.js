@@ -1,6 +1,6 @@
 import { recordsOwnTime } from '@tidyround/domain/interventions/moves';
 import { startVisit } from '@tidyround/domain/interventions/startVisit';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -8,6 +8,7 @@ import { useWorkspace } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
+import { useCooldown } from '../../../Hooks/useCooldown.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { selectMe, selectRecords } from '../../../Redux/selectors.js';
 import { stepWrite } from '../stepWrite.js';
@@ -21,19 +22,6 @@ const BUTTON_PROPS = {
   resume: { icon: 'play', kind: 'outline' },
   complete: { icon: 'check' },
   finish: { icon: 'stop' },
-};
-
-const DOUBLE_TAP_MS = 400;
-
-// Each step replaces the buttons, so a double tap would submit a second step.
-const useCooldown = () => {
-  const [isActive, setIsActive] = useState(false);
-  useEffect(() => {
-    if (!isActive) return undefined;
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isActive]);
-  return { isActive, start: () => setIsActive(true) };
 };
 
 const buildStartWrite = ({ assignment, date }) => [
