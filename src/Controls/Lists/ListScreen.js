@@ -53,6 +53,7 @@ const Nothing = ({ isFiltered, empty, create }) => {
 /**
  * A List under a header. `search` holds a SearchPill's props, `chips` are its
  * filters, and `create` is `{ title, label, onPress }`: a short and a full name.
+ * `secondaryChips` follow `chips`, in a full-width second row on a wide screen.
  * `side` stands beside the List on a desk, and heads it on a phone.
  * A new `listKey` starts the List again from its top.
  * `children`, when given, take the List's place.
@@ -62,6 +63,7 @@ export const ListScreen = ({
   frame,
   search,
   chips,
+  secondaryChips,
   create,
   empty,
   isFiltered,
@@ -109,6 +111,7 @@ export const ListScreen = ({
           contentContainerStyle={styles.chips}
         >
           {chips}
+          {secondaryChips}
         </ScrollView>
       )}
     </View>
@@ -117,6 +120,11 @@ export const ListScreen = ({
   return (
     <Frame title={title} action={isWide ? undefined : searchAction} {...frame}>
       {toolbar}
+      {isWide && secondaryChips && (
+        <Line wrap style={styles.secondaryChips}>
+          {secondaryChips}
+        </Line>
+      )}
       {children || (
         <View style={styles.panes}>
           {isWide && side && <View style={styles.side}>{side}</View>}
@@ -153,6 +161,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingTop: 20,
     paddingBottom: 16,
   },
+  secondaryChips: { marginTop: -8, paddingHorizontal: 24, paddingBottom: 16 },
   wideSearch: { width: 260 },
   panes: { flex: 1, flexDirection: 'row' },
   side: { width: 384, paddingStart: 24 },

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSyncStates } from '../../Redux/selectors.js';
 import { StatusChip } from '../Chips.js';
+import { IconCircle } from '../Icon.js';
 
 const LOOKS = {
   waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
@@ -14,10 +16,18 @@ const LOOKS = {
 export const useSyncState = id =>
   useSelector(state => selectSyncStates(state).get(id) ?? 'synced');
 
-/** Where a record stands with the server. A synced one shows nothing unless `always`. */
-export const SyncMark = ({ id, always }) => {
+/** The sync state of record `id`. A synced record renders nothing unless `always` is set. */
+export const SyncMark = ({ id, always, isIconOnly }) => {
   const { t } = useTranslation();
   const state = useSyncState(id);
   if (state === 'synced' && !always) return null;
-  return <StatusChip label={t(`sync.states.${state}`)} {...LOOKS[state]} />;
+
+  const label = t(`sync.states.${state}`);
+  return isIconOnly ? (
+    <View accessible role="img" aria-label={label}>
+      <IconCircle size={22} {...LOOKS[state]} />
+    </View>
+  ) : (
+    <StatusChip label={label} {...LOOKS[state]} />
+  );
 };

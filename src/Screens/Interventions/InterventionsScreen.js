@@ -8,6 +8,7 @@ import { FilterChip } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { PersonFilter } from '../../Controls/Lists/PersonFilter.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useAll, useMe } from '../../Hooks/useRecords.js';
 import { InterventionItem } from './Items/InterventionItem.js';
 import { useInterventionColumns } from './Items/useInterventionColumns.js';
@@ -18,10 +19,11 @@ const FILTER_TITLES = { all: 'common.all', open: 'interventions.open' };
 export const InterventionsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const me = useMe();
+  const isWide = useIsWide();
   const sites = useAll('sites');
   const columns = useInterventionColumns();
-  const { siteId, agentId, status: asked } = route.params ?? {};
-  const status = STATUS_FILTERS.includes(asked) ? asked : 'all';
+  const { siteId, agentId, status: statusParam } = route.params ?? {};
+  const status = STATUS_FILTERS.includes(statusParam) ? statusParam : 'all';
   const [query, setQuery] = useState('');
   const { rows, counts } = useInterventionRows({
     status,
@@ -30,30 +32,34 @@ export const InterventionsScreen = ({ navigation, route }) => {
     query: useDeferredValue(query),
   });
 
-  const open = ({ id }) => navigation.navigate('Intervention', { id });
-  const filter = name => value =>
+  const openIntervention = ({ id }) =>
+    navigation.navigate('Intervention', { id });
+  const createFilterSetter = name => value =>
     navigation.setParams({ [name]: value ?? undefined });
 
-  const chips = (
+  const statusChips = STATUS_FILTERS.map(name => (
+    <Chip
+      key={name}
+      role="radio"
+      title={t(FILTER_TITLES[name] ?? `interventions.statuses.${name}`)}
+      count={counts[name]}
+      isSelected={name === status}
+      onPress={() => navigation.setParams({ status: name })}
+    />
+  ));
+  const filterChips = (
     <>
-      {STATUS_FILTERS.map(name => (
-        <Chip
-          key={name}
-          role="radio"
-          title={t(FILTER_TITLES[name] ?? `interventions.statuses.${name}`)}
-          count={counts[name]}
-          isSelected={name === status}
-          onPress={() => navigation.setParams({ status: name })}
-        />
-      ))}
       <FilterChip
         title={t('fieldNames.siteId')}
         options={optionsOf(sites, { chosen: siteId })}
         value={siteId}
-        onChange={filter('siteId')}
+        onChange={createFilterSetter('siteId')}
       />
       {isLead(me) && (
-        <PersonFilter value={agentId} onChange={filter('agentId')} />
+        <PersonFilter
+          value={agentId}
+          onChange={createFilterSetter('agentId')}
+        />
       )}
     </>
   );
@@ -66,7 +72,9 @@ export const InterventionsScreen = ({ navigation, route }) => {
         onChange: setQuery,
         placeholder: t('interventions.search'),
       }}
-      chips={chips}
+      // On a wide screen, only the second row has room for every status.
+      chips={isWide ? filterChips : statusChips}
+      secondaryChips={isWide ? statusChips : filterChips}
       create={{
         title: t('interventions.adHoc'),
         label: t('interventions.new'),
@@ -75,10 +83,13 @@ export const InterventionsScreen = ({ navigation, route }) => {
       items={rows}
       isFiltered={Boolean(siteId || agentId) || STATUSES.includes(status)}
       renderCard={row => (
-        <InterventionItem intervention={row} onPress={() => open(row)} />
+        <InterventionItem
+          intervention={row}
+          onPress={() => openIntervention(row)}
+        />
       )}
       columns={columns}
-      onOpen={open}
+      onOpen={openIntervention}
       empty={{
         icon: 'broom',
         message: t(

@@ -59,12 +59,6 @@ export const PlanningScreen = ({ navigation, route }) => {
   };
   const canPlan = useCan(createAssignment);
 
-  const filterChips = (
-    <PlanningFilters
-      filters={filters}
-      attentionCount={visits.filter(needsAttention).length}
-    />
-  );
   const deskProps = {
     title: t('menu.Planning'),
     chips: (
@@ -73,9 +67,7 @@ export const PlanningScreen = ({ navigation, route }) => {
         by={by}
         onChange={selectDate}
         onJump={openDateSheet}
-      >
-        {filterChips}
-      </BoardToolbar>
+      />
     ),
     children: board.rows.length > 0 && (
       <WeekBoard
@@ -103,19 +95,14 @@ export const PlanningScreen = ({ navigation, route }) => {
         />
       ),
     },
-    chips: (
-      <>
-        {SPANS.map(name => (
-          <Chip
-            key={name}
-            title={t(`planning.spans.${name}`)}
-            isSelected={name === span}
-            onPress={() => navigation.setParams({ span: name })}
-          />
-        ))}
-        {filterChips}
-      </>
-    ),
+    chips: SPANS.map(name => (
+      <Chip
+        key={name}
+        title={t(`planning.spans.${name}`)}
+        isSelected={name === span}
+        onPress={() => navigation.setParams({ span: name })}
+      />
+    )),
   };
 
   const { attention, ...otherFilters } = filters;
@@ -139,6 +126,12 @@ export const PlanningScreen = ({ navigation, route }) => {
             label: t('planning.new'),
             onPress: openForm,
           }
+        }
+        secondaryChips={
+          <PlanningFilters
+            filters={filters}
+            attentionCount={visits.filter(needsAttention).length}
+          />
         }
         items={items}
         listKey={`${from} ${to}`}

@@ -80,7 +80,7 @@ export const ReportsScreen = ({ navigation, route }) => {
       width: 80,
       render: ({ report }) => report.photoIds.length || '–',
     },
-    { width: 170, render: ({ report }) => <ReportMarks report={report} /> },
+    { flex: 1.2, render: ({ report }) => <ReportMarks report={report} /> },
   ];
 
   return (

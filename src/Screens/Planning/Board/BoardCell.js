@@ -60,7 +60,7 @@ const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
           {line}
         </Text>
       ))}
-      <VisitSyncMark visit={visit} />
+      <VisitSyncMark visit={visit} isIconOnly />
     </Touchable>
   );
 };

@@ -18,8 +18,8 @@ const weekName = ({ from, to }, format) =>
     ? `${Number(from.slice(8))}–${format.date(to, 'full')}`
     : `${format.date(from, 'dayShort')} – ${format.date(to, 'full')}`;
 
-/** The week and its grouping, above a line of `children`. */
-export const BoardToolbar = ({ date, by, onChange, onJump, children }) => {
+/** Selects the board's week and its row grouping. */
+export const BoardToolbar = ({ date, by, onChange, onJump }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -39,8 +39,12 @@ export const BoardToolbar = ({ date, by, onChange, onJump, children }) => {
             </Text>
           </Touchable>
         </WeekArrows>
-        <Chip title={t('planning.today')} onPress={() => onChange(today)} />
       </Line>
+      <Chip
+        title={t('planning.today')}
+        onPress={() => onChange(today)}
+        style={styles.today}
+      />
       <Line>
         {GROUPINGS.map(name => (
           <Chip
@@ -51,15 +55,12 @@ export const BoardToolbar = ({ date, by, onChange, onJump, children }) => {
           />
         ))}
       </Line>
-      <Line wrap style={styles.filters}>
-        {children}
-      </Line>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  week: { marginStart: -10, marginEnd: 16, flexShrink: 1 },
+  week: { marginStart: -10, flexShrink: 1 },
   // Wide enough that the arrows stay put from one week to the next.
   name: {
     minWidth: 220,
@@ -67,5 +68,5 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
   },
-  filters: { flexShrink: 1 },
+  today: { marginEnd: 16 },
 });

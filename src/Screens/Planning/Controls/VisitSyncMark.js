@@ -1,6 +1,9 @@
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
 
-/** One mark for a visit's work and its plan. */
-export const VisitSyncMark = ({ visit: { id, assignment } }) => (
-  <SyncMark id={useSyncState(id) === 'synced' ? assignment.id : id} />
+/** The SyncMark of the visit's intervention, or of its assignment once the former is synced. */
+export const VisitSyncMark = ({ visit: { id, assignment }, ...props }) => (
+  <SyncMark
+    id={useSyncState(id) === 'synced' ? assignment.id : id}
+    {...props}
+  />
 );

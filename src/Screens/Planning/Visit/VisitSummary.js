@@ -56,7 +56,7 @@ export const VisitSummary = ({ visit }) => {
 
   return (
     <Card>
-      <Column>
+      <Column gap={4}>
         <Line spread wrap gap={4}>
           <Text variant="heading">{words.site(assignment)}</Text>
           <VisitState state={state} />
