@@ -11,7 +11,7 @@ const buildChangesSql = (entity, table, condition) => `(
   from (
     select * from ${table.name} t
     where t.org_id = $1 and t.stamp > $2 and t.stamp <= $3 and (${condition})
-    order by t.stamp limit ${PAGE_SIZE}) t, ${table.projection}
+    order by t.stamp) t, ${table.projection}
   order by t.stamp)`;
 
 const buildRemovalsSql = entities => `(
