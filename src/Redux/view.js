@@ -4,71 +4,89 @@ import { readSnapshot, withChanges } from '@tidyround/domain/records/snapshot';
 
 const isOverlaid = ({ state }) => state === 'waiting' || state === 'sent';
 
-const replay = (start, writes, context) => {
-  const overlay = createOverlay(start.records);
-  const waitingIds = new Set(start.waitingIds);
-
-  for (const write of writes) {
-    const now = write.body.updatedAt;
-    const touched = [write.recordId];
-    try {
-      const outcome = runWrite(write, {
-        ...context,
-        records: overlay.records,
-        now,
-      });
-      overlay.stage(outcome);
-      Object.values(outcome.save)
-        .flat()
-        .forEach(({ id }) => touched.push(id));
-    } catch {
-      // It no longer fits the records here. It stays queued: the server judges it.
-    }
-    if (write.state === 'waiting') touched.forEach(id => waitingIds.add(id));
+/** Stages `write` on `overlay`, and returns the ids of the records that it affects. */
+const replayWrite = (write, overlay, context) => {
+  try {
+    const outcome = runWrite(write, {
+      ...context,
+      records: overlay.records,
+      now: write.body.updatedAt,
+    });
+    overlay.stage(outcome);
+    const savedRecords = Object.values(outcome.save).flat();
+    return [write.recordId, ...savedRecords.map(({ id }) => id)];
+  } catch {
+    // Invalid against the local records. It stays queued: the server decides.
+    return [write.recordId];
   }
-
-  const snapshot = withChanges(start.snapshot, overlay.changes());
-  return { snapshot, records: readSnapshot(snapshot), waitingIds };
 };
 
-const untouched = snapshot => ({
+const createEmptyReplay = snapshot => ({
   snapshot,
   records: readSnapshot(snapshot),
-  waitingIds: new Set(),
-  replayed: [],
+  entries: [],
 });
 
-const NO_VIEW = untouched({});
+const extendReplay = (replay, writes, context) => {
+  if (writes.length === 0) return replay;
+  const overlay = createOverlay(replay.records);
+  const newEntries = writes.map(write => ({
+    body: write.body,
+    affectedIds: replayWrite(write, overlay, context),
+  }));
+  const snapshot = withChanges(replay.snapshot, overlay.changes());
+  return {
+    snapshot,
+    records: readSnapshot(snapshot),
+    entries: [...replay.entries, ...newEntries],
+  };
+};
 
-const latestViews = new WeakMap();
+/** Returns a memoised `getView(writes, account)` for one confirmed `snapshot`. */
+const createViewCache = snapshot => {
+  // Unfocused screens still read the views of earlier queues.
+  const viewsByWrites = new WeakMap();
+  let replay = createEmptyReplay(snapshot);
+
+  const computeView = (writes, { user, timeZone }) => {
+    const isPrefix = replay.entries.every(
+      ({ body }, index) => body === writes[index]?.body,
+    );
+    if (!isPrefix) replay = createEmptyReplay(snapshot);
+    replay = extendReplay(replay, writes.slice(replay.entries.length), {
+      actor: snapshot.users?.get(user.id) ?? user,
+      timeZone,
+    });
+    const waitingIds = replay.entries
+      .filter((_, index) => writes[index].state === 'waiting')
+      .flatMap(({ affectedIds }) => affectedIds);
+    return { records: replay.records, waitingIds: new Set(waitingIds) };
+  };
+
+  return (writes, account) => {
+    if (!viewsByWrites.has(writes)) {
+      viewsByWrites.set(
+        writes,
+        computeView(writes.filter(isOverlaid), account),
+      );
+    }
+    return viewsByWrites.get(writes);
+  };
+};
+
+const EMPTY_VIEW = { records: readSnapshot({}), waitingIds: new Set() };
+
+const viewCaches = new WeakMap();
 
 /**
- * The confirmed records with the queue replayed on top. When the queue has only
- * grown, only its new writes are run, so a tap costs the same after 500 others.
+ * The confirmed records with the queue replayed on top. While writes are only
+ * appended or acknowledged, none runs twice, so a tap costs the same after 500 others.
  */
-export const selectView = ({
-  records: { snapshot },
-  outbox: { writes },
-  session,
-}) => {
-  const latest = latestViews.get(snapshot);
-  if (latest?.writes === writes) return latest;
-  if (!session.account) return NO_VIEW;
-
-  const replayed = writes.filter(isOverlaid);
-  const hasOnlyGrown = latest?.replayed.every(
-    (write, at) => write === replayed[at],
-  );
-  const start = hasOnlyGrown ? latest : untouched(snapshot);
-  const { user, timeZone } = session.account;
-  const actor = snapshot.users?.get(user.id) ?? user;
-
-  const fresh = replayed.slice(start.replayed.length);
-  const view = {
-    ...replay(start, fresh, { actor, timeZone }),
-    writes,
-    replayed,
-  };
-  latestViews.set(snapshot, view);
-  return view;
+export const selectView = ({ records: { snapshot }, outbox, session }) => {
+  if (!session.account) return EMPTY_VIEW;
+  if (!viewCaches.has(snapshot)) {
+    viewCaches.set(snapshot, createViewCache(snapshot));
+  }
+  const getView = viewCaches.get(snapshot);
+  return getView(outbox.writes, session.account);
 };
