@@ -9,7 +9,7 @@ import { refusalFor } from '../db/failures.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { serverCaller } from '../records/store.js';
-import { backUp, restore } from './backups.js';
+import { backUp, restoreBackup } from './backups.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { SetupProblem, explainingSetup } from './setupProblems.js';
 
@@ -97,7 +97,7 @@ program
   .command('restore <folder>')
   .description('load a backup into an empty database')
   .action(async folder => {
-    await restore(databaseConnection(), photoDir(), folder);
+    await restoreBackup(databaseConnection(), photoDir(), folder);
     console.log(`Restored ${folder}. Every device will reload its records.`);
   });
 

@@ -79,11 +79,11 @@ export const backUp = (connection, photoDir, folder) =>
     return { copied: present.length, gone: keys.length - present.length };
   });
 
-export const restore = (connection, photoDir, folder) =>
+export const restoreBackup = (connection, photoDir, backupDirectory) =>
   withClient(connection, async client => {
-    const { dump, photos } = partsOf(folder);
+    const { dump, photos } = partsOf(backupDirectory);
     if (!existsSync(dump))
-      throw new SetupProblem(`${folder} holds no finished backup.`);
+      throw new SetupProblem(`${backupDirectory} holds no finished backup.`);
     const tables = await client.query(
       'select from pg_tables where schemaname = current_schema()',
     );
@@ -93,6 +93,7 @@ export const restore = (connection, photoDir, folder) =>
       );
     }
 
+    await mkdir(photoDir, { recursive: true, mode: 0o700 });
     await cp(photos, photoDir, { recursive: true });
     // A dump holds grants, but not the role that they name.
     await client.query(await readFile(REQUEST_ROLE_SQL, 'utf8'));

@@ -1,9 +1,10 @@
 import { createReport } from '@tidyround/domain/reports/reports';
 import { randomUUID } from 'node:crypto';
-import { utimes } from 'node:fs/promises';
+import { stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { onCluster } from '../../dev/database.js';
+import { backUp, restoreBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { createPool } from '../../server/db/pool.js';
 import { housekeeping } from '../../server/jobs/housekeeping.js';
@@ -84,6 +85,23 @@ test('after a restore, a device that was ahead resets and keeps its queue', asyn
   expect(await photoStore.get(photo.objectKey)).toEqual(
     await server.photoStore.get(photo.objectKey),
   );
+});
+
+test('only the server’s user can read a restored photo directory', async ({
+  server,
+}) => {
+  const backupDirectory = path.join(server.photoDir, 'mode-backup');
+  const photoDir = path.join(server.photoDir, 'mode-restored');
+  const database = `${server.connection.database}_mode`;
+  await backUp(server.connection, server.photoDir, backupDirectory);
+  await onCluster(`create database ${database}`);
+  await restoreBackup(
+    { ...server.connection, database },
+    photoDir,
+    backupDirectory,
+  );
+
+  expect((await stat(photoDir)).mode & 0o777).toBe(0o700);
 });
 
 test('housekeeping deletes only the old files that no record holds', async ({

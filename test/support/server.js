@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { localConnection, onCluster } from '../../dev/database.js';
-import { restore } from '../../server/cli/backups.js';
+import { restoreBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { migrate } from '../../server/db/migrate.js';
 import { createPool } from '../../server/db/pool.js';
@@ -40,7 +40,7 @@ export const startServer = async ({ backupDirectory, ...services } = {}) => {
   const pool = createPool({ ...connection, max: 5 });
   const photoDir = await mkdtemp(path.join(tmpdir(), 'tidyround-'));
   if (backupDirectory) {
-    await restore(connection, photoDir, backupDirectory);
+    await restoreBackup(connection, photoDir, backupDirectory);
     await migrate(pool);
   }
   const photoStore = createFolderStore(photoDir);
