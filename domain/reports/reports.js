@@ -29,6 +29,8 @@ export const reports = {
   datedBy: 'createdAt',
   sets: ['photoIds'],
   filters: ['interventionId'],
+  // The other state, 'local', is a report that is still in a device's queue.
+  present: report => ({ ...report, syncState: 'synced' }),
 };
 
 const fields = {

@@ -127,3 +127,10 @@ test('only whoever added a photo withdraws it, and only before it is uploaded', 
   expect(await withdraw(agent, lost)).toBe(204);
   expect(await agent.list('reports')).toMatchObject([{ photoIds: [sent] }]);
 });
+
+test('a report from the server has the syncState synced', async ({
+  company: { agent },
+}) => {
+  await agent.create('reports', { title: 'Leak', syncState: 'local' });
+  expect(await agent.list('reports')).toMatchObject([{ syncState: 'synced' }]);
+});
