@@ -1,20 +1,43 @@
-import { NO_START_MINUTES, getVisitState } from '../planning/visitState.js';
+import {
+  NO_START_MINUTES,
+  getVisitState,
+  isBackdated,
+} from '../planning/visitState.js';
 import { readSnapshot } from '../records/snapshot.js';
+import { dateAt } from '../time/zone.js';
 
-const FINAL_STATES = ['done', 'missed', 'cancelled'];
+const OUTCOMES_BY_STATE = {
+  done: 'done',
+  missed: 'missed',
+  cancelled: 'cancelled',
+  in_progress: 'unfinished',
+  paused: 'unfinished',
+};
+
+// A visit is 'unrecorded' when it was entered after it ended and never started.
+const getOutcome = (visit, context) =>
+  OUTCOMES_BY_STATE[getVisitState(visit, context)] ??
+  (visit.date <= context.today && isBackdated(visit, context)
+    ? 'unrecorded'
+    : 'open');
+
+const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
 
 /**
- * What came of each visit: an `outcome` (done, missed, cancelled or open), and
- * `isOnTime`, which is null with no start. Each of `interventions` needs only
- * `{ id, status, minutesLate }`. Nothing here knows of absences.
+ * Returns each visit's `outcome`, and `isOnTime`, which is null without a start.
+ * `interventions` need only `{ id, status, minutesLate }`. `seriesParts` are the
+ * assignments of the edited series among `visits`. Absences are never read.
  */
-export const outcomesOf = (visits, interventions, { now, timeZone }) => {
-  const byId = new Map(interventions.map(each => [each.id, each]));
-  const context = {
-    records: readSnapshot({ interventions: byId }),
-    now,
-    timeZone,
-  };
+export const getVisitOutcomes = (
+  { visits, interventions, seriesParts },
+  { now, timeZone },
+) => {
+  const records = readSnapshot({
+    interventions: indexById(interventions),
+    assignments: indexById(seriesParts),
+  });
+  const context = { records, now, today: dateAt(now, timeZone), timeZone };
 
   return visits.map(visit => {
     const {
@@ -25,8 +48,8 @@ export const outcomesOf = (visits, interventions, { now, timeZone }) => {
       start,
       end,
     } = visit.assignment;
-    const state = getVisitState(visit, context);
-    const minutesLate = byId.get(visit.id)?.minutesLate ?? null;
+    const minutesLate =
+      records.get('interventions', visit.id)?.minutesLate ?? null;
     return {
       id: visit.id,
       date: visit.date,
@@ -36,7 +59,7 @@ export const outcomesOf = (visits, interventions, { now, timeZone }) => {
       agentIds,
       start,
       end,
-      outcome: FINAL_STATES.includes(state) ? state : 'open',
+      outcome: getOutcome(visit, context),
       isOnTime: minutesLate === null ? null : minutesLate < NO_START_MINUTES,
     };
   });

@@ -1,5 +1,6 @@
 const COUNTERS = [
-  ...['planned', 'done', 'missed', 'cancelled', 'started', 'onTime', 'extra'],
+  ...['planned', 'done', 'missed', 'cancelled', 'unrecorded'],
+  ...['started', 'onTime', 'extra'],
   ...['plannedMin', 'workedMin', 'differenceMin'],
 ];
 
@@ -17,7 +18,7 @@ export const sumOf = tallies => {
 
 /** A cancelled visit is no longer part of the plan. */
 export const countVisit = (tally, { outcome, isOnTime }) => {
-  if (outcome !== 'open') tally[outcome] += 1;
+  if (COUNTERS.includes(outcome)) tally[outcome] += 1;
   if (outcome === 'cancelled') return tally;
   tally.planned += 1;
   if (isOnTime !== null) tally.started += 1;

@@ -17,6 +17,8 @@ const TONES = {
   done: 'good',
   missed: 'bad',
   cancelled: 'muted',
+  unfinished: 'warning',
+  unrecorded: 'muted',
   open: 'muted',
 };
 

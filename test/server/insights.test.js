@@ -86,7 +86,7 @@ test('a week’s visits, hours and quality match a count by hand', async ({
   );
 
   expect(totals).toEqual({
-    ...{ planned: 6, done: 4, missed: 1, cancelled: 1 },
+    ...{ planned: 6, done: 4, missed: 1, cancelled: 1, unrecorded: 0 },
     ...{ started: 4, onTime: 3, extra: 1 },
     plannedMin: 5 * 120 + 60,
     workedMin: 120 + 105 + 130 + 60 + 30,
@@ -121,6 +121,46 @@ test('a week’s visits, hours and quality match a count by hand', async ({
   // The first of this period's slices ends on the Tuesday.
   const longer = await manager.read('/insights?from=2027-01-31&to=2027-03-07');
   expect(longer.totals).toEqual(totals);
+});
+
+test('a visit that a lead marks as done afterwards is neither late nor on time', async ({
+  company: { supervisor, plan },
+}) => {
+  await work(supervisor, await plan(), THURSDAY, '21:00', '21:00');
+
+  const { totals } = await supervisor.read(`/insights?${WEEK}`);
+  expect(totals).toMatchObject({ done: 1, started: 0, onTime: 0 });
+});
+
+test('a visit entered after it ended counts as unrecorded', async ({
+  company: { supervisor, plan },
+}) => {
+  await plan({ date: MONDAY });
+
+  const { totals } = await supervisor.read(`/insights?${WEEK}`);
+  expect(totals).toMatchObject({ planned: 1, missed: 0, unrecorded: 1 });
+});
+
+test('a missed visit still counts after its series is edited', async ({
+  server,
+  company: { supervisor, plan },
+}) => {
+  server.clock.set(at('06:00', MONDAY));
+  const series = await plan({
+    date: WEDNESDAY,
+    weeklyRepeat: true,
+    weekdays: [3, 4],
+  });
+  server.clock.set(at('22:00'));
+  await supervisor.edit('assignments', series.id, {
+    scope: 'following',
+    on: THURSDAY,
+    newId: randomUUID(),
+    end: '11:00',
+  });
+
+  const { totals } = await supervisor.read(`/insights?${WEEK}`);
+  expect(totals).toMatchObject({ planned: 2, missed: 2 });
 });
 
 test('a supervisor’s figures are their team’s, which a manager gets by team or by site', async ({

@@ -22,6 +22,7 @@ export default {
     overPlanBy: '{{hours}} over plan',
     underPlanBy: '{{hours}} under plan',
     plannedTotal: '{{total}} planned',
+    cancelledCount_zero: 'None cancelled',
     cancelledCount_one: 'and {{count}} cancelled',
     cancelledCount_other: 'and {{count}} cancelled',
     doneCount_one: '{{count}} visit done',
@@ -39,6 +40,8 @@ export default {
       restOfPlan: 'Rest of plan',
     },
     outcomes: {
+      unfinished: 'Not finished',
+      unrecorded: 'Not recorded',
       done: 'Done',
       late: 'Started late',
       missed: 'Missed',

@@ -22,6 +22,7 @@ export default {
     overPlanBy: 'Desvío: +{{hours}}',
     underPlanBy: 'Desvío: −{{hours}}',
     plannedTotal: 'Previsto: {{total}}',
+    cancelledCount_zero: 'Ninguna cancelada',
     cancelledCount_one: 'y {{count}} cancelada',
     cancelledCount_other: 'y {{count}} canceladas',
     doneCount_one: '{{count}} visita hecha',
@@ -39,6 +40,8 @@ export default {
       restOfPlan: 'Resto previsto',
     },
     outcomes: {
+      unfinished: 'Sin terminar',
+      unrecorded: 'Sin registro',
       done: 'Hecha',
       late: 'Con retraso',
       missed: 'No hecha',

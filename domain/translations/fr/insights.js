@@ -23,6 +23,7 @@ export default {
     overPlanBy: 'Écart : +{{hours}}',
     underPlanBy: 'Écart : −{{hours}}',
     plannedTotal: 'Prévu : {{total}}',
+    cancelledCount_zero: 'Aucun annulé',
     cancelledCount_one: 'et {{count}} annulé',
     cancelledCount_other: 'et {{count}} annulés',
     doneCount_one: '{{count}} passage fait',
@@ -40,6 +41,8 @@ export default {
       restOfPlan: 'Reste prévu',
     },
     outcomes: {
+      unfinished: 'Non terminé',
+      unrecorded: 'Non enregistré',
       done: 'Fait',
       late: 'En retard',
       missed: 'Manqué',

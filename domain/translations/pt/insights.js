@@ -23,6 +23,7 @@ export default {
     overPlanBy: 'Desvio: +{{hours}}',
     underPlanBy: 'Desvio: −{{hours}}',
     plannedTotal: 'Previsto: {{total}}',
+    cancelledCount_zero: 'Nenhuma cancelada',
     cancelledCount_one: 'e {{count}} cancelada',
     cancelledCount_other: 'e {{count}} canceladas',
     doneCount_one: '{{count}} visita feita',
@@ -40,6 +41,8 @@ export default {
       restOfPlan: 'Resto previsto',
     },
     outcomes: {
+      unfinished: 'Por concluir',
+      unrecorded: 'Sem registo',
       done: 'Feita',
       late: 'Com atraso',
       missed: 'Em falta',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { Panel, useColumnCount } from '../Controls/Grid.js';
@@ -33,7 +34,10 @@ export const VisitsChart = ({
       valueOf: ({ missed }) => missed,
     },
     {
-      label: t('insights.series.open'),
+      label: dotted(
+        t('insights.series.open'),
+        totals.unrecorded > 0 && t('insights.outcomes.unrecorded'),
+      ),
       tone: 'border',
       valueOf: ({ planned, done, missed }) => planned - done - missed,
     },
