@@ -17,3 +17,8 @@ body,
 #root {
   display: flex;
 }
+
+/* A heading takes the focus after navigation, but is not a control. */
+h1:focus {
+  outline: none;
+}

@@ -3,6 +3,7 @@ import { connectivity } from './connectivity.js';
 import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
 import { photos } from './photos.js';
+import { focusScreen } from './screenFocus.js';
 import { tabs } from './tabs.js';
 
 const secretStorage = createAsyncStorage('tidyround-secrets');
@@ -21,5 +22,6 @@ export const services = {
   tabs,
   photos,
   files,
+  focusScreen,
   DateTimeInput,
 };

@@ -12,7 +12,7 @@ export const Touchable = ({
 }) => {
   const isBusy = useRef(false);
 
-  const press = async () => {
+  const handlePress = async () => {
     if (isBusy.current) return;
     isBusy.current = true;
     try {
@@ -22,12 +22,20 @@ export const Touchable = ({
     }
   };
 
+  // Pressable activates on Space only when its role is 'button'.
+  const pressOnSpace = event => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat && !disabled) handlePress();
+  };
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={press}
+      onPress={handlePress}
+      onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({ pressed, hovered }) => [
         style,
         hovered && { opacity: 0.92 },

@@ -5,6 +5,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useServices } from '../Context/Engine.js';
 import { ScreenSafetyNet } from '../Controls/Screen/Mishap.js';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
@@ -69,6 +70,7 @@ const Main = () => {
 export const AppNavigator = () => {
   const { colors, mode } = useTheme().theme;
   const isWide = useIsWide();
+  const { focusScreen } = useServices();
   const { width } = useWindowDimensions();
   const theme = useMemo(
     () => ({
@@ -89,6 +91,7 @@ export const AppNavigator = () => {
       linking={linking}
       theme={theme}
       documentTitle={documentTitle}
+      onStateChange={focusScreen}
     >
       <RootScreens value={isWide ? DESK_ROOTS : PHONE_ROOTS}>
         <Drawer.Navigator

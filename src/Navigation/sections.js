@@ -1,4 +1,5 @@
 import { DESK_ROOTS, isTab } from './menu.js';
+import { ROUTES } from './routes.js';
 
 const OPEN_SECTION = 'OPEN_SECTION';
 
@@ -38,8 +39,19 @@ export const withSections = router => ({
 const focusedTabOf = ({ state, params }) =>
   state?.routes[state.index ?? 0].name ?? params?.screen ?? 'Home';
 
-/** The sidebar's item under which the open screen was reached. */
-export const currentSectionOf = drawerState =>
-  (drawerState.routes[0].state?.routes ?? [{ name: 'Tabs' }])
-    .map(route => (route.name === 'Tabs' ? focusedTabOf(route) : route.name))
+// A screen opened by its URL or from Home has no section below it in the stack.
+const getSectionByPath = screenName => {
+  const route = ROUTES.find(({ name }) => name === screenName);
+  return ROUTES.find(({ path }) => path === route?.path.split('/')[0])?.name;
+};
+
+/** Returns the sidebar item under which the open screen was reached. */
+export const getCurrentSection = drawerState => {
+  const screenNames = (
+    drawerState.routes[0].state?.routes ?? [{ name: 'Tabs' }]
+  ).map(route => (route.name === 'Tabs' ? focusedTabOf(route) : route.name));
+  const isAboveHome = index => screenNames[index - 1] === 'Home';
+  return screenNames
+    .map((name, index) => (isAboveHome(index) ? getSectionByPath(name) : name))
     .findLast(name => DESK_ROOTS.includes(name));
+};

@@ -15,7 +15,10 @@ export const useInputStyles = makeStyles(({ colors, fontFamily }) => ({
     borderColor: colors.page,
     backgroundColor: colors.page,
   },
-  focused: { borderColor: colors.brand },
+  focused: {
+    borderColor: colors.brand,
+    boxShadow: `inset 0 0 0 1px ${colors.brand}`,
+  },
   invalid: { borderColor: colors.bad },
   withIcon: { paddingStart: 12 },
   text: {

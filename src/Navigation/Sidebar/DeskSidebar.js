@@ -6,14 +6,14 @@ import { Logo } from '../../Controls/Logo.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe } from '../../Hooks/useRecords.js';
 import { DESK_GROUPS, openTo } from '../menu.js';
-import { currentSectionOf, openSection } from '../sections.js';
+import { getCurrentSection, openSection } from '../sections.js';
 import { Identity } from './Identity.js';
 import { SidebarItem } from './SidebarItem.js';
 
 export const DeskSidebar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const me = useMe();
-  const current = currentSectionOf(state);
+  const current = getCurrentSection(state);
 
   return (
     <>
