@@ -98,6 +98,7 @@ export default {
       work: 'Work',
       data: 'Data',
     },
+    addOrImport: 'Add them one by one, or import a spreadsheet.',
     archiveHint:
       'Switch off to archive. It is no longer offered in forms; its history and anything already planned stay.',
     onePerLine: 'One per line',

@@ -99,6 +99,7 @@ export default {
       work: 'Actividad',
       data: 'Datos',
     },
+    addOrImport: 'Añádalos uno a uno o importe una hoja.',
     archiveHint:
       'Desactive para archivar. Deja de ofrecerse en los formularios; el historial y lo ya previsto se conservan.',
     onePerLine: 'Una entrada por línea',

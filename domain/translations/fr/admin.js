@@ -101,6 +101,7 @@ export default {
       work: 'Activité',
       data: 'Données',
     },
+    addOrImport: 'Ajoutez-les un par un, ou importez un tableau.',
     archiveHint:
       'Désactivez pour archiver. Il n’est plus proposé dans les formulaires ; l’historique et ce qui est déjà prévu restent.',
     onePerLine: 'Une entrée par ligne',

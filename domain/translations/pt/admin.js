@@ -100,6 +100,7 @@ export default {
       work: 'Atividade',
       data: 'Dados',
     },
+    addOrImport: 'Adicione-os um a um ou importe uma folha.',
     archiveHint:
       'Desligue para arquivar. Deixa de aparecer nos formulários; o histórico e o que já está previsto mantêm-se.',
     onePerLine: 'Uma entrada por linha',

@@ -1,17 +1,20 @@
 import { entryFilter } from '@tidyround/domain/hours/hours';
 import { isLead } from '@tidyround/domain/people/roles';
 import { periodOr, weekOf } from '@tidyround/domain/time/period';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { Button } from '../../Controls/Button.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { PeriodBand } from '../../Controls/PeriodBand.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
+import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useMe, useRecords } from '../../Hooks/useRecords.js';
 import { useCorrection } from './Controls/Correction.js';
-import { useExportMenu } from './Controls/ExportMenu.js';
+import { ExportSheet } from './Controls/ExportSheet.js';
 import { HoursChips, VIEWS } from './Controls/HoursChips.js';
+import { ReviewNote } from './Controls/ReviewNote.js';
 import { useEntryList } from './Items/useEntryList.js';
 import { useTotalsList } from './Items/useTotalsList.js';
 import { Overview } from './Pages/Overview.js';
@@ -19,8 +22,9 @@ import { useHours } from './useHours.js';
 
 export const HoursScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const { syncNow } = useWorkspace();
   const records = useRecords();
+  const isWide = useIsWide();
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const params = route.params ?? {};
   const { userId, siteId, teamId } = params;
   const period = periodOr(weekOf(useToday()), params);
@@ -34,34 +38,50 @@ export const HoursScreen = ({ navigation, route }) => {
       [],
     [hours.entries, records, userId, siteId, teamId],
   );
-  const correction = useCorrection(() => syncNow().then(hours.reload));
-  const exportMenu = useExportMenu({ ...period, userId, siteId, teamId });
+  const correction = useCorrection();
   const entryList = useEntryList(entries, correction.open);
   const totalsList = useTotalsList(entries, view, period);
+
+  const exportAction = {
+    icon: 'tray-arrow-down',
+    label: t('hours.export'),
+    onPress: () => setIsExportOpen(true),
+  };
+  const showVisits = () => {
+    setIsExportOpen(false);
+    navigation.setParams({ view: 'visits' });
+  };
 
   return (
     <>
       <ListScreen
         title={t('menu.Hours')}
         frame={{
-          action: exportMenu.action,
+          action: !isWide && exportAction,
           band: <PeriodBand period={period} onChange={navigation.setParams} />,
         }}
         chips={
-          <HoursChips
-            {...{ view, userId, siteId, teamId }}
-            onChange={navigation.setParams}
-          />
+          <>
+            <HoursChips
+              {...{ view, userId, siteId, teamId }}
+              onChange={navigation.setParams}
+            />
+            {isWide && (
+              <Button
+                small
+                title={exportAction.label}
+                style={styles.exportButton}
+                {...exportAction}
+              />
+            )}
+          </>
         }
         header={
           entries.length > 0 && (
             <Overview
               entries={entries}
               partialFrom={hours.partialFrom}
-              onReview={
-                view !== 'visits' &&
-                (() => navigation.setParams({ view: 'visits' }))
-              }
+              onReview={view !== 'visits' && showVisits}
             />
           )
         }
@@ -81,7 +101,18 @@ export const HoursScreen = ({ navigation, route }) => {
           ))}
       </ListScreen>
       {correction.sheet}
-      {exportMenu.sheet}
+      {isExportOpen && (
+        <ExportSheet
+          query={{ ...period, userId, siteId, teamId }}
+          onClose={() => setIsExportOpen(false)}
+        >
+          <ReviewNote entries={entries} onReview={showVisits} />
+        </ExportSheet>
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  exportButton: { marginStart: 'auto' },
+});

@@ -1,13 +1,15 @@
 import { hoursOf } from '@tidyround/domain/hours/hours';
 import { workTimes } from '@tidyround/domain/interventions/workTimes';
 import { windowStart } from '@tidyround/domain/records/window';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useSelector } from 'react-redux';
 import { z } from 'zod';
 import { useMinute, useToday } from '../../Context/Clock.js';
 import { useWorkspace } from '../../Context/Engine.js';
 import { useOnline } from '../../Hooks/useOnline.js';
 import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
 import { useAll, useMe } from '../../Hooks/useRecords.js';
+import { selectOutbox } from '../../Redux/selectors.js';
 
 const answer = z.looseObject({ items: z.array(z.any()) });
 
@@ -38,6 +40,17 @@ const useHoursOnDevice = (from, to, isWanted) => {
   }, [isWanted, assignments, times, people, from, to, now, timeZone]);
 };
 
+const useQueueDrained = onDrained => {
+  const isQueueEmpty = useSelector(
+    state => selectOutbox(state).waiting.length === 0,
+  );
+  const wasQueueEmpty = useRef(isQueueEmpty);
+  useEffect(() => {
+    if (isQueueEmpty && !wasQueueEmpty.current) onDrained();
+    wasQueueEmpty.current = isQueueEmpty;
+  }, [isQueueEmpty, onDrained]);
+};
+
 /**
  * A period's `entries`, from the device where it holds them all and otherwise
  * from the server. Failing that, it gives those since `partialFrom`.
@@ -51,6 +64,8 @@ export const useHours = ({ from, to }) => {
     [api, from, to],
   );
   const { data, error, reload } = useOnline(!isHeld && load);
+  // The server's entries include a correction only once it has been sent.
+  useQueueDrained(reload);
   const isPartial = Boolean(error) && to >= firstDay;
   const held = useHoursOnDevice(
     isHeld ? from : firstDay,

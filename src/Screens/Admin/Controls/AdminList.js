@@ -133,7 +133,9 @@ export const AdminList = ({
       empty={{
         icon,
         message: t(`admin.${subject}.none`),
-        hint: t(`admin.${subject}.summary`),
+        hint: isImportKind(subject)
+          ? t('admin.addOrImport')
+          : t(`admin.${subject}.summary`),
       }}
       {...list}
     />

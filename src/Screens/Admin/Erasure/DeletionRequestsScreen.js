@@ -1,3 +1,4 @@
+import { isLastManager } from '@tidyround/domain/people/users';
 import { byName, newestFirst, sortBy } from '@tidyround/domain/text/sorting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,9 +40,9 @@ export const DeletionRequestsScreen = ({ navigation }) => {
   );
 
   // Leavers are mostly disabled already, so those come first.
-  const candidates = () =>
+  const listCandidates = () =>
     sortBy(byName(records.all('users')), ({ active }) => active)
-      .filter(({ erasedAt }) => !erasedAt)
+      .filter(user => !user.erasedAt && !isLastManager(records, user))
       .map(user => ({
         value: user.id,
         title: user.displayName,
@@ -65,7 +66,7 @@ export const DeletionRequestsScreen = ({ navigation }) => {
       {isChoosing && (
         <PickerSheet
           title={t('admin.deletions.new')}
-          options={candidates()}
+          options={listCandidates()}
           onChange={id => setLeaver(records.get('users', id))}
           onClose={() => setIsChoosing(false)}
         />

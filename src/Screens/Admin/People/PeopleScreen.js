@@ -26,6 +26,7 @@ const useRows = teamId => {
         .map(({ user, teams }) => {
           const role = user.role && t(`roles.${user.role}`);
           const team = teams.map(({ name }) => name).join(', ');
+          const state = accountStateOf(user);
           return {
             id: user.id,
             user,
@@ -38,8 +39,8 @@ const useRows = teamId => {
               user.login,
               lastContactOf(user),
             ],
-            status: accountStatus(t, user),
-            views: [user.active ? 'active' : 'disabled', accountStateOf(user)],
+            status: state !== 'active' && accountStatus(t, user),
+            views: [user.active ? 'active' : 'disabled', state],
             isPerson: true,
           };
         }),

@@ -19,6 +19,8 @@ export const PersonFields = ({ login }) => {
   const { t } = useTranslation();
   const teams = useAll('teams');
   const role = useField('role').value;
+  // A promoted agent keeps their `teamId` until it is cleared here.
+  const showsTeam = Boolean(useField('teamId').value) || !isLead({ role });
   return (
     <>
       <TextField
@@ -39,7 +41,7 @@ export const PersonFields = ({ login }) => {
           { value: null, title: t('admin.states.noRole') },
         ]}
       />
-      {!isLead({ role }) && (
+      {showsTeam && (
         <PickerField
           name="teamId"
           icon="account-group-outline"

@@ -1,5 +1,6 @@
 import { byName } from '@tidyround/domain/text/sorting';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../../Controls/Text.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import {
   ARCHIVE_VIEWS,
@@ -10,16 +11,15 @@ import {
 export const SitesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const records = useRecords();
-  const rows = byName(records.all('sites')).map(site =>
-    archivableRow(site, [
-      site.clientName,
-      site.addressText.replaceAll('\n', ', '),
-      t('admin.sectors.count', {
-        count: records.where('sectors', { siteId: site.id, active: true })
-          .length,
-      }),
-    ]),
-  );
+  const rows = byName(records.all('sites')).map(site => {
+    const address = site.addressText.replaceAll('\n', ', ');
+    const sectors = records.where('sectors', { siteId: site.id, active: true });
+    const sectorCount = t('admin.sectors.count', { count: sectors.length });
+    return {
+      ...archivableRow(site, [site.clientName, address, sectorCount]),
+      subtitle: dotted(site.clientName, address) || sectorCount,
+    };
+  });
   return (
     <AdminList
       subject="sites"

@@ -21,16 +21,12 @@ export const CorrectButton = ({ entry, onPress }) => {
 };
 
 /** `open(entry)` shows the `sheet` in which a lead corrects it. */
-export const useCorrection = onSaved => {
+export const useCorrection = () => {
   const [entry, setEntry] = useState(null);
   return {
     open: setEntry,
     sheet: entry && (
-      <CorrectionSheet
-        entry={entry}
-        onSaved={onSaved}
-        onClose={() => setEntry(null)}
-      />
+      <CorrectionSheet entry={entry} onClose={() => setEntry(null)} />
     ),
   };
 };

@@ -15,7 +15,7 @@ import { DurationField, durationOf, minutesOf } from './DurationField.js';
 
 const REASONS = ['forgotEnd', 'forgotStart', 'checked'];
 
-export const CorrectionSheet = ({ entry, onSaved, onClose }) => {
+export const CorrectionSheet = ({ entry, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const saveCorrection = useSaveCorrection(entry);
@@ -30,7 +30,6 @@ export const CorrectionSheet = ({ entry, onSaved, onClose }) => {
     save: async ({ workedMin, reason }) => {
       await saveCorrection({ workedMin: minutesOf(workedMin), reason });
       toast(t('hours.saved'));
-      onSaved?.();
     },
   });
   const values = form.watch();

@@ -8,6 +8,7 @@ import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
 import { Text, dotted } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { useMe, useRecord } from '../../../Hooks/useRecords.js';
 import { TARGET } from '../../../Themes/metrics.js';
 import { Flags } from '../Controls/Flags.js';
@@ -24,23 +25,18 @@ export const EntryName = ({ entry }) => {
   const site = useRecord('sites', siteId)?.name;
   const person = useRecord('users', userId)?.displayName;
   const isMine = userId === useMe().id;
+  const siteLine = !isMine && site;
+  const timeLine = dotted(
+    capitalise(format.date(date, 'weekdayShort')),
+    wordClock(entry) ?? (plannedStart && format.time(plannedStart)),
+  );
+  const lines = useIsWide()
+    ? [dotted(timeLine, siteLine)]
+    : [siteLine, timeLine];
   return (
     <Column fill>
-      <Text variant="title">
-        {isMine ? site : person}
-        {!isMine && (
-          <Text variant="secondary" style={styles.site}>
-            {' '}
-            · {site}
-          </Text>
-        )}
-      </Text>
-      <Text variant="secondary">
-        {dotted(
-          capitalise(format.date(date, 'weekdayShort')),
-          wordClock(entry) ?? (plannedStart && format.time(plannedStart)),
-        )}
-      </Text>
+      <Text variant="title">{isMine ? site : person}</Text>
+      <Text variant="secondary">{lines.filter(Boolean).join('\n')}</Text>
     </Column>
   );
 };
@@ -94,5 +90,4 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 4, paddingVertical: 10 },
   withAction: { paddingEnd: 2 },
   opener: { flex: 1, minHeight: TARGET, justifyContent: 'center', gap: 8 },
-  site: { fontWeight: '400' },
 });

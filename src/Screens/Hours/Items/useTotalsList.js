@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { totalsBy } from '@tidyround/domain/hours/totals';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { weekOf } from '@tidyround/domain/time/period';
@@ -45,6 +45,7 @@ export const useAmountColumns = () => {
 export const useTotalsList = (entries, view, period) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { params } = useRoute();
   const records = useRecords();
   const amounts = useAmountColumns();
 
@@ -56,13 +57,17 @@ export const useTotalsList = (entries, view, period) => {
       : sortBy(totals, ({ reviewCount }) => reviewCount === 0);
   }, [view, entries, records]);
 
-  const narrowings = {
+  const filtersByView = {
     people: userId => ({ userId }),
     sites: siteId => ({ siteId }),
     weeks: monday => weekWithin(monday, period),
   };
   const onOpen = ({ id }) =>
-    navigation.setParams({ view: 'visits', ...narrowings[view](id) });
+    navigation.push('Hours', {
+      ...params,
+      view: 'visits',
+      ...filtersByView[view](id),
+    });
 
   return {
     items,

@@ -2,13 +2,13 @@ import { totalsOf } from '@tidyround/domain/hours/totals';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { ReviewNote } from '../Controls/ReviewNote.js';
 import { formatDifference } from '../wording.js';
 
 const Figure = ({ value, label, variant = 'heading' }) => (
@@ -21,18 +21,9 @@ const Figure = ({ value, label, variant = 'heading' }) => (
 export const Overview = ({ entries, partialFrom, onReview }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { workedMin, plannedMin, differenceMin, reviewCount } = useMemo(
+  const { workedMin, plannedMin, differenceMin } = useMemo(
     () => totalsOf(entries),
     [entries],
-  );
-  const review = onReview && (
-    <Button
-      small
-      kind="plain"
-      tone="warning"
-      title={t('hours.review')}
-      onPress={onReview}
-    />
   );
 
   return (
@@ -65,11 +56,7 @@ export const Overview = ({ entries, partialFrom, onReview }) => {
         </Line>
         {plannedMin > 0 && <ProgressBar value={workedMin / plannedMin} />}
       </Card>
-      {reviewCount > 0 && (
-        <Note tone="warning" icon="flag-outline" action={review}>
-          {t('hours.reviewCount', { count: reviewCount })}
-        </Note>
-      )}
+      <ReviewNote entries={entries} onReview={onReview} />
     </Column>
   );
 };

@@ -29,7 +29,7 @@ const Columns = ({ kind }) => {
       aside={t('imports.required')}
     >
       <Facts facts={columns.map(factOf)} />
-      <Line>
+      <Line style={{ paddingTop: 6 }}>
         {['xlsx', 'csv'].map(format => (
           <Button
             key={format}

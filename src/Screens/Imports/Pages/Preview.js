@@ -93,7 +93,11 @@ export const Preview = ({ kind, job }) => {
         {rows.length > 0 && <ActionCounts rows={rows} />}
       </Summary>
       {hasErrors && <Note tone="bad">{t('imports.correct')}</Note>}
-      {!hasErrors && count === 0 && <Note>{t('imports.nothingNew')}</Note>}
+      {!hasErrors && count === 0 && (
+        <Note>
+          {t(rows.length > 0 ? 'imports.nothingNew' : 'fieldErrors.empty_file')}
+        </Note>
+      )}
     </Column>
   );
   const next =

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '../../../Context/Engine.js';
+import { Row } from '../../../Controls/Row.js';
+import { Sheet } from '../../../Controls/Sheets/Sheet.js';
+import { Loading } from '../../../Controls/States.js';
+import { Text, dotted } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecords } from '../../../Hooks/useRecords.js';
+import { useShareFile } from '../../../Hooks/useShareFile.js';
+
+const FILE_TYPES = {
+  xlsx: { title: 'Excel', icon: 'file-excel-outline' },
+  csv: { title: 'CSV', icon: 'file-delimited-outline' },
+};
+
+const QuerySummary = ({ from, to, userId, siteId, teamId }) => {
+  const format = useFormat();
+  const records = useRecords();
+  return (
+    <Text>
+      {dotted(
+        [from, to].map(day => format.date(day, 'full')).join(' – '),
+        records.get('users', userId)?.displayName,
+        records.get('sites', siteId)?.name,
+        records.get('teams', teamId)?.name,
+      )}
+    </Text>
+  );
+};
+
+/** Exports the hours for the period and filters in `query`. `children` precede the file types. */
+export const ExportSheet = ({ query, onClose, children }) => {
+  const { t } = useTranslation();
+  const { syncNow } = useWorkspace();
+  const shareFile = useShareFile();
+  const [isExporting, setIsExporting] = useState(false);
+
+  const exportFile = async format => {
+    setIsExporting(true);
+    // The server builds the file, so queued corrections must reach it first.
+    await syncNow();
+    await shareFile(`${t('menu.Hours')} ${query.from} ${query.to}`, format, {
+      path: '/hours',
+      params: { ...query, format },
+    });
+    onClose();
+  };
+
+  return (
+    <Sheet title={t('hours.export')} onClose={onClose}>
+      <QuerySummary {...query} />
+      {children}
+      {isExporting ? (
+        <Loading />
+      ) : (
+        Object.entries(FILE_TYPES).map(([format, row]) => (
+          <Row
+            key={format}
+            {...row}
+            subtitle={t(`hours.formats.${format}`)}
+            onPress={() => exportFile(format)}
+          />
+        ))
+      )}
+    </Sheet>
+  );
+};
