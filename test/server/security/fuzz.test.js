@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createRecord, createTenant } from './factories.js';
 import { test as base } from './fixtures.js';
+import { RUN_COUNT, SEED } from './fuzzSettings.js';
 import { getFingerprint, listRoutes } from './inspection.js';
 import { mutateRequest, mutationListArbitrary } from './mutations.js';
 import {
@@ -18,8 +19,6 @@ import {
 import { OPERATION_PERMISSIONS } from './permissionTable.js';
 import { WRITE_OPERATIONS } from './writeOperations.js';
 
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
-const RUN_COUNT = Number(process.env.FUZZ_RUNS ?? 1);
 const REQUESTS_PER_RUN = 8;
 
 // Any of these can lock its subject out, so each run gets a new user.
