@@ -1,36 +1,46 @@
 import { addDays, minutesOfDay } from '../time/dates.js';
 import { scheduleFor } from './assignments.js';
-import { LONGEST_GAP_DAYS, expandVisits } from './visits.js';
+import { LONGEST_GAP_DAYS, getVisitOn } from './visits.js';
 
 const DAY_MINUTES = 1440;
 
-const spanOf = ({ start, end, endsNextDay }) => [
-  minutesOfDay(start),
-  minutesOfDay(end) + (endsNextDay ? DAY_MINUTES : 0),
-];
+const DAY_OFFSETS = [-1, 0, 1];
 
-/** How many days after a visit of `plan` one of `other` would run into it. */
-const clashingShifts = (plan, other) => {
-  const [start, end] = spanOf(plan);
-  const [otherStart, otherEnd] = spanOf(other);
-  return [-1, 0, 1].filter(
-    days =>
-      otherStart + days * DAY_MINUTES < end &&
-      otherEnd + days * DAY_MINUTES > start,
+const getEndMinute = ({ end, endsNextDay }) =>
+  minutesOfDay(end) + (endsNextDay ? DAY_MINUTES : 0);
+
+/** Returns the offsets, in days after a visit of `plan`, at which one of `other` overlaps it. */
+const getOverlappingOffsets = (plan, other) => {
+  const minShift = minutesOfDay(plan.start) - getEndMinute(other);
+  const maxShift = getEndMinute(plan) - minutesOfDay(other.start);
+  return DAY_OFFSETS.filter(
+    days => minShift < days * DAY_MINUTES && days * DAY_MINUTES < maxShift,
   );
 };
 
-const firstClash = (plan, other, days) => {
-  const otherFrom = addDays(other.date, -days);
+const findFirstVisitAtOffset = (plan, other, dayOffset) => {
+  const otherFrom = addDays(other.date, -dayOffset);
   const from = otherFrom > plan.date ? otherFrom : plan.date;
-  const bothRepeat = plan.weeklyRepeat && other.weeklyRepeat;
-  const to = bothRepeat ? addDays(from, LONGEST_GAP_DAYS) : from;
-  for (const { date } of expandVisits([plan], from, to)) {
-    const day = addDays(date, days);
-    const [visit] = expandVisits([other], day, day);
-    if (visit) return visit;
+  const searchDays =
+    plan.weeklyRepeat && other.weeklyRepeat ? LONGEST_GAP_DAYS : 0;
+  for (let days = 0; days <= searchDays; days++) {
+    const visit = getVisitOn(other, addDays(from, days + dayOffset));
+    if (visit && getVisitOn(plan, addDays(from, days))) return visit;
   }
   return undefined;
+};
+
+/** Returns the first visit of `other` that overlaps one of `plan`, whatever their crews. */
+export const findOverlappingVisit = (plan, other) =>
+  getOverlappingOffsets(plan, other)
+    .map(dayOffset => findFirstVisitAtOffset(plan, other, dayOffset))
+    .find(Boolean);
+
+/** Adds to `slot` the schedule fields that an assignment has. */
+export const createPlan = slot => {
+  const schedule = scheduleFor(slot);
+  const rhythmFrom = slot.rhythmFrom ?? schedule.rhythmFrom;
+  return { skippedDates: [], ...slot, ...schedule, rhythmFrom };
 };
 
 /**
@@ -40,18 +50,14 @@ const firstClash = (plan, other, days) => {
  * assignment does. Slots that only touch do not overlap.
  */
 export const findOverlaps = (assignments, slot) => {
-  const schedule = scheduleFor(slot);
-  const rhythmFrom = slot.rhythmFrom ?? schedule.rhythmFrom;
-  const plan = { skippedDates: [], ...slot, ...schedule, rhythmFrom };
+  const plan = createPlan(slot);
   const crew = new Set(slot.agentIds);
 
   return assignments
     .flatMap(other => {
       const agentIds = other.agentIds.filter(id => crew.has(id));
       if (other.cancelled || agentIds.length === 0) return [];
-      const visit = clashingShifts(plan, other)
-        .map(days => firstClash(plan, other, days))
-        .find(Boolean);
+      const visit = findOverlappingVisit(plan, other);
       return visit ? [{ visit, agentIds }] : [];
     })
     .sort((a, b) => (a.visit.date < b.visit.date ? -1 : 1));

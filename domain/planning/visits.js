@@ -1,17 +1,16 @@
 import { sortBy } from '../text/sorting.js';
 import { addDays, datesBetween, weekNumber, weekdayOf } from '../time/dates.js';
+import { memoize } from '../time/memoize.js';
 import { instantOf } from '../time/zone.js';
 
 /** The slowest rhythm has a visit within this many days. */
 export const LONGEST_GAP_DAYS = 371;
 
-const INSTANTS_REMEMBERED = 20_000;
-
-const dayOf = date => ({
+const parseDay = memoize(date => ({
   date,
   weekday: weekdayOf(date),
   week: weekNumber(date),
-});
+}));
 
 const isScheduled = (schedule, { date, weekday, week }) => {
   const { repeatUntil, everyWeeks } = schedule;
@@ -40,13 +39,17 @@ const visitOf = (assignment, date) => ({
  */
 export const expandVisits = (assignments, from, to) => {
   const visits = [];
-  for (const day of datesBetween(from, to).map(dayOf)) {
+  for (const day of datesBetween(from, to).map(parseDay)) {
     for (const assignment of assignments) {
       if (occursOn(assignment, day)) visits.push(visitOf(assignment, day.date));
     }
   }
   return visits;
 };
+
+/** Returns the assignment's visit on `date`, or undefined if it has none. */
+export const getVisitOn = (assignment, date) =>
+  occursOn(assignment, parseDay(date)) ? visitOf(assignment, date) : undefined;
 
 export const inTimeOrder = visits =>
   sortBy(visits, ({ id, date, assignment }) => date + assignment.start + id);
@@ -78,7 +81,7 @@ export const formerAgentsOf = (parts, crew) => {
 
 /** Whether the current or a former schedule of `assignment` includes `date`. */
 export const wasScheduledOn = (assignment, date) => {
-  const day = dayOf(date);
+  const day = parseDay(date);
   return [assignment, ...assignment.formerSchedules].some(schedule =>
     isScheduled(schedule, day),
   );
@@ -87,7 +90,7 @@ export const wasScheduledOn = (assignment, date) => {
 const locateVisit = (records, assignmentId, date) => {
   const named = records.get('assignments', assignmentId);
   const seriesId = named?.seriesId ?? assignmentId;
-  const day = dayOf(date);
+  const day = parseDay(date);
   const parts = records.where('assignments', { seriesId });
   const holders = [named, ...parts].filter(
     part => part && wasScheduledOn(part, date),
@@ -100,7 +103,7 @@ const locateVisit = (records, assignmentId, date) => {
   if (!holder) return {};
 
   const visit = visitOf(holder, holder.weeklyRepeat ? date : holder.date);
-  return { visit, holders, isPlanned: occursOn(holder, dayOf(visit.date)) };
+  return { visit, holders, isPlanned: occursOn(holder, parseDay(visit.date)) };
 };
 
 /** The visit of a series on a date, or moved from it, by the id of any of its parts. */
@@ -139,19 +142,12 @@ export const findVisit = (records, assignmentId, date) => {
 export const lastDayOf = ({ date, assignment }) =>
   assignment.endsNextDay ? addDays(date, 1) : date;
 
-// A week's thousands of visits share a few hundred times, and zones are slow to ask.
-const instants = new Map();
+const parseZonedTime = memoize(text => instantOf(...text.split(' ')));
 
-const rememberedInstant = (date, time, timeZone) => {
-  const key = date + time + timeZone;
-  if (!instants.has(key)) {
-    if (instants.size >= INSTANTS_REMEMBERED) instants.clear();
-    instants.set(key, instantOf(date, time, timeZone));
-  }
-  return instants.get(key);
-};
+const getInstant = (date, time, timeZone) =>
+  parseZonedTime(`${date} ${time} ${timeZone}`);
 
 export const visitTimes = (visit, timeZone) => ({
-  startsAt: rememberedInstant(visit.date, visit.assignment.start, timeZone),
-  endsAt: rememberedInstant(lastDayOf(visit), visit.assignment.end, timeZone),
+  startsAt: getInstant(visit.date, visit.assignment.start, timeZone),
+  endsAt: getInstant(lastDayOf(visit), visit.assignment.end, timeZone),
 });

@@ -16,16 +16,30 @@ export const readSnapshot = snapshot => ({
   all: entity => tableOf(snapshot[entity]).all(),
 });
 
-/** A new snapshot that shares every entity the changes leave alone. */
+const applyRowChanges = (rows, changes) => {
+  const nextRows = new Map(rows);
+  for (const { id, record } of changes) {
+    if (record) nextRows.set(id, record);
+    else nextRows.delete(id);
+  }
+  if (tablesByRows.has(rows)) {
+    const changedIds = changes.map(({ id }) => id);
+    tablesByRows.set(nextRows, tableOf(rows).fork(nextRows, changedIds));
+  }
+  return nextRows;
+};
+
+/** Returns a new snapshot that shares every entity that `changes` do not touch. */
 export const withChanges = (snapshot, changes) => {
   if (changes.length === 0) return snapshot;
+  const changesByEntity = {};
+  changes.forEach(change =>
+    (changesByEntity[change.entity] ??= []).push(change),
+  );
+
   const next = { ...snapshot };
-  for (const { entity, id, record } of changes) {
-    if (next[entity] === snapshot[entity]) {
-      next[entity] = new Map(snapshot[entity]);
-    }
-    if (record) next[entity].set(id, record);
-    else next[entity].delete(id);
+  for (const [entity, rowChanges] of Object.entries(changesByEntity)) {
+    next[entity] = applyRowChanges(snapshot[entity], rowChanges);
   }
   return next;
 };

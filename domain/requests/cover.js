@@ -1,7 +1,7 @@
 import { endOf } from '../appointments/appointments.js';
 import { findAppointmentsDuring } from '../appointments/clashes.js';
 import { isLead, isManager, reaches } from '../people/roles.js';
-import { findOverlaps } from '../planning/overlaps.js';
+import { createPlan, findOverlappingVisit } from '../planning/overlaps.js';
 import { isUnavailable } from '../planning/visitState.js';
 import { visitTimes } from '../planning/visits.js';
 import { matcherFor } from '../text/search.js';
@@ -12,23 +12,24 @@ import { indexAssignmentsByUser } from './absentees.js';
 // Comparing hundreds of candidates over weeks of visits would block the UI thread.
 const MAX_PARTIAL_OFFERS = 40;
 
-/** Returns the candidate's overlapping slot, if any. An appointment has no `siteId`. */
-const findConflict = ({ user, assignments }, visit, { records, timeZone }) => {
+/** Precomputes what every candidate is compared with. */
+const createSlot = (visit, timeZone) => {
   const { start, end, endsNextDay } = visit.assignment;
-  const [overlap] = findOverlaps(assignments, {
-    agentIds: [user.id],
-    date: visit.date,
-    start,
-    end,
-    endsNextDay,
-  });
-  if (overlap) return overlap.visit.assignment;
+  return {
+    visit,
+    plan: createPlan({ date: visit.date, start, end, endsNextDay }),
+    times: visitTimes(visit, timeZone),
+  };
+};
 
-  const [appointment] = findAppointmentsDuring(
-    records,
-    user.id,
-    visitTimes(visit, timeZone),
+/** Returns the candidate's overlapping slot, if any. An appointment has no `siteId`. */
+const findConflict = ({ user, assignments }, slot, { records, timeZone }) => {
+  const assignment = assignments.find(other =>
+    findOverlappingVisit(slot.plan, other),
   );
+  if (assignment) return assignment;
+
+  const [appointment] = findAppointmentsDuring(records, user.id, slot.times);
   if (!appointment) return undefined;
   return {
     start: timeAt(appointment.at, timeZone),
@@ -36,16 +37,17 @@ const findConflict = ({ user, assignments }, visit, { records, timeZone }) => {
   };
 };
 
-const buildOffer = (candidate, visits, context) => {
+const buildOffer = (candidate, slots, context) => {
   const { user, knownSiteCount } = candidate;
-  const eligibleVisits = visits.filter(
-    ({ date, assignment }) =>
+  const eligibleSlots = slots.filter(
+    ({ visit: { date, assignment } }) =>
       !assignment.agentIds.includes(user.id) &&
       !isUnavailable(context.records, user.id, date),
   );
-  const conflicts = eligibleVisits.map(visit =>
-    findConflict(candidate, visit, context),
+  const conflicts = eligibleSlots.map(slot =>
+    findConflict(candidate, slot, context),
   );
+  const eligibleVisits = eligibleSlots.map(({ visit }) => visit);
   const freeVisits = eligibleVisits.filter((_, index) => !conflicts[index]);
   return {
     user,
@@ -98,11 +100,12 @@ export const suggestCover = (
         isTeamMate(b) - isTeamMate(a),
     );
 
+  const slots = visits.map(visit => createSlot(visit, context.timeZone));
   const offers = [];
   let fullOfferCount = 0;
   let partialOfferCount = 0;
   for (const candidate of candidates) {
-    const offer = buildOffer(candidate, visits, context);
+    const offer = buildOffer(candidate, slots, context);
     if (offer.visits.length > 0) offers.push(offer);
     if (offer.freeCount === visits.length) fullOfferCount++;
     else if (offer.freeCount > 0) partialOfferCount++;

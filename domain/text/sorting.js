@@ -1,11 +1,11 @@
 import { fold } from './search.js';
 
-/** A sorted copy. Each key is worked out once. */
-export const sortBy = (items, keyOf) =>
+/** Returns a sorted copy, calling `getKey` once per item. */
+export const sortBy = (items, getKey) =>
   items
-    .map(item => [keyOf(item), item])
-    .sort(([a], [b]) => (a < b ? -1 : Number(a > b)))
-    .map(([, item]) => item);
+    .map(item => ({ key: getKey(item), item }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);
 
 export const newestFirst = (records, field = 'createdAt') =>
   sortBy(records, record => record[field]).reverse();

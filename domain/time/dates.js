@@ -1,3 +1,5 @@
+import { memoize } from './memoize.js';
+
 // Calendar dates are `YYYY-MM-DD` strings. They sort as text, and their
 // arithmetic runs on day numbers: moment's parser is too slow on a phone.
 
@@ -5,11 +7,13 @@ const DAY_MS = 86_400_000;
 
 export const MINUTE_MS = 60_000;
 
-export const dayNumber = date => Date.parse(date) / DAY_MS;
+export const dayNumber = memoize(date => Date.parse(date) / DAY_MS);
 
-const dateOfDay = day => new Date(day * DAY_MS).toISOString().slice(0, 10);
+const formatDayNumber = memoize(day =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
 
-export const addDays = (date, days) => dateOfDay(dayNumber(date) + days);
+export const addDays = (date, days) => formatDayNumber(dayNumber(date) + days);
 
 export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 
@@ -26,8 +30,9 @@ export const datesBetween = (from, to) =>
     addDays(from, days),
   );
 
-export const minutesOfDay = time =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+export const minutesOfDay = memoize(
+  time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)),
+);
 
 export const addMinutes = (instant, minutes) =>
   new Date(Date.parse(instant) + minutes * MINUTE_MS).toISOString();

@@ -25,20 +25,30 @@ export const createCache = ({ shelves, keyOf }) => {
   const indexKey = keyOf(CACHE, 'index');
   const bucketKey = number => keyOf(CACHE, `bucket ${number}`);
   let buckets = [];
-  let bucketNumbers = new Map();
+  let bucketNumbersByEntity = {};
   let cursor;
 
-  const remember = (number, entries) => {
+  // One map per entity spares a launch from building a key for every record.
+  const getBucketNumbers = entity =>
+    (bucketNumbersByEntity[entity] ??= new Map());
+
+  const setBucket = (number, entries) => {
     buckets[number] = entries;
-    entries.forEach(entry => bucketNumbers.set(nameOf(entry), number));
+    entries.forEach(({ entity, id }) =>
+      getBucketNumbers(entity).set(id, number),
+    );
   };
 
   // The buckets that hold a changed record are packed again, with the last one.
-  const rewrite = (changes, reset) => {
+  const repackBuckets = (changes, reset) => {
     const changed = new Map(changes.map(change => [nameOf(change), change]));
-    const holders = [...changed.keys()].map(name => bucketNumbers.get(name));
+    const changedNumbers = changes.map(({ entity, id }) =>
+      getBucketNumbers(entity).get(id),
+    );
     const numbers = [
-      ...new Set(reset ? buckets.keys() : [...holders, buckets.length - 1]),
+      ...new Set(
+        reset ? buckets.keys() : [...changedNumbers, buckets.length - 1],
+      ),
     ]
       .filter(number => number >= 0)
       .sort((a, b) => a - b);
@@ -73,16 +83,17 @@ export const createCache = ({ shelves, keyOf }) => {
       const stored = await shelves.getMany(keys);
       const isWhole = index && stored.every(Boolean);
 
-      [buckets, bucketNumbers] = [[], new Map()];
+      buckets = [];
+      bucketNumbersByEntity = {};
       cursor = isWhole ? index.cursor : undefined;
       if (!isWhole) return undefined;
-      stored.forEach((entries, number) => remember(number, entries));
+      stored.forEach((entries, number) => setBucket(number, entries));
       return stored.flat();
     },
 
     /** Stores a pull's records and its cursor together. */
     store: async pulled => {
-      const rewritten = rewrite(pulled.changes, pulled.reset);
+      const rewritten = repackBuckets(pulled.changes, pulled.reset);
       const count = Math.max(
         buckets.length,
         ...rewritten.map(([number]) => number + 1),
@@ -91,8 +102,10 @@ export const createCache = ({ shelves, keyOf }) => {
         ...rewritten.map(([number, entries]) => [bucketKey(number), entries]),
         [indexKey, { cursor: pulled.cursor, count }],
       ]);
-      pulled.changes.forEach(change => bucketNumbers.delete(nameOf(change)));
-      rewritten.forEach(([number, entries]) => remember(number, entries));
+      pulled.changes.forEach(({ entity, id }) =>
+        getBucketNumbers(entity).delete(id),
+      );
+      rewritten.forEach(([number, entries]) => setBucket(number, entries));
       cursor = pulled.cursor;
     },
   };
