@@ -32,6 +32,14 @@ const reallyGone = (removed, records) =>
     ])
     .filter(([, ids]) => ids.length > 0);
 
+export const createEmptyPage = cursor => ({
+  changes: {},
+  removed: {},
+  cursor,
+  more: false,
+  reset: false,
+});
+
 /**
  * Reads one page after `cursor`: JSON texts in `changes` and ids in `removed`,
  * by entity. `queryRows(db, values, start)` returns the rows of a query from
@@ -40,7 +48,7 @@ const reallyGone = (removed, records) =>
 export const pullPage = async (store, caller, cursor, queryRows) => {
   const { from: start, reset } = startingPoint(cursor, caller);
   if (start.stamp === caller.clock.stamp) {
-    return { changes: {}, removed: {}, cursor: start, more: false, reset };
+    return { ...createEmptyPage(start), reset };
   }
 
   return store.read(caller, async ({ db, records, decide }) => {

@@ -6,9 +6,9 @@ import { dateAt } from '@tidyround/domain/time/zone';
 import { Router } from 'express';
 import { z } from 'zod';
 import { admit } from '../auth/callers.js';
-import { cursorSchema, formatCursor } from './cursor.js';
+import { cursorSchema, formatCursor, startingPoint } from './cursor.js';
 import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
-import { pullPage, withJsonField } from './pull.js';
+import { createEmptyPage, pullPage, withJsonField } from './pull.js';
 
 const LONGEST_WAIT_SECONDS = 25;
 
@@ -69,18 +69,27 @@ export const syncRoute = context => {
   const { clock, waitingRoom } = context;
   const readPage = createPageReader(context);
 
+  const isUpToDate = (caller, cursor) =>
+    !startingPoint(cursor, caller).reset &&
+    waitingRoom.isUpToDate(caller, cursor.stamp);
+
   return Router().get('/sync', async (req, res) => {
     const { cursor, wait } = parse(querySchema, req.query);
     let { caller } = req;
-    let page = await readPage(caller, cursor);
+    // Most long polls follow other users' commits only. Skipping the read keeps
+    // the cursor, so it cannot lose a change.
+    let page =
+      wait > 0 && isUpToDate(caller, cursor)
+        ? createEmptyPage(cursor)
+        : await readPage(caller, cursor);
 
     const deadline = wait > 0 && deadlineFor(res, wait);
     while (
       deadline &&
       isEmpty(page) &&
-      (await waitingRoom.waitForNews(caller, page.cursor.stamp, deadline))
+      (await waitingRoom.waitForChanges(caller, page.cursor.stamp, deadline))
     ) {
-      // The news may be that this account lost its rights.
+      // The change may have revoked this account's rights.
       caller = await admit(context, req);
       page = await readPage(caller, page.cursor);
     }

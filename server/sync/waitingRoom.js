@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { createAnnouncementLog } from './announcementLog.js';
 import { CHANNEL, concerns } from './announcements.js';
 
 const RECONNECT_MS = 500;
@@ -6,19 +7,19 @@ const RECONNECT_MS = 500;
 /** Holds waiting pulls, with no connection of their own, until a commit concerns them. */
 export const openWaitingRoom = async ({ pool, log }) => {
   const waitersByOrg = new Map();
-  const latestStamps = new Map();
+  const announcementLog = createAnnouncementLog();
   let listener;
   let reconnection;
   let isClosed = false;
 
-  const releaseAll = hasNews =>
+  const releaseAll = hasChanges =>
     waitersByOrg.forEach(waiters =>
-      waiters.forEach(({ release }) => release(hasNews)),
+      waiters.forEach(({ release }) => release(hasChanges)),
     );
 
-  const hear = ({ payload }) => {
+  const handleNotification = ({ payload }) => {
     const announcement = JSON.parse(payload);
-    latestStamps.set(announcement.orgId, announcement.stamp);
+    announcementLog.addAnnouncement(announcement);
     waitersByOrg.get(announcement.orgId)?.forEach(({ caller, release }) => {
       if (concerns(announcement, caller)) release(true);
     });
@@ -26,7 +27,7 @@ export const openWaitingRoom = async ({ pool, log }) => {
 
   const listen = async () => {
     listener = new pg.Client(pool.options)
-      .on('notification', hear)
+      .on('notification', handleNotification)
       .on('error', err => log.warn({ err }, 'lost the change feed'))
       .once('end', () => {
         if (!isClosed) reconnection = setTimeout(listen, RECONNECT_MS);
@@ -34,8 +35,8 @@ export const openWaitingRoom = async ({ pool, log }) => {
     try {
       await listener.connect();
       await listener.query(`listen ${CHANNEL}`);
-      // Commits may have gone unheard while there was no listener.
-      latestStamps.clear();
+      // Notifications that were sent while disconnected are lost.
+      announcementLog.clear();
       releaseAll(true);
     } catch {
       await listener.end();
@@ -45,24 +46,26 @@ export const openWaitingRoom = async ({ pool, log }) => {
   await listen();
 
   return {
-    /** True when something may be new since `stamp`; false once `signal` aborts. */
-    waitForNews: (caller, stamp, signal) => {
+    isUpToDate: announcementLog.isUpToDate,
+
+    /** True when `caller` may have changes after `stamp`; false once `signal` aborts. */
+    waitForChanges: (caller, stamp, signal) => {
       const { orgId } = caller.actor;
       if (isClosed || signal.aborted) return false;
-      if (latestStamps.get(orgId) > stamp) return true;
+      if (announcementLog.hasChanges(caller, stamp)) return true;
 
       if (!waitersByOrg.has(orgId)) waitersByOrg.set(orgId, new Set());
       const waiters = waitersByOrg.get(orgId);
       return new Promise(resolve => {
-        const giveUp = () => waiter.release(false);
-        const release = hasNews => {
+        const handleAbort = () => waiter.release(false);
+        const release = hasChanges => {
           waiters.delete(waiter);
-          signal.removeEventListener('abort', giveUp);
-          resolve(hasNews);
+          signal.removeEventListener('abort', handleAbort);
+          resolve(hasChanges);
         };
         const waiter = { caller, release };
         waiters.add(waiter);
-        signal.addEventListener('abort', giveUp);
+        signal.addEventListener('abort', handleAbort);
       });
     },
 
