@@ -30,9 +30,12 @@ const fileIn = (response, fileType) => {
   );
 };
 
-const answerIn = (response, answer) => {
-  const parsed = answer.safeParse(response.data);
-  if (response.status < 300 && parsed.success) return parsed.data;
+const parseResponse = (response, schema) => {
+  const { status, data } = response;
+  // A proxy with no route to the server can respond 200 with an empty body.
+  const isSuccess = data ? status < 300 : status === 204;
+  const parsed = schema.safeParse(data);
+  if (isSuccess && parsed.success) return parsed.data;
   throw refusalIn(response) ?? new NetworkFault();
 };
 
@@ -70,5 +73,7 @@ export const createClient =
       .catch(() => {
         throw new NetworkFault();
       });
-    return fileType ? fileIn(response, fileType) : answerIn(response, answer);
+    return fileType
+      ? fileIn(response, fileType)
+      : parseResponse(response, answer);
   };

@@ -102,3 +102,18 @@ test('a comment whose reply is lost shows once, also while it is still queued', 
     'By Friday',
   ]);
 });
+
+test("a proxy's empty 200 response leaves a deletion waiting", async ({
+  company,
+  deviceOf,
+}) => {
+  const { id } = await (await stockUp(company)).order();
+  const phone = await deviceOf(company.agent);
+  await phone.connect(async () => ({ status: 200, headers: {}, data: '' }));
+  await phone.submit(deleteOrder, { id });
+  await phone.sync();
+
+  await phone.connect(online);
+
+  expect(await company.agent.list('orders')).toEqual([]);
+});
