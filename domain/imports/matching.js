@@ -28,13 +28,19 @@ export const onlyMatch = (matches, column) => {
   return found[0];
 };
 
-/** The fields that a row gives and that say something else than the record. */
-export const changesTo = (record, fields) =>
+// Site instructions hold door codes, in which case and punctuation matter.
+const EXACT_FIELDS = ['text'];
+
+const getComparisonKey = (field, value) =>
+  EXACT_FIELDS.includes(field) ? value : nameKey(String(value ?? ''));
+
+/** Returns the defined `fields` whose values differ from those of `record`. */
+export const getChangedFields = (record, fields) =>
   Object.fromEntries(
     Object.entries(fields).filter(
       ([name, value]) =>
         value !== undefined &&
-        nameKey(String(value)) !== nameKey(String(record[name] ?? '')),
+        getComparisonKey(name, value) !== getComparisonKey(name, record[name]),
     ),
   );
 
@@ -43,7 +49,7 @@ export const createAgreement = (code = 'contradicts') => {
   const said = new Map();
   return (id, values) => {
     const earlier = said.get(id) ?? {};
-    const news = changesTo(earlier, values);
+    const news = getChangedFields(earlier, values);
     refuseFields(
       Object.fromEntries(
         Object.keys(news).map(column => [column, column in earlier && code]),

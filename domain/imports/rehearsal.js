@@ -3,7 +3,7 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { pathOf } from '../records/route.js';
 import { runWrite } from '../records/runWrite.js';
 import { catalogue } from './catalogue.js';
-import { changesTo } from './matching.js';
+import { getChangedFields } from './matching.js';
 import { people } from './people.js';
 import { planning } from './planning.js';
 import { sites } from './sites.js';
@@ -79,7 +79,7 @@ export const createRehearsal = (
   };
 
   const update = (command, record, fields) => {
-    const changes = changesTo(record, fields);
+    const changes = getChangedFields(record, fields);
     if (Object.keys(changes).length === 0) return record;
     for (const field of Object.keys(changes)) {
       const column = columnOf(command.entity, field);

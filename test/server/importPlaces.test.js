@@ -105,3 +105,22 @@ test('the catalogue is read from Unicode text, and a later file changes a unit',
     ['Lixívia 15 L', 'can'],
   ]);
 });
+
+test('a door code that changes only in letter case is updated', async ({
+  company: { manager, site },
+}) => {
+  await importFile(
+    manager,
+    'sites',
+    csv('site,instructions', 'Harbour Point,47ab'),
+  );
+  await importFile(
+    manager,
+    'sites',
+    csv('site,instructions', 'Harbour Point,47AB'),
+  );
+
+  expect((await manager.read(`/site-instructions/${site.id}`)).text).toBe(
+    '47AB',
+  );
+});

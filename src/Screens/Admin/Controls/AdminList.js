@@ -3,23 +3,28 @@ import { isImportKind } from '@tidyround/domain/imports/kinds';
 import { matcherFor } from '@tidyround/domain/text/search';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Chip, StatusChip } from '../../../Controls/Chips.js';
 import { IconCircle } from '../../../Controls/Icon.js';
-import { Line } from '../../../Controls/Layout.js';
+import { Column } from '../../../Controls/Layout.js';
 import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
 import { dotted } from '../../../Controls/Text.js';
 import { SUBJECTS } from '../subjects.js';
 
+// A narrower window shows only the first `COMPACT_CELL_COUNT` cells of a row.
+const MIN_FULL_TABLE_WIDTH = 1280;
+const COMPACT_CELL_COUNT = 3;
+
 const Marks = ({ row: { id, status } }) => (
-  <Line wrap gap={4}>
+  <Column gap={4} style={{ flexShrink: 1, alignItems: 'flex-start' }}>
     {status && <StatusChip {...status} />}
     <SyncMark id={id} />
-  </Line>
+  </Column>
 );
 
 const AdminItem = ({ row, picture, onPress }) => {
@@ -58,6 +63,10 @@ export const AdminList = ({
   const { view = views[0] } = useRoute().params ?? {};
   const [query, setQuery] = useState('');
   const matches = matcherFor(useDeferredValue(query));
+  const isCompact = useWindowDimensions().width < MIN_FULL_TABLE_WIDTH;
+  const visibleHeadings = isCompact
+    ? headings.slice(0, COMPACT_CELL_COUNT)
+    : headings;
   const { icon, form } = SUBJECTS[subject];
 
   const rowsIn = name =>
@@ -123,7 +132,7 @@ export const AdminList = ({
           isMain: true,
           render: row => row.title,
         },
-        ...headings.map((title, index) => ({
+        ...visibleHeadings.map((title, index) => ({
           title,
           render: row => row.cells[index],
         })),

@@ -1,3 +1,4 @@
+import { isLead } from '@tidyround/domain/people/roles';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,8 +25,8 @@ export const EntryName = ({ entry }) => {
   const { userId, siteId, date, plannedStart } = entry;
   const site = useRecord('sites', siteId)?.name;
   const person = useRecord('users', userId)?.displayName;
-  const isMine = userId === useMe().id;
-  const siteLine = !isMine && site;
+  const showsPerson = isLead(useMe());
+  const siteLine = showsPerson && site;
   const timeLine = dotted(
     capitalise(format.date(date, 'weekdayShort')),
     wordClock(entry) ?? (plannedStart && format.time(plannedStart)),
@@ -35,7 +36,7 @@ export const EntryName = ({ entry }) => {
     : [siteLine, timeLine];
   return (
     <Column fill>
-      <Text variant="title">{isMine ? site : person}</Text>
+      <Text variant="title">{showsPerson ? person : site}</Text>
       <Text variant="secondary">{lines.filter(Boolean).join('\n')}</Text>
     </Column>
   );

@@ -48,8 +48,9 @@ export const useEntryList = (entries, onCorrect) => {
     clock !== 'idle' || correction || records.get('interventions', id)
       ? navigation.navigate('Intervention', { id })
       : navigation.navigate('Visit', { id: assignmentId, date });
-  const buttonFor = row =>
+  const renderCorrectButton = row =>
     isLead(me) &&
+    row.userId !== me.id &&
     !isToCome(row) && <CorrectButton entry={row} onPress={onCorrect} />;
 
   return {
@@ -58,7 +59,7 @@ export const useEntryList = (entries, onCorrect) => {
     renderCard: row => (
       <EntryItem
         entry={row}
-        action={buttonFor(row)}
+        action={renderCorrectButton(row)}
         onPress={() => onOpen(row)}
       />
     ),
@@ -70,7 +71,7 @@ export const useEntryList = (entries, onCorrect) => {
       },
       ...amounts,
       { render: row => <EntryMarks entry={row} /> },
-      { width: 60, hasButtons: true, render: buttonFor },
+      { width: 60, hasButtons: true, render: renderCorrectButton },
     ],
   };
 };

@@ -4,6 +4,7 @@ import { addDays, mondayOf } from '@tidyround/domain/time/dates';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '../../../Controls/Card.js';
 import { List } from '../../../Controls/Lists/List.js';
 import { Row } from '../../../Controls/Row.js';
@@ -12,6 +13,10 @@ import { Facts } from '../../Admin/Controls/Facts.js';
 import { ActionChip } from '../Controls/ActionChip.js';
 
 const FLEX = { site: 1.3, agents: 1.5, start: 0.6, end: 0.6, endsNextDay: 0.8 };
+
+// The sidebar, the page margins, and the line and action columns.
+const RESERVED_WIDTH = 500;
+const MIN_COLUMN_WIDTH = 90;
 
 const useCellText = () => {
   const { t } = useTranslation();
@@ -45,10 +50,13 @@ export const RowList = ({ kind, rows, header }) => {
     () => rows.map(row => ({ ...row, id: String(row.line) })),
     [rows],
   );
-  const shown = IMPORT_KINDS[kind].columns.filter(column =>
+  const filledColumns = IMPORT_KINDS[kind].columns.filter(column =>
     rows.some(({ values }) => column in values),
   );
-  const [main, ...others] = shown;
+  const [main, ...others] = filledColumns;
+  const { width } = useWindowDimensions();
+  const fitsTable =
+    width >= RESERVED_WIDTH + filledColumns.length * MIN_COLUMN_WIDTH;
 
   const renderCard = row => (
     <Card>
@@ -68,7 +76,7 @@ export const RowList = ({ kind, rows, header }) => {
 
   const columns = [
     { title: t('imports.line'), width: 64, render: ({ line }) => line },
-    ...shown.map(column => ({
+    ...filledColumns.map(column => ({
       title: headingOf(t, column),
       isMain: column === main,
       flex: FLEX[column],
@@ -82,7 +90,7 @@ export const RowList = ({ kind, rows, header }) => {
       items={items}
       header={header}
       renderCard={renderCard}
-      columns={columns}
+      columns={fitsTable ? columns : undefined}
     />
   );
 };

@@ -6,7 +6,7 @@ import { Icon } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { Cell, Grid } from '../Controls/Grid.js';
+import { Cell, Grid, useColumnCount } from '../Controls/Grid.js';
 import { NO_FIGURE, wordHours, wordPercent } from '../wording.js';
 
 const wordDifference = (minutes, t, format) => {
@@ -68,11 +68,13 @@ const headlinesOf = ({ totals, quality }, t, format) => {
 export const Headlines = ({ figures }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  // The six cards fill rows of two, three or six.
+  const span = useColumnCount() === 2 ? 2 / 3 : 1 / 2;
   return (
     <Grid>
       {headlinesOf(figures, t, format).map(
         ({ icon, label, value, tone, detail }) => (
-          <Cell key={icon} span={0.5}>
+          <Cell key={icon} span={span}>
             <Card
               role="group"
               aria-label={label}
