@@ -10,7 +10,7 @@ import { createShelves } from './Storage/shelves.js';
 export const createEngine = handedIn => {
   const services = { ...commonServices(), ...handedIn };
   const store = createStore();
-  const shelves = createShelves(services.storage);
+  const shelves = createShelves(services);
   const device = createDevice({ services, store, shelves });
   const shared = {
     services,

@@ -35,7 +35,7 @@ export const createSignIn = ({ services, store, device }, session) => {
 
   const enter = async ({ user, timeZone, serverTime, ...tokens }) => {
     temporary = undefined;
-    await device.hearTime(serverTime);
+    await device.calibrateClock(serverTime);
     const account = {
       serverUrl: serverUrl(),
       user: await withPickedLanguage(user, tokens.accessToken),

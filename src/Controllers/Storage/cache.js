@@ -93,6 +93,8 @@ export const createCache = ({ shelves, keyOf }) => {
 
     /** Stores a pull's records and its cursor together. */
     store: async pulled => {
+      // If storing a reset fails, the next pull must be a reset too.
+      if (pulled.reset) cursor = undefined;
       const rewritten = repackBuckets(pulled.changes, pulled.reset);
       const count = Math.max(
         buckets.length,

@@ -37,10 +37,19 @@ export const createDevice = ({ services, store, shelves }) => {
       return new Date(corrected + setBack).toISOString();
     },
 
-    hearTime: async serverTime => {
-      const clockOffset = Date.parse(serverTime) - services.clock.now();
-      const drift = Math.abs(clockOffset - settings().clockOffset);
-      if (drift > CLOCK_TOLERANCE_MS) await change({ clockOffset });
+    /**
+     * Corrects `clockOffset` unless `serverTime` lies between `requestedAtMs` and
+     * now. A suspended app can read a response long after the server sent it.
+     */
+    calibrateClock: async (
+      serverTime,
+      requestedAtMs = services.clock.now(),
+    ) => {
+      const minOffset = Date.parse(serverTime) - services.clock.now();
+      const maxOffset = Date.parse(serverTime) - requestedAtMs;
+      const { clockOffset } = settings();
+      const drift = Math.max(minOffset - clockOffset, clockOffset - maxOffset);
+      if (drift > CLOCK_TOLERANCE_MS) await change({ clockOffset: minOffset });
     },
   };
 };

@@ -12,7 +12,7 @@ const inChunks = keys =>
   );
 
 /** JSON values on the device's storage, which itself keeps calls in no order. */
-export const createShelves = storage => {
+export const createShelves = ({ storage, reportError }) => {
   const mutex = new Mutex();
   const inOrder =
     work =>
@@ -22,11 +22,24 @@ export const createShelves = storage => {
   const keysUnder = async prefix =>
     (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
 
+  // A corrupt value reads as absent, or it would block every start of the app.
+  const parseValue = (key, text) => {
+    try {
+      return JSON.parse(text ?? 'null')?.value;
+    } catch {
+      const [kind] = key.split('|');
+      reportError(
+        new Error(`A stored value of kind "${kind}" is not valid JSON`),
+      );
+      return undefined;
+    }
+  };
+
   const read = async keys => {
     const values = [];
     for (const chunk of inChunks(keys)) {
       const texts = await storage.getMany(chunk);
-      values.push(...chunk.map(key => JSON.parse(texts[key] ?? 'null')?.value));
+      values.push(...chunk.map(key => parseValue(key, texts[key])));
     }
     return values;
   };

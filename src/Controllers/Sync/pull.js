@@ -20,9 +20,10 @@ const changesIn = ({ changes, removed }) => [
   ),
 ];
 
-/** Brings the cache up to date. Nothing shows until the last page is stored. */
+/** Brings the cache up to date. Nothing shows until the last page has arrived. */
 export const createPuller = (context, { api, cache, outbox }) => {
   const { store, shelves, device, account, keyOf, dispatch, share } = context;
+  const { clock, reportError } = context.services;
   const syncedAtKey = keyOf(CACHE, 'syncedAt');
   let prunedOn;
 
@@ -58,6 +59,25 @@ export const createPuller = (context, { api, cache, outbox }) => {
     return changes.concat(expiredChanges({ records, role, today }));
   };
 
+  const storeChanges = async ({ changes, reset, cursor }, sentWrites) => {
+    const confirmed = sentWrites.filter(({ replaced }) => !replaced);
+    const replacing = sentWrites.filter(({ replaced }) => replaced);
+    let settledIds = [];
+    try {
+      await cache.store({ changes, reset, cursor });
+      await outbox.erase({ writes: confirmed });
+      settledIds = confirmed.map(({ id }) => id);
+    } finally {
+      // On a full disk the records still show, and the stored cursor pulls them again.
+      share(recordsStored({ changes, reset, settledIds }));
+    }
+    if (replacing.length > 0) {
+      await outbox.put({
+        writes: replacing.map(write => ({ ...write, state: 'replaced' })),
+      });
+    }
+  };
+
   return {
     load: async () => {
       const changes = await cache.load();
@@ -68,36 +88,31 @@ export const createPuller = (context, { api, cache, outbox }) => {
       );
     },
 
-    /** With a `waitUntil` signal, the server holds an empty answer until there is news. */
+    /**
+     * Returns `{ isStored }`, and throws if the request failed.
+     * With a `waitUntil` signal, the server holds the request until a record changes.
+     */
     pull: async waitUntil => {
       const sent = outbox.writes().filter(({ state }) => state === 'sent');
+      const requestedAtMs = clock.now();
       const pulled = await fetchPages(sent.length === 0 && waitUntil);
       const { reset, cursor, serverTime } = pulled;
       const today = dateAt(serverTime, account.timeZone);
       const changes = withExpired(pulled, today);
-      await device.hearTime(serverTime);
+      await device.calibrateClock(serverTime, requestedAtMs);
 
-      if (cursor !== cache.cursor() || changes.length + sent.length > 0) {
-        const settled = sent.filter(({ replaced }) => !replaced);
-        const noted = sent.filter(({ replaced }) => replaced);
-        await cache.store({ changes, reset, cursor });
-        share(
-          recordsStored({
-            changes,
-            reset,
-            settledIds: settled.map(({ id }) => id),
-          }),
-        );
-        await outbox.erase({ writes: settled });
-        if (noted.length > 0) {
-          await outbox.put({
-            writes: noted.map(write => ({ ...write, state: 'replaced' })),
-          });
-        }
+      try {
+        if (cursor !== cache.cursor() || changes.length + sent.length > 0)
+          await storeChanges({ changes, reset, cursor }, sent);
+        prunedOn = today;
+        await shelves.set([[syncedAtKey, serverTime]]);
+        return { isStored: true };
+      } catch (error) {
+        if (!context.signal.aborted) reportError(error);
+        return { isStored: false };
+      } finally {
+        share(syncChanged({ isReachable: true, lastSyncedAt: serverTime }));
       }
-      prunedOn = today;
-      share(syncChanged({ isReachable: true, lastSyncedAt: serverTime }));
-      await shelves.set([[syncedAtKey, serverTime]]);
     },
   };
 };

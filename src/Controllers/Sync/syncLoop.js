@@ -20,26 +20,26 @@ export const createSyncLoop = (
   const alarm = createAlarm(signal);
   let waitingForRound = [];
 
-  const succeeds = step =>
-    step.then(
-      () => true,
-      error => {
-        const isExpected =
-          error instanceof NetworkFault || error instanceof Refusal;
-        if (!isExpected && !signal.aborted) services.reportError(error);
-        return false;
-      },
-    );
+  const reportUnexpected = error => {
+    const isExpected =
+      error instanceof NetworkFault || error instanceof Refusal;
+    if (!isExpected && !signal.aborted) services.reportError(error);
+  };
 
-  const round = async waitUntil => {
-    const hasSent = await succeeds(sendQueue(api, outbox));
-    // Pulls go on while a write is stuck.
-    const hasPulled = await succeeds(puller.pull(hasSent && waitUntil));
-    if (hasSent && waitUntil?.aborted) return true;
-    share(
-      syncChanged({ isReachable: hasPulled, isStuck: hasPulled && !hasSent }),
+  /** Returns false if the loop must back off before the next round. */
+  const runRound = async waitUntil => {
+    const hasSent = await sendQueue(api, outbox).then(
+      () => true,
+      reportUnexpected,
     );
-    return hasSent && hasPulled;
+    // Pulls go on while a write is stuck.
+    const pull = await puller
+      .pull(hasSent && waitUntil)
+      .catch(reportUnexpected);
+    if (hasSent && waitUntil?.aborted) return true;
+    const isReachable = Boolean(pull);
+    share(syncChanged({ isReachable, isStuck: isReachable && !hasSent }));
+    return Boolean(hasSent && pull?.isStored);
   };
 
   return {
@@ -62,7 +62,7 @@ export const createSyncLoop = (
         const callers = waitingForRound;
         waitingForRound = [];
 
-        isCaughtUp = await round(
+        isCaughtUp = await runRound(
           isCaughtUp && callers.length === 0 ? woken : undefined,
         );
         callers.forEach(resolve => resolve());
