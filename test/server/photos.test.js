@@ -78,3 +78,13 @@ test("listing someone else's photo grants nothing", async ({
     404,
   );
 });
+
+test('an id in upper case names the same photo', async ({
+  company: { agent },
+}) => {
+  const photo = await listPhoto(agent);
+  await agent.upload('/photos', photo, await jpeg());
+  expect(
+    (await agent.get(`/photos/${photo.id.toUpperCase()}/file`)).status,
+  ).toBe(200);
+});

@@ -1,7 +1,9 @@
+import { derivedId } from '@tidyround/domain/planning/parts';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createCompany } from '../support/company.js';
 import { test } from '../support/fixtures.js';
+import { TODAY } from '../support/server.js';
 
 const at = time => `2027-03-04T${time}:00.000Z`;
 
@@ -172,4 +174,39 @@ test('the last active manager stays', async ({ company: { manager } }) => {
     role: 'last_manager',
     active: 'last_manager',
   });
+});
+
+test('a new site cannot take over the sector that has its id', async ({
+  company,
+}) => {
+  const { manager, sector } = company;
+  const { body } = await manager.post('/sites', {
+    id: sector.id,
+    name: 'Depot',
+  });
+
+  expect(body.error?.fields).toEqual({ id: 'taken' });
+  expect(await manager.read(`/sectors/${sector.id}`)).toEqual(sector);
+});
+
+test('a series edit cannot overwrite another team’s assignment through a derived id', async ({
+  company,
+}) => {
+  const { manager, supervisor, agent, outsider, plan } = company;
+  const otherAssignment = await plan({ agentIds: [outsider.id] }, manager);
+  // derivedId is its own inverse, so today's split part gets otherAssignment's id.
+  const { id } = await plan({
+    id: derivedId(otherAssignment.id, TODAY),
+    weeklyRepeat: true,
+  });
+  await agent.create('interventions', { assignmentId: id, date: TODAY });
+  await supervisor.patch(`/assignments/${id}`, {
+    scope: 'following',
+    on: TODAY,
+    end: '11:00',
+  });
+
+  expect(await manager.read(`/assignments/${otherAssignment.id}`)).toEqual(
+    otherAssignment,
+  );
 });
