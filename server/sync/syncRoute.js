@@ -3,6 +3,7 @@ import { entities } from '@tidyround/domain/records/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { dateAt } from '@tidyround/domain/time/zone';
+import { Semaphore } from 'async-mutex';
 import { Router } from 'express';
 import { z } from 'zod';
 import { admit } from '../auth/callers.js';
@@ -66,8 +67,10 @@ const createPageReader = ({ store, tables, clock }) => {
 };
 
 export const syncRoute = context => {
-  const { clock, waitingRoom } = context;
+  const { pool, clock, waitingRoom } = context;
   const readPage = createPageReader(context);
+  // One commit can wake every device. Half of the pool stays free for other requests.
+  const wakeUpSemaphore = new Semaphore(Math.ceil(pool.options.max / 2));
 
   const isUpToDate = (caller, cursor) =>
     !startingPoint(cursor, caller).reset &&
@@ -89,9 +92,11 @@ export const syncRoute = context => {
       isEmpty(page) &&
       (await waitingRoom.waitForChanges(caller, page.cursor.stamp, deadline))
     ) {
-      // The change may have revoked this account's rights.
-      caller = await admit(context, req);
-      page = await readPage(caller, page.cursor);
+      await wakeUpSemaphore.runExclusive(async () => {
+        // The change may have revoked this account's rights.
+        caller = await admit(context, req);
+        page = await readPage(caller, page.cursor);
+      });
     }
 
     const { changes, ...rest } = page;
