@@ -1,41 +1,50 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { daysBetween } from '@tidyround/domain/time/dates';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { translatorFor } from '@tidyround/domain/translations/translator';
+import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
 import { useWorkspace } from '../Context/Engine.js';
+import { selectLanguage } from '../Redux/selectors.js';
 
-const NEAR_DAYS = {
+const RELATIVE_DAY_KEYS = {
   '-1': 'common.yesterday',
   0: 'common.today',
   1: 'common.tomorrow',
 };
 
-/** Dates and times in the user's language and the organisation's zone. */
+const getFormatters = weakMapMemoize((language, timeZone, today) => {
+  const t = translatorFor(language);
+  const formatDateAs = weakMapMemoize((date, style) =>
+    formatDate(date, language, style),
+  );
+  const formatTime = instant => timeAt(instant, timeZone);
+  const getDate = instant => dateAt(instant, timeZone);
+
+  /** Returns "today", "5 January", or the date with its year if that is not the current one. */
+  const formatDay = date => {
+    const relativeKey = RELATIVE_DAY_KEYS[daysBetween(today, date)];
+    if (relativeKey) return t(relativeKey);
+    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatDateAs(date, isCurrentYear ? 'day' : 'full');
+  };
+
+  return {
+    timeZone,
+    date: formatDateAs,
+    time: formatTime,
+    dateOf: getDate,
+    day: formatDay,
+    dayAndTime: instant =>
+      `${formatDay(getDate(instant))} ${formatTime(instant)}`,
+    number: value => value.toLocaleString(language),
+  };
+});
+
+/** Formatters for the user's language and the organisation's zone, shared by all components. */
 export const useFormat = () => {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const language = useSelector(selectLanguage);
   const { timeZone } = useWorkspace().account;
-  const today = useToday();
-
-  return useMemo(() => {
-    const date = (value, style) => formatDate(value, language, style);
-    const time = instant => timeAt(instant, timeZone);
-    const dateOf = instant => dateAt(instant, timeZone);
-
-    /** "today", "5 January", or with its year when that is another one. */
-    const day = value => {
-      const near = NEAR_DAYS[daysBetween(today, value)];
-      if (near) return t(near);
-      return date(
-        value,
-        value.slice(0, 4) === today.slice(0, 4) ? 'day' : 'full',
-      );
-    };
-
-    const dayAndTime = instant => `${day(dateOf(instant))} ${time(instant)}`;
-    const number = value => value.toLocaleString(language);
-    return { timeZone, date, time, dateOf, day, dayAndTime, number };
-  }, [t, language, timeZone, today]);
+  return getFormatters(language, timeZone, useToday());
 };

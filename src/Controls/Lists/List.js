@@ -11,6 +11,9 @@ const typeOf = ({ heading }) => (heading ? 'heading' : 'item');
 // Otherwise a row added to a newest-first list lands above the top edge.
 const STAY_AT_TOP = { disabled: true };
 
+// The default of 250 mounts more rows outside a phone's viewport than inside it.
+const OVERSCAN_POINTS = 120;
+
 /**
  * Draws the visible `items` as cards (`renderCard`) or, on a wide screen, as a
  * table of `columns`: `{ title, render, flex or width, isMain, hasButtons }`.
@@ -55,6 +58,7 @@ export const List = ({
     <FlashList
       key={listKey}
       data={items}
+      drawDistance={OVERSCAN_POINTS}
       initialScrollIndex={initialScrollIndex}
       renderItem={renderItem}
       keyExtractor={keyOf}

@@ -1,9 +1,11 @@
+import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Input } from '../Forms/Input.js';
 
+/** Displays a keystroke at once, and calls `onChange` in an interruptible transition. */
 export const SearchPill = ({
   value,
   onChange,
@@ -14,13 +16,19 @@ export const SearchPill = ({
   const styles = useStyles();
   const { t } = useTranslation();
   const label = placeholder ?? t('common.search');
-  const clear = (
+  const [text, setText] = useOptimistic(value);
+  const changeText = nextText =>
+    startTransition(() => {
+      setText(nextText);
+      onChange(nextText);
+    });
+  const clearButton = (
     <IconButton
       icon="close"
       size={20}
       tone="muted"
       label={t('common.clear')}
-      onPress={() => onChange('')}
+      onPress={() => changeText('')}
     />
   );
   return (
@@ -29,11 +37,11 @@ export const SearchPill = ({
       icon="magnify"
       label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChange}
+      value={text}
+      onChangeText={changeText}
       autoCorrect={false}
       enterKeyHint="search"
-      action={value ? clear : null}
+      action={text ? clearButton : null}
       style={[styles.pill, style]}
       {...props}
     />

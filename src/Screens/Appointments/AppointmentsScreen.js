@@ -1,7 +1,7 @@
 import { createAppointment } from '@tidyround/domain/appointments/scheduling';
 import { date as dateField } from '@tidyround/domain/records/fields';
 import { addDays } from '@tidyround/domain/time/dates';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { Card } from '../../Controls/Card.js';
@@ -41,7 +41,7 @@ export const AppointmentsScreen = ({ navigation, route: { params = {} } }) => {
   const filters = { agentId, type, state, date, month };
   const { items, marks } = useAgenda({
     ...filters,
-    query: useDeferredValue(query),
+    query,
   });
   const firstDay = `${visibleMonth}-01`;
   const { error } = useHistoryRange(

@@ -1,8 +1,7 @@
 import { hoursOf } from '@tidyround/domain/hours/hours';
 import { workTimes } from '@tidyround/domain/interventions/workTimes';
 import { windowStart } from '@tidyround/domain/records/window';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useSelector } from 'react-redux';
+import { useCallback, useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import { useMinute, useToday } from '../../Context/Clock.js';
 import { useWorkspace } from '../../Context/Engine.js';
@@ -40,15 +39,19 @@ const useHoursOnDevice = (from, to, isWanted) => {
   }, [isWanted, assignments, times, people, from, to, now, timeZone]);
 };
 
+const selectIsQueueEmpty = state => selectOutbox(state).waiting.length === 0;
+
+// Subscribes to the workspace's store, because the queue can drain while this screen is unfocused.
 const useQueueDrained = onDrained => {
-  const isQueueEmpty = useSelector(
-    state => selectOutbox(state).waiting.length === 0,
-  );
-  const wasQueueEmpty = useRef(isQueueEmpty);
+  const { store } = useWorkspace();
   useEffect(() => {
-    if (isQueueEmpty && !wasQueueEmpty.current) onDrained();
-    wasQueueEmpty.current = isQueueEmpty;
-  }, [isQueueEmpty, onDrained]);
+    let wasEmpty = selectIsQueueEmpty(store.getState());
+    return store.subscribe(() => {
+      const isEmpty = selectIsQueueEmpty(store.getState());
+      if (isEmpty && !wasEmpty) onDrained();
+      wasEmpty = isEmpty;
+    });
+  }, [store, onDrained]);
 };
 
 /**

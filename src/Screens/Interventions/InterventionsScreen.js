@@ -1,6 +1,6 @@
 import { STATUSES } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../Controls/Chips.js';
 import { optionsOf } from '../../Controls/Forms/options.js';
@@ -29,7 +29,7 @@ export const InterventionsScreen = ({ navigation, route }) => {
     status,
     siteId,
     agentId,
-    query: useDeferredValue(query),
+    query,
   });
 
   const openIntervention = ({ id }) =>
@@ -82,12 +82,7 @@ export const InterventionsScreen = ({ navigation, route }) => {
       }}
       items={rows}
       isFiltered={Boolean(siteId || agentId) || STATUSES.includes(status)}
-      renderCard={row => (
-        <InterventionItem
-          intervention={row}
-          onPress={() => openIntervention(row)}
-        />
-      )}
+      renderCard={row => <InterventionItem intervention={row} />}
       columns={columns}
       onOpen={openIntervention}
       empty={{

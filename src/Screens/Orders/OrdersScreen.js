@@ -3,7 +3,7 @@ import {
   deliverOrder,
   isOpenOrder,
 } from '@tidyround/domain/orders/orders';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../Controls/CheckRow.js';
 import { Chip } from '../../Controls/Chips.js';
@@ -33,7 +33,7 @@ export const OrdersScreen = ({ navigation, route }) => {
   const { rows, countOf } = useOrderRows({
     status,
     siteId,
-    query: useDeferredValue(query),
+    query,
   });
   const [lastOrder] = useMyOrders();
   const sites = useAll('sites');

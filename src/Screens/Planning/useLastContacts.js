@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isLead, reaches } from '@tidyround/domain/people/roles';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,9 +21,7 @@ export const useLastContacts = visits => {
   const minute = useMinute();
   const [contacts, setContacts] = useState(null);
   const isNeeded =
-    useIsFocused() &&
-    isLead(me) &&
-    visits.some(({ state }) => state === 'no_start');
+    isLead(me) && visits.some(({ state }) => state === 'no_start');
 
   useEffect(() => {
     if (!isNeeded) return;

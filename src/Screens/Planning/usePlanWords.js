@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { dotted } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRecords } from '../../Hooks/useRecords.js';
+import { useRecordsOf } from '../../Hooks/useRecords.js';
 
 export const endText = ({ end, endsNextDay }) =>
   endsNextDay ? `${end}\u00a0+1` : end;
@@ -16,7 +16,7 @@ export const slotText = assignment =>
 export const usePlanWords = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
+  const records = useRecordsOf('users', 'sites', 'sectors');
   const today = useToday();
 
   const nameOf = userId => records.get('users', userId)?.displayName;

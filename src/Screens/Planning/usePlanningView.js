@@ -1,6 +1,6 @@
 import { filterVisits } from '@tidyround/domain/planning/board';
 import { weekOf } from '@tidyround/domain/time/period';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useToday } from '../../Context/Clock.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useRecords } from '../../Hooks/useRecords.js';
@@ -8,10 +8,9 @@ import { dateParam } from './dateParam.js';
 import { useVisits } from './useVisits.js';
 
 /** The period and filters that the route and the search name, and their `visits`. */
-export const usePlanningView = (route, typed) => {
+export const usePlanningView = (route, query) => {
   const records = useRecords();
   const today = useToday();
-  const query = useDeferredValue(typed);
   const { siteId, agentId, teamId, attention, ...params } = route.params ?? {};
   const date = dateParam(route) ?? today;
   const span = useIsWide() || params.span === 'week' ? 'week' : 'day';

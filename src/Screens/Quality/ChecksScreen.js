@@ -1,7 +1,7 @@
 import { createCheck } from '@tidyround/domain/quality/checks';
 import { PERIODS } from '@tidyround/domain/quality/trend';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../Controls/Card.js';
 import { Column } from '../../Controls/Layout.js';
@@ -57,7 +57,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
   const filters = { siteId, agentId, period, band };
   const { rows, lacksHistory } = useCheckRows({
     ...filters,
-    query: useDeferredValue(query),
+    query,
   });
   const checks = useMemo(() => rows.map(({ check }) => check), [rows]);
   const open = ({ id }) => navigation.navigate('Check', { id });

@@ -2,7 +2,7 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { matcherFor } from '@tidyround/domain/text/search';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { optionsOf } from '../../Controls/Forms/options.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';
@@ -50,7 +50,7 @@ export const ReportsScreen = ({ navigation, route }) => {
   const drafts = useReportDrafts();
   const { siteId, authorId } = route.params ?? {};
   const [query, setQuery] = useState('');
-  const rows = useRows({ siteId, authorId, query: useDeferredValue(query) });
+  const rows = useRows({ siteId, authorId, query });
 
   const openForm = params => navigation.navigate('ReportForm', params);
   const openReport = ({ id }) => navigation.navigate('Report', { id });
@@ -119,9 +119,7 @@ export const ReportsScreen = ({ navigation, route }) => {
       }
       items={rows}
       isFiltered={Boolean(siteId || authorId)}
-      renderCard={row => (
-        <ReportItem {...row} onPress={() => openReport(row)} />
-      )}
+      renderCard={row => <ReportItem {...row} />}
       columns={columns}
       onOpen={openReport}
       empty={{

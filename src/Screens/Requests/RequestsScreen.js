@@ -6,7 +6,7 @@ import {
 import { matcherFor } from '@tidyround/domain/text/search';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../Controls/Chips.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';
@@ -47,7 +47,7 @@ export const RequestsScreen = ({ navigation, route }) => {
   const { type, status } = route.params ?? {};
   const shownList = LISTS.includes(status) ? status : 'ongoing';
   const [query, setQuery] = useState('');
-  const rows = useRows({ type, query: useDeferredValue(query) });
+  const rows = useRows({ type, query });
   const rowsIn = wanted => rows.filter(({ list }) => list === wanted);
   const open = ({ id }) => navigation.navigate('Request', { id });
 

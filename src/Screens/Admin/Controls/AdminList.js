@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { isImportKind } from '@tidyround/domain/imports/kinds';
 import { matcherFor } from '@tidyround/domain/text/search';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../Controls/Avatar.js';
@@ -62,7 +62,7 @@ export const AdminList = ({
   const navigation = useNavigation();
   const { view = views[0] } = useRoute().params ?? {};
   const [query, setQuery] = useState('');
-  const matches = matcherFor(useDeferredValue(query));
+  const matches = matcherFor(query);
   const isCompact = useWindowDimensions().width < MIN_FULL_TABLE_WIDTH;
   const visibleHeadings = isCompact
     ? headings.slice(0, COMPACT_CELL_COUNT)

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { countedTime, needsReview } from '@tidyround/domain/hours/hours';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useMinute, useToday } from '../../../Context/Clock.js';
@@ -41,7 +43,7 @@ export const WorkedTime = ({ intervention, variant }) => {
   return <Text variant={variant}>{formatMinutes(totalMinutes)}</Text>;
 };
 
-export const Marks = ({ intervention }) => {
+export const Marks = memo(function Marks({ intervention }) {
   const { t } = useTranslation();
   const { id, status, date } = intervention;
   const isOverdue = date < useToday() && status === 'planned';
@@ -65,9 +67,9 @@ export const Marks = ({ intervention }) => {
       <SyncMark id={id} />
     </>
   );
-};
+});
 
-export const Place = ({ intervention }) => {
+export const Place = memo(function Place({ intervention }) {
   const { adHoc, siteId, sectorId, description } = intervention;
   const site = useRecord('sites', siteId);
   const sector = useRecord('sectors', sectorId);
@@ -85,13 +87,20 @@ export const Place = ({ intervention }) => {
       </Column>
     </Line>
   );
-};
+});
 
-export const InterventionItem = ({ intervention, onPress }) => {
-  const when = useWhen();
+export const InterventionItem = memo(function InterventionItem({
+  intervention,
+}) {
+  const navigation = useNavigation();
+  const formatSchedule = useWhen();
   const isMineAlone = intervention.agentIds.join() === useMe().id;
   return (
-    <Card onPress={onPress}>
+    <Card
+      onPress={() =>
+        navigation.navigate('Intervention', { id: intervention.id })
+      }
+    >
       <Line>
         <Place intervention={intervention} />
         <WorkedTime intervention={intervention} variant="title" />
@@ -99,7 +108,7 @@ export const InterventionItem = ({ intervention, onPress }) => {
       <Line spread wrap gap={6}>
         <Column style={{ flexShrink: 1 }}>
           <Text variant="secondary" tone="text">
-            {when(intervention)}
+            {formatSchedule(intervention)}
           </Text>
           {!isMineAlone && (
             <CrewNames
@@ -115,4 +124,4 @@ export const InterventionItem = ({ intervention, onPress }) => {
       </Line>
     </Card>
   );
-};
+});

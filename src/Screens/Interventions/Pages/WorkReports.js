@@ -16,7 +16,6 @@ export const WorkReports = ({ interventionId }) => {
           key={report.id}
           report={report}
           author={records.get('users', report.authorId)}
-          onPress={() => navigation.navigate('Report', { id: report.id })}
         />
       ))}
       <Button

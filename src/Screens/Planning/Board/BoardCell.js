@@ -1,4 +1,5 @@
 import { useTheme } from '@rneui/themed';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StatusChip } from '../../../Controls/Chips.js';
@@ -17,15 +18,20 @@ import { slotText, usePlanWords } from '../usePlanWords.js';
 const FIRST_VISITS = 5;
 const ORDINARY_STATES = ['planned', 'done', 'unknown'];
 
-const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
+// Each pull creates new visit objects, so `memo` is given their fields instead.
+const VisitBlock = memo(function VisitBlock({
+  rowKind,
+  dayName,
+  contact,
+  ...visit
+}) {
   const { colors } = useTheme().theme;
   const words = usePlanWords();
-  const open = useOpenVisit();
+  const openVisit = useOpenVisit();
   const { assignment, state } = visit;
   const { label, icon, tone } = useStateLook(state);
   const subject =
     rowKind === 'site' ? words.crew(assignment) : words.site(assignment);
-  const contact = state === 'no_start' && lastContactOf(assignment.agentIds);
   const remark = rowKind === 'cover' ? words.crew(assignment) : label;
   const lines = [subject, !ORDINARY_STATES.includes(state) && remark, contact];
 
@@ -36,7 +42,7 @@ const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
         slotText(assignment),
         ...new Set([...lines, label]),
       )}
-      onPress={() => open(visit)}
+      onPress={() => openVisit(visit)}
       style={[styles.block, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Line gap={2}>
@@ -63,7 +69,7 @@ const VisitBlock = ({ visit, rowKind, dayName, lastContactOf }) => {
       <VisitSyncMark visit={visit} isIconOnly />
     </Touchable>
   );
-};
+});
 
 /** One row's day: its visits, or a button that plans one. */
 export const BoardCell = ({ row, day, lastContactOf, onPlan }) => {
@@ -99,10 +105,13 @@ export const BoardCell = ({ row, day, lastContactOf, onPlan }) => {
         first={FIRST_VISITS}
         renderItem={visit => (
           <VisitBlock
-            visit={visit}
+            {...visit}
             rowKind={row.kind}
             dayName={dayName}
-            lastContactOf={lastContactOf}
+            contact={
+              visit.state === 'no_start' &&
+              lastContactOf(visit.assignment.agentIds)
+            }
           />
         )}
       />

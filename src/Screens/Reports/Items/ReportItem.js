@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { capitalise } from '@tidyround/domain/translations/formats';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
@@ -37,12 +39,13 @@ export const ReportMarks = ({ report: { id, flags } }) => {
   );
 };
 
-export const ReportItem = ({ report, author, site, onPress }) => {
+export const ReportItem = memo(function ReportItem({ report, author, site }) {
+  const navigation = useNavigation();
   const { t } = useTranslation();
   const format = useFormat();
   const photoCount = report.photoIds.length;
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigation.navigate('Report', { id: report.id })}>
       <Line gap={12}>
         <ReportPicture report={report} size={60} />
         <Column fill gap={2}>
@@ -65,4 +68,4 @@ export const ReportItem = ({ report, author, site, onPress }) => {
       </Line>
     </Card>
   );
-};
+});

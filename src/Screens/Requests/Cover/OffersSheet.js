@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchPill } from '../../../Controls/Lists/SearchPill.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
@@ -12,7 +12,7 @@ const MAX_OFFERS = 7;
 export const OffersSheet = ({ absentee, visits, onClose }) => {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(null);
-  const query = useDeferredValue(searchText ?? '');
+  const query = searchText ?? '';
   const { offers, acceptOffer } = useCover({
     absentee,
     visits,
