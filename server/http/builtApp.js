@@ -2,7 +2,7 @@ import express, { Router } from 'express';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-export const BUILD_DIR = path.resolve(import.meta.dirname, '../../dist/web');
+const BUILD_DIR = path.resolve(import.meta.dirname, '../../dist/web');
 
 /** Serves the browser app's build under /app/. Undefined when there is none. */
 export const builtApp = (root = BUILD_DIR) => {

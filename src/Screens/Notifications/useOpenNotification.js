@@ -5,7 +5,7 @@ import { useOpen } from '../../Navigation/useOpen.js';
 import { CATEGORY_LISTS } from './categoryLists.js';
 
 /** `[screen, params]`: the record, or its list when the notice sums up several. */
-export const screenOfNotification = notification => {
+const getNotificationRoute = notification => {
   const { category, code, params, targetType, targetId } = notification;
   const detail = RECORD_SCREENS[targetType]?.detail;
   if (!detail || code === `${category}.several`)
@@ -19,6 +19,6 @@ export const useOpenNotification = () => {
   const open = useOpen();
   return notification => {
     if (!notification.read) run(markRead, { id: notification.id, read: true });
-    open(...screenOfNotification(notification));
+    open(...getNotificationRoute(notification));
   };
 };
