@@ -9,17 +9,13 @@ export const PROTOTYPE_KEYS = [
   'length',
 ];
 
+// PostgreSQL refuses these. As a group of their own, they are picked often
+// wherever a schema accepts them.
+const UNSTORABLE_TEXTS = ['a\0b', '\ud800', 'a\udfff'];
+
 const TEXTS = [
-  ...[
-    '',
-    ' ',
-    '\n\n\n',
-    'a\0b',
-    '\ud800',
-    'a\udfff',
-    '\u0001\u001b\u007f',
-    '\ufffe\uffff',
-  ],
+  ...UNSTORABLE_TEXTS,
+  ...['', ' ', '\n\n\n', '\u0001\u001b\u007f', '\ufffe\uffff'],
   ...[
     '\u202eabc',
     '\u200b',
@@ -161,6 +157,8 @@ export const listSimilarValues = (value, ids) => {
 /** Every edge case, as one list per kind. */
 export const listValueGroups = ids => [
   TEXTS,
+  UNSTORABLE_TEXTS,
+  UNSTORABLE_TEXTS.map(text => [text]),
   DATES,
   INSTANTS,
   TIMES,
