@@ -3,17 +3,19 @@ import { useSelector } from 'react-redux';
 
 /**
  * Runs `load`, a memoised function that needs the server, and again when the
- * connection returns. Gives `{ data, error, isLoading, reload }`. No `load`, no call.
+ * connection returns or fetched history is evicted. A falsy `load` is skipped.
+ * Returns `{ data, error, isLoading, reload }`.
  */
 export const useOnline = load => {
   const isOffline = useSelector(state => state.sync.isReachable === false);
+  const evictionCount = useSelector(state => state.records.evictionCount);
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({});
 
   useEffect(() => {
     if (!load) return undefined;
     let isCurrent = true;
-    const settle = outcome =>
+    const storeOutcome = outcome =>
       isCurrent &&
       setResult(last => ({
         load,
@@ -22,13 +24,13 @@ export const useOnline = load => {
         ...outcome,
       }));
     load().then(
-      data => settle({ data }),
-      error => settle({ error }),
+      data => storeOutcome({ data }),
+      error => storeOutcome({ error }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [load, attempt, isOffline]);
+  }, [load, attempt, isOffline, evictionCount]);
 
   const { data, error } = result.load === load ? result : {};
   const isLoading =

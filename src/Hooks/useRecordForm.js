@@ -55,6 +55,23 @@ export const useRecordForm = ({
   });
   const origin = useRef(start.origin);
 
+  const submitFields = async fields => {
+    const { id, seen } = origin.current;
+    try {
+      return await workspace.submit(
+        seen ? edit : create,
+        { id, ...fields },
+        { replacesId: notSentId },
+      );
+    } catch (error) {
+      // Another tab may have saved this draft, with other values, under the same id.
+      const isIdTaken = !seen && !notSentId && error.current?.id === id;
+      if (!isIdTaken) throw error;
+      origin.current = { id: newId() };
+      return submitFields(fields);
+    }
+  };
+
   const save = async (values, extraFields) => {
     const { id, seen } = origin.current;
     const fields = {
@@ -62,13 +79,7 @@ export const useRecordForm = ({
       ...extraFields,
     };
     const isUnchanged = Object.keys(fields).every(name => name === 'base');
-    const savedId = isUnchanged
-      ? id
-      : await workspace.submit(
-          seen ? edit : create,
-          { id, ...fields },
-          { replacesId: notSentId },
-        );
+    const savedId = isUnchanged ? id : await submitFields(fields);
     if (isUnchanged && notSentId) await workspace.notSent.discard(notSentId);
     draft.clear();
     toast(savedMessage);

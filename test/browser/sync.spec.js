@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { inspect } from '../support/quality.js';
 import {
   addPhotos,
   button,
@@ -79,4 +80,47 @@ test('a stuck report is warned of at sign-out, set aside, edited and sent with i
     { title: 'Water leak', body: 'Under the sink' },
   ]);
   expect(await agent.list('photos')).toMatchObject([{ status: 'uploaded' }]);
+});
+
+test('two tabs that share a draft can each save their own report', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const firstTab = await deviceOf(agent);
+  await firstTab.goto('/app/reports/form');
+  await textbox(firstTab, 'Title').fill('Leak');
+  await expect(shown(firstTab, 'Draft kept')).toBeVisible();
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto('/app/reports/form');
+  await expect(textbox(secondTab, 'Title')).toHaveValue('Leak');
+  await textbox(secondTab, 'Title').fill('Broken lock');
+
+  for (const page of [firstTab, secondTab]) {
+    await button(page, 'Save report').click();
+    await expect(shown(page, 'Report saved')).toBeVisible();
+  }
+
+  await expect
+    .poll(() => agent.list('reports'))
+    .toMatchObject([{ title: 'Leak' }, { title: 'Broken lock' }]);
+});
+
+test('older history stays on screen after a cache reset', async ({
+  company,
+  deviceOf,
+}) => {
+  const { manager, supervisor, colleague, south } = company;
+  await inspect(company, {
+    date: '2026-12-01',
+    updatedAt: '2026-12-01T10:00:00Z',
+  });
+  await inspect(company, { agentId: colleague.id });
+  const page = await deviceOf(supervisor);
+  await page.goto('/app/quality?period=6-months');
+  await expect(shown(page, /Awa Diallo/)).toBeVisible();
+
+  await manager.edit('users', colleague.id, { teamId: south.id });
+
+  await expect(shown(page, /Jo Okafor/)).toBeHidden();
+  await expect(shown(page, /Awa Diallo/)).toBeVisible();
 });

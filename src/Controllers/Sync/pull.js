@@ -59,7 +59,10 @@ export const createPuller = (context, { api, cache, outbox }) => {
     return changes.concat(expiredChanges({ records, role, today }));
   };
 
-  const storeChanges = async ({ changes, reset, cursor }, sentWrites) => {
+  const storeChanges = async (
+    { changes, reset, cursor, isPruned },
+    sentWrites,
+  ) => {
     const confirmed = sentWrites.filter(({ replaced }) => !replaced);
     const replacing = sentWrites.filter(({ replaced }) => replaced);
     let settledIds = [];
@@ -69,7 +72,7 @@ export const createPuller = (context, { api, cache, outbox }) => {
       settledIds = confirmed.map(({ id }) => id);
     } finally {
       // On a full disk the records still show, and the stored cursor pulls them again.
-      share(recordsStored({ changes, reset, settledIds }));
+      share(recordsStored({ changes, reset, isPruned, settledIds }));
     }
     if (replacing.length > 0) {
       await outbox.put({
@@ -99,11 +102,12 @@ export const createPuller = (context, { api, cache, outbox }) => {
       const { reset, cursor, serverTime } = pulled;
       const today = dateAt(serverTime, account.timeZone);
       const changes = withExpired(pulled, today);
+      const isPruned = changes.length > pulled.changes.length;
       await device.calibrateClock(serverTime, requestedAtMs);
 
       try {
         if (cursor !== cache.cursor() || changes.length + sent.length > 0)
-          await storeChanges({ changes, reset, cursor }, sent);
+          await storeChanges({ changes, reset, cursor, isPruned }, sent);
         prunedOn = today;
         await shelves.set([[syncedAtKey, serverTime]]);
         return { isStored: true };

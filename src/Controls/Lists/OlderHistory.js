@@ -3,6 +3,7 @@ import { windowStart } from '@tidyround/domain/records/window';
 import { addDays } from '@tidyround/domain/time/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { useToday } from '../../Context/Clock.js';
 import { useWorkspace } from '../../Context/Engine.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
@@ -14,8 +15,7 @@ import { Text } from '../Text.js';
 
 const STEP_DAYS = 30;
 
-/** A list's foot, which reads a month more of these entities from the server per tap. */
-export const OlderHistory = ({ entities }) => {
+const HistoryPager = ({ entities }) => {
   const { t } = useTranslation();
   const { history } = useWorkspace();
   const { role, orgId } = useMe();
@@ -48,4 +48,10 @@ export const OlderHistory = ({ entities }) => {
       />
     </Column>
   );
+};
+
+/** A list footer that fetches STEP_DAYS more of `entities` per tap. An eviction restarts it. */
+export const OlderHistory = ({ entities }) => {
+  const evictionCount = useSelector(state => state.records.evictionCount);
+  return <HistoryPager key={evictionCount} entities={entities} />;
 };
