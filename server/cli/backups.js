@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, readFile, readdir, rename } from 'node:fs/promises';
+import { copyFileSync, cpSync, existsSync, mkdirSync } from 'node:fs';
+import { mkdir, readFile, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
@@ -42,14 +42,23 @@ const runTool = (tool, { host, port, user, password, database }, args) =>
     );
   });
 
-/** Copies one moment of the database, and the photos that it had then. */
-export const backUp = (connection, photoDir, folder) =>
+// For many small files, synchronous copies are several times faster.
+const copyPhotoFiles = (keys, sourceDirectory, targetDirectory) => {
+  for (const key of keys) {
+    const targetPath = path.join(targetDirectory, key);
+    mkdirSync(path.dirname(targetPath), { recursive: true });
+    copyFileSync(path.join(sourceDirectory, key), targetPath);
+  }
+};
+
+/** Copies a snapshot of the database, and the photo files that it references. */
+export const backUp = (connection, photoDir, backupDirectory) =>
   withClient(connection, async client => {
-    const { dump, photos } = partsOf(folder);
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    if ((await readdir(folder)).length > 0) {
+    const { dump, photos } = partsOf(backupDirectory);
+    await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
+    if ((await readdir(backupDirectory)).length > 0) {
       throw new SetupProblem(
-        `${folder} is not empty: give each backup a folder of its own.`,
+        `${backupDirectory} is not empty: give each backup a folder of its own.`,
       );
     }
 
@@ -70,13 +79,15 @@ export const backUp = (connection, photoDir, folder) =>
     ]);
 
     await mkdir(photos);
-    const present = keys.filter(key => existsSync(path.join(photoDir, key)));
-    for (const key of [...present, ...present.map(thumbKeyOf)]) {
-      await cp(path.join(photoDir, key), path.join(photos, key));
-    }
-    // Named last, so that a backup which was cut short cannot be restored.
+    const storedKeys = keys.filter(key => existsSync(path.join(photoDir, key)));
+    copyPhotoFiles(
+      [...storedKeys, ...storedKeys.map(thumbKeyOf)],
+      photoDir,
+      photos,
+    );
+    // Renamed last, so that an interrupted backup cannot be restored.
     await rename(`${dump}.part`, dump);
-    return { copied: present.length, gone: keys.length - present.length };
+    return { copied: storedKeys.length, gone: keys.length - storedKeys.length };
   });
 
 export const restoreBackup = (connection, photoDir, backupDirectory) =>
@@ -94,7 +105,7 @@ export const restoreBackup = (connection, photoDir, backupDirectory) =>
     }
 
     await mkdir(photoDir, { recursive: true, mode: 0o700 });
-    await cp(photos, photoDir, { recursive: true });
+    cpSync(photos, photoDir, { recursive: true });
     // A dump holds grants, but not the role that they name.
     await client.query(await readFile(REQUEST_ROLE_SQL, 'utf8'));
     await runTool('pg_restore', client, [

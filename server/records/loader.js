@@ -3,7 +3,8 @@ import { createTables } from '@tidyround/domain/records/table';
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 const buildSelectSql = (table, condition) => `
-  select row_to_json(r) as record, t.audience, t.settled_on as "settledOn"
+  select row_to_json(r) as record, to_json(t.audience) as audience,
+    t.settled_on as "settledOn"
   from ${table.source}
   where t.org_id = $1 and (${condition})`;
 
