@@ -1,17 +1,41 @@
+import { useWindowDimensions } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-// Room for a field's error, and for the form's foot that rides on the keyboard.
-const ROOM_BELOW_FIELD = 128;
+// In a shorter window (a phone in landscape), a footer above the keyboard would cover the field.
+const MIN_HEIGHT_FOR_FOOTER = 500;
 
-/** Ends where the keyboard begins. An edge-to-edge window does not shrink by itself. */
-export const KeyboardArea = props => (
-  <KeyboardAvoidingView behavior="padding" {...props} />
-);
+const FOOTER_HEIGHT = 96;
+const FIELD_ERROR_HEIGHT = 32;
 
-/** A ScrollView that keeps the field in use in sight. */
-export const KeyboardScroll = props => (
-  <KeyboardAwareScrollView bottomOffset={ROOM_BELOW_FIELD} {...props} />
-);
+const useIsFooterRaised = () =>
+  useWindowDimensions().height >= MIN_HEIGHT_FOR_FOOTER;
+
+/** Pads its content above the keyboard, because an edge-to-edge window does not resize. */
+export const KeyboardArea = props => {
+  const { bottom } = useSafeAreaInsets();
+  const isFooterRaised = useIsFooterRaised();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isFooterRaised}
+      // The keyboard covers the bottom inset, which the content already pads.
+      keyboardVerticalOffset={-bottom}
+      {...props}
+    />
+  );
+};
+
+/** A ScrollView that keeps the focused field visible above the keyboard. */
+export const KeyboardScroll = props => {
+  const footerHeight = useIsFooterRaised() ? FOOTER_HEIGHT : 0;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + FIELD_ERROR_HEIGHT}
+      {...props}
+    />
+  );
+};

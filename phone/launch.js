@@ -1,5 +1,6 @@
 // Hermes has no plural rules, so they must be there before the translator loads.
 import 'intl-pluralrules';
+import { useEffect } from 'react';
 import { AppRegistry, Appearance } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { name } from '../app.json';
@@ -16,28 +17,37 @@ const selectIsSignedOut = state => state.session.status === 'signedOut';
 
 const selectTheme = state => selectPreferences(state)?.theme;
 
-const leaveNoTrace = isSignedOut => {
+const clearUserData = isSignedOut => {
   if (!isSignedOut) return;
   services.notifier.clear();
   clearSharedFiles().catch(reportError);
 };
 
-// The keyboard, the system's dialogs and its bars follow the user's choice too.
-const dressSystem = (theme = 'system') =>
+// Applies the user's theme to the keyboard, the native dialogs and the system bars.
+const applyColorScheme = (theme = 'system') =>
   Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
 
-/** The system may run this with no screen, for a background sync. */
+/** Registers the app. A background fetch runs this without ever rendering `Root`. */
 export const launch = extraServices => {
   const engine = createEngine({ ...services, ...extraServices });
   watch(engine.store, selectMe, tagCrashReports);
-  watch(engine.store, selectIsSignedOut, leaveNoTrace);
-  watch(engine.store, selectTheme, dressSystem);
+  watch(engine.store, selectIsSignedOut, clearUserData);
   syncInBackground(engine);
 
-  const Root = () => (
-    <KeyboardProvider>
-      <App engine={engine} />
-    </KeyboardProvider>
-  );
+  // SceneDelegate.swift sets `initialUrl`.
+  const Root = ({ initialUrl }) => {
+    // iOS applies the colour scheme only to a window that already exists.
+    useEffect(() => {
+      const controller = new AbortController();
+      watch(engine.store, selectTheme, applyColorScheme, controller.signal);
+      return () => controller.abort();
+    }, []);
+
+    return (
+      <KeyboardProvider>
+        <App engine={engine} initialUrl={initialUrl} />
+      </KeyboardProvider>
+    );
+  };
   AppRegistry.registerComponent(name, () => Root);
 };

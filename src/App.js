@@ -16,6 +16,7 @@ import {
 } from './Context/Engine.js';
 import { Theme } from './Context/Theme.js';
 import { Mishap, SafetyNet } from './Controls/Screen/Mishap.js';
+import { SideInsets } from './Controls/Screen/SideInsets.js';
 import { Toasts } from './Controls/Toasts.js';
 import { AppNavigator } from './Navigation/AppNavigator.js';
 import { selectLanguage } from './Redux/selectors.js';
@@ -46,7 +47,7 @@ const Starting = () => {
   );
 };
 
-const Session = () => {
+const Session = ({ initialUrl }) => {
   const engine = useEngine();
   const { status } = useSelector(state => state.session);
   const language = useSelector(selectLanguage);
@@ -62,23 +63,25 @@ const Session = () => {
     <WorkspaceContext value={engine.workspace()}>
       <StatusBar barStyle="light-content" />
       <Clock>
-        <AppNavigator />
+        <AppNavigator initialUrl={initialUrl} />
       </Clock>
     </WorkspaceContext>
   );
 };
 
 /** Each entry makes the `engine` from its own services. */
-export const App = ({ engine }) => (
+export const App = ({ engine, initialUrl }) => (
   <EngineContext value={engine}>
     <Provider store={engine.store}>
       <I18nextProvider i18n={i18n}>
         <GestureHandlerRootView style={{ flex: 1 }}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <Theme>
-              <SafetyNet>
-                <Session />
-              </SafetyNet>
+              <SideInsets>
+                <SafetyNet>
+                  <Session initialUrl={initialUrl} />
+                </SafetyNet>
+              </SideInsets>
               <Toasts />
             </Theme>
           </SafeAreaProvider>

@@ -10,7 +10,7 @@ import { ScreenSafetyNet } from '../Controls/Screen/Mishap.js';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
 import { useMe } from '../Hooks/useRecords.js';
-import { linking } from './linking.js';
+import { createLinking } from './linking.js';
 import { DESK_ROOTS, PHONE_ROOTS, isTab, openTo } from './menu.js';
 import { ROUTES } from './routes.js';
 import { withSections } from './sections.js';
@@ -67,7 +67,8 @@ const Main = () => {
 };
 
 /** A drawer around a stack around the role's tabs. */
-export const AppNavigator = () => {
+export const AppNavigator = ({ initialUrl }) => {
+  const linking = useMemo(() => createLinking(initialUrl), [initialUrl]);
   const { colors, mode } = useTheme().theme;
   const isWide = useIsWide();
   const { focusScreen } = useServices();

@@ -3,6 +3,7 @@ import {
   getPathFromState,
   getStateFromPath,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { isTab } from './menu.js';
 import { ROUTES } from './routes.js';
 
@@ -20,9 +21,14 @@ const withHomeSlash = {
   },
 };
 
-/** Every screen's address: /app/reports/… in a browser, tidyround://app/reports/… on a phone. */
-export const linking = {
+/**
+ * Maps each screen to a URL: /app/reports/… in a browser, tidyround://app/reports/…
+ * on a phone. iOS passes the link that opened the app as `initialUrl`.
+ */
+export const createLinking = initialUrl => ({
   prefixes: ['tidyround://'],
+  // The default gives up after 150 ms, which a cold start on Android can exceed.
+  getInitialURL: () => initialUrl ?? Linking.getInitialURL(),
   ...withHomeSlash,
   config: {
     path: 'app',
@@ -36,4 +42,4 @@ export const linking = {
       },
     },
   },
-};
+});

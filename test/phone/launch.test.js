@@ -46,7 +46,7 @@ describe('the release entry', () => {
 
 describe('the debug entry', () => {
   const phone = setUpPhone();
-  beforeAll(() => app.launchApp(phone, 'dev/phone/main.js'));
+  beforeAll(() => app.launchApp(phone, { entryPath: 'dev/phone/main.js' }));
 
   test('offers the demo logins', () => app.findText('Demo'));
 

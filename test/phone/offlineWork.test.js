@@ -80,8 +80,8 @@ test('acceptance check 5: an offline photo report survives a restart and uploads
   await app.findText('Waiting to sync');
 
   simulateAppUpdate();
-  app.launchApp(phone);
-  await app.pressControl('Reports', 'tab');
+  app.launchApp(phone, { initialUrl: 'tidyround://app/reports' });
+  await app.findRole('heading', 'Reports');
   await app.pressControl(/Leak under the sink/);
   await app.findText('Waiting to sync');
   expect(await fetchReport('Leak under the sink')).toBeUndefined();

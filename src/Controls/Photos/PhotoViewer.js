@@ -22,28 +22,34 @@ const renderNothing = () => null;
 export const PhotoViewer = ({ ids, start, onClose }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const [chosen, setChosen] = useState(start);
-  const index = Math.min(chosen, ids.length - 1);
+  const [selectedIndex, setSelectedIndex] = useState(start);
+  const index = Math.min(selectedIndex, ids.length - 1);
 
-  const step = by => setChosen((index + by + ids.length) % ids.length);
-  const arrow = (name, icon, by) => (
+  const moveIndex = offset =>
+    setSelectedIndex((index + offset + ids.length) % ids.length);
+  const renderArrow = (name, icon, offset) => (
     <IconButton
       icon={icon}
       size={30}
       tone="onHeader"
       label={t(`photos.${name}`)}
-      onPress={() => step(by)}
+      onPress={() => moveIndex(offset)}
     />
   );
 
   return (
-    <Modal transparent aria-label={t('photos.photo')} onRequestClose={onClose}>
+    <Modal
+      transparent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={t('photos.photo')}
+      onRequestClose={onClose}
+    >
       <View
         style={styles.viewer}
         onKeyDown={({ nativeEvent }) =>
-          step(STEPS_BY_KEY[nativeEvent.key] ?? 0)
+          moveIndex(STEPS_BY_KEY[nativeEvent.key] ?? 0)
         }
       >
         <IconButton
@@ -51,25 +57,25 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
           tone="onHeader"
           label={t('common.close')}
           onPress={onClose}
-          style={[styles.floating, { top: top + 12, end: 12 }]}
+          style={[styles.floating, { top: top + 12, right: right + 12 }]}
         />
         {ids.length > 1 && (
           <Line
             style={[styles.floating, styles.pager, { bottom: bottom + 24 }]}
           >
-            {arrow('previous', 'chevron-left', -1)}
+            {renderArrow('previous', 'chevron-left', -1)}
             <Text variant="label" tone="onHeader" aria-live="polite">
               {t('photos.position', { number: index + 1, total: ids.length })}
             </Text>
-            {arrow('next', 'chevron-right', 1)}
+            {renderArrow('next', 'chevron-right', 1)}
           </Line>
         )}
         <ImageViewer
-          // It measures itself and its pictures only once.
+          // ImageViewer measures its layout and its images only on mount.
           key={[width, height, ...ids].join()}
           imageUrls={ids.map(id => ({ url: '', width, height, props: { id } }))}
           index={index}
-          onChange={setChosen}
+          onChange={setSelectedIndex}
           renderImage={renderSlide}
           renderIndicator={renderNothing}
           doubleClickInterval={DOUBLE_TAP_MS}

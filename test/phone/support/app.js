@@ -80,9 +80,13 @@ export const launchHeadless = (phone, entryPath = 'index.js') => {
   return getRootComponent();
 };
 
-export const launchApp = (phone, entryPath) => {
+/** `initialUrl` is the link that opens the app, delivered as each platform does. */
+export const launchApp = (phone, { entryPath, initialUrl } = {}) => {
   const Root = launchHeadless(phone, entryPath);
-  phone.unmountApp = getLibrary().render(createElement(Root)).unmount;
+  const { Linking } = require('react-native');
+  Linking.getInitialURL.mockResolvedValue(phone.isIos ? null : initialUrl);
+  const root = createElement(Root, phone.isIos ? { initialUrl } : {});
+  phone.unmountApp = getLibrary().render(root).unmount;
 };
 
 /** Signs in as `company[role]`, and waits for the first sync. */
