@@ -48,36 +48,47 @@ const toNotifee = message => ({
 const isAllowed = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-// Android drops an exact alarm that the user has not allowed. The other kind may be late.
-const triggerAt = (timestamp, settings) => ({
-  type: TriggerType.TIMESTAMP,
-  timestamp,
-  ...(settings.android.alarm === AndroidNotificationSetting.ENABLED && {
-    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
-  }),
-});
+// Android drops an exact alarm without the permission. Both types fire during Doze.
+const getAlarmType = settings =>
+  settings.android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 
 let reminders;
+let scheduledAlarmType;
 
-const setTriggers = inTurn(async () => {
+const syncTriggers = inTurn(async () => {
   const settings = await notifee.getNotificationSettings();
   if (!reminders || !isAllowed(settings)) return;
-  const missing = new Map(reminders.map(each => [JSON.stringify(each), each]));
+  const expected = new Map(
+    reminders.map(reminder => [JSON.stringify(reminder), reminder]),
+  );
+
+  const scheduledKeys = new Set();
   for (const { notification } of await notifee.getTriggerNotifications()) {
-    if (!missing.delete(notification.data?.message))
-      await notifee.cancelTriggerNotification(notification.id);
+    const key = notification.data?.message;
+    if (expected.has(key)) scheduledKeys.add(key);
+    else await notifee.cancelTriggerNotification(notification.id);
   }
-  for (const reminder of missing.values()) {
-    if (reminder.timestamp <= Date.now()) continue;
-    await notifee.createTriggerNotification(
-      toNotifee(reminder),
-      triggerAt(reminder.timestamp, settings),
-    );
+
+  // A force-stop or a revoked permission cancels alarms that Notifee still lists,
+  // so each process creates every trigger once, and again if the alarm type changes.
+  const alarmType = getAlarmType(settings);
+  if (alarmType !== scheduledAlarmType) scheduledKeys.clear();
+
+  for (const [key, reminder] of expected) {
+    if (scheduledKeys.has(key) || reminder.timestamp <= Date.now()) continue;
+    await notifee.createTriggerNotification(toNotifee(reminder), {
+      type: TriggerType.TIMESTAMP,
+      timestamp: reminder.timestamp,
+      alarmManager: { type: alarmType },
+    });
   }
+  scheduledAlarmType = alarmType;
 });
 
-// The user may have allowed notifications in the system's settings meanwhile.
-onForeground(setTriggers);
+// The user may have changed a permission in the system settings.
+onForeground(syncTriggers);
 
 /** A message is `{ id, category, title, body }` and more: a tap hands it back whole. */
 export const notifier = {
@@ -92,7 +103,7 @@ export const notifier = {
 
   // Out of turn: the question may stay open for as long as the user likes.
   askPermission: () =>
-    notifee.requestPermission().then(setTriggers, reportError),
+    notifee.requestPermission().then(syncTriggers, reportError),
 
   show: inTurn(async message => {
     if (isAllowed(await notifee.getNotificationSettings()))
@@ -106,7 +117,7 @@ export const notifier = {
   /** Replaces the messages that wait for their `timestamp`. */
   schedule: messages => {
     reminders = messages;
-    return setTriggers();
+    return syncTriggers();
   },
 
   clear: () => {

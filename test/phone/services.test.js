@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { buildSampleFiles, readImageMetadata } from '../support/samples.js';
 import { CONTRACT_CASES } from '../support/servicesContract.js';
 import { createNativeError } from './native/nativeError.js';
-import { setUpPhone } from './support/phone.js';
+import { isIos, setUpPhone } from './support/phone.js';
 
 const loadServices = phone => {
   phone.restartProcess();
@@ -126,6 +126,49 @@ describe('secrets', () => {
     expect(await secrets.get()).toBeNull();
   });
 });
+
+if (!isIos) {
+  describe('reminder alarms', () => {
+    const INEXACT_WHILE_IDLE = 1;
+    const EXACT_WHILE_IDLE = 3;
+    const phone = setUpPhone({ hasNotificationPermission: true });
+    const reminder = {
+      id: 'visit',
+      category: 'assignment',
+      title: 'Visit at 06:00',
+      body: 'Harbour Point',
+      timestamp: Date.parse('2100-01-01'),
+    };
+    const getTrigger = () => phone.triggerNotifications.get('visit').trigger;
+    let notifier;
+
+    beforeEach(async () => {
+      phone.hasExactAlarmPermission = false;
+      phone.triggerNotifications.clear();
+      ({ notifier } = loadServices(phone));
+      await notifier.schedule([reminder]);
+    });
+
+    test('without the exact-alarm permission they still fire during Doze', () => {
+      expect(getTrigger().alarmManager.type).toBe(INEXACT_WHILE_IDLE);
+    });
+
+    test('they become exact when the permission is granted', async () => {
+      phone.hasExactAlarmPermission = true;
+      phone.setAppState('active');
+      await notifier.settled();
+      expect(getTrigger().alarmManager.type).toBe(EXACT_WHILE_IDLE);
+    });
+
+    test('they are created once per process', async () => {
+      const firstTrigger = getTrigger();
+      await notifier.schedule([reminder]);
+      expect(getTrigger()).toBe(firstTrigger);
+      await loadServices(phone).notifier.schedule([reminder]);
+      expect(getTrigger()).not.toBe(firstTrigger);
+    });
+  });
+}
 
 describe('connectivity', () => {
   const phone = setUpPhone();
