@@ -1,69 +1,80 @@
-// Makes each phone's release bundle and the browser build, and checks what is in them.
+// Builds both release bundles and the browser app, and fails if one contains development code.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'vite';
-import { leaksIn } from './releaseLeaks.mjs';
+import { findLeaks } from './releaseLeaks.mjs';
 
-const HERMESC = {
-  linux: 'linux64-bin/hermesc',
-  darwin: 'osx-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-}[process.platform];
+// The hermes-compiler package has no binary for Linux on Arm.
+const HERMESC_PATHS = {
+  'linux-x64': 'linux64-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'darwin-arm64': 'osx-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+};
+const HOST = `${process.platform}-${process.arch}`;
 
 process.chdir(path.join(import.meta.dirname, '..'));
 
-const run = (program, ...args) =>
+const runProgram = (program, ...args) =>
   execFileSync(program, args.flat(), {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 
-const bundlePhone = platform => {
-  const folder = `dist/${platform}`;
-  const [script, map, bytecode] = ['js', 'map', 'hbc'].map(
-    extension => `${folder}/index.${extension}`,
-  );
-  mkdirSync(folder, { recursive: true });
-  run(
+const formatSize = byteCount => `${(byteCount / 1e6).toFixed(1)} MB`;
+
+const buildPhoneBundle = platform => {
+  const outputDirectory = `dist/${platform}`;
+  const bundlePath = `${outputDirectory}/index.js`;
+  const sourceMapPath = `${outputDirectory}/index.map`;
+  mkdirSync(outputDirectory, { recursive: true });
+  runProgram(
     process.execPath,
     ['node_modules/react-native/cli.js', 'bundle', '--entry-file', 'index.js'],
     ['--platform', platform, '--dev', 'false', '--minify', 'false'],
-    ['--bundle-output', script, '--sourcemap-output', map],
-    ['--assets-dest', folder, '--max-workers', '2'],
-  );
-  run(
-    `node_modules/hermes-compiler/hermesc/${HERMESC}`,
-    ['-O', '-w', '-emit-binary'],
-    ['-out', bytecode, script],
+    ['--bundle-output', bundlePath, '--sourcemap-output', sourceMapPath],
+    ['--assets-dest', outputDirectory, '--max-workers', '2'],
   );
   return {
-    sources: JSON.parse(readFileSync(map)).sources,
-    code: readFileSync(script, 'utf8'),
-    bytes: statSync(bytecode).size,
+    sources: JSON.parse(readFileSync(sourceMapPath)).sources,
+    code: readFileSync(bundlePath, 'utf8'),
   };
 };
 
-const buildBrowser = async () => {
+const compileBytecode = platform => {
+  if (!HERMESC_PATHS[HOST]) {
+    console.warn(`${platform}: bytecode skipped, no hermesc for ${HOST}`);
+    return;
+  }
+  const bytecodePath = `dist/${platform}/index.hbc`;
+  runProgram(
+    `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[HOST]}`,
+    ['-O', '-w', '-emit-binary'],
+    ['-out', bytecodePath, `dist/${platform}/index.js`],
+  );
+  const { size } = statSync(bytecodePath);
+  console.log(`${platform}: ${formatSize(size)} of Hermes bytecode`);
+};
+
+const buildBrowserApp = async () => {
   const { output } = await build({ logLevel: 'warn' });
-  const code = output.map(file => file.code ?? '').join('\n');
   return {
     sources: output.flatMap(file => file.moduleIds ?? []),
-    code,
-    bytes: Buffer.byteLength(code),
+    code: output.map(file => file.code ?? '').join('\n'),
   };
 };
 
-const BUILDS = {
-  android: bundlePhone,
-  ios: bundlePhone,
-  browser: buildBrowser,
+const checkBuild = (name, { sources, code }) => {
+  const size = formatSize(Buffer.byteLength(code));
+  console.log(`${name}: ${size} of JavaScript from ${sources.length} modules`);
+  for (const leak of findLeaks({ sources, code })) {
+    console.error(`${name}: the release build must not contain ${leak}`);
+    process.exitCode = 1;
+  }
 };
 
-for (const [name, make] of Object.entries(BUILDS)) {
-  const built = await make(name);
-  const leaks = leaksIn(built);
-  const size = `${(built.bytes / 1e6).toFixed(1)} MB`;
-  console.log(`${name}: ${size} from ${built.sources.length} modules`);
-  leaks.forEach(leak => console.error(`  A release must not hold ${leak}`));
-  if (leaks.length > 0) process.exitCode = 1;
+for (const platform of ['android', 'ios']) {
+  checkBuild(platform, buildPhoneBundle(platform));
+  compileBytecode(platform);
 }
+checkBuild('browser', await buildBrowserApp());

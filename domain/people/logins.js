@@ -4,7 +4,7 @@ const LONGEST_PART = 30;
 
 const isCapitals = word => word.length > 2 && word === word.toUpperCase();
 
-/** "a.diallo" for Awa Diallo, and for DIALLO Awa. It can be typed on any keyboard. */
+/** Returns an ASCII login: "m.costa" for both "Maria Costa" and "COSTA Maria". */
 export const loginFor = name => {
   const words = name.trim().split(/\s+/);
   if (
@@ -23,7 +23,7 @@ export const loginFor = name => {
   return others.length > 0 ? `${first[0]}.${others.at(-1)}` : first;
 };
 
-/** Gives `nextLogin(name)`, which counts up (a.diallo2…) past those in `taken`. */
+/** Returns `nextLogin(name)`, which appends a number ("m.costa2") if the login is in `taken`. */
 export const createLoginMaker = taken => {
   const counts = new Map();
   return name => {
