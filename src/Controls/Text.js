@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { makeStyles } from '../Themes/makeStyles.js';
-import { TYPE } from '../Themes/metrics.js';
+import { MAX_FONT_SCALE, TYPE } from '../Themes/metrics.js';
 
 const MUTED_VARIANTS = ['secondary', 'caption'];
 
@@ -11,6 +11,7 @@ export const Text = ({ variant = 'body', tone, center, style, ...props }) => {
   const defaultTone = MUTED_VARIANTS.includes(variant) ? 'muted' : 'text';
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         variantStyles[variant],
         toneStyles[tone ?? defaultTone],

@@ -9,6 +9,9 @@ export const TYPE = {
   figure: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
 };
 
+/** WCAG's 200%. iOS scales to 357%, at which a header and a footer fill the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export const RADIUS = {
   field: 8,
   button: 10,

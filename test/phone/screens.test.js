@@ -64,6 +64,35 @@ describe('as a manager', () => {
     await app.pressControl('Close');
   });
 
+  describe('a close request from the system', () => {
+    const requestClose = () =>
+      app.fireEvent(app.getScreen().UNSAFE_getByType('Modal'), 'requestClose');
+    const waitUntilClosed = () =>
+      app.waitFor(() =>
+        expect(app.getScreen().UNSAFE_queryAllByType('Modal').length).toBe(0),
+      );
+
+    beforeEach(async () => {
+      app.openLink(`orders/${routeRecords.Order.id}`);
+      await app.pressControl('Reject');
+      await app.findField('Write a reason');
+    });
+
+    test('closes an unchanged form sheet', async () => {
+      requestClose();
+      await waitUntilClosed();
+    });
+
+    test('asks before discarding the text in a form sheet', async () => {
+      await app.typeText('Write a reason', 'Delivered last week');
+      requestClose();
+      await app.findText('Discard what you entered?');
+      app.getScreen().getByDisplayValue('Delivered last week');
+      await app.pressControl('Discard');
+      await waitUntilClosed();
+    });
+  });
+
   describe('the native date and time pickers', () => {
     const confirmPicker = async (label, date) => {
       phone.selectedDate = date;

@@ -11,6 +11,7 @@ export default {
     edit: 'Edit',
     save: 'Save',
     discard: 'Discard',
+    discardQuestion: 'Discard what you entered?',
     moreActions: 'More actions',
     search: 'Search',
     closeSearch: 'Close search',

@@ -11,6 +11,7 @@ export default {
     edit: 'Editar',
     save: 'Guardar',
     discard: 'Descartar',
+    discardQuestion: '¿Descartar lo que ha escrito?',
     moreActions: 'Más acciones',
     search: 'Buscar',
     closeSearch: 'Cerrar la búsqueda',

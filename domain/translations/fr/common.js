@@ -11,6 +11,7 @@ export default {
     edit: 'Modifier',
     save: 'Enregistrer',
     discard: 'Supprimer',
+    discardQuestion: 'Supprimer votre saisie ?',
     moreActions: 'Autres actions',
     search: 'Rechercher',
     closeSearch: 'Fermer la recherche',

@@ -11,6 +11,7 @@ export default {
     edit: 'Editar',
     save: 'Guardar',
     discard: 'Descartar',
+    discardQuestion: 'Descartar o que escreveu?',
     moreActions: 'Mais ações',
     search: 'Pesquisar',
     closeSearch: 'Fechar a pesquisa',

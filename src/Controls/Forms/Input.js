@@ -1,7 +1,7 @@
 import { makeStyles, useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { RADIUS, TARGET, TYPE } from '../../Themes/metrics.js';
+import { MAX_FONT_SCALE, RADIUS, TARGET, TYPE } from '../../Themes/metrics.js';
 import { Icon } from '../Icon.js';
 
 /** The grey box and the text inside it, which every kind of field shares. */
@@ -59,6 +59,7 @@ export const Input = ({ label, icon, action, isInvalid, style, ...props }) => {
       <TextInput
         aria-label={label}
         aria-invalid={isInvalid}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -3,7 +3,7 @@ import { Button } from '../Button.js';
 import { Text } from '../Text.js';
 import { Sheet } from './Sheet.js';
 
-/** Closes after `onConfirm`, unless that gives false. */
+/** Closes after `onConfirm`, unless it returns false. */
 export const ConfirmSheet = ({
   title,
   message,
@@ -11,6 +11,7 @@ export const ConfirmSheet = ({
   tone,
   onConfirm,
   onClose,
+  onRequestClose,
   children,
 }) => {
   const { t } = useTranslation();
@@ -25,7 +26,12 @@ export const ConfirmSheet = ({
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      onRequestClose={onRequestClose}
+      footer={footer}
+    >
       {Boolean(message) && <Text>{message}</Text>}
       {children}
     </Sheet>

@@ -1,12 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../Button.js';
 import { Form, FormFailure } from '../Forms/Field.js';
+import { Note } from '../Note.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
 
-/** A short form from `useForm`, which closes once it is saved. */
-export const FormSheet = ({ form, children, ...sheet }) => (
-  <ConfirmSheet onConfirm={form.submit} {...sheet}>
-    <Form form={form}>
-      {children}
-      <FormFailure />
-    </Form>
-  </ConfirmSheet>
-);
+/**
+ * A short form from `useForm`, which closes once it is saved. It has no draft, so
+ * Android's Back and a backdrop press ask before discarding unsaved input.
+ */
+export const FormSheet = ({ form, children, ...sheetProps }) => {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { isDirty } = form.formState;
+
+  const handleCloseRequest = () => {
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(isDirty);
+    return !isDirty;
+  };
+
+  const discardButton = (
+    <Button
+      small
+      kind="plain"
+      tone="warning"
+      title={t('common.discard')}
+      onPress={sheetProps.onClose}
+    />
+  );
+  return (
+    <ConfirmSheet
+      onConfirm={form.submit}
+      onRequestClose={handleCloseRequest}
+      {...sheetProps}
+    >
+      {isConfirmingDiscard && (
+        <Note tone="warning" action={discardButton}>
+          {t('common.discardQuestion')}
+        </Note>
+      )}
+      <Form form={form}>
+        {children}
+        <FormFailure />
+      </Form>
+    </ConfirmSheet>
+  );
+};

@@ -1,7 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View, useWindowDimensions } from 'react-native';
+import {
+  Keyboard,
+  Modal,
+  ScrollView,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../Context/Engine.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
@@ -9,25 +17,43 @@ import { IconButton } from '../Button.js';
 import { Column, Line } from '../Layout.js';
 import { Text } from '../Text.js';
 
-const Dialog = ({ title, onClose, children }) => {
+const Dialog = ({ title, onClose, onRequestClose, children }) => {
   const styles = useStyles();
+  const { KeyboardArea = View } = useServices();
+  const { top, bottom } = useSafeAreaInsets();
+  const margins = { marginTop: top + 12, marginBottom: bottom + 12 };
   return (
-    <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View style={styles.scrim}>
-        <View style={styles.dialog}>{children}</View>
-      </View>
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={() => onRequestClose() && onClose()}
+    >
+      <KeyboardArea style={styles.scrim}>
+        <View style={[styles.dialog, margins]}>{children}</View>
+      </KeyboardArea>
     </Modal>
   );
 };
 
-const BottomSheet = ({ onClose, children }) => {
+const BottomSheet = ({ onClose, onRequestClose, children }) => {
   const styles = useStyles();
-  const sheet = useRef(null);
-  useEffect(() => sheet.current.show(), []);
+  const { width } = useWindowDimensions();
+  const sheetRef = useRef(null);
+
+  useEffect(() => {
+    // ActionSheet does not detect a keyboard that was open before it mounted.
+    Keyboard.dismiss();
+    sheetRef.current.show();
+  }, [width]);
+
   return (
     <ActionSheet
-      ref={sheet}
+      // Remounts on rotation, after which ActionSheet would keep its old offset.
+      key={width}
+      ref={sheetRef}
       onClose={() => onClose()}
+      onRequestClose={onRequestClose}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
     >
@@ -37,17 +63,25 @@ const BottomSheet = ({ onClose, children }) => {
 };
 
 /**
- * Open for as long as it is drawn: a sheet on a phone, a dialog on a desk.
+ * Open while it is mounted: a bottom sheet in a narrow window, a dialog in a wide one.
  * Its children scroll, unless `hasOwnScroll`, above a fixed `footer` of buttons.
+ * `onRequestClose` returns false to ignore Android's Back, Escape or a backdrop press.
  */
-export const Sheet = ({ title, onClose, footer, hasOwnScroll, children }) => {
+export const Sheet = ({
+  title,
+  onClose,
+  onRequestClose = () => true,
+  footer,
+  hasOwnScroll,
+  children,
+}) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const Host = useIsWide() ? Dialog : BottomSheet;
 
   return (
-    <Host title={title} onClose={onClose}>
+    <Host title={title} onClose={onClose} onRequestClose={onRequestClose}>
       <View style={[styles.body, { maxHeight: height * 0.85 }]}>
         <Line>
           <Column fill>
@@ -88,11 +122,14 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   dialog: {
     width: 480,
+    flexShrink: 1,
     padding: 8,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.card,
   },
   sheet: {
+    // Also clears the side insets of a phone in landscape.
+    maxWidth: 560,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.card,

@@ -1,6 +1,7 @@
 const EVENT_NAME = 'app.notifee.notification-event';
 const EVENT_TYPE_PRESS = 1;
 const NOTIFICATION_TYPE_DISPLAYED = 1;
+const EXACT_ALARM_TYPES = [2, 3, 4];
 
 export const createNotificationModules = (
   phone,
@@ -56,7 +57,8 @@ export const createNotificationModules = (
       createTriggerNotification: async (notification, trigger) => {
         const isDropped = phone.isIos
           ? !phone.hasNotificationPermission
-          : trigger.alarmManager && !phone.hasExactAlarmPermission;
+          : EXACT_ALARM_TYPES.includes(trigger.alarmManager?.type) &&
+            !phone.hasExactAlarmPermission;
         if (!isDropped)
           triggerNotifications.set(notification.id, { notification, trigger });
       },
