@@ -3,6 +3,7 @@ import { editOf } from '@tidyround/domain/records/mergeEdit';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices, useWorkspace } from '../Context/Engine.js';
+import { rebaseFields } from '../Controllers/Sync/notSent.js';
 import { toast } from '../Controls/Toasts.js';
 import { useDraft } from './useDraft.js';
 import { useForm } from './useForm.js';
@@ -44,8 +45,9 @@ export const useRecordForm = ({
   const [start] = useState(() => {
     const names = Object.keys(blank);
     const stored = { ...blank, ...pick(record && toValues(record), names) };
+    const unsent = notSent && toValues(rebaseFields(notSent, record));
     return {
-      values: { ...stored, ...pick(notSent && toValues(notSent.body), names) },
+      values: { ...stored, ...pick(unsent, names) },
       // What the user saw when they began, however the record changes meanwhile.
       origin: {
         id: record?.id ?? notSent?.body.id ?? newId(),

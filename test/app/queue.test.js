@@ -1,6 +1,7 @@
 import { createReport, editReport } from '@tidyround/domain/reports/reports';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { rebaseFields } from '../../src/Controllers/Sync/notSent.js';
 import { offline, online } from '../support/device.js';
 import { test } from '../support/fixtures.js';
 
@@ -216,4 +217,14 @@ test('work saved after the clock fell back to 1970 is dated today', async ({
 
   expect(phone.records().get('reports', id).createdAt).toMatch(/^2027-03-04/);
   expect(direct.createdAt).toMatch(/^2027-03-04/);
+});
+
+test('an unsent edit reopens with the photos that others have added since', () => {
+  const write = {
+    entity: 'reports',
+    body: { photoIds: ['mine'], base: { photoIds: ['removed'] } },
+  };
+  const record = { photoIds: ['removed', 'theirs'] };
+
+  expect(rebaseFields(write, record)).toEqual({ photoIds: ['theirs', 'mine'] });
 });

@@ -1,3 +1,6 @@
+import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
+import { entityNamed } from '@tidyround/domain/records/registry';
+
 /** The code of a stuck write that the user moved to "Not sent". */
 const SET_ASIDE = 'set_aside';
 
@@ -35,6 +38,16 @@ const without = (object, names) =>
 /** The fields in which a write lost against a later edit. */
 export const contestedFields = ({ error, current }) =>
   error.code === 'changed' && current ? Object.keys(error.fields ?? {}) : [];
+
+/** The fields of an unsent write, with its list edits applied to the current `record`. */
+export const rebaseFields = ({ entity, body }, record) => {
+  if (!record) return body;
+  const { base, updatedAt, ...input } = body;
+  const { sets } = entityNamed(entity);
+  // With the record's own time, the write wins every contested field.
+  return mergeEdit({ record, input, base, sets, time: record.updatedAt })
+    .merged;
+};
 
 /** What the user can do with the writes under "Not sent". Each takes a write's id. */
 export const createNotSent = ({ services, store, device }, outbox) => {
