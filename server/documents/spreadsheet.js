@@ -1,5 +1,7 @@
+import { Mutex } from 'async-mutex';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import Papa from 'papaparse';
-import writeExcelFile from 'write-excel-file/node';
 
 // A sheet is `{ name, columns, rows }`. A column is `{ title, valueOf, kind, width }`,
 // where `kind` is 'text' unless it is 'whole', 'decimal' or 'date'. In an XLSX file,
@@ -12,69 +14,57 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 const OPENS_FORMULA = /^[=+\-@\t\r]/;
 
-const cellsOf = ({ columns, rows }, writers) =>
-  rows.map(row =>
-    columns.map(({ kind = 'text', valueOf }) => {
-      const value = valueOf(row) ?? '';
-      return value === '' ? null : writers[kind](value);
-    }),
-  );
+/** Replaces each row with its values, so that the sheet can be sent to a worker. */
+const evaluateSheet = ({ columns, rows, ...sheet }) => ({
+  ...sheet,
+  columns: columns.map(({ title, kind = 'text', width }) => ({
+    title,
+    kind,
+    width,
+  })),
+  rows: rows.map(row => columns.map(({ valueOf }) => valueOf(row) ?? '')),
+});
 
-const toCsv = ([sheet], locale) => {
+const buildCsv = ({ columns, rows }, locale) => {
   // Where decimals take a comma, Excel splits columns at semicolons.
   const decimalMark = (0.5).toLocaleString(locale)[1];
-  const writers = {
+  const formatters = {
     text: value => (OPENS_FORMULA.test(value) ? `'${value}` : value),
     whole: String,
     decimal: value => value.toFixed(2).replace('.', decimalMark),
     date: String,
   };
-  const titles = sheet.columns.map(({ title }) => writers.text(title));
-  const text = Papa.unparse([titles, ...cellsOf(sheet, writers)], {
+  const titles = columns.map(({ title }) => formatters.text(title));
+  const formatCell = (value, index) =>
+    value === '' ? null : formatters[columns[index].kind](value);
+  const lines = rows.map(values => values.map(formatCell));
+  const text = Papa.unparse([titles, ...lines], {
     delimiter: decimalMark === ',' ? ';' : ',',
   });
   return `${BYTE_ORDER_MARK}${text}\r\n`;
 };
 
-const XLSX_WRITERS = {
-  text: value => ({ value, type: String }),
-  whole: value => ({ value, type: Number }),
-  decimal: value => ({ value, type: Number, format: '0.00' }),
-  date: value => ({ value: new Date(value), type: Date, format: 'yyyy-mm-dd' }),
-};
+// A large workbook takes seconds of CPU and hundreds of MB, so workbooks are
+// built off the main thread, one at a time.
+const xlsxMutex = new Mutex();
 
-// In a cell with Excel's default format, a typed 007 becomes 7.
-const createBlankRows = ({ columns, blankRowCount = 0 }) =>
-  Array(blankRowCount).fill(
-    columns.map(({ kind = 'text' }) =>
-      kind === 'text' ? { type: String, format: '@' } : null,
-    ),
-  );
-
-const toXlsx = sheets =>
-  writeExcelFile(
-    sheets.map(sheet => ({
-      sheet: sheet.name,
-      stickyRowsCount: 1,
-      columns: sheet.columns.map(({ title, width = 10 }) => ({
-        width: Math.max(width, title.length + 3),
-      })),
-      data: [
-        sheet.columns.map(({ title }) => ({
-          value: title,
-          fontWeight: 'bold',
-        })),
-        ...cellsOf(sheet, XLSX_WRITERS),
-        ...createBlankRows(sheet),
-      ],
-    })),
-  ).toBuffer();
+const buildXlsx = sheets =>
+  xlsxMutex.runExclusive(async () => {
+    const worker = new Worker(new URL('./xlsxWorker.js', import.meta.url), {
+      workerData: sheets,
+    });
+    const [bytes] = await once(worker, 'message');
+    return Buffer.from(bytes);
+  });
 
 /** Answers with a file in which text stays text. A CSV holds the first sheet alone. */
 export const sendSpreadsheet = async (
   res,
   { name, format, locale, sheets },
 ) => {
-  const file = format === 'csv' ? toCsv(sheets, locale) : await toXlsx(sheets);
+  const file =
+    format === 'csv'
+      ? buildCsv(evaluateSheet(sheets[0]), locale)
+      : await buildXlsx(sheets.map(evaluateSheet));
   res.attachment(`${name}.${format}`).send(file);
 };
