@@ -32,6 +32,14 @@ export const Clock = ({ children }) => {
   );
 };
 
+/** Holds `useMinute` at its last value for `children` while `isPaused`. */
+export const PausableClock = ({ isPaused, children }) => {
+  const currentMinute = useContext(MinuteContext);
+  const [minute, setMinute] = useState(currentMinute);
+  if (!isPaused && minute !== currentMinute) setMinute(currentMinute);
+  return <MinuteContext value={minute}>{children}</MinuteContext>;
+};
+
 /** The date in the organisation's zone. It rolls over while the app is open. */
 export const useToday = () => useContext(TodayContext);
 

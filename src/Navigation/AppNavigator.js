@@ -4,15 +4,15 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { useServices } from '../Context/Engine.js';
-import { ScreenSafetyNet } from '../Controls/Screen/Mishap.js';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
 import { useMe } from '../Hooks/useRecords.js';
 import { createLinking } from './linking.js';
 import { DESK_ROOTS, PHONE_ROOTS, isTab, openTo } from './menu.js';
 import { ROUTES } from './routes.js';
+import { ScreenLayout } from './ScreenLayout.js';
 import { withSections } from './sections.js';
 import { Sidebar } from './Sidebar/Sidebar.js';
 import { TabBar } from './TabBar.js';
@@ -27,7 +27,11 @@ const documentTitle = {
     options?.title ? `${options.title} · Tidyround` : 'Tidyround',
 };
 
-const inSafetyNet = props => <ScreenSafetyNet {...props} />;
+// On the web, detaching is `display: none`. FlashList then measures every row as
+// 0 high, renders hundreds of them and loses its scroll offset.
+const DETACH_INACTIVE_SCREENS = Platform.OS !== 'web';
+
+const renderLayout = props => <ScreenLayout {...props} />;
 
 const screensOf = (Navigator, routes) =>
   routes.map(({ name, component }) => (
@@ -35,7 +39,7 @@ const screensOf = (Navigator, routes) =>
       key={name}
       name={name}
       component={component}
-      layout={inSafetyNet}
+      layout={renderLayout}
     />
   ));
 
@@ -58,6 +62,7 @@ const Main = () => {
   const routes = openTo(useMe(), ROUTES).filter(({ name }) => !isTab(name));
   return (
     <Stack.Navigator
+      detachInactiveScreens={DETACH_INACTIVE_SCREENS}
       screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
     >
       <Stack.Screen name="Tabs" component={Tabs} />

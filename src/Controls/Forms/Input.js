@@ -1,6 +1,7 @@
-import { makeStyles, useTheme } from '@rneui/themed';
+import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { MAX_FONT_SCALE, RADIUS, TARGET, TYPE } from '../../Themes/metrics.js';
 import { Icon } from '../Icon.js';
 
