@@ -106,3 +106,19 @@ test('a corrupt write does not block the rest of the queue', async ({
 
   expect(await agent.list('reports')).toMatchObject([{ title: 'Intact' }]);
 });
+
+test('a sign-out holds after a restart although storage could not delete', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  await phone.connect(offline);
+  phone.engine.services.storage.removeMany = () =>
+    Promise.reject(new Error('SQLITE_FULL'));
+
+  await phone.engine.signOut();
+  await phone.restart();
+  await phone.workspace()?.syncNow();
+
+  expect(phone.state().session.status).toBe('signedOut');
+});

@@ -24,9 +24,10 @@ export const createSession = shared => {
     store.dispatch(signedOut(endedBy));
   };
 
-  // Also run at a signed-out start, to finish a sign-out that was cut short.
-  const forget = async () => {
-    await shelves.remove([ACCOUNT_KEY]);
+  // Also run at a signed-out start, to finish an interrupted sign-out.
+  const clearAccount = async () => {
+    // If this fails, retiring the tokens still ends the session at the next start.
+    await shelves.remove([ACCOUNT_KEY]).catch(reportError);
     await Promise.all(
       [
         vault.retire(),
@@ -43,7 +44,7 @@ export const createSession = shared => {
   const end = async endedBy => {
     close(endedBy);
     tabs.post({ signedOut: true, endedBy });
-    await alone(forget);
+    await alone(clearAccount);
     revoke();
   };
 
@@ -63,7 +64,7 @@ export const createSession = shared => {
       const account = await shelves.get(ACCOUNT_KEY);
       if (account) return open(account);
       close();
-      return forget();
+      return clearAccount();
     });
     revoke();
   };
