@@ -165,3 +165,11 @@ test('a workbook that unpacks to over 40 MB is refused', async ({
     file: 'workbook_too_large',
   });
 });
+
+test.for([
+  ['5 MB', 'file_too_large', 'a'.repeat(5 * 1024 * 1024 + 1)],
+  ['10,000 rows', 'too_many_rows', `site\n${'Depot\n'.repeat(10_001)}`],
+])('an import over %s is refused', async ([, expected, file], { manager }) => {
+  const { body } = await sendFile(manager, 'sites', file);
+  expect(body.error.fields).toEqual({ file: expected });
+});
