@@ -1,5 +1,8 @@
+// Most indexes have one field, and that case allocates no array per record.
 const getIndexKey = (record, fields) =>
-  fields.map(name => record[name]).join('\n');
+  fields.length === 1
+    ? String(record[fields[0]] ?? '')
+    : fields.map(name => record[name]).join('\n');
 
 const addToIndex = ({ fields, groups }, record) => {
   const key = getIndexKey(record, fields);

@@ -1,4 +1,5 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
+import { lightColors } from '../Themes/colors.js';
 import { makeStyles } from '../Themes/makeStyles.js';
 import { MAX_FONT_SCALE, TYPE } from '../Themes/metrics.js';
 
@@ -51,6 +52,6 @@ const useVariantStyles = makeStyles(({ fontFamily }) =>
 
 const useToneStyles = makeStyles(({ colors }) =>
   Object.fromEntries(
-    Object.entries(colors).map(([tone, color]) => [tone, { color }]),
+    Object.keys(lightColors).map(tone => [tone, { color: colors[tone] }]),
   ),
 );

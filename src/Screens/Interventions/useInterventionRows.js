@@ -14,6 +14,16 @@ const passes = filter => intervention =>
   filter === intervention.status ||
   (filter === 'open' && !isClosed(intervention));
 
+const countByFilter = interventions => {
+  const counts = Object.fromEntries(STATUS_FILTERS.map(name => [name, 0]));
+  for (const intervention of interventions) {
+    counts.all++;
+    counts[intervention.status]++;
+    if (!isClosed(intervention)) counts.open++;
+  }
+  return counts;
+};
+
 // Work under way, then work to do by its due date, then history from the newest.
 const inOrder = interventions => [
   ...sortBy(
@@ -34,7 +44,7 @@ export const useInterventionRows = ({ status, siteId, agentId, query }) => {
 
   return useMemo(() => {
     const matches = matcherFor(query);
-    const textsOf = each => [
+    const getSearchTexts = each => [
       each.description,
       records.get('sites', each.siteId)?.name,
       records.get('sectors', each.sectorId)?.name,
@@ -44,13 +54,11 @@ export const useInterventionRows = ({ status, siteId, agentId, query }) => {
       each =>
         (!siteId || each.siteId === siteId) &&
         (!agentId || each.agentIds.includes(agentId)) &&
-        (!query || matches(...textsOf(each))),
+        (!query || matches(...getSearchTexts(each))),
     );
     return {
       rows: found.filter(passes(status)),
-      counts: Object.fromEntries(
-        STATUS_FILTERS.map(name => [name, found.filter(passes(name)).length]),
-      ),
+      counts: countByFilter(found),
     };
   }, [records, sorted, status, siteId, agentId, query]);
 };
