@@ -1,3 +1,4 @@
+import { sortBy } from '@tidyround/domain/text/sorting';
 import * as app from './support/app.js';
 import { createRouteRecords } from './support/company.js';
 import { findNativeViolations } from './support/nativeViolations.js';
@@ -37,7 +38,9 @@ const expectValidNativeTree = async screenName => {
 };
 
 const expectValidRoutes = async routes => {
-  for (const route of routes) {
+  const { isTab } = require('../../src/Navigation/menu.js');
+  // Tabs come last, because they stay mounted and slow down every later render.
+  for (const route of sortBy(routes, ({ name }) => isTab(name))) {
     app.openLink(buildPath(route));
     app.getScreen().UNSAFE_getByType(route.component);
     await expectValidNativeTree(route.name);

@@ -8,6 +8,11 @@ const babelTransformer = createTransformer({
       {
         unstable_transformProfile: 'hermes-stable',
         lazyImportExportTransform: () => true,
+        // Node runs this syntax natively, and transforming it takes a third of Babel's time.
+        customTransformOptions: {
+          unstable_preserveAsync: true,
+          unstable_preserveClassPrivate: true,
+        },
       },
     ],
   ],
