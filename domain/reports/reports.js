@@ -30,7 +30,7 @@ export const reports = {
   sets: ['photoIds'],
   filters: ['interventionId'],
   // The other state, 'local', is a report that is still in a device's queue.
-  present: report => ({ ...report, syncState: 'synced' }),
+  constantFields: { syncState: 'synced' },
 };
 
 const fields = {

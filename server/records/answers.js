@@ -3,8 +3,10 @@ import { wordRefusal } from '@tidyround/domain/records/refusal';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 
 /** A record in the form in which it leaves the server for this reader. */
-export const present = (entity, record, context) =>
-  entity.present ? entity.present(record, context) : record;
+export const present = (entity, record, context) => ({
+  ...(entity.present ? entity.present(record, context) : record),
+  ...entity.constantFields,
+});
 
 /** The same, for a write transaction, which sees more than its caller may. */
 export const presentIfReadable = (entity, record, context) =>

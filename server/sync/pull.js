@@ -14,14 +14,27 @@ const readClock = async (db, orgId) => {
   return rows[0].stamp;
 };
 
-// Records stay the JSON text that PostgreSQL wrote, unless they differ by reader.
-const presented = (changes, context) =>
-  Object.entries(changes).map(([name, texts]) => {
-    const entity = entityNamed(name);
-    const shown = text =>
-      JSON.stringify(present(entity, JSON.parse(text), context));
-    return [name, entity.present ? texts.map(shown) : texts];
-  });
+/** Merges the JSON texts of two non-empty objects without parsing them. */
+const mergeJsonObjects = (first, second) =>
+  `${first.slice(0, -1)},${second.slice(1)}`;
+
+// Parsing doubles the cost of a page, so only records that differ by reader are parsed.
+const presentTexts = (entity, texts, context) => {
+  if (entity.present) {
+    return texts.map(text =>
+      JSON.stringify(present(entity, JSON.parse(text), context)),
+    );
+  }
+  if (!entity.constantFields) return texts;
+  const constantsJson = JSON.stringify(entity.constantFields);
+  return texts.map(text => mergeJsonObjects(text, constantsJson));
+};
+
+const presentChanges = (changes, context) =>
+  Object.entries(changes).map(([name, texts]) => [
+    name,
+    presentTexts(entityNamed(name), texts, context),
+  ]);
 
 // A removal reaches the whole old audience; some of it still reads the record.
 const reallyGone = (removed, records) =>
@@ -66,7 +79,9 @@ export const pullPage = async (store, caller, cursor, queryRows) => {
       else append(removed, entity, removedId);
     }
     return decide(() => ({
-      changes: Object.fromEntries(presented(changes, { ...caller, records })),
+      changes: Object.fromEntries(
+        presentChanges(changes, { ...caller, records }),
+      ),
       removed: Object.fromEntries(reallyGone(removed, records)),
       cursor: { ...start, stamp },
       more,
@@ -77,4 +92,4 @@ export const pullPage = async (store, caller, cursor, queryRows) => {
 
 /** JSON for `fields`, with one more field whose value is JSON text already. */
 export const withJsonField = (name, json, fields) =>
-  `{"${name}":${json},${JSON.stringify(fields).slice(1)}`;
+  mergeJsonObjects(`{"${name}":${json}}`, JSON.stringify(fields));
