@@ -21,9 +21,12 @@ import { apiHeaders, pageHeaders } from './securityHeaders.js';
 
 const PUBLIC_ROUTES = [signInRoutes, recoveryRoutes];
 
+// Each router that a request passes costs a turn of the event loop, so the busiest
+// come first. `photoRoutes` must precede `recordRoutes`: both match POST /photos.
 const SIGNED_IN_ROUTES = [
   syncRoute,
   photoRoutes,
+  recordRoutes,
   reportPdfRoute,
   insightRoutes,
   checkPdfRoute,
@@ -32,7 +35,6 @@ const SIGNED_IN_ROUTES = [
   planningRoutes,
   hoursRoutes,
   listRoutes,
-  recordRoutes,
 ];
 
 // `?cursor=` means the same as leaving it out.
