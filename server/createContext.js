@@ -1,3 +1,4 @@
+import { createCallerLoader } from './auth/callerLoader.js';
 import { createThrottle } from './auth/throttle.js';
 import { describeTables } from './db/tables.js';
 import { createLog } from './log.js';
@@ -16,6 +17,7 @@ export const createContext = async ({
 }) => {
   const tables = await describeTables(pool);
   const store = createStore({ pool, tables, clock, log });
+  const callerLoader = createCallerLoader({ pool, tables, clock });
   const throttle = createThrottle(pool);
   return {
     pool,
@@ -26,6 +28,7 @@ export const createContext = async ({
     trustProxy,
     tables,
     store,
+    callerLoader,
     throttle,
   };
 };

@@ -1,0 +1,48 @@
+import DataLoader from 'dataloader';
+
+const buildCallerSql = tables => `
+  select
+    (select row_to_json(r) from ${tables.get('users').source}
+     where (t.org_id, t.id) = (u.org_id, u.id)) as actor,
+    u.active and u.role is not null and o.active as "isAuthorised",
+    a.last_contact_at > $2::timestamptz - interval '1 minute' as "wasJustSeen",
+    o.time_zone as "timeZone",
+    team.supervisor_id as "supervisorId",
+    json_build_object('stamp', c.stamp, 'epoch', c.epoch, 'prunedTo', c.pruned_to) as clock,
+    u.id || array(
+      select member.id from teams led
+      join users member on (member.org_id, member.team_id) = (led.org_id, led.id)
+      where u.role = 'supervisor' and (led.org_id, led.supervisor_id) = (u.org_id, u.id)
+        and coalesce(member.role, 'agent') = 'agent'
+      order by member.id) as reach
+  from tokens k
+  join sign_ins s on s.id = k.sign_in_id
+  join accounts a on (a.org_id, a.user_id) = (s.org_id, s.user_id)
+  join users u on (u.org_id, u.id) = (s.org_id, s.user_id)
+  join organizations o on o.id = s.org_id
+  join clocks c on c.org_id = s.org_id
+  left join teams team on (team.org_id, team.id) = (u.org_id, u.team_id)
+  where k.hash = hashes.hash and k.kind = 'access' and k.expires_at > $2`;
+
+// The sub-select hides the array's length, so PostgreSQL reuses one plan for any batch.
+const buildBatchSql = tables => `
+  select (select row_to_json(caller) from (${buildCallerSql(tables)}) caller) as caller
+  from unnest((select $1::bytea[])) with ordinality as hashes (hash, index)
+  order by index`;
+
+/**
+ * Loads callers by the hash of their access token; an unknown or expired one gives
+ * null. Requests that arrive in one turn of the event loop share a query.
+ */
+export const createCallerLoader = ({ pool, tables, clock }) => {
+  const text = buildBatchSql(tables);
+  const loadCallers = async tokenHashes => {
+    const values = [tokenHashes, clock.now()];
+    const { rows } = await pool.query({ name: 'load callers', text, values });
+    return rows.map(({ caller }) => caller);
+  };
+  return new DataLoader(loadCallers, {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+};
