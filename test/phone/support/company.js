@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { clientFor } from '../../support/client.js';
 
 /** The test server's date. Its clock starts at 07:50 Europe/Paris. */
-export const TODAY = '2027-03-04';
+const TODAY = '2027-03-04';
 
 /** Creates the fixture of test/support/company.js in the server process. */
 export const createCompany = async () => {
