@@ -1,5 +1,6 @@
 import DataLoader from 'dataloader';
 
+// `tokens` is in a subquery: a join that is planned on small tables scans every sign-in.
 const buildCallerSql = tables => `
   select
     (select row_to_json(r) from ${tables.get('users').source}
@@ -15,14 +16,15 @@ const buildCallerSql = tables => `
       where u.role = 'supervisor' and (led.org_id, led.supervisor_id) = (u.org_id, u.id)
         and coalesce(member.role, 'agent') = 'agent'
       order by member.id) as reach
-  from tokens k
-  join sign_ins s on s.id = k.sign_in_id
+  from sign_ins s
   join accounts a on (a.org_id, a.user_id) = (s.org_id, s.user_id)
   join users u on (u.org_id, u.id) = (s.org_id, s.user_id)
   join organizations o on o.id = s.org_id
   join clocks c on c.org_id = s.org_id
   left join teams team on (team.org_id, team.id) = (u.org_id, u.team_id)
-  where k.hash = hashes.hash and k.kind = 'access' and k.expires_at > $2`;
+  where s.id = (
+    select sign_in_id from tokens k
+    where k.hash = hashes.hash and k.kind = 'access' and k.expires_at > $2)`;
 
 // The sub-select hides the array's length, so PostgreSQL reuses one plan for any batch.
 const buildBatchSql = tables => `
