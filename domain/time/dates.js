@@ -7,21 +7,22 @@ const DAY_MS = 86_400_000;
 
 export const MINUTE_MS = 60_000;
 
-export const dayNumber = memoize(date => Date.parse(date) / DAY_MS);
+const getDayNumber = memoize(date => Date.parse(date) / DAY_MS);
 
 const formatDayNumber = memoize(day =>
   new Date(day * DAY_MS).toISOString().slice(0, 10),
 );
 
-export const addDays = (date, days) => formatDayNumber(dayNumber(date) + days);
+export const addDays = (date, days) =>
+  formatDayNumber(getDayNumber(date) + days);
 
-export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
+export const daysBetween = (from, to) => getDayNumber(to) - getDayNumber(from);
 
 /** 1 for Monday to 7 for Sunday. Day 0 was a Thursday. */
-export const weekdayOf = date => ((dayNumber(date) + 3) % 7) + 1;
+export const weekdayOf = date => ((getDayNumber(date) + 3) % 7) + 1;
 
 /** Counts Monday-based weeks, for rhythms such as every other week. */
-export const weekNumber = date => Math.floor((dayNumber(date) + 3) / 7);
+export const weekNumber = date => Math.floor((getDayNumber(date) + 3) / 7);
 
 export const mondayOf = date => addDays(date, 1 - weekdayOf(date));
 
