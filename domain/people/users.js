@@ -25,27 +25,29 @@ import {
 export const formerName = locale => translatorFor(locale)('erasure.formerName');
 
 /** The part of a user that this reader may see. */
-const present = (user, { records, actor }) => {
+const presentUser = (user, { records, actor }) => {
   if (user.id === actor.id) return user;
-  const { login, phone, email, staffNumber, ...rest } = user;
-  const { locale, mustChangePassword, ...known } = rest;
-  const colleague = { ...known, pushTokens: [] };
-  if (user.erasedAt) colleague.displayName = formerName(actor.locale);
-  const contact = { ...colleague, phone, email, staffNumber };
+  const displayName = user.erasedAt
+    ? formerName(actor.locale)
+    : user.displayName;
+  const managerView = { ...user, displayName, pushTokens: [] };
+  if (isManager(actor)) return managerView;
 
-  if (isManager(actor))
-    return { ...contact, login, locale, mustChangePassword };
-  if (leads(records, actor, user.id)) return contact;
+  const { login, locale, mustChangePassword, createdAt, ...supervisorView } =
+    managerView;
+  if (leads(records, actor, user.id)) return supervisorView;
+
+  const { phone, email, staffNumber, ...colleagueView } = supervisorView;
   return supervisorIdOf(records, actor) === user.id
-    ? { ...colleague, phone }
-    : colleague;
+    ? { ...colleagueView, phone }
+    : colleagueView;
 };
 
 export const users = {
   name: 'users',
   audience: () => EVERYONE,
   sets: ['pushTokens'],
-  present,
+  present: presentUser,
 };
 
 export const login = requiredText(254).toLowerCase().normalize();
