@@ -1,6 +1,6 @@
 import { createAssignment } from '../planning/assignments.js';
 import { refuseFields } from '../records/refusal.js';
-import { weekdayOf } from '../time/dates.js';
+import { getWeekday } from '../time/dates.js';
 import { createDirectory } from './directory.js';
 import { onlyMatch } from './matching.js';
 import { createPlaces } from './places.js';
@@ -20,7 +20,7 @@ const crewIn = (text, directory, [separator, ...finer] = SEPARATORS) => {
 // One per person, so that a crew that has changed since is not planned again.
 const shiftsOf = (plan, agentIds) => {
   const { siteId, sectorId, date, start, end } = plan;
-  const weekdays = [...(plan.weekdays ?? [weekdayOf(date)])].sort();
+  const weekdays = [...(plan.weekdays ?? [getWeekday(date)])].sort();
   return agentIds.map(id =>
     [id, siteId, sectorId, date, start, end, weekdays].join(),
   );

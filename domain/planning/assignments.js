@@ -10,7 +10,7 @@ import {
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
-import { addDays, weekdayOf } from '../time/dates.js';
+import { addDays, getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
 import { firstVisitDate } from './visits.js';
 
@@ -73,7 +73,7 @@ export const refuseBadPlan = ({ records, actor }, plan, crewBefore = []) => {
 export const singleDay = day => ({
   date: day,
   weeklyRepeat: false,
-  weekdays: [weekdayOf(day)],
+  weekdays: [getWeekday(day)],
   everyWeeks: 1,
   rhythmFrom: day,
   repeatUntil: null,
@@ -82,7 +82,7 @@ export const singleDay = day => ({
 /** The fields that say on which days a plan has visits, with their defaults. */
 export const scheduleFor = plan => {
   if (!plan.weeklyRepeat) return singleDay(plan.date);
-  const weekdays = plan.weekdays ?? [weekdayOf(plan.date)];
+  const weekdays = plan.weekdays ?? [getWeekday(plan.date)];
   return {
     date: plan.date,
     weeklyRepeat: true,

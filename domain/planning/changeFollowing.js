@@ -1,7 +1,7 @@
 import { reaches } from '../people/roles.js';
 import { canRead } from '../records/audience.js';
 import { refuseFields } from '../records/refusal.js';
-import { addDays, weekdayOf } from '../time/dates.js';
+import { addDays, getWeekday } from '../time/dates.js';
 import { assignments, endProblem, refuseBadPlan } from './assignments.js';
 import { derivedId, revise, runsFrom, splitId, standInFor } from './parts.js';
 import { isStarted } from './visitState.js';
@@ -42,7 +42,7 @@ const detailsFor = (part, details, context) => {
 };
 
 const rhythmFor = (run, { weekdays, everyWeeks }, from) => {
-  const days = weekdays === null ? [weekdayOf(from)] : weekdays;
+  const days = weekdays === null ? [getWeekday(from)] : weekdays;
   const rhythmFrom =
     everyWeeks === run.everyWeeks
       ? run.rhythmFrom

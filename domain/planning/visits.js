@@ -1,5 +1,10 @@
 import { sortBy } from '../text/sorting.js';
-import { addDays, datesBetween, weekNumber, weekdayOf } from '../time/dates.js';
+import {
+  addDays,
+  datesBetween,
+  getWeekNumber,
+  getWeekday,
+} from '../time/dates.js';
 import { memoize } from '../time/memoize.js';
 import { instantOf } from '../time/zone.js';
 
@@ -8,8 +13,8 @@ export const LONGEST_GAP_DAYS = 371;
 
 const parseDay = memoize(date => ({
   date,
-  weekday: weekdayOf(date),
-  week: weekNumber(date),
+  weekday: getWeekday(date),
+  week: getWeekNumber(date),
 }));
 
 const isScheduled = (schedule, { date, weekday, week }) => {
@@ -20,7 +25,7 @@ const isScheduled = (schedule, { date, weekday, week }) => {
     date >= schedule.date &&
     schedule.weekdays.includes(weekday) &&
     (everyWeeks === 1 ||
-      (week - weekNumber(schedule.rhythmFrom)) % everyWeeks === 0)
+      (week - getWeekNumber(schedule.rhythmFrom)) % everyWeeks === 0)
   );
 };
 
@@ -67,7 +72,7 @@ export const nearestVisit = (assignment, today) => {
 
 export const firstVisitDate = (from, weekdays) =>
   datesBetween(from, addDays(from, 6)).find(day =>
-    weekdays.includes(weekdayOf(day)),
+    weekdays.includes(getWeekday(day)),
   );
 
 /** Everyone who was ever on these parts, and is not in the `crew`. */

@@ -1,4 +1,4 @@
-import { daysBetween } from '../time/dates.js';
+import { countDaysBetween } from '../time/dates.js';
 
 export const ABSENCE_OUTCOMES = ['accepted', 'refused'];
 
@@ -8,7 +8,7 @@ const LONGEST_DAYS = 366;
 const lastDayProblem = (firstDay, lastDay) => {
   if (!lastDay) return 'required';
   if (lastDay < firstDay) return 'before_first_day';
-  return daysBetween(firstDay, lastDay) >= LONGEST_DAYS && 'over_a_year';
+  return countDaysBetween(firstDay, lastDay) >= LONGEST_DAYS && 'over_a_year';
 };
 
 export const absenceProblems = ({ firstDay, lastDay }) => ({

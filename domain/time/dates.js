@@ -16,18 +16,19 @@ const formatDayNumber = memoize(day =>
 export const addDays = (date, days) =>
   formatDayNumber(getDayNumber(date) + days);
 
-export const daysBetween = (from, to) => getDayNumber(to) - getDayNumber(from);
+export const countDaysBetween = (from, to) =>
+  getDayNumber(to) - getDayNumber(from);
 
 /** 1 for Monday to 7 for Sunday. Day 0 was a Thursday. */
-export const weekdayOf = date => ((getDayNumber(date) + 3) % 7) + 1;
+export const getWeekday = date => ((getDayNumber(date) + 3) % 7) + 1;
 
 /** Counts Monday-based weeks, for rhythms such as every other week. */
-export const weekNumber = date => Math.floor((getDayNumber(date) + 3) / 7);
+export const getWeekNumber = date => Math.floor((getDayNumber(date) + 3) / 7);
 
-export const mondayOf = date => addDays(date, 1 - weekdayOf(date));
+export const mondayOf = date => addDays(date, 1 - getWeekday(date));
 
 export const datesBetween = (from, to) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, days) =>
+  Array.from({ length: countDaysBetween(from, to) + 1 }, (_, days) =>
     addDays(from, days),
   );
 

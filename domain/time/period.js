@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { date, parse } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
-import { addDays, daysBetween, mondayOf } from './dates.js';
+import { addDays, countDaysBetween, mondayOf } from './dates.js';
 
 const LONGEST_DAYS = 366;
 
@@ -15,7 +15,7 @@ export const parsePeriod = fields => {
     to:
       to < from
         ? 'before_first_day'
-        : daysBetween(from, to) > LONGEST_DAYS && 'period_too_long',
+        : countDaysBetween(from, to) > LONGEST_DAYS && 'period_too_long',
   });
   return { from, to };
 };
@@ -47,6 +47,6 @@ export const isMonth = period => isEqual(period, monthOf(period.from));
 export const shiftPeriod = ({ from, to }, direction) => {
   if (isMonth({ from, to }))
     return monthOf(addDays(direction > 0 ? to : from, direction));
-  const days = (daysBetween(from, to) + 1) * direction;
+  const days = (countDaysBetween(from, to) + 1) * direction;
   return { from: addDays(from, days), to: addDays(to, days) };
 };

@@ -77,15 +77,17 @@ program
   .action(withDatabase(resetLogin));
 
 program
-  .command('backup <folder>')
+  .command('backup <directory>')
   .description('copy the database and its photos, while the server runs')
-  .action(async folder => {
+  .action(async backupDirectory => {
     const { copied, gone } = await backUp(
       databaseConnection(),
       photoDir(),
-      folder,
+      backupDirectory,
     );
-    console.log(`Backed up the database and ${copied} photos to ${folder}.`);
+    console.log(
+      `Backed up the database and ${copied} photos to ${backupDirectory}.`,
+    );
     if (gone > 0) {
       throw new SetupProblem(
         `${gone} photos were not in ${photoDir()}: check PHOTO_DIR, and back up again.`,
@@ -94,11 +96,13 @@ program
   });
 
 program
-  .command('restore <folder>')
+  .command('restore <directory>')
   .description('load a backup into an empty database')
-  .action(async folder => {
-    await restoreBackup(databaseConnection(), photoDir(), folder);
-    console.log(`Restored ${folder}. Every device will reload its records.`);
+  .action(async backupDirectory => {
+    await restoreBackup(databaseConnection(), photoDir(), backupDirectory);
+    console.log(
+      `Restored ${backupDirectory}. Every device will reload its records.`,
+    );
   });
 
 await explainingSetup(() => program.parseAsync());

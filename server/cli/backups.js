@@ -58,7 +58,7 @@ export const backUp = (connection, photoDir, backupDirectory) =>
     await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
     if ((await readdir(backupDirectory)).length > 0) {
       throw new SetupProblem(
-        `${backupDirectory} is not empty: give each backup a folder of its own.`,
+        `${backupDirectory} is not empty: give each backup a directory of its own.`,
       );
     }
 

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { daysBetween } from '@tidyround/domain/time/dates';
+import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
@@ -24,7 +24,7 @@ const getFormatters = weakMapMemoize((language, timeZone, today) => {
 
   /** Returns "today", "5 January", or the date with its year if that is not the current one. */
   const formatDay = date => {
-    const relativeKey = RELATIVE_DAY_KEYS[daysBetween(today, date)];
+    const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
     if (relativeKey) return t(relativeKey);
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return formatDateAs(date, isCurrentYear ? 'day' : 'full');

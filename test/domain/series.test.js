@@ -3,7 +3,7 @@ import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { runWrite } from '@tidyround/domain/records/runWrite';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
-import { addDays, weekdayOf } from '@tidyround/domain/time/dates';
+import { addDays, getWeekday } from '@tidyround/domain/time/dates';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
@@ -134,7 +134,7 @@ test('new weekdays or a new last day lose no visit that still fits them', () =>
   afterEveryEdit(({ changes, before, after }) => {
     if (changes.everyWeeks) return;
     const stillFits = ({ date }) =>
-      (changes.weekdays?.includes(weekdayOf(date)) ?? true) &&
+      (changes.weekdays?.includes(getWeekday(date)) ?? true) &&
       date <= (changes.repeatUntil ?? LAST_DAY);
     expect(idsOf(after)).toEqual(
       expect.arrayContaining(idsOf(before.filter(stillFits))),

@@ -1,4 +1,4 @@
-import { daysBetween } from '@tidyround/domain/time/dates';
+import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -14,7 +14,7 @@ export const useClockWording = () => {
     if (clock === 'idle') return undefined;
     if (clock !== 'stopped')
       return t(`hours.clocks.${clock}`, { time: time(startedAt) });
-    const days = daysBetween(dateOf(startedAt), dateOf(endedAt));
+    const days = countDaysBetween(dateOf(startedAt), dateOf(endedAt));
     return `${time(startedAt)}–${time(endedAt)}${days > 0 ? ` +${days}` : ''}`;
   };
 };

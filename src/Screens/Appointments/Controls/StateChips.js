@@ -1,5 +1,5 @@
 import { stateOf } from '@tidyround/domain/appointments/appointments';
-import { daysBetween } from '@tidyround/domain/time/dates';
+import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
@@ -36,7 +36,7 @@ export const DueChip = ({ date }) => {
   const today = useToday();
   const label =
     date < today
-      ? t('appointments.daysLate', { count: daysBetween(date, today) })
+      ? t('appointments.daysLate', { count: countDaysBetween(date, today) })
       : capitalise(format.day(date));
   return <StatusChip label={label} tone={toneOfDueDate(date, today)} />;
 };

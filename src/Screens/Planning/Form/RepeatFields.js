@@ -1,4 +1,4 @@
-import { weekdayOf } from '@tidyround/domain/time/dates';
+import { getWeekday } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +20,7 @@ const WeekdaysField = () => {
   const words = usePlanWords();
   const field = useField('weekdays');
   const date = useField('date').value;
-  const chosen = field.value ?? (date ? [weekdayOf(date)] : []);
+  const chosen = field.value ?? (date ? [getWeekday(date)] : []);
   const label = t('fieldNames.weekdays');
   return (
     <Field field={field} label={label}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { expandVisits } from '@tidyround/domain/planning/visits';
-import { daysBetween } from '@tidyround/domain/time/dates';
+import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
@@ -44,7 +44,7 @@ export const Absence = ({ request, isProcessor }) => {
         icon="calendar-remove-outline"
         title={daysText(request)}
         subtitle={dotted(
-          t('requests.dayCount', { count: daysBetween(from, to) + 1 }),
+          t('requests.dayCount', { count: countDaysBetween(from, to) + 1 }),
           !outcome && t('requests.plannedCount', { count: planned }),
         )}
         action={isProcessor && amend}
