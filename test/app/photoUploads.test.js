@@ -7,6 +7,8 @@ import { createFailingPhotoStore } from '../support/failingPhotoStore.js';
 import { test as base } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
 
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
 const photoStore = createFailingPhotoStore();
 
 const test = base.extend({
@@ -68,6 +70,22 @@ test('a photo gets one try and three spaced retries, then waits for "Retry"', as
   await phone.workspace().photos.retry(photoIds[0]);
   await untilUploaded(phone);
   expect(phone.syncStateOf(id)).toBe('synced');
+});
+
+test('a retry stays due after the device clock is set back', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  photoStore.isDown = true;
+  const { id } = await reportWithPhotos(phone, 1);
+  await phone.until(() => uploadsOf(phone)[0].failures === 1);
+
+  photoStore.isDown = false;
+  phone.clockErrorMs = -YEAR_MS;
+  await phone.sync();
+
+  await expect.poll(() => phone.syncStateOf(id)).toBe('synced');
 });
 
 test('uploads that are cut off by a lost signal use up no try', async ({

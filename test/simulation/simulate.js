@@ -76,7 +76,7 @@ const tap = async (device, world) => {
   return true;
 };
 
-const drain = async (device, world) => {
+const drainQueue = async (device, world) => {
   for (let round = 0; round < 500; round++) {
     await heal(device, world);
     const { waitingCount, failedPhotos } = device.outbox();
@@ -85,11 +85,11 @@ const drain = async (device, world) => {
       await device.workspace().photos.retry(id);
     device.passTime(0.2);
   }
-  assert.fail('A queue never emptied');
+  assert.fail(`The queue did not drain: ${JSON.stringify(device.outbox())}`);
 };
 
 const checkEverything = async (devices, world, totals) => {
-  await Promise.all(devices.map(device => drain(device, world)));
+  await Promise.all(devices.map(device => drainQueue(device, world)));
   for (const device of devices) {
     await device.sync();
     await checkCache(device);

@@ -3,6 +3,7 @@ import { selectOutbox } from '../../Redux/selectors.js';
 import { createAlarm } from '../Sync/alarm.js';
 
 const RETRY_AFTER_MS = [2000, 10_000, 30_000];
+const MAX_RETRY_DELAY_MS = Math.max(...RETRY_AFTER_MS);
 const OFFLINE_PAUSE_MS = 5000;
 const IDLE_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -65,7 +66,12 @@ export const createUploads = ({ services, store, signal }, { api, outbox }) => {
     return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);
   };
 
-  const waitFor = ({ id }) => (retryTimes.get(id) ?? 0) - clock.now();
+  const getRetryDelay = ({ id }) => {
+    if (!retryTimes.has(id)) return 0;
+    const delayMs = retryTimes.get(id) - clock.now();
+    // A delay above the maximum means that the device's clock was set back.
+    return delayMs > MAX_RETRY_DELAY_MS ? 0 : delayMs;
+  };
 
   return {
     wake: alarm.ring,
@@ -77,14 +83,17 @@ export const createUploads = ({ services, store, signal }, { api, outbox }) => {
         const waiting = state.sync.isReachable
           ? selectOutbox(state).waitingPhotos
           : [];
-        const next = waiting.find(photo => waitFor(photo) <= 0);
+        const next = waiting.find(photo => getRetryDelay(photo) <= 0);
         if (next) {
           await upload(next).catch(error => {
             retryTimes.set(next.id, clock.now() + OFFLINE_PAUSE_MS);
             if (!signal.aborted) services.reportError(error);
           });
         } else {
-          await clock.sleep(Math.min(IDLE_MS, ...waiting.map(waitFor)), woken);
+          await clock.sleep(
+            Math.min(IDLE_MS, ...waiting.map(getRetryDelay)),
+            woken,
+          );
         }
       }
     },
