@@ -1,5 +1,6 @@
 import { addAppointments } from './appointments.js';
 import { foundCompany } from './company.js';
+import { addDeletionRequest } from './deletionRequest.js';
 import { addInstructions } from './instructions.js';
 import { DEMO_LOGINS } from './logins.js';
 import { readOldNotifications } from './notifications.js';
@@ -11,8 +12,8 @@ import { planRounds } from './rounds.js';
 import { createStudio } from './studio.js';
 import { addWork } from './work.js';
 
-// Each chapter takes the studio, with whatever the earlier ones gave.
-const CHAPTERS = [
+// Each step receives `demo`, extended with the results of the earlier steps.
+const SEED_STEPS = [
   foundCompany,
   planRounds,
   addInstructions,
@@ -22,6 +23,7 @@ const CHAPTERS = [
   addAppointments,
   addOrders,
   addRequests,
+  addDeletionRequest,
   readOldNotifications,
 ];
 
@@ -34,5 +36,5 @@ export const loadDemoOnce = async services => {
 
   console.log('Loading the demo company…');
   const demo = await createStudio(services);
-  for (const chapter of CHAPTERS) Object.assign(demo, await chapter(demo));
+  for (const runStep of SEED_STEPS) Object.assign(demo, await runStep(demo));
 };

@@ -103,6 +103,17 @@ const STORIES = [
       },
     ],
   ],
+  [
+    [
+      'sofia',
+      -1,
+      '16:40',
+      {
+        type: 'equipment',
+        subject: 'A second floor scrubber for the South team',
+      },
+    ],
+  ],
 ];
 
 export const addRequests = async demo => {
