@@ -9,5 +9,10 @@ export const insightRoutes = [
     component: InsightsScreen,
     isFor: isLead,
   },
-  { name: 'Site', path: 'sites/:id', component: SiteScreen, isFor: isLead },
+  {
+    name: 'Site',
+    path: 'insights/sites/:id',
+    component: SiteScreen,
+    isFor: isLead,
+  },
 ];

@@ -8,5 +8,10 @@ export const requestRoutes = [
   { name: 'Requests', path: 'requests', component: RequestsScreen },
   { name: 'RequestForm', path: 'requests/form', component: RequestFormScreen },
   { name: 'Request', path: 'requests/:id', component: RequestScreen },
-  { name: 'Cover', path: 'cover', component: CoverScreen, isFor: isLead },
+  {
+    name: 'Cover',
+    path: 'planning/cover',
+    component: CoverScreen,
+    isFor: isLead,
+  },
 ];
