@@ -4,6 +4,7 @@ import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { signed } from '@tidyround/domain/records/runWrite';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { serverCaller } from '../records/store.js';
 import { thumbKeyOf } from './folderStore.js';
 import { preparePhoto } from './prepare.js';
 
@@ -13,7 +14,7 @@ const schema = z.object({
   ownerId: uuid,
 });
 
-const awaitedPhoto = (records, actor, { id, ownerType, ownerId }) => {
+const requireListedPhoto = (records, actor, { id, ownerType, ownerId }) => {
   const owner = records.get(OWNER_ENTITIES[ownerType], ownerId);
   const photo = records.get('photos', id);
   if (!owner)
@@ -25,7 +26,18 @@ const awaitedPhoto = (records, actor, { id, ownerType, ownerId }) => {
   return photo;
 };
 
-/** Stores the picture of a photo that a record lists. A repeat changes nothing. */
+// The user who added a photo can lose access to its record before the upload,
+// for example when a check's agent changes team. The upload must still succeed.
+const getLookupCaller = async (store, caller, photoId) => {
+  const { actor, timeZone } = caller;
+  const unrestrictedCaller = serverCaller({ id: actor.orgId, timeZone });
+  const photo = await store.read(unrestrictedCaller, ({ records, decide }) =>
+    decide(() => records.get('photos', photoId)),
+  );
+  return photo?.addedBy === actor.id ? unrestrictedCaller : caller;
+};
+
+/** Stores the file of a photo that a record lists. A repeated upload changes nothing. */
 export const uploadPhoto = async (
   { store, photoStore },
   caller,
@@ -34,11 +46,12 @@ export const uploadPhoto = async (
 ) => {
   const input = parse(schema, fields);
   const { actor } = caller;
-  const find = ({ records, decide }) =>
-    decide(() => awaitedPhoto(records, actor, input));
+  const findPhoto = ({ records, decide }) =>
+    decide(() => requireListedPhoto(records, actor, input));
 
-  const known = await store.read(caller, find);
-  if (known.objectKey) return known;
+  const lookupCaller = await getLookupCaller(store, caller, input.id);
+  const existingPhoto = await store.read(lookupCaller, findPhoto);
+  if (existingPhoto.objectKey) return existingPhoto;
 
   // The files come first, so a row never points at nothing.
   const { full, thumb, width, height } = await preparePhoto(bytes);
@@ -50,7 +63,7 @@ export const uploadPhoto = async (
 
   return store.transact(caller, async ledger => {
     const { records, now, stage } = ledger;
-    const photo = await find(ledger);
+    const photo = await findPhoto(ledger);
     if (photo.objectKey) return photo;
 
     const stored = {

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { expect } from 'vitest';
 import { test } from '../support/fixtures.js';
 import { jpeg, picture } from '../support/pictures.js';
+import { TODAY } from '../support/server.js';
 
 const listPhoto = async agent => {
   const id = randomUUID();
@@ -87,4 +88,29 @@ test('an id in upper case names the same photo', async ({
   expect(
     (await agent.get(`/photos/${photo.id.toUpperCase()}/file`)).status,
   ).toBe(200);
+});
+
+test('a photo uploads after the user who added it loses access to its record', async ({
+  company,
+}) => {
+  const { manager, supervisor, agent, south, site, sector } = company;
+  const photoId = randomUUID();
+  const check = await supervisor.create('quality-checks', {
+    siteId: site.id,
+    sectorId: sector.id,
+    agentId: agent.id,
+    date: TODAY,
+    items: [{ label: 'Floors', rating: 4 }],
+    photoIds: [photoId],
+  });
+  await manager.edit('users', agent.id, { teamId: south.id });
+
+  const response = await supervisor.upload(
+    '/photos',
+    { id: photoId, ownerType: 'quality', ownerId: check.id },
+    await jpeg(),
+  );
+
+  expect(response.body).toMatchObject({ status: 'uploaded' });
+  expect((await supervisor.get(`/photos/${photoId}/file`)).status).toBe(404);
 });
