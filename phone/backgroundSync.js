@@ -19,7 +19,7 @@ export const syncInBackground = engine => {
 
   const sync = async () => {
     await engine.start();
-    await engine.workspace()?.syncNow();
+    await engine.userSession()?.syncNow();
     await until(engine.store, hasNothingToUpload);
     await notifier.settled();
   };

@@ -11,7 +11,7 @@ import { Provider, useSelector } from 'react-redux';
 import { Clock } from './Context/Clock.js';
 import {
   EngineContext,
-  WorkspaceContext,
+  UserSessionContext,
   useEngine,
 } from './Context/Engine.js';
 import { Theme } from './Context/Theme.js';
@@ -60,12 +60,12 @@ const Session = ({ initialUrl }) => {
   if (status === 'signedOut') return <SignInScreen />;
   if (status === 'choosingPassword') return <ChoosePasswordScreen />;
   return (
-    <WorkspaceContext value={engine.workspace()}>
+    <UserSessionContext value={engine.userSession()}>
       <StatusBar barStyle="light-content" />
       <Clock>
         <AppNavigator initialUrl={initialUrl} />
       </Clock>
-    </WorkspaceContext>
+    </UserSessionContext>
   );
 };
 

@@ -26,11 +26,11 @@ export const createPollingPush = () => {
   };
 
   return {
-    register: async workspace => {
+    register: async userSession => {
       registration?.abort();
       registration = new AbortController();
-      poll(workspace, registration.signal);
-      return `polling:${workspace.account.user.id}`;
+      poll(userSession, registration.signal);
+      return `polling:${userSession.account.user.id}`;
     },
 
     onMessage: listener => {

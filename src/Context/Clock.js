@@ -1,13 +1,13 @@
 import { dateAt } from '@tidyround/domain/time/zone';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useWorkspace } from './Engine.js';
+import { useUserSession } from './Engine.js';
 
 const MinuteContext = createContext(null);
 const TodayContext = createContext(null);
 
 const useTicks = round => {
-  const { now } = useWorkspace();
+  const { now } = useUserSession();
   const clockOffset = useSelector(state => state.device.clockOffset);
   const [instant, setInstant] = useState(() => round(now()));
   useEffect(() => {
@@ -23,7 +23,7 @@ const toMinute = instant => `${instant.slice(0, 16)}:00.000Z`;
 const exactly = instant => instant;
 
 export const Clock = ({ children }) => {
-  const { timeZone } = useWorkspace().account;
+  const { timeZone } = useUserSession().account;
   const minute = useTicks(toMinute);
   return (
     <TodayContext value={dateAt(minute, timeZone)}>

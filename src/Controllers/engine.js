@@ -2,22 +2,22 @@ import { createStore } from '../Redux/store.js';
 import { commonServices } from './commonServices.js';
 import { createSession } from './Session/session.js';
 import { createSignIn } from './Session/signIn.js';
-import { createVault } from './Session/vault.js';
+import { createTokenStore } from './Session/tokenStore.js';
 import { createDevice } from './Storage/device.js';
-import { createShelves } from './Storage/shelves.js';
+import { createKeyValueStorage } from './Storage/keyValueStorage.js';
 
 /** The whole app but its screens. It imports no React Native, so it runs in Node too. */
 export const createEngine = handedIn => {
   const services = { ...commonServices(), ...handedIn };
   const store = createStore();
-  const shelves = createShelves(services);
-  const device = createDevice({ services, store, shelves });
+  const keyValueStorage = createKeyValueStorage(services);
+  const device = createDevice({ services, store, keyValueStorage });
   const shared = {
     services,
     store,
-    shelves,
+    keyValueStorage,
     device,
-    vault: createVault(services),
+    tokenStore: createTokenStore(services),
   };
   const session = createSession(shared);
   let starting;
@@ -27,7 +27,7 @@ export const createEngine = handedIn => {
     store,
     device,
     ...createSignIn(shared, session),
-    workspace: session.workspace,
+    userSession: session.userSession,
     signOut: () => session.end(),
     stop: session.stop,
 

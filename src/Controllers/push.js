@@ -8,7 +8,7 @@ import { until } from '../Redux/watch.js';
  * ordinary sync, and a channel only makes that happen sooner.
  *
  * @typedef {object} PushChannel
- * @property {(workspace: object) => Promise<?string>} register
+ * @property {(userSession: object) => Promise<?string>} register
  *   Gives this device's token, or null when the user refuses permission.
  * @property {(listener: Function) => Function} onMessage
  *   Gives a function that removes the listener.
@@ -29,13 +29,13 @@ const keepToken = async ({ store, device, submit }, pushToken) => {
   await device.change({ pushToken });
 };
 
-const stayRegistered = async (workspace, channel) => {
-  const { store, signal } = workspace;
+const stayRegistered = async (userSession, channel) => {
+  const { store, signal } = userSession;
   const signingOut = until(store, ({ session }) => !session.account);
-  const token = await channel.register(workspace);
+  const token = await channel.register(userSession);
   try {
     await until(store, ({ records }) => records.isFilled || signal.aborted);
-    if (token && !signal.aborted) await keepToken(workspace, token);
+    if (token && !signal.aborted) await keepToken(userSession, token);
   } finally {
     // Not when the app merely stops, which is when a push is most wanted.
     await signingOut;
@@ -43,10 +43,10 @@ const stayRegistered = async (workspace, channel) => {
   }
 };
 
-export const listenForPush = workspace => {
-  const { services, signal, syncNow } = workspace;
+export const listenForPush = userSession => {
+  const { services, signal, syncNow } = userSession;
   const { pushChannel, reportError } = services;
   if (!pushChannel) return;
   signal.addEventListener('abort', pushChannel.onMessage(syncNow));
-  stayRegistered(workspace, pushChannel).catch(reportError);
+  stayRegistered(userSession, pushChannel).catch(reportError);
 };

@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
-import { useWorkspace } from '../Context/Engine.js';
+import { useUserSession } from '../Context/Engine.js';
 import { selectMe, selectRecords } from '../Redux/selectors.js';
 import { useAttempt } from './useFailure.js';
 
 /** For buttons: `run(command, fields, message)` queues it and says whether that worked. */
 export const useRun = () => {
-  const { submit } = useWorkspace();
+  const { submit } = useUserSession();
   const attempt = useAttempt();
   return (command, fields, message) =>
     attempt(() => submit(command, fields), message);
@@ -14,7 +14,7 @@ export const useRun = () => {
 
 /** Asks the command's own permission rule. */
 export const useCan = (command, record, input = {}) => {
-  const { timeZone } = useWorkspace().account;
+  const { timeZone } = useUserSession().account;
   const today = useToday();
   return useSelector(state => {
     const actor = selectMe(state);

@@ -1,12 +1,12 @@
 import { startTransition, useEffect, useState } from 'react';
-import { useServices, useWorkspace } from '../Context/Engine.js';
+import { useServices, useUserSession } from '../Context/Engine.js';
 
 /**
  * Keeps a form's values on disk as they change, and brings them back. `origin`
  * is a ref to whatever else the draft must remember. With no name it does nothing.
  */
 export const useDraft = (name, { watch, reset, getValues }, origin) => {
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   const { reportError } = useServices();
   const [pristine] = useState(() => ({
     values: getValues(),

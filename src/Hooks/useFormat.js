@@ -5,7 +5,7 @@ import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
-import { useWorkspace } from '../Context/Engine.js';
+import { useUserSession } from '../Context/Engine.js';
 import { selectLanguage } from '../Redux/selectors.js';
 
 const RELATIVE_DAY_KEYS = {
@@ -45,6 +45,6 @@ const getFormatters = weakMapMemoize((language, timeZone, today) => {
 /** Formatters for the user's language and the organisation's zone, shared by all components. */
 export const useFormat = () => {
   const language = useSelector(selectLanguage);
-  const { timeZone } = useWorkspace().account;
+  const { timeZone } = useUserSession().account;
   return getFormatters(language, timeZone, useToday());
 };

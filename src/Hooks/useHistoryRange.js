@@ -2,13 +2,13 @@ import { entityNamed } from '@tidyround/domain/records/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
 import { useToday } from '../Context/Clock.js';
-import { useWorkspace } from '../Context/Engine.js';
+import { useUserSession } from '../Context/Engine.js';
 import { useOnline } from './useOnline.js';
 import { useMe } from './useRecords.js';
 
 /** Reads from the server the part of a span of dates that is older than the device's window. */
 export const useHistoryRange = (entity, from, to) => {
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const firstHeld = windowStart(entityNamed(entity), useMe().role, useToday());
   const last = to < firstHeld ? to : firstHeld;
   const load = useCallback(

@@ -2,8 +2,8 @@ import { useRoute } from '@react-navigation/native';
 import { editOf } from '@tidyround/domain/records/mergeEdit';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { useServices, useWorkspace } from '../Context/Engine.js';
-import { rebaseFields } from '../Controllers/Sync/notSent.js';
+import { useServices, useUserSession } from '../Context/Engine.js';
+import { rebaseFields } from '../Controllers/Sync/rejectedWrites.js';
 import { toast } from '../Controls/Toasts.js';
 import { useDraft } from './useDraft.js';
 import { useForm } from './useForm.js';
@@ -20,7 +20,7 @@ const pick = (source = {}, names) =>
  * A form with a draft, that queues `create`, or `edit` with the changed fields
  * when it has a `record`. `blank` names its fields and their starting values.
  * `toFields` and `toValues` convert where the form's shape is not the record's.
- * The route's `notSentId` opens a write from "Not sent" instead.
+ * The route's `rejectedWriteId` opens a write from "Not sent" instead.
  * `form.submit(extraFields)` adds fields that the form does not hold.
  */
 export const useRecordForm = ({
@@ -34,23 +34,24 @@ export const useRecordForm = ({
   savedMessage,
   onSaved,
 }) => {
-  const workspace = useWorkspace();
+  const userSession = useUserSession();
   const { newId } = useServices();
   const goBack = useGoBack();
-  const { notSentId } = useRoute().params ?? {};
-  const notSent = useSelector(state =>
-    state.outbox.writes.find(({ id }) => id === notSentId),
+  const { rejectedWriteId } = useRoute().params ?? {};
+  const rejectedWrite = useSelector(state =>
+    state.outbox.writes.find(({ id }) => id === rejectedWriteId),
   );
 
   const [start] = useState(() => {
     const names = Object.keys(blank);
     const stored = { ...blank, ...pick(record && toValues(record), names) };
-    const unsent = notSent && toValues(rebaseFields(notSent, record));
+    const unsent =
+      rejectedWrite && toValues(rebaseFields(rejectedWrite, record));
     return {
       values: { ...stored, ...pick(unsent, names) },
       // What the user saw when they began, however the record changes meanwhile.
       origin: {
-        id: record?.id ?? notSent?.body.id ?? newId(),
+        id: record?.id ?? rejectedWrite?.body.id ?? newId(),
         seen: record && toFields(stored),
       },
     };
@@ -60,14 +61,14 @@ export const useRecordForm = ({
   const submitFields = async fields => {
     const { id, seen } = origin.current;
     try {
-      return await workspace.submit(
+      return await userSession.submit(
         seen ? edit : create,
         { id, ...fields },
-        { replacesId: notSentId },
+        { replacesId: rejectedWriteId },
       );
     } catch (error) {
       // Another tab may have saved this draft, with other values, under the same id.
-      const isIdTaken = !seen && !notSentId && error.current?.id === id;
+      const isIdTaken = !seen && !rejectedWriteId && error.current?.id === id;
       if (!isIdTaken) throw error;
       origin.current = { id: newId() };
       return submitFields(fields);
@@ -82,14 +83,15 @@ export const useRecordForm = ({
     };
     const isUnchanged = Object.keys(fields).every(name => name === 'base');
     const savedId = isUnchanged ? id : await submitFields(fields);
-    if (isUnchanged && notSentId) await workspace.notSent.discard(notSentId);
+    if (isUnchanged && rejectedWriteId)
+      await userSession.rejectedWrites.discard(rejectedWriteId);
     draft.clear();
     toast(savedMessage);
     (onSaved ?? goBack)(savedId);
   };
 
   const form = useForm({ values: start.values, save });
-  const name = `${(create ?? edit).entity}/${notSentId ?? draftName}`;
+  const name = `${(create ?? edit).entity}/${rejectedWriteId ?? draftName}`;
   const draft = useDraft(draftName && name, form, origin);
   return { ...form, draft };
 };

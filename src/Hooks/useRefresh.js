@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useWorkspace } from '../Context/Engine.js';
+import { useUserSession } from '../Context/Engine.js';
 
 /** The props of pull to refresh. */
 export const useRefresh = () => {
-  const { syncNow } = useWorkspace();
+  const { syncNow } = useUserSession();
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = () => {
     setRefreshing(true);

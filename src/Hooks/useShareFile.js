@@ -1,4 +1,4 @@
-import { useServices, useWorkspace } from '../Context/Engine.js';
+import { useServices, useUserSession } from '../Context/Engine.js';
 import { useAttempt } from './useFailure.js';
 
 const TYPES = {
@@ -9,7 +9,7 @@ const TYPES = {
 
 /** `share(title, extension, request)` fetches a file, then shares or downloads it. */
 export const useShareFile = () => {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { files } = useServices();
   const attempt = useAttempt();
 

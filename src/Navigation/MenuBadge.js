@@ -11,7 +11,7 @@ const BADGES = {
   Requests: { select: selectRequestCount },
   Admin: { select: selectDeletionCount },
   Notifications: { select: selectUnreadCount, tone: 'bad' },
-  Sync: { select: state => selectOutbox(state).notSentCount, tone: 'bad' },
+  Sync: { select: state => selectOutbox(state).rejectedCount, tone: 'bad' },
 };
 
 /** How much awaits the user behind a menu item. It lies over the item's button, and lets taps through. */

@@ -42,7 +42,7 @@ export const selectOutbox = createSelector(
       waitingPhotos,
       failedPhotos,
       waitingCount: waiting.length + waitingPhotos.length,
-      notSentCount: refused.length + failedPhotos.length,
+      rejectedCount: refused.length + failedPhotos.length,
     };
   },
 );

@@ -6,7 +6,7 @@ import { test } from '../support/fixtures.js';
 const HOUR_MS = 3_600_000;
 
 const getErrorMinutes = (phone, server) =>
-  Math.abs(minutesBetween(phone.workspace().now(), server.clock.now()));
+  Math.abs(minutesBetween(phone.userSession().now(), server.clock.now()));
 
 test('a response read after a 30-minute suspension does not shift the clock', async ({
   server,

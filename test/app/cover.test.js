@@ -57,7 +57,7 @@ test('an absence marked and covered offline changes those days only, and keeps t
 
   const [{ user, visits }] = offersFor(absentees()[0]);
   await phone
-    .workspace()
+    .userSession()
     .submitAll(
       visits.map(visit => [
         editAssignment,

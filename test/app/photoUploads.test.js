@@ -67,7 +67,7 @@ test('a photo gets one try and three spaced retries, then waits for "Retry"', as
   expect(triesBy(phone)).toBe(4);
 
   photoStore.isDown = false;
-  await phone.workspace().photos.retry(photoIds[0]);
+  await phone.userSession().photos.retry(photoIds[0]);
   await untilUploaded(phone);
   expect(phone.syncStateOf(id)).toBe('synced');
 });
@@ -124,7 +124,7 @@ test('photos outlive an emptied cache, and one whose file is gone is never calle
   phone.disk.viewedPhotos.clear();
   phone.disk.keptPhotos.delete(lost);
   await phone.restart();
-  expect(await phone.workspace().photos.uriOf(kept, 'thumb')).toBe(
+  expect(await phone.userSession().photos.uriOf(kept, 'thumb')).toBe(
     `memory:${kept}`,
   );
 
@@ -133,7 +133,7 @@ test('photos outlive an emptied cache, and one whose file is gone is never calle
   expect(uploadsOf(phone)).toMatchObject([{ id: lost, state: 'missing' }]);
   expect(phone.syncStateOf(id)).toBe('failed');
 
-  await phone.workspace().photos.discard(lost);
+  await phone.userSession().photos.discard(lost);
   await phone.sync();
   expect(phone.syncStateOf(id)).toBe('synced');
   expect(await agent.list('reports')).toMatchObject([{ photoIds: [kept] }]);
@@ -156,7 +156,7 @@ test('a request stops waiting for a photo that was given up', async ({
   });
   await phone.until(() => phone.syncStateOf(id) === 'failed');
 
-  await phone.workspace().photos.discard(photoId);
+  await phone.userSession().photos.discard(photoId);
   await phone.sync();
   expect(phone.syncStateOf(id)).toBe('synced');
   expect(await agent.list('requests')).toMatchObject([{ photoId: null }]);
@@ -173,8 +173,8 @@ test('discarding a report deletes its photos, unless it had reached the server a
     await phone.sync();
     await phone.connect(offline);
     const [{ id }] = phone.outbox().waiting;
-    await phone.workspace().notSent.setAside(id);
-    await phone.workspace().notSent.discard(id);
+    await phone.userSession().rejectedWrites.setAside(id);
+    await phone.userSession().rejectedWrites.discard(id);
     return photoIds;
   };
 
@@ -202,11 +202,11 @@ test('a photo that was viewed once shows offline', async ({
   await untilUploaded(phone);
 
   const tablet = await deviceOf(supervisor);
-  await tablet.workspace().photos.uriOf(seen, 'full');
+  await tablet.userSession().photos.uriOf(seen, 'full');
   await tablet.connect(offline);
   await tablet.restart();
 
-  const { photos } = tablet.workspace();
+  const { photos } = tablet.userSession();
   expect(await photos.uriOf(seen, 'full')).toBe(`memory:${seen}`);
   await expect(photos.uriOf(unseen, 'full')).rejects.toMatchObject({
     code: 'unreachable',

@@ -1,7 +1,7 @@
 import { createReport, editReport } from '@tidyround/domain/reports/reports';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { rebaseFields } from '../../src/Controllers/Sync/notSent.js';
+import { rebaseFields } from '../../src/Controllers/Sync/rejectedWrites.js';
 import { offline, online } from '../support/device.js';
 import { test } from '../support/fixtures.js';
 
@@ -161,7 +161,7 @@ test('a lost conflict keeps both values, and "Use mine" wins it', async ({
     current: { title: 'Room 14' },
   });
 
-  await phone.workspace().notSent.preferMine(lost.id);
+  await phone.userSession().rejectedWrites.preferMine(lost.id);
   await phone.sync();
   expect(await company.agent.list('reports')).toMatchObject([
     { title: 'Room 12', body: 'Blind' },
@@ -174,7 +174,7 @@ test('"Keep current" still sends the uncontested part of the edit', async ({
   deviceOf,
 }) => {
   const { phone, lost } = await loseConflict({ server, company, deviceOf });
-  await phone.workspace().notSent.keepCurrent(lost.id);
+  await phone.userSession().rejectedWrites.keepCurrent(lost.id);
   await phone.sync();
 
   expect(await company.agent.list('reports')).toMatchObject([
@@ -193,11 +193,11 @@ test('a write that is set aside takes its dependents along, and brings them back
   await phone.submit(createReport, { title: 'Other' });
   const [first] = phone.outbox().waiting;
 
-  await phone.workspace().notSent.setAside(first.id);
+  await phone.userSession().rejectedWrites.setAside(first.id);
   await phone.connect(online);
   expect(titlesOf(await agent.list('reports'))).toEqual(['Other']);
 
-  await phone.workspace().notSent.sendAgain(first.id);
+  await phone.userSession().rejectedWrites.sendAgain(first.id);
   await phone.sync();
   expect(titlesOf(await agent.list('reports'))).toEqual(['Other', 'Edited']);
 });

@@ -15,7 +15,7 @@ test('six calls with an expired token share one refresh', async ({
   server.clock.advance(16);
 
   const call = () =>
-    phone.workspace().api({ path: '/sites', answer: listAnswer });
+    phone.userSession().api({ path: '/sites', answer: listAnswer });
   const answers = await Promise.all(Array.from({ length: 6 }, call));
 
   expect(answers.map(({ items }) => items.length)).toEqual([1, 1, 1, 1, 1, 1]);

@@ -62,7 +62,7 @@ test('changing the password keeps this device signed in, and no other', async ({
     newPassword: 'a fresh start',
   });
   await plan();
-  await Promise.all([phone.sync(), tablet.workspace()?.syncNow()]);
+  await Promise.all([phone.sync(), tablet.userSession()?.syncNow()]);
 
   expect((await pull).status).toBe(401);
   expect(phone.records().all('assignments')).toHaveLength(1);

@@ -118,7 +118,7 @@ test('a sign-out holds after a restart although storage could not delete', async
 
   await phone.engine.signOut();
   await phone.restart();
-  await phone.workspace()?.syncNow();
+  await phone.userSession()?.syncNow();
 
   expect(phone.state().session.status).toBe('signedOut');
 });

@@ -70,7 +70,7 @@ describe.for(listVersions())('format version %s', version => {
     expect(device.outbox().refused).toMatchObject([
       { method: 'DELETE', entity: 'orders' },
     ]);
-    expect(await device.workspace().drafts.list('reports')).toMatchObject([
+    expect(await device.userSession().drafts.list('reports')).toMatchObject([
       { name: 'new', values: { title: 'Draft report' } },
     ]);
   });

@@ -88,11 +88,11 @@ test('"Edit" is offered only where a form can hold the whole write', () => {
 
   expect(formOf('POST', '/orders', {})).toEqual([
     'OrderForm',
-    { notSentId: 'write' },
+    { rejectedWriteId: 'write' },
   ]);
   expect(formOf('PATCH', '/assignments/round', { on, end: '11:00' })).toEqual([
     'AssignmentForm',
-    { notSentId: 'write', id: 'round', date: on },
+    { rejectedWriteId: 'write', id: 'round', date: on },
   ]);
   expect(formOf('PATCH', '/assignments/round', { on, cancelled: true })).toBe(
     null,

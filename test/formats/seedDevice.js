@@ -28,7 +28,7 @@ export const seedDevice = async (device, { supervisor }) => {
     id: intervention.id,
     status: 'done',
   });
-  await device.workspace().drafts.keep('reports/new', {
+  await device.userSession().drafts.keep('reports/new', {
     values: { title: 'Draft report', photoIds: [await device.takePhoto()] },
   });
 };

@@ -32,7 +32,7 @@ export const checkCache = async device => {
 
 export const checkWrites = device => {
   const { savedKeys, verdicts, serverErrors } = device.witness;
-  const notSent = new Set(device.outbox().refused.map(({ key }) => key));
+  const rejectedKeys = new Set(device.outbox().refused.map(({ key }) => key));
   assert.deepEqual(serverErrors, [], 'The server failed');
 
   for (const key of savedKeys) {
@@ -44,7 +44,7 @@ export const checkWrites = device => {
     );
     assert.equal(statuses.length, 1, 'A repeated write was run again');
     assert.equal(
-      notSent.has(key),
+      rejectedKeys.has(key),
       statuses[0] >= 300,
       '"Not sent" differs from what was refused',
     );

@@ -54,6 +54,6 @@ export const heal = async (device, { company }) => {
   if (!active) await company.manager.edit('users', id, { active: true });
 
   if (device.isDead) await device.revive();
-  if (device.workspace()) await device.sync();
-  if (!device.workspace()) await device.signIn(device.person);
+  if (device.userSession()) await device.sync();
+  if (!device.userSession()) await device.signIn(device.person);
 };

@@ -57,14 +57,14 @@ const openDevice = async (person, world) => {
 // True when the screen would have said "saved".
 const tap = async (device, world) => {
   const step = await chooseAction(device, world);
-  if (!step || !device.workspace()) return false;
+  if (!step || !device.userSession()) return false;
   try {
     await device.submit(...step);
   } catch (error) {
     if (
       error instanceof Refusal ||
       error.message === FULL_DISK ||
-      !device.workspace()
+      !device.userSession()
     )
       return false;
     throw error;
@@ -72,7 +72,7 @@ const tap = async (device, world) => {
   device
     .outbox()
     .waiting.forEach(({ key }) => device.witness.savedKeys.add(key));
-  if (world.random.chance(0.1) && device.workspace()) await device.sync();
+  if (world.random.chance(0.1) && device.userSession()) await device.sync();
   return true;
 };
 
@@ -82,7 +82,7 @@ const drainQueue = async (device, world) => {
     const { waitingCount, failedPhotos } = device.outbox();
     if (waitingCount + failedPhotos.length === 0) return;
     for (const { id } of failedPhotos)
-      await device.workspace().photos.retry(id);
+      await device.userSession().photos.retry(id);
     device.passTime(0.2);
   }
   assert.fail(`The queue did not drain: ${JSON.stringify(device.outbox())}`);
@@ -105,8 +105,9 @@ const checkEverything = async (devices, world, totals) => {
     );
 
     const { refused } = device.outbox();
-    totals.notSent += refused.length;
-    for (const { id } of refused) await device.workspace().notSent.discard(id);
+    totals.rejectedWrites += refused.length;
+    for (const { id } of refused)
+      await device.userSession().rejectedWrites.discard(id);
     device.witness = createWitness();
   }
   totals.photos = await checkPhotos(world);
@@ -133,7 +134,7 @@ export const simulate = async (server, { seed, operations, sabotage }) => {
   const devices = await Promise.all(
     USERS.map(name => openDevice(company[name], world)),
   );
-  const totals = { writes: 0, faults: 0, notSent: 0, photos: 0 };
+  const totals = { writes: 0, faults: 0, rejectedWrites: 0, photos: 0 };
 
   try {
     while (totals.writes < operations) {

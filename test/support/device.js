@@ -42,9 +42,9 @@ export const createDevice = async (
     records: () => selectRecords(device.state()),
     outbox: () => selectOutbox(device.state()),
     syncStateOf: id => selectSyncStates(device.state()).get(id) ?? 'synced',
-    workspace: () => device.engine.workspace(),
-    submit: (...args) => device.workspace().submit(...args),
-    sync: () => device.workspace().syncNow(),
+    userSession: () => device.engine.userSession(),
+    submit: (...args) => device.userSession().submit(...args),
+    sync: () => device.userSession().syncNow(),
 
     /** Resolves at the first state in which `holds` does. */
     until: holds =>

@@ -9,7 +9,7 @@ import {
   selectUnreadCount,
 } from '../../Redux/selectors.js';
 import { watch } from '../../Redux/watch.js';
-import { CACHE } from '../Storage/shelves.js';
+import { CACHE } from '../Storage/keyValueStorage.js';
 
 // Anything older, and any more at once, waits in the Notifications list.
 const NEWS_MINUTES = 7 * 24 * 60;
@@ -25,7 +25,14 @@ const channelsIn = language =>
   }));
 
 /** Shows each new notification on the device once, and takes it back when it is read or gone. */
-export const announce = ({ services, store, shelves, keyOf, now, signal }) => {
+export const announce = ({
+  services,
+  store,
+  keyValueStorage,
+  keyOf,
+  now,
+  signal,
+}) => {
   const { notifier, reportError } = services;
   if (!notifier) return;
   const key = keyOf(CACHE, 'announced');
@@ -39,7 +46,7 @@ export const announce = ({ services, store, shelves, keyOf, now, signal }) => {
     const before = seen;
     seen = Object.fromEntries(recent.map(({ id, read }) => [id, !read]));
     if (isEqual(seen, before)) return;
-    shelves.set([[key, seen]]).catch(reportError);
+    keyValueStorage.set([[key, seen]]).catch(reportError);
 
     // Just signed in: the user has their work before them, and none of it is news.
     if (!before) {
@@ -58,7 +65,7 @@ export const announce = ({ services, store, shelves, keyOf, now, signal }) => {
   const nameChannels = language => notifier.nameChannels(channelsIn(language));
   watch(store, selectLanguage, nameChannels, signal);
   watch(store, selectUnreadCount, notifier.setBadge, signal);
-  shelves.get(key).then(stored => {
+  keyValueStorage.get(key).then(stored => {
     seen = stored;
     watch(store, selectNotifications, compare, signal);
   }, reportError);

@@ -1,6 +1,6 @@
 import { healthAnswer, recordAnswer } from '../../API/answers.js';
 import { selectOutbox } from '../../Redux/selectors.js';
-import { createAlarm } from '../Sync/alarm.js';
+import { createWakeSignal } from '../Sync/wakeSignal.js';
 
 const RETRY_AFTER_MS = [2000, 10_000, 30_000];
 const MAX_RETRY_DELAY_MS = Math.max(...RETRY_AFTER_MS);
@@ -11,7 +11,7 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 /** Uploads photos one at a time, beside the sync loop, once their record has gone. */
 export const createUploads = ({ services, store, signal }, { api, outbox }) => {
   const { clock, photos: files } = services;
-  const alarm = createAlarm(signal);
+  const wakeSignal = createWakeSignal(signal);
   const retryTimes = new Map();
 
   const answers = () =>
@@ -74,11 +74,11 @@ export const createUploads = ({ services, store, signal }, { api, outbox }) => {
   };
 
   return {
-    wake: alarm.ring,
+    wake: wakeSignal.ring,
 
     run: async () => {
       while (!signal.aborted) {
-        const woken = alarm.reset();
+        const woken = wakeSignal.reset();
         const state = store.getState();
         const waiting = state.sync.isReachable
           ? selectOutbox(state).waitingPhotos

@@ -1,44 +1,44 @@
 import { Mutex } from 'async-mutex';
 import { selectLanguage } from '../../Redux/selectors.js';
 import { signedIn, signedOut } from '../../Redux/session.js';
-import { CACHE } from '../Storage/shelves.js';
-import { createWorkspace } from '../workspace.js';
+import { CACHE } from '../Storage/keyValueStorage.js';
+import { createUserSession } from '../userSession.js';
 
 const ACCOUNT_KEY = 'account';
 
-/** Opens and closes the signed-in user's workspace, in this tab and the others. */
+/** Opens and closes the signed-in user's session, in this tab and the others. */
 export const createSession = shared => {
-  const { services, store, shelves, device, vault } = shared;
+  const { services, store, keyValueStorage, device, tokenStore } = shared;
   const { tabs, reportError } = services;
   const mutex = new Mutex();
   const alone = work =>
     mutex.runExclusive(() => tabs.exclusive('session', work));
-  let workspace;
+  let userSession;
 
   const close = endedBy => {
     // Sign-in stays in the language of the last user.
-    if (workspace)
+    if (userSession)
       device.change({ language: selectLanguage(store.getState()) });
-    workspace?.close();
-    workspace = undefined;
+    userSession?.close();
+    userSession = undefined;
     store.dispatch(signedOut(endedBy));
   };
 
   // Also run at a signed-out start, to finish an interrupted sign-out.
   const clearAccount = async () => {
     // If this fails, retiring the tokens still ends the session at the next start.
-    await shelves.remove([ACCOUNT_KEY]).catch(reportError);
+    await keyValueStorage.remove([ACCOUNT_KEY]).catch(reportError);
     await Promise.all(
       [
-        vault.retire(),
-        shelves.removeUnder(CACHE),
+        tokenStore.retire(),
+        keyValueStorage.removeUnder(CACHE),
         services.photos.clearViewed(),
       ].map(step => step.catch(reportError)),
     );
   };
 
   const revoke = () => {
-    vault.revokeRetired().catch(reportError);
+    tokenStore.revokeRetired().catch(reportError);
   };
 
   const end = async endedBy => {
@@ -49,19 +49,19 @@ export const createSession = shared => {
   };
 
   const open = async account => {
-    if (workspace) close();
+    if (userSession) close();
     const onEnded = code => end(code).catch(reportError);
-    const opening = createWorkspace({ ...shared, account, onEnded });
-    workspace = opening;
+    const opening = createUserSession({ ...shared, account, onEnded });
+    userSession = opening;
     await opening.load();
-    if (workspace !== opening) return;
+    if (userSession !== opening) return;
     store.dispatch(signedIn(account));
     opening.start();
   };
 
   const resume = async () => {
     await alone(async () => {
-      const account = await shelves.get(ACCOUNT_KEY);
+      const account = await keyValueStorage.get(ACCOUNT_KEY);
       if (account) return open(account);
       close();
       return clearAccount();
@@ -78,14 +78,14 @@ export const createSession = shared => {
   ];
 
   return {
-    workspace: () => workspace,
+    userSession: () => userSession,
     resume,
     end,
 
     begin: async (account, tokens) => {
       await alone(async () => {
-        await vault.keep(account, tokens);
-        await shelves.set([[ACCOUNT_KEY, account]]);
+        await tokenStore.keep(account, tokens);
+        await keyValueStorage.set([[ACCOUNT_KEY, account]]);
         await open(account);
       });
       tabs.post({ signedIn: true });
@@ -94,7 +94,7 @@ export const createSession = shared => {
 
     /** Stops all work, and leaves the user signed in. */
     stop: () => {
-      workspace?.close();
+      userSession?.close();
       subscriptions.forEach(unsubscribe => unsubscribe());
     },
   };

@@ -67,7 +67,7 @@ export const createSignIn = ({ services, store, device }, session) => {
     },
 
     changePassword: ({ currentPassword, newPassword }) =>
-      session.workspace().api({
+      session.userSession().api({
         method: 'POST',
         path: '/auth/password',
         body: { currentPassword, newPassword },

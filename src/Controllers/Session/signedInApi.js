@@ -12,7 +12,7 @@ const MOST_REFRESHES = 2;
 /** The client for one account. Once `signal` aborts it sends and delivers nothing. */
 export const createSignedInApi = ({
   services,
-  vault,
+  tokenStore,
   account,
   signal,
   onEnded,
@@ -28,15 +28,16 @@ export const createSignedInApi = ({
   };
 
   const sendOrRefresh = async (request, refreshesLeft = MOST_REFRESHES) => {
-    const token = (accessToken ??= (await vault.tokensOf(account)).accessToken);
+    const token = (accessToken ??= (await tokenStore.tokensOf(account))
+      .accessToken);
     const { replacesTokens, ...sent } = request;
     try {
       return await (replacesTokens
-        ? vault.exchange(account, () => send(sent, token))
+        ? tokenStore.exchange(account, () => send(sent, token))
         : send(sent, token));
     } catch (error) {
       if (error.code !== 'unauthenticated' || refreshesLeft === 0) throw error;
-      ({ accessToken } = await vault.refresh(account, token, signal));
+      ({ accessToken } = await tokenStore.refresh(account, token, signal));
       return sendOrRefresh(request, refreshesLeft - 1);
     }
   };

@@ -1,4 +1,4 @@
-import { CACHE } from './shelves.js';
+import { CACHE } from './keyValueStorage.js';
 
 // At 3 bytes a character, still far below Android's 2 MB for one value.
 const BUCKET_CHARACTERS = 100_000;
@@ -21,7 +21,7 @@ const pack = entries => {
 };
 
 /** The confirmed records on disk, in buckets, so a change rewrites only its own. */
-export const createCache = ({ shelves, keyOf }) => {
+export const createCache = ({ keyValueStorage, keyOf }) => {
   const indexKey = keyOf(CACHE, 'index');
   const bucketKey = number => keyOf(CACHE, `bucket ${number}`);
   let buckets = [];
@@ -72,15 +72,16 @@ export const createCache = ({ shelves, keyOf }) => {
     cursor: () => cursor,
 
     /** True when another tab has stored a pull since this one read the cache. */
-    isBehind: async () => (await shelves.get(indexKey))?.cursor !== cursor,
+    isBehind: async () =>
+      (await keyValueStorage.get(indexKey))?.cursor !== cursor,
 
     /** Every `{ entity, id, record }`, or undefined when there is no whole cache. */
     load: async () => {
-      const index = await shelves.get(indexKey);
+      const index = await keyValueStorage.get(indexKey);
       const keys = Array.from({ length: index?.count ?? 0 }, (_, at) =>
         bucketKey(at),
       );
-      const stored = await shelves.getMany(keys);
+      const stored = await keyValueStorage.getMany(keys);
       const isWhole = index && stored.every(Boolean);
 
       buckets = [];
@@ -100,7 +101,7 @@ export const createCache = ({ shelves, keyOf }) => {
         buckets.length,
         ...rewritten.map(([number]) => number + 1),
       );
-      await shelves.set([
+      await keyValueStorage.set([
         ...rewritten.map(([number, entries]) => [bucketKey(number), entries]),
         [indexKey, { cursor: pulled.cursor, count }],
       ]);

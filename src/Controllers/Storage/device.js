@@ -7,13 +7,15 @@ const DEVICE_KEY = 'device';
 const CLOCK_TOLERANCE_MS = 2000;
 
 /** This device's settings, and its clock as the server would read it. */
-export const createDevice = ({ services, store, shelves }) => {
+export const createDevice = ({ services, store, keyValueStorage }) => {
   const settings = () => store.getState().device;
   let setBack = 0;
 
   const change = changes => {
     store.dispatch(deviceChanged(changes));
-    return shelves.set([[DEVICE_KEY, settings()]]).catch(services.reportError);
+    return keyValueStorage
+      .set([[DEVICE_KEY, settings()]])
+      .catch(services.reportError);
   };
 
   return {
@@ -25,7 +27,10 @@ export const createDevice = ({ services, store, shelves }) => {
         serverUrl: services.serverUrl,
       };
       store.dispatch(
-        deviceChanged({ ...defaults, ...(await shelves.get(DEVICE_KEY)) }),
+        deviceChanged({
+          ...defaults,
+          ...(await keyValueStorage.get(DEVICE_KEY)),
+        }),
       );
     },
 

@@ -1,19 +1,20 @@
 import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 
 /** Half-filled forms, by name. Each is `{ values, origin }`. */
-export const createDrafts = ({ shelves, keyOf }, photos) => {
+export const createDrafts = ({ keyValueStorage, keyOf }, photos) => {
   const draftKey = name => keyOf('draft', name);
-  const read = name => shelves.get(draftKey(name));
-  const clear = name => shelves.remove([draftKey(name)]);
+  const read = name => keyValueStorage.get(draftKey(name));
+  const clear = name => keyValueStorage.remove([draftKey(name)]);
 
   return {
     read,
     clear,
-    keep: (name, draft) => shelves.set([[draftKey(name), { ...draft, name }]]),
+    keep: (name, draft) =>
+      keyValueStorage.set([[draftKey(name), { ...draft, name }]]),
 
     /** The drafts named `<entity>/<name>`, each with that last part as its `name`. */
     list: async entity =>
-      (await shelves.getUnder(draftKey(`${entity}/`))).map(draft => ({
+      (await keyValueStorage.getUnder(draftKey(`${entity}/`))).map(draft => ({
         ...draft,
         name: draft.name.slice(entity.length + 1),
       })),

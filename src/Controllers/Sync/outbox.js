@@ -1,13 +1,22 @@
 import { outboxChanged, outboxLoaded } from '../../Redux/outbox.js';
 
 /** The queued writes and photos, one storage key each. The disk comes before the screen. */
-export const createOutbox = ({ store, shelves, keyOf, dispatch, share }) => {
+export const createOutbox = ({
+  store,
+  keyValueStorage,
+  keyOf,
+  dispatch,
+  share,
+}) => {
   const pairs = (kind, entries) =>
     entries.map(entry => [keyOf(kind, entry.id), entry]);
   const keys = (kind, entries) => entries.map(({ id }) => keyOf(kind, id));
 
   const erase = ({ writes = [], photos = [] }) =>
-    shelves.remove([...keys('photo', photos), ...keys('write', writes)]);
+    keyValueStorage.remove([
+      ...keys('photo', photos),
+      ...keys('write', writes),
+    ]);
 
   return {
     writes: () => store.getState().outbox.writes,
@@ -15,14 +24,17 @@ export const createOutbox = ({ store, shelves, keyOf, dispatch, share }) => {
 
     load: async () => {
       const [writes, photos] = await Promise.all([
-        shelves.getUnder(keyOf('write')),
-        shelves.getUnder(keyOf('photo')),
+        keyValueStorage.getUnder(keyOf('write')),
+        keyValueStorage.getUnder(keyOf('photo')),
       ]);
       dispatch(outboxLoaded({ writes, photos }));
     },
 
     put: async ({ writes = [], photos = [] }) => {
-      await shelves.set([...pairs('write', writes), ...pairs('photo', photos)]);
+      await keyValueStorage.set([
+        ...pairs('write', writes),
+        ...pairs('photo', photos),
+      ]);
       share(outboxChanged({ writes, photos }));
     },
 

@@ -3,7 +3,7 @@ import { dateAt } from '@tidyround/domain/time/zone';
 import { syncAnswer } from '../../API/answers.js';
 import { recordsStored } from '../../Redux/records.js';
 import { syncChanged } from '../../Redux/sync.js';
-import { CACHE } from '../Storage/shelves.js';
+import { CACHE } from '../Storage/keyValueStorage.js';
 import { expiredChanges } from './deviceWindow.js';
 
 const WAIT_SECONDS = 25;
@@ -22,7 +22,8 @@ const changesIn = ({ changes, removed }) => [
 
 /** Brings the cache up to date. Nothing shows until the last page has arrived. */
 export const createPuller = (context, { api, cache, outbox }) => {
-  const { store, shelves, device, account, keyOf, dispatch, share } = context;
+  const { store, keyValueStorage, device, account, keyOf, dispatch, share } =
+    context;
   const { clock, reportError } = context.services;
   const syncedAtKey = keyOf(CACHE, 'syncedAt');
   let prunedOn;
@@ -87,7 +88,9 @@ export const createPuller = (context, { api, cache, outbox }) => {
       if (!changes) return;
       dispatch(recordsStored({ changes, reset: true }));
       dispatch(
-        syncChanged({ lastSyncedAt: (await shelves.get(syncedAtKey)) ?? null }),
+        syncChanged({
+          lastSyncedAt: (await keyValueStorage.get(syncedAtKey)) ?? null,
+        }),
       );
     },
 
@@ -109,7 +112,7 @@ export const createPuller = (context, { api, cache, outbox }) => {
         if (cursor !== cache.cursor() || changes.length + sent.length > 0)
           await storeChanges({ changes, reset, cursor, isPruned }, sent);
         prunedOn = today;
-        await shelves.set([[syncedAtKey, serverTime]]);
+        await keyValueStorage.set([[syncedAtKey, serverTime]]);
         return { isStored: true };
       } catch (error) {
         if (!context.signal.aborted) reportError(error);

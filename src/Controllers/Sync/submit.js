@@ -24,7 +24,7 @@ const uploadsFor = ({ id: writeId, position }, outcome) =>
 export const createSubmit = (
   { services, store, device, account, signal },
   outbox,
-  notSent,
+  rejectedWrites,
 ) => {
   const mutex = new Mutex();
   let lastTime = 0;
@@ -86,7 +86,7 @@ export const createSubmit = (
       photos.push(...uploadsFor(writes.at(-1), outcome));
     }
     await outbox.put({ writes, photos });
-    if (replacesId) await notSent.supersede(replacesId);
+    if (replacesId) await rejectedWrites.supersede(replacesId);
     return rehearsed.map(({ outcome }) => outcome.id);
   };
 

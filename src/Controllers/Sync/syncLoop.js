@@ -1,7 +1,7 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { NetworkFault } from '../../API/client.js';
 import { syncChanged } from '../../Redux/sync.js';
-import { createAlarm } from './alarm.js';
+import { createWakeSignal } from './wakeSignal.js';
 import { sendQueue } from './sendQueue.js';
 
 const FIRST_RETRY_MS = 1000;
@@ -17,7 +17,7 @@ export const createSyncLoop = (
   { services, signal, share },
   { api, outbox, puller },
 ) => {
-  const alarm = createAlarm(signal);
+  const wakeSignal = createWakeSignal(signal);
   let waitingForRound = [];
 
   const reportUnexpected = error => {
@@ -44,13 +44,13 @@ export const createSyncLoop = (
 
   return {
     /** Cuts the wait short, for a new write. */
-    wake: alarm.ring,
+    wake: wakeSignal.ring,
 
     /** Resolves once a whole round, begun after this call, has ended either way. */
     syncNow: () =>
       new Promise(resolve => {
         waitingForRound.push(resolve);
-        alarm.ring();
+        wakeSignal.ring();
         if (signal.aborted) resolve();
       }),
 
@@ -58,7 +58,7 @@ export const createSyncLoop = (
       let failures = 0;
       let isCaughtUp = false;
       while (!signal.aborted) {
-        const woken = alarm.reset();
+        const woken = wakeSignal.reset();
         const callers = waitingForRound;
         waitingForRound = [];
 

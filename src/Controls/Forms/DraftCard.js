@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useServices, useWorkspace } from '../../Context/Engine.js';
+import { useServices, useUserSession } from '../../Context/Engine.js';
 import { Card } from '../Card.js';
 import { Row } from '../Row.js';
 
 /** The stored `{ name, values }` drafts of `entity`, reloaded when the screen gains focus. */
 export const useStoredDrafts = entity => {
-  const { drafts } = useWorkspace();
+  const { drafts } = useUserSession();
   const { reportError } = useServices();
   const [storedDrafts, setStoredDrafts] = useState([]);
   useFocusEffect(

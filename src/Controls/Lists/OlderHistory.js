@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMe, useRecord } from '../../Hooks/useRecords.js';
@@ -17,7 +17,7 @@ const STEP_DAYS = 30;
 
 const HistoryPager = ({ entities }) => {
   const { t } = useTranslation();
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const { role, orgId } = useMe();
   const organization = useRecord('organizations', orgId);
   const today = useToday();

@@ -1,7 +1,7 @@
 import { PHOTO_LIMIT } from '@tidyround/domain/photos/attachments';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useWorkspace } from '../../Context/Engine.js';
+import { useServices, useUserSession } from '../../Context/Engine.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { Button } from '../Button.js';
 import { Field, useField, useParentForm } from '../Forms/Field.js';
@@ -45,7 +45,7 @@ const toArray = value =>
 export const PhotoField = ({ name = 'photoIds' }) => {
   const { t } = useTranslation();
   const services = useServices();
-  const { photos } = useWorkspace();
+  const { photos } = useUserSession();
   const { getValues, pendingUpdates } = useParentForm();
   const attempt = useAttempt();
   const field = useField(name);

@@ -2,7 +2,7 @@ import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { StatusChip } from '../Chips.js';
@@ -20,7 +20,7 @@ const BADGES = {
 const Tile = ({ id, number, onOpen, onRemove }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { photos } = useWorkspace();
+  const { photos } = useUserSession();
   const state = usePhotoState(id);
 
   return (

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useOnline } from '../../Hooks/useOnline.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 
@@ -16,7 +16,7 @@ export const usePhotoState = id => {
 
 /** `{ uri, error }` for the photo, which is looked for again once its upload has arrived. */
 export const usePhotoUri = (id, size) => {
-  const { photos } = useWorkspace();
+  const { photos } = useUserSession();
   const objectKey = useRecord('photos', id)?.objectKey;
   const load = useCallback(
     async () => ({ uri: await photos.uriOf(id, size), objectKey }),

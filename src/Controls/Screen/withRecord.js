@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useOnline } from '../../Hooks/useOnline.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { EmptyState, LoadFailure, Loading } from '../States.js';
@@ -10,7 +10,7 @@ import { Screen } from './Screen.js';
 // It may be older than the device's window, so the server is asked before it is called gone.
 const Absent = ({ entity, id }) => {
   const { t } = useTranslation();
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const isFilled = useSelector(state => state.records.isFilled);
   const load = useCallback(
     () => history.fetchOne(entity, id),

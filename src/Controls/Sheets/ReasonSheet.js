@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useForm } from '../../Hooks/useForm.js';
 import { Chip } from '../Chips.js';
 import { TextField } from '../Forms/TextField.js';
@@ -20,7 +20,7 @@ export const ReasonSheet = ({
   ...sheet
 }) => {
   const { t } = useTranslation();
-  const { submit } = useWorkspace();
+  const { submit } = useUserSession();
   const label = placeholder ?? t('common.writeReason');
 
   const form = useForm({

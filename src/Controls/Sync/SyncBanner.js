@@ -15,7 +15,7 @@ export const useSyncTrouble = () => {
   const { t } = useTranslation();
   const isOffline = useSelector(({ sync }) => sync.isReachable === false);
   const isHeldUp = useSelector(({ sync }) => sync.isStuck) || isOffline;
-  const notSent = useSelector(state => selectOutbox(state).notSentCount);
+  const rejectedCount = useSelector(state => selectOutbox(state).rejectedCount);
   const waiting = useSelector(state =>
     isHeldUp ? selectOutbox(state).waitingCount : 0,
   );
@@ -23,9 +23,10 @@ export const useSyncTrouble = () => {
   const text = dotted(
     isOffline && t('sync.offline'),
     waiting > 0 && t('sync.waitingCount', { count: waiting }),
-    notSent > 0 && t('sync.notSentCount', { count: notSent }),
+    rejectedCount > 0 && t('sync.notSentCount', { count: rejectedCount }),
   );
-  if (notSent > 0) return { icon: 'cloud-alert-outline', tone: 'bad', text };
+  if (rejectedCount > 0)
+    return { icon: 'cloud-alert-outline', tone: 'bad', text };
   const icon = isOffline ? 'cloud-off-outline' : 'cloud-upload-outline';
   return text ? { icon, tone: 'warning', text } : null;
 };

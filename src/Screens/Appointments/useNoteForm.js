@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { toast } from '../../Controls/Toasts.js';
 import { useDraft } from '../../Hooks/useDraft.js';
 import { useForm } from '../../Hooks/useForm.js';
@@ -12,7 +12,7 @@ export const useNoteForm = ({
   toFields,
   savedMessage,
 }) => {
-  const { submit } = useWorkspace();
+  const { submit } = useUserSession();
   const form = useForm({
     values,
     save: async typed => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { Button } from '../../Controls/Button.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
@@ -14,7 +14,7 @@ import { Tiles } from './Pages/Tiles.js';
 import { Widgets } from './Pages/Widgets.js';
 
 const FirstSync = () => {
-  const { syncNow } = useWorkspace();
+  const { syncNow } = useUserSession();
   const isOffline = useSelector(state => state.sync.isReachable === false);
   if (!isOffline) return <Loading />;
   return <LoadFailure error={{ code: 'unreachable' }} onRetry={syncNow} />;

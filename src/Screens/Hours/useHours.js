@@ -4,7 +4,7 @@ import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback, useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import { useMinute, useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useOnline } from '../../Hooks/useOnline.js';
 import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
 import { useAll, useMe } from '../../Hooks/useRecords.js';
@@ -17,7 +17,7 @@ export const useFirstDayHeld = () =>
   windowStart(workTimes, useMe().role, useToday());
 
 const useHoursOnDevice = (from, to, isWanted) => {
-  const { timeZone } = useWorkspace().account;
+  const { timeZone } = useUserSession().account;
   const now = useMinute();
   const assignments = useAll('assignments');
   const times = useAll('work-times');
@@ -41,9 +41,9 @@ const useHoursOnDevice = (from, to, isWanted) => {
 
 const selectIsQueueEmpty = state => selectOutbox(state).waiting.length === 0;
 
-// Subscribes to the workspace's store, because the queue can drain while this screen is unfocused.
+// Subscribes to the user session's store, because the queue can drain while this screen is unfocused.
 const useQueueDrained = onDrained => {
-  const { store } = useWorkspace();
+  const { store } = useUserSession();
   useEffect(() => {
     let wasEmpty = selectIsQueueEmpty(store.getState());
     return store.subscribe(() => {
@@ -59,7 +59,7 @@ const useQueueDrained = onDrained => {
  * from the server. Failing that, it gives those since `partialFrom`.
  */
 export const useHours = ({ from, to }) => {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const firstDay = useFirstDayHeld();
   const isHeld = from >= firstDay;
   const load = useCallback(

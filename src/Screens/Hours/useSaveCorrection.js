@@ -1,11 +1,11 @@
 import { correctionWrites } from '@tidyround/domain/interventions/corrections';
 import { useStore } from 'react-redux';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { selectRecords } from '../../Redux/selectors.js';
 import { useFirstDayHeld } from './useHours.js';
 
 export const useSaveCorrection = entry => {
-  const { history, submitAll } = useWorkspace();
+  const { history, submitAll } = useUserSession();
   const store = useStore();
   const { date, siteId, interventionId, assignmentId } = entry;
   const isOlder = date < useFirstDayHeld();

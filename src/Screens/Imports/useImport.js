@@ -2,7 +2,7 @@ import { MOST_BYTES } from '@tidyround/domain/imports/kinds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useServices, useWorkspace } from '../../Context/Engine.js';
+import { useServices, useUserSession } from '../../Context/Engine.js';
 import { useWordFailure } from '../../Hooks/useFailure.js';
 
 const PROGRESS_EVERY_MS = 500;
@@ -49,7 +49,7 @@ const sendWithProgress = async (api, { kind, file, params }, onProgress) => {
 /** One file's way from the picker, through its preview, to being saved. */
 export const useImport = kind => {
   const { t } = useTranslation();
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const { files } = useServices();
   const wordFailure = useWordFailure();
   const [job, setJob] = useState({});

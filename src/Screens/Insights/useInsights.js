@@ -3,7 +3,7 @@ import { periodOr, weekOf } from '@tidyround/domain/time/period';
 import { useCallback } from 'react';
 import { z } from 'zod';
 import { useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useOnline } from '../../Hooks/useOnline.js';
 
 const insightsAnswer = z.looseObject({ days: z.array(z.any()) });
@@ -16,7 +16,7 @@ export const usePeriod = params => {
 };
 
 export const useInsights = ({ from, to, teamId, siteId }) => {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   return useOnline(
     useCallback(
       () =>
@@ -31,7 +31,7 @@ export const useInsights = ({ from, to, teamId, siteId }) => {
 };
 
 export const useSiteHistory = ({ from, to, siteId }) => {
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   return useOnline(
     useCallback(
       () =>

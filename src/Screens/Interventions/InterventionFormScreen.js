@@ -7,7 +7,7 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { Button } from '../../Controls/Button.js';
 import { CrewField } from '../../Controls/Forms/CrewField.js';
 import { DateField } from '../../Controls/Forms/DateTimeField.js';
@@ -39,7 +39,7 @@ const blankFor = (
 
 const InterventionForm = ({ record, route, navigation }) => {
   const { t } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const me = useMe();
   const attempt = useAttempt();
   const params = route.params ?? {};

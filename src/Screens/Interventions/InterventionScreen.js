@@ -3,7 +3,7 @@ import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { Section } from '../../Controls/Card.js';
 import { Note } from '../../Controls/Note.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
@@ -25,7 +25,7 @@ import { useSteps } from './useSteps.js';
 // Work from before the device's window comes without its times and reports.
 const useOlderDetails = intervention => {
   const { id } = intervention;
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const firstDay = windowStart(interventions, useMe().role, useToday());
   const load = useCallback(
     () =>

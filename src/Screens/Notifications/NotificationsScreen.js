@@ -6,7 +6,7 @@ import { instantOf } from '@tidyround/domain/time/zone';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { Chip } from '../../Controls/Chips.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
@@ -38,7 +38,7 @@ const withDayHeadings = (notifications, format) => {
 
 export const NotificationsScreen = ({ navigation, route }) => {
   const { t, i18n } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const attempt = useAttempt();
   const format = useFormat();
   const open = useOpenNotification();

@@ -1,7 +1,7 @@
 import { matcherFor } from '@tidyround/domain/text/search';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { useMemo } from 'react';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useMe, useRecords } from '../../Hooks/useRecords.js';
 
 const LEFT_AT = { pending: 'decidedAt', approved: 'deliveredAt' };
@@ -13,7 +13,7 @@ const LEFT_AT = { pending: 'decidedAt', approved: 'deliveredAt' };
 export const useOrderRows = ({ status, siteId, query }) => {
   const records = useRecords();
   const myId = useMe().id;
-  const { now } = useWorkspace();
+  const { now } = useUserSession();
 
   const isListed = useMemo(() => {
     const openedAt = now();

@@ -1,7 +1,7 @@
 import { decideOrder, deliverOrder } from '@tidyround/domain/orders/orders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { ReasonSheet } from '../../Controls/Sheets/ReasonSheet.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 
@@ -10,7 +10,7 @@ const REASONS = ['onSite', 'twice', 'tooMany'];
 /** Approving, rejecting and delivering. The screen draws `sheet`, since rows are recycled. */
 export const useOrderSteps = onSaved => {
   const { t } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const attempt = useAttempt();
   const [rejectedId, setRejectedId] = useState(null);
 

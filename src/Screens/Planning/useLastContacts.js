@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsAnswer } from '../../API/answers.js';
 import { useMinute, useToday } from '../../Context/Clock.js';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMe, useRecords } from '../../Hooks/useRecords.js';
 
@@ -13,7 +13,7 @@ import { useMe, useRecords } from '../../Hooks/useRecords.js';
  */
 export const useLastContacts = visits => {
   const { t } = useTranslation();
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const format = useFormat();
   const records = useRecords();
   const me = useMe();

@@ -46,7 +46,7 @@ const ReportForm = ({ record, route: { params = {} }, navigation }) => {
       title={t(record ? 'reports.edit' : 'reports.new')}
       saveTitle={t('reports.save')}
     >
-      {!record && !params.notSentId && (
+      {!record && !params.rejectedWriteId && (
         <ReportDrafts
           drafts={otherDrafts}
           onOpen={draftParams => navigation.replace('ReportForm', draftParams)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../Context/Engine.js';
+import { useUserSession } from '../../Context/Engine.js';
 import { Column } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';
 import { Row } from '../../Controls/Row.js';
@@ -11,7 +11,7 @@ import { Group } from './Controls/Group.js';
 
 export const AboutScreen = () => {
   const { t } = useTranslation();
-  const { serverUrl, timeZone } = useWorkspace().account;
+  const { serverUrl, timeZone } = useUserSession().account;
   const { orgId, login } = useMe();
   const organization = useRecord('organizations', orgId);
 

@@ -8,8 +8,8 @@ import { selectOutbox } from '../../Redux/selectors.js';
 export const SignOutSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const { signOut } = useEngine();
-  const { waitingCount, notSentCount } = useSelector(selectOutbox);
-  const count = waitingCount + notSentCount;
+  const { waitingCount, rejectedCount } = useSelector(selectOutbox);
+  const count = waitingCount + rejectedCount;
   return (
     <ConfirmSheet
       title={t('signIn.signOutQuestion')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useWorkspace } from '../../Context/Engine.js';
-import { contestedFields } from '../../Controllers/Sync/notSent.js';
+import { useUserSession } from '../../Context/Engine.js';
+import { contestedFields } from '../../Controllers/Sync/rejectedWrites.js';
 import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { EmptyState } from '../../Controls/States.js';
@@ -36,8 +36,8 @@ const renderRefused = write =>
 
 export const SyncScreen = () => {
   const { t } = useTranslation();
-  const { syncNow } = useWorkspace();
-  const { waitingCount, notSentCount, refused, failedPhotos, replaced } =
+  const { syncNow } = useUserSession();
+  const { waitingCount, rejectedCount, refused, failedPhotos, replaced } =
     useSelector(selectOutbox);
 
   return (
@@ -50,7 +50,7 @@ export const SyncScreen = () => {
       <Group state="waiting" count={waitingCount}>
         <Waiting />
       </Group>
-      <Group state="failed" count={notSentCount}>
+      <Group state="failed" count={rejectedCount}>
         <ShowMore
           first={FIRST_CARDS}
           items={refused}
@@ -69,7 +69,7 @@ export const SyncScreen = () => {
           renderItem={write => <ReplacedItem write={write} />}
         />
       </Group>
-      {waitingCount + notSentCount + replaced.length === 0 && (
+      {waitingCount + rejectedCount + replaced.length === 0 && (
         <EmptyState
           icon="check-all"
           tone="good"

@@ -36,5 +36,5 @@ export const formFor = (write, records) => {
   if (!stillFits || !isFromForm(write)) return null;
 
   const edited = isEdit && { id: recordId, ...(body.on && { date: body.on }) };
-  return [RECORD_SCREENS[entity].form, { notSentId: id, ...edited }];
+  return [RECORD_SCREENS[entity].form, { rejectedWriteId: id, ...edited }];
 };

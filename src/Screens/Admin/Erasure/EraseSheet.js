@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { recordAnswer } from '../../../API/answers.js';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Note } from '../../../Controls/Note.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { toast } from '../../../Controls/Toasts.js';
@@ -10,7 +10,7 @@ import { WhatGoesAndStays } from './WhatGoesAndStays.js';
 /** Never queued: the manager must know that it is done, and only the server holds it all. */
 export const EraseSheet = ({ user, onClose }) => {
   const { t } = useTranslation();
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const send = (method, path, body) =>
     api({ method, path, body, answer: recordAnswer });
 

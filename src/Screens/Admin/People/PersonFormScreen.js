@@ -2,7 +2,7 @@ import { createLoginMaker } from '@tidyround/domain/people/logins';
 import { editUser } from '@tidyround/domain/people/users';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useWorkspace } from '../../../Context/Engine.js';
+import { useServices, useUserSession } from '../../../Context/Engine.js';
 import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { useDraft } from '../../../Hooks/useDraft.js';
@@ -42,7 +42,7 @@ const inviteUnderFreeLogin = async (api, fields, nextLogin) => {
 // Never queued, because the password comes back once, in the server's answer.
 const Invitation = () => {
   const { t } = useTranslation();
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const goBack = useGoBack();
   const origin = useRef({ id: useServices().newId() });
   const logins = new Set(useAll('users').map(({ login }) => login));

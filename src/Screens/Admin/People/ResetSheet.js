@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { useForm } from '../../../Hooks/useForm.js';
@@ -10,7 +10,7 @@ import { SlipsSheet } from './Slips.js';
 /** Asks, then gives each of `users` a new temporary password and shows their slips. */
 export const ResetSheet = ({ users, onClose }) => {
   const { t } = useTranslation();
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const [everyone] = useState(users);
   const [slips, setSlips] = useState([]);
   const count = everyone.length;

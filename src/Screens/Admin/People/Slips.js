@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
@@ -14,7 +14,7 @@ import { Facts } from '../Controls/Facts.js';
 export const SlipsButton = ({ slips, ...button }) => {
   const { t } = useTranslation();
   const share = useShareFile();
-  const address = useWorkspace().account.serverUrl;
+  const address = useUserSession().account.serverUrl;
   const count = slips.length;
   const request = {
     method: 'POST',
@@ -34,7 +34,7 @@ export const SlipsButton = ({ slips, ...button }) => {
 
 export const SlipsSheet = ({ slips, onClose }) => {
   const { t } = useTranslation();
-  const { serverUrl } = useWorkspace().account;
+  const { serverUrl } = useUserSession().account;
   const count = slips.length;
   return (
     <Sheet

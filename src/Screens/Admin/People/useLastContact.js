@@ -2,14 +2,14 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsAnswer } from '../../../API/answers.js';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOnline } from '../../../Hooks/useOnline.js';
 
 /** Gives `lastContactOf(user)`, in words. It is empty until the server has answered. */
 export const useLastContact = () => {
   const { t } = useTranslation();
-  const { api } = useWorkspace();
+  const { api } = useUserSession();
   const format = useFormat();
   const load = useCallback(
     () => api({ path: '/last-contacts', answer: itemsAnswer }),

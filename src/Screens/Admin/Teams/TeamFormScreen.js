@@ -4,7 +4,7 @@ import { editUser } from '@tidyround/domain/people/users';
 import { editOf } from '@tidyround/domain/records/mergeEdit';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useWorkspace } from '../../../Context/Engine.js';
+import { useServices, useUserSession } from '../../../Context/Engine.js';
 import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { PickerField } from '../../../Controls/Forms/PickerField.js';
@@ -32,7 +32,7 @@ const stepsFor = ({ id, seen, isNew }, { agentIds, ...fields }) => {
 
 const TeamForm = ({ record: team }) => {
   const { t } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const { newId } = useServices();
   const goBack = useGoBack();
   const records = useRecords();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Row } from '../../../Controls/Row.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Loading } from '../../../Controls/States.js';
@@ -32,7 +32,7 @@ const QuerySummary = ({ from, to, userId, siteId, teamId }) => {
 /** Exports the hours for the period and filters in `query`. `children` precede the file types. */
 export const ExportSheet = ({ query, onClose, children }) => {
   const { t } = useTranslation();
-  const { syncNow } = useWorkspace();
+  const { syncNow } = useUserSession();
   const shareFile = useShareFile();
   const [isExporting, setIsExporting] = useState(false);
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
@@ -35,7 +35,7 @@ const buildStartWrite = ({ assignment, date }) => [
  */
 export const WorkActions = ({ intervention, visit, onStarted }) => {
   const { t } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const attempt = useAttempt();
   const steps = useSteps(intervention);
   const cooldown = useCooldown();

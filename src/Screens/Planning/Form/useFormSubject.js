@@ -49,8 +49,8 @@ export const useFormSubject = (named, route) => {
   const records = useRecords();
   const today = useToday();
   const params = route.params ?? {};
-  const notSent = useSelector(state =>
-    state.outbox.writes.find(({ id }) => id === params.notSentId),
+  const rejectedWrite = useSelector(state =>
+    state.outbox.writes.find(({ id }) => id === params.rejectedWriteId),
   );
   const on = dateParam(route) ?? today;
   const blank = blankOn(on, params);
@@ -68,7 +68,7 @@ export const useFormSubject = (named, route) => {
     return { blank, visit, record: onDay(named, named.date) };
   }
 
-  const isOneDay = (notSent?.body ?? params).scope === 'day';
+  const isOneDay = (rejectedWrite?.body ?? params).scope === 'day';
   const scope = isOneDay ? 'day' : 'following';
   const visit = isOneDay && findPlannedVisit(records, named.id, on);
   const plan = isOneDay

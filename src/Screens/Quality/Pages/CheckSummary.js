@@ -3,7 +3,7 @@ import { addDays } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
@@ -27,7 +27,7 @@ const MOVES = {
 const ChangeSinceLast = ({ check }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const { sectorId, date } = check;
   const last = checkBefore(check, useWhere('quality-checks', { sectorId }));
 

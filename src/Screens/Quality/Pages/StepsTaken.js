@@ -3,7 +3,7 @@ import { sortBy } from '@tidyround/domain/text/sorting';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Section } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -20,7 +20,7 @@ export const StepsTaken = ({ check: { id: checkId, recheckOf } }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const earlier = useRecord('quality-checks', recheckOf);
   const rework = useWhere('interventions', { checkId });
   const appointments = useWhere('appointments', { checkId });

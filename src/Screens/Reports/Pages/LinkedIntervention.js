@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Section } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -11,7 +11,7 @@ import { wordIntervention } from '../wordIntervention.js';
 
 export const LinkedIntervention = ({ id }) => {
   const { t } = useTranslation();
-  const { history } = useWorkspace();
+  const { history } = useUserSession();
   const navigation = useNavigation();
   const format = useFormat();
   const records = useRecords();

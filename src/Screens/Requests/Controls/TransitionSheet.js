@@ -1,7 +1,7 @@
 import { ABSENCE_OUTCOMES } from '@tidyround/domain/requests/absences';
 import { moveRequest } from '@tidyround/domain/requests/processing';
 import { useTranslation } from 'react-i18next';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { toast } from '../../../Controls/Toasts.js';
@@ -21,7 +21,7 @@ const buildUpdates = ({ id, status }, targetState, comment) => {
 /** Moves `request` to `targetState`, a status or an outcome, with an optional comment. */
 export const TransitionSheet = ({ request, targetState, onClose }) => {
   const { t } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const form = useForm({
     values: { comment: '' },
     save: async ({ comment }) => {

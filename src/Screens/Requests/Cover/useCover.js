@@ -2,7 +2,7 @@ import { editAssignment } from '@tidyround/domain/planning/editAssignment';
 import { handOver, suggestCover } from '@tidyround/domain/requests/cover';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices, useWorkspace } from '../../../Context/Engine.js';
+import { useServices, useUserSession } from '../../../Context/Engine.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';
@@ -10,7 +10,7 @@ import { useMe, useRecords } from '../../../Hooks/useRecords.js';
 /** Returns the `offers` for an absentee's visits, and `acceptOffer(offer)`. */
 export const useCover = ({ absentee, visits, limit, query }) => {
   const { t } = useTranslation();
-  const { submitAll } = useWorkspace();
+  const { submitAll } = useUserSession();
   const { newId } = useServices();
   const records = useRecords();
   const actor = useMe();

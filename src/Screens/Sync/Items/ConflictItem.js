@@ -1,5 +1,5 @@
-import { useWorkspace } from '../../../Context/Engine.js';
-import { contestedFields } from '../../../Controllers/Sync/notSent.js';
+import { useUserSession } from '../../../Context/Engine.js';
+import { contestedFields } from '../../../Controllers/Sync/rejectedWrites.js';
 import { useMe } from '../../../Hooks/useRecords.js';
 import { Choice } from '../Controls/Choice.js';
 import { BothValues } from '../Controls/ValueBox.js';
@@ -10,7 +10,7 @@ import { wordWrite } from '../wordWrite.js';
 /** An edit that lost against a later one. */
 export const ConflictItem = ({ write }) => {
   const wording = useWording();
-  const { notSent } = useWorkspace();
+  const { rejectedWrites } = useUserSession();
   const me = useMe();
   const { t, format, records } = wording;
   const { id, current } = write;
@@ -26,11 +26,11 @@ export const ConflictItem = ({ write }) => {
       <Choice
         kind="outline"
         title={t('sync.keepCurrent')}
-        onPress={() => notSent.keepCurrent(id)}
+        onPress={() => rejectedWrites.keepCurrent(id)}
       />
       <Choice
         title={t('sync.useMine')}
-        onPress={() => notSent.preferMine(id)}
+        onPress={() => rejectedWrites.preferMine(id)}
       />
     </>
   );

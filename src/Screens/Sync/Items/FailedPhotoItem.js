@@ -1,4 +1,4 @@
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Thumbnail } from '../../../Controls/Photos/Thumbnail.js';
 import { Choice, DiscardChoice } from '../Controls/Choice.js';
 import { WriteCard } from '../Controls/WriteCard.js';
@@ -7,7 +7,7 @@ import { wordUpload } from '../wordWrite.js';
 
 export const FailedPhotoItem = ({ photo }) => {
   const wording = useWording();
-  const { photos } = useWorkspace();
+  const { photos } = useUserSession();
   const { t } = wording;
   const { id, state } = photo;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { wordRefusal } from '@tidyround/domain/records/refusal';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Choice, DiscardChoice } from '../Controls/Choice.js';
 import { ValueBox } from '../Controls/ValueBox.js';
 import { WriteCard } from '../Controls/WriteCard.js';
@@ -24,7 +24,7 @@ const shownFields = ({ method, body, error }) =>
 export const RefusedItem = ({ write }) => {
   const wording = useWording();
   const navigation = useNavigation();
-  const { notSent } = useWorkspace();
+  const { rejectedWrites } = useUserSession();
   const { t, records } = wording;
   const { id, entity, body, error } = write;
   const form = formFor(write, records);
@@ -33,7 +33,7 @@ export const RefusedItem = ({ write }) => {
     <>
       <DiscardChoice
         question={t('sync.discardChange')}
-        onDiscard={() => notSent.discard(id)}
+        onDiscard={() => rejectedWrites.discard(id)}
       />
       {form && (
         <Choice
@@ -44,7 +44,7 @@ export const RefusedItem = ({ write }) => {
       )}
       <Choice
         title={t('sync.sendAgain')}
-        onPress={() => notSent.sendAgain(id)}
+        onPress={() => rejectedWrites.sendAgain(id)}
       />
     </>
   );

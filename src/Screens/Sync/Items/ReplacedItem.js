@@ -1,4 +1,4 @@
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Choice } from '../Controls/Choice.js';
 import { BothValues } from '../Controls/ValueBox.js';
 import { WriteCard } from '../Controls/WriteCard.js';
@@ -8,7 +8,7 @@ import { wordWrite } from '../wordWrite.js';
 /** An edit that won over one which its author had not seen. */
 export const ReplacedItem = ({ write }) => {
   const wording = useWording();
-  const { notSent } = useWorkspace();
+  const { rejectedWrites } = useUserSession();
   const { t } = wording;
   return (
     <WriteCard
@@ -20,7 +20,7 @@ export const ReplacedItem = ({ write }) => {
         <Choice
           kind="outline"
           title={t('sync.understood')}
-          onPress={() => notSent.dismiss(write.id)}
+          onPress={() => rejectedWrites.dismiss(write.id)}
         />
       }
     >

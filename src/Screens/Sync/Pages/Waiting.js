@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../../Context/Clock.js';
-import { useWorkspace } from '../../../Context/Engine.js';
+import { useUserSession } from '../../../Context/Engine.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
@@ -15,7 +15,7 @@ import { wordUpload, wordWrite } from '../wordWrite.js';
 
 const WayOut = ({ write }) => {
   const { t } = useTranslation();
-  const { notSent } = useWorkspace();
+  const { rejectedWrites } = useUserSession();
   const attempt = useAttempt();
   return (
     <>
@@ -24,7 +24,7 @@ const WayOut = ({ write }) => {
         small
         kind="outline"
         title={t('sync.setAside')}
-        onPress={() => attempt(() => notSent.setAside(write.id))}
+        onPress={() => attempt(() => rejectedWrites.setAside(write.id))}
       />
     </>
   );

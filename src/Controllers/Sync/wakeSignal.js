@@ -1,5 +1,5 @@
 /** Lets a loop be woken. `reset` gives a signal that aborts at the next `ring`. */
-export const createAlarm = stopSignal => {
+export const createWakeSignal = stopSignal => {
   let controller = new AbortController();
   const ring = () => controller.abort();
   stopSignal.addEventListener('abort', ring);

@@ -1,12 +1,12 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { emptyAnswer, signInAnswer } from '../../API/answers.js';
 import { createClient } from '../../API/client.js';
-import { keysOf } from '../Storage/shelves.js';
+import { keysOf } from '../Storage/keyValueStorage.js';
 
 const holderOf = account => keysOf(account)('tokens');
 
 /** The tokens of whoever is signed in, and those still to be revoked. */
-export const createVault = ({ secrets, tabs, http }) => {
+export const createTokenStore = ({ secrets, tabs, http }) => {
   const read = async () => ({
     toRevoke: [],
     ...JSON.parse((await secrets.get()) ?? '{}'),

@@ -12,7 +12,7 @@ const inChunks = keys =>
   );
 
 /** JSON values on the device's storage, which itself keeps calls in no order. */
-export const createShelves = ({ storage, reportError }) => {
+export const createKeyValueStorage = ({ storage, reportError }) => {
   const mutex = new Mutex();
   const inOrder =
     work =>

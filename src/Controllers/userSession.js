@@ -1,13 +1,13 @@
 import { outboxChanged } from '../Redux/outbox.js';
-import { COMPANIONS } from './companions.js';
+import { BACKGROUND_TASKS } from './backgroundTasks.js';
 import { createPhotos } from './Photos/photos.js';
 import { createUploads } from './Photos/uploads.js';
 import { createSignedInApi } from './Session/signedInApi.js';
 import { createCache } from './Storage/cache.js';
 import { createDrafts } from './Storage/drafts.js';
-import { keysOf } from './Storage/shelves.js';
+import { keysOf } from './Storage/keyValueStorage.js';
 import { createHistory } from './Sync/history.js';
-import { createNotSent } from './Sync/notSent.js';
+import { createRejectedWrites } from './Sync/rejectedWrites.js';
 import { createOutbox } from './Sync/outbox.js';
 import { createPuller } from './Sync/pull.js';
 import { createSubmit } from './Sync/submit.js';
@@ -18,8 +18,8 @@ const queuesWrite = action =>
   action.payload.writes?.some(({ state }) => state === 'waiting');
 
 /** Everything that belongs to one signed-in user. Once closed, it touches nothing. */
-export const createWorkspace = shared => {
-  const { services, store, shelves, device, account } = shared;
+export const createUserSession = shared => {
+  const { services, store, keyValueStorage, device, account } = shared;
   const { tabs, connectivity, reportError } = services;
   const controller = new AbortController();
   const { signal } = controller;
@@ -44,12 +44,12 @@ export const createWorkspace = shared => {
       dispatch(action);
       if (!signal.aborted) tabs.post({ topic, action });
     },
-    shelves: {
-      ...shelves,
+    keyValueStorage: {
+      ...keyValueStorage,
       set: pairs =>
         signal.aborted
           ? Promise.reject(new Error('Signed out'))
-          : shelves.set(pairs),
+          : keyValueStorage.set(pairs),
     },
   };
 
@@ -59,8 +59,8 @@ export const createWorkspace = shared => {
   const puller = createPuller(context, { api, cache, outbox });
   const loop = createSyncLoop(context, { api, outbox, puller });
   const uploads = createUploads(context, { api, outbox });
-  const notSent = createNotSent(context, outbox);
-  const { submit, submitAll } = createSubmit(context, outbox, notSent);
+  const rejectedWrites = createRejectedWrites(context, outbox);
+  const { submit, submitAll } = createSubmit(context, outbox, rejectedWrites);
   const photos = createPhotos(context, { api, outbox, submit });
 
   const untilClosed = unsubscribe =>
@@ -79,20 +79,20 @@ export const createWorkspace = shared => {
     // The tab that led may have closed between storing something and telling of it.
     if (hasTakenOver) await outbox.load();
     if (hasTakenOver && (await cache.isBehind())) await puller.load();
-    COMPANIONS.forEach(start => start(workspace));
+    BACKGROUND_TASKS.forEach(start => start(userSession));
     await Promise.all([loop.run(), uploads.run()]);
   };
 
-  const workspace = {
+  const userSession = {
     ...context,
     submit,
     submitAll,
     api,
     photos,
-    notSent,
+    rejectedWrites,
     syncNow,
     now: device.now,
-    drafts: createDrafts({ shelves, keyOf }, photos),
+    drafts: createDrafts({ keyValueStorage, keyOf }, photos),
     history: createHistory(context, api),
 
     load: () => {
@@ -113,5 +113,5 @@ export const createWorkspace = shared => {
 
     close: () => controller.abort(),
   };
-  return workspace;
+  return userSession;
 };

@@ -50,7 +50,7 @@ export const rebaseFields = ({ entity, body }, record) => {
 };
 
 /** What the user can do with the writes under "Not sent". Each takes a write's id. */
-export const createNotSent = ({ services, store, device }, outbox) => {
+export const createRejectedWrites = ({ services, store, device }, outbox) => {
   const inState = state =>
     outbox.writes().filter(write => write.state === state);
 

@@ -4,6 +4,6 @@ import { listenForPush } from './push.js';
 
 /**
  * Work that runs beside sync while a user is signed in, in one tab only. Each
- * takes the workspace, and stops when its `signal` aborts.
+ * takes the userSession, and stops when its `signal` aborts.
  */
-export const COMPANIONS = [announce, remind, listenForPush];
+export const BACKGROUND_TASKS = [announce, remind, listenForPush];
