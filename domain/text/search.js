@@ -17,9 +17,11 @@ export const fold = text =>
     .toLowerCase()
     .replace(/[œæßøłđı]/g, letter => PLAIN_LETTERS[letter]);
 
+export const getSearchWords = query => fold(query).split(/\s+/).filter(Boolean);
+
 /** A test that passes when its texts hold every word of the query. */
 export const matcherFor = query => {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = getSearchWords(query);
   if (words.length === 0) return () => true;
   return (...texts) => {
     const haystack = fold(texts.join(' '));
