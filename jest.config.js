@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 const createProject = platform => ({
