@@ -22,12 +22,24 @@ const SCREEN_LIBRARIES = {
   message: 'This code also runs in Node, without screens.',
 };
 
+// people/roles.js imports nothing, and read permissions are stated in its terms.
+const SUBJECTS = {
+  regex: '^\\.\\./(?!time/|text/|people/roles\\.js)',
+  message: 'Subjects import domain/records, so it cannot import them.',
+};
+
 const wall = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
 const TOOLING = ['dev', 'test', 'bench'];
+const DOMAIN_WALLS = [
+  folders('src', 'server', 'phone', 'web', ...TOOLING),
+  NODE,
+  SCREEN_LIBRARIES,
+  PHONE_LIBRARIES,
+];
 const APP_WALLS = [
   folders('server', 'phone', 'web', ...TOOLING),
   NODE,
@@ -123,13 +135,9 @@ export default [
   // Fixtures name what they need by destructuring, even when that is nothing.
   { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
 
-  wall(
-    ['domain/**'],
-    folders('src', 'server', 'phone', 'web', ...TOOLING),
-    NODE,
-    SCREEN_LIBRARIES,
-    PHONE_LIBRARIES,
-  ),
+  wall(['domain/**'], ...DOMAIN_WALLS, folders('commands', 'imports')),
+  wall(['domain/{commands,imports}/**'], ...DOMAIN_WALLS),
+  wall(['domain/records/**'], ...DOMAIN_WALLS, SUBJECTS),
   wall(['server/**'], folders('src', 'phone', 'web', ...TOOLING)),
   wall(['src/**'], ...APP_WALLS),
   wall(['src/{API,Controllers,Redux}/**'], ...APP_WALLS, SCREEN_LIBRARIES),

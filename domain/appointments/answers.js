@@ -6,7 +6,7 @@ import { refuseUnlessScheduled, tellOrganiser } from './appointments.js';
 const answering = {
   method: 'PATCH',
   entity: 'appointments',
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: ({ actor, record }) => record.agentId === actor.id,
 };
 
@@ -31,7 +31,7 @@ const recordAnswer = ({ records, record }, seenAt, notice, answer) => {
 
 export const confirmAppointment = {
   ...answering,
-  when: body => 'confirmed' in body,
+  name: 'confirmAppointment',
   schema: z.object({ confirmed: z.literal(true), confirmedFor: instant }),
   apply: context =>
     recordAnswer(context, context.input.confirmedFor, 'confirmed', {
@@ -42,7 +42,7 @@ export const confirmAppointment = {
 
 export const askAnotherTime = {
   ...answering,
-  when: body => 'timeRequest' in body,
+  name: 'askAnotherTime',
   schema: z.object({ timeRequest: requiredText(500), insteadOf: instant }),
   apply: context =>
     recordAnswer(context, context.input.insteadOf, 'timeAsked', {

@@ -8,7 +8,7 @@ export const hasOpenFollowUp = ({ followUpDue, followUpDone }) =>
 export const appointments = {
   name: 'appointments',
   audience: ({ agentId }) => [agentId],
-  settledOn: appointment =>
+  getRetentionDate: appointment =>
     appointment.status === 'scheduled' || hasOpenFollowUp(appointment)
       ? null
       : [appointment.at, appointment.updatedAt].sort()[1].slice(0, 10),

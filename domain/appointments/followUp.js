@@ -66,15 +66,15 @@ export const withResults = ({ records, record, input, actor, key, time }) => {
 };
 
 export const closeAppointment = {
+  name: 'closeAppointment',
   method: 'PATCH',
   entity: 'appointments',
-  when: body => 'status' in body,
   schema: someOf({
     ...resultFields,
     followUp,
     cancelReason: optionalText(500),
   }).extend({ status: z.enum(['scheduled', 'done', 'cancelled']) }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: leadsItsAgent,
   apply: context => {
     refuseUnlessScheduled(context.record);
@@ -89,11 +89,11 @@ export const closeAppointment = {
 };
 
 export const addFollowUp = {
+  name: 'addFollowUp',
   method: 'PATCH',
   entity: 'appointments',
-  when: body => 'followUp' in body && !('status' in body),
   schema: someOf(resultFields).extend({ followUp }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: leadsItsAgent,
   apply: context => ({ save: { appointments: [withResults(context)] } }),
 };

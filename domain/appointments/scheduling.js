@@ -36,6 +36,7 @@ const links = { checkId: uuid.nullable(), previousId: uuid.nullable() };
 const UNANSWERED = { confirmed: false, timeRequest: null };
 
 export const createAppointment = {
+  name: 'createAppointment',
   method: 'POST',
   entity: 'appointments',
   schema: withDefaults(
@@ -80,6 +81,7 @@ export const createAppointment = {
 };
 
 export const editAppointment = {
+  name: 'editAppointment',
   method: 'PATCH',
   entity: 'appointments',
   schema: someOf({ ...fields, ...resultFields }),

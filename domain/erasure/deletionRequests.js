@@ -19,6 +19,7 @@ export const pendingDeletionOf = (records, userId) =>
 
 /** Anyone asks for themselves; a manager may also name a leaver. */
 export const requestDeletion = {
+  name: 'requestDeletion',
   method: 'POST',
   entity: 'deletion-requests',
   schema: z.object({ id: uuid, userId: uuid.optional() }),
@@ -47,10 +48,11 @@ export const requestDeletion = {
 };
 
 export const completeDeletion = {
+  name: 'completeDeletion',
   method: 'PATCH',
   entity: 'deletion-requests',
   schema: z.object({ status: z.literal('done') }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: managersOnly,
   apply: context => {
     const { records, record, input } = context;

@@ -1,7 +1,7 @@
 import { createOverlay } from '../records/overlay.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { pathOf } from '../records/route.js';
-import { runWrite } from '../records/runWrite.js';
+import { buildWrite } from '../records/write.js';
+import { executeCommand } from '../commands/executeCommand.js';
 import { catalogue } from './catalogue.js';
 import { getChangedFields } from './matching.js';
 import { people } from './people.js';
@@ -52,10 +52,11 @@ export const createRehearsal = (
     columnOfField[`${entity}.${field}`] ?? field;
   let row;
 
-  const write = ({ method, entity }, id, body) => {
-    const request = { method, path: pathOf(entity, id), body };
+  const write = (command, id, body) => {
+    const { entity } = command;
+    const request = buildWrite(command, id, body);
     const problems = problemsOf(() =>
-      result.outcomes.push(runWrite(request, { ...context, records })),
+      result.outcomes.push(executeCommand(request, { ...context, records })),
     );
     refuseFields(
       Object.fromEntries(

@@ -50,6 +50,7 @@ const saved = (intervention, added, removed = []) => ({
 });
 
 export const createAdHoc = {
+  name: 'createAdHoc',
   method: 'POST',
   entity: 'interventions',
   schema: withDefaults(
@@ -87,6 +88,7 @@ const isSelfAssigned = ({ createdBy, agentIds }, actor) =>
   [createdBy, ...agentIds].every(userId => userId === actor.id);
 
 export const editIntervention = {
+  name: 'editIntervention',
   method: 'PATCH',
   entity: 'interventions',
   schema: someOf(fields),

@@ -36,16 +36,18 @@ const corrected = (workTime, { actor, input, key, time }) => {
 };
 
 export const correctHours = {
+  name: 'correctHours',
   method: 'PATCH',
   entity: 'work-times',
   schema: correction,
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: context => mayCorrect(context, context.record.userId),
   apply: context => corrected(context.record, context),
 };
 
 /** The same correction, for someone who may have recorded no time at all. */
 export const addHours = {
+  name: 'addHours',
   method: 'POST',
   entity: 'work-times',
   schema: correction.extend({

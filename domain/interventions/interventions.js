@@ -1,4 +1,4 @@
-import { audienceOf, getLeadAlias } from '../records/audience.js';
+import { audienceOf } from '../records/audience.js';
 import { Refusal } from '../records/refusal.js';
 
 export const OPEN_STATUSES = ['in_progress', 'paused', 'planned'];
@@ -20,17 +20,17 @@ export const interventions = {
   audience: (intervention, records) =>
     audienceOf(
       intervention.agentIds,
-      getLeadAlias(intervention.createdBy),
       workTimesOf(records, intervention).map(({ userId }) => userId),
     ),
-  follows: {
+  leadAudience: ({ createdBy }) => audienceOf(createdBy),
+  audienceDependencies: {
     'work-times': ({ interventionId }, records) => [
       records.get('interventions', interventionId),
     ],
   },
-  settledOn: intervention =>
+  getRetentionDate: intervention =>
     isClosed(intervention) ? lastDayOf(intervention) : null,
-  busy: true,
+  isHighVolume: true,
   datedBy: 'date',
   sets: ['agentIds'],
   filters: ['siteId', 'checkId'],

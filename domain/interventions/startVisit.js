@@ -40,9 +40,9 @@ const canStartWork = (
   agentIds.some(userId => reaches(records, actor, userId));
 
 export const startVisit = {
+  name: 'startVisit',
   method: 'POST',
   entity: 'interventions',
-  when: body => !body.adHoc && ('assignmentId' in body || !('siteId' in body)),
   schema: z.object({ assignmentId: uuid, date }),
   allows: () => true,
   apply: context => {

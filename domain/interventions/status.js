@@ -63,14 +63,14 @@ export const wasOnCrew = ({ actor, record }) =>
   record.formerAgentIds.includes(actor.id);
 
 export const changeStatus = {
+  name: 'changeStatus',
   method: 'PATCH',
   entity: 'interventions',
-  when: body => 'status' in body,
   schema: z.object({
     status: z.enum(STATUSES),
     cancelReason: optionalText(500).optional(),
   }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   admits: wasOnCrew,
   allows: () => true,
   apply: context => {

@@ -15,11 +15,11 @@ export const doneTasksOf = ({ tasks, doneTasks }, workTimes) =>
   );
 
 export const tickTasks = {
+  name: 'tickTasks',
   method: 'PATCH',
   entity: 'interventions',
-  when: body => 'doneTasks' in body,
   schema: z.object({ doneTasks: setOf(requiredText(200), { max: 100 }) }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   admits: wasOnCrew,
   allows: () => true,
   apply: ({ records, actor, record, input, base }) => {

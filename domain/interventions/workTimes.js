@@ -1,4 +1,4 @@
-import { audienceOf, getLeadAlias } from '../records/audience.js';
+import { audienceOf } from '../records/audience.js';
 import { minutesBetween } from '../time/dates.js';
 import { isClockOpen, ownEvents } from './clock.js';
 import { flagsOf } from './flags.js';
@@ -6,20 +6,19 @@ import { interventions, workTimesOf } from './interventions.js';
 
 export const workTimes = {
   name: 'work-times',
-  audience: ({ interventionId, userId }, records) => {
-    const { agentIds, createdBy } =
-      records.get('interventions', interventionId) ?? {};
-    return audienceOf(userId, agentIds, getLeadAlias(createdBy));
-  },
-  follows: {
+  audience: ({ interventionId, userId }, records) =>
+    audienceOf(userId, records.get('interventions', interventionId)?.agentIds),
+  leadAudience: ({ interventionId }, records) =>
+    audienceOf(records.get('interventions', interventionId)?.createdBy),
+  audienceDependencies: {
     interventions: (intervention, records) =>
       workTimesOf(records, intervention),
   },
-  settledOn: ({ interventionId, date }, records) => {
+  getRetentionDate: ({ interventionId, date }, records) => {
     const intervention = records.get('interventions', interventionId);
-    return intervention ? interventions.settledOn(intervention) : date;
+    return intervention ? interventions.getRetentionDate(intervention) : date;
   },
-  busy: true,
+  isHighVolume: true,
   datedBy: 'date',
   filters: ['interventionId'],
 };

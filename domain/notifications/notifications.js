@@ -5,7 +5,7 @@ export const notifications = {
   name: 'notifications',
   readers: 'owner',
   audience: ({ userId }) => [userId],
-  settledOn: ({ createdAt }) => createdAt.slice(0, 10),
+  getRetentionDate: ({ createdAt }) => createdAt.slice(0, 10),
   datedBy: 'createdAt',
   present: (notification, { records, actor: { locale }, timeZone }) => ({
     ...notification,
@@ -14,10 +14,11 @@ export const notifications = {
 };
 
 export const markRead = {
+  name: 'markRead',
   method: 'PATCH',
   entity: 'notifications',
   schema: z.object({ read: z.boolean() }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: () => true,
   apply: ({ record, input }) => ({
     save: { notifications: [{ ...record, ...input }] },

@@ -21,6 +21,7 @@ const saveItem = ({ record, input }) => ({
 });
 
 export const createCatalogueItem = {
+  name: 'createCatalogueItem',
   method: 'POST',
   entity: 'catalogue-items',
   schema: withDefaults({ id: uuid, ...fields }, { unit: '', active: true }),
@@ -29,6 +30,7 @@ export const createCatalogueItem = {
 };
 
 export const editCatalogueItem = {
+  name: 'editCatalogueItem',
   method: 'PATCH',
   entity: 'catalogue-items',
   schema: someOf(fields),

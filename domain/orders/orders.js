@@ -14,7 +14,7 @@ export const isOpenOrder = ({ status }) =>
 export const orders = {
   name: 'orders',
   audience: ({ requesterId }) => [requesterId],
-  settledOn: order =>
+  getRetentionDate: order =>
     isOpenOrder(order) ? null : order.updatedAt.slice(0, 10),
   datedBy: 'createdAt',
   filters: ['siteId'],
@@ -45,6 +45,7 @@ const moved = (order, actor) => ({
 });
 
 export const createOrder = {
+  name: 'createOrder',
   method: 'POST',
   entity: 'orders',
   schema: withDefaults(
@@ -90,6 +91,7 @@ export const createOrder = {
 };
 
 export const decideOrder = {
+  name: 'decideOrder',
   method: 'PATCH',
   entity: 'orders',
   schema: withDefaults(
@@ -99,7 +101,7 @@ export const decideOrder = {
     },
     { rejectReason: null },
   ),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: ({ records, actor, record }) =>
     leads(records, actor, record.requesterId),
   apply: ({ record, input: { status, rejectReason }, actor, time }) => {
@@ -117,11 +119,11 @@ export const decideOrder = {
 };
 
 export const deliverOrder = {
+  name: 'deliverOrder',
   method: 'PATCH',
   entity: 'orders',
-  when: ({ status }) => status === 'delivered',
   schema: z.object({ status: z.literal('delivered') }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: managersOnly,
   apply: ({ record, input, actor, time }) => {
     refuseFields({ status: record.status === 'pending' && 'skipped_step' });
@@ -132,10 +134,11 @@ export const deliverOrder = {
 };
 
 export const deleteOrder = {
+  name: 'deleteOrder',
   method: 'DELETE',
   entity: 'orders',
   schema: z.object({}),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: ({ actor, record }) => record.requesterId === actor.id,
   apply: ({ records, record }) => {
     // The lead's "New order" would open nothing.

@@ -10,6 +10,7 @@ export const organizations = {
 export const organizationName = requiredText(120);
 
 export const editOrganization = {
+  name: 'editOrganization',
   method: 'PATCH',
   entity: 'organizations',
   schema: someOf({ name: organizationName }),

@@ -31,4 +31,7 @@ export const responsibleLeadIds = (records, userId) => {
 
 export const managersOnly = ({ actor }) => isManager(actor);
 
+/** The rule of a command that every signed-in member of the organisation may run. */
+export const isMember = ({ actor }) => ROLES.includes(actor.role);
+
 export const leadsOnly = ({ actor }) => isLead(actor);

@@ -21,6 +21,7 @@ const saveTeam = ({ records, record, input }) => {
 };
 
 export const createTeam = {
+  name: 'createTeam',
   method: 'POST',
   entity: 'teams',
   schema: withDefaults({ id: uuid, ...fields }, { supervisorId: null }),
@@ -29,6 +30,7 @@ export const createTeam = {
 };
 
 export const editTeam = {
+  name: 'editTeam',
   method: 'PATCH',
   entity: 'teams',
   schema: someOf(fields),

@@ -76,6 +76,7 @@ const teamProblem = (records, teamId) =>
   teamId && !records.get('teams', teamId) && 'unknown';
 
 export const inviteUser = {
+  name: 'inviteUser',
   method: 'POST',
   entity: 'users',
   schema: withDefaults(
@@ -109,6 +110,7 @@ export const isLastManager = (records, user) =>
   isManager(user) && user.active && activeManagers(records).length === 1;
 
 export const editUser = {
+  name: 'editUser',
   method: 'PATCH',
   entity: 'users',
   schema: someOf({ ...fields, pushTokens }),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { entities as qualityEntities } from '../quality/index.js';
 import { Refusal } from '../records/refusal.js';
-import { settledOn } from '../records/window.js';
+import { getRetentionDate } from '../records/window.js';
 import { entities as reportEntities } from '../reports/index.js';
 import { entities as requestEntities } from '../requests/index.js';
 import { OWNER_ENTITIES, photoIdsOf } from './attachments.js';
@@ -23,13 +23,13 @@ export const photos = {
     const { entity, record } = ownerOf(photo, records);
     return record ? entity.audience(record, records) : [];
   },
-  settledOn: (photo, records) => {
+  getRetentionDate: (photo, records) => {
     const { entity, record } = ownerOf(photo, records);
     return record
-      ? settledOn(entity, record, records)
+      ? getRetentionDate(entity, record, records)
       : photo.createdAt.slice(0, 10);
   },
-  follows: Object.fromEntries(
+  audienceDependencies: Object.fromEntries(
     Object.values(OWNER_ENTITIES).map(name => [name, photosOf]),
   ),
   datedBy: 'createdAt',
@@ -38,10 +38,11 @@ export const photos = {
 
 /** Takes a photo that will never be uploaded out of its record, which would wait for ever. */
 export const withdrawPhoto = {
+  name: 'withdrawPhoto',
   method: 'DELETE',
   entity: 'photos',
   schema: z.object({}),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: ({ actor, record }) => record.addedBy === actor.id,
   apply: ({ records, record: photo }) => {
     const { entity, record } = ownerOf(photo, records);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { leadsOnly, reaches } from '../people/roles.js';
-import { audienceOf, getLeadAlias } from '../records/audience.js';
+import { audienceOf } from '../records/audience.js';
 import {
   date,
   setOf,
@@ -24,9 +24,9 @@ export const lastDayShown = assignment => {
 
 export const assignments = {
   name: 'assignments',
-  audience: ({ agentIds, createdBy }) =>
-    audienceOf(agentIds, getLeadAlias(createdBy)),
-  settledOn: lastDayShown,
+  audience: ({ agentIds }) => audienceOf(agentIds),
+  leadAudience: ({ createdBy }) => audienceOf(createdBy),
+  getRetentionDate: lastDayShown,
   datedBy: 'date',
   lastsUntilSettled: true,
   sets: ['agentIds'],
@@ -106,6 +106,7 @@ export const newSeries = plan => ({
 });
 
 export const createAssignment = {
+  name: 'createAssignment',
   method: 'POST',
   entity: 'assignments',
   schema: withDefaults(

@@ -71,6 +71,7 @@ const isIdInOtherSeries = ({ records, record }, { id }) => {
 };
 
 export const editAssignment = {
+  name: 'editAssignment',
   method: 'PATCH',
   entity: 'assignments',
   schema: someOf({

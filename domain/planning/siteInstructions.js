@@ -49,7 +49,7 @@ export const siteInstructions = {
   name: 'site-instructions',
   readers: 'leads',
   audience,
-  follows: {
+  audienceDependencies: {
     assignments: ofSite,
     interventions: (intervention, records) =>
       intervention.adHoc || endsOneDayWork(intervention, records)
@@ -61,6 +61,7 @@ export const siteInstructions = {
 const fields = { text: text(INSTRUCTIONS_LENGTH) };
 
 export const createSiteInstructions = {
+  name: 'createSiteInstructions',
   method: 'POST',
   entity: 'site-instructions',
   schema: z.object({ siteId: uuid, ...fields }),
@@ -76,6 +77,7 @@ export const createSiteInstructions = {
 };
 
 export const editSiteInstructions = {
+  name: 'editSiteInstructions',
   method: 'PATCH',
   entity: 'site-instructions',
   schema: someOf(fields),

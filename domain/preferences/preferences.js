@@ -46,6 +46,7 @@ const saveOwn = ({ records, actor, input }) => {
 };
 
 export const setPreferences = {
+  name: 'setPreferences',
   method: 'POST',
   entity: 'preferences',
   schema,
@@ -53,4 +54,8 @@ export const setPreferences = {
   apply: saveOwn,
 };
 
-export const editPreferences = { ...setPreferences, method: 'PATCH' };
+export const editPreferences = {
+  ...setPreferences,
+  name: 'editPreferences',
+  method: 'PATCH',
+};

@@ -23,7 +23,8 @@ export const NOTE_LENGTH = 500;
 export const checks = {
   name: 'quality-checks',
   audience: ({ agentId }) => [agentId],
-  settledOn: check => [check.date, check.updatedAt.slice(0, 10)].sort()[1],
+  getRetentionDate: check =>
+    [check.date, check.updatedAt.slice(0, 10)].sort()[1],
   datedBy: 'date',
   sets: ['photoIds'],
   filters: ['siteId', 'sectorId', 'agentId'],
@@ -62,6 +63,7 @@ const noticeOf = (code, { id, agentId, siteId, score, date: day }) => ({
 });
 
 export const createCheck = {
+  name: 'createCheck',
   method: 'POST',
   entity: checks.name,
   schema: withDefaults(
@@ -101,6 +103,7 @@ const handOver = (records, before, check) => ({
 });
 
 export const editCheck = {
+  name: 'editCheck',
   method: 'PATCH',
   entity: checks.name,
   schema: someOf(fields),

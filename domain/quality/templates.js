@@ -44,6 +44,7 @@ export const checklistFor = (allTemplates, siteId, locale) =>
 const fields = { labels: setOf(itemLabel, { min: 1, max: ITEM_LIMIT }) };
 
 export const createTemplate = {
+  name: 'createTemplate',
   method: 'POST',
   entity: templates.name,
   schema: withDefaults(
@@ -61,6 +62,7 @@ export const createTemplate = {
 };
 
 export const editTemplate = {
+  name: 'editTemplate',
   method: 'PATCH',
   entity: templates.name,
   schema: someOf(fields),
@@ -71,10 +73,11 @@ export const editTemplate = {
 };
 
 export const deleteTemplate = {
+  name: 'deleteTemplate',
   method: 'DELETE',
   entity: templates.name,
   schema: z.object({}),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: managersOnly,
   apply: ({ id }) => ({ remove: { [templates.name]: [id] } }),
 };

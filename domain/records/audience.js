@@ -26,7 +26,12 @@ export const canRead = (entity, record, { records, actor, today }) => {
 
   const audience = entity.audience(record, records, today);
   if (audience === EVERYONE || audience.includes(actor.id)) return true;
-  if (isLead(actor) && audience.includes(getLeadAlias(actor.id))) return true;
+  if (
+    isLead(actor) &&
+    entity.leadAudience?.(record, records).includes(actor.id)
+  ) {
+    return true;
+  }
   return (
     !['owner', 'private'].includes(entity.readers) &&
     audience.some(userId => reaches(records, actor, userId))

@@ -56,7 +56,7 @@ export const mergeEdit = ({ record, input, base = {}, time, sets = [] }) => {
 };
 
 /** The body of an edit: the values that differ from `seen`, with their base. */
-export const editOf = (seen, values) => {
+export const buildPatch = (seen, values) => {
   const body = { base: {} };
   for (const [name, value] of Object.entries(values)) {
     if (isEqual(seen[name] ?? '', value ?? '')) continue;

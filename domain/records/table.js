@@ -48,7 +48,9 @@ export const createTable = (rows = new Map(), indexes = new Map()) => {
     rows,
     all,
 
+    /** A null in `match` selects the records with no value. An undefined selects none. */
     where: match => {
+      if (Object.values(match).includes(undefined)) return [];
       const fields = Object.keys(match);
       const group = getIndex(fields).groups.get(getIndexKey(match, fields));
       return group ? [...group.values()] : [];
@@ -84,10 +86,10 @@ export const createTable = (rows = new Map(), indexes = new Map()) => {
 
 /** One table per entity, made on first use. */
 export const createTables = () => {
-  const byEntity = new Map();
-  const tableOf = entity => {
-    if (!byEntity.has(entity)) byEntity.set(entity, createTable());
-    return byEntity.get(entity);
+  const tablesByEntity = new Map();
+  const getTable = entity => {
+    if (!tablesByEntity.has(entity)) tablesByEntity.set(entity, createTable());
+    return tablesByEntity.get(entity);
   };
-  return { byEntity, tableOf };
+  return { tablesByEntity, getTable };
 };

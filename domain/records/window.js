@@ -4,16 +4,16 @@ const HISTORY_DAYS = 60;
 const MANAGER_BUSY_HISTORY_DAYS = 14;
 
 /**
- * The first day of history that a device holds. Records with no `settledOn`
+ * The first day of history that a device holds. Records with no `getRetentionDate`
  * (reference data, and whatever is open or still to come) are always held.
  */
 export const windowStart = (entity, role, today) =>
   addDays(
     today,
-    entity.busy && role === 'manager'
+    entity.isHighVolume && role === 'manager'
       ? -MANAGER_BUSY_HISTORY_DAYS
       : -HISTORY_DAYS,
   );
 
-export const settledOn = (entity, record, records) =>
-  entity.settledOn?.(record, records) ?? null;
+export const getRetentionDate = (entity, record, records) =>
+  entity.getRetentionDate?.(record, records) ?? null;

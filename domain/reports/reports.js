@@ -20,12 +20,12 @@ export const reports = {
       authorId,
       records.get('interventions', interventionId)?.agentIds,
     ),
-  follows: {
+  audienceDependencies: {
     interventions: ({ id }, records) =>
       records.where('reports', { interventionId: id }),
   },
-  settledOn: ({ updatedAt }) => updatedAt.slice(0, 10),
-  busy: true,
+  getRetentionDate: ({ updatedAt }) => updatedAt.slice(0, 10),
+  isHighVolume: true,
   datedBy: 'createdAt',
   sets: ['photoIds'],
   filters: ['interventionId'],
@@ -46,6 +46,7 @@ const saveLinked = (report, context) => {
 };
 
 export const createReport = {
+  name: 'createReport',
   method: 'POST',
   entity: 'reports',
   schema: withDefaults(
@@ -58,6 +59,7 @@ export const createReport = {
 };
 
 export const editReport = {
+  name: 'editReport',
   method: 'PATCH',
   entity: 'reports',
   schema: someOf(fields),

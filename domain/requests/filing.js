@@ -79,6 +79,7 @@ const announced = (request, { records, actor }, toAuthor, toLeads) => {
 };
 
 export const createRequest = {
+  name: 'createRequest',
   method: 'POST',
   entity: 'requests',
   schema,
@@ -92,9 +93,9 @@ export const createRequest = {
 
 /** A lead who is told of an absence files and accepts it in one write. */
 export const markAbsent = {
+  name: 'markAbsent',
   method: 'POST',
   entity: 'requests',
-  when: ({ onBehalfOf, outcome }) => Boolean(onBehalfOf && outcome),
   schema: schema.extend({
     type: z.literal('absence'),
     outcome: z.literal('accepted'),

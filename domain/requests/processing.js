@@ -86,11 +86,11 @@ const processed = context => {
 };
 
 export const moveRequest = {
+  name: 'moveRequest',
   method: 'PATCH',
   entity: 'requests',
-  when: body => 'status' in body,
   schema: someOf(fields).extend({ status: z.enum(REQUEST_STATUSES) }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: processorsOnly,
   apply: context => {
     const { record, input } = context;
@@ -103,23 +103,22 @@ export const moveRequest = {
   },
 };
 
-const AMENDABLE = ['assigneeId', 'outcome', 'firstDay', 'lastDay'];
-
 /** Hands a request to another lead, or corrects an absence: people come back early. */
 export const amendRequest = {
+  name: 'amendRequest',
   method: 'PATCH',
   entity: 'requests',
-  when: body => AMENDABLE.some(name => name in body),
   schema: someOf({ ...fields, firstDay: date, lastDay: date }),
   allows: processorsOnly,
   apply: context => (isReplay(context) ? {} : processed(context)),
 };
 
 export const commentOnRequest = {
+  name: 'commentOnRequest',
   method: 'PATCH',
   entity: 'requests',
   schema: z.object({ comment: requiredText(COMMENT_LENGTH) }),
-  judgedByState: true,
+  skipsConflictCheck: true,
   allows: () => true,
   apply: context => {
     if (isReplay(context)) return {};

@@ -16,7 +16,7 @@ export const nextStatusOf = ({ status }) =>
 export const requests = {
   name: 'requests',
   audience: ({ authorId }) => [authorId],
-  settledOn: request => {
+  getRetentionDate: request => {
     if (isUnresolved(request)) return null;
     const changedOn = request.updatedAt.slice(0, 10);
     return request.lastDay > changedOn ? request.lastDay : changedOn;

@@ -23,6 +23,7 @@ const fields = {
 };
 
 export const createSector = {
+  name: 'createSector',
   method: 'POST',
   entity: 'sectors',
   schema: withDefaults(
@@ -37,6 +38,7 @@ export const createSector = {
 };
 
 export const editSector = {
+  name: 'editSector',
   method: 'PATCH',
   entity: 'sectors',
   schema: someOf(fields),

@@ -31,6 +31,7 @@ const wholeSiteSector = (site, locale) => ({
 });
 
 export const createSite = {
+  name: 'createSite',
   method: 'POST',
   entity: 'sites',
   schema: withDefaults(
@@ -46,6 +47,7 @@ export const createSite = {
 };
 
 export const editSite = {
+  name: 'editSite',
   method: 'PATCH',
   entity: 'sites',
   schema: someOf(fields),

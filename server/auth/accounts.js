@@ -1,4 +1,4 @@
-import { signed } from '@tidyround/domain/records/runWrite';
+import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { asOwner } from '../db/transaction.js';
 import { newTemporaryPassword } from './passwords.js';
@@ -42,7 +42,9 @@ export const setPassword = ({ store }, caller, userId, { hash, isTemporary }) =>
   store.transact(caller, async ({ db, now, records, decide, stage }) => {
     const user = await decide(() => records.get('users', userId));
     const users = [{ ...user, mustChangePassword: isTemporary }];
-    stage(signed({ save: { users } }, { ...caller, records, time: now }));
+    stage(
+      addAuditFields({ save: { users } }, { ...caller, records, time: now }),
+    );
     await asOwner(db, () =>
       storePassword(db, user, { hash, isTemporary, now }),
     );

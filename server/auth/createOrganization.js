@@ -1,6 +1,9 @@
 import { organizationName } from '@tidyround/domain/people/organizations';
+import { inviteUser } from '@tidyround/domain/people/users';
+import { buildWrite } from '@tidyround/domain/records/write';
 import { parse } from '@tidyround/domain/records/fields';
-import { runWrite, signed } from '@tidyround/domain/records/runWrite';
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
+import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { timeZoneNamed } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -38,8 +41,8 @@ export const createOrganization = async ({ store }, options) => {
   return store.transact(caller, async ({ db, now, records, decide, stage }) => {
     const context = { ...caller, records, now, time: now };
     const outcomes = await decide(() => [
-      signed({ save: { organizations: [organization] } }, context),
-      runWrite({ method: 'POST', path: '/users', body }, context),
+      addAuditFields({ save: { organizations: [organization] } }, context),
+      executeCommand(buildWrite(inviteUser, body.id, body), context),
     ]);
     outcomes.forEach(stage);
 

@@ -1,4 +1,4 @@
-import { parsePath } from '@tidyround/domain/records/route';
+import { parsePath } from '@tidyround/domain/commands/routing';
 import { storePassword } from './accounts.js';
 import { newTemporaryPassword } from './passwords.js';
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
-import { createTurns } from '../records/turns.js';
+import { createKeyedMutex } from '../records/keyedMutex.js';
 import { hashToken } from './tokens.js';
 
 const WINDOW_SECONDS = 15 * 60;
@@ -19,7 +19,7 @@ const LIMITS = [
 
 /** Gives `guarded({ login, address }, check)`, which counts the checks that fail. */
 export const createThrottle = pool => {
-  const inTurn = createTurns();
+  const runExclusive = createKeyedMutex();
   const limiters = LIMITS.map(({ name, failures, keyOf }) => ({
     keyOf,
     limiter: new RateLimiterPostgres({
@@ -42,7 +42,7 @@ export const createThrottle = pool => {
 
   // In turn, so that guesses sent together cannot all slip under the limit.
   return (attempt, check) =>
-    inTurn(attempt.login, async () => {
+    runExclusive(attempt.login, async () => {
       const counts = await onEach('get', attempt);
       if (counts.some(count => count?.remainingPoints === 0)) {
         throw new Refusal('too_many_requests');

@@ -1,4 +1,4 @@
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 
 const SYNC_FIELDS = ['stamp', 'audience', 'settledOn'];
 

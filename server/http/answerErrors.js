@@ -1,7 +1,7 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { LANGUAGES } from '@tidyround/domain/translations/languages';
 import { refusalFor } from '../db/failures.js';
-import { refusalAnswer } from '../records/answers.js';
+import { buildErrorResponse } from '../records/responses.js';
 
 // Express and its body parser mark a request that they cannot read with a 4xx.
 const unreadableRequest = error => {
@@ -24,6 +24,6 @@ export const answerErrors = log => (error, req, res, next) => {
   }
   const locale =
     req.caller?.actor.locale ?? (req.acceptsLanguages(LANGUAGES) || 'en');
-  const { status, body } = refusalAnswer(refusal, locale);
+  const { status, body } = buildErrorResponse(refusal, locale);
   return res.status(status).json(body);
 };

@@ -113,8 +113,8 @@ export const saveRows = async (context, job) => {
   if (preview.errors?.length > 0) return preview;
   const passwords = await makePasswords(preview.added?.users ?? 0, job.report);
 
-  return context.store.transact(job.caller, async ledger => {
-    const result = await rehearse(ledger, job);
+  return context.store.transact(job.caller, async unitOfWork => {
+    const result = await rehearse(unitOfWork, job);
     const {
       errors,
       outcomes,
@@ -124,8 +124,8 @@ export const saveRows = async (context, job) => {
     if (users.length > passwords.length) throw new Refusal('changed');
 
     job.report('saving', job.rows.length, job.rows.length);
-    outcomes.forEach(ledger.stage);
-    ledger.notify(
+    outcomes.forEach(unitOfWork.stage);
+    unitOfWork.notify(
       outcomes
         .flatMap(({ notices = [] }) => notices)
         .map(notice => ({ ...notice, bulk: true })),
@@ -133,7 +133,7 @@ export const saveRows = async (context, job) => {
     return {
       ...answerOf(result),
       saved: true,
-      slips: await openAccounts(ledger, users, passwords),
+      slips: await openAccounts(unitOfWork, users, passwords),
     };
   });
 };

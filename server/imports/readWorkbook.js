@@ -2,13 +2,13 @@ import { sheetRow } from '@tidyround/domain/imports/table';
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { createTurns } from '../records/turns.js';
+import { createKeyedMutex } from '../records/keyedMutex.js';
 import { fileRefusal } from './fileRefusal.js';
 
 const SCRIPT = fileURLToPath(new URL('workbookProcess.js', import.meta.url));
 const LIMITS = { timeout: 30_000, maxBuffer: 32 * 1024 * 1024 };
 
-const inTurn = createTurns();
+const runExclusive = createKeyedMutex();
 
 // A few bytes can place a cell so far out that its grid fills any memory, so
 // workbooks are opened one at a time, in a small process of their own.
@@ -30,7 +30,7 @@ const open = async bytes => {
 
 /** Each `{ name, sheet }` of a workbook that holds anything. */
 export const readWorkbook = async bytes => {
-  const { sheets, problem } = await inTurn('workbook', () => open(bytes));
+  const { sheets, problem } = await runExclusive('workbook', () => open(bytes));
   if (problem) throw fileRefusal(problem);
   return sheets
     .map(({ name, rows }) => ({

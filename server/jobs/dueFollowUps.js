@@ -12,15 +12,15 @@ const remindOrganisers = async ({ store, clock }, caller) => {
   const now = clock.now();
   if (timeAt(now, caller.timeZone) < EARLIEST) return;
 
-  await store.transact(caller, async ledger => {
+  await store.transact(caller, async unitOfWork => {
     const today = dateAt(now, caller.timeZone);
-    const due = await ledger.select('appointments', UNTOLD, [today]);
-    const outcomes = await ledger.decide(() =>
-      due.map(appointment => remindOfFollowUp(appointment, ledger.records)),
+    const due = await unitOfWork.select('appointments', UNTOLD, [today]);
+    const outcomes = await unitOfWork.decide(() =>
+      due.map(appointment => remindOfFollowUp(appointment, unitOfWork.records)),
     );
     // Left unsigned: a reminder is no edit, and must not win a conflict with one.
-    outcomes.forEach(ledger.stage);
-    ledger.notify(outcomes.flatMap(({ notices }) => notices));
+    outcomes.forEach(unitOfWork.stage);
+    unitOfWork.notify(outcomes.flatMap(({ notices }) => notices));
   });
 };
 

@@ -24,9 +24,9 @@ const findUntold = async (reader, { now, timeZone }) => {
   );
 };
 
-const tell = async (ledger, { actor, timeZone }) => {
-  const { db, now, notify } = ledger;
-  const late = await findUntold(ledger, { now, timeZone });
+const tell = async (unitOfWork, { actor, timeZone }) => {
+  const { db, now, notify } = unitOfWork;
+  const late = await findUntold(unitOfWork, { now, timeZone });
   notify(late.flatMap(({ notices }) => notices));
   await db.query(
     `with forgotten as (delete from no_start_alerts where date < $4::date - 1)
@@ -52,7 +52,7 @@ export const missingStarts = {
         findUntold(reader, moment),
       );
       if (late.length > 0) {
-        await store.transact(caller, ledger => tell(ledger, caller));
+        await store.transact(caller, unitOfWork => tell(unitOfWork, caller));
       }
     }),
 };

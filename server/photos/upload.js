@@ -1,7 +1,7 @@
 import { OWNER_ENTITIES } from '@tidyround/domain/photos/attachments';
 import { parse, uuid } from '@tidyround/domain/records/fields';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
-import { signed } from '@tidyround/domain/records/runWrite';
+import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { serverCaller } from '../records/store.js';
@@ -61,9 +61,9 @@ export const uploadPhoto = async (
     photoStore.put(thumbKeyOf(objectKey), thumb),
   ]);
 
-  return store.transact(caller, async ledger => {
-    const { records, now, stage } = ledger;
-    const photo = await findPhoto(ledger);
+  return store.transact(caller, async unitOfWork => {
+    const { records, now, stage } = unitOfWork;
+    const photo = await findPhoto(unitOfWork);
     if (photo.objectKey) return photo;
 
     const stored = {
@@ -74,7 +74,7 @@ export const uploadPhoto = async (
       uploadedAt: now,
     };
     const photos = [{ ...photo, ...stored }];
-    stage(signed({ save: { photos } }, { records, actor, time: now }));
+    stage(addAuditFields({ save: { photos } }, { records, actor, time: now }));
     return records.get('photos', photo.id);
   });
 };

@@ -1,17 +1,19 @@
+import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { parsePath } from '@tidyround/domain/records/route';
-import { runWrite } from '@tidyround/domain/records/runWrite';
+import { parsePath } from '@tidyround/domain/commands/routing';
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { dateAt } from '@tidyround/domain/time/zone';
-import { presentIfReadable, refusalAnswer } from './answers.js';
-import { findReceipts, receiptName, saveReceipts } from './receipts.js';
+import { presentIfReadable, buildErrorResponse } from './responses.js';
+import { findReceipts, receiptName, saveReceipts } from './idempotencyKeys.js';
 
 const SUCCESS = { POST: 201, PATCH: 200, DELETE: 204 };
 
 const attempt = (write, context) => {
   try {
     const key = write.key ?? write.fallbackKey;
-    const outcome = runWrite({ ...write, key }, context);
+    const command = write.command ?? inferCommandName(write);
+    const outcome = executeCommand({ ...write, command, key }, context);
     return { status: SUCCESS[write.method], recordId: outcome.id, outcome };
   } catch (refusal) {
     if (!(refusal instanceof Refusal)) throw refusal;
@@ -29,7 +31,7 @@ const answer = (write, verdict, context) => {
 
   if (errorCode) {
     const why = refusal ?? new Refusal(errorCode);
-    return refusalAnswer(why, context.actor.locale, record);
+    return buildErrorResponse(why, context.actor.locale, record);
   }
   if (status === SUCCESS.DELETE) return { status, body: null };
   return {
@@ -67,9 +69,9 @@ const runRequest = ({ caller, writes }, { overlay, receipts, now }) => {
   return { actor, results, outcomes, issued };
 };
 
-/** Runs each request's writes in order, in one ledger, and gives their answers. */
-export const execute = async (ledger, requests) => {
-  const { db, now, records, decide, stage, notify } = ledger;
+/** Runs each request's writes in order, in one unitOfWork, and gives their answers. */
+export const execute = async (unitOfWork, requests) => {
+  const { db, now, records, decide, stage, notify } = unitOfWork;
   const { orgId } = requests[0].caller.actor;
   const earlier = await findReceipts(db, orgId, requests);
 

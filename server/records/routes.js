@@ -1,16 +1,17 @@
 import { parse, requiredText } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { entities } from '@tidyround/domain/records/registry';
-import { parsePath } from '@tidyround/domain/records/route';
+import { entities } from '@tidyround/domain/commands/registry';
+import { parsePath } from '@tidyround/domain/commands/routing';
 import { Router } from 'express';
 import { z } from 'zod';
 import { withInvitations } from '../auth/invitations.js';
 import { eraseFiles } from '../erasure/eraseFiles.js';
-import { present } from './answers.js';
+import { present } from './responses.js';
 import { BATCH_LIMIT } from './store.js';
 
 const writeSchema = z.object({
   key: requiredText(200).optional(),
+  command: requiredText(100).optional(),
   method: z.enum(['POST', 'PATCH', 'DELETE']),
   path: z.string(),
   body: z
@@ -36,7 +37,8 @@ export const recordRoutes = context => {
   const writeOne = async (req, res) => {
     const { method, path, body } = req;
     const key = req.get('Idempotency-Key');
-    const write = parse(writeSchema, { key, method, path, body });
+    const command = req.get('Tidyround-Command');
+    const write = parse(writeSchema, { key, command, method, path, body });
     const [result] = await run(req.caller, [write]);
     res.status(result.status).json(result.body);
   };

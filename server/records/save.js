@@ -1,4 +1,4 @@
-import { entities, entityNamed } from '@tidyround/domain/records/registry';
+import { entities, getEntity } from '@tidyround/domain/commands/registry';
 import { CHANNEL, announcementOf } from '../sync/announcements.js';
 
 // Parents are written before their children, and deleted after them.
@@ -60,7 +60,7 @@ export const save = async ({ db, tables, orgId, lastStamp }, placed) => {
     .filter(({ action }) => action !== 'delete')
     .map(({ entity, row }) => ({
       audience: row.audience,
-      readers: entityNamed(entity).readers,
+      readers: getEntity(entity).readers,
     }))
     .concat(placed.removals);
   await db.query({

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { refusalFor } from '../db/failures.js';
 import { readTransaction } from '../db/transaction.js';
-import { refusalAnswer } from './answers.js';
+import { buildErrorResponse } from './responses.js';
 import { execute } from './execute.js';
-import { withLedger } from './ledger.js';
-import { createLoader } from './loader.js';
-import { createTurns } from './turns.js';
+import { withUnitOfWork } from './unitOfWork.js';
+import { createLegacyReads } from './legacyReads.js';
+import { createQueries } from './queries.js';
+import { createRecordCache } from './recordCache.js';
+import { createKeyedMutex } from './keyedMutex.js';
 
 export const BATCH_LIMIT = 500;
 
@@ -30,13 +32,13 @@ export const serverCaller = ({ id, timeZone }) => ({
 
 /** The door to an organisation's records. */
 export const createStore = ({ pool, tables, clock, log }) => {
-  const inTurn = createTurns();
+  const runExclusive = createKeyedMutex();
   const openGroups = new Map();
-  const ledger = (callers, work) =>
-    withLedger({ pool, tables, clock }, callers, work);
+  const unitOfWork = (callers, work) =>
+    withUnitOfWork({ pool, tables, clock }, callers, work);
 
   const together = requests =>
-    ledger(
+    unitOfWork(
       requests.map(({ caller }) => caller),
       opened => execute(opened, requests),
     );
@@ -44,7 +46,7 @@ export const createStore = ({ pool, tables, clock, log }) => {
   const failure = (error, { actor }) => {
     const refusal = refusalFor(error);
     if (refusal.code !== 'invalid') log.error({ err: error }, 'write failed');
-    return refusalAnswer(refusal, actor.locale);
+    return buildErrorResponse(refusal, actor.locale);
   };
 
   const oneByOne = async ({ caller, writes }) => {
@@ -81,7 +83,7 @@ export const createStore = ({ pool, tables, clock, log }) => {
     if (open && open.size < BATCH_LIMIT) return open;
 
     const group = { requests: [], size: 0 };
-    group.results = inTurn(orgId, () => {
+    group.results = runExclusive(orgId, () => {
       if (openGroups.get(name) === group) openGroups.delete(name);
       return runGroup(group.requests);
     });
@@ -90,14 +92,17 @@ export const createStore = ({ pool, tables, clock, log }) => {
   };
 
   return {
-    /** `work` gets `{ db, records, decide, select }`, with the caller's rights. */
+    /** `work` gets `db` and the queries, under the caller's row-level security. */
     read: (caller, work) =>
-      readTransaction(pool, caller, db =>
-        work({
+      readTransaction(pool, caller, db => {
+        const cache = createRecordCache({
           db,
-          ...createLoader({ db, tables, orgId: caller.actor.orgId }),
-        }),
-      ),
+          tables,
+          orgId: caller.actor.orgId,
+        });
+        const queries = createQueries(cache);
+        return work({ db, ...queries, ...createLegacyReads(cache, queries) });
+      }),
 
     /** Runs commands, and gives `{ status, body }` for each. */
     write: async (caller, writes) => {
@@ -108,8 +113,8 @@ export const createStore = ({ pool, tables, clock, log }) => {
       return (await group.results)[position];
     },
 
-    /** A ledger for changes that are not commands: jobs, uploads, imports. */
+    /** A unitOfWork for changes that are not commands: jobs, uploads, imports. */
     transact: (caller, work) =>
-      inTurn(caller.actor.orgId, () => ledger([caller], work)),
+      runExclusive(caller.actor.orgId, () => unitOfWork([caller], work)),
   };
 };

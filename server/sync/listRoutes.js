@@ -5,7 +5,7 @@ import {
   requiredText,
   uuid,
 } from '@tidyround/domain/records/fields';
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
 import { Router } from 'express';

@@ -1,5 +1,5 @@
-import { entityNamed } from '@tidyround/domain/records/registry';
-import { present } from '../records/answers.js';
+import { getEntity } from '@tidyround/domain/commands/registry';
+import { present } from '../records/responses.js';
 import { startingPoint } from './cursor.js';
 import { PAGE_SIZE } from './pageSql.js';
 
@@ -33,7 +33,7 @@ const presentTexts = (entity, texts, context) => {
 const presentChanges = (changes, context) =>
   Object.entries(changes).map(([name, texts]) => [
     name,
-    presentTexts(entityNamed(name), texts, context),
+    presentTexts(getEntity(name), texts, context),
   ]);
 
 // A removal reaches the whole old audience; some of it still reads the record.

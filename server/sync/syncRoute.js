@@ -1,5 +1,5 @@
 import { parse } from '@tidyround/domain/records/fields';
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { dateAt } from '@tidyround/domain/time/zone';

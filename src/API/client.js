@@ -1,5 +1,5 @@
 import { Refusal, isRefusalCode } from '@tidyround/domain/records/refusal';
-import { refusalAnswer } from './answers.js';
+import { buildErrorResponse } from './answers.js';
 
 const TIMEOUT_MS = 40_000;
 
@@ -9,7 +9,7 @@ export class NetworkFault extends Error {
 }
 
 const refusalIn = ({ status, data }) => {
-  const { error, current } = refusalAnswer.safeParse(data).data ?? {};
+  const { error, current } = buildErrorResponse.safeParse(data).data ?? {};
   if (!error || !isRefusalCode(error.code)) return undefined;
   const refusal = new Refusal(error.code, { ...error, current });
   return refusal.status === status ? refusal : undefined;

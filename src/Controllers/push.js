@@ -1,5 +1,5 @@
 import { MOST_PUSH_TOKENS, editUser } from '@tidyround/domain/people/users';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { selectMe } from '../Redux/selectors.js';
 import { until } from '../Redux/watch.js';
 
@@ -24,7 +24,7 @@ const keepToken = async ({ store, device, submit }, pushToken) => {
       .filter(token => token !== state.device.pushToken)
       .concat(pushToken)
       .slice(-MOST_PUSH_TOKENS);
-    await submit(editUser, { id: me.id, ...editOf(me, { pushTokens }) });
+    await submit(editUser, { id: me.id, ...buildPatch(me, { pushTokens }) });
   }
   await device.change({ pushToken });
 };

@@ -1,4 +1,4 @@
-import { pathOf } from '@tidyround/domain/records/route';
+import { buildPath } from '@tidyround/domain/records/write';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useShareFile } from '../Hooks/useShareFile.js';
@@ -16,7 +16,7 @@ export const SharePdfButton = ({ entity, id, fileName, ...button }) => {
   const press = () =>
     isWaiting
       ? toast(t('pdf.syncFirst'), 'warning')
-      : share(fileName, 'pdf', { path: `${pathOf(entity, id)}/pdf` });
+      : share(fileName, 'pdf', { path: `${buildPath(entity, id)}/pdf` });
   return (
     <Button
       fill

@@ -1,4 +1,4 @@
-import { entityNamed } from '@tidyround/domain/records/registry';
+import { getEntity } from '@tidyround/domain/commands/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
 import { useToday } from '../Context/Clock.js';
@@ -9,7 +9,7 @@ import { useMe } from './useRecords.js';
 /** Reads from the server the part of a span of dates that is older than the device's window. */
 export const useHistoryRange = (entity, from, to) => {
   const { history } = useUserSession();
-  const firstHeld = windowStart(entityNamed(entity), useMe().role, useToday());
+  const firstHeld = windowStart(getEntity(entity), useMe().role, useToday());
   const last = to < firstHeld ? to : firstHeld;
   const load = useCallback(
     () => history.fetchList(entity, { from, to: last }),

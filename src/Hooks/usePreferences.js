@@ -2,7 +2,7 @@ import {
   defaultPreferences,
   editPreferences,
 } from '@tidyround/domain/preferences/preferences';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { useSelector } from 'react-redux';
 import { selectPreferences } from '../Redux/selectors.js';
 import { useRun } from './useCommands.js';
@@ -14,6 +14,6 @@ export const usePreferences = () => {
   const run = useRun();
   const preferences = useSelector(selectPreferences) ?? defaultPreferences(me);
   const change = fields =>
-    run(editPreferences, { id: me.id, ...editOf(preferences, fields) });
+    run(editPreferences, { id: me.id, ...buildPatch(preferences, fields) });
   return [preferences, change];
 };

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices, useUserSession } from '../Context/Engine.js';
@@ -78,7 +78,7 @@ export const useRecordForm = ({
   const save = async (values, extraFields) => {
     const { id, seen } = origin.current;
     const fields = {
-      ...(seen ? editOf(seen, toFields(values)) : toFields(values)),
+      ...(seen ? buildPatch(seen, toFields(values)) : toFields(values)),
       ...extraFields,
     };
     const isUnchanged = Object.keys(fields).every(name => name === 'base');

@@ -1,5 +1,5 @@
 import { createOverlay } from '@tidyround/domain/records/overlay';
-import { runWrite } from '@tidyround/domain/records/runWrite';
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { readSnapshot, withChanges } from '@tidyround/domain/records/snapshot';
 
 const isOverlaid = ({ state }) => state === 'waiting' || state === 'sent';
@@ -7,7 +7,7 @@ const isOverlaid = ({ state }) => state === 'waiting' || state === 'sent';
 /** Stages `write` on `overlay`, and returns the ids of the records that it affects. */
 const replayWrite = (write, overlay, context) => {
   try {
-    const outcome = runWrite(write, {
+    const outcome = executeCommand(write, {
       ...context,
       records: overlay.records,
       now: write.body.updatedAt,

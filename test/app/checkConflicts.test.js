@@ -1,5 +1,5 @@
 import { editCheck } from '@tidyround/domain/quality/checks';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { expect } from 'vitest';
 import { offline, online } from '../support/device.js';
 import { test as base } from '../support/fixtures.js';
@@ -20,7 +20,7 @@ const test = base.extend({
         stored: () => company.manager.read(`/quality-checks/${id}`),
         edit: async (device, values) => {
           const seen = device.records().get('quality-checks', id);
-          await device.submit(editCheck, { id, ...editOf(seen, values) });
+          await device.submit(editCheck, { id, ...buildPatch(seen, values) });
           server.clock.advance(1);
         },
       };

@@ -1,6 +1,6 @@
 import { editUser } from '@tidyround/domain/people/users';
 import { editPreferences } from '@tidyround/domain/preferences/preferences';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { expect } from 'vitest';
 import {
   selectLanguage,
@@ -18,7 +18,7 @@ test('switches and pins changed on two devices all survive', async ({
   const change = async (device, category, pin) => {
     const seen = selectPreferences(device.state());
     const notifyCategories = { ...seen.notifyCategories, [category]: false };
-    const edit = editOf(seen, { notifyCategories, sidebarPins: [pin] });
+    const edit = buildPatch(seen, { notifyCategories, sidebarPins: [pin] });
     await device.submit(editPreferences, { id: agent.id, ...edit });
     await device.sync();
   };

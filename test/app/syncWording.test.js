@@ -1,4 +1,5 @@
-import { commands } from '@tidyround/domain/records/registry';
+import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
+import { commands } from '@tidyround/domain/commands/registry';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { i18n, translatorFor } from '@tidyround/domain/translations/translator';
@@ -23,7 +24,8 @@ const wording = {
 
 const write = (method, path, body) => {
   const [, entity, recordId] = path.split('/');
-  return { id: 'write', method, path, body, entity, recordId };
+  const command = inferCommandName({ method, path, body });
+  return { id: 'write', command, method, path, body, entity, recordId };
 };
 
 test('every kind of record and every field that a write can hold has a name', () => {

@@ -1,8 +1,9 @@
+import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { hoursOf } from '@tidyround/domain/hours/hours';
 import { STEP_STATUSES, stepsFor } from '@tidyround/domain/interventions/steps';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { runWrite } from '@tidyround/domain/records/runWrite';
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { addMinutes } from '@tidyround/domain/time/dates';
 import fc from 'fast-check';
@@ -24,7 +25,12 @@ const lead = { id: idOf(5), role: 'manager' };
 const plannedVisit = () => {
   const { records, stage } = createOverlay(readSnapshot({}));
   const write = (actor, fields) =>
-    stage(runWrite(fields, { records, actor, timeZone, now: EVENING }));
+    stage(
+      executeCommand(
+        { ...fields, command: inferCommandName(fields) },
+        { records, actor, timeZone, now: EVENING },
+      ),
+    );
   stage({
     save: {
       users: [awa, jo, lead],

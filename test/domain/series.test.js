@@ -1,7 +1,8 @@
+import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { expandVisits, findVisit } from '@tidyround/domain/planning/visits';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { runWrite } from '@tidyround/domain/records/runWrite';
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { addDays, getWeekday } from '@tidyround/domain/time/dates';
 import fc from 'fast-check';
@@ -32,7 +33,8 @@ const createPlanner = rhythm => {
       const now = `${planner.today}T05:00:00.000Z`;
       const context = { records, actor: manager, timeZone: 'UTC', now };
       try {
-        stage(runWrite({ method, path, body }, context));
+        const command = inferCommandName({ method, path, body });
+        stage(executeCommand({ command, method, path, body }, context));
         return true;
       } catch (error) {
         if (error instanceof Refusal) return false;
@@ -59,7 +61,7 @@ const details = fc.oneof(
   fc.constant({ cancelled: false }),
 );
 
-const editOf = (scope, ...changes) =>
+const buildPatch = (scope, ...changes) =>
   fc.record({
     scope: fc.constant(scope),
     pick: fc.nat(7),
@@ -68,9 +70,9 @@ const editOf = (scope, ...changes) =>
 
 const steps = fc.array(
   fc.oneof(
-    editOf('day', details, fc.record({ date: anyDay })),
-    editOf('following', details),
-    editOf(
+    buildPatch('day', details, fc.record({ date: anyDay })),
+    buildPatch('following', details),
+    buildPatch(
       'following',
       fc.record({ weekdays }),
       fc.record({ everyWeeks }),

@@ -1,4 +1,4 @@
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { program } from 'commander';
 import assert from 'node:assert/strict';
 import { backUp } from '../../server/cli/backups.js';

@@ -1,5 +1,5 @@
 import { isLead } from '@tidyround/domain/people/roles';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { addDays } from '@tidyround/domain/time/dates';
 import { randomUUID } from 'node:crypto';
 import { TODAY } from '../support/server.js';
@@ -24,7 +24,7 @@ const change =
 
 const edit = (entity, valuesFor) =>
   change(entity, async (scene, record) =>
-    editOf(record, await valuesFor(scene, record)),
+    buildPatch(record, await valuesFor(scene, record)),
   );
 
 const move = (entity, statuses, extra) =>
@@ -82,7 +82,7 @@ const LEADS = [
     weeklyRepeat: random.chance(0.5),
   })),
   change('assignments', ({ random, agentId }, assignment) => ({
-    ...editOf(assignment, { agentIds: [agentId] }),
+    ...buildPatch(assignment, { agentIds: [agentId] }),
     scope: random.oneOf(['day', 'following']),
     on: assignment.date,
     newId: randomUUID(),

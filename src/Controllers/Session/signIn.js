@@ -1,5 +1,5 @@
-import { editOf } from '@tidyround/domain/records/mergeEdit';
-import { pathOf } from '@tidyround/domain/records/route';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { buildPath } from '@tidyround/domain/records/write';
 import {
   recordAnswer,
   recoveryAnswer,
@@ -26,8 +26,8 @@ export const createSignIn = ({ services, store, device }, session) => {
     if (locale === user.locale) return user;
     return call({
       method: 'PATCH',
-      path: pathOf('users', user.id),
-      body: editOf(user, { locale }),
+      path: buildPath('users', user.id),
+      body: buildPatch(user, { locale }),
       token,
       answer: recordAnswer,
     }).catch(() => user);

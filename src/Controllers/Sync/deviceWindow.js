@@ -1,10 +1,14 @@
-import { entities } from '@tidyround/domain/records/registry';
-import { settledOn, windowStart } from '@tidyround/domain/records/window';
+import { entities } from '@tidyround/domain/commands/registry';
+import {
+  getRetentionDate,
+  windowStart,
+} from '@tidyround/domain/records/window';
 
 /** A test for the records of an entity that are older than a device keeps. */
 const isOlderThanWindow = (entity, { records, role, today }) => {
   const firstDay = windowStart(entity, role, today);
-  return record => (settledOn(entity, record, records) ?? firstDay) < firstDay;
+  return record =>
+    (getRetentionDate(entity, record, records) ?? firstDay) < firstDay;
 };
 
 /** The changes that take those records off the device. */

@@ -1,4 +1,4 @@
-import { pathOf } from '@tidyround/domain/records/route';
+import { buildPath } from '@tidyround/domain/records/write';
 import { listAnswer, recordAnswer } from '../../API/answers.js';
 import { historyFetched } from '../../Redux/records.js';
 
@@ -20,7 +20,7 @@ export const createHistory = ({ store, dispatch }, api) => {
     /** `query` holds `from` and `to`, or one of the entity's `filters`. */
     fetchList: async (entity, query) => {
       const known = snapshot();
-      const path = pathOf(entity);
+      const path = buildPath(entity);
       let records = [];
       for (let page = { more: true }; page.more;) {
         const params = { ...query, updatedSince: page.updatedSince };
@@ -33,7 +33,7 @@ export const createHistory = ({ store, dispatch }, api) => {
 
     fetchOne: async (entity, id) => {
       const known = snapshot();
-      const path = pathOf(entity, encodeURIComponent(id));
+      const path = buildPath(entity, encodeURIComponent(id));
       const record = await api({ path, answer: recordAnswer });
       adopt(entity, [record], known);
       return record;

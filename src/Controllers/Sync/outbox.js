@@ -1,3 +1,4 @@
+import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { outboxChanged, outboxLoaded } from '../../Redux/outbox.js';
 
 /** The queued writes and photos, one storage key each. The disk comes before the screen. */
@@ -23,10 +24,15 @@ export const createOutbox = ({
     photos: () => store.getState().outbox.photos,
 
     load: async () => {
-      const [writes, photos] = await Promise.all([
+      const [storedWrites, photos] = await Promise.all([
         keyValueStorage.getUnder(keyOf('write')),
         keyValueStorage.getUnder(keyOf('photo')),
       ]);
+      // Version 1.0 stored no command name.
+      const writes = storedWrites.map(write => ({
+        ...write,
+        command: write.command ?? inferCommandName(write),
+      }));
       dispatch(outboxLoaded({ writes, photos }));
     },
 

@@ -1,5 +1,5 @@
 import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
-import { entityNamed } from '@tidyround/domain/records/registry';
+import { getEntity } from '@tidyround/domain/commands/registry';
 
 /** The code of a stuck write that the user moved to "Not sent". */
 const SET_ASIDE = 'set_aside';
@@ -43,7 +43,7 @@ export const contestedFields = ({ error, current }) =>
 export const rebaseFields = ({ entity, body }, record) => {
   if (!record) return body;
   const { base, updatedAt, ...input } = body;
-  const { sets } = entityNamed(entity);
+  const { sets } = getEntity(entity);
   // With the record's own time, the write wins every contested field.
   return mergeEdit({ record, input, base, sets, time: record.updatedAt })
     .merged;

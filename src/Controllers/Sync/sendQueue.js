@@ -1,5 +1,5 @@
 import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
-import { entityNamed } from '@tidyround/domain/records/registry';
+import { getEntity } from '@tidyround/domain/commands/registry';
 import { batchAnswer, emptyAnswer, recordAnswer } from '../../API/answers.js';
 import { NetworkFault } from '../../API/client.js';
 
@@ -59,7 +59,7 @@ const fieldsLostBy = (
       input,
       base,
       time: updatedAt,
-      sets: entityNamed(entity).sets,
+      sets: getEntity(entity).sets,
     });
     return undefined;
   } catch (conflict) {

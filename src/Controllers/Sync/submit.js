@@ -1,6 +1,6 @@
 import { createOverlay } from '@tidyround/domain/records/overlay';
-import { pathOf } from '@tidyround/domain/records/route';
-import { runWrite } from '@tidyround/domain/records/runWrite';
+import { buildPath } from '@tidyround/domain/records/write';
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { Mutex } from 'async-mutex';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';
 
@@ -36,7 +36,7 @@ export const createSubmit = (
     return new Date(lastTime).toISOString();
   };
 
-  const writeFor = ({ method, entity }, { id, ...fields }) => {
+  const writeFor = ({ name, method, entity }, { id, ...fields }) => {
     const isNew = method === 'POST';
     const body = { ...fields, updatedAt: nextTime() };
     if (isNew) body.id = id ?? services.newId();
@@ -44,8 +44,9 @@ export const createSubmit = (
       id: services.newId(),
       key: services.newId(),
       state: 'waiting',
+      command: name,
       method,
-      path: pathOf(entity, isNew ? undefined : id),
+      path: buildPath(entity, isNew ? undefined : id),
       // As the server will read it, with no undefined values.
       body: JSON.parse(JSON.stringify(body)),
     };
@@ -61,7 +62,7 @@ export const createSubmit = (
     };
     return steps.map(([command, fields]) => {
       const write = writeFor(command, fields);
-      const outcome = runWrite(write, {
+      const outcome = executeCommand(write, {
         ...context,
         now: write.body.updatedAt,
       });

@@ -1,4 +1,4 @@
-import { entityNamed } from '@tidyround/domain/records/registry';
+import { getEntity } from '@tidyround/domain/commands/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { addDays } from '@tidyround/domain/time/dates';
 import { useState } from 'react';
@@ -24,7 +24,7 @@ const HistoryPager = ({ entities }) => {
   const format = useFormat();
   const attempt = useAttempt();
   const [firstDay, setFirstDay] = useState(() =>
-    windowStart(entityNamed(entities[0]), role, today),
+    windowStart(getEntity(entities[0]), role, today),
   );
   if (!organization || organization.createdAt >= firstDay) return null;
 

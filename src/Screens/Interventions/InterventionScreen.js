@@ -37,7 +37,7 @@ const useOlderDetails = intervention => {
     [history, id],
   );
   const isOlder =
-    (interventions.settledOn(intervention) ?? firstDay) < firstDay;
+    (interventions.getRetentionDate(intervention) ?? firstDay) < firstDay;
   return useOnline(isOlder && load);
 };
 

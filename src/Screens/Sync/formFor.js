@@ -10,7 +10,7 @@ import { createOrder } from '@tidyround/domain/orders/orders';
 import { createAssignment } from '@tidyround/domain/planning/assignments';
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
 import { createCheck, editCheck } from '@tidyround/domain/quality/checks';
-import { route } from '@tidyround/domain/records/route';
+import { resolveCommand } from '@tidyround/domain/commands/routing';
 import { createReport, editReport } from '@tidyround/domain/reports/reports';
 import { createRequest } from '@tidyround/domain/requests/filing';
 import { RECORD_SCREENS } from '../../Navigation/recordScreens.js';
@@ -25,7 +25,7 @@ const MADE_IN_FORMS = [
 const NOT_IN_FORMS = ['cancelled', 'outcome', 'followUpDue', 'followUpDone'];
 
 const isFromForm = write =>
-  MADE_IN_FORMS.includes(route(write).command) &&
+  MADE_IN_FORMS.includes(resolveCommand(write).command) &&
   !NOT_IN_FORMS.some(name => name in write.body);
 
 /** The `[screen, params]` in which a write that was not sent can be edited, if any. */

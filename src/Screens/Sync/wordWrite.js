@@ -3,7 +3,7 @@ import {
   OWNER_ENTITIES,
   photoIdsOf,
 } from '@tidyround/domain/photos/attachments';
-import { route } from '@tidyround/domain/records/route';
+import { resolveCommand } from '@tidyround/domain/commands/routing';
 
 const ICONS = {
   assignments: 'calendar-text-outline',
@@ -42,7 +42,7 @@ const actionOf = write => {
   const { method, body } = write;
   if (method === 'DELETE') return 'deleted';
   if (method === 'POST')
-    return route(write).command === startVisit && 'started';
+    return resolveCommand(write).command === startVisit && 'started';
   return body.status ?? TELLING_FIELDS.find(name => body[name]) ?? 'edited';
 };
 

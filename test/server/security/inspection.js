@@ -1,5 +1,6 @@
-import { entities } from '@tidyround/domain/records/registry';
-import { route } from '@tidyround/domain/records/route';
+import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
+import { entities } from '@tidyround/domain/commands/registry';
+import { resolveCommand } from '@tidyround/domain/commands/routing';
 import { formatPath } from './operations.js';
 
 export const PUBLIC_ROUTES = [
@@ -28,7 +29,9 @@ export const listRoutes = app => [
 export const findCommand = request => {
   const { method, body = {} } = request;
   try {
-    return route({ method, path: formatPath(request), body }).command;
+    const write = { method, path: formatPath(request), body };
+    return resolveCommand({ ...write, command: inferCommandName(write) })
+      .command;
   } catch {
     return undefined;
   }

@@ -1,4 +1,4 @@
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { AUTH_OPERATIONS } from './authOperations.js';
 import { RECORD_READ_OPERATIONS, VIEW_OPERATIONS } from './readOperations.js';
 import { WRITE_OPERATIONS } from './writeOperations.js';

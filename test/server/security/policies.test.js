@@ -1,5 +1,5 @@
 import { ROLES } from '@tidyround/domain/people/roles';
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { expect } from 'vitest';
 import {
   readTransaction,

@@ -1,4 +1,4 @@
-import { entities } from '@tidyround/domain/records/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import readExcelFile from 'read-excel-file/node';
 import { START, TODAY } from '../../support/server.js';
 import {

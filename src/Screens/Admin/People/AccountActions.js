@@ -1,5 +1,5 @@
 import { editUser, isLastManager } from '@tidyround/domain/people/users';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../Controls/Card.js';
@@ -24,7 +24,7 @@ export const AccountActions = ({ user }) => {
   const setActive = active =>
     run(
       editUser,
-      { id: user.id, ...editOf(user, { active }) },
+      { id: user.id, ...buildPatch(user, { active }) },
       t('admin.saved'),
     );
 

@@ -1,7 +1,7 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { createTeam, editTeam } from '@tidyround/domain/people/teams';
 import { editUser } from '@tidyround/domain/people/users';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useUserSession } from '../../../Context/Engine.js';
@@ -22,7 +22,7 @@ const stepsFor = ({ id, seen, isNew }, { agentIds, ...fields }) => {
   return [
     isNew
       ? [createTeam, { id, ...fields }]
-      : [editTeam, { id, ...editOf(seen, fields) }],
+      : [editTeam, { id, ...buildPatch(seen, fields) }],
     ...agentIds.filter(userId => !seen.agentIds.includes(userId)).map(move(id)),
     ...seen.agentIds
       .filter(userId => !agentIds.includes(userId))

@@ -1,7 +1,7 @@
 import { askAnotherTime } from '@tidyround/domain/appointments/answers';
 import { closeAppointment } from '@tidyround/domain/appointments/followUp';
 import { editAppointment } from '@tidyround/domain/appointments/scheduling';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
@@ -54,7 +54,7 @@ export const OutcomeSheet = ({ appointment, onClose }) => {
     values: { outcome: appointment.outcome ?? '' },
     command: closes ? closeAppointment : editAppointment,
     toFields: values =>
-      closes ? { ...values, status: 'done' } : editOf(appointment, values),
+      closes ? { ...values, status: 'done' } : buildPatch(appointment, values),
     savedMessage: t('appointments.outcomeSaved'),
   });
   return (

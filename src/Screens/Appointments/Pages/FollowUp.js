@@ -3,7 +3,7 @@ import {
   buildFollowUpToggle,
 } from '@tidyround/domain/appointments/followUp';
 import { editAppointment } from '@tidyround/domain/appointments/scheduling';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
@@ -27,7 +27,7 @@ const noteOrDate = (appointment, { followUp, followUpDue }) => {
   if (!followUpDue) return { followUp };
   return followUp.trim()
     ? { followUp, followUpDue }
-    : editOf(appointment, { followUpDue });
+    : buildPatch(appointment, { followUpDue });
 };
 
 const NoteSheet = ({ appointment, onClose }) => {

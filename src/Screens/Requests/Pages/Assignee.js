@@ -1,4 +1,4 @@
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import {
   amendRequest,
   canProcess,
@@ -22,7 +22,7 @@ export const Assignee = ({ request, isProcessor }) => {
   const assign = assigneeId =>
     run(
       amendRequest,
-      { id: request.id, ...editOf(request, { assigneeId }), assigneeId },
+      { id: request.id, ...buildPatch(request, { assigneeId }), assigneeId },
       t('requests.saved'),
     );
 

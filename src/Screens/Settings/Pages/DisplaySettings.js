@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { editUser } from '@tidyround/domain/people/users';
 import { WIDGETS, widgetsOf } from '@tidyround/domain/preferences/layout';
 import { THEMES } from '@tidyround/domain/preferences/preferences';
-import { editOf } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,7 @@ export const DisplaySettings = () => {
       {sheet === 'language' && (
         <LanguageSheet
           onChange={locale =>
-            run(editUser, { id: me.id, ...editOf(me, { locale }) })
+            run(editUser, { id: me.id, ...buildPatch(me, { locale }) })
           }
           onClose={close}
         />

@@ -1,5 +1,5 @@
 /** Runs work one piece at a time per key, in the order in which it was asked. */
-export const createTurns = () => {
+export const createKeyedMutex = () => {
   const lastByKey = new Map();
 
   return (key, work) => {

@@ -34,4 +34,4 @@ export const commands = subjects.flatMap(subject => subject.commands);
 
 const entitiesByName = new Map(entities.map(entity => [entity.name, entity]));
 
-export const entityNamed = name => entitiesByName.get(name);
+export const getEntity = name => entitiesByName.get(name);

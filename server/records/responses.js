@@ -14,7 +14,7 @@ export const presentIfReadable = (entity, record, context) =>
     ? present(entity, record, context)
     : undefined;
 
-export const refusalAnswer = (refusal, locale, current) => {
+export const buildErrorResponse = (refusal, locale, current) => {
   const { status, code, reason, fields } = refusal;
   const message = wordRefusal(translatorFor(locale), refusal);
   return {

@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { withPhotoRecords } from '../photos/attachments.js';
 import { minutesBetween } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
-import { canRead } from './audience.js';
-import { anyInstant, parse } from './fields.js';
-import { editOf, mergeEdit } from './mergeEdit.js';
-import { Refusal, refuseFields } from './refusal.js';
-import { route } from './route.js';
+import { canRead } from '../records/audience.js';
+import { addAuditFields } from '../records/auditFields.js';
+import { anyInstant, parse } from '../records/fields.js';
+import { buildPatch, mergeEdit } from '../records/mergeEdit.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
+import { resolveCommand } from './routing.js';
 
 const envelope = z.object({
   updatedAt: anyInstant.optional(),
@@ -30,25 +31,6 @@ const YEAR_MINUTES = 365 * 24 * 60;
 const believable = (time, now) =>
   minutesBetween(time, now) > YEAR_MINUTES ? now : time;
 
-/** Adds the fields that every record carries to those an outcome saves. */
-export const signed = (outcome, { records, actor, time }) => {
-  const sign = entity => record => {
-    const before = records.get(entity, record.id);
-    return {
-      ...record,
-      orgId: actor.orgId,
-      createdAt: before?.createdAt ?? time,
-      updatedAt: before?.updatedAt > time ? before.updatedAt : time,
-      updatedBy: actor.id,
-    };
-  };
-  const save = Object.entries(outcome.save ?? {}).map(([entity, saved]) => [
-    entity,
-    saved.map(sign(entity)),
-  ]);
-  return { ...outcome, save: Object.fromEntries(save) };
-};
-
 const authorise = (command, context) => {
   if (!command.allows(context)) throw new Refusal('forbidden');
 };
@@ -61,9 +43,9 @@ const create = (command, entity, context) => {
 
   refuseFields({ id: !canRead(entity, existing, context) && 'taken' });
   // The schema drops what a command added inside a field, such as a line's name.
-  const { base } = editOf(existing, input);
+  const { base } = buildPatch(existing, input);
   const sent = command.schema.safeParse({ ...input, ...base }).data ?? existing;
-  const isRepeat = Object.keys(editOf(sent, input).base).length === 0;
+  const isRepeat = Object.keys(buildPatch(sent, input).base).length === 0;
   if (!isRepeat) throw new Refusal('changed', { current: existing });
   return { id: existing.id };
 };
@@ -79,7 +61,7 @@ const change = (command, entity, context) => {
   if (!isKnown) throw new Refusal('not_found');
 
   authorise(command, found);
-  if (command.judgedByState) return { id, ...command.apply(found) };
+  if (command.skipsConflictCheck) return { id, ...command.apply(found) };
 
   const { sets } = entity;
   const { merged, replaced } = mergeEdit({ record, input, base, time, sets });
@@ -105,8 +87,8 @@ const refuseStrayFields = (body, schema) =>
  * `{ entity, id, save, remove, notices, replaced }`, or throws a Refusal.
  * It changes nothing itself, so it is safe to run again.
  */
-export const runWrite = (write, { records, actor, timeZone, now }) => {
-  const { entity, id, command } = route(write);
+export const executeCommand = (write, { records, actor, timeZone, now }) => {
+  const { entity, id, command } = resolveCommand(write);
   const { updatedAt = now, base } = parse(envelope, write.body);
   const claimedTime = capped(updatedAt, now);
   const context = {
@@ -126,6 +108,6 @@ export const runWrite = (write, { records, actor, timeZone, now }) => {
   if (id) refuseStrayFields(write.body, command.schema);
   return {
     entity: entity.name,
-    ...signed(withPhotoRecords(outcome, context), context),
+    ...addAuditFields(withPhotoRecords(outcome, context), context),
   };
 };

@@ -1,0 +1,82 @@
+import { notificationsFor } from '@tidyround/domain/notifications/notices';
+import { addAuditFields } from '@tidyround/domain/records/auditFields';
+import { createChangeSet } from '@tidyround/domain/records/overlay';
+import { dateAt } from '@tidyround/domain/time/zone';
+import { randomUUID } from 'node:crypto';
+import { writeTransaction } from '../db/transaction.js';
+import { createLegacyReads } from './legacyReads.js';
+import { createQueries } from './queries.js';
+import { createRecordCache } from './recordCache.js';
+import { runWithRecords } from './runWithRecords.js';
+import { lockClock, save } from './save.js';
+import { placeChanges } from './syncMetadata.js';
+
+// Records with new ids have no earlier version to look up.
+const NO_RECORDS = { get: () => undefined };
+
+const buildNotificationOutcome = ({ notices, actor }, records, time) => {
+  const notifications = notificationsFor(notices, { records, actor }).map(
+    notification => ({ ...notification, id: randomUUID() }),
+  );
+  return addAuditFields(
+    { save: { notifications } },
+    { records: NO_RECORDS, actor, time },
+  );
+};
+
+/**
+ * Runs `work(unitOfWork)` in one write transaction, under the organisation's
+ * clock lock. What it stages is saved when it returns, and discarded if it throws.
+ */
+export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
+  const actors = callers.map(({ actor }) => actor);
+  const [{ orgId }] = actors;
+
+  return writeTransaction(pool, actors, async db => {
+    const clockStamp = await lockClock(db, orgId);
+    const now = clock.now();
+    const today = dateAt(now, callers[0].timeZone);
+    const cache = createRecordCache({ db, tables, orgId });
+    const changeSet = createChangeSet();
+    const queries = createQueries(cache, changeSet.applyTo);
+    const { stage } = changeSet;
+    const pendingNotices = [];
+    const review = [];
+
+    const result = await work({
+      db,
+      now,
+      ...queries,
+      ...createLegacyReads(cache, queries, changeSet.applyTo),
+      stage,
+      /** Stages `record` with the caller's audit fields, and returns it. */
+      saveRecord: async (entity, record) => {
+        const outcome = await queries.runWithRecords(records =>
+          addAuditFields(
+            { save: { [entity]: [record] } },
+            { records, actor: actors[0], time: now },
+          ),
+        );
+        stage(outcome);
+        return outcome.save[entity][0];
+      },
+      notify: (notices, actor = actors[0]) =>
+        pendingNotices.push({ notices, actor }),
+      /** For records whose audience changes with the date alone. */
+      reviewAudience: (entity, record) =>
+        review.push({ entity, id: record.id, record }),
+    });
+
+    const notificationOutcomes = await queries.runWithRecords(records =>
+      pendingNotices.map(each => buildNotificationOutcome(each, records, now)),
+    );
+    notificationOutcomes.forEach(stage);
+
+    const placed = await runWithRecords(cache, storedRecords =>
+      placeChanges({ cache, storedRecords, changeSet, review, today }),
+    );
+    const lastStamp = Math.max(clockStamp, Date.parse(now));
+    await save({ db, tables, orgId, lastStamp }, placed);
+    return result;
+  });
+};
