@@ -31,7 +31,7 @@ const buildCsv = ({ columns, rows }, locale) => {
   const formatters = {
     text: value => (OPENS_FORMULA.test(value) ? `'${value}` : value),
     whole: String,
-    decimal: value => value.toFixed(2).replace('.', decimalMark),
+    decimal: value => value.toFixed(4).replace('.', decimalMark),
     date: String,
   };
   const titles = columns.map(({ title }) => formatters.text(title));

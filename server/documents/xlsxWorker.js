@@ -6,7 +6,7 @@ import writeExcelFile from 'write-excel-file/node';
 const CELL_BUILDERS = {
   text: value => ({ value, type: String }),
   whole: value => ({ value, type: Number }),
-  decimal: value => ({ value, type: Number, format: '0.00' }),
+  decimal: value => ({ value, type: Number, format: '0.0000' }),
   date: value => ({ value: new Date(value), type: Date, format: 'yyyy-mm-dd' }),
 };
 

@@ -121,7 +121,7 @@ test('a supervisor corrects a flagged visit, enters a forgotten one and exports 
   await card(page, /^CSV/).click();
   const csv = await text(await (await download).createReadStream());
   expect(csv.split('\r\n').slice(1, 3)).toEqual([
-    '2027-03-01,,Awa Diallo,North team,Harbour Point,08:00,08:00,120,105,-15,1.75,Over 2 h above plan,2880,Forgot to complete,Karim Meunier',
-    '2027-03-01,,Jo Okafor,North team,Harbour Point,,,90,90,0,1.50,,0,Forgot to start,Karim Meunier',
+    '2027-03-01,,Awa Diallo,North team,Harbour Point,08:00,08:00,120,105,-15,1.7500,Over 2 h above plan,2880,Forgot to complete,Karim Meunier',
+    '2027-03-01,,Jo Okafor,North team,Harbour Point,,,90,90,0,1.5000,,0,Forgot to start,Karim Meunier',
   ]);
 });

@@ -169,9 +169,9 @@ describe('an export', () => {
     const lines = String(await exportOf(company, 'csv')).split('\r\n');
     expect(lines.slice(0, 4)).toEqual([
       '\ufeffDate,Staff number,Person,Team,Site,Start,End,Planned (min),Worked (min),Difference (min),Worked (h),Flags,Recorded (min),Reason for correction,Corrected by',
-      `2027-03-04,,Awa Diallo,North team,'=1+1,00:00,00:45,60,45,-15,0.75,,45,,`,
-      `2027-03-04,,Awa Diallo,North team,"'@SUM(1,2)",01:00,01:45,60,45,-15,0.75,,45,,`,
-      `2027-03-04,,Awa Diallo,North team,'- annex,02:00,02:45,60,45,-15,0.75,,45,,`,
+      `2027-03-04,,Awa Diallo,North team,'=1+1,00:00,00:45,60,45,-15,0.7500,,45,,`,
+      `2027-03-04,,Awa Diallo,North team,"'@SUM(1,2)",01:00,01:45,60,45,-15,0.7500,,45,,`,
+      `2027-03-04,,Awa Diallo,North team,'- annex,02:00,02:45,60,45,-15,0.7500,,45,,`,
     ]);
   });
 
@@ -182,7 +182,7 @@ describe('an export', () => {
     const lines = String(await exportOf(company, 'csv')).split('\r\n');
     expect(lines[0]).toContain('Prévu (min);Travaillé (min);Écart (min)');
     expect(lines[2]).toBe(
-      `2027-03-04;;Awa Diallo;North team;'@SUM(1,2);01:00;01:45;60;45;-15;0,75;;45;;`,
+      `2027-03-04;;Awa Diallo;North team;'@SUM(1,2);01:00;01:45;60;45;-15;0,7500;;45;;`,
     );
   });
 
