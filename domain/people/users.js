@@ -10,6 +10,7 @@ import {
   withDefaults,
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
+import { dateAt } from '../time/zone.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
 import {
@@ -20,6 +21,7 @@ import {
   managersOnly,
   supervisorIdOf,
 } from './roles.js';
+import { buildFormerTeams } from './teamHistory.js';
 
 /** What stands in for an erased person's name. */
 export const formerName = locale => translatorFor(locale)('erasure.formerName');
@@ -96,6 +98,7 @@ export const inviteUser = {
     const user = {
       ...input,
       locale: input.locale ?? actor.locale,
+      formerTeams: [],
       pushTokens: [],
       mustChangePassword: true,
       erasedAt: null,
@@ -119,7 +122,7 @@ export const editUser = {
       ? isManager(actor) ||
         Object.keys(input).every(name => OWN_FIELDS.includes(name))
       : isManager(actor) && !input.pushTokens,
-  apply: ({ records, record, input }) => {
+  apply: ({ records, record, input, time, timeZone }) => {
     if (record.erasedAt) throw new Refusal('forbidden', { reason: 'erased' });
     const user = { ...record, ...input };
     const mustStay = isLastManager(records, record);
@@ -128,6 +131,8 @@ export const editUser = {
       role: mustStay && !isManager(user) && 'last_manager',
       active: mustStay && !user.active && 'last_manager',
     });
-    return { save: { users: [user] } };
+    const date = dateAt(time, timeZone);
+    const formerTeams = buildFormerTeams(record, user.teamId, date);
+    return { save: { users: [{ ...user, formerTeams }] } };
   },
 };
