@@ -28,6 +28,11 @@ const SUBJECTS = {
   message: 'Subjects import domain/records, so it cannot import them.',
 };
 
+const TRANSLATION_HOOK = {
+  regex: '^react-i18next$',
+  message: 'Import useTranslation from src/Context/Language.js.',
+};
+
 const wall = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
@@ -139,7 +144,8 @@ export default [
   wall(['domain/{commands,imports}/**'], ...DOMAIN_WALLS),
   wall(['domain/records/**'], ...DOMAIN_WALLS, SUBJECTS),
   wall(['server/**'], folders('src', 'phone', 'web', ...TOOLING)),
-  wall(['src/**'], ...APP_WALLS),
+  wall(['src/**'], ...APP_WALLS, TRANSLATION_HOOK),
+  wall(['src/Context/Language.js'], ...APP_WALLS),
   wall(['src/{API,Controllers,Redux}/**'], ...APP_WALLS, SCREEN_LIBRARIES),
   wall(['phone/**', 'index.js'], folders('server', 'web', ...TOOLING), NODE),
   wall(['web/**'], folders('server', 'phone', ...TOOLING), NODE),

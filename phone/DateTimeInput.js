@@ -4,9 +4,9 @@ import DateTimePicker, {
 import { useTheme } from '@rneui/themed';
 import moment from 'moment';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { useToday } from '../src/Context/Clock.js';
+import { useTranslation } from '../src/Context/Language.js';
 import { ConfirmSheet } from '../src/Controls/Sheets/ConfirmSheet.js';
 import { Text } from '../src/Controls/Text.js';
 import { Touchable } from '../src/Controls/Touchable.js';

@@ -1,6 +1,4 @@
-import { i18n } from '@tidyround/domain/translations/translator';
-import { useEffect, useLayoutEffect, useState } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -14,12 +12,15 @@ import {
   UserSessionContext,
   useEngine,
 } from './Context/Engine.js';
+import { Language, useTranslation } from './Context/Language.js';
 import { Theme } from './Context/Theme.js';
-import { Mishap, SafetyNet } from './Controls/Screen/Mishap.js';
+import {
+  ErrorFallback,
+  ReportingErrorBoundary,
+} from './Controls/Screen/ErrorFallback.js';
 import { SideInsets } from './Controls/Screen/SideInsets.js';
 import { Toasts } from './Controls/Toasts.js';
 import { AppNavigator } from './Navigation/AppNavigator.js';
-import { selectLanguage } from './Redux/selectors.js';
 import { ChoosePasswordScreen } from './Screens/SignIn/ChoosePasswordScreen.js';
 import { SignInScreen } from './Screens/SignIn/SignInScreen.js';
 
@@ -38,9 +39,9 @@ const Starting = () => {
 
   return (
     hasFailed && (
-      <Mishap
-        message={t('mishap.start')}
-        hint={t('mishap.startHint')}
+      <ErrorFallback
+        message={t('errorFallback.start')}
+        hint={t('errorFallback.startHint')}
         onRetry={() => setHasFailed(false)}
       />
     )
@@ -50,11 +51,6 @@ const Starting = () => {
 const Session = ({ initialUrl }) => {
   const engine = useEngine();
   const { status } = useSelector(state => state.session);
-  const language = useSelector(selectLanguage);
-
-  useLayoutEffect(() => {
-    i18n.changeLanguage(language);
-  }, [language]);
 
   if (status === 'starting') return <Starting />;
   if (status === 'signedOut') return <SignInScreen />;
@@ -73,20 +69,20 @@ const Session = ({ initialUrl }) => {
 export const App = ({ engine, initialUrl }) => (
   <EngineContext value={engine}>
     <Provider store={engine.store}>
-      <I18nextProvider i18n={i18n}>
+      <Language>
         <GestureHandlerRootView style={{ flex: 1 }}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <Theme>
               <SideInsets>
-                <SafetyNet>
+                <ReportingErrorBoundary>
                   <Session initialUrl={initialUrl} />
-                </SafetyNet>
+                </ReportingErrorBoundary>
               </SideInsets>
               <Toasts />
             </Theme>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </I18nextProvider>
+      </Language>
     </Provider>
   </EngineContext>
 );

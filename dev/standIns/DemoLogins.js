@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../src/Context/Language.js';
 import { Chip } from '../../src/Controls/Chips.js';
 import { useParentForm } from '../../src/Controls/Forms/Field.js';
 import { Column, Line } from '../../src/Controls/Layout.js';

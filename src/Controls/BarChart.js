@@ -1,7 +1,7 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 import { chartColor } from '../Themes/colors.js';
-import { Text, dotted } from './Text.js';
+import { Text, joinLabels } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const Bar = ({
@@ -21,7 +21,7 @@ const Bar = ({
   return (
     <Frame
       // Voice control finds a button by the words that it shows.
-      aria-label={onPress ? dotted(String(figure), tick, name) : label}
+      aria-label={onPress ? joinLabels(String(figure), tick, name) : label}
       style={styles.column}
       {...(onPress ? { onPress } : { accessible: true, role: 'img' })}
     >

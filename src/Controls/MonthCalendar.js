@@ -2,16 +2,16 @@ import { addDays, datesBetween, mondayOf } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import moment from 'moment';
 import { useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
 import { useToday } from '../Context/Clock.js';
+import { useTranslation } from '../Context/Language.js';
 import { useFormat } from '../Hooks/useFormat.js';
 import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../Themes/metrics.js';
 import { IconButton } from './Button.js';
 import { Column, Line } from './Layout.js';
-import { Text, dotted } from './Text.js';
+import { Text, joinLabels } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 // The library reads its theme once, so every colour is in our header and days.
@@ -69,7 +69,7 @@ const Day = ({ date, marking = {}, onPress }) => {
   const ink = isToday ? 'brand' : 'text';
   return (
     <Touchable
-      label={dotted(format.date(date.dateString, 'weekday'), mark)}
+      label={joinLabels(format.date(date.dateString, 'weekday'), mark)}
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={() => onPress(date)}

@@ -7,9 +7,9 @@ import {
 } from '@tidyround/domain/time/period';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../Context/Clock.js';
+import { useTranslation } from '../Context/Language.js';
 import { useForm } from '../Hooks/useForm.js';
 import { useFormat } from '../Hooks/useFormat.js';
 import { useIsWide } from '../Hooks/useIsWide.js';

@@ -1,8 +1,8 @@
 import { useTheme } from '@rneui/themed';
 import { bandOf } from '@tidyround/domain/quality/score';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useTranslation } from '../Context/Language.js';
 import { chartColor } from '../Themes/colors.js';
 import { Text } from './Text.js';
 

@@ -1,6 +1,6 @@
 import { buildPath } from '@tidyround/domain/records/write';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../Context/Language.js';
 import { useShareFile } from '../Hooks/useShareFile.js';
 import { selectOutbox } from '../Redux/selectors.js';
 import { Button } from './Button.js';

@@ -1,7 +1,7 @@
 import { useTheme } from '@rneui/themed';
 import { wordRefusal } from '@tidyround/domain/records/refusal';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../Context/Language.js';
 import { Button } from './Button.js';
 import { IconCircle } from './Icon.js';
 import { Text } from './Text.js';

@@ -37,7 +37,7 @@ export const Caption = ({ children }) => (
 );
 
 /** Joins the parts that are there with a middle dot. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinLabels = (...parts) => parts.filter(Boolean).join(' · ');
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
 

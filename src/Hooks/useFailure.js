@@ -1,7 +1,7 @@
 import { Refusal, wordRefusal } from '@tidyround/domain/records/refusal';
-import { useTranslation } from 'react-i18next';
 import { NetworkFault } from '../API/client.js';
 import { useServices } from '../Context/Engine.js';
+import { useTranslation } from '../Context/Language.js';
 import { toast } from '../Controls/Toasts.js';
 
 /** Gives the sentence for any error, and reports those that nobody expected. */

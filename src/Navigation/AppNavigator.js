@@ -34,11 +34,11 @@ const DETACH_INACTIVE_SCREENS = Platform.OS !== 'web';
 const renderLayout = props => <ScreenLayout {...props} />;
 
 const screensOf = (Navigator, routes) =>
-  routes.map(({ name, component }) => (
+  routes.map(({ name, getComponent }) => (
     <Navigator.Screen
       key={name}
       name={name}
-      component={component}
+      getComponent={getComponent}
       layout={renderLayout}
     />
   ));

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 import { PausableClock } from '../Context/Clock.js';
-import { ScreenSafetyNet } from '../Controls/Screen/Mishap.js';
+import { ScreenErrorBoundary } from '../Controls/Screen/ErrorFallback.js';
 import { createPausableStore } from '../Redux/pausableStore.js';
 
 /**
@@ -22,7 +22,7 @@ export const ScreenLayout = ({ children }) => {
   return (
     <Provider store={screenStore}>
       <PausableClock isPaused={!isFocused}>
-        <ScreenSafetyNet>{children}</ScreenSafetyNet>
+        <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
       </PausableClock>
     </Provider>
   );

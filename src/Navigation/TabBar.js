@@ -1,6 +1,6 @@
 import { DrawerActions } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../Context/Language.js';
 import { Icon } from '../Controls/Icon.js';
 import { Text } from '../Controls/Text.js';
 import { Touchable } from '../Controls/Touchable.js';

@@ -14,7 +14,11 @@ import { requestRoutes } from '../Screens/Requests/routes.js';
 import { settingsRoutes } from '../Screens/Settings/routes.js';
 import { syncRoutes } from '../Screens/Sync/routes.js';
 
-/** Each is `{ name, path, component }`, and `isFor(user)` unless it is for everyone. */
+/**
+ * Each is `{ name, path, getComponent }`, and `isFor(user)` unless it is for
+ * everyone. Metro evaluates an import on first use, so a screen's modules are
+ * not evaluated until `getComponent` is called.
+ */
 export const ROUTES = [
   ...homeRoutes,
   ...planningRoutes,

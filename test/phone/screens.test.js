@@ -42,7 +42,7 @@ const expectValidRoutes = async routes => {
   // Tabs come last, because they stay mounted and slow down every later render.
   for (const route of sortBy(routes, ({ name }) => isTab(name))) {
     app.openLink(buildPath(route));
-    app.getScreen().UNSAFE_getByType(route.component);
+    app.getScreen().UNSAFE_getByType(route.getComponent());
     await expectValidNativeTree(route.name);
     app.openLink('');
   }

@@ -28,7 +28,7 @@ export default {
     no_server:
       'No Tidyround server answers here. Check the address and your connection.',
   },
-  mishap: {
+  errorFallback: {
     screen: 'This screen ran into a problem',
     workIsSafe: 'Your work and your drafts are safe on this device.',
     start: 'Tidyround could not open its data',

@@ -28,7 +28,7 @@ export default {
     no_server:
       'Ningún servidor de Tidyround responde aquí. Compruebe la dirección y su conexión.',
   },
-  mishap: {
+  errorFallback: {
     screen: 'Esta pantalla ha tenido un problema',
     workIsSafe:
       'Su trabajo y sus borradores están a salvo en este dispositivo.',

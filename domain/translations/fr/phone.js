@@ -28,7 +28,7 @@ export default {
     no_server:
       'Aucun serveur Tidyround ne répond ici. Vérifiez l’adresse et votre connexion.',
   },
-  mishap: {
+  errorFallback: {
     screen: 'Cet écran a rencontré un problème',
     workIsSafe:
       'Votre travail et vos brouillons sont conservés sur cet appareil.',

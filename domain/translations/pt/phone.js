@@ -28,7 +28,7 @@ export default {
     no_server:
       'Nenhum servidor Tidyround responde aqui. Verifique o endereço e a sua ligação.',
   },
-  mishap: {
+  errorFallback: {
     screen: 'Este ecrã teve um problema',
     workIsSafe:
       'O seu trabalho e os seus rascunhos estão guardados neste dispositivo.',

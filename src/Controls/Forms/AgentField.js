@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useLedPeople } from '../../Hooks/useLedPeople.js';
 import { useField } from './Field.js';
 import { optionsOf } from './options.js';

@@ -1,6 +1,6 @@
 import { reaches } from '@tidyround/domain/people/roles';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useMe, useRecords } from '../../Hooks/useRecords.js';
 import { useField } from './Field.js';
 import { optionsOf } from './options.js';

@@ -1,7 +1,7 @@
 import { useTheme } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { IconButton } from '../Button.js';
 import { Field, useField } from './Field.js';

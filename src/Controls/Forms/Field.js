@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../Card.js';
 import { Icon } from '../Icon.js';
 import { Column, Line } from '../Layout.js';

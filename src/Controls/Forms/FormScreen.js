@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { Button } from '../Button.js';
 import { Column, Line } from '../Layout.js';

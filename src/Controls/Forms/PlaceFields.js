@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useAll, useWhere } from '../../Hooks/useRecords.js';
 import { useField } from './Field.js';
 import { optionsOf } from './options.js';

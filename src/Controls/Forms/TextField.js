@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { IconButton } from '../Button.js';
 import { Text } from '../Text.js';
 import { Field, useField } from './Field.js';

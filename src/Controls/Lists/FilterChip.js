@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../Chips.js';
 import { PickerSheet } from '../Sheets/PickerSheet.js';
 

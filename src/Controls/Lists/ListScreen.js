@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../Context/Language.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';

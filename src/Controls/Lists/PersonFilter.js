@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
 import { optionsOf } from '../Forms/options.js';
 import { FilterChip } from './FilterChip.js';

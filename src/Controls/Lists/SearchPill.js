@@ -1,5 +1,5 @@
 import { startTransition, useOptimistic } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';

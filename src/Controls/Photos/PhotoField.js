@@ -1,7 +1,7 @@
 import { PHOTO_LIMIT } from '@tidyround/domain/photos/attachments';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices, useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { Button } from '../Button.js';
 import { Field, useField, useParentForm } from '../Forms/Field.js';

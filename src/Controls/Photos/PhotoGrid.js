@@ -1,8 +1,8 @@
 import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { StatusChip } from '../Chips.js';

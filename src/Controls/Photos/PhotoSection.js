@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../Card.js';
 import { PhotoGrid } from './PhotoGrid.js';
 

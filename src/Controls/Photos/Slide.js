@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../Context/Language.js';
 import { Icon } from '../Icon.js';
 import { Loading } from '../States.js';
 import { Text } from '../Text.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../Context/Language.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { selectUnreadCount } from '../../Redux/selectors.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
@@ -10,7 +10,7 @@ import { TARGET } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Line } from '../Layout.js';
 import { useSyncTrouble } from '../Sync/SyncBanner.js';
-import { Text, dotted } from '../Text.js';
+import { Text, joinLabels } from '../Text.js';
 
 /** The cloud and the bell. */
 export const StatusButtons = () => {
@@ -30,7 +30,7 @@ export const StatusButtons = () => {
         icon="bell-outline"
         tone="onHeader"
         count={unread}
-        label={dotted(
+        label={joinLabels(
           t('menu.Notifications'),
           unread > 0 && t('common.unread', { count: unread }),
         )}

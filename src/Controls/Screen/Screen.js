@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { makeStyles } from '../../Themes/makeStyles.js';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useOnline } from '../../Hooks/useOnline.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { EmptyState, LoadFailure, Loading } from '../States.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../Button.js';
 import { Text } from '../Text.js';
 import { Sheet } from './Sheet.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../Button.js';
 import { Form, FormFailure } from '../Forms/Field.js';
 import { Note } from '../Note.js';

@@ -1,7 +1,7 @@
 import { matcherFor } from '@tidyround/domain/text/search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../Button.js';
 import { CheckRow } from '../CheckRow.js';
 import { SearchPill } from '../Lists/SearchPill.js';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useForm } from '../../Hooks/useForm.js';
 import { Chip } from '../Chips.js';
 import { TextField } from '../Forms/TextField.js';

@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   Modal,
@@ -10,6 +9,7 @@ import {
 import ActionSheet from 'react-native-actions-sheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTheme } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../Context/Language.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { Icon } from '../Icon.js';
 import { Column } from '../Layout.js';
-import { Text, dotted } from '../Text.js';
+import { Text, joinLabels } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 
 /** `{ icon, tone, text }` for what keeps work from the server, or null when nothing does. */
@@ -20,7 +20,7 @@ export const useSyncTrouble = () => {
     isHeldUp ? selectOutbox(state).waitingCount : 0,
   );
 
-  const text = dotted(
+  const text = joinLabels(
     isOffline && t('sync.offline'),
     waiting > 0 && t('sync.waitingCount', { count: waiting }),
     rejectedCount > 0 && t('sync.notSentCount', { count: rejectedCount }),

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../Context/Language.js';
 import { selectSyncStates } from '../../Redux/selectors.js';
 import { StatusChip } from '../Chips.js';
 import { IconCircle } from '../Icon.js';

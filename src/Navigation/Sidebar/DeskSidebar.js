@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../Context/Language.js';
 import { Divider, Line } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';
 import { Text } from '../../Controls/Text.js';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Avatar } from '../../Controls/Avatar.js';
 import { Row } from '../../Controls/Row.js';
-import { dotted } from '../../Controls/Text.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useMe, useRecord } from '../../Hooks/useRecords.js';
 
 /** Who is signed in. Its props are the Avatar's. */
@@ -13,7 +13,7 @@ export const Identity = avatar => {
     <Row
       leading={<Avatar name={displayName} {...avatar} />}
       title={displayName}
-      subtitle={dotted(t(`roles.${role}`), team?.name)}
+      subtitle={joinLabels(t(`roles.${role}`), team?.name)}
     />
   );
 };

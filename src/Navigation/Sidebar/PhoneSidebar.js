@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../Context/Language.js';
 import { IconButton } from '../../Controls/Button.js';
 import { Divider, Line } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';

@@ -1,7 +1,7 @@
 import { editOrganization } from '@tidyround/domain/people/organizations';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../Context/Language.js';
 import { IconButton } from '../../Controls/Button.js';
 import { Card } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';

@@ -1,8 +1,8 @@
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { isManager } from '@tidyround/domain/people/roles';
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';
 import { Column, Divider } from '../../Controls/Layout.js';

@@ -18,34 +18,38 @@ import { TeamFormScreen } from './Teams/TeamFormScreen.js';
 import { TeamsScreen } from './Teams/TeamsScreen.js';
 
 const MANAGER_ROUTES = [
-  ['Admin', 'admin', AdminScreen],
-  ['People', 'admin/people', PeopleScreen],
-  ['PersonForm', 'admin/people/form', PersonFormScreen],
-  ['Person', 'admin/people/:id', PersonScreen],
-  ['Teams', 'admin/teams', TeamsScreen],
-  ['TeamForm', 'admin/teams/form', TeamFormScreen],
-  ['Sites', 'admin/sites', SitesScreen],
-  ['SiteForm', 'admin/sites/form', SiteFormScreen],
-  ['SiteSetup', 'admin/sites/:id', SiteSetupScreen],
-  ['InstructionsForm', 'admin/sites/:id/instructions', InstructionsFormScreen],
-  ['SectorForm', 'admin/sectors/form', SectorFormScreen],
-  ['Catalogue', 'admin/catalogue', CatalogueScreen],
-  ['ItemForm', 'admin/catalogue/form', ItemFormScreen],
-  ['Checklists', 'admin/checklists', ChecklistsScreen],
-  ['ChecklistForm', 'admin/checklists/form', ChecklistFormScreen],
-  ['DeletionRequests', 'admin/deletions', DeletionRequestsScreen],
+  ['Admin', 'admin', () => AdminScreen],
+  ['People', 'admin/people', () => PeopleScreen],
+  ['PersonForm', 'admin/people/form', () => PersonFormScreen],
+  ['Person', 'admin/people/:id', () => PersonScreen],
+  ['Teams', 'admin/teams', () => TeamsScreen],
+  ['TeamForm', 'admin/teams/form', () => TeamFormScreen],
+  ['Sites', 'admin/sites', () => SitesScreen],
+  ['SiteForm', 'admin/sites/form', () => SiteFormScreen],
+  ['SiteSetup', 'admin/sites/:id', () => SiteSetupScreen],
+  [
+    'InstructionsForm',
+    'admin/sites/:id/instructions',
+    () => InstructionsFormScreen,
+  ],
+  ['SectorForm', 'admin/sectors/form', () => SectorFormScreen],
+  ['Catalogue', 'admin/catalogue', () => CatalogueScreen],
+  ['ItemForm', 'admin/catalogue/form', () => ItemFormScreen],
+  ['Checklists', 'admin/checklists', () => ChecklistsScreen],
+  ['ChecklistForm', 'admin/checklists/form', () => ChecklistFormScreen],
+  ['DeletionRequests', 'admin/deletions', () => DeletionRequestsScreen],
 ];
 
 export const adminRoutes = [
-  ...MANAGER_ROUTES.map(([name, path, component]) => ({
+  ...MANAGER_ROUTES.map(([name, path, getComponent]) => ({
     name,
     path,
-    component,
+    getComponent,
     isFor: isManager,
   })),
   {
     name: 'DeleteMyData',
     path: 'settings/my-data',
-    component: DeleteMyDataScreen,
+    getComponent: () => DeleteMyDataScreen,
   },
 ];

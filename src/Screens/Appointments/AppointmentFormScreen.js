@@ -7,8 +7,8 @@ import {
 } from '@tidyround/domain/appointments/scheduling';
 import { addDays } from '@tidyround/domain/time/dates';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { AgentField } from '../../Controls/Forms/AgentField.js';
 import { ChoiceField } from '../../Controls/Forms/ChoiceField.js';

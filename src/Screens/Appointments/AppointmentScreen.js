@@ -1,7 +1,7 @@
 import { askAnotherTime } from '@tidyround/domain/appointments/answers';
 import { editAppointment } from '@tidyround/domain/appointments/scheduling';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Button, IconButton } from '../../Controls/Button.js';
 import { Section } from '../../Controls/Card.js';
 import { Screen } from '../../Controls/Screen/Screen.js';

@@ -2,12 +2,12 @@ import { endOf } from '@tidyround/domain/appointments/appointments';
 import { openFollowUps } from '@tidyround/domain/appointments/followUp';
 import { isLead } from '@tidyround/domain/people/roles';
 import { sortBy } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
 import { useMinute } from '../../Context/Clock.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Divider } from '../../Controls/Layout.js';
 import { Row } from '../../Controls/Row.js';
-import { Caption, Text, dotted } from '../../Controls/Text.js';
+import { Caption, Text, joinLabels } from '../../Controls/Text.js';
 import { useAll, useMe, useWhere } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { AppointmentRow, FollowUpRow } from './Items/AppointmentRow.js';
@@ -18,7 +18,7 @@ const RowGroup = ({ title, appointments, renderRow }) =>
   appointments.length > 0 && (
     <>
       <Divider />
-      <Caption>{dotted(title, appointments.length)}</Caption>
+      <Caption>{joinLabels(title, appointments.length)}</Caption>
       {appointments.slice(0, MAX_ROWS).map(renderRow)}
     </>
   );

@@ -4,16 +4,20 @@ import { AppointmentScreen } from './AppointmentScreen.js';
 import { AppointmentsScreen } from './AppointmentsScreen.js';
 
 export const appointmentRoutes = [
-  { name: 'Appointments', path: 'appointments', component: AppointmentsScreen },
+  {
+    name: 'Appointments',
+    path: 'appointments',
+    getComponent: () => AppointmentsScreen,
+  },
   {
     name: 'AppointmentForm',
     path: 'appointments/form',
-    component: AppointmentFormScreen,
+    getComponent: () => AppointmentFormScreen,
     isFor: isLead,
   },
   {
     name: 'Appointment',
     path: 'appointments/:id',
-    component: AppointmentScreen,
+    getComponent: () => AppointmentScreen,
   },
 ];

@@ -1,9 +1,9 @@
 import { endOf } from '@tidyround/domain/appointments/appointments';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
-import { dotted } from '../../Controls/Text.js';
+import { useTranslation } from '../../Context/Language.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMe, useRecords } from '../../Hooks/useRecords.js';
 
@@ -27,7 +27,7 @@ export const useDescribe = () => {
       agentId !== myId && records.get('users', agentId)?.displayName;
     return {
       type,
-      title: appointment => dotted(type(appointment), agent(appointment)),
+      title: appointment => joinLabels(type(appointment), agent(appointment)),
       day: date =>
         format.date(date, date.startsWith(year) ? 'weekday' : 'full'),
       start: ({ at }) => capitalise(format.dayAndTime(at)),

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';

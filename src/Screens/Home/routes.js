@@ -1,3 +1,5 @@
 import { HomeScreen } from './HomeScreen.js';
 
-export const homeRoutes = [{ name: 'Home', path: '', component: HomeScreen }];
+export const homeRoutes = [
+  { name: 'Home', path: '', getComponent: () => HomeScreen },
+];

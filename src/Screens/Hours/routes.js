@@ -1,5 +1,5 @@
 import { HoursScreen } from './HoursScreen.js';
 
 export const hoursRoutes = [
-  { name: 'Hours', path: 'hours', component: HoursScreen },
+  { name: 'Hours', path: 'hours', getComponent: () => HoursScreen },
 ];

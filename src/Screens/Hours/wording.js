@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 
 export const formatDifference = minutes =>

@@ -1,5 +1,5 @@
 import { isImportKind } from '@tidyround/domain/imports/kinds';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { ProgressBar } from '../../Controls/ProgressBar.js';
 import { Screen } from '../../Controls/Screen/Screen.js';

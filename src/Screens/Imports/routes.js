@@ -5,7 +5,7 @@ export const importRoutes = [
   {
     name: 'Import',
     path: 'admin/import',
-    component: ImportScreen,
+    getComponent: () => ImportScreen,
     isFor: isManager,
   },
 ];

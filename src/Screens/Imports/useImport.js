@@ -1,8 +1,8 @@
 import { MOST_BYTES } from '@tidyround/domain/imports/kinds';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices, useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useWordFailure } from '../../Hooks/useFailure.js';
 
 const PROGRESS_EVERY_MS = 500;

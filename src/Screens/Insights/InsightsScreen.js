@@ -1,5 +1,5 @@
 import { isManager } from '@tidyround/domain/people/roles';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { optionsOf } from '../../Controls/Forms/options.js';
 import { Line } from '../../Controls/Layout.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { PeriodBand } from '../../Controls/PeriodBand.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';

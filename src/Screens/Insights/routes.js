@@ -6,13 +6,13 @@ export const insightRoutes = [
   {
     name: 'Insights',
     path: 'insights',
-    component: InsightsScreen,
+    getComponent: () => InsightsScreen,
     isFor: isLead,
   },
   {
     name: 'Site',
     path: 'insights/sites/:id',
-    component: SiteScreen,
+    getComponent: () => SiteScreen,
     isFor: isLead,
   },
 ];

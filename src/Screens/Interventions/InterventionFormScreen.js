@@ -5,9 +5,9 @@ import {
 } from '@tidyround/domain/interventions/adHoc';
 import { isLead } from '@tidyround/domain/people/roles';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { CrewField } from '../../Controls/Forms/CrewField.js';
 import { DateField } from '../../Controls/Forms/DateTimeField.js';

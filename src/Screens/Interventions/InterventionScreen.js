@@ -1,9 +1,9 @@
 import { interventions } from '@tidyround/domain/interventions/interventions';
 import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { Note } from '../../Controls/Note.js';
 import { Screen } from '../../Controls/Screen/Screen.js';

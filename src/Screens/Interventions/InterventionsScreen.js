@@ -1,7 +1,7 @@
 import { STATUSES } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
 import { optionsOf } from '../../Controls/Forms/options.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';

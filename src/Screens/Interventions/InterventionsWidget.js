@@ -1,8 +1,8 @@
 import { OPEN_STATUSES } from '@tidyround/domain/interventions/interventions';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
-import { dotted } from '../../Controls/Text.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { selectRecords } from '../../Redux/selectors.js';
 
@@ -24,7 +24,7 @@ export const InterventionsWidget = () => {
     <CountWidget
       icon="broom"
       title={t('interventions.widget')}
-      subtitle={dotted(...parts) || t('interventions.noneOpen')}
+      subtitle={joinLabels(...parts) || t('interventions.noneOpen')}
       count={counts.reduce((sum, count) => sum + count)}
       onPress={() => open('Interventions', { status: 'open' })}
     />

@@ -6,16 +6,16 @@ export const interventionRoutes = [
   {
     name: 'Interventions',
     path: 'interventions',
-    component: InterventionsScreen,
+    getComponent: () => InterventionsScreen,
   },
   {
     name: 'InterventionForm',
     path: 'interventions/form',
-    component: InterventionFormScreen,
+    getComponent: () => InterventionFormScreen,
   },
   {
     name: 'Intervention',
     path: 'interventions/:id',
-    component: InterventionScreen,
+    getComponent: () => InterventionScreen,
   },
 ];

@@ -1,5 +1,5 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 
 /** Words an intervention's day with its slot, its start or its due date. */

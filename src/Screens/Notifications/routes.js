@@ -4,6 +4,6 @@ export const notificationRoutes = [
   {
     name: 'Notifications',
     path: 'notifications',
-    component: NotificationsScreen,
+    getComponent: () => NotificationsScreen,
   },
 ];

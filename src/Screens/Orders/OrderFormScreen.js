@@ -5,7 +5,7 @@ import {
 } from '@tidyround/domain/orders/lines';
 import { NOTE_LENGTH, createOrder } from '@tidyround/domain/orders/orders';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { SiteField } from '../../Controls/Forms/PlaceFields.js';
 import { TextField } from '../../Controls/Forms/TextField.js';

@@ -1,6 +1,6 @@
 import { deleteOrder } from '@tidyround/domain/orders/orders';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Card, Section } from '../../Controls/Card.js';
 import { Line } from '../../Controls/Layout.js';

@@ -4,7 +4,7 @@ import {
   isOpenOrder,
 } from '@tidyround/domain/orders/orders';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { CheckRow } from '../../Controls/CheckRow.js';
 import { Chip } from '../../Controls/Chips.js';
 import { optionsOf } from '../../Controls/Forms/options.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { newestFirst } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
-import { dotted } from '../../Controls/Text.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useWhere } from '../../Hooks/useRecords.js';
 
@@ -13,7 +13,7 @@ export const OrdersWidget = () => {
   const pending = useWhere('orders', { status: 'pending' });
   const approved = useWhere('orders', { status: 'approved' }).length;
   const oldest = newestFirst(pending).at(-1);
-  const summary = dotted(
+  const summary = joinLabels(
     oldest &&
       t('orders.oldestFrom', {
         day: format.day(format.dateOf(oldest.createdAt)),

@@ -3,7 +3,11 @@ import { OrderScreen } from './OrderScreen.js';
 import { OrdersScreen } from './OrdersScreen.js';
 
 export const orderRoutes = [
-  { name: 'Orders', path: 'orders', component: OrdersScreen },
-  { name: 'OrderForm', path: 'orders/form', component: OrderFormScreen },
-  { name: 'Order', path: 'orders/:id', component: OrderScreen },
+  { name: 'Orders', path: 'orders', getComponent: () => OrdersScreen },
+  {
+    name: 'OrderForm',
+    path: 'orders/form',
+    getComponent: () => OrderFormScreen,
+  },
+  { name: 'Order', path: 'orders/:id', getComponent: () => OrderScreen },
 ];

@@ -1,7 +1,7 @@
 import { decideOrder, deliverOrder } from '@tidyround/domain/orders/orders';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { ReasonSheet } from '../../Controls/Sheets/ReasonSheet.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 

@@ -1,7 +1,7 @@
 import { createAssignment } from '@tidyround/domain/planning/assignments';
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { CrewField } from '../../Controls/Forms/CrewField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { PlaceFields } from '../../Controls/Forms/PlaceFields.js';

@@ -1,10 +1,10 @@
 import { isLead } from '@tidyround/domain/people/roles';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Card } from '../../Controls/Card.js';
 import { Divider } from '../../Controls/Layout.js';
 import { Row } from '../../Controls/Row.js';
-import { dotted } from '../../Controls/Text.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useMe, useWhere } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { CurrentWork } from './Today/CurrentWork.js';
@@ -64,7 +64,9 @@ const LeadCard = ({ expectedVisits, activeIntervention, nextVisit }) => {
   return (
     <Card isWidget>
       <Heading
-        subtitle={count > 0 && dotted(team, t('planning.visits', { count }))}
+        subtitle={
+          count > 0 && joinLabels(team, t('planning.visits', { count }))
+        }
       />
       {count > 0 ? (
         <TeamDay visits={expectedVisits} />

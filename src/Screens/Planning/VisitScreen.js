@@ -4,8 +4,8 @@ import {
   nearestVisit,
 } from '@tidyround/domain/planning/visits';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { EmptyState, LoadFailure, Loading } from '../../Controls/States.js';

@@ -4,12 +4,12 @@ import { PlanningScreen } from './PlanningScreen.js';
 import { VisitScreen } from './VisitScreen.js';
 
 export const planningRoutes = [
-  { name: 'Planning', path: 'planning', component: PlanningScreen },
+  { name: 'Planning', path: 'planning', getComponent: () => PlanningScreen },
   {
     name: 'AssignmentForm',
     path: 'planning/form',
-    component: AssignmentFormScreen,
+    getComponent: () => AssignmentFormScreen,
     isFor: isLead,
   },
-  { name: 'Visit', path: 'planning/:id', component: VisitScreen },
+  { name: 'Visit', path: 'planning/:id', getComponent: () => VisitScreen },
 ];

@@ -1,9 +1,9 @@
 import { isLead, reaches } from '@tidyround/domain/people/roles';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { itemsAnswer } from '../../API/answers.js';
 import { useMinute, useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useMe, useRecords } from '../../Hooks/useRecords.js';
 

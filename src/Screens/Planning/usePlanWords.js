@@ -1,8 +1,8 @@
 import { addDays, mondayOf } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
-import { dotted } from '../../Controls/Text.js';
+import { useTranslation } from '../../Context/Language.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecordsOf } from '../../Hooks/useRecords.js';
 
@@ -41,7 +41,7 @@ export const usePlanWords = () => {
     crew: ({ agentIds }) => agentIds.map(nameOf).join(', '),
     rhythm: ({ weeklyRepeat, weekdays, everyWeeks }) =>
       weeklyRepeat
-        ? dotted(
+        ? joinLabels(
             capitalise(weekdaysText(weekdays)),
             everyWeeks > 1 && t('planning.everyWeeks', { count: everyWeeks }),
           )

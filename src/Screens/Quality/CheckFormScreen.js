@@ -6,9 +6,9 @@ import {
 } from '@tidyround/domain/quality/checks';
 import { checklistFor } from '@tidyround/domain/quality/templates';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useToday } from '../../Context/Clock.js';
+import { useTranslation } from '../../Context/Language.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';

@@ -1,5 +1,5 @@
 import { editCheck } from '@tidyround/domain/quality/checks';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { PhotoSection } from '../../Controls/Photos/PhotoSection.js';
 import { Screen } from '../../Controls/Screen/Screen.js';

@@ -2,7 +2,7 @@ import { createCheck } from '@tidyround/domain/quality/checks';
 import { PERIODS } from '@tidyround/domain/quality/trend';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Column } from '../../Controls/Layout.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';

@@ -1,10 +1,10 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { latestFirst } from '@tidyround/domain/quality/trend';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Row } from '../../Controls/Row.js';
 import { ScoreRing } from '../../Controls/ScoreRing.js';
-import { dotted } from '../../Controls/Text.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useAll, useMe, useRecord } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
@@ -18,7 +18,7 @@ const LatestScore = ({ checks, onPress }) => {
   const look = latest
     ? {
         leading: <ScoreRing score={latest.score} />,
-        subtitle: dotted(site?.name, format.day(latest.date)),
+        subtitle: joinLabels(site?.name, format.day(latest.date)),
       }
     : { icon: 'star-check-outline', subtitle: t('quality.noneLately') };
   return <Row title={t('quality.latestScore')} onPress={onPress} {...look} />;

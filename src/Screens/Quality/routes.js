@@ -4,18 +4,23 @@ import { CheckScreen } from './CheckScreen.js';
 import { ChecksScreen } from './ChecksScreen.js';
 
 export const qualityRoutes = [
-  { name: 'Quality', path: 'quality', component: ChecksScreen, isFor: isLead },
+  {
+    name: 'Quality',
+    path: 'quality',
+    getComponent: () => ChecksScreen,
+    isFor: isLead,
+  },
   {
     name: 'MyChecks',
     path: 'my-checks',
-    component: ChecksScreen,
+    getComponent: () => ChecksScreen,
     isFor: user => !isLead(user),
   },
   {
     name: 'CheckForm',
     path: 'quality/form',
-    component: CheckFormScreen,
+    getComponent: () => CheckFormScreen,
     isFor: isLead,
   },
-  { name: 'Check', path: 'quality/:id', component: CheckScreen },
+  { name: 'Check', path: 'quality/:id', getComponent: () => CheckScreen },
 ];

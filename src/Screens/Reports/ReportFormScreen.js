@@ -5,7 +5,7 @@ import {
   editReport,
 } from '@tidyround/domain/reports/reports';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';

@@ -1,6 +1,6 @@
 import { editReport } from '@tidyround/domain/reports/reports';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Avatar } from '../../Controls/Avatar.js';
 import { Card, Section } from '../../Controls/Card.js';
 import { Line } from '../../Controls/Layout.js';

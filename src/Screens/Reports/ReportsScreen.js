@@ -3,7 +3,7 @@ import { matcherFor } from '@tidyround/domain/text/search';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { optionsOf } from '../../Controls/Forms/options.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';

@@ -3,7 +3,11 @@ import { ReportScreen } from './ReportScreen.js';
 import { ReportsScreen } from './ReportsScreen.js';
 
 export const reportRoutes = [
-  { name: 'Reports', path: 'reports', component: ReportsScreen },
-  { name: 'ReportForm', path: 'reports/form', component: ReportFormScreen },
-  { name: 'Report', path: 'reports/:id', component: ReportScreen },
+  { name: 'Reports', path: 'reports', getComponent: () => ReportsScreen },
+  {
+    name: 'ReportForm',
+    path: 'reports/form',
+    getComponent: () => ReportFormScreen,
+  },
+  { name: 'Report', path: 'reports/:id', getComponent: () => ReportScreen },
 ];

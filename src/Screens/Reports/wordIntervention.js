@@ -1,4 +1,4 @@
-import { dotted } from '../../Controls/Text.js';
+import { joinLabels } from '../../Controls/Text.js';
 
 /** "Harbour Point · today 08:00", over its sector and crew. */
 export const wordIntervention = (id, { records, format, t }) => {
@@ -9,11 +9,11 @@ export const wordIntervention = (id, { records, format, t }) => {
   const start = intervention.plannedStart ?? intervention.startedAt;
   const nameOf = userId => records.get('users', userId)?.displayName;
   return {
-    title: dotted(
+    title: joinLabels(
       records.get('sites', siteId)?.name,
       start ? format.dayAndTime(start) : format.day(date),
     ),
-    subtitle: dotted(
+    subtitle: joinLabels(
       records.get('sectors', sectorId)?.name,
       agentIds.map(nameOf).join(', '),
     ),

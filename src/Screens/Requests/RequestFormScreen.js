@@ -5,8 +5,8 @@ import {
   SUBJECT_LENGTH,
 } from '@tidyround/domain/requests/requests';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../Context/Clock.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { ChoiceField } from '../../Controls/Forms/ChoiceField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';

@@ -2,7 +2,7 @@ import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { moveRequest } from '@tidyround/domain/requests/processing';
 import { nextStatusOf } from '@tidyround/domain/requests/requests';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Avatar } from '../../Controls/Avatar.js';
 import { Card } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';
@@ -11,7 +11,7 @@ import { PhotoSection } from '../../Controls/Photos/PhotoSection.js';
 import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
-import { Text, dotted } from '../../Controls/Text.js';
+import { Text, joinLabels } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecord } from '../../Hooks/useRecords.js';
@@ -52,7 +52,7 @@ const Request = ({ record: request }) => {
           leading={<Avatar name={author} size={38} />}
           title={author}
           subtitle={capitalise(
-            dotted(site, format.dayAndTime(request.createdAt)),
+            joinLabels(site, format.dayAndTime(request.createdAt)),
           )}
         />
         <Assignee request={request} isProcessor={isProcessor} />

@@ -3,7 +3,7 @@ import {
   REQUEST_TYPES,
   isUnresolved,
 } from '@tidyround/domain/requests/requests';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
 import { useAll } from '../../Hooks/useRecords.js';
 

@@ -5,13 +5,17 @@ import { RequestScreen } from './RequestScreen.js';
 import { RequestsScreen } from './RequestsScreen.js';
 
 export const requestRoutes = [
-  { name: 'Requests', path: 'requests', component: RequestsScreen },
-  { name: 'RequestForm', path: 'requests/form', component: RequestFormScreen },
-  { name: 'Request', path: 'requests/:id', component: RequestScreen },
+  { name: 'Requests', path: 'requests', getComponent: () => RequestsScreen },
+  {
+    name: 'RequestForm',
+    path: 'requests/form',
+    getComponent: () => RequestFormScreen,
+  },
+  { name: 'Request', path: 'requests/:id', getComponent: () => RequestScreen },
   {
     name: 'Cover',
     path: 'planning/cover',
-    component: CoverScreen,
+    getComponent: () => CoverScreen,
     isFor: isLead,
   },
 ];

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Column } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';
 import { Row } from '../../Controls/Row.js';

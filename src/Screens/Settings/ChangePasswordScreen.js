@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { PasswordField } from '../../Controls/Forms/TextField.js';

@@ -1,5 +1,5 @@
 import { WIDGETS, widgetsOf } from '@tidyround/domain/preferences/layout';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Button, IconButton } from '../../Controls/Button.js';
 import { CheckRow } from '../../Controls/CheckRow.js';
 import { Column, Line } from '../../Controls/Layout.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { SwitchRow } from '../../Controls/SwitchRow.js';
 import { usePins } from '../../Navigation/usePins.js';

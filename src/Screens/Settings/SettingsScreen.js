@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { Identity } from '../../Navigation/Sidebar/Identity.js';

@@ -5,13 +5,17 @@ import { PinsScreen } from './PinsScreen.js';
 import { SettingsScreen } from './SettingsScreen.js';
 
 export const settingsRoutes = [
-  { name: 'Settings', path: 'settings', component: SettingsScreen },
-  { name: 'HomeWidgets', path: 'settings/home', component: HomeWidgetsScreen },
-  { name: 'Pins', path: 'settings/pins', component: PinsScreen },
+  { name: 'Settings', path: 'settings', getComponent: () => SettingsScreen },
+  {
+    name: 'HomeWidgets',
+    path: 'settings/home',
+    getComponent: () => HomeWidgetsScreen,
+  },
+  { name: 'Pins', path: 'settings/pins', getComponent: () => PinsScreen },
   {
     name: 'ChangePassword',
     path: 'settings/password',
-    component: ChangePasswordScreen,
+    getComponent: () => ChangePasswordScreen,
   },
-  { name: 'About', path: 'settings/about', component: AboutScreen },
+  { name: 'About', path: 'settings/about', getComponent: () => AboutScreen },
 ];

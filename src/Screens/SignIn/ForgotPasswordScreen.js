@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
 import { TextField } from '../../Controls/Forms/TextField.js';

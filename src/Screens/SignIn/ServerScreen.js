@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { chooseServer } from '../../Controllers/Session/serverAddress.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';

@@ -1,8 +1,8 @@
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
 import { PasswordField } from '../../Controls/Forms/TextField.js';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { Note } from '../../Controls/Note.js';
 import { ConfirmSheet } from '../../Controls/Sheets/ConfirmSheet.js';
 import { selectOutbox } from '../../Redux/selectors.js';

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { contestedFields } from '../../Controllers/Sync/rejectedWrites.js';
 import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { EmptyState } from '../../Controls/States.js';
-import { Caption, dotted } from '../../Controls/Text.js';
+import { Caption, joinLabels } from '../../Controls/Text.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { ConflictItem } from './Items/ConflictItem.js';
 import { FailedPhotoItem } from './Items/FailedPhotoItem.js';
@@ -21,7 +21,7 @@ const Group = ({ state, count, children }) => {
   if (count === 0) return null;
   return (
     <>
-      <Caption>{dotted(t(`sync.states.${state}`), count)}</Caption>
+      <Caption>{joinLabels(t(`sync.states.${state}`), count)}</Caption>
       {children}
     </>
   );

@@ -1,5 +1,5 @@
 import { SyncScreen } from './SyncScreen.js';
 
 export const syncRoutes = [
-  { name: 'Sync', path: 'sync', component: SyncScreen },
+  { name: 'Sync', path: 'sync', getComponent: () => SyncScreen },
 ];

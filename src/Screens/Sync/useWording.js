@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecords } from '../../Hooks/useRecords.js';
 

@@ -1,5 +1,5 @@
 import { byName } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useAll } from '../../../Hooks/useRecords.js';
 import {
   ARCHIVE_VIEWS,

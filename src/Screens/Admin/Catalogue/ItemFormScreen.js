@@ -2,7 +2,7 @@ import {
   createCatalogueItem,
   editCatalogueItem,
 } from '@tidyround/domain/orders/catalogue';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';

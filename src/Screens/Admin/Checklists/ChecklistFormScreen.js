@@ -5,7 +5,7 @@ import {
   editTemplate,
 } from '@tidyround/domain/quality/templates';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Note } from '../../../Controls/Note.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';

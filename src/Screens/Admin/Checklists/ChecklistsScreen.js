@@ -1,6 +1,6 @@
 import { checklistFor, templateOf } from '@tidyround/domain/quality/templates';
 import { byName } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useAll, useWhere } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
 import { SUBJECTS } from '../subjects.js';

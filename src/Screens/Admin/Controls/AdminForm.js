@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
 import { SwitchField } from '../../../Controls/Forms/SwitchField.js';

@@ -2,8 +2,8 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { isImportKind } from '@tidyround/domain/imports/kinds';
 import { matcherFor } from '@tidyround/domain/text/search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
@@ -13,7 +13,7 @@ import { Column } from '../../../Controls/Layout.js';
 import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { SUBJECTS } from '../subjects.js';
 
 // A narrower window shows only the first `COMPACT_CELL_COUNT` cells of a row.
@@ -34,7 +34,7 @@ const AdminItem = ({ row, picture, onPress }) => {
       <Row
         leading={picture}
         title={row.title}
-        subtitle={row.subtitle ?? dotted(...row.cells)}
+        subtitle={row.subtitle ?? joinLabels(...row.cells)}
         status={hasMarks && <Marks row={row} />}
         onPress={onPress}
       />

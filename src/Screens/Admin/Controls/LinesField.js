@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 
 const linesIn = text =>
   text
@@ -22,7 +22,7 @@ export const LinesField = props => {
   return (
     <TextField
       icon="format-list-checks"
-      hint={dotted(
+      hint={joinLabels(
         t('admin.onePerLine'),
         count > 0 && t('admin.lineCount', { count }),
       )}

@@ -4,7 +4,7 @@ import {
 } from '@tidyround/domain/erasure/deletionRequests';
 import { isLastManager } from '@tidyround/domain/people/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Line } from '../../../Controls/Layout.js';

@@ -1,9 +1,9 @@
 import { isLastManager } from '@tidyround/domain/people/users';
 import { byName, newestFirst, sortBy } from '@tidyround/domain/text/sorting';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
@@ -46,7 +46,7 @@ export const DeletionRequestsScreen = ({ navigation }) => {
       .map(user => ({
         value: user.id,
         title: user.displayName,
-        subtitle: dotted(accountStatus(t, user).label, user.login),
+        subtitle: joinLabels(accountStatus(t, user).label, user.login),
       }));
 
   return (

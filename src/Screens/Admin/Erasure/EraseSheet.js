@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { recordAnswer } from '../../../API/answers.js';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Note } from '../../../Controls/Note.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { toast } from '../../../Controls/Toasts.js';

@@ -1,7 +1,7 @@
 import { editUser, isLastManager } from '@tidyround/domain/people/users';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Divider } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';

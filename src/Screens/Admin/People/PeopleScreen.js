@@ -1,11 +1,11 @@
 import { byName } from '@tidyround/domain/text/sorting';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
 import { Note } from '../../../Controls/Note.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useAll, useRecords } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
 import { accountStateOf, accountStatus } from './accounts.js';
@@ -31,7 +31,7 @@ const useRows = teamId => {
             id: user.id,
             user,
             title: user.displayName,
-            subtitle: dotted(role, team),
+            subtitle: joinLabels(role, team),
             cells: [
               role,
               team,

@@ -1,6 +1,6 @@
 import { ROLES, isLead } from '@tidyround/domain/people/roles';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { ChoiceField } from '../../../Controls/Forms/ChoiceField.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';

@@ -1,8 +1,8 @@
 import { createLoginMaker } from '@tidyround/domain/people/logins';
 import { editUser } from '@tidyround/domain/people/users';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices, useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { useDraft } from '../../../Hooks/useDraft.js';

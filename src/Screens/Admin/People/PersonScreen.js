@@ -1,6 +1,6 @@
 import { pendingDeletionOf } from '@tidyround/domain/erasure/deletionRequests';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';

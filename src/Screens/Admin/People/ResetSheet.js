@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { useForm } from '../../../Hooks/useForm.js';

@@ -1,8 +1,8 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { itemsAnswer } from '../../../API/answers.js';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOnline } from '../../../Hooks/useOnline.js';
 

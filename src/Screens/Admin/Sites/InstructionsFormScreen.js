@@ -3,7 +3,7 @@ import {
   createSiteInstructions,
   editSiteInstructions,
 } from '@tidyround/domain/planning/siteInstructions';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { useRecord } from '../../../Hooks/useRecords.js';

@@ -1,5 +1,5 @@
 import { createSector, editSector } from '@tidyround/domain/sites/sectors';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';
 import { LinesField, asLines } from '../Controls/LinesField.js';

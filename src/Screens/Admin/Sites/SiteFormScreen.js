@@ -1,5 +1,5 @@
 import { createSite, editSite } from '@tidyround/domain/sites/sites';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { templateOf } from '@tidyround/domain/quality/templates';
 import { byName, sortBy } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card, Section } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';

@@ -1,6 +1,6 @@
 import { byName } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
-import { dotted } from '../../../Controls/Text.js';
+import { useTranslation } from '../../../Context/Language.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import {
   ARCHIVE_VIEWS,
@@ -17,7 +17,7 @@ export const SitesScreen = ({ navigation }) => {
     const sectorCount = t('admin.sectors.count', { count: sectors.length });
     return {
       ...archivableRow(site, [site.clientName, address, sectorCount]),
-      subtitle: dotted(site.clientName, address) || sectorCount,
+      subtitle: joinLabels(site.clientName, address) || sectorCount,
     };
   });
   return (

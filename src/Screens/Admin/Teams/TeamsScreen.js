@@ -1,6 +1,6 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { byName } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
 

@@ -1,11 +1,11 @@
 import { APPOINTMENT_TYPES } from '@tidyround/domain/appointments/scheduling';
 import { isLead } from '@tidyround/domain/people/roles';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
 import { useMe } from '../../../Hooks/useRecords.js';
@@ -42,7 +42,7 @@ export const AppointmentFilters = ({ filters, onChange }) => {
           isSelected
           icon="close"
           title={day}
-          label={dotted(t('common.clear'), day)}
+          label={joinLabels(t('common.clear'), day)}
           onPress={() => onChange({ date: undefined })}
         />
       )}

@@ -1,7 +1,7 @@
 import { findClashes } from '@tidyround/domain/appointments/clashes';
 import { isAbsent } from '@tidyround/domain/requests/absences';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { Note } from '../../../Controls/Note.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

@@ -1,5 +1,5 @@
 import { confirmAppointment } from '@tidyround/domain/appointments/answers';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { useCan, useRun } from '../../../Hooks/useCommands.js';
 

@@ -1,8 +1,8 @@
 import { stateOf } from '@tidyround/domain/appointments/appointments';
 import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 

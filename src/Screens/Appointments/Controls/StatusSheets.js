@@ -2,7 +2,7 @@ import { askAnotherTime } from '@tidyround/domain/appointments/answers';
 import { closeAppointment } from '@tidyround/domain/appointments/followUp';
 import { editAppointment } from '@tidyround/domain/appointments/scheduling';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';

@@ -1,5 +1,5 @@
 import { stateOf } from '@tidyround/domain/appointments/appointments';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Note } from '../../../Controls/Note.js';
 
 /** The agent's own words, while they wait for another time. */

@@ -1,7 +1,7 @@
 import { useToday } from '../../../Context/Clock.js';
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { ConfirmButton, useCanConfirm } from '../Controls/ConfirmButton.js';
 import { DueChip, StateChip, toneOfDueDate } from '../Controls/StateChips.js';
 import { TYPE_ICONS, useDescribe } from '../useDescribe.js';
@@ -23,7 +23,7 @@ export const AppointmentRow = ({ appointment, showsDay, onPress }) => {
   const row = {
     icon: TYPE_ICONS[appointment.type],
     title: describe.title(appointment),
-    subtitle: dotted(when, previewOf(appointment.place)),
+    subtitle: joinLabels(when, previewOf(appointment.place)),
     onPress,
   };
 

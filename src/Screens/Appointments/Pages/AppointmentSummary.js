@@ -2,12 +2,12 @@ import {
   capitalise,
   formatMinutes,
 } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Icon, IconCircle } from '../../../Controls/Icon.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 import { StateChip } from '../Controls/StateChips.js';
@@ -44,7 +44,7 @@ export const AppointmentSummary = ({ appointment }) => {
         {capitalise(describe.day(format.dateOf(at)))}
       </Fact>
       <Fact icon="clock-outline">
-        {dotted(describe.slot(appointment), formatMinutes(durationMin))}
+        {joinLabels(describe.slot(appointment), formatMinutes(durationMin))}
       </Fact>
       {place && <Fact icon="map-marker-outline">{place}</Fact>}
       <Fact icon="account-tie-outline">

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { latestFirst } from '@tidyround/domain/quality/trend';
 import { newestFirst } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card, Section } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';

@@ -1,14 +1,14 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMinute, useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { StatusButtons } from '../../../Controls/Screen/Header.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { useMe } from '../../../Hooks/useRecords.js';
@@ -63,7 +63,7 @@ export const Greeting = () => {
             {displayName}
           </Text>
           <Text variant="secondary" tone="onHeader">
-            {dotted(t(`roles.${role}`), day)}
+            {joinLabels(t(`roles.${role}`), day)}
           </Text>
         </Column>
         {isWide && <StatusButtons />}

@@ -1,6 +1,6 @@
 import { widgetsOf } from '@tidyround/domain/preferences/layout';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { usePreferences } from '../../../Hooks/usePreferences.js';

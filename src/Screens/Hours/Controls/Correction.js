@@ -1,6 +1,6 @@
 import { correctHours } from '@tidyround/domain/interventions/corrections';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { useCan } from '../../../Hooks/useCommands.js';
 import { useRecord } from '../../../Hooks/useRecords.js';

@@ -1,11 +1,11 @@
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { toast } from '../../../Controls/Toasts.js';
 import { useForm } from '../../../Hooks/useForm.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -54,7 +54,7 @@ export const CorrectionSheet = ({ entry, onClose }) => {
       onClose={onClose}
     >
       <Text>
-        {dotted(person?.displayName, site?.name, format.day(entry.date))}
+        {joinLabels(person?.displayName, site?.name, format.day(entry.date))}
       </Text>
       <DurationField name="workedMin" label={t('fieldNames.workedMin')}>
         <Line wrap>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Field, useField } from '../../../Controls/Forms/Field.js';
 import { Input } from '../../../Controls/Forms/Input.js';
 import { Line } from '../../../Controls/Layout.js';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Row } from '../../../Controls/Row.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Loading } from '../../../Controls/States.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { useShareFile } from '../../../Hooks/useShareFile.js';
@@ -19,7 +19,7 @@ const QuerySummary = ({ from, to, userId, siteId, teamId }) => {
   const records = useRecords();
   return (
     <Text>
-      {dotted(
+      {joinLabels(
         [from, to].map(day => format.date(day, 'full')).join(' – '),
         records.get('users', userId)?.displayName,
         records.get('sites', siteId)?.name,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 
 /** Why an entry is to be reviewed. A correction quietens its flags. */

@@ -1,5 +1,5 @@
 import { needsReview } from '@tidyround/domain/hours/hours';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Note } from '../../../Controls/Note.js';
 

@@ -1,12 +1,12 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
@@ -27,12 +27,12 @@ export const EntryName = ({ entry }) => {
   const person = useRecord('users', userId)?.displayName;
   const showsPerson = isLead(useMe());
   const siteLine = showsPerson && site;
-  const timeLine = dotted(
+  const timeLine = joinLabels(
     capitalise(format.date(date, 'weekdayShort')),
     wordClock(entry) ?? (plannedStart && format.time(plannedStart)),
   );
   const lines = useIsWide()
-    ? [dotted(timeLine, siteLine)]
+    ? [joinLabels(timeLine, siteLine)]
     : [siteLine, timeLine];
   return (
     <Column fill>

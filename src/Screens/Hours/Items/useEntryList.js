@@ -3,7 +3,7 @@ import { needsReview } from '@tidyround/domain/hours/hours';
 import { workTimeId } from '@tidyround/domain/interventions/workTimes';
 import { isLead } from '@tidyround/domain/people/roles';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';
 import { CorrectButton } from '../Controls/Correction.js';
 import { EntryItem, EntryMarks, EntryName } from './EntryItem.js';

@@ -4,7 +4,7 @@ import { sortBy } from '@tidyround/domain/text/sorting';
 import { weekOf } from '@tidyround/domain/time/period';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { useRecords } from '../../../Hooks/useRecords.js';

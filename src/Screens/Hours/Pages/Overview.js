@@ -1,7 +1,7 @@
 import { totalsOf } from '@tidyround/domain/hours/totals';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';

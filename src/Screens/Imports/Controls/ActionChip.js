@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 const LOOKS = {
@@ -16,7 +16,7 @@ export const ActionChip = ({ action, count }) => {
   const { t } = useTranslation();
   return (
     <StatusChip
-      label={dotted(t(`imports.actions.${action}`), count)}
+      label={joinLabels(t(`imports.actions.${action}`), count)}
       {...LOOKS[action]}
     />
   );

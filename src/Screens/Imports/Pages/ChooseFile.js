@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { Chip } from '../../../Controls/Chips.js';

@@ -1,10 +1,10 @@
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column } from '../../../Controls/Layout.js';
 import { List } from '../../../Controls/Lists/List.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 
 export const ErrorList = ({ result: { rows, errors }, header }) => {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export const ErrorList = ({ result: { rows, errors }, header }) => {
     <Card>
       <Column gap={2}>
         <Text variant="title">
-          {dotted(`${t('imports.line')} ${error.line}`, columnOf(error))}
+          {joinLabels(`${t('imports.line')} ${error.line}`, columnOf(error))}
         </Text>
         {Boolean(error.value) && (
           <Text tone="muted" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import { DATE_ORDERS, readingsOf } from '@tidyround/domain/imports/dates';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { Card, Section } from '../../../Controls/Card.js';
 import { Column } from '../../../Controls/Layout.js';

@@ -3,7 +3,7 @@ import { inSteps } from '@tidyround/domain/insights/steps';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from '../../../Controls/BarChart.js';
 import { Line } from '../../../Controls/Layout.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { chartColor } from '../../../Themes/colors.js';
 
@@ -61,7 +61,7 @@ export const StepChart = ({
     );
     return {
       parts,
-      name: dotted(
+      name: joinLabels(
         dates.join(' – '),
         ...parts.map(({ label, value }) => `${label} ${Math.round(value)}`),
       ),

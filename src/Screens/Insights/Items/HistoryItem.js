@@ -1,9 +1,9 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Row } from '../../../Controls/Row.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
@@ -63,7 +63,7 @@ export const HistoryItem = ({ entry }) => {
     <Row
       {...row}
       title={entry.title ?? records.get('sectors', entry.sectorId)?.name}
-      subtitle={dotted(
+      subtitle={joinLabels(
         capitalise(format.day(entry.date)),
         detail,
         wordPeople(people, records),

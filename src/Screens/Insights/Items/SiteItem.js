@@ -1,9 +1,9 @@
 import { percentOnTime } from '@tidyround/domain/insights/tally';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useColumnCount } from '../Controls/Grid.js';
 import { wordHours, wordPercent } from '../wording.js';
@@ -38,7 +38,7 @@ export const SiteItem = ({ site, tally, score, onPress }) => {
   const summary =
     tally &&
     !hasRoom &&
-    dotted(
+    joinLabels(
       t('insights.doneCount', { count: tally.done }),
       tally.missed > 0 && t('insights.missedCount', { count: tally.missed }),
     );

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { dotted } from '../../../Controls/Text.js';
+import { useTranslation } from '../../../Context/Language.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { Panel, useColumnCount } from '../Controls/Grid.js';
@@ -34,7 +34,7 @@ export const VisitsChart = ({
       valueOf: ({ missed }) => missed,
     },
     {
-      label: dotted(
+      label: joinLabels(
         t('insights.series.open'),
         totals.unrecorded > 0 && t('insights.outcomes.unrecorded'),
       ),

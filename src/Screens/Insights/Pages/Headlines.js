@@ -1,6 +1,6 @@
 import { percentDone, percentOnTime } from '@tidyround/domain/insights/tally';
 import { bandOf } from '@tidyround/domain/quality/score';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';

@@ -1,8 +1,8 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
@@ -18,7 +18,7 @@ export const MissedVisits = ({ figures: { missedVisits } }) => {
   const renderItem = ({ assignmentId, siteId, agentIds, date, start }) => (
     <Row
       title={records.get('sites', siteId)?.name}
-      subtitle={dotted(
+      subtitle={joinLabels(
         `${capitalise(format.day(date))} ${start}`,
         wordPeople(agentIds, records),
       )}

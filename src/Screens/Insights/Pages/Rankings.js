@@ -1,6 +1,6 @@
 import { TOP_RATING, bandOf, scoreOf } from '@tidyround/domain/quality/score';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';

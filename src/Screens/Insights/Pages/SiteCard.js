@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useShareFile } from '../../../Hooks/useShareFile.js';
 import { useColumnCount } from '../Controls/Grid.js';
 
@@ -26,7 +26,7 @@ export const SiteCard = ({ site, period }) => {
       <Row
         icon="office-building-outline"
         title={site.name}
-        subtitle={dotted(site.clientName, site.addressText)}
+        subtitle={joinLabels(site.clientName, site.addressText)}
         action={hasRoom && button}
       />
       {!hasRoom && button}

@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { Panel } from '../Controls/Grid.js';

@@ -1,7 +1,7 @@
 import { matcherFor } from '@tidyround/domain/text/search';
 import { byName } from '@tidyround/domain/text/sorting';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { SearchPill } from '../../../Controls/Lists/SearchPill.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { EmptyState } from '../../../Controls/States.js';

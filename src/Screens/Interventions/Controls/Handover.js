@@ -1,6 +1,6 @@
 import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';

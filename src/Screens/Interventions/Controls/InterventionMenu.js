@@ -4,7 +4,7 @@ import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { changeStatus } from '@tidyround/domain/interventions/status';
 import { isLead } from '@tidyround/domain/people/roles';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { MenuSheet } from '../../../Controls/Sheets/MenuSheet.js';
 import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
 import { useCan } from '../../../Hooks/useCommands.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 
 export const STATUS_LOOKS = {

@@ -1,10 +1,10 @@
 import { recordsOwnTime } from '@tidyround/domain/interventions/moves';
 import { startVisit } from '@tidyround/domain/interventions/startVisit';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { countedTime, needsReview } from '@tidyround/domain/hours/hours';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useMinute, useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useMe, useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { selectRecords } from '../../../Redux/selectors.js';
 import { InterventionStatus } from '../Controls/InterventionStatus.js';
@@ -82,7 +82,10 @@ export const Place = memo(function Place({ intervention }) {
           {site?.name}
         </Text>
         <Text variant="secondary" numberOfLines={2}>
-          {dotted(!(description && isWholeSite) && sector?.name, description)}
+          {joinLabels(
+            !(description && isWholeSite) && sector?.name,
+            description,
+          )}
         </Text>
       </Column>
     </Line>

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useWhen } from '../useWhen.js';
 import { CrewNames, Marks, Place, WorkedTime } from './InterventionItem.js';
 

@@ -4,8 +4,8 @@ import {
   workTimeOf,
 } from '@tidyround/domain/interventions/workTimes';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { useMinute } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
 import { Line } from '../../../Controls/Layout.js';

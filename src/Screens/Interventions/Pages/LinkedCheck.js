@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';

@@ -2,14 +2,14 @@ import { clockState, workedMs } from '@tidyround/domain/interventions/clock';
 import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { plannedMinutes } from '@tidyround/domain/interventions/workTimes';
 import { MINUTE_MS } from '@tidyround/domain/time/dates';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSecond } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useMe, useRecord } from '../../../Hooks/useRecords.js';
 import { AddressRow } from '../../Planning/Controls/links.js';
 import { InterventionStatus } from '../Controls/InterventionStatus.js';
@@ -99,7 +99,7 @@ export const Summary = ({ intervention, times }) => {
           <InterventionStatus status={intervention.status} />
         </Line>
         <Text variant="secondary">
-          {dotted(sector?.name, formatSchedule(intervention))}
+          {joinLabels(sector?.name, formatSchedule(intervention))}
         </Text>
       </Column>
       <Clock intervention={intervention} times={clockTimes} />

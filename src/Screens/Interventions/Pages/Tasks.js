@@ -1,5 +1,5 @@
 import { doneTasksOf } from '@tidyround/domain/interventions/tasks';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';

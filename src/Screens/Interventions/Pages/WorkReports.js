@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { newestFirst } from '@tidyround/domain/text/sorting';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { ReportItem } from '../../Reports/Items/ReportItem.js';

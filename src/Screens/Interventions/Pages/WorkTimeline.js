@@ -1,8 +1,8 @@
 import { timelineOf } from '@tidyround/domain/interventions/timeline';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
@@ -34,7 +34,7 @@ export const WorkTimeline = ({ intervention, times }) => {
     id: index,
     ...LOOKS[kind],
     title: t(`interventions.events.${kind}`),
-    detail: dotted(
+    detail: joinLabels(
       (index === 0 || !isSolo) && records.get('users', userId)?.displayName,
       pausedMin >= 1 && formatMinutes(pausedMin),
     ),

@@ -1,6 +1,6 @@
 import { useTheme } from '@rneui/themed';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';

@@ -3,7 +3,7 @@ import { createCatalogueItem } from '@tidyround/domain/orders/catalogue';
 import { quantity, typedQuantity } from '@tidyround/domain/orders/lines';
 import { matcherFor } from '@tidyround/domain/text/search';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { Field, FieldError, useField } from '../../../Controls/Forms/Field.js';

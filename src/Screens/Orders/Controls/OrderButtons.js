@@ -1,6 +1,6 @@
 import { orderAwaits } from '@tidyround/domain/orders/orders';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { selectMe, selectRecords } from '../../../Redux/selectors.js';
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

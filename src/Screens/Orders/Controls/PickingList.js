@@ -1,9 +1,9 @@
 import { totalsOf } from '@tidyround/domain/orders/lines';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { OrderLines } from './OrderLines.js';
 
 /** Adds up what to take from the store for these rows, and delivers them together. */
@@ -19,7 +19,7 @@ export const PickingList = ({ rows, onDeliver }) => {
       <Button
         fill
         icon="clipboard-list-outline"
-        title={dotted(
+        title={joinLabels(
           t('orders.pickingList'),
           t('orders.count', { count: rows.length }),
         )}

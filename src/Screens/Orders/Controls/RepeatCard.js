@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 
 export const RepeatCard = ({ order, onPress }) => {
@@ -12,7 +12,7 @@ export const RepeatCard = ({ order, onPress }) => {
       <Row
         icon="repeat"
         title={t('orders.repeatLast')}
-        subtitle={dotted(
+        subtitle={joinLabels(
           site?.name,
           t('orders.items', { count: order.lines.length }),
         )}

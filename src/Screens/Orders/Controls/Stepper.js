@@ -1,6 +1,6 @@
 import { MAX_QUANTITY } from '@tidyround/domain/orders/lines';
-import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { useInputStyles } from '../../../Controls/Forms/Input.js';
 import { Line } from '../../../Controls/Layout.js';

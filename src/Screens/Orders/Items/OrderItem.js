@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useAwaitsMe } from '../Controls/OrderButtons.js';
@@ -48,7 +48,7 @@ export const OrderItem = ({
         <Row
           icon="package-variant-closed"
           title={site}
-          subtitle={dotted(
+          subtitle={joinLabels(
             requester,
             format.day(format.dateOf(order.createdAt)),
           )}

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Column } from '../../../Controls/Layout.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useAwaitsMe } from '../Controls/OrderButtons.js';
 import { OrderLines } from '../Controls/OrderLines.js';
@@ -22,7 +22,7 @@ export const useOrderColumns = (buttonsOf, hasMovedOn) => {
         <Column fill gap={2} style={{ alignItems: 'flex-start' }}>
           <Text variant="label">{site}</Text>
           <Text variant="secondary">
-            {dotted(requester, format.dayAndTime(order.createdAt))}
+            {joinLabels(requester, format.dayAndTime(order.createdAt))}
           </Text>
           <SyncMark id={order.id} />
         </Column>

@@ -1,12 +1,12 @@
 import { useTheme } from '@rneui/themed';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { RADIUS, TARGET } from '../../../Themes/metrics.js';
@@ -37,7 +37,7 @@ const VisitBlock = memo(function VisitBlock({
 
   return (
     <Touchable
-      label={dotted(
+      label={joinLabels(
         dayName,
         slotText(assignment),
         ...new Set([...lines, label]),
@@ -81,7 +81,7 @@ export const BoardCell = ({ row, day, lastContactOf, onPlan }) => {
   if (visits.length === 0 && !isAbsent && onPlan && row.kind !== 'cover') {
     return (
       <Touchable
-        label={dotted(t('planning.new'), row.name, dayName)}
+        label={joinLabels(t('planning.new'), row.name, dayName)}
         onPress={() => onPlan({ date: day, [`${row.kind}Id`]: row.id })}
         style={styles.empty}
       >

@@ -1,12 +1,12 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { useStateLook } from '../Controls/VisitState.js';
@@ -44,7 +44,9 @@ export const BoardHead = ({ title, days, width }) => {
 const RowName = ({ row: { kind, name, visits } }) => {
   const cover = useStateLook('to_cover');
   if (kind === 'cover') {
-    return <StatusChip {...cover} label={dotted(cover.label, visits.length)} />;
+    return (
+      <StatusChip {...cover} label={joinLabels(cover.label, visits.length)} />
+    );
   }
   return (
     <>

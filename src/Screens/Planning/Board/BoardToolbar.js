@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { weekOf } from '@tidyround/domain/time/period';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { TARGET } from '../../../Themes/metrics.js';
@@ -30,7 +30,7 @@ export const BoardToolbar = ({ date, by, onChange, onJump }) => {
       <Line gap={0} style={styles.week}>
         <WeekArrows date={date} onChange={onChange} tone="text">
           <Touchable
-            label={dotted(week, t('planning.jump'))}
+            label={joinLabels(week, t('planning.jump'))}
             onPress={onJump}
             style={styles.name}
           >

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { MonthCalendar } from '../../../Controls/MonthCalendar.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';

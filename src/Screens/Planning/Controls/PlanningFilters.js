@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { STATUS_LOOKS } from '../../Interventions/Controls/InterventionStatus.js';
 

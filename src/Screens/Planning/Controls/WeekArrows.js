@@ -1,5 +1,5 @@
 import { addDays } from '@tidyround/domain/time/dates';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 
 /** "Previous week" and "Next week", on either side of its children. */

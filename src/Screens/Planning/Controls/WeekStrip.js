@@ -1,11 +1,11 @@
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { weekOf } from '@tidyround/domain/time/period';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Line } from '../../../Controls/Layout.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
@@ -25,7 +25,7 @@ const Day = ({ day, isSelected, onPress }) => {
   };
   return (
     <Touchable
-      label={dotted(
+      label={joinLabels(
         `${name} ${format.date(day, 'day')}`,
         isToday && t('common.today'),
       )}

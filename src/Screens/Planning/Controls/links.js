@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Row } from '../../../Controls/Row.js';
 import { toast } from '../../../Controls/Toasts.js';
 import { RowButton } from './RowButton.js';

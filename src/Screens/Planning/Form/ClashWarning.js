@@ -4,7 +4,7 @@ import {
 } from '@tidyround/domain/planning/assignments';
 import { findOverlaps } from '@tidyround/domain/planning/overlaps';
 import { isAbsent } from '@tidyround/domain/requests/absences';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';

@@ -1,7 +1,7 @@
 import { getWeekday } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card, Section } from '../../../Controls/Card.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { DateField } from '../../../Controls/Forms/DateTimeField.js';

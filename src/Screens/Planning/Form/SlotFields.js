@@ -1,6 +1,6 @@
 import { endProblem } from '@tidyround/domain/planning/assignments';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { DateField, TimeField } from '../../../Controls/Forms/DateTimeField.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { visitTimes } from '@tidyround/domain/planning/visits';
 import { minutesBetween } from '@tidyround/domain/time/dates';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
 import { useMinute, useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
-import { Caption, dotted } from '../../../Controls/Text.js';
+import { Caption, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 import { VisitState } from '../Controls/VisitState.js';
@@ -35,7 +35,7 @@ export const NextVisit = ({ visit }) => {
   return (
     <>
       <Line spread wrap gap={4}>
-        <Caption>{dotted(dayLabel, slotText(assignment))}</Caption>
+        <Caption>{joinLabels(dayLabel, slotText(assignment))}</Caption>
         {state === 'planned' && minutesUntilStart > 0 ? (
           <StatusChip
             icon="clock-outline"
@@ -50,7 +50,10 @@ export const NextVisit = ({ visit }) => {
       <Row
         icon="office-building-outline"
         title={labels.site(assignment)}
-        subtitle={dotted(labels.sector(assignment), labels.address(assignment))}
+        subtitle={joinLabels(
+          labels.sector(assignment),
+          labels.address(assignment),
+        )}
         onPress={() =>
           intervention
             ? navigation.navigate('Intervention', { id })

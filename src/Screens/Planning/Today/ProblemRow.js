@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnavailable } from '@tidyround/domain/planning/visitState';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';
 import { CallButton } from '../Controls/links.js';
 import { RowButton } from '../Controls/RowButton.js';
@@ -37,7 +37,7 @@ export const ProblemRow = ({ visit, lastContactOf }) => {
   return (
     <Row
       leading={<Avatar name={person?.displayName} />}
-      title={dotted(words.site(assignment), assignment.start)}
+      title={joinLabels(words.site(assignment), assignment.start)}
       subtitle={[label, contact].filter(Boolean).join('\n')}
       subtitleTone={tone}
       onPress={() => open(visit)}

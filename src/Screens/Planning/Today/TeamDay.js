@@ -1,9 +1,9 @@
 import { ATTENTION_STATES } from '@tidyround/domain/planning/visitState';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { useLastContacts } from '../useLastContacts.js';
 import { ProblemRow } from './ProblemRow.js';
@@ -58,7 +58,7 @@ export const TeamDay = ({ visits }) => {
         <Button
           small
           kind="plain"
-          title={dotted(t('planning.needsAttention'), problems.length)}
+          title={joinLabels(t('planning.needsAttention'), problems.length)}
           onPress={() => open('Planning', { attention: true })}
         />
       )}

@@ -1,6 +1,6 @@
 import { isLead, supervisorIdOf } from '@tidyround/domain/people/roles';
 import { isUnavailable } from '@tidyround/domain/planning/visitState';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
 import { Divider } from '../../../Controls/Layout.js';

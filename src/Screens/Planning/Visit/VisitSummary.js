@@ -7,12 +7,12 @@ import {
   capitalise,
   formatMinutes,
 } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecords } from '../../../Hooks/useRecords.js';
 import { AddressRow } from '../Controls/links.js';
@@ -29,7 +29,7 @@ const useRepeatText = ({ date, assignment }) => {
 
   if (weeklyRepeat) {
     const { repeatUntil } = seriesFrom(records, assignment, date);
-    return dotted(
+    return joinLabels(
       words.rhythm(assignment),
       repeatUntil &&
         t('planning.until', { day: format.date(repeatUntil, 'full') }),
@@ -80,7 +80,7 @@ export const VisitSummary = ({ visit }) => {
       <Row
         icon="clock-outline"
         title={slotText(assignment)}
-        subtitle={dotted(
+        subtitle={joinLabels(
           formatMinutes(minutesBetween(startsAt, endsAt)),
           assignment.endsNextDay && t('fieldNames.endsNextDay'),
         )}

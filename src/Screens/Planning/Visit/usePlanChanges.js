@@ -5,12 +5,12 @@ import {
 } from '@tidyround/domain/planning/editAssignment';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMinute, useToday } from '../../../Context/Clock.js';
 import { useServices } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { MenuSheet } from '../../../Controls/Sheets/MenuSheet.js';
 import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useCan, useRun } from '../../../Hooks/useCommands.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
@@ -88,7 +88,7 @@ export const usePlanChanges = visit => {
         onClose={closeSheet}
       >
         <Text tone="muted">
-          {dotted(labels.site(visit.assignment), formatDays(choice))}
+          {joinLabels(labels.site(visit.assignment), formatDays(choice))}
         </Text>
       </ReasonSheet>,
     );

@@ -1,7 +1,7 @@
 import { itemLabel } from '@tidyround/domain/quality/templates';
 import { parse } from '@tidyround/domain/records/fields';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { Line } from '../../../Controls/Layout.js';

@@ -1,5 +1,5 @@
 import { bandOf } from '@tidyround/domain/quality/score';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 
 const ICONS = {

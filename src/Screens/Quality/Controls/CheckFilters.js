@@ -1,7 +1,7 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { BANDS } from '@tidyround/domain/quality/score';
 import { PERIODS } from '@tidyround/domain/quality/trend';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';

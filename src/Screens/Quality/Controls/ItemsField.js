@@ -1,6 +1,6 @@
 import { checklistFor } from '@tidyround/domain/quality/templates';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import {
   Field,

@@ -1,5 +1,5 @@
 import { scoreOf } from '@tidyround/domain/quality/score';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';

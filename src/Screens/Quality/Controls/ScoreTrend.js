@@ -1,8 +1,8 @@
 import { bandOf } from '@tidyround/domain/quality/score';
 import { PERIODS, scoreTrend } from '@tidyround/domain/quality/trend';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { BarChart } from '../../../Controls/BarChart.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { AgentField } from '../../../Controls/Forms/AgentField.js';
@@ -8,7 +8,7 @@ import { useField } from '../../../Controls/Forms/Field.js';
 import { PlaceFields } from '../../../Controls/Forms/PlaceFields.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useCheckNames } from '../useCheckNames.js';
 
@@ -38,8 +38,8 @@ export const SubjectFields = ({ startsFolded }) => {
         <Card>
           <Row
             icon="office-building-outline"
-            title={dotted(names.site, names.sector)}
-            subtitle={dotted(names.agent, format.date(date.value, 'day'))}
+            title={joinLabels(names.site, names.sector)}
+            subtitle={joinLabels(names.agent, format.date(date.value, 'day'))}
             action={
               <IconButton
                 icon="pencil-outline"

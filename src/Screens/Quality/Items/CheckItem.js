@@ -3,7 +3,7 @@ import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { BandChip } from '../Controls/BandChip.js';
 
@@ -18,7 +18,7 @@ export const CheckItem = ({ check, site, sector, agent, onPress }) => {
             {site}
           </Text>
           <Text variant="secondary" numberOfLines={2}>
-            {dotted(sector, agent)}
+            {joinLabels(sector, agent)}
           </Text>
           <Line spread wrap gap={4}>
             <Text variant="secondary">

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Row } from '../../../Controls/Row.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useCheckNames } from '../useCheckNames.js';
 
@@ -14,7 +14,7 @@ export const CheckLink = ({ check, title }) => {
     <Row
       leading={<ScoreRing score={check.score} size={38} />}
       title={title}
-      subtitle={dotted(site, format.day(check.date))}
+      subtitle={joinLabels(site, format.day(check.date))}
       onPress={() => navigation.push('Check', { id: check.id })}
     />
   );

@@ -1,8 +1,8 @@
 import { NOTE_LENGTH } from '@tidyround/domain/quality/checks';
 import { TOP_RATING } from '@tidyround/domain/quality/score';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { FieldError, useFieldView } from '../../../Controls/Forms/Field.js';

@@ -2,15 +2,15 @@ import { checkBefore } from '@tidyround/domain/quality/trend';
 import { addDays } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOnline } from '../../../Hooks/useOnline.js';
 import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
@@ -67,7 +67,7 @@ export const CheckSummary = ({ check }) => {
         <ScoreRing score={check.score} size={84} />
         <Column fill>
           <Text variant="heading">{site}</Text>
-          <Text>{dotted(sector, agent)}</Text>
+          <Text>{joinLabels(sector, agent)}</Text>
           <Text variant="secondary">
             {t('quality.madeBy', {
               day: capitalise(format.day(check.date)),

@@ -1,5 +1,5 @@
 import { wordChanges } from '@tidyround/domain/quality/wording';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { DESCRIPTION_LENGTH } from '@tidyround/domain/interventions/adHoc';
 import { weakItems } from '@tidyround/domain/quality/score';
 import { wordResult } from '@tidyround/domain/quality/wording';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import {
   DraftCard,
   useStoredDrafts,
 } from '../../../Controls/Forms/DraftCard.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 import { useCheckNames } from '../useCheckNames.js';
 
@@ -20,7 +20,7 @@ const UnfinishedCheck = ({ name, values }) => {
   return (
     <DraftCard
       title={t('quality.unfinished')}
-      subtitle={dotted(site, sector, agent)}
+      subtitle={joinLabels(site, sector, agent)}
       onPress={() => navigation.navigate('CheckForm', params)}
     />
   );

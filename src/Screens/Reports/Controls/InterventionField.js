@@ -1,6 +1,6 @@
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 import { PickerField } from '../../../Controls/Forms/PickerField.js';
 import { useFormat } from '../../../Hooks/useFormat.js';

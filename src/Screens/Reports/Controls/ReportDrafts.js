@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useTranslation } from '../../../Context/Language.js';
 import {
   DraftCard,
   useStoredDrafts,
 } from '../../../Controls/Forms/DraftCard.js';
 import { Column } from '../../../Controls/Layout.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 import { selectRecords } from '../../../Redux/selectors.js';
 
@@ -47,7 +47,7 @@ const ReportDraft = ({ values, onPress }) => {
   return (
     <DraftCard
       title={t('reports.unfinished')}
-      subtitle={dotted(
+      subtitle={joinLabels(
         values.title,
         site?.name,
         photoCount > 0 && t('sync.photoCount', { count: photoCount }),

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Icon } from '../../../Controls/Icon.js';
@@ -11,7 +11,7 @@ import {
   ThumbnailFrame,
 } from '../../../Controls/Photos/Thumbnail.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
 export const ReportPicture = ({ report: { photoIds }, size }) =>
@@ -53,11 +53,11 @@ export const ReportItem = memo(function ReportItem({ report, author, site }) {
             {report.title}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {dotted(site?.name, author?.displayName)}
+            {joinLabels(site?.name, author?.displayName)}
           </Text>
           <Line spread wrap gap={4}>
             <Text variant="secondary">
-              {dotted(
+              {joinLabels(
                 capitalise(format.dayAndTime(report.createdAt)),
                 photoCount > 1 && t('sync.photoCount', { count: photoCount }),
               )}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { DateField } from '../../../Controls/Forms/DateTimeField.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { Line } from '../../../Controls/Layout.js';

@@ -1,6 +1,6 @@
 import { ABSENCE_OUTCOMES } from '@tidyround/domain/requests/absences';
 import { amendRequest } from '@tidyround/domain/requests/processing';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { ChoiceField } from '../../../Controls/Forms/ChoiceField.js';
 import { Note } from '../../../Controls/Note.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';

@@ -1,6 +1,6 @@
 import { nextStatusOf } from '@tidyround/domain/requests/requests';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { STATE_LOOKS } from '../looks.js';

@@ -1,7 +1,7 @@
 import { ABSENCE_OUTCOMES } from '@tidyround/domain/requests/absences';
 import { moveRequest } from '@tidyround/domain/requests/processing';
-import { useTranslation } from 'react-i18next';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { toast } from '../../../Controls/Toasts.js';

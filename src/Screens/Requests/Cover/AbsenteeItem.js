@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useCooldown } from '../../../Hooks/useCooldown.js';
 import { useDaysText } from '../useDaysText.js';
 import { OfferRow } from './OfferRow.js';
@@ -78,7 +78,7 @@ export const AbsenteeItem = ({
         title={user.displayName}
         subtitle={
           user.active
-            ? dotted(t('cover.isAbsent'), ...absences.map(daysText))
+            ? joinLabels(t('cover.isAbsent'), ...absences.map(daysText))
             : t('cover.isDisabled')
         }
         subtitleTone="warning"

@@ -1,6 +1,6 @@
 import { isAbsent } from '@tidyround/domain/requests/absences';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { List } from '../../../Controls/Lists/List.js';
 import { ListScreen } from '../../../Controls/Lists/ListScreen.js';

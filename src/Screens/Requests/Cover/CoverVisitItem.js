@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnavailable } from '@tidyround/domain/planning/visitState';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 
@@ -34,7 +34,7 @@ export const CoverVisitItem = ({
     <Card style={{ marginStart: 16 }}>
       <Row
         title={records.get('sites', siteId)?.name}
-        subtitle={dotted(
+        subtitle={joinLabels(
           capitalise(format.date(date, 'weekdayShort')),
           `${start}${UNBROKEN_DASH}${end}`,
         )}

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 
 /** A cover candidate, with their availability for `total` visits. */
@@ -23,7 +23,10 @@ export const OfferRow = ({ offer, total, onPress }) => {
     <Row
       leading={<Avatar name={user.displayName} size={38} tone={tone} />}
       title={user.displayName}
-      subtitle={dotted(formatAvailability(), knowsSite && t('cover.knowsSite'))}
+      subtitle={joinLabels(
+        formatAvailability(),
+        knowsSite && t('cover.knowsSite'),
+      )}
       subtitleTone={tone}
       onPress={onPress}
     />

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { SearchPill } from '../../../Controls/Lists/SearchPill.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { EmptyState } from '../../../Controls/States.js';

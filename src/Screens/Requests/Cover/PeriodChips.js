@@ -1,6 +1,6 @@
 import { addDays } from '@tidyround/domain/time/dates';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
 import { useDaysText } from '../useDaysText.js';
 import { DEFAULT_PERIOD_DAYS } from './useAbsentees.js';

@@ -1,8 +1,8 @@
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
 import { handOver, suggestCover } from '@tidyround/domain/requests/cover';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices, useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMe, useRecords } from '../../../Hooks/useRecords.js';

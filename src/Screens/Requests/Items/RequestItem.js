@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { RequestStatus } from '../Controls/RequestStatus.js';
 import { TYPE_LOOKS } from '../looks.js';
@@ -20,7 +20,7 @@ export const RequestSummary = ({ request, site }) => {
           {subject}
         </Text>
         <Text variant="secondary">
-          {dotted(
+          {joinLabels(
             t(`requests.types.${type}`),
             firstDay ? daysText(request) : site,
           )}
@@ -39,7 +39,7 @@ export const RequestItem = ({ request, author, site, onPress }) => {
       </Line>
       <Line spread wrap>
         <Text variant="secondary">
-          {dotted(author, format.day(format.dateOf(request.createdAt)))}
+          {joinLabels(author, format.day(format.dateOf(request.createdAt)))}
         </Text>
         <Line wrap gap={4} style={{ flexShrink: 1 }}>
           <RequestStatus request={request} />

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { expandVisits } from '@tidyround/domain/planning/visits';
 import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../Context/Clock.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useAll } from '../../../Hooks/useRecords.js';
 import { AmendAbsenceSheet } from '../Controls/AmendAbsenceSheet.js';
 import { useDaysText } from '../useDaysText.js';
@@ -43,7 +43,7 @@ export const Absence = ({ request, isProcessor }) => {
       <Row
         icon="calendar-remove-outline"
         title={daysText(request)}
-        subtitle={dotted(
+        subtitle={joinLabels(
           t('requests.dayCount', { count: countDaysBetween(from, to) + 1 }),
           !outcome && t('requests.plannedCount', { count: planned }),
         )}

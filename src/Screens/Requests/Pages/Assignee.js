@@ -5,7 +5,7 @@ import {
 } from '@tidyround/domain/requests/processing';
 import { isUnresolved } from '@tidyround/domain/requests/requests';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { Row } from '../../../Controls/Row.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';

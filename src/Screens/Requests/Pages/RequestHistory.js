@@ -1,5 +1,5 @@
 import { commentOnRequest } from '@tidyround/domain/requests/processing';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { Form, FormFailure } from '../../../Controls/Forms/Field.js';

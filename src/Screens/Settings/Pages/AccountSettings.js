@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Row } from '../../../Controls/Row.js';
 import { RELEASE } from '../../../release.js';

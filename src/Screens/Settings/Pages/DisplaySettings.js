@@ -5,7 +5,7 @@ import { THEMES } from '@tidyround/domain/preferences/preferences';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { Row } from '../../../Controls/Row.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { useRun } from '../../../Hooks/useCommands.js';

@@ -1,5 +1,5 @@
 import { CATEGORIES } from '@tidyround/domain/notifications/categories';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { SwitchRow } from '../../../Controls/SwitchRow.js';
 import { usePreferences } from '../../../Hooks/usePreferences.js';
 import {

@@ -1,5 +1,5 @@
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 
 const OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, title]) => ({

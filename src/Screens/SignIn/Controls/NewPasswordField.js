@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../Context/Language.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { PasswordField } from '../../../Controls/Forms/TextField.js';
 

@@ -1,9 +1,9 @@
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEngine, useServices } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Logo } from '../../../Controls/Logo.js';
 import { PageStatusBar } from '../../../Controls/Screen/PageStatusBar.js';

@@ -2,7 +2,7 @@ import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { View } from 'react-native';
 import { FieldError } from '../../../Controls/Forms/Field.js';
 import { PhotoGrid } from '../../../Controls/Photos/PhotoGrid.js';
-import { Text, dotted } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 import { useWording } from '../useWording.js';
@@ -17,7 +17,7 @@ export const ValueBox = ({ entity, name, value, whose, code }) => {
   return (
     <View style={styles.box}>
       <Text variant="caption">
-        {dotted(t(`fieldNames.${name}`), whose && t(`sync.whose.${whose}`))}
+        {joinLabels(t(`fieldNames.${name}`), whose && t(`sync.whose.${whose}`))}
       </Text>
       {photoIds.length > 0 ? (
         <PhotoGrid ids={photoIds} />

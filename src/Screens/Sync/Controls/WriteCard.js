@@ -1,7 +1,7 @@
 import { Card } from '../../../Controls/Card.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 
 /** What a write or upload is (its `words`), why it is here, what it holds, and `buttons`. */
 export const WriteCard = ({
@@ -16,7 +16,7 @@ export const WriteCard = ({
     <Row
       icon={icon}
       tone={tone}
-      title={dotted(words.title, words.subject)}
+      title={joinLabels(words.title, words.subject)}
       subtitle={reason}
     />
     {children}

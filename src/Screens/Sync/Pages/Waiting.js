@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../../Context/Clock.js';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { Note } from '../../../Controls/Note.js';
-import { dotted } from '../../../Controls/Text.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { selectOutbox } from '../../../Redux/selectors.js';
@@ -53,7 +53,7 @@ export const Waiting = () => {
     return (
       <>
         <Timeline
-          entries={[{ ...words, id, time, detail: dotted(...details) }]}
+          entries={[{ ...words, id, time, detail: joinLabels(...details) }]}
         />
         {isStuck && item === waiting[0] && <WayOut write={item} />}
       </>

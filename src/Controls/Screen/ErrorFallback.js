@@ -1,7 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useServices } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { Button } from '../Button.js';
@@ -9,7 +9,7 @@ import { EmptyState } from '../States.js';
 import { PageStatusBar } from './PageStatusBar.js';
 
 /** A whole screen for something that went wrong on the device, with the ways out. */
-export const Mishap = ({ message, hint, onRetry, onBack }) => {
+export const ErrorFallback = ({ message, hint, onRetry, onBack }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -41,13 +41,13 @@ export const Mishap = ({ message, hint, onRetry, onBack }) => {
 };
 
 /** Reports whatever its children throw as they are drawn, and takes their place. */
-export const SafetyNet = ({ onBack, children }) => {
+export const ReportingErrorBoundary = ({ onBack, children }) => {
   const { t } = useTranslation();
   const { reportError } = useServices();
   const fallback = ({ resetErrorBoundary }) => (
-    <Mishap
-      message={t('mishap.screen')}
-      hint={t('mishap.workIsSafe')}
+    <ErrorFallback
+      message={t('errorFallback.screen')}
+      hint={t('errorFallback.workIsSafe')}
       onRetry={resetErrorBoundary}
       onBack={onBack}
     />
@@ -62,8 +62,10 @@ export const SafetyNet = ({ onBack, children }) => {
   );
 };
 
-export const ScreenSafetyNet = ({ children }) => (
-  <SafetyNet onBack={useGoBack()}>{children}</SafetyNet>
+export const ScreenErrorBoundary = ({ children }) => (
+  <ReportingErrorBoundary onBack={useGoBack()}>
+    {children}
+  </ReportingErrorBoundary>
 );
 
 const useStyles = makeStyles(({ colors }) => ({
