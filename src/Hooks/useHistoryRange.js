@@ -3,7 +3,7 @@ import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
 import { useToday } from '../Context/Clock.js';
 import { useUserSession } from '../Context/Engine.js';
-import { useOnline } from './useOnline.js';
+import { useRemoteQuery } from './useRemoteQuery.js';
 import { useMe } from './useRecords.js';
 
 /** Reads from the server the part of a span of dates that is older than the device's window. */
@@ -15,5 +15,5 @@ export const useHistoryRange = (entity, from, to) => {
     () => history.fetchList(entity, { from, to: last }),
     [history, entity, from, last],
   );
-  return useOnline(from < firstHeld && load);
+  return useRemoteQuery(from < firstHeld && load);
 };

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 
 /** 'waiting', 'failed', 'missing' or 'uploaded'; undefined while it is only in a form. */
@@ -22,6 +22,6 @@ export const usePhotoUri = (id, size) => {
     async () => ({ uri: await photos.uriOf(id, size), objectKey }),
     [photos, id, size, objectKey],
   );
-  const { data, error } = useOnline(load);
+  const { data, error } = useRemoteQuery(load);
   return { uri: data?.uri, error };
 };

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { EmptyState, LoadFailure, Loading } from '../States.js';
 import { Screen } from './Screen.js';
@@ -16,7 +16,7 @@ const Absent = ({ entity, id }) => {
     () => history.fetchOne(entity, id),
     [history, entity, id],
   );
-  const { error, reload } = useOnline(isFilled && load);
+  const { error, reload } = useRemoteQuery(isFilled && load);
 
   if (error?.code === 'not_found') {
     return <EmptyState icon="file-hidden" message={t('refusals.not_found')} />;

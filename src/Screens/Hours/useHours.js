@@ -5,7 +5,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import { z } from 'zod';
 import { useMinute, useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
 import { useAll, useMe } from '../../Hooks/useRecords.js';
 import { selectOutbox } from '../../Redux/selectors.js';
@@ -66,7 +66,7 @@ export const useHours = ({ from, to }) => {
     () => api({ path: '/hours', params: { from, to }, answer }),
     [api, from, to],
   );
-  const { data, error, reload } = useOnline(!isHeld && load);
+  const { data, error, reload } = useRemoteQuery(!isHeld && load);
   // The server's entries include a correction only once it has been sent.
   useQueueDrained(reload);
   const isPartial = Boolean(error) && to >= firstDay;

@@ -4,10 +4,25 @@ import { useCallback } from 'react';
 import { z } from 'zod';
 import { useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 
 const insightsAnswer = z.looseObject({ days: z.array(z.any()) });
 const historyAnswer = z.looseObject({ visits: z.array(z.any()) });
+
+const WORK_ENTITIES = [
+  'assignments',
+  'interventions',
+  'quality-checks',
+  'requests',
+];
+const INSIGHTS_ENTITIES = [
+  ...WORK_ENTITIES,
+  'work-times',
+  'orders',
+  'users',
+  'teams',
+];
+const HISTORY_ENTITIES = [...WORK_ENTITIES, 'reports'];
 
 /** The period in a route's params, or else this week and the three before it. */
 export const usePeriod = params => {
@@ -17,30 +32,28 @@ export const usePeriod = params => {
 
 export const useInsights = ({ from, to, teamId, siteId }) => {
   const { api } = useUserSession();
-  return useOnline(
-    useCallback(
-      () =>
-        api({
-          path: '/insights',
-          params: { from, to, teamId, siteId },
-          answer: insightsAnswer,
-        }),
-      [api, from, to, teamId, siteId],
-    ),
+  const load = useCallback(
+    () =>
+      api({
+        path: '/insights',
+        params: { from, to, teamId, siteId },
+        answer: insightsAnswer,
+      }),
+    [api, from, to, teamId, siteId],
   );
+  return useRemoteQuery(load, INSIGHTS_ENTITIES);
 };
 
 export const useSiteHistory = ({ from, to, siteId }) => {
   const { api } = useUserSession();
-  return useOnline(
-    useCallback(
-      () =>
-        api({
-          path: `/sites/${siteId}/history`,
-          params: { from, to },
-          answer: historyAnswer,
-        }),
-      [api, from, to, siteId],
-    ),
+  const load = useCallback(
+    () =>
+      api({
+        path: `/sites/${siteId}/history`,
+        params: { from, to },
+        answer: historyAnswer,
+      }),
+    [api, from, to, siteId],
   );
+  return useRemoteQuery(load, HISTORY_ENTITIES);
 };

@@ -19,6 +19,3 @@ export const wordWait = (minutes, { t, format }) => {
     ? wordHours(minutes, format)
     : t('insights.days', { number: Math.round(minutes / DAY_MIN) });
 };
-
-export const wordPeople = (userIds, records) =>
-  userIds.map(id => records.get('users', id)?.displayName).join(', ');

@@ -9,7 +9,7 @@ import { Note } from '../../Controls/Note.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { Text } from '../../Controls/Text.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { useMe, useWhere } from '../../Hooks/useRecords.js';
 import { SiteInstructions } from '../Planning/Controls/SiteInstructions.js';
 import { useInterventionMenu } from './Controls/InterventionMenu.js';
@@ -38,7 +38,7 @@ const useOlderDetails = intervention => {
   );
   const isOlder =
     (interventions.getRetentionDate(intervention) ?? firstDay) < firstDay;
-  return useOnline(isOlder && load);
+  return useRemoteQuery(isOlder && load);
 };
 
 const Intervention = ({ record: intervention }) => {

@@ -8,7 +8,7 @@ import { Note } from '../../Controls/Note.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { Text } from '../../Controls/Text.js';
 import { useForm } from '../../Hooks/useForm.js';
-import { useOnline } from '../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { LoginField } from './Controls/LoginField.js';
 import { NewPasswordField } from './Controls/NewPasswordField.js';
 import { Welcome } from './Controls/Welcome.js';
@@ -63,7 +63,7 @@ const CodeForm = ({ login }) => {
 
 const Remedy = ({ login }) => {
   const { t } = useTranslation();
-  const { data, error, reload } = useOnline(useEngine().readRecovery);
+  const { data, error, reload } = useRemoteQuery(useEngine().readRecovery);
   if (error) return <LoadFailure error={error} onRetry={reload} />;
   if (!data) return <Loading />;
   if (data.sendsCodes) return <CodeForm login={login} />;

@@ -4,7 +4,7 @@ import { itemsAnswer } from '../../../API/answers.js';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useOnline } from '../../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
 
 /** Gives `lastContactOf(user)`, in words. It is empty until the server has answered. */
 export const useLastContact = () => {
@@ -15,7 +15,7 @@ export const useLastContact = () => {
     () => api({ path: '/last-contacts', answer: itemsAnswer }),
     [api],
   );
-  const { data } = useOnline(load);
+  const { data } = useRemoteQuery(load);
 
   return useMemo(() => {
     const instants = new Map(data?.items.map(({ userId, at }) => [userId, at]));

@@ -2,7 +2,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Note } from '../../../Controls/Note.js';
 import { LoadFailure, Loading } from '../../../Controls/States.js';
 
-/** Draws its children once an `answer` from `useOnline` has data, and keeps them offline. */
+/** Draws its children once an `answer` from `useRemoteQuery` has data, and keeps them offline. */
 export const FromServer = ({ answer: { data, error, reload }, children }) => {
   const { t } = useTranslation();
   if (!data)

@@ -5,10 +5,10 @@ import { Row } from '../../../Controls/Row.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { ReportPicture } from '../../Reports/Items/ReportItem.js';
-import { wordPeople } from '../wording.js';
+import { selectUserNames } from '../selectors.js';
 
 const LOOKS = {
   done: { icon: 'check', tone: 'good' },
@@ -56,18 +56,15 @@ const ROWS = {
 export const HistoryItem = ({ entry }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
   const open = useOpen();
   const { detail, people, target, ...row } = ROWS[entry.kind](entry, t);
+  const sector = useRecord('sectors', entry.sectorId);
+  const names = useRecordSelector(selectUserNames, people);
   return (
     <Row
       {...row}
-      title={entry.title ?? records.get('sectors', entry.sectorId)?.name}
-      subtitle={joinLabels(
-        capitalise(format.day(entry.date)),
-        detail,
-        wordPeople(people, records),
-      )}
+      title={entry.title ?? sector?.name}
+      subtitle={joinLabels(capitalise(format.day(entry.date)), detail, names)}
       onPress={() => open(...target)}
     />
   );

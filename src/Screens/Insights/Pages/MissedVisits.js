@@ -4,27 +4,27 @@ import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { Row } from '../../../Controls/Row.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { Panel } from '../Controls/Grid.js';
-import { wordPeople } from '../wording.js';
+import { selectUserNames } from '../selectors.js';
 
-export const MissedVisits = ({ figures: { missedVisits } }) => {
-  const { t } = useTranslation();
+const MissedVisit = ({ assignmentId, siteId, agentIds, date, start }) => {
   const format = useFormat();
-  const records = useRecords();
   const open = useOpen();
-
-  const renderItem = ({ assignmentId, siteId, agentIds, date, start }) => (
+  const site = useRecord('sites', siteId);
+  const names = useRecordSelector(selectUserNames, agentIds);
+  return (
     <Row
-      title={records.get('sites', siteId)?.name}
-      subtitle={joinLabels(
-        `${capitalise(format.day(date))} ${start}`,
-        wordPeople(agentIds, records),
-      )}
+      title={site?.name}
+      subtitle={joinLabels(`${capitalise(format.day(date))} ${start}`, names)}
       onPress={() => open('Visit', { id: assignmentId, date })}
     />
   );
+};
+
+export const MissedVisits = ({ figures: { missedVisits } }) => {
+  const { t } = useTranslation();
   return (
     <Panel
       icon="calendar-remove-outline"
@@ -35,7 +35,7 @@ export const MissedVisits = ({ figures: { missedVisits } }) => {
         isDivided
         first={3}
         items={missedVisits}
-        renderItem={renderItem}
+        renderItem={visit => <MissedVisit {...visit} />}
       />
     </Panel>
   );

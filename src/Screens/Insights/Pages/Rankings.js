@@ -7,7 +7,7 @@ import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { Text } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { TARGET } from '../../../Themes/metrics.js';
 import { Panel } from '../Controls/Grid.js';
@@ -42,14 +42,14 @@ const Ranking = ({ rows, nameOf, onOpen, empty, ...panel }) => {
 
 export const SiteScores = ({ figures, scope: { from, to } }) => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const getSite = useLookup('sites');
   const open = useOpen();
   return (
     <Ranking
       icon="star-check-outline"
       title={t('insights.qualityBySite')}
       rows={figures.quality.sites}
-      nameOf={({ id }) => records.get('sites', id)?.name}
+      nameOf={({ id }) => getSite(id)?.name}
       onOpen={({ id }) => open('Site', { id, from, to, show: 'checks' })}
     />
   );
@@ -57,14 +57,14 @@ export const SiteScores = ({ figures, scope: { from, to } }) => {
 
 export const AgentScores = ({ figures, scope: { siteId } }) => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const getUser = useLookup('users');
   const open = useOpen();
   return (
     <Ranking
       icon="account-star-outline"
       title={t('insights.qualityByAgent')}
       rows={figures.quality.agents}
-      nameOf={({ id }) => records.get('users', id)?.displayName}
+      nameOf={({ id }) => getUser(id)?.displayName}
       onOpen={({ id }) => open('Quality', { agentId: id, siteId })}
     />
   );

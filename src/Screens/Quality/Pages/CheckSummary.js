@@ -12,7 +12,7 @@ import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useOnline } from '../../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
 import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { BandChip } from '../Controls/BandChip.js';
 import { useCheckNames } from '../useCheckNames.js';
@@ -41,7 +41,7 @@ const ChangeSinceLast = ({ check }) => {
       }),
     [history, sectorId, date],
   );
-  useOnline(!last && loadYear);
+  useRemoteQuery(!last && loadYear);
   if (!last) return null;
 
   const change = check.score - last.score;

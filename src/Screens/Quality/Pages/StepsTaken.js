@@ -7,7 +7,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useOnline } from '../../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
 import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { AppointmentLink } from '../../Appointments/Items/AppointmentLink.js';
 import { InterventionStatus } from '../../Interventions/Controls/InterventionStatus.js';
@@ -27,7 +27,7 @@ export const StepsTaken = ({ check: { id: checkId, recheckOf } }) => {
   const rechecks = useWhere('quality-checks', { recheckOf: checkId });
 
   // A manager's device drops finished work sooner than it drops checks.
-  useOnline(
+  useRemoteQuery(
     useCallback(
       () => history.fetchList('interventions', { checkId }),
       [history, checkId],

@@ -5,7 +5,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useOnline } from '../../../Hooks/useOnline.js';
+import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
 import { useRecords } from '../../../Hooks/useRecords.js';
 import { wordIntervention } from '../wordIntervention.js';
 
@@ -22,7 +22,7 @@ export const LinkedIntervention = ({ id }) => {
     () => history.fetchOne('interventions', id),
     [history, id],
   );
-  useOnline(!isHere && load);
+  useRemoteQuery(!isHere && load);
 
   return (
     <Section icon="link-variant" title={t('fieldNames.interventionId')}>

@@ -37,7 +37,7 @@ const invalidateOnChange = (query, { entities, store, navigation }) => {
  * computes the response from. Meanwhile `data` keeps the previous response.
  * Returns `{ data, error, isLoading, reload }`.
  */
-export const useOnline = (load, entities) => {
+export const useRemoteQuery = (load, entities) => {
   const store = useStore();
   const navigation = useContext(NavigationContext);
   const isOffline = useSelector(state => state.sync.isReachable === false);

@@ -1,0 +1,2 @@
+export const selectUserNames = (records, userIds) =>
+  userIds.map(id => records.get('users', id)?.displayName).join(', ');
