@@ -1,4 +1,6 @@
+import { leadsItsAgent } from '../people/ledAgent.js';
 import { leads, responsibleLeadIds } from '../people/roles.js';
+import { requireNotErased } from '../people/users.js';
 import { Refusal } from '../records/refusal.js';
 import { addMinutes } from '../time/dates.js';
 
@@ -33,12 +35,10 @@ export const refuseUnlessScheduled = appointment => {
   });
 };
 
-/** A write that waited on a phone must not bring back notes about an erased person. */
-export const refuseIfErased = (records, { agentId }) => {
-  if (records.get('users', agentId)?.erasedAt) {
-    throw new Refusal('forbidden', { reason: 'erased' });
-  }
-};
+/** The permission rule of a lead's changes to an appointment. */
+export const canManageAppointment = context =>
+  leadsItsAgent(context) &&
+  requireNotErased(context.records.get('users', context.record.agentId));
 
 const noticeTo = (to, name, { id, agentId, at }) => ({
   to,

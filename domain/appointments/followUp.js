@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { leadsItsAgent } from '../people/ledAgent.js';
 import { date, optionalText, requiredText, someOf } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
 import {
+  canManageAppointment,
   hasOpenFollowUp,
-  refuseIfErased,
   refuseUnlessScheduled,
   tellAgent,
   tellOrganiser,
@@ -44,8 +43,7 @@ const withNote = ({ followUpNotes }, note) => {
 };
 
 /** The record with a lead's input: a note is appended, and a new due date is open again. */
-export const withResults = ({ records, record, input, actor, key, time }) => {
-  refuseIfErased(records, record);
+export const withResults = ({ record, input, actor, key, time }) => {
   const { followUp: text, followUpDue = record.followUpDue } = input;
   const isDueAgain =
     followUpDue !== record.followUpDue || Boolean(text && input.followUpDue);
@@ -75,7 +73,7 @@ export const closeAppointment = {
     cancelReason: optionalText(500),
   }).extend({ status: z.enum(['scheduled', 'done', 'cancelled']) }),
   skipsConflictCheck: true,
-  allows: leadsItsAgent,
+  allows: canManageAppointment,
   apply: context => {
     refuseUnlessScheduled(context.record);
     const appointment = withResults(context);
@@ -94,7 +92,7 @@ export const addFollowUp = {
   entity: 'appointments',
   schema: someOf(resultFields).extend({ followUp }),
   skipsConflictCheck: true,
-  allows: leadsItsAgent,
+  allows: canManageAppointment,
   apply: context => ({ save: { appointments: [withResults(context)] } }),
 };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { leadsItsAgent, refuseUnlessLed } from '../people/ledAgent.js';
-import { leadsOnly } from '../people/roles.js';
+import { leadsNamedAgent } from '../people/ledAgent.js';
+import { requireNotErased } from '../people/users.js';
 import { checks } from '../quality/checks.js';
 import {
   instant,
@@ -13,7 +13,7 @@ import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
 import {
   appointments,
-  refuseIfErased,
+  canManageAppointment,
   refuseUnlessScheduled,
   tellAgent,
 } from './appointments.js';
@@ -49,16 +49,15 @@ export const createAppointment = {
       previousId: null,
     },
   ),
-  allows: leadsOnly,
+  allows: context =>
+    leadsNamedAgent(context) &&
+    requireNotErased(context.records.get('users', context.input.agentId)),
   apply: context => {
-    const { records, actor, input } = context;
-    const problems = {
+    const { actor, input } = context;
+    refuseFields({
       checkId: linkProblem(checks, input.checkId, context),
       previousId: linkProblem(appointments, input.previousId, context),
-    };
-    refuseUnlessLed(context, input.agentId);
-    refuseIfErased(records, input);
-    refuseFields(problems);
+    });
 
     const appointment = {
       ...input,
@@ -85,7 +84,7 @@ export const editAppointment = {
   method: 'PATCH',
   entity: 'appointments',
   schema: someOf({ ...fields, ...resultFields }),
-  allows: leadsItsAgent,
+  allows: canManageAppointment,
   apply: context => {
     const { record } = context;
     const edited = withResults(context);

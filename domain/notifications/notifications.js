@@ -19,7 +19,7 @@ export const markRead = {
   entity: 'notifications',
   schema: z.object({ read: z.boolean() }),
   skipsConflictCheck: true,
-  allows: () => true,
+  allows: ({ actor, record }) => record.userId === actor.id,
   apply: ({ record, input }) => ({
     save: { notifications: [{ ...record, ...input }] },
   }),

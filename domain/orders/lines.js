@@ -12,8 +12,16 @@ export const typedQuantity = text => (/^\d+$/.test(text) ? Number(text) : text);
 const hasEachItemOnce = lines =>
   new Set(lines.map(({ itemId }) => itemId)).size === lines.length;
 
+// A caller may send back stored lines, whose `name` and `unit` come from the catalogue.
+const ignored = z
+  .unknown()
+  .optional()
+  .transform(() => null);
+
 export const orderLines = z
-  .array(z.object({ itemId: uuid, qty: quantity }))
+  .array(
+    z.object({ itemId: uuid, qty: quantity, name: ignored, unit: ignored }),
+  )
   .min(1)
   .max(200)
   .refine(hasEachItemOnce, 'item_twice');

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { leads, managersOnly, responsibleLeadIds } from '../people/roles.js';
+import {
+  isMember,
+  leads,
+  managersOnly,
+  responsibleLeadIds,
+} from '../people/roles.js';
 import { optionalText, uuid, withDefaults } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { orderLines } from './lines.js';
@@ -57,7 +62,7 @@ export const createOrder = {
     },
     { note: null },
   ),
-  allows: () => true,
+  allows: isMember,
   apply: ({ records, actor, input }) => {
     const to = responsibleLeadIds(records, actor.id);
     const items = input.lines.map(({ itemId }) =>

@@ -1,14 +1,18 @@
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { leads } from './roles.js';
+import { isLead, leads } from './roles.js';
 
-/** Refuses, under `agentId`, a person whom the actor does not lead. */
-export const refuseUnlessLed = ({ records, actor }, agentId) => {
+/** The permission rule for a lead who may name an agent in `input.agentId`. */
+export const leadsNamedAgent = ({ records, actor, input: { agentId } }) => {
+  if (!isLead(actor)) return false;
+  if (!agentId) return true;
+
   refuseFields({ agentId: !records.get('users', agentId) && 'unknown' });
   if (!leads(records, actor, agentId)) {
     throw new Refusal('forbidden', { fields: { agentId: 'not_in_team' } });
   }
+  return true;
 };
 
-/** A command's rule for a record that is about one agent. */
+/** The permission rule for a record that is about one agent. */
 export const leadsItsAgent = ({ records, actor, record }) =>
   leads(records, actor, record.agentId);

@@ -112,18 +112,27 @@ const OWN_FIELDS = ['locale', 'pushTokens'];
 export const isLastManager = (records, user) =>
   isManager(user) && user.active && activeManagers(records).length === 1;
 
+/** Part of a permission rule: a write that was queued must not restore erased data. */
+export const requireNotErased = user => {
+  if (user?.erasedAt) throw new Refusal('forbidden', { reason: 'erased' });
+  return true;
+};
+
+const canEditUser = ({ actor, record, input }) => {
+  if (actor.id !== record.id) return isManager(actor) && !input.pushTokens;
+  return (
+    isManager(actor) ||
+    Object.keys(input).every(name => OWN_FIELDS.includes(name))
+  );
+};
+
 export const editUser = {
   name: 'editUser',
   method: 'PATCH',
   entity: 'users',
   schema: someOf({ ...fields, pushTokens }),
-  allows: ({ actor, record, input }) =>
-    actor.id === record.id
-      ? isManager(actor) ||
-        Object.keys(input).every(name => OWN_FIELDS.includes(name))
-      : isManager(actor) && !input.pushTokens,
+  allows: context => canEditUser(context) && requireNotErased(context.record),
   apply: ({ records, record, input, time, timeZone }) => {
-    if (record.erasedAt) throw new Refusal('forbidden', { reason: 'erased' });
     const user = { ...record, ...input };
     const mustStay = isLastManager(records, record);
     refuseFields({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../notifications/categories.js';
+import { isMember } from '../people/roles.js';
 import { requiredText, setOf, someOf } from '../records/fields.js';
 import { subjectOf } from './layout.js';
 
@@ -50,7 +51,7 @@ export const setPreferences = {
   method: 'POST',
   entity: 'preferences',
   schema,
-  allows: () => true,
+  allows: isMember,
   apply: saveOwn,
 };
 
@@ -58,4 +59,5 @@ export const editPreferences = {
   ...setPreferences,
   name: 'editPreferences',
   method: 'PATCH',
+  allows: ({ actor, record }) => record.userId === actor.id,
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { leadsItsAgent, refuseUnlessLed } from '../people/ledAgent.js';
-import { isManager, leadsOnly } from '../people/roles.js';
+import { leadsItsAgent, leadsNamedAgent } from '../people/ledAgent.js';
+import { isManager } from '../people/roles.js';
 import { photoIds } from '../photos/attachments.js';
 import {
   date,
@@ -70,15 +70,13 @@ export const createCheck = {
     { id: uuid, ...fields, recheckOf: uuid.nullable() },
     { comment: '', photoIds: [], recheckOf: null },
   ),
-  allows: leadsOnly,
+  allows: leadsNamedAgent,
   apply: context => {
     const { records, actor, input } = context;
-    const problems = {
+    refuseFields({
       ...placeProblems(records, input),
       recheckOf: linkProblem(checks, input.recheckOf, context),
-    };
-    refuseUnlessLed(context, input.agentId);
-    refuseFields(problems);
+    });
 
     const check = {
       ...input,
@@ -107,14 +105,12 @@ export const editCheck = {
   method: 'PATCH',
   entity: checks.name,
   schema: someOf(fields),
-  allows: leadsItsAgent,
+  allows: context => leadsItsAgent(context) && leadsNamedAgent(context),
   apply: context => {
     const { records, record, input, actor, key, time } = context;
     const check = { ...record, ...input };
     check.score = scoreOf(check.items);
-    const problems = placeProblems(records, check);
-    refuseUnlessLed(context, check.agentId);
-    refuseFields(problems);
+    refuseFields(placeProblems(records, check));
 
     const changes = changesBetween(record, check);
     const isReplay = record.history.some(({ id }) => id === key);

@@ -7,18 +7,10 @@ export const audienceOf = (...userIds) =>
   [...new Set(userIds.flat().filter(Boolean))].sort();
 
 /**
- * A user's second id in audiences, which is theirs only while they are a lead.
- * It grants what they planned for others, so that a demotion revokes all of it
- * without rewriting a record. It is `userId` with the UUID version set to 0.
- */
-export const getLeadAlias = userId =>
-  userId && `${userId.slice(0, 14)}0${userId.slice(15)}`;
-
-/**
  * A record is read by its audience, their supervisors and the managers. An
  * entity's `readers` narrows that to the 'owner', keeps it 'private' from
- * supervisors, or widens it to all 'leads'. The database's `can_read` says the
- * same in SQL.
+ * supervisors, or widens it to all 'leads'. Its `leadAudience` reads it only while
+ * they are leads, so a demotion rewrites no record. `can_read` says the same in SQL.
  */
 export const canRead = (entity, record, { records, actor, today }) => {
   if (entity.readers === 'leads' && isLead(actor)) return true;

@@ -1,19 +1,19 @@
 import isEqual from 'fast-deep-equal';
 import { Refusal } from './refusal.js';
 
-/** Applies to `current` what a writer added to and removed from the list they had `seen`. */
-export const mergeSet = (current, seen, wanted) => [
-  ...current.filter(item => wanted.includes(item) || !seen.includes(item)),
-  ...wanted.filter(item => !seen.includes(item) && !current.includes(item)),
+/** Applies to `current` what a writer added to and removed from the list `base`. */
+export const mergeSet = (current, base, incoming) => [
+  ...current.filter(item => incoming.includes(item) || !base.includes(item)),
+  ...incoming.filter(item => !base.includes(item) && !current.includes(item)),
 ];
 
 const isMap = value => value?.constructor === Object;
 
 // A map of switches is the set of those that are on.
-const mergeSwitches = (current, seen, wanted) => ({
+const mergeSwitches = (current, base, incoming) => ({
   ...current,
   ...Object.fromEntries(
-    Object.entries(wanted).filter(([name, isOn]) => isOn !== seen[name]),
+    Object.entries(incoming).filter(([name, isOn]) => isOn !== base[name]),
   ),
 });
 
@@ -26,10 +26,10 @@ export const mergeEdit = ({ record, input, base = {}, time, sets = [] }) => {
   const merged = { ...input };
   const contested = [];
 
-  for (const [name, wanted] of Object.entries(input)) {
-    if (!(name in record) || isEqual(record[name], wanted)) continue;
+  for (const [name, incoming] of Object.entries(input)) {
+    if (!(name in record) || isEqual(record[name], incoming)) continue;
     if (isEqual(record[name], base[name])) continue;
-    const versions = [record[name], base[name], wanted];
+    const versions = [record[name], base[name], incoming];
     if (sets.includes(name) && versions.every(Array.isArray)) {
       merged[name] = mergeSet(...versions);
     } else if (sets.includes(name) && versions.every(isMap)) {
@@ -55,13 +55,13 @@ export const mergeEdit = ({ record, input, base = {}, time, sets = [] }) => {
   };
 };
 
-/** The body of an edit: the values that differ from `seen`, with their base. */
-export const buildPatch = (seen, values) => {
+/** The body of an edit: the values that differ from `base`, and what `base` held for them. */
+export const buildPatch = (base, values) => {
   const body = { base: {} };
   for (const [name, value] of Object.entries(values)) {
-    if (isEqual(seen[name] ?? '', value ?? '')) continue;
+    if (isEqual(base[name] ?? '', value ?? '')) continue;
     body[name] = value;
-    if (name in seen) body.base[name] = seen[name];
+    if (name in base) body.base[name] = base[name];
   }
   return body;
 };

@@ -1,3 +1,4 @@
+import { isMember } from '../people/roles.js';
 import { photoIds } from '../photos/attachments.js';
 import { audienceOf } from '../records/audience.js';
 import {
@@ -29,8 +30,6 @@ export const reports = {
   datedBy: 'createdAt',
   sets: ['photoIds'],
   filters: ['interventionId'],
-  // The other state, 'local', is a report that is still in a device's queue.
-  constantFields: { syncState: 'synced' },
 };
 
 const fields = {
@@ -53,9 +52,13 @@ export const createReport = {
     { id: uuid, ...fields },
     { body: '', photoIds: [], interventionId: null },
   ),
-  allows: () => true,
-  apply: context =>
-    saveLinked({ ...context.input, authorId: context.actor.id }, context),
+  allows: isMember,
+  apply: context => {
+    const { input, actor } = context;
+    // `syncState` is for API readers. A device derives 'local' from its queue.
+    const report = { ...input, authorId: actor.id, syncState: 'synced' };
+    return saveLinked(report, context);
+  },
 };
 
 export const editReport = {

@@ -1,5 +1,3 @@
-import { isLead } from '@tidyround/domain/people/roles';
-import { getLeadAlias } from '@tidyround/domain/records/audience';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { hashToken } from './tokens.js';
 
@@ -19,7 +17,6 @@ export const loadCaller = async (
       [caller.actor.orgId, caller.actor.id, clock.now()],
     );
   }
-  if (isLead(caller.actor)) caller.reach.push(getLeadAlias(caller.actor.id));
   return caller;
 };
 

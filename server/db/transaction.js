@@ -35,6 +35,18 @@ export const readTransaction = (pool, { actor, reach }, work) =>
     work,
   );
 
+/** Returns the id that all of `actors` share, or null. */
+export const getSoleUserId = ([first, ...others]) =>
+  others.every(({ id }) => id === first.id) ? first.id : null;
+
+/** Sets what `request_user()` returns for the rest of the transaction. */
+export const setRequestUser = (db, userId) =>
+  db.query({
+    name: 'set request user',
+    text: `select set_config('request.user', $1, true)`,
+    values: [userId ?? ''],
+  });
+
 /** Sees the whole organisation, for actors who share it and one role. */
 export const writeTransaction = (pool, actors, work) =>
   inTransaction(
@@ -46,6 +58,7 @@ export const writeTransaction = (pool, actors, work) =>
       'request.org': actors[0].orgId,
       'request.role': actors[0].role,
       'request.users': arrayOf(actors.map(({ id }) => id)),
+      'request.user': getSoleUserId(actors) ?? '',
       'request.writing': 'on',
     })}`,
     work,

@@ -1,15 +1,11 @@
 import { PHOTO_FILES_LOCK } from '../jobs/housekeeping.js';
 import { thumbKeyOf } from '../photos/folderStore.js';
 
-const mayErase = ({ method, path }) =>
-  method === 'PATCH' && /^\/deletion-requests\//i.test(path);
-
 /**
  * Deletes the photo files that a committed erasure listed. Those that a crash or
  * a running backup leaves behind go with the nightly sweep.
  */
-export const eraseFiles = async ({ pool, photoStore }, writes) => {
-  if (!writes.some(mayErase)) return;
+export const eraseFiles = async ({ pool, photoStore }) => {
   const { rows } = await pool.query(
     `delete from files_to_erase where (select pg_try_advisory_xact_lock($1))
      returning object_key as key`,

@@ -1,7 +1,21 @@
-export const receiptName = (userId, key) => `${userId} ${key}`;
+import { hash } from 'node:crypto';
+import stringify from 'safe-stable-stringify';
 
-/** The receipts of earlier writes with these requests' idempotency keys. */
-export const findReceipts = async (db, orgId, requests) => {
+// 132 bits, in base 64.
+const FINGERPRINT_LENGTH = 22;
+
+/** Hashes what a write asks for. The order of its body's keys does not count. */
+export const getFingerprint = ({ method, path, body }) => {
+  const canonicalPath = path.toLowerCase().replace(/\/$/, '');
+  const text = stringify([method, canonicalPath, body]);
+  return hash('sha256', text, 'base64url').slice(0, FINGERPRINT_LENGTH);
+};
+
+/** Each user has their own keys. */
+export const getScopedKey = (userId, key) => `${userId} ${key}`;
+
+/** Returns, by scoped key, the stored keys that the writes of `requests` use again. */
+export const findIdempotencyKeys = async (db, orgId, requests) => {
   const keys = requests.flatMap(({ caller, writes }) =>
     writes.filter(({ key }) => key).map(({ key }) => [caller.actor.id, key]),
   );
@@ -9,25 +23,26 @@ export const findReceipts = async (db, orgId, requests) => {
 
   // `limit 1` keeps the subquery as one index lookup per key, instead of a join.
   const { rows } = await db.query({
-    name: 'find receipts',
-    text: `select receipt.* from unnest($2::uuid[], $3::text[]) as keys (user_id, key), lateral (
-             select user_id as "userId", key, status,
+    name: 'find idempotency keys',
+    text: `select stored.* from unnest($2::uuid[], $3::text[]) as keys (user_id, key), lateral (
+             select user_id as "userId", key, fingerprint, status,
                     error_code as "errorCode", record_id as "recordId"
-             from receipts
+             from idempotency_keys
              where (org_id, user_id, key) = ($1, keys.user_id, keys.key)
-             limit 1) receipt`,
+             limit 1) stored`,
     values: [orgId, keys.map(([userId]) => userId), keys.map(([, key]) => key)],
   });
-  return new Map(rows.map(row => [receiptName(row.userId, row.key), row]));
+  return new Map(rows.map(row => [getScopedKey(row.userId, row.key), row]));
 };
 
-export const saveReceipts = async (db, orgId, receipts) => {
-  if (receipts.length === 0) return;
+export const saveIdempotencyKeys = async (db, orgId, keys) => {
+  if (keys.length === 0) return;
   await db.query({
-    name: 'save receipts',
-    text: `insert into receipts (org_id, user_id, key, status, error_code, record_id)
-           select $1, r.* from jsonb_to_recordset($2) as r (
-             "userId" uuid, key text, status smallint, "errorCode" text, "recordId" text)`,
-    values: [orgId, JSON.stringify(receipts)],
+    name: 'save idempotency keys',
+    text: `insert into idempotency_keys
+             (org_id, user_id, key, fingerprint, status, error_code, record_id)
+           select $1, r.* from jsonb_to_recordset($2) as r ("userId" uuid, key text,
+             fingerprint text, status smallint, "errorCode" text, "recordId" text)`,
+    values: [orgId, JSON.stringify(keys)],
   });
 };

@@ -1,18 +1,11 @@
+import { parsePath } from '@tidyround/domain/commands/routing';
 import { canRead } from '@tidyround/domain/records/audience';
-import { wordRefusal } from '@tidyround/domain/records/refusal';
+import { Refusal, wordRefusal } from '@tidyround/domain/records/refusal';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 
-/** A record in the form in which it leaves the server for this reader. */
-export const present = (entity, record, context) => ({
-  ...(entity.present ? entity.present(record, context) : record),
-  ...entity.constantFields,
-});
-
-/** The same, for a write transaction, which sees more than its caller may. */
-export const presentIfReadable = (entity, record, context) =>
-  record && canRead(entity, record, context)
-    ? present(entity, record, context)
-    : undefined;
+/** Returns `record` as it leaves the server for `context.actor`. */
+export const present = (entity, record, context) =>
+  entity.present ? entity.present(record, context) : record;
 
 export const buildErrorResponse = (refusal, locale, current) => {
   const { status, code, reason, fields } = refusal;
@@ -21,4 +14,43 @@ export const buildErrorResponse = (refusal, locale, current) => {
     status,
     body: { error: { code, message, reason, fields }, current },
   };
+};
+
+// A write transaction sees the whole organisation, so the read permission is checked here.
+const presentIfReadable = (entity, id, context) => {
+  const record = context.records.get(entity.name, id);
+  return record && canRead(entity, record, context)
+    ? present(entity, record, context)
+    : undefined;
+};
+
+const pickVisibleFields = (values, presentedRecord) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([name]) => name in presentedRecord),
+  );
+
+/**
+ * Builds the response to `write` from its `result`, which is new or comes from
+ * its idempotency key. Only a new result has an `outcome`.
+ */
+export const buildWriteResponse = (write, result, context) => {
+  const { status, errorCode, recordId, outcome, refusal } = result;
+  const entity = recordId && parsePath(write.path).entity;
+  const record = entity
+    ? presentIfReadable(entity, recordId, context)
+    : undefined;
+
+  if (errorCode) {
+    const { locale } = context.actor;
+    return buildErrorResponse(
+      refusal ?? new Refusal(errorCode),
+      locale,
+      record,
+    );
+  }
+  if (write.method === 'DELETE') return { status, body: null, outcome };
+
+  const replaced =
+    record && outcome?.replaced && pickVisibleFields(outcome.replaced, record);
+  return { status, body: { id: recordId, ...record, replaced }, outcome };
 };

@@ -4,8 +4,7 @@ import { entities } from '@tidyround/domain/commands/registry';
 import { parsePath } from '@tidyround/domain/commands/routing';
 import { Router } from 'express';
 import { z } from 'zod';
-import { withInvitations } from '../auth/invitations.js';
-import { eraseFiles } from '../erasure/eraseFiles.js';
+import { runAfterCommitStep } from './commandSteps.js';
 import { present } from './responses.js';
 import { BATCH_LIMIT } from './store.js';
 
@@ -30,8 +29,9 @@ export const recordRoutes = context => {
 
   const run = async (caller, writes) => {
     const results = await store.write(caller, writes);
-    await eraseFiles(context, writes);
-    return withInvitations(context, writes, results);
+    return Promise.all(
+      results.map(result => runAfterCommitStep(context, result)),
+    );
   };
 
   const writeOne = async (req, res) => {

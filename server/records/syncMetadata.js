@@ -1,79 +1,78 @@
-import {
-  EVERYONE,
-  audienceOf,
-  getLeadAlias,
-} from '@tidyround/domain/records/audience';
 import { entities, getEntity } from '@tidyround/domain/commands/registry';
+import { EVERYONE } from '@tidyround/domain/records/audience';
 import { getRetentionDate } from '@tidyround/domain/records/window';
 import { isDeepStrictEqual } from 'node:util';
 
-const followersOf = (entity, record, records) =>
+/** Who reads `record`, and how long devices keep it. */
+const getSyncMetadata = (entity, record, records, today) => ({
+  audience: entity.audience(record, records, today),
+  leadAudience: entity.leadAudience?.(record, records) ?? null,
+  settledOn: getRetentionDate(entity, record, records),
+});
+
+/** Returns the records whose sync metadata depends on `record`. */
+const findDependents = (entityName, record, records) =>
   entities.flatMap(({ name, audienceDependencies }) =>
-    (audienceDependencies?.[entity]?.(record, records) ?? [])
+    (audienceDependencies?.[entityName]?.(record, records) ?? [])
       .filter(Boolean)
-      .map(follower => ({ entity: name, id: follower.id, record: follower })),
+      .map(dependent => ({
+        entity: name,
+        id: dependent.id,
+        record: dependent,
+      })),
   );
 
-const getStoredAudience = (entity, record, records, today) => {
-  const audience = entity.audience(record, records, today);
-  if (!entity.leadAudience) return audience;
-  return audienceOf(
-    audience,
-    entity.leadAudience(record, records).map(getLeadAlias),
+const hasLostReaders = (before, after) => {
+  if (after.audience === EVERYONE) return false;
+  return (
+    before.audience === EVERYONE ||
+    before.audience.some(userId => !after.audience.includes(userId)) ||
+    before.leadAudience?.some(userId => !after.leadAudience?.includes(userId))
   );
 };
 
-const hasShrunk = (before, after) =>
-  after !== EVERYONE &&
-  (before === EVERYONE || before.some(userId => !after.includes(userId)));
-
-const actionFor = (stored, record, isStaged) => {
+const getAction = (stored, record, isStaged) => {
   if (!isStaged) return 'restamp';
   if (!record) return 'delete';
   return stored ? 'update' : 'insert';
 };
 
 /**
- * Works out who reads each staged record and how long devices hold it, then
- * does the same for the records that inherit from it and those to `review`.
+ * Returns the `rows` to write: each staged record with its sync metadata, and
+ * those of its dependents and of `reviews` whose metadata changes. `removals`
+ * address the former readers of these records.
  */
-export const placeChanges = ({
-  cache,
-  storedRecords,
-  changeSet,
-  review,
-  today,
-}) => {
+export const buildRowChanges = (storedRecords, options) => {
+  const { cache, changeSet, reviews, today } = options;
   const records = changeSet.applyTo(storedRecords);
   const staged = changeSet.changes();
-  const queue = [...staged, ...review];
-  const seen = new Set();
+  const queue = [...staged, ...reviews];
+  const visitedPaths = new Set();
   const rows = [];
   const removals = [];
 
   for (const [index, { entity, id, record }] of queue.entries()) {
+    const path = `${entity}/${id}`;
     const stored = storedRecords.get(entity, id);
-    if (seen.has(`${entity}/${id}`) || (!stored && !record)) continue;
-    seen.add(`${entity}/${id}`);
+    if (visitedPaths.has(path) || (!stored && !record)) continue;
+    visitedPaths.add(path);
 
     const definition = getEntity(entity);
     const isStaged = index < staged.length;
     const before = stored && cache.getSyncMetadata(stored);
-    const after = record && {
-      audience: getStoredAudience(definition, record, records, today),
-      settledOn: getRetentionDate(definition, record, records),
-    };
+    const after = record && getSyncMetadata(definition, record, records, today);
     if (!isStaged && isDeepStrictEqual(before, after)) continue;
 
-    if (before && (!after || hasShrunk(before.audience, after.audience))) {
+    if (before && (!after || hasLostReaders(before, after))) {
+      const { audience, leadAudience } = before;
       const readers = definition.readers ?? 'audience';
-      removals.push({ entity, id, audience: before.audience, readers });
+      removals.push({ entity, id, audience, leadAudience, readers });
     }
-    const action = actionFor(stored, record, isStaged);
+    const action = getAction(stored, record, isStaged);
     rows.push({ entity, action, row: { id, ...record, ...after } });
 
     for (const version of [stored, record].filter(Boolean)) {
-      queue.push(...followersOf(entity, version, records));
+      queue.push(...findDependents(entity, version, records));
     }
   }
   return { rows, removals };

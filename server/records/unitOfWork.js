@@ -7,9 +7,10 @@ import { writeTransaction } from '../db/transaction.js';
 import { createLegacyReads } from './legacyReads.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
+import { createRowWriters } from './rowWriters.js';
 import { runWithRecords } from './runWithRecords.js';
-import { lockClock, save } from './save.js';
-import { placeChanges } from './syncMetadata.js';
+import { lockClock, saveRows } from './saveRows.js';
+import { buildRowChanges } from './syncMetadata.js';
 
 // Records with new ids have no earlier version to look up.
 const NO_RECORDS = { get: () => undefined };
@@ -40,8 +41,9 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const changeSet = createChangeSet();
     const queries = createQueries(cache, changeSet.applyTo);
     const { stage } = changeSet;
+    const rowWriters = createRowWriters(db, actors);
     const pendingNotices = [];
-    const review = [];
+    const reviews = [];
 
     const result = await work({
       db,
@@ -49,6 +51,11 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
       ...queries,
       ...createLegacyReads(cache, queries, changeSet.applyTo),
       stage,
+      /** Stages the `outcome` of one of several callers. */
+      stageAs: (actor, outcome) => {
+        stage(outcome);
+        rowWriters.addOutcome(actor, outcome);
+      },
       /** Stages `record` with the caller's audit fields, and returns it. */
       saveRecord: async (entity, record) => {
         const outcome = await queries.runWithRecords(records =>
@@ -64,7 +71,7 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
         pendingNotices.push({ notices, actor }),
       /** For records whose audience changes with the date alone. */
       reviewAudience: (entity, record) =>
-        review.push({ entity, id: record.id, record }),
+        reviews.push({ entity, id: record.id, record }),
     });
 
     const notificationOutcomes = await queries.runWithRecords(records =>
@@ -72,11 +79,11 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     );
     notificationOutcomes.forEach(stage);
 
-    const placed = await runWithRecords(cache, storedRecords =>
-      placeChanges({ cache, storedRecords, changeSet, review, today }),
+    const changes = await runWithRecords(cache, storedRecords =>
+      buildRowChanges(storedRecords, { cache, changeSet, reviews, today }),
     );
     const lastStamp = Math.max(clockStamp, Date.parse(now));
-    await save({ db, tables, orgId, lastStamp }, placed);
+    await saveRows({ db, tables, orgId, rowWriters, lastStamp }, changes);
     return result;
   });
 };

@@ -1,3 +1,4 @@
+import { isAllowed } from '@tidyround/domain/records/permissions';
 import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
 import { useUserSession } from '../Context/Engine.js';
@@ -21,7 +22,7 @@ export const useCan = (command, record, input = {}) => {
     const records = selectRecords(state);
     return Boolean(
       actor &&
-      command.allows({ actor, records, record, input, today, timeZone }),
+      isAllowed(command, { actor, records, record, input, today, timeZone }),
     );
   });
 };

@@ -169,7 +169,7 @@ test('no secret or record text reaches the log or a receipt', async ({
 
   const { stderr: log } = await host.kill();
   const { rows } = await server.pool.query(
-    'select t::text from receipts t union all select t::text from accounts t',
+    'select t::text from idempotency_keys t union all select t::text from accounts t',
   );
   expect(log).toContain('write failed');
   for (const secret of [

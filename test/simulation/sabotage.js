@@ -3,7 +3,7 @@ const discardInserts = table => pool =>
 
 /** Ways to take a safeguard out, from outside the product, to see the simulation notice. */
 export const SABOTAGE = {
-  idempotency: { database: discardInserts('receipts') },
+  idempotency: { database: discardInserts('idempotency_keys') },
   removals: { database: discardInserts('removals') },
   'clock-lock': {
     query: query =>

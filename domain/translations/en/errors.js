@@ -11,6 +11,7 @@ export default {
     changed: 'Someone changed this in the meantime.',
     too_large: 'This is too large to send.',
     too_many_requests: 'Too many attempts. Try again in 15 minutes.',
+    key_reused: 'A different change was already sent under this key.',
     server_error: 'The server had a problem. Try again in a moment.',
     unavailable: 'The server is busy. Try again in a moment.',
     unreachable:

@@ -11,6 +11,7 @@ export default {
     changed: 'Alguien lo ha cambiado mientras tanto.',
     too_large: 'Es demasiado grande para enviarlo.',
     too_many_requests: 'Demasiados intentos. Vuelva a probar en 15 minutos.',
+    key_reused: 'Ya se envió otro cambio con esta clave.',
     server_error:
       'El servidor ha tenido un problema. Vuelva a probar en un momento.',
     unavailable: 'El servidor está ocupado. Vuelva a probar en un momento.',

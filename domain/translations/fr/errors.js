@@ -11,6 +11,7 @@ export default {
     changed: 'Quelqu’un l’a modifié entre-temps.',
     too_large: 'C’est trop volumineux pour être envoyé.',
     too_many_requests: 'Trop de tentatives. Réessayez dans 15 minutes.',
+    key_reused: 'Une autre modification a déjà été envoyée avec cette clé.',
     server_error:
       'Le serveur a rencontré un problème. Réessayez dans un instant.',
     unavailable: 'Le serveur est occupé. Réessayez dans un instant.',

@@ -12,6 +12,7 @@ export default {
     too_large: 'É demasiado grande para enviar.',
     too_many_requests:
       'Demasiadas tentativas. Tente de novo dentro de 15 minutos.',
+    key_reused: 'Já foi enviada outra alteração com esta chave.',
     server_error: 'O servidor teve um problema. Tente de novo daqui a pouco.',
     unavailable: 'O servidor está ocupado. Tente de novo daqui a pouco.',
     unreachable:

@@ -52,7 +52,7 @@ const WRITERS_BY_TABLE = {
 
 const TENANT_TABLES = [
   ...Object.keys(WRITERS_BY_TABLE),
-  ...['clocks', 'no_start_alerts', 'receipts', 'removals'],
+  ...['clocks', 'idempotency_keys', 'no_start_alerts', 'removals'],
 ];
 
 /** A tenant with a row in every table. `ids` holds the agent's record by table. */

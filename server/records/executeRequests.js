@@ -1,0 +1,104 @@
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
+import { createOverlay } from '@tidyround/domain/records/overlay';
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { dateAt } from '@tidyround/domain/time/zone';
+import {
+  findIdempotencyKeys,
+  getScopedKey,
+  saveIdempotencyKeys,
+} from './idempotencyKeys.js';
+import { normalizeWrite } from './incomingWrites.js';
+import { buildWriteResponse } from './responses.js';
+import { MAX_ROUNDS } from './runWithRecords.js';
+
+const SUCCESS_STATUSES = { POST: 201, PATCH: 200, DELETE: 204 };
+
+const buildRefusedResult = refusal => ({
+  status: refusal.status,
+  errorCode: refusal.code,
+  recordId: refusal.current?.id,
+  refusal,
+});
+
+const executeWrite = (write, context, tables) => {
+  try {
+    const outcome = executeCommand(normalizeWrite(write, tables), context);
+    const status = SUCCESS_STATUSES[write.method];
+    return { status, recordId: outcome.id, outcome };
+  } catch (error) {
+    if (error instanceof Refusal) return buildRefusedResult(error);
+    throw error;
+  }
+};
+
+const getStoredResult = (write, usedKey) =>
+  usedKey.fingerprint === null || usedKey.fingerprint === write.fingerprint
+    ? usedKey
+    : buildRefusedResult(new Refusal('key_reused'));
+
+const executeRequest = (request, { overlay, usedKeys, now, tables }) => {
+  const { actor, timeZone } = request.caller;
+  const today = dateAt(now, timeZone);
+  const context = { records: overlay.records, actor, timeZone, now, today };
+  const outcomes = [];
+  const newKeys = [];
+
+  const responses = request.writes.map(write => {
+    const { key, fingerprint } = write;
+    const scopedKey = getScopedKey(actor.id, key);
+    const usedKey = key && usedKeys.get(scopedKey);
+    if (usedKey) {
+      return buildWriteResponse(
+        write,
+        getStoredResult(write, usedKey),
+        context,
+      );
+    }
+
+    const result = executeWrite(write, context, tables);
+    const { status, errorCode, recordId, outcome } = result;
+    if (outcome) {
+      overlay.stage(outcome);
+      outcomes.push(outcome);
+    }
+    if (key) {
+      const userId = actor.id;
+      const newKey = { userId, key, fingerprint, status, errorCode, recordId };
+      usedKeys.set(scopedKey, newKey);
+      newKeys.push(newKey);
+    }
+    return buildWriteResponse(write, result, context);
+  });
+  return { actor, responses, outcomes, newKeys };
+};
+
+/** Runs the writes of each `{ caller, writes }` in order, and returns a list of responses for each. */
+export const executeRequests = async (unitOfWork, requests, tables) => {
+  const { db, now, runWithRecords, stageAs, notify } = unitOfWork;
+  const { orgId } = requests[0].caller.actor;
+  const storedKeys = await findIdempotencyKeys(db, orgId, requests);
+
+  // A write can depend on the one before it, so their rounds can add up.
+  const writeCount = requests.flatMap(({ writes }) => writes).length;
+  const executions = await runWithRecords(records => {
+    const overlay = createOverlay(records);
+    const usedKeys = new Map(storedKeys);
+    return requests.map(request =>
+      executeRequest(request, { overlay, usedKeys, now, tables }),
+    );
+  }, MAX_ROUNDS * writeCount);
+
+  for (const { actor, outcomes } of executions) {
+    outcomes.forEach(outcome => stageAs(actor, outcome));
+    notify(
+      outcomes.flatMap(({ notices = [] }) => notices),
+      actor,
+    );
+  }
+  await saveIdempotencyKeys(
+    db,
+    orgId,
+    executions.flatMap(({ newKeys }) => newKeys),
+  );
+  return executions.map(({ responses }) => responses);
+};

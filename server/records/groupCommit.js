@@ -1,0 +1,78 @@
+import { refusalFor } from '../db/failures.js';
+import { buildErrorResponse } from './responses.js';
+
+/** A group with this many writes takes no more requests. */
+const FULL_GROUP_WRITE_COUNT = 500;
+
+/**
+ * Group commit. An organisation's transactions run one at a time, so the requests
+ * that arrive during one share the next, with its queries and its fsync. A group
+ * has one role, which the SQL policies read from the transaction.
+ *
+ * `commit(requests)` runs a list of `{ caller, writes }` in one transaction, and
+ * returns a list of responses for each. `runExclusive(orgId, work)` is the
+ * organisation's mutex. Returns `commitInGroup(request)`.
+ */
+export const createGroupCommit = ({ commit, runExclusive, log }) => {
+  const openGroups = new Map();
+
+  const buildFailureResponse = (error, { actor }) => {
+    const refusal = refusalFor(error);
+    if (refusal.code !== 'invalid') log.error({ err: error }, 'write failed');
+    return buildErrorResponse(refusal, actor.locale);
+  };
+
+  const commitEachWrite = async ({ caller, writes }) => {
+    const responses = [];
+    for (const write of writes) {
+      try {
+        const [[response]] = await commit([{ caller, writes: [write] }]);
+        responses.push(response);
+      } catch (error) {
+        responses.push(buildFailureResponse(error, caller));
+      }
+      if (responses.at(-1).status >= 500) break;
+    }
+    return responses;
+  };
+
+  const commitGroup = async requests => {
+    try {
+      return await commit(requests);
+    } catch (error) {
+      if (refusalFor(error).code === 'unavailable') {
+        return requests.map(({ caller }) => [
+          buildFailureResponse(error, caller),
+        ]);
+      }
+      // One write rolled back the whole group. Separate transactions isolate it.
+      const responses = [];
+      for (const request of requests) {
+        responses.push(await commitEachWrite(request));
+      }
+      return responses;
+    }
+  };
+
+  const getOpenGroup = ({ orgId, role }) => {
+    const groupKey = `${orgId} ${role}`;
+    const openGroup = openGroups.get(groupKey);
+    if (openGroup?.writeCount < FULL_GROUP_WRITE_COUNT) return openGroup;
+
+    const group = { requests: [], writeCount: 0 };
+    group.responses = runExclusive(orgId, () => {
+      if (openGroups.get(groupKey) === group) openGroups.delete(groupKey);
+      return commitGroup(group.requests);
+    });
+    openGroups.set(groupKey, group);
+    return group;
+  };
+
+  return async request => {
+    const group = getOpenGroup(request.caller.actor);
+    const index = group.requests.length;
+    group.requests.push(request);
+    group.writeCount += request.writes.length;
+    return (await group.responses)[index];
+  };
+};

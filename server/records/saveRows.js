@@ -1,0 +1,96 @@
+import { entities, getEntity } from '@tidyround/domain/commands/registry';
+import { EVERYONE } from '@tidyround/domain/records/audience';
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { CHANNEL, announcementOf } from '../sync/announcements.js';
+
+// Parents are written before their children, and deleted after them.
+const STATEMENT_ORDER = [
+  ...entities.flatMap(({ name }) =>
+    ['insert', 'update', 'restamp'].map(action => [name, action]),
+  ),
+  ...entities.map(({ name }) => [name, 'delete']).reverse(),
+];
+
+const assertStorable = (table, row) => {
+  const field = Object.keys(row).find(name => !table.byField.has(name));
+  if (field) throw new Error(`${table.name} has no column for ${field}`);
+};
+
+/** Locks the organisation against other writers, and returns its latest stamp. */
+export const lockClock = async (db, orgId) => {
+  const { rows } = await db.query({
+    name: 'lock clock',
+    text: 'select stamp from clocks where org_id = $1 for update',
+    values: [orgId],
+  });
+  return rows[0]?.stamp ?? 0;
+};
+
+const insertRemovals = ({ db, orgId }, removals) =>
+  db.query(
+    `insert into removals (org_id, stamp, entity, id, audience, lead_audience, readers)
+     select $1, r.* from jsonb_to_recordset($2) as r (
+       stamp bigint, entity text, id text, audience uuid[], "leadAudience" uuid[], readers text)`,
+    [orgId, JSON.stringify(removals)],
+  );
+
+const runStatement = async ({ db, orgId }, table, action, rows) => {
+  rows.forEach(row => assertStorable(table, row));
+  const { rowCount } = await db.query({
+    name: `${action} ${table.name}`,
+    text: table[action],
+    values: [orgId, JSON.stringify(rows)],
+  });
+  // A policy skips a row that may not be deleted, and raises no error.
+  if (rowCount < rows.length) throw new Refusal('forbidden');
+};
+
+const getReadership = (entity, { audience, leadAudience }) => ({
+  audience:
+    audience === EVERYONE ? EVERYONE : [...audience, ...(leadAudience ?? [])],
+  readers: getEntity(entity).readers,
+});
+
+const advanceClock = ({ db, orgId }, stamp, { rows, removals }) => {
+  const readerships = [
+    ...rows
+      .filter(({ action }) => action !== 'delete')
+      .map(({ entity, row }) => getReadership(entity, row)),
+    ...removals.map(removal => getReadership(removal.entity, removal)),
+  ];
+  return db.query({
+    name: 'advance clock',
+    text: `insert into clocks (org_id, stamp) values ($1, $2)
+           on conflict (org_id) do update set stamp = excluded.stamp
+           returning pg_notify('${CHANNEL}', $3)`,
+    values: [orgId, stamp, announcementOf(orgId, stamp, readerships)],
+  });
+};
+
+/** Writes the result of `buildRowChanges`. Each row and removal gets its own stamp above `lastStamp`. */
+export const saveRows = async (transaction, changes) => {
+  const { tables, rowWriters, lastStamp } = transaction;
+  if (changes.rows.length === 0) return;
+  let stamp = lastStamp;
+  const addStamp = row => ({ ...row, stamp: ++stamp });
+
+  if (changes.removals.length > 0) {
+    await insertRemovals(transaction, changes.removals.map(addStamp));
+  }
+  for (const [entity, action] of STATEMENT_ORDER) {
+    const rows = changes.rows
+      .filter(change => change.entity === entity && change.action === action)
+      .map(({ row }) => addStamp(row));
+    if (rows.length === 0) continue;
+
+    const table = tables.get(entity);
+    if (table.userGuardedActions.includes(action)) {
+      await rowWriters.runPerWriter(entity, rows, writerRows =>
+        runStatement(transaction, table, action, writerRows),
+      );
+    } else {
+      await runStatement(transaction, table, action, rows);
+    }
+  }
+  await advanceClock(transaction, stamp, changes);
+};
