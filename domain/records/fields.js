@@ -68,16 +68,22 @@ const codeOf = issue => {
   return issue.expected === 'int' ? 'not_whole' : 'invalid';
 };
 
+const listProblems = ({ code, keys, path, message }) =>
+  code === 'unrecognized_keys'
+    ? keys.map(key => ({ path: [...path, key], message: 'unknown_field' }))
+    : [{ path, message }];
+
 /** Gives the parsed value, or refuses with a code for each field at fault. */
 export const parse = (schema, value) => {
   const result = schema.safeParse(value, { error: codeOf });
   if (result.success) return result.data;
 
-  const fields = {};
-  for (const { path, message } of result.error.issues.slice(0, 100)) {
+  const problems = result.error.issues.flatMap(listProblems).slice(0, 100);
+  const fields = new Map();
+  for (const { path, message } of problems) {
     // A fault inside a list is named twice: `lines` and `lines.2.qty`.
-    fields[path[0] ?? 'body'] ??= message;
-    if (path.length > 1) fields[path.join('.')] ??= message;
+    const names = path.length > 0 ? [path[0], path.join('.')] : ['body'];
+    for (const name of names) if (!fields.has(name)) fields.set(name, message);
   }
-  throw new Refusal('invalid', { fields });
+  throw new Refusal('invalid', { fields: Object.fromEntries(fields) });
 };

@@ -8,6 +8,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   changed: 409,
   too_large: 413,
+  unsupported_media_type: 415,
   key_reused: 422,
   too_many_requests: 429,
   server_error: 500,

@@ -6,7 +6,9 @@ import { addDays, countDaysBetween, mondayOf } from './dates.js';
 
 const LONGEST_DAYS = 366;
 
-const schema = z.object({ from: date, to: date });
+export const periodFields = { from: date, to: date };
+
+const schema = z.object(periodFields);
 
 /** Gives `{ from, to }`, in order and a year apart at most, or refuses. */
 export const parsePeriod = fields => {

@@ -1,4 +1,3 @@
-import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { asOwner } from '../db/transaction.js';
 import { newTemporaryPassword } from './passwords.js';
@@ -39,12 +38,9 @@ export const storePassword = (db, user, { hash, isTemporary, now }) =>
 
 /** Saves the user with it, which wakes their waiting pulls to be signed out. */
 export const setPassword = ({ store }, caller, userId, { hash, isTemporary }) =>
-  store.transact(caller, async ({ db, now, records, decide, stage }) => {
-    const user = await decide(() => records.get('users', userId));
-    const users = [{ ...user, mustChangePassword: isTemporary }];
-    stage(
-      addAuditFields({ save: { users } }, { ...caller, records, time: now }),
-    );
+  store.transact(caller, async ({ db, now, getRecord, saveRecord }) => {
+    const user = await getRecord('users', userId);
+    await saveRecord('users', { ...user, mustChangePassword: isTemporary });
     await asOwner(db, () =>
       storePassword(db, user, { hash, isTemporary, now }),
     );

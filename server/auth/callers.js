@@ -20,22 +20,18 @@ export const loadCaller = async (
   return caller;
 };
 
-export const identify = (context, req) => {
+/** Returns the caller whose bearer token `req` carries. */
+export const authenticate = async (
+  context,
+  req,
+  { allowsTemporaryPassword } = {},
+) => {
   const [, token] = /^Bearer (\S+)$/i.exec(req.get('Authorization')) ?? [];
   if (!token) throw new Refusal('unauthenticated');
-  return loadCaller(context, token);
-};
 
-/** The same, but a temporary password is not enough. */
-export const admit = async (context, req) => {
-  const caller = await identify(context, req);
-  if (caller.actor.mustChangePassword) {
+  const caller = await loadCaller(context, token);
+  if (caller.actor.mustChangePassword && !allowsTemporaryPassword) {
     throw new Refusal('password_change_required');
   }
   return caller;
-};
-
-export const requireCaller = context => async (req, res, next) => {
-  req.caller = await admit(context, req);
-  next();
 };

@@ -3,7 +3,6 @@ import { inviteUser } from '@tidyround/domain/people/users';
 import { buildWrite } from '@tidyround/domain/records/write';
 import { parse } from '@tidyround/domain/records/fields';
 import { executeCommand } from '@tidyround/domain/commands/executeCommand';
-import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { timeZoneNamed } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
@@ -38,15 +37,17 @@ export const createOrganization = async ({ store }, options) => {
   const { password, hash } = await newTemporaryPassword();
   const caller = serverCaller(organization);
 
-  return store.transact(caller, async ({ db, now, records, decide, stage }) => {
-    const context = { ...caller, records, now, time: now };
-    const outcomes = await decide(() => [
-      addAuditFields({ save: { organizations: [organization] } }, context),
-      executeCommand(buildWrite(inviteUser, body.id, body), context),
-    ]);
-    outcomes.forEach(stage);
+  return store.transact(caller, async unitOfWork => {
+    const { db, now, getRecord, runWithRecords, saveRecord, stage } =
+      unitOfWork;
+    await saveRecord('organizations', organization);
+    const invitation = buildWrite(inviteUser, body.id, body);
+    const outcome = await runWithRecords(records =>
+      executeCommand(invitation, { ...caller, records, now }),
+    );
+    stage(outcome);
 
-    const user = records.get('users', body.id);
+    const user = await getRecord('users', body.id);
     await asOwner(db, () =>
       storePassword(db, user, { hash, isTemporary: true, now }),
     );

@@ -1,15 +1,13 @@
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { Router } from 'express';
 import { resetPassword } from './accounts.js';
 
 export const peopleRoutes = context => {
   const { pool, store } = context;
 
   const resetUserPassword = async ({ caller, params }, res) => {
-    if (!isManager(caller.actor)) throw new Refusal('forbidden');
-    const user = await store.read(caller, ({ records, decide }) =>
-      decide(() => records.get('users', params.id.toLowerCase())),
+    const user = await store.read(caller, ({ getRecord }) =>
+      getRecord('users', params.id),
     );
     if (!user?.login) throw new Refusal('not_found');
     const temporaryPassword = await resetPassword(context, caller, user.id);
@@ -17,8 +15,7 @@ export const peopleRoutes = context => {
   };
 
   // Kept out of the user records, or every pull would cause another.
-  const lastContacts = async ({ caller: { actor, reach } }, res) => {
-    if (!isLead(actor)) throw new Refusal('forbidden');
+  const listLastContacts = async ({ caller: { actor, reach } }, res) => {
     const { rows } = await pool.query(
       `select user_id as "userId", last_contact_at as at from accounts
        where org_id = $1 and last_contact_at is not null
@@ -28,7 +25,18 @@ export const peopleRoutes = context => {
     res.json({ items: rows });
   };
 
-  return Router()
-    .post('/users/:id/reset-password', resetUserPassword)
-    .get('/last-contacts', lastContacts);
+  return [
+    {
+      method: 'POST',
+      path: '/users/:id/reset-password',
+      allows: isManager,
+      handle: resetUserPassword,
+    },
+    {
+      method: 'GET',
+      path: '/last-contacts',
+      allows: isLead,
+      handle: listLastContacts,
+    },
+  ];
 };

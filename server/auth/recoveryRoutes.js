@@ -1,8 +1,6 @@
 import { login, newPassword } from '@tidyround/domain/people/users';
-import { parse, requiredText } from '@tidyround/domain/records/fields';
+import { requiredText } from '@tidyround/domain/records/fields';
 import { refuseFields } from '@tidyround/domain/records/refusal';
-import { Router } from 'express';
-import { z } from 'zod';
 import { serverCaller } from '../records/store.js';
 import { findAccount } from './accounts.js';
 import { hasChannel } from './channels.js';
@@ -10,8 +8,6 @@ import { sendCode, spendCode } from './codes.js';
 import { welcomeWithPassword } from './welcome.js';
 
 const code = requiredText(40).transform(typed => typed.replace(/[\s-]/g, ''));
-const askSchema = z.object({ login });
-const resetSchema = z.object({ login, code, newPassword });
 
 /** "Forgot your password?". No answer shows whether an account exists. */
 export const recoveryRoutes = context => {
@@ -20,38 +16,54 @@ export const recoveryRoutes = context => {
 
   // Counted apart from wrong passwords, which have often reached their limit by
   // now. Logins are in lower case, so none can pass for one of these names.
-  const attemptOf = (kind, req, input) => ({
-    login: `${kind} ${input.login}`,
+  const attemptOf = (kind, req, body) => ({
+    login: `${kind} ${body.login}`,
     address: req.ip,
   });
 
-  const ask = async (req, res) => {
-    const input = parse(askSchema, req.body ?? {});
-    await throttle(attemptOf('ASK', req, input), () => false);
+  const requestCode = async ({ body, req }, res) => {
+    await throttle(attemptOf('ASK', req, body), () => false);
     // Answered before any account is looked up, so that timing tells nothing.
     res.status(202).json(recovery);
     if (!recovery.sendsCodes) return;
-    await sendCode(context, input.login).catch(err =>
+    await sendCode(context, body.login).catch(err =>
       log.error({ err }, 'sending a code failed'),
     );
   };
 
-  const reset = async (req, res) => {
-    const input = parse(resetSchema, req.body ?? {});
-    const isRight = await throttle(attemptOf('CODE', req, input), () =>
-      spendCode(context, input.login, input.code),
+  const redeemCode = async ({ body, req }, res) => {
+    const isRight = await throttle(attemptOf('CODE', req, body), () =>
+      spendCode(context, body.login, body.code),
     );
-    const account = isRight && (await findAccount(context, input.login));
+    const account = isRight && (await findAccount(context, body.login));
     refuseFields({ code: !account && 'wrong_code' });
 
     const caller = serverCaller({ ...account, id: account.orgId });
     res.json(
-      await welcomeWithPassword(context, caller, account, input.newPassword),
+      await welcomeWithPassword(context, caller, account, body.newPassword),
     );
   };
 
-  return Router()
-    .get('/auth/forgot', (req, res) => res.json(recovery))
-    .post('/auth/forgot', ask)
-    .post('/auth/reset', reset);
+  return [
+    {
+      method: 'GET',
+      path: '/auth/forgot',
+      isPublic: true,
+      handle: (input, res) => res.json(recovery),
+    },
+    {
+      method: 'POST',
+      path: '/auth/forgot',
+      isPublic: true,
+      body: { login },
+      handle: requestCode,
+    },
+    {
+      method: 'POST',
+      path: '/auth/reset',
+      isPublic: true,
+      body: { login, code, newPassword },
+      handle: redeemCode,
+    },
+  ];
 };

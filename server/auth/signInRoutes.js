@@ -1,21 +1,15 @@
 import { login, newPassword } from '@tidyround/domain/people/users';
-import { parse } from '@tidyround/domain/records/fields';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
-import { Router } from 'express';
 import { z } from 'zod';
 import { findAccount } from './accounts.js';
-import { identify } from './callers.js';
 import { verifyPassword } from './passwords.js';
 import { closeSignIn, openSignIn, rotateTokens } from './tokens.js';
 import { welcome, welcomeWithPassword } from './welcome.js';
 
 const secret = z.string().min(1).max(200);
-const loginSchema = z.object({ login, password: secret });
-const passwordSchema = z.object({ currentPassword: secret, newPassword });
-const tokenSchema = z.object({ refreshToken: secret });
 
 export const signInRoutes = context => {
-  const provenAccount = async (attempt, password, fields) => {
+  const verifyAccount = async (attempt, password, fields) => {
     const account = await findAccount(context, attempt.login);
     const isRight = await context.throttle(attempt, () =>
       verifyPassword(account?.passwordHash, password),
@@ -24,44 +18,65 @@ export const signInRoutes = context => {
     return account;
   };
 
-  const signIn = async (req, res) => {
-    const input = parse(loginSchema, req.body ?? {});
-    const attempt = { login: input.login, address: req.ip };
-    const account = await provenAccount(attempt, input.password);
+  const signIn = async ({ body, req }, res) => {
+    const attempt = { login: body.login, address: req.ip };
+    const account = await verifyAccount(attempt, body.password);
     res.json(await welcome(context, await openSignIn(context, account)));
   };
 
-  const changePassword = async (req, res) => {
-    const caller = await identify(context, req);
-    const input = parse(passwordSchema, req.body ?? {});
-    const account = await provenAccount(
+  const changePassword = async ({ caller, body, req }, res) => {
+    const account = await verifyAccount(
       { login: caller.actor.login, address: req.ip },
-      input.currentPassword,
+      body.currentPassword,
       { currentPassword: 'wrong_password' },
     );
     refuseFields({
-      newPassword:
-        input.newPassword === input.currentPassword && 'same_password',
+      newPassword: body.newPassword === body.currentPassword && 'same_password',
     });
 
     res.json(
-      await welcomeWithPassword(context, caller, account, input.newPassword),
+      await welcomeWithPassword(context, caller, account, body.newPassword),
     );
   };
 
-  const refresh = async (req, res) => {
-    const { refreshToken } = parse(tokenSchema, req.body ?? {});
-    res.json(await welcome(context, await rotateTokens(context, refreshToken)));
+  const refreshSession = async ({ body }, res) => {
+    const tokens = await rotateTokens(context, body.refreshToken);
+    res.json(await welcome(context, tokens));
   };
 
-  const signOut = async (req, res) => {
-    await closeSignIn(context, parse(tokenSchema, req.body ?? {}).refreshToken);
+  const signOut = async ({ body }, res) => {
+    await closeSignIn(context, body.refreshToken);
     res.sendStatus(204);
   };
 
-  return Router()
-    .post('/auth/login', signIn)
-    .post('/auth/password', changePassword)
-    .post('/auth/refresh', refresh)
-    .post('/auth/logout', signOut);
+  return [
+    {
+      method: 'POST',
+      path: '/auth/login',
+      isPublic: true,
+      body: { login, password: secret },
+      handle: signIn,
+    },
+    {
+      method: 'POST',
+      path: '/auth/password',
+      allowsTemporaryPassword: true,
+      body: { currentPassword: secret, newPassword },
+      handle: changePassword,
+    },
+    {
+      method: 'POST',
+      path: '/auth/refresh',
+      isPublic: true,
+      body: { refreshToken: secret },
+      handle: refreshSession,
+    },
+    {
+      method: 'POST',
+      path: '/auth/logout',
+      isPublic: true,
+      body: { refreshToken: secret },
+      handle: signOut,
+    },
+  ];
 };

@@ -7,7 +7,6 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { Router } from 'express';
 import { createPdf, sendPdf } from './pdf.js';
 import {
   drawFacts,
@@ -19,18 +18,19 @@ import {
 import { drawPhotos, loadPictures } from './pdfPhotos.js';
 import { drawTable } from './pdfTable.js';
 
-const gather = (records, id) => {
-  const check = records.get('quality-checks', id);
+const loadCheckDetails = async ({ getRecord, getRecords }, id) => {
+  const check = await getRecord('quality-checks', id);
   if (!check) throw new Refusal('not_found');
+  const photosById = await getRecords('photos', check.photoIds);
   return {
     check,
-    earlier: records.get('quality-checks', check.recheckOf),
-    organization: records.get('organizations', check.orgId),
-    agent: records.get('users', check.agentId),
-    inspector: records.get('users', check.inspectorId),
-    site: records.get('sites', check.siteId),
-    sector: records.get('sectors', check.sectorId),
-    photos: check.photoIds.map(photoId => records.get('photos', photoId)),
+    earlier: await getRecord('quality-checks', check.recheckOf),
+    organization: await getRecord('organizations', check.orgId),
+    agent: await getRecord('users', check.agentId),
+    inspector: await getRecord('users', check.inspectorId),
+    site: await getRecord('sites', check.siteId),
+    sector: await getRecord('sectors', check.sectorId),
+    photos: check.photoIds.map(photoId => photosById.get(photoId)),
   };
 };
 
@@ -80,25 +80,25 @@ const drawItems = (pdf, items) => {
   });
 };
 
-const layOut = (found, pictures, { actor: { locale }, timeZone }) => {
-  const { check, site, sector } = found;
+const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
+  const { check, site, sector } = details;
   const t = translatorFor(locale);
   const day = date => formatDate(date, locale, 'full');
   const editedAt = check.history.at(-1)?.at;
   const kind = t('quality.check');
   const pdf = createPdf({
     title: `${kind} – ${site.name} – ${day(check.date)}`,
-    organizationName: found.organization.name,
+    organizationName: details.organization.name,
     locale,
   });
 
   drawTitle(pdf, { kind, title: site.name, subtitle: site.addressText });
-  drawScore(pdf, check, found.earlier);
+  drawScore(pdf, check, details.earlier);
   drawFacts(pdf, [
     [t('fieldNames.sectorId'), sector.name],
     [t('fieldNames.date'), day(check.date)],
-    [t('fieldNames.agentId'), found.agent.displayName],
-    [t('quality.inspector'), found.inspector.displayName],
+    [t('fieldNames.agentId'), details.agent.displayName],
+    [t('quality.inspector'), details.inspector.displayName],
     [t('pdf.client'), site.clientName],
     [t('quality.lastEdited'), editedAt && day(dateAt(editedAt, timeZone))],
   ]);
@@ -111,11 +111,16 @@ const layOut = (found, pictures, { actor: { locale }, timeZone }) => {
   return pdf;
 };
 
-export const checkPdfRoute = ({ store, photoStore }) =>
-  Router().get('/quality-checks/:id/pdf', async ({ caller, params }, res) => {
-    const found = await store.read(caller, ({ records, decide }) =>
-      decide(() => gather(records, params.id.toLowerCase())),
-    );
-    const pictures = await loadPictures(photoStore, found.photos);
-    await sendPdf(res, layOut(found, pictures, caller));
-  });
+export const checkPdfRoutes = ({ store, photoStore }) => [
+  {
+    method: 'GET',
+    path: '/quality-checks/:id/pdf',
+    handle: async ({ caller, params }, res) => {
+      const details = await store.read(caller, reader =>
+        loadCheckDetails(reader, params.id),
+      );
+      const pictures = await loadPictures(photoStore, details.photos);
+      await sendPdf(res, buildCheckPdf(details, pictures, caller));
+    },
+  },
+];

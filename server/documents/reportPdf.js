@@ -2,7 +2,6 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { Router } from 'express';
 import { createPdf, sendPdf } from './pdf.js';
 import {
   drawFacts,
@@ -12,22 +11,23 @@ import {
 } from './pdfBlocks.js';
 import { drawPhotos, loadPictures } from './pdfPhotos.js';
 
-const gather = (records, id) => {
-  const report = records.get('reports', id);
+const loadReportDetails = async ({ getRecord, getRecords }, id) => {
+  const report = await getRecord('reports', id);
   if (!report) throw new Refusal('not_found');
-  const intervention = records.get('interventions', report.interventionId);
+  const intervention = await getRecord('interventions', report.interventionId);
+  const photosById = await getRecords('photos', report.photoIds);
   return {
     report,
-    organization: records.get('organizations', report.orgId),
-    author: records.get('users', report.authorId),
-    site: records.get('sites', intervention?.siteId),
-    sector: records.get('sectors', intervention?.sectorId),
-    photos: report.photoIds.map(photoId => records.get('photos', photoId)),
+    organization: await getRecord('organizations', report.orgId),
+    author: await getRecord('users', report.authorId),
+    site: await getRecord('sites', intervention?.siteId),
+    sector: await getRecord('sectors', intervention?.sectorId),
+    photos: report.photoIds.map(photoId => photosById.get(photoId)),
   };
 };
 
-const layOut = (found, pictures, { actor: { locale }, timeZone }) => {
-  const { report, organization, author, site, sector } = found;
+const buildReportPdf = (details, pictures, { actor: { locale }, timeZone }) => {
+  const { report, organization, author, site, sector } = details;
   const t = translatorFor(locale);
   const day = formatDate(dateAt(report.createdAt, timeZone), locale, 'full');
   const pdf = createPdf({
@@ -53,11 +53,16 @@ const layOut = (found, pictures, { actor: { locale }, timeZone }) => {
   return pdf;
 };
 
-export const reportPdfRoute = ({ store, photoStore }) =>
-  Router().get('/reports/:id/pdf', async ({ caller, params }, res) => {
-    const found = await store.read(caller, ({ records, decide }) =>
-      decide(() => gather(records, params.id.toLowerCase())),
-    );
-    const pictures = await loadPictures(photoStore, found.photos);
-    await sendPdf(res, layOut(found, pictures, caller));
-  });
+export const reportPdfRoutes = ({ store, photoStore }) => [
+  {
+    method: 'GET',
+    path: '/reports/:id/pdf',
+    handle: async ({ caller, params }, res) => {
+      const details = await store.read(caller, reader =>
+        loadReportDetails(reader, params.id),
+      );
+      const pictures = await loadPictures(photoStore, details.photos);
+      await sendPdf(res, buildReportPdf(details, pictures, caller));
+    },
+  },
+];

@@ -1,10 +1,12 @@
+import { isManager } from '@tidyround/domain/people/roles';
 import { login } from '@tidyround/domain/people/users';
 import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
-import { parse, requiredText } from '@tidyround/domain/records/fields';
+import { requiredText } from '@tidyround/domain/records/fields';
 import { LANGUAGES } from '@tidyround/domain/translations/languages';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
+import { ignoreFields } from '../http/requestBody.js';
 import { createPdf, makeRoom, sendPdf } from './pdf.js';
 import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
 import { GAP, INK, TYPE } from './pdfStyle.js';
@@ -16,20 +18,15 @@ const PADDING = 14;
 const MAX_VALUE_SIZE = 13;
 const MIN_VALUE_SIZE = 5;
 
-const schema = z.object({
-  address: requiredText(200).optional(),
-  slips: z
-    .array(
-      z.object({
-        displayName: requiredText(120),
-        login,
-        temporaryPassword: requiredText(40),
-        locale: z.enum(LANGUAGES).optional(),
-      }),
-    )
-    .min(1)
-    .max(MOST_ROWS),
-});
+// A slip may be a whole user record, as an invitation returns it.
+const buildSlipSchema = usersTable =>
+  z.strictObject({
+    ...ignoreFields([...usersTable.byField.keys()]),
+    displayName: requiredText(120),
+    login,
+    temporaryPassword: requiredText(40),
+    locale: z.enum(LANGUAGES).optional(),
+  });
 
 // Credentials are never truncated: the font shrinks until `value` fits `width`.
 const getValueFontSize = ({ doc }, value, width) => {
@@ -94,16 +91,12 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
 };
 
 /** Lays out the slips that the manager was just given: the server keeps no readable password. */
-export const sendSlips =
-  ({ store }) =>
-  async (req, res) => {
-    const { actor } = req.caller;
-    const { slips, address = `${req.protocol}://${req.host}` } = parse(
-      schema,
-      req.body ?? {},
-    );
-    const organization = await store.read(req.caller, ({ records, decide }) =>
-      decide(() => records.get('organizations', actor.orgId)),
+export const slipRoutes = ({ store, tables }) => {
+  const sendSlips = async ({ caller, body, req }, res) => {
+    const { actor } = caller;
+    const { slips, address = `${req.protocol}://${req.host}` } = body;
+    const organization = await store.read(caller, ({ getRecord }) =>
+      getRecord('organizations', actor.orgId),
     );
     const pdf = createPdf({
       title: translatorFor(actor.locale)('slips.title', {
@@ -123,3 +116,18 @@ export const sendSlips =
     }
     await sendPdf(res, pdf);
   };
+
+  const slipSchema = buildSlipSchema(tables.get('users'));
+  return [
+    {
+      method: 'POST',
+      path: '/login-slips',
+      allows: isManager,
+      body: {
+        address: requiredText(200).optional(),
+        slips: z.array(slipSchema).min(1).max(MOST_ROWS),
+      },
+      handle: sendSlips,
+    },
+  ];
+};

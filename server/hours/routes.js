@@ -1,7 +1,6 @@
-import { parse, uuid } from '@tidyround/domain/records/fields';
-import { parsePeriod } from '@tidyround/domain/time/period';
+import { uuid } from '@tidyround/domain/records/fields';
+import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { Router } from 'express';
 import { z } from 'zod';
 import {
   SPREADSHEET_FORMATS,
@@ -10,24 +9,11 @@ import {
 import { hoursSheets } from './hoursSheets.js';
 import { readHours } from './readHours.js';
 
-const options = z
-  .object({
-    userId: uuid,
-    siteId: uuid,
-    teamId: uuid,
-    format: z.enum(SPREADSHEET_FORMATS),
-  })
-  .partial();
-
-export const hoursRoutes = context =>
-  Router().get('/hours', async ({ caller, query }, res) => {
+export const hoursRoutes = context => {
+  const sendHours = async ({ caller, query }, res) => {
     const { from, to } = parsePeriod(query);
-    const { format, ...filters } = parse(options, query);
-    const { entries, records } = await readHours(context, caller, {
-      from,
-      to,
-      ...filters,
-    });
+    const { format, ...filters } = query;
+    const { entries, records } = await readHours(context, caller, filters);
     if (!format) return res.json({ items: entries });
 
     const { locale } = caller.actor;
@@ -38,4 +24,20 @@ export const hoursRoutes = context =>
       locale,
       sheets: hoursSheets(entries, { t, records, timeZone: caller.timeZone }),
     });
-  });
+  };
+
+  return [
+    {
+      method: 'GET',
+      path: '/hours',
+      query: {
+        ...periodFields,
+        userId: uuid.optional(),
+        siteId: uuid.optional(),
+        teamId: uuid.optional(),
+        format: z.enum(SPREADSHEET_FORMATS).optional(),
+      },
+      handle: sendHours,
+    },
+  ];
+};

@@ -1,12 +1,13 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import compression from 'compression';
 import express from 'express';
-import { requireCaller } from '../auth/callers.js';
+import { authenticate } from '../auth/callers.js';
 import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
-import { checkPdfRoute } from '../documents/checkPdf.js';
-import { reportPdfRoute } from '../documents/reportPdf.js';
+import { checkPdfRoutes } from '../documents/checkPdf.js';
+import { reportPdfRoutes } from '../documents/reportPdf.js';
+import { slipRoutes } from '../documents/slipsPdf.js';
 import { hoursRoutes } from '../hours/routes.js';
 import { importRoutes } from '../imports/routes.js';
 import { insightRoutes } from '../insights/routes.js';
@@ -14,40 +15,49 @@ import { photoRoutes } from '../photos/routes.js';
 import { planningRoutes } from '../planning/routes.js';
 import { recordRoutes } from '../records/routes.js';
 import { listRoutes } from '../sync/listRoutes.js';
-import { syncRoute } from '../sync/syncRoute.js';
-import { answerErrors } from './answerErrors.js';
-import { readJson } from './readJson.js';
+import { syncRoutes } from '../sync/syncRoutes.js';
+import { createErrorHandler } from './errorHandler.js';
+import { parseQueryString } from './requestQuery.js';
+import { mountRoutes } from './routes.js';
 import { apiHeaders, pageHeaders } from './securityHeaders.js';
 
-const PUBLIC_ROUTES = [signInRoutes, recoveryRoutes];
+const healthRoutes = ({ pool }) => [
+  {
+    method: 'GET',
+    path: '/health',
+    isPublic: true,
+    handle: async (input, res) => {
+      await pool.query('select');
+      res.json({ status: 'ok' });
+    },
+  },
+];
 
-// Each router that a request passes costs a turn of the event loop, so the busiest
-// come first. `photoRoutes` must precede `recordRoutes`: both match POST /photos.
-const SIGNED_IN_ROUTES = [
-  syncRoute,
+// Each takes the server's context and returns a list of routes: see routes.js.
+// `photoRoutes` must precede `recordRoutes`, because both match POST /photos.
+const ROUTE_GROUPS = [
+  syncRoutes,
   photoRoutes,
   recordRoutes,
-  reportPdfRoute,
+  reportPdfRoutes,
   insightRoutes,
-  checkPdfRoute,
+  checkPdfRoutes,
   peopleRoutes,
   importRoutes,
+  slipRoutes,
   planningRoutes,
   hoursRoutes,
   listRoutes,
+  signInRoutes,
+  recoveryRoutes,
+  healthRoutes,
 ];
-
-// `?cursor=` means the same as leaving it out.
-const parseQuery = text =>
-  Object.fromEntries(
-    [...new URLSearchParams(text)].filter(([, value]) => value),
-  );
 
 export const createApp = (context, browserApp) => {
   const app = express()
     .disable('x-powered-by')
     .disable('etag')
-    .set('query parser', parseQuery)
+    .set('query parser', parseQueryString)
     .set('trust proxy', context.trustProxy)
     .use(compression());
 
@@ -56,18 +66,14 @@ export const createApp = (context, browserApp) => {
     app.all('/app{/*path}', pageHeaders, browserApp);
   }
 
+  app.use(apiHeaders);
+  const routes = ROUTE_GROUPS.flatMap(createRoutes => createRoutes(context));
+  mountRoutes(app, context, routes);
+
   return app
-    .use(apiHeaders)
-    .get('/health', async (req, res) => {
-      await context.pool.query('select');
-      res.json({ status: 'ok' });
-    })
-    .use('/auth', readJson('4kb'))
-    .use(PUBLIC_ROUTES.map(routes => routes(context)))
-    .use(requireCaller(context), readJson('4mb'))
-    .use(SIGNED_IN_ROUTES.map(routes => routes(context)))
-    .use(() => {
+    .use(async req => {
+      req.caller = await authenticate(context, req);
       throw new Refusal('not_found');
     })
-    .use(answerErrors(context.log));
+    .use(createErrorHandler(context.log));
 };

@@ -7,40 +7,26 @@ import {
 } from '@tidyround/domain/imports/kinds';
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { isManager } from '@tidyround/domain/people/roles';
-import { parse } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { Router } from 'express';
 import { z } from 'zod';
-import { sendSlips } from '../documents/slipsPdf.js';
 import {
   SPREADSHEET_FORMATS,
   sendSpreadsheet,
 } from '../documents/spreadsheet.js';
-import { receiveFile } from '../http/receiveFile.js';
 import { previewRows, saveRows } from './importRows.js';
 import { readFile } from './readFile.js';
 
 const TEMPLATE_ROW_COUNT = 500;
 
-const optionsSchema = z.object({
-  commit: z.stringbool().default(false),
-  dateOrder: z.enum(DATE_ORDERS).optional(),
-});
-
-const templateSchema = z.object({
-  format: z.enum(SPREADSHEET_FORMATS).default('xlsx'),
-});
-
-const requireManager = ({ caller }, res, next) =>
-  next(isManager(caller.actor) ? undefined : new Refusal('forbidden'));
-
-const requireKind = (req, res, next, kind) =>
-  next(isImportKind(kind) ? undefined : new Refusal('not_found'));
+const requireKind = ({ kind }) => {
+  if (!isImportKind(kind)) throw new Refusal('not_found');
+  return kind;
+};
 
 // Headings alone: an example row would be imported by whoever forgot to delete it.
-const sendTemplate = ({ caller, params: { kind }, query }, res) => {
-  const { format } = parse(templateSchema, query);
+const sendTemplate = ({ caller, params, query: { format } }, res) => {
+  const kind = requireKind(params);
   const { locale } = caller.actor;
   const t = translatorFor(locale);
   const name = t(`imports.kinds.${kind}`);
@@ -60,16 +46,17 @@ const sendTemplate = ({ caller, params: { kind }, query }, res) => {
 export const importRoutes = context => {
   const progressByUser = new Map();
 
-  const importFile = async ({ caller, params: { kind }, query, file }, res) => {
-    const { commit, dateOrder } = parse(optionsSchema, query);
+  const importFile = async ({ caller, params, query, file }, res) => {
+    const kind = requireKind(params);
+    const { commit, dateOrder } = query;
     const { rows, ...findings } = await readFile(kind, file.buffer, dateOrder);
-    const answer = {
+    const response = {
       ...findings,
       rows: [],
       added: {},
       saved: false,
     };
-    if (answer.errors.length > 0) return res.json(answer);
+    if (response.errors.length > 0) return res.json(response);
 
     const report = (step, done, total) => {
       // With nobody left to take the slips, the accounts could never be opened.
@@ -79,7 +66,7 @@ export const importRoutes = context => {
     try {
       const run = commit ? saveRows : previewRows;
       return res.json({
-        ...answer,
+        ...response,
         ...(await run(context, { caller, kind, rows, report })),
       });
     } finally {
@@ -90,11 +77,30 @@ export const importRoutes = context => {
   const sendProgress = ({ caller }, res) =>
     res.json({ progress: progressByUser.get(caller.actor.id) ?? null });
 
-  return Router()
-    .use(['/imports', '/login-slips'], requireManager)
-    .param('kind', requireKind)
-    .get('/imports/progress', sendProgress)
-    .get('/imports/:kind/template', sendTemplate)
-    .post('/imports/:kind', receiveFile(MOST_BYTES), importFile)
-    .post('/login-slips', sendSlips(context));
+  return [
+    {
+      method: 'GET',
+      path: '/imports/progress',
+      allows: isManager,
+      handle: sendProgress,
+    },
+    {
+      method: 'GET',
+      path: '/imports/:kind/template',
+      allows: isManager,
+      query: { format: z.enum(SPREADSHEET_FORMATS).default('xlsx') },
+      handle: sendTemplate,
+    },
+    {
+      method: 'POST',
+      path: '/imports/:kind',
+      allows: isManager,
+      query: {
+        commit: z.stringbool().default(false),
+        dateOrder: z.enum(DATE_ORDERS).optional(),
+      },
+      maxFileBytes: MOST_BYTES,
+      handle: importFile,
+    },
+  ];
 };

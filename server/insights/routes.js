@@ -1,8 +1,6 @@
 import { isLead } from '@tidyround/domain/people/roles';
-import { parse, someOf, uuid } from '@tidyround/domain/records/fields';
-import { Refusal } from '@tidyround/domain/records/refusal';
-import { parsePeriod } from '@tidyround/domain/time/period';
-import { Router } from 'express';
+import { uuid } from '@tidyround/domain/records/fields';
+import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
 import { sendPdf } from '../documents/pdf.js';
 import { sitePdf } from '../documents/sitePdf.js';
 import { readClientSummary } from './readClientSummary.js';
@@ -10,34 +8,47 @@ import { readInsights } from './readInsights.js';
 import { readSiteHistory } from './readSiteHistory.js';
 import { readInScope } from './scope.js';
 
-const filters = someOf({ teamId: uuid, siteId: uuid });
-
-const requireLead = ({ caller }, res, next) => {
-  if (!isLead(caller.actor)) throw new Refusal('forbidden');
-  next();
-};
-
-const siteScope = ({ query, params }) => ({
+const getSiteScope = ({ query, params }) => ({
   ...parsePeriod(query),
-  siteId: params.id.toLowerCase(),
+  siteId: params.id,
 });
 
-export const insightRoutes = context =>
-  Router()
-    .get('/insights', requireLead, async ({ caller, query }, res) => {
-      const scope = { ...parsePeriod(query), ...parse(filters, query) };
+export const insightRoutes = context => [
+  {
+    method: 'GET',
+    path: '/insights',
+    allows: isLead,
+    query: {
+      ...periodFields,
+      teamId: uuid.optional(),
+      siteId: uuid.optional(),
+    },
+    handle: async ({ caller, query }, res) => {
+      const scope = { ...query, ...parsePeriod(query) };
       res.json(await readInsights(context, caller, scope));
-    })
-    .get('/sites/:id/history', requireLead, async (req, res) => {
+    },
+  },
+  {
+    method: 'GET',
+    path: '/sites/:id/history',
+    allows: isLead,
+    query: periodFields,
+    handle: async (input, res) => {
+      const scope = getSiteScope(input);
       res.json(
-        await readInScope(context, req.caller, siteScope(req), readSiteHistory),
+        await readInScope(context, input.caller, scope, readSiteHistory),
       );
-    })
-    .get('/sites/:id/pdf', requireLead, async (req, res) => {
-      const summary = await readClientSummary(
-        context,
-        req.caller,
-        siteScope(req),
-      );
-      await sendPdf(res, sitePdf(summary, req.caller.actor));
-    });
+    },
+  },
+  {
+    method: 'GET',
+    path: '/sites/:id/pdf',
+    allows: isLead,
+    query: periodFields,
+    handle: async (input, res) => {
+      const scope = getSiteScope(input);
+      const summary = await readClientSummary(context, input.caller, scope);
+      await sendPdf(res, sitePdf(summary, input.caller.actor));
+    },
+  },
+];

@@ -5,7 +5,7 @@ import { forEachOrganization } from './organizations.js';
 // A due date begins at midnight, which is no time to make a phone ring.
 const EARLIEST = '07:00';
 
-const UNTOLD = `not t.follow_up_done and t.follow_up_due <= $2
+const NEEDS_REMINDER = `not t.follow_up_done and t.follow_up_due <= $2
   and t.reminded_for is distinct from t.follow_up_due`;
 
 const remindOrganisers = async ({ store, clock }, caller) => {
@@ -14,11 +14,13 @@ const remindOrganisers = async ({ store, clock }, caller) => {
 
   await store.transact(caller, async unitOfWork => {
     const today = dateAt(now, caller.timeZone);
-    const due = await unitOfWork.select('appointments', UNTOLD, [today]);
-    const outcomes = await unitOfWork.decide(() =>
-      due.map(appointment => remindOfFollowUp(appointment, unitOfWork.records)),
+    const due = await unitOfWork.selectRecords('appointments', NEEDS_REMINDER, [
+      today,
+    ]);
+    const outcomes = await unitOfWork.runWithRecords(records =>
+      due.map(appointment => remindOfFollowUp(appointment, records)),
     );
-    // Left unsigned: a reminder is no edit, and must not win a conflict with one.
+    // No audit fields: a reminder is no edit, and must not win a conflict with one.
     outcomes.forEach(unitOfWork.stage);
     unitOfWork.notify(outcomes.flatMap(({ notices }) => notices));
   });

@@ -7,10 +7,13 @@ export const instructionReaders = {
   cron: '5 */6 * * *',
   run: context =>
     forEachOrganization(context, caller =>
-      context.store.transact(caller, async ({ select, reviewAudience }) => {
-        for (const record of await select('site-instructions', 'true')) {
-          reviewAudience('site-instructions', record);
-        }
-      }),
+      context.store.transact(
+        caller,
+        async ({ findRecords, reviewAudience }) => {
+          for (const record of await findRecords('site-instructions')) {
+            reviewAudience('site-instructions', record);
+          }
+        },
+      ),
     ),
 };

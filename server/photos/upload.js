@@ -1,5 +1,5 @@
 import { OWNER_ENTITIES } from '@tidyround/domain/photos/attachments';
-import { parse, uuid } from '@tidyround/domain/records/fields';
+import { uuid } from '@tidyround/domain/records/fields';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
@@ -8,11 +8,11 @@ import { serverCaller } from '../records/store.js';
 import { thumbKeyOf } from './folderStore.js';
 import { preparePhoto } from './prepare.js';
 
-const schema = z.object({
+export const uploadFields = {
   id: uuid,
   ownerType: z.enum(Object.keys(OWNER_ENTITIES)),
   ownerId: uuid,
-});
+};
 
 const requireListedPhoto = (records, actor, { id, ownerType, ownerId }) => {
   const owner = records.get(OWNER_ENTITIES[ownerType], ownerId);
@@ -41,10 +41,9 @@ const getLookupCaller = async (store, caller, photoId) => {
 export const uploadPhoto = async (
   { store, photoStore },
   caller,
-  fields,
+  input,
   bytes,
 ) => {
-  const input = parse(schema, fields);
   const { actor } = caller;
   const findPhoto = ({ records, decide }) =>
     decide(() => requireListedPhoto(records, actor, input));

@@ -1,8 +1,7 @@
 import { getVisitState } from '@tidyround/domain/planning/visitState';
 import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
 import { createOverlay } from '@tidyround/domain/records/overlay';
-import { parsePeriod } from '@tidyround/domain/time/period';
-import { Router } from 'express';
+import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
 import { loadVisits } from './loadVisits.js';
 
 // A period can hold tens of thousands, and a visit's state needs only `status`.
@@ -25,8 +24,8 @@ const itemOf = (visit, context) => {
   };
 };
 
-export const planningRoutes = ({ store, clock }) =>
-  Router().get('/visits', async ({ caller, query }, res) => {
+export const planningRoutes = ({ store, clock }) => {
+  const listVisits = async ({ caller, query }, res) => {
     const { from, to } = parsePeriod(query);
     const items = await store.read(caller, async reader => {
       const visits = await loadVisits(reader, from, to);
@@ -44,4 +43,9 @@ export const planningRoutes = ({ store, clock }) =>
       return decide(() => sorted.map(visit => itemOf(visit, context)));
     });
     res.json({ items });
-  });
+  };
+
+  return [
+    { method: 'GET', path: '/visits', query: periodFields, handle: listVisits },
+  ];
+};

@@ -2,7 +2,6 @@ import { parse, requiredText } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { entities } from '@tidyround/domain/commands/registry';
 import { parsePath } from '@tidyround/domain/commands/routing';
-import { Router } from 'express';
 import { z } from 'zod';
 import { runAfterCommitStep } from './commandSteps.js';
 import { present } from './responses.js';
@@ -34,41 +33,52 @@ export const recordRoutes = context => {
     );
   };
 
-  const writeOne = async (req, res) => {
-    const { method, path, body } = req;
+  const writeOne = async ({ caller, body, req }, res) => {
+    const { method, path } = req;
     const key = req.get('Idempotency-Key');
     const command = req.get('Tidyround-Command');
     const write = parse(writeSchema, { key, command, method, path, body });
-    const [result] = await run(req.caller, [write]);
+    const [result] = await run(caller, [write]);
     res.status(result.status).json(result.body);
   };
 
-  const writeBatch = async (req, res) => {
-    if (req.body?.writes?.length > BATCH_LIMIT) {
+  const writeBatch = async ({ caller, body }, res) => {
+    if (body.writes.length > BATCH_LIMIT) {
       throw new Refusal('too_large', { fields: { writes: 'too_many' } });
     }
-    const results = await run(req.caller, parse(batchSchema, req.body).writes);
+    const results = await run(caller, parse(batchSchema, body).writes);
     res.json({
-      results: results.map(({ status, body }) => ({ status, body })),
+      results: results.map(result => ({
+        status: result.status,
+        body: result.body,
+      })),
     });
   };
 
-  const readOne = async (req, res) => {
+  const readOne = async ({ caller, req }, res) => {
     const { entity, id } = parsePath(req.path);
-    const shown = await store.read(req.caller, ({ records, decide }) =>
+    const shown = await store.read(caller, ({ records, decide }) =>
       decide(() => {
         const record = records.get(entity.name, id);
         if (!record) throw new Refusal('not_found');
-        return present(entity, record, { ...req.caller, records });
+        return present(entity, record, { ...caller, records });
       }),
     );
     res.json(shown);
   };
 
-  return Router()
-    .post('/batch', writeBatch)
-    .post(COLLECTIONS, writeOne)
-    .patch(MEMBERS, writeOne)
-    .delete(MEMBERS, writeOne)
-    .get(MEMBERS, readOne);
+  const commandRoute = { hasCommandBody: true, handle: writeOne };
+  return [
+    // The entries are counted before they are parsed.
+    {
+      method: 'POST',
+      path: '/batch',
+      body: { writes: z.array(z.unknown()) },
+      handle: writeBatch,
+    },
+    { method: 'POST', path: COLLECTIONS, ...commandRoute },
+    { method: 'PATCH', path: MEMBERS, ...commandRoute },
+    { method: 'DELETE', path: MEMBERS, ...commandRoute },
+    { method: 'GET', path: MEMBERS, handle: readOne },
+  ];
 };

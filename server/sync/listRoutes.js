@@ -1,14 +1,13 @@
 import {
   anyInstant,
   date,
-  parse,
   requiredText,
   uuid,
 } from '@tidyround/domain/records/fields';
 import { entities } from '@tidyround/domain/commands/registry';
+import { refuseFields } from '@tidyround/domain/records/refusal';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
-import { Router } from 'express';
 import { z } from 'zod';
 import { cursorAt, cursorSchema, formatCursor } from './cursor.js';
 import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
@@ -16,21 +15,20 @@ import { pullPage, withJsonField } from './pull.js';
 
 const position = z.union([cursorSchema, anyInstant]);
 
-const querySchemaFor = ({ filters = [] }, { byField }) =>
-  z
-    .object({
-      updatedSince: position,
-      since: position,
-      from: date,
-      to: date,
-      ...Object.fromEntries(
-        filters.map(field => [
-          field,
-          byField.get(field).type === 'uuid' ? uuid : requiredText(100),
-        ]),
-      ),
-    })
-    .partial();
+const buildQueryFields = ({ filters = [], datedBy }, { byField }) => ({
+  updatedSince: position.optional(),
+  since: position.optional(),
+  ...(datedBy && { from: date.optional(), to: date.optional() }),
+  ...Object.fromEntries(
+    filters.map(field => [
+      field,
+      (byField.get(field).type === 'uuid'
+        ? uuid
+        : requiredText(100)
+      ).optional(),
+    ]),
+  ),
+});
 
 const cursorFrom = (since, caller) => {
   if (typeof since !== 'string') return since;
@@ -59,15 +57,12 @@ const testsFor = (entity, { byField }, query, timeZone) => {
   return tests.filter(([, value]) => value !== undefined);
 };
 
-export const listRoutes = ({ store, tables }) => {
-  const router = Router();
-
-  for (const entity of entities) {
+export const listRoutes = ({ store, tables }) =>
+  entities.map(entity => {
     const table = tables.get(entity.name);
-    const querySchema = querySchemaFor(entity, table);
 
-    router.get(`/${entity.name}`, async ({ caller, query: rawQuery }, res) => {
-      const query = parse(querySchema, rawQuery);
+    const sendList = async ({ caller, query }, res) => {
+      refuseFields({ since: query.since && query.updatedSince && 'repeated' });
       const tests = testsFor(entity, table, query, caller.timeZone);
       const conditions = tests.map(
         ([test], index) => `${test} $${FIRST_CONDITION_PARAMETER + index}`,
@@ -92,7 +87,13 @@ export const listRoutes = ({ store, tables }) => {
           reset: page.reset,
         }),
       );
-    });
-  }
-  return router;
-};
+    };
+
+    return {
+      method: 'GET',
+      path: `/${entity.name}`,
+      query: buildQueryFields(entity, table),
+      allowsEmpty: ['updatedSince', 'since'],
+      handle: sendList,
+    };
+  });

@@ -112,7 +112,11 @@ test('a refresh token is good until its successor is used', async ({
 
 test('signing out ends both tokens', async ({ server, company: { agent } }) => {
   expect(
-    (await request(server, 'POST', '/auth/logout', agent.tokens)).status,
+    (
+      await request(server, 'POST', '/auth/logout', {
+        refreshToken: agent.tokens.refreshToken,
+      })
+    ).status,
   ).toBe(204);
   expect((await agent.get('/sync')).status).toBe(401);
 });

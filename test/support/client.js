@@ -40,7 +40,9 @@ export const clientFor = (server, { user, ...tokens }) => {
   const refreshTokens = expiredAccessToken =>
     refreshMutex.runExclusive(async () => {
       if (tokens.accessToken !== expiredAccessToken) return;
-      const response = await request(server, 'POST', '/auth/refresh', tokens);
+      const response = await request(server, 'POST', '/auth/refresh', {
+        refreshToken: tokens.refreshToken,
+      });
       if (response.status === 200) Object.assign(tokens, response.body);
     });
 

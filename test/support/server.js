@@ -7,6 +7,7 @@ import { restoreBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { migrate } from '../../server/db/migrate.js';
 import { createPool } from '../../server/db/pool.js';
+import { createLog } from '../../server/log.js';
 import { createFolderStore } from '../../server/photos/folderStore.js';
 
 /** Tests begin on Thursday 4 March 2027, at 07:50 in Paris, whenever they are run. */
@@ -45,7 +46,8 @@ export const startServer = async ({ backupDirectory, ...services } = {}) => {
   }
   const photoStore = createFolderStore(photoDir);
   const clock = runningClock();
-  const api = await createServer({ pool, photoStore, clock, ...services });
+  const log = createLog().child({}, { level: 'warn' });
+  const api = await createServer({ pool, photoStore, clock, log, ...services });
   const url = await api.listen(0, '127.0.0.1');
 
   const stop = async () => {

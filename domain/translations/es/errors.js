@@ -10,6 +10,7 @@ export default {
     not_found: 'Esto ya no existe o no tiene acceso.',
     changed: 'Alguien lo ha cambiado mientras tanto.',
     too_large: 'Es demasiado grande para enviarlo.',
+    unsupported_media_type: 'El servidor no puede leer datos en este formato.',
     too_many_requests: 'Demasiados intentos. Vuelva a probar en 15 minutos.',
     key_reused: 'Ya se envió otro cambio con esta clave.',
     server_error:
@@ -42,6 +43,8 @@ export default {
     not_whole: 'Use un número entero.',
     bad_characters: 'Este texto contiene un carácter que no se puede guardar.',
     unknown: 'Esta opción ya no está disponible.',
+    unknown_field: 'El servidor no conoce este campo.',
+    repeated: 'Este valor se ha indicado más de una vez.',
     taken: 'Ya está en uso.',
     changed: 'Otra persona lo ha cambiado.',
     not_editable: 'Esto no se puede cambiar aquí.',

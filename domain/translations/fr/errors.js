@@ -10,6 +10,8 @@ export default {
     not_found: 'Cet élément n’existe plus ou ne vous est pas accessible.',
     changed: 'Quelqu’un l’a modifié entre-temps.',
     too_large: 'C’est trop volumineux pour être envoyé.',
+    unsupported_media_type:
+      'Le serveur ne peut pas lire des données dans ce format.',
     too_many_requests: 'Trop de tentatives. Réessayez dans 15 minutes.',
     key_reused: 'Une autre modification a déjà été envoyée avec cette clé.',
     server_error:
@@ -42,6 +44,8 @@ export default {
     not_whole: 'Saisissez un nombre entier.',
     bad_characters: 'Ce texte contient un caractère impossible à enregistrer.',
     unknown: 'Ce choix n’est plus disponible.',
+    unknown_field: 'Le serveur ne connaît pas ce champ.',
+    repeated: 'Cette valeur a été donnée plusieurs fois.',
     taken: 'Cette valeur est déjà utilisée.',
     changed: 'Quelqu’un d’autre l’a modifié.',
     not_editable: 'Ce champ ne peut pas être modifié ici.',

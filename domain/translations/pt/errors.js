@@ -10,6 +10,7 @@ export default {
     not_found: 'Isto já não existe ou não tem acesso.',
     changed: 'Alguém alterou isto entretanto.',
     too_large: 'É demasiado grande para enviar.',
+    unsupported_media_type: 'O servidor não consegue ler dados neste formato.',
     too_many_requests:
       'Demasiadas tentativas. Tente de novo dentro de 15 minutos.',
     key_reused: 'Já foi enviada outra alteração com esta chave.',
@@ -42,6 +43,8 @@ export default {
     not_whole: 'Use um número inteiro.',
     bad_characters: 'Este texto contém um carácter que não pode ser guardado.',
     unknown: 'Esta opção já não está disponível.',
+    unknown_field: 'O servidor não conhece este campo.',
+    repeated: 'Este valor foi indicado mais de uma vez.',
     taken: 'Já está a ser utilizado.',
     changed: 'Outra pessoa alterou isto.',
     not_editable: 'Isto não pode ser alterado aqui.',

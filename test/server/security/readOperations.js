@@ -16,13 +16,15 @@ const buildGet = entity => async subject => ({
 });
 
 const buildList =
-  ({ name, filters = [] }) =>
+  ({ name, filters = [], datedBy }) =>
   async subject => {
     const record = await createRecord(name, subject);
-    const filterValues = filters.map(field => [field, record[field] ?? '']);
+    const filterValues = filters
+      .filter(field => record[field])
+      .map(field => [field, record[field]]);
     return {
       query: {
-        ...PERIOD,
+        ...(datedBy && PERIOD),
         updatedSince: START,
         ...Object.fromEntries(filterValues),
       },
@@ -35,24 +37,25 @@ const buildDownload = (ownerType, size) => async subject => ({
 });
 
 /** A view of a new site, which holds only what `createContent` adds. */
-const buildSiteView = (createContent, query, hasContent) => async subject => {
-  const movedSubject = await moveToNewSite(subject);
-  await createContent(movedSubject);
-  const { id } = movedSubject.site;
-  return { id, query: { ...PERIOD, siteId: id, ...query }, hasContent };
-};
+const buildSiteView =
+  (createContent, getQuery, hasContent) => async subject => {
+    const movedSubject = await moveToNewSite(subject);
+    await createContent(movedSubject);
+    const { id } = movedSubject.site;
+    return { id, query: { ...PERIOD, ...getQuery(id) }, hasContent };
+  };
 
-const buildHoursView = (format, hasContent) =>
+const buildHoursView = (query, hasContent) =>
   buildSiteView(
     subject => createRecord('interventions', subject),
-    { format },
+    siteId => ({ siteId, ...query }),
     hasContent,
   );
 
-const buildQualityView = hasContent =>
+const buildQualityView = (hasContent, getQuery = () => ({})) =>
   buildSiteView(
     subject => createUploadedPhoto(subject, 'quality'),
-    {},
+    getQuery,
     hasContent,
   );
 
@@ -80,12 +83,17 @@ export const VIEW_OPERATIONS = {
     query: PERIOD,
     hasContent: containsId((await createRecord('assignments', subject)).id),
   }),
-  'GET /hours json': buildHoursView('', ({ items }) => items.length > 0),
-  'GET /hours csv': buildHoursView('csv', file => file.includes(TODAY)),
-  'GET /hours xlsx': buildHoursView('xlsx', async file =>
+  'GET /hours json': buildHoursView({}, ({ items }) => items.length > 0),
+  'GET /hours csv': buildHoursView({ format: 'csv' }, file =>
+    file.includes(TODAY),
+  ),
+  'GET /hours xlsx': buildHoursView({ format: 'xlsx' }, async file =>
     (await readExcelFile(file)).some(({ data }) => data.length > 1),
   ),
-  'GET /insights': buildQualityView(({ quality }) => quality.count > 0),
+  'GET /insights': buildQualityView(
+    ({ quality }) => quality.count > 0,
+    siteId => ({ siteId }),
+  ),
   'GET /sites/:id/history': buildQualityView(({ checks }) => checks.length > 0),
   'GET /sites/:id/pdf': buildQualityView(file =>
     file.includes('/Subtype /Image'),

@@ -1,5 +1,6 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import express from 'express';
+import { promisify } from 'node:util';
 
 const MAX_DEPTH = 16;
 
@@ -18,11 +19,15 @@ const countContainers = (value, depth = 1) => {
   );
 };
 
-const checkBodyShape = (req, res, next) => {
-  if (countContainers(req.body) > MAX_CONTAINER_COUNT) {
-    throw new Refusal('too_large');
-  }
-  next();
-};
+/** Returns a function that reads a JSON body of up to `limit`, or gives undefined for none. */
+export const createJsonReader = limit => {
+  const parseJson = promisify(express.json({ limit }));
 
-export const readJson = limit => [express.json({ limit }), checkBodyShape];
+  return async (req, res) => {
+    await parseJson(req, res);
+    if (countContainers(req.body) > MAX_CONTAINER_COUNT) {
+      throw new Refusal('too_large');
+    }
+    return req.body;
+  };
+};

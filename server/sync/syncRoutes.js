@@ -1,22 +1,15 @@
-import { parse } from '@tidyround/domain/records/fields';
 import { entities } from '@tidyround/domain/commands/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { Semaphore } from 'async-mutex';
-import { Router } from 'express';
 import { z } from 'zod';
-import { admit } from '../auth/callers.js';
+import { authenticate } from '../auth/callers.js';
 import { cursorSchema, formatCursor, startingPoint } from './cursor.js';
 import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
 import { createEmptyPage, pullPage, withJsonField } from './pull.js';
 
 const LONGEST_WAIT_SECONDS = 25;
-
-const querySchema = z.object({
-  cursor: cursorSchema.optional(),
-  wait: z.coerce.number().min(0).default(0),
-});
 
 const isEmpty = ({ changes, removed, more, reset }) =>
   !reset && !more && Object.keys({ ...changes, ...removed }).length === 0;
@@ -66,7 +59,7 @@ const createPageReader = ({ store, tables, clock }) => {
     );
 };
 
-export const syncRoute = context => {
+export const syncRoutes = context => {
   const { pool, clock, waitingRoom } = context;
   const readPage = createPageReader(context);
   // One commit can wake every device. Half of the pool stays free for other requests.
@@ -76,8 +69,8 @@ export const syncRoute = context => {
     !startingPoint(cursor, caller).reset &&
     waitingRoom.isUpToDate(caller, cursor.stamp);
 
-  return Router().get('/sync', async (req, res) => {
-    const { cursor, wait } = parse(querySchema, req.query);
+  const sendChanges = async ({ query, req }, res) => {
+    const { cursor, wait } = query;
     let { caller } = req;
     // Most long polls follow other users' commits only. Skipping the read keeps
     // the cursor, so it cannot lose a change.
@@ -94,7 +87,7 @@ export const syncRoute = context => {
     ) {
       await wakeUpSemaphore.runExclusive(async () => {
         // The change may have revoked this account's rights.
-        caller = await admit(context, req);
+        caller = await authenticate(context, req);
         page = await readPage(caller, page.cursor);
       });
     }
@@ -110,5 +103,18 @@ export const syncRoute = context => {
         serverTime: clock.now(),
       }),
     );
-  });
+  };
+
+  return [
+    {
+      method: 'GET',
+      path: '/sync',
+      query: {
+        cursor: cursorSchema.optional(),
+        wait: z.coerce.number().min(0).default(0),
+      },
+      allowsEmpty: ['cursor'],
+      handle: sendChanges,
+    },
+  ];
 };

@@ -1,0 +1,37 @@
+import { parse } from '@tidyround/domain/records/fields';
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { z } from 'zod';
+import { createJsonReader } from './jsonBody.js';
+import { createMultipartReader } from './multipartBody.js';
+
+/** Schema fields that a body may carry, and that its route has no use for. */
+export const ignoreFields = names =>
+  Object.fromEntries(names.map(name => [name, z.unknown().optional()]));
+
+// A client may send its own `id` and `updatedAt` with every write.
+const WRITE_FIELDS = ignoreFields(['id', 'updatedAt']);
+
+const hasBody = req =>
+  req.get('Transfer-Encoding') !== undefined ||
+  Number(req.get('Content-Length')) > 0;
+
+const getJsonLimit = ({ isPublic, allowsTemporaryPassword }) =>
+  isPublic || allowsTemporaryPassword ? '4kb' : '4mb';
+
+/** Returns a function that gives a request's fields, parsed by the route's `body`. */
+export const createBodyReader = route => {
+  const { body: fields, hasCommandBody, maxFileBytes } = route;
+  const schema = z.strictObject({ ...WRITE_FIELDS, ...fields });
+  const mediaType = maxFileBytes ? 'multipart/form-data' : 'application/json';
+  const readContent = maxFileBytes
+    ? createMultipartReader(maxFileBytes)
+    : createJsonReader(getJsonLimit(route));
+
+  return async (req, res) => {
+    if (hasBody(req) && !req.is(mediaType)) {
+      throw new Refusal('unsupported_media_type');
+    }
+    const body = (await readContent(req, res)) ?? {};
+    return hasCommandBody ? body : parse(schema, body);
+  };
+};

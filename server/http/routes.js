@@ -1,0 +1,68 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { authenticate } from '../auth/callers.js';
+import { createAppVersionLogger } from './appVersion.js';
+import { createBodyReader } from './requestBody.js';
+import { createQueryReader } from './requestQuery.js';
+
+/**
+ * A route declares all of its input. Whatever it does not declare is refused
+ * before `handle` runs.
+ *
+ * @typedef {object} Route
+ * @property {'GET' | 'POST' | 'PATCH' | 'DELETE'} method
+ * @property {string | string[]} path
+ * @property {boolean} [isPublic] Takes no token, and has no `caller`.
+ * @property {boolean} [allowsTemporaryPassword]
+ * @property {(actor: object) => boolean} [allows] Any signed-in user by default.
+ * @property {object} [query] A zod schema for each query parameter.
+ * @property {string[]} [allowsEmpty] The parameters for which an empty value means none.
+ * @property {object} [body] A zod schema for each field of the body.
+ * @property {boolean} [hasCommandBody] Leaves the body's fields for its command to check.
+ * @property {number} [maxFileBytes] Makes the body multipart, with one `file`.
+ * @property {(input: RouteInput, res: import('express').Response) => unknown} handle
+ *
+ * @typedef {object} RouteInput
+ * @property {object} [caller]
+ * @property {object} params The path's parameters, with `id` in lower case.
+ * @property {object} query
+ * @property {object} body
+ * @property {{ buffer: Buffer }} [file]
+ * @property {import('express').Request} req
+ */
+
+const getParams = ({ params }) => ({ ...params, id: params.id?.toLowerCase() });
+
+const createHandler = (context, route, logAppVersion) => {
+  const readQuery = createQueryReader(route);
+  const readBody = createBodyReader(route);
+
+  const authorize = async req => {
+    req.caller = await authenticate(context, req, route);
+    logAppVersion(req);
+    if (route.allows && !route.allows(req.caller.actor)) {
+      throw new Refusal('forbidden');
+    }
+  };
+
+  return async (req, res) => {
+    if (!route.isPublic) await authorize(req);
+    const query = readQuery(req);
+    const body = await readBody(req, res);
+    const { caller, file } = req;
+    const params = getParams(req);
+    await route.handle({ caller, params, query, body, file, req }, res);
+  };
+};
+
+/**
+ * Adds `routes` to the Express `app`. The first one that matches a request handles it.
+ *
+ * @param {Route[]} routes
+ */
+export const mountRoutes = (app, context, routes) => {
+  const logAppVersion = createAppVersionLogger(context.log);
+  for (const route of routes) {
+    const handler = createHandler(context, route, logAppVersion);
+    app[route.method.toLowerCase()](route.path, handler);
+  }
+};
