@@ -53,6 +53,7 @@ const Nothing = ({ isFiltered, empty, create }) => {
 /**
  * A List under a header. `search` holds a SearchPill's props, `chips` are its
  * filters, and `create` is `{ title, label, onPress }`: a short and a full name.
+ * `views` is a SegmentedControl, which precedes `chips` and has its own row on a phone.
  * `secondaryChips` follow `chips`, in a full-width second row on a wide screen.
  * `side` stands beside the List on a desk, and heads it on a phone.
  * A new `listKey` starts the List again from its top.
@@ -62,6 +63,7 @@ export const ListScreen = ({
   title,
   frame,
   search,
+  views,
   chips,
   secondaryChips,
   create,
@@ -93,6 +95,7 @@ export const ListScreen = ({
   const toolbar = isWide ? (
     <Line style={styles.wideToolbar}>
       <Line fill wrap>
+        {views && <View style={styles.wideViews}>{views}</View>}
         {chips}
       </Line>
       {search && <SearchPill {...search} style={styles.wideSearch} />}
@@ -103,6 +106,7 @@ export const ListScreen = ({
       {showsSearch && (
         <SearchPill autoFocus {...search} style={styles.search} />
       )}
+      {views && <View style={styles.views}>{views}</View>}
       {chips && (
         <ScrollView
           horizontal
@@ -154,6 +158,8 @@ export const ListScreen = ({
 const useStyles = makeStyles(({ colors }) => ({
   toolbar: { paddingTop: 12 },
   search: { marginHorizontal: 12, marginBottom: 10 },
+  views: { marginHorizontal: 12, marginBottom: 8 },
+  wideViews: { minWidth: 320, marginEnd: 8 },
   chips: { flexGrow: 1, gap: 8, paddingHorizontal: 12, paddingBottom: 10 },
   wideToolbar: {
     alignItems: 'flex-start',
