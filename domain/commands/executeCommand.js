@@ -23,9 +23,7 @@ const getPlausibleTime = (time, now) =>
   minutesBetween(time, now) > YEAR_MINUTES ? now : time;
 
 const requireRecord = (command, entity, context) => {
-  const record = command.target
-    ? command.target(context)
-    : context.records.get(entity.name, context.id);
+  const record = context.records.get(entity.name, context.id);
   const isVisible =
     record &&
     (canRead(entity, record, context) ||

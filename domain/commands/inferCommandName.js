@@ -4,7 +4,13 @@ import { resolveRoute } from './routing.js';
 
 const anyObject = z.looseObject({});
 
-const AMENDABLE_FIELDS = ['assigneeId', 'outcome', 'firstDay', 'lastDay'];
+const AMENDABLE_FIELDS = [
+  'assigneeId',
+  'outcome',
+  'firstDay',
+  'lastDay',
+  'absenceKind',
+];
 
 /** For each route that several commands share, the command that a body means. */
 const SHARED_ROUTES = {

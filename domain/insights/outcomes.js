@@ -1,8 +1,6 @@
-import {
-  NO_START_MINUTES,
-  getVisitState,
-  isBackdated,
-} from '../planning/visitState.js';
+import { NO_START_MINUTES } from '../planning/attendance.js';
+import { isBackdated } from '../planning/history.js';
+import { getVisitState } from '../planning/visitState.js';
 import { readSnapshot } from '../records/snapshot.js';
 import { dateAt } from '../time/zone.js';
 
@@ -17,7 +15,7 @@ const OUTCOMES_BY_STATE = {
 // A visit is 'unrecorded' when it was entered after it ended and never started.
 const getOutcome = (visit, context) =>
   OUTCOMES_BY_STATE[getVisitState(visit, context)] ??
-  (visit.date <= context.today && isBackdated(visit, context)
+  (visit.date <= context.today && isBackdated(visit, context.timeZone)
     ? 'unrecorded'
     : 'open');
 

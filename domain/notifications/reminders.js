@@ -1,5 +1,5 @@
 import { clockState } from '../interventions/clock.js';
-import { isStarted, isUnavailable } from '../planning/visitState.js';
+import { getAttendanceState } from '../planning/attendance.js';
 import { expandVisits, visitTimes } from '../planning/visits.js';
 import { sortBy } from '../text/sorting.js';
 import { addDays, addMinutes } from '../time/dates.js';
@@ -25,8 +25,8 @@ const beforeVisits = ({ records, userId, now, timeZone }) => {
     .filter(
       visit =>
         visit.startsAt > now &&
-        !isStarted(records, visit) &&
-        !isUnavailable(records, userId, visit.date),
+        getAttendanceState(visit, userId, { records, now, timeZone }) ===
+          'planned',
     )
     .map(({ id, date, startsAt, assignment }) => ({
       id: `visit ${id}`,

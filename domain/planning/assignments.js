@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { leadsOnly, reaches } from '../people/roles.js';
+import { isLead, reaches } from '../people/roles.js';
 import { audienceOf } from '../records/audience.js';
 import {
   date,
@@ -12,11 +12,11 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { addDays, getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
-import { firstVisitDate } from './visits.js';
+import { firstVisitDate, isRepeating } from './visits.js';
 
 /** Null while it goes on. A cancelled series shows for a week, not for ever. */
 export const lastDayShown = assignment => {
-  if (!assignment.weeklyRepeat) return assignment.date;
+  if (!isRepeating(assignment)) return assignment.date;
   return assignment.cancelled
     ? addDays(assignment.date, 6)
     : assignment.repeatUntil;
@@ -52,22 +52,30 @@ export const endProblem = ({ start, end, endsNextDay }) =>
     ? end >= start && 'shift_too_long'
     : end <= start && 'end_not_after_start';
 
-/** Refuses a plan that cannot be worked, or a crew change beyond the actor's team. */
-export const refuseBadPlan = ({ records, actor }, plan, crewBefore = []) => {
+/** Throws a Refusal that names each invalid field of `plan`. */
+export const validatePlan = (records, plan) => {
   const { agentIds, weeklyRepeat, weekdays, repeatUntil } = plan;
-  const added = agentIds.filter(id => !crewBefore.includes(id));
-  const removed = crewBefore.filter(id => !agentIds.includes(id));
-  const newcomers = added.map(id => records.get('users', id));
+  const crew = agentIds.map(id => records.get('users', id));
   refuseFields({
     ...placeProblems(records, plan),
-    agentIds: newcomers.some(user => !user) && 'unknown',
+    agentIds: crew.includes(undefined) && 'unknown',
     end: endProblem(plan),
     weekdays: weeklyRepeat && weekdays?.length === 0 && 'required',
     repeatUntil: repeatUntil && repeatUntil < plan.date && 'before_first_day',
   });
-  if (![...added, ...removed].every(id => reaches(records, actor, id))) {
-    throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
-  }
+};
+
+/**
+ * Whether the actor may add or remove `userIds`. A lead who names another
+ * team's agent is refused on the field. Unknown ids are left to `validatePlan`.
+ */
+export const canAssign = ({ records, actor }, userIds) => {
+  if (!isLead(actor)) return false;
+  const outsiderIds = userIds.filter(
+    id => records.get('users', id) && !reaches(records, actor, id),
+  );
+  if (outsiderIds.length === 0) return true;
+  throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
 };
 
 export const singleDay = day => ({
@@ -93,16 +101,20 @@ export const scheduleFor = plan => {
   };
 };
 
-export const newSeries = plan => ({
+export const newSeries = (plan, scheduledAt) => ({
   ...plan,
   ...scheduleFor(plan),
+  scheduledAt,
   seriesId: plan.id,
   skippedDates: [],
   originalDate: null,
+  overriddenFields: [],
   cancelled: false,
   cancelReason: null,
   formerAgentIds: [],
   formerSchedules: [],
+  formerSlots: [],
+  crewChangeTimes: {},
 });
 
 export const createAssignment = {
@@ -119,11 +131,10 @@ export const createAssignment = {
       repeatUntil: null,
     },
   ),
-  allows: leadsOnly,
-  apply: context => {
-    const { actor, input } = context;
-    const assignment = newSeries({ ...input, createdBy: actor.id });
-    refuseBadPlan(context, assignment);
+  allows: context => canAssign(context, context.input.agentIds ?? []),
+  apply: ({ records, actor, input, time }) => {
+    const assignment = newSeries({ ...input, createdBy: actor.id }, time);
+    validatePlan(records, assignment);
     const { agentIds, rhythmFrom } = assignment;
     return {
       save: { assignments: [assignment] },

@@ -2,7 +2,8 @@ import { isLead, reaches } from '../people/roles.js';
 import { isAbsent } from '../requests/absences.js';
 import { matcherFor } from '../text/search.js';
 import { byName } from '../text/sorting.js';
-import { ATTENTION_STATES, isUnavailable } from './visitState.js';
+import { isUnavailable } from './attendance.js';
+import { ATTENTION_STATES } from './visitState.js';
 
 // Every visit here carries its `state`. `filters` holds any of `siteId`,
 // `agentId`, `teamId`, `attention` and `query`.

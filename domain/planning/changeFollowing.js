@@ -1,32 +1,48 @@
+import isEqual from 'fast-deep-equal';
 import { reaches } from '../people/roles.js';
 import { canRead } from '../records/audience.js';
 import { refuseFields } from '../records/refusal.js';
 import { addDays, getWeekday } from '../time/dates.js';
-import { assignments, endProblem, refuseBadPlan } from './assignments.js';
-import { derivedId, revise, runsFrom, splitId, standInFor } from './parts.js';
-import { isStarted } from './visitState.js';
-import { expandVisits, firstVisitDate } from './visits.js';
+import { assignments, endProblem, validatePlan } from './assignments.js';
+import { revisePart } from './history.js';
+import { getLockReason } from './locks.js';
+import { clearOverrides, getInheritedChanges } from './overrides.js';
+import {
+  createException,
+  findParentRun,
+  findRunsFrom,
+  getPartId,
+  requireNewId,
+} from './parts.js';
+import {
+  buildVisit,
+  expandVisits,
+  firstVisitDate,
+  hasEnded,
+  isRepeating,
+  isScheduledOn,
+} from './visits.js';
 
-// A phone whose clock is wrong can start a visit well ahead of its day.
+// Stored interventions may have been started this long before their date.
 const EARLY_START_DAYS = 62;
 
-/** A crew that was swapped whole is swapped on every part; otherwise people come and go. */
-const crewFor = (part, wanted, { records, actor, record }) => {
-  const seen = record.agentIds;
-  const isSwap = !seen.some(id => wanted.includes(id));
-  const leaves = id =>
-    !wanted.includes(id) &&
-    (isSwap || seen.includes(id)) &&
+/** A crew that is replaced whole is replaced on every part. Otherwise only the difference applies. */
+const getPartCrew = (part, incomingIds, { records, actor, record }) => {
+  const baseIds = record.agentIds;
+  const isReplacedWhole = !baseIds.some(id => incomingIds.includes(id));
+  const isRemoved = id =>
+    !incomingIds.includes(id) &&
+    (isReplacedWhole || baseIds.includes(id)) &&
     reaches(records, actor, id);
-  const crew = new Set([
-    ...part.agentIds.filter(id => !leaves(id)),
-    ...wanted.filter(id => !seen.includes(id)),
+  const crewIds = new Set([
+    ...part.agentIds.filter(id => !isRemoved(id)),
+    ...incomingIds.filter(id => !baseIds.includes(id)),
   ]);
-  return crew.size > 0 ? [...crew] : wanted;
+  return crewIds.size > 0 ? [...crewIds] : incomingIds;
 };
 
-/** Where half a place or half a slot would not fit a later part, it takes the whole. */
-const detailsFor = (part, details, context) => {
+/** Where half a place or half a slot would be invalid on `part`, it takes the whole. */
+const getPartDetails = (part, details, context) => {
   const { siteId, sectorId, start, end, endsNextDay } = {
     ...context.record,
     ...details,
@@ -36,12 +52,12 @@ const detailsFor = (part, details, context) => {
     ...((details.siteId || details.sectorId) && { siteId, sectorId }),
     ...(endProblem({ ...part, ...details }) && { start, end, endsNextDay }),
     ...(details.agentIds && {
-      agentIds: crewFor(part, details.agentIds, context),
+      agentIds: getPartCrew(part, details.agentIds, context),
     }),
   };
 };
 
-const rhythmFor = (run, { weekdays, everyWeeks }, from) => {
+const getRhythmChanges = (run, { weekdays, everyWeeks }, from) => {
   const days = weekdays === null ? [getWeekday(from)] : weekdays;
   const rhythmFrom =
     everyWeeks === run.everyWeeks
@@ -53,100 +69,152 @@ const rhythmFor = (run, { weekdays, everyWeeks }, from) => {
   };
 };
 
-const endFor = (run, isLast, until) => {
-  const isCut = until !== null && until < run.repeatUntil;
-  return until !== undefined && (isLast || isCut) && { repeatUntil: until };
+const getEndChanges = (run, isLast, until) => {
+  const isShortened = until !== null && until < run.repeatUntil;
+  return (
+    until !== undefined && (isLast || isShortened) && { repeatUntil: until }
+  );
 };
 
-/** Started visits leave their runs as stand-ins, so that they stay as they are. */
-const setStartedAside = (records, runs, from) =>
+/** Started and ended visits become exceptions, so that they keep their values. */
+const detachLockedVisits = (runs, from, context) =>
   expandVisits(runs, from, addDays(from, EARLY_START_DAYS))
-    .filter(visit => isStarted(records, visit))
+    .filter(visit => getLockReason(visit, context))
     .map(({ date, assignment }) =>
-      standInFor(assignment, date, derivedId(assignment.seriesId, date)),
+      createException(assignment, date, getPartId(assignment.seriesId, date)),
     );
 
-const changeRuns = (context, { from, until, details, rhythm, standIns }) => {
-  const { records, record } = context;
-  const all = runsFrom(records, record.seriesId, from);
-  const runs = all.filter(run => canRead(assignments, run, context));
-  if (runs.length === 0) return { revisions: [], alongside: [] };
+const changeRuns = (context, { from, until, details, rhythm, exceptions }) => {
+  const { records, record, now } = context;
+  const allRuns = findRunsFrom(records, record.seriesId, from);
+  const runs = allRuns.filter(run => canRead(assignments, run, context));
+  if (runs.length === 0) return { revisions: [], otherParts: [] };
 
-  const started = setStartedAside(records, runs, from);
-  const replacedDates = [...standIns, ...started].map(
+  const detached = detachLockedVisits(runs, from, context);
+  const replacedDates = [...exceptions, ...detached].map(
     ({ originalDate }) => originalDate,
   );
   const isSplit = runs[0].date < from;
-  const first = isSplit
-    ? { ...runs[0], id: splitId(context), date: from, formerSchedules: [] }
+  const firstRun = isSplit
+    ? { ...runs[0], id: requireNewId(context), date: from, formerSchedules: [] }
     : runs[0];
 
-  const revisions = runs.map((stored, index) => {
-    const run = index === 0 ? first : stored;
+  const revisions = runs.map((storedRun, index) => {
+    const run = index === 0 ? firstRun : storedRun;
     const skipped = new Set([...run.skippedDates, ...replacedDates]);
     const skippedDates = [...skipped].filter(date => date >= run.date);
     const before = { ...run, skippedDates };
-    const after = revise(before, {
-      ...detailsFor(run, details, context),
-      ...rhythmFor(first, rhythm, from),
-      ...endFor(run, stored === all.at(-1), until),
-    });
-    return { before, after };
+    const changes = {
+      ...getPartDetails(run, details, context),
+      ...getRhythmChanges(firstRun, rhythm, from),
+      ...getEndChanges(run, storedRun === allRuns.at(-1), until),
+    };
+    return { before, after: revisePart(before, changes, now) };
   });
-  const ended = revise(runs[0], { repeatUntil: addDays(from, -1) });
-  return { revisions, alongside: isSplit ? [ended, ...started] : started };
+  const endedRun = revisePart(runs[0], { repeatUntil: addDays(from, -1) }, now);
+  return {
+    revisions,
+    otherParts: isSplit ? [endedRun, ...detached] : detached,
+  };
 };
 
-/** One-day changes end with the series, and otherwise stay, unless the edit began on one. */
-const changeStandIns = (context, { from, until, details, standIns }) => {
-  const { records, record, id } = context;
-  const isOpen = part =>
-    part.date >= from &&
-    canRead(assignments, part, context) &&
-    !isStarted(records, { id: `${part.seriesId}_${part.originalDate}` });
-  const { cancelled, cancelReason } = { ...record, ...details };
-  // Those that were cancelled with the series come back with it.
-  const followsSeries = part =>
-    'cancelled' in details &&
-    (cancelled ? !part.cancelled : part.cancelReason === record.cancelReason);
-
-  return standIns.filter(isOpen).map(before => ({
-    before,
-    after: revise(before, {
-      ...(before.id === id && detailsFor(before, details, context)),
-      ...(followsSeries(before) && { cancelled, cancelReason }),
-      ...(until !== undefined && {
-        repeatUntil: until !== null && until < before.date ? until : null,
-      }),
-    }),
-  }));
+/**
+ * An exception leaves the plan, by a `repeatUntil` before its date, when the
+ * series ends earlier or, unless it was moved, no longer includes its date.
+ */
+const getExceptionEnd = (exception, { until, rhythm, revisedRuns }) => {
+  const { date, overriddenFields, repeatUntil } = exception;
+  if (until && until < date) return until;
+  if (overriddenFields.includes('date')) {
+    return until === undefined ? repeatUntil : null;
+  }
+  const isRescheduled = [until, rhythm.weekdays, rhythm.everyWeeks].some(
+    value => value !== undefined,
+  );
+  if (!isRescheduled) return repeatUntil;
+  const isScheduled = revisedRuns.some(run => isScheduledOn(run, date));
+  return isScheduled ? null : addDays(date, -1);
 };
 
-/** Changes a series from the day `on`, or from today if that day has passed. */
-export const changeFollowing = (context, on, changes) => {
-  const { records, record, today } = context;
-  const { date = on, weeklyRepeat, repeatUntil, ...others } = changes;
-  const { weekdays, everyWeeks, ...details } = others;
+/** The exception on which the edit began takes all of `details`. Others keep their overrides. */
+const getExceptionDetails = (exception, details, context) => {
+  const changes = getPartDetails(exception, details, context);
+  if (exception.id !== context.id) {
+    return getInheritedChanges(exception, changes);
+  }
+  const { agentIds, ...otherChanges } = changes;
+  const hasSeriesCrew = isEqual(agentIds, details.agentIds);
+  const overriddenFields = clearOverrides(
+    exception,
+    hasSeriesCrew ? changes : otherChanges,
+  );
+  return { ...changes, overriddenFields };
+};
+
+const changeExceptions = (context, edit) => {
+  // Rights come from the run, so the edit reaches a day given to another team.
+  const isEditable = exception =>
+    exception.date >= edit.from &&
+    canRead(
+      assignments,
+      findParentRun(context.records, exception) ?? exception,
+      context,
+    ) &&
+    !getLockReason(buildVisit(exception, exception.date), context);
+
+  return edit.exceptions.filter(isEditable).map(before => {
+    const changes = {
+      ...getExceptionDetails(before, edit.details, context),
+      repeatUntil: getExceptionEnd(before, edit),
+    };
+    return { before, after: revisePart(before, changes, context.now) };
+  });
+};
+
+/** The first date from `on` that can hold a visit of `parts` which has not ended. */
+const getFirstOpenDate = (parts, on, context) => {
+  const { today } = context;
+  if (on >= today) return on;
+  const yesterday = addDays(today, -1);
+  const hasOpenNightShift = expandVisits(parts, yesterday, yesterday).some(
+    visit => !hasEnded(visit, context),
+  );
+  return hasOpenNightShift ? yesterday : today;
+};
+
+/**
+ * Changes the visits of a series from the date `on` that have neither started nor ended.
+ * @returns {import('./editAssignment.js').PlanEdit}
+ */
+export const changeFollowing = (context, on, fields) => {
+  const { records, record } = context;
+  const { date = on, weeklyRepeat, repeatUntil, ...planFields } = fields;
+  const { weekdays, everyWeeks, ...details } = planFields;
   const lastDay = weeklyRepeat === false ? on : repeatUntil;
   refuseFields({ date: date !== on && 'one_day_only' });
-  refuseBadPlan(
-    context,
-    { ...record, ...others, date, weeklyRepeat: true, repeatUntil: lastDay },
-    record.agentIds,
-  );
+  validatePlan(records, {
+    ...record,
+    ...planFields,
+    date,
+    weeklyRepeat: true,
+    repeatUntil: lastDay,
+  });
 
-  const from = on < today ? today : on;
+  const parts = records.where('assignments', { seriesId: record.seriesId });
+  const from = getFirstOpenDate(parts, on, context);
   const edit = {
     from,
     until: lastDay && lastDay < from ? addDays(from, -1) : lastDay,
     details,
     rhythm: { weekdays, everyWeeks },
-    standIns: records
-      .where('assignments', { seriesId: record.seriesId })
-      .filter(part => !part.weeklyRepeat),
+    exceptions: parts.filter(part => !isRepeating(part)),
   };
-  const ofRuns = changeRuns(context, edit);
-  const revisions = [...ofRuns.revisions, ...changeStandIns(context, edit)];
+  const { revisions: runRevisions, otherParts } = changeRuns(context, edit);
+  const revisedRuns = runRevisions.map(({ after }) => after);
+  const revisions = [
+    ...runRevisions,
+    ...changeExceptions(context, { ...edit, revisedRuns }),
+  ];
   refuseFields({ on: revisions.length === 0 && 'no_visit' });
-  return { revisions, alongside: ofRuns.alongside };
+  return { revisions, otherParts };
 };

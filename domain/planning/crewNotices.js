@@ -1,4 +1,4 @@
-import { nearestVisit } from './visits.js';
+import { isRepeating, nearestVisit } from './visits.js';
 
 const ONE_DAY = {
   changed: 'assignment.changed',
@@ -23,7 +23,7 @@ export const crewNotice = (to, code, { id, siteId, start, end }, date) => ({
 const crewOf = ({ cancelled, agentIds }) => (cancelled ? [] : agentIds);
 
 const codeFor = (userId, { before, after }) => {
-  const codes = after.weeklyRepeat ? FROM_A_DAY : ONE_DAY;
+  const codes = isRepeating(after) ? FROM_A_DAY : ONE_DAY;
   if (after.cancelled) return codes.cancelled;
   if (!after.agentIds.includes(userId)) return codes.removed;
   return crewOf(before).includes(userId) ? codes.changed : 'assignment.new';
@@ -31,7 +31,7 @@ const codeFor = (userId, { before, after }) => {
 
 // A notification opens the visit on its date, and a run may have none on `part.date`.
 const getFirstVisitDate = part =>
-  (part.weeklyRepeat && nearestVisit(part, part.date)?.date) || part.date;
+  (isRepeating(part) && nearestVisit(part, part.date)?.date) || part.date;
 
 /** Builds one notice per user, for the first `{ before, after }` revision that affects them. */
 export const buildEditNotices = revisions => {

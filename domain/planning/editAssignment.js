@@ -1,105 +1,149 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import { leadsOnly } from '../people/roles.js';
-import { date, optionalText, someOf, uuid } from '../records/fields.js';
-import { refuseFields } from '../records/refusal.js';
+import { canRead } from '../records/audience.js';
+import { date, optionalText, parse, someOf, uuid } from '../records/fields.js';
+import { mergeEdit, mergeSet } from '../records/mergeEdit.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
 import { addDays } from '../time/dates.js';
-import { assignmentFields } from './assignments.js';
-import { changeDay, isOneOff, getLockReason } from './changeDay.js';
+import { assignmentFields, assignments, canAssign } from './assignments.js';
+import { changeDay } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
 import { buildEditNotices } from './crewNotices.js';
-import { runsFrom } from './parts.js';
-import { findPlannedVisit } from './visits.js';
+import { getLockReason } from './locks.js';
+import { findRunsFrom, getSeriesFrom, isOneOff } from './parts.js';
+import { findPlannedVisit, isRepeating } from './visits.js';
 
-const isFollowing = (named, { scope }) =>
-  scope === 'following' && !isOneOff(named);
+/**
+ * @typedef {object} PlanEdit
+ * @property {{ before: object, after: object }[]} revisions Changed parts, whose crews are notified.
+ * @property {object[]} [otherParts] Parts that a split rewrites without changing a visit.
+ * @property {object[]} [interventions] Interventions whose crew changed.
+ */
 
-const plannedVisit = (records, named, on) =>
-  findPlannedVisit(records, named.id, isOneOff(named) ? named.date : on);
+const schema = someOf({
+  ...assignmentFields,
+  cancelled: z.boolean(),
+  cancelReason: optionalText(500),
+  scope: z.enum(['day', 'following']),
+  on: date,
+  newId: uuid,
+});
 
-/** A series as it stands from a day on: what "this and following" starts from. */
-export const seriesFrom = (records, named, on) => {
-  const runs = runsFrom(records, named.seriesId, on);
-  if (runs.length === 0) return { ...named, date: on };
-  return { ...runs[0], date: on, repeatUntil: runs.at(-1).repeatUntil };
-};
-
-/** The `{ scope, on }` with which a visit, or its series, can still be changed. */
-export const scopesFor = (visit, context) => {
+/** Returns the `{ scope, on }` choices with which to `edit` and to `cancel` from `visit`. */
+export const getScopes = (visit, context) => {
   const { records, today } = context;
-  const isLocked = Boolean(getLockReason(visit, context));
-  const firstOpen = isLocked ? addDays(visit.date, 1) : visit.date;
-  const on = firstOpen < today ? today : firstOpen;
-  const goesOn = runsFrom(records, visit.assignment.seriesId, on).length > 0;
-  return [
-    !isLocked && { scope: 'day', on: visit.date },
-    goesOn && { scope: 'following', on },
-  ].filter(Boolean);
+  const lockReason = getLockReason(visit, context);
+  const day = { scope: 'day', on: visit.date };
+  const nextDate = visit.date < today ? today : addDays(visit.date, 1);
+  const on = lockReason ? nextDate : visit.date;
+  const hasRuns =
+    findRunsFrom(records, visit.assignment.seriesId, on).length > 0;
+  const following = hasRuns ? [{ scope: 'following', on }] : [];
+  return {
+    edit: lockReason ? following : [day, ...following],
+    cancel: lockReason === 'visit_started' ? following : [day, ...following],
+  };
 };
 
-// Conflicts are judged against the part that now holds the day, not the one named.
-const target = ({ records, id, input }) => {
-  const named = records.get('assignments', id);
-  if (!named) return undefined;
-  const on = input.on ?? named.date;
-  if (isFollowing(named, input)) return seriesFrom(records, named, on);
-  const visit = plannedVisit(records, named, on);
-  return visit ? { ...visit.assignment, date: visit.date } : named;
+const isSeriesEdit = ({ record, input }) =>
+  input.scope === 'following' && !isOneOff(record);
+
+const findTargetVisit = ({ records, record, input: { on = record.date } }) =>
+  findPlannedVisit(records, record.id, isOneOff(record) ? record.date : on);
+
+/**
+ * The path names any part of the series, since an offline writer cannot know of
+ * later splits. Rights and conflicts are judged on the part that now holds `input.on`.
+ */
+const findTarget = context => {
+  const { records, record, input } = context;
+  if (isSeriesEdit(context)) {
+    return getSeriesFrom(records, record, input.on ?? record.date);
+  }
+  const visit = findTargetVisit(context);
+  return visit ? { ...visit.assignment, date: visit.date } : record;
 };
 
-const applyEdit = context => {
-  const { records, record, id, input } = context;
-  const named = records.get('assignments', id);
-  const { scope, on = named.date, newId, ...changes } = input;
-  const { cancelled, cancelReason } = { ...record, ...changes };
+const canReadTarget = context =>
+  canRead(assignments, findTarget(context), context);
+
+const getAddedAndRemovedIds = context => {
+  const { input, base } = context;
+  if (!input.agentIds) return [];
+  const currentIds = findTarget(context).agentIds;
+  const nextIds = Array.isArray(base?.agentIds)
+    ? mergeSet(currentIds, base.agentIds, input.agentIds)
+    : input.agentIds;
+  return [...currentIds, ...nextIds].filter(
+    id => currentIds.includes(id) !== nextIds.includes(id),
+  );
+};
+
+const canEditAssignment = context => {
+  if (!canReadTarget(context)) throw new Refusal('not_found');
+  return canAssign(context, getAddedAndRemovedIds(context));
+};
+
+const buildPlanEdit = (context, target, fields) => {
+  const { record, input } = context;
+  const { scope, on = record.date, newId, ...changes } = fields;
+  const { cancelled, cancelReason } = { ...target, ...changes };
   refuseFields({
-    scope: named.weeklyRepeat && !scope && 'required',
-    on: named.weeklyRepeat && !input.on && 'required',
+    scope: isRepeating(record) && !scope && 'required',
+    on: isRepeating(record) && !input.on && 'required',
     cancelReason: cancelled && !cancelReason && 'required',
   });
-  if (isFollowing(named, input)) return changeFollowing(context, on, changes);
-
-  const visit = plannedVisit(records, named, on);
+  if (isSeriesEdit(context)) {
+    return changeFollowing({ ...context, record: target }, on, changes);
+  }
+  const visit = findTargetVisit(context);
   refuseFields({ on: !visit && 'no_visit' });
   return changeDay(context, visit, changes);
 };
 
-// A derived id is predictable, so it can be made to name any other assignment.
-const isIdInOtherSeries = ({ records, record }, { id }) => {
-  const stored = records.get('assignments', id);
-  return Boolean(stored) && stored.seriesId !== record.seriesId;
+const buildOutcome = (planEdit, { records, record }) => {
+  const { revisions, otherParts = [], interventions = [] } = planEdit;
+  const changedRevisions = revisions.filter(
+    ({ before, after }) => !isEqual(before, after),
+  );
+  if (changedRevisions.length === 0) return {};
+
+  const getStored = ({ id }) => records.get('assignments', id);
+  const parts = [...otherParts, ...revisions.map(({ after }) => after)];
+  // `getPartId` is predictable, so another assignment may have been given that id.
+  const isIdTaken = parts
+    .map(getStored)
+    .some(stored => stored && stored.seriesId !== record.seriesId);
+  refuseFields({ id: isIdTaken && 'taken' });
+  return {
+    save: {
+      assignments: parts.filter(part => !isEqual(part, getStored(part))),
+      interventions,
+    },
+    notices: buildEditNotices(changedRevisions),
+  };
 };
 
 export const editAssignment = {
   name: 'editAssignment',
   method: 'PATCH',
   entity: 'assignments',
-  schema: someOf({
-    ...assignmentFields,
-    cancelled: z.boolean(),
-    cancelReason: optionalText(500),
-    scope: z.enum(['day', 'following']),
-    on: date,
-    newId: uuid,
-  }),
-  target,
-  allows: leadsOnly,
+  schema,
+  // `apply` checks conflicts against the target rather than the named part.
+  skipsConflictCheck: true,
+  admits: canReadTarget,
+  allows: canEditAssignment,
   apply: context => {
-    const { revisions, alongside } = applyEdit(context);
-    const real = revisions.filter(
-      ({ before, after }) => !isEqual(before, after),
-    );
-    if (real.length === 0) return {};
-
-    const parts = [...alongside, ...revisions.map(({ after }) => after)];
-    refuseFields({
-      id: parts.some(part => isIdInOtherSeries(context, part)) && 'taken',
+    const target = findTarget(context);
+    const { merged, replaced } = mergeEdit({
+      record: target,
+      input: context.input,
+      base: context.base,
+      time: context.claimedTime,
+      sets: assignments.sets,
     });
-    const isChanged = part =>
-      !isEqual(part, context.records.get('assignments', part.id));
-    return {
-      save: { assignments: parts.filter(isChanged) },
-      notices: buildEditNotices(real),
-    };
+    // Parsed again, because two merged crews can pass the limit together.
+    const planEdit = buildPlanEdit(context, target, parse(schema, merged));
+    return { replaced, ...buildOutcome(planEdit, context) };
   },
 };

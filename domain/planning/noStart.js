@@ -2,34 +2,40 @@ import { responsibleLeadIds } from '../people/roles.js';
 import { minutesBetween } from '../time/dates.js';
 import {
   NO_START_MINUTES,
-  isBackdated,
-  isStarted,
+  getAttendance,
   isUnavailable,
-} from './visitState.js';
+} from './attendance.js';
 import { visitTimes } from './visits.js';
 
-// After an outage, news of a visit that ended long ago helps nobody.
-const STALE_MINUTES = 180;
+// After an outage, an alert for a visit that ended long ago is of no use.
+const MAX_MINUTES_AFTER_END = 180;
 
-/** Builds one notice per responsible lead if the start of `visit` is overdue. */
-export const buildNoStartNotices = (visit, { records, now, timeZone }) => {
-  const { id, siteId, start, agentIds, cancelled } = visit.assignment;
+/** Whether a missing start on `visit` would be reported at `now`. */
+export const isInAlertWindow = (visit, { now, timeZone }) => {
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
-  const isDue =
+  return (
     minutesBetween(startsAt, now) >= NO_START_MINUTES &&
-    minutesBetween(endsAt, now) < STALE_MINUTES &&
-    !isBackdated(visit, { records, timeZone });
-  if (!isDue || cancelled || isStarted(records, visit)) return [];
-
-  const agentByLead = new Map(
-    agentIds
-      .filter(userId => !isUnavailable(records, userId, visit.date))
-      .flatMap(userId =>
-        responsibleLeadIds(records, userId).map(leadId => [leadId, userId]),
-      )
-      .reverse(),
+    minutesBetween(endsAt, now) < MAX_MINUTES_AFTER_END
   );
-  return [...agentByLead].map(([leadId, userId]) => ({
+};
+
+/** The available crew members whose start on `visit` is overdue. */
+export const findMissingUserIds = (visit, context) =>
+  getAttendance(visit, context)
+    .filter(({ state }) => state === 'no_start' || state === 'missed')
+    .map(({ userId }) => userId)
+    .filter(userId => !isUnavailable(context.records, userId, visit.date));
+
+/** Builds one notice per responsible lead, which names the first of their `userIds`. */
+export const buildNoStartNotices = (records, visit, userIds) => {
+  const { id, siteId, start } = visit.assignment;
+  const userIdsByLead = new Map();
+  for (const userId of userIds) {
+    for (const leadId of responsibleLeadIds(records, userId)) {
+      if (!userIdsByLead.has(leadId)) userIdsByLead.set(leadId, userId);
+    }
+  }
+  return [...userIdsByLead].map(([leadId, userId]) => ({
     to: [leadId],
     code: 'assignment.noStart',
     params: { siteId, userId, date: visit.date, start },

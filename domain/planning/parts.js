@@ -1,39 +1,18 @@
-// A series is stored in parts: runs, which repeat over dates that never
-// overlap, and stand-ins, which each replace one date that the runs skip.
+// A series is stored as several assignments, its parts. Runs repeat over date
+// ranges that never overlap. An exception replaces one date that the runs skip.
 
-import isEqual from 'fast-deep-equal';
+import { v5 as uuidV5 } from 'uuid';
 import { refuseFields } from '../records/refusal.js';
+import { sortBy } from '../text/sorting.js';
 import { singleDay } from './assignments.js';
-import { formerAgentsOf } from './visits.js';
+import { isRepeating } from './visits.js';
 
-const SCHEDULES_REMEMBERED = 20;
+const PART_ID_NAMESPACE = '6f1d5c0e-8b57-4c5a-9d1e-3a7b2c94e6f8';
 
-const scheduleOf = part => ({
-  date: part.date,
-  weeklyRepeat: part.weeklyRepeat,
-  weekdays: part.weekdays,
-  everyWeeks: part.everyWeeks,
-  rhythmFrom: part.rhythmFrom,
-  repeatUntil: part.repeatUntil,
-});
+export const isOneOff = part => part.id === part.seriesId && !isRepeating(part);
 
-/** Changes a part, and remembers the crew and dates that an offline phone may hold. */
-export const revise = (part, changes) => {
-  const next = { ...part, ...changes };
-  const outdated = [scheduleOf(part)].filter(
-    schedule => !isEqual(schedule, scheduleOf(next)),
-  );
-  return {
-    ...next,
-    cancelReason: next.cancelled ? next.cancelReason : null,
-    formerAgentIds: formerAgentsOf([part], next.agentIds),
-    formerSchedules: [...part.formerSchedules, ...outdated].slice(
-      -SCHEDULES_REMEMBERED,
-    ),
-  };
-};
-
-export const standInFor = (run, date, id) => ({
+/** Returns an exception with the values of `run` on `date`. */
+export const createException = (run, date, id) => ({
   ...run,
   ...singleDay(date),
   id,
@@ -42,28 +21,35 @@ export const standInFor = (run, date, id) => ({
   formerSchedules: [],
 });
 
-/** The id that the writer gave for the part that an edit splits off. */
-export const splitId = ({ records, input: { newId } }) => {
+/** Returns `input.newId`, the writer's id for the part that an edit splits off. */
+export const requireNewId = ({ records, input: { newId } }) => {
   refuseFields({
     newId: newId ? records.get('assignments', newId) && 'taken' : 'required',
   });
   return newId;
 };
 
-/** An id for a further part, which the phone and the server both arrive at. */
-export const derivedId = (seriesId, date) => {
-  const mixed =
-    parseInt(seriesId.slice(0, 8), 16) ^ parseInt(date.replace(/-/g, ''), 16);
-  return (mixed >>> 0).toString(16).padStart(8, '0') + seriesId.slice(8);
-};
+/** A name-based UUID for any further part, so that phone and server compute the same one. */
+export const getPartId = (seriesId, date) =>
+  uuidV5(`${seriesId}/${date}`, PART_ID_NAMESPACE);
 
 /** The runs of a series that reach `from` or later, in date order. */
-export const runsFrom = (records, seriesId, from) =>
-  records
+export const findRunsFrom = (records, seriesId, from) => {
+  const reachesFrom = ({ date, repeatUntil }) =>
+    repeatUntil === null || (repeatUntil >= from && repeatUntil >= date);
+  const runs = records
     .where('assignments', { seriesId })
-    .filter(
-      ({ weeklyRepeat, date, repeatUntil }) =>
-        weeklyRepeat &&
-        (repeatUntil === null || (repeatUntil >= from && repeatUntil >= date)),
-    )
-    .sort((a, b) => (a.date < b.date ? -1 : 1));
+    .filter(part => isRepeating(part) && reachesFrom(part));
+  return sortBy(runs, ({ date }) => date);
+};
+
+/** The run whose visit `exception` replaces, or the next one. Undefined once the series has ended. */
+export const findParentRun = (records, { seriesId, originalDate }) =>
+  findRunsFrom(records, seriesId, originalDate)[0];
+
+/** The series of `part` as it stands from the date `on`, as a single assignment. */
+export const getSeriesFrom = (records, part, on) => {
+  const runs = findRunsFrom(records, part.seriesId, on);
+  if (runs.length === 0) return { ...part, date: on };
+  return { ...runs[0], date: on, repeatUntil: runs.at(-1).repeatUntil };
+};

@@ -3,7 +3,7 @@ import { interventionOf } from '../interventions/startVisit.js';
 import { runningInterventionOf, stepsFor } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
-import { isUnavailable } from './visitState.js';
+import { isUnavailable } from './attendance.js';
 import { visitTimes } from './visits.js';
 
 const ACTIVE_STATES = ['in_progress', 'paused'];

@@ -1,46 +1,50 @@
-import { isAbsent } from '../requests/absences.js';
-import { minutesBetween } from '../time/dates.js';
-import { visitTimes, wasScheduledOn } from './visits.js';
-
-export const NO_START_MINUTES = 15;
+import { reaches } from '../people/roles.js';
+import { getAttendance, getWorkStatus } from './attendance.js';
+import { isBackdated } from './history.js';
+import { hasEnded } from './visits.js';
 
 /** The states that a lead must do something about, the most urgent first. */
 export const ATTENTION_STATES = ['no_start', 'to_cover', 'missed'];
 
+/** Whether `visit` has an intervention that was started or closed. */
 export const isStarted = (records, visit) =>
-  Boolean(records.get('interventions', visit.id));
-
-export const isUnavailable = (records, userId, date) =>
-  records.get('users', userId)?.active === false ||
-  isAbsent(records, userId, date);
-
-/** Whether `visit` had already ended when it was first scheduled. */
-export const isBackdated = (visit, { records, timeZone }) => {
-  const { id, seriesId, createdAt } = visit.assignment;
-  const { endsAt } = visitTimes(visit, timeZone);
-  if (createdAt < endsAt) return false;
-  if (id === seriesId) return true;
-  // A series edit moves existing visits to a part with a later `createdAt`.
-  return !records
-    .where('assignments', { seriesId })
-    .some(part => part.createdAt < endsAt && wasScheduledOn(part, visit.date));
-};
+  (records.get('interventions', visit.id)?.status ?? 'planned') !== 'planned';
 
 /** Returns planned, in_progress, paused, done, cancelled, no_start, missed or to_cover. */
-export const getVisitState = (visit, { records, now, timeZone }) => {
-  const { cancelled, agentIds } = visit.assignment;
-  const intervention = records.get('interventions', visit.id);
-  if (intervention) return intervention.status;
-  if (cancelled) return 'cancelled';
-
-  const { startsAt, endsAt } = visitTimes(visit, timeZone);
-  if (endsAt <= now) {
-    return isBackdated(visit, { records, timeZone }) ? 'planned' : 'missed';
+export const getVisitState = (visit, context) => {
+  const status = getWorkStatus(context.records, visit);
+  if (status !== 'planned') return status;
+  if (hasEnded(visit, context)) {
+    return isBackdated(visit, context.timeZone) ? 'planned' : 'missed';
   }
-  if (agentIds.some(userId => isUnavailable(records, userId, visit.date))) {
-    return 'to_cover';
-  }
-  const isLate =
-    startsAt < now && minutesBetween(startsAt, now) >= NO_START_MINUTES;
-  return isLate ? 'no_start' : 'planned';
+  const states = getAttendance(visit, context).map(({ state }) => state);
+  if (states.includes('to_cover')) return 'to_cover';
+  return states.includes('no_start') ? 'no_start' : 'planned';
 };
+
+/**
+ * The attendance of the actor and of the people whom they lead. Anyone else's
+ * absences are unreadable, and would show as missing starts.
+ */
+export const getVisibleAttendance = (visit, context) =>
+  getAttendance(visit, context).filter(({ userId }) =>
+    reaches(context.records, context.actor, userId),
+  );
+
+const NO_PROBLEMS = [];
+
+/** Returns `visit` with its `state`, and the attendance entries that are `problems`. */
+export const addVisitState = (visit, context) => {
+  const { id, date, assignment } = visit;
+  const state = getVisitState(visit, context);
+  const problems =
+    state === 'planned'
+      ? NO_PROBLEMS
+      : getVisibleAttendance(visit, context).filter(entry =>
+          ATTENTION_STATES.includes(entry.state),
+        );
+  return { id, date, assignment, state, problems };
+};
+
+export const needsAttention = ({ state, problems }) =>
+  problems.length > 0 || ATTENTION_STATES.includes(state);

@@ -17,10 +17,13 @@ const parseDay = memoize(date => ({
   week: getWeekNumber(date),
 }));
 
+/** Whether `schedule` has more than one date. */
+export const isRepeating = schedule => schedule.weeklyRepeat;
+
 const isScheduled = (schedule, { date, weekday, week }) => {
   const { repeatUntil, everyWeeks } = schedule;
   if (repeatUntil !== null && date > repeatUntil) return false;
-  if (!schedule.weeklyRepeat) return schedule.date === date;
+  if (!isRepeating(schedule)) return schedule.date === date;
   return (
     date >= schedule.date &&
     schedule.weekdays.includes(weekday) &&
@@ -29,10 +32,14 @@ const isScheduled = (schedule, { date, weekday, week }) => {
   );
 };
 
+/** Whether `schedule` includes `date`, even if an exception replaces that visit. */
+export const isScheduledOn = (schedule, date) =>
+  isScheduled(schedule, parseDay(date));
+
 const occursOn = (assignment, day) =>
   isScheduled(assignment, day) && !assignment.skippedDates.includes(day.date);
 
-const visitOf = (assignment, date) => ({
+export const buildVisit = (assignment, date) => ({
   id: `${assignment.seriesId}_${assignment.originalDate ?? date}`,
   date,
   assignment,
@@ -46,7 +53,8 @@ export const expandVisits = (assignments, from, to) => {
   const visits = [];
   for (const day of datesBetween(from, to).map(parseDay)) {
     for (const assignment of assignments) {
-      if (occursOn(assignment, day)) visits.push(visitOf(assignment, day.date));
+      if (occursOn(assignment, day))
+        visits.push(buildVisit(assignment, day.date));
     }
   }
   return visits;
@@ -54,7 +62,9 @@ export const expandVisits = (assignments, from, to) => {
 
 /** Returns the assignment's visit on `date`, or undefined if it has none. */
 export const getVisitOn = (assignment, date) =>
-  occursOn(assignment, parseDay(date)) ? visitOf(assignment, date) : undefined;
+  occursOn(assignment, parseDay(date))
+    ? buildVisit(assignment, date)
+    : undefined;
 
 export const inTimeOrder = visits =>
   sortBy(visits, ({ id, date, assignment }) => date + assignment.start + id);
@@ -75,17 +85,17 @@ export const firstVisitDate = (from, weekdays) =>
     weekdays.includes(getWeekday(day)),
   );
 
-/** Everyone who was ever on these parts, and is not in the `crew`. */
-export const formerAgentsOf = (parts, crew) => {
+/** Returns everyone who was ever on `parts` and is not in `agentIds`. */
+export const getFormerAgentIds = (parts, agentIds) => {
   const everyone = parts.flatMap(part => [
     ...part.formerAgentIds,
     ...part.agentIds,
   ]);
-  return [...new Set(everyone)].filter(id => !crew.includes(id));
+  return [...new Set(everyone)].filter(id => !agentIds.includes(id));
 };
 
 /** Whether the current or a former schedule of `assignment` includes `date`. */
-export const wasScheduledOn = (assignment, date) => {
+const wasScheduledOn = (assignment, date) => {
   const day = parseDay(date);
   return [assignment, ...assignment.formerSchedules].some(schedule =>
     isScheduled(schedule, day),
@@ -101,13 +111,13 @@ const locateVisit = (records, assignmentId, date) => {
     part => part && wasScheduledOn(part, date),
   );
   const holder =
-    holders.find(part => part === named && !part.weeklyRepeat) ??
+    holders.find(part => part === named && !isRepeating(part)) ??
     parts.find(part => part.originalDate === date) ??
-    parts.find(part => part.weeklyRepeat && occursOn(part, day)) ??
+    parts.find(part => isRepeating(part) && occursOn(part, day)) ??
     holders[0];
   if (!holder) return {};
 
-  const visit = visitOf(holder, holder.weeklyRepeat ? date : holder.date);
+  const visit = buildVisit(holder, isRepeating(holder) ? date : holder.date);
   return { visit, holders, isPlanned: occursOn(holder, parseDay(visit.date)) };
 };
 
@@ -136,7 +146,7 @@ export const findVisit = (records, assignmentId, date) => {
     assignment: {
       ...assignment,
       cancelled: assignment.cancelled || !isPlanned,
-      formerAgentIds: formerAgentsOf(
+      formerAgentIds: getFormerAgentIds(
         [assignment, ...holders],
         assignment.agentIds,
       ),
@@ -152,7 +162,13 @@ const parseZonedTime = memoize(text => instantOf(...text.split(' ')));
 const getInstant = (date, time, timeZone) =>
   parseZonedTime(`${date} ${time} ${timeZone}`);
 
+const getEndInstant = (visit, timeZone) =>
+  getInstant(lastDayOf(visit), visit.assignment.end, timeZone);
+
 export const visitTimes = (visit, timeZone) => ({
   startsAt: getInstant(visit.date, visit.assignment.start, timeZone),
-  endsAt: getInstant(lastDayOf(visit), visit.assignment.end, timeZone),
+  endsAt: getEndInstant(visit, timeZone),
 });
+
+export const hasEnded = (visit, { now, timeZone }) =>
+  getEndInstant(visit, timeZone) <= now;

@@ -2,6 +2,8 @@ import { countDaysBetween } from '../time/dates.js';
 
 export const ABSENCE_OUTCOMES = ['accepted', 'refused'];
 
+export const ABSENCE_KINDS = ['paid_leave', 'sick', 'unpaid', 'other'];
+
 // Catches a mistyped year.
 const LONGEST_DAYS = 366;
 
@@ -22,5 +24,9 @@ export const absencesBetween = (records, userId, from, to) =>
     .where('requests', { authorId: userId, outcome: 'accepted' })
     .filter(({ firstDay, lastDay }) => firstDay <= to && from <= lastDay);
 
+/** Returns the person's accepted absence on `date`, if any. */
+export const findAbsence = (records, userId, date) =>
+  absencesBetween(records, userId, date, date)[0];
+
 export const isAbsent = (records, userId, date) =>
-  absencesBetween(records, userId, date, date).length > 0;
+  Boolean(findAbsence(records, userId, date));

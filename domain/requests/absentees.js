@@ -1,7 +1,7 @@
 import { reaches } from '../people/roles.js';
-import { isOneOff } from '../planning/changeDay.js';
-import { isUnavailable, getVisitState } from '../planning/visitState.js';
-import { expandVisits } from '../planning/visits.js';
+import { getAttendanceState, isUnavailable } from '../planning/attendance.js';
+import { isOneOff } from '../planning/parts.js';
+import { expandVisits, isRepeating } from '../planning/visits.js';
 import { byName, sortBy } from '../text/sorting.js';
 import { addDays } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
@@ -22,8 +22,8 @@ export const indexAssignmentsByUser = (records, getUserIds) => {
 };
 
 const getCurrentAndReplacedIds = (records, assignment) => {
-  const { agentIds, formerAgentIds, seriesId, weeklyRepeat } = assignment;
-  if (weeklyRepeat) return agentIds;
+  const { agentIds, formerAgentIds, seriesId } = assignment;
+  if (isRepeating(assignment)) return agentIds;
   // Someone who left the series for good was not replaced on this day.
   const isReplacedForOneDay = userId =>
     isOneOff(assignment) ||
@@ -76,7 +76,7 @@ export const findAbsentees = (from, to, context) => {
         .filter(({ date }) => isUnavailable(records, user.id, date))
         .filter(visit =>
           isAssigned(visit)
-            ? getVisitState(visit, context) === 'to_cover'
+            ? getAttendanceState(visit, user.id, context) === 'to_cover'
             : visit.date >= from,
         ),
       ({ date, assignment }) => date + assignment.start,

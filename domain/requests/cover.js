@@ -2,7 +2,7 @@ import { endOf } from '../appointments/appointments.js';
 import { findAppointmentsDuring } from '../appointments/clashes.js';
 import { isLead, isManager, reaches } from '../people/roles.js';
 import { createPlan, findOverlappingVisit } from '../planning/overlaps.js';
-import { isUnavailable } from '../planning/visitState.js';
+import { isUnavailable } from '../planning/attendance.js';
 import { visitTimes } from '../planning/visits.js';
 import { matcherFor } from '../text/search.js';
 import { byName, sortBy } from '../text/sorting.js';

@@ -8,7 +8,7 @@ import {
   withDefaults,
 } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
-import { absenceProblems } from './absences.js';
+import { ABSENCE_KINDS, absenceProblems } from './absences.js';
 import {
   DESCRIPTION_LENGTH,
   REQUEST_TYPES,
@@ -27,6 +27,7 @@ const schema = withDefaults(
     siteId: uuid.nullable(),
     firstDay: date.nullable(),
     lastDay: date.nullable(),
+    absenceKind: z.enum(ABSENCE_KINDS).nullable(),
     onBehalfOf: uuid.nullable(),
   },
   {
@@ -35,6 +36,7 @@ const schema = withDefaults(
     siteId: null,
     firstDay: null,
     lastDay: null,
+    absenceKind: null,
     onBehalfOf: null,
   },
 );
@@ -46,12 +48,15 @@ const filed = (context, state) => {
   refuseFields({
     onBehalfOf: onBehalfOf && !records.get('users', onBehalfOf) && 'unknown',
     siteId: fields.siteId && !records.get('sites', fields.siteId) && 'unknown',
+    absenceKind: !isAbsence && fields.absenceKind && 'not_editable',
     ...(isAbsence && absenceProblems(fields)),
   });
 
   const request = {
     ...fields,
-    ...(!isAbsence && { firstDay: null, lastDay: null }),
+    ...(isAbsence
+      ? { absenceKind: fields.absenceKind ?? 'other' }
+      : { firstDay: null, lastDay: null }),
     ...state,
     authorId: onBehalfOf ?? actor.id,
     createdBy: actor.id,

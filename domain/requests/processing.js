@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { leads, responsibleLeadIds } from '../people/roles.js';
+import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
 import {
   date,
   optionalText,
@@ -8,7 +8,11 @@ import {
   uuid,
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { ABSENCE_OUTCOMES, absenceProblems } from './absences.js';
+import {
+  ABSENCE_KINDS,
+  ABSENCE_OUTCOMES,
+  absenceProblems,
+} from './absences.js';
 import {
   REQUEST_STATUSES,
   isUnresolved,
@@ -23,6 +27,7 @@ const fields = {
   comment: optionalText(COMMENT_LENGTH),
   assigneeId: uuid.nullable(),
   outcome: z.enum(ABSENCE_OUTCOMES).nullable(),
+  absenceKind: z.enum(ABSENCE_KINDS),
 };
 
 export const canProcess = (records, user, request) =>
@@ -42,6 +47,9 @@ export const requestAwaits = (records, actor, request) =>
 
 const processorsOnly = ({ records, actor, record }) =>
   leads(records, actor, record.authorId);
+
+const isAuthorOrProcessor = ({ records, actor, record }) =>
+  reaches(records, actor, record.authorId);
 
 const isReplay = ({ record, key, actor }) =>
   record.history.some(({ id, by }) => id === key && by === actor.id);
@@ -71,6 +79,7 @@ const processed = context => {
       : {
           firstDay: request.firstDay && 'not_editable',
           lastDay: request.lastDay && 'not_editable',
+          absenceKind: request.absenceKind && 'not_editable',
         }),
   });
   if (status) request.assigneeId ??= actor.id;
@@ -119,7 +128,7 @@ export const commentOnRequest = {
   entity: 'requests',
   schema: z.object({ comment: requiredText(COMMENT_LENGTH) }),
   skipsConflictCheck: true,
-  allows: () => true,
+  allows: isAuthorOrProcessor,
   apply: context => {
     if (isReplay(context)) return {};
     const { records, record, input, actor } = context;

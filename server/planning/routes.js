@@ -1,14 +1,13 @@
-import { getVisitState } from '@tidyround/domain/planning/visitState';
+import {
+  getVisibleAttendance,
+  getVisitState,
+} from '@tidyround/domain/planning/visitState';
 import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
-import { createOverlay } from '@tidyround/domain/records/overlay';
 import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
+import { loadAttendanceRecords } from './loadAttendanceRecords.js';
 import { loadVisits } from './loadVisits.js';
 
-// A period can hold tens of thousands, and a visit's state needs only `status`.
-const INTERVENTION_STATUSES = `
-  select id, status from interventions where org_id = $1 and date between $2 and $3`;
-
-const itemOf = (visit, context) => {
+const buildItem = (visit, context) => {
   const { id, start, end, siteId, sectorId, agentIds } = visit.assignment;
   return {
     id: visit.id,
@@ -21,6 +20,7 @@ const itemOf = (visit, context) => {
     sectorId,
     agentIds,
     state: getVisitState(visit, context),
+    attendance: getVisibleAttendance(visit, context),
   };
 };
 
@@ -29,18 +29,13 @@ export const planningRoutes = ({ store, clock }) => {
     const { from, to } = parsePeriod(query);
     const items = await store.read(caller, async reader => {
       const visits = await loadVisits(reader, from, to);
-      const { db, decide } = reader;
-      const { rows } = await db.query(INTERVENTION_STATUSES, [
-        caller.actor.orgId,
+      const { actor, timeZone } = caller;
+      const records = await loadAttendanceRecords(reader, actor.orgId, {
         from,
         to,
-      ]);
-      const { records, stage } = createOverlay(reader.records);
-      stage({ save: { interventions: rows } });
-
-      const context = { records, now: clock.now(), timeZone: caller.timeZone };
-      const sorted = inTimeOrder(visits);
-      return decide(() => sorted.map(visit => itemOf(visit, context)));
+      });
+      const context = { records, actor, now: clock.now(), timeZone };
+      return inTimeOrder(visits).map(visit => buildItem(visit, context));
     });
     res.json({ items });
   };

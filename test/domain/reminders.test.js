@@ -15,6 +15,7 @@ const dailyAssignment = {
   everyWeeks: 1,
   repeatUntil: null,
   skippedDates: [],
+  crewChangeTimes: {},
 };
 
 const getDueTimes = (tables, now = '2027-03-26T12:00:00.000Z') => {

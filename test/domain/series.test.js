@@ -26,7 +26,14 @@ const createPlanner = rhythm => {
     records,
     today: MONDAY,
     visits: () => expandVisits(records.all('assignments'), MONDAY, LAST_DAY),
-    start: ({ id }) => stage({ save: { interventions: [{ id }] } }),
+    start: ({ id }) =>
+      stage({
+        save: {
+          interventions: [
+            { id, status: 'in_progress', agentIds: [], formerAgentIds: [] },
+          ],
+        },
+      }),
     isStarted: ({ id }) => Boolean(records.get('interventions', id)),
     /** Says whether the write was accepted. */
     write: (method, path, body) => {
@@ -143,12 +150,20 @@ test('new weekdays or a new last day lose no visit that still fits them', () =>
     );
   }));
 
-test('no sequence of edits changes a past day or a started visit', () =>
-  afterEveryEdit(({ planner, before, after }) => {
-    const isSettled = visit =>
+/** Whether `edit` adds a replacement to one visit, or cancels one that nobody started. */
+const isAllowedOnLockedVisit = ({ planner, scope, changes, visit }) =>
+  scope === 'day' &&
+  (changes.agentIds?.some(id => !visit.assignment.agentIds.includes(id)) ||
+    (changes.cancelled && !planner.isStarted(visit)));
+
+test('only a replacement or a cancellation changes a past day or a started visit', () =>
+  afterEveryEdit(edit => {
+    const { planner, before, after } = edit;
+    if (isAllowedOnLockedVisit(edit)) return;
+    const isLocked = visit =>
       visit.date < planner.today || planner.isStarted(visit);
-    expect(plansOf(after.filter(isSettled))).toEqual(
-      plansOf(before.filter(isSettled)),
+    expect(plansOf(after.filter(isLocked))).toEqual(
+      plansOf(before.filter(isLocked)),
     );
   }));
 
@@ -161,7 +176,7 @@ test('an edit leaves alone every visit outside its scope', () =>
     );
   }));
 
-test('"following" reaches every later run, and no one-day change but its own', () =>
+test('"following" sets the start of every later visit that has none of its own', () =>
   afterEveryEdit(edit => {
     const { planner, scope, changes, visit, before, after } = edit;
     if (scope === 'day' || !changes.start || !edit.isAccepted) return;
@@ -169,7 +184,8 @@ test('"following" reaches every later run, and no one-day change but its own', (
       each.date >= visit.date &&
       each.date >= planner.today &&
       !planner.isStarted(each) &&
-      (each.assignment.weeklyRepeat || each.id === visit.id);
+      (!each.assignment.overriddenFields.includes('start') ||
+        each.id === visit.id);
     const starts = new Map(after.map(each => [each.id, each.assignment.start]));
     expect(before.map(({ id }) => starts.get(id))).toEqual(
       before.map(each =>

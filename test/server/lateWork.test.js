@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { TODAY } from '../support/server.js';
-import { tapsOnVisit } from '../support/taps.js';
+import { at, tapsOnVisit } from '../support/taps.js';
 import { test, timeOf, workNoticesOf } from '../support/work.js';
 
 const hoursToday = async person =>
@@ -19,7 +19,8 @@ const EDITS = [
 
 test.for(EDITS)(
   'time and a report are accepted and flagged after %s went to someone else',
-  async ([, planned, scope], { company }) => {
+  async ([, planned, scope], { server, company }) => {
+    server.clock.set(at('07:00'));
     const { agent, colleague, supervisor, plan } = company;
     const assignment = await plan(planned);
     await supervisor.edit('assignments', assignment.id, {
@@ -27,6 +28,7 @@ test.for(EDITS)(
       newId: randomUUID(),
       agentIds: [colleague.id],
     });
+    server.clock.set(at('22:00'));
 
     const awa = tapsOnVisit(agent, assignment);
     await awa.start('08:00');
@@ -51,7 +53,11 @@ test.for(EDITS)(
 
 test.for(EDITS)(
   'time is accepted and flagged after %s was cancelled',
-  async ([, planned, scope], { company: { agent, supervisor, plan } }) => {
+  async (
+    [, planned, scope],
+    { server, company: { agent, supervisor, plan } },
+  ) => {
+    server.clock.set(at('07:00'));
     const assignment = await plan(planned);
     await supervisor.edit('assignments', assignment.id, {
       ...scope,
@@ -59,6 +65,7 @@ test.for(EDITS)(
       cancelled: true,
       cancelReason: 'Site closed',
     });
+    server.clock.set(at('22:00'));
     expect(
       (await tapsOnVisit(supervisor, assignment).start('08:00')).status,
     ).toBe(409);

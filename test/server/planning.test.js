@@ -43,7 +43,7 @@ test('06:00 stays 06:00 in Paris across the clock change', async ({
   ]);
 });
 
-test('one-day changes survive later edits of the series, and end with it', async ({
+test('a moved day follows later edits of the series, and ends with it', async ({
   company: { plan, supervisor },
 }) => {
   const series = await plan({ weeklyRepeat: true });
@@ -54,7 +54,7 @@ test('one-day changes survive later edits of the series, and end with it', async
   expect(await march(supervisor)).toEqual([
     '04 08:00',
     '11 07:00',
-    '19 08:00',
+    '19 07:00',
     '25 07:00',
   ]);
 
@@ -62,7 +62,7 @@ test('one-day changes survive later edits of the series, and end with it', async
   expect(await march(supervisor)).toEqual([
     '04 08:00',
     '11 07:00 cancelled',
-    '19 08:00 cancelled',
+    '19 07:00 cancelled',
     '25 07:00 cancelled',
   ]);
 
@@ -98,7 +98,8 @@ test('past days and started visits never change', async ({
   });
 
   const reasonOn = async on =>
-    (await change(supervisor, series, 'day', on, CANCEL)).body.error.reason;
+    (await change(supervisor, series, 'day', on, { end: '11:00' })).body.error
+      .reason;
   expect(await reasonOn(TODAY)).toBe('visit_past');
   expect(await reasonOn('2027-03-11')).toBe('visit_started');
 

@@ -1,4 +1,4 @@
-import { derivedId } from '@tidyround/domain/planning/parts';
+import { getPartId } from '@tidyround/domain/planning/parts';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createCompany } from '../support/company.js';
@@ -193,12 +193,11 @@ test('a series edit cannot overwrite another team’s assignment through a deriv
   company,
 }) => {
   const { manager, supervisor, agent, outsider, plan } = company;
-  const otherAssignment = await plan({ agentIds: [outsider.id] }, manager);
-  // derivedId is its own inverse, so today's split part gets otherAssignment's id.
-  const { id } = await plan({
-    id: derivedId(otherAssignment.id, TODAY),
-    weeklyRepeat: true,
-  });
+  const { id } = await plan({ weeklyRepeat: true });
+  const otherAssignment = await plan(
+    { id: getPartId(id, TODAY), agentIds: [outsider.id] },
+    manager,
+  );
   await agent.create('interventions', { assignmentId: id, date: TODAY });
   await supervisor.patch(`/assignments/${id}`, {
     scope: 'following',

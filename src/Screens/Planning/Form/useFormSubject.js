@@ -1,5 +1,4 @@
-import { isOneOff } from '@tidyround/domain/planning/changeDay';
-import { seriesFrom } from '@tidyround/domain/planning/editAssignment';
+import { getSeriesFrom, isOneOff } from '@tidyround/domain/planning/parts';
 import { findPlannedVisit } from '@tidyround/domain/planning/visits';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../../Context/Clock.js';
@@ -33,7 +32,7 @@ const onDay = (assignment, date) => ({
 
 const copyInto = (blank, source, records) => {
   const { date } = blank;
-  const { repeatUntil } = seriesFrom(records, source, date);
+  const { repeatUntil } = getSeriesFrom(records, source, date);
   const copy = {
     ...onDay(source, date),
     repeatUntil: repeatUntil >= date ? repeatUntil : null,
@@ -73,7 +72,7 @@ export const useFormSubject = (named, route) => {
   const visit = isOneDay && findPlannedVisit(records, named.id, on);
   const plan = isOneDay
     ? { ...(visit?.assignment ?? named), ...NO_REPEAT, date: visit?.date ?? on }
-    : seriesFrom(records, named, on);
+    : getSeriesFrom(records, named, on);
   const record = { ...plan, id: named.id };
   return {
     scope,

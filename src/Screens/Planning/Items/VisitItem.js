@@ -1,7 +1,7 @@
 import { countedTime } from '@tidyround/domain/hours/hours';
 import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
-import { isUnavailable } from '@tidyround/domain/planning/visitState';
+import { isUnavailable } from '@tidyround/domain/planning/attendance';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../Context/Clock.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnavailable } from '@tidyround/domain/planning/visitState';
+import { isUnavailable } from '@tidyround/domain/planning/attendance';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Row } from '../../../Controls/Row.js';

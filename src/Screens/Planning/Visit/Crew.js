@@ -1,5 +1,5 @@
 import { isLead, supervisorIdOf } from '@tidyround/domain/people/roles';
-import { isUnavailable } from '@tidyround/domain/planning/visitState';
+import { isUnavailable } from '@tidyround/domain/planning/attendance';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { hoursOf } from '@tidyround/domain/hours/hours';
 import { isLead, leads } from '@tidyround/domain/people/roles';
-import { isUnavailable } from '@tidyround/domain/planning/visitState';
+import { isUnavailable } from '@tidyround/domain/planning/attendance';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute, useToday } from '../../../Context/Clock.js';

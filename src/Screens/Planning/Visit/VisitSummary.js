@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOneOff } from '@tidyround/domain/planning/changeDay';
-import { seriesFrom } from '@tidyround/domain/planning/editAssignment';
+import { getSeriesFrom, isOneOff } from '@tidyround/domain/planning/parts';
 import { visitTimes } from '@tidyround/domain/planning/visits';
 import { minutesBetween } from '@tidyround/domain/time/dates';
 import {
@@ -28,7 +27,7 @@ const useRepeatText = ({ date, assignment }) => {
   const { weeklyRepeat, originalDate } = assignment;
 
   if (weeklyRepeat) {
-    const { repeatUntil } = seriesFrom(records, assignment, date);
+    const { repeatUntil } = getSeriesFrom(records, assignment, date);
     return joinLabels(
       words.rhythm(assignment),
       repeatUntil &&

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   editAssignment,
-  scopesFor,
+  getScopes,
 } from '@tidyround/domain/planning/editAssignment';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
@@ -32,13 +32,14 @@ export const usePlanChanges = visit => {
   const run = useRun();
   const [sheet, setSheet] = useState(null);
   const { id, cancelled, cancelReason } = visit.assignment;
-  const scopes = scopesFor(visit, {
+  const { edit: scopes } = getScopes(visit, {
     records: useRecords(),
     today: useToday(),
-    time: useMinute(),
+    now: useMinute(),
     timeZone: format.timeZone,
   });
-  if (!useCan(editAssignment) || scopes.length === 0) return {};
+  if (!useCan(editAssignment, visit.assignment) || scopes.length === 0)
+    return {};
 
   const isLaterOnly = scopes[0].scope !== 'day';
   const closeSheet = () => setSheet(null);

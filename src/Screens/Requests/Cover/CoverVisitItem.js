@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isUnavailable } from '@tidyround/domain/planning/visitState';
+import { isUnavailable } from '@tidyround/domain/planning/attendance';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';

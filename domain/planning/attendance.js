@@ -1,0 +1,63 @@
+import { workTimeId } from '../interventions/workTimes.js';
+import { isAbsent } from '../requests/absences.js';
+import { minutesBetween } from '../time/dates.js';
+import { getAssignmentTime } from './history.js';
+import { visitTimes } from './visits.js';
+
+export const NO_START_MINUTES = 15;
+
+export const isUnavailable = (records, userId, date) =>
+  records.get('users', userId)?.active === false ||
+  isAbsent(records, userId, date);
+
+/** Whether `userId` has tapped Start on `visit`, or had time entered for it. */
+export const hasStarted = (records, visit, userId) => {
+  const workTime = records.get('work-times', workTimeId(visit.id, userId));
+  return (
+    Boolean(workTime) &&
+    (workTime.events.length > 0 || workTime.corrections.at(-1)?.workedMin > 0)
+  );
+};
+
+/** Returns planned, in_progress, paused, done or cancelled, whatever the time. */
+export const getWorkStatus = (records, { id, assignment }) => {
+  const intervention = records.get('interventions', id);
+  const status = intervention?.outcome ?? intervention?.status ?? 'planned';
+  return status === 'planned' && assignment.cancelled ? 'cancelled' : status;
+};
+
+const isOverdue = (instant, now) =>
+  instant < now && minutesBetween(instant, now) >= NO_START_MINUTES;
+
+/** One crew member's state: started, cancelled, absent, to_cover, missed, no_start or planned. */
+export const getAttendanceState = (visit, userId, context) => {
+  const { records, now, timeZone } = context;
+  const { assignment, date } = visit;
+  const status = getWorkStatus(records, visit);
+  if (status !== 'planned' && hasStarted(records, visit, userId)) {
+    return 'started';
+  }
+  if (status === 'cancelled') return 'cancelled';
+
+  const { startsAt, endsAt } = visitTimes(visit, timeZone);
+  if (endsAt <= now) {
+    if (isAbsent(records, userId, date)) return 'absent';
+    return getAssignmentTime(assignment, userId) < endsAt
+      ? 'missed'
+      : 'planned';
+  }
+  if (isUnavailable(records, userId, date)) {
+    return status === 'done' ? 'absent' : 'to_cover';
+  }
+  // Someone who joins a visit that has begun gets the same grace period.
+  const joinedAt = assignment.crewChangeTimes[userId] ?? startsAt;
+  const isLate = isOverdue(startsAt, now) && isOverdue(joinedAt, now);
+  return isLate ? 'no_start' : 'planned';
+};
+
+/** Returns `{ userId, state }` for each member of the crew. */
+export const getAttendance = (visit, context) =>
+  visit.assignment.agentIds.map(userId => ({
+    userId,
+    state: getAttendanceState(visit, userId, context),
+  }));

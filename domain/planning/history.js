@@ -1,0 +1,107 @@
+// An offline phone may still show a visit as it was before an edit, so each
+// assignment keeps its former schedules, slots and agents.
+
+import isEqual from 'fast-deep-equal';
+import { getFormerAgentIds, hasEnded } from './visits.js';
+
+const MAX_FORMER_VALUES = 20;
+const MAX_FORMER_AGENTS = 200;
+
+const getSchedule = part => ({
+  date: part.date,
+  weeklyRepeat: part.weeklyRepeat,
+  weekdays: part.weekdays,
+  everyWeeks: part.everyWeeks,
+  rhythmFrom: part.rhythmFrom,
+  repeatUntil: part.repeatUntil,
+});
+
+const getSlot = ({ siteId, sectorId, start, end, endsNextDay }) => ({
+  siteId,
+  sectorId,
+  start,
+  end,
+  endsNextDay,
+});
+
+const getSnapshot = ({ siteId, sectorId, start, end }) => ({
+  siteId,
+  sectorId,
+  start,
+  end,
+});
+
+const appendFormerValue = (formerValues, previous, next) => {
+  if (isEqual(previous, next)) return formerValues;
+  const others = formerValues.filter(value => !isEqual(value, previous));
+  return [...others, previous].slice(-MAX_FORMER_VALUES);
+};
+
+const buildCrewHistory = (part, agentIds, now) => {
+  const formerAgentIds = getFormerAgentIds([part], agentIds).slice(
+    -MAX_FORMER_AGENTS,
+  );
+  const hasChanged = id => agentIds.includes(id) !== part.agentIds.includes(id);
+  const changeTimes = [...agentIds, ...formerAgentIds]
+    .map(id => [id, hasChanged(id) ? now : part.crewChangeTimes[id]])
+    .filter(([, time]) => time);
+  return { formerAgentIds, crewChangeTimes: Object.fromEntries(changeTimes) };
+};
+
+// A change to one of these can create a visit that has already ended.
+const RESCHEDULING_FIELDS = [
+  'date',
+  'weeklyRepeat',
+  'weekdays',
+  'everyWeeks',
+  'end',
+  'endsNextDay',
+];
+
+/** Returns `part` with `changes` applied at `now`, and the replaced values in its history. */
+export const revisePart = (part, changes, now) => {
+  const next = { ...part, ...changes };
+  const isRescheduled = RESCHEDULING_FIELDS.some(
+    name => !isEqual(part[name], next[name]),
+  );
+  return {
+    ...next,
+    ...buildCrewHistory(part, next.agentIds, now),
+    cancelReason: next.cancelled ? next.cancelReason : null,
+    scheduledAt: isRescheduled ? now : part.scheduledAt,
+    formerSchedules: appendFormerValue(
+      part.formerSchedules,
+      getSchedule(part),
+      getSchedule(next),
+    ),
+    formerSlots: appendFormerValue(
+      part.formerSlots,
+      getSlot(part),
+      getSlot(next),
+    ),
+  };
+};
+
+/** The place and times that a start sends as its `visitSnapshot`. */
+export const getVisitSnapshot = visit => getSnapshot(visit.assignment);
+
+/** Returns the current or former slot of `visit` that matches `snapshot`, if any. */
+export const findSlot = ({ assignment }, snapshot) =>
+  [getSlot(assignment), ...assignment.formerSlots].find(slot =>
+    isEqual(getSnapshot(slot), getSnapshot(snapshot)),
+  );
+
+/** The instant at which `userId` was taken off `visit`, or undefined. */
+export const getRemovalTime = ({ assignment }, userId) =>
+  assignment.formerAgentIds.includes(userId)
+    ? // Without an entry, they were on another part that once held this date.
+      (assignment.crewChangeTimes[userId] ?? assignment.createdAt)
+    : undefined;
+
+/** The instant from which a crew member has been expected on `assignment`. */
+export const getAssignmentTime = ({ scheduledAt, crewChangeTimes }, userId) =>
+  crewChangeTimes[userId] > scheduledAt ? crewChangeTimes[userId] : scheduledAt;
+
+/** Whether `visit` had already ended when it was scheduled. */
+export const isBackdated = (visit, timeZone) =>
+  hasEnded(visit, { now: visit.assignment.scheduledAt, timeZone });

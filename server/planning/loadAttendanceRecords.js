@@ -1,0 +1,32 @@
+import { readSnapshot } from '@tidyround/domain/records/snapshot';
+
+// A period can hold tens of thousands of these, so only what attendance reads is selected.
+const SELECT_INTERVENTIONS = `
+  select id, status from interventions
+  where org_id = $1 and date between $2 and $3 and not ad_hoc`;
+
+const SELECT_WORK_TIMES = `
+  select id, events, corrections from work_times
+  where org_id = $1 and date between $2 and $3`;
+
+const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
+
+/** Loads the `records` that give the state and attendance of a period's visits. */
+export const loadAttendanceRecords = async (reader, orgId, { from, to }) => {
+  const { db, findRecords, selectRecords } = reader;
+  const interventions = await db.query(SELECT_INTERVENTIONS, [orgId, from, to]);
+  const workTimes = await db.query(SELECT_WORK_TIMES, [orgId, from, to]);
+  const absences = await selectRecords(
+    'requests',
+    `t.outcome = 'accepted' and t.first_day <= $3 and t.last_day >= $2`,
+    [from, to],
+  );
+  return readSnapshot({
+    interventions: indexById(interventions.rows),
+    'work-times': indexById(workTimes.rows),
+    requests: indexById(absences),
+    users: indexById(await findRecords('users', {})),
+    teams: indexById(await findRecords('teams', {})),
+  });
+};
