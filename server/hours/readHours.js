@@ -2,7 +2,7 @@ import { entryFilter, hoursOf } from '@tidyround/domain/hours/hours';
 import { reaches } from '@tidyround/domain/people/roles';
 import {
   MAX_PERIOD_ROWS,
-  checkPeriodSize,
+  expandWithinLimit,
   checkRowCount,
 } from '../planning/periodLimit.js';
 
@@ -54,7 +54,7 @@ export const readHours = (
     const assignments = candidates.filter(({ agentIds }) =>
       agentIds.some(isIncluded),
     );
-    checkPeriodSize(assignments, { from, to }, countIncludedAgents);
+    expandWithinLimit(assignments, { from, to }, countIncludedAgents);
     const { rows } = await db.query(WORK_TIMES, [
       actor.orgId,
       from,

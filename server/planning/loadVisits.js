@@ -1,5 +1,4 @@
-import { expandVisits } from '@tidyround/domain/planning/visits';
-import { checkPeriodSize } from './periodLimit.js';
+import { expandWithinLimit } from './periodLimit.js';
 
 /** Loads a period's visits, for the assignments that `isIncluded` accepts. */
 export const loadVisits = async (
@@ -14,7 +13,5 @@ export const loadVisits = async (
        or (t.cancelled and t.weekly_repeat))`,
     [from, to],
   );
-  const assignments = candidates.filter(isIncluded);
-  checkPeriodSize(assignments, { from, to });
-  return expandVisits(assignments, from, to);
+  return expandWithinLimit(candidates.filter(isIncluded), { from, to });
 };

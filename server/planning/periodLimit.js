@@ -14,19 +14,22 @@ export const checkRowCount = (rowCount, maxRowCount = MAX_PERIOD_ROWS) => {
 };
 
 /**
- * Counts the rows of a period one day at a time, so that an oversized period is
+ * Expands a period's visits one day at a time, so that an oversized period is
  * refused before it is in memory. `getRowsPerVisit` takes an assignment.
  */
-export const checkPeriodSize = (
+export const expandWithinLimit = (
   assignments,
   { from, to },
   getRowsPerVisit = () => 1,
 ) => {
+  const visits = [];
   let rowCount = 0;
   for (const date of datesBetween(from, to)) {
-    for (const { assignment } of expandVisits(assignments, date, date)) {
-      rowCount += getRowsPerVisit(assignment);
+    for (const visit of expandVisits(assignments, date, date)) {
+      visits.push(visit);
+      rowCount += getRowsPerVisit(visit.assignment);
     }
     checkRowCount(rowCount);
   }
+  return visits;
 };
