@@ -1,9 +1,8 @@
 import { isAllowed } from '@tidyround/domain/records/permissions';
-import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
 import { useUserSession } from '../Context/Engine.js';
-import { selectMe, selectRecords } from '../Redux/selectors.js';
 import { useAttempt } from './useFailure.js';
+import { useMe, useRecordSelector } from './useRecords.js';
 
 /** For buttons: `run(command, fields, message)` queues it and says whether that worked. */
 export const useRun = () => {
@@ -13,16 +12,14 @@ export const useRun = () => {
     attempt(() => submit(command, fields), message);
 };
 
+const selectIsAllowed = (records, command, input, context) =>
+  Boolean(context.actor && isAllowed(command, { ...context, records, input }));
+
 /** Asks the command's own permission rule. */
-export const useCan = (command, record, input = {}) => {
-  const { timeZone } = useUserSession().account;
-  const today = useToday();
-  return useSelector(state => {
-    const actor = selectMe(state);
-    const records = selectRecords(state);
-    return Boolean(
-      actor &&
-      isAllowed(command, { actor, records, record, input, today, timeZone }),
-    );
+export const useCan = (command, record, input = {}) =>
+  useRecordSelector(selectIsAllowed, command, input, {
+    record,
+    actor: useMe(),
+    today: useToday(),
+    timeZone: useUserSession().account.timeZone,
   });
-};

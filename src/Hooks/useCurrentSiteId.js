@@ -1,9 +1,9 @@
 import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
-import { useMe, useRecords } from './useRecords.js';
+import { useMe, useRecordSelector } from './useRecords.js';
+
+const selectRunningSiteId = (records, userId) =>
+  runningInterventionOf(records, userId)?.siteId ?? null;
 
 /** Returns the id of the site where the user's clock is running, or null. */
-export const useCurrentSiteId = () => {
-  const records = useRecords();
-  const me = useMe();
-  return runningInterventionOf(records, me.id)?.siteId ?? null;
-};
+export const useCurrentSiteId = () =>
+  useRecordSelector(selectRunningSiteId, useMe().id);

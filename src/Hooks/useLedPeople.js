@@ -1,12 +1,8 @@
 import { leads } from '@tidyround/domain/people/roles';
-import { shallowEqual, useSelector } from 'react-redux';
-import { selectMe, selectRecords } from '../Redux/selectors.js';
+import { useMe, useRecordSelector } from './useRecords.js';
 
-const selectLedPeople = state => {
-  const records = selectRecords(state);
-  const me = selectMe(state);
-  return records.all('users').filter(({ id }) => me && leads(records, me, id));
-};
+const selectLedPeople = (records, user) =>
+  records.all('users').filter(({ id }) => leads(records, user, id));
 
 /** A supervisor's agents, or everyone for a manager. */
-export const useLedPeople = () => useSelector(selectLedPeople, shallowEqual);
+export const useLedPeople = () => useRecordSelector(selectLedPeople, useMe());

@@ -15,8 +15,13 @@ import { Caption } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useMe, useRecord, useRecords } from '../../Hooks/useRecords.js';
+import { useMe, useRecord, useRecordSelector } from '../../Hooks/useRecords.js';
+import { selectSubjectCounts } from './selectors.js';
 import { SUBJECTS } from './subjects.js';
+
+const STAFF_SUBJECTS = ['people', 'teams'];
+const WORK_SUBJECTS = ['sites', 'checklists', 'catalogue'];
+const COUNTED_SUBJECTS = [...STAFF_SUBJECTS, ...WORK_SUBJECTS, 'deletions'];
 
 const OrganizationSheet = ({ organization, onClose }) => {
   const { t } = useTranslation();
@@ -94,15 +99,11 @@ const Group = ({ title, rows }) => {
 export const AdminScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
+  const counts = useRecordSelector(selectSubjectCounts, COUNTED_SUBJECTS);
 
-  const rowOf = name => {
-    const { icon, entity, list } = SUBJECTS[name];
-    const count = records
-      .all(entity)
-      .filter(
-        ({ active, status }) => active !== false && status !== 'done',
-      ).length;
+  const buildRow = name => {
+    const { icon, list } = SUBJECTS[name];
+    const count = counts[name];
     return {
       icon,
       title: t(`admin.${name}.title`),
@@ -128,15 +129,15 @@ export const AdminScreen = ({ navigation }) => {
       <Organization />
       <Group
         title={t('admin.groups.staff')}
-        rows={['people', 'teams'].map(rowOf)}
+        rows={STAFF_SUBJECTS.map(buildRow)}
       />
       <Group
         title={t('admin.groups.work')}
-        rows={['sites', 'checklists', 'catalogue'].map(rowOf)}
+        rows={WORK_SUBJECTS.map(buildRow)}
       />
       <Group
         title={t('admin.groups.data')}
-        rows={[importRow, rowOf('deletions')]}
+        rows={[importRow, buildRow('deletions')]}
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { isManager } from '@tidyround/domain/people/roles';
 import { Fragment } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';
@@ -9,20 +9,12 @@ import { Column, Divider } from '../../Controls/Layout.js';
 import { ProgressBar } from '../../Controls/ProgressBar.js';
 import { Row } from '../../Controls/Row.js';
 import { Text } from '../../Controls/Text.js';
-import { useMe } from '../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
-import { selectRecords } from '../../Redux/selectors.js';
+import { selectCompletedSetupSteps } from './selectors.js';
 import { SUBJECTS } from './subjects.js';
 
 const STEPS = Object.keys(IMPORT_KINDS);
-
-// The manager is one of the people from the start.
-const selectDoneKinds = state =>
-  STEPS.filter(
-    kind =>
-      selectRecords(state).all(SUBJECTS[kind].entity).length >
-      (kind === 'people' ? 1 : 0),
-  );
 
 /** Leads a new organisation's manager to a first planning, then shows nothing. */
 export const SetupSteps = () => {
@@ -30,7 +22,7 @@ export const SetupSteps = () => {
   const open = useOpen();
   const me = useMe();
   const isFilled = useSelector(state => state.records.isFilled);
-  const done = useSelector(selectDoneKinds, shallowEqual);
+  const done = useRecordSelector(selectCompletedSetupSteps, STEPS);
   if (!isManager(me) || !isFilled || done.includes('planning')) return null;
 
   const doneMark = (

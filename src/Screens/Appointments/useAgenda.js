@@ -1,47 +1,33 @@
-import {
-  hasOpenFollowUp,
-  stateOf,
-} from '@tidyround/domain/appointments/appointments';
 import { openFollowUps } from '@tidyround/domain/appointments/followUp';
-import { matcherFor } from '@tidyround/domain/text/search';
-import { sortBy } from '@tidyround/domain/text/sorting';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useAll } from '../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { useSearch } from '../../Hooks/useSearch.js';
+import { FOLLOW_UP, selectAppointments } from './selectors.js';
 import { useDescribe } from './useDescribe.js';
-
-export const FOLLOW_UP = 'follow_up';
-
-const isInState = (appointment, state) =>
-  state === FOLLOW_UP
-    ? hasOpenFollowUp(appointment)
-    : stateOf(appointment) === state;
 
 const under = (heading, rows) =>
   rows.length > 0 ? [{ id: heading, heading }, ...rows] : [];
 
-const useMatching = ({ agentId, type, state, query }) => {
-  const appointments = useAll('appointments');
+const useMatching = ({ query, ...filters }) => {
   const describe = useDescribe();
-  return useMemo(() => {
-    const matches = matcherFor(query);
-    return sortBy(appointments, ({ at }) => at).filter(
-      each =>
-        (!agentId || each.agentId === agentId) &&
-        (!type || each.type === type) &&
-        (!state || isInState(each, state)) &&
-        (!query ||
-          matches(
-            describe.title(each),
-            each.place,
-            each.notes,
-            each.followUp,
-            each.outcome,
-          )),
-    );
-  }, [appointments, describe, agentId, type, state, query]);
+  const selectSearchTexts = useCallback(
+    (records, appointment) => [
+      describe.title(appointment),
+      appointment.place,
+      appointment.notes,
+      appointment.followUp,
+      appointment.outcome,
+    ],
+    [describe],
+  );
+  return useSearch(
+    useRecordSelector(selectAppointments, filters),
+    selectSearchTexts,
+    query,
+  );
 };
 
 /**

@@ -5,7 +5,7 @@ import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useLookup, useMe } from '../../Hooks/useRecords.js';
 
 export const TYPE_ICONS = {
   interview: 'account-voice',
@@ -17,14 +17,14 @@ export const TYPE_ICONS = {
 export const useDescribe = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
+  const getUser = useLookup('users');
   const year = useToday().slice(0, 4);
   const myId = useMe().id;
 
   return useMemo(() => {
     const type = appointment => t(`appointments.types.${appointment.type}`);
     const agent = ({ agentId }) =>
-      agentId !== myId && records.get('users', agentId)?.displayName;
+      agentId !== myId && getUser(agentId)?.displayName;
     return {
       type,
       title: appointment => joinLabels(type(appointment), agent(appointment)),
@@ -34,5 +34,5 @@ export const useDescribe = () => {
       slot: appointment =>
         `${format.time(appointment.at)}–${format.time(endOf(appointment))}`,
     };
-  }, [t, format, records, myId, year]);
+  }, [t, format, getUser, myId, year]);
 };

@@ -1,7 +1,5 @@
 import { CATEGORIES } from '@tidyround/domain/notifications/categories';
 import { markRead } from '@tidyround/domain/notifications/notifications';
-import { wordNotification } from '@tidyround/domain/notifications/wording';
-import { newestFirst } from '@tidyround/domain/text/sorting';
 import { instantOf } from '@tidyround/domain/time/zone';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo } from 'react';
@@ -12,14 +10,16 @@ import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
-import { useRecords } from '../../Hooks/useRecords.js';
+import { useAll, useRecordSelector, useWhere } from '../../Hooks/useRecords.js';
 import { categoryTitle } from './categoryLists.js';
 import {
+  BodyCell,
   CategoryIcon,
-  Headline,
+  HeadlineCell,
   NotificationItem,
   UnreadDot,
 } from './Items/NotificationItem.js';
+import { selectNotifications } from './selectors.js';
 import { useOpenNotification } from './useOpenNotification.js';
 
 const ofCategory = (notifications, category) =>
@@ -37,35 +37,32 @@ const withDayHeadings = (notifications, format) => {
 };
 
 export const NotificationsScreen = ({ navigation, route }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { submitAll } = useUserSession();
   const attempt = useAttempt();
   const format = useFormat();
   const open = useOpenNotification();
   const isWide = useIsWide();
-  const records = useRecords();
-  const notifications = records.all('notifications');
   const { category } = route.params ?? {};
+  const notifications = useRecordSelector(selectNotifications, category);
+  const hasNotifications = useAll('notifications').length > 0;
+  const unread = useWhere('notifications', { read: false });
 
-  const items = useMemo(() => {
-    const sorted = newestFirst(ofCategory(notifications, category));
-    return isWide ? sorted : withDayHeadings(sorted, format);
-  }, [notifications, category, isWide, format]);
-
-  // The server's wording is in the language that the user had when it was sent.
-  const reader = { records, locale: i18n.language, timeZone: format.timeZone };
-  const worded = item => ({ ...item, ...wordNotification(item, reader) });
+  const items = useMemo(
+    () => (isWide ? notifications : withDayHeadings(notifications, format)),
+    [notifications, isWide, format],
+  );
 
   const columns = [
     { width: 56, render: item => <CategoryIcon {...item} /> },
     {
       title: t('fieldNames.title'),
-      render: item => <Headline {...worded(item)} />,
+      render: ({ id }) => <HeadlineCell id={id} />,
     },
     {
       title: t('fieldNames.description'),
       flex: 2,
-      render: item => worded(item).body,
+      render: ({ id }) => <BodyCell id={id} />,
     },
     {
       title: t('fieldNames.date'),
@@ -75,7 +72,6 @@ export const NotificationsScreen = ({ navigation, route }) => {
     { width: 32, render: item => <UnreadDot {...item} /> },
   ];
 
-  const unread = notifications.filter(({ read }) => !read);
   const marks = ofCategory(unread, category).map(({ id }) => [
     markRead,
     { id, read: true },
@@ -92,7 +88,7 @@ export const NotificationsScreen = ({ navigation, route }) => {
       title={t('menu.Notifications')}
       frame={{ action: marks.length > 0 ? markAll : undefined }}
       chips={
-        notifications.length > 0 &&
+        hasNotifications &&
         [undefined, ...CATEGORIES].map(each => (
           <Chip
             key={each ?? 'all'}
@@ -104,12 +100,7 @@ export const NotificationsScreen = ({ navigation, route }) => {
         ))
       }
       items={items}
-      renderCard={notification => (
-        <NotificationItem
-          notification={worded(notification)}
-          onPress={() => open(notification)}
-        />
-      )}
+      renderCard={({ id }) => <NotificationItem id={id} />}
       columns={columns}
       onOpen={open}
       empty={{

@@ -1,10 +1,7 @@
-import {
-  repeatOf,
-  typedQuantity,
-  usualFirst,
-} from '@tidyround/domain/orders/lines';
+import { typedQuantity, usualFirst } from '@tidyround/domain/orders/lines';
 import { NOTE_LENGTH, createOrder } from '@tidyround/domain/orders/orders';
 import { useMemo, useState } from 'react';
+import { useStore } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { SiteField } from '../../Controls/Forms/PlaceFields.js';
@@ -13,10 +10,16 @@ import { Note } from '../../Controls/Note.js';
 import { Text } from '../../Controls/Text.js';
 import { useCurrentSiteId } from '../../Hooks/useCurrentSiteId.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useAll, useRecords } from '../../Hooks/useRecords.js';
+import {
+  useAll,
+  useMe,
+  useRecord,
+  useRecordSelector,
+} from '../../Hooks/useRecords.js';
+import { selectRecords } from '../../Redux/selectors.js';
 import { LinesField } from './Controls/LinesField.js';
 import { RepeatCard } from './Controls/RepeatCard.js';
-import { useMyOrders } from './useMyOrders.js';
+import { selectOwnOrders, selectRepeatedFields } from './selectors.js';
 
 const toFields = ({ lines, ...values }) => ({
   ...values,
@@ -27,13 +30,11 @@ export const OrderFormScreen = ({ route }) => {
   const { t } = useTranslation();
   const { repeatId } = route.params ?? {};
   const currentSiteId = useCurrentSiteId();
-  const records = useRecords();
+  const store = useStore();
   const items = useAll('catalogue-items');
-  const myOrders = useMyOrders();
-  const [sourceOrder, setSourceOrder] = useState(() =>
-    records.get('orders', repeatId),
-  );
-  const repeated = sourceOrder && repeatOf(sourceOrder, records);
+  const myOrders = useRecordSelector(selectOwnOrders, useMe().id);
+  const [sourceOrder, setSourceOrder] = useState(useRecord('orders', repeatId));
+  const repeated = useRecordSelector(selectRepeatedFields, sourceOrder);
 
   const form = useRecordForm({
     create: createOrder,
@@ -52,7 +53,10 @@ export const OrderFormScreen = ({ route }) => {
   // Quantities that are already entered take precedence over the repeated ones.
   const repeatLastOrder = () => {
     const [lastOrder] = myOrders;
-    const { siteId, lines } = repeatOf(lastOrder, records);
+    const { siteId, lines } = selectRepeatedFields(
+      selectRecords(store.getState()),
+      lastOrder,
+    );
     const enteredLines = form.getValues('lines');
     const enteredIds = enteredLines.map(({ itemId }) => itemId);
     const addedLines = lines.filter(

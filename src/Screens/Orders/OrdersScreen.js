@@ -14,14 +14,14 @@ import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { toggled } from '../../Controls/Sheets/PickerSheet.js';
 import { useCan } from '../../Hooks/useCommands.js';
-import { useAll } from '../../Hooks/useRecords.js';
+import { useAll, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { OrderButtons } from './Controls/OrderButtons.js';
 import { PickingList } from './Controls/PickingList.js';
 import { RepeatCard } from './Controls/RepeatCard.js';
 import { OrderItem } from './Items/OrderItem.js';
 import { useOrderColumns } from './Items/useOrderColumns.js';
-import { useMyOrders } from './useMyOrders.js';
-import { useOrderRows } from './useOrderRows.js';
+import { selectOwnOrders } from './selectors.js';
+import { useOrderList } from './useOrderList.js';
 import { useOrderSteps } from './useOrderSteps.js';
 
 export const OrdersScreen = ({ navigation, route }) => {
@@ -30,30 +30,26 @@ export const OrdersScreen = ({ navigation, route }) => {
   const status = ORDER_STATUSES.includes(asked) ? asked : 'pending';
   const [query, setQuery] = useState('');
   const [tickedIds, setTickedIds] = useState([]);
-  const { rows, countOf } = useOrderRows({
-    status,
-    siteId,
-    query,
-  });
-  const [lastOrder] = useMyOrders();
+  const { orders, countOrders } = useOrderList({ status, siteId, query });
+  const [lastOrder] = useRecordSelector(selectOwnOrders, useMe().id);
   const sites = useAll('sites');
   const steps = useOrderSteps();
 
-  const hasMovedOn = ({ order }) => order.status !== status;
-  const current = rows.filter(row => !hasMovedOn(row));
+  const hasMovedOn = order => order.status !== status;
+  const current = orders.filter(order => !hasMovedOn(order));
   const ticked = current.filter(({ id }) => tickedIds.includes(id));
   const isPicking =
     useCan(deliverOrder) && status === 'approved' && current.length > 0;
   const open = ({ id }) => navigation.navigate('Order', { id });
 
-  const buttonsOf = ({ id, order }) => (
+  const buttonsOf = order => (
     <>
       {isPicking && (
         <Column style={{ flex: 0.9 }}>
           <CheckRow
             title={t('orders.select')}
-            isChecked={tickedIds.includes(id)}
-            onPress={() => setTickedIds(toggled(tickedIds, id))}
+            isChecked={tickedIds.includes(order.id)}
+            onPress={() => setTickedIds(toggled(tickedIds, order.id))}
           />
         </Column>
       )}
@@ -69,7 +65,7 @@ export const OrdersScreen = ({ navigation, route }) => {
           key={each}
           role="radio"
           title={t(`orders.lists.${each}`)}
-          count={isOpenOrder({ status: each }) ? countOf(each) : 0}
+          count={isOpenOrder({ status: each }) ? countOrders(each) : 0}
           isSelected={each === status}
           onPress={() => navigation.setParams({ status: each })}
         />
@@ -103,7 +99,7 @@ export const OrdersScreen = ({ navigation, route }) => {
         frame={{
           footer: isPicking && (
             <PickingList
-              rows={ticked.length > 0 ? ticked : current}
+              orders={ticked.length > 0 ? ticked : current}
               onDeliver={steps.deliver}
             />
           ),
@@ -120,14 +116,14 @@ export const OrdersScreen = ({ navigation, route }) => {
           )
         }
         listKey={status}
-        items={rows}
+        items={orders}
         isFiltered={Boolean(siteId)}
-        renderCard={row => (
+        renderCard={order => (
           <OrderItem
-            {...row}
-            buttons={buttonsOf(row)}
-            hasMovedOn={hasMovedOn(row)}
-            onPress={() => open(row)}
+            order={order}
+            buttons={buttonsOf(order)}
+            hasMovedOn={hasMovedOn(order)}
+            onPress={() => open(order)}
           />
         )}
         columns={columns}

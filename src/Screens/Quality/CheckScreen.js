@@ -7,16 +7,17 @@ import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { SharePdfButton } from '../../Controls/SharePdfButton.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { CheckSummary } from './Pages/CheckSummary.js';
 import { ItemResults } from './Pages/ItemResults.js';
 import { NextSteps } from './Pages/NextSteps.js';
 import { StepsTaken } from './Pages/StepsTaken.js';
-import { useCheckNames } from './useCheckNames.js';
+import { selectCheckNames } from './selectors.js';
 
 const Check = ({ record: check, navigation }) => {
   const { t } = useTranslation();
   const { id, comment, photoIds } = check;
-  const { site } = useCheckNames(check);
+  const { site } = useRecordSelector(selectCheckNames, check);
   const canEdit = useCan(editCheck, check);
   const edit = canEdit && {
     icon: 'pencil-outline',

@@ -1,43 +1,62 @@
 import { createCheck } from '@tidyround/domain/quality/checks';
-import { PERIODS } from '@tidyround/domain/quality/trend';
+import { PERIODS, stepsOf } from '@tidyround/domain/quality/trend';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Column } from '../../Controls/Layout.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { Note } from '../../Controls/Note.js';
+import { RecordName } from '../../Controls/RecordName.js';
 import { ScoreRing } from '../../Controls/ScoreRing.js';
 import { SyncMark } from '../../Controls/Sync/SyncMark.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
+import { useHistoryRange } from '../../Hooks/useHistoryRange.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { useSearch } from '../../Hooks/useSearch.js';
 import { BandChip } from './Controls/BandChip.js';
 import { CheckFilters } from './Controls/CheckFilters.js';
 import { ScoreTrend } from './Controls/ScoreTrend.js';
 import { CheckItem } from './Items/CheckItem.js';
 import { UnfinishedChecks } from './Pages/UnfinishedChecks.js';
-import { useCheckRows } from './useCheckRows.js';
+import { selectCheckSearchTexts, selectChecks } from './selectors.js';
 
 const buildColumns = (t, format) => [
   {
     title: t('quality.score'),
     width: 190,
-    render: ({ check }) => (
+    render: check => (
       <>
         <ScoreRing score={check.score} size={40} />
         <BandChip score={check.score} />
       </>
     ),
   },
-  { title: t('fieldNames.siteId'), isMain: true, render: row => row.site },
-  { title: t('fieldNames.sectorId'), render: row => row.sector },
-  { title: t('fieldNames.agentId'), render: row => row.agent },
-  { title: t('quality.inspector'), render: row => row.inspector },
+  {
+    title: t('fieldNames.siteId'),
+    render: ({ siteId }) => (
+      <RecordName entity="sites" id={siteId} variant="label" />
+    ),
+  },
+  {
+    title: t('fieldNames.sectorId'),
+    render: ({ sectorId }) => <RecordName entity="sectors" id={sectorId} />,
+  },
+  {
+    title: t('fieldNames.agentId'),
+    render: ({ agentId }) => <RecordName entity="users" id={agentId} />,
+  },
+  {
+    title: t('quality.inspector'),
+    render: ({ inspectorId }) => <RecordName entity="users" id={inspectorId} />,
+  },
   {
     title: t('fieldNames.date'),
-    render: ({ check }) => (
+    render: check => (
       <>
         <Text>{capitalise(format.day(check.date))}</Text>
         <SyncMark id={check.id} />
@@ -55,20 +74,23 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
   const { siteId, agentId, band } = params;
   const period = Object.keys(PERIODS).find(name => name === params.period);
   const filters = { siteId, agentId, period, band };
-  const { rows, lacksHistory } = useCheckRows({
-    ...filters,
+  const today = useToday();
+  const from = period && stepsOf(PERIODS[period], today)[0];
+  const history = useHistoryRange('quality-checks', from, today);
+  const checks = useSearch(
+    useRecordSelector(selectChecks, { siteId, agentId, from, band }),
+    selectCheckSearchTexts,
     query,
-  });
-  const checks = useMemo(() => rows.map(({ check }) => check), [rows]);
+  );
   const open = ({ id }) => navigation.navigate('Check', { id });
 
   const header = (
     <Column gap={10}>
       {canCreate && <UnfinishedChecks />}
-      {lacksHistory && (
+      {Boolean(history.error) && (
         <Note tone="warning">{t('common.historyNeedsServer')}</Note>
       )}
-      {rows.length > 0 && (
+      {checks.length > 0 && (
         <Card>
           <ScoreTrend
             title={t('quality.trend')}
@@ -98,9 +120,9 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
         }
       }
       header={header}
-      items={rows}
+      items={checks}
       isFiltered={Object.values(filters).some(Boolean)}
-      renderCard={row => <CheckItem {...row} onPress={() => open(row)} />}
+      renderCard={({ id }) => <CheckItem id={id} />}
       columns={buildColumns(t, format)}
       onOpen={open}
       empty={{

@@ -1,7 +1,4 @@
 import { isLead } from '@tidyround/domain/people/roles';
-import { matcherFor } from '@tidyround/domain/text/search';
-import { newestFirst } from '@tidyround/domain/text/sorting';
-import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { optionsOf } from '../../Controls/Forms/options.js';
@@ -10,36 +7,14 @@ import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
-import { useAll, useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useAll, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { useSearch } from '../../Hooks/useSearch.js';
 import { ReportDrafts, useReportDrafts } from './Controls/ReportDrafts.js';
-import { ReportItem, ReportMarks, ReportPicture } from './Items/ReportItem.js';
+import { buildReportColumns } from './Items/reportColumns.js';
+import { ReportItem } from './Items/ReportItem.js';
+import { selectReportSearchTexts, selectReports } from './selectors.js';
 
-const useRows = ({ siteId, authorId, query }) => {
-  const records = useRecords();
-  const rows = useMemo(
-    () =>
-      newestFirst(records.all('reports')).map(report => ({
-        id: report.id,
-        report,
-        author: records.get('users', report.authorId),
-        site: records.get(
-          'sites',
-          records.get('interventions', report.interventionId)?.siteId,
-        ),
-      })),
-    [records],
-  );
-
-  return useMemo(() => {
-    const matches = matcherFor(query);
-    return rows.filter(
-      ({ report, author, site }) =>
-        (!siteId || site?.id === siteId) &&
-        (!authorId || report.authorId === authorId) &&
-        matches(report.title, report.body, author?.displayName, site?.name),
-    );
-  }, [rows, siteId, authorId, query]);
-};
+const renderCard = ({ id }) => <ReportItem id={id} />;
 
 export const ReportsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -50,38 +25,14 @@ export const ReportsScreen = ({ navigation, route }) => {
   const drafts = useReportDrafts();
   const { siteId, authorId } = route.params ?? {};
   const [query, setQuery] = useState('');
-  const rows = useRows({ siteId, authorId, query });
+  const reports = useRecordSelector(selectReports, { siteId, authorId });
+  const matchingReports = useSearch(reports, selectReportSearchTexts, query);
+  const columns = useMemo(() => buildReportColumns(t, format), [t, format]);
 
   const openForm = params => navigation.navigate('ReportForm', params);
   const openReport = ({ id }) => navigation.navigate('Report', { id });
   const createFilterSetter = name => value =>
     navigation.setParams({ [name]: value ?? undefined });
-
-  const columns = [
-    {
-      width: 60,
-      render: ({ report }) => <ReportPicture report={report} size={44} />,
-    },
-    {
-      title: t('fieldNames.title'),
-      flex: 2,
-      isMain: true,
-      render: ({ report }) => report.title,
-    },
-    { title: t('fieldNames.siteId'), render: ({ site }) => site?.name },
-    { title: t('reports.author'), render: ({ author }) => author?.displayName },
-    {
-      title: t('fieldNames.date'),
-      flex: 1.4,
-      render: ({ report }) => capitalise(format.dayAndTime(report.createdAt)),
-    },
-    {
-      title: t('fieldNames.photoIds'),
-      width: 80,
-      render: ({ report }) => report.photoIds.length || '–',
-    },
-    { flex: 1.2, render: ({ report }) => <ReportMarks report={report} /> },
-  ];
 
   return (
     <ListScreen
@@ -117,9 +68,9 @@ export const ReportsScreen = ({ navigation, route }) => {
       header={
         drafts.length > 0 && <ReportDrafts drafts={drafts} onOpen={openForm} />
       }
-      items={rows}
+      items={matchingReports}
       isFiltered={Boolean(siteId || authorId)}
-      renderCard={row => <ReportItem {...row} />}
+      renderCard={renderCard}
       columns={columns}
       onOpen={openReport}
       empty={{

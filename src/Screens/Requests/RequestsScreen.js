@@ -3,42 +3,26 @@ import {
   REQUEST_TYPES,
   isUnresolved,
 } from '@tidyround/domain/requests/requests';
-import { matcherFor } from '@tidyround/domain/text/search';
-import { newestFirst } from '@tidyround/domain/text/sorting';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
 import { FilterChip } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
+import { RecordName } from '../../Controls/RecordName.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { useSearch } from '../../Hooks/useSearch.js';
 import { RequestStatus } from './Controls/RequestStatus.js';
 import { CoverCard } from './Cover/CoverCard.js';
 import { RequestItem, RequestSummary } from './Items/RequestItem.js';
+import { selectRequestSearchTexts, selectRequests } from './selectors.js';
 
 const LISTS = ['ongoing', 'resolved', 'closed'];
 
-const useRows = ({ type, query }) => {
-  const records = useRecords();
-  return useMemo(() => {
-    const matches = matcherFor(query);
-    return newestFirst(records.all('requests'))
-      .filter(request => !type || request.type === type)
-      .map(request => ({
-        id: request.id,
-        request,
-        list: isUnresolved(request) ? 'ongoing' : request.status,
-        author: records.get('users', request.authorId)?.displayName,
-        assignee: records.get('users', request.assigneeId)?.displayName,
-        site: records.get('sites', request.siteId)?.name,
-      }))
-      .filter(({ request, author, site }) =>
-        matches(request.subject, request.description, author, site),
-      );
-  }, [records, type, query]);
-};
+const getListName = request =>
+  isUnresolved(request) ? 'ongoing' : request.status;
 
 export const RequestsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -47,29 +31,39 @@ export const RequestsScreen = ({ navigation, route }) => {
   const { type, status } = route.params ?? {};
   const shownList = LISTS.includes(status) ? status : 'ongoing';
   const [query, setQuery] = useState('');
-  const rows = useRows({ type, query });
-  const rowsIn = wanted => rows.filter(({ list }) => list === wanted);
+  const requests = useSearch(
+    useRecordSelector(selectRequests, type),
+    selectRequestSearchTexts,
+    query,
+  );
+  const filterByList = listName =>
+    requests.filter(request => getListName(request) === listName);
   const open = ({ id }) => navigation.navigate('Request', { id });
 
   const columns = [
     {
       title: t('fieldNames.subject'),
       flex: 2.4,
-      render: row => <RequestSummary {...row} />,
+      render: request => <RequestSummary request={request} />,
     },
-    { title: t('requests.author'), render: ({ author }) => author },
+    {
+      title: t('requests.author'),
+      render: ({ authorId }) => <RecordName entity="users" id={authorId} />,
+    },
     {
       title: t('fieldNames.date'),
-      render: ({ request }) => capitalise(format.dayAndTime(request.createdAt)),
+      render: request => capitalise(format.dayAndTime(request.createdAt)),
     },
     {
       title: t('fieldNames.assigneeId'),
-      render: ({ assignee }) => assignee ?? '–',
+      render: ({ assigneeId }) => (
+        <RecordName entity="users" id={assigneeId} fallback="–" />
+      ),
     },
     {
       title: t('fieldNames.status'),
       width: 160,
-      render: ({ request }) => <RequestStatus request={request} />,
+      render: request => <RequestStatus request={request} />,
     },
   ];
 
@@ -80,7 +74,7 @@ export const RequestsScreen = ({ navigation, route }) => {
           key={list}
           role="radio"
           title={t(`requests.lists.${list}`)}
-          count={list === 'ongoing' ? rowsIn(list).length : 0}
+          count={list === 'ongoing' ? filterByList(list).length : 0}
           isSelected={list === shownList}
           onPress={() => navigation.setParams({ status: list })}
         />
@@ -113,9 +107,9 @@ export const RequestsScreen = ({ navigation, route }) => {
       }}
       header={isLead(me) && <CoverCard />}
       listKey={shownList}
-      items={rowsIn(shownList)}
+      items={filterByList(shownList)}
       isFiltered={Boolean(type)}
-      renderCard={row => <RequestItem {...row} onPress={() => open(row)} />}
+      renderCard={({ id }) => <RequestItem id={id} />}
       columns={columns}
       onOpen={open}
       empty={{

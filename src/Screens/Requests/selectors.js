@@ -1,13 +1,34 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { requestAwaits } from '@tidyround/domain/requests/processing';
+import {
+  canProcess,
+  requestAwaits,
+} from '@tidyround/domain/requests/processing';
+import { newestFirst } from '@tidyround/domain/text/sorting';
+import { createRecordSelector } from '../../Redux/createRecordSelector.js';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';
 
-/** How many requests this user has to process. */
-export const selectRequestCount = createSelector(
-  selectRecords,
-  selectMe,
-  (records, me) =>
+const countAwaitingRequests = createRecordSelector(
+  (records, user) =>
     records
       .all('requests')
-      .filter(request => requestAwaits(records, me, request)).length,
+      .filter(request => requestAwaits(records, user, request)).length,
 );
+
+/** How many requests this user has to process. */
+export const selectRequestCount = state =>
+  countAwaitingRequests(selectRecords(state), selectMe(state));
+
+export const selectRequests = (records, type) =>
+  newestFirst(
+    type ? records.where('requests', { type }) : records.all('requests'),
+  );
+
+export const selectRequestSearchTexts = (records, request) => [
+  request.subject,
+  request.description,
+  records.get('users', request.authorId)?.displayName,
+  records.get('sites', request.siteId)?.name,
+];
+
+/** The users to whom `request` can be assigned. */
+export const selectProcessors = (records, request) =>
+  records.all('users').filter(user => canProcess(records, user, request));

@@ -1,19 +1,19 @@
-import { useLedPeople } from '../../Hooks/useLedPeople.js';
 import { useMemo } from 'react';
 import { optionsOf } from '../../Controls/Forms/options.js';
-import { useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useLedPeople } from '../../Hooks/useLedPeople.js';
+import { useLookup, useMe } from '../../Hooks/useRecords.js';
 
 /** The other people whom this user leads, as a picker's options. */
 export const useTeamOptions = () => {
-  const records = useRecords();
+  const getTeam = useLookup('teams');
   const people = useLedPeople();
   const me = useMe();
   return useMemo(
     () =>
       optionsOf(
         people.filter(({ id }) => id !== me.id),
-        { subtitleOf: ({ teamId }) => records.get('teams', teamId)?.name },
+        { subtitleOf: ({ teamId }) => getTeam(teamId)?.name },
       ),
-    [people, records, me],
+    [people, getTeam, me],
   );
 };

@@ -15,7 +15,7 @@ import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { useRun } from '../../../Hooks/useCommands.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { WhatGoesAndStays } from './WhatGoesAndStays.js';
 
 const Asked = ({ request }) => {
@@ -40,10 +40,10 @@ const Asked = ({ request }) => {
 export const DeleteMyDataScreen = () => {
   const { t } = useTranslation();
   const me = useMe();
-  const records = useRecords();
   const run = useRun();
   const [isConfirming, setIsConfirming] = useState(false);
-  const request = pendingDeletionOf(records, me.id);
+  const request = useRecordSelector(pendingDeletionOf, me.id);
+  const isOnlyManager = useRecordSelector(isLastManager, me);
 
   const ask = (
     <Button
@@ -57,7 +57,7 @@ export const DeleteMyDataScreen = () => {
   return (
     <Screen title={t('erasure.title')} footer={!request && ask}>
       {request ? <Asked request={request} /> : <Note>{t('erasure.how')}</Note>}
-      {isLastManager(records, me) && (
+      {isOnlyManager && (
         <Note tone="warning">{t('refusals.last_manager')}</Note>
       )}
       <WhatGoesAndStays />

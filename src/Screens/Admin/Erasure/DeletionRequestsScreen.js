@@ -1,13 +1,12 @@
-import { isLastManager } from '@tidyround/domain/people/users';
-import { byName, newestFirst, sortBy } from '@tidyround/domain/text/sorting';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
 import { accountStatus } from '../People/accounts.js';
+import { selectDeletionRequests, selectErasableUsers } from '../selectors.js';
 import { EraseSheet } from './EraseSheet.js';
 
 const STATUSES = {
@@ -15,39 +14,44 @@ const STATUSES = {
   done: { icon: 'check', tone: 'good' },
 };
 
+const LeaverSheet = ({ onChange, onClose }) => {
+  const { t } = useTranslation();
+  const users = useRecordSelector(selectErasableUsers);
+  const options = users.map(user => ({
+    value: user.id,
+    title: user.displayName,
+    subtitle: joinLabels(accountStatus(t, user).label, user.login),
+  }));
+  return (
+    <PickerSheet
+      title={t('admin.deletions.new')}
+      options={options}
+      onChange={userId => onChange(users.find(({ id }) => id === userId))}
+      onClose={onClose}
+    />
+  );
+};
+
 export const DeletionRequestsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
+  const requests = useRecordSelector(selectDeletionRequests);
   const [isChoosing, setIsChoosing] = useState(false);
   const [leaver, setLeaver] = useState(null);
 
-  const rows = newestFirst(records.all('deletion-requests')).map(
-    ({ id, userId, status, createdAt }) => {
-      const user = records.get('users', userId);
-      const day = format.date(format.dateOf(createdAt), 'full');
-      return {
-        id,
-        user,
-        title: user?.displayName,
-        subtitle: t('erasure.askedOn', { day }),
-        cells: [user?.staffNumber, day],
-        status: { ...STATUSES[status], label: t(`admin.states.${status}`) },
-        views: [status],
-        isPerson: true,
-      };
-    },
-  );
-
-  // Leavers are mostly disabled already, so those come first.
-  const listCandidates = () =>
-    sortBy(byName(records.all('users')), ({ active }) => active)
-      .filter(user => !user.erasedAt && !isLastManager(records, user))
-      .map(user => ({
-        value: user.id,
-        title: user.displayName,
-        subtitle: joinLabels(accountStatus(t, user).label, user.login),
-      }));
+  const rows = requests.map(({ request: { id, status, createdAt }, user }) => {
+    const day = format.date(format.dateOf(createdAt), 'full');
+    return {
+      id,
+      user,
+      title: user?.displayName,
+      subtitle: t('erasure.askedOn', { day }),
+      cells: [user?.staffNumber, day],
+      status: { ...STATUSES[status], label: t(`admin.states.${status}`) },
+      views: [status],
+      isPerson: true,
+    };
+  });
 
   return (
     <>
@@ -64,10 +68,8 @@ export const DeletionRequestsScreen = ({ navigation }) => {
         onCreate={() => setIsChoosing(true)}
       />
       {isChoosing && (
-        <PickerSheet
-          title={t('admin.deletions.new')}
-          options={listCandidates()}
-          onChange={id => setLeaver(records.get('users', id))}
+        <LeaverSheet
+          onChange={setLeaver}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -8,7 +8,7 @@ import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { useRun } from '../../../Hooks/useCommands.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { EraseSheet } from '../Erasure/EraseSheet.js';
 import { ResetSheet } from './ResetSheet.js';
 
@@ -16,7 +16,7 @@ export const AccountActions = ({ user }) => {
   const { t } = useTranslation();
   const run = useRun();
   const isMe = useMe().id === user.id;
-  const mustStay = isLastManager(useRecords(), user);
+  const mustStay = useRecordSelector(isLastManager, user);
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   if (mustStay) return <Note>{t('admin.people.lastManager')}</Note>;

@@ -1,4 +1,3 @@
-import { byName } from '@tidyround/domain/text/sorting';
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
@@ -6,45 +5,42 @@ import { optionsOf } from '../../../Controls/Forms/options.js';
 import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
 import { Note } from '../../../Controls/Note.js';
 import { joinLabels } from '../../../Controls/Text.js';
-import { useAll, useRecords } from '../../../Hooks/useRecords.js';
+import { useAll, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
+import { selectPeople } from '../selectors.js';
 import { accountStateOf, accountStatus } from './accounts.js';
 import { ResetSheet } from './ResetSheet.js';
-import { teamsOf } from './teamsOf.js';
 import { useLastContact } from './useLastContact.js';
 
 const useRows = teamId => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const people = useRecordSelector(selectPeople, teamId);
   const lastContactOf = useLastContact();
 
   return useMemo(
     () =>
-      byName(records.all('users'))
-        .map(user => ({ user, teams: teamsOf(records, user) }))
-        .filter(({ teams }) => !teamId || teams.some(({ id }) => id === teamId))
-        .map(({ user, teams }) => {
-          const role = user.role && t(`roles.${user.role}`);
-          const team = teams.map(({ name }) => name).join(', ');
-          const state = accountStateOf(user);
-          return {
-            id: user.id,
-            user,
-            title: user.displayName,
-            subtitle: joinLabels(role, team),
-            cells: [
-              role,
-              team,
-              user.staffNumber,
-              user.login,
-              lastContactOf(user),
-            ],
-            status: state !== 'active' && accountStatus(t, user),
-            views: [user.active ? 'active' : 'disabled', state],
-            isPerson: true,
-          };
-        }),
-    [records, teamId, lastContactOf, t],
+      people.map(({ user, teams }) => {
+        const role = user.role && t(`roles.${user.role}`);
+        const team = teams.map(({ name }) => name).join(', ');
+        const state = accountStateOf(user);
+        return {
+          id: user.id,
+          user,
+          title: user.displayName,
+          subtitle: joinLabels(role, team),
+          cells: [
+            role,
+            team,
+            user.staffNumber,
+            user.login,
+            lastContactOf(user),
+          ],
+          status: state !== 'active' && accountStatus(t, user),
+          views: [user.active ? 'active' : 'disabled', state],
+          isPerson: true,
+        };
+      }),
+    [people, lastContactOf, t],
   );
 };
 

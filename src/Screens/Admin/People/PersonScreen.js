@@ -10,16 +10,17 @@ import { Screen } from '../../../Controls/Screen/Screen.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text } from '../../../Controls/Text.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { Facts } from '../Controls/Facts.js';
+import { selectUserTeams } from '../selectors.js';
 import { AccountActions } from './AccountActions.js';
 import { accountStatus } from './accounts.js';
-import { teamsOf } from './teamsOf.js';
 import { useLastContact } from './useLastContact.js';
 
 const Person = ({ record: user, navigation }) => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const teams = useRecordSelector(selectUserTeams, user);
+  const deletionRequest = useRecordSelector(pendingDeletionOf, user.id);
   const lastContactOf = useLastContact();
   const edit = !user.erasedAt && {
     icon: 'pencil-outline',
@@ -29,7 +30,7 @@ const Person = ({ record: user, navigation }) => {
 
   return (
     <Screen title={t('admin.people.one')} action={edit}>
-      {pendingDeletionOf(records, user.id) && (
+      {deletionRequest && (
         <Note tone="warning">{t('admin.people.askedForDeletion')}</Note>
       )}
       <Card>
@@ -46,12 +47,7 @@ const Person = ({ record: user, navigation }) => {
         <Facts
           facts={[
             [t('fieldNames.role'), user.role && t(`roles.${user.role}`)],
-            [
-              t('fieldNames.teamId'),
-              teamsOf(records, user)
-                .map(({ name }) => name)
-                .join(', '),
-            ],
+            [t('fieldNames.teamId'), teams.map(({ name }) => name).join(', ')],
             [t('fieldNames.staffNumber'), user.staffNumber],
             [t('slips.login'), user.login],
             [t('fieldNames.phone'), user.phone],

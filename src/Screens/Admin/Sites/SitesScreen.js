@@ -1,23 +1,21 @@
-import { byName } from '@tidyround/domain/text/sorting';
 import { useTranslation } from '../../../Context/Language.js';
 import { joinLabels } from '../../../Controls/Text.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import {
   ARCHIVE_VIEWS,
   AdminList,
   archivableRow,
 } from '../Controls/AdminList.js';
+import { selectSites } from '../selectors.js';
 
 export const SitesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const records = useRecords();
-  const rows = byName(records.all('sites')).map(site => {
+  const rows = useRecordSelector(selectSites).map(({ site, sectorCount }) => {
     const address = site.addressText.replaceAll('\n', ', ');
-    const sectors = records.where('sectors', { siteId: site.id, active: true });
-    const sectorCount = t('admin.sectors.count', { count: sectors.length });
+    const sectorsLabel = t('admin.sectors.count', { count: sectorCount });
     return {
-      ...archivableRow(site, [site.clientName, address, sectorCount]),
-      subtitle: joinLabels(site.clientName, address) || sectorCount,
+      ...archivableRow(site, [site.clientName, address, sectorsLabel]),
+      subtitle: joinLabels(site.clientName, address) || sectorsLabel,
     };
   });
   return (

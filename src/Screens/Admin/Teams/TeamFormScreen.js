@@ -13,7 +13,7 @@ import { toast } from '../../../Controls/Toasts.js';
 import { useDraft } from '../../../Hooks/useDraft.js';
 import { useForm } from '../../../Hooks/useForm.js';
 import { useGoBack } from '../../../Hooks/useGoBack.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup, useWhere } from '../../../Hooks/useRecords.js';
 import { NameField } from '../Controls/AdminForm.js';
 
 // A team does not list its agents: each of them names it.
@@ -35,8 +35,8 @@ const TeamForm = ({ record: team }) => {
   const { submitAll } = useUserSession();
   const { newId } = useServices();
   const goBack = useGoBack();
-  const records = useRecords();
-  const users = records.where('users', { active: true });
+  const getTeam = useLookup('teams');
+  const users = useWhere('users', { active: true });
   const agents = users.filter(user => !isLead(user));
 
   const seen = {
@@ -81,7 +81,7 @@ const TeamForm = ({ record: team }) => {
         label={t('fieldNames.agentIds')}
         hint={t('admin.teams.agentsHint')}
         options={optionsOf(agents, {
-          subtitleOf: ({ teamId }) => records.get('teams', teamId)?.name,
+          subtitleOf: ({ teamId }) => getTeam(teamId)?.name,
         })}
       />
     </FormScreen>

@@ -1,25 +1,20 @@
 import { isLead } from '@tidyround/domain/people/roles';
-import { byName } from '@tidyround/domain/text/sorting';
 import { useTranslation } from '../../../Context/Language.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AdminList } from '../Controls/AdminList.js';
+import { selectTeams } from '../selectors.js';
 
 export const TeamsScreen = () => {
   const { t } = useTranslation();
-  const records = useRecords();
-  const rows = byName(records.all('teams')).map(
-    ({ id, name, supervisorId }) => {
-      const supervisor = records.get('users', supervisorId);
+  const rows = useRecordSelector(selectTeams).map(
+    ({ team: { id, name }, supervisor, agentCount }) => {
       const isLed = supervisor?.active && isLead(supervisor);
-      const count = records
-        .where('users', { teamId: id, active: true })
-        .filter(user => !isLead(user)).length;
       return {
         id,
         title: name,
         cells: [
           isLed ? supervisor.displayName : '',
-          t('admin.teams.agentCount', { count }),
+          t('admin.teams.agentCount', { count: agentCount }),
         ],
         status: !isLed && {
           label: t('admin.teams.unled'),

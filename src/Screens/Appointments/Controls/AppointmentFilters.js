@@ -9,7 +9,7 @@ import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
 import { useMe } from '../../../Hooks/useRecords.js';
-import { FOLLOW_UP } from '../useAgenda.js';
+import { FOLLOW_UP } from '../selectors.js';
 import { STATE_LOOKS } from './StateChips.js';
 
 const STATES = [...Object.keys(STATE_LOOKS), FOLLOW_UP];

@@ -1,12 +1,10 @@
-import { findClashes } from '@tidyround/domain/appointments/clashes';
-import { isAbsent } from '@tidyround/domain/requests/absences';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../../Context/Language.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { Note } from '../../../Controls/Note.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
-import { isWholeSlot, joinAt } from '../slot.js';
+import { useLookup, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectClashes } from '../selectors.js';
 import { useDescribe } from '../useDescribe.js';
 
 const WATCHED = ['agentId', 'date', 'time', 'durationMin'];
@@ -16,23 +14,25 @@ export const ClashWarnings = ({ id }) => {
   const { t } = useTranslation();
   const { timeZone } = useFormat();
   const { control } = useParentForm();
-  const records = useRecords();
+  const getSite = useLookup('sites');
   const describe = useDescribe();
   const [agentId, date, time, durationMin] = useWatch({
     control,
     name: WATCHED,
   });
-  if (!agentId || !isWholeSlot({ date, time })) return null;
-
-  const { visits, appointments } = findClashes(
-    joinAt({ id, agentId, date, time, durationMin }, timeZone),
-    { records, timeZone },
+  const clashes = useRecordSelector(
+    selectClashes,
+    { id, agentId, date, time, durationMin },
+    timeZone,
   );
+  if (!clashes) return null;
+
+  const { visits, appointments, isAgentAbsent } = clashes;
   const clash = (name, slot) => t('appointments.clash', { name, slot });
   const warnings = [
-    isAbsent(records, agentId, date) && t('appointments.absentThatDay'),
+    isAgentAbsent && t('appointments.absentThatDay'),
     ...visits.map(({ assignment: { siteId, start, end } }) =>
-      clash(records.get('sites', siteId)?.name, `${start}–${end}`),
+      clash(getSite(siteId)?.name, `${start}–${end}`),
     ),
     ...appointments.map(other =>
       clash(describe.type(other), describe.slot(other)),

@@ -18,7 +18,7 @@ import { Text } from '../../../Controls/Text.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useCan, useRun } from '../../../Hooks/useCommands.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 import { DueChip } from '../Controls/StateChips.js';
 import { useNoteForm } from '../useNoteForm.js';
 
@@ -87,7 +87,7 @@ const DueDate = ({ appointment, canEdit }) => {
 export const FollowUp = ({ appointment }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
+  const getUser = useLookup('users');
   const canEdit = useCan(addFollowUp, appointment);
   const [isWriting, setIsWriting] = useState(false);
   const { followUpNotes, followUpDue } = appointment;
@@ -98,7 +98,7 @@ export const FollowUp = ({ appointment }) => {
     ...note,
     icon: 'note-text-outline',
     tone: 'muted',
-    title: records.get('users', by)?.displayName,
+    title: getUser(by)?.displayName,
     time: format.dayAndTime(at),
   }));
 

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import { newestFirst } from '@tidyround/domain/text/sorting';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { ReportItem } from '../../Reports/Items/ReportItem.js';
+import { selectInterventionReportIds } from '../../Reports/selectors.js';
 
 export const WorkReports = ({ interventionId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const records = useRecords();
+  const reportIds = useRecordSelector(
+    selectInterventionReportIds,
+    interventionId,
+  );
   return (
     <>
-      {newestFirst(records.where('reports', { interventionId })).map(report => (
-        <ReportItem
-          key={report.id}
-          report={report}
-          author={records.get('users', report.authorId)}
-        />
+      {reportIds.map(id => (
+        <ReportItem key={id} id={id} hidesSite />
       ))}
       <Button
         kind="outline"

@@ -4,15 +4,19 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { joinLabels } from '../../../Controls/Text.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 import { OrderLines } from './OrderLines.js';
 
-/** Adds up what to take from the store for these rows, and delivers them together. */
-export const PickingList = ({ rows, onDeliver }) => {
+/** Adds up what to take from the store for these orders, and delivers them together. */
+export const PickingList = ({ orders, onDeliver }) => {
   const { t } = useTranslation();
   // Fixed on opening: an order approved meanwhile has not been picked.
   const [pickedIds, setPickedIds] = useState(null);
-  const picked = rows.filter(({ id }) => pickedIds?.has(id));
-  const orders = picked.map(({ order }) => order);
+  const getSite = useLookup('sites');
+  const pickedOrders = orders.filter(({ id }) => pickedIds?.has(id));
+  const siteNames = new Set(
+    pickedOrders.map(({ siteId }) => getSite(siteId)?.name),
+  );
 
   return (
     <>
@@ -21,19 +25,21 @@ export const PickingList = ({ rows, onDeliver }) => {
         icon="clipboard-list-outline"
         title={joinLabels(
           t('orders.pickingList'),
-          t('orders.count', { count: rows.length }),
+          t('orders.count', { count: orders.length }),
         )}
-        onPress={() => setPickedIds(new Set(rows.map(({ id }) => id)))}
+        onPress={() => setPickedIds(new Set(orders.map(({ id }) => id)))}
       />
       {pickedIds && (
         <ConfirmSheet
           title={t('orders.pickingList')}
-          message={[...new Set(picked.map(({ site }) => site))].join(', ')}
-          confirmTitle={t('orders.deliverCount', { count: orders.length })}
-          onConfirm={() => onDeliver(orders)}
+          message={[...siteNames].join(', ')}
+          confirmTitle={t('orders.deliverCount', {
+            count: pickedOrders.length,
+          })}
+          onConfirm={() => onDeliver(pickedOrders)}
           onClose={() => setPickedIds(null)}
         >
-          <OrderLines lines={totalsOf(orders)} />
+          <OrderLines lines={totalsOf(pickedOrders)} />
         </ConfirmSheet>
       )}
     </>

@@ -7,9 +7,11 @@ import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useAwaitsMe } from '../Controls/OrderButtons.js';
 import { OrderLines } from '../Controls/OrderLines.js';
 import { OrderStatus } from '../Controls/OrderStatus.js';
+import { selectOrderNames } from '../selectors.js';
 
 export const LINES_SHOWN = 5;
 
@@ -28,16 +30,10 @@ export const OrderRemarks = ({ order: { note, rejectReason } }) => (
   </>
 );
 
-export const OrderItem = ({
-  order,
-  site,
-  requester,
-  buttons,
-  hasMovedOn,
-  onPress,
-}) => {
+export const OrderItem = ({ order, buttons, hasMovedOn, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { site, requester } = useRecordSelector(selectOrderNames, order);
   const awaitsMe = useAwaitsMe(order);
   const isSynced = useSyncState(order.id) === 'synced';
   const { id, status, rejectReason } = order;

@@ -3,35 +3,42 @@ import { Column } from '../../../Controls/Layout.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useAwaitsMe } from '../Controls/OrderButtons.js';
 import { OrderLines } from '../Controls/OrderLines.js';
 import { OrderStatus } from '../Controls/OrderStatus.js';
+import { selectOrderNames } from '../selectors.js';
 import { LINES_SHOWN, OrderRemarks } from './OrderItem.js';
+
+const OriginCell = ({ order }) => {
+  const format = useFormat();
+  const { site, requester } = useRecordSelector(selectOrderNames, order);
+  return (
+    <Column fill gap={2} style={{ alignItems: 'flex-start' }}>
+      <Text variant="label">{site}</Text>
+      <Text variant="secondary">
+        {joinLabels(requester, format.dayAndTime(order.createdAt))}
+      </Text>
+      <SyncMark id={order.id} />
+    </Column>
+  );
+};
 
 const StepOrStatus = ({ order, buttons, hasMovedOn }) =>
   useAwaitsMe(order) && !hasMovedOn ? buttons : <OrderStatus order={order} />;
 
 export const useOrderColumns = (buttonsOf, hasMovedOn) => {
   const { t } = useTranslation();
-  const format = useFormat();
 
   return [
     {
       title: t('fieldNames.siteId'),
-      render: ({ order, site, requester }) => (
-        <Column fill gap={2} style={{ alignItems: 'flex-start' }}>
-          <Text variant="label">{site}</Text>
-          <Text variant="secondary">
-            {joinLabels(requester, format.dayAndTime(order.createdAt))}
-          </Text>
-          <SyncMark id={order.id} />
-        </Column>
-      ),
+      render: order => <OriginCell order={order} />,
     },
     {
       title: t('fieldNames.lines'),
       flex: 1.6,
-      render: ({ order }) => (
+      render: order => (
         <Column fill gap={6}>
           <OrderLines lines={order.lines} limit={LINES_SHOWN} />
           <OrderRemarks order={order} />
@@ -42,11 +49,11 @@ export const useOrderColumns = (buttonsOf, hasMovedOn) => {
       title: t('fieldNames.status'),
       width: 290,
       hasButtons: true,
-      render: row => (
+      render: order => (
         <StepOrStatus
-          order={row.order}
-          buttons={buttonsOf(row)}
-          hasMovedOn={hasMovedOn(row)}
+          order={order}
+          buttons={buttonsOf(order)}
+          hasMovedOn={hasMovedOn(order)}
         />
       ),
     },

@@ -2,19 +2,19 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 import { ORDER_LOOKS } from '../Controls/OrderStatus.js';
 
 export const OrderTimeline = ({ order }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
+  const getUser = useLookup('users');
   const { status, rejectReason, decidedAt, deliveredAt } = order;
 
   const step = (id, userId, at, look) => ({
     id,
     title: t(`orders.statuses.${id}`),
-    detail: records.get('users', userId)?.displayName,
+    detail: getUser(userId)?.displayName,
     time: format.dayAndTime(at),
     ...ORDER_LOOKS[id],
     ...look,

@@ -10,7 +10,8 @@ import { Column } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useCheckNames } from '../useCheckNames.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectCheckNames } from '../selectors.js';
 
 /** Where, who and when. Already filled in, they fold into one line. */
 export const SubjectFields = ({ startsFolded }) => {
@@ -21,7 +22,7 @@ export const SubjectFields = ({ startsFolded }) => {
   const sector = useField('sectorId');
   const agent = useField('agentId');
   const date = useField('date');
-  const names = useCheckNames({
+  const names = useRecordSelector(selectCheckNames, {
     siteId: site.value,
     sectorId: sector.value,
     agentId: agent.value,

@@ -1,16 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { capitalise } from '@tidyround/domain/translations/formats';
+import { memo } from 'react';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { BandChip } from '../Controls/BandChip.js';
+import { selectCheckRow } from '../selectors.js';
 
-export const CheckItem = ({ check, site, sector, agent, onPress }) => {
+export const CheckItem = memo(function CheckItem({ id }) {
+  const navigation = useNavigation();
   const format = useFormat();
+  const row = useRecordSelector(selectCheckRow, id);
+  if (!row) return null;
+
+  const { check, site, sector, agent } = row;
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigation.navigate('Check', { id })}>
       <Line gap={12}>
         <ScoreRing score={check.score} size={56} />
         <Column fill gap={2}>
@@ -33,4 +42,4 @@ export const CheckItem = ({ check, site, sector, agent, onPress }) => {
       </Line>
     </Card>
   );
-};
+});

@@ -3,13 +3,14 @@ import { Row } from '../../../Controls/Row.js';
 import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useCheckNames } from '../useCheckNames.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectCheckNames } from '../selectors.js';
 
 /** A row that leads to a check from a record that is linked to it. */
 export const CheckLink = ({ check, title }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const { site } = useCheckNames(check);
+  const { site } = useRecordSelector(selectCheckNames, check);
   return (
     <Row
       leading={<ScoreRing score={check.score} size={38} />}

@@ -12,10 +12,14 @@ import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import {
+  useRecord,
+  useRecordSelector,
+  useWhere,
+} from '../../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
-import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { BandChip } from '../Controls/BandChip.js';
-import { useCheckNames } from '../useCheckNames.js';
+import { selectCheckNames } from '../selectors.js';
 import { HistorySheet } from './HistorySheet.js';
 
 const MOVES = {
@@ -56,7 +60,10 @@ const ChangeSinceLast = ({ check }) => {
 export const CheckSummary = ({ check }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { site, sector, agent, inspector } = useCheckNames(check);
+  const { site, sector, agent, inspector } = useRecordSelector(
+    selectCheckNames,
+    check,
+  );
   const [showsHistory, setShowsHistory] = useState(false);
   const lastEdit = check.history.at(-1);
   const editor = useRecord('users', lastEdit?.by);

@@ -3,13 +3,9 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 
-export const HistorySheet = ({ check, onClose }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const records = useRecords();
-  const { locale } = useMe();
+const selectHistoryEntries = (records, check, { t, format, locale }) => {
   const signature = (userId, instant) => ({
     title: records.get('users', userId)?.displayName,
     time: format.dayAndTime(instant),
@@ -28,9 +24,21 @@ export const HistorySheet = ({ check, onClose }) => {
     ...signature(by, at),
   }));
 
+  return [creation, ...edits].reverse();
+};
+
+export const HistorySheet = ({ check, onClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { locale } = useMe();
+  const entries = useRecordSelector(selectHistoryEntries, check, {
+    t,
+    format,
+    locale,
+  });
   return (
     <Sheet title={t('quality.history')} onClose={onClose}>
-      <Timeline entries={[creation, ...edits].reverse()} />
+      <Timeline entries={entries} />
     </Sheet>
   );
 };

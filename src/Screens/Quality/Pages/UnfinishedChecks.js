@@ -5,13 +5,13 @@ import {
   useStoredDrafts,
 } from '../../../Controls/Forms/DraftCard.js';
 import { joinLabels } from '../../../Controls/Text.js';
-import { useRecord } from '../../../Hooks/useRecords.js';
-import { useCheckNames } from '../useCheckNames.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectCheckNames } from '../selectors.js';
 
 const UnfinishedCheck = ({ name, values }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { site, sector, agent } = useCheckNames(values);
+  const { site, sector, agent } = useRecordSelector(selectCheckNames, values);
   // An edit's draft is named after its check, which may have left this device since.
   const edited = useRecord('quality-checks', name);
   if (!edited && !name.startsWith('new')) return null;

@@ -13,6 +13,8 @@ import {
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectReportRow } from '../selectors.js';
 
 export const ReportPicture = ({ report: { photoIds }, size }) =>
   photoIds.length > 0 ? (
@@ -39,13 +41,17 @@ export const ReportMarks = ({ report: { id, flags } }) => {
   );
 };
 
-export const ReportItem = memo(function ReportItem({ report, author, site }) {
+export const ReportItem = memo(function ReportItem({ id, hidesSite }) {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const format = useFormat();
+  const row = useRecordSelector(selectReportRow, id);
+  if (!row) return null;
+
+  const { report, authorName, siteName } = row;
   const photoCount = report.photoIds.length;
   return (
-    <Card onPress={() => navigation.navigate('Report', { id: report.id })}>
+    <Card onPress={() => navigation.navigate('Report', { id })}>
       <Line gap={12}>
         <ReportPicture report={report} size={60} />
         <Column fill gap={2}>
@@ -53,7 +59,7 @@ export const ReportItem = memo(function ReportItem({ report, author, site }) {
             {report.title}
           </Text>
           <Text variant="secondary" numberOfLines={1}>
-            {joinLabels(site?.name, author?.displayName)}
+            {joinLabels(!hidesSite && siteName, authorName)}
           </Text>
           <Line spread wrap gap={4}>
             <Text variant="secondary">

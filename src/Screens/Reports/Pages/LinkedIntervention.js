@@ -5,30 +5,32 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
-import { wordIntervention } from '../wordIntervention.js';
+import { selectInterventionLabel } from '../selectors.js';
 
 export const LinkedIntervention = ({ id }) => {
   const { t } = useTranslation();
   const { history } = useUserSession();
   const navigation = useNavigation();
   const format = useFormat();
-  const records = useRecords();
-  const isHere = Boolean(records.get('interventions', id));
+  const isCached = Boolean(useRecord('interventions', id));
+  const label = useRecordSelector(selectInterventionLabel, id, { format, t });
 
   // It may be older than the device's window.
   const load = useCallback(
     () => history.fetchOne('interventions', id),
     [history, id],
   );
-  useRemoteQuery(!isHere && load);
+  useRemoteQuery(!isCached && load);
 
   return (
     <Section icon="link-variant" title={t('fieldNames.interventionId')}>
       <Row
-        {...wordIntervention(id, { records, format, t })}
-        onPress={isHere && (() => navigation.navigate('Intervention', { id }))}
+        {...label}
+        onPress={
+          isCached && (() => navigation.navigate('Intervention', { id }))
+        }
       />
     </Section>
   );

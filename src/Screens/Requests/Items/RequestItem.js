@@ -1,17 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecord } from '../../../Hooks/useRecords.js';
 import { RequestStatus } from '../Controls/RequestStatus.js';
 import { TYPE_LOOKS } from '../looks.js';
 import { useDaysText } from '../useDaysText.js';
 
-export const RequestSummary = ({ request, site }) => {
+export const RequestSummary = ({ request }) => {
   const { t } = useTranslation();
   const daysText = useDaysText();
   const { type, subject, firstDay } = request;
+  const site = useRecord('sites', request.siteId);
   return (
     <>
       <IconCircle {...TYPE_LOOKS[type]} />
@@ -22,7 +26,7 @@ export const RequestSummary = ({ request, site }) => {
         <Text variant="secondary">
           {joinLabels(
             t(`requests.types.${type}`),
-            firstDay ? daysText(request) : site,
+            firstDay ? daysText(request) : site?.name,
           )}
         </Text>
       </Column>
@@ -30,12 +34,16 @@ export const RequestSummary = ({ request, site }) => {
   );
 };
 
-export const RequestItem = ({ request, author, site, onPress }) => {
+export const RequestItem = memo(function RequestItem({ id }) {
+  const navigation = useNavigation();
   const format = useFormat();
+  const request = useRecord('requests', id);
+  const author = useRecord('users', request?.authorId)?.displayName;
+  if (!request) return null;
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigation.navigate('Request', { id })}>
       <Line gap={6}>
-        <RequestSummary request={request} site={site} />
+        <RequestSummary request={request} />
       </Line>
       <Line spread wrap>
         <Text variant="secondary">
@@ -47,4 +55,4 @@ export const RequestItem = ({ request, author, site, onPress }) => {
       </Line>
     </Card>
   );
-};
+});

@@ -1,8 +1,5 @@
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
-import {
-  amendRequest,
-  canProcess,
-} from '@tidyround/domain/requests/processing';
+import { amendRequest } from '@tidyround/domain/requests/processing';
 import { isUnresolved } from '@tidyround/domain/requests/requests';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
@@ -10,14 +7,15 @@ import { optionsOf } from '../../../Controls/Forms/options.js';
 import { Row } from '../../../Controls/Row.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { useRun } from '../../../Hooks/useCommands.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectProcessors } from '../selectors.js';
 
 export const Assignee = ({ request, isProcessor }) => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const processors = useRecordSelector(selectProcessors, request);
   const run = useRun();
   const [isPicking, setIsPicking] = useState(false);
-  const assignee = records.get('users', request.assigneeId);
+  const assignee = useRecord('users', request.assigneeId);
 
   const assign = assigneeId =>
     run(
@@ -40,12 +38,9 @@ export const Assignee = ({ request, isProcessor }) => {
       {isPicking && (
         <PickerSheet
           title={t('fieldNames.assigneeId')}
-          options={optionsOf(
-            records
-              .all('users')
-              .filter(user => canProcess(records, user, request)),
-            { subtitleOf: ({ role }) => t(`roles.${role}`) },
-          )}
+          options={optionsOf(processors, {
+            subtitleOf: ({ role }) => t(`roles.${role}`),
+          })}
           value={request.assigneeId}
           onChange={assign}
           onClose={() => setIsPicking(false)}

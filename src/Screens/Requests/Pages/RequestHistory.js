@@ -7,15 +7,14 @@ import { TextField } from '../../../Controls/Forms/TextField.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordForm } from '../../../Hooks/useRecordForm.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 import { STATE_LOOKS } from '../looks.js';
 
 const useEntries = ({ history, authorId }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
-  const nameOf = id =>
-    records.get('users', id)?.displayName ?? t('requests.nobodyYet');
+  const getUser = useLookup('users');
+  const nameOf = id => getUser(id)?.displayName ?? t('requests.nobodyYet');
 
   return history.map((entry, at) => {
     const hasMoved = entry.status !== history[at - 1]?.status;

@@ -1,0 +1,77 @@
+import { newestFirst, sortBy } from '@tidyround/domain/text/sorting';
+import { joinLabels } from '../../Controls/Text.js';
+import { selectUserNames } from '../../Redux/selectUserNames.js';
+
+// A manager's device holds thousands. Any other offers "Add report" on its own screen.
+const MAX_INTERVENTION_OPTIONS = 100;
+
+export const selectReportSiteId = (records, { interventionId }) =>
+  records.get('interventions', interventionId)?.siteId;
+
+const selectReportNames = (records, report) => ({
+  authorName: records.get('users', report.authorId)?.displayName,
+  siteName: records.get('sites', selectReportSiteId(records, report))?.name,
+});
+
+export const selectReports = (records, { siteId, authorId }) =>
+  newestFirst(
+    records
+      .all('reports')
+      .filter(
+        report =>
+          (!siteId || selectReportSiteId(records, report) === siteId) &&
+          (!authorId || report.authorId === authorId),
+      ),
+  );
+
+export const selectInterventionReportIds = (records, interventionId) =>
+  newestFirst(records.where('reports', { interventionId })).map(({ id }) => id);
+
+export const selectReportSearchTexts = (records, report) => {
+  const { authorName, siteName } = selectReportNames(records, report);
+  return [report.title, report.body, authorName, siteName];
+};
+
+export const selectReportRow = (records, id) => {
+  const report = records.get('reports', id);
+  return report && { report, ...selectReportNames(records, report) };
+};
+
+/** "Harbour Point · today 08:00" as the `title`, with the sector and crew as the `subtitle`. */
+export const selectInterventionLabel = (records, id, { format, t }) => {
+  if (!id) return { title: t('reports.notLinked') };
+  const intervention = records.get('interventions', id);
+  if (!intervention) return { title: t('reports.linkElsewhere') };
+
+  const { siteId, sectorId, agentIds, date } = intervention;
+  const start = intervention.plannedStart ?? intervention.startedAt;
+  return {
+    title: joinLabels(
+      records.get('sites', siteId)?.name,
+      start ? format.dayAndTime(start) : format.day(date),
+    ),
+    subtitle: joinLabels(
+      records.get('sectors', sectorId)?.name,
+      selectUserNames(records, agentIds),
+    ),
+  };
+};
+
+/** No link, the current link, then the latest interventions with those of `userId` first. */
+export const selectInterventionOptions = (
+  records,
+  { linkedId, userId, format, t },
+) => {
+  const latestIds = sortBy(
+    records.all('interventions'),
+    ({ agentIds, startedAt, createdAt }) =>
+      `${Number(agentIds.includes(userId))}${startedAt ?? createdAt}`,
+  )
+    .slice(-MAX_INTERVENTION_OPTIONS)
+    .reverse()
+    .map(({ id }) => id);
+  return [...new Set([null, linkedId, ...latestIds])].map(id => ({
+    value: id,
+    ...selectInterventionLabel(records, id, { format, t }),
+  }));
+};
