@@ -78,7 +78,7 @@ export const addReports = async demo => {
     demo;
   const sectors = await context.store.read(
     callerOf(people.elise),
-    ({ select }) => select('sectors', 'true'),
+    ({ findRecords }) => findRecords('sectors'),
   );
   const findings = [...FINDINGS];
 

@@ -1,6 +1,6 @@
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import multer from 'multer';
-import { promisify } from 'node:util';
+import { callbackify, promisify } from 'node:util';
 
 const buildRefusal = ({ code, field = 'file' }) => {
   if (code === 'LIMIT_FILE_SIZE') {
@@ -12,10 +12,15 @@ const buildRefusal = ({ code, field = 'file' }) => {
 };
 
 /** Returns a function that gives a multipart body's fields, and puts its one `file` in `req.file`. */
-export const createMultipartReader = maxFileBytes => {
+export const createMultipartReader = ({ maxFileBytes, checkBeforeFile }) => {
+  const acceptFile = async req => {
+    await checkBeforeFile?.(req.caller, req.body);
+    return true;
+  };
   const parseForm = promisify(
     multer({
       defParamCharset: 'utf8',
+      fileFilter: callbackify(acceptFile),
       limits: { fileSize: maxFileBytes, files: 1, fields: 20, fieldSize: 1024 },
     }).single('file'),
   );
@@ -24,7 +29,7 @@ export const createMultipartReader = maxFileBytes => {
     try {
       await parseForm(req, res);
     } catch (error) {
-      throw buildRefusal(error);
+      throw error instanceof Refusal ? error : buildRefusal(error);
     }
     refuseFields({ file: !req.file?.size && 'required' });
     return req.body;

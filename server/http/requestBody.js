@@ -24,7 +24,7 @@ export const createBodyReader = route => {
   const schema = z.strictObject({ ...WRITE_FIELDS, ...fields });
   const mediaType = maxFileBytes ? 'multipart/form-data' : 'application/json';
   const readContent = maxFileBytes
-    ? createMultipartReader(maxFileBytes)
+    ? createMultipartReader(route)
     : createJsonReader(getJsonLimit(route));
 
   return async (req, res) => {

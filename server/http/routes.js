@@ -19,6 +19,8 @@ import { createQueryReader } from './requestQuery.js';
  * @property {object} [body] A zod schema for each field of the body.
  * @property {boolean} [hasCommandBody] Leaves the body's fields for its command to check.
  * @property {number} [maxFileBytes] Makes the body multipart, with one `file`.
+ * @property {(caller: object, fields: object) => Promise<void>} [checkBeforeFile]
+ *   Can refuse before the file is buffered, from the unparsed fields that precede it.
  * @property {(input: RouteInput, res: import('express').Response) => unknown} handle
  *
  * @typedef {object} RouteInput

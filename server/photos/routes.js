@@ -2,9 +2,9 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
 import { ignoreFields } from '../http/requestBody.js';
 import { thumbKeyOf } from './folderStore.js';
-import { uploadFields, uploadPhoto } from './upload.js';
+import { checkUploadFields, uploadFields, uploadPhoto } from './upload.js';
 
-const MOST_BYTES = 15 * 1024 * 1024;
+const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
 export const photoRoutes = context => {
   const { store, photoStore, tables } = context;
@@ -25,13 +25,15 @@ export const photoRoutes = context => {
   };
 
   // The server sets every field of a photo that is not in `uploadFields`.
-  const photoFields = ignoreFields([...tables.get('photos').byField.keys()]);
+  const photoFields = ignoreFields([...tables.get('photos').recordFields]);
   return [
     {
       method: 'POST',
       path: '/photos',
       body: { ...photoFields, ...uploadFields },
-      maxFileBytes: MOST_BYTES,
+      maxFileBytes: MAX_FILE_BYTES,
+      checkBeforeFile: (caller, fields) =>
+        checkUploadFields(context, caller, fields),
       handle: upload,
     },
     {

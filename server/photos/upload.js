@@ -1,10 +1,8 @@
 import { OWNER_ENTITIES } from '@tidyround/domain/photos/attachments';
 import { uuid } from '@tidyround/domain/records/fields';
-import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
-import { addAuditFields } from '@tidyround/domain/records/auditFields';
+import { Refusal } from '@tidyround/domain/records/refusal';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { serverCaller } from '../records/store.js';
 import { thumbKeyOf } from './folderStore.js';
 import { preparePhoto } from './prepare.js';
 
@@ -14,66 +12,77 @@ export const uploadFields = {
   ownerId: uuid,
 };
 
-const requireListedPhoto = (records, actor, { id, ownerType, ownerId }) => {
-  const owner = records.get(OWNER_ENTITIES[ownerType], ownerId);
-  const photo = records.get('photos', id);
-  if (!owner)
-    throw new Refusal('not_found', { fields: { ownerId: 'unknown' } });
+const uploadSchema = z.object(uploadFields);
 
-  const isListed = photo?.ownerId === ownerId && photo.ownerType === ownerType;
-  refuseFields({ id: !isListed && 'not_listed' });
-  if (photo.addedBy !== actor.id) throw new Refusal('forbidden');
-  return photo;
+// Runs outside row-level security, because the user who added a photo can lose
+// access to its record before the upload, as when a check's agent changes team.
+const findPhotoAddedBy = async ({ pool, tables }, actor, input) => {
+  const { rows } = await pool.query({
+    name: 'find photo added by user',
+    text: `select row_to_json(r) as photo from ${tables.get('photos').source}
+           where (t.org_id, t.id, t.owner_type, t.owner_id, t.added_by) = ($1, $2, $3, $4, $5)`,
+    values: [actor.orgId, input.id, input.ownerType, input.ownerId, actor.id],
+  });
+  return rows[0]?.photo;
 };
 
-// The user who added a photo can lose access to its record before the upload,
-// for example when a check's agent changes team. The upload must still succeed.
-const getLookupCaller = async (store, caller, photoId) => {
-  const { actor, timeZone } = caller;
-  const unrestrictedCaller = serverCaller({ id: actor.orgId, timeZone });
-  const photo = await store.read(unrestrictedCaller, ({ records, decide }) =>
-    decide(() => records.get('photos', photoId)),
+/** Says why the caller has no such photo, from the records that they may read. */
+const buildUploadRefusal = async (
+  { getRecord },
+  { id, ownerType, ownerId },
+) => {
+  if (!(await getRecord(OWNER_ENTITIES[ownerType], ownerId))) {
+    return new Refusal('not_found', { fields: { ownerId: 'unknown' } });
+  }
+  const photo = await getRecord('photos', id);
+  const isListed = photo?.ownerId === ownerId && photo.ownerType === ownerType;
+  return isListed
+    ? new Refusal('forbidden')
+    : new Refusal('invalid', { fields: { id: 'not_listed' } });
+};
+
+const requireOwnPhoto = async (context, caller, input) => {
+  const photo = await findPhotoAddedBy(context, caller.actor, input);
+  if (photo) return photo;
+  throw await context.store.read(caller, reader =>
+    buildUploadRefusal(reader, input),
   );
-  return photo?.addedBy === actor.id ? unrestrictedCaller : caller;
+};
+
+/** Refuses an upload before its file is read, if all its `fields` came before the file. */
+export const checkUploadFields = async (context, caller, fields) => {
+  const { success, data: input } = uploadSchema.safeParse(fields);
+  if (success) await requireOwnPhoto(context, caller, input);
 };
 
 /** Stores the file of a photo that a record lists. A repeated upload changes nothing. */
-export const uploadPhoto = async (
-  { store, photoStore },
-  caller,
-  input,
-  bytes,
-) => {
-  const { actor } = caller;
-  const findPhoto = ({ records, decide }) =>
-    decide(() => requireListedPhoto(records, actor, input));
+export const uploadPhoto = async (context, caller, input, bytes) => {
+  const { store, photoStore } = context;
+  const listedPhoto = await requireOwnPhoto(context, caller, input);
+  if (listedPhoto.objectKey) return listedPhoto;
 
-  const lookupCaller = await getLookupCaller(store, caller, input.id);
-  const existingPhoto = await store.read(lookupCaller, findPhoto);
-  if (existingPhoto.objectKey) return existingPhoto;
-
-  // The files come first, so a row never points at nothing.
+  // The files are stored first, so that a row never refers to a missing file.
   const { full, thumb, width, height } = await preparePhoto(bytes);
-  const objectKey = `${actor.orgId}/${randomUUID()}.jpg`;
+  const objectKey = `${caller.actor.orgId}/${randomUUID()}.jpg`;
   await Promise.all([
     photoStore.put(objectKey, full),
     photoStore.put(thumbKeyOf(objectKey), thumb),
   ]);
 
-  return store.transact(caller, async unitOfWork => {
-    const { records, now, stage } = unitOfWork;
-    const photo = await findPhoto(unitOfWork);
+  return store.transact(caller, async ({ now, getRecord, saveRecord }) => {
+    // Another request may have withdrawn or uploaded the photo meanwhile.
+    const photo = await getRecord('photos', input.id);
+    if (photo?.ownerId !== input.ownerId || photo.addedBy !== caller.actor.id) {
+      throw new Refusal('invalid', { fields: { id: 'not_listed' } });
+    }
     if (photo.objectKey) return photo;
-
-    const stored = {
+    return saveRecord('photos', {
+      ...photo,
       status: 'uploaded',
       objectKey,
       width,
       height,
       uploadedAt: now,
-    };
-    const photos = [{ ...photo, ...stored }];
-    stage(addAuditFields({ save: { photos } }, { records, actor, time: now }));
-    return records.get('photos', photo.id);
+    });
   });
 };

@@ -7,7 +7,7 @@ import { runAfterCommitStep } from './commandSteps.js';
 import { present } from './responses.js';
 import { BATCH_LIMIT } from './store.js';
 
-const writeSchema = z.object({
+const writeSchema = z.strictObject({
   key: requiredText(200).optional(),
   command: requiredText(100).optional(),
   method: z.enum(['POST', 'PATCH', 'DELETE']),
@@ -26,7 +26,7 @@ const MEMBERS = COLLECTIONS.map(path => `${path}/:id`);
 export const recordRoutes = context => {
   const { store } = context;
 
-  const run = async (caller, writes) => {
+  const executeWrites = async (caller, writes) => {
     const results = await store.write(caller, writes);
     return Promise.all(
       results.map(result => runAfterCommitStep(context, result)),
@@ -38,7 +38,7 @@ export const recordRoutes = context => {
     const key = req.get('Idempotency-Key');
     const command = req.get('Tidyround-Command');
     const write = parse(writeSchema, { key, command, method, path, body });
-    const [result] = await run(caller, [write]);
+    const [result] = await executeWrites(caller, [write]);
     res.status(result.status).json(result.body);
   };
 
@@ -46,25 +46,26 @@ export const recordRoutes = context => {
     if (body.writes.length > BATCH_LIMIT) {
       throw new Refusal('too_large', { fields: { writes: 'too_many' } });
     }
-    const results = await run(caller, parse(batchSchema, body).writes);
-    res.json({
-      results: results.map(result => ({
-        status: result.status,
-        body: result.body,
-      })),
-    });
+    const results = await executeWrites(
+      caller,
+      parse(batchSchema, body).writes,
+    );
+    res.json({ results });
   };
 
   const readOne = async ({ caller, req }, res) => {
     const { entity, id } = parsePath(req.path);
-    const shown = await store.read(caller, ({ records, decide }) =>
-      decide(() => {
-        const record = records.get(entity.name, id);
+    const presented = await store.read(
+      caller,
+      async ({ getRecord, runWithRecords }) => {
+        const record = await getRecord(entity.name, id);
         if (!record) throw new Refusal('not_found');
-        return present(entity, record, { ...caller, records });
-      }),
+        return runWithRecords(records =>
+          present(entity, record, { ...caller, records }),
+        );
+      },
     );
-    res.json(shown);
+    res.json(presented);
   };
 
   const commandRoute = { hasCommandBody: true, handle: writeOne };

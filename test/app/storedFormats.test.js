@@ -49,6 +49,23 @@ describe.for(listVersions())('format version %s', version => {
     }
   });
 
+  test('a supervisor with no team reads the work that they planned', async ({
+    server,
+  }) => {
+    const [{ orgId, createdBy }] = recordsByEntity.assignments;
+    const actor = { id: createdBy, orgId, role: 'supervisor' };
+
+    for (const entity of ['assignments', 'interventions', 'work-times']) {
+      const records = await server.context.store.read(
+        { actor, reach: [actor.id] },
+        ({ findRecords }) => findRecords(entity),
+      );
+      expect(records, entity).toContainEqual(
+        expect.objectContaining({ id: recordsByEntity[entity][0].id }),
+      );
+    }
+  });
+
   test('the photo store serves a stored photo', async ({ manager }) => {
     const [photo] = recordsByEntity.photos;
 

@@ -114,3 +114,28 @@ test('a photo uploads after the user who added it loses access to its record', a
   expect(response.body).toMatchObject({ status: 'uploaded' });
   expect((await supervisor.get(`/photos/${photoId}/file`)).status).toBe(404);
 });
+
+test('an unlisted photo is refused before the size of its file is known', async ({
+  company: { agent },
+}) => {
+  const photo = { ...(await listPhoto(agent)), id: randomUUID() };
+  const oversizedFile = Buffer.alloc(16 * 1024 * 1024);
+
+  const { body } = await agent.upload('/photos', photo, oversizedFile);
+
+  expect(body.error.fields).toEqual({ id: 'not_listed' });
+});
+
+test('a photo uploads when its fields follow its file', async ({
+  company: { agent },
+}) => {
+  const form = new FormData();
+  form.append('file', new Blob([await jpeg()]), 'photo.jpg');
+  Object.entries(await listPhoto(agent)).forEach(field =>
+    form.append(...field),
+  );
+
+  const { body } = await agent.post('/photos', form);
+
+  expect(body).toMatchObject({ status: 'uploaded' });
+});
