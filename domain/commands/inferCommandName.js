@@ -17,7 +17,8 @@ const SHARED_ROUTES = {
   'POST interventions': body => {
     const isAdHoc =
       body.adHoc || ('siteId' in body && !('assignmentId' in body));
-    return isAdHoc ? 'createAdHoc' : 'startVisit';
+    if (isAdHoc) return 'createAdHoc';
+    return body.status === 'cancelled' ? 'cancelVisit' : 'startVisit';
   },
 
   'PATCH interventions': body => {
@@ -25,6 +26,9 @@ const SHARED_ROUTES = {
     if ('doneTasks' in body) return 'tickTasks';
     return 'editIntervention';
   },
+
+  'PATCH work-times': body =>
+    'reviewed' in body ? 'acceptHours' : 'correctHours',
 
   'PATCH appointments': body => {
     if ('confirmed' in body) return 'confirmAppointment';

@@ -1,33 +1,8 @@
-import { clockState, workedMinutes } from '../interventions/clock.js';
-import { isLeftRunning } from '../interventions/flags.js';
-import { plannedMinutes } from '../interventions/workTimes.js';
+import { getCountedTime } from '../interventions/countedTime.js';
+import { EMPTY_WORK_TIME, plannedMinutes } from '../interventions/workTimes.js';
 import { expandVisits, visitTimes } from '../planning/visits.js';
 
-const NO_TIME = { events: [], flags: [], corrections: [] };
-
-/**
- * What one work time counts for. Nobody knows when a clock left running should
- * have stopped, so its last stretch counts for nothing.
- */
-export const countedTime = (workTime, now) => {
-  const { events, flags, corrections } = workTime;
-  const isForgotten = isLeftRunning(workTime, now);
-  const recordedMin = workedMinutes(events, isForgotten ? undefined : now);
-  const correction = corrections.at(-1) ?? null;
-  const clock = clockState(events);
-  return {
-    workedMin: correction?.workedMin ?? recordedMin,
-    recordedMin,
-    clock,
-    startedAt: events[0]?.at ?? null,
-    endedAt: clock === 'stopped' ? events.at(-1).at : null,
-    flags: isForgotten ? [...flags, 'left_running'] : flags,
-    correction,
-  };
-};
-
-export const needsReview = ({ flags, correction }) =>
-  flags.length > 0 && !correction;
+export const needsReview = entry => entry.needsReview;
 
 // Thousands of visits share a few slots, and time zones are slow to work out.
 const slotFinder = timeZone => {
@@ -47,7 +22,7 @@ const slotFinder = timeZone => {
 const NO_SLOT = { plannedMin: 0 };
 
 const entryOf = (work, slot, workTime, now) => {
-  const time = countedTime(workTime, now);
+  const { intervals, ...time } = getCountedTime(workTime, now);
   const isUnstarted = time.clock === 'idle';
   const isOver =
     time.correction ||
@@ -114,7 +89,7 @@ export const hoursOf = ({
     for (const userId of agentIds.filter(includes)) {
       const times = unmatched.get(userId);
       const work = { userId, date, siteId, interventionId, assignmentId };
-      const workTime = times?.get(interventionId) ?? NO_TIME;
+      const workTime = times?.get(interventionId) ?? EMPTY_WORK_TIME;
       entries.push(entryOf(work, slotOf(visit), workTime, now));
       times?.delete(interventionId);
     }

@@ -9,6 +9,7 @@ import {
   withDefaults,
 } from '../records/fields.js';
 import { linkProblem } from '../records/links.js';
+import { mergeSet } from '../records/mergeEdit.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { dateAt } from '../time/zone.js';
@@ -33,12 +34,18 @@ const FIXED_ONCE_STARTED = ['siteId', 'sectorId', 'date'];
 
 const without = (ids, others) => ids.filter(id => !others.includes(id));
 
-const refuseStrangers = ({ records, actor }, userIds) => {
-  const users = userIds.map(id => records.get('users', id));
-  refuseFields({ agentIds: users.includes(undefined) && 'unknown' });
-  if (!userIds.every(id => reaches(records, actor, id))) {
+const getUnknownUserProblem = (records, userIds) =>
+  userIds.map(id => records.get('users', id)).includes(undefined) && 'unknown';
+
+/** Refuses `userIds` that the actor does not reach. Validation reports unknown ones. */
+const requireTeamMembers = ({ records, actor }, userIds) => {
+  const strangerIds = userIds.filter(
+    id => !reaches(records, actor, id) && records.get('users', id),
+  );
+  if (strangerIds.length > 0) {
     throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
   }
+  return true;
 };
 
 const saved = (intervention, added, removed = []) => ({
@@ -57,15 +64,15 @@ export const createAdHoc = {
     { id: uuid, ...fields, date: date.nullable(), checkId: uuid.nullable() },
     { agentIds: [], date: null, checkId: null },
   ),
-  allows: () => true,
+  allows: context => requireTeamMembers(context, context.input.agentIds ?? []),
   apply: context => {
     const { records, actor, input, time, timeZone } = context;
     const agentIds = input.agentIds.length > 0 ? input.agentIds : [actor.id];
     refuseFields({
       ...placeProblems(records, input),
       checkId: linkProblem(checks, input.checkId, context),
+      agentIds: getUnknownUserProblem(records, input.agentIds),
     });
-    refuseStrangers(context, agentIds);
 
     const intervention = newIntervention(records, {
       ...input,
@@ -87,15 +94,35 @@ const refuseFixedFields = (record, edited) => {
 const isSelfAssigned = ({ createdBy, agentIds }, actor) =>
   [createdBy, ...agentIds].every(userId => userId === actor.id);
 
+/** Returns the ids that an edit adds to or removes from the crew, once it is merged. */
+const listCrewChanges = ({ record, input, base }) => {
+  if (!input.agentIds) return [];
+  const agentIds = Array.isArray(base?.agentIds)
+    ? mergeSet(record.agentIds, base.agentIds, input.agentIds)
+    : input.agentIds;
+  return [
+    ...without(agentIds, record.agentIds),
+    ...without(record.agentIds, agentIds),
+  ];
+};
+
+const canEdit = context => {
+  const { actor, record, input } = context;
+  if (Object.keys(input).join() === 'description') return true;
+  // Moving work that a lead assigned would give its crew another site's instructions.
+  return (
+    record.adHoc &&
+    (isLead(actor) || isSelfAssigned(record, actor)) &&
+    requireTeamMembers(context, listCrewChanges(context))
+  );
+};
+
 export const editIntervention = {
   name: 'editIntervention',
   method: 'PATCH',
   entity: 'interventions',
   schema: someOf(fields),
-  // Moving work that a lead assigned would give its crew another site's instructions.
-  allows: ({ actor, record, input }) =>
-    (record.adHoc && (isLead(actor) || isSelfAssigned(record, actor))) ||
-    Object.keys(input).join() === 'description',
+  allows: canEdit,
   apply: context => {
     const { records, record, input } = context;
     if (isClosed(record)) throw ruledOut(record);
@@ -106,9 +133,10 @@ export const editIntervention = {
     refuseFixedFields(record, edited);
     refuseFields({
       ...placeProblems(records, edited),
-      agentIds: edited.agentIds.length === 0 && 'required',
+      agentIds:
+        (edited.agentIds.length === 0 && 'required') ||
+        getUnknownUserProblem(records, added),
     });
-    refuseStrangers(context, [...added, ...removed]);
 
     const formerAgentIds = [
       ...without(record.formerAgentIds, added),

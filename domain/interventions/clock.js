@@ -1,52 +1,97 @@
-import { MINUTE_MS } from '../time/dates.js';
+import { MINUTE_MS, addMinutes } from '../time/dates.js';
+import { getNextState, isStart } from './events.js';
+import { getTotalMs, subtractIntervals } from './intervals.js';
 
-// One person's clock is a list of `{ id, type, at }` events, oldest first. A
-// stop that someone else imposed also says `by` whom.
+/**
+ * Replays ordered `events`. `stretches` are the disjoint intervals during which
+ * the clock ran, without the one that is still running since `runningSince`.
+ * `stop` is the event that left the clock stopped.
+ */
+export const replayClock = events => {
+  const stretches = [];
+  let state = 'idle';
+  let runningSince = null;
+  let stop = null;
+  let latestEnd = '';
 
-const STATE_AFTER = {
-  start: 'running',
-  resume: 'running',
-  pause: 'paused',
-  stop: 'stopped',
-};
+  const addStretch = (start, end) => {
+    if (end <= start) return;
+    // Stretches only overlap after the device's clock went backwards.
+    const alreadyCounted = start < latestEnd ? stretches : [];
+    stretches.push(...subtractIntervals([{ start, end }], alreadyCounted));
+    if (end > latestEnd) latestEnd = end;
+  };
 
-const EVENT_FOR = {
-  idle: { in_progress: 'start' },
-  running: { paused: 'pause', done: 'stop', cancelled: 'stop' },
-  paused: { in_progress: 'resume', done: 'stop', cancelled: 'stop' },
-  stopped: {},
-};
-
-/** 'idle', 'running', 'paused' or 'stopped'. */
-export const clockState = (events = []) =>
-  STATE_AFTER[events.at(-1)?.type] ?? 'idle';
-
-export const isClockOpen = events =>
-  ['running', 'paused'].includes(clockState(events));
-
-export const ownEvents = (events = []) => events.filter(({ by }) => !by);
-
-/** The events after their owner asks for a status. Time never runs backwards. */
-export const withTap = (events, { id, status, at }) => {
-  const [first, ...rest] = events;
-  const type = EVENT_FOR[clockState(events)][status];
-  if (type) {
-    const latest = events.at(-1)?.at;
-    return [...events, { id, type, at: latest > at ? latest : at }];
+  for (const event of events) {
+    const nextState = getNextState(state, event);
+    if (nextState === state) continue;
+    if (state === 'running') {
+      addStretch(runningSince, event.claimedAt ?? event.at);
+    }
+    state = nextState;
+    runningSince = state === 'running' ? event.at : null;
+    stop = state === 'stopped' ? event : null;
   }
-  // They had started earlier, on a phone that had no signal.
-  const isEarlierStart = status === 'in_progress' && at < first.at;
-  return isEarlierStart ? [{ ...first, at }, ...rest] : events;
+  return { stretches, runningSince, stop };
 };
 
-/** A stretch that is still running counts up to `now`, or not at all without it. */
-export const workedMs = (events, now) =>
-  events.reduce((total, { type, at }, index) => {
-    const until = events[index + 1]?.at ?? now;
-    return STATE_AFTER[type] === 'running' && until > at
-      ? total + Date.parse(until) - Date.parse(at)
-      : total;
-  }, 0);
+/** Returns the correction that counts, which is the latest, or null. */
+export const getCorrection = ({ corrections }) => corrections.at(-1) ?? null;
 
-export const workedMinutes = (events, now) =>
-  Math.round(workedMs(events, now) / MINUTE_MS);
+/** Returns 'idle', 'running', 'paused' or 'stopped'. A correction stops the clock. */
+export const getClockState = workTime =>
+  getCorrection(workTime)
+    ? 'stopped'
+    : workTime.events.reduce(getNextState, 'idle');
+
+export const isClockOpen = workTime =>
+  ['running', 'paused'].includes(getClockState(workTime));
+
+export const getRecordedStart = ({ events }) =>
+  events.find(isStart)?.at ?? null;
+
+/** Whether the person attended: they started, or a lead entered more than 0 minutes. */
+export const hasWorked = workTime => {
+  const correction = getCorrection(workTime);
+  return correction ? correction.workedMin > 0 : workTime.events.some(isStart);
+};
+
+/** Returns the corrected or else the recorded start, or null without attendance. */
+export const getStartTime = workTime =>
+  hasWorked(workTime)
+    ? (getCorrection(workTime)?.startedAt ?? getRecordedStart(workTime))
+    : null;
+
+// A correction does not say when its break was, so the break is centred.
+const getCorrectedIntervals = ({ startedAt, endedAt, breakMin, workedMin }) => {
+  if (!startedAt || workedMin === 0) return [];
+  const breakStart = addMinutes(startedAt, Math.floor(workedMin / 2));
+  return subtractIntervals(
+    [{ start: startedAt, end: endedAt }],
+    [{ start: breakStart, end: addMinutes(breakStart, breakMin) }],
+  );
+};
+
+/** Returns the tapped intervals. A running stretch ends at `now`, and is omitted without it. */
+export const getRecordedIntervals = ({ events }, now) => {
+  const { stretches, runningSince } = replayClock(events);
+  if (!runningSince || !now || now <= runningSince) return stretches;
+  const running = { start: runningSince, end: now };
+  return [...stretches, ...subtractIntervals([running], stretches)];
+};
+
+/** Returns the corrected or else the tapped intervals, before overlaps are resolved. */
+export const getWorkedIntervals = (workTime, now) => {
+  const correction = getCorrection(workTime);
+  return correction
+    ? getCorrectedIntervals(correction)
+    : getRecordedIntervals(workTime, now);
+};
+
+/** Returns the corrected or else the tapped duration, before overlaps are resolved. */
+export const getWorkedMs = (workTime, now) => {
+  const correction = getCorrection(workTime);
+  return correction
+    ? correction.workedMin * MINUTE_MS
+    : getTotalMs(getRecordedIntervals(workTime, now));
+};

@@ -1,37 +1,136 @@
 import { z } from 'zod';
 import { leads } from '../people/roles.js';
-import { requiredText, uuid } from '../records/fields.js';
+import { findVisit } from '../planning/visits.js';
+import { date, instant, requiredText, uuid } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
+import { addMinutes, minutesBetween } from '../time/dates.js';
+import { getClockState, getRecordedStart, isClockOpen } from './clock.js';
+import { getCountedTime, getCurrentFlags } from './countedTime.js';
+import {
+  getExpectedEnd,
+  isLeftPaused,
+  isLeftRunning,
+  setFlags,
+} from './flags.js';
 import { noticeAbout } from './interventions.js';
-import { startVisit } from './startVisit.js';
-import { changeStatus } from './status.js';
-import { aligned, workTimeId, workTimeOf } from './workTimes.js';
+import { isTooEarly } from './limits.js';
+import { buildFlagNotices, reconcileWork } from './reconcile.js';
+import { interventionOf } from './startVisit.js';
+import { workTimeId, workTimeOf } from './workTimes.js';
 
-const correction = z.object({
-  workedMin: z
-    .int()
-    .min(0)
-    .max(24 * 60),
+const DAY_MIN = 24 * 60;
+
+const minutes = z.int().min(0).max(DAY_MIN);
+
+const correctionFields = {
+  startedAt: instant.optional(),
+  endedAt: instant.optional(),
+  breakMin: minutes.optional(),
+  workedMin: minutes.optional(),
   reason: requiredText(500),
-});
+};
 
-const mayCorrect = ({ records, actor }, userId) =>
+// `leads` includes a manager's own entries, which they accept but never correct.
+const isCorrector = ({ records, actor }, userId) =>
   actor.id !== userId && leads(records, actor, userId);
 
-// The events stay as they were recorded, and the latest correction counts.
-const corrected = (workTime, { actor, input, key, time }) => {
-  const { interventionId, userId, corrections } = workTime;
-  if (corrections.some(({ id }) => id === key)) return { id: workTime.id };
+const isMidShift = (workTime, now) =>
+  isClockOpen(workTime) &&
+  !isLeftRunning(workTime, now) &&
+  !isLeftPaused(workTime, now) &&
+  (now < workTime.plannedEnd || now < getExpectedEnd(workTime));
 
-  const { workedMin, reason } = input;
-  const entry = { id: key, workedMin, reason, at: time, by: actor.id };
-  const work = { ...workTime, id: interventionId };
+/** Whether to offer a correction. One in mid-shift would stop the clock too early. */
+export const canCorrect = (workTime, context) =>
+  isCorrector(context, workTime.userId) && !isMidShift(workTime, context.now);
+
+/** Whether to offer "Accept". A running clock has no final minutes to accept. */
+export const canAccept = (workTime, { records, actor, now }) =>
+  leads(records, actor, workTime.userId) &&
+  getClockState(workTime) !== 'running' &&
+  getCountedTime(workTime, now).needsReview;
+
+/**
+ * Marks `workTime` as reviewed at `time`. A review made offline covers neither
+ * the events received since, nor the flags missing from `base.flags`.
+ */
+const markReviewed = (workTime, { actor, base, time, now }) => {
+  const wasShown = flag =>
+    !Array.isArray(base?.flags) || base.flags.includes(flag);
+  const review = {
+    at: time,
+    by: actor.id,
+    flags: getCurrentFlags(workTime, now).filter(
+      flag => flag !== 'changed_since_review' && wasShown(flag),
+    ),
+    eventIds: workTime.events
+      .filter(({ receivedAt = time }) => receivedAt <= time)
+      .map(({ id }) => id),
+  };
+  return setFlags({ ...workTime, review }, {});
+};
+
+const parseTimes = (intervention, { input, now }) => {
+  const { startedAt, endedAt, breakMin = 0 } = input;
+  refuseFields({
+    startedAt: !startedAt && 'required',
+    endedAt: !endedAt && 'required',
+  });
+  const spanMin = Math.round(minutesBetween(startedAt, endedAt));
+  refuseFields({
+    startedAt: isTooEarly(intervention, startedAt) && 'too_early',
+    endedAt:
+      (endedAt < startedAt && 'before_start') ||
+      (spanMin > DAY_MIN && 'over_a_day') ||
+      (endedAt > now && 'in_future'),
+  });
+  refuseFields({ breakMin: breakMin > spanMin && 'out_of_range' });
+  return { startedAt, endedAt, breakMin, workedMin: spanMin - breakMin };
+};
+
+// Ad-hoc work that the person never started gives a duration with no times.
+const parseDuration = (intervention, workTime, { input, now }) => {
+  const { workedMin } = input;
+  const hasTimes = ['startedAt', 'endedAt', 'breakMin'].some(
+    name => input[name] !== undefined,
+  );
+  refuseFields({
+    workedMin:
+      (hasTimes && 'invalid') || (isTooEarly(intervention, now) && 'too_early'),
+  });
+  const startedAt = getRecordedStart(workTime) ?? intervention.plannedStart;
+  const endedAt = startedAt && addMinutes(startedAt, workedMin);
+  return { startedAt, endedAt, breakMin: 0, workedMin };
+};
+
+// The events stay as they were recorded, and the latest correction counts.
+const applyCorrection = (intervention, workTime, context) => {
+  const { actor, input, key, time, now } = context;
+  const { id, userId, corrections } = workTime;
+  if (corrections.some(correction => correction.id === key)) return { id };
+
+  const correction = {
+    id: key,
+    ...(input.workedMin === undefined
+      ? parseTimes(intervention, context)
+      : parseDuration(intervention, workTime, context)),
+    reason: input.reason,
+    at: time,
+    receivedAt: now,
+    by: actor.id,
+  };
+  const corrected = { ...workTime, corrections: [...corrections, correction] };
+  const save = reconcileWork({ intervention, workTime: corrected }, context);
+  const savedTimes = save['work-times'].map(saved =>
+    saved.id === id ? markReviewed(saved, context) : saved,
+  );
   return {
-    id: workTime.id,
-    save: {
-      'work-times': [{ ...workTime, corrections: [...corrections, entry] }],
-    },
-    notices: [noticeAbout(work, 'corrected', [userId], actor.id)],
+    id,
+    save: { ...save, 'work-times': savedTimes },
+    notices: [
+      noticeAbout(intervention, 'corrected', [userId], actor.id),
+      ...buildFlagNotices(savedTimes, context),
+    ],
   };
 };
 
@@ -39,10 +138,33 @@ export const correctHours = {
   name: 'correctHours',
   method: 'PATCH',
   entity: 'work-times',
-  schema: correction,
+  schema: z.object(correctionFields),
   skipsConflictCheck: true,
-  allows: context => mayCorrect(context, context.record.userId),
-  apply: context => corrected(context.record, context),
+  allows: context => isCorrector(context, context.record.userId),
+  apply: context => {
+    const { records, record } = context;
+    const intervention = records.get('interventions', record.interventionId);
+    return applyCorrection(intervention, record, context);
+  },
+};
+
+const findIntervention = context => {
+  const { records, input } = context;
+  if (input.interventionId) {
+    const stored = records.get('interventions', input.interventionId);
+    refuseFields({
+      interventionId: !stored && 'unknown',
+      assignmentId: input.assignmentId && 'invalid',
+      date: input.date && 'invalid',
+    });
+    return stored;
+  }
+
+  refuseFields({ interventionId: !input.assignmentId && 'required' });
+  refuseFields({ date: !input.date && 'required' });
+  const visit = findVisit(records, input.assignmentId, input.date);
+  refuseFields({ date: !visit && 'no_visit' });
+  return interventionOf(visit, context);
 };
 
 /** The same correction, for someone who may have recorded no time at all. */
@@ -50,35 +172,45 @@ export const addHours = {
   name: 'addHours',
   method: 'POST',
   entity: 'work-times',
-  schema: correction.extend({
-    interventionId: requiredText(100),
+  schema: z.object({
+    ...correctionFields,
     userId: uuid,
+    interventionId: requiredText(100).optional(),
+    assignmentId: uuid.optional(),
+    date: date.optional(),
   }),
-  allows: context => mayCorrect(context, context.input.userId),
+  allows: context => isCorrector(context, context.input.userId),
   apply: context => {
-    const { records, input, timeZone } = context;
-    const work = records.get('interventions', input.interventionId);
-    refuseFields({ interventionId: !work && 'unknown' });
-    const crew = [...work.agentIds, ...work.formerAgentIds];
-    refuseFields({ userId: !crew.includes(input.userId) && 'unknown' });
+    const { records, input } = context;
+    const intervention = findIntervention(context);
+    const crewIds = [...intervention.agentIds, ...intervention.formerAgentIds];
+    refuseFields({ userId: !crewIds.includes(input.userId) && 'unknown' });
 
-    const workTime = workTimeOf(records, work, input.userId);
-    return corrected(aligned(workTime, work, timeZone), context);
+    const workTime = workTimeOf(records, intervention, input.userId);
+    return applyCorrection(intervention, workTime, context);
   },
 };
 
-/** The `[command, fields]` steps that correct an entry of hours. */
-export const correctionWrites = (records, entry, fields) => {
-  const { interventionId, userId, assignmentId, date } = entry;
-  const id = workTimeId(interventionId, userId);
-  if (records.get('work-times', id)) return [[correctHours, { id, ...fields }]];
+export const acceptHours = {
+  name: 'acceptHours',
+  method: 'PATCH',
+  entity: 'work-times',
+  schema: z.object({ reviewed: z.literal(true) }),
+  skipsConflictCheck: true,
+  allows: ({ records, actor, record }) => leads(records, actor, record.userId),
+  apply: context => ({
+    save: { 'work-times': [markReviewed(context.record, context)] },
+  }),
+};
 
-  const add = [addHours, { interventionId, userId, ...fields }];
-  if (records.get('interventions', interventionId)) return [add];
-  // Nobody started the visit, so the lead vouches that it was done.
-  return [
-    [startVisit, { assignmentId, date }],
-    [changeStatus, { id: interventionId, status: 'done' }],
-    add,
-  ];
+/** Returns the `[command, fields]` that corrects an entry of hours, or enters it. */
+export const buildCorrectionWrite = (records, entry, fields) => {
+  const { interventionId, userId, assignmentId } = entry;
+  const id = workTimeId(interventionId, userId);
+  if (records.get('work-times', id)) return [correctHours, { id, ...fields }];
+
+  const work = records.get('interventions', interventionId)
+    ? { interventionId }
+    : { assignmentId, date: entry.date };
+  return [addHours, { ...work, userId, ...fields }];
 };

@@ -1,7 +1,7 @@
 import { createAdHoc, editIntervention } from './adHoc.js';
-import { addHours, correctHours } from './corrections.js';
+import { acceptHours, addHours, correctHours } from './corrections.js';
 import { interventions } from './interventions.js';
-import { startVisit } from './startVisit.js';
+import { cancelVisit, startVisit } from './startVisit.js';
 import { changeStatus } from './status.js';
 import { tickTasks } from './tasks.js';
 import { workTimes } from './workTimes.js';
@@ -10,10 +10,12 @@ export const entities = [interventions, workTimes];
 
 export const commands = [
   startVisit,
+  cancelVisit,
   createAdHoc,
   changeStatus,
   tickTasks,
   editIntervention,
   addHours,
   correctHours,
+  acceptHours,
 ];

@@ -1,5 +1,6 @@
 import { audienceOf } from '../records/audience.js';
 import { Refusal } from '../records/refusal.js';
+import { isUnresolved } from './countedTime.js';
 
 export const OPEN_STATUSES = ['in_progress', 'paused', 'planned'];
 
@@ -11,8 +12,14 @@ export const isClosed = ({ status }) =>
 export const workTimesOf = (records, { id }) =>
   records.where('work-times', { interventionId: id });
 
-const lastDayOf = ({ date, endedAt }) =>
-  endedAt > date ? endedAt.slice(0, 10) : date;
+// Work with unresolved hours stays on devices, so Review lists it however old it is.
+const getRetentionDate = (intervention, records) => {
+  const { adHoc, status, date, endedAt } = intervention;
+  const isMissedVisit = !adHoc && status === 'planned';
+  if (!isClosed(intervention) && !isMissedVisit) return null;
+  if (workTimesOf(records, intervention).some(isUnresolved)) return null;
+  return endedAt > date ? endedAt.slice(0, 10) : date;
+};
 
 export const interventions = {
   name: 'interventions',
@@ -28,8 +35,7 @@ export const interventions = {
       records.get('interventions', interventionId),
     ],
   },
-  getRetentionDate: intervention =>
-    isClosed(intervention) ? lastDayOf(intervention) : null,
+  getRetentionDate,
   isHighVolume: true,
   datedBy: 'date',
   sets: ['agentIds'],
@@ -44,7 +50,9 @@ export const newIntervention = (records, fields) => ({
   plannedStart: null,
   plannedEnd: null,
   status: 'planned',
+  outcome: null,
   startedAt: null,
+  arrivedAt: null,
   endedAt: null,
   cancelReason: null,
   tasks: records.get('sectors', fields.sectorId)?.tasks ?? [],
@@ -52,6 +60,15 @@ export const newIntervention = (records, fields) => ({
   history: [],
   checkId: null,
   ...fields,
+});
+
+/** Returns the `history` entry of a visit that the plan had cancelled before its first tap. */
+export const buildPlanCancellation = at => ({
+  id: 'plan',
+  status: 'cancelled',
+  at,
+  by: null,
+  inPlan: true,
 });
 
 export const noticeAbout = ({ id, siteId, date }, name, to, userId) => ({

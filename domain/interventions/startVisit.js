@@ -1,11 +1,32 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { isLead, reaches } from '../people/roles.js';
+import { findSlot } from '../planning/history.js';
 import { findVisit, visitTimes } from '../planning/visits.js';
-import { date, uuid } from '../records/fields.js';
+import { date, requiredText, timeOfDay, uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { newIntervention } from './interventions.js';
-import { moveOf } from './moves.js';
-import { outcomeOf } from './status.js';
+import { getRecordedStart } from './clock.js';
+import {
+  buildPlanCancellation,
+  newIntervention,
+  ruledOut,
+} from './interventions.js';
+import { refuseEarlyTap } from './limits.js';
+import { CANCEL_REASON_LENGTH, canRunWork } from './status.js';
+import { recordTap, recordsOwnTime, tapFields } from './taps.js';
+import { getWorkTimePlan, workTimeOf } from './workTimes.js';
+
+/** Returns the fields of an intervention that say where and when `visit` is. */
+const getPlan = (visit, timeZone) => {
+  const { startsAt, endsAt } = visitTimes(visit, timeZone);
+  return {
+    siteId: visit.assignment.siteId,
+    sectorId: visit.assignment.sectorId,
+    date: visit.date,
+    plannedStart: startsAt,
+    plannedEnd: endsAt,
+  };
+};
 
 /** A visit's intervention, or the one that its first start would create. */
 export const interventionOf = (visit, { records, timeZone }) => {
@@ -13,54 +34,126 @@ export const interventionOf = (visit, { records, timeZone }) => {
   const stored = records.get('interventions', id);
   if (stored) return stored;
 
-  const { startsAt, endsAt } = visitTimes(visit, timeZone);
   return newIntervention(records, {
     id,
     adHoc: false,
     assignmentId: assignment.id,
-    siteId: assignment.siteId,
-    sectorId: assignment.sectorId,
     agentIds: assignment.agentIds,
     formerAgentIds: assignment.formerAgentIds,
-    date: visit.date,
-    plannedStart: startsAt,
-    plannedEnd: endsAt,
-    status: assignment.cancelled ? 'cancelled' : 'planned',
-    cancelReason: assignment.cancelReason,
     createdBy: assignment.createdBy,
+    ...getPlan(visit, timeZone),
+    ...(assignment.cancelled && {
+      status: 'cancelled',
+      outcome: 'cancelled',
+      cancelReason: assignment.cancelReason,
+      history: [buildPlanCancellation(assignment.updatedAt)],
+    }),
   });
 };
 
-const canStartWork = (
-  { agentIds, formerAgentIds, createdBy },
-  { records, actor },
-) =>
-  formerAgentIds.includes(actor.id) ||
-  (isLead(actor) && createdBy === actor.id) ||
-  agentIds.some(userId => reaches(records, actor, userId));
+const isKnownAssignment = (assignment, { records, actor }) =>
+  assignment.formerAgentIds.includes(actor.id) ||
+  (isLead(actor) && assignment.createdBy === actor.id) ||
+  assignment.agentIds.some(userId => reaches(records, actor, userId));
+
+/** Whether the actor may run the visit in `input`. To strangers it does not exist. */
+const canRunVisit = context => {
+  const { records, input } = context;
+  const visit = findVisit(records, input.assignmentId, input.date);
+  const record = visit && interventionOf(visit, context);
+  if (record && canRunWork({ ...context, record })) return true;
+
+  const assignment =
+    visit?.assignment ?? records.get('assignments', input.assignmentId);
+  if (!assignment || !isKnownAssignment(assignment, context)) {
+    throw new Refusal('not_found', { fields: { assignmentId: 'unknown' } });
+  }
+  refuseFields({ date: !visit && 'no_visit' });
+  return false;
+};
+
+/** Returns `visit` as the device showed it, provided that it once had those values. */
+const getShownVisit = (visit, input) => {
+  const slot = input.visitSnapshot && findSlot(visit, input.visitSnapshot);
+  if (!slot) return visit;
+  const assignment = { ...visit.assignment, ...slot };
+  return { ...visit, date: input.date, assignment };
+};
+
+const precedes = (time, earliest) => !earliest || time < earliest;
+
+/**
+ * Records a tap on the visit in `input`. The intervention takes the site and
+ * slot of the crew's earliest start, and a work time those of its owner's.
+ */
+const recordVisitTap = (status, context) => {
+  const { records, actor, input, time, timeZone } = context;
+  const visit = findVisit(records, input.assignmentId, input.date);
+  const shownVisit = getShownVisit(visit, input);
+  const plan = getPlan(shownVisit, timeZone);
+  let intervention = interventionOf(shownVisit, context);
+  let workTime = workTimeOf(records, intervention, actor.id);
+  refuseEarlyTap(plan, workTime, time);
+
+  const isOwnStart =
+    status === 'in_progress' && recordsOwnTime(intervention, status, context);
+  if (isOwnStart && precedes(time, intervention.arrivedAt)) {
+    intervention = { ...intervention, ...plan };
+  }
+  if (isOwnStart && precedes(time, getRecordedStart(workTime))) {
+    workTime = { ...workTime, ...getWorkTimePlan(plan) };
+  }
+
+  const planChanged = !isEqual(plan, getPlan(visit, timeZone));
+  const outcome = recordTap(
+    { intervention, workTime, planChanged },
+    { ...context, input: { ...input, status } },
+  );
+  if (outcome) return outcome;
+
+  const stored = records.get('interventions', visit.id);
+  if (!stored) {
+    throw new Refusal('changed', { reason: 'intervention_cancelled' });
+  }
+  if (status === 'cancelled') throw ruledOut(stored);
+  // Starting closed work again only shows it.
+  return { id: stored.id };
+};
+
+const visitFields = {
+  assignmentId: uuid,
+  date,
+  visitSnapshot: z
+    .strictObject({
+      siteId: uuid,
+      sectorId: uuid,
+      start: timeOfDay,
+      end: timeOfDay,
+    })
+    .optional(),
+  ...tapFields,
+};
 
 export const startVisit = {
   name: 'startVisit',
   method: 'POST',
   entity: 'interventions',
-  schema: z.object({ assignmentId: uuid, date }),
-  allows: () => true,
-  apply: context => {
-    const { records, input } = context;
-    const named = records.get('assignments', input.assignmentId);
-    const visit = findVisit(records, input.assignmentId, input.date);
-    const intervention = visit && interventionOf(visit, context);
-    const work = intervention ?? named;
-    if (!work || !canStartWork(work, context)) {
-      throw new Refusal('not_found', { fields: { assignmentId: 'unknown' } });
-    }
-    refuseFields({ date: !visit && 'no_visit' });
+  isTap: true,
+  schema: z.object(visitFields),
+  allows: canRunVisit,
+  apply: context => recordVisitTap('in_progress', context),
+};
 
-    const start = { ...context, input: { status: 'in_progress' } };
-    const move = moveOf(intervention, start);
-    if (move) return outcomeOf(move, context);
-    // Starting closed work again only shows it.
-    if (records.get('interventions', visit.id)) return { id: visit.id };
-    throw new Refusal('changed', { reason: 'intervention_cancelled' });
-  },
+export const cancelVisit = {
+  name: 'cancelVisit',
+  method: 'POST',
+  entity: 'interventions',
+  isTap: true,
+  schema: z.object({
+    ...visitFields,
+    status: z.literal('cancelled'),
+    cancelReason: requiredText(CANCEL_REASON_LENGTH),
+  }),
+  allows: canRunVisit,
+  apply: context => recordVisitTap('cancelled', context),
 };

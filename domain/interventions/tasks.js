@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { requiredText, setOf } from '../records/fields.js';
 import { mergeSet } from '../records/mergeEdit.js';
-import { isClockOpen, ownEvents } from './clock.js';
+import { isClockOpen } from './clock.js';
+import { getOwnEvents } from './events.js';
 import { isClosed, ruledOut } from './interventions.js';
-import { wasOnCrew } from './status.js';
+import { admitsFormerCrew, canRunWork } from './status.js';
 import { workTimeOf } from './workTimes.js';
 
 /** The ticked tasks, with those that colleagues ticked after it was closed. */
@@ -20,8 +21,8 @@ export const tickTasks = {
   entity: 'interventions',
   schema: z.object({ doneTasks: setOf(requiredText(200), { max: 100 }) }),
   skipsConflictCheck: true,
-  admits: wasOnCrew,
-  allows: () => true,
+  admits: admitsFormerCrew,
+  allows: canRunWork,
   apply: ({ records, actor, record, input, base }) => {
     // A phone may have copied an older task list, whose ticks mean nothing here.
     const ticked = current => {
@@ -35,9 +36,10 @@ export const tickTasks = {
     }
 
     // Closed work never changes, so late ticks go with their owner's time.
-    const mine = workTimeOf(records, record, actor.id);
-    if (!isClockOpen(ownEvents(mine.events))) throw ruledOut(record);
-    const lateTasks = ticked(mine.lateTasks);
-    return { save: { 'work-times': [{ ...mine, lateTasks }] } };
+    const actorWorkTime = workTimeOf(records, record, actor.id);
+    const events = getOwnEvents(actorWorkTime.events);
+    if (!isClockOpen({ events, corrections: [] })) throw ruledOut(record);
+    const lateTasks = ticked(actorWorkTime.lateTasks);
+    return { save: { 'work-times': [{ ...actorWorkTime, lateTasks }] } };
   },
 };

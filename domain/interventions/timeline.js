@@ -3,28 +3,28 @@ import { minutesBetween } from '../time/dates.js';
 
 const KINDS = { paused: 'pause', done: 'done', cancelled: 'cancelled' };
 
-const fromHistory = ({ history, startedAt }) =>
-  history.map(({ id, status, at, by }) => ({
-    id,
-    kind: KINDS[status] ?? (at === startedAt ? 'start' : 'resume'),
-    at,
-    userId: by,
-  }));
+const listStatusChanges = ({ history }) =>
+  history.map(({ id, status, at, by }, index) => {
+    const startKind =
+      history[index - 1]?.status === 'paused' ? 'resume' : 'start';
+    return { id, kind: KINDS[status] ?? startKind, at, userId: by };
+  });
 
-const fromClock = ({ userId, events }) =>
+const listClockEvents = ({ userId, events }) =>
   events.map(({ id, type, at }, index) => {
-    const next = events[index + 1];
-    const pausedMin = type === 'pause' && next && minutesBetween(at, next.at);
+    const nextAt = events[index + 1]?.at;
+    const pausedMin =
+      type === 'pause' && nextAt >= at && minutesBetween(at, nextAt);
     return { id, kind: type, at, userId, pausedMin };
   });
 
-/** Everyone's events and the status changes, as `{ kind, at, userId, pausedMin }`. */
-export const timelineOf = (intervention, workTimes) => {
+/** Returns everyone's events and the status changes, as `{ kind, at, userId, pausedMin }`. */
+export const buildTimeline = (intervention, workTimes) => {
   const { adHoc, createdAt, createdBy } = intervention;
-  const changes = fromHistory(intervention);
-  // The tap that closed the work also stopped clocks, and is shown once.
+  const changes = listStatusChanges(intervention);
+  // A tap that changed the status also moved clocks, and is shown once.
   const events = workTimes
-    .flatMap(fromClock)
+    .flatMap(listClockEvents)
     .filter(event => !changes.some(({ id }) => id === event.id));
   const created = { kind: 'created', at: createdAt, userId: createdBy };
   return sortBy(

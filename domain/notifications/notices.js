@@ -17,6 +17,7 @@ const summaryOf = group => ({
  * A notice is `{ to, code, params, target: [entity, id], bulk? }`, and its code
  * starts with its category. A person's `bulk` notices of one category become one.
  * One with a `holds(records)` test is dropped when a later write made it untrue.
+ * One with `oncePerTarget` skips those who already have a notification of its target.
  */
 export const notificationsFor = (notices, { records, actor }) => {
   const groups = new Map();
@@ -25,6 +26,19 @@ export const notificationsFor = (notices, { records, actor }) => {
     const category = categoryOf(notice.code);
     for (const userId of new Set(to)) {
       if (userId === actor.id || !wants(records, userId, category)) continue;
+      if (notice.oncePerTarget) {
+        const [targetType, targetId] = notice.target;
+        const name = `${userId} ${notice.target}`;
+        const earlier = records.where('notifications', {
+          targetId,
+          targetType,
+          userId,
+        });
+        if (earlier.length === 0 && !groups.has(name)) {
+          groups.set(name, [{ ...notice, userId }]);
+        }
+        continue;
+      }
       const name = `${userId} ${notice.bulk ? category : index}`;
       if (!groups.has(name)) groups.set(name, []);
       groups.get(name).push({ ...notice, userId });

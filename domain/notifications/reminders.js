@@ -1,4 +1,4 @@
-import { clockState } from '../interventions/clock.js';
+import { getClockState } from '../interventions/clock.js';
 import { getAttendanceState } from '../planning/attendance.js';
 import { expandVisits, visitTimes } from '../planning/visits.js';
 import { sortBy } from '../text/sorting.js';
@@ -61,7 +61,7 @@ const beforeAppointments = ({ records, userId, now }) =>
 const forRunningClocks = ({ records, userId }) =>
   records
     .where('work-times', { userId })
-    .filter(({ events }) => clockState(events) === 'running')
+    .filter(workTime => getClockState(workTime) === 'running')
     .map(({ interventionId }) => records.get('interventions', interventionId))
     .filter(intervention => intervention?.plannedEnd)
     .map(({ id, siteId, plannedEnd }) => ({

@@ -1,3 +1,4 @@
+import { hasWorked } from '../interventions/clock.js';
 import { workTimeId } from '../interventions/workTimes.js';
 import { isAbsent } from '../requests/absences.js';
 import { minutesBetween } from '../time/dates.js';
@@ -13,10 +14,7 @@ export const isUnavailable = (records, userId, date) =>
 /** Whether `userId` has tapped Start on `visit`, or had time entered for it. */
 export const hasStarted = (records, visit, userId) => {
   const workTime = records.get('work-times', workTimeId(visit.id, userId));
-  return (
-    Boolean(workTime) &&
-    (workTime.events.length > 0 || workTime.corrections.at(-1)?.workedMin > 0)
-  );
+  return Boolean(workTime) && hasWorked(workTime);
 };
 
 /** Returns planned, in_progress, paused, done or cancelled, whatever the time. */

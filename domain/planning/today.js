@@ -1,6 +1,6 @@
-import { clockState } from '../interventions/clock.js';
+import { getClockState } from '../interventions/clock.js';
 import { interventionOf } from '../interventions/startVisit.js';
-import { runningInterventionOf, stepsFor } from '../interventions/steps.js';
+import { getSteps, runningInterventionOf } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './attendance.js';
@@ -21,7 +21,7 @@ const findPausedIntervention = ({ records, actor, now }) => {
     .where('work-times', { userId: actor.id })
     .filter(
       workTime =>
-        clockState(workTime.events) === 'paused' &&
+        getClockState(workTime) === 'paused' &&
         minutesBetween(getLastEventTime(workTime), now) < MAX_BREAK_MINUTES,
     );
   const latest = sortBy(pausedTimes, getLastEventTime).at(-1);
@@ -40,7 +40,7 @@ export const findNextVisit = (visits, context) => {
     visit =>
       visit.assignment.agentIds.includes(actor.id) &&
       !isUnavailable(records, actor.id, visit.date) &&
-      stepsFor(interventionOf(visit, context), context).includes('start'),
+      getSteps(interventionOf(visit, context), context).includes('start'),
   );
   return (
     startableVisits.find(visit => !hasEnded(visit, context)) ??

@@ -47,6 +47,7 @@
  *   run it. It may throw a Refusal that says why not. Buttons ask it with an empty `input`.
  * @property {(context: CommandContext) => boolean} [admits] Lets in a user who can no
  *   longer read the record, and would get `not_found`.
+ * @property {boolean} [isTap] It records time, so the app adds `deviceId` and `sequence`.
  * @property {boolean} [skipsConflictCheck] For status changes and appended notes, which
  *   the record's state decides, and not the later `updatedAt`.
  * @property {(context: CommandContext) => Effects} apply Throws a Refusal for invalid

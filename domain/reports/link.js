@@ -1,16 +1,21 @@
-import { standingFlags } from '../interventions/flags.js';
 import { interventions } from '../interventions/interventions.js';
 import { workTimeOf } from '../interventions/workTimes.js';
 import { isLead, responsibleLeadIds } from '../people/roles.js';
 import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
 
-const flagsFor = (intervention, actor) => {
-  // Whoever calls a job off often reports why.
-  const hasClosedIt = intervention.history.at(-1)?.by === actor.id;
-  return standingFlags(intervention, actor.id).filter(
-    flag => !isLead(actor) && !(flag === 'cancelled' && hasClosedIt),
+const getFlags = ({ agentIds, outcome, history }, actor) => {
+  if (isLead(actor)) return [];
+  const isCancelled =
+    outcome === 'cancelled' || history.some(({ inPlan }) => inPlan);
+  // Whoever cancels a job often reports why.
+  const hasCancelledIt = history.some(
+    ({ status, by }) => status === 'cancelled' && by === actor.id,
   );
+  return [
+    !agentIds.includes(actor.id) && 'off_crew',
+    isCancelled && !hasCancelledIt && 'cancelled',
+  ].filter(Boolean);
 };
 
 /**
@@ -27,7 +32,7 @@ export const judgeLink = ({ id, interventionId }, context) => {
       linkProblem(interventions, interventionId, context),
   });
 
-  const flags = flagsFor(intervention, actor);
+  const flags = getFlags(intervention, actor);
   const isNews =
     flags.length > 0 &&
     workTimeOf(records, intervention, actor.id).flags.length === 0;

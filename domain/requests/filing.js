@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refreshAbsenceFlags } from '../interventions/reconcile.js';
 import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
 import {
   date,
@@ -69,13 +70,17 @@ const filed = (context, state) => {
   );
 };
 
-const announced = (request, { records, actor }, toAuthor, toLeads) => {
+const announced = (request, context, toAuthor, toLeads) => {
+  const { records, actor } = context;
   const { authorId } = request;
   const leadIds = responsibleLeadIds(records, authorId).filter(
     id => id !== authorId,
   );
   return {
-    save: { requests: [request] },
+    save: {
+      requests: [request],
+      'work-times': refreshAbsenceFlags(request, context),
+    },
     notices: [
       requestNotice(toAuthor, request, actor, [authorId]),
       requestNotice(toLeads, request, { id: authorId }, leadIds),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { refreshAbsenceFlags } from '../interventions/reconcile.js';
 import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
 import {
   date,
@@ -86,7 +87,10 @@ const processed = context => {
 
   const news = outcome ?? status ?? (hasChanges ? 'changed' : 'comment');
   return {
-    save: { requests: [withEntry(request, context, { comment, ...changes })] },
+    save: {
+      requests: [withEntry(request, context, { comment, ...changes })],
+      'work-times': refreshAbsenceFlags(request, context),
+    },
     notices: [
       requestNotice(news, request, actor, [request.authorId]),
       requestNotice('assigned', request, actor, assigneeId ? [assigneeId] : []),

@@ -10,7 +10,8 @@ import {
 const WORK_TIMES = `
   select intervention_id as "interventionId", user_id as "userId",
          site_id as "siteId", date, planned_min as "plannedMin",
-         events, flags, corrections
+         to_char(planned_end, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "plannedEnd",
+         events, flags, corrections, review, excluded_intervals as "excludedIntervals"
   from work_times
   where org_id = $1 and date between $2 and $3
     and user_id = any ($4) and ($5::uuid is null or site_id = $5)

@@ -1,6 +1,9 @@
 import { notificationsFor } from '@tidyround/domain/notifications/notices';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
-import { createChangeSet } from '@tidyround/domain/records/overlay';
+import {
+  createChangeSet,
+  createOverlay,
+} from '@tidyround/domain/records/overlay';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { writeTransaction } from '../db/transaction.js';
@@ -23,6 +26,16 @@ const buildNotificationOutcome = ({ notices, actor }, records, time) => {
     { save: { notifications } },
     { records: NO_RECORDS, actor, time },
   );
+};
+
+// Each request sees the notifications of the earlier ones, for `oncePerTarget`.
+const buildNotificationOutcomes = (pendingNotices, storedRecords, time) => {
+  const { records, stage } = createOverlay(storedRecords);
+  return pendingNotices.map(request => {
+    const outcome = buildNotificationOutcome(request, records, time);
+    stage(outcome);
+    return outcome;
+  });
 };
 
 /**
@@ -75,7 +88,7 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     });
 
     const notificationOutcomes = await queries.runWithRecords(records =>
-      pendingNotices.map(each => buildNotificationOutcome(each, records, now)),
+      buildNotificationOutcomes(pendingNotices, records, now),
     );
     notificationOutcomes.forEach(stage);
 

@@ -39,6 +39,7 @@ const buildClockTables = eventTypes => ({
       interventionId: 'job',
       userId: 'awa',
       events: eventTypes.map(type => ({ type })),
+      corrections: [],
     },
   ],
 });

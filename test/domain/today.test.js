@@ -10,8 +10,18 @@ const now = '2027-03-04T15:00:00.000Z';
 const findActiveId = lastEvents => {
   const { records, stage } = createOverlay(readSnapshot({}));
   for (const [id, [type, time]] of Object.entries(lastEvents)) {
-    const events = [{ type, at: `2027-03-${time}:00.000Z` }];
-    const workTime = { id, interventionId: id, userId: actor.id, events };
+    const at = `2027-03-${time}:00.000Z`;
+    const events = [
+      { type: 'start', at },
+      { type, at },
+    ];
+    const workTime = {
+      id,
+      interventionId: id,
+      userId: actor.id,
+      events,
+      corrections: [],
+    };
     stage({ save: { interventions: [{ id }], 'work-times': [workTime] } });
   }
   return findActiveIntervention({ records, actor, now })?.id;

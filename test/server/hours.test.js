@@ -68,7 +68,12 @@ test('a visit started on Monday and completed on Wednesday comes first, until it
 
   await awa.complete('08:00', { updatedAt: at('08:00', '2027-03-03') });
   expect(await hoursOf(supervisor)).toMatchObject([
-    { date: MONDAY, plannedMin: 120, workedMin: 2880, flags: ['over_plan'] },
+    {
+      date: MONDAY,
+      plannedMin: 120,
+      workedMin: 2880,
+      flags: ['over_plan', 'long_day'],
+    },
     { plannedMin: 60, workedMin: 0, differenceMin: -60 },
   ]);
 

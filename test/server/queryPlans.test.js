@@ -9,6 +9,7 @@ test.for([
   ['assignments', 'series_id'],
   ['interventions', 'id'],
   ['work_times', 'intervention_id'],
+  ['work_times', 'user_id'],
   ['reports', 'id'],
   ['notifications', 'id'],
 ])(

@@ -32,9 +32,13 @@ const createDatabase = async template => {
 
 /**
  * Starts the real server on its own database and photo directory. Both are
- * empty, or restored from `backupDirectory` and migrated.
+ * empty, or restored from `backupDirectory`, passed to `beforeMigration` and migrated.
  */
-export const startServer = async ({ backupDirectory, ...services } = {}) => {
+export const startServer = async ({
+  backupDirectory,
+  beforeMigration,
+  ...services
+} = {}) => {
   const connection = await createDatabase(
     backupDirectory ? 'template0' : process.env.TEST_TEMPLATE,
   );
@@ -42,6 +46,7 @@ export const startServer = async ({ backupDirectory, ...services } = {}) => {
   const photoDir = await mkdtemp(path.join(tmpdir(), 'tidyround-'));
   if (backupDirectory) {
     await restoreBackup(connection, photoDir, backupDirectory);
+    await beforeMigration?.(pool);
     await migrate(pool);
   }
   const photoStore = createFolderStore(photoDir);

@@ -1,4 +1,4 @@
-import { addMinutes } from '@tidyround/domain/time/dates';
+import { addMinutes, mondayOf } from '@tidyround/domain/time/dates';
 
 export const startTap = ({ assignment, date }, updatedAt) => ({
   method: 'POST',
@@ -34,19 +34,21 @@ export const ordinaryTaps = (visit, tasks, { random, today }) => {
   ].filter(Boolean);
 };
 
-/** Sends the taps that have happened by now together, as a phone sends its backlog. */
-export const sendTaps = async (demo, person, taps) => {
-  const past = taps.filter(({ body }) => body.updatedAt <= demo.now);
-  if (past.length === 0) return;
-
-  demo.travelTo(
-    past
-      .map(({ body }) => body.updatedAt)
-      .sort()
-      .at(-1),
-  );
-  const results = await demo.context.store.write(demo.callerOf(person), past);
+const sendBatch = async (demo, person, taps) => {
+  const tapTimes = taps.map(({ body }) => body.updatedAt).sort();
+  demo.travelTo(tapTimes.at(-1));
+  const results = await demo.context.store.write(demo.callerOf(person), taps);
   const refused = results.find(({ status }) => status >= 300);
   if (refused)
     throw new Error(`A demo tap gave ${JSON.stringify(refused.body)}`);
+};
+
+/** Sends the `taps` that have happened by now, a week at a time so that none is `received_late`. */
+export const sendTaps = async (demo, person, taps) => {
+  const pastTaps = taps.filter(({ body }) => body.updatedAt <= demo.now);
+  const getWeek = ({ body }) => mondayOf(body.updatedAt.slice(0, 10));
+  for (const week of new Set(pastTaps.map(getWeek).sort())) {
+    const weekTaps = pastTaps.filter(pastTap => getWeek(pastTap) === week);
+    await sendBatch(demo, person, weekTaps);
+  }
 };

@@ -6,6 +6,10 @@ export default {
   },
   fieldErrors: {
     work_begun: 'This cannot change once the work has started.',
+    too_early: 'This is more than 24 hours before the visit.',
+    before_start: 'The end must not be before the start.',
+    in_future: 'This time has not come yet.',
+    over_a_day: 'One entry lasts 24 hours at most.',
   },
   notices: {
     intervention: {
@@ -23,6 +27,22 @@ export default {
       },
       flagged: {
         title: 'Hours to review',
+        body: '{{person}} · {{site}} · {{day}}',
+      },
+      pausedByLead: {
+        title: 'Your time was paused',
+        body: '{{site}} · {{day}} · by {{person}}',
+      },
+      resumedByLead: {
+        title: 'Your time is running again',
+        body: '{{site}} · {{day}} · by {{person}}',
+      },
+      stoppedByLead: {
+        title: 'Your time was stopped',
+        body: '{{site}} · {{day}} · by {{person}}',
+      },
+      offCrew: {
+        title: 'Work by someone no longer assigned',
         body: '{{person}} · {{site}} · {{day}}',
       },
       corrected: {
@@ -49,8 +69,10 @@ export default {
       resume: 'Resume',
       complete: 'Complete',
       finish: 'Finish my time',
+      stopClocks: 'Stop remaining clocks',
     },
     taken: {
+      stopClocks: 'Clocks stopped',
       start: 'Intervention started',
       pause: 'Pause recorded',
       resume: 'Intervention resumed',

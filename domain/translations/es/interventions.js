@@ -6,6 +6,10 @@ export default {
   },
   fieldErrors: {
     work_begun: 'No se puede cambiar una vez iniciado el trabajo.',
+    too_early: 'Faltan más de 24 horas para la visita.',
+    before_start: 'El fin no puede ser anterior al inicio.',
+    in_future: 'Esta hora aún no ha llegado.',
+    over_a_day: 'Un registro dura 24 horas como máximo.',
   },
   notices: {
     intervention: {
@@ -23,6 +27,22 @@ export default {
       },
       flagged: {
         title: 'Horas por revisar',
+        body: '{{person}} · {{site}} · {{day}}',
+      },
+      pausedByLead: {
+        title: 'Se ha pausado su tiempo',
+        body: '{{site}} · {{day}} · por {{person}}',
+      },
+      resumedByLead: {
+        title: 'Se ha reanudado su tiempo',
+        body: '{{site}} · {{day}} · por {{person}}',
+      },
+      stoppedByLead: {
+        title: 'Se ha detenido su tiempo',
+        body: '{{site}} · {{day}} · por {{person}}',
+      },
+      offCrew: {
+        title: 'Trabajo de una persona que ya no está asignada',
         body: '{{person}} · {{site}} · {{day}}',
       },
       corrected: {
@@ -49,8 +69,10 @@ export default {
       resume: 'Reanudar',
       complete: 'Terminar',
       finish: 'Cerrar mi tiempo',
+      stopClocks: 'Detener los tiempos en curso',
     },
     taken: {
+      stopClocks: 'Tiempos detenidos',
       start: 'Servicio iniciado',
       pause: 'Pausa registrada',
       resume: 'Servicio reanudado',

@@ -6,6 +6,10 @@ export default {
   },
   fieldErrors: {
     work_begun: 'Ce champ ne peut plus changer une fois le travail commencé.',
+    too_early: 'C’est plus de 24 heures avant le passage.',
+    before_start: 'La fin ne peut pas précéder le début.',
+    in_future: 'Cette heure n’est pas encore passée.',
+    over_a_day: 'Une saisie dure 24 heures au plus.',
   },
   notices: {
     intervention: {
@@ -23,6 +27,22 @@ export default {
       },
       flagged: {
         title: 'Heures à vérifier',
+        body: '{{person}} · {{site}} · {{day}}',
+      },
+      pausedByLead: {
+        title: 'Votre temps a été mis en pause',
+        body: '{{site}} · {{day}} · par {{person}}',
+      },
+      resumedByLead: {
+        title: 'Votre temps a repris',
+        body: '{{site}} · {{day}} · par {{person}}',
+      },
+      stoppedByLead: {
+        title: 'Votre temps a été arrêté',
+        body: '{{site}} · {{day}} · par {{person}}',
+      },
+      offCrew: {
+        title: 'Travail d’une personne qui n’est plus affectée',
         body: '{{person}} · {{site}} · {{day}}',
       },
       corrected: {
@@ -49,8 +69,10 @@ export default {
       resume: 'Reprendre',
       complete: 'Terminer',
       finish: 'Finir mon temps',
+      stopClocks: 'Arrêter les temps en cours',
     },
     taken: {
+      stopClocks: 'Temps arrêtés',
       start: 'Intervention démarrée',
       pause: 'Pause enregistrée',
       resume: 'Intervention reprise',

@@ -6,6 +6,10 @@ export default {
   },
   fieldErrors: {
     work_begun: 'Não pode ser alterado depois de o trabalho começar.',
+    too_early: 'Faltam mais de 24 horas para a visita.',
+    before_start: 'O fim não pode ser anterior ao início.',
+    in_future: 'Esta hora ainda não chegou.',
+    over_a_day: 'Um registo dura no máximo 24 horas.',
   },
   notices: {
     intervention: {
@@ -23,6 +27,22 @@ export default {
       },
       flagged: {
         title: 'Horas a rever',
+        body: '{{person}} · {{site}} · {{day}}',
+      },
+      pausedByLead: {
+        title: 'O seu tempo foi posto em pausa',
+        body: '{{site}} · {{day}} · por {{person}}',
+      },
+      resumedByLead: {
+        title: 'O seu tempo foi retomado',
+        body: '{{site}} · {{day}} · por {{person}}',
+      },
+      stoppedByLead: {
+        title: 'O seu tempo foi parado',
+        body: '{{site}} · {{day}} · por {{person}}',
+      },
+      offCrew: {
+        title: 'Trabalho de uma pessoa que já não está atribuída',
         body: '{{person}} · {{site}} · {{day}}',
       },
       corrected: {
@@ -49,8 +69,10 @@ export default {
       resume: 'Retomar',
       complete: 'Concluir',
       finish: 'Fechar o meu tempo',
+      stopClocks: 'Parar os tempos em curso',
     },
     taken: {
+      stopClocks: 'Tempos parados',
       start: 'Serviço iniciado',
       pause: 'Pausa registada',
       resume: 'Serviço retomado',

@@ -1,4 +1,4 @@
-import { correctionWrites } from '@tidyround/domain/interventions/corrections';
+import { buildCorrectionWrite } from '@tidyround/domain/interventions/corrections';
 import { useStore } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { selectRecords } from '../../Redux/selectors.js';
@@ -20,8 +20,8 @@ export const useSaveCorrection = entry => {
 
   return async fields => {
     if (isOlder) await fetchRecords();
-    await submitAll(
-      correctionWrites(selectRecords(store.getState()), entry, fields),
-    );
+    await submitAll([
+      buildCorrectionWrite(selectRecords(store.getState()), entry, fields),
+    ]);
   };
 };

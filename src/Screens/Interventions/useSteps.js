@@ -1,4 +1,4 @@
-import { stepsFor } from '@tidyround/domain/interventions/steps';
+import { getSteps } from '@tidyround/domain/interventions/steps';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useMinute } from '../../Context/Clock.js';
 import {
@@ -12,7 +12,7 @@ export const useSteps = intervention => {
   const now = useMinute();
   return useSelector(
     state =>
-      stepsFor(intervention, {
+      getSteps(intervention, {
         records: selectRecords(state),
         actor: selectMe(state),
         timeZone: selectTimeZone(state),

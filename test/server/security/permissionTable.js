@@ -56,12 +56,14 @@ POST /assignments                   | 403 403  403   403 | yes yes  403   400 | 
 PATCH /assignments/:id one-off      | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /assignments/:id series       | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /interventions visit           | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
+POST /interventions cancel          | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /interventions ad-hoc          | yes 403  403   400 | yes yes  403   400 | yes yes  yes   400
 PATCH /interventions/:id ad-hoc     | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /interventions/:id status     | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /interventions/:id tasks      | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /work-times                    | 403 403  403   403 | 403 yes  403   403 | 403 yes  yes   400
 PATCH /work-times/:id               | 403 404  404   404 | 403 yes  404   404 | 403 yes  yes   404
+PATCH /work-times/:id accept        | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 
 POST /reports linked                | yes 400  400   400 | yes yes  400   400 | yes yes  yes   400
 PATCH /reports/:id                  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404

@@ -192,6 +192,7 @@ test.for([
   ['agent', 'users', `role = 'manager'`],
   ['agent', 'users', 'team_id = null'],
   ['agent', 'work_times', `corrections = '[{}]'`],
+  ['agent', 'work_times', `review = '{}'`],
   ['agent', 'appointments', `status = 'cancelled'`],
   ['agent', 'requests', `outcome = 'accepted'`],
   ['supervisor', 'site_instructions', `text = ''`],
@@ -209,6 +210,7 @@ test.for([
 
 test.for([
   ['agent', 'work_times', 'corrections', `'[{}]'::jsonb`],
+  ['agent', 'work_times', 'review', `'{}'::jsonb`],
   ['agent', 'requests', 'status', `'resolved'`],
   ['agent', 'deletion_requests', 'status', `'done'`],
   ['supervisor', 'orders', 'status', `'approved'`],

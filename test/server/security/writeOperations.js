@@ -91,6 +91,12 @@ export const WRITE_OPERATIONS = {
     },
   }),
   'POST /interventions visit': buildPost('interventions'),
+  'POST /interventions cancel': async subject => ({
+    body: await buildBody('interventions', subject, {
+      status: 'cancelled',
+      cancelReason: 'No access',
+    }),
+  }),
   'POST /interventions ad-hoc': subject => ({ body: buildAdHocBody(subject) }),
   'PATCH /interventions/:id ad-hoc': async subject => ({
     id: (await subject.user.create('interventions', buildAdHocBody(subject)))
@@ -108,6 +114,7 @@ export const WRITE_OPERATIONS = {
     workedMin: 60,
     reason: 'Left early',
   }),
+  'PATCH /work-times/:id accept': buildPatch('work-times', { reviewed: true }),
 
   'POST /reports linked': async subject => ({
     body: await buildBody('reports', subject, {

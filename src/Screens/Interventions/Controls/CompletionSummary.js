@@ -1,7 +1,5 @@
-import {
-  isClockOpen,
-  workedMinutes,
-} from '@tidyround/domain/interventions/clock';
+import { isClockOpen } from '@tidyround/domain/interventions/clock';
+import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { doneTasksOf } from '@tidyround/domain/interventions/tasks';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
@@ -52,7 +50,7 @@ export const CompletionSummary = ({ intervention }) => {
   const workTimes = useWhere('work-times', { interventionId: intervention.id });
   const ownTime = workTimes.find(({ userId }) => userId === me.id);
   const names = workTimes
-    .filter(workTime => workTime !== ownTime && isClockOpen(workTime.events))
+    .filter(workTime => workTime !== ownTime && isClockOpen(workTime))
     .map(({ userId }) => labels.nameOf(userId))
     .join(', ');
   const stopsClocks = !ownTime && !intervention.agentIds.includes(me.id);
@@ -66,7 +64,7 @@ export const CompletionSummary = ({ intervention }) => {
         aside={
           ownTime && (
             <Text variant="heading">
-              {formatMinutes(workedMinutes(ownTime.events, now))}
+              {formatMinutes(getCountedTime(ownTime, now).workedMin)}
             </Text>
           )
         }

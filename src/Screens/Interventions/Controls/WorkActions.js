@@ -1,4 +1,4 @@
-import { recordsOwnTime } from '@tidyround/domain/interventions/moves';
+import { recordsOwnTime } from '@tidyround/domain/interventions/taps';
 import { startVisit } from '@tidyround/domain/interventions/startVisit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,6 +22,7 @@ const BUTTON_PROPS = {
   resume: { icon: 'play', kind: 'outline' },
   complete: { icon: 'check' },
   finish: { icon: 'stop' },
+  stopClocks: { icon: 'stop' },
 };
 
 const buildStartWrite = ({ assignment, date }) => [
@@ -75,6 +76,7 @@ export const WorkActions = ({ intervention, visit, onStarted }) => {
     resume: startsOwnClock ? handover.begin : () => submitStep('resume'),
     pause: () => submitStep('pause'),
     finish: () => submitStep('finish'),
+    stopClocks: () => submitStep('stopClocks'),
     complete: () => requestConfirmation('complete'),
   };
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { countedTime, needsReview } from '@tidyround/domain/hours/hours';
+import { needsReview } from '@tidyround/domain/hours/hours';
+import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
@@ -19,7 +20,7 @@ import { useWhen } from '../useWhen.js';
 const useCountedTimes = ({ id }) => {
   const now = useMinute();
   return useWhere('work-times', { interventionId: id }).map(time =>
-    countedTime(time, now),
+    getCountedTime(time, now),
   );
 };
 

@@ -1,4 +1,4 @@
-import { countedTime } from '@tidyround/domain/hours/hours';
+import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import {
   plannedMinutes,
   workTimeOf,
@@ -35,7 +35,7 @@ const Member = ({ intervention, userId, onCorrect }) => {
     siteId: intervention.siteId,
     date: intervention.date,
     plannedMin: plannedMinutes(intervention),
-    ...countedTime(workTime, useMinute()),
+    ...getCountedTime(workTime, useMinute()),
   };
 
   return (

@@ -1,4 +1,7 @@
-import { clockState, workedMs } from '@tidyround/domain/interventions/clock';
+import {
+  getClockState,
+  getWorkedMs,
+} from '@tidyround/domain/interventions/clock';
 import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { plannedMinutes } from '@tidyround/domain/interventions/workTimes';
 import { MINUTE_MS } from '@tidyround/domain/time/dates';
@@ -25,14 +28,9 @@ const formatClock = ms => {
   return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
 };
 
-const elapsedMs = ({ events, corrections }, now) =>
-  corrections.length > 0
-    ? corrections.at(-1).workedMin * MINUTE_MS
-    : workedMs(events, now);
-
 const WorkClock = ({ intervention, times, now }) => {
   const { t } = useTranslation();
-  const ms = Math.max(0, ...times.map(time => elapsedMs(time, now)));
+  const ms = Math.max(0, ...times.map(time => getWorkedMs(time, now)));
   const plannedMs = plannedMinutes(intervention) * MINUTE_MS;
   const onPlanTone = intervention.status === 'done' ? 'good' : 'brand';
   return (
@@ -73,9 +71,7 @@ const NoClock = ({ intervention }) => {
 const Clock = props => {
   const { times } = props;
   if (times.length === 0) return <NoClock {...props} />;
-  const isRunning = times.some(
-    ({ events }) => clockState(events) === 'running',
-  );
+  const isRunning = times.some(time => getClockState(time) === 'running');
   return isRunning ? <RunningClock {...props} /> : <WorkClock {...props} />;
 };
 

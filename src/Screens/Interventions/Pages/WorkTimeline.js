@@ -1,4 +1,4 @@
-import { timelineOf } from '@tidyround/domain/interventions/timeline';
+import { buildTimeline } from '@tidyround/domain/interventions/timeline';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
@@ -21,7 +21,7 @@ export const WorkTimeline = ({ intervention, times }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const records = useRecords();
-  const events = timelineOf(intervention, times);
+  const events = buildTimeline(intervention, times);
 
   const timeOf = at => {
     const date = format.dateOf(at);

@@ -1,4 +1,4 @@
-import { countedTime } from '@tidyround/domain/hours/hours';
+import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
 import { isUnavailable } from '@tidyround/domain/planning/attendance';
@@ -40,7 +40,7 @@ const useProgressText = ({ id, date, state, assignment }, lastContactOf) => {
   if (state !== 'done')
     return t('planning.since', { time: format.time(intervention.startedAt) });
   const minutes = workTimesOf(records, intervention).map(
-    time => countedTime(time, now).workedMin,
+    time => getCountedTime(time, now).workedMin,
   );
   return minutes.length > 0 ? formatMinutes(Math.max(...minutes)) : undefined;
 };

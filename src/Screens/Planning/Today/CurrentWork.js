@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  clockState,
-  workedMinutes,
-} from '@tidyround/domain/interventions/clock';
+import { getClockState } from '@tidyround/domain/interventions/clock';
+import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { interventionOf } from '@tidyround/domain/interventions/startVisit';
 import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
@@ -24,9 +22,10 @@ const ActiveIntervention = ({ intervention }) => {
   const formatSchedule = useWhen();
   const now = useMinute();
   const { id, adHoc } = intervention;
-  const { events } = workTimeOf(useRecords(), intervention, useMe().id);
+  const workTime = workTimeOf(useRecords(), intervention, useMe().id);
   // In a crew, the user's clock can differ from the intervention's status.
-  const status = clockState(events) === 'paused' ? 'paused' : 'in_progress';
+  const status =
+    getClockState(workTime) === 'paused' ? 'paused' : 'in_progress';
 
   return (
     <>
@@ -40,7 +39,7 @@ const ActiveIntervention = ({ intervention }) => {
         subtitle={labels.sector(intervention)}
         aside={
           <Text variant="title">
-            {formatMinutes(workedMinutes(events, now))}
+            {formatMinutes(getCountedTime(workTime, now).workedMin)}
           </Text>
         }
         onPress={() => navigation.navigate('Intervention', { id })}

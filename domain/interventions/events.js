@@ -1,0 +1,118 @@
+/**
+ * One tap, stored as it was made.
+ *
+ * @typedef {object} ClockEvent
+ * @property {string} id The idempotency key of its write.
+ * @property {'start'|'pause'|'resume'|'stop'} type
+ * @property {string} at The time of the tap.
+ * @property {string} [receivedAt] Absent from events that version 1.0 stored.
+ * @property {string} [deviceId]
+ * @property {number} [sequence] Its position among the taps of `deviceId`.
+ * @property {string} [claimedAt] The device's time, if it was too old to use as `at`.
+ * @property {boolean} [planChanged] Whether the device showed an outdated site or slot.
+ * @property {string} [by] The lead who tapped, if the clock's owner did not.
+ */
+
+const NEXT_STATES = {
+  idle: { start: 'running', resume: 'running' },
+  running: { pause: 'paused', stop: 'stopped' },
+  paused: { start: 'running', resume: 'running', stop: 'stopped' },
+  stopped: { start: 'running', resume: 'running' },
+};
+
+/** Returns the state of a clock after `event`, which may leave it unchanged. */
+export const getNextState = (state, event) =>
+  NEXT_STATES[state][event.type] ?? state;
+
+export const isStart = ({ type }) => type === 'start' || type === 'resume';
+
+export const isStop = ({ type }) => type === 'stop';
+
+export const getOwnEvents = events => events.filter(({ by }) => !by);
+
+const compare = (first, second) =>
+  first < second ? -1 : Number(first > second);
+
+/** Returns one list per device, of the `taps` that have a sequence, in that sequence. */
+export const groupByDevice = taps => {
+  const groups = new Map();
+  for (const tap of taps.filter(({ sequence }) => sequence !== undefined)) {
+    if (!groups.has(tap.deviceId)) groups.set(tap.deviceId, []);
+    groups.get(tap.deviceId).push(tap);
+  }
+  return [...groups.values()].map(group =>
+    group.sort((a, b) => a.sequence - b.sequence || compare(a.at, b.at)),
+  );
+};
+
+// A stop sorts after the other taps of the same instant.
+const getTimeKey = tap => tap.at + Number(isStop(tap));
+
+/** Sorts `taps` by time, but never before an earlier tap of the same device. */
+const sortTaps = taps => {
+  const keys = new Map(taps.map(tap => [tap, getTimeKey(tap)]));
+  for (const deviceTaps of groupByDevice(taps)) {
+    let latestKey = '';
+    for (const tap of deviceTaps) {
+      if (keys.get(tap) > latestKey) latestKey = keys.get(tap);
+      keys.set(tap, latestKey);
+    }
+  }
+  return [...taps].sort(
+    (a, b) =>
+      compare(keys.get(a), keys.get(b)) ||
+      compare(a.deviceId ?? '', b.deviceId ?? '') ||
+      compare(a.sequence, b.sequence),
+  );
+};
+
+// A start without a device is refused after a stop. So a stop that is dated
+// before such a start was tapped after it, on a clock that had gone backwards.
+const moveStopsAfterStart = taps => {
+  const startIndex = taps.findIndex(isStart);
+  if (startIndex < 1 || taps[startIndex].deviceId) return taps;
+  const stops = taps.slice(0, startIndex).filter(isStop);
+  return [...taps.filter(tap => !stops.includes(tap)), ...stops];
+};
+
+// A lead's resume only undoes a lead's pause.
+const appliesToClock = (leadTap, state, previousEvent) =>
+  isStart(leadTap)
+    ? state === 'paused' && Boolean(previousEvent.by)
+    : getNextState(state, leadTap) !== state;
+
+/**
+ * Returns one person's events in order: all of `ownTaps`, and those of `leadTaps`
+ * that move this clock. The result does not depend on the order of arrival.
+ */
+export const mergeEvents = (ownTaps, leadTaps) => {
+  if (ownTaps.length === 0) return [];
+  const [firstTap, ...laterTaps] = moveStopsAfterStart(sortTaps(ownTaps));
+  const isReplaced = leadTap =>
+    isStop(leadTap) && ownTaps.some(tap => isStop(tap) && tap.at >= leadTap.at);
+  const pendingLeadTaps = sortTaps(leadTaps).filter(
+    leadTap => leadTap.at >= firstTap.at && !isReplaced(leadTap),
+  );
+
+  const events = [];
+  let state = 'idle';
+  const addEvent = tap => {
+    const startType = state === 'paused' ? 'resume' : 'start';
+    const isMislabelled = isStart(tap) && tap.type !== startType;
+    events.push(isMislabelled ? { ...tap, type: startType } : tap);
+    state = getNextState(state, tap);
+  };
+  const addLeadEvent = leadTap => {
+    if (appliesToClock(leadTap, state, events.at(-1))) addEvent(leadTap);
+  };
+
+  addEvent(firstTap);
+  for (const tap of laterTaps) {
+    while (pendingLeadTaps[0]?.at <= tap.at) {
+      addLeadEvent(pendingLeadTaps.shift());
+    }
+    addEvent(tap);
+  }
+  pendingLeadTaps.forEach(addLeadEvent);
+  return events;
+};

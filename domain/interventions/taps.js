@@ -1,0 +1,171 @@
+import { z } from 'zod';
+import { isLead, responsibleLeadIds } from '../people/roles.js';
+import { requiredText } from '../records/fields.js';
+import { getCorrection, isClockOpen } from './clock.js';
+import { EVENT_TYPES } from './derive.js';
+import { getOwnEvents, isStart, isStop } from './events.js';
+import { isClosed, noticeAbout, workTimesOf } from './interventions.js';
+import { buildFlagNotices, reconcileWork } from './reconcile.js';
+import { workTimeOf } from './workTimes.js';
+
+/** The input fields that every tap command takes. */
+export const tapFields = {
+  deviceId: requiredText(100).optional(),
+  sequence: z.int().min(0).optional(),
+};
+
+/** Whether the actor's tap for `status` moves their own clock, and not the crew's. */
+export const recordsOwnTime = (intervention, status, { records, actor }) =>
+  !isLead(actor) ||
+  intervention.agentIds.includes(actor.id) ||
+  workTimeOf(records, intervention, actor.id).events.length > 0 ||
+  (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');
+
+const buildTap = ({ key, time, claimedTime, now, input }) => ({
+  id: key,
+  at: time,
+  receivedAt: now,
+  ...(input.deviceId && { deviceId: input.deviceId }),
+  ...(input.sequence !== undefined && { sequence: input.sequence }),
+  ...(claimedTime !== time && { claimedAt: claimedTime }),
+});
+
+const addToHistory = (intervention, context, { movesClocks }) => {
+  const { key, time, now, actor } = context;
+  const { status, cancelReason } = context.input;
+  const entry = {
+    id: key,
+    status,
+    at: time,
+    by: actor.id,
+    ...(movesClocks && { movesClocks, receivedAt: now }),
+    ...(status === 'cancelled' && { cancelReason }),
+  };
+  return { ...intervention, history: [...intervention.history, entry] };
+};
+
+/** Whether `tap` follows its author's final stop, on the device that made that stop. */
+const followsOwnStop = (tap, { events }) => {
+  const stop = getOwnEvents(events).findLast(
+    event => isStop(event) || isStart(event),
+  );
+  if (!stop || !isStop(stop) || tap.at < stop.at) return false;
+  if (!tap.deviceId) return true;
+  return tap.deviceId === stop.deviceId && !(tap.sequence < stop.sequence);
+};
+
+/** Whether `status` needs a start that nobody has made. */
+const skipsStart = (intervention, status) =>
+  intervention.status === 'planned' && ['paused', 'done'].includes(status);
+
+const addOwnTap = ({ intervention, workTime, planChanged }, context) => {
+  const { actor, input } = context;
+  const { status } = input;
+  const tap = {
+    ...buildTap(context),
+    type: EVENT_TYPES[status],
+    ...(planChanged && { planChanged }),
+  };
+  if (followsOwnStop(tap, workTime)) return null;
+  if (workTime.events.length === 0 && skipsStart(intervention, status)) {
+    return null;
+  }
+
+  // An agent who was taken off the work cannot cancel it for the others.
+  const canCancel = isLead(actor) || intervention.agentIds.includes(actor.id);
+  const closes = status === 'done' || (status === 'cancelled' && canCancel);
+  return {
+    intervention: closes
+      ? addToHistory(intervention, context, { movesClocks: false })
+      : intervention,
+    workTime: { ...workTime, events: [...workTime.events, tap] },
+  };
+};
+
+const hasFinishedBy = (workTime, time) =>
+  Boolean(getCorrection(workTime)) ||
+  (!isClockOpen(workTime) && workTime.events.findLast(isStop)?.at <= time);
+
+/**
+ * Whether a lead's tap on closed work may move a clock, now or once other taps
+ * arrive. Without a `deviceId`, only a crew member's first start is awaited.
+ */
+const mayMoveClock = (intervention, { records, actor, input, time }) => {
+  const isUnfinished = workTime => !hasFinishedBy(workTime, time);
+  if (workTimesOf(records, intervention).some(isUnfinished)) return true;
+
+  const followsOwnClosing = intervention.history.some(
+    entry => isClosed(entry) && entry.by === actor.id && entry.at <= time,
+  );
+  if (followsOwnClosing || !records.get('interventions', intervention.id)) {
+    return false;
+  }
+  return (
+    Boolean(input.deviceId) ||
+    intervention.agentIds.some(userId =>
+      isUnfinished(workTimeOf(records, intervention, userId)),
+    )
+  );
+};
+
+const addLeadTap = (intervention, context) => {
+  if (skipsStart(intervention, context.input.status)) return null;
+  if (isClosed(intervention) && !mayMoveClock(intervention, context)) {
+    return null;
+  }
+  return {
+    intervention: addToHistory(intervention, context, { movesClocks: true }),
+  };
+};
+
+const LEAD_NOTICES = {
+  in_progress: 'resumedByLead',
+  paused: 'pausedByLead',
+  done: 'stoppedByLead',
+  cancelled: 'stoppedByLead',
+};
+
+const buildTapNotices = ({ intervention, workTime }, save, context) => {
+  const { records, actor, input, key } = context;
+  const { agentIds, createdBy } = intervention;
+  const buildNotice = (name, to) =>
+    noticeAbout(intervention, name, to, actor.id);
+
+  const [saved] = save.interventions;
+  if (saved?.status === 'cancelled' && !isClosed(intervention)) {
+    const leadIds = agentIds.flatMap(id => responsibleLeadIds(records, id));
+    return [buildNotice('cancelled', [...agentIds, ...leadIds])];
+  }
+
+  const notices = buildFlagNotices(save['work-times'], context);
+  if (!workTime) {
+    const affectedIds = save['work-times']
+      .filter(({ events }) => events.some(({ id }) => id === key))
+      .map(({ userId }) => userId);
+    notices.push(buildNotice(LEAD_NOTICES[input.status], affectedIds));
+  } else if (workTime.events.length === 1 && !agentIds.includes(actor.id)) {
+    notices.push(buildNotice('offCrew', [...agentIds, createdBy]));
+  }
+  return notices;
+};
+
+/**
+ * Records the actor's tap for `context.input.status`, and returns the command's
+ * outcome, or null if the state rules refuse the tap. `workTime` is the actor's.
+ */
+export const recordTap = ({ intervention, workTime, planChanged }, context) => {
+  const { actor, input, key } = context;
+  const isReplay = [...workTime.events, ...intervention.history].some(
+    ({ id, by = actor.id }) => id === key && by === actor.id,
+  );
+  if (isReplay) return { id: intervention.id };
+
+  const facts = recordsOwnTime(intervention, input.status, context)
+    ? addOwnTap({ intervention, workTime, planChanged }, context)
+    : addLeadTap(intervention, context);
+  if (!facts) return null;
+
+  const save = reconcileWork(facts, context);
+  const notices = buildTapNotices(facts, save, context);
+  return { id: intervention.id, save, notices };
+};
