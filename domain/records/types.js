@@ -31,7 +31,8 @@
  *   The date from which it is history, or null while it is open.
  * @property {boolean} [isHighVolume] A manager's device keeps less of its history.
  * @property {string[]} [sets] The fields whose edits merge as additions and removals.
- * @property {string} [datedBy] The field that a list's `from` and `to` apply to.
+ * @property {string | { first: string, last: string }} [datedBy] The field that a list's
+ *   `from` and `to` apply to, or the fields of its first and last days.
  * @property {string[]} [filters] The fields by which a list can be filtered.
  */
 

@@ -11,7 +11,7 @@ const FULL_GROUP_WRITE_COUNT = 500;
  *
  * `commit(requests)` runs a list of `{ caller, writes }` in one transaction, and
  * returns a list of responses for each. `runExclusive(orgId, work)` is the
- * organisation's mutex. Returns `commitInGroup(request)`.
+ * organisation's mutex.
  */
 export const createGroupCommit = ({ commit, runExclusive, log }) => {
   const openGroups = new Map();
@@ -68,11 +68,13 @@ export const createGroupCommit = ({ commit, runExclusive, log }) => {
     return group;
   };
 
-  return async request => {
+  const commitInGroup = async request => {
     const group = getOpenGroup(request.caller.actor);
     const index = group.requests.length;
     group.requests.push(request);
     group.writeCount += request.writes.length;
     return (await group.responses)[index];
   };
+
+  return commitInGroup;
 };
