@@ -3,17 +3,16 @@ import { isAbsent } from '../requests/absences.js';
 import { matcherFor } from '../text/search.js';
 import { byName } from '../text/sorting.js';
 import { isUnavailable } from './attendance.js';
-import { ATTENTION_STATES } from './visitState.js';
+import { hasState, needsAttention } from './visitState.js';
 
-// Every visit here carries its `state`. `filters` holds any of `siteId`,
+// Every visit here comes from `addVisitState`. `filters` holds any of `siteId`,
 // `agentId`, `teamId`, `attention` and `query`.
-
-export const needsAttention = ({ state }) => ATTENTION_STATES.includes(state);
 
 const isChosen = (user, { agentId, teamId }) =>
   (!agentId || user?.id === agentId) && (!teamId || user?.teamId === teamId);
 
-export const filterVisits = (visits, records, filters) => {
+export const filterVisits = (records, visits, filters) => {
+  if (!Object.values(filters).some(Boolean)) return visits;
   const { siteId, attention, query } = filters;
   const matches = matcherFor(query ?? '');
 
@@ -68,8 +67,8 @@ const agentRows = (visits, { records, actor, days, filters }) => {
     kind: 'agent',
     name: displayName,
     visits: (groups.get(id) ?? []).filter(
-      ({ state, date }) =>
-        state !== 'to_cover' || !isUnavailable(records, id, date),
+      visit =>
+        !hasState(visit, 'to_cover') || !isUnavailable(records, id, visit.date),
     ),
     absentDays: days.filter(day => isAbsent(records, id, day)),
   }));
@@ -100,7 +99,7 @@ const siteRows = (visits, { records, actor, filters }) => {
 
 /** A week's rows `by` 'agent' or 'site', under a row of the visits to cover. */
 export const boardRows = (visits, by, context) => {
-  const toCover = visits.filter(({ state }) => state === 'to_cover');
+  const toCover = visits.filter(visit => hasState(visit, 'to_cover'));
   const rows = (by === 'site' ? siteRows : agentRows)(visits, context);
   return toCover.length > 0
     ? [{ id: 'cover', kind: 'cover', visits: toCover }, ...rows]

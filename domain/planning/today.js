@@ -4,15 +4,13 @@ import { getSteps, runningInterventionOf } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './attendance.js';
-import { visitTimes } from './visits.js';
+import { needsAttention } from './visitState.js';
+import { hasEnded, lastDayOf } from './visits.js';
 
 const ACTIVE_STATES = ['in_progress', 'paused'];
 
 // A longer pause is not a break, and must not hide the next visit's Start button.
 const MAX_BREAK_MINUTES = 8 * 60;
-
-const hasEnded = (visit, { now, timeZone }) =>
-  visitTimes(visit, timeZone).endsAt <= now;
 
 const getLastEventTime = ({ events }) => events.at(-1).at;
 
@@ -39,6 +37,7 @@ export const findNextVisit = (visits, context) => {
   const startableVisits = visits.filter(
     visit =>
       visit.assignment.agentIds.includes(actor.id) &&
+      visit.state !== 'cancelled' &&
       !isUnavailable(records, actor.id, visit.date) &&
       getSteps(interventionOf(visit, context), context).includes('start'),
   );
@@ -48,13 +47,19 @@ export const findNextVisit = (visits, context) => {
   );
 };
 
+const isOngoing = (visit, context) =>
+  ACTIVE_STATES.includes(visit.state) || !hasEnded(visit, context);
+
 /** Keeps the `visits` dated today, and earlier ones that are active or have not ended. */
-export const filterTodaysVisits = (visits, context) => {
-  const isOngoing = visit =>
-    ACTIVE_STATES.includes(visit.state) || !hasEnded(visit, context);
-  return visits.filter(
+export const filterTodaysVisits = (visits, context) =>
+  visits.filter(
     visit =>
       visit.date === context.today ||
-      (visit.date < context.today && isOngoing(visit)),
+      (visit.date < context.today && isOngoing(visit, context)),
   );
-};
+
+/** Whether `visit` is last night's shift, and is ongoing or needs attention. */
+export const isCarriedOver = (visit, context) =>
+  visit.date < context.today &&
+  lastDayOf(visit) === context.today &&
+  (isOngoing(visit, context) || needsAttention(visit));

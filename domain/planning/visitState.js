@@ -46,5 +46,13 @@ export const addVisitState = (visit, context) => {
   return { id, date, assignment, state, problems };
 };
 
+/** Whether `visit`, or one of its crew, is in `state`. */
+export const hasState = (visit, state) =>
+  visit.state === state || visit.problems.some(entry => entry.state === state);
+
 export const needsAttention = ({ state, problems }) =>
   problems.length > 0 || ATTENTION_STATES.includes(state);
+
+/** The state of a visit for those of its crew who are not among its `problems`. */
+export const getStateWithoutProblems = ({ state, problems }) =>
+  problems.some(problem => problem.state === state) ? 'planned' : state;

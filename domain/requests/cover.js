@@ -3,7 +3,7 @@ import { findAppointmentsDuring } from '../appointments/clashes.js';
 import { isLead, isManager, reaches } from '../people/roles.js';
 import { createPlan, findOverlappingVisit } from '../planning/overlaps.js';
 import { isUnavailable } from '../planning/attendance.js';
-import { visitTimes } from '../planning/visits.js';
+import { hasEnded, visitTimes } from '../planning/visits.js';
 import { matcherFor } from '../text/search.js';
 import { byName, sortBy } from '../text/sorting.js';
 import { timeAt } from '../time/zone.js';
@@ -115,15 +115,25 @@ export const suggestCover = (
   return sortBy(offers, ({ freeCount }) => -freeCount);
 };
 
-/** The fields of the `editAssignment` that swaps two people on that day alone. */
-export const handOver = (
-  { date, assignment: { id, agentIds } },
-  fromId,
-  toId,
-) => ({
-  id,
-  scope: 'day',
-  on: date,
-  agentIds: agentIds.map(userId => (userId === fromId ? toId : userId)),
-  base: { agentIds },
-});
+/**
+ * The fields of the `editAssignment` that gives one visit to `replacementId`. An
+ * ended visit keeps `absenteeId` on its crew, as the record that they missed it.
+ */
+export const buildCoverFields = (
+  visit,
+  { absenteeId, replacementId },
+  context,
+) => {
+  const { id, agentIds } = visit.assignment;
+  return {
+    id,
+    scope: 'day',
+    on: visit.date,
+    agentIds: hasEnded(visit, context)
+      ? [...agentIds, replacementId]
+      : agentIds.map(userId =>
+          userId === absenteeId ? replacementId : userId,
+        ),
+    base: { agentIds },
+  };
+};

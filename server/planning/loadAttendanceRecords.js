@@ -2,7 +2,7 @@ import { readSnapshot } from '@tidyround/domain/records/snapshot';
 
 // A period can hold tens of thousands of these, so only what attendance reads is selected.
 const SELECT_INTERVENTIONS = `
-  select id, status from interventions
+  select id, status, outcome from interventions
   where org_id = $1 and date between $2 and $3 and not ad_hoc`;
 
 const SELECT_WORK_TIMES = `

@@ -1,6 +1,9 @@
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
 import { findAbsentees } from '@tidyround/domain/requests/absentees';
-import { handOver, suggestCover } from '@tidyround/domain/requests/cover';
+import {
+  buildCoverFields,
+  suggestCover,
+} from '@tidyround/domain/requests/cover';
 import { markAbsent } from '@tidyround/domain/requests/filing';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
@@ -56,14 +59,19 @@ test('an absence marked and covered offline changes those days only, and keeps t
   await mark(agent, TODAY, FRIDAY);
 
   const [{ user, visits }] = offersFor(absentees()[0]);
-  await phone
-    .userSession()
-    .submitAll(
-      visits.map(visit => [
-        editAssignment,
-        { ...handOver(visit, agent.id, user.id), newId: randomUUID() },
-      ]),
-    );
+  await phone.userSession().submitAll(
+    visits.map(visit => [
+      editAssignment,
+      {
+        ...buildCoverFields(
+          visit,
+          { absenteeId: agent.id, replacementId: user.id },
+          { now: START, timeZone: 'Europe/Paris' },
+        ),
+        newId: randomUUID(),
+      },
+    ]),
+  );
   expect(absentees()).toMatchObject([
     { visits: [{ date: TODAY }, { date: FRIDAY }], toCover: [] },
   ]);

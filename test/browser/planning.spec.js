@@ -84,7 +84,7 @@ test('from Home, one tap starts, one pauses and two complete, in the organisatio
   await expect(shown(page, '1 of 1 done')).toBeVisible();
 });
 
-test('last night’s shift stays on a lead’s Home, with its agent one tap away', async ({
+test('last night’s shift stays on a lead’s Home and under Needs attention', async ({
   server,
   company,
   deviceOf,
@@ -98,6 +98,37 @@ test('last night’s shift stays on a lead’s Home, with its agent one tap away
     button(page, /23:30.*No start received.*Last contact 00:10/),
   ).toBeVisible();
   await expect(button(page, 'Call Awa Diallo')).toBeVisible();
+
+  await tab(page, 'Planning').click();
+  await button(page, /^Needs attention/).click();
+  await expect(
+    button(page, /^23:30.*Awa Diallo.*No start received/),
+  ).toBeVisible();
+});
+
+test('a lead replaces the one of a crew who has not started, and the replacement joins', async ({
+  server,
+  company: { plan, hire, north, supervisor, agent, colleague },
+  deviceOf,
+}) => {
+  const replacement = await hire('Lena Petit', 'agent', { teamId: north.id });
+  const { id } = await plan({
+    agentIds: [agent.id, colleague.id],
+    weeklyRepeat: true,
+  });
+  server.clock.set('2027-03-04T07:20:00Z');
+  await agent.create('interventions', { assignmentId: id, date: TODAY });
+  const [leadPage, replacementPage] = await Promise.all([
+    deviceOf(supervisor),
+    deviceOf(replacement),
+  ]);
+
+  await button(leadPage, /Jo Okafor.*No start received/).click();
+  await button(leadPage, 'Replace Jo Okafor').click();
+  await button(leadPage, /Lena Petit.*Free/).click();
+  await button(replacementPage, 'Start intervention').click();
+
+  await expect(shown(leadPage, /^Started 08:/)).toHaveCount(2);
 });
 
 test('on the board a manager plans in an empty cell, then changes and cancels parts of a series', async ({

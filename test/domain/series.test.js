@@ -1,4 +1,5 @@
 import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
+import { findSlot, getVisitSnapshot } from '@tidyround/domain/planning/history';
 import { expandVisits, findVisit } from '@tidyround/domain/planning/visits';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
@@ -210,4 +211,13 @@ test('a visit that any phone ever saw is still found, with its id and its crew',
       return assignment.agentIds.some(agentId => !known.includes(agentId));
     };
     expect(seen.filter(isLost)).toEqual([]);
+  }));
+
+test('every slot that a visit has had is still found', () =>
+  afterEveryEdit(({ planner, seen }) => {
+    const isForgotten = visit => {
+      const found = findVisit(planner.records, visit.assignment.id, visit.date);
+      return !findSlot(found, getVisitSnapshot(visit));
+    };
+    expect(seen.filter(isForgotten)).toEqual([]);
   }));

@@ -275,3 +275,35 @@ test('an absence accepted months ahead is still on a new device when it begins',
     ]);
   }
 });
+
+test.for([
+  [undefined, 'other'],
+  ['sick', 'sick'],
+])(
+  'an absence sent with the kind %s is stored as %s',
+  async ([absenceKind, expectedKind], { company: { agent } }) => {
+    const request = await agent.create('requests', { ...AWAY, absenceKind });
+
+    expect(request.absenceKind).toBe(expectedKind);
+  },
+);
+
+test('a lead corrects the kind of an absence', async ({
+  company: { agent, supervisor },
+}) => {
+  const request = await agent.create('requests', AWAY);
+
+  const { body } = await change(supervisor, request, { absenceKind: 'unpaid' });
+
+  expect(body.absenceKind).toBe('unpaid');
+});
+
+test('only an absence takes a kind', async ({ company: { agent } }) => {
+  const response = agent.post('/requests', {
+    ...VACUUM,
+    id: randomUUID(),
+    absenceKind: 'sick',
+  });
+
+  expect(await verdictOf(response)).toEqual({ absenceKind: 'not_editable' });
+});

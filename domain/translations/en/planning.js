@@ -50,7 +50,7 @@ export default {
   },
   refusals: {
     visit_started: 'This visit has started, so its plan stays as it is.',
-    visit_past: 'This day has passed, so its plan stays as it is.',
+    visit_past: 'This visit has ended, so its plan stays as it is.',
   },
   planning: {
     instructions: 'Site instructions',
@@ -91,7 +91,9 @@ export default {
     loadingOlder: 'Loading older visits…',
     lastContact: 'Last contact {{when}}',
     noContact: 'No contact yet',
-    without: 'Without {{names}}',
+    replace: 'Replace {{name}}',
+    backdated:
+      'Planned after it ended. It counts only once time is recorded on it.',
     since: 'Since {{time}}',
     started: 'Started {{when}}',
     everyDay: 'Every day',
@@ -139,7 +141,7 @@ export default {
     scopeNotes: {
       day: 'Only the visit of {{day}} changes.',
       following:
-        'Visits change from {{day}} on. Started visits and other one-day changes stay as they are.',
+        'Visits change from {{day}} on, except those that have started or ended. A day that was changed alone keeps what was set for it.',
     },
     when: 'When',
     noEndHint: 'Leave empty to repeat with no end.',

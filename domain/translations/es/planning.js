@@ -50,7 +50,7 @@ export default {
   },
   refusals: {
     visit_started: 'Esta visita ya ha empezado y no se puede modificar.',
-    visit_past: 'Este día ya ha pasado y no se puede modificar.',
+    visit_past: 'Esta visita ya terminó, así que su planificación no cambia.',
   },
   planning: {
     instructions: 'Instrucciones del centro',
@@ -91,7 +91,9 @@ export default {
     loadingOlder: 'Cargando visitas anteriores…',
     lastContact: 'Último contacto {{when}}',
     noContact: 'Aún sin contacto',
-    without: 'Sin {{names}}',
+    replace: 'Sustituir a {{name}}',
+    backdated:
+      'Se planificó cuando ya había terminado. Solo cuenta si se registra tiempo en ella.',
     since: 'Desde las {{time}}',
     started: 'Inicio: {{when}}',
     everyDay: 'Todos los días',
@@ -139,7 +141,7 @@ export default {
     scopeNotes: {
       day: 'Solo cambia la visita del {{day}}.',
       following:
-        'Las visitas cambian desde el {{day}}. Las ya empezadas o modificadas aparte se mantienen.',
+        'Las visitas cambian desde el {{day}}, salvo las ya empezadas o terminadas. Un día modificado aparte conserva lo que se fijó para él.',
     },
     when: 'Cuándo',
     noEndHint: 'Déjelo vacío para repetir sin fin.',

@@ -50,7 +50,7 @@ export default {
   },
   refusals: {
     visit_started: 'Ce passage a commencé : il ne peut plus être modifié.',
-    visit_past: 'Ce jour est passé : il ne peut plus être modifié.',
+    visit_past: 'Ce passage est terminé, son planning ne change plus.',
   },
   planning: {
     instructions: 'Consignes du site',
@@ -91,7 +91,9 @@ export default {
     loadingOlder: 'Chargement des passages plus anciens…',
     lastContact: 'Dernier contact {{when}}',
     noContact: 'Aucun contact',
-    without: 'Sans {{names}}',
+    replace: 'Remplacer {{name}}',
+    backdated:
+      'Planifié après sa fin. Il ne compte que si du temps y est enregistré.',
     since: 'Depuis {{time}}',
     started: 'Début : {{when}}',
     everyDay: 'Tous les jours',
@@ -139,7 +141,7 @@ export default {
     scopeNotes: {
       day: 'Seul le passage du {{day}} change.',
       following:
-        'Les passages changent à partir du {{day}}. Ceux déjà commencés ou modifiés à part restent tels quels.',
+        'Les passages changent à partir du {{day}}, sauf ceux déjà commencés ou passés. Un jour modifié à part garde ce qui a été défini pour lui.',
     },
     when: 'Quand',
     noEndHint: 'Laissez vide pour répéter sans fin.',

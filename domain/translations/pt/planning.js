@@ -50,7 +50,7 @@ export default {
   },
   refusals: {
     visit_started: 'Esta visita já começou e não pode ser alterada.',
-    visit_past: 'Este dia já passou e não pode ser alterado.',
+    visit_past: 'Esta visita já terminou, por isso o seu plano mantém-se.',
   },
   planning: {
     instructions: 'Instruções do local',
@@ -91,7 +91,9 @@ export default {
     loadingOlder: 'A carregar visitas anteriores…',
     lastContact: 'Último contacto {{when}}',
     noContact: 'Ainda sem contacto',
-    without: 'Sem {{names}}',
+    replace: 'Substituir {{name}}',
+    backdated:
+      'Foi planeada depois de terminar. Só conta quando houver tempo registado nela.',
     since: 'Desde as {{time}}',
     started: 'Início: {{when}}',
     everyDay: 'Todos os dias',
@@ -139,7 +141,7 @@ export default {
     scopeNotes: {
       day: 'Só muda a visita de {{day}}.',
       following:
-        'As visitas mudam a partir de {{day}}. As já iniciadas ou alteradas à parte mantêm-se.',
+        'As visitas mudam a partir de {{day}}, exceto as já iniciadas ou terminadas. Um dia alterado à parte mantém o que foi definido para ele.',
     },
     when: 'Quando',
     noEndHint: 'Deixe em branco para repetir sem fim.',

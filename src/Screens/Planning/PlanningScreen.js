@@ -1,5 +1,5 @@
 import { createAssignment } from '@tidyround/domain/planning/assignments';
-import { needsAttention } from '@tidyround/domain/planning/board';
+import { needsAttention } from '@tidyround/domain/planning/visitState';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo, useState } from 'react';
 import { useToday } from '../../Context/Clock.js';
@@ -15,6 +15,7 @@ import { DateSheet } from './Controls/DateSheet.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
 import { PlanningFilters } from './Controls/PlanningFilters.js';
 import { WeekStrip } from './Controls/WeekStrip.js';
+import { getVisitProps } from './getVisitProps.js';
 import { VisitItem } from './Items/VisitItem.js';
 import { useLastContacts } from './useLastContacts.js';
 import { usePlanningView } from './usePlanningView.js';
@@ -42,12 +43,12 @@ export const PlanningScreen = ({ navigation, route }) => {
   const { date, span, from, to, by, filters, visits, history } =
     usePlanningView(route, query);
   const board = useBoardRows(isWide && visits, { from, to, by, filters });
+  const hasDayHeadings = !isWide && (span === 'week' || visits[0]?.date < from);
   const items = useMemo(
-    () =>
-      span === 'week' && !isWide ? underDayHeadings(visits, format) : visits,
-    [span, isWide, visits, format],
+    () => (hasDayHeadings ? underDayHeadings(visits, format) : visits),
+    [hasDayHeadings, visits, format],
   );
-  const lastContactOf = useLastContacts(visits);
+  const formatLastContact = useLastContacts(visits);
 
   // Today is left out of the address, so that the screen rolls over at midnight.
   const selectDate = (day, others) =>
@@ -73,7 +74,7 @@ export const PlanningScreen = ({ navigation, route }) => {
       <WeekBoard
         {...board}
         note={<HistoryNote {...history} />}
-        lastContactOf={lastContactOf}
+        formatLastContact={formatLastContact}
         onPlan={canPlan && openForm}
       />
     ),
@@ -110,7 +111,9 @@ export const PlanningScreen = ({ navigation, route }) => {
   const emptyState = attention
     ? { icon: 'check-all', tone: 'good', message: t('planning.allClear') }
     : { icon: 'calendar-blank-outline', message: t(`planning.none.${period}`) };
-  const todayHeadingIndex = items.findIndex(({ id }) => id === today);
+  // In a period that starts today, last night's shifts come first and must stay in view.
+  const todayHeadingIndex =
+    from < today ? items.findIndex(({ id }) => id === today) : 0;
 
   return (
     <>
@@ -143,7 +146,10 @@ export const PlanningScreen = ({ navigation, route }) => {
           (history.isLoading || history.error) && <HistoryNote {...history} />
         }
         renderCard={visit => (
-          <VisitItem visit={visit} lastContactOf={lastContactOf} />
+          <VisitItem
+            {...getVisitProps(visit)}
+            formatLastContact={formatLastContact}
+          />
         )}
         empty={emptyState}
         {...(isWide ? deskProps : phoneProps)}

@@ -1,4 +1,3 @@
-import { interventionOf } from '@tidyround/domain/interventions/startVisit';
 import {
   findPlannedVisit,
   nearestVisit,
@@ -10,13 +9,14 @@ import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { EmptyState, LoadFailure, Loading } from '../../Controls/States.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRecords } from '../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { WorkActions } from '../Interventions/Controls/WorkActions.js';
 import { useSteps } from '../Interventions/useSteps.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
 import { SiteInstructions } from './Controls/SiteInstructions.js';
 import { dateParam } from './dateParam.js';
+import { selectIntervention } from './selectors.js';
 import { useVisitStates } from './useVisits.js';
 import { Crew } from './Visit/Crew.js';
 import { LeadButtons } from './Visit/LeadButtons.js';
@@ -28,9 +28,8 @@ const PlannedVisit = ({ visit, history }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const changes = usePlanChanges(visit);
-  const records = useRecords();
   const { timeZone } = useFormat();
-  const intervention = interventionOf(visit, { records, timeZone });
+  const intervention = useRecordSelector(selectIntervention, visit, timeZone);
   const footer = useSteps(intervention).length > 0 && (
     <WorkActions
       intervention={intervention}
@@ -84,12 +83,12 @@ const Visit = ({ record, route }) => {
     () => asked ?? nearestVisit(record, today)?.date ?? record.date,
     [asked, record, today],
   );
-  const visit = findPlannedVisit(useRecords(), record.id, date);
+  const visit = useRecordSelector(findPlannedVisit, record.id, date);
   const day = visit?.date ?? date;
-  const { withState, history } = useVisitStates(day, day);
+  const { visits, history } = useVisitStates(visit ? [visit] : [], day, day);
 
   return visit ? (
-    <PlannedVisit visit={withState(visit)} history={history} />
+    <PlannedVisit visit={visits[0]} history={history} />
   ) : (
     <Screen title={t('planning.assignment')}>
       <NoVisit date={date} history={history} />

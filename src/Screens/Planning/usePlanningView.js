@@ -1,18 +1,29 @@
 import { filterVisits } from '@tidyround/domain/planning/board';
+import { isCarriedOver } from '@tidyround/domain/planning/today';
+import { addDays } from '@tidyround/domain/time/dates';
 import { weekOf } from '@tidyround/domain/time/period';
 import { useMemo } from 'react';
-import { useToday } from '../../Context/Clock.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
-import { useRecords } from '../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { dateParam } from './dateParam.js';
+import { usePlanContext } from './usePlanContext.js';
 import { useVisits } from './useVisits.js';
 
-/** The period and filters that the route and the search name, and their `visits`. */
+const selectListedVisits = (records, visits, { from, filters }, context) => {
+  const periodVisits = visits.filter(
+    visit => visit.date >= from || isCarriedOver(visit, context),
+  );
+  return filterVisits(records, periodVisits, filters);
+};
+
+/**
+ * The period and filters that the route and the search name, and their `visits`.
+ * A period that starts today also lists last night's shifts.
+ */
 export const usePlanningView = (route, query) => {
-  const records = useRecords();
-  const today = useToday();
+  const context = usePlanContext();
   const { siteId, agentId, teamId, attention, ...params } = route.params ?? {};
-  const date = dateParam(route) ?? today;
+  const date = dateParam(route) ?? context.today;
   const span = useIsWide() || params.span === 'week' ? 'week' : 'day';
   const by = params.by === 'site' ? 'site' : 'agent';
   const { from, to } =
@@ -22,10 +33,13 @@ export const usePlanningView = (route, query) => {
     () => ({ siteId, agentId, teamId, attention: Boolean(attention), query }),
     [siteId, agentId, teamId, attention, query],
   );
-  const { visits: all, history } = useVisits(from, to);
-  const visits = useMemo(
-    () => filterVisits(all, records, filters),
-    [all, records, filters],
+  const firstDate = from === context.today ? addDays(from, -1) : from;
+  const { visits: candidates, history } = useVisits(firstDate, to);
+  const visits = useRecordSelector(
+    selectListedVisits,
+    candidates,
+    { from, filters },
+    context,
   );
   return { date, span, from, to, by, filters, visits, history };
 };

@@ -1,61 +1,43 @@
 import { interventions } from '@tidyround/domain/interventions/interventions';
-import { lastDayShown } from '@tidyround/domain/planning/assignments';
-import { getVisitState } from '@tidyround/domain/planning/visitState';
-import { expandVisits, inTimeOrder } from '@tidyround/domain/planning/visits';
 import { windowStart } from '@tidyround/domain/records/window';
-import { useCallback, useMemo } from 'react';
-import { useMinute, useToday } from '../../Context/Clock.js';
-import { useFormat } from '../../Hooks/useFormat.js';
+import { useMemo } from 'react';
 import { useHistoryRange } from '../../Hooks/useHistoryRange.js';
-import { useAll, useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { selectPlannedVisits, selectVisitStates } from './selectors.js';
+import { usePlanContext } from './usePlanContext.js';
+
+const indexStatuses = remoteInterventions =>
+  new Map(
+    remoteInterventions.map(({ id, outcome, status }) => [
+      id,
+      outcome ?? status,
+    ]),
+  );
 
 /**
- * Gives `withState(visit)` for a period, and how reading its `history` goes.
- * Before the device's window, a visit is 'unknown' until the server has answered.
+ * Returns `plannedVisits`, all between `from` and `to`, as `visits` with their
+ * states. `history` is the request for dates that the device no longer holds.
  */
-export const useVisitStates = (from, to) => {
-  const records = useRecords();
-  const now = useMinute();
-  const { timeZone } = useFormat();
-  const firstHeld = windowStart(interventions, useMe().role, useToday());
-  const plans = useHistoryRange('assignments', from, to);
-  const work = useHistoryRange('interventions', from, to);
-  const olderStatuses = useMemo(
-    () => work.data && new Map(work.data.map(each => [each.id, each.status])),
-    [work.data],
+export const useVisitStates = (plannedVisits, from, to) => {
+  const context = usePlanContext();
+  const remotePlan = useHistoryRange('assignments', from, to);
+  const remoteWork = useHistoryRange('interventions', from, to);
+  const remoteStatuses = useMemo(
+    () => remoteWork.data && indexStatuses(remoteWork.data),
+    [remoteWork.data],
   );
-
-  const withState = useCallback(
-    visit => {
-      const { id, date, assignment } = visit;
-      let state = getVisitState(visit, { records, now, timeZone });
-      if (state === 'missed' && date < firstHeld) {
-        state = olderStatuses ? (olderStatuses.get(id) ?? state) : 'unknown';
-      }
-      return { id, date, assignment, state };
-    },
-    [records, now, timeZone, firstHeld, olderStatuses],
-  );
-
+  const visits = useRecordSelector(selectVisitStates, plannedVisits, context, {
+    firstDate: windowStart(interventions, context.actor.role, context.today),
+    remoteStatuses,
+  });
   const history = {
-    isLoading: plans.isLoading || work.isLoading,
-    error: plans.error ?? work.error,
-    reload: () => [plans, work].forEach(({ reload }) => reload()),
+    isLoading: remotePlan.isLoading || remoteWork.isLoading,
+    error: remotePlan.error ?? remoteWork.error,
+    reload: () => [remotePlan, remoteWork].forEach(({ reload }) => reload()),
   };
-  return { withState, history };
-};
-
-const isShown = ({ date, assignment }) =>
-  !assignment.cancelled || date <= lastDayShown(assignment);
-
-/** A period's `visits` in time order, each with its `state`. */
-export const useVisits = (from, to) => {
-  const assignments = useAll('assignments');
-  const { withState, history } = useVisitStates(from, to);
-  const planned = useMemo(
-    () => inTimeOrder(expandVisits(assignments, from, to).filter(isShown)),
-    [assignments, from, to],
-  );
-  const visits = useMemo(() => planned.map(withState), [planned, withState]);
   return { visits, history };
 };
+
+/** A period's `visits` in time order, each with its `state` and `problems`. */
+export const useVisits = (from, to) =>
+  useVisitStates(useRecordSelector(selectPlannedVisits, from, to), from, to);

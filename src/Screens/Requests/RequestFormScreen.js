@@ -18,6 +18,7 @@ import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { useCurrentSiteId } from '../../Hooks/useCurrentSiteId.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { AbsenceDays } from './Controls/AbsenceDays.js';
+import { AbsenceKindField } from './Controls/AbsenceKindField.js';
 import { useTeamOptions } from './useTeamOptions.js';
 
 export const RequestFormScreen = () => {
@@ -35,16 +36,18 @@ export const RequestFormScreen = () => {
       onBehalfOf: null,
       firstDay: today,
       lastDay: today,
+      absenceKind: 'other',
       subject: '',
       description: '',
       photoId: null,
     },
-    toFields: ({ firstDay, lastDay, siteId, ...values }) =>
+    toFields: ({ firstDay, lastDay, absenceKind, siteId, ...values }) =>
       values.type === 'absence'
         ? {
             ...values,
             firstDay,
             lastDay,
+            absenceKind,
             subject: values.subject.trim() || timeOff,
           }
         : { ...values, siteId },
@@ -86,6 +89,7 @@ export const RequestFormScreen = () => {
       {isAbsence && (
         <Section icon="calendar-remove-outline" title={t('requests.days')}>
           <AbsenceDays />
+          <AbsenceKindField />
           <Note icon="shield-lock-outline">
             {t('requests.noMedicalDetail')}
           </Note>

@@ -76,7 +76,7 @@ export const BoardRow = ({ row, days, ...cells }) => {
       </Line>
       {days.map((day, column) => (
         <View key={column} style={styles.cell}>
-          <BoardCell row={row} day={day} {...cells} />
+          <BoardCell row={row} day={day} isFirstDay={column === 0} {...cells} />
         </View>
       ))}
     </View>

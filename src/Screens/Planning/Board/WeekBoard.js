@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { boardRows } from '@tidyround/domain/planning/board';
 import { datesBetween } from '@tidyround/domain/time/dates';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { Column } from '../../../Controls/Layout.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
 import { BoardHead, BoardRow } from './BoardRow.js';
@@ -16,16 +16,15 @@ const kindOf = ({ kind }) => kind;
 // Otherwise a new "To cover" row lands above the top edge.
 const STAY_AT_TOP = { disabled: true };
 
-/** The board's props. Without `visits` it has no rows. */
-export const useBoardRows = (visits, { from, to, by, filters }) => {
-  const records = useRecords();
-  const actor = useMe();
-  return useMemo(() => {
-    const days = datesBetween(from, to);
-    const context = { records, actor, days, filters };
-    return { by, days, rows: visits ? boardRows(visits, by, context) : [] };
-  }, [visits, from, to, by, filters, records, actor]);
+const selectBoard = (records, visits, { from, to, by, filters }, actor) => {
+  const days = datesBetween(from, to);
+  const context = { records, actor, days, filters };
+  return { by, days, rows: visits ? boardRows(visits, by, context) : [] };
 };
+
+/** The board's props. Without `visits` it has no rows. */
+export const useBoardRows = (visits, view) =>
+  useRecordSelector(selectBoard, visits, view, useMe());
 
 export const WeekBoard = ({ by, days, rows, note, ...cells }) => {
   const styles = useStyles();

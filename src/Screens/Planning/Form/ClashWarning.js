@@ -9,8 +9,9 @@ import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
-import { slotText, usePlanWords } from '../usePlanWords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectNames, selectPlace } from '../selectors.js';
+import { slotText } from '../slotText.js';
 
 const CLASHES_NAMED = 3;
 
@@ -31,36 +32,43 @@ const findClashes = (records, slot, { visit, series }) => {
   );
 };
 
-/** Warns, and never blocks. The `visit` or `series` being edited is no clash. */
-export const ClashWarning = edited => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const words = usePlanWords();
-  const records = useRecords();
-  const slot = slotSchema.safeParse(useParentForm().watch()).data;
-  if (!slot || endProblem(slot)) return null;
+const selectWarnings = (records, values, edited, { t, format }) => {
+  const slot = slotSchema.safeParse(values).data;
+  if (!slot || endProblem(slot)) return [];
 
   const clashes = findClashes(records, slot, edited);
   const unnamed = clashes.length - CLASHES_NAMED;
-  const warnings = [
+  return [
     ...slot.agentIds
       .filter(id => isAbsent(records, id, slot.date))
       .map(id =>
         t('planning.absentWarning', {
-          name: words.nameOf(id),
+          name: records.get('users', id)?.displayName,
           day: format.date(slot.date, 'weekday'),
         }),
       ),
     ...clashes.slice(0, CLASHES_NAMED).map(({ visit, agentIds }) =>
       t('planning.overlap', {
-        names: words.crew({ agentIds }),
-        site: words.site(visit.assignment),
+        names: selectNames(records, agentIds).join(', '),
+        site: selectPlace(records, visit.assignment).siteName,
         day: format.date(visit.date, 'weekdayShort'),
         slot: slotText(visit.assignment),
       }),
     ),
     ...(unnamed > 0 ? [t('planning.moreOverlaps', { count: unnamed })] : []),
   ];
+};
+
+/** Warns, and never blocks. The `visit` or `series` being edited is no clash. */
+export const ClashWarning = edited => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // Copied, because the form mutates the object that `watch` returns.
+  const values = { ...useParentForm().watch() };
+  const warnings = useRecordSelector(selectWarnings, values, edited, {
+    t,
+    format,
+  });
   if (warnings.length === 0) return null;
 
   return (

@@ -10,14 +10,15 @@ import { PickerField } from '../../../Controls/Forms/PickerField.js';
 import { SwitchField } from '../../../Controls/Forms/SwitchField.js';
 import { Line } from '../../../Controls/Layout.js';
 import { toggled } from '../../../Controls/Sheets/PickerSheet.js';
-import { usePlanWords } from '../usePlanWords.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { formatWeekday } from '../formatRhythm.js';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const USUAL_INTERVALS = [1, 2, 3, 4, 6, 8, 13, 26, 52];
 
 const WeekdaysField = () => {
   const { t } = useTranslation();
-  const words = usePlanWords();
+  const format = useFormat();
   const field = useField('weekdays');
   const date = useField('date').value;
   const chosen = field.value ?? (date ? [getWeekday(date)] : []);
@@ -29,7 +30,7 @@ const WeekdaysField = () => {
           <Chip
             key={day}
             role="checkbox"
-            title={capitalise(words.weekday(day))}
+            title={capitalise(formatWeekday(day, format))}
             isSelected={chosen.includes(day)}
             onPress={() => field.onChange(toggled(chosen, day).sort())}
             style={styles.weekday}

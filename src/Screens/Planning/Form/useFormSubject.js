@@ -2,7 +2,7 @@ import { getSeriesFrom, isOneOff } from '@tidyround/domain/planning/parts';
 import { findPlannedVisit } from '@tidyround/domain/planning/visits';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../../Context/Clock.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { dateParam } from '../dateParam.js';
 
 // Null weekdays follow the date, until the user picks some.
@@ -40,18 +40,7 @@ const copyInto = (blank, source, records) => {
   return Object.fromEntries(Object.keys(blank).map(name => [name, copy[name]]));
 };
 
-/**
- * What the route asks the form to work on: a new assignment, a copy, a one-off,
- * or the `scope` of a series from the day `on`.
- */
-export const useFormSubject = (named, route) => {
-  const records = useRecords();
-  const today = useToday();
-  const params = route.params ?? {};
-  const rejectedWrite = useSelector(state =>
-    state.outbox.writes.find(({ id }) => id === params.rejectedWriteId),
-  );
-  const on = dateParam(route) ?? today;
+const selectFormSubject = (records, named, { on, ...params }) => {
   const blank = blankOn(on, params);
 
   if (!named) {
@@ -67,7 +56,7 @@ export const useFormSubject = (named, route) => {
     return { blank, visit, record: onDay(named, named.date) };
   }
 
-  const isOneDay = (rejectedWrite?.body ?? params).scope === 'day';
+  const isOneDay = params.scope === 'day';
   const scope = isOneDay ? 'day' : 'following';
   const visit = isOneDay && findPlannedVisit(records, named.id, on);
   const plan = isOneDay
@@ -82,4 +71,21 @@ export const useFormSubject = (named, route) => {
     record,
     draftName: [named.id, scope, on].join(),
   };
+};
+
+/**
+ * What the route asks the form to work on: a new assignment, a copy, a one-off,
+ * or the `scope` of a series from the day `on`.
+ */
+export const useFormSubject = (named, route) => {
+  const today = useToday();
+  const params = route.params ?? {};
+  const rejectedWrite = useSelector(state =>
+    state.outbox.writes.find(({ id }) => id === params.rejectedWriteId),
+  );
+  return useRecordSelector(selectFormSubject, named, {
+    ...params,
+    on: dateParam(route) ?? today,
+    scope: (rejectedWrite?.body ?? params).scope,
+  });
 };

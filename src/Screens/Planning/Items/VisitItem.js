@@ -1,8 +1,9 @@
 import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
-import { isUnavailable } from '@tidyround/domain/planning/attendance';
+import { getStateWithoutProblems } from '@tidyround/domain/planning/visitState';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
@@ -11,78 +12,126 @@ import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import {
+  useMe,
+  useRecord,
+  useRecordSelector,
+} from '../../../Hooks/useRecords.js';
 import { VisitState } from '../Controls/VisitState.js';
 import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
+import { formatRhythm } from '../formatRhythm.js';
+import { selectNames, selectPlace } from '../selectors.js';
+import { endText } from '../slotText.js';
 import { useOpenVisit } from '../useOpenVisit.js';
-import { endText, usePlanWords } from '../usePlanWords.js';
 
-const FACES = 3;
+const MAX_AVATARS = 3;
 
-/** Returns a short description of the visit's state, or undefined. */
-const useProgressText = ({ id, date, state, assignment }, lastContactOf) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const records = useRecords();
-  const labels = usePlanWords();
-  const now = useMinute();
+const selectProgressText = (records, visit, { t, format, now }) => {
+  const { id, state, assignment } = visit;
   const intervention = records.get('interventions', id);
-
-  if (state === 'no_start') return lastContactOf(assignment.agentIds);
-  if (state === 'to_cover') {
-    const agentIds = assignment.agentIds.filter(userId =>
-      isUnavailable(records, userId, date),
-    );
-    return t('planning.without', { names: labels.crew({ agentIds }) });
+  if (state === 'cancelled') {
+    return intervention?.cancelReason ?? assignment.cancelReason;
   }
-  if (state === 'cancelled') return (intervention ?? assignment).cancelReason;
   if (!intervention?.startedAt) return undefined;
-  if (state !== 'done')
+  if (state !== 'done') {
     return t('planning.since', { time: format.time(intervention.startedAt) });
+  }
   const minutes = workTimesOf(records, intervention).map(
-    time => getCountedTime(time, now).workedMin,
+    workTime => getCountedTime(workTime, now).workedMin,
   );
   return minutes.length > 0 ? formatMinutes(Math.max(...minutes)) : undefined;
 };
 
-export const VisitItem = ({ visit, lastContactOf }) => {
-  const words = usePlanWords();
-  const open = useOpenVisit();
-  const progress = useProgressText(visit, lastContactOf);
-  const { assignment } = visit;
-  const { agentIds } = assignment;
-  const rhythm = !isLead(useMe()) && words.rhythm(assignment);
+/** People who share a `state`. An agent who is alone in it needs no name. */
+const CrewLine = ({ userIds, state, detail }) => {
+  const names = useRecordSelector(selectNames, userIds);
+  const me = useMe();
+  const isOnlyMe = !isLead(me) && userIds.every(id => id === me.id);
+  const lines = [!(isOnlyMe && detail) && names.join(', '), detail];
+  return (
+    <Line wrap>
+      <Line gap={4} style={styles.crew}>
+        {names.slice(0, MAX_AVATARS).map((name, index) => (
+          <Avatar key={userIds[index]} name={name} />
+        ))}
+        {names.length > MAX_AVATARS && (
+          <Text variant="caption">+{names.length - MAX_AVATARS}</Text>
+        )}
+        <Text variant="secondary" numberOfLines={3} style={styles.note}>
+          {lines.filter(Boolean).join('\n')}
+        </Text>
+      </Line>
+      <VisitState state={state} />
+    </Line>
+  );
+};
+
+const VisitCard = ({ visit, formatLastContact }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useMinute();
+  const me = useMe();
+  const openVisit = useOpenVisit();
+  const { assignment, problems } = visit;
+  const { siteName, sectorName } = useRecordSelector(selectPlace, assignment);
+  const progress = useRecordSelector(selectProgressText, visit, {
+    t,
+    format,
+    now,
+  });
+  const otherIds = assignment.agentIds.filter(
+    id => !problems.some(({ userId }) => userId === id),
+  );
+  const rhythm = !isLead(me) && formatRhythm(assignment, { t, format });
 
   return (
-    <Card onPress={() => open(visit)}>
+    <Card onPress={() => openVisit(visit)}>
       <Line gap={10} style={styles.top}>
         <Column style={styles.slot}>
           <Text variant="title">{assignment.start}</Text>
           <Text variant="secondary">{endText(assignment)}</Text>
         </Column>
         <Column fill>
-          <Text variant="title">{words.site(assignment)}</Text>
-          <Text variant="secondary">{words.sector(assignment)}</Text>
+          <Text variant="title">{siteName}</Text>
+          <Line spread wrap gap={4}>
+            <Text variant="secondary">{sectorName}</Text>
+            <VisitSyncMark visit={visit} />
+          </Line>
         </Column>
       </Line>
-      <Line wrap>
-        <Line gap={4} style={styles.crew}>
-          {agentIds.slice(0, FACES).map(id => (
-            <Avatar key={id} name={words.nameOf(id)} />
-          ))}
-          {agentIds.length > FACES && (
-            <Text variant="caption">+{agentIds.length - FACES}</Text>
-          )}
-          <Text variant="secondary" numberOfLines={2} style={styles.note}>
-            {progress || rhythm || words.crew(assignment)}
-          </Text>
-        </Line>
-        <VisitState state={visit.state} />
-        <VisitSyncMark visit={visit} />
-      </Line>
+      {otherIds.length > 0 && (
+        <CrewLine
+          userIds={otherIds}
+          state={getStateWithoutProblems(visit)}
+          detail={progress || rhythm}
+        />
+      )}
+      {problems.map(problem => (
+        <CrewLine
+          key={problem.userId}
+          userIds={[problem.userId]}
+          state={problem.state}
+          detail={formatLastContact(problem)}
+        />
+      ))}
     </Card>
   );
 };
+
+export const VisitItem = memo(function VisitItem({
+  assignmentId,
+  formatLastContact,
+  ...fields
+}) {
+  const assignment = useRecord('assignments', assignmentId);
+  if (!assignment) return null;
+  return (
+    <VisitCard
+      visit={{ ...fields, assignment }}
+      formatLastContact={formatLastContact}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },

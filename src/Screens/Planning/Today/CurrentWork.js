@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getClockState } from '@tidyround/domain/interventions/clock';
 import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
-import { interventionOf } from '@tidyround/domain/interventions/startVisit';
 import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useMinute } from '../../../Context/Clock.js';
@@ -9,23 +7,23 @@ import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
 import { Caption, Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { InterventionStatus } from '../../Interventions/Controls/InterventionStatus.js';
 import { WorkActions } from '../../Interventions/Controls/WorkActions.js';
 import { useWhen } from '../../Interventions/useWhen.js';
-import { usePlanWords } from '../usePlanWords.js';
+import { selectIntervention, selectPlace } from '../selectors.js';
 import { NextVisit } from './NextVisit.js';
 
 const ActiveIntervention = ({ intervention }) => {
   const navigation = useNavigation();
-  const labels = usePlanWords();
+  const place = useRecordSelector(selectPlace, intervention);
   const formatSchedule = useWhen();
   const now = useMinute();
   const { id, adHoc } = intervention;
-  const workTime = workTimeOf(useRecords(), intervention, useMe().id);
+  const workTime = useRecordSelector(workTimeOf, intervention, useMe().id);
+  const { clock, workedMin } = getCountedTime(workTime, now);
   // In a crew, the user's clock can differ from the intervention's status.
-  const status =
-    getClockState(workTime) === 'paused' ? 'paused' : 'in_progress';
+  const status = clock === 'paused' ? 'paused' : 'in_progress';
 
   return (
     <>
@@ -35,28 +33,32 @@ const ActiveIntervention = ({ intervention }) => {
       </Line>
       <Row
         icon={adHoc ? 'lightning-bolt-outline' : 'office-building-outline'}
-        title={labels.site(intervention)}
-        subtitle={labels.sector(intervention)}
-        aside={
-          <Text variant="title">
-            {formatMinutes(getCountedTime(workTime, now).workedMin)}
-          </Text>
-        }
+        title={place.siteName}
+        subtitle={place.sectorName}
+        aside={<Text variant="title">{formatMinutes(workedMin)}</Text>}
         onPress={() => navigation.navigate('Intervention', { id })}
       />
     </>
   );
 };
 
+const selectCurrentIntervention = (
+  records,
+  { activeIntervention, nextVisit },
+  timeZone,
+) => activeIntervention ?? selectIntervention(records, nextVisit, timeZone);
+
 /**
  * Renders `activeIntervention` or else `nextVisit`. Both share one WorkActions
  * instance, so its double-tap guard survives the switch between them.
  */
 export const CurrentWork = ({ activeIntervention, nextVisit }) => {
-  const records = useRecords();
   const { timeZone } = useFormat();
-  const intervention =
-    activeIntervention ?? interventionOf(nextVisit, { records, timeZone });
+  const intervention = useRecordSelector(
+    selectCurrentIntervention,
+    { activeIntervention, nextVisit },
+    timeZone,
+  );
   return (
     <>
       {activeIntervention ? (

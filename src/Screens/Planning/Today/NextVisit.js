@@ -9,17 +9,18 @@ import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
 import { Caption, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecord } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { VisitState } from '../Controls/VisitState.js';
+import { selectPlace } from '../selectors.js';
+import { slotText } from '../slotText.js';
 import { useOpenVisit } from '../useOpenVisit.js';
-import { slotText, usePlanWords } from '../usePlanWords.js';
 
 /** The visit that the user should start next. A colleague may have started it already. */
 export const NextVisit = ({ visit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const labels = usePlanWords();
+  const place = useRecordSelector(selectPlace, visit.assignment);
   const openVisit = useOpenVisit();
   const { id, date, assignment, state } = visit;
   const intervention = useRecord('interventions', id);
@@ -49,11 +50,8 @@ export const NextVisit = ({ visit }) => {
       </Line>
       <Row
         icon="office-building-outline"
-        title={labels.site(assignment)}
-        subtitle={joinLabels(
-          labels.sector(assignment),
-          labels.address(assignment),
-        )}
+        title={place.siteName}
+        subtitle={joinLabels(place.sectorName, place.address)}
         onPress={() =>
           intervention
             ? navigation.navigate('Intervention', { id })

@@ -1,4 +1,5 @@
 import { addDays } from '@tidyround/domain/time/dates';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../Context/Clock.js';
 import { Icon } from '../../../Controls/Icon.js';
@@ -6,41 +7,50 @@ import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { Caption, Text } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecord } from '../../../Hooks/useRecords.js';
 import { TARGET } from '../../../Themes/metrics.js';
 import { VisitState } from '../Controls/VisitState.js';
 import { useOpenVisit } from '../useOpenVisit.js';
-import { usePlanWords } from '../usePlanWords.js';
 import { useVisits } from '../useVisits.js';
 
-const VisitLine = ({ visit }) => {
-  const words = usePlanWords();
-  const open = useOpenVisit();
-  const { assignment, state } = visit;
+const VisitLine = memo(function VisitLine({ assignmentId, date, state }) {
+  const openVisit = useOpenVisit();
+  const assignment = useRecord('assignments', assignmentId);
+  const site = useRecord('sites', assignment?.siteId);
+  const sector = useRecord('sectors', assignment?.sectorId);
+  if (!assignment) return null;
+
   const isPlanned = state === 'planned';
   return (
-    <Touchable onPress={() => open(visit)} style={styles.line}>
+    <Touchable
+      onPress={() => openVisit({ assignment, date })}
+      style={styles.line}
+    >
       <Text variant="label" style={styles.time}>
         {assignment.start}
       </Text>
       <Line fill spread wrap gap={4}>
         <Text numberOfLines={1}>
-          {words.site(assignment)}
-          {isPlanned && (
-            <Text variant="secondary"> · {words.sector(assignment)}</Text>
-          )}
+          {site?.name}
+          {isPlanned && <Text variant="secondary"> · {sector?.name}</Text>}
         </Text>
         {!isPlanned && <VisitState state={state} />}
       </Line>
       <Icon name="chevron-right" tone="muted" />
     </Touchable>
   );
-};
+});
 
 const VisitLines = ({ visits }) =>
   visits.length > 0 && (
     <Column>
-      {visits.map(visit => (
-        <VisitLine key={visit.id} visit={visit} />
+      {visits.map(({ id, assignment, date, state }) => (
+        <VisitLine
+          key={id}
+          assignmentId={assignment.id}
+          date={date}
+          state={state}
+        />
       ))}
     </Column>
   );

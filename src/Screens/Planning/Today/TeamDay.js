@@ -1,4 +1,9 @@
-import { ATTENTION_STATES } from '@tidyround/domain/planning/visitState';
+import {
+  ATTENTION_STATES,
+  hasState,
+  needsAttention,
+} from '@tidyround/domain/planning/visitState';
+import { sortBy } from '@tidyround/domain/text/sorting';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
@@ -17,20 +22,29 @@ const FIGURES = [
   { name: 'toCover', states: ['to_cover'], tone: 'warning' },
 ];
 
+/** One entry per person and visit, the most urgent first. */
+const listProblems = visits =>
+  sortBy(
+    visits.flatMap(visit =>
+      visit.problems.map(problem => ({ visit, problem })),
+    ),
+    ({ problem }) => ATTENTION_STATES.indexOf(problem.state),
+  );
+
 /** How far the day has got, and the problems that a lead can still do most about. */
 export const TeamDay = ({ visits }) => {
   const { t } = useTranslation();
   const open = useOpen();
-  const lastContactOf = useLastContacts(visits);
-  const inStates = states =>
-    states.flatMap(wanted => visits.filter(({ state }) => state === wanted));
-  const problems = inStates(ATTENTION_STATES);
+  const formatLastContact = useLastContacts(visits);
+  const countVisits = states =>
+    visits.filter(visit => states.some(state => hasState(visit, state))).length;
+  const problems = listProblems(visits);
 
   return (
     <>
       <Line gap={4} style={{ alignItems: 'flex-start' }}>
         {FIGURES.map(({ name, states, tone }) => {
-          const count = inStates(states).length;
+          const count = countVisits(states);
           return (
             <Column
               key={name}
@@ -45,20 +59,25 @@ export const TeamDay = ({ visits }) => {
           );
         })}
       </Line>
-      <ProgressBar value={inStates(['done']).length / visits.length} />
+      <ProgressBar value={countVisits(['done']) / visits.length} />
       {problems.length > 0 && <Divider />}
-      {problems.slice(0, PROBLEMS_SHOWN).map(visit => (
+      {problems.slice(0, PROBLEMS_SHOWN).map(({ visit, problem }) => (
         <ProblemRow
-          key={visit.id}
-          visit={visit}
-          lastContactOf={lastContactOf}
+          key={`${visit.id} ${problem.userId}`}
+          assignmentId={visit.assignment.id}
+          date={visit.date}
+          {...problem}
+          lastContact={formatLastContact(problem)}
         />
       ))}
       {problems.length > PROBLEMS_SHOWN && (
         <Button
           small
           kind="plain"
-          title={joinLabels(t('planning.needsAttention'), problems.length)}
+          title={joinLabels(
+            t('planning.needsAttention'),
+            visits.filter(needsAttention).length,
+          )}
           onPress={() => open('Planning', { attention: true })}
         />
       )}

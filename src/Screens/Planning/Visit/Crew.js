@@ -1,56 +1,134 @@
+import { getStartTime } from '@tidyround/domain/interventions/clock';
+import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
 import { isLead, supervisorIdOf } from '@tidyround/domain/people/roles';
-import { isUnavailable } from '@tidyround/domain/planning/attendance';
+import { getVisibleAttendance } from '@tidyround/domain/planning/visitState';
+import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
+import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { Divider } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import {
+  useMe,
+  useRecord,
+  useRecordSelector,
+} from '../../../Hooks/useRecords.js';
+import { OffersSheet } from '../../Requests/Cover/OffersSheet.js';
 import { CallButton } from '../Controls/links.js';
 import { useLastContacts } from '../useLastContacts.js';
+import { usePlanContext } from '../usePlanContext.js';
 
-const Person = ({ user, ...row }) => (
+const selectStatesByUserId = (records, visit, context) =>
+  Object.fromEntries(
+    getVisibleAttendance(visit, { ...context, records }).map(
+      ({ userId, state }) => [userId, state],
+    ),
+  );
+
+const selectStartTime = (records, visit, userId) =>
+  getStartTime(workTimeOf(records, visit, userId));
+
+const selectSupervisor = (records, user) =>
+  isLead(user)
+    ? undefined
+    : records.get('users', supervisorIdOf(records, user));
+
+const PersonRow = ({ user, ...rowProps }) => (
   <Row
     leading={<Avatar name={user.displayName} size={38} />}
     title={user.displayName}
     action={user.id !== useMe().id && <CallButton user={user} />}
-    {...row}
+    {...rowProps}
   />
 );
 
-/** Who is expected, and for an agent the supervisor to call. */
-export const Crew = ({ visit }) => {
+const ReplaceButton = ({ visit, user }) => {
   const { t } = useTranslation();
-  const records = useRecords();
-  const me = useMe();
-  const lastContactOf = useLastContacts([visit]);
-  const crew = visit.assignment.agentIds
-    .map(id => records.get('users', id))
-    .filter(Boolean);
-  const supervisor =
-    !isLead(me) && records.get('users', supervisorIdOf(records, me));
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        icon="account-switch-outline"
+        title={t('planning.replace', { name: user.displayName })}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OffersSheet
+          absentee={user}
+          visits={[visit]}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
 
-  const standingOf = ({ id, active, phone }) => {
-    if (isUnavailable(records, id, visit.date)) {
-      const subtitle = t(active ? 'planning.absent' : 'planning.disabled');
+const CrewMember = ({ visit, userId, state, formatLastContact }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const user = useRecord('users', userId);
+  const startedAt = useRecordSelector(selectStartTime, visit, userId);
+  if (!user) return null;
+  const problem = visit.problems.find(entry => entry.userId === userId);
+
+  const describeAttendance = () => {
+    if (startedAt) {
+      const subtitle = t('planning.started', { when: format.time(startedAt) });
+      return { subtitle, subtitleTone: 'good' };
+    }
+    if (state === 'absent' || state === 'to_cover') {
+      const subtitle = t(user.active ? 'planning.absent' : 'planning.disabled');
       return { subtitle, subtitleTone: 'warning' };
     }
-    if (id === me.id) return { subtitle: t('planning.you') };
-    const contact = visit.state === 'no_start' && lastContactOf([id]);
-    return contact
-      ? { subtitle: contact, subtitleTone: 'bad' }
-      : { subtitle: phone };
+    if (problem) {
+      const lines = [
+        t(`planning.states.${problem.state}`),
+        formatLastContact(problem),
+      ];
+      return {
+        subtitle: lines.filter(Boolean).join('\n'),
+        subtitleTone: 'bad',
+      };
+    }
+    return { subtitle: userId === me.id ? t('planning.you') : user.phone };
   };
 
   return (
+    <>
+      <PersonRow user={user} {...describeAttendance()} />
+      {problem && isLead(me) && <ReplaceButton visit={visit} user={user} />}
+    </>
+  );
+};
+
+/** Each crew member's attendance, and for an agent the supervisor to call. */
+export const Crew = ({ visit }) => {
+  const { t } = useTranslation();
+  const context = usePlanContext();
+  const states = useRecordSelector(selectStatesByUserId, visit, context);
+  const supervisor = useRecordSelector(selectSupervisor, context.actor);
+  const formatLastContact = useLastContacts([visit]);
+  const { agentIds } = visit.assignment;
+
+  return (
     <Section icon="account-multiple-outline" title={t('fieldNames.agentIds')}>
-      {crew.map(user => (
-        <Person key={user.id} user={user} {...standingOf(user)} />
+      {agentIds.map(userId => (
+        <CrewMember
+          key={userId}
+          visit={visit}
+          userId={userId}
+          state={states[userId]}
+          formatLastContact={formatLastContact}
+        />
       ))}
-      {supervisor && !crew.includes(supervisor) && (
+      {supervisor && !agentIds.includes(supervisor.id) && (
         <>
           <Divider />
-          <Person user={supervisor} subtitle={t('roles.supervisor')} />
+          <PersonRow user={supervisor} subtitle={t('roles.supervisor')} />
         </>
       )}
     </Section>

@@ -1,30 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
-import { hoursOf } from '@tidyround/domain/hours/hours';
 import { isLead, leads } from '@tidyround/domain/people/roles';
-import { isUnavailable } from '@tidyround/domain/planning/attendance';
+import {
+  hasStarted,
+  isUnavailable,
+} from '@tidyround/domain/planning/attendance';
+import { hasState } from '@tidyround/domain/planning/visitState';
+import { hasEnded } from '@tidyround/domain/planning/visits';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMinute, useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { MenuSheet } from '../../../Controls/Sheets/MenuSheet.js';
-import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useCorrection } from '../../Hours/Controls/Correction.js';
-import { usePlanWords } from '../usePlanWords.js';
+import { usePlanContext } from '../usePlanContext.js';
+
+const selectLedIds = (records, { assignment }, actor) =>
+  assignment.agentIds.filter(
+    id => id !== actor.id && leads(records, actor, id),
+  );
+
+const selectUnavailableIds = (records, visit, userIds) =>
+  userIds.filter(id => isUnavailable(records, id, visit.date));
+
+const selectUnstartedIds = (records, visit, userIds) =>
+  userIds.filter(id => !hasStarted(records, visit, id));
 
 /** `select(title, agentIds, onSelect)` opens `sheet`, unless `agentIds` has one element. */
 const useAgentSelection = () => {
-  const { nameOf } = usePlanWords();
+  const getUser = useLookup('users');
   const [sheet, setSheet] = useState(null);
 
   const select = (title, agentIds, onSelect) => {
     if (agentIds.length === 1) return onSelect(agentIds[0]);
     const items = agentIds.map(agentId => ({
-      leading: <Avatar name={nameOf(agentId)} size={38} />,
-      title: nameOf(agentId),
+      leading: <Avatar name={getUser(agentId)?.displayName} size={38} />,
+      title: getUser(agentId)?.displayName,
       onPress: () => onSelect(agentId),
     }));
     return setSheet(
@@ -34,28 +47,23 @@ const useAgentSelection = () => {
   return { select, sheet };
 };
 
-export const LeadButtons = ({
-  visit: { date, assignment, state },
-  changes,
-}) => {
+export const LeadButtons = ({ visit, changes }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const records = useRecords();
-  const me = useMe();
-  const now = useMinute();
-  const today = useToday();
-  const { timeZone } = useFormat();
+  const { actor, now, today, timeZone } = usePlanContext();
+  const ledIds = useRecordSelector(selectLedIds, visit, actor);
+  const unavailableIds = useRecordSelector(selectUnavailableIds, visit, ledIds);
+  const unstartedIds = useRecordSelector(selectUnstartedIds, visit, ledIds);
   const agentSelection = useAgentSelection();
   const correction = useCorrection();
-  if (!isLead(me)) return null;
+  if (!isLead(actor)) return null;
 
-  const { id, siteId, sectorId, agentIds } = assignment;
-  const ledIds = agentIds.filter(
-    agentId => agentId !== me.id && leads(records, me, agentId),
-  );
-  const unavailableIds = ledIds.filter(agentId =>
-    isUnavailable(records, agentId, date),
-  );
+  const { date, assignment, state } = visit;
+  const { id, siteId, sectorId } = assignment;
+  const isEnded = hasEnded(visit, { now, timeZone });
+  // An ended visit is still planned only if it is backdated.
+  const lacksHours =
+    hasState(visit, 'missed') || (isEnded && state === 'planned');
   const showsAgentActions = ledIds.length > 0 && state !== 'cancelled';
 
   const openCover = () =>
@@ -65,23 +73,14 @@ export const LeadButtons = ({
       agentId => navigate('Cover', { agentId, from: date, to: date }),
     );
 
-  const openHoursEntry = () => {
-    const entries = hoursOf({
-      assignments: [assignment],
-      workTimes: [],
-      from: date,
-      to: date,
-      now,
-      timeZone,
-    });
-    agentSelection.select(t('planning.whoWorked'), ledIds, agentId =>
-      correction.open(entries.find(({ userId }) => userId === agentId)),
+  const openHoursEntry = () =>
+    agentSelection.select(t('planning.whoWorked'), unstartedIds, agentId =>
+      correction.openForVisit(visit, agentId),
     );
-  };
 
   const buttons = [
-    showsAgentActions &&
-      state === 'missed' && {
+    lacksHours &&
+      unstartedIds.length > 0 && {
         icon: 'clock-edit-outline',
         title: t('planning.enterHours'),
         onPress: openHoursEntry,
@@ -94,10 +93,9 @@ export const LeadButtons = ({
           navigate('CheckForm', { siteId, sectorId, agentId: ledIds[0] }),
       },
     showsAgentActions &&
-      date >= today && {
+      (date >= today || !isEnded) && {
         icon: 'account-switch-outline',
         title: t('planning.absenceAndCover'),
-        kind: state === 'to_cover' ? 'solid' : 'outline',
         onPress: openCover,
       },
     {

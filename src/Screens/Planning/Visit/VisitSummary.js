@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { isBackdated } from '@tidyround/domain/planning/history';
 import { getSeriesFrom, isOneOff } from '@tidyround/domain/planning/parts';
-import { visitTimes } from '@tidyround/domain/planning/visits';
+import { isRepeating, visitTimes } from '@tidyround/domain/planning/visits';
 import { minutesBetween } from '@tidyround/domain/time/dates';
 import {
   capitalise,
@@ -13,23 +14,20 @@ import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecord, useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AddressRow } from '../Controls/links.js';
 import { VisitState } from '../Controls/VisitState.js';
 import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
-import { slotText, usePlanWords } from '../usePlanWords.js';
+import { formatRhythm } from '../formatRhythm.js';
+import { selectPlace } from '../selectors.js';
+import { slotText } from '../slotText.js';
 
-const useRepeatText = ({ date, assignment }) => {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const words = usePlanWords();
-  const records = useRecords();
-  const { weeklyRepeat, originalDate } = assignment;
-
-  if (weeklyRepeat) {
+const selectRepeatText = (records, { date, assignment }, { t, format }) => {
+  const { originalDate, overriddenFields } = assignment;
+  if (isRepeating(assignment)) {
     const { repeatUntil } = getSeriesFrom(records, assignment, date);
     return joinLabels(
-      words.rhythm(assignment),
+      formatRhythm(assignment, { t, format }),
       repeatUntil &&
         t('planning.until', { day: format.date(repeatUntil, 'full') }),
     );
@@ -39,29 +37,34 @@ const useRepeatText = ({ date, assignment }) => {
       day: format.date(originalDate, 'weekday'),
     });
   }
-  return t(isOneOff(assignment) ? 'planning.once' : 'planning.changedDay');
+  if (isOneOff(assignment)) return t('planning.once');
+  return overriddenFields.length > 0 ? t('planning.changedDay') : undefined;
 };
 
 export const VisitSummary = ({ visit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const words = usePlanWords();
   const { id, date, assignment, state } = visit;
   const work = useRecord('interventions', id);
   const { startsAt, endsAt } = visitTimes(visit, format.timeZone);
-  const { cancelReason } = work ?? assignment;
-  const address = words.address(assignment);
+  const cancelReason =
+    state === 'cancelled' && (work?.cancelReason ?? assignment.cancelReason);
+  const { siteName, sectorName, address } = useRecordSelector(
+    selectPlace,
+    assignment,
+  );
+  const repeatText = useRecordSelector(selectRepeatText, visit, { t, format });
 
   return (
     <Card>
       <Column gap={4}>
         <Line spread wrap gap={4}>
-          <Text variant="heading">{words.site(assignment)}</Text>
+          <Text variant="heading">{siteName}</Text>
           <VisitState state={state} />
         </Line>
         <Line spread wrap gap={4}>
-          <Text tone="muted">{words.sector(assignment)}</Text>
+          <Text tone="muted">{sectorName}</Text>
           <VisitSyncMark visit={visit} />
         </Line>
       </Column>
@@ -70,11 +73,14 @@ export const VisitSummary = ({ visit }) => {
           {cancelReason}
         </Note>
       )}
+      {state === 'planned' && isBackdated(visit, format.timeZone) && (
+        <Note icon="history">{t('planning.backdated')}</Note>
+      )}
       <Divider />
       <Row
         icon="calendar-outline"
         title={capitalise(format.date(date, 'weekday'))}
-        subtitle={useRepeatText(visit)}
+        subtitle={repeatText}
       />
       <Row
         icon="clock-outline"
@@ -85,7 +91,7 @@ export const VisitSummary = ({ visit }) => {
         )}
       />
       {Boolean(address) && <AddressRow address={address} />}
-      {work && (
+      {work && work.status !== 'planned' && (
         <Row
           icon="broom"
           title={t('planning.openWork')}

@@ -5,7 +5,6 @@ import {
 } from '@tidyround/domain/planning/editAssignment';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
-import { useMinute, useToday } from '../../../Context/Clock.js';
 import { useServices } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { MenuSheet } from '../../../Controls/Sheets/MenuSheet.js';
@@ -13,8 +12,9 @@ import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useCan, useRun } from '../../../Hooks/useCommands.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
-import { usePlanWords } from '../usePlanWords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectPlace } from '../selectors.js';
+import { usePlanContext } from '../usePlanContext.js';
 
 const SCOPE_ICONS = {
   day: 'calendar-today',
@@ -22,38 +22,38 @@ const SCOPE_ICONS = {
 };
 const CANCEL_REASONS = ['closed', 'client', 'holiday', 'mistake'];
 
+const selectScopes = (records, visit, context) =>
+  getScopes(visit, { ...context, records });
+
+const isLaterOnly = choices => choices.every(({ scope }) => scope !== 'day');
+
 /** Returns props for the applicable `edit`, `cancel` and `restore` buttons, and their `sheet`. */
 export const usePlanChanges = visit => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { newId } = useServices();
   const format = useFormat();
-  const labels = usePlanWords();
+  const { siteName } = useRecordSelector(selectPlace, visit.assignment);
   const run = useRun();
   const [sheet, setSheet] = useState(null);
   const { id, cancelled, cancelReason } = visit.assignment;
-  const { edit: scopes } = getScopes(visit, {
-    records: useRecords(),
-    today: useToday(),
-    now: useMinute(),
-    timeZone: format.timeZone,
-  });
-  if (!useCan(editAssignment, visit.assignment) || scopes.length === 0)
-    return {};
+  const scopes = useRecordSelector(selectScopes, visit, usePlanContext());
+  if (!useCan(editAssignment, visit.assignment)) return {};
 
-  const isLaterOnly = scopes[0].scope !== 'day';
   const closeSheet = () => setSheet(null);
   const formatDays = ({ scope, on }) => {
     const day = format.date(on, 'weekday');
     return scope === 'day' ? capitalise(day) : t('planning.from', { day });
   };
 
-  const selectScope = (title, onSelect) => {
-    if (scopes.every(({ scope }) => scope === 'day'))
-      return onSelect(scopes[0]);
-    const items = scopes.map(choice => ({
+  const selectScope = (title, choices, onSelect) => {
+    if (choices.every(({ scope }) => scope === 'day'))
+      return onSelect(choices[0]);
+    const items = choices.map(choice => ({
       icon: SCOPE_ICONS[choice.scope],
-      title: t(`planning.scopes.${isLaterOnly ? 'later' : choice.scope}`),
+      title: t(
+        `planning.scopes.${choice.on === visit.date ? choice.scope : 'later'}`,
+      ),
       subtitle: formatDays(choice),
       onPress: () => onSelect(choice),
     }));
@@ -88,27 +88,38 @@ export const usePlanChanges = visit => {
         savedMessage={t('planning.cancelled')}
         onClose={closeSheet}
       >
-        <Text tone="muted">
-          {joinLabels(labels.site(visit.assignment), formatDays(choice))}
-        </Text>
+        <Text tone="muted">{joinLabels(siteName, formatDays(choice))}</Text>
       </ReasonSheet>,
     );
 
   const restoreVisits = choice =>
     run(editAssignment, buildToggleFields(choice), t('planning.restored'));
 
-  const getButtonProps = (title, onSelect) => ({
-    title,
-    onPress: () => selectScope(title, onSelect),
-  });
+  const getButtonProps = (title, choices, onSelect) =>
+    choices.length > 0 && {
+      title,
+      onPress: () => selectScope(title, choices, onSelect),
+    };
 
   return cancelled
-    ? { sheet, restore: getButtonProps(t('planning.restore'), restoreVisits) }
+    ? {
+        sheet,
+        restore: getButtonProps(
+          t('planning.restore'),
+          scopes.edit,
+          restoreVisits,
+        ),
+      }
     : {
         sheet,
-        edit: getButtonProps(t('planning.edit'), openForm),
+        edit: getButtonProps(t('planning.edit'), scopes.edit, openForm),
         cancel: getButtonProps(
-          t(isLaterOnly ? 'planning.cancelLater' : 'planning.cancel'),
+          t(
+            isLaterOnly(scopes.cancel)
+              ? 'planning.cancelLater'
+              : 'planning.cancel',
+          ),
+          scopes.cancel,
           openCancelSheet,
         ),
       };

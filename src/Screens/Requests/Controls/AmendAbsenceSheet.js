@@ -6,13 +6,14 @@ import { Note } from '../../../Controls/Note.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { useRecordForm } from '../../../Hooks/useRecordForm.js';
 import { AbsenceDays } from './AbsenceDays.js';
+import { AbsenceKindField } from './AbsenceKindField.js';
 
 export const AmendAbsenceSheet = ({ request, onClose }) => {
   const { t } = useTranslation();
   const form = useRecordForm({
     edit: amendRequest,
     record: request,
-    blank: { firstDay: null, lastDay: null, outcome: null },
+    blank: { firstDay: null, lastDay: null, absenceKind: null, outcome: null },
     draftName: null,
     savedMessage: t('requests.saved'),
     onSaved: onClose,
@@ -26,6 +27,7 @@ export const AmendAbsenceSheet = ({ request, onClose }) => {
       onClose={onClose}
     >
       <AbsenceDays />
+      <AbsenceKindField />
       {Boolean(request.outcome) && (
         <ChoiceField
           name="outcome"

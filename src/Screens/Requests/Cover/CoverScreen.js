@@ -6,7 +6,7 @@ import { List } from '../../../Controls/Lists/List.js';
 import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { EmptyState } from '../../../Controls/States.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useTeamOptions } from '../useTeamOptions.js';
 import { AbsenteeItem } from './AbsenteeItem.js';
 import { CoverVisitItem } from './CoverVisitItem.js';
@@ -30,16 +30,15 @@ export const CoverScreen = ({
   route: { params },
 }) => {
   const { t } = useTranslation();
-  const records = useRecords();
   const team = useTeamOptions();
   const { from, to, absentees } = useAbsentees(params);
   const [isPicking, setIsPicking] = useState(false);
   const [offeredId, setOfferedId] = useState(null);
 
-  const agent = records.get('users', params?.agentId);
+  const agent = useRecord('users', params?.agentId);
+  const isAgentAbsent = useRecordSelector(isAbsent, agent?.id, from);
   const isMarking =
-    team.some(({ value }) => value === agent?.id) &&
-    !isAbsent(records, agent.id, from);
+    team.some(({ value }) => value === agent?.id) && !isAgentAbsent;
   const items = absentees
     .filter(({ user }) => !agent || user === agent)
     .flatMap(buildListItems);
@@ -49,7 +48,8 @@ export const CoverScreen = ({
     const onChoose = () => setOfferedId(item.id);
     return item.visit ? (
       <CoverVisitItem
-        visit={item.visit}
+        assignmentId={item.visit.assignment.id}
+        date={item.visit.date}
         isCovered={item.toCover.length === 0}
         onChoose={onChoose}
       />

@@ -10,30 +10,31 @@ import { Row } from '../../../Controls/Row.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 
 const UNBROKEN_DASH = '–\u2060';
 
-export const CoverVisitItem = ({
-  visit: { date, assignment },
-  isCovered,
-  onChoose,
-}) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const format = useFormat();
-  const records = useRecords();
-  const { id, siteId, start, end, agentIds } = assignment;
-  // The replacement may have become unavailable too.
-  const names = agentIds
+// The replacement may have become unavailable too.
+const selectAvailableNames = (records, assignment, date) =>
+  assignment?.agentIds
     .filter(userId => !isUnavailable(records, userId, date))
     .map(userId => records.get('users', userId)?.displayName)
     .join(', ');
 
+export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const assignment = useRecord('assignments', assignmentId);
+  const site = useRecord('sites', assignment?.siteId);
+  const names = useRecordSelector(selectAvailableNames, assignment, date);
+  if (!assignment) return null;
+  const { id, start, end } = assignment;
+
   return (
     <Card style={{ marginStart: 16 }}>
       <Row
-        title={records.get('sites', siteId)?.name}
+        title={site?.name}
         subtitle={joinLabels(
           capitalise(format.date(date, 'weekdayShort')),
           `${start}${UNBROKEN_DASH}${end}`,

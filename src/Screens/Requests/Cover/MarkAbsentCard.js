@@ -7,15 +7,16 @@ import { Form, FormFailure } from '../../../Controls/Forms/Field.js';
 import { Row } from '../../../Controls/Row.js';
 import { useRecordForm } from '../../../Hooks/useRecordForm.js';
 import { AbsenceDays } from '../Controls/AbsenceDays.js';
+import { AbsenceKindField } from '../Controls/AbsenceKindField.js';
 
 /** `onSaved` is given the absence's days, as `{ from, to }`. */
 export const MarkAbsentCard = ({ agentId, name, day, onSaved }) => {
   const { t } = useTranslation();
   const form = useRecordForm({
     create: markAbsent,
-    blank: { firstDay: day, lastDay: day },
-    toFields: days => ({
-      ...days,
+    blank: { firstDay: day, lastDay: day, absenceKind: 'other' },
+    toFields: values => ({
+      ...values,
       type: 'absence',
       outcome: 'accepted',
       subject: t('requests.timeOff'),
@@ -39,6 +40,7 @@ export const MarkAbsentCard = ({ agentId, name, day, onSaved }) => {
       />
       <Form form={form}>
         <AbsenceDays />
+        <AbsenceKindField />
         <FormFailure />
       </Form>
       <Button

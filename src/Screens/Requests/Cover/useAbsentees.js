@@ -4,22 +4,20 @@ import {
   findAbsentees,
 } from '@tidyround/domain/requests/absentees';
 import { addDays } from '@tidyround/domain/time/dates';
-import { useMemo } from 'react';
-import { useMinute, useToday } from '../../../Context/Clock.js';
-import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { usePlanContext } from '../../Planning/usePlanContext.js';
 
 export const DEFAULT_PERIOD_DAYS = 14;
 
 const isDate = value => date.safeParse(value).success;
 
+const selectAbsentees = (records, from, to, context) =>
+  findAbsentees(from, to, { ...context, records });
+
 /** Returns the `absentees` of the requested period, and its clamped `from` and `to`. */
 export const useAbsentees = (period = {}) => {
-  const records = useRecords();
-  const actor = useMe();
-  const now = useMinute();
-  const today = useToday();
-  const { timeZone } = useFormat();
+  const context = usePlanContext();
+  const { today } = context;
 
   const from = isDate(period.from) && period.from > today ? period.from : today;
   const requestedTo =
@@ -28,9 +26,6 @@ export const useAbsentees = (period = {}) => {
       : addDays(from, DEFAULT_PERIOD_DAYS - 1);
   const [to] = [requestedTo, addDays(from, MAX_PERIOD_DAYS - 1)].sort();
 
-  const absentees = useMemo(
-    () => findAbsentees(from, to, { records, actor, now, timeZone }),
-    [from, to, records, actor, now, timeZone],
-  );
+  const absentees = useRecordSelector(selectAbsentees, from, to, context);
   return { from, to, absentees };
 };

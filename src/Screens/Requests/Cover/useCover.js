@@ -1,36 +1,35 @@
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
-import { handOver, suggestCover } from '@tidyround/domain/requests/cover';
-import { useMemo } from 'react';
+import {
+  buildCoverFields,
+  suggestCover,
+} from '@tidyround/domain/requests/cover';
 import { useServices, useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useMe, useRecords } from '../../../Hooks/useRecords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 
-/** Returns the `offers` for an absentee's visits, and `acceptOffer(offer)`. */
-export const useCover = ({ absentee, visits, limit, query }) => {
+const selectOffers = (records, search, context) =>
+  suggestCover(search, { ...context, records });
+
+/** Returns the `offers` for a `suggestCover` search, and `acceptOffer(offer)`. */
+export const useCover = search => {
   const { t } = useTranslation();
-  const { submitAll } = useUserSession();
+  const { submitAll, now } = useUserSession();
   const { newId } = useServices();
-  const records = useRecords();
   const actor = useMe();
   const { timeZone } = useFormat();
   const attempt = useAttempt();
 
-  const offers = useMemo(
-    () =>
-      suggestCover(
-        { absentee, visits, limit, query },
-        { records, actor, timeZone },
-      ),
-    [absentee, visits, limit, query, records, actor, timeZone],
-  );
+  const offers = useRecordSelector(selectOffers, search, { actor, timeZone });
 
   const acceptOffer = offer => {
     const { id, displayName: name } = offer.user;
+    const people = { absenteeId: search.absentee.id, replacementId: id };
+    const context = { now: now(), timeZone };
     const steps = offer.visits.map(visit => [
       editAssignment,
-      { ...handOver(visit, absentee.id, id), newId: newId() },
+      { ...buildCoverFields(visit, people, context), newId: newId() },
     ]);
     return attempt(
       () => submitAll(steps),

@@ -44,6 +44,7 @@ export const Absence = ({ request, isProcessor }) => {
         icon="calendar-remove-outline"
         title={daysText(request)}
         subtitle={joinLabels(
+          t(`requests.absenceKinds.${request.absenceKind}`),
           t('requests.dayCount', { count: countDaysBetween(from, to) + 1 }),
           !outcome && t('requests.plannedCount', { count: planned }),
         )}
