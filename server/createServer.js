@@ -3,15 +3,17 @@ import http from 'node:http';
 import https from 'node:https';
 import { createContext } from './createContext.js';
 import { createApp } from './http/createApp.js';
-import { openWaitingRoom } from './sync/waitingRoom.js';
+import { startListReads } from './sync/listReads.js';
+import { openLongPollRegistry } from './sync/longPollRegistry.js';
 
 const IDLE_SWEEP_MS = 20;
 
 /** The API, and the `browserApp` if one is handed in, ready to `listen`. */
 export const createServer = async ({ browserApp, tls, ...services }) => {
   const context = await createContext(services);
-  const waitingRoom = await openWaitingRoom(context);
-  const app = createApp({ ...context, waitingRoom }, browserApp);
+  await startListReads(context);
+  const longPollRegistry = await openLongPollRegistry(context);
+  const app = createApp({ ...context, longPollRegistry }, browserApp);
   const server = tls ? https.createServer(tls, app) : http.createServer(app);
 
   return {
@@ -25,9 +27,9 @@ export const createServer = async ({ browserApp, tls, ...services }) => {
       return `${tls ? 'https' : 'http'}://${name}:${server.address().port}`;
     },
 
-    /** Answers the waiting pulls, and gives requests `graceMs` to finish. */
+    /** Ends the long polls, and gives requests `graceMs` to finish. */
     close: async (graceMs = 5000) => {
-      await waitingRoom.close();
+      await longPollRegistry.close();
       const sweep = setInterval(
         () => server.closeIdleConnections(),
         IDLE_SWEEP_MS,

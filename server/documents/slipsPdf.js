@@ -21,7 +21,7 @@ const MIN_VALUE_SIZE = 5;
 // A slip may be a whole user record, as an invitation returns it.
 const buildSlipSchema = usersTable =>
   z.strictObject({
-    ...ignoreFields([...usersTable.byField.keys()]),
+    ...ignoreFields([...usersTable.recordFields]),
     displayName: requiredText(120),
     login,
     temporaryPassword: requiredText(40),

@@ -1,23 +1,24 @@
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { thumbKeyOf } from '../photos/folderStore.js';
+import { deleteListReadsBefore } from '../sync/listReads.js';
 import { forEachOrganization } from './organizations.js';
 
 const DAY_MINUTES = 24 * 60;
-const REMOVAL_DAYS = 90;
+const SYNC_HISTORY_DAYS = 90;
 
 /** The advisory lock that a backup holds, so that no file it lists is swept away. */
 export const PHOTO_FILES_LOCK = 7_001;
 
-const forgetOldRemovals = ({ pool, clock }) =>
+const deleteRemovalsBefore = ({ pool }, instant) =>
   pool.query(
-    `with forgotten as (delete from removals where stamp < $1 returning org_id, stamp)
+    `with deleted as (delete from removals where stamp < $1 returning org_id, stamp)
      update clocks set pruned_to = greatest(pruned_to, latest.stamp)
-     from (select org_id, max(stamp) as stamp from forgotten group by org_id) latest
+     from (select org_id, max(stamp) as stamp from deleted group by org_id) latest
      where clocks.org_id = latest.org_id`,
-    [Date.parse(addMinutes(clock.now(), -REMOVAL_DAYS * DAY_MINUTES))],
+    [Date.parse(instant)],
   );
 
-const forgetExpiredSignIns = ({ pool, clock }) =>
+const deleteExpiredSignIns = ({ pool, clock }) =>
   pool.query(
     `delete from sign_ins s
      where not exists (select from tokens where sign_in_id = s.id and expires_at > $1)`,
@@ -46,8 +47,13 @@ export const housekeeping = {
   name: 'housekeeping',
   cron: '40 2 * * *',
   run: async context => {
-    await forgetOldRemovals(context);
-    await forgetExpiredSignIns(context);
+    const cutoff = addMinutes(
+      context.clock.now(),
+      -SYNC_HISTORY_DAYS * DAY_MINUTES,
+    );
+    await deleteRemovalsBefore(context, cutoff);
+    await deleteListReadsBefore(context, cutoff);
+    await deleteExpiredSignIns(context);
     await forEachOrganization(context, ({ actor }) =>
       sweepPhotoFiles(context, actor.orgId),
     );

@@ -1,7 +1,7 @@
 import { entities, getEntity } from '@tidyround/domain/commands/registry';
 import { EVERYONE } from '@tidyround/domain/records/audience';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { CHANNEL, announcementOf } from '../sync/announcements.js';
+import { CHANNEL, buildChangeEvent } from '../sync/changeEvents.js';
 
 // Parents are written before their children, and deleted after them.
 const STATEMENT_ORDER = [
@@ -58,12 +58,13 @@ const advanceClock = ({ db, orgId }, stamp, { rows, removals }) => {
       .map(({ entity, row }) => getReadership(entity, row)),
     ...removals.map(removal => getReadership(removal.entity, removal)),
   ];
+  const event = buildChangeEvent(orgId, stamp, readerships);
   return db.query({
     name: 'advance clock',
     text: `insert into clocks (org_id, stamp) values ($1, $2)
            on conflict (org_id) do update set stamp = excluded.stamp
            returning pg_notify('${CHANNEL}', $3)`,
-    values: [orgId, stamp, announcementOf(orgId, stamp, readerships)],
+    values: [orgId, stamp, JSON.stringify(event)],
   });
 };
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { z } from 'zod';
 
 /** Changes whenever the caller's rights do, which makes their cache stale. */
-const scopeOf = ({ actor, reach, supervisorId, clock }) =>
+const getScope = ({ actor, reach, supervisorId, clock }) =>
   createHash('sha256')
     .update([clock.epoch, actor.role, actor.teamId, supervisorId, reach].join())
     .digest('base64url')
@@ -29,20 +29,20 @@ export const formatCursor = ({ stamp, scope, filledAt }) =>
     .concat(filledAt > stamp ? filledAt.toString(36) : [])
     .join('.');
 
-export const cursorAt = (stamp, caller) => ({
+export const buildCursor = (stamp, caller) => ({
   stamp,
-  scope: scopeOf(caller),
+  scope: getScope(caller),
   filledAt: 0,
 });
 
-/** Where a pull starts: at its cursor if that still holds, or else afresh. */
-export const startingPoint = (cursor, caller) => {
+/** Where a pull starts: at `cursor` if it is still valid, or else at the beginning. */
+export const getStartingPoint = (cursor, caller) => {
   const { stamp, prunedTo } = caller.clock;
-  const scope = scopeOf(caller);
+  const scope = getScope(caller);
   const reached = cursor && Math.max(cursor.stamp, cursor.filledAt);
-  const holds =
+  const isValid =
     cursor?.scope === scope && reached >= prunedTo && reached <= stamp;
-  return holds
-    ? { from: cursor, reset: false }
-    : { from: { stamp: 0, scope, filledAt: stamp }, reset: true };
+  return isValid
+    ? { start: cursor, reset: false }
+    : { start: { stamp: 0, scope, filledAt: stamp }, reset: true };
 };

@@ -9,9 +9,15 @@ import { refuseFields } from '@tidyround/domain/records/refusal';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
 import { z } from 'zod';
-import { cursorAt, cursorSchema, formatCursor } from './cursor.js';
-import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
-import { pullPage, withJsonField } from './pull.js';
+import { cursorSchema, formatCursor } from './cursor.js';
+import { findCursorAt, recordListRead } from './listReads.js';
+import { stringifyPage } from './pageJson.js';
+import {
+  FIRST_CONDITION_PARAMETER,
+  buildFilteredPageSql,
+  buildPageSql,
+} from './pageSql.js';
+import { pullPage } from './pull.js';
 
 const position = z.union([cursorSchema, anyInstant]);
 
@@ -30,15 +36,9 @@ const buildQueryFields = ({ filters = [], datedBy }, { byField }) => ({
   ),
 });
 
-const cursorFrom = (since, caller) => {
-  if (typeof since !== 'string') return since;
-  const stamp = Math.max(0, Math.min(Date.parse(since), caller.clock.stamp));
-  return cursorAt(stamp, caller);
-};
-
-/** `[test, value]` pairs for the dates and filters that a query names. */
-const testsFor = (entity, { byField }, query, timeZone) => {
-  const tests = (entity.filters ?? []).map(field => [
+/** `[comparison, value]` pairs for the dates and filters that a query names. */
+const listComparisons = (entity, { byField }, query, timeZone) => {
+  const comparisons = (entity.filters ?? []).map(field => [
     `t.${byField.get(field).column} =`,
     query[field],
   ]);
@@ -49,51 +49,63 @@ const testsFor = (entity, { byField }, query, timeZone) => {
     const lastDay = entity.lastsUntilSettled
       ? `coalesce(t.settled_on, 'infinity')`
       : `t.${column}`;
-    tests.push(
+    comparisons.push(
       [`${lastDay} >=`, query.from && startOf(query.from)],
       [`t.${column} <`, query.to && startOf(addDays(query.to, 1))],
     );
   }
-  return tests.filter(([, value]) => value !== undefined);
+  return comparisons.filter(([, value]) => value !== undefined);
 };
 
-export const listRoutes = ({ store, tables }) =>
-  entities.map(entity => {
-    const table = tables.get(entity.name);
+/** Returns the `queryRows` of `pullPage` for the records that pass `comparisons`. */
+const createListQuery = (tables, entity, comparisons) => {
+  const condition = comparisons
+    .map(([sql], index) => `${sql} $${FIRST_CONDITION_PARAMETER + index}`)
+    .join(' and ');
+  const conditionValues = comparisons.map(([, value]) => value);
+  const pageSql = condition
+    ? buildFilteredPageSql(tables, entity, condition)
+    : buildPageSql(tables, [entity]);
+  return async (db, values) =>
+    (await db.query(pageSql, [...values, ...conditionValues])).rows;
+};
 
-    const sendList = async ({ caller, query }, res) => {
-      refuseFields({ since: query.since && query.updatedSince && 'repeated' });
-      const tests = testsFor(entity, table, query, caller.timeZone);
-      const conditions = tests.map(
-        ([test], index) => `${test} $${FIRST_CONDITION_PARAMETER + index}`,
-      );
-      const sql = buildPageSql(
-        tables,
-        [entity],
-        () => conditions.join(' and ') || 'true',
-      );
-      const cursor = cursorFrom(query.updatedSince ?? query.since, caller);
-      const conditionValues = tests.map(([, value]) => value);
-      const queryRows = async (db, values) =>
-        (await db.query(sql, [...values, ...conditionValues])).rows;
-      const page = await pullPage(store, caller, cursor, queryRows);
+const createListRoute = (context, entity) => {
+  const { store, tables } = context;
+  const table = tables.get(entity.name);
 
-      const items = page.changes[entity.name] ?? [];
-      res.type('json').send(
-        withJsonField('items', `[${items.join()}]`, {
-          removed: page.removed[entity.name] ?? [],
-          updatedSince: formatCursor(page.cursor),
-          more: page.more,
-          reset: page.reset,
-        }),
-      );
-    };
+  const sendList = async ({ caller, query }, res) => {
+    refuseFields({ since: query.since && query.updatedSince && 'repeated' });
+    const since = query.updatedSince ?? query.since;
+    const isInstant = typeof since === 'string';
+    const cursor = isInstant
+      ? await findCursorAt(context, caller, since)
+      : since;
+    const comparisons = listComparisons(entity, table, query, caller.timeZone);
+    const queryRows = createListQuery(tables, entity, comparisons);
+    const [page] = await Promise.all([
+      pullPage(store, caller, cursor, queryRows),
+      recordListRead(context, caller),
+    ]);
 
-    return {
-      method: 'GET',
-      path: `/${entity.name}`,
-      query: buildQueryFields(entity, table),
-      allowsEmpty: ['updatedSince', 'since'],
-      handle: sendList,
-    };
-  });
+    res.type('json').send(
+      stringifyPage('items', page.changes[entity.name] ?? [], {
+        removed: page.removed[entity.name] ?? [],
+        updatedSince: formatCursor(page.cursor),
+        more: page.more,
+        reset: page.reset,
+      }),
+    );
+  };
+
+  return {
+    method: 'GET',
+    path: `/${entity.name}`,
+    query: buildQueryFields(entity, table),
+    allowsEmpty: ['updatedSince', 'since'],
+    handle: sendList,
+  };
+};
+
+export const listRoutes = context =>
+  entities.map(entity => createListRoute(context, entity));

@@ -32,3 +32,18 @@ export const buildPageSql = (tables, entities, getCondition = () => 'true') => {
   return `${[...branches, buildRemovalsSql(entities)].join(' union all ')}
     order by stamp limit ${PAGE_SIZE}`;
 };
+
+/**
+ * Builds the query for one page of the records of `entity` that meet `condition`.
+ * A changed record that does not meet it may have done so before, and gives an `unlistedId`.
+ */
+export const buildFilteredPageSql = (tables, entity, condition) => `
+  select *, null::text as "unlistedId"
+  from (${buildPageSql(tables, [entity], () => condition)}) listed
+  union all (
+    select t.stamp, '${entity.name}', null, '', null, t.id::text
+    from ${tables.get(entity.name).name} t
+    where t.org_id = $1 and t.stamp > greatest($2::bigint, $4::bigint) and t.stamp <= $3
+      and (${condition}) is not true
+    order by t.stamp limit ${PAGE_SIZE})
+  order by stamp limit ${PAGE_SIZE}`;

@@ -1,7 +1,15 @@
 import { getEntity } from '@tidyround/domain/commands/registry';
-import { present } from '../records/responses.js';
-import { startingPoint } from './cursor.js';
+import { getStartingPoint } from './cursor.js';
 import { PAGE_SIZE } from './pageSql.js';
+
+/**
+ * @typedef {object} Page
+ * @property {Record<string, string[]>} changes The JSON text of each record, by entity.
+ * @property {Record<string, string[]>} removed Ids, by entity.
+ * @property {object} cursor
+ * @property {boolean} more
+ * @property {boolean} reset
+ */
 
 const append = (groups, name, item) => (groups[name] ??= []).push(item);
 
@@ -14,37 +22,58 @@ const readClock = async (db, orgId) => {
   return rows[0].stamp;
 };
 
-/** Merges the JSON texts of two non-empty objects without parsing them. */
-const mergeJsonObjects = (first, second) =>
-  `${first.slice(0, -1)},${second.slice(1)}`;
-
-// Parsing doubles the cost of a page, so only records that differ by reader are parsed.
-const presentTexts = (entity, texts, context) => {
-  if (entity.present) {
-    return texts.map(text =>
-      JSON.stringify(present(entity, JSON.parse(text), context)),
-    );
+const groupRows = async ({ getRecords }, rows) => {
+  const changes = {};
+  const removed = {};
+  const removals = {};
+  for (const { entity, json, removedId, unlistedId } of rows) {
+    if (json) append(changes, entity, json);
+    else if (removedId) append(removals, entity, removedId);
+    else append(removed, entity, unlistedId);
   }
-  if (!entity.constantFields) return texts;
-  const constantsJson = JSON.stringify(entity.constantFields);
-  return texts.map(text => mergeJsonObjects(text, constantsJson));
+  // A removal reaches the whole old audience; some of it still reads the record.
+  for (const [entity, ids] of Object.entries(removals)) {
+    const readableRecords = await getRecords(entity, ids);
+    for (const id of new Set(ids)) {
+      if (!readableRecords.has(id)) append(removed, entity, id);
+    }
+  }
+  return { changes, removed };
 };
 
-const presentChanges = (changes, context) =>
-  Object.entries(changes).map(([name, texts]) => [
-    name,
-    presentTexts(getEntity(name), texts, context),
-  ]);
+/**
+ * Reads the stored records after the cursor `start`, up to `stamp` in the result.
+ * `queryRows(db, values, start)` returns the rows of a query from pageSql.js, in
+ * the order in which to send them.
+ */
+export const readChanges = async (reader, orgId, start, queryRows) => {
+  const clockStamp = await readClock(reader.db, orgId);
+  const values = [orgId, start.stamp, clockStamp, start.filledAt];
+  const rows = await queryRows(reader.db, values, start);
+  const more = rows.length === PAGE_SIZE;
+  const stamp = more ? Math.max(...rows.map(row => row.stamp)) : clockStamp;
+  return { ...(await groupRows(reader, rows)), stamp, more };
+};
 
-// A removal reaches the whole old audience; some of it still reads the record.
-const reallyGone = (removed, records) =>
-  Object.entries(removed)
-    .map(([name, ids]) => [
-      name,
-      [...new Set(ids)].filter(id => !records.get(name, id)),
-    ])
-    .filter(([, ids]) => ids.length > 0);
+/** Returns `changes` as `caller` sees them. Only entities that differ by reader are parsed. */
+export const presentChanges = async ({ runWithRecords }, caller, changes) => {
+  const presentedChanges = { ...changes };
+  for (const [name, texts] of Object.entries(changes)) {
+    const { present } = getEntity(name);
+    if (!present) continue;
+    const storedRecords = texts.map(text => JSON.parse(text));
+    const presentedRecords = await runWithRecords(records => {
+      const context = { ...caller, records };
+      return storedRecords.map(record => present(record, context));
+    });
+    presentedChanges[name] = presentedRecords.map(record =>
+      JSON.stringify(record),
+    );
+  }
+  return presentedChanges;
+};
 
+/** @returns {Page} */
 export const createEmptyPage = cursor => ({
   changes: {},
   removed: {},
@@ -54,42 +83,30 @@ export const createEmptyPage = cursor => ({
 });
 
 /**
- * Reads one page after `cursor`: JSON texts in `changes` and ids in `removed`,
- * by entity. `queryRows(db, values, start)` returns the rows of a query from
- * `buildPageSql`, in the order in which to send them.
+ * Reads the caller's page after `cursor`. See `readChanges` for `queryRows`.
+ *
+ * @returns {Promise<Page>}
  */
 export const pullPage = async (store, caller, cursor, queryRows) => {
-  const { from: start, reset } = startingPoint(cursor, caller);
+  const { start, reset } = getStartingPoint(cursor, caller);
   if (start.stamp === caller.clock.stamp) {
     return { ...createEmptyPage(start), reset };
   }
 
-  return store.read(caller, async ({ db, records, decide }) => {
+  return store.read(caller, async reader => {
     const { orgId } = caller.actor;
-    const clockStamp = await readClock(db, orgId);
-    const values = [orgId, start.stamp, clockStamp, start.filledAt];
-    const rows = await queryRows(db, values, start);
-    const more = rows.length === PAGE_SIZE;
-    const stamp = more ? Math.max(...rows.map(row => row.stamp)) : clockStamp;
-
-    const changes = {};
-    const removed = {};
-    for (const { entity, json, removedId } of rows) {
-      if (json) append(changes, entity, json);
-      else append(removed, entity, removedId);
-    }
-    return decide(() => ({
-      changes: Object.fromEntries(
-        presentChanges(changes, { ...caller, records }),
-      ),
-      removed: Object.fromEntries(reallyGone(removed, records)),
+    const { changes, removed, stamp, more } = await readChanges(
+      reader,
+      orgId,
+      start,
+      queryRows,
+    );
+    return {
+      changes: await presentChanges(reader, caller, changes),
+      removed,
       cursor: { ...start, stamp },
       more,
       reset,
-    }));
+    };
   });
 };
-
-/** JSON for `fields`, with one more field whose value is JSON text already. */
-export const withJsonField = (name, json, fields) =>
-  mergeJsonObjects(`{"${name}":${json}}`, JSON.stringify(fields));

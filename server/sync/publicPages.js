@@ -1,0 +1,53 @@
+import DataLoader from 'dataloader';
+import { presentChanges, readChanges } from './pull.js';
+
+// Row-level security shows a caller with no id only the rows that everyone reads.
+const buildAnonymousCaller = orgId => ({
+  actor: { id: null, orgId, role: 'agent' },
+  reach: [],
+});
+
+/**
+ * An edit of a site or a person wakes every device. Returns a function that reads
+ * the page of a caller who has missed only public `events`. Callers who ask in the
+ * same turn of the event loop, from the same first event, share one transaction.
+ */
+export const createPublicPageReader = (store, queryRows) => {
+  const loadersByFirstEvent = new WeakMap();
+
+  const readPages = requests => {
+    const { orgId } = requests[0].caller.actor;
+    // No public row lies between any of these cursors and the first event.
+    const start = { stamp: requests[0].cursor.stamp, filledAt: 0 };
+
+    return store.read(buildAnonymousCaller(orgId), async reader => {
+      const { changes, removed, stamp, more } = await readChanges(
+        reader,
+        orgId,
+        start,
+        queryRows,
+      );
+      const pages = [];
+      for (const { caller, cursor, events } of requests) {
+        pages.push({
+          changes: await presentChanges(reader, caller, changes),
+          removed,
+          // A commit after `events` may have restricted rows for this caller.
+          cursor: { ...cursor, stamp: Math.min(stamp, events.at(-1).stamp) },
+          more,
+          reset: false,
+        });
+      }
+      return pages;
+    });
+  };
+
+  return (caller, cursor, events) => {
+    const [firstEvent] = events;
+    if (!loadersByFirstEvent.has(firstEvent)) {
+      const loader = new DataLoader(readPages, { cache: false });
+      loadersByFirstEvent.set(firstEvent, loader);
+    }
+    return loadersByFirstEvent.get(firstEvent).load({ caller, cursor, events });
+  };
+};
