@@ -14,18 +14,8 @@ import { sites } from './sites.js';
  */
 const IMPORTERS = { people, sites, catalogue, planning };
 
-/** By entity, the stored records that these rows may match. */
-export const recordsToMatch = (kind, rows, records) => {
-  const dates = new Set(rows.flatMap(({ values }) => values.date ?? []));
-  return {
-    ...Object.fromEntries(
-      IMPORTERS[kind].reads.map(entity => [entity, records.all(entity)]),
-    ),
-    assignments: [...dates].flatMap(date =>
-      records.where('assignments', { date }),
-    ),
-  };
-};
+/** The entities whose every record an import of this `kind` needs. */
+export const listEntitiesToRead = kind => IMPORTERS[kind].reads;
 
 const problemsOf = work => {
   try {

@@ -32,16 +32,38 @@ const buildBatchSql = tables => `
   from unnest((select $1::bytea[])) with ordinality as hashes (hash, index)
   order by index`;
 
+// A locked account is skipped: its next request records the contact.
+const RECORD_CONTACTS_SQL = `
+  update accounts set last_contact_at = $3
+  where (org_id, user_id) in (
+    select org_id, user_id from accounts
+    where (org_id, user_id) in (select * from unnest($1::uuid[], $2::uuid[]))
+    for no key update skip locked)`;
+
+const recordContacts = async (pool, callers, now) => {
+  const actors = callers
+    .filter(caller => caller?.isAuthorised && !caller.wasJustSeen)
+    .map(({ actor }) => actor);
+  if (actors.length === 0) return;
+  await pool.query(RECORD_CONTACTS_SQL, [
+    actors.map(({ orgId }) => orgId),
+    actors.map(({ id }) => id),
+    now,
+  ]);
+};
+
 /**
- * Loads callers by the hash of their access token; an unknown or expired one gives
- * null. Requests that arrive in one turn of the event loop share a query.
+ * Loads callers by the hash of their access token, and records their contact. An unknown
+ * or expired token gives null. Requests in one turn of the event loop share the queries.
  */
 export const createCallerLoader = ({ pool, tables, clock }) => {
   const text = buildBatchSql(tables);
   const loadCallers = async tokenHashes => {
     const values = [tokenHashes, clock.now()];
     const { rows } = await pool.query({ name: 'load callers', text, values });
-    return rows.map(({ caller }) => caller);
+    const callers = rows.map(({ caller }) => caller);
+    await recordContacts(pool, callers, clock.now());
+    return callers;
   };
   return new DataLoader(loadCallers, {
     cache: false,

@@ -2,21 +2,12 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { hashToken } from './tokens.js';
 
 /** Loads the holder of `accessToken`. It is never cached, so a change of rights applies at once. */
-export const loadCaller = async (
-  { pool, clock, callerLoader },
-  accessToken,
-) => {
+export const loadCaller = async ({ callerLoader }, accessToken) => {
   const row = await callerLoader.load(hashToken(accessToken));
   if (!row) throw new Refusal('unauthenticated');
 
   const { isAuthorised, wasJustSeen, ...caller } = row;
   if (!isAuthorised) throw new Refusal('not_authorised');
-  if (!wasJustSeen) {
-    await pool.query(
-      'update accounts set last_contact_at = $3 where org_id = $1 and user_id = $2',
-      [caller.actor.orgId, caller.actor.id, clock.now()],
-    );
-  }
   return caller;
 };
 

@@ -1,7 +1,7 @@
 import { loginStems } from '@tidyround/domain/imports/people';
 import {
   createRehearsal,
-  recordsToMatch,
+  listEntitiesToRead,
 } from '@tidyround/domain/imports/rehearsal';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
@@ -29,29 +29,35 @@ const findTakenLogins = async (db, rows) => {
   return new Set(found.rows.map(({ login }) => login));
 };
 
-const snapshotOf = lists =>
-  readSnapshot(
-    Object.fromEntries(
-      Object.entries(lists).map(([entity, list]) => [
-        entity,
-        new Map(list.map(record => [record.id, record])),
-      ]),
-    ),
-  );
+const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
 
-const rehearse = async (
-  { db, records, decide, now },
-  { caller, kind, rows, report },
+/** The stored records that `rows` may match: reference data, and their dates' assignments. */
+const loadRecordsToMatch = async (
+  { findRecords, selectRecords },
+  kind,
+  rows,
 ) => {
+  const snapshot = {};
+  for (const entity of listEntitiesToRead(kind)) {
+    snapshot[entity] = indexById(await findRecords(entity));
+  }
+  const dates = new Set(rows.flatMap(({ values }) => values.date ?? []));
+  snapshot.assignments = indexById(
+    await selectRecords('assignments', 't.date = any ($2)', [[...dates]]),
+  );
+  return readSnapshot(snapshot);
+};
+
+const dryRunRows = async (reader, { caller, kind, rows, report }) => {
+  const { db, now } = reader;
   const { run, result } = createRehearsal(kind, {
     actor: caller.actor,
     timeZone: caller.timeZone,
     now,
     rows,
     newId: randomUUID,
-    records: snapshotOf(
-      await decide(() => recordsToMatch(kind, rows, records)),
-    ),
+    records: await loadRecordsToMatch(reader, kind, rows),
     takenLogins: await findTakenLogins(db, rows),
   });
   for (const [index, row] of rows.entries()) {
@@ -92,7 +98,7 @@ const openAccounts = ({ db, now }, users, passwords) =>
     return slips;
   });
 
-const answerOf = ({ rows, errors, created }) => ({
+const buildResponse = ({ rows, errors, created }) => ({
   rows,
   errors,
   added: Object.fromEntries(
@@ -103,8 +109,10 @@ const answerOf = ({ rows, errors, created }) => ({
 /** What saving these rows would do. `report(step, done, total)` hears of the progress. */
 export const previewRows = ({ store, clock }, job) =>
   store
-    .read(job.caller, reader => rehearse({ ...reader, now: clock.now() }, job))
-    .then(answerOf);
+    .read(job.caller, reader =>
+      dryRunRows({ ...reader, now: clock.now() }, job),
+    )
+    .then(buildResponse);
 
 /** Saves every row, or none if one is refused. */
 export const saveRows = async (context, job) => {
@@ -114,13 +122,13 @@ export const saveRows = async (context, job) => {
   const passwords = await makePasswords(preview.added?.users ?? 0, job.report);
 
   return context.store.transact(job.caller, async unitOfWork => {
-    const result = await rehearse(unitOfWork, job);
+    const result = await dryRunRows(unitOfWork, job);
     const {
       errors,
       outcomes,
       created: { users = [] },
     } = result;
-    if (errors.length > 0) return answerOf(result);
+    if (errors.length > 0) return buildResponse(result);
     if (users.length > passwords.length) throw new Refusal('changed');
 
     job.report('saving', job.rows.length, job.rows.length);
@@ -131,7 +139,7 @@ export const saveRows = async (context, job) => {
         .map(notice => ({ ...notice, bulk: true })),
     );
     return {
-      ...answerOf(result),
+      ...buildResponse(result),
       saved: true,
       slips: await openAccounts(unitOfWork, users, passwords),
     };
