@@ -27,8 +27,7 @@ export const assignments = {
   audience: ({ agentIds }) => audienceOf(agentIds),
   leadAudience: ({ createdBy }) => audienceOf(createdBy),
   getRetentionDate: lastDayShown,
-  datedBy: 'date',
-  lastsUntilSettled: true,
+  datedBy: { first: 'date', last: 'settledOn' },
   sets: ['agentIds'],
   filters: ['seriesId'],
 };

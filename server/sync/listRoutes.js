@@ -36,26 +36,34 @@ const buildQueryFields = ({ filters = [], datedBy }, { byField }) => ({
   ),
 });
 
-/** `[comparison, value]` pairs for the dates and filters that a query names. */
-const listComparisons = (entity, { byField }, query, timeZone) => {
-  const comparisons = (entity.filters ?? []).map(field => [
-    `t.${byField.get(field).column} =`,
-    query[field],
-  ]);
-  if (entity.datedBy) {
-    const { column, type } = byField.get(entity.datedBy);
-    const startOf = day =>
-      type === 'date' ? day : instantOf(day, '00:00', timeZone);
-    const lastDay = entity.lastsUntilSettled
-      ? `coalesce(t.settled_on, 'infinity')`
-      : `t.${column}`;
-    comparisons.push(
-      [`${lastDay} >=`, query.from && startOf(query.from)],
-      [`t.${column} <`, query.to && startOf(addDays(query.to, 1))],
-    );
-  }
-  return comparisons.filter(([, value]) => value !== undefined);
+const listPeriodComparisons = (
+  { datedBy },
+  { byField },
+  { from, to },
+  timeZone,
+) => {
+  if (!datedBy) return [];
+  const first = byField.get(datedBy.first ?? datedBy);
+  const lastSql = datedBy.last
+    ? `coalesce(t.${byField.get(datedBy.last).column}, 'infinity')`
+    : `t.${first.column}`;
+  const getStart = day =>
+    first.type === 'date' ? day : instantOf(day, '00:00', timeZone);
+  return [
+    [`${lastSql} >=`, from && getStart(from)],
+    [`t.${first.column} <`, to && getStart(addDays(to, 1))],
+  ];
 };
+
+/** `[sql, value]` pairs for the filters and dates that `query` names. */
+const listComparisons = (entity, table, query, timeZone) =>
+  [
+    ...(entity.filters ?? []).map(field => [
+      `t.${table.byField.get(field).column} =`,
+      query[field],
+    ]),
+    ...listPeriodComparisons(entity, table, query, timeZone),
+  ].filter(([, value]) => value !== undefined);
 
 /** Returns the `queryRows` of `pullPage` for the records that pass `comparisons`. */
 const createListQuery = (tables, entity, comparisons) => {

@@ -14,6 +14,7 @@ const INTEGRITY_VIOLATION_CLASS = '23';
 const OWNER_ONLY_TABLES = [
   'accounts',
   'files_to_erase',
+  'list_reads',
   'migrations',
   'sign_in_codes',
   'sign_ins',
