@@ -47,6 +47,17 @@ export const getClockState = workTime =>
 export const isClockOpen = workTime =>
   ['running', 'paused'].includes(getClockState(workTime));
 
+/** Returns the lead's event that left the clock paused or stopped, or null. */
+export const findLeadInterruption = workTime => {
+  if (getCorrection(workTime)) return null;
+  const { events } = workTime;
+  const event =
+    getClockState(workTime) === 'paused'
+      ? events.at(-1)
+      : replayClock(events).stop;
+  return event?.by ? event : null;
+};
+
 export const getRecordedStart = ({ events }) =>
   events.find(isStart)?.at ?? null;
 

@@ -14,12 +14,18 @@ import { createFolderStore } from '../../server/photos/folderStore.js';
 export const START = '2027-03-04T06:50:00.000Z';
 export const TODAY = '2027-03-04';
 
-const runningClock = () => {
+/** Runs from START. `freeze` stops it at an instant, until the next `set`. */
+const createClock = () => {
   let offset = Date.parse(START) - Date.now();
+  let frozenInstant = null;
   return {
-    now: () => new Date(Date.now() + offset).toISOString(),
-    set: instant => (offset = Date.parse(instant) - Date.now()),
+    now: () => frozenInstant ?? new Date(Date.now() + offset).toISOString(),
+    set: instant => {
+      offset = Date.parse(instant) - Date.now();
+      frozenInstant = null;
+    },
     advance: minutes => (offset += minutes * 60_000),
+    freeze: instant => (frozenInstant = instant),
   };
 };
 
@@ -50,7 +56,7 @@ export const startServer = async ({
     await migrate(pool);
   }
   const photoStore = createFolderStore(photoDir);
-  const clock = runningClock();
+  const clock = createClock();
   const log = createLog().child({}, { level: 'warn' });
   const api = await createServer({ pool, photoStore, clock, log, ...services });
   const url = await api.listen(0, '127.0.0.1');

@@ -79,12 +79,32 @@ export default {
       complete: 'Intervention completed',
       finish: 'Your time is recorded',
     },
-    startForCrewQuestion: 'Start it for the agents?',
+    confirmations: {
+      start: { title: 'Start it for the agents?', confirm: 'Yes, start' },
+      pause: { title: 'Pause the crew’s time?', confirm: 'Yes, pause' },
+      complete: {
+        title: 'Complete this intervention?',
+        confirm: 'Yes, complete',
+      },
+      finish: { title: 'Finish your time now?', confirm: 'Yes, finish now' },
+      stopClocks: { title: 'Stop the remaining clocks?', confirm: 'Yes, stop' },
+    },
+    pausesClocks:
+      'This pauses the time of {{names}}, tells them and flags it for review.',
+    replacesLeadStop:
+      'Your time was stopped for you. It will count until now instead, so confirm only if you kept working.',
+    leadInterruptions: {
+      pause:
+        '{{name}} paused your time ({{when}}). Resume when you go back to work.',
+      stop: '{{name}} stopped your time ({{when}}). If you are still working, finish your time when you leave.',
+    },
+    lateStartHint:
+      'This intervention is closed, but you can still record your own time.',
+    noOwnTime: 'You have recorded no time',
+    countedElsewhere: '{{time}} is counted on other work at the same time.',
+    acceptedBy: 'Accepted by {{name}} ({{when}})',
     startForCrewHint:
       'This changes the status and records no time: agents start their own. The plan of started work cannot be changed.',
-    startConfirm: 'Yes, start',
-    completeQuestion: 'Complete this intervention?',
-    completeConfirm: 'Yes, complete',
     unticked_one: '{{count}} task is not ticked.',
     unticked_other: '{{count}} tasks are not ticked.',
     allTicked: 'Every task is ticked.',

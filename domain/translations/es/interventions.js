@@ -79,12 +79,35 @@ export default {
       complete: 'Servicio terminado',
       finish: 'Su tiempo queda registrado',
     },
-    startForCrewQuestion: '¿Iniciar en nombre de los agentes?',
+    confirmations: {
+      start: {
+        title: '¿Iniciar en nombre de los agentes?',
+        confirm: 'Sí, iniciar',
+      },
+      pause: { title: '¿Pausar el tiempo del equipo?', confirm: 'Sí, pausar' },
+      complete: { title: '¿Terminar este servicio?', confirm: 'Sí, terminar' },
+      finish: { title: '¿Cerrar su tiempo ahora?', confirm: 'Sí, cerrar' },
+      stopClocks: {
+        title: '¿Detener los tiempos en curso?',
+        confirm: 'Sí, detener',
+      },
+    },
+    pausesClocks:
+      'El tiempo de {{names}} se pausa y se marca para revisar. Se avisa al equipo.',
+    replacesLeadStop:
+      'Otra persona detuvo su tiempo. Contará hasta ahora: confirme solo si siguió trabajando.',
+    leadInterruptions: {
+      pause:
+        '{{name}} pausó su tiempo ({{when}}). Reanude cuando vuelva al trabajo.',
+      stop: '{{name}} detuvo su tiempo ({{when}}). Si sigue trabajando, cierre su tiempo al salir.',
+    },
+    lateStartHint:
+      'Este servicio está cerrado, pero aún puede registrar su tiempo.',
+    noOwnTime: 'No ha registrado tiempo',
+    countedElsewhere: 'Ya contado en otro trabajo a la misma hora: {{time}}.',
+    acceptedBy: 'Aceptado por {{name}} ({{when}})',
     startForCrewHint:
       'Cambia el estado, pero no registra tiempo: cada agente inicia el suyo. Un trabajo iniciado ya no se puede replanificar.',
-    startConfirm: 'Sí, iniciar',
-    completeQuestion: '¿Terminar este servicio?',
-    completeConfirm: 'Sí, terminar',
     unticked_one: '{{count}} tarea sin marcar.',
     unticked_other: '{{count}} tareas sin marcar.',
     allTicked: 'Todas las tareas están marcadas.',

@@ -79,12 +79,42 @@ export default {
       complete: 'Intervention terminée',
       finish: 'Votre temps est enregistré',
     },
-    startForCrewQuestion: 'Démarrer pour les agents ?',
+    confirmations: {
+      start: { title: 'Démarrer pour les agents ?', confirm: 'Oui, démarrer' },
+      pause: {
+        title: 'Mettre l’équipe en pause ?',
+        confirm: 'Oui, mettre en pause',
+      },
+      complete: {
+        title: 'Terminer cette intervention ?',
+        confirm: 'Oui, terminer',
+      },
+      finish: {
+        title: 'Finir votre temps maintenant ?',
+        confirm: 'Oui, finir',
+      },
+      stopClocks: {
+        title: 'Arrêter les temps en cours ?',
+        confirm: 'Oui, arrêter',
+      },
+    },
+    pausesClocks:
+      'Le temps de {{names}} sera mis en pause et signalé à vérifier. L’équipe est prévenue.',
+    replacesLeadStop:
+      'Votre temps a été arrêté pour vous. Il comptera jusqu’à maintenant : confirmez seulement si vous avez continué à travailler.',
+    leadInterruptions: {
+      pause:
+        '{{name}} a mis votre temps en pause ({{when}}). Reprenez quand vous vous remettez au travail.',
+      stop: '{{name}} a arrêté votre temps ({{when}}). Si vous travaillez encore, terminez votre temps en partant.',
+    },
+    lateStartHint:
+      'Cette intervention est close, mais vous pouvez encore enregistrer votre temps.',
+    noOwnTime: 'Vous n’avez enregistré aucun temps',
+    countedElsewhere:
+      'Déjà compté sur un autre travail au même moment : {{time}}.',
+    acceptedBy: 'Accepté par {{name}} ({{when}})',
     startForCrewHint:
       'Le statut change, mais aucun temps n’est compté : chaque agent démarre le sien. Un travail commencé ne peut plus être replanifié.',
-    startConfirm: 'Oui, démarrer',
-    completeQuestion: 'Terminer cette intervention ?',
-    completeConfirm: 'Oui, terminer',
     unticked_one: '{{count}} tâche n’est pas cochée.',
     unticked_other: '{{count}} tâches ne sont pas cochées.',
     allTicked: 'Toutes les tâches sont cochées.',

@@ -79,12 +79,29 @@ export default {
       complete: 'Serviço concluído',
       finish: 'O seu tempo ficou registado',
     },
-    startForCrewQuestion: 'Iniciar em nome dos agentes?',
+    confirmations: {
+      start: { title: 'Iniciar em nome dos agentes?', confirm: 'Sim, iniciar' },
+      pause: { title: 'Pausar o tempo da equipa?', confirm: 'Sim, pausar' },
+      complete: { title: 'Concluir este serviço?', confirm: 'Sim, concluir' },
+      finish: { title: 'Fechar o seu tempo agora?', confirm: 'Sim, fechar' },
+      stopClocks: { title: 'Parar os tempos em curso?', confirm: 'Sim, parar' },
+    },
+    pausesClocks:
+      'O tempo de {{names}} fica em pausa e é assinalado para revisão. A equipa é avisada.',
+    replacesLeadStop:
+      'Outra pessoa parou o seu tempo. Passará a contar até agora: confirme só se continuou a trabalhar.',
+    leadInterruptions: {
+      pause:
+        '{{name}} pôs o seu tempo em pausa ({{when}}). Retome quando voltar ao trabalho.',
+      stop: '{{name}} parou o seu tempo ({{when}}). Se ainda está a trabalhar, feche o seu tempo ao sair.',
+    },
+    lateStartHint:
+      'Este serviço está fechado, mas ainda pode registar o seu tempo.',
+    noOwnTime: 'Não registou tempo',
+    countedElsewhere: 'Já contado noutro trabalho à mesma hora: {{time}}.',
+    acceptedBy: 'Aceite por {{name}} ({{when}})',
     startForCrewHint:
       'Muda o estado, mas não regista tempo: cada agente inicia o seu. Um trabalho iniciado já não pode ser replaneado.',
-    startConfirm: 'Sim, iniciar',
-    completeQuestion: 'Concluir este serviço?',
-    completeConfirm: 'Sim, concluir',
     unticked_one: '{{count}} tarefa por assinalar.',
     unticked_other: '{{count}} tarefas por assinalar.',
     allTicked: 'Todas as tarefas estão assinaladas.',

@@ -19,7 +19,7 @@ import { useAttempt } from '../../Hooks/useFailure.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { useMe } from '../../Hooks/useRecords.js';
 import { useHandover } from './Controls/Handover.js';
-import { stepWrite } from './stepWrite.js';
+import { useBuildStepWrite } from './useBuildStepWrite.js';
 
 const valuesSchema = createAdHoc.schema.omit({ id: true });
 
@@ -42,6 +42,7 @@ const InterventionForm = ({ record, route, navigation }) => {
   const { submitAll } = useUserSession();
   const me = useMe();
   const attempt = useAttempt();
+  const buildWrite = useBuildStepWrite();
   const params = route.params ?? {};
   const writesBeforeStart = useRef(null);
 
@@ -49,7 +50,7 @@ const InterventionForm = ({ record, route, navigation }) => {
     const writes = writesBeforeStart.current;
     if (writes)
       await attempt(
-        () => submitAll([...writes, stepWrite({ id }, 'start')]),
+        () => submitAll([...writes, buildWrite({ id }, 'start')]),
         t('interventions.taken.start'),
       );
     navigation.replace('Intervention', { id });

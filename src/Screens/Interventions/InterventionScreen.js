@@ -1,4 +1,7 @@
-import { interventions } from '@tidyround/domain/interventions/interventions';
+import {
+  interventions,
+  workTimesOf,
+} from '@tidyround/domain/interventions/interventions';
 import { windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
 import { useToday } from '../../Context/Clock.js';
@@ -9,18 +12,21 @@ import { Note } from '../../Controls/Note.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { Text } from '../../Controls/Text.js';
+import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
-import { useMe, useWhere } from '../../Hooks/useRecords.js';
 import { SiteInstructions } from '../Planning/Controls/SiteInstructions.js';
 import { useInterventionMenu } from './Controls/InterventionMenu.js';
 import { WorkActions } from './Controls/WorkActions.js';
+import { ClockNote } from './Pages/ClockNote.js';
 import { CrewTime } from './Pages/CrewTime.js';
 import { LinkedCheck } from './Pages/LinkedCheck.js';
 import { Summary } from './Pages/Summary.js';
 import { Tasks } from './Pages/Tasks.js';
 import { WorkReports } from './Pages/WorkReports.js';
 import { WorkTimeline } from './Pages/WorkTimeline.js';
+import { getDisplayStatus, selectCrewTimes } from './selectors.js';
 import { useSteps } from './useSteps.js';
+import { useWorkContext } from './useWorkContext.js';
 
 // Work from before the device's window comes without its times and reports.
 const useOlderDetails = intervention => {
@@ -44,12 +50,17 @@ const useOlderDetails = intervention => {
 const Intervention = ({ record: intervention }) => {
   const { t } = useTranslation();
   const { id, siteId, description, cancelReason, checkId } = intervention;
-  const times = useWhere('work-times', { interventionId: id });
+  const workTimes = useRecordSelector(workTimesOf, intervention);
+  const crewTimes = useRecordSelector(
+    selectCrewTimes,
+    intervention,
+    useWorkContext(),
+  );
   const steps = useSteps(intervention);
   const menu = useInterventionMenu(intervention);
   const older = useOlderDetails(intervention);
-  const work = { intervention, times };
-  const isFlagged = times.some(({ flags }) => flags.length > 0);
+  const work = { intervention, workTimes };
+  const isFlagged = crewTimes.some(({ entry }) => entry.flags.length > 0);
 
   return (
     <Screen
@@ -61,13 +72,16 @@ const Intervention = ({ record: intervention }) => {
       {Boolean(older.error) && (
         <Note tone="warning">{t('interventions.olderOffline')}</Note>
       )}
-      {Boolean(cancelReason) && (
-        <Note tone="warning" icon="cancel">
-          {t('interventions.cancelledFor', { reason: cancelReason })}
-        </Note>
+      {getDisplayStatus(intervention) === 'cancelled' &&
+        Boolean(cancelReason) && (
+          <Note tone="warning" icon="cancel">
+            {t('interventions.cancelledFor', { reason: cancelReason })}
+          </Note>
+        )}
+      <ClockNote intervention={intervention} steps={steps} />
+      {isFlagged && (
+        <CrewTime intervention={intervention} crewTimes={crewTimes} />
       )}
-      {steps.includes('finish') && <Note>{t('interventions.finishHint')}</Note>}
-      {isFlagged && <CrewTime {...work} />}
       {Boolean(description) && (
         <Section icon="text" title={t('fieldNames.description')}>
           <Text selectable>{description}</Text>
@@ -78,7 +92,9 @@ const Intervention = ({ record: intervention }) => {
       <Tasks {...work} isEditable={steps.length > 0} />
       <WorkTimeline {...work} />
       <WorkReports interventionId={id} />
-      {!isFlagged && <CrewTime {...work} />}
+      {!isFlagged && (
+        <CrewTime intervention={intervention} crewTimes={crewTimes} />
+      )}
       {menu.sheet}
     </Screen>
   );

@@ -12,9 +12,11 @@ import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useAll, useMe } from '../../Hooks/useRecords.js';
 import { InterventionItem } from './Items/InterventionItem.js';
 import { useInterventionColumns } from './Items/useInterventionColumns.js';
-import { STATUS_FILTERS, useInterventionRows } from './useInterventionRows.js';
+import { STATUS_FILTERS, useInterventionList } from './useInterventionList.js';
 
 const FILTER_TITLES = { all: 'common.all', open: 'interventions.open' };
+
+const renderCard = ({ id }) => <InterventionItem id={id} />;
 
 export const InterventionsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -25,7 +27,7 @@ export const InterventionsScreen = ({ navigation, route }) => {
   const { siteId, agentId, status: statusParam } = route.params ?? {};
   const status = STATUS_FILTERS.includes(statusParam) ? statusParam : 'all';
   const [query, setQuery] = useState('');
-  const { rows, counts } = useInterventionRows({
+  const { interventions, counts } = useInterventionList({
     status,
     siteId,
     agentId,
@@ -80,9 +82,9 @@ export const InterventionsScreen = ({ navigation, route }) => {
         label: t('interventions.new'),
         onPress: () => navigation.navigate('InterventionForm'),
       }}
-      items={rows}
+      items={interventions}
       isFiltered={Boolean(siteId || agentId) || STATUSES.includes(status)}
-      renderCard={row => <InterventionItem intervention={row} />}
+      renderCard={renderCard}
       columns={columns}
       onOpen={openIntervention}
       empty={{

@@ -1,23 +1,18 @@
 import { OPEN_STATUSES } from '@tidyround/domain/interventions/interventions';
-import { shallowEqual, useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
 import { joinLabels } from '../../Controls/Text.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
-import { selectRecords } from '../../Redux/selectors.js';
-
-const selectCounts = state =>
-  OPEN_STATUSES.map(
-    status => selectRecords(state).where('interventions', { status }).length,
-  );
+import { selectOpenCounts } from './selectors.js';
 
 export const InterventionsWidget = () => {
   const { t } = useTranslation();
   const open = useOpen();
-  const counts = useSelector(selectCounts, shallowEqual);
+  const counts = useRecordSelector(selectOpenCounts);
   const parts = counts.map(
-    (total, at) =>
-      total > 0 && t(`interventions.counts.${OPEN_STATUSES[at]}`, { total }),
+    (total, index) =>
+      total > 0 && t(`interventions.counts.${OPEN_STATUSES[index]}`, { total }),
   );
 
   return (

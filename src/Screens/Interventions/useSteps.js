@@ -1,23 +1,7 @@
-import { getSteps } from '@tidyround/domain/interventions/steps';
-import { shallowEqual, useSelector } from 'react-redux';
-import { useMinute } from '../../Context/Clock.js';
-import {
-  selectMe,
-  selectRecords,
-  selectTimeZone,
-} from '../../Redux/selectors.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { selectSteps } from './selectors.js';
+import { useWorkContext } from './useWorkContext.js';
 
 /** The steps that the user can take now on an intervention. */
-export const useSteps = intervention => {
-  const now = useMinute();
-  return useSelector(
-    state =>
-      getSteps(intervention, {
-        records: selectRecords(state),
-        actor: selectMe(state),
-        timeZone: selectTimeZone(state),
-        now,
-      }),
-    shallowEqual,
-  );
-};
+export const useSteps = intervention =>
+  useRecordSelector(selectSteps, intervention, useWorkContext());

@@ -1,3 +1,4 @@
+import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import {
   BODY_LENGTH,
   TITLE_LENGTH,
@@ -11,7 +12,7 @@ import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useRunningIntervention } from '../Interventions/useRunningIntervention.js';
+import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { InterventionField } from './Controls/InterventionField.js';
 import {
   ReportDrafts,
@@ -22,7 +23,7 @@ import { TitleSuggestions } from './Controls/TitleSuggestions.js';
 
 const ReportForm = ({ record, route: { params = {} }, navigation }) => {
   const { t } = useTranslation();
-  const running = useRunningIntervention();
+  const running = useRecordSelector(runningInterventionOf, useMe().id);
   // An empty `interventionId` param selects no link, even while a clock is running.
   const [interventionId] = useState(
     (params.interventionId ?? running?.id) || null,

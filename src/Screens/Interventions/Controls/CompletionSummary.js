@@ -1,5 +1,6 @@
-import { isClockOpen } from '@tidyround/domain/interventions/clock';
-import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
+import { getWorkedMs } from '@tidyround/domain/interventions/clock';
+import { roundToMinutes } from '@tidyround/domain/interventions/intervals';
+import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { doneTasksOf } from '@tidyround/domain/interventions/tasks';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
@@ -9,8 +10,12 @@ import { Column } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text } from '../../../Controls/Text.js';
-import { useMe, useWhere } from '../../../Hooks/useRecords.js';
-import { usePlanWords } from '../../Planning/usePlanWords.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
+import {
+  selectClockControl,
+  selectColleagueNames,
+  selectInterventionNames,
+} from '../selectors.js';
 import { TaskCheckbox } from './TaskCheckbox.js';
 
 const RemainingTasks = ({ intervention, workTimes }) => {
@@ -44,27 +49,34 @@ const RemainingTasks = ({ intervention, workTimes }) => {
 /** Shows the user's worked time, the unticked tasks and the colleagues whose clocks are open. */
 export const CompletionSummary = ({ intervention }) => {
   const { t } = useTranslation();
-  const labels = usePlanWords();
   const me = useMe();
   const now = useMinute();
-  const workTimes = useWhere('work-times', { interventionId: intervention.id });
+  const { siteName, sectorName } = useRecordSelector(
+    selectInterventionNames,
+    intervention,
+  );
+  const workTimes = useRecordSelector(workTimesOf, intervention);
   const ownTime = workTimes.find(({ userId }) => userId === me.id);
-  const names = workTimes
-    .filter(workTime => workTime !== ownTime && isClockOpen(workTime))
-    .map(({ userId }) => labels.nameOf(userId))
-    .join(', ');
-  const stopsClocks = !ownTime && !intervention.agentIds.includes(me.id);
+  const names = useRecordSelector(selectColleagueNames, intervention, me.id, [
+    'running',
+    'paused',
+  ]);
+  const { stopsCrewClocks } = useRecordSelector(
+    selectClockControl,
+    intervention,
+    me,
+  );
 
   return (
     <>
       <Row
         icon="office-building-outline"
-        title={labels.site(intervention)}
-        subtitle={labels.sector(intervention)}
+        title={siteName}
+        subtitle={sectorName}
         aside={
           ownTime && (
             <Text variant="heading">
-              {formatMinutes(getCountedTime(ownTime, now).workedMin)}
+              {formatMinutes(roundToMinutes(getWorkedMs(ownTime, now)))}
             </Text>
           )
         }
@@ -75,7 +87,7 @@ export const CompletionSummary = ({ intervention }) => {
       {Boolean(names) && (
         <Note icon="account-clock-outline">
           {t(
-            stopsClocks
+            stopsCrewClocks
               ? 'interventions.stopsClocks'
               : 'interventions.othersGoOn',
             { names },

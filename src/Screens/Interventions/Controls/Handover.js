@@ -1,19 +1,21 @@
 import { isClosed } from '@tidyround/domain/interventions/interventions';
+import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
-import { stepWrite } from '../stepWrite.js';
-import { useRunningIntervention } from '../useRunningIntervention.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useBuildStepWrite } from '../useBuildStepWrite.js';
 import { CompletionSummary } from './CompletionSummary.js';
 
 const HandoverSheet = ({ running, onChoose, onClose }) => {
   const { t } = useTranslation();
+  const buildWrite = useBuildStepWrite();
   const getButtonProps = step => ({
     title: t(`interventions.handover.${step}`),
     onPress: async () => {
-      await onChoose([stepWrite(running, step)]);
+      await onChoose([buildWrite(running, step)]);
       onClose();
     },
   });
@@ -43,7 +45,7 @@ const HandoverSheet = ({ running, onChoose, onClose }) => {
  */
 export const useHandover = onStart => {
   const [promptedId, setPromptedId] = useState(null);
-  const running = useRunningIntervention();
+  const running = useRecordSelector(runningInterventionOf, useMe().id);
   const sheet = running?.id === promptedId && (
     <HandoverSheet
       running={running}

@@ -1,32 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { editIntervention } from '@tidyround/domain/interventions/adHoc';
 import { isClosed } from '@tidyround/domain/interventions/interventions';
-import { changeStatus } from '@tidyround/domain/interventions/status';
 import { isLead } from '@tidyround/domain/people/roles';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { MenuSheet } from '../../../Controls/Sheets/MenuSheet.js';
-import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
 import { useCan } from '../../../Hooks/useCommands.js';
-import { useMe, useRecord } from '../../../Hooks/useRecords.js';
-
-const REASONS = ['noAccess', 'siteClosed', 'clientAsked', 'noEquipment'];
-
-const CancelSheet = ({ id, onClose }) => {
-  const { t } = useTranslation();
-  return (
-    <ReasonSheet
-      title={t('interventions.cancelQuestion')}
-      confirmTitle={t('interventions.cancel')}
-      command={changeStatus}
-      fields={{ id, status: 'cancelled' }}
-      name="cancelReason"
-      presets={REASONS.map(name => t(`interventions.reasons.${name}`))}
-      savedMessage={t('notices.intervention.cancelled.title')}
-      onClose={onClose}
-    />
-  );
-};
+import {
+  useMe,
+  useRecord,
+  useRecordSelector,
+} from '../../../Hooks/useRecords.js';
+import { selectCanCancel } from '../selectors.js';
+import { useWorkContext } from '../useWorkContext.js';
+import { CancelSheet } from './CancelSheet.js';
 
 /** The header's `action`, and the `sheet` that it has open. */
 export const useInterventionMenu = intervention => {
@@ -36,12 +23,16 @@ export const useInterventionMenu = intervention => {
   const [openSheet, setOpenSheet] = useState(null);
   const { id, date, siteId, sectorId, agentIds } = intervention;
   const assignment = useRecord('assignments', intervention.assignmentId);
-  const isOpen = !isClosed(intervention);
+  const isCancellable = useRecordSelector(
+    selectCanCancel,
+    intervention,
+    useWorkContext(),
+  );
   const agentId = agentIds.find(userId => userId !== me.id);
 
   const items = [
     useCan(editIntervention, intervention) &&
-      isOpen && {
+      !isClosed(intervention) && {
         icon: 'pencil-outline',
         title: t('common.edit'),
         onPress: () => navigation.navigate('InterventionForm', { id }),
@@ -58,13 +49,12 @@ export const useInterventionMenu = intervention => {
         onPress: () =>
           navigation.navigate('CheckForm', { siteId, sectorId, agentId }),
       },
-    isOpen &&
-      (isLead(me) || agentIds.includes(me.id)) && {
-        icon: 'cancel',
-        tone: 'bad',
-        title: t('interventions.cancel'),
-        onPress: () => setOpenSheet('cancel'),
-      },
+    isCancellable && {
+      icon: 'cancel',
+      tone: 'bad',
+      title: t('interventions.cancel'),
+      onPress: () => setOpenSheet('cancel'),
+    },
   ].filter(Boolean);
 
   const close = () => setOpenSheet(null);
@@ -76,7 +66,7 @@ export const useInterventionMenu = intervention => {
         onClose={close}
       />
     ),
-    cancel: <CancelSheet id={id} onClose={close} />,
+    cancel: <CancelSheet intervention={intervention} onClose={close} />,
   };
   return {
     action: items.length > 0 && {

@@ -1,20 +1,18 @@
-import { recordsOwnTime } from '@tidyround/domain/interventions/taps';
-import { startVisit } from '@tidyround/domain/interventions/startVisit';
+import { STEP_STATUSES } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
-import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { useCooldown } from '../../../Hooks/useCooldown.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
-import { selectMe, selectRecords } from '../../../Redux/selectors.js';
-import { stepWrite } from '../stepWrite.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectClockControl } from '../selectors.js';
+import { useBuildStepWrite } from '../useBuildStepWrite.js';
 import { useSteps } from '../useSteps.js';
-import { CompletionSummary } from './CompletionSummary.js';
 import { useHandover } from './Handover.js';
+import { StepConfirmation } from './StepConfirmation.js';
 
 const BUTTON_PROPS = {
   start: { icon: 'play' },
@@ -25,45 +23,30 @@ const BUTTON_PROPS = {
   stopClocks: { icon: 'stop' },
 };
 
-const buildStartWrite = ({ assignment, date }) => [
-  startVisit,
-  { assignmentId: assignment.id, date },
-];
-
 /**
- * One button per step that the user can take on `intervention`. Pass `visit`
- * when the intervention may not be stored yet.
+ * One button per step that the user can take on `intervention`. For a visit
+ * that nobody has started, pass `interventionOf(visit)`.
  */
-export const WorkActions = ({ intervention, visit, onStarted }) => {
+export const WorkActions = ({ intervention, onStarted }) => {
   const { t } = useTranslation();
   const { submitAll } = useUserSession();
   const attempt = useAttempt();
-  const steps = useSteps(intervention);
+  const buildWrite = useBuildStepWrite();
   const cooldown = useCooldown();
-  const startsOwnClock = useSelector(state =>
-    recordsOwnTime(intervention, 'in_progress', {
-      records: selectRecords(state),
-      actor: selectMe(state),
-    }),
-  );
+  const steps = useSteps(intervention);
+  const { startsOwnClock, stopsCrewClocks, leadInterruption } =
+    useRecordSelector(selectClockControl, intervention, useMe());
 
   // A sync can replace `intervention` or its steps while a confirmation is open.
   const [confirmation, setConfirmation] = useState(null);
-  const requestConfirmation = step =>
-    setConfirmation({ step, id: intervention.id });
-  const isConfirming = step =>
-    confirmation?.step === step &&
-    confirmation.id === intervention.id &&
-    steps.includes(step);
+  const isConfirmationValid =
+    confirmation?.id === intervention.id && steps.includes(confirmation.step);
+  if (confirmation && !isConfirmationValid) setConfirmation(null);
 
   const submitStep = async (step, precedingWrites = []) => {
     cooldown.start();
-    const write =
-      step === 'start' && visit
-        ? buildStartWrite(visit)
-        : stepWrite(intervention, step);
     const isSaved = await attempt(
-      () => submitAll([...precedingWrites, write]),
+      () => submitAll([...precedingWrites, buildWrite(intervention, step)]),
       t(`interventions.taken.${step}`),
     );
     if (isSaved && step === 'start') onStarted?.(intervention.id);
@@ -71,13 +54,20 @@ export const WorkActions = ({ intervention, visit, onStarted }) => {
   };
   const handover = useHandover(writes => submitStep(steps[0], writes));
 
-  const pressHandlers = {
-    start: startsOwnClock ? handover.begin : () => requestConfirmation('start'),
-    resume: startsOwnClock ? handover.begin : () => submitStep('resume'),
-    pause: () => submitStep('pause'),
-    finish: () => submitStep('finish'),
-    stopClocks: () => submitStep('stopClocks'),
-    complete: () => requestConfirmation('complete'),
+  const needsConfirmation = {
+    start: !startsOwnClock,
+    pause: stopsCrewClocks,
+    finish: leadInterruption?.type === 'stop',
+    complete: true,
+    stopClocks: true,
+  };
+  const pressStep = step => {
+    if (needsConfirmation[step]) {
+      return setConfirmation({ step, id: intervention.id });
+    }
+    const runsOwnClock =
+      startsOwnClock && STEP_STATUSES[step] === 'in_progress';
+    return runsOwnClock ? handover.begin() : submitStep(step);
   };
 
   if (steps.length === 0) return null;
@@ -91,30 +81,19 @@ export const WorkActions = ({ intervention, visit, onStarted }) => {
             kind={startsOwnClock ? 'solid' : 'outline'}
             disabled={cooldown.isActive}
             title={t(`interventions.steps.${step}`)}
-            onPress={pressHandlers[step]}
+            onPress={() => pressStep(step)}
             {...BUTTON_PROPS[step]}
           />
         ))}
       </Line>
       {handover.sheet}
-      {isConfirming('start') && (
-        <ConfirmSheet
-          title={t('interventions.startForCrewQuestion')}
-          message={t('interventions.startForCrewHint')}
-          confirmTitle={t('interventions.startConfirm')}
-          onConfirm={() => submitStep('start')}
+      {isConfirmationValid && (
+        <StepConfirmation
+          intervention={intervention}
+          step={confirmation.step}
+          onConfirm={() => submitStep(confirmation.step)}
           onClose={() => setConfirmation(null)}
         />
-      )}
-      {isConfirming('complete') && (
-        <ConfirmSheet
-          title={t('interventions.completeQuestion')}
-          confirmTitle={t('interventions.completeConfirm')}
-          onConfirm={() => submitStep('complete')}
-          onClose={() => setConfirmation(null)}
-        >
-          <CompletionSummary intervention={intervention} />
-        </ConfirmSheet>
       )}
     </>
   );

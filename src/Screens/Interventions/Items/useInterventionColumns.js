@@ -1,6 +1,20 @@
+import { memo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
+import { Text } from '../../../Controls/Text.js';
 import { useWhen } from '../useWhen.js';
-import { CrewNames, Marks, Place, WorkedTime } from './InterventionItem.js';
+import {
+  Marks,
+  Place,
+  WorkedTime,
+  useInterventionRow,
+} from './InterventionItem.js';
+
+const CrewNames = ({ row }) => <Text numberOfLines={2}>{row.crewNames}</Text>;
+
+const Cell = memo(function Cell({ id, Content }) {
+  const row = useInterventionRow(id);
+  return row ? <Content row={row} /> : null;
+});
 
 export const useInterventionColumns = () => {
   const { t } = useTranslation();
@@ -8,22 +22,22 @@ export const useInterventionColumns = () => {
     {
       title: t('fieldNames.siteId'),
       flex: 2,
-      render: row => <Place intervention={row} />,
+      render: ({ id }) => <Cell id={id} Content={Place} />,
     },
     { title: t('fieldNames.date'), flex: 1.5, render: useWhen() },
     {
       title: t('fieldNames.agentIds'),
-      render: row => <CrewNames intervention={row} numberOfLines={2} />,
+      render: ({ id }) => <Cell id={id} Content={CrewNames} />,
     },
     {
       title: t('hours.worked'),
       width: 100,
-      render: row => <WorkedTime intervention={row} />,
+      render: ({ id }) => <Cell id={id} Content={WorkedTime} />,
     },
     {
       title: t('fieldNames.status'),
       flex: 1.3,
-      render: row => <Marks intervention={row} />,
+      render: ({ id }) => <Cell id={id} Content={Marks} />,
     },
   ];
 };

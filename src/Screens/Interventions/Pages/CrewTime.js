@@ -1,10 +1,8 @@
-import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import {
-  plannedMinutes,
-  workTimeOf,
-} from '@tidyround/domain/interventions/workTimes';
+  getTotalMs,
+  roundToMinutes,
+} from '@tidyround/domain/interventions/intervals';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useMinute } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
@@ -13,7 +11,7 @@ import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup, useRecord } from '../../../Hooks/useRecords.js';
 import {
   CorrectButton,
   useCorrection,
@@ -21,29 +19,61 @@ import {
 import { Flags } from '../../Hours/Controls/Flags.js';
 import { useClockWording } from '../../Hours/wording.js';
 
-const Member = ({ intervention, userId, onCorrect }) => {
+/** Why the counted time differs from the tapped time, and who reviewed it. */
+const TimeNotes = ({ workTime, entry }) => {
   const { t } = useTranslation();
-  const records = useRecords();
   const format = useFormat();
-  const wordClock = useClockWording();
-  const nameOf = id => records.get('users', id)?.displayName;
-  const workTime = workTimeOf(records, intervention, userId);
-  const hasBegun = intervention.status !== 'planned';
-  const entry = {
-    userId,
-    interventionId: intervention.id,
-    siteId: intervention.siteId,
-    date: intervention.date,
-    plannedMin: plannedMinutes(intervention),
-    ...getCountedTime(workTime, useMinute()),
-  };
+  const getUser = useLookup('users');
+  const { corrections, review, excludedIntervals } = workTime;
+  const excludedMin = roundToMinutes(getTotalMs(excludedIntervals));
+  const isAccepted =
+    review && !entry.needsReview && review.at !== entry.correction?.at;
+  const formatSignature = ({ by, at }) => ({
+    name: getUser(by)?.displayName,
+    when: format.dayAndTime(at),
+  });
 
   return (
     <>
+      {excludedMin > 0 && (
+        <Note icon="call-split">
+          {t('interventions.countedElsewhere', {
+            time: formatMinutes(excludedMin),
+          })}
+        </Note>
+      )}
+      {/* A colleague receives corrections without their reason. */}
+      {corrections
+        .filter(({ reason }) => reason)
+        .map(correction => (
+          <Note key={correction.id} icon="pencil-outline">
+            {t('hours.correctionNote', {
+              recorded: formatMinutes(entry.recordedMin),
+              corrected: formatMinutes(correction.workedMin),
+              reason: correction.reason,
+              ...formatSignature(correction),
+            })}
+          </Note>
+        ))}
+      {isAccepted && (
+        <Note tone="good">
+          {t('interventions.acceptedBy', formatSignature(review))}
+        </Note>
+      )}
+    </>
+  );
+};
+
+const Member = ({ workTime, entry, hasBegun, onCorrect }) => {
+  const { t } = useTranslation();
+  const formatClock = useClockWording();
+  const name = useRecord('users', entry.userId)?.displayName;
+  return (
+    <>
       <Row
-        leading={<Avatar name={nameOf(userId)} size={38} />}
-        title={nameOf(userId)}
-        subtitle={wordClock(entry) ?? t('hours.noTime')}
+        leading={<Avatar name={name} size={38} />}
+        title={name}
+        subtitle={entry.startedAt ? formatClock(entry) : t('hours.noTime')}
         aside={
           hasBegun && (
             <Text variant="title">{formatMinutes(entry.workedMin)}</Text>
@@ -56,35 +86,24 @@ const Member = ({ intervention, userId, onCorrect }) => {
           <Flags entry={entry} />
         </Line>
       )}
-      {workTime.corrections.map(({ id, workedMin, reason, by, at }) => (
-        <Note key={id} icon="pencil-outline">
-          {t('hours.correctionNote', {
-            recorded: formatMinutes(entry.recordedMin),
-            corrected: formatMinutes(workedMin),
-            name: nameOf(by),
-            when: format.dayAndTime(at),
-            reason,
-          })}
-        </Note>
-      ))}
+      <TimeNotes workTime={workTime} entry={entry} />
     </>
   );
 };
 
-export const CrewTime = ({ intervention, times }) => {
+export const CrewTime = ({ intervention, crewTimes }) => {
   const { t } = useTranslation();
   const correction = useCorrection();
-  const userIds = new Set([
-    ...intervention.agentIds,
-    ...times.map(({ userId }) => userId),
-  ]);
   return (
     <Section icon="account-clock-outline" title={t('interventions.crewTime')}>
-      {[...userIds].map(userId => (
+      {crewTimes.map(({ workTime, entry }) => (
         <Member
-          key={userId}
-          intervention={intervention}
-          userId={userId}
+          key={workTime.id}
+          workTime={workTime}
+          entry={entry}
+          hasBegun={
+            intervention.status !== 'planned' || Boolean(entry.correction)
+          }
           onCorrect={correction.open}
         />
       ))}

@@ -1,7 +1,9 @@
 import {
   getClockState,
   getWorkedMs,
+  hasWorked,
 } from '@tidyround/domain/interventions/clock';
+import { getTotalMs } from '@tidyround/domain/interventions/intervals';
 import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { plannedMinutes } from '@tidyround/domain/interventions/workTimes';
 import { MINUTE_MS } from '@tidyround/domain/time/dates';
@@ -16,6 +18,7 @@ import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useMe, useRecord } from '../../../Hooks/useRecords.js';
 import { AddressRow } from '../../Planning/Controls/links.js';
 import { InterventionStatus } from '../Controls/InterventionStatus.js';
+import { getDisplayStatus } from '../selectors.js';
 import { useWhen } from '../useWhen.js';
 
 // The bar turns amber once the work has taken this share of its slot.
@@ -28,11 +31,19 @@ const formatClock = ms => {
   return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
 };
 
-const WorkClock = ({ intervention, times, now }) => {
+// Minutes that an overlapping entry counts are left out, as they are in Hours.
+const getDisplayedMs = (workTime, now) =>
+  getWorkedMs(workTime, now) - getTotalMs(workTime.excludedIntervals);
+
+const WorkClock = ({ intervention, workTimes, now }) => {
   const { t } = useTranslation();
-  const ms = Math.max(0, ...times.map(time => getWorkedMs(time, now)));
+  const ms = Math.max(
+    0,
+    ...workTimes.map(workTime => getDisplayedMs(workTime, now)),
+  );
   const plannedMs = plannedMinutes(intervention) * MINUTE_MS;
-  const onPlanTone = intervention.status === 'done' ? 'good' : 'brand';
+  const onPlanTone =
+    getDisplayStatus(intervention) === 'done' ? 'good' : 'brand';
   return (
     <>
       <Line spread wrap>
@@ -58,31 +69,37 @@ const WorkClock = ({ intervention, times, now }) => {
 
 const RunningClock = props => <WorkClock {...props} now={useSecond()} />;
 
-const NoClock = ({ intervention }) => {
+/** The user's own clock. Someone outside the crew gets the crew's longest instead. */
+const Clock = ({ intervention, workTimes }) => {
   const { t } = useTranslation();
-  return (
-    <Line spread wrap>
-      <Text tone="muted">{t('hours.noTime')}</Text>
-      <SyncMark id={intervention.id} always />
-    </Line>
+  const myId = useMe().id;
+  const ownTimes = workTimes.filter(({ userId }) => userId === myId);
+  const isOwnClock =
+    ownTimes.length > 0 || intervention.agentIds.includes(myId);
+  const startedTimes = (isOwnClock ? ownTimes : workTimes).filter(hasWorked);
+
+  if (startedTimes.length === 0) {
+    return (
+      <Line spread wrap>
+        <Text tone="muted">
+          {t(isOwnClock ? 'interventions.noOwnTime' : 'hours.noTime')}
+        </Text>
+        <SyncMark id={intervention.id} always />
+      </Line>
+    );
+  }
+  const isRunning = startedTimes.some(
+    workTime => getClockState(workTime) === 'running',
   );
+  const Timer = isRunning ? RunningClock : WorkClock;
+  return <Timer intervention={intervention} workTimes={startedTimes} />;
 };
 
-const Clock = props => {
-  const { times } = props;
-  if (times.length === 0) return <NoClock {...props} />;
-  const isRunning = times.some(time => getClockState(time) === 'running');
-  return isRunning ? <RunningClock {...props} /> : <WorkClock {...props} />;
-};
-
-/** Shows the site, the status and a clock: the user's own, or else the crew's longest. */
-export const Summary = ({ intervention, times }) => {
-  const me = useMe();
+export const Summary = ({ intervention, workTimes }) => {
   const formatSchedule = useWhen();
   const site = useRecord('sites', intervention.siteId);
   const sector = useRecord('sectors', intervention.sectorId);
-  const ownTimes = times.filter(({ userId }) => userId === me.id);
-  const clockTimes = ownTimes.length > 0 ? ownTimes : times;
+
   // A planned visit shows the address on its assignment.
   const address =
     intervention.adHoc && !isClosed(intervention) && site?.addressText;
@@ -92,13 +109,13 @@ export const Summary = ({ intervention, times }) => {
       <Column>
         <Line spread>
           <Text variant="title">{site?.name}</Text>
-          <InterventionStatus status={intervention.status} />
+          <InterventionStatus status={getDisplayStatus(intervention)} />
         </Line>
         <Text variant="secondary">
           {joinLabels(sector?.name, formatSchedule(intervention))}
         </Text>
       </Column>
-      <Clock intervention={intervention} times={clockTimes} />
+      <Clock intervention={intervention} workTimes={workTimes} />
       {Boolean(address) && (
         <>
           <Divider />

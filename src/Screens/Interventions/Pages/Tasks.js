@@ -26,10 +26,10 @@ const ReadOnlyTask = ({ task, isChecked }) => {
   );
 };
 
-export const Tasks = ({ intervention, times, isEditable }) => {
+export const Tasks = ({ intervention, workTimes, isEditable }) => {
   const { t } = useTranslation();
   const { id, tasks } = intervention;
-  const doneTasks = doneTasksOf(intervention, times);
+  const doneTasks = doneTasksOf(intervention, workTimes);
   const Task = isEditable ? TaskCheckbox : ReadOnlyTask;
   if (tasks.length === 0) return null;
 

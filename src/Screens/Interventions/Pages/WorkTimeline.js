@@ -5,7 +5,7 @@ import { Section } from '../../../Controls/Card.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 
 const LOOKS = {
   created: { icon: 'plus', tone: 'brand' },
@@ -17,28 +17,29 @@ const LOOKS = {
   cancelled: { icon: 'cancel', tone: 'bad' },
 };
 
-export const WorkTimeline = ({ intervention, times }) => {
+export const WorkTimeline = ({ intervention, workTimes }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const records = useRecords();
-  const events = buildTimeline(intervention, times);
+  const getUser = useLookup('users');
+  const events = buildTimeline(intervention, workTimes);
 
-  const timeOf = at => {
+  const formatTime = at => {
     const date = format.dateOf(at);
     return date === intervention.date
       ? format.time(at)
       : `${format.date(date, 'dayShort')} ${format.time(at)}`;
   };
   const isSolo = new Set(events.map(({ userId }) => userId)).size === 1;
-  const entries = events.map(({ kind, at, userId, pausedMin }, index) => ({
+  const entries = events.map(({ id, kind, at, userId, pausedMin }, index) => ({
     id: index,
     ...LOOKS[kind],
     title: t(`interventions.events.${kind}`),
     detail: joinLabels(
-      (index === 0 || !isSolo) && records.get('users', userId)?.displayName,
+      (index === 0 || !isSolo) && getUser(userId)?.displayName,
       pausedMin >= 1 && formatMinutes(pausedMin),
     ),
-    time: timeOf(at),
+    time: formatTime(at),
+    text: intervention.history.find(entry => entry.id === id)?.cancelReason,
   }));
 
   return (
