@@ -24,7 +24,11 @@ import { Summary } from './Pages/Summary.js';
 import { Tasks } from './Pages/Tasks.js';
 import { WorkReports } from './Pages/WorkReports.js';
 import { WorkTimeline } from './Pages/WorkTimeline.js';
-import { getDisplayStatus, selectCrewTimes } from './selectors.js';
+import {
+  getDisplayStatus,
+  selectCrewTimes,
+  selectRetentionDate,
+} from './selectors.js';
 import { useSteps } from './useSteps.js';
 import { useWorkContext } from './useWorkContext.js';
 
@@ -42,8 +46,8 @@ const useOlderDetails = intervention => {
       ),
     [history, id],
   );
-  const isOlder =
-    (interventions.getRetentionDate(intervention) ?? firstDay) < firstDay;
+  const retentionDate = useRecordSelector(selectRetentionDate, intervention);
+  const isOlder = (retentionDate ?? firstDay) < firstDay;
   return useRemoteQuery(isOlder && load);
 };
 

@@ -7,6 +7,7 @@ import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { isLeftRunning } from '@tidyround/domain/interventions/flags';
 import {
   OPEN_STATUSES,
+  interventions,
   isClosed,
   workTimesOf,
 } from '@tidyround/domain/interventions/interventions';
@@ -131,6 +132,9 @@ export const selectColleagueNames = (records, intervention, userId, states) =>
       )
       .map(workTime => workTime.userId),
   );
+
+export const selectRetentionDate = (records, intervention) =>
+  interventions.getRetentionDate(intervention, records);
 
 export const selectSteps = (records, intervention, context) =>
   getSteps(intervention, { ...context, records });

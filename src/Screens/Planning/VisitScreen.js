@@ -33,7 +33,6 @@ const PlannedVisit = ({ visit, history }) => {
   const footer = useSteps(intervention).length > 0 && (
     <WorkActions
       intervention={intervention}
-      visit={visit}
       onStarted={id => open('Intervention', { id })}
     />
   );

@@ -66,7 +66,7 @@ export const CurrentWork = ({ activeIntervention, nextVisit }) => {
       ) : (
         <NextVisit visit={nextVisit} />
       )}
-      <WorkActions intervention={intervention} visit={nextVisit} />
+      <WorkActions intervention={intervention} />
     </>
   );
 };
