@@ -2,12 +2,7 @@ import { MINUTE_MS, addMinutes } from '../time/dates.js';
 import { getNextState, isStart } from './events.js';
 import { getTotalMs, subtractIntervals } from './intervals.js';
 
-/**
- * Replays ordered `events`. `stretches` are the disjoint intervals during which
- * the clock ran, without the one that is still running since `runningSince`.
- * `stop` is the event that left the clock stopped.
- */
-export const replayClock = events => {
+const computeReplay = events => {
   const stretches = [];
   let state = 'idle';
   let runningSince = null;
@@ -32,7 +27,22 @@ export const replayClock = events => {
     runningSince = state === 'running' ? event.at : null;
     stop = state === 'stopped' ? event : null;
   }
-  return { stretches, runningSince, stop };
+  return { stretches, totalMs: getTotalMs(stretches), runningSince, stop };
+};
+
+// One tap reads the same list of events many times, and lists are never modified.
+const replaysByEvents = new WeakMap();
+
+/**
+ * Replays ordered `events`. `stretches` are the disjoint intervals during which
+ * the clock ran, for `totalMs`, without the one that is still running since
+ * `runningSince`. `stop` is the event that left the clock stopped.
+ */
+export const replayClock = events => {
+  if (!replaysByEvents.has(events)) {
+    replaysByEvents.set(events, computeReplay(events));
+  }
+  return replaysByEvents.get(events);
 };
 
 /** Returns the correction that counts, which is the latest, or null. */
@@ -83,12 +93,20 @@ const getCorrectedIntervals = ({ startedAt, endedAt, breakMin, workedMin }) => {
   );
 };
 
-/** Returns the tapped intervals. A running stretch ends at `now`, and is omitted without it. */
-export const getRecordedIntervals = ({ events }, now) => {
-  const { stretches, runningSince } = replayClock(events);
-  if (!runningSince || !now || now <= runningSince) return stretches;
-  const running = { start: runningSince, end: now };
-  return [...stretches, ...subtractIntervals([running], stretches)];
+const getRunningIntervals = ({ stretches, runningSince }, now) =>
+  runningSince && now > runningSince
+    ? subtractIntervals([{ start: runningSince, end: now }], stretches)
+    : [];
+
+const getRecordedIntervals = ({ events }, now) => {
+  const replay = replayClock(events);
+  return replay.stretches.concat(getRunningIntervals(replay, now));
+};
+
+/** Returns the tapped duration. A running stretch ends at `now`, and is omitted without it. */
+export const getRecordedMs = ({ events }, now) => {
+  const replay = replayClock(events);
+  return replay.totalMs + getTotalMs(getRunningIntervals(replay, now));
 };
 
 /** Returns the corrected or else the tapped intervals, before overlaps are resolved. */
@@ -104,5 +122,5 @@ export const getWorkedMs = (workTime, now) => {
   const correction = getCorrection(workTime);
   return correction
     ? correction.workedMin * MINUTE_MS
-    : getTotalMs(getRecordedIntervals(workTime, now));
+    : getRecordedMs(workTime, now);
 };

@@ -52,20 +52,20 @@ export const canAccept = (workTime, { records, actor, now }) =>
 
 /**
  * Marks `workTime` as reviewed at `time`. A review made offline covers neither
- * the events received since, nor the flags missing from `base.flags`.
+ * other people's events received since, nor the flags missing from `base.flags`.
  */
 const markReviewed = (workTime, { actor, base, time, now }) => {
   const wasShown = flag =>
     !Array.isArray(base?.flags) || base.flags.includes(flag);
+  const wasKnown = ({ by = workTime.userId, receivedAt = time }) =>
+    by === actor.id || receivedAt <= time;
   const review = {
     at: time,
     by: actor.id,
     flags: getCurrentFlags(workTime, now).filter(
       flag => flag !== 'changed_since_review' && wasShown(flag),
     ),
-    eventIds: workTime.events
-      .filter(({ receivedAt = time }) => receivedAt <= time)
-      .map(({ id }) => id),
+    eventIds: workTime.events.filter(wasKnown).map(({ id }) => id),
   };
   return setFlags({ ...workTime, review }, {});
 };

@@ -1,7 +1,7 @@
 import {
   getClockState,
   getCorrection,
-  getRecordedIntervals,
+  getRecordedMs,
   getStartTime,
   getWorkedIntervals,
   getWorkedMs,
@@ -29,7 +29,7 @@ export const isUnresolved = workTime =>
 
 // Nobody knows when a clock left running should have stopped, so its last stretch counts nothing.
 const getRunningEnd = (workTime, now) =>
-  isLeftRunning(workTime, now) ? undefined : now;
+  getCorrection(workTime) || isLeftRunning(workTime, now) ? undefined : now;
 
 /** Returns the stored flags, with those that depend on `now`. */
 export const getCurrentFlags = (workTime, now) =>
@@ -48,17 +48,19 @@ export const getCurrentFlags = (workTime, now) =>
 export const getCountedTime = (workTime, now) => {
   const { events, review, excludedIntervals } = workTime;
   const correction = getCorrection(workTime);
-  const recorded = getRecordedIntervals(workTime, getRunningEnd(workTime, now));
-  const recordedMs = getTotalMs(recorded);
-  const claimed = correction ? getWorkedIntervals(workTime) : recorded;
-  const claimedMs = correction ? getWorkedMs(workTime) : recordedMs;
+  const runningEnd = getRunningEnd(workTime, now);
   const startedAt = getStartTime(workTime);
   const endedAt = correction?.endedAt ?? replayClock(events).stop?.at ?? null;
   const flags = getCurrentFlags(workTime, now);
   return {
-    workedMin: roundToMinutes(claimedMs - getTotalMs(excludedIntervals)),
-    recordedMin: roundToMinutes(recordedMs),
-    intervals: subtractIntervals(claimed, excludedIntervals),
+    workedMin: roundToMinutes(
+      getWorkedMs(workTime, runningEnd) - getTotalMs(excludedIntervals),
+    ),
+    recordedMin: roundToMinutes(getRecordedMs(workTime, runningEnd)),
+    intervals: subtractIntervals(
+      getWorkedIntervals(workTime, runningEnd),
+      excludedIntervals,
+    ),
     clock: getClockState(workTime),
     startedAt,
     endedAt: startedAt && endedAt,

@@ -2,12 +2,12 @@ import { addDays, addMinutes, minutesBetween } from '../time/dates.js';
 import { dateAt, instantOf } from '../time/zone.js';
 import {
   getClockState,
-  getRecordedIntervals,
+  getRecordedMs,
   getRecordedStart,
   replayClock,
 } from './clock.js';
 import { getOwnEvents, groupByDevice, isStop } from './events.js';
-import { getTotalMs, roundToMinutes } from './intervals.js';
+import { roundToMinutes } from './intervals.js';
 
 /** In the order in which an entry lists them. */
 export const FLAGS = [
@@ -59,9 +59,6 @@ export const isStartTime = ({ startsAt, endsAt }, at, timeZone) => {
   );
 };
 
-export const getRecordedMinutes = (workTime, now) =>
-  roundToMinutes(getTotalMs(getRecordedIntervals(workTime, now)));
-
 const getExpectedMinutes = ({ plannedMin }) => plannedMin ?? WORKING_DAY_MIN;
 
 const isOutsideTimes = (workTime, timeZone) => {
@@ -88,15 +85,17 @@ const hasClockError = taps =>
   groupByDevice(taps).some(runsBackwards) ||
   runsBackwards(taps.filter(({ sequence }) => sequence === undefined));
 
+// Most taps arrive on their own day, which needs no date parsing.
 const isReceivedLate = ({ at, receivedAt = at }) =>
+  !receivedAt.startsWith(at.slice(0, 10)) &&
   minutesBetween(at, receivedAt) > RECEIVED_LATE_MIN;
 
 /** Returns `{ [flag]: isRaised }` for the flags that a started entry's own events decide. */
 export const getEventFlags = (workTime, intervention, timeZone) => {
   const { userId, events, plannedMin } = workTime;
   const taps = getOwnEvents(events);
-  const { stretches, stop } = replayClock(events);
-  const recordedMin = roundToMinutes(getTotalMs(stretches));
+  const { totalMs, stop } = replayClock(events);
+  const recordedMin = roundToMinutes(totalMs);
   return {
     off_crew: !intervention.agentIds.includes(userId),
     cancelled: isOnCancelledWork(intervention, stop),
@@ -113,7 +112,7 @@ export const getEventFlags = (workTime, intervention, timeZone) => {
 
 export const isLeftRunning = (workTime, now) =>
   getClockState(workTime) === 'running' &&
-  getRecordedMinutes(workTime, now) >
+  roundToMinutes(getRecordedMs(workTime, now)) >
     getExpectedMinutes(workTime) + LEFT_OPEN_MIN;
 
 /** Returns the instant at which a started clock has run for its expected time. */

@@ -9,14 +9,17 @@ export const STATUSES = [...OPEN_STATUSES, 'done', 'cancelled'];
 export const isClosed = ({ status }) =>
   status === 'done' || status === 'cancelled';
 
+/** Such an intervention is either not stored, or holds only an entry of 0 minutes. */
+export const isUnstartedVisit = ({ adHoc, status }) =>
+  !adHoc && status === 'planned';
+
 export const workTimesOf = (records, { id }) =>
   records.where('work-times', { interventionId: id });
 
 // Work with unresolved hours stays on devices, so Review lists it however old it is.
 const getRetentionDate = (intervention, records) => {
-  const { adHoc, status, date, endedAt } = intervention;
-  const isMissedVisit = !adHoc && status === 'planned';
-  if (!isClosed(intervention) && !isMissedVisit) return null;
+  const { date, endedAt } = intervention;
+  if (!isClosed(intervention) && !isUnstartedVisit(intervention)) return null;
   if (workTimesOf(records, intervention).some(isUnresolved)) return null;
   return endedAt > date ? endedAt.slice(0, 10) : date;
 };

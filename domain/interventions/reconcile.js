@@ -4,6 +4,7 @@ import { createOverlay } from '../records/overlay.js';
 import { isAbsent } from '../requests/absences.js';
 import { addDays, datesBetween } from '../time/dates.js';
 import { hasWorked } from './clock.js';
+import { getCurrentFlags } from './countedTime.js';
 import { deriveWork } from './derive.js';
 import { hasOpenFlags, setFlags } from './flags.js';
 import { workTimesOf } from './interventions.js';
@@ -70,14 +71,27 @@ const hasNewOpenFlag = (workTime, records) => {
   return workTime.flags.some(flag => !previousFlags.includes(flag));
 };
 
-/** Returns the notices for the new flags of `workTimes`. A lead gets one a day. */
-export const buildFlagNotices = (workTimes, { records, today }) =>
+// The target is the day, so a lead gets one of these a day.
+const buildFlagNotice = ({ userId, siteId, date }, { records, today }) => ({
+  to: responsibleLeadIds(records, userId),
+  code: 'intervention.flagged',
+  params: { siteId, date, userId },
+  target: ['hours', today],
+  oncePerTarget: true,
+});
+
+/** Returns the notices for the flags that saving `workTimes` raises. */
+export const buildFlagNotices = (workTimes, context) =>
   workTimes
-    .filter(workTime => hasNewOpenFlag(workTime, records))
-    .map(({ userId, siteId, date }) => ({
-      to: responsibleLeadIds(records, userId),
-      code: 'intervention.flagged',
-      params: { siteId, date, userId },
-      target: ['hours', today],
-      oncePerTarget: true,
-    }));
+    .filter(workTime => hasNewOpenFlag(workTime, context.records))
+    .map(workTime => buildFlagNotice(workTime, context));
+
+/** Returns the notices for the flags that time alone raised between `since` and `context.now`. */
+export const buildOpenClockNotices = (workTimes, since, context) =>
+  workTimes
+    .filter(
+      workTime =>
+        getCurrentFlags(workTime, context.now).length >
+        getCurrentFlags(workTime, since).length,
+    )
+    .map(workTime => buildFlagNotice(workTime, context));

@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { createOverlay } from '../records/overlay.js';
 import { addDays, datesBetween } from '../time/dates.js';
+import { getWorkedIntervals } from './clock.js';
 import { LONG_DAY_MIN, setFlags } from './flags.js';
-import { intersectIntervals, mergeIntervals } from './intervals.js';
+import { intersectIntervals } from './intervals.js';
 import { buildClaim, resolveOverlaps } from './overlaps.js';
 
 // Overlapping entries are looked up by `date`. In UTC, an entry's time normally
@@ -12,9 +13,13 @@ const getUtcDate = instant => instant.slice(0, 10);
 
 /** Returns the smallest interval that holds all of `intervals`, or null for none. */
 const getSpan = intervals => {
-  const merged = mergeIntervals(intervals);
-  if (merged.length === 0) return null;
-  return { start: merged[0].start, end: merged.at(-1).end };
+  if (intervals.length === 0) return null;
+  let { start, end } = intervals[0];
+  for (const interval of intervals) {
+    if (interval.start < start) start = interval.start;
+    if (interval.end > end) end = interval.end;
+  }
+  return { start, end };
 };
 
 const isOffDate = (span, date) =>
@@ -33,10 +38,12 @@ const findClaims = (records, userId, span) => {
     .flatMap(date => records.where('work-times', { userId, date }))
     .filter(workTime => !workTime.isOffDate)
     .concat(records.where('work-times', { userId, isOffDate: true }))
-    .map(workTime => buildClaim(workTime))
-    .filter(({ intervals }) =>
-      intervals.some(interval => intersectIntervals(interval, span)),
-    );
+    .filter(workTime =>
+      getWorkedIntervals(workTime).some(interval =>
+        intersectIntervals(interval, span),
+      ),
+    )
+    .map(workTime => buildClaim(workTime));
 };
 
 const applyOverlaps = (workTime, records) => {
@@ -54,13 +61,15 @@ const applyOverlaps = (workTime, records) => {
   };
 };
 
-const applyLongDay = workTimes => {
+/** Returns those of one person's `workTimes` on one date whose `long_day` changes. */
+const listLongDayChanges = workTimes => {
   const totalMin = workTimes.reduce((sum, { workedMin }) => sum + workedMin, 0);
-  return workTimes.map(workTime =>
-    setFlags(workTime, {
-      long_day: totalMin > LONG_DAY_MIN && workTime.workedMin > 0,
-    }),
-  );
+  const isLong = ({ workedMin }) => totalMin > LONG_DAY_MIN && workedMin > 0;
+  return workTimes
+    .filter(
+      workTime => isLong(workTime) !== workTime.flags.includes('long_day'),
+    )
+    .map(workTime => setFlags(workTime, { long_day: isLong(workTime) }));
 };
 
 /**
@@ -97,7 +106,7 @@ export const recountWorkTime = (workTime, storedRecords) => {
   }
   for (const day of dates) {
     const dayWorkTimes = records.where('work-times', { userId, date: day });
-    applyLongDay(dayWorkTimes).forEach(saveIfChanged);
+    listLongDayChanges(dayWorkTimes).forEach(save);
   }
   return changes().map(({ record }) => record);
 };

@@ -32,9 +32,11 @@ const getPlan = (visit, timeZone) => {
 export const interventionOf = (visit, { records, timeZone }) => {
   const { id, assignment } = visit;
   const stored = records.get('interventions', id);
-  if (stored) return stored;
+  if (stored && stored.status !== 'planned') return stored;
 
+  // One that holds only an entry of 0 minutes still follows the plan.
   return newIntervention(records, {
+    ...stored,
     id,
     adHoc: false,
     assignmentId: assignment.id,

@@ -10,7 +10,7 @@ import {
 } from './clock.js';
 import { isStop } from './events.js';
 import { isStartTime } from './flags.js';
-import { isClosed, workTimesOf } from './interventions.js';
+import { isClosed, isUnstartedVisit, workTimesOf } from './interventions.js';
 import { cancelVisit, startVisit } from './startVisit.js';
 import { changeStatus } from './status.js';
 import { workTimeOf } from './workTimes.js';
@@ -85,9 +85,7 @@ export const getSteps = (intervention, context) => {
 export const canCancel = (intervention, context) => {
   if (isClosed(intervention)) return false;
   const isOnCrew = intervention.agentIds.includes(context.actor.id);
-  const isUnstartedVisit =
-    !intervention.adHoc && intervention.status === 'planned';
-  return isUnstartedVisit
+  return isUnstartedVisit(intervention)
     ? isOnCrew && isStartOffered(intervention, context)
     : isOnCrew || isLead(context.actor);
 };
@@ -106,7 +104,7 @@ const getVisitFields = (intervention, timeZone) => ({
 /** Returns the `[command, fields]` of a tap for `status` on `intervention`, stored or not. */
 export const buildStepWrite = (intervention, status, context, fields) => {
   const { id } = intervention;
-  if (context.records.get('interventions', id)) {
+  if (!isUnstartedVisit(intervention)) {
     return [changeStatus, { id, status, ...fields }];
   }
   const visitFields = getVisitFields(intervention, context.timeZone);

@@ -1,11 +1,18 @@
 import { Logger, run } from 'graphile-worker';
 import { dueFollowUps } from './dueFollowUps.js';
+import { forgottenClocks } from './forgottenClocks.js';
 import { housekeeping } from './housekeeping.js';
 import { instructionReaders } from './instructionReaders.js';
 import { missingStarts } from './missingStarts.js';
 
 /** Each job is `{ name, cron, run(context) }`, and is safe to run twice. */
-const JOBS = [dueFollowUps, missingStarts, instructionReaders, housekeeping];
+const JOBS = [
+  dueFollowUps,
+  missingStarts,
+  forgottenClocks,
+  instructionReaders,
+  housekeeping,
+];
 
 /** Runs the timed jobs. However many servers call this, one takes each run. */
 export const startJobs = (context, jobs = JOBS) =>

@@ -184,6 +184,7 @@ describe('a correction', () => {
     visit.review(awa, { workedMin: 80, reason: 'Forgot to complete' });
     expect(visit.getEntry(awa)).toMatchObject({
       workedMin: 80,
+      recordedMin: 0,
       clock: 'stopped',
       endedAt: at('09:25'),
       needsReview: false,
@@ -239,6 +240,21 @@ describe('a correction', () => {
     expect(visit.getIntervention()).toMatchObject({
       status: 'planned',
       outcome: null,
+    });
+  });
+
+  test('of 0 minutes lets an agent who joins the plan start the visit', () => {
+    const soloVisit = organization.planVisit('12:00', '14:00', [jo.id]);
+    organization.setNow(at('11:00'));
+    soloVisit.enterHours(jo, { workedMin: 0 });
+    const { assignmentId } = soloVisit.visitFields;
+    organization.patch(manager, 'assignments', assignmentId, {
+      agentIds: [jo.id, awa.id],
+    });
+    phone.start(soloVisit, '11:00');
+    expect(soloVisit.getEntry(awa)).toMatchObject({
+      clock: 'running',
+      flags: [],
     });
   });
 
@@ -298,6 +314,18 @@ describe('an accepted entry', () => {
     recordWork(visit, '08:00', '08:30');
     visit.review(awa, { ...ACCEPT, updatedAt: at('22:00') });
     expect(visit.getEntry(awa).needsReview).toBe(true);
+  });
+
+  test('covers a stop that the same offline lead had tapped', () => {
+    organization.setNow(at('08:00'));
+    phone.start(visit, '08:00');
+    organization.setNow(EVENING);
+    organization.createPhone(supervisor).complete(visit, '10:00');
+    visit.review(awa, { ...ACCEPT, updatedAt: at('10:01') });
+    expect(visit.getEntry(awa)).toMatchObject({
+      flags: ['stopped_by_other'],
+      needsReview: false,
+    });
   });
 
   test('needs review again for a flag that the lead was not shown', () => {

@@ -1,6 +1,7 @@
 import { addDays } from '@tidyround/domain/time/dates';
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
+import { forgottenClocks } from '../../server/jobs/forgottenClocks.js';
 import { TODAY } from '../support/server.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 import { test, timeOf, workNoticesOf } from '../support/work.js';
@@ -210,6 +211,22 @@ test('new flags notify a lead once a day', async ({ server, company }) => {
   server.clock.advance(3 * 60);
   await recordShortVisit(agent, '12:00', '14:00');
   expect(await workNoticesOf(supervisor)).toHaveLength(2);
+});
+
+test('a forgotten clock notifies its lead on the day it is flagged, and not again', async ({
+  server,
+  company: { agent, supervisor, plan },
+}) => {
+  const countNoticesAt = async (time, date) => {
+    server.clock.set(at(time, date));
+    await forgottenClocks.run(server.context);
+    return (await workNoticesOf(supervisor)).length;
+  };
+  await tapsOnVisit(agent, await plan()).start('08:00');
+
+  expect(await countNoticesAt('11:00')).toBe(0);
+  expect(await countNoticesAt('11:15')).toBe(1);
+  expect(await countNoticesAt('11:15', addDays(TODAY, 1))).toBe(1);
 });
 
 test('a flagged entry reaches a new device however old, until it is accepted', async ({
