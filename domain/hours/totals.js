@@ -1,45 +1,61 @@
 import { fold } from '../text/search.js';
 import { sortBy } from '../text/sorting.js';
 import { mondayOf } from '../time/dates.js';
-import { needsReview } from './hours.js';
 
-export const totalsOf = entries => {
-  const sum = valueOf =>
-    entries.reduce((total, entry) => total + Number(valueOf(entry)), 0);
-  return {
+/**
+ * Adds up `entries`. `plannedMin` is the sum of `dueMin` (visits that are over,
+ * which `differenceMin` compares with), `absenceMin` and `remainingMin`.
+ */
+export const sumEntries = entries => {
+  const totals = {
     count: entries.length,
-    plannedMin: sum(entry => entry.plannedMin),
-    workedMin: sum(entry => entry.workedMin),
-    differenceMin: sum(entry => entry.differenceMin),
-    reviewCount: sum(needsReview),
+    plannedMin: 0,
+    dueMin: 0,
+    absenceMin: 0,
+    remainingMin: 0,
+    workedMin: 0,
+    differenceMin: 0,
+    reviewCount: 0,
   };
+  for (const entry of entries) {
+    totals.plannedMin += entry.plannedMin;
+    totals.workedMin += entry.workedMin;
+    totals.differenceMin += entry.differenceMin ?? 0;
+    if (entry.needsReview) totals.reviewCount += 1;
+
+    if (entry.differenceMin !== null) totals.dueMin += entry.plannedMin;
+    else if (entry.absenceKind) totals.absenceMin += entry.plannedMin;
+    else totals.remainingMin += entry.plannedMin;
+  }
+  return totals;
 };
 
 const GROUPINGS = {
   people: {
-    keyOf: entry => entry.userId,
-    nameOf: (id, records) => records.get('users', id)?.displayName,
+    getKey: entry => entry.userId,
+    getName: (id, records) => records.get('users', id)?.displayName,
   },
   sites: {
-    keyOf: entry => entry.siteId,
-    nameOf: (id, records) => records.get('sites', id)?.name,
+    getKey: entry => entry.siteId,
+    getName: (id, records) => records.get('sites', id)?.name,
   },
-  weeks: { keyOf: entry => mondayOf(entry.date), nameOf: monday => monday },
+  weeks: { getKey: entry => mondayOf(entry.date), getName: monday => monday },
 };
 
-/** Totals by 'people', 'sites' or 'weeks', in order, each with its `id` and `name`. */
-export const totalsBy = (grouping, entries, records) => {
-  const { keyOf, nameOf } = GROUPINGS[grouping];
+/** Totals by 'people', 'sites' or 'weeks', in order, each with its `id`, `name` and `teamIds`. */
+export const listTotals = (records, entries, grouping) => {
+  const { getKey, getName } = GROUPINGS[grouping];
   const groups = new Map();
   for (const entry of entries) {
-    const key = keyOf(entry);
+    const key = getKey(entry);
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(entry);
   }
   const totals = [...groups].map(([id, group]) => ({
     id,
-    name: nameOf(id, records) ?? '',
-    ...totalsOf(group),
+    name: getName(id, records) ?? '',
+    teamIds: [...new Set(group.map(({ teamId }) => teamId))].filter(Boolean),
+    ...sumEntries(group),
   }));
   return sortBy(totals, ({ name }) => fold(name));
 };

@@ -16,10 +16,10 @@ export const sumOf = tallies => {
   return total;
 };
 
-/** A cancelled visit is no longer part of the plan. */
+/** Cancelled and unrecorded visits are not part of the plan. */
 export const countVisit = (tally, { outcome, isOnTime }) => {
   if (COUNTERS.includes(outcome)) tally[outcome] += 1;
-  if (outcome === 'cancelled') return tally;
+  if (outcome === 'cancelled' || outcome === 'unrecorded') return tally;
   tally.planned += 1;
   if (isOnTime !== null) tally.started += 1;
   if (isOnTime) tally.onTime += 1;

@@ -1,4 +1,4 @@
-import { totalsBy } from '@tidyround/domain/hours/totals';
+import { listTotals } from '@tidyround/domain/hours/totals';
 import { timeAt } from '@tidyround/domain/time/zone';
 
 const NAME_WIDTH = 26;
@@ -20,12 +20,13 @@ const columnsFor = ({ t, records, timeZone }) => {
     );
   const user = id => records.get('users', id);
 
-  const person = field => [
+  const person = (field, getTeamIds) => [
     column('hours.columns.staffNumber', row => user(row[field]).staffNumber),
     text('hours.person', row => user(row[field]).displayName),
-    text(
-      'fieldNames.teamId',
-      row => records.get('teams', user(row[field]).teamId)?.name,
+    text('fieldNames.teamId', row =>
+      getTeamIds(row)
+        .map(id => records.get('teams', id)?.name)
+        .join(' / '),
     ),
   ];
   const amounts = [
@@ -36,7 +37,7 @@ const columnsFor = ({ t, records, timeZone }) => {
   return {
     visits: [
       column('fieldNames.date', row => row.date, 'date', 12),
-      ...person('userId'),
+      ...person('userId', row => [row.teamId]),
       text('fieldNames.siteId', row => records.get('sites', row.siteId).name),
       ...['startedAt', 'endedAt'].map(time),
       ...amounts,
@@ -46,8 +47,17 @@ const columnsFor = ({ t, records, timeZone }) => {
       minutes('recordedMin'),
       text('hours.columns.reason', row => row.correction?.reason),
       text('hours.columns.by', row => user(row.correction?.by)?.displayName),
+      text(
+        'hours.absence',
+        ({ absenceKind }) =>
+          absenceKind && t(`requests.absenceKinds.${absenceKind}`),
+      ),
     ],
-    people: [...person('id'), ...amounts],
+    people: [
+      ...person('id', row => row.teamIds),
+      ...amounts,
+      minutes('absenceMin'),
+    ],
     sites: [text('fieldNames.siteId', row => row.name), ...amounts],
     weeks: [column('hours.week', row => row.id, 'date', 12), ...amounts],
   };
@@ -59,5 +69,5 @@ export const hoursSheets = (entries, context) =>
     name: context.t(`hours.views.${view}`),
     columns,
     rows:
-      view === 'visits' ? entries : totalsBy(view, entries, context.records),
+      view === 'visits' ? entries : listTotals(context.records, entries, view),
   }));

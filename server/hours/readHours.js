@@ -1,79 +1,44 @@
-import { entryFilter, hoursOf } from '@tidyround/domain/hours/hours';
+import { listEntries, sortEntries } from '@tidyround/domain/hours/entries';
 import { reaches } from '@tidyround/domain/people/roles';
-import {
-  MAX_PERIOD_ROWS,
-  expandWithinLimit,
-  checkRowCount,
-} from '../planning/periodLimit.js';
+import { checkRowCount, expandWithinLimit } from '../planning/periodLimit.js';
+import { loadAbsences, loadAssignments } from './planQueries.js';
+import { loadFigureScope } from './scope.js';
+import { loadTimes } from './timeQueries.js';
 
-// A month can hold tens of thousands, so only what hours need is read.
-const WORK_TIMES = `
-  select intervention_id as "interventionId", user_id as "userId",
-         site_id as "siteId", date, planned_min as "plannedMin",
-         to_char(planned_end, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "plannedEnd",
-         events, flags, corrections, review, excluded_intervals as "excludedIntervals"
-  from work_times
-  where org_id = $1 and date between $2 and $3
-    and user_id = any ($4) and ($5::uuid is null or site_id = $5)
-  limit ${MAX_PERIOD_ROWS + 1}`;
+// Review follows the current team, so a former lead gets the figures alone.
+const removeReviewFields = entry => ({
+  ...entry,
+  flags: [],
+  needsReview: false,
+  correction: entry.correction && { ...entry.correction, reason: undefined },
+});
 
-const listUserIds = (records, actor, filters) => {
-  const matchesFilters = entryFilter(records, filters);
-  return records
-    .all('users')
-    .map(({ id }) => id)
-    .filter(
-      userId => reaches(records, actor, userId) && matchesFilters({ userId }),
-    );
+const loadEntries = async (reader, scope) => {
+  const countAgents = ({ agentIds }) =>
+    agentIds.filter(userId => scope.periodsByUser.has(userId)).length;
+  const assignments = (await loadAssignments(reader, scope)).filter(
+    assignment => !assignment.cancelled && countAgents(assignment) > 0,
+  );
+  const visits = expandWithinLimit(assignments, scope, countAgents);
+  const times = await loadTimes(reader.db, scope, visits);
+  const records = await loadAbsences(reader.db, scope);
+  return listEntries({ visits, times }, { ...scope, records });
 };
 
 /**
- * The hours of the people within the caller's reach, as `entries`, with the
- * `records` that name their people, teams and sites.
+ * The hours that the caller may see for `{ from, to, userId?, teamId?, siteId? }`,
+ * as `entries`, with the `records` that name their people, teams and sites.
  */
-export const readHours = (
-  { store, clock },
-  caller,
-  { from, to, siteId, ...userFilters },
-) =>
-  store.read(caller, async ({ db, records, select }) => {
-    const { actor, timeZone } = caller;
-    for (const entity of ['users', 'teams', 'sites']) {
-      await select(entity, 'true');
-    }
-    const userIds = new Set(listUserIds(records, actor, userFilters));
-    const isIncluded = userId => userIds.has(userId);
-    const countIncludedAgents = ({ agentIds }) =>
-      agentIds.filter(isIncluded).length;
+export const readHours = async (context, caller, query) => {
+  const { actor } = caller;
+  const scope = await loadFigureScope(context, caller, query);
+  const entries = await context.store.read(scope.caller, reader =>
+    loadEntries(reader, scope),
+  );
+  checkRowCount(entries.length);
 
-    const candidates = await select(
-      'assignments',
-      `t.date <= $3 and coalesce(t.settled_on, 'infinity') >= $2
-         and not t.cancelled and ($4::uuid is null or t.site_id = $4)`,
-      [from, to, siteId],
-    );
-    const assignments = candidates.filter(({ agentIds }) =>
-      agentIds.some(isIncluded),
-    );
-    expandWithinLimit(assignments, { from, to }, countIncludedAgents);
-    const { rows } = await db.query(WORK_TIMES, [
-      actor.orgId,
-      from,
-      to,
-      [...userIds],
-      siteId,
-    ]);
-    checkRowCount(rows.length);
-
-    const entries = hoursOf({
-      assignments,
-      workTimes: rows,
-      from,
-      to,
-      now: clock.now(),
-      timeZone,
-      includes: isIncluded,
-    });
-    checkRowCount(entries.length);
-    return { entries, records };
-  });
+  const records = scope.directory;
+  const presentEntry = entry =>
+    reaches(records, actor, entry.userId) ? entry : removeReviewFields(entry);
+  return { entries: sortEntries(entries.map(presentEntry)), records };
+};

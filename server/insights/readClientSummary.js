@@ -1,47 +1,48 @@
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { loadPictures } from '../documents/pdfPhotos.js';
+import { createRecordScope } from '../hours/scope.js';
 import { checkRowCount } from '../planning/periodLimit.js';
-import { readSiteHistory } from './readSiteHistory.js';
-import { readInScope } from './scope.js';
+import { loadSiteHistory } from './readSiteHistory.js';
 
 // Keeps the file small enough to send by e-mail.
-const MOST_PHOTOS = 36;
+const MAX_PHOTO_COUNT = 36;
 
 // The PDF's pages stay in memory until the last one is drawn.
 const MAX_VISIT_COUNT = 10_000;
 
-const uploadedPhotosOf = (owners, records) =>
-  sortBy(owners, ({ date }) => date)
-    .flatMap(owner =>
-      owner.photoIds.map(id => ({ ...records.get('photos', id), owner })),
-    )
+/** The uploaded photos of `owners`, oldest first, each with its `owner`. */
+const loadUploadedPhotos = async ({ getRecords }, owners) => {
+  const photos = await getRecords(
+    'photos',
+    owners.flatMap(({ photoIds }) => photoIds),
+  );
+  return sortBy(owners, ({ date }) => date)
+    .flatMap(owner => owner.photoIds.map(id => ({ ...photos.get(id), owner })))
     .filter(({ objectKey }) => objectKey);
+};
 
-const gather = async scope => {
-  const { records, decide, siteId } = scope;
-  const history = await readSiteHistory(scope);
-  return decide(() => ({
+const loadSummary = async (reader, scope) => {
+  const history = await loadSiteHistory(reader, scope);
+  const { site, visits, reports, checks } = history;
+  checkRowCount(visits.length, MAX_VISIT_COUNT);
+  return {
     ...history,
-    organization: records.get('organizations', history.site.orgId),
-    sectors: records.where('sectors', { siteId }),
-    photos: uploadedPhotosOf([...history.reports, ...history.checks], records),
-  }));
+    organization: await reader.getRecord('organizations', site.orgId),
+    sectors: await reader.findRecords('sectors', { siteId: site.id }),
+    photos: await loadUploadedPhotos(reader, [...reports, ...checks]),
+  };
 };
 
 /** A site's history with its latest `pictures`, each with the record that is its `owner`. */
-export const readClientSummary = async (context, caller, scope) => {
-  const { photos, ...found } = await readInScope(
-    context,
-    caller,
-    scope,
-    gather,
+export const readClientSummary = async (context, caller, query) => {
+  const { photos, ...summary } = await context.store.read(caller, reader =>
+    loadSummary(reader, createRecordScope(context, caller, query)),
   );
-  checkRowCount(found.visits.length, MAX_VISIT_COUNT);
-  const latest = photos.slice(-MOST_PHOTOS);
+  const latest = photos.slice(-MAX_PHOTO_COUNT);
   const files = await loadPictures(context.photoStore, latest, 'thumb');
   return {
-    ...found,
-    ...scope,
+    ...summary,
+    ...query,
     photoCount: photos.length,
     pictures: latest.map(({ owner }, index) => ({ ...files[index], owner })),
   };

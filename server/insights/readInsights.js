@@ -1,3 +1,5 @@
+import { listEntries } from '@tidyround/domain/hours/entries';
+import { describeUnstartedVisit } from '@tidyround/domain/insights/outcomes';
 import {
   countExtraJob,
   countHours,
@@ -5,63 +7,112 @@ import {
   emptyTally,
   sumOf,
 } from '@tidyround/domain/insights/tally';
+import { sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
-import { readHours } from '../hours/readHours.js';
+import { Semaphore } from 'async-mutex';
+import { loadAbsences, loadAssignments } from '../hours/planQueries.js';
+import { loadFigureScope } from '../hours/scope.js';
+import { loadMinutes } from '../hours/timeQueries.js';
+import { expandWithinLimit } from '../planning/periodLimit.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
-import { readWork } from './readWork.js';
-import { readInScope } from './scope.js';
+import {
+  findUnstartedVisits,
+  loadExtraJobs,
+  loadVisitOutcomes,
+} from './workQueries.js';
 
 // A year goes in slices, so that it neither fills the memory nor holds up other requests.
 const SLICE_DAYS = 31;
 
-const MISSED_VISITS_LISTED = 100;
+// The database reads the next slices while this process counts one.
+const CONCURRENT_SLICE_COUNT = 3;
 
-const tallyWork = async (context, caller, scope) => {
+const MAX_MISSED_VISIT_COUNT = 100;
+
+const splitIntoSlices = dates =>
+  dates
+    .filter((date, index) => index % SLICE_DAYS === 0)
+    .map((from, index) => ({
+      from,
+      to: dates[(index + 1) * SLICE_DAYS - 1] ?? dates.at(-1),
+    }));
+
+const loadSlice = async (db, scope, assignments) => {
+  const visits = expandWithinLimit(assignments, scope);
+  const started = await loadVisitOutcomes(db, scope);
+  const unstarted = await findUnstartedVisits(db, scope, { visits, started });
+  const extraJobs = await loadExtraJobs(db, scope);
+  const times = await loadMinutes(db, scope, visits);
+  return {
+    started,
+    unstarted: unstarted.map(visit => describeUnstartedVisit(visit, scope)),
+    extraJobs,
+    entries: listEntries({ visits, times }, scope),
+  };
+};
+
+const tallyWork = async ({ store }, scope) => {
+  const { assignments, records } = await store.read(
+    scope.caller,
+    async reader => ({
+      assignments: await loadAssignments(reader, scope),
+      records: await loadAbsences(reader.db, scope),
+    }),
+  );
   const dates = datesBetween(scope.from, scope.to);
-  const days = new Map(dates.map(date => [date, { date, ...emptyTally() }]));
+  const days = new Map(dates.map(date => [date, emptyTally()]));
   const sites = new Map();
-  let missed = [];
 
   const add = (items, count) => {
     for (const item of items) {
-      const { siteId: id, date } = item;
-      if (!sites.has(id)) sites.set(id, { id, ...emptyTally() });
-      count(sites.get(id), item);
-      count(days.get(date), item);
+      if (!sites.has(item.siteId)) sites.set(item.siteId, emptyTally());
+      count(sites.get(item.siteId), item);
+      count(days.get(item.date), item);
     }
   };
 
-  for (let first = 0; first < dates.length; first += SLICE_DAYS) {
-    const to = dates[first + SLICE_DAYS - 1] ?? scope.to;
-    const slice = { ...scope, from: dates[first], to };
-    const [{ visits, extraJobs }, { entries }] = await Promise.all([
-      readInScope(context, caller, slice, readWork),
-      readHours(context, caller, slice),
-    ]);
-    add(visits, countVisit);
+  /** Adds `slice` to `days` and `sites`, and returns its latest missed visits. */
+  const tallySlice = async slice => {
+    const { started, unstarted, extraJobs, entries } = await store.read(
+      scope.caller,
+      ({ db }) => loadSlice(db, { ...scope, ...slice, records }, assignments),
+    );
+    add(started, countVisit);
+    add(unstarted, countVisit);
     add(extraJobs, countExtraJob);
     add(entries, countHours);
-    missed = missed
-      .concat(visits.filter(({ outcome }) => outcome === 'missed'))
-      .slice(-MISSED_VISITS_LISTED);
-  }
+    return unstarted
+      .filter(({ outcome }) => outcome === 'missed')
+      .slice(-MAX_MISSED_VISIT_COUNT);
+  };
+
+  const semaphore = new Semaphore(CONCURRENT_SLICE_COUNT);
+  const missedVisits = await Promise.all(
+    splitIntoSlices(dates).map(slice =>
+      semaphore.runExclusive(() => tallySlice(slice)),
+    ),
+  ).finally(() => semaphore.cancel());
 
   return {
     totals: sumOf(days.values()),
-    days: [...days.values()],
-    sites: [...sites.values()],
-    missedVisits: missed.reverse(),
+    days: [...days].map(([date, tally]) => ({ date, ...tally })),
+    sites: sortBy([...sites], ([id]) => id).map(([id, tally]) => ({
+      id,
+      ...tally,
+    })),
+    missedVisits: missedVisits.flat().slice(-MAX_MISSED_VISIT_COUNT).reverse(),
   };
 };
 
 /** The dashboard's figures for `{ from, to, teamId?, siteId? }`. */
-export const readInsights = async (context, caller, scope) => {
+export const readInsights = async (context, caller, query) => {
+  const scope = await loadFigureScope(context, caller, query);
   const [work, rest] = await Promise.all([
-    tallyWork(context, caller, scope),
-    readInScope(context, caller, scope, async reader => ({
-      quality: await readQuality(reader),
-      ...(await readTurnaround(reader)),
+    tallyWork(context, scope),
+    context.store.read(scope.caller, async ({ db }) => ({
+      quality: await readQuality(db, scope),
+      ...(await readTurnaround(db, scope)),
     })),
   ]);
   return { ...work, ...rest };

@@ -1,9 +1,15 @@
 import { TOP_RATING } from '@tidyround/domain/quality/score';
-import { AT_SITE, DATED_IN_PERIOD, inTeam } from './scope.js';
+import {
+  AT_SITE,
+  DATED_IN_PERIOD,
+  buildPersonCondition,
+  queryInScope,
+} from '../hours/scope.js';
 
 const CHECKS = `(
   select * from quality_checks join scope using (org_id)
-  where ${DATED_IN_PERIOD} and ${AT_SITE} and ${inTeam('agent_id')}) checks`;
+  where ${DATED_IN_PERIOD} and ${AT_SITE}
+    and ${buildPersonCondition('agent_id', DATED_IN_PERIOD)}) checks`;
 
 const AVERAGE = 'count(*) as count, round(avg(score))::int as score';
 
@@ -19,9 +25,9 @@ const WEAKEST_ITEMS = `
   order by avg(rating), count(*) desc, label limit 20`;
 
 /** Average scores overall, by site and by agent, and the weakest items. Lowest first. */
-export const readQuality = async ({ rowsOf }) => ({
-  ...(await rowsOf(`select ${AVERAGE} from ${CHECKS}`))[0],
-  sites: await rowsOf(lowestBy('site_id')),
-  agents: await rowsOf(lowestBy('agent_id')),
-  items: await rowsOf(WEAKEST_ITEMS),
+export const readQuality = async (db, scope) => ({
+  ...(await queryInScope(db, scope, `select ${AVERAGE} from ${CHECKS}`))[0],
+  sites: await queryInScope(db, scope, lowestBy('site_id')),
+  agents: await queryInScope(db, scope, lowestBy('agent_id')),
+  items: await queryInScope(db, scope, WEAKEST_ITEMS),
 });

@@ -1,8 +1,21 @@
+import { describeUnstartedVisit } from '@tidyround/domain/insights/outcomes';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { dateAt } from '@tidyround/domain/time/zone';
-import { readWork } from './readWork.js';
-import { AT_SITE, CREATED_IN_PERIOD, DATED_IN_PERIOD } from './scope.js';
+import { loadAbsences, loadAssignments } from '../hours/planQueries.js';
+import {
+  AT_SITE,
+  CREATED_IN_PERIOD,
+  DATED_IN_PERIOD,
+  createRecordScope,
+  queryInScope,
+} from '../hours/scope.js';
+import { expandWithinLimit } from '../planning/periodLimit.js';
+import {
+  findUnstartedVisits,
+  loadExtraJobs,
+  loadStartedVisits,
+} from './workQueries.js';
 
 const CHECKS = `
   select id, date, score, sector_id as "sectorId", agent_id as "agentId",
@@ -20,21 +33,43 @@ const REPORTS = `
   where ${CREATED_IN_PERIOD} and ${AT_SITE}
   order by created_at`;
 
-/** A `site` with its `visits`, `extraJobs`, `checks` and `reports`, each oldest first. */
-export const readSiteHistory = async scope => {
-  const { records, decide, rowsOf, siteId, timeZone } = scope;
-  const site = await decide(() => records.get('sites', siteId));
-  if (!site) throw new Refusal('not_found');
+const loadVisits = async (reader, scope) => {
+  const { db } = reader;
+  const visits = expandWithinLimit(await loadAssignments(reader, scope), scope);
+  const started = await loadStartedVisits(db, scope);
+  const unstarted = await findUnstartedVisits(db, scope, { visits, started });
+  const context = { ...scope, records: await loadAbsences(db, scope) };
+  return sortBy(
+    started.concat(
+      unstarted.map(visit => describeUnstartedVisit(visit, context)),
+    ),
+    ({ id, date, start }) => date + start + id,
+  );
+};
 
-  const { visits, extraJobs } = await readWork(scope);
+const loadReports = async (db, scope) => {
+  const rows = await queryInScope(db, scope, REPORTS);
+  return rows.map(({ createdAt, ...report }) => ({
+    ...report,
+    date: dateAt(createdAt.toISOString(), scope.timeZone),
+  }));
+};
+
+/** The `site` of `scope` with its `visits`, `extraJobs`, `checks` and `reports`, each oldest first. */
+export const loadSiteHistory = async (reader, scope) => {
+  const site = await reader.getRecord('sites', scope.siteId);
+  if (!site) throw new Refusal('not_found');
   return {
     site,
-    visits: sortBy(visits, ({ date, start }) => date + start),
-    extraJobs: sortBy(extraJobs, ({ date }) => date),
-    checks: await rowsOf(CHECKS),
-    reports: (await rowsOf(REPORTS)).map(({ createdAt, ...report }) => ({
-      ...report,
-      date: dateAt(createdAt.toISOString(), timeZone),
-    })),
+    visits: await loadVisits(reader, scope),
+    extraJobs: await loadExtraJobs(reader.db, scope),
+    checks: await queryInScope(reader.db, scope, CHECKS),
+    reports: await loadReports(reader.db, scope),
   };
 };
+
+/** The records that the caller may read of `{ siteId, from, to }`. */
+export const readSiteHistory = (context, caller, query) =>
+  context.store.read(caller, reader =>
+    loadSiteHistory(reader, createRecordScope(context, caller, query)),
+  );

@@ -1,4 +1,9 @@
-import { AT_SITE, CREATED_IN_PERIOD, inTeam } from './scope.js';
+import {
+  AT_SITE,
+  CREATED_IN_PERIOD,
+  buildPersonCondition,
+  queryInScope,
+} from '../hours/scope.js';
 
 // A median, because one forgotten order would swamp an average.
 const minutesUntil = instant => `
@@ -12,7 +17,8 @@ const ORDERS = `
     ${minutesUntil('decided_at')} as "decisionMin",
     ${minutesUntil('delivered_at')} as "deliveryMin"
   from orders join scope using (org_id)
-  where ${CREATED_IN_PERIOD} and ${AT_SITE} and ${inTeam('requester_id')}`;
+  where ${CREATED_IN_PERIOD} and ${AT_SITE}
+    and ${buildPersonCondition('requester_id', CREATED_IN_PERIOD)}`;
 
 // The first entry is the filing: an absence that was filed as accepted never waited.
 const REQUESTS = `
@@ -25,10 +31,11 @@ const REQUESTS = `
       min(entry.at) filter (where entry.status = 'resolved') as resolved_at
     from jsonb_to_recordset(history - 0) as entry (at timestamptz, by uuid, status text)
     where history -> 0 ->> 'status' = 'open') steps
-  where ${CREATED_IN_PERIOD} and ${AT_SITE} and ${inTeam('author_id')}`;
+  where ${CREATED_IN_PERIOD} and ${AT_SITE}
+    and ${buildPersonCondition('author_id', CREATED_IN_PERIOD)}`;
 
 /** How long the orders and requests that were filed in the period took. */
-export const readTurnaround = async ({ rowsOf }) => ({
-  orders: (await rowsOf(ORDERS))[0],
-  requests: (await rowsOf(REQUESTS))[0],
+export const readTurnaround = async (db, scope) => ({
+  orders: (await queryInScope(db, scope, ORDERS))[0],
+  requests: (await queryInScope(db, scope, REQUESTS))[0],
 });

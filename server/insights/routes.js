@@ -6,7 +6,6 @@ import { sitePdf } from '../documents/sitePdf.js';
 import { readClientSummary } from './readClientSummary.js';
 import { readInsights } from './readInsights.js';
 import { readSiteHistory } from './readSiteHistory.js';
-import { readInScope } from './scope.js';
 
 const getSiteScope = ({ query, params }) => ({
   ...parsePeriod(query),
@@ -35,9 +34,7 @@ export const insightRoutes = context => [
     query: periodFields,
     handle: async (input, res) => {
       const scope = getSiteScope(input);
-      res.json(
-        await readInScope(context, input.caller, scope, readSiteHistory),
-      );
+      res.json(await readSiteHistory(context, input.caller, scope));
     },
   },
   {

@@ -1,17 +1,13 @@
 import { expandWithinLimit } from './periodLimit.js';
 
-/** Loads a period's visits, for the assignments that `isIncluded` accepts. */
-export const loadVisits = async (
-  { selectRecords },
-  from,
-  to,
-  isIncluded = () => true,
-) => {
-  const candidates = await selectRecords(
-    'assignments',
-    `t.date <= $3 and (t.settled_on is null or t.settled_on >= $2
-       or (t.cancelled and t.weekly_repeat))`,
-    [from, to],
-  );
-  return expandWithinLimit(candidates.filter(isIncluded), { from, to });
+/** Selects the assignments that can have a visit from the date `$2` to the date `$3`. */
+export const ASSIGNMENT_IN_PERIOD = `t.date <= $3
+  and (t.settled_on is null or t.settled_on >= $2 or (t.cancelled and t.weekly_repeat))`;
+
+export const loadVisits = async ({ selectRecords }, from, to) => {
+  const assignments = await selectRecords('assignments', ASSIGNMENT_IN_PERIOD, [
+    from,
+    to,
+  ]);
+  return expandWithinLimit(assignments, { from, to });
 };

@@ -1,9 +1,9 @@
 import readExcelFile from 'read-excel-file/node';
 import { describe, expect } from 'vitest';
+import { MONDAY, runBeforeWeek } from '../support/figures.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 import { test, workNoticesOf } from '../support/work.js';
 
-const MONDAY = '2027-03-01';
 const WEEK = `/hours?from=${MONDAY}&to=2027-03-07`;
 
 const hoursOf = async (person, query = '') =>
@@ -55,10 +55,13 @@ test('a night counts on its first day, by the clocks as they change', async ({
 });
 
 test('a visit started on Monday and completed on Wednesday comes first, until it is corrected', async ({
+  server,
   company,
 }) => {
   const { agent, supervisor, plan } = company;
-  await plan({ date: MONDAY, start: '05:00', end: '06:00' });
+  await runBeforeWeek(server, () =>
+    plan({ date: MONDAY, start: '05:00', end: '06:00' }),
+  );
   const awa = tapsOnVisit(agent, await plan({ date: MONDAY }), MONDAY);
   await awa.start('08:00');
   expect((await hoursOf(supervisor))[0]).toMatchObject({
@@ -173,10 +176,10 @@ describe('an export', () => {
   }) => {
     const lines = String(await exportOf(company, 'csv')).split('\r\n');
     expect(lines.slice(0, 4)).toEqual([
-      '\ufeffDate,Staff number,Person,Team,Site,Start,End,Planned (min),Worked (min),Difference (min),Worked (h),Flags,Recorded (min),Reason for correction,Corrected by',
-      `2027-03-04,,Awa Diallo,North team,'=1+1,00:00,00:45,60,45,-15,0.7500,,45,,`,
-      `2027-03-04,,Awa Diallo,North team,"'@SUM(1,2)",01:00,01:45,60,45,-15,0.7500,,45,,`,
-      `2027-03-04,,Awa Diallo,North team,'- annex,02:00,02:45,60,45,-15,0.7500,,45,,`,
+      '\ufeffDate,Staff number,Person,Team,Site,Start,End,Planned (min),Worked (min),Difference (min),Worked (h),Flags,Recorded (min),Reason for correction,Corrected by,Absence',
+      `2027-03-04,,Awa Diallo,North team,'=1+1,00:00,00:45,60,45,-15,0.7500,,45,,,`,
+      `2027-03-04,,Awa Diallo,North team,"'@SUM(1,2)",01:00,01:45,60,45,-15,0.7500,,45,,,`,
+      `2027-03-04,,Awa Diallo,North team,'- annex,02:00,02:45,60,45,-15,0.7500,,45,,,`,
     ]);
   });
 
@@ -187,7 +190,7 @@ describe('an export', () => {
     const lines = String(await exportOf(company, 'csv')).split('\r\n');
     expect(lines[0]).toContain('Prévu (min);Travaillé (min);Écart (min)');
     expect(lines[2]).toBe(
-      `2027-03-04;;Awa Diallo;North team;'@SUM(1,2);01:00;01:45;60;45;-15;0,7500;;45;;`,
+      `2027-03-04;;Awa Diallo;North team;'@SUM(1,2);01:00;01:45;60;45;-15;0,7500;;45;;;`,
     );
   });
 
@@ -211,6 +214,7 @@ describe('an export', () => {
       180,
       -60,
       3,
+      0,
     ]);
     expect(sites.data[1]).toEqual(['- annex', 60, 45, -15, 0.75]);
     expect(weeks.data[1]).toEqual([new Date(MONDAY), 240, 180, -60, 3]);

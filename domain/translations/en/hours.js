@@ -2,6 +2,7 @@ export default {
   hours: {
     person: 'Person',
     week: 'Week',
+    viewsLabel: 'Hours by',
     views: {
       people: 'People',
       sites: 'Sites',
@@ -17,6 +18,7 @@ export default {
       differenceMin: 'Difference (min)',
       workedHours: 'Worked (h)',
       recordedMin: 'Recorded (min)',
+      absenceMin: 'Absence (min)',
       flags: 'Flags',
       reason: 'Reason for correction',
       by: 'Corrected by',
@@ -28,12 +30,30 @@ export default {
       stopped_by_other: 'Stopped by someone else',
       over_plan: 'Over 2 h above plan',
       left_running: 'Clock left running',
+      overlap: 'Overlaps other work',
+      short: 'Under half the planned time',
+      left_paused: 'Clock left paused',
+      long_day: 'Day of over 12 h',
+      during_absence: 'Worked during an absence',
+      received_late: 'Received over 8 days late',
+      after_stop: 'Continued on another phone',
+      clock_error: 'Phone’s time went backwards',
+      plan_changed: 'Plan had changed',
+      changed_since_review: 'Changed since review',
     },
     planned: 'Planned',
     worked: 'Worked',
     recorded: 'Recorded',
     difference: 'Difference',
-    soFar: 'Difference so far',
+    absence: 'Absence',
+    plannedSoFar: 'Planned so far',
+    againstDue: '{{difference}} against {{planned}} due',
+    notCompared: 'The difference leaves out: {{list}}',
+    uncompared: {
+      underWay: '{{time}} worked on unfinished visits',
+      remaining: '{{time}} still planned',
+      absence: '{{time}} of absence',
+    },
     ofPlanned: 'of {{planned}}',
     unplanned: 'unplanned',
     weekOf: 'Week of {{day}}',
@@ -43,8 +63,14 @@ export default {
     toReview: 'To review',
     review: 'Review',
     reviewTotal: '{{total}} to review',
-    reviewCount_one: '{{count}} visit is flagged for review',
-    reviewCount_other: '{{count}} visits are flagged for review',
+    reviewTitle: 'Hours to review',
+    reviewHint:
+      'From every period, oldest first. Accept keeps the time that is shown.',
+    reviewCount_one: '{{count}} entry to review, from {{day}}',
+    reviewCount_other: '{{count}} entries to review, the oldest from {{day}}',
+    allReviewed: 'Nothing to review',
+    allReviewedHint:
+      'Hours that look wrong show here until you accept or correct them.',
     clocks: {
       running: 'Since {{time}}',
       paused: 'From {{time}}, paused',
@@ -52,11 +78,28 @@ export default {
     noTime: 'No time recorded',
     none: 'No hours in this period',
     noneHint: 'Planned visits and the time worked on them show here.',
-    partial: 'The server cannot be reached, so these hours start on {{day}}.',
+    gaps: {
+      olderDays:
+        'The server cannot be reached, so these hours start on {{day}}.',
+      formerMembers:
+        'The server cannot be reached, so people who have changed team are missing.',
+      latestChanges:
+        'These hours could not be refreshed, and may be out of date.',
+    },
+    inAnotherTeam:
+      'This person is now in another team, so only their hours show.',
+    accept: 'Accept',
+    acceptFor: 'Accept the hours of {{name}}',
+    accepted: 'Accepted',
+    acceptedToast: 'Hours accepted',
+    enterFor: 'Enter the hours of {{name}}',
+    entered: 'Entered by hand',
+    breakMinutes: 'Break (minutes)',
+    correctShort: 'Correct',
     correct: 'Correct the hours',
     correctFor: 'Correct the hours of {{name}}',
     corrected: 'Corrected',
-    saved: 'Hours corrected',
+    saved: 'Hours saved',
     correctionNote:
       'Recorded {{recorded}}, corrected to {{corrected}} by {{name}} ({{when}}): {{reason}}',
     originalStays: 'The recorded time is kept, and the person is told.',
@@ -64,20 +107,17 @@ export default {
     reasons: {
       forgotEnd: 'Forgot to complete',
       forgotStart: 'Forgot to start',
-      checked: 'Checked and right',
+      noPhone: 'Phone not working',
     },
     export: 'Export',
     formats: {
       xlsx: 'Every visit, with totals by person, site and week',
       csv: 'Every visit, for payroll software',
     },
-    units: {
-      hours: 'Hours',
-      minutes: 'Minutes',
-    },
   },
   fieldErrors: {
     period_too_long: 'Choose a period of a year at most.',
+    not_minutes: 'Enter whole minutes, such as 30.',
   },
   fieldNames: {
     workedMin: 'Time worked',

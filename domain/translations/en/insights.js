@@ -52,6 +52,7 @@ export default {
     qualityByAgent: 'Quality by agent',
     weakestItems: 'Weakest items',
     latestMissed: 'Latest missed visits',
+    absentName: '{{name}} (accepted absence)',
     sites: 'Sites',
     searchSites: 'Search sites',
     waits: {

@@ -2,6 +2,7 @@ export default {
   hours: {
     person: 'Persona',
     week: 'Semana',
+    viewsLabel: 'Horas por',
     views: {
       people: 'Personas',
       sites: 'Centros',
@@ -17,6 +18,7 @@ export default {
       differenceMin: 'Diferencia (min)',
       workedHours: 'Trabajado (h)',
       recordedMin: 'Registrado (min)',
+      absenceMin: 'Ausencia (min)',
       flags: 'Avisos',
       reason: 'Motivo de la corrección',
       by: 'Corregido por',
@@ -28,12 +30,30 @@ export default {
       stopped_by_other: 'Detenido por otra persona',
       over_plan: 'Más de 2 h de exceso',
       left_running: 'Reloj sin detener',
+      overlap: 'Se solapa con otro trabajo',
+      short: 'Menos de la mitad de lo previsto',
+      left_paused: 'Reloj dejado en pausa',
+      long_day: 'Jornada de más de 12 h',
+      during_absence: 'Trabajo durante una ausencia',
+      received_late: 'Recibido más de 8 días tarde',
+      after_stop: 'Continuado en otro teléfono',
+      clock_error: 'La hora del teléfono retrocedió',
+      plan_changed: 'La planificación había cambiado',
+      changed_since_review: 'Cambió tras la revisión',
     },
     planned: 'Previsto',
     worked: 'Trabajado',
     recorded: 'Registrado',
     difference: 'Diferencia',
-    soFar: 'Desvío actual',
+    absence: 'Ausencia',
+    plannedSoFar: 'Previsto hasta hoy',
+    againstDue: '{{difference}} frente a {{planned}} esperadas',
+    notCompared: 'La diferencia no incluye: {{list}}',
+    uncompared: {
+      underWay: '{{time}} en visitas sin terminar',
+      remaining: '{{time}} aún por hacer',
+      absence: '{{time}} de ausencia',
+    },
     ofPlanned: 'de {{planned}}',
     unplanned: 'imprevisto',
     weekOf: 'Semana del {{day}}',
@@ -43,8 +63,15 @@ export default {
     toReview: 'Por revisar',
     review: 'Revisar',
     reviewTotal: '{{total}} por revisar',
-    reviewCount_one: '{{count}} visita está por revisar',
-    reviewCount_other: '{{count}} visitas están por revisar',
+    reviewTitle: 'Horas por revisar',
+    reviewHint:
+      'De todos los periodos, las más antiguas primero. Aceptar conserva el tiempo mostrado.',
+    reviewCount_one: '{{count}} registro por revisar, del {{day}}',
+    reviewCount_other:
+      '{{count}} registros por revisar, el más antiguo del {{day}}',
+    allReviewed: 'Nada que revisar',
+    allReviewedHint:
+      'Las horas dudosas aparecen aquí hasta que las acepte o las corrija.',
     clocks: {
       running: 'Desde las {{time}}',
       paused: 'Desde las {{time}}, en pausa',
@@ -52,12 +79,28 @@ export default {
     noTime: 'Sin tiempo registrado',
     none: 'No hay horas en este periodo',
     noneHint: 'Aquí aparecen las visitas previstas y el tiempo trabajado.',
-    partial:
-      'No hay conexión con el servidor: estas horas empiezan el {{day}}.',
+    gaps: {
+      olderDays:
+        'No hay conexión con el servidor: estas horas empiezan el {{day}}.',
+      formerMembers:
+        'No hay conexión con el servidor: faltan las personas que han cambiado de equipo.',
+      latestChanges:
+        'No se han podido actualizar estas horas y pueden estar desfasadas.',
+    },
+    inAnotherTeam:
+      'Esta persona está ahora en otro equipo: solo se ven sus horas.',
+    accept: 'Aceptar',
+    acceptFor: 'Aceptar las horas de {{name}}',
+    accepted: 'Aceptado',
+    acceptedToast: 'Horas aceptadas',
+    enterFor: 'Introducir las horas de {{name}}',
+    entered: 'Introducido a mano',
+    breakMinutes: 'Pausa (minutos)',
+    correctShort: 'Corregir',
     correct: 'Corregir las horas',
     correctFor: 'Corregir las horas de {{name}}',
     corrected: 'Corregido',
-    saved: 'Horas corregidas',
+    saved: 'Horas guardadas',
     correctionNote:
       'Registrado {{recorded}}, corregido a {{corrected}} por {{name}} ({{when}}): {{reason}}',
     originalStays: 'El tiempo registrado se conserva y se avisa a la persona.',
@@ -66,20 +109,17 @@ export default {
     reasons: {
       forgotEnd: 'Olvidó terminar',
       forgotStart: 'Olvidó iniciar',
-      checked: 'Revisado y correcto',
+      noPhone: 'Teléfono averiado',
     },
     export: 'Exportar',
     formats: {
       xlsx: 'Todas las visitas, con totales por persona, centro y semana',
       csv: 'Todas las visitas, para el programa de nóminas',
     },
-    units: {
-      hours: 'Horas',
-      minutes: 'Minutos',
-    },
   },
   fieldErrors: {
     period_too_long: 'Elija un periodo de un año como máximo.',
+    not_minutes: 'Escriba minutos enteros, por ejemplo 30.',
   },
   fieldNames: {
     workedMin: 'Tiempo trabajado',

@@ -52,6 +52,7 @@ export default {
     qualityByAgent: 'Calidad por agente',
     weakestItems: 'Puntos más débiles',
     latestMissed: 'Últimas visitas no hechas',
+    absentName: '{{name}} (ausencia aceptada)',
     sites: 'Centros',
     searchSites: 'Buscar centros',
     waits: {

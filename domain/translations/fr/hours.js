@@ -2,6 +2,7 @@ export default {
   hours: {
     person: 'Personne',
     week: 'Semaine',
+    viewsLabel: 'Heures par',
     views: {
       people: 'Personnes',
       sites: 'Sites',
@@ -17,6 +18,7 @@ export default {
       differenceMin: 'Écart (min)',
       workedHours: 'Travaillé (h)',
       recordedMin: 'Enregistré (min)',
+      absenceMin: 'Absence (min)',
       flags: 'Signalements',
       reason: 'Motif de la correction',
       by: 'Corrigé par',
@@ -28,12 +30,30 @@ export default {
       stopped_by_other: 'Arrêté par un tiers',
       over_plan: 'Plus de 2 h en trop',
       left_running: 'Chrono non arrêté',
+      overlap: 'Chevauche un autre travail',
+      short: 'Moins de la moitié du prévu',
+      left_paused: 'Chrono resté en pause',
+      long_day: 'Journée de plus de 12 h',
+      during_absence: 'Travail pendant une absence',
+      received_late: 'Reçu plus de 8 jours après',
+      after_stop: 'Poursuivi sur un autre téléphone',
+      clock_error: 'L’heure du téléphone a reculé',
+      plan_changed: 'Le planning avait changé',
+      changed_since_review: 'Modifié depuis la vérification',
     },
     planned: 'Prévu',
     worked: 'Travaillé',
     recorded: 'Enregistré',
     difference: 'Écart',
-    soFar: 'Écart actuel',
+    absence: 'Absence',
+    plannedSoFar: 'Prévu à ce jour',
+    againstDue: '{{difference}} sur {{planned}} attendues',
+    notCompared: 'L’écart ne compte pas : {{list}}',
+    uncompared: {
+      underWay: '{{time}} sur des passages en cours',
+      remaining: '{{time}} encore au planning',
+      absence: '{{time}} d’absence',
+    },
     ofPlanned: 'sur {{planned}}',
     unplanned: 'imprévu',
     weekOf: 'Semaine du {{day}}',
@@ -43,8 +63,15 @@ export default {
     toReview: 'À vérifier',
     review: 'Vérifier',
     reviewTotal: '{{total}} à vérifier',
-    reviewCount_one: '{{count}} passage est à vérifier',
-    reviewCount_other: '{{count}} passages sont à vérifier',
+    reviewTitle: 'Heures à vérifier',
+    reviewHint:
+      'Toutes périodes confondues, les plus anciennes d’abord. Accepter conserve le temps affiché.',
+    reviewCount_one: '{{count}} pointage à vérifier, du {{day}}',
+    reviewCount_other:
+      '{{count}} pointages à vérifier, le plus ancien du {{day}}',
+    allReviewed: 'Rien à vérifier',
+    allReviewedHint:
+      'Les heures inhabituelles apparaissent ici jusqu’à ce que vous les acceptiez ou les corrigiez.',
     clocks: {
       running: 'Depuis {{time}}',
       paused: 'Depuis {{time}}, en pause',
@@ -52,11 +79,28 @@ export default {
     noTime: 'Aucun temps enregistré',
     none: 'Aucune heure sur cette période',
     noneHint: 'Les passages prévus et le temps travaillé apparaissent ici.',
-    partial: 'Le serveur est injoignable : ces heures commencent le {{day}}.',
+    gaps: {
+      olderDays:
+        'Le serveur est injoignable : ces heures commencent le {{day}}.',
+      formerMembers:
+        'Le serveur est injoignable : il manque les personnes qui ont changé d’équipe.',
+      latestChanges:
+        'Ces heures n’ont pas pu être actualisées et ne sont peut-être plus à jour.',
+    },
+    inAnotherTeam:
+      'Cette personne a changé d’équipe : seules ses heures restent visibles.',
+    accept: 'Accepter',
+    acceptFor: 'Accepter les heures de {{name}}',
+    accepted: 'Accepté',
+    acceptedToast: 'Heures acceptées',
+    enterFor: 'Saisir les heures de {{name}}',
+    entered: 'Saisi à la main',
+    breakMinutes: 'Pause (minutes)',
+    correctShort: 'Corriger',
     correct: 'Corriger les heures',
     correctFor: 'Corriger les heures de {{name}}',
     corrected: 'Corrigé',
-    saved: 'Heures corrigées',
+    saved: 'Heures enregistrées',
     correctionNote:
       'Enregistré {{recorded}}, corrigé à {{corrected}} par {{name}} ({{when}}) : {{reason}}',
     originalStays:
@@ -66,20 +110,17 @@ export default {
     reasons: {
       forgotEnd: 'Oubli de terminer',
       forgotStart: 'Oubli de démarrer',
-      checked: 'Vérifié et exact',
+      noPhone: 'Téléphone en panne',
     },
     export: 'Exporter',
     formats: {
       xlsx: 'Tous les passages, avec les totaux par personne, site et semaine',
       csv: 'Tous les passages, pour le logiciel de paie',
     },
-    units: {
-      hours: 'Heures',
-      minutes: 'Minutes',
-    },
   },
   fieldErrors: {
     period_too_long: 'Choisissez une période d’un an au plus.',
+    not_minutes: 'Saisissez des minutes entières, par exemple 30.',
   },
   fieldNames: {
     workedMin: 'Temps travaillé',

@@ -53,6 +53,7 @@ export default {
     qualityByAgent: 'Qualité par agent',
     weakestItems: 'Points les plus faibles',
     latestMissed: 'Derniers passages manqués',
+    absentName: '{{name}} (absence acceptée)',
     sites: 'Sites',
     searchSites: 'Rechercher un site',
     waits: {

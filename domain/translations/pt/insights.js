@@ -53,6 +53,7 @@ export default {
     qualityByAgent: 'Qualidade por agente',
     weakestItems: 'Pontos mais fracos',
     latestMissed: 'Últimas visitas em falta',
+    absentName: '{{name}} (ausência aceite)',
     sites: 'Locais',
     searchSites: 'Pesquisar locais',
     waits: {

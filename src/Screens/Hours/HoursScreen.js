@@ -1,45 +1,51 @@
-import { entryFilter } from '@tidyround/domain/hours/hours';
 import { isLead } from '@tidyround/domain/people/roles';
 import { periodOr, weekOf } from '@tidyround/domain/time/period';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
+import { Column } from '../../Controls/Layout.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { PeriodBand } from '../../Controls/PeriodBand.js';
+import { SegmentedControl } from '../../Controls/SegmentedControl.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
-import { useMe, useRecords } from '../../Hooks/useRecords.js';
+import { useMe } from '../../Hooks/useRecords.js';
 import { useCorrection } from './Controls/Correction.js';
 import { ExportSheet } from './Controls/ExportSheet.js';
-import { HoursChips, VIEWS } from './Controls/HoursChips.js';
+import { HoursFilters } from './Controls/HoursFilters.js';
 import { ReviewNote } from './Controls/ReviewNote.js';
 import { useEntryList } from './Items/useEntryList.js';
 import { useTotalsList } from './Items/useTotalsList.js';
-import { Overview } from './Pages/Overview.js';
-import { useHours } from './useHours.js';
+import { GapNote, Overview } from './Pages/Overview.js';
+import { useHours, useReviewEntries } from './useHours.js';
+
+const AGENT_VIEWS = ['visits', 'sites', 'weeks'];
+const LEAD_VIEWS = ['people', ...AGENT_VIEWS];
+const NO_ENTRIES = [];
 
 export const HoursScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const records = useRecords();
+  const me = useMe();
   const isWide = useIsWide();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const params = route.params ?? {};
   const { userId, siteId, teamId } = params;
   const period = periodOr(weekOf(useToday()), params);
-  const usualView = isLead(useMe()) && !userId ? 'people' : 'visits';
-  const view = VIEWS.includes(params.view) ? params.view : usualView;
+  const query = { ...period, userId, siteId, teamId };
+  const views = isLead(me) ? LEAD_VIEWS : AGENT_VIEWS;
+  const defaultView = userId ? 'visits' : views[0];
+  const view = views.includes(params.view) ? params.view : defaultView;
 
-  const hours = useHours(period);
-  const entries = useMemo(
-    () =>
-      hours.entries?.filter(entryFilter(records, { userId, siteId, teamId })) ??
-      [],
-    [hours.entries, records, userId, siteId, teamId],
-  );
+  const hours = useHours(query);
+  const entries = hours.entries ?? NO_ENTRIES;
+  const reviewEntries = useReviewEntries();
   const correction = useCorrection();
-  const entryList = useEntryList(entries, correction.open);
+  const entryList = useEntryList(
+    view === 'visits' ? entries : NO_ENTRIES,
+    correction,
+  );
   const totalsList = useTotalsList(entries, view, period);
 
   const exportAction = {
@@ -47,9 +53,9 @@ export const HoursScreen = ({ navigation, route }) => {
     label: t('hours.export'),
     onPress: () => setIsExportOpen(true),
   };
-  const showVisits = () => {
+  const openReview = () => {
     setIsExportOpen(false);
-    navigation.setParams({ view: 'visits' });
+    navigation.navigate('HoursReview');
   };
 
   return (
@@ -60,12 +66,20 @@ export const HoursScreen = ({ navigation, route }) => {
           action: !isWide && exportAction,
           band: <PeriodBand period={period} onChange={navigation.setParams} />,
         }}
+        views={
+          <SegmentedControl
+            label={t('hours.viewsLabel')}
+            options={views.map(value => ({
+              value,
+              label: t(`hours.views.${value}`),
+            }))}
+            value={view}
+            onChange={value => navigation.setParams({ view: value })}
+          />
+        }
         chips={
           <>
-            <HoursChips
-              {...{ view, userId, siteId, teamId }}
-              onChange={navigation.setParams}
-            />
+            <HoursFilters query={query} onChange={navigation.setParams} />
             {isWide && (
               <Button
                 small
@@ -77,14 +91,13 @@ export const HoursScreen = ({ navigation, route }) => {
           </>
         }
         header={
-          entries.length > 0 && (
-            <Overview
-              entries={entries}
-              partialFrom={hours.partialFrom}
-              onReview={view !== 'visits' && showVisits}
-            />
-          )
+          <Column gap={10}>
+            {hours.gap && <GapNote gap={hours.gap} />}
+            <ReviewNote entries={reviewEntries} onReview={openReview} />
+            {entries.length > 0 && <Overview entries={entries} />}
+          </Column>
         }
+        listKey={view}
         isFiltered={Boolean(userId || siteId || teamId)}
         empty={{
           icon: 'clock-check-outline',
@@ -102,11 +115,11 @@ export const HoursScreen = ({ navigation, route }) => {
       </ListScreen>
       {correction.sheet}
       {isExportOpen && (
-        <ExportSheet
-          query={{ ...period, userId, siteId, teamId }}
-          onClose={() => setIsExportOpen(false)}
-        >
-          <ReviewNote entries={entries} onReview={showVisits} />
+        <ExportSheet query={query} onClose={() => setIsExportOpen(false)}>
+          <ReviewNote
+            entries={entries.filter(({ needsReview }) => needsReview)}
+            onReview={reviewEntries.length > 0 && openReview}
+          />
         </ExportSheet>
       )}
     </>

@@ -2,13 +2,15 @@ import { buildCorrectionWrite } from '@tidyround/domain/interventions/correction
 import { useStore } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { selectRecords } from '../../Redux/selectors.js';
+import { selectWorkTime } from './selectors.js';
 import { useFirstDayHeld } from './useHours.js';
 
 export const useSaveCorrection = entry => {
-  const { history, submitAll } = useUserSession();
+  const { history, submit } = useUserSession();
   const store = useStore();
   const { date, siteId, interventionId, assignmentId } = entry;
   const isOlder = date < useFirstDayHeld();
+  const getRecords = () => selectRecords(store.getState());
 
   // A command is checked against the device's records before it is queued.
   const fetchRecords = () =>
@@ -19,9 +21,7 @@ export const useSaveCorrection = entry => {
     ]);
 
   return async fields => {
-    if (isOlder) await fetchRecords();
-    await submitAll([
-      buildCorrectionWrite(selectRecords(store.getState()), entry, fields),
-    ]);
+    if (isOlder && !selectWorkTime(getRecords(), entry)) await fetchRecords();
+    await submit(...buildCorrectionWrite(getRecords(), entry, fields));
   };
 };

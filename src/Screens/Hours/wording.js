@@ -11,9 +11,10 @@ export const useClockWording = () => {
   const { t } = useTranslation();
   const { time, dateOf } = useFormat();
   return ({ clock, startedAt, endedAt }) => {
-    if (clock === 'idle') return undefined;
+    if (!startedAt) return undefined;
     if (clock !== 'stopped')
       return t(`hours.clocks.${clock}`, { time: time(startedAt) });
+    if (!endedAt) return time(startedAt);
     const days = countDaysBetween(dateOf(startedAt), dateOf(endedAt));
     return `${time(startedAt)}–${time(endedAt)}${days > 0 ? ` +${days}` : ''}`;
   };

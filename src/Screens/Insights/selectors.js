@@ -1,2 +1,10 @@
-export const selectUserNames = (records, userIds) =>
-  userIds.map(id => records.get('users', id)?.displayName).join(', ');
+/** The names of `userIds`, with those in `absentIds` marked as absent. */
+export const selectUserNames = (records, userIds, absentIds, t) =>
+  userIds
+    .map(id => {
+      const name = records.get('users', id)?.displayName;
+      return absentIds?.includes(id)
+        ? t('insights.absentName', { name })
+        : name;
+    })
+    .join(', ');

@@ -7,7 +7,7 @@ import { CATEGORY_LISTS } from './categoryLists.js';
 /** `[screen, params]`: the record, or its list when the notice sums up several. */
 const getNotificationRoute = notification => {
   const { category, code, params, targetType, targetId } = notification;
-  if (targetType === 'hours') return ['Hours'];
+  if (targetType === 'hours') return ['HoursReview'];
   const detail = RECORD_SCREENS[targetType]?.detail;
   if (!detail || code === `${category}.several`)
     return [CATEGORY_LISTS[category]];

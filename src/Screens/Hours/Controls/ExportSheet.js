@@ -6,7 +6,7 @@ import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Loading } from '../../../Controls/States.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecord } from '../../../Hooks/useRecords.js';
 import { useShareFile } from '../../../Hooks/useShareFile.js';
 
 const FILE_TYPES = {
@@ -16,14 +16,16 @@ const FILE_TYPES = {
 
 const QuerySummary = ({ from, to, userId, siteId, teamId }) => {
   const format = useFormat();
-  const records = useRecords();
+  const user = useRecord('users', userId);
+  const site = useRecord('sites', siteId);
+  const team = useRecord('teams', teamId);
   return (
     <Text>
       {joinLabels(
         [from, to].map(day => format.date(day, 'full')).join(' – '),
-        records.get('users', userId)?.displayName,
-        records.get('sites', siteId)?.name,
-        records.get('teams', teamId)?.name,
+        user?.displayName,
+        site?.name,
+        team?.name,
       )}
     </Text>
   );

@@ -1,13 +1,13 @@
-import { needsReview } from '@tidyround/domain/hours/hours';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Note } from '../../../Controls/Note.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
 
-/** Counts the flagged `entries` that have no correction. Renders nothing if there are none. */
+/** Counts `entries`, which need review and are oldest first. Renders nothing for none. */
 export const ReviewNote = ({ entries, onReview }) => {
   const { t } = useTranslation();
-  const count = entries.filter(needsReview).length;
-  if (count === 0) return null;
+  const format = useFormat();
+  if (entries.length === 0) return null;
 
   const reviewButton = onReview && (
     <Button
@@ -20,7 +20,10 @@ export const ReviewNote = ({ entries, onReview }) => {
   );
   return (
     <Note tone="warning" icon="flag-outline" action={reviewButton}>
-      {t('hours.reviewCount', { count })}
+      {t('hours.reviewCount', {
+        count: entries.length,
+        day: format.date(entries[0].date, 'dayShort'),
+      })}
     </Note>
   );
 };

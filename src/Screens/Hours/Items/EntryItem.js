@@ -16,8 +16,31 @@ import { Flags } from '../Controls/Flags.js';
 import { useClockWording } from '../wording.js';
 import { WorkedOfPlanned } from './TotalsItem.js';
 
-const lacksTime = ({ clock, correction, differenceMin }) =>
-  clock === 'idle' && !correction && differenceMin !== null;
+/** The props of the StatusChip that says where `entry` stands, if it needs one. */
+const getStatus = (entry, t) => {
+  const { absenceKind, correction, presence, flags, differenceMin } = entry;
+  if (absenceKind) {
+    const label = joinLabels(
+      t('hours.absence'),
+      t(`requests.absenceKinds.${absenceKind}`),
+    );
+    return { icon: 'calendar-remove-outline', tone: 'muted', label };
+  }
+  if (!presence && differenceMin !== null) {
+    return {
+      icon: 'clock-remove-outline',
+      tone: 'bad',
+      label: t('hours.noTime'),
+    };
+  }
+  if (correction) {
+    const key = presence === 'entered' ? 'hours.entered' : 'hours.corrected';
+    return { icon: 'pencil-outline', label: t(key) };
+  }
+  return flags.length > 0 && !entry.needsReview
+    ? { icon: 'check', tone: 'good', label: t('hours.accepted') }
+    : undefined;
+};
 
 export const EntryName = ({ entry }) => {
   const format = useFormat();
@@ -44,33 +67,30 @@ export const EntryName = ({ entry }) => {
 
 export const EntryMarks = ({ entry }) => {
   const { t } = useTranslation();
+  const status = getStatus(entry, t);
   return (
     <>
-      {entry.correction ? (
-        <StatusChip icon="pencil-outline" label={t('hours.corrected')} />
-      ) : (
-        <Flags entry={entry} />
-      )}
-      {lacksTime(entry) && (
-        <StatusChip
-          icon="clock-remove-outline"
-          tone="bad"
-          label={t('hours.noTime')}
-        />
-      )}
+      {status && <StatusChip {...status} />}
+      {(entry.needsReview || !entry.correction) && <Flags entry={entry} />}
       <SyncMark id={entry.id} />
     </>
   );
 };
 
-export const EntryItem = ({ entry, action, onPress }) => {
+/** `actions` go under an entry that needs review, and beside any other. */
+export const EntryItem = ({ entry, actions, onPress }) => {
+  const { t } = useTranslation();
   const hasMarks =
     useSyncState(entry.id) !== 'synced' ||
-    entry.flags.length > 0 ||
-    entry.correction ||
-    lacksTime(entry);
+    entry.needsReview ||
+    getStatus(entry, t);
   return (
-    <Card style={[styles.card, action && styles.withAction]}>
+    <Card
+      style={[
+        styles.card,
+        actions && !entry.needsReview && styles.withIconButton,
+      ]}
+    >
       <Touchable onPress={onPress} style={styles.opener}>
         <Line>
           <EntryName entry={entry} />
@@ -82,13 +102,19 @@ export const EntryItem = ({ entry, action, onPress }) => {
           </Line>
         )}
       </Touchable>
-      {action}
+      {actions}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 4, paddingVertical: 10 },
-  withAction: { paddingEnd: 2 },
-  opener: { flex: 1, minHeight: TARGET, justifyContent: 'center', gap: 8 },
+  card: { paddingVertical: 10 },
+  withIconButton: { flexDirection: 'row', gap: 4, paddingEnd: 2 },
+  opener: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    gap: 8,
+  },
 });

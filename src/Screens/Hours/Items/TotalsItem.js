@@ -6,7 +6,7 @@ import { StatusChip } from '../../../Controls/Chips.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
-import { Text } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { formatDifference } from '../wording.js';
 
@@ -66,24 +66,37 @@ export const WorkedOfPlanned = ({ workedMin, plannedMin }) => {
   );
 };
 
+/** The difference, with the planned time that it compares with. */
+const Difference = ({
+  totals: { differenceMin, dueMin, plannedMin, absenceMin },
+}) => {
+  const { t } = useTranslation();
+  const difference = formatDifference(differenceMin);
+  const comparison =
+    dueMin === plannedMin
+      ? difference
+      : t('hours.againstDue', { difference, planned: formatMinutes(dueMin) });
+  return (
+    <Text variant="secondary">
+      {joinLabels(
+        differenceMin === 0 ? t('insights.asPlanned') : comparison,
+        absenceMin > 0 &&
+          t('hours.uncompared.absence', { time: formatMinutes(absenceMin) }),
+      )}
+    </Text>
+  );
+};
+
 export const TotalsItem = ({ view, totals, onPress }) => (
   <Card onPress={onPress}>
     <Line>
       <TotalsName view={view} totals={totals} />
       <WorkedOfPlanned {...totals} />
     </Line>
-    <Line gap={10}>
-      <Column fill>
-        <TotalsBar totals={totals} />
-      </Column>
-      <Column style={{ minWidth: 64, alignItems: 'flex-end' }}>
-        <Text variant="caption">{formatDifference(totals.differenceMin)}</Text>
-      </Column>
+    <TotalsBar totals={totals} />
+    <Line spread wrap>
+      <Difference totals={totals} />
+      <ReviewMark totals={totals} />
     </Line>
-    {totals.reviewCount > 0 && (
-      <Line>
-        <ReviewMark totals={totals} />
-      </Line>
-    )}
   </Card>
 );

@@ -1,13 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { totalsBy } from '@tidyround/domain/hours/totals';
-import { sortBy } from '@tidyround/domain/text/sorting';
 import { weekOf } from '@tidyround/domain/time/period';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { useMemo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
-import { useRecords } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectTotals } from '../selectors.js';
 import { formatDifference } from '../wording.js';
 import { ReviewMark, TotalsBar, TotalsItem, TotalsName } from './TotalsItem.js';
 
@@ -16,29 +14,31 @@ const weekWithin = (monday, { from, to }) => ({
   to: [weekOf(monday).to, to].sort()[0],
 });
 
-/** The planned, worked and difference columns, of totals and of entries alike. */
+const formatAmount = minutes => (minutes > 0 ? formatMinutes(minutes) : '–');
+
+/** The table columns of minutes, by name. */
 export const useAmountColumns = () => {
   const { t } = useTranslation();
-  return [
-    {
-      title: t('hours.planned'),
-      width: 100,
-      render: ({ plannedMin }) =>
-        plannedMin > 0 ? formatMinutes(plannedMin) : '–',
-    },
-    {
-      title: t('hours.worked'),
-      width: 100,
-      render: ({ workedMin }) => (
-        <Text variant="label">{formatMinutes(workedMin)}</Text>
-      ),
-    },
-    {
-      title: t('hours.difference'),
-      width: 100,
-      render: ({ differenceMin }) => formatDifference(differenceMin),
-    },
-  ];
+  const buildColumn = (title, render, width = 96) => ({ title, width, render });
+  return {
+    plannedMin: buildColumn(t('hours.planned'), row =>
+      formatAmount(row.plannedMin),
+    ),
+    absenceMin: buildColumn(t('hours.absence'), row =>
+      formatAmount(row.absenceMin),
+    ),
+    dueMin: buildColumn(
+      t('hours.plannedSoFar'),
+      row => formatAmount(row.dueMin),
+      150,
+    ),
+    workedMin: buildColumn(t('hours.worked'), row => (
+      <Text variant="label">{formatMinutes(row.workedMin)}</Text>
+    )),
+    differenceMin: buildColumn(t('hours.difference'), row =>
+      formatDifference(row.differenceMin),
+    ),
+  };
 };
 
 /** A List's props for the totals by person, site or week. Each opens its visits. */
@@ -46,16 +46,15 @@ export const useTotalsList = (entries, view, period) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { params } = useRoute();
-  const records = useRecords();
-  const amounts = useAmountColumns();
-
-  const items = useMemo(() => {
-    if (view === 'visits') return [];
-    const totals = totalsBy(view, entries, records);
-    return view === 'weeks'
-      ? totals
-      : sortBy(totals, ({ reviewCount }) => reviewCount === 0);
-  }, [view, entries, records]);
+  const amountColumns = useAmountColumns();
+  const items = useRecordSelector(selectTotals, entries, view);
+  const amounts = [
+    amountColumns.plannedMin,
+    items.some(({ absenceMin }) => absenceMin > 0) && amountColumns.absenceMin,
+    items.some(({ remainingMin }) => remainingMin > 0) && amountColumns.dueMin,
+    amountColumns.workedMin,
+    amountColumns.differenceMin,
+  ].filter(Boolean);
 
   const filtersByView = {
     people: userId => ({ userId }),

@@ -59,7 +59,7 @@ export const HistoryItem = ({ entry }) => {
   const open = useOpen();
   const { detail, people, target, ...row } = ROWS[entry.kind](entry, t);
   const sector = useRecord('sectors', entry.sectorId);
-  const names = useRecordSelector(selectUserNames, people);
+  const names = useRecordSelector(selectUserNames, people, entry.absentIds, t);
   return (
     <Row
       {...row}

@@ -1,5 +1,4 @@
 import { useTranslation } from '../../../Context/Language.js';
-import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { Panel, useColumnCount } from '../Controls/Grid.js';
@@ -34,10 +33,7 @@ export const VisitsChart = ({
       valueOf: ({ missed }) => missed,
     },
     {
-      label: joinLabels(
-        t('insights.series.open'),
-        totals.unrecorded > 0 && t('insights.outcomes.unrecorded'),
-      ),
+      label: t('insights.series.open'),
       tone: 'border',
       valueOf: ({ planned, done, missed }) => planned - done - missed,
     },

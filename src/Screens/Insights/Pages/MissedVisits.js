@@ -9,11 +9,19 @@ import { useOpen } from '../../../Navigation/useOpen.js';
 import { Panel } from '../Controls/Grid.js';
 import { selectUserNames } from '../selectors.js';
 
-const MissedVisit = ({ assignmentId, siteId, agentIds, date, start }) => {
+const MissedVisit = ({
+  assignmentId,
+  siteId,
+  agentIds,
+  absentIds,
+  date,
+  start,
+}) => {
+  const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
   const site = useRecord('sites', siteId);
-  const names = useRecordSelector(selectUserNames, agentIds);
+  const names = useRecordSelector(selectUserNames, agentIds, absentIds, t);
   return (
     <Row
       title={site?.name}

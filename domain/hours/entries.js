@@ -1,0 +1,157 @@
+import { plannedMinutes } from '../interventions/workTimes.js';
+import { getAssignmentTime } from '../planning/history.js';
+import { visitTimes } from '../planning/visits.js';
+import { findAbsence } from '../requests/absences.js';
+import { findPeriod } from './people.js';
+import { NO_TIME } from './times.js';
+
+const getOrCreate = (map, key, create) => {
+  if (!map.has(key)) map.set(key, create());
+  return map.get(key);
+};
+
+const createMap = () => new Map();
+
+// Thousands of visits share a few slots, and time zones are slow to work out.
+const createSlotLookup = timeZone => {
+  const slotsByTimes = new Map();
+  const slotsByAssignment = new Map();
+  return visit => {
+    const { assignment, date } = visit;
+    const slotsByDate = getOrCreate(slotsByAssignment, assignment, () =>
+      getOrCreate(slotsByTimes, assignment.start + assignment.end, createMap),
+    );
+    return getOrCreate(slotsByDate, date, () => getSlot(visit, timeZone));
+  };
+};
+
+const getSlot = (visit, timeZone) => {
+  const { startsAt, endsAt } = visitTimes(visit, timeZone);
+  const slot = { plannedStart: startsAt, plannedEnd: endsAt };
+  return { ...slot, plannedMin: plannedMinutes(slot) };
+};
+
+const buildEntry = (time, teamId, plan) => ({
+  userId: time.userId,
+  teamId,
+  date: time.date,
+  siteId: time.siteId,
+  interventionId: time.interventionId,
+  workTimeId: time.workTimeId,
+  // Only unworked visits have these two, which would add a fifth to a month's size.
+  assignmentId: plan.assignmentId,
+  plannedStart: plan.plannedStart,
+  plannedMin: plan.plannedMin,
+  workedMin: time.workedMin,
+  differenceMin: plan.isDue ? time.workedMin - plan.plannedMin : null,
+  recordedMin: time.recordedMin,
+  clock: time.clock,
+  presence: time.presence,
+  absenceKind: plan.absenceKind ?? null,
+  startedAt: time.startedAt,
+  endedAt: time.endedAt,
+  flags: time.flags,
+  needsReview: time.needsReview,
+  correction: time.correction,
+});
+
+/** The entry of recorded `time`, of which `plannedMin` minutes were planned. */
+export const buildWorkedEntry = (time, teamId, plannedMin) =>
+  buildEntry(time, teamId, {
+    plannedMin,
+    isDue: time.clock !== 'running' && time.clock !== 'paused',
+  });
+
+/** The entry of someone who is on `visit` and has not worked on it. */
+export const buildUnworkedEntry = (
+  { visit, userId, teamId, time = NO_TIME },
+  { records, now, timeZone, slot = getSlot(visit, timeZone) },
+) => {
+  const { id: interventionId, date, assignment } = visit;
+  const absence = findAbsence(records, userId, date);
+  const isOver = slot.plannedEnd <= now || time.clock === 'stopped';
+  return buildEntry(
+    { ...time, userId, date, siteId: assignment.siteId, interventionId },
+    teamId,
+    {
+      assignmentId: assignment.id,
+      plannedStart: slot.plannedStart,
+      plannedMin: slot.plannedMin,
+      absenceKind: absence?.absenceKind,
+      isDue: isOver && !absence,
+    },
+  );
+};
+
+const indexByUserAndVisit = times => {
+  const index = new Map();
+  for (const time of times) {
+    getOrCreate(index, time.userId, createMap).set(time.interventionId, time);
+  }
+  return index;
+};
+
+/**
+ * Returns one entry per person and visit, planned or worked, in no order. Work
+ * counts at the site and date of its time, which may no longer be its visit's.
+ * `differenceMin` is null for an absence, and for work to come or under way.
+ *
+ * `scope` is `{ from, to, siteId?, periodsByUser, records, now, timeZone }`,
+ * where `records` holds the accepted absences.
+ */
+export const listEntries = ({ visits, times }, scope) => {
+  const { from, to, siteId, periodsByUser, records, now, timeZone } = scope;
+  const unmatchedTimes = indexByUserAndVisit(times);
+  const lookUpSlot = createSlotLookup(timeZone);
+  const entries = [];
+  const isAtSite = work => !siteId || work.siteId === siteId;
+
+  const addWorked = (time, plannedMin) => {
+    const { userId, date } = time;
+    if (date < from || date > to || !isAtSite(time)) return;
+    const period = findPeriod(periodsByUser, userId, date);
+    if (period) entries.push(buildWorkedEntry(time, period.teamId, plannedMin));
+  };
+
+  const addUnworked = (visit, userId, time) => {
+    const period = findPeriod(periodsByUser, userId, visit.date);
+    if (!period || !isAtSite(visit.assignment)) return;
+    const slot = lookUpSlot(visit);
+    // Nobody is expected on a visit that they were given after its end.
+    if (getAssignmentTime(visit.assignment, userId) >= slot.plannedEnd) return;
+    entries.push(
+      buildUnworkedEntry(
+        { visit, userId, teamId: period.teamId, time },
+        { records, now, timeZone, slot },
+      ),
+    );
+  };
+
+  for (const visit of visits) {
+    if (visit.assignment.cancelled) continue;
+    for (const userId of visit.assignment.agentIds) {
+      const timesByVisit = unmatchedTimes.get(userId);
+      const time = timesByVisit?.get(visit.id);
+      timesByVisit?.delete(visit.id);
+      if (!time?.hasWorked) addUnworked(visit, userId, time);
+      else addWorked(time, time.date === visit.date ? time.plannedMin : 0);
+    }
+  }
+  for (const timesByVisit of unmatchedTimes.values()) {
+    timesByVisit.forEach(time => addWorked(time, 0));
+  }
+  return entries;
+};
+
+const compare = (a, b) => (a < b ? -1 : Number(a > b));
+
+const getStart = entry => entry.plannedStart ?? entry.startedAt ?? '';
+
+/** Sorts `entries` in place: those that need review first, then by date and start. */
+export const sortEntries = entries =>
+  entries.sort(
+    (a, b) =>
+      b.needsReview - a.needsReview ||
+      compare(a.date, b.date) ||
+      compare(getStart(a), getStart(b)),
+  );

@@ -1,0 +1,54 @@
+import { getRecordedStart, hasWorked } from '../interventions/clock.js';
+import { countWorkTimes } from '../interventions/countedTime.js';
+import { addDays } from '../time/dates.js';
+
+/** The time of someone who has no work time on a visit. */
+export const NO_TIME = {
+  workTimeId: null,
+  workedMin: 0,
+  recordedMin: 0,
+  clock: 'idle',
+  presence: null,
+  startedAt: null,
+  endedAt: null,
+  flags: [],
+  needsReview: false,
+  correction: null,
+};
+
+const getPresence = workTime => {
+  if (!hasWorked(workTime)) return null;
+  return getRecordedStart(workTime) ? 'declared' : 'entered';
+};
+
+/**
+ * A running clock shares its minutes with the same person's work from this date
+ * on, so that work must be counted with it, whatever the period and the filters.
+ */
+export const getFirstOverlapDate = now => addDays(now.slice(0, 10), -3);
+
+/** Returns what each of `workTimes` counts for at `now`, as `listEntries` takes it. */
+export const summarizeWorkTimes = (workTimes, now) => {
+  const countedTimes = countWorkTimes(workTimes, now);
+  return workTimes.map(workTime => {
+    const counted = countedTimes.get(workTime.id);
+    return {
+      workTimeId: workTime.id,
+      interventionId: workTime.interventionId,
+      userId: workTime.userId,
+      siteId: workTime.siteId,
+      date: workTime.date,
+      plannedMin: workTime.plannedMin ?? 0,
+      workedMin: counted.workedMin,
+      recordedMin: counted.recordedMin,
+      clock: counted.clock,
+      hasWorked: hasWorked(workTime),
+      presence: getPresence(workTime),
+      startedAt: counted.startedAt,
+      endedAt: counted.endedAt,
+      flags: counted.flags,
+      needsReview: counted.needsReview,
+      correction: counted.correction,
+    };
+  });
+};

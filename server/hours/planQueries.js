@@ -1,0 +1,39 @@
+import { ASSIGNMENT_IN_PERIOD } from '../planning/loadVisits.js';
+import { indexRecords, queryInScope } from './scope.js';
+
+const ASSIGNMENT_CONDITION = `${ASSIGNMENT_IN_PERIOD}
+  and ($4::uuid is null or t.site_id = $4 or t.former_slots @> $5)
+  and ($6::uuid[] is null or t.audience && $6)`;
+
+const ABSENCES = `
+  select id, author_id as "authorId", outcome, first_day as "firstDay",
+    last_day as "lastDay", absence_kind as "absenceKind"
+  from requests join scope using (org_id)
+  where outcome = 'accepted' and first_day <= last_date and last_day >= first_date`;
+
+/** The assignments that can have a visit in `scope`, or that had one at its site. */
+export const loadAssignments = ({ selectRecords }, scope) => {
+  const { from, to, siteId, isEveryone, periodsByUser } = scope;
+  return selectRecords('assignments', ASSIGNMENT_CONDITION, [
+    from,
+    to,
+    siteId,
+    JSON.stringify([{ siteId }]),
+    isEveryone ? null : [...periodsByUser.keys()],
+  ]);
+};
+
+/** A domain reader of the accepted absences that touch the period. */
+export const loadAbsences = async (db, scope) =>
+  indexRecords({ requests: await queryInScope(db, scope, ABSENCES) });
+
+/**
+ * Work stays at the site and date that its phone showed. Returns the ids of the
+ * `visits` whose work may therefore be stored outside `scope`.
+ */
+export const listDisplaceableIds = (visits, { siteId }) =>
+  visits
+    .filter(({ date, assignment: { originalDate } }) =>
+      Boolean(siteId || (originalDate && originalDate !== date)),
+    )
+    .map(({ id }) => id);

@@ -1,0 +1,104 @@
+import {
+  getFirstOverlapDate,
+  summarizeWorkTimes,
+} from '@tidyround/domain/hours/times';
+import { isClockOpen } from '@tidyround/domain/interventions/clock';
+import { datesBetween } from '@tidyround/domain/time/dates';
+import { MAX_PERIOD_ROWS, checkRowCount } from '../planning/periodLimit.js';
+import { listDisplaceableIds } from './planQueries.js';
+import { AT_SITE, DATED_IN_PERIOD, queryInScope } from './scope.js';
+
+const OF_PEOPLE = '(only_people is null or user_id = any (only_people))';
+
+const IN_SCOPE = `${DATED_IN_PERIOD} and ${AT_SITE} and ${OF_PEOPLE}`;
+
+// A work time has a retention date once its clock is stopped and its flags are reviewed.
+const IS_FINAL = '(settled_on is not null and worked_min > 0)';
+
+// A month can hold tens of thousands, so only what hours need is read.
+const buildWorkTimesSql = condition => `
+  select id, intervention_id as "interventionId", user_id as "userId",
+    site_id as "siteId", date, planned_min as "plannedMin",
+    to_char(planned_end, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "plannedEnd",
+    events, corrections, review, flags, excluded_intervals as "excludedIntervals"
+  from work_times join scope using (org_id)
+  where ${condition}
+  limit ${MAX_PERIOD_ROWS + 1}`;
+
+// The driver's cost is per row and column, so rows that differ little share one.
+const FINAL_MINUTES = `
+  select user_id as "userId", site_id as "siteId", planned_min as "plannedMin",
+    string_agg(intervention_id, ',') as "interventionIds",
+    to_json(array_agg(date - first_date)) as "dayIndexes",
+    to_json(array_agg(worked_min)) as minutes
+  from work_times join scope using (org_id)
+  where ${IN_SCOPE} and ${IS_FINAL}
+  group by user_id, site_id, planned_min`;
+
+// The partial index on `settled_on` needs the condition on `stamp`.
+const MAY_OVERLAP_OPEN_CLOCK = `
+  stamp is not null and (settled_on is null or settled_on >= $9)
+  and user_id in (
+    select user_id from work_times join scope using (org_id)
+    where stamp is not null and settled_on is null and ${OF_PEOPLE})`;
+
+/**
+ * Returns the times that `listEntries` needs for `visits`: those in `scope` that
+ * match `condition`, those that can share minutes with a running clock, and those
+ * of `visits` that are stored elsewhere.
+ */
+export const loadTimes = async (db, scope, visits, condition = 'true') => {
+  const loadWhere = async (where, values) => {
+    const rows = await queryInScope(
+      db,
+      scope,
+      buildWorkTimesSql(where),
+      values,
+    );
+    checkRowCount(rows.length);
+    return rows;
+  };
+  const selection = `(${IN_SCOPE} and ${condition})`;
+  const selected = await loadWhere(selection);
+
+  const firstOverlapDate = getFirstOverlapDate(scope.now);
+  const overlapping =
+    scope.to >= firstOverlapDate || selected.some(isClockOpen)
+      ? await loadWhere(`${MAY_OVERLAP_OPEN_CLOCK} and not ${selection}`, [
+          firstOverlapDate,
+        ])
+      : [];
+
+  const displaceableIds = listDisplaceableIds(visits, scope);
+  const displaced =
+    displaceableIds.length > 0
+      ? await loadWhere(
+          `intervention_id = any ($9) and id <> all ($10) and not (${IN_SCOPE})`,
+          [displaceableIds, overlapping.map(({ id }) => id)],
+        )
+      : [];
+
+  return summarizeWorkTimes(selected.concat(overlapping, displaced), scope.now);
+};
+
+/** Like `loadTimes`, for totals: a final time has only its stored minutes, and no details. */
+export const loadMinutes = async (db, scope, visits) => {
+  const dates = datesBetween(scope.from, scope.to);
+  const times = [];
+  for (const row of await queryInScope(db, scope, FINAL_MINUTES)) {
+    row.interventionIds.split(',').forEach((interventionId, index) =>
+      times.push({
+        interventionId,
+        userId: row.userId,
+        siteId: row.siteId,
+        date: dates[row.dayIndexes[index]],
+        plannedMin: row.plannedMin ?? 0,
+        workedMin: row.minutes[index],
+        clock: 'stopped',
+        hasWorked: true,
+      }),
+    );
+  }
+  // These come last, so one that a running clock overlaps replaces its stored minutes.
+  return times.concat(await loadTimes(db, scope, visits, `not ${IS_FINAL}`));
+};

@@ -1,0 +1,32 @@
+import { isLead, isManager } from '@tidyround/domain/people/roles';
+import { useTranslation } from '../../../Context/Language.js';
+import { optionsOf } from '../../../Controls/Forms/options.js';
+import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { PersonFilter } from '../../../Controls/Lists/PersonFilter.js';
+import { useAll, useMe } from '../../../Hooks/useRecords.js';
+
+export const HoursFilters = ({ query, onChange }) => {
+  const { t } = useTranslation();
+  const me = useMe();
+  const sites = useAll('sites');
+  const teams = useAll('teams');
+  const bindFilter = name => ({
+    value: query[name],
+    onChange: value => onChange({ [name]: value ?? undefined }),
+  });
+  const renderFilter = (name, records) => (
+    <FilterChip
+      title={t(`fieldNames.${name}`)}
+      options={optionsOf(records, { chosen: query[name] })}
+      {...bindFilter(name)}
+    />
+  );
+
+  return (
+    <>
+      {isLead(me) && <PersonFilter {...bindFilter('userId')} />}
+      {renderFilter('siteId', sites)}
+      {isManager(me) && renderFilter('teamId', teams)}
+    </>
+  );
+};
