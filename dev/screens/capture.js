@@ -1,4 +1,6 @@
 import { chromium } from '@playwright/test';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build } from 'vite';
 import { createOrganization } from '../../server/auth/createOrganization.js';
@@ -67,13 +69,20 @@ const capture = async (server, browser, [who, login], [look, options]) => {
   console.log(`${count} in ${path.relative('.', folder)}`);
 };
 
+const buildApp = outDir => {
+  // Loading the routes through Vite has set NODE_ENV to 'development'.
+  process.env.NODE_ENV = 'production';
+  return build({ logLevel: 'warn', build: { outDir } });
+};
+
 await explainingSetup(async () => {
   const options = launchOptions();
-  await build({ logLevel: 'warn' });
   const dropDatabases = await prepareTemplate();
+  const buildDirectory = await mkdtemp(path.join(tmpdir(), 'tidyround-web-'));
   let server, browser;
   try {
-    server = await startDemoServer();
+    await buildApp(buildDirectory);
+    server = await startDemoServer(buildDirectory);
     await foundEmptyCompany(server);
     browser = await chromium.launch(options);
     for (const look of chosenOf(LOOKS)) {
@@ -84,5 +93,6 @@ await explainingSetup(async () => {
     await browser?.close();
     await server?.stop();
     await dropDatabases();
+    await rm(buildDirectory, { recursive: true });
   }
 });

@@ -7,9 +7,9 @@ import { consoleChannels } from '../standIns/consoleChannels.js';
 import { addressesFor } from './addresses.js';
 
 /** The built app and the demo company, on a throwaway database and the tests' clock. */
-export const startDemoServer = async () => {
+export const startDemoServer = async buildDirectory => {
   const server = await startServer({
-    browserApp: builtApp(),
+    browserApp: builtApp(buildDirectory),
     channels: consoleChannels,
   });
   const { pool, photoStore, clock } = server;
