@@ -14,6 +14,17 @@ const jsxInJs = {
       : undefined,
 };
 
+// Chromium launches faster from a classic script than from a module, because
+// only a classic script gets the service worker's full code cache.
+const classicScript = {
+  name: 'classic-script',
+  apply: 'build',
+  transformIndexHtml: {
+    order: 'post',
+    handler: html => html.replace('type="module" crossorigin', 'defer'),
+  },
+};
+
 const brand = '#085CA7';
 
 const icon = (size, purpose) => ({
@@ -61,7 +72,7 @@ export default defineConfig(({ mode }) => {
     publicDir: path.join(root, 'web/public'),
     cacheDir: path.join(root, 'node_modules/.vite'),
     base: '/app/',
-    plugins: [jsxInJs, VitePWA(installable)],
+    plugins: [jsxInJs, classicScript, VitePWA(installable)],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -82,9 +93,12 @@ export default defineConfig(({ mode }) => {
       outDir: path.join(root, 'dist/web'),
       emptyOutDir: true,
       assetsInlineLimit: 0,
+      cssCodeSplit: false,
+      modulePreload: false,
       chunkSizeWarningLimit: 4000,
       rolldownOptions: {
         moduleTypes,
+        output: { format: 'iife', strict: true },
         // The libraries' 'use client' lines mean nothing without server components.
         checks: { moduleLevelDirective: false },
         // These packages omit `sideEffects`, so all their components would load at launch.
