@@ -1,30 +1,19 @@
-import { useMemo } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { useAll, useWhere } from '../../Hooks/useRecords.js';
 import { useField } from './Field.js';
-import { optionsOf } from './options.js';
-import { PickerField } from './PickerField.js';
-
-const addressOf = site => site.addressText;
+import { RecordField } from './PickerField.js';
 
 /** The form's `siteId`. */
 export const SiteField = props => {
   const { t } = useTranslation();
-  const sites = useAll('sites');
-  const chosen = useField('siteId').value;
-  const options = useMemo(
-    () => optionsOf(sites, { chosen, subtitleOf: addressOf }),
-    [sites, chosen],
-  );
-  const none = props.isRequired
-    ? []
-    : [{ value: null, title: t('common.none') }];
   return (
-    <PickerField
+    <RecordField
       name="siteId"
       icon="office-building-outline"
       label={t('fieldNames.siteId')}
-      options={[...none, ...options]}
+      records={useAll('sites')}
+      noneTitle={!props.isRequired && t('common.none')}
+      getSubtitle={site => site.addressText}
       {...props}
     />
   );
@@ -40,11 +29,11 @@ export const PlaceFields = () => {
     <>
       <SiteField isRequired onPicked={sector.onChange} />
       {Boolean(siteId) && (
-        <PickerField
+        <RecordField
           name="sectorId"
           icon="floor-plan"
           label={t('fieldNames.sectorId')}
-          options={optionsOf(sectors, { chosen: sector.value })}
+          records={sectors}
           isRequired
         />
       )}

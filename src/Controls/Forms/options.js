@@ -1,5 +1,7 @@
 import { byName } from '@tidyround/domain/text/sorting';
 
+export const getRecordName = record => record.name ?? record.displayName;
+
 /** Named records as a picker's options. An archived one shows only while it is `chosen`. */
 export const optionsOf = (records, { chosen, subtitleOf } = {}) =>
   byName(
@@ -8,6 +10,6 @@ export const optionsOf = (records, { chosen, subtitleOf } = {}) =>
     ),
   ).map(record => ({
     value: record.id,
-    title: record.name ?? record.displayName,
+    title: getRecordName(record),
     subtitle: subtitleOf?.(record),
   }));

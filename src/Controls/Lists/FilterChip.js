@@ -1,30 +1,51 @@
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../Chips.js';
+import { getRecordName, optionsOf } from '../Forms/options.js';
 import { PickerSheet } from '../Sheets/PickerSheet.js';
 
-/** Narrows a list to one of `options`. A null value lets everything through. */
-export const FilterChip = ({ title, options, value, onChange }) => {
+/** Calls `getOptions` only while its sheet is open. A null value lets everything through. */
+const PickerChip = ({ title, selectedTitle, getOptions, value, onChange }) => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const chosen = options.find(option => option.value === value);
   return (
     <>
       <Chip
-        title={chosen?.title ?? title}
+        title={selectedTitle ?? title}
         icon="chevron-down"
-        isSelected={Boolean(chosen)}
+        isSelected={selectedTitle !== undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <PickerSheet
           title={title}
-          options={[{ value: null, title: t('common.all') }, ...options]}
+          options={[{ value: null, title: t('common.all') }, ...getOptions()]}
           value={value ?? null}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}
     </>
+  );
+};
+
+/** Narrows a list to one of a few fixed `options`. */
+export const FilterChip = ({ options, ...props }) => (
+  <PickerChip
+    selectedTitle={options.find(({ value }) => value === props.value)?.title}
+    getOptions={() => options}
+    {...props}
+  />
+);
+
+/** Narrows a list to one of the named `records`, whose id is the value. */
+export const RecordFilter = ({ records, ...props }) => {
+  const selected = records.find(({ id }) => id === props.value);
+  return (
+    <PickerChip
+      selectedTitle={selected && getRecordName(selected)}
+      getOptions={() => optionsOf(records, { chosen: props.value })}
+      {...props}
+    />
   );
 };

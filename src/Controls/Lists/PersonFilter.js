@@ -1,13 +1,12 @@
 import { useTranslation } from '../../Context/Language.js';
 import { useReachedPeople } from '../../Hooks/useReachedPeople.js';
-import { optionsOf } from '../Forms/options.js';
-import { FilterChip } from './FilterChip.js';
+import { RecordFilter } from './FilterChip.js';
 
 /** Narrows a list to the user, or to one of the people whom they lead. */
 export const PersonFilter = ({ value, onChange }) => {
   const { t } = useTranslation();
-  const options = optionsOf(useReachedPeople(), { chosen: value });
+  const records = useReachedPeople();
   return (
-    <FilterChip title={t('hours.person')} {...{ options, value, onChange }} />
+    <RecordFilter title={t('hours.person')} {...{ records, value, onChange }} />
   );
 };
