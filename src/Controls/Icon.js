@@ -1,34 +1,56 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { useTheme } from '@rneui/themed';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { Text as NativeText, View } from 'react-native';
+import { memoizeStyle } from '../Themes/makeStyles.js';
 
-export const Icon = ({ name, size = 22, tone = 'text' }) => {
+const getIconStyle = memoizeStyle((fontSize, color) => ({
+  fontSize,
+  color,
+  fontFamily: 'MaterialDesignIcons',
+  fontWeight: 'normal',
+  fontStyle: 'normal',
+}));
+
+const getCircleStyle = memoizeStyle((size, backgroundColor) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+}));
+
+// The package's own component adds two wrappers, state and an effect for
+// loading the font at run time, which a linked font does not need.
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }) {
   const { colors } = useTheme().theme;
   return (
-    <MaterialDesignIcons
+    <NativeText
       aria-hidden
-      name={name}
-      size={size}
-      color={colors[tone]}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      style={getIconStyle(size, colors[tone])}
+    >
+      {name in glyphs && String.fromCodePoint(glyphs[name])}
+    </NativeText>
   );
-};
+});
 
 export const Circle = ({ size, tone = 'brand', style, ...props }) => {
   const { colors } = useTheme().theme;
-  const circle = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors[`${tone}Tint`],
-  };
+  const circle = getCircleStyle(size, colors[`${tone}Tint`]);
   return <View style={[circle, style]} {...props} />;
 };
 
-export const IconCircle = ({ icon, size = 38, tone = 'brand' }) => (
-  <Circle size={size} tone={tone}>
-    <Icon name={icon} size={Math.round(size * 0.58)} tone={tone} />
-  </Circle>
-);
+export const IconCircle = memo(function IconCircle({
+  icon,
+  size = 38,
+  tone = 'brand',
+}) {
+  return (
+    <Circle size={size} tone={tone}>
+      <Icon name={icon} size={Math.round(size * 0.58)} tone={tone} />
+    </Circle>
+  );
+});

@@ -1,12 +1,15 @@
 import { useTheme } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
+import { memoizeStyle } from '../Themes/makeStyles.js';
+
+const getGapStyle = memoizeStyle(gap => ({ gap }));
 
 /** Children side by side. `spread` pushes the first and the last apart. */
 export const Line = ({ gap = 8, spread, wrap, fill, style, ...props }) => (
   <View
     style={[
       styles.line,
-      gap > 0 && { gap },
+      gap > 0 && getGapStyle(gap),
       spread && styles.spread,
       wrap && styles.wrap,
       fill && styles.lineFill,
@@ -18,7 +21,7 @@ export const Line = ({ gap = 8, spread, wrap, fill, style, ...props }) => (
 
 export const Column = ({ gap = 0, fill, style, ...props }) => (
   <View
-    style={[gap > 0 && { gap }, fill && styles.columnFill, style]}
+    style={[gap > 0 && getGapStyle(gap), fill && styles.columnFill, style]}
     {...props}
   />
 );

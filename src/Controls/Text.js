@@ -1,28 +1,39 @@
+import { useTheme } from '@rneui/themed';
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { lightColors } from '../Themes/colors.js';
-import { makeStyles } from '../Themes/makeStyles.js';
+import { memoizeStyle } from '../Themes/makeStyles.js';
 import { MAX_FONT_SCALE, TYPE } from '../Themes/metrics.js';
 
-const MUTED_VARIANTS = ['secondary', 'caption'];
+const DEFAULT_TONES = { secondary: 'muted', caption: 'muted' };
+
+const getTextStyle = memoizeStyle(({ colors, fontFamily }, variant, tone) => ({
+  ...TYPE[variant],
+  fontFamily,
+  flexShrink: 1,
+  color: colors[tone ?? DEFAULT_TONES[variant] ?? 'text'],
+}));
 
 /** `variant` is a name from TYPE, and `tone` a colour of the theme. */
-export const Text = ({ variant = 'body', tone, center, style, ...props }) => {
-  const variantStyles = useVariantStyles();
-  const toneStyles = useToneStyles();
-  const defaultTone = MUTED_VARIANTS.includes(variant) ? 'muted' : 'text';
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  center,
+  style,
+  ...props
+}) {
+  const textStyle = getTextStyle(useTheme().theme, variant, tone);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        variantStyles[variant],
-        toneStyles[tone ?? defaultTone],
-        center && styles.centered,
-        style,
-      ]}
+      style={
+        center || style
+          ? [textStyle, center && styles.centered, style]
+          : textStyle
+      }
       {...props}
     />
   );
-};
+});
 
 /** The small heading above a group of cards. */
 export const Caption = ({ children }) => (
@@ -30,7 +41,7 @@ export const Caption = ({ children }) => (
     variant="caption"
     role="heading"
     aria-level={2}
-    style={{ textTransform: 'uppercase' }}
+    style={styles.uppercase}
   >
     {children}
   </Text>
@@ -39,19 +50,7 @@ export const Caption = ({ children }) => (
 /** Joins the parts that are there with a middle dot. */
 export const joinLabels = (...parts) => parts.filter(Boolean).join(' · ');
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
-
-const useVariantStyles = makeStyles(({ fontFamily }) =>
-  Object.fromEntries(
-    Object.entries(TYPE).map(([variant, font]) => [
-      variant,
-      { ...font, fontFamily, flexShrink: 1 },
-    ]),
-  ),
-);
-
-const useToneStyles = makeStyles(({ colors }) =>
-  Object.fromEntries(
-    Object.keys(lightColors).map(tone => [tone, { color: colors[tone] }]),
-  ),
-);
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  uppercase: { textTransform: 'uppercase' },
+});

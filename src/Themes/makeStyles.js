@@ -14,3 +14,13 @@ export const makeStyles = createStyles => {
     return getStyleSheet(useTheme().theme);
   };
 };
+
+/**
+ * Caches the style that `createStyle` returns for each list of arguments, which
+ * must have few distinct values. In a browser it becomes CSS classes, whereas an
+ * inline style is compiled on every render.
+ */
+export const memoizeStyle = createStyle =>
+  weakMapMemoize(
+    (...args) => StyleSheet.create({ style: createStyle(...args) }).style,
+  );
