@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
+import { Breakpoints } from './Context/Breakpoints.js';
 import { Clock } from './Context/Clock.js';
 import {
   EngineContext,
@@ -24,27 +25,14 @@ import { AppNavigator } from './Navigation/AppNavigator.js';
 import { ChoosePasswordScreen } from './Screens/SignIn/ChoosePasswordScreen.js';
 import { SignInScreen } from './Screens/SignIn/SignInScreen.js';
 
-const Starting = () => {
+const StartFailure = ({ onRetry }) => {
   const { t } = useTranslation();
-  const engine = useEngine();
-  const [hasFailed, setHasFailed] = useState(false);
-
-  useEffect(() => {
-    if (hasFailed) return;
-    engine.start().catch(error => {
-      engine.services.reportError(error);
-      setHasFailed(true);
-    });
-  }, [engine, hasFailed]);
-
   return (
-    hasFailed && (
-      <ErrorFallback
-        message={t('errorFallback.start')}
-        hint={t('errorFallback.startHint')}
-        onRetry={() => setHasFailed(false)}
-      />
-    )
+    <ErrorFallback
+      message={t('errorFallback.start')}
+      hint={t('errorFallback.startHint')}
+      onRetry={onRetry}
+    />
   );
 };
 
@@ -52,7 +40,6 @@ const Session = ({ initialUrl }) => {
   const engine = useEngine();
   const { status } = useSelector(state => state.session);
 
-  if (status === 'starting') return <Starting />;
   if (status === 'signedOut') return <SignInScreen />;
   if (status === 'choosingPassword') return <ChoosePasswordScreen />;
   return (
@@ -65,24 +52,50 @@ const Session = ({ initialUrl }) => {
   );
 };
 
+/** Starts the engine. No language loads until the stored one is known. */
+const Startup = ({ initialUrl }) => {
+  const engine = useEngine();
+  const isStarting = useSelector(state => state.session.status === 'starting');
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) return;
+    engine.start().catch(error => {
+      engine.services.reportError(error);
+      setHasFailed(true);
+    });
+  }, [engine, hasFailed]);
+
+  if (isStarting && !hasFailed) return null;
+  return (
+    <Language>
+      <ReportingErrorBoundary>
+        {isStarting ? (
+          <StartFailure onRetry={() => setHasFailed(false)} />
+        ) : (
+          <Session initialUrl={initialUrl} />
+        )}
+      </ReportingErrorBoundary>
+    </Language>
+  );
+};
+
 /** Each entry makes the `engine` from its own services. */
 export const App = ({ engine, initialUrl }) => (
   <EngineContext value={engine}>
     <Provider store={engine.store}>
-      <Language>
-        <GestureHandlerRootView style={{ flex: 1 }}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <Theme>
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <Theme>
+            <Breakpoints>
               <SideInsets>
-                <ReportingErrorBoundary>
-                  <Session initialUrl={initialUrl} />
-                </ReportingErrorBoundary>
+                <Startup initialUrl={initialUrl} />
               </SideInsets>
               <Toasts />
-            </Theme>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </Language>
+            </Breakpoints>
+          </Theme>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </Provider>
   </EngineContext>
 );

@@ -23,5 +23,8 @@ export const services = {
   photos,
   files,
   focusScreen,
+  setDocumentLanguage: language => (document.documentElement.lang = language),
+  setDocumentTitle: title =>
+    (document.title = title ? `${title} · Tidyround` : 'Tidyround'),
   DateTimeInput,
 };

@@ -1,9 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 375;
+import { useContext } from 'react';
+import { BreakpointsContext } from '../Context/Breakpoints.js';
 
 /** True on a small phone, and on any phone with a large system font scale. */
-export const useIsNarrow = () => {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
-};
+export const useIsNarrow = () => useContext(BreakpointsContext).isNarrow;

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
-import { WIDE } from '../Themes/metrics.js';
+import { useContext } from 'react';
+import { BreakpointsContext } from '../Context/Breakpoints.js';
 
-export const useIsWide = () => useWindowDimensions().width >= WIDE;
+export const useIsWide = () => useContext(BreakpointsContext).isWide;

@@ -16,44 +16,59 @@ import { ScreenLayout } from './ScreenLayout.js';
 import { withSections } from './sections.js';
 import { Sidebar } from './Sidebar/Sidebar.js';
 import { TabBar } from './TabBar.js';
+import { TabLayout, TabPreloader } from './TabPreloader.js';
 import { useNotificationTaps } from './useNotificationTaps.js';
 
 const Drawer = createDrawerNavigator();
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
-const documentTitle = {
-  formatter: options =>
-    options?.title ? `${options.title} · Tidyround` : 'Tidyround',
-};
+// Each screen sets the title itself.
+const DOCUMENT_TITLE = { enabled: false };
 
 // On the web, detaching is `display: none`. FlashList then measures every row as
 // 0 high, renders hundreds of them and loses its scroll offset.
 const DETACH_INACTIVE_SCREENS = Platform.OS !== 'web';
 
-const renderLayout = props => <ScreenLayout {...props} />;
+// TabLayout decides when a tab's content mounts.
+const TAB_OPTIONS = { headerShown: false, lazy: false };
 
-const screensOf = (Navigator, routes) =>
+const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const renderScreenLayout = ({ children }) => (
+  <ScreenLayout>{children}</ScreenLayout>
+);
+
+const renderTabLayout = ({ route, children }) => (
+  <TabLayout name={route.name}>{children}</TabLayout>
+);
+
+const renderTabBar = ({ state, navigation }) => (
+  <TabBar currentName={state.routeNames[state.index]} navigation={navigation} />
+);
+
+const renderScreens = (Navigator, routes, layout) =>
   routes.map(({ name, getComponent }) => (
     <Navigator.Screen
       key={name}
       name={name}
       getComponent={getComponent}
-      layout={renderLayout}
+      layout={layout}
     />
   ));
 
 const Tabs = () => {
-  const isWide = useIsWide();
   const routes = openTo(useMe(), ROUTES).filter(({ name }) => isTab(name));
   return (
-    <Tab.Navigator
-      backBehavior="fullHistory"
-      tabBar={props => !isWide && <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
-    >
-      {screensOf(Tab, routes)}
-    </Tab.Navigator>
+    <TabPreloader>
+      <Tab.Navigator
+        backBehavior="fullHistory"
+        tabBar={renderTabBar}
+        screenOptions={TAB_OPTIONS}
+      >
+        {renderScreens(Tab, routes, renderTabLayout)}
+      </Tab.Navigator>
+    </TabPreloader>
   );
 };
 
@@ -63,10 +78,10 @@ const Main = () => {
   return (
     <Stack.Navigator
       detachInactiveScreens={DETACH_INACTIVE_SCREENS}
-      screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      screenOptions={STACK_OPTIONS}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
-      {screensOf(Stack, routes)}
+      {renderScreens(Stack, routes, renderScreenLayout)}
     </Stack.Navigator>
   );
 };
@@ -96,7 +111,7 @@ export const AppNavigator = ({ initialUrl }) => {
     <NavigationContainer
       linking={linking}
       theme={theme}
-      documentTitle={documentTitle}
+      documentTitle={DOCUMENT_TITLE}
       onStateChange={focusScreen}
     >
       <RootScreens value={isWide ? DESK_ROOTS : PHONE_ROOTS}>

@@ -1,15 +1,18 @@
 import { DrawerActions } from '@react-navigation/native';
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../Context/Language.js';
 import { Icon } from '../Controls/Icon.js';
 import { Text } from '../Controls/Text.js';
 import { Touchable } from '../Controls/Touchable.js';
+import { useIsWide } from '../Hooks/useIsWide.js';
 import { useMe } from '../Hooks/useRecords.js';
 import { makeStyles } from '../Themes/makeStyles.js';
 import { TARGET } from '../Themes/metrics.js';
 import { TABS, openTo } from './menu.js';
 
-const Tab = ({ name, icon, isCurrent, onPress }) => {
+const Tab = memo(function Tab({ name, icon, isCurrent, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const tone = isCurrent ? 'brand' : 'muted';
@@ -17,7 +20,7 @@ const Tab = ({ name, icon, isCurrent, onPress }) => {
     <Touchable
       role="tab"
       aria-selected={isCurrent}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={styles.tab}
     >
       <Icon name={icon} size={24} tone={tone} />
@@ -31,31 +34,33 @@ const Tab = ({ name, icon, isCurrent, onPress }) => {
       </Text>
     </Touchable>
   );
-};
+});
 
-export const TabBar = ({ state, navigation, insets }) => {
+export const TabBar = memo(function TabBar({ currentName, navigation }) {
   const styles = useStyles();
-  const current = state.routeNames[state.index];
+  const { bottom } = useSafeAreaInsets();
+  const me = useMe();
+  const openDrawer = useCallback(
+    () => navigation.dispatch(DrawerActions.openDrawer()),
+    [navigation],
+  );
+  if (useIsWide()) return null;
+
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {openTo(useMe(), TABS).map(({ name, icon }) => (
+    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+      {openTo(me, TABS).map(({ name, icon }) => (
         <Tab
           key={name}
           name={name}
           icon={icon}
-          isCurrent={name === current}
-          onPress={() => navigation.navigate(name)}
+          isCurrent={name === currentName}
+          onPress={navigation.navigate}
         />
       ))}
-      <Tab
-        name="More"
-        icon="menu"
-        isCurrent={false}
-        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-      />
+      <Tab name="More" icon="menu" isCurrent={false} onPress={openDrawer} />
     </View>
   );
-};
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: {

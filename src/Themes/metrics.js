@@ -27,6 +27,9 @@ export const TARGET = 44;
 
 export const BUTTON_HEIGHT = 52;
 
+/** Below this width, divided by the font scale, rows stack their parts. */
+export const NARROW = 375;
+
 /** From this width the sidebar stays open and replaces the tabs. */
 export const WIDE = 1024;
 

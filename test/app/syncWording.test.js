@@ -2,7 +2,10 @@ import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { commands } from '@tidyround/domain/commands/registry';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { formatDate } from '@tidyround/domain/translations/formats';
-import { i18n, translatorFor } from '@tidyround/domain/translations/translator';
+import {
+  getI18n,
+  translatorFor,
+} from '@tidyround/domain/translations/translator';
 import { expect, test } from 'vitest';
 import { formFor } from '../../src/Screens/Sync/formFor.js';
 import { isContent, wordValue } from '../../src/Screens/Sync/wordValue.js';
@@ -35,7 +38,7 @@ test('every kind of record and every field that a write can hold has a name', ()
       .filter(isContent)
       .map(name => `fieldNames.${name}`),
   ]);
-  expect(keys.filter(key => !i18n.exists(key))).toEqual([]);
+  expect(keys.filter(key => !getI18n('en').exists(key))).toEqual([]);
 });
 
 test.for([

@@ -1,5 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { createContext, useContext, useEffect } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../Context/Engine.js';
@@ -10,6 +10,7 @@ import { makeStyles } from '../../Themes/makeStyles.js';
 import { READABLE_WIDTH } from '../../Themes/metrics.js';
 import { Line } from '../Layout.js';
 import { SyncBanner } from '../Sync/SyncBanner.js';
+import { DocumentTitle } from './DocumentTitle.js';
 import { Header } from './Header.js';
 
 /** The names of the screens that the tabs or the open sidebar lead to. They have no Back. */
@@ -21,7 +22,6 @@ export const Frame = ({ footer, hidesBanner, children, ...header }) => {
   const { t } = useTranslation();
   const { KeyboardArea = View } = useServices();
   const { bottom } = useSafeAreaInsets();
-  const navigation = useNavigation();
   const goBack = useGoBack();
   const isRoot = useContext(RootScreens).includes(useRoute().name);
   const back = {
@@ -31,13 +31,9 @@ export const Frame = ({ footer, hidesBanner, children, ...header }) => {
     onPress: goBack,
   };
 
-  useEffect(
-    () => navigation.setOptions({ title: header.title }),
-    [navigation, header.title],
-  );
-
   return (
     <KeyboardArea role="main" style={styles.frame}>
+      <DocumentTitle title={header.title} />
       <Header leading={isRoot ? undefined : back} {...header} />
       {!hidesBanner && <SyncBanner />}
       {children}
