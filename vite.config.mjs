@@ -98,6 +98,8 @@ export default defineConfig(({ mode }) => {
       chunkSizeWarningLimit: 4000,
       rolldownOptions: {
         moduleTypes,
+        // moment's locales test this before they call `require`, which the bundler has resolved.
+        transform: { define: { 'typeof require': '"function"' } },
         output: { format: 'iife', strict: true },
         // The libraries' 'use client' lines mean nothing without server components.
         checks: { moduleLevelDirective: false },
@@ -105,7 +107,7 @@ export default defineConfig(({ mode }) => {
         treeshake: {
           moduleSideEffects: [
             {
-              test: /node_modules.(@rneui|react-native-calendars)/,
+              test: /node_modules.(@rneui|react-native-(calendars|ratings))/,
               sideEffects: false,
             },
           ],

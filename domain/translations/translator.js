@@ -1,12 +1,12 @@
 import { createInstance } from 'i18next';
 import { memoize } from '../time/memoize.js';
-import en from './en/index.js';
-import es from './es/index.js';
-import fr from './fr/index.js';
+import { strings as en } from './en/index.js';
+import { strings as es } from './es/index.js';
+import { strings as fr } from './fr/index.js';
 import { languageOf } from './languages.js';
-import pt from './pt/index.js';
+import { strings as pt } from './pt/index.js';
 
-// Metro evaluates an import on first use, so a phone loads only the language it shows.
+// Metro evaluates a named import on first use, so a phone loads only the language it shows.
 const STRING_LOADERS = {
   en: () => en,
   fr: () => fr,
@@ -44,4 +44,25 @@ export const getI18n = memoize(language => {
   return i18n;
 });
 
-export const translatorFor = memoize(locale => getI18n(languageOf(locale)).t);
+const hasOnlyCount = options =>
+  typeof options.count === 'number' && Object.keys(options).length === 1;
+
+/**
+ * Wraps i18next's `t`, which allocates kilobytes a call, to cache the strings
+ * that take no options or only a `count`. Users' text never enters the cache.
+ */
+export const cacheTranslations = t => {
+  const getConstantString = memoize(t);
+  const getCountFormatter = memoize(key => memoize(count => t(key, { count })));
+  return (key, options) => {
+    if (typeof key !== 'string') return t(key, options);
+    if (!options) return getConstantString(key);
+    return hasOnlyCount(options)
+      ? getCountFormatter(key)(options.count)
+      : t(key, options);
+  };
+};
+
+export const translatorFor = memoize(locale =>
+  cacheTranslations(getI18n(languageOf(locale)).t),
+);

@@ -1,5 +1,7 @@
-import { memoize } from '@tidyround/domain/time/memoize';
-import { getI18n } from '@tidyround/domain/translations/translator';
+import {
+  cacheTranslations,
+  getI18n,
+} from '@tidyround/domain/translations/translator';
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { useTranslation as useI18next } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -8,21 +10,12 @@ import { useServices } from './Engine.js';
 
 const TranslationContext = createContext(null);
 
-/** Wraps `t` to cache the strings that take no options: each lookup allocates kilobytes. */
-const cacheConstantStrings = t => {
-  const getConstantString = memoize(t);
-  return (key, options) =>
-    options === undefined && typeof key === 'string'
-      ? getConstantString(key)
-      : t(key, options);
-};
-
 export const Language = ({ children }) => {
   const { setDocumentLanguage } = useServices();
   const language = useSelector(selectLanguage);
   const { t, i18n } = useI18next(undefined, { i18n: getI18n(language) });
   const translation = useMemo(
-    () => ({ t: cacheConstantStrings(t), i18n }),
+    () => ({ t: cacheTranslations(t), i18n }),
     [t, i18n],
   );
 

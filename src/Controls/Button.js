@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BUTTON_HEIGHT, RADIUS, TARGET } from '../Themes/metrics.js';
 import { Count } from './Chips.js';
 import { Icon } from './Icon.js';
+import { memoizePressable } from './memoizePressable.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -11,7 +12,7 @@ import { Touchable } from './Touchable.js';
 const SPINNER_DELAY_MS = 200;
 
 /** `kind` is 'solid', 'outline' or 'plain'. `fill` shares out a Line's width. */
-export const Button = ({
+export const Button = memoizePressable(function Button({
   title,
   icon,
   kind = 'solid',
@@ -21,7 +22,7 @@ export const Button = ({
   onPress,
   style,
   ...props
-}) => {
+}) {
   const { colors } = useTheme().theme;
   const [isSlow, setIsSlow] = useState(false);
   const ink = kind === 'solid' ? 'onBrand' : tone;
@@ -64,25 +65,27 @@ export const Button = ({
       </Text>
     </Touchable>
   );
-};
+});
 
-export const IconButton = ({
+export const IconButton = memoizePressable(function IconButton({
   icon,
   tone = 'brand',
   size = 24,
   count,
   style,
   ...props
-}) => (
-  <Touchable style={[styles.icon, style]} {...props}>
-    <Icon name={icon} size={size} tone={tone} />
-    {count > 0 && (
-      <View style={styles.count}>
-        <Count value={count} isLoud />
-      </View>
-    )}
-  </Touchable>
-);
+}) {
+  return (
+    <Touchable style={[styles.icon, style]} {...props}>
+      <Icon name={icon} size={size} tone={tone} />
+      {count > 0 && (
+        <View style={styles.count}>
+          <Count value={count} isLoud />
+        </View>
+      )}
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,13 +1,19 @@
 import { useTheme } from '@rneui/themed';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../Themes/metrics.js';
 import { Icon } from './Icon.js';
+import { memoizePressable } from './memoizePressable.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A state, as a word and an icon: never as a colour alone. */
-export const StatusChip = ({ label, icon, tone = 'brand' }) => {
+export const StatusChip = memo(function StatusChip({
+  label,
+  icon,
+  tone = 'brand',
+}) {
   const styles = useStyles();
   const { colors } = useTheme().theme;
   return (
@@ -18,7 +24,7 @@ export const StatusChip = ({ label, icon, tone = 'brand' }) => {
       </Text>
     </View>
   );
-};
+});
 
 export const Count = ({ value, tone = 'brand', isLoud }) => {
   const styles = useStyles();
@@ -34,7 +40,14 @@ export const Count = ({ value, tone = 'brand', isLoud }) => {
 };
 
 /** A choice or a filter, which fills with the brand colour when selected. */
-export const Chip = ({ title, count, icon, isSelected, style, ...props }) => {
+export const Chip = memoizePressable(function Chip({
+  title,
+  count,
+  icon,
+  isSelected,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const ink = isSelected ? 'onBrand' : 'text';
   const state = props.role
@@ -58,7 +71,7 @@ export const Chip = ({ title, count, icon, isSelected, style, ...props }) => {
       {icon && <Icon name={icon} size={18} tone={ink} />}
     </Touchable>
   );
-};
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   status: {

@@ -35,6 +35,9 @@ const TAB_OPTIONS = { headerShown: false, lazy: false };
 
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// The bottom card never slides in, and would rebuild its animated styles on every tap.
+const TABS_CARD_OPTIONS = { animation: 'none' };
+
 const renderScreenLayout = ({ children }) => (
   <ScreenLayout>{children}</ScreenLayout>
 );
@@ -80,7 +83,7 @@ const Main = () => {
       detachInactiveScreens={DETACH_INACTIVE_SCREENS}
       screenOptions={STACK_OPTIONS}
     >
-      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Tabs" component={Tabs} options={TABS_CARD_OPTIONS} />
       {renderScreens(Stack, routes, renderScreenLayout)}
     </Stack.Navigator>
   );

@@ -1,9 +1,10 @@
 import { DrawerActions } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../Context/Language.js';
 import { Icon } from '../Controls/Icon.js';
+import { memoizePressable } from '../Controls/memoizePressable.js';
 import { Text } from '../Controls/Text.js';
 import { Touchable } from '../Controls/Touchable.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
@@ -12,7 +13,7 @@ import { makeStyles } from '../Themes/makeStyles.js';
 import { TARGET } from '../Themes/metrics.js';
 import { TABS, openTo } from './menu.js';
 
-const Tab = memo(function Tab({ name, icon, isCurrent, onPress }) {
+const Tab = memoizePressable(function Tab({ name, icon, isCurrent, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const tone = isCurrent ? 'brand' : 'muted';
@@ -20,7 +21,7 @@ const Tab = memo(function Tab({ name, icon, isCurrent, onPress }) {
     <Touchable
       role="tab"
       aria-selected={isCurrent}
-      onPress={() => onPress(name)}
+      onPress={onPress}
       style={styles.tab}
     >
       <Icon name={icon} size={24} tone={tone} />
@@ -40,10 +41,6 @@ export const TabBar = memo(function TabBar({ currentName, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const me = useMe();
-  const openDrawer = useCallback(
-    () => navigation.dispatch(DrawerActions.openDrawer()),
-    [navigation],
-  );
   if (useIsWide()) return null;
 
   return (
@@ -54,10 +51,15 @@ export const TabBar = memo(function TabBar({ currentName, navigation }) {
           name={name}
           icon={icon}
           isCurrent={name === currentName}
-          onPress={navigation.navigate}
+          onPress={() => navigation.navigate(name)}
         />
       ))}
-      <Tab name="More" icon="menu" isCurrent={false} onPress={openDrawer} />
+      <Tab
+        name="More"
+        icon="menu"
+        isCurrent={false}
+        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+      />
     </View>
   );
 });

@@ -13,7 +13,7 @@ const flatten = (tree, prefix = '') =>
 /** `[key, text]` pairs, from each of a language's files in turn. */
 const stringsIn = async language => {
   const files = await import(`../../domain/translations/${language}/index.js`);
-  return files.default.flatMap(tree => flatten(tree));
+  return files.strings.flatMap(tree => flatten(tree));
 };
 
 const shapesOf = strings =>

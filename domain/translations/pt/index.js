@@ -19,7 +19,7 @@ import settings from './settings.js';
 import signIn from './signIn.js';
 import sync from './sync.js';
 
-export default [
+export const strings = [
   admin,
   appointments,
   common,

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useCallback, useRef, useState } from 'react';
 import { useServices, useUserSession } from '../../Context/Engine.js';
 import { Card } from '../Card.js';
 import { Row } from '../Row.js';
@@ -9,9 +10,14 @@ export const useStoredDrafts = entity => {
   const { drafts } = useUserSession();
   const { reportError } = useServices();
   const [storedDrafts, setStoredDrafts] = useState([]);
+  const lastLoaded = useRef(storedDrafts);
   useFocusEffect(
     useCallback(() => {
-      drafts.list(entity).then(setStoredDrafts, reportError);
+      drafts.list(entity).then(loaded => {
+        if (isEqual(loaded, lastLoaded.current)) return;
+        lastLoaded.current = loaded;
+        setStoredDrafts(loaded);
+      }, reportError);
     }, [drafts, entity, reportError]),
   );
   return storedDrafts;

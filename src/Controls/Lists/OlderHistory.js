@@ -1,7 +1,8 @@
 import { getEntity } from '@tidyround/domain/commands/registry';
 import { windowStart } from '@tidyround/domain/records/window';
 import { addDays } from '@tidyround/domain/time/dates';
-import { useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
@@ -51,7 +52,7 @@ const HistoryPager = ({ entities }) => {
 };
 
 /** A list footer that fetches STEP_DAYS more of `entities` per tap. An eviction restarts it. */
-export const OlderHistory = ({ entities }) => {
+export const OlderHistory = memo(function OlderHistory({ entities }) {
   const evictionCount = useSelector(state => state.records.evictionCount);
   return <HistoryPager key={evictionCount} entities={entities} />;
-};
+}, isEqual);

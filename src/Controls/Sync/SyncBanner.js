@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTheme } from '@rneui/themed';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
@@ -31,7 +32,7 @@ export const useSyncTrouble = () => {
   return text ? { icon, tone: 'warning', text } : null;
 };
 
-export const SyncBanner = ({ style }) => {
+export const SyncBanner = memo(function SyncBanner({ style }) {
   const navigation = useNavigation();
   const { colors } = useTheme().theme;
   const trouble = useSyncTrouble();
@@ -52,7 +53,7 @@ export const SyncBanner = ({ style }) => {
       <Icon name="chevron-right" size={18} tone={tone} />
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   banner: {
