@@ -9,13 +9,19 @@ const PLAIN_LETTERS = {
   ı: 'i',
 };
 
+// Hermes allocates a regular expression each time its literal is evaluated.
+const ACCENTS = /[\u0300-\u036f]/g;
+const UNSPLIT_LETTERS = /[œæßøłđı]/g;
+
+const getPlainLetter = letter => PLAIN_LETTERS[letter];
+
 /** Text without case or accents, for searching and matching. */
 export const fold = text =>
   text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(ACCENTS, '')
     .toLowerCase()
-    .replace(/[œæßøłđı]/g, letter => PLAIN_LETTERS[letter]);
+    .replace(UNSPLIT_LETTERS, getPlainLetter);
 
 export const getSearchWords = query => fold(query).split(/\s+/).filter(Boolean);
 
