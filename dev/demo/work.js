@@ -12,8 +12,8 @@ const MISSED_ODDS = 0.015;
 export const addWork = async demo => {
   const { context, callerOf, people, random, day, today, now, timeZone } = demo;
   const read = entity =>
-    context.store.read(callerOf(people.elise), ({ select }) =>
-      select(entity, 'true'),
+    context.store.read(callerOf(people.elise), ({ findRecords }) =>
+      findRecords(entity),
     );
   const visitsOf = (assignments, from) =>
     expandVisits(assignments, from, day(1)).map(visit => ({

@@ -3,7 +3,6 @@ import { executeRequests } from './executeRequests.js';
 import { createGroupCommit } from './groupCommit.js';
 import { prepareWrite } from './incomingWrites.js';
 import { createKeyedMutex } from './keyedMutex.js';
-import { createLegacyReads } from './legacyReads.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
 import { withUnitOfWork } from './unitOfWork.js';
@@ -35,8 +34,7 @@ export const createStore = ({ pool, tables, clock, log }) => {
       readTransaction(pool, caller, db => {
         const { orgId } = caller.actor;
         const cache = createRecordCache({ db, tables, orgId });
-        const queries = createQueries(cache);
-        return work({ db, ...queries, ...createLegacyReads(cache, queries) });
+        return work({ db, ...createQueries(cache) });
       }),
 
     /** Runs `writes` in order, and returns `{ status, body, outcome }` for each. */

@@ -7,7 +7,6 @@ import {
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { writeTransaction } from '../db/transaction.js';
-import { createLegacyReads } from './legacyReads.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
 import { createRowWriters } from './rowWriters.js';
@@ -62,7 +61,6 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
       db,
       now,
       ...queries,
-      ...createLegacyReads(cache, queries, changeSet.applyTo),
       stage,
       /** Stages the `outcome` of one of several callers. */
       stageAs: (actor, outcome) => {
