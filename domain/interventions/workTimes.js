@@ -21,6 +21,8 @@ export const workTimes = {
   name: 'work-times',
   audience: ({ interventionId, userId }, records) =>
     audienceOf(userId, records.get('interventions', interventionId)?.agentIds),
+  leadAudience: ({ interventionId }, records) =>
+    audienceOf(records.get('interventions', interventionId)?.createdBy),
   audienceDependencies: {
     interventions: (intervention, records) =>
       workTimesOf(records, intervention),
