@@ -14,7 +14,8 @@ export const isUnavailable = (records, userId, date) =>
 /** Whether `userId` has tapped Start on `visit`, or had time entered for it. */
 export const hasStarted = (records, visit, userId) => {
   const workTime = records.get('work-times', workTimeId(visit.id, userId));
-  return Boolean(workTime) && hasWorked(workTime);
+  if (!workTime) return false;
+  return workTime.workedMin > 0 || hasWorked(workTime);
 };
 
 /** Returns planned, in_progress, paused, done or cancelled, whatever the time. */

@@ -157,7 +157,7 @@ const changeExceptions = (context, edit) => {
     exception.date >= edit.from &&
     canRead(
       assignments,
-      findParentRun(context.records, exception) ?? exception,
+      findParentRun(context.records, exception) ?? context.record,
       context,
     ) &&
     !getLockReason(buildVisit(exception, exception.date), context);

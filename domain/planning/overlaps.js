@@ -1,6 +1,6 @@
 import { addDays, minutesOfDay } from '../time/dates.js';
 import { scheduleFor } from './assignments.js';
-import { LONGEST_GAP_DAYS, getVisitOn } from './visits.js';
+import { LONGEST_GAP_DAYS, getVisitOn, isRepeating } from './visits.js';
 
 const DAY_MINUTES = 1440;
 
@@ -22,7 +22,7 @@ const findFirstVisitAtOffset = (plan, other, dayOffset) => {
   const otherFrom = addDays(other.date, -dayOffset);
   const from = otherFrom > plan.date ? otherFrom : plan.date;
   const searchDays =
-    plan.weeklyRepeat && other.weeklyRepeat ? LONGEST_GAP_DAYS : 0;
+    isRepeating(plan) && isRepeating(other) ? LONGEST_GAP_DAYS : 0;
   for (let days = 0; days <= searchDays; days++) {
     const visit = getVisitOn(other, addDays(from, days + dayOffset));
     if (visit && getVisitOn(plan, addDays(from, days))) return visit;

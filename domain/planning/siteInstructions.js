@@ -5,16 +5,16 @@ import { audienceOf } from '../records/audience.js';
 import { someOf, text, uuid } from '../records/fields.js';
 import { mergeEdit } from '../records/mergeEdit.js';
 import { refuseFields } from '../records/refusal.js';
-import { expandVisits, lastDayOf } from './visits.js';
+import { expandVisits, isRepeating, lastDayOf } from './visits.js';
 
 export const INSTRUCTIONS_LENGTH = 2000;
 
 const hasWorkLeft = (assignment, records, today) => {
-  const { weeklyRepeat, date, repeatUntil } = assignment;
+  const { date, repeatUntil } = assignment;
   if (repeatUntil !== null && repeatUntil < date) return false;
-  const last = weeklyRepeat ? repeatUntil : date;
+  const last = isRepeating(assignment) ? repeatUntil : date;
   if (last && lastDayOf({ date: last, assignment }) < today) return false;
-  if (weeklyRepeat) return true;
+  if (isRepeating(assignment)) return true;
 
   const [visit] = expandVisits([assignment], date, date);
   const intervention = records.get('interventions', visit.id);
@@ -40,9 +40,11 @@ const ofSite = ({ siteId }, records) => [
   records.get('site-instructions', siteId),
 ];
 
-const endsOneDayWork = (intervention, records) =>
-  isClosed(intervention) &&
-  records.get('assignments', intervention.assignmentId)?.weeklyRepeat === false;
+const endsOneDayWork = (intervention, records) => {
+  if (!isClosed(intervention)) return false;
+  const assignment = records.get('assignments', intervention.assignmentId);
+  return Boolean(assignment) && !isRepeating(assignment);
+};
 
 /** Door codes and the like. A site has one such record, under the site's own id. */
 export const siteInstructions = {

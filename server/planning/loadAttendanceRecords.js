@@ -5,8 +5,12 @@ const SELECT_INTERVENTIONS = `
   select id, status, outcome from interventions
   where org_id = $1 and date between $2 and $3 and not ad_hoc`;
 
+// `hasStarted` reads the taps and corrections only of a work time with no counted minutes.
 const SELECT_WORK_TIMES = `
-  select id, events, corrections from work_times
+  select id, worked_min as "workedMin",
+    case when worked_min = 0 then events end as events,
+    case when worked_min = 0 then corrections end as corrections
+  from work_times
   where org_id = $1 and date between $2 and $3`;
 
 const indexById = records =>

@@ -238,6 +238,19 @@ describe('a one-day change', () => {
     ]);
   });
 
+  test('returns with an extended series after it was given to another team', async ({
+    planSeries,
+    company: { manager, outsider },
+  }) => {
+    const series = await planSeries();
+    await series.editDay(MARCH_11, { agentIds: [outsider.id] }, manager);
+    await series.editFollowing(TODAY, { repeatUntil: FRIDAY });
+
+    await series.editFollowing(TODAY, { repeatUntil: null });
+
+    expect(await series.listField('date')).toEqual([TODAY, MARCH_11, MARCH_18]);
+  });
+
   test('leaves the plan with its weekday', async ({
     planSeries,
     company: { colleague },

@@ -26,6 +26,10 @@ const useEntries = ({ history, authorId }) => {
         t('requests.filedFor', { name: nameOf(authorId) }),
       'assigneeId' in entry &&
         t('requests.assignedTo', { name: nameOf(entry.assigneeId) }),
+      entry.absenceKind &&
+        t('requests.newKind', {
+          kind: t(`requests.absenceKinds.${entry.absenceKind}`),
+        }),
       entry.firstDay &&
         t('requests.newFirstDay', { day: format.date(entry.firstDay, 'day') }),
       entry.lastDay &&
