@@ -29,7 +29,7 @@ const schema = someOf({
   newId: uuid,
 });
 
-/** Returns the `{ scope, on }` choices with which to `edit` and to `cancel` from `visit`. */
+/** Returns the `{ scope, on }` choices with which to `edit`, `cancel` and `restore` from `visit`. */
 export const getScopes = (visit, context) => {
   const { records, today } = context;
   const lockReason = getLockReason(visit, context);
@@ -39,8 +39,12 @@ export const getScopes = (visit, context) => {
   const hasRuns =
     findRunsFrom(records, visit.assignment.seriesId, on).length > 0;
   const following = hasRuns ? [{ scope: 'following', on }] : [];
+  const isSeriesCancelled =
+    hasRuns && getSeriesFrom(records, visit.assignment, on).cancelled;
+  const edit = lockReason ? following : [day, ...following];
   return {
-    edit: lockReason ? following : [day, ...following],
+    edit,
+    restore: edit.filter(choice => choice === day || isSeriesCancelled),
     cancel: lockReason === 'visit_started' ? following : [day, ...following],
   };
 };

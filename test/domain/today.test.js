@@ -79,7 +79,7 @@ test('a corrected clock is not active', () => {
   const work = organization.planVisit('08:00', '10:00');
   organization.createPhone(awa).start(work, '08:00');
 
-  organization.review(work, awa, { workedMin: 80, reason: 'Forgot to stop' });
+  work.review(awa, { workedMin: 80, reason: 'Forgot to stop' });
 
   expect(
     findActiveIntervention(createContext(organization, awa, '23:00')),

@@ -30,6 +30,7 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 test('a one-day change stored in format 1 keeps every value through a series edit', async () => {
+  server.clock.set('2027-03-05T12:00:00Z');
   const manager = clientFor(server, tokens);
 
   await manager.edit('assignments', seriesId, {

@@ -126,6 +126,7 @@ export default {
     whyCancel: 'Why is it cancelled?',
     cancelled: 'Cancellation saved',
     restore: 'Restore visit',
+    restoreLater: 'Restore later visits',
     restored: 'Back on the planning',
     reasons: {
       closed: 'Site closed',

@@ -126,6 +126,7 @@ export default {
     whyCancel: '¿Por qué se cancela?',
     cancelled: 'Cancelación guardada',
     restore: 'Restablecer la visita',
+    restoreLater: 'Restablecer las siguientes',
     restored: 'De nuevo en la planificación',
     reasons: {
       closed: 'Centro cerrado',

@@ -126,6 +126,7 @@ export default {
     whyCancel: 'Porquê cancelar?',
     cancelled: 'Cancelamento guardado',
     restore: 'Repor a visita',
+    restoreLater: 'Repor as seguintes',
     restored: 'De novo no planeamento',
     reasons: {
       closed: 'Local fechado',

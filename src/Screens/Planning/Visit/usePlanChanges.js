@@ -105,8 +105,12 @@ export const usePlanChanges = visit => {
     ? {
         sheet,
         restore: getButtonProps(
-          t('planning.restore'),
-          scopes.edit,
+          t(
+            isLaterOnly(scopes.restore)
+              ? 'planning.restoreLater'
+              : 'planning.restore',
+          ),
+          scopes.restore,
           restoreVisits,
         ),
       }
