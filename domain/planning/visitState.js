@@ -1,7 +1,12 @@
 import { reaches } from '../people/roles.js';
-import { getAttendance, getWorkStatus } from './attendance.js';
+import {
+  getAttendance,
+  getWorkStatus,
+  hasStarted,
+  isUnavailable,
+} from './attendance.js';
 import { isBackdated } from './history.js';
-import { hasEnded } from './visits.js';
+import { visitTimes } from './visits.js';
 
 /** The states that a lead must do something about, the most urgent first. */
 export const ATTENTION_STATES = ['no_start', 'to_cover', 'missed'];
@@ -12,14 +17,20 @@ export const isStarted = (records, visit) =>
 
 /** Returns planned, in_progress, paused, done, cancelled, no_start, missed or to_cover. */
 export const getVisitState = (visit, context) => {
-  const status = getWorkStatus(context.records, visit);
+  const { records, now, timeZone } = context;
+  const status = getWorkStatus(records, visit);
   if (status !== 'planned') return status;
-  if (hasEnded(visit, context)) {
-    return isBackdated(visit, context.timeZone) ? 'planned' : 'missed';
+
+  const { agentIds } = visit.assignment;
+  const { startsAt, endsAt } = visitTimes(visit, timeZone);
+  if (endsAt <= now) return isBackdated(visit, timeZone) ? 'planned' : 'missed';
+  if (agentIds.some(userId => isUnavailable(records, userId, visit.date))) {
+    return 'to_cover';
   }
-  const states = getAttendance(visit, context).map(({ state }) => state);
-  if (states.includes('to_cover')) return 'to_cover';
-  return states.includes('no_start') ? 'no_start' : 'planned';
+  const isAnyoneLate =
+    startsAt < now &&
+    getAttendance(visit, context).some(({ state }) => state === 'no_start');
+  return isAnyoneLate ? 'no_start' : 'planned';
 };
 
 /**
@@ -31,18 +42,26 @@ export const getVisibleAttendance = (visit, context) =>
     reaches(context.records, context.actor, userId),
   );
 
+// Shared, so that a memoised row with no problem keeps equal props.
 const NO_PROBLEMS = [];
+
+const findProblems = (visit, context) => {
+  const hasEveryoneStarted = visit.assignment.agentIds.every(userId =>
+    hasStarted(context.records, visit, userId),
+  );
+  if (hasEveryoneStarted) return NO_PROBLEMS;
+  const problems = getVisibleAttendance(visit, context).filter(({ state }) =>
+    ATTENTION_STATES.includes(state),
+  );
+  return problems.length > 0 ? problems : NO_PROBLEMS;
+};
 
 /** Returns `visit` with its `state`, and the attendance entries that are `problems`. */
 export const addVisitState = (visit, context) => {
   const { id, date, assignment } = visit;
   const state = getVisitState(visit, context);
   const problems =
-    state === 'planned'
-      ? NO_PROBLEMS
-      : getVisibleAttendance(visit, context).filter(entry =>
-          ATTENTION_STATES.includes(entry.state),
-        );
+    state === 'planned' ? NO_PROBLEMS : findProblems(visit, context);
   return { id, date, assignment, state, problems };
 };
 

@@ -126,7 +126,7 @@ export default {
     whyCancel: 'Pourquoi annuler ?',
     cancelled: 'Annulation enregistrée',
     restore: 'Rétablir le passage',
-    restoreLater: 'Rétablir les suivants',
+    restoreLater: 'Rétablir la suite',
     restored: 'De nouveau au planning',
     reasons: {
       closed: 'Site fermé',
