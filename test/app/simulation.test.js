@@ -5,11 +5,12 @@ import { test } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
 
 test.for([11, 12, 13])(
-  'eight devices lose nothing through the faults of seed %i',
+  'twelve devices lose nothing through the faults of seed %i',
   async (seed, { server }) => {
     const totals = await simulate(server, { seed, operations: 250 });
     expect(totals.writes).toBe(250);
     expect(totals.faults).toBeGreaterThan(0);
+    expect(totals.ordinaryEntries).toBeGreaterThan(0);
   },
 );
 
@@ -24,4 +25,14 @@ test.for([
   await expect(
     simulate(server, { seed: 11, operations: 5000 }),
   ).rejects.toThrow(failure);
+});
+
+test('the simulation fails when taps count in arrival order', async ({
+  server,
+}) => {
+  const sabotage = SABOTAGE['tap-order'];
+
+  await expect(
+    simulate(server, { seed: 11, operations: 1, sabotage }),
+  ).rejects.toThrow('Hours differ from the real work');
 });

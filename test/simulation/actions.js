@@ -1,113 +1,116 @@
+import { commands } from '@tidyround/domain/commands/registry';
 import { isLead } from '@tidyround/domain/people/roles';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { addDays } from '@tidyround/domain/time/dates';
+import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
-import { TODAY } from '../support/server.js';
+import { TIME_ZONE } from '../support/company.js';
 
-const create = (entity, fieldsFor) => async scene => [
-  { method: 'POST', entity },
+const getCommand = commandName =>
+  commands.find(({ name }) => name === commandName);
+
+const create = (commandName, fieldsFor) => async scene => [
+  getCommand(commandName),
   await fieldsFor(scene),
 ];
 
 // Gives nothing when the device holds no such record.
-const change =
-  (entity, fieldsFor, method = 'PATCH') =>
-  async scene => {
-    const record = scene.any(entity);
-    return (
-      record && [
-        { method, entity },
-        { id: record.id, ...(await fieldsFor(scene, record)) },
-      ]
-    );
-  };
+const change = (commandName, fieldsFor) => async scene => {
+  const command = getCommand(commandName);
+  const record = scene.any(command.entity);
+  return (
+    record && [command, { id: record.id, ...(await fieldsFor(scene, record)) }]
+  );
+};
 
-const edit = (entity, valuesFor) =>
-  change(entity, async (scene, record) =>
+const edit = (commandName, valuesFor) =>
+  change(commandName, async (scene, record) =>
     buildPatch(record, await valuesFor(scene, record)),
   );
 
-const move = (entity, statuses, extra) =>
-  change(entity, ({ random }) => ({
+const move = (commandName, statuses, extra) =>
+  change(commandName, ({ random }) => ({
     status: random.oneOf(statuses),
     ...extra,
   }));
 
 const EVERYONES = [
-  create('reports', async ({ text, photos, any }) => ({
+  create('createReport', async ({ text, photos, any }) => ({
     title: text,
     photoIds: await photos(),
     interventionId: any('interventions')?.id,
   })),
-  edit('reports', ({ random, text }) => ({
+  edit('editReport', ({ random, text }) => ({
     [random.oneOf(['title', 'body'])]: text,
   })),
-  edit('reports', async ({ photos }, { photoIds }) => ({
+  edit('editReport', async ({ photos }, { photoIds }) => ({
     photoIds: [...photoIds.slice(1), ...(await photos())],
   })),
-  create('interventions', ({ any }) => {
+  create('startVisit', ({ any }) => {
     const { id, date } = any('assignments') ?? {};
     return { assignmentId: id, date };
   }),
-  create('interventions', ({ place, text }) => ({
+  create('createAdHoc', ({ place, text }) => ({
     adHoc: true,
     ...place,
     description: text,
   })),
-  move('interventions', ['in_progress', 'paused', 'done']),
-  move('interventions', ['in_progress', 'paused', 'cancelled'], {
+  move('changeStatus', ['in_progress', 'paused', 'done']),
+  move('changeStatus', ['in_progress', 'paused', 'cancelled'], {
     cancelReason: 'No access',
   }),
-  create('orders', ({ place, any }) => ({
+  create('createOrder', ({ place, any }) => ({
     siteId: place.siteId,
     lines: [{ itemId: any('catalogue-items')?.id, qty: 2 }],
   })),
-  change('orders', () => ({}), 'DELETE'),
-  create('requests', ({ text }) => ({ type: 'incident', subject: text })),
-  change('requests', ({ text }) => ({ comment: text })),
-  change('appointments', (scene, { at }) => ({
+  change('deleteOrder', () => ({})),
+  create('createRequest', ({ text }) => ({ type: 'incident', subject: text })),
+  change('commentOnRequest', ({ text }) => ({ comment: text })),
+  change('confirmAppointment', (scene, { at }) => ({
     confirmed: true,
     confirmedFor: at,
   })),
-  change('notifications', () => ({ read: true })),
+  change('markRead', () => ({ read: true })),
 ];
 
 const LEADS = [
-  create('assignments', ({ place, random, agentId }) => ({
+  create('createAssignment', ({ place, random, agentId, today }) => ({
     ...place,
     agentIds: [agentId],
-    date: addDays(TODAY, random.between(0, 1)),
+    date: addDays(today, random.between(0, 1)),
     start: '08:00',
     end: '10:00',
     weeklyRepeat: random.chance(0.5),
   })),
-  change('assignments', ({ random, agentId }, assignment) => ({
+  change('editAssignment', ({ random, agentId }, assignment) => ({
     ...buildPatch(assignment, { agentIds: [agentId] }),
     scope: random.oneOf(['day', 'following']),
     on: assignment.date,
     newId: randomUUID(),
   })),
-  create('quality-checks', async ({ place, agentId, photos }) => ({
+  create('createCheck', async ({ place, agentId, photos, today }) => ({
     ...place,
     agentId,
-    date: TODAY,
+    date: today,
     items: [{ label: 'Floors', rating: 4 }],
     photoIds: await photos(),
   })),
-  edit('quality-checks', ({ agentId }) => ({ agentId })),
-  edit('quality-checks', ({ text }) => ({ comment: text })),
-  move('orders', ['approved', 'rejected'], { rejectReason: 'Ordered twice' }),
-  move('requests', ['in_progress', 'resolved', 'closed']),
-  create('appointments', ({ agentId }) => ({
+  edit('editCheck', ({ agentId }) => ({ agentId })),
+  edit('editCheck', ({ text }) => ({ comment: text })),
+  move('decideOrder', ['approved', 'rejected'], {
+    rejectReason: 'Ordered twice',
+  }),
+  move('moveRequest', ['in_progress', 'resolved', 'closed']),
+  create('createAppointment', ({ agentId }) => ({
     agentId,
     at: '2027-03-12T09:00:00Z',
     type: 'review',
   })),
-  change('appointments', ({ text }) => ({ followUp: text })),
+  change('addFollowUp', ({ text }) => ({ followUp: text })),
 ];
 
 /** A `[command, fields]` that this device's user might tap now. Its rules may still refuse it. */
-export const chooseAction = (device, { random, company }) => {
+export const chooseAction = (device, { random, company, crew, server }) => {
   const { person } = device;
   const action = random.oneOf(
     isLead(person) && random.chance(0.7) ? LEADS : EVERYONES,
@@ -115,11 +118,19 @@ export const chooseAction = (device, { random, company }) => {
   return action({
     random,
     place: company.place,
+    today: dateAt(server.clock.now(), TIME_ZONE),
     text: `Note ${random.between(1, 1e9)}`,
     agentId: random.oneOf([company.agent, company.colleague, company.outsider])
       .id,
     // Among the latest few, so that devices often meet on one record.
-    any: entity => random.oneOf(device.records().all(entity).slice(-4)),
+    any: entity =>
+      random.oneOf(
+        device
+          .records()
+          .all(entity)
+          .filter(({ siteId }) => siteId !== crew.siteId)
+          .slice(-4),
+      ),
     photos: async () => (random.chance(0.2) ? [await device.takePhoto()] : []),
   });
 };

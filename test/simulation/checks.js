@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { BATCH_LIMIT } from '../../server/records/store.js';
+import { getExpectedEntries } from './workModel.js';
 
 const freshPull = async person => {
   const found = {};
@@ -75,4 +76,33 @@ export const checkPhotos = async ({ server, company }) => {
     assert.ok((await server.photoStore.get(objectKey)).length > 0);
   }
   return photos.length;
+};
+
+/**
+ * Each of the crew's entries must equal the real work or be flagged, and an
+ * ordinary one must have no flag. Returns the number of ordinary entries.
+ */
+export const checkHours = async (workDay, { company, crew }) => {
+  const { date, assignmentIds, pastActions } = workDay;
+  const { items } = await company.manager.read(
+    `/hours?from=${date}&to=${date}&siteId=${crew.siteId}`,
+  );
+  const expectedEntries = getExpectedEntries(pastActions);
+  assert.equal(items.length, expectedEntries.length);
+
+  for (const expected of expectedEntries) {
+    const entry = items.find(
+      ({ userId, interventionId }) =>
+        userId === expected.userId &&
+        interventionId.startsWith(assignmentIds.get(expected.startHour)),
+    );
+    const details = JSON.stringify({ expected, entry });
+    const isEqual = Math.abs(entry.workedMin - expected.workedMin) <= 1;
+    const isFlagged = entry.flags.length > 0;
+    assert.ok(
+      expected.isOrdinary ? isEqual && !isFlagged : isEqual || isFlagged,
+      `Hours differ from the real work: ${details}`,
+    );
+  }
+  return expectedEntries.filter(({ isOrdinary }) => isOrdinary).length;
 };

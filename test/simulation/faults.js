@@ -5,8 +5,9 @@ const anAgent = ({ random, company }) =>
 
 /** A network over both servers, which loses and repeats messages as often as `device.loss` says. */
 export const networkFor =
-  (device, { random, servers }) =>
+  (device, { random, servers, editRequest }) =>
   async (request, deliver) => {
+    editRequest?.(request, device.person);
     const isLost = () => random.chance(device.loss);
     const send = async () => {
       request.baseURL = random.oneOf(servers.urls());

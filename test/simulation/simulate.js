@@ -7,13 +7,15 @@ import { START } from '../support/server.js';
 import { chooseAction } from './actions.js';
 import {
   checkCache,
+  checkHours,
   checkPhotos,
   checkRepeats,
   checkWrites,
 } from './checks.js';
+import { hireCrew, planWorkDay, runNextAction } from './crew.js';
 import { FAULTS, heal, networkFor } from './faults.js';
 import { openServers } from './servers.js';
-import { createWitness } from './witness.js';
+import { createWitness, recordSavedWrites } from './witness.js';
 
 const USERS = [
   'manager',
@@ -25,7 +27,8 @@ const USERS = [
   'colleague',
   'outsider',
 ];
-const WRITES_BETWEEN_CHECKS = 250;
+const WRITES_PER_DAY = 250;
+const MAX_STEPS_PER_DAY = 10_000;
 const FULL_DISK = 'The disk refused the write';
 
 const openDevice = async (person, world) => {
@@ -69,9 +72,7 @@ const tap = async (device, world) => {
       return false;
     throw error;
   }
-  device
-    .outbox()
-    .waiting.forEach(({ key }) => device.witness.savedKeys.add(key));
+  recordSavedWrites(device);
   if (world.random.chance(0.1) && device.userSession()) await device.sync();
   return true;
 };
@@ -113,49 +114,84 @@ const checkEverything = async (devices, world, totals) => {
   totals.photos = await checkPhotos(world);
 };
 
+/** Runs one work day of the crew, while the other devices save `writeCount` random writes. */
+const simulateDay = async (devices, world, writeCount, totals) => {
+  const { random, crew } = world;
+  const isCrewDevice = ({ person }) => crew.people.includes(person);
+  const workDay = await planWorkDay(world);
+  await Promise.all(devices.filter(isCrewDevice).map(({ sync }) => sync()));
+
+  let savedCount = 0;
+  let stepCount = 0;
+  while (savedCount < writeCount || workDay.pendingActions.length > 0) {
+    assert.ok(++stepCount < MAX_STEPS_PER_DAY, 'Devices refuse every write');
+    const device = random.oneOf(devices);
+    if (random.chance(0.04)) {
+      await random.oneOf(Object.values(FAULTS))(device, world);
+      totals.faults++;
+    } else if (random.chance(0.05)) {
+      await heal(device, world);
+    } else if (isCrewDevice(device)) {
+      if (workDay.pendingActions.length > 0 && random.chance(0.1)) {
+        await runNextAction(workDay, devices, world);
+      }
+    } else if (savedCount < writeCount && !device.isDead) {
+      const isSaved = await Promise.race([
+        tap(device, world),
+        device.death.then(() => false),
+      ]);
+      if (isSaved) savedCount++;
+    }
+  }
+  totals.writes += savedCount;
+
+  await checkEverything(devices, world, totals);
+  // A forgotten clock is flagged only some time after its slot.
+  world.server.clock.advance(180);
+  totals.ordinaryEntries += await checkHours(workDay, world);
+};
+
 /**
- * Eight devices save `operations` writes in a new company while faults strike.
- * The seed chooses the taps and faults; the requests race as they will.
+ * Eight devices save `operations` random writes in a new company, and a crew of
+ * two records its real work on four more, while faults strike. The seed chooses
+ * the taps and faults; the requests race as they will.
  */
 export const simulate = async (server, { seed, operations, sabotage }) => {
   server.clock.set(START);
-  const random = seededRandom(seed);
   const company = await createCompany(server);
   await company.manager.create('catalogue-items', {
     name: 'Bin bags',
     unit: 'roll',
   });
+  const crew = await hireCrew(company);
   const world = {
     server,
     company,
-    random,
+    crew,
+    random: seededRandom(seed),
     servers: await openServers(server, sabotage),
+    editRequest: sabotage?.createRequestEditor?.(),
   };
+  const people = [
+    ...USERS.map(name => company[name]),
+    ...crew.people,
+    ...crew.people,
+  ];
   const devices = await Promise.all(
-    USERS.map(name => openDevice(company[name], world)),
+    people.map(person => openDevice(person, world)),
   );
-  const totals = { writes: 0, faults: 0, rejectedWrites: 0, photos: 0 };
+  const totals = {
+    writes: 0,
+    faults: 0,
+    rejectedWrites: 0,
+    photos: 0,
+    ordinaryEntries: 0,
+  };
 
   try {
     while (totals.writes < operations) {
-      const device = random.oneOf(devices);
-      if (random.chance(0.04)) {
-        await random.oneOf(Object.values(FAULTS))(device, world);
-        totals.faults++;
-      } else if (random.chance(0.05)) {
-        await heal(device, world);
-      } else if (
-        !device.isDead &&
-        (await Promise.race([
-          tap(device, world),
-          device.death.then(() => false),
-        ]))
-      ) {
-        const isDue =
-          ++totals.writes % WRITES_BETWEEN_CHECKS === 0 ||
-          totals.writes === operations;
-        if (isDue) await checkEverything(devices, world, totals);
-      }
+      const writeCount = Math.min(WRITES_PER_DAY, operations - totals.writes);
+      await simulateDay(devices, world, writeCount, totals);
     }
     return totals;
   } finally {

@@ -40,3 +40,7 @@ export const createWitness = () => {
   };
   return witness;
 };
+
+/** Notes the writes that `device` has told its user are saved. */
+export const recordSavedWrites = ({ witness, outbox }) =>
+  outbox().waiting.forEach(({ key }) => witness.savedKeys.add(key));

@@ -9,14 +9,14 @@ import { TODAY } from './server.js';
 
 export const PASSWORD = randomBytes(9).toString('base64url');
 
-const timeZone = 'Europe/Paris';
+export const TIME_ZONE = 'Europe/Paris';
 let hashing;
 
 // Skips the first-password step, whose hashing would be most of a test's time.
 const signIn = async (server, user) => {
   const { context } = server;
   const hash = await (hashing ??= hashPassword(PASSWORD));
-  const caller = serverCaller({ id: user.orgId, timeZone });
+  const caller = serverCaller({ id: user.orgId, timeZone: TIME_ZONE });
   await setPassword(context, caller, user.id, { hash, isTemporary: false });
   const tokens = await openSignIn(context, { ...user, passwordHash: hash });
   return clientFor(server, { user, ...tokens });
@@ -30,7 +30,7 @@ export const createCompany = async server => {
   const suffix = randomBytes(4).toString('hex');
   const { orgId, userId, login } = await createOrganization(server.context, {
     name: 'Brightside Cleaning',
-    timeZone,
+    timeZone: TIME_ZONE,
     login: `elise.${suffix}`,
     displayName: 'Elise Novak',
   });
