@@ -10,11 +10,24 @@ import { ROUTES } from './routes.js';
 const pathsOf = routes =>
   Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 
+const buildHomeState = () => ({
+  routes: [
+    {
+      name: 'Main',
+      state: {
+        routes: [{ name: 'Tabs', state: { routes: [{ name: 'Home' }] } }],
+      },
+    },
+  ],
+});
+
 // React Navigation drops a last slash, and /app is outside the service worker's scope.
 const withHomeSlash = {
   getPathFromState: (state, config) =>
     getPathFromState(state, config).replace(/^\/app$/, '/app/'),
   getStateFromPath: (path, config) => {
+    // Most launches open Home, and parsing a path compiles every route's pattern.
+    if (path === '/app/') return buildHomeState();
     const state = getStateFromPath(path, config);
     if (state) delete findFocusedRoute(state).path;
     return state;

@@ -11,9 +11,7 @@ export const DocumentTitle = ({ title }) => {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!isFocused || !setDocumentTitle) return undefined;
-    setDocumentTitle(title);
-    return () => setDocumentTitle(undefined);
+    if (isFocused) setDocumentTitle?.(title);
   }, [isFocused, setDocumentTitle, title]);
   return null;
 };

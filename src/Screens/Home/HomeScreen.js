@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
+import { DocumentTitle } from '../../Controls/Screen/DocumentTitle.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
@@ -28,6 +29,7 @@ export const HomeScreen = ({ navigation }) => {
 
   return (
     <View role="main" style={styles.screen}>
+      <DocumentTitle />
       <Greeting />
       <ScrollView
         refreshControl={<RefreshControl {...refresh} />}
