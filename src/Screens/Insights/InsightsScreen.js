@@ -1,8 +1,7 @@
 import { isManager } from '@tidyround/domain/people/roles';
 import { useTranslation } from '../../Context/Language.js';
-import { optionsOf } from '../../Controls/Forms/options.js';
 import { Line } from '../../Controls/Layout.js';
-import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { PeriodBand } from '../../Controls/PeriodBand.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { Caption } from '../../Controls/Text.js';
@@ -28,9 +27,9 @@ const TeamChoice = ({ teamId, onChange }) => {
     return <Caption>{teams[0].name}</Caption>;
   return (
     <Line>
-      <FilterChip
+      <RecordFilter
         title={t('fieldNames.teamId')}
-        options={optionsOf(teams)}
+        records={teams}
         value={teamId}
         onChange={id => onChange({ teamId: id ?? undefined })}
       />

@@ -1,7 +1,6 @@
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { useTranslation } from '../../../Context/Language.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
 import { PersonFilter } from '../../../Controls/Lists/PersonFilter.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
 
@@ -15,9 +14,9 @@ export const HoursFilters = ({ query, onChange }) => {
     onChange: value => onChange({ [name]: value ?? undefined }),
   });
   const renderFilter = (name, records) => (
-    <FilterChip
+    <RecordFilter
       title={t(`fieldNames.${name}`)}
-      options={optionsOf(records, { chosen: query[name] })}
+      records={records}
       {...bindFilter(name)}
     />
   );
