@@ -1,6 +1,6 @@
 import BackgroundFetch from 'react-native-background-fetch';
+import { waitForState } from '../src/Redux/listeners.js';
 import { selectOutbox } from '../src/Redux/selectors.js';
-import { until } from '../src/Redux/watch.js';
 
 const SCHEDULE = {
   minimumFetchInterval: 15,
@@ -20,7 +20,7 @@ export const syncInBackground = engine => {
   const sync = async () => {
     await engine.start();
     await engine.userSession()?.syncNow();
-    await until(engine.store, hasNothingToUpload);
+    await waitForState(engine.store, hasNothingToUpload);
     await notifier.settled();
   };
 

@@ -6,8 +6,8 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { name } from '../app.json';
 import { App } from '../src/App.js';
 import { createEngine } from '../src/Controllers/engine.js';
+import { observeState } from '../src/Redux/listeners.js';
 import { selectMe, selectPreferences } from '../src/Redux/selectors.js';
-import { watch } from '../src/Redux/watch.js';
 import { syncInBackground } from './backgroundSync.js';
 import { reportError, tagCrashReports } from './crashReports.js';
 import { clearSharedFiles } from './files.js';
@@ -30,18 +30,17 @@ const applyColorScheme = (theme = 'system') =>
 /** Registers the app. A background fetch runs this without ever rendering `Root`. */
 export const launch = extraServices => {
   const engine = createEngine({ ...services, ...extraServices });
-  watch(engine.store, selectMe, tagCrashReports);
-  watch(engine.store, selectIsSignedOut, clearUserData);
+  observeState(engine.store, selectMe, tagCrashReports);
+  observeState(engine.store, selectIsSignedOut, clearUserData);
   syncInBackground(engine);
 
   // SceneDelegate.swift sets `initialUrl`.
   const Root = ({ initialUrl }) => {
     // iOS applies the colour scheme only to a window that already exists.
-    useEffect(() => {
-      const controller = new AbortController();
-      watch(engine.store, selectTheme, applyColorScheme, controller.signal);
-      return () => controller.abort();
-    }, []);
+    useEffect(
+      () => observeState(engine.store, selectTheme, applyColorScheme),
+      [],
+    );
 
     return (
       <KeyboardProvider>

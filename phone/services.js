@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { openSettings } from 'react-native-permissions';
 import uuid from 'react-native-uuid';
 import { serverUrl } from '../app.json';
+import { APP_VERSION } from '../src/release.js';
 import { connectivity } from './connectivity.js';
 import { reportError } from './crashReports.js';
 import { DateTimeInput } from './DateTimeInput.js';
@@ -13,6 +14,7 @@ import { pickPhotos } from './pickPhotos.js';
 import { secrets } from './secrets.js';
 
 export const services = {
+  appVersion: APP_VERSION,
   serverUrl,
   serverSchemes: ['https'],
   language: new Intl.DateTimeFormat().resolvedOptions().locale,

@@ -5,9 +5,11 @@ import { App } from '../src/App.js';
 import { createEngine } from '../src/Controllers/engine.js';
 import { askForPersistence } from './persistence.js';
 import { services } from './services.js';
+import { connectTabs } from './tabs.js';
 
 export const launch = extraServices => {
   const engine = createEngine({ ...services, ...extraServices });
+  connectTabs(engine, new BroadcastChannel('tidyround'));
   askForPersistence(engine.store);
   createRoot(document.getElementById('root')).render(<App engine={engine} />);
 };

@@ -1,14 +1,16 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { APP_VERSION } from '../src/release.js';
 import { connectivity } from './connectivity.js';
 import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
+import { locks } from './locks.js';
 import { photos } from './photos.js';
 import { focusScreen } from './screenFocus.js';
-import { tabs } from './tabs.js';
 
 const secretStorage = createAsyncStorage('tidyround-secrets');
 
 export const services = {
+  appVersion: APP_VERSION,
   serverUrl: location.origin,
   language: navigator.language,
   fontFamily: '"Inter Variable", system-ui, sans-serif',
@@ -19,7 +21,7 @@ export const services = {
     set: value => secretStorage.setItem('tokens', value),
   },
   connectivity,
-  tabs,
+  locks,
   photos,
   files,
   focusScreen,

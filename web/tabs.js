@@ -1,31 +1,63 @@
-const channel = new BroadcastChannel('tidyround');
+import { isAnyOf } from '@reduxjs/toolkit';
+import { pullCompleted, storageLoaded } from '../src/Redux/actions.js';
+import { startListening } from '../src/Redux/listeners.js';
+import { outboxChanged } from '../src/Redux/outbox.js';
+import {
+  signInEnded,
+  signInStored,
+  userSessionCreated,
+} from '../src/Redux/session.js';
+import { syncRequested, syncRoundEnded } from '../src/Redux/sync.js';
 
-/** Tabs share one queue. One of them sends it, and tells the others. */
-export const tabs = {
-  lead: async (work, signal) => {
-    const hasLed = await navigator.locks.request(
-      'lead',
-      { ifAvailable: true },
-      async lock => {
-        if (lock) await work(false);
-        return Boolean(lock);
-      },
-    );
-    if (hasLed) return;
-    await navigator.locks
-      .request('lead', { signal }, () => work(true))
-      .catch(error => {
-        if (!signal.aborted) throw error;
-      });
-  },
+const SESSION_TOPIC = 'session';
 
-  exclusive: (name, work) => navigator.locks.request(name, work),
+const isSharedAction = isAnyOf(
+  outboxChanged,
+  pullCompleted,
+  syncRoundEnded,
+  syncRequested,
+);
 
-  post: message => channel.postMessage(message),
+/** Repeats the actions of one user's store in that user's store of every other tab. */
+const shareUserStore = ({ store, signal, keyOf }, channel) => {
+  const topic = keyOf('tabs');
 
-  subscribe: listener => {
-    const hear = ({ data }) => listener(data);
-    channel.addEventListener('message', hear);
-    return () => channel.removeEventListener('message', hear);
-  },
+  startListening(store, {
+    predicate: action => isSharedAction(action) && !action.meta?.isRemote,
+    effect: ({ type, payload }) =>
+      channel.postMessage({ topic, action: { type, payload } }),
+  });
+
+  // Loading would overwrite an action that arrived while storage was being read.
+  const loaded = new Promise(resolve =>
+    startListening(store, {
+      actionCreator: storageLoaded,
+      effect: () => resolve(),
+    }),
+  );
+  const receive = async ({ data }) => {
+    if (data.topic !== topic) return;
+    await loaded;
+    store.dispatch({ ...data.action, meta: { isRemote: true } });
+  };
+  channel.addEventListener('message', receive, { signal });
+};
+
+/** Keeps `engine` in step with the other tabs on `channel`, which share its storage. */
+export const connectTabs = (engine, channel) => {
+  startListening(engine.store, {
+    actionCreator: userSessionCreated,
+    effect: () => shareUserStore(engine.userSession(), channel),
+  });
+
+  startListening(engine.store, {
+    matcher: isAnyOf(signInStored, signInEnded),
+    effect: action => channel.postMessage({ topic: SESSION_TOPIC, action }),
+  });
+
+  channel.addEventListener('message', ({ data: { topic, action } }) => {
+    if (topic !== SESSION_TOPIC) return;
+    if (signInEnded.match(action)) engine.closeSession(action.payload);
+    else engine.resumeSession().catch(engine.services.reportError);
+  });
 };

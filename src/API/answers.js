@@ -5,7 +5,7 @@ export const recordAnswer = z.custom(value => typeof value?.id === 'string');
 
 export const emptyAnswer = z.literal(['', null, undefined]);
 
-export const buildErrorResponse = z.object({
+export const refusalAnswer = z.object({
   error: z.object({
     code: z.string(),
     reason: z.string().optional(),

@@ -1,9 +1,10 @@
 import { announce } from './Notifier/announce.js';
-import { remind } from './Notifier/remind.js';
+import { scheduleReminders } from './Notifier/scheduleReminders.js';
 import { listenForPush } from './push.js';
 
 /**
  * Work that runs beside sync while a user is signed in, in one tab only. Each
- * takes the userSession, and stops when its `signal` aborts.
+ * takes the user session. Closing it aborts its `signal` and removes the listeners
+ * of its `store`.
  */
-export const BACKGROUND_TASKS = [announce, remind, listenForPush];
+export const BACKGROUND_TASKS = [announce, scheduleReminders, listenForPush];

@@ -7,15 +7,13 @@ const sleep = (ms, signal) =>
     signal.addEventListener('abort', () => resolve(clearTimeout(timer)));
   });
 
-/** Where the app runs once only, it always leads and has nobody to tell. */
-const onlyTab = () => {
+/** Locks for a platform that runs one instance of the app, which is always the leader. */
+const createProcessLocks = () => {
   const mutexes = {};
   return {
-    lead: work => work(false),
-    exclusive: (name, work) =>
-      (mutexes[name] ??= new Mutex()).runExclusive(work),
-    post: () => {},
-    subscribe: () => () => {},
+    runExclusive: (name, operation) =>
+      (mutexes[name] ??= new Mutex()).runExclusive(operation),
+    runAsLeader: operation => operation(false),
   };
 };
 
@@ -23,6 +21,6 @@ const onlyTab = () => {
 export const commonServices = () => ({
   http: axios,
   clock: { now: () => Date.now(), sleep },
-  tabs: onlyTab(),
+  locks: createProcessLocks(),
   reportError: error => console.error(error),
 });

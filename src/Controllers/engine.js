@@ -1,4 +1,4 @@
-import { createStore } from '../Redux/store.js';
+import { createAppStore } from '../Redux/store.js';
 import { commonServices } from './commonServices.js';
 import { createSession } from './Session/session.js';
 import { createSignIn } from './Session/signIn.js';
@@ -9,7 +9,7 @@ import { createKeyValueStorage } from './Storage/keyValueStorage.js';
 /** The whole app but its screens. It imports no React Native, so it runs in Node too. */
 export const createEngine = handedIn => {
   const services = { ...commonServices(), ...handedIn };
-  const store = createStore();
+  const store = createAppStore(services);
   const keyValueStorage = createKeyValueStorage(services);
   const device = createDevice({ services, store, keyValueStorage });
   const shared = {
@@ -30,6 +30,10 @@ export const createEngine = handedIn => {
     userSession: session.userSession,
     signOut: () => session.end(),
     stop: session.stop,
+
+    /** For a sign-in or sign-out that another browser tab has already stored. */
+    resumeSession: session.resume,
+    closeSession: session.close,
 
     /** Opens what the device holds, with no network. After a failure it may be called again. */
     start: () =>

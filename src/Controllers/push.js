@@ -1,7 +1,7 @@
 import { MOST_PUSH_TOKENS, editUser } from '@tidyround/domain/people/users';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { waitForState } from '../Redux/listeners.js';
 import { selectMe } from '../Redux/selectors.js';
-import { until } from '../Redux/watch.js';
 
 /**
  * What an entry may hand in as `services.pushChannel`. Notifications arrive with
@@ -17,11 +17,10 @@ import { until } from '../Redux/watch.js';
 
 // The token takes the place of the one that this device held before.
 const keepToken = async ({ store, device, submit }, pushToken) => {
-  const state = store.getState();
-  const me = selectMe(state);
+  const me = selectMe(store.getState());
   if (!me.pushTokens.includes(pushToken)) {
     const pushTokens = me.pushTokens
-      .filter(token => token !== state.device.pushToken)
+      .filter(token => token !== device.getSettings().pushToken)
       .concat(pushToken)
       .slice(-MOST_PUSH_TOKENS);
     await submit(editUser, { id: me.id, ...buildPatch(me, { pushTokens }) });
@@ -29,24 +28,25 @@ const keepToken = async ({ store, device, submit }, pushToken) => {
   await device.change({ pushToken });
 };
 
-const stayRegistered = async (userSession, channel) => {
+const registerToken = async (userSession, channel) => {
   const { store, signal } = userSession;
-  const signingOut = until(store, ({ session }) => !session.account);
   const token = await channel.register(userSession);
-  try {
-    await until(store, ({ records }) => records.isFilled || signal.aborted);
-    if (token && !signal.aborted) await keepToken(userSession, token);
-  } finally {
-    // Not when the app merely stops, which is when a push is most wanted.
-    await signingOut;
-    await channel.unregister();
-  }
+  const unregisterIfSignedOut = () => {
+    // Not when the app merely stops, which is when a push is most useful.
+    if (!userSession.isSignedOut()) return;
+    channel.unregister().catch(userSession.services.reportError);
+  };
+  if (signal.aborted) return unregisterIfSignedOut();
+  signal.addEventListener('abort', unregisterIfSignedOut);
+
+  await waitForState(store, ({ records }) => records.isFilled);
+  return token ? keepToken(userSession, token) : undefined;
 };
 
 export const listenForPush = userSession => {
-  const { services, signal, syncNow } = userSession;
-  const { pushChannel, reportError } = services;
+  const { services, signal, syncNow, reportError } = userSession;
+  const { pushChannel } = services;
   if (!pushChannel) return;
   signal.addEventListener('abort', pushChannel.onMessage(syncNow));
-  stayRegistered(userSession, pushChannel).catch(reportError);
+  registerToken(userSession, pushChannel).catch(reportError);
 };

@@ -1,86 +1,103 @@
-import { outboxChanged } from '../Redux/outbox.js';
+import { clearAllListeners } from '@reduxjs/toolkit';
+import { storageLoaded } from '../Redux/actions.js';
+import { observeState } from '../Redux/listeners.js';
+import { createUserStore } from '../Redux/store.js';
+import { syncRequested } from '../Redux/sync.js';
 import { BACKGROUND_TASKS } from './backgroundTasks.js';
 import { createPhotos } from './Photos/photos.js';
 import { createUploads } from './Photos/uploads.js';
 import { createSignedInApi } from './Session/signedInApi.js';
 import { createCache } from './Storage/cache.js';
 import { createDrafts } from './Storage/drafts.js';
+import { createEffectCache } from './Storage/effectCache.js';
 import { keysOf } from './Storage/keyValueStorage.js';
+import { migrateFormat1 } from './Storage/migrateFormat1.js';
 import { createHistory } from './Sync/history.js';
-import { createRejectedWrites } from './Sync/rejectedWrites.js';
 import { createOutbox } from './Sync/outbox.js';
 import { createPuller } from './Sync/pull.js';
+import { createRejectedWrites } from './Sync/rejectedWrites.js';
 import { createSubmit } from './Sync/submit.js';
 import { createSyncLoop } from './Sync/syncLoop.js';
 
-const queuesWrite = action =>
-  outboxChanged.match(action) &&
-  action.payload.writes?.some(({ state }) => state === 'waiting');
+// Lets the first screen show before syncing and the background tasks start.
+const yieldToRendering = () => new Promise(resolve => setTimeout(resolve, 0));
 
-/** Everything that belongs to one signed-in user. Once closed, it touches nothing. */
-export const createUserSession = shared => {
-  const { services, store, keyValueStorage, device, account } = shared;
-  const { tabs, connectivity, reportError } = services;
-  const controller = new AbortController();
-  const { signal } = controller;
-  const keyOf = keysOf(account);
-  const topic = keyOf('tabs');
-  let isLeading = false;
-
-  const dispatch = action => {
-    if (signal.aborted) return;
-    store.dispatch(action);
-    if (queuesWrite(action)) loop.wake();
-    uploads.wake();
-  };
-
-  const context = {
-    ...shared,
+/** What each part of a session receives. After `signal` aborts, it stores and reports nothing. */
+const createContext = (options, signal) => {
+  const { services, keyValueStorage, account } = options;
+  return {
+    ...options,
     signal,
-    keyOf,
-    dispatch,
-    /** Dispatches here and in this user's other tabs. */
-    share: action => {
-      dispatch(action);
-      if (!signal.aborted) tabs.post({ topic, action });
+    store: createUserStore(services, account),
+    keyOf: keysOf(account),
+    reportError: error => {
+      if (!signal.aborted) services.reportError(error);
     },
     keyValueStorage: {
       ...keyValueStorage,
-      set: pairs =>
-        signal.aborted
-          ? Promise.reject(new Error('Signed out'))
-          : keyValueStorage.set(pairs),
+      set: async pairs => {
+        if (signal.aborted) throw new Error('The user session is closed');
+        await keyValueStorage.set(pairs);
+      },
     },
   };
+};
+
+/**
+ * Everything that belongs to one signed-in user: a store, a cache, an outbox and
+ * the loops that sync them. It shares no state with another session.
+ */
+export const createUserSession = options => {
+  const { services, keyValueStorage, device } = options;
+  const controller = new AbortController();
+  const context = createContext(options, controller.signal);
+  const { store, signal, keyOf, reportError } = context;
 
   const api = createSignedInApi(context);
   const cache = createCache(context);
+  const effectCache = createEffectCache(context);
   const outbox = createOutbox(context);
-  const puller = createPuller(context, { api, cache, outbox });
-  const loop = createSyncLoop(context, { api, outbox, puller });
+  const pullChanges = createPuller(context, { api, cache, outbox });
+  const syncLoop = createSyncLoop(context, { api, outbox, pullChanges });
   const uploads = createUploads(context, { api, outbox });
   const rejectedWrites = createRejectedWrites(context, outbox);
-  const { submit, submitAll } = createSubmit(context, outbox, rejectedWrites);
+  const { submit, submitAll } = createSubmit(context, {
+    outbox,
+    rejectedWrites,
+  });
   const photos = createPhotos(context, { api, outbox, submit });
 
-  const untilClosed = unsubscribe =>
-    signal.addEventListener('abort', unsubscribe);
+  let isLeader = false;
+  let isSignedOut = false;
 
-  const syncNow = async () =>
-    isLeading ? loop.syncNow() : tabs.post({ topic, wantsSync: true });
+  // The lock keeps a write from being queued between the read and the dispatch.
+  const load = () =>
+    outbox.withLock(async () => {
+      await cache.load();
+      const stored = await outbox.read();
+      const writes = await migrateFormat1(context, cache, stored.writes);
+      const snapshot = cache.buildSnapshot();
+      const revision = cache.getRevision();
+      const lastSyncedAt = cache.getSyncedAt();
+      const effects = await effectCache.load(revision);
+      store.dispatch(
+        storageLoaded(
+          { snapshot, revision, lastSyncedAt, writes, photos: stored.photos },
+          { snapshot, effects },
+        ),
+      );
+    });
 
-  const hear = message => {
-    if (message.action) dispatch(message.action);
-    if (message.wantsSync && isLeading) loop.syncNow();
+  const syncNow = async () => {
+    if (isLeader) await syncLoop.syncNow();
+    else store.dispatch(syncRequested());
   };
 
-  const lead = async hasTakenOver => {
-    isLeading = true;
-    // The tab that led may have closed between storing something and telling of it.
-    if (hasTakenOver) await outbox.load();
-    if (hasTakenOver && (await cache.isBehind())) await puller.load();
-    BACKGROUND_TASKS.forEach(start => start(userSession));
-    await Promise.all([loop.run(), uploads.run()]);
+  const runLeaderTasks = async () => {
+    const saveEffects = () => effectCache.save().catch(reportError);
+    observeState(store, ({ view }) => view, saveEffects);
+    BACKGROUND_TASKS.forEach(startTask => startTask(userSession));
+    await Promise.all([syncLoop.run(), uploads.run()]);
   };
 
   const userSession = {
@@ -92,26 +109,37 @@ export const createUserSession = shared => {
     rejectedWrites,
     syncNow,
     now: device.now,
+    // A form keeps its draft as it unmounts, which can be after a sign-out.
     drafts: createDrafts({ keyValueStorage, keyOf }, photos),
     history: createHistory(context, api),
 
-    load: () => {
-      const loading = Promise.all([puller.load(), outbox.load()]);
-      untilClosed(
-        tabs.subscribe(message => {
-          if (message.topic === topic)
-            loading.then(() => hear(message), reportError);
-        }),
+    /** Reads the user's storage. In the leading tab, it then starts to sync. */
+    open: () => {
+      const runAsLeader = async hasTakenOver => {
+        isLeader = true;
+        await loaded;
+        // The last leader may have closed between storing a change and broadcasting it.
+        if (hasTakenOver) await load();
+        await yieldToRendering();
+        if (!signal.aborted) await runLeaderTasks();
+      };
+      const loaded = load();
+      services.locks.runAsLeader(runAsLeader, signal).catch(reportError);
+      signal.addEventListener(
+        'abort',
+        services.connectivity.subscribe(syncNow),
       );
-      return loading;
+      return loaded;
     },
 
-    start: () => {
-      untilClosed(connectivity.subscribe(syncNow));
-      tabs.lead(lead, signal).catch(reportError);
-    },
+    /** False after a `close` that left the user signed in. */
+    isSignedOut: () => isSignedOut,
 
-    close: () => controller.abort(),
+    close: ({ isSignOut }) => {
+      isSignedOut = isSignOut;
+      controller.abort();
+      store.dispatch(clearAllListeners());
+    },
   };
   return userSession;
 };

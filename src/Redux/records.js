@@ -1,23 +1,37 @@
 import { createAction } from '@reduxjs/toolkit';
 import { withChanges } from '@tidyround/domain/records/snapshot';
-
-/** `{ changes, reset, isPruned, settledIds }`: a pull, and the writes that it confirms. */
-export const recordsStored = createAction('records/stored');
+import { pullCompleted, storageLoaded } from './actions.js';
 
 /** Older records, read online. They are kept in memory only. */
 export const historyFetched = createAction('records/historyFetched');
 
-// `evictionCount` counts the resets and prunings, which drop any fetched history.
-const initialState = { snapshot: {}, isFilled: false, evictionCount: 0 };
+const initialState = {
+  snapshot: {},
+  /** Identifies the cache's content. */
+  revision: undefined,
+  isFilled: false,
+  /** Counts the reloads and prunings, which drop any fetched history. */
+  evictionCount: 0,
+};
 
 // Written without immer, which would walk every one of these records.
 export const recordsReducer = (state = initialState, action) => {
-  if (recordsStored.match(action)) {
-    const { changes, reset, isPruned } = action.payload;
+  if (storageLoaded.match(action)) {
+    const { snapshot, revision } = action.payload;
     return {
-      snapshot: withChanges(reset ? {} : state.snapshot, changes),
+      snapshot,
+      revision,
+      isFilled: Boolean(revision),
+      evictionCount: state.evictionCount + 1,
+    };
+  }
+  if (pullCompleted.match(action)) {
+    const { snapshot, changes, revision, isPruned } = action.payload;
+    return {
+      snapshot: withChanges(snapshot ?? state.snapshot, changes),
+      revision,
       isFilled: true,
-      evictionCount: state.evictionCount + (reset || isPruned ? 1 : 0),
+      evictionCount: state.evictionCount + (snapshot || isPruned ? 1 : 0),
     };
   }
   if (historyFetched.match(action)) {

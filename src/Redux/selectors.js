@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { selectView } from './view.js';
+import { isPending } from './view.js';
 
-export const selectRecords = state => selectView(state).records;
+export const selectRecords = state => state.view.records;
 
 export const selectMe = state => {
   const user = state.session.account?.user;
@@ -21,24 +21,30 @@ export const selectUnreadCount = createSelector(
   notifications => notifications.filter(({ read }) => !read).length,
 );
 
-const inState = (entries, ...states) =>
+const filterByState = (entries, ...states) =>
   entries.filter(({ state }) => states.includes(state));
 
+// Until its write is accepted, a photo counts as part of that write.
+const getReleasedPhotos = (photos, writes) => {
+  if (photos.length === 0) return photos;
+  const unsentIds = new Set(
+    filterByState(writes, 'waiting', 'refused').map(({ id }) => id),
+  );
+  return photos.filter(({ writeId }) => !unsentIds.has(writeId));
+};
+
 export const selectOutbox = createSelector(
-  state => state.outbox.writes,
-  state => state.outbox.photos,
-  (writes, photos) => {
-    const waiting = inState(writes, 'waiting');
-    const refused = inState(writes, 'refused');
-    // Until its record has gone, a photo counts as part of that write.
-    const held = new Set([...waiting, ...refused].map(({ id }) => id));
-    const free = photos.filter(({ writeId }) => !held.has(writeId));
-    const waitingPhotos = inState(free, 'waiting');
-    const failedPhotos = inState(free, 'failed', 'missing');
+  state => state.outbox,
+  ({ writes, photos }) => {
+    const waiting = filterByState(writes, 'waiting');
+    const refused = filterByState(writes, 'refused');
+    const releasedPhotos = getReleasedPhotos(photos, writes);
+    const waitingPhotos = filterByState(releasedPhotos, 'waiting');
+    const failedPhotos = filterByState(releasedPhotos, 'failed', 'missing');
     return {
       waiting,
       refused,
-      replaced: inState(writes, 'replaced'),
+      replaced: filterByState(writes, 'replaced'),
       waitingPhotos,
       failedPhotos,
       waitingCount: waiting.length + waitingPhotos.length,
@@ -49,20 +55,27 @@ export const selectOutbox = createSelector(
 
 /** Record id → 'waiting', 'replaced', 'changed' or 'failed'. A synced one is absent. */
 export const selectSyncStates = createSelector(
-  state => selectView(state).waitingIds,
+  state => state.outbox.writes,
+  state => state.view.effects,
   state => selectRecords(state).all('photos'),
   selectOutbox,
-  (waitingIds, photos, { refused, replaced, failedPhotos }) =>
-    new Map([
-      ...replaced.map(({ recordId }) => [recordId, 'replaced']),
-      ...[...waitingIds].map(id => [id, 'waiting']),
-      ...photos
-        .filter(({ status }) => status === 'pending')
-        .map(({ ownerId }) => [ownerId, 'waiting']),
-      ...failedPhotos.map(({ ownerId }) => [ownerId, 'failed']),
-      ...refused.map(({ recordId, error }) => [
-        recordId,
-        error.code === 'changed' ? 'changed' : 'failed',
-      ]),
-    ]),
+  (writes, effects, photos, { refused, replaced, failedPhotos }) => {
+    // Each step overrides the earlier ones.
+    const states = new Map();
+    const markWaiting = ({ id }) => states.set(id, 'waiting');
+    replaced.forEach(({ recordId }) => states.set(recordId, 'replaced'));
+    writes.filter(isPending).forEach(({ state, recordId }, index) => {
+      if (state !== 'waiting') return;
+      states.set(recordId, 'waiting');
+      effects[index].changes.forEach(markWaiting);
+    });
+    photos.forEach(({ status, ownerId }) => {
+      if (status === 'pending') states.set(ownerId, 'waiting');
+    });
+    failedPhotos.forEach(({ ownerId }) => states.set(ownerId, 'failed'));
+    refused.forEach(({ recordId, error }) =>
+      states.set(recordId, error.code === 'changed' ? 'changed' : 'failed'),
+    );
+    return states;
+  },
 );

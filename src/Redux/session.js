@@ -1,4 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+/** `engine.userSession()` is a new session, which has yet to read its storage. */
+export const userSessionCreated = createAction('session/userSessionCreated');
+
+/** A sign-in was stored on this device. Resuming one dispatches only `signedIn`. */
+export const signInStored = createAction('session/signInStored');
+
+/** The stored sign-in is being removed. Its payload is that of `signedOut`. */
+export const signInEnded = createAction('session/signInEnded');
 
 export const sessionSlice = createSlice({
   name: 'session',

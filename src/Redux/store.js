@@ -1,21 +1,71 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createAction,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
 import { deviceSlice } from './device.js';
 import { outboxReducer } from './outbox.js';
 import { recordsReducer } from './records.js';
 import { sessionSlice, signedOut } from './session.js';
 import { syncSlice } from './sync.js';
+import { EMPTY_VIEW, updateView } from './view.js';
 
-const slices = combineReducers({
-  device: deviceSlice.reducer,
-  session: sessionSlice.reducer,
-  records: recordsReducer,
-  outbox: outboxReducer,
-  sync: syncSlice.reducer,
+const createStore = (reducer, preloadedState, { reportError }) =>
+  configureStore({
+    reducer,
+    preloadedState,
+    middleware: () => [
+      createListenerMiddleware({ onError: error => reportError(error) })
+        .middleware,
+    ],
+    devTools: false,
+  });
+
+const reduceUserSlices = (state, action) => ({
+  records: recordsReducer(state.records, action),
+  outbox: outboxReducer(state.outbox, action),
+  sync: syncSlice.reducer(state.sync, action),
 });
 
-// Phones are shared: nothing of one user stays in memory for the next.
-const reducer = (state, action) =>
-  slices(signedOut.match(action) ? { device: state.device } : state, action);
+const EMPTY_USER_STATE = {
+  ...reduceUserSlices({}, { type: 'init' }),
+  view: EMPTY_VIEW,
+};
 
-export const createStore = () =>
-  configureStore({ reducer, middleware: () => [], devTools: false });
+const userReducer = (previousState, action) => {
+  const state = {
+    session: previousState.session,
+    ...reduceUserSlices(previousState, action),
+  };
+  return {
+    ...state,
+    view: updateView(previousState, state, action.meta?.replay),
+  };
+};
+
+/** One user's `records`, `outbox`, `sync` and `view`. Only their session dispatches to it. */
+export const createUserStore = (services, account) =>
+  createStore(
+    userReducer,
+    { ...EMPTY_USER_STATE, session: { account } },
+    services,
+  );
+
+/** Its payload is the state of the active user's store. */
+export const userStateChanged = createAction('app/userStateChanged');
+
+const getUserState = (state, action) => {
+  if (userStateChanged.match(action)) return action.payload;
+  // Phones are shared: nothing of one user stays in memory for the next.
+  return signedOut.match(action) ? EMPTY_USER_STATE : state;
+};
+
+const appReducer = (state, action) => ({
+  ...getUserState(state, action),
+  device: deviceSlice.reducer(state.device, action),
+  session: sessionSlice.reducer(state.session, action),
+});
+
+/** The store that screens read: `device`, `session`, and the active user's state. */
+export const createAppStore = services =>
+  createStore(appReducer, EMPTY_USER_STATE, services);

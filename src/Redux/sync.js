@@ -1,14 +1,32 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { pullCompleted, storageLoaded } from './actions.js';
+
+/** Asks the browser tab that runs the sync loop for a round. */
+export const syncRequested = createAction('sync/requested');
 
 export const syncSlice = createSlice({
   name: 'sync',
-  // `isReachable` is null until the first attempt has ended.
-  initialState: { isReachable: null, lastSyncedAt: null, isStuck: false },
+  initialState: {
+    /** Null until the first round has ended. */
+    isReachable: null,
+    lastSyncedAt: null,
+    /** Pulls succeed, but the first waiting write gets no final response. */
+    isStuck: false,
+    /** `{ reason, status, at }` if the last round failed. */
+    lastFailure: null,
+  },
   reducers: {
-    syncChanged: (state, { payload }) => {
+    syncRoundEnded: (state, { payload }) => {
       Object.assign(state, payload);
     },
   },
+  extraReducers: builder =>
+    builder.addMatcher(
+      isAnyOf(storageLoaded, pullCompleted),
+      (state, { payload }) => {
+        state.lastSyncedAt = payload.lastSyncedAt;
+      },
+    ),
 });
 
-export const { syncChanged } = syncSlice.actions;
+export const { syncRoundEnded } = syncSlice.actions;

@@ -1,92 +1,111 @@
-import { createOverlay } from '@tidyround/domain/records/overlay';
 import { executeCommand } from '@tidyround/domain/commands/executeCommand';
+import { createOverlay } from '@tidyround/domain/records/overlay';
 import { readSnapshot, withChanges } from '@tidyround/domain/records/snapshot';
 
-const isOverlaid = ({ state }) => state === 'waiting' || state === 'sent';
-
-/** Stages `write` on `overlay`, and returns the ids of the records that it affects. */
-const replayWrite = (write, overlay, context) => {
-  try {
-    const outcome = executeCommand(write, {
-      ...context,
-      records: overlay.records,
-      now: write.body.updatedAt,
-    });
-    overlay.stage(outcome);
-    const savedRecords = Object.values(outcome.save).flat();
-    return [write.recordId, ...savedRecords.map(({ id }) => id)];
-  } catch {
-    // Invalid against the local records. It stays queued: the server decides.
-    return [write.recordId];
-  }
-};
-
-const createEmptyReplay = snapshot => ({
-  snapshot,
-  records: readSnapshot(snapshot),
-  entries: [],
-});
-
-const extendReplay = (replay, writes, context) => {
-  if (writes.length === 0) return replay;
-  const overlay = createOverlay(replay.records);
-  const newEntries = writes.map(write => ({
-    body: write.body,
-    affectedIds: replayWrite(write, overlay, context),
-  }));
-  const snapshot = withChanges(replay.snapshot, overlay.changes());
-  return {
-    snapshot,
-    records: readSnapshot(snapshot),
-    entries: [...replay.entries, ...newEntries],
-  };
-};
-
-/** Returns a memoised `getView(writes, account)` for one confirmed `snapshot`. */
-const createViewCache = snapshot => {
-  // Unfocused screens still read the views of earlier queues.
-  const viewsByWrites = new WeakMap();
-  let replay = createEmptyReplay(snapshot);
-
-  const computeView = (writes, { user, timeZone }) => {
-    const isPrefix = replay.entries.every(
-      ({ body }, index) => body === writes[index]?.body,
-    );
-    if (!isPrefix) replay = createEmptyReplay(snapshot);
-    replay = extendReplay(replay, writes.slice(replay.entries.length), {
-      actor: snapshot.users?.get(user.id) ?? user,
-      timeZone,
-    });
-    const waitingIds = replay.entries
-      .filter((_, index) => writes[index].state === 'waiting')
-      .flatMap(({ affectedIds }) => affectedIds);
-    return { records: replay.records, waitingIds: new Set(waitingIds) };
-  };
-
-  return (writes, account) => {
-    if (!viewsByWrites.has(writes)) {
-      viewsByWrites.set(
-        writes,
-        computeView(writes.filter(isOverlaid), account),
-      );
-    }
-    return viewsByWrites.get(writes);
-  };
-};
-
-const EMPTY_VIEW = { records: readSnapshot({}), waitingIds: new Set() };
-
-const viewCaches = new WeakMap();
+/**
+ * What one queued write changes, given the confirmed records and the writes
+ * before it.
+ *
+ * @typedef {object} Effect
+ * @property {string} key  The write's idempotency key.
+ * @property {{entity: string, id: string, record: ?object}[]} changes
+ */
 
 /**
- * The confirmed records with the queue replayed on top. While writes are only
- * appended or acknowledged, none runs twice, so a tap costs the same after 500 others.
+ * Effects that need not be computed again: those of a queue, in its order, over
+ * the confirmed `snapshot`. An action may carry one as `meta.replay`.
+ *
+ * @typedef {{snapshot: object, effects: Effect[]}} Replay
  */
-export const selectView = ({ records: { snapshot }, outbox, session }) => {
-  if (!session.account) return EMPTY_VIEW;
-  if (!viewCaches.has(snapshot)) {
-    viewCaches.set(snapshot, createViewCache(snapshot));
-  }
-  const getView = viewCaches.get(snapshot);
-  return getView(outbox.writes, session.account);
+
+export const buildEffect = ({ key }, { save = {}, remove = {} }) => ({
+  key,
+  changes: [
+    ...Object.entries(save).flatMap(([entity, records]) =>
+      records.map(record => ({ entity, id: record.id, record })),
+    ),
+    ...Object.entries(remove).flatMap(([entity, ids]) =>
+      ids.map(id => ({ entity, id, record: null })),
+    ),
+  ],
+});
+
+/** Whether `write` shows on top of the confirmed records. */
+export const isPending = ({ state }) => state === 'waiting' || state === 'sent';
+
+const createView = (snapshot, effects = []) => ({
+  snapshot,
+  records: readSnapshot(snapshot),
+  effects,
+});
+
+export const EMPTY_VIEW = createView({});
+
+const appendEffects = (view, effects) => {
+  if (effects.length === 0) return view;
+  const changes = effects.flatMap(effect => effect.changes);
+  return createView(
+    withChanges(view.snapshot, changes),
+    view.effects.concat(effects),
+  );
+};
+
+const replayWrites = (view, writes, { records, session }) => {
+  if (writes.length === 0) return view;
+  const { user, timeZone } = session.account;
+  const actor = records.snapshot.users?.get(user.id) ?? user;
+  const overlay = createOverlay(view.records);
+
+  const replayWrite = write => {
+    try {
+      const outcome = executeCommand(write, {
+        records: overlay.records,
+        actor,
+        timeZone,
+        now: write.queuedAt,
+      });
+      overlay.stage(outcome);
+      return buildEffect(write, outcome);
+    } catch {
+      // Invalid against the local records. It stays queued: the server decides.
+      return buildEffect(write, {});
+    }
+  };
+  return appendEffects(view, writes.map(replayWrite));
+};
+
+/** The effects of `replay` up to the first write in which the queue differs. */
+const getValidEffects = (replay, snapshot, writes) => {
+  if (replay.snapshot !== snapshot) return [];
+  const { effects } = replay;
+  const end = effects.findIndex(({ key }, index) => key !== writes[index]?.key);
+  return end < 0 ? effects : effects.slice(0, end);
+};
+
+/**
+ * Returns the confirmed records of `state` with its pending writes on top, as
+ * `{ snapshot, records, effects }`. It runs only the writes that have no valid
+ * effect in `replay` or, without one, in the view of `previousState`.
+ */
+export const updateView = (previousState, state, replay) => {
+  const { view, records, outbox } = previousState;
+  const { snapshot } = state.records;
+  const hasSameRecords = snapshot === records.snapshot;
+  if (hasSameRecords && state.outbox.writes === outbox.writes) return view;
+
+  const writes = state.outbox.writes.filter(isPending);
+  const validEffects = getValidEffects(
+    replay ?? { snapshot: records.snapshot, effects: view.effects },
+    snapshot,
+    writes,
+  );
+  const canExtendView =
+    hasSameRecords &&
+    view.effects.every((effect, index) => effect === validEffects[index]);
+  const start = canExtendView ? view : createView(snapshot);
+  return replayWrites(
+    appendEffects(start, validEffects.slice(start.effects.length)),
+    writes.slice(validEffects.length),
+    state,
+  );
 };

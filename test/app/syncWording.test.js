@@ -8,7 +8,7 @@ import {
 } from '@tidyround/domain/translations/translator';
 import { expect, test } from 'vitest';
 import { formFor } from '../../src/Screens/Sync/formFor.js';
-import { isContent, wordValue } from '../../src/Screens/Sync/wordValue.js';
+import { isContent, formatValue } from '../../src/Screens/Sync/formatValue.js';
 import { wordWrite } from '../../src/Screens/Sync/wordWrite.js';
 
 const byId = records => new Map(Object.entries(records));
@@ -84,7 +84,7 @@ test.for([
   ['lines', [{ itemId: 'bags', qty: 4 }], '4 × Bin bags'],
   ['items', [{ label: 'Bins', rating: 0, note: 'Full' }], 'Bins · 0/5 · Full'],
 ])('a value of %s is shown in words', ([name, value, words]) => {
-  expect(wordValue(name, value, wording)).toBe(words);
+  expect(formatValue(name, value, wording)).toBe(words);
 });
 
 test('"Edit" is offered only where a form can hold the whole write', () => {

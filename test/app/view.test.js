@@ -23,9 +23,9 @@ const getReportTitles = store =>
 
 const markFirstWriteSent = device => {
   const [write] = device.outbox().waiting;
-  device.engine.store.dispatch(
-    outboxChanged({ writes: [{ ...write, state: 'sent' }] }),
-  );
+  device
+    .userSession()
+    .store.dispatch(outboxChanged({ writes: [{ ...write, state: 'sent' }] }));
   return write;
 };
 

@@ -1,14 +1,13 @@
+import { changeStatus } from '@tidyround/domain/interventions/status';
+import { deleteOrder } from '@tidyround/domain/orders/orders';
 import { createReport } from '@tidyround/domain/reports/reports';
 import { offline } from '../support/device.js';
-
-const DELETE_ORDER = { method: 'DELETE', entity: 'orders' };
-const EDIT_INTERVENTION = { method: 'PATCH', entity: 'interventions' };
 
 const createRefusedWrite = async (device, supervisor) => {
   const onlineNetwork = device.network;
   const [order] = device.records().all('orders');
   await device.connect(offline);
-  await device.submit(DELETE_ORDER, { id: order.id });
+  await device.submit(deleteOrder, { id: order.id });
   await supervisor.edit('orders', order.id, { status: 'approved' });
   await device.connect(onlineNetwork);
 };
@@ -24,7 +23,7 @@ export const seedDevice = async (device, { supervisor }) => {
     interventionId: intervention.id,
     photoIds: [await device.takePhoto()],
   });
-  await device.submit(EDIT_INTERVENTION, {
+  await device.submit(changeStatus, {
     id: intervention.id,
     status: 'done',
   });

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { randomUUID } from 'node:crypto';
+import { createRequire } from 'node:module';
 import { createEngine } from '../../src/Controllers/engine.js';
 import {
   selectOutbox,
@@ -9,6 +10,10 @@ import {
 import { PASSWORD } from './company.js';
 import { createDisk, memoryServices } from './memoryServices.js';
 import { jpeg } from './pictures.js';
+
+const { version: VERSION } = createRequire(import.meta.url)(
+  '../../package.json',
+);
 
 const overHttp = axios.getAdapter('http');
 const never = new Promise(() => {});
@@ -32,6 +37,8 @@ export const createDevice = async (
     disk: createDisk(),
     network: online,
     clockErrorMs,
+    /** Read at each launch, so that a test can upgrade the app. */
+    appVersion: VERSION,
     /** Called before each use of the disk. */
     onStep: () => {},
     /** "METHOD /path" of every request so far, waiting pulls left out. */
@@ -108,6 +115,7 @@ export const createDevice = async (
         if (!thisLife.isOver) device.onStep();
         return thisLife.isOver && never;
       }),
+      appVersion: device.appVersion,
       serverUrl: server.url,
       newId: randomUUID,
       http: axios.create({ adapter, proxy: false }),

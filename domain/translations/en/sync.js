@@ -21,6 +21,21 @@ export default {
     lastSynced: 'Last synced {{when}}.',
     neverSynced: 'Not synced yet.',
     workIsSafe: 'Your work is safe on this device.',
+    lastAttempt: 'Last attempt: {{when}}',
+    errorStatus: 'Error {{status}}',
+    failures: {
+      no_connection:
+        'The server could not be reached. Check your signal or Wi-Fi.',
+      timeout: 'The server took too long to respond. The signal may be weak.',
+      unexpected_response:
+        'Something other than your server responded. This Wi-Fi may need you to sign in.',
+      busy: 'The server is busy. The app will try again shortly.',
+      server_error: 'The server has a problem. If it lasts, tell your manager.',
+      storage:
+        'This device could not save the latest data. Free up some storage.',
+      app_error:
+        'Something went wrong in the app. If it lasts, close it and open it again.',
+    },
     nothingWaiting: 'All your work has been sent',
     nothingWaitingHint:
       'What you do without signal waits here, and goes by itself once you are back online.',

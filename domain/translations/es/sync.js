@@ -21,6 +21,23 @@ export default {
     lastSynced: 'Última sincronización: {{when}}.',
     neverSynced: 'Aún sin sincronizar.',
     workIsSafe: 'Su trabajo está guardado en este dispositivo.',
+    lastAttempt: 'Último intento: {{when}}',
+    errorStatus: 'Error {{status}}',
+    failures: {
+      no_connection:
+        'No se ha podido conectar con el servidor. Compruebe la cobertura o el Wi-Fi.',
+      timeout:
+        'El servidor ha tardado demasiado en responder. Puede que haya poca cobertura.',
+      unexpected_response:
+        'La respuesta no viene de su servidor. Puede que este Wi-Fi pida iniciar sesión.',
+      busy: 'El servidor está ocupado. La aplicación volverá a intentarlo en breve.',
+      server_error:
+        'El servidor tiene un problema. Si continúa, avise a su gerente.',
+      storage:
+        'Este dispositivo no ha podido guardar los últimos datos. Libere espacio.',
+      app_error:
+        'La aplicación ha tenido un problema. Si continúa, ciérrela y vuelva a abrirla.',
+    },
     nothingWaiting: 'Todo su trabajo se ha enviado',
     nothingWaitingHint:
       'Lo que haga sin cobertura espera aquí y se envía solo cuando vuelve la conexión.',

@@ -21,6 +21,23 @@ export default {
     lastSynced: 'Dernière synchronisation : {{when}}.',
     neverSynced: 'Pas encore de synchronisation.',
     workIsSafe: 'Votre travail est conservé sur cet appareil.',
+    lastAttempt: 'Dernier essai : {{when}}',
+    errorStatus: 'Erreur {{status}}',
+    failures: {
+      no_connection:
+        'Le serveur est injoignable. Vérifiez votre réseau ou le Wi-Fi.',
+      timeout:
+        'Le serveur a mis trop de temps à répondre. Le réseau est peut-être faible.',
+      unexpected_response:
+        'La réponse ne vient pas de votre serveur. Ce Wi-Fi demande peut-être de s’identifier.',
+      busy: 'Le serveur est occupé. L’application va bientôt réessayer.',
+      server_error:
+        'Le serveur a un problème. Si cela dure, prévenez votre responsable.',
+      storage:
+        'Cet appareil n’a pas pu enregistrer les dernières données. Libérez de l’espace.',
+      app_error:
+        'L’application a rencontré un problème. Si cela dure, fermez-la puis rouvrez-la.',
+    },
     nothingWaiting: 'Tout votre travail est envoyé',
     nothingWaitingHint:
       'Ce que vous faites sans réseau attend ici, puis part tout seul au retour de la connexion.',

@@ -21,6 +21,23 @@ export default {
     lastSynced: 'Última sincronização: {{when}}.',
     neverSynced: 'Ainda não sincronizado.',
     workIsSafe: 'O seu trabalho está guardado neste dispositivo.',
+    lastAttempt: 'Última tentativa: {{when}}',
+    errorStatus: 'Erro {{status}}',
+    failures: {
+      no_connection:
+        'Não foi possível contactar o servidor. Verifique a rede ou o Wi-Fi.',
+      timeout:
+        'O servidor demorou demasiado a responder. A rede pode estar fraca.',
+      unexpected_response:
+        'A resposta não veio do seu servidor. Este Wi-Fi pode pedir que inicie sessão.',
+      busy: 'O servidor está ocupado. A aplicação vai tentar de novo em breve.',
+      server_error:
+        'O servidor tem um problema. Se continuar, avise o seu gestor.',
+      storage:
+        'Este dispositivo não conseguiu guardar os últimos dados. Liberte espaço.',
+      app_error:
+        'A aplicação teve um problema. Se continuar, feche-a e abra-a de novo.',
+    },
     nothingWaiting: 'Todo o seu trabalho foi enviado',
     nothingWaitingHint:
       'O que fizer sem rede fica aqui à espera e segue sozinho quando a ligação voltar.',

@@ -3,12 +3,12 @@ import { sortBy } from '@tidyround/domain/text/sorting';
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import isEqual from 'fast-deep-equal';
+import { observeState } from '../../Redux/listeners.js';
 import {
   selectLanguage,
   selectRecords,
   selectUnreadCount,
 } from '../../Redux/selectors.js';
-import { watch } from '../../Redux/watch.js';
 import { CACHE } from '../Storage/keyValueStorage.js';
 
 // Anything older, and any more at once, waits in the Notifications list.
@@ -63,10 +63,10 @@ export const announce = ({
   };
 
   const nameChannels = language => notifier.nameChannels(channelsIn(language));
-  watch(store, selectLanguage, nameChannels, signal);
-  watch(store, selectUnreadCount, notifier.setBadge, signal);
+  observeState(store, selectLanguage, nameChannels);
+  observeState(store, selectUnreadCount, notifier.setBadge);
   keyValueStorage.get(key).then(stored => {
     seen = stored;
-    watch(store, selectNotifications, compare, signal);
+    if (!signal.aborted) observeState(store, selectNotifications, compare);
   }, reportError);
 };

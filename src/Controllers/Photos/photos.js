@@ -6,7 +6,7 @@ export const createPhotos = ({ services, store }, { api, outbox, submit }) => {
   const files = services.photos;
   const downloads = new Map();
 
-  const queued = id => outbox.photos().filter(photo => photo.id === id);
+  const queued = id => outbox.getPhotos().filter(photo => photo.id === id);
 
   const download = async (id, size, name) => {
     const path = `/photos/${id}/file`;
@@ -45,7 +45,7 @@ export const createPhotos = ({ services, store }, { api, outbox, submit }) => {
     discard: async id => {
       const photo = selectRecords(store.getState()).get('photos', id);
       if (photo?.status === 'pending') await submit(withdrawPhoto, { id });
-      await outbox.drop({ photos: queued(id) });
+      await outbox.remove({ photos: queued(id) });
       await files.remove(id);
     },
 

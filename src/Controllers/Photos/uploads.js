@@ -1,4 +1,5 @@
 import { healthAnswer, recordAnswer } from '../../API/answers.js';
+import { observeState } from '../../Redux/listeners.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { createWakeSignal } from '../Sync/wakeSignal.js';
 
@@ -8,8 +9,16 @@ const OFFLINE_PAUSE_MS = 5000;
 const IDLE_MS = 60_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
 
+const NO_PHOTOS = [];
+
+const selectUploadablePhotos = state =>
+  state.sync.isReachable && state.outbox.photos.length > 0
+    ? selectOutbox(state).waitingPhotos
+    : NO_PHOTOS;
+
 /** Uploads photos one at a time, beside the sync loop, once their record has gone. */
-export const createUploads = ({ services, store, signal }, { api, outbox }) => {
+export const createUploads = (context, { api, outbox }) => {
+  const { services, store, signal, reportError } = context;
   const { clock, photos: files } = services;
   const wakeSignal = createWakeSignal(signal);
   const retryTimes = new Map();
@@ -35,7 +44,7 @@ export const createUploads = ({ services, store, signal }, { api, outbox }) => {
   };
 
   const update = async (photo, changes) => {
-    if (outbox.photos().includes(photo))
+    if (outbox.getPhotos().includes(photo))
       await outbox.put({ photos: [{ ...photo, ...changes }] });
   };
 
@@ -58,7 +67,7 @@ export const createUploads = ({ services, store, signal }, { api, outbox }) => {
     );
     const wasTakenOut = error?.fields?.id === 'not_listed';
     if (!error || wasTakenOut) {
-      await outbox.drop({ photos: [photo] });
+      await outbox.remove({ photos: [photo] });
       return wasTakenOut ? files.remove(photo.id) : files.release(photo.id);
     }
     // Time offline uses up no try.
@@ -74,20 +83,16 @@ export const createUploads = ({ services, store, signal }, { api, outbox }) => {
   };
 
   return {
-    wake: wakeSignal.ring,
-
     run: async () => {
+      observeState(store, selectUploadablePhotos, wakeSignal.wake);
       while (!signal.aborted) {
         const woken = wakeSignal.reset();
-        const state = store.getState();
-        const waiting = state.sync.isReachable
-          ? selectOutbox(state).waitingPhotos
-          : [];
+        const waiting = selectUploadablePhotos(store.getState());
         const next = waiting.find(photo => getRetryDelay(photo) <= 0);
         if (next) {
           await upload(next).catch(error => {
             retryTimes.set(next.id, clock.now() + OFFLINE_PAUSE_MS);
-            if (!signal.aborted) services.reportError(error);
+            reportError(error);
           });
         } else {
           await clock.sleep(

@@ -20,7 +20,7 @@ export const chooseServer = async ({ services, device }, address) => {
   });
 
   const serverUrl = `${scheme}://${host}`;
-  const call = createClient(services.http, serverUrl);
+  const call = createClient(services, serverUrl);
   await call({
     path: '/health',
     answer: healthAnswer,

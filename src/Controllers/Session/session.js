@@ -1,25 +1,30 @@
-import { Mutex } from 'async-mutex';
 import { selectLanguage } from '../../Redux/selectors.js';
-import { signedIn, signedOut } from '../../Redux/session.js';
+import {
+  signInEnded,
+  signInStored,
+  signedIn,
+  signedOut,
+  userSessionCreated,
+} from '../../Redux/session.js';
+import { userStateChanged } from '../../Redux/store.js';
 import { CACHE } from '../Storage/keyValueStorage.js';
 import { createUserSession } from '../userSession.js';
 
 const ACCOUNT_KEY = 'account';
 
-/** Opens and closes the signed-in user's session, in this tab and the others. */
-export const createSession = shared => {
-  const { services, store, keyValueStorage, device, tokenStore } = shared;
-  const { tabs, reportError } = services;
-  const mutex = new Mutex();
-  const alone = work =>
-    mutex.runExclusive(() => tabs.exclusive('session', work));
+/** Opens and closes the active user's session, and shows its state in the app's store. */
+export const createSession = ({ store, ...dependencies }) => {
+  const { services, keyValueStorage, device, tokenStore } = dependencies;
+  const { locks, reportError } = services;
+  const withLock = operation => locks.runExclusive('session', operation);
   let userSession;
 
   const close = endedBy => {
-    // Sign-in stays in the language of the last user.
-    if (userSession)
+    if (userSession) {
+      // Sign-in stays in the language of the last user.
       device.change({ language: selectLanguage(store.getState()) });
-    userSession?.close();
+      userSession.close({ isSignOut: true });
+    }
     userSession = undefined;
     store.dispatch(signedOut(endedBy));
   };
@@ -31,71 +36,74 @@ export const createSession = shared => {
     await Promise.all(
       [
         tokenStore.retire(),
-        keyValueStorage.removeUnder(CACHE),
+        keyValueStorage.removeByPrefix(CACHE),
         services.photos.clearViewed(),
       ].map(step => step.catch(reportError)),
     );
   };
 
-  const revoke = () => {
+  const revokeTokens = () => {
     tokenStore.revokeRetired().catch(reportError);
   };
 
   const end = async endedBy => {
     close(endedBy);
-    tabs.post({ signedOut: true, endedBy });
-    await alone(clearAccount);
-    revoke();
+    store.dispatch(signInEnded(endedBy));
+    await withLock(clearAccount);
+    revokeTokens();
+  };
+
+  const showUserState = ({ store: userStore, signal }) => {
+    const copyState = () =>
+      store.dispatch(userStateChanged(userStore.getState()));
+    signal.addEventListener('abort', userStore.subscribe(copyState));
+    copyState();
   };
 
   const open = async account => {
     if (userSession) close();
     const onEnded = code => end(code).catch(reportError);
-    const opening = createUserSession({ ...shared, account, onEnded });
+    const opening = createUserSession({ ...dependencies, account, onEnded });
     userSession = opening;
-    await opening.load();
+    store.dispatch(userSessionCreated());
+    await opening.open();
     if (userSession !== opening) return;
+    showUserState(opening);
     store.dispatch(signedIn(account));
-    opening.start();
   };
 
-  const resume = async () => {
-    await alone(async () => {
-      const account = await keyValueStorage.get(ACCOUNT_KEY);
-      if (account) return open(account);
-      close();
-      return clearAccount();
-    });
-    revoke();
-  };
-
-  const subscriptions = [
-    services.connectivity.subscribe(revoke),
-    tabs.subscribe(message => {
-      if (message.signedOut) close(message.endedBy);
-      if (message.signedIn) resume().catch(reportError);
-    }),
-  ];
+  const unsubscribe = services.connectivity.subscribe(revokeTokens);
 
   return {
     userSession: () => userSession,
-    resume,
+    close,
     end,
 
+    /** Opens the session of the stored account, if there is one. */
+    resume: async () => {
+      await withLock(async () => {
+        const account = await keyValueStorage.get(ACCOUNT_KEY);
+        if (account) return open(account);
+        close();
+        return clearAccount();
+      });
+      revokeTokens();
+    },
+
     begin: async (account, tokens) => {
-      await alone(async () => {
+      await withLock(async () => {
         await tokenStore.keep(account, tokens);
         await keyValueStorage.set([[ACCOUNT_KEY, account]]);
         await open(account);
       });
-      tabs.post({ signedIn: true });
-      revoke();
+      store.dispatch(signInStored());
+      revokeTokens();
     },
 
     /** Stops all work, and leaves the user signed in. */
     stop: () => {
-      userSession?.close();
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      userSession?.close({ isSignOut: false });
+      unsubscribe();
     },
   };
 };

@@ -15,7 +15,7 @@ export const createSignIn = ({ services, store, device }, session) => {
   let pickedLanguage;
 
   const serverUrl = () => store.getState().device.serverUrl;
-  const call = request => createClient(services.http, serverUrl())(request);
+  const call = request => createClient(services, serverUrl())(request);
   const post = (path, body, options) =>
     call({ method: 'POST', path, body, answer: signInAnswer, ...options });
 

@@ -17,13 +17,13 @@ export const createSignedInApi = ({
   signal,
   onEnded,
 }) => {
-  const call = createClient(services.http, account.serverUrl);
+  const call = createClient(services, account.serverUrl);
   let accessToken;
 
   const send = async (request, token) => {
-    if (signal.aborted) throw new NetworkFault();
+    if (signal.aborted) throw new NetworkFault('signed_out');
     const answer = await call({ signal, ...request, token });
-    if (signal.aborted) throw new NetworkFault();
+    if (signal.aborted) throw new NetworkFault('signed_out');
     return answer;
   };
 
@@ -47,6 +47,6 @@ export const createSignedInApi = ({
       if (!ENDS_SIGN_IN.includes(error.code)) throw error;
       if (!signal.aborted) onEnded(error.code);
       // The account was refused, not the request: no write may be dropped for it.
-      throw new NetworkFault();
+      throw new NetworkFault('signed_out', { cause: error });
     });
 };

@@ -6,14 +6,16 @@ import { keysOf } from '../Storage/keyValueStorage.js';
 const holderOf = account => keysOf(account)('tokens');
 
 /** The tokens of whoever is signed in, and those still to be revoked. */
-export const createTokenStore = ({ secrets, tabs, http }) => {
+export const createTokenStore = services => {
+  const { secrets, locks } = services;
+
   const read = async () => ({
     toRevoke: [],
     ...JSON.parse((await secrets.get()) ?? '{}'),
   });
 
   const update = change =>
-    tabs.exclusive('secrets', async () =>
+    locks.runExclusive('secrets', async () =>
       secrets.set(JSON.stringify(change(await read()))),
     );
 
@@ -33,13 +35,13 @@ export const createTokenStore = ({ secrets, tabs, http }) => {
 
   const post = ({ serverUrl, refreshToken }, path, answer, signal) =>
     createClient(
-      http,
+      services,
       serverUrl,
     )({ method: 'POST', path, body: { refreshToken }, answer, signal });
 
   /** Swaps the tokens for those that `obtain` gives. Refreshes wait until it is done. */
   const exchange = (account, obtain) =>
-    tabs.exclusive('refresh', async () => {
+    locks.runExclusive('refresh', async () => {
       const tokens = await tokensOf(account);
       const fresh = withTokens(account, await obtain(tokens));
       if (fresh.accessToken === tokens.accessToken) return tokens;

@@ -1,115 +1,106 @@
+import { applyToBuckets, buildSnapshot } from './buckets.js';
 import { CACHE } from './keyValueStorage.js';
 
-// At 3 bytes a character, still far below Android's 2 MB for one value.
-const BUCKET_CHARACTERS = 100_000;
+/**
+ * The confirmed records at one cursor.
+ *
+ * @typedef {object} CacheVersion
+ * @property {object[]} buckets
+ * @property {string} [cursor]
+ * @property {string} [revision]  A random id that changes whenever a record does.
+ * @property {?string} syncedAt  The server's time at that cursor.
+ */
+const EMPTY_VERSION = { buckets: [], syncedAt: null };
 
-const nameOf = ({ entity, id }) => `${entity}/${id}`;
-
-const pack = entries => {
-  const buckets = [];
-  let room = 0;
-  for (const entry of entries) {
-    const size = JSON.stringify(entry).length;
-    if (size > room) {
-      buckets.push([]);
-      room = BUCKET_CHARACTERS;
-    }
-    buckets.at(-1).push(entry);
-    room -= size;
-  }
-  return buckets;
+/**
+ * Returns `slots` with exactly `buckets` in them. A bucket that already has a slot
+ * keeps it, and a free slot is null.
+ */
+const assignSlots = (slots, buckets) => {
+  const unassigned = new Set(buckets);
+  const keptSlots = slots.map(bucket =>
+    unassigned.delete(bucket) ? bucket : null,
+  );
+  const newBuckets = [...unassigned];
+  return keptSlots
+    .map(bucket => bucket ?? newBuckets.shift() ?? null)
+    .concat(newBuckets);
 };
 
-/** The confirmed records on disk, in buckets, so a change rewrites only its own. */
-export const createCache = ({ keyValueStorage, keyOf }) => {
-  const indexKey = keyOf(CACHE, 'index');
-  const bucketKey = number => keyOf(CACHE, `bucket ${number}`);
-  let buckets = [];
-  let bucketNumbersByEntity = {};
-  let cursor;
-
-  // One map per entity spares a launch from building a key for every record.
-  const getBucketNumbers = entity =>
-    (bucketNumbersByEntity[entity] ??= new Map());
-
-  const setBucket = (number, entries) => {
-    buckets[number] = entries;
-    entries.forEach(({ entity, id }) =>
-      getBucketNumbers(entity).set(id, number),
-    );
-  };
-
-  // The buckets that hold a changed record are packed again, with the last one.
-  const repackBuckets = (changes, reset) => {
-    const changed = new Map(changes.map(change => [nameOf(change), change]));
-    const changedNumbers = changes.map(({ entity, id }) =>
-      getBucketNumbers(entity).get(id),
-    );
-    const numbers = [
-      ...new Set(
-        reset ? buckets.keys() : [...changedNumbers, buckets.length - 1],
-      ),
-    ]
-      .filter(number => number >= 0)
-      .sort((a, b) => a - b);
-    const kept = (reset ? [] : numbers)
-      .flatMap(number => buckets[number])
-      .filter(entry => !changed.has(nameOf(entry)));
-
-    const packed = pack(
-      [...kept, ...changed.values()].filter(({ record }) => record),
-    );
-    const empty = [...buckets.keys()].filter(
-      number => buckets[number].length === 0 && !numbers.includes(number),
-    );
-    for (let next = buckets.length; numbers.length < packed.length;) {
-      numbers.push(empty.shift() ?? next++);
-    }
-    return numbers.map((number, at) => [number, packed[at] ?? []]);
-  };
+/**
+ * The confirmed records in storage. `complete` is the version that screens show.
+ * A pull of several pages builds a `partial` version beside it, which shares the
+ * unchanged buckets and replaces it at the last page. A manifest lists the slots
+ * of both, and is stored atomically with the slots that changed.
+ */
+export const createCache = ({ services, keyValueStorage, keyOf }) => {
+  const manifestKey = keyOf(CACHE, 'manifest');
+  const getSlotKey = index => keyOf(CACHE, `slot ${index}`);
+  let complete = EMPTY_VERSION;
+  let partial;
+  let storedSlots = [];
 
   return {
-    cursor: () => cursor,
+    /** The cursor of the next page to pull. */
+    getCursor: () => (partial ?? complete).cursor,
+    hasPartialVersion: () => Boolean(partial),
 
-    /** True when another tab has stored a pull since this one read the cache. */
-    isBehind: async () =>
-      (await keyValueStorage.get(indexKey))?.cursor !== cursor,
+    getRevision: () => complete.revision,
+    getSyncedAt: () => complete.syncedAt,
+    buildSnapshot: () => buildSnapshot(complete.buckets),
 
-    /** Every `{ entity, id, record }`, or undefined when there is no whole cache. */
+    /** Reads both versions. One with an unreadable bucket is dropped, and pulled again. */
     load: async () => {
-      const index = await keyValueStorage.get(indexKey);
-      const keys = Array.from({ length: index?.count ?? 0 }, (_, at) =>
-        bucketKey(at),
+      const manifest = await keyValueStorage.get(manifestKey);
+      storedSlots = await keyValueStorage.getMany(
+        Array.from({ length: manifest?.slotCount ?? 0 }, (_, index) =>
+          getSlotKey(index),
+        ),
       );
-      const stored = await keyValueStorage.getMany(keys);
-      const isWhole = index && stored.every(Boolean);
-
-      buckets = [];
-      bucketNumbersByEntity = {};
-      cursor = isWhole ? index.cursor : undefined;
-      if (!isWhole) return undefined;
-      stored.forEach((entries, number) => setBucket(number, entries));
-      return stored.flat();
+      const restoreVersion = stored => {
+        if (!stored) return undefined;
+        const { slots, ...version } = stored;
+        const buckets = slots.map(index => storedSlots[index]);
+        return buckets.every(Boolean) ? { ...version, buckets } : undefined;
+      };
+      complete = restoreVersion(manifest?.complete) ?? EMPTY_VERSION;
+      partial = restoreVersion(manifest?.partial);
     },
 
-    /** Stores a pull's records and its cursor together. */
-    store: async pulled => {
-      // If storing a reset fails, the next pull must be a reset too.
-      if (pulled.reset) cursor = undefined;
-      const rewritten = repackBuckets(pulled.changes, pulled.reset);
-      const count = Math.max(
-        buckets.length,
-        ...rewritten.map(([number]) => number + 1),
+    /** Applies one page of a pull in memory. `save` stores it. */
+    applyPage: ({ changes, reset, more, cursor, serverTime }) => {
+      const base = reset ? EMPTY_VERSION : (partial ?? complete);
+      const isUnchanged = changes.length === 0 && base.revision;
+      const version = {
+        buckets: applyToBuckets(base.buckets, changes),
+        cursor,
+        revision: isUnchanged ? base.revision : services.newId(),
+        syncedAt: serverTime,
+      };
+      partial = more ? version : undefined;
+      if (!more) complete = version;
+    },
+
+    /** Stores every page applied since the last successful call. */
+    save: async () => {
+      const slots = assignSlots(
+        storedSlots,
+        complete.buckets.concat(partial?.buckets ?? []),
       );
-      await keyValueStorage.set([
-        ...rewritten.map(([number, entries]) => [bucketKey(number), entries]),
-        [indexKey, { cursor: pulled.cursor, count }],
-      ]);
-      pulled.changes.forEach(({ entity, id }) =>
-        getBucketNumbers(entity).delete(id),
+      const describeVersion = ({ buckets, ...version }) => ({
+        ...version,
+        slots: buckets.map(bucket => slots.indexOf(bucket)),
+      });
+      const manifest = {
+        slotCount: slots.length,
+        complete: describeVersion(complete),
+        partial: partial && describeVersion(partial),
+      };
+      const changedSlots = slots.flatMap((bucket, index) =>
+        bucket === storedSlots[index] ? [] : [[getSlotKey(index), bucket]],
       );
-      rewritten.forEach(([number, entries]) => setBucket(number, entries));
-      cursor = pulled.cursor;
+      await keyValueStorage.set([...changedSlots, [manifestKey, manifest]]);
+      storedSlots = slots;
     },
   };
 };

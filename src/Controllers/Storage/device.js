@@ -8,17 +8,20 @@ const CLOCK_TOLERANCE_MS = 2000;
 
 /** This device's settings, and its clock as the server would read it. */
 export const createDevice = ({ services, store, keyValueStorage }) => {
-  const settings = () => store.getState().device;
+  const getSettings = () => store.getState().device;
   let setBack = 0;
+
+  const readClockMs = () => services.clock.now() + getSettings().clockOffset;
 
   const change = changes => {
     store.dispatch(deviceChanged(changes));
     return keyValueStorage
-      .set([[DEVICE_KEY, settings()]])
+      .set([[DEVICE_KEY, getSettings()]])
       .catch(services.reportError);
   };
 
   return {
+    getSettings,
     change,
 
     load: async () => {
@@ -34,8 +37,12 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
       );
     },
 
+    /** The clock plus the last measured offset. It goes backwards if the clock does. */
+    readClock: () => new Date(readClockMs()).toISOString(),
+
+    /** The same, but never earlier than the last sync. */
     now: () => {
-      const corrected = services.clock.now() + settings().clockOffset;
+      const corrected = readClockMs();
       // A flat battery can set the clock back. Time then runs on from the last contact.
       const behind = Date.parse(store.getState().sync.lastSyncedAt) - corrected;
       setBack = behind > 2 * CLOCK_TOLERANCE_MS ? Math.max(setBack, behind) : 0;
@@ -52,7 +59,7 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
     ) => {
       const minOffset = Date.parse(serverTime) - services.clock.now();
       const maxOffset = Date.parse(serverTime) - requestedAtMs;
-      const { clockOffset } = settings();
+      const { clockOffset } = getSettings();
       const drift = Math.max(minOffset - clockOffset, clockOffset - maxOffset);
       if (drift > CLOCK_TOLERANCE_MS) await change({ clockOffset: minOffset });
     },

@@ -14,10 +14,12 @@ export const createDrafts = ({ keyValueStorage, keyOf }, photos) => {
 
     /** The drafts named `<entity>/<name>`, each with that last part as its `name`. */
     list: async entity =>
-      (await keyValueStorage.getUnder(draftKey(`${entity}/`))).map(draft => ({
-        ...draft,
-        name: draft.name.slice(entity.length + 1),
-      })),
+      (await keyValueStorage.getByPrefix(draftKey(`${entity}/`))).map(
+        draft => ({
+          ...draft,
+          name: draft.name.slice(entity.length + 1),
+        }),
+      ),
 
     /** Clears the draft together with the photos that only it holds. */
     discard: async name => {

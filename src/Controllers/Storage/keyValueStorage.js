@@ -1,26 +1,35 @@
 import { Mutex } from 'async-mutex';
 
 /** Stored with every value, so that a later release can migrate it. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 // Older Androids bind at most 999 variables in one query.
 const KEYS_PER_CALL = 500;
 
-const inChunks = keys =>
-  Array.from({ length: Math.ceil(keys.length / KEYS_PER_CALL) }, (_, index) =>
-    keys.slice(index * KEYS_PER_CALL, (index + 1) * KEYS_PER_CALL),
+/** The platform's storage refused a change, most often because the disk is full. */
+export class StorageError extends Error {
+  constructor(cause) {
+    super(cause.message);
+    this.cause = cause;
+  }
+}
+
+const throwStorageError = cause => {
+  throw new StorageError(cause);
+};
+
+export const splitIntoChunks = (items, size = KEYS_PER_CALL) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
   );
 
-/** JSON values on the device's storage, which itself keeps calls in no order. */
+/** JSON values on the platform's storage. Calls run in the order in which they are made. */
 export const createKeyValueStorage = ({ storage, reportError }) => {
   const mutex = new Mutex();
-  const inOrder =
-    work =>
+  const withMutex =
+    operation =>
     (...args) =>
-      mutex.runExclusive(() => work(...args));
-
-  const keysUnder = async prefix =>
-    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+      mutex.runExclusive(() => operation(...args));
 
   // A corrupt value reads as absent, or it would block every start of the app.
   const parseValue = (key, text) => {
@@ -35,38 +44,44 @@ export const createKeyValueStorage = ({ storage, reportError }) => {
     }
   };
 
-  const read = async keys => {
-    const values = [];
-    for (const chunk of inChunks(keys)) {
+  const readValues = async keys => {
+    let values = [];
+    for (const chunk of splitIntoChunks(keys)) {
       const texts = await storage.getMany(chunk);
-      values.push(...chunk.map(key => parseValue(key, texts[key])));
+      values = values.concat(chunk.map(key => parseValue(key, texts[key])));
     }
     return values;
   };
 
-  const remove = async keys => {
-    for (const chunk of inChunks(keys)) await storage.removeMany(chunk);
+  const writeValues = pairs => {
+    const texts = pairs.map(([key, value]) => [
+      key,
+      JSON.stringify({ format: FORMAT, value }),
+    ]);
+    return storage.setMany(Object.fromEntries(texts)).catch(throwStorageError);
   };
 
+  const removeValues = async keys => {
+    for (const chunk of splitIntoChunks(keys)) {
+      await storage.removeMany(chunk).catch(throwStorageError);
+    }
+  };
+
+  const listKeys = async prefix =>
+    (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+
   return {
-    get: inOrder(async key => (await read([key]))[0]),
-    getMany: inOrder(read),
-    getUnder: inOrder(async prefix =>
-      (await read(await keysUnder(prefix))).filter(Boolean),
+    get: withMutex(async key => (await readValues([key]))[0]),
+    getMany: withMutex(readValues),
+    getByPrefix: withMutex(async prefix =>
+      (await readValues(await listKeys(prefix))).filter(Boolean),
     ),
-    /** Stores `[key, value]` pairs: all of them, or none. */
-    set: inOrder(pairs =>
-      storage.setMany(
-        Object.fromEntries(
-          pairs.map(([key, value]) => [
-            key,
-            JSON.stringify({ format: FORMAT, value }),
-          ]),
-        ),
-      ),
+    /** Stores `[key, value]` pairs atomically. */
+    set: withMutex(writeValues),
+    remove: withMutex(removeValues),
+    removeByPrefix: withMutex(async prefix =>
+      removeValues(await listKeys(prefix)),
     ),
-    remove: inOrder(remove),
-    removeUnder: inOrder(async prefix => remove(await keysUnder(prefix))),
   };
 };
 

@@ -3,12 +3,12 @@ import { listAnswer, recordAnswer } from '../../API/answers.js';
 import { historyFetched } from '../../Redux/records.js';
 
 /** Reads records from before the device's window, which then show like any other. */
-export const createHistory = ({ store, dispatch }, api) => {
+export const createHistory = ({ store }, api) => {
   const snapshot = () => store.getState().records.snapshot;
 
   // What was on the device when the request left is sync's to keep or remove.
   const adopt = (entity, records, known) =>
-    dispatch(
+    store.dispatch(
       historyFetched(
         records
           .filter(({ id }) => !known[entity]?.has(id))

@@ -1,61 +1,53 @@
-import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
-import { outboxChanged, outboxLoaded } from '../../Redux/outbox.js';
+import { outboxChanged } from '../../Redux/outbox.js';
 
-/** The queued writes and photos, one storage key each. The disk comes before the screen. */
-export const createOutbox = ({
-  store,
-  keyValueStorage,
-  keyOf,
-  dispatch,
-  share,
-}) => {
-  const pairs = (kind, entries) =>
+/** The queued writes and photos of one user, with one storage key each. */
+export const createOutbox = ({ services, store, keyValueStorage, keyOf }) => {
+  const toPairs = (kind, entries) =>
     entries.map(entry => [keyOf(kind, entry.id), entry]);
-  const keys = (kind, entries) => entries.map(({ id }) => keyOf(kind, id));
-
-  const erase = ({ writes = [], photos = [] }) =>
-    keyValueStorage.remove([
-      ...keys('photo', photos),
-      ...keys('write', writes),
-    ]);
+  const toKeys = (kind, entries) => entries.map(({ id }) => keyOf(kind, id));
 
   return {
-    writes: () => store.getState().outbox.writes,
-    photos: () => store.getState().outbox.photos,
+    getWrites: () => store.getState().outbox.writes,
+    getPhotos: () => store.getState().outbox.photos,
 
-    load: async () => {
-      const [storedWrites, photos] = await Promise.all([
-        keyValueStorage.getUnder(keyOf('write')),
-        keyValueStorage.getUnder(keyOf('photo')),
-      ]);
-      // Version 1.0 stored no command name.
-      const writes = storedWrites.map(write => ({
-        ...write,
-        command: write.command ?? inferCommandName(write),
-      }));
-      dispatch(outboxLoaded({ writes, photos }));
-    },
+    /** Runs `operation` while no other, in any browser tab, appends to a queue. */
+    withLock: operation => services.locks.runExclusive('outbox', operation),
 
-    put: async ({ writes = [], photos = [] }) => {
+    read: async () => ({
+      writes: await keyValueStorage.getByPrefix(keyOf('write')),
+      photos: await keyValueStorage.getByPrefix(keyOf('photo')),
+    }),
+
+    /**
+     * Persists `writes` and `photos` before dispatching, so the UI never shows an
+     * entry that a crash would lose. `otherPairs` are stored atomically with them.
+     * `replay` spares the view from running the new writes again.
+     */
+    put: async ({ writes = [], photos = [], otherPairs = [], replay }) => {
       await keyValueStorage.set([
-        ...pairs('write', writes),
-        ...pairs('photo', photos),
+        ...toPairs('write', writes),
+        ...toPairs('photo', photos),
+        ...otherPairs,
       ]);
-      share(outboxChanged({ writes, photos }));
+      store.dispatch(outboxChanged({ writes, photos }, replay));
     },
 
-    /** Not stored: after a restart the write goes again, and its key makes that harmless. */
-    markSent: writes => share(outboxChanged({ writes })),
+    /** Not persisted: after a restart the write is sent again under the same key. */
+    markSent: writes => store.dispatch(outboxChanged({ writes })),
 
-    erase,
+    /**
+     * Deletes accepted writes from storage once the stored cache holds their
+     * result. `pullCompleted` removes them from the state, with no flicker.
+     */
+    deleteConfirmed: writes => keyValueStorage.remove(toKeys('write', writes)),
 
-    drop: async ({ writes = [], photos = [] }) => {
-      await erase({ writes, photos });
-      share(
-        outboxChanged({
-          removedIds: [...writes, ...photos].map(({ id }) => id),
-        }),
-      );
+    remove: async ({ writes = [], photos = [] }) => {
+      await keyValueStorage.remove([
+        ...toKeys('photo', photos),
+        ...toKeys('write', writes),
+      ]);
+      const removedIds = [...writes, ...photos].map(({ id }) => id);
+      store.dispatch(outboxChanged({ removedIds }));
     },
   };
 };

@@ -1,17 +1,15 @@
 import { readSnapshot, withChanges } from '@tidyround/domain/records/snapshot';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { syncAnswer } from '../../API/answers.js';
-import { recordsStored } from '../../Redux/records.js';
-import { syncChanged } from '../../Redux/sync.js';
-import { CACHE } from '../Storage/keyValueStorage.js';
+import { pullCompleted } from '../../Redux/actions.js';
 import { expiredChanges } from './deviceWindow.js';
 
-const WAIT_SECONDS = 25;
+const LONG_POLL_SECONDS = 25;
 
 // A first sync is large, and a basement's signal is slow.
 const PAGE_TIMEOUT_MS = 180_000;
 
-const changesIn = ({ changes, removed }) => [
+const listChanges = ({ changes, removed }) => [
   ...Object.entries(removed).flatMap(([entity, ids]) =>
     ids.map(id => ({ entity, id, record: null })),
   ),
@@ -20,106 +18,90 @@ const changesIn = ({ changes, removed }) => [
   ),
 ];
 
-/** Brings the cache up to date. Nothing shows until the last page has arrived. */
+/**
+ * Returns `pullChanges(longPollSignal)`, which brings the cache up to date. Each
+ * page is stored as it arrives, so the next call resumes after a failure. Nothing
+ * shows before the last page, as a record can refer to one on a later page.
+ */
 export const createPuller = (context, { api, cache, outbox }) => {
-  const { store, keyValueStorage, device, account, keyOf, dispatch, share } =
-    context;
-  const { clock, reportError } = context.services;
-  const syncedAtKey = keyOf(CACHE, 'syncedAt');
+  const { services, store, device, account } = context;
   let prunedOn;
 
-  const fetchPages = async waitUntil => {
-    const pulled = { changes: [], reset: false, cursor: cache.cursor() };
-    let options = waitUntil
-      ? { params: { wait: WAIT_SECONDS }, signal: waitUntil }
-      : { timeout: PAGE_TIMEOUT_MS };
-    for (let more = true; more; options = { timeout: PAGE_TIMEOUT_MS }) {
-      const params = { ...options.params, cursor: pulled.cursor };
-      const page = await api({
-        ...options,
-        path: '/sync',
-        params,
-        answer: syncAnswer,
-      });
-      pulled.changes = (page.reset ? [] : pulled.changes).concat(
-        changesIn(page),
-      );
-      pulled.reset ||= page.reset;
-      pulled.cursor = page.cursor;
-      pulled.serverTime = page.serverTime;
-      ({ more } = page);
-    }
-    return pulled;
+  const fetchPage = async longPollSignal => {
+    const cursor = cache.getCursor();
+    const options = longPollSignal
+      ? { params: { cursor, wait: LONG_POLL_SECONDS }, signal: longPollSignal }
+      : { params: { cursor }, timeout: PAGE_TIMEOUT_MS };
+    const requestedAtMs = services.clock.now();
+    const page = await api({ path: '/sync', answer: syncAnswer, ...options });
+    await device.calibrateClock(page.serverTime, requestedAtMs);
+    return { ...page, changes: listChanges(page) };
   };
 
-  const withExpired = ({ changes, reset }, today) => {
-    if (prunedOn === today) return changes;
-    const before = reset ? {} : store.getState().records.snapshot;
-    const records = readSnapshot(withChanges(before, changes));
+  /** Once a day, returns the removals of records that left the device's window. */
+  const findExpired = (snapshot, changes, serverTime) => {
+    const today = dateAt(serverTime, account.timeZone);
+    if (prunedOn === today) return [];
+    prunedOn = today;
+    const records = readSnapshot(withChanges(snapshot, changes));
     const { role } = records.get('users', account.user.id);
-    return changes.concat(expiredChanges({ records, role, today }));
+    return expiredChanges({ records, role, today });
   };
 
-  const storeChanges = async (
-    { changes, reset, cursor, isPruned },
-    sentWrites,
-  ) => {
+  /** Applies the last page to the cache, and returns how the state must follow. */
+  const applyLastPage = page => {
+    const isRebuilt = page.reset || cache.hasPartialVersion();
+    cache.applyPage(page);
+    const snapshot = isRebuilt ? cache.buildSnapshot() : undefined;
+    const changes = isRebuilt ? [] : page.changes;
+    const expired = findExpired(
+      snapshot ?? store.getState().records.snapshot,
+      changes,
+      page.serverTime,
+    );
+    cache.applyPage({ ...page, reset: false, changes: expired });
+    return {
+      snapshot,
+      changes: changes.concat(expired),
+      isPruned: expired.length > 0,
+      revision: cache.getRevision(),
+      lastSyncedAt: page.serverTime,
+    };
+  };
+
+  const completePull = async (lastPage, sentWrites) => {
+    const update = applyLastPage(lastPage);
     const confirmed = sentWrites.filter(({ replaced }) => !replaced);
-    const replacing = sentWrites.filter(({ replaced }) => replaced);
-    let settledIds = [];
+    let confirmedIds = [];
     try {
-      await cache.store({ changes, reset, cursor });
-      await outbox.erase({ writes: confirmed });
-      settledIds = confirmed.map(({ id }) => id);
+      await cache.save();
+      await outbox.deleteConfirmed(confirmed);
+      confirmedIds = confirmed.map(({ id }) => id);
     } finally {
-      // On a full disk the records still show, and the stored cursor pulls them again.
-      share(recordsStored({ changes, reset, isPruned, settledIds }));
+      // On a full disk the records still show, and a later pull stores them.
+      store.dispatch(pullCompleted({ ...update, confirmedIds }));
     }
-    if (replacing.length > 0) {
-      await outbox.put({
-        writes: replacing.map(write => ({ ...write, state: 'replaced' })),
-      });
-    }
+
+    const writes = sentWrites
+      .filter(({ replaced }) => replaced)
+      .map(write => ({ ...write, state: 'replaced' }));
+    if (writes.length > 0) await outbox.put({ writes });
   };
 
-  return {
-    load: async () => {
-      const changes = await cache.load();
-      if (!changes) return;
-      dispatch(recordsStored({ changes, reset: true }));
-      dispatch(
-        syncChanged({
-          lastSyncedAt: (await keyValueStorage.get(syncedAtKey)) ?? null,
-        }),
-      );
-    },
-
-    /**
-     * Returns `{ isStored }`, and throws if the request failed.
-     * With a `waitUntil` signal, the server holds the request until a record changes.
-     */
-    pull: async waitUntil => {
-      const sent = outbox.writes().filter(({ state }) => state === 'sent');
-      const requestedAtMs = clock.now();
-      const pulled = await fetchPages(sent.length === 0 && waitUntil);
-      const { reset, cursor, serverTime } = pulled;
-      const today = dateAt(serverTime, account.timeZone);
-      const changes = withExpired(pulled, today);
-      const isPruned = changes.length > pulled.changes.length;
-      await device.calibrateClock(serverTime, requestedAtMs);
-
-      try {
-        if (cursor !== cache.cursor() || changes.length + sent.length > 0)
-          await storeChanges({ changes, reset, cursor, isPruned }, sent);
-        prunedOn = today;
-        await keyValueStorage.set([[syncedAtKey, serverTime]]);
-        return { isStored: true };
-      } catch (error) {
-        if (!context.signal.aborted) reportError(error);
-        return { isStored: false };
-      } finally {
-        share(syncChanged({ isReachable: true, lastSyncedAt: serverTime }));
-      }
-    },
+  /** With a `longPollSignal`, the server holds the request until a record changes. */
+  const pullChanges = async longPollSignal => {
+    const sentWrites = outbox
+      .getWrites()
+      .filter(({ state }) => state === 'sent');
+    let page = await fetchPage(sentWrites.length === 0 && longPollSignal);
+    while (page.more) {
+      cache.applyPage(page);
+      // The pull continues on a full disk: the last page's save is what counts.
+      await cache.save().catch(context.reportError);
+      page = await fetchPage();
+    }
+    await completePull(page, sentWrites);
   };
+
+  return pullChanges;
 };

@@ -1,45 +1,46 @@
-import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
 import { getEntity } from '@tidyround/domain/commands/registry';
+import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
 
-/** The code of a stuck write that the user moved to "Not sent". */
+/** The error code of a stuck write that the user moved to "Not sent". */
 const SET_ASIDE = 'set_aside';
 
-/** The code of a write that follows another one there. */
+/** The error code of a write that depends on such a write. */
 const DEPENDS = 'depends';
 
 // An edit of part of a series creates a record too.
-const idCreatedBy = ({ method, recordId, body }) =>
+const getCreatedId = ({ method, recordId, body }) =>
   method === 'POST' ? recordId : body.newId;
 
-const needs = (write, other) => {
-  const id = idCreatedBy(other);
-  return (
-    Boolean(id) &&
-    write.position > other.position &&
-    `${write.path} ${JSON.stringify(write.body)}`.includes(id)
-  );
+/** The later `writes` that name a record which `first`, or one of them, creates. */
+const findDependents = (first, writes) => {
+  const createdIds = [getCreatedId(first)];
+  const dependents = [];
+  for (const write of writes.filter(each => each.position > first.position)) {
+    const text = `${write.path} ${JSON.stringify(write.body)}`;
+    if (createdIds.some(id => id && text.includes(id))) {
+      dependents.push(write);
+      createdIds.push(getCreatedId(write));
+    }
+  }
+  return dependents;
 };
 
-/** The writes that name a record which `first`, or one of them, creates. */
-const dependentsOf = (first, writes) =>
-  writes
-    .reduce(
-      (chain, write) =>
-        chain.some(other => needs(write, other)) ? [...chain, write] : chain,
-      [first],
-    )
-    .slice(1);
-
-const without = (object, names) =>
+const omit = (object, names) =>
   Object.fromEntries(
     Object.entries(object).filter(([name]) => !names.includes(name)),
   );
 
+const markRefused = (write, code) => ({
+  ...write,
+  state: 'refused',
+  error: { code },
+});
+
 /** The fields in which a write lost against a later edit. */
-export const contestedFields = ({ error, current }) =>
+export const getContestedFields = ({ error, current }) =>
   error.code === 'changed' && current ? Object.keys(error.fields ?? {}) : [];
 
-/** The fields of an unsent write, with its list edits applied to the current `record`. */
+/** The fields of a rejected write, with its list edits applied to the current `record`. */
 export const rebaseFields = ({ entity, body }, record) => {
   if (!record) return body;
   const { base, updatedAt, ...input } = body;
@@ -51,88 +52,88 @@ export const rebaseFields = ({ entity, body }, record) => {
 
 /** What the user can do with the writes under "Not sent". Each takes a write's id. */
 export const createRejectedWrites = ({ services, store, device }, outbox) => {
-  const inState = state =>
-    outbox.writes().filter(write => write.state === state);
+  const listWrites = state =>
+    outbox.getWrites().filter(write => write.state === state);
 
-  // The write may have moved on since the tap, or in another tab.
-  const on = (state, action) => async id => {
-    const write = inState(state).find(each => each.id === id);
-    if (write) await action(write);
+  // The write may have left `state` since the tap, or in another tab.
+  const whenInState = (state, operation) => async id => {
+    const write = listWrites(state).find(each => each.id === id);
+    if (write) await operation(write);
   };
 
   const requeue = writes => {
-    const last = outbox.writes().at(-1).position;
+    const lastPosition = outbox.getWrites().at(-1).position;
     return outbox.put({
-      writes: writes.map((write, index) => ({
-        ...without(write, ['error', 'current']),
+      writes: writes.map(({ error, current, ...write }, index) => ({
+        ...write,
         // The server may have applied a write that it never refused.
-        key: [SET_ASIDE, DEPENDS].includes(write.error.code)
+        key: [SET_ASIDE, DEPENDS].includes(error.code)
           ? write.key
           : services.newId(),
         state: 'waiting',
-        position: last + index + 1,
+        position: lastPosition + index + 1,
       })),
     });
   };
 
   const discard = async write => {
-    // A write that was set aside may have arrived, and then its photos are awaited.
-    const awaited = store.getState().records.snapshot.photos;
+    // A write that was set aside may have arrived: the server then expects its photos.
+    const confirmedPhotos = store.getState().records.snapshot.photos;
     const photos = outbox
-      .photos()
-      .filter(({ id, writeId }) => writeId === write.id && !awaited?.has(id));
-    await outbox.drop({ writes: [write], photos });
+      .getPhotos()
+      .filter(
+        ({ id, writeId }) => writeId === write.id && !confirmedPhotos?.has(id),
+      );
+    await outbox.remove({ writes: [write], photos });
     await Promise.all(photos.map(({ id }) => services.photos.remove(id)));
   };
 
   return {
-    discard: on('refused', discard),
+    discard: whenInState('refused', discard),
 
     /** Clears the note that a write replaced someone's change. */
-    dismiss: on('replaced', write => outbox.drop({ writes: [write] })),
-
-    sendAgain: on('refused', write =>
-      requeue([write, ...dependentsOf(write, inState('refused'))]),
+    dismiss: whenInState('replaced', write =>
+      outbox.remove({ writes: [write] }),
     ),
 
-    /** The write was edited and queued anew, so those that waited for it go too. */
-    supersede: on('refused', async write => {
-      await requeue(dependentsOf(write, inState('refused')));
+    sendAgain: whenInState('refused', write =>
+      requeue([write, ...findDependents(write, listWrites('refused'))]),
+    ),
+
+    /** Discards a write that was edited and queued anew, and requeues its dependents. */
+    supersede: whenInState('refused', async write => {
+      await requeue(findDependents(write, listWrites('refused')));
       await discard(write);
     }),
 
-    setAside: on('waiting', write => {
-      const refuse = code => each => ({
-        ...each,
-        state: 'refused',
-        error: { code },
-      });
-      const dependents = dependentsOf(write, inState('waiting'));
+    setAside: whenInState('waiting', write => {
+      const dependents = findDependents(write, listWrites('waiting'));
       return outbox.put({
-        writes: [refuse(SET_ASIDE)(write), ...dependents.map(refuse(DEPENDS))],
+        writes: [
+          markRefused(write, SET_ASIDE),
+          ...dependents.map(dependent => markRefused(dependent, DEPENDS)),
+        ],
       });
     }),
 
-    preferMine: on('refused', write => {
-      const seen = contestedFields(write).map(name => [
-        name,
-        write.current[name],
-      ]);
-      const base = { ...write.body.base, ...Object.fromEntries(seen) };
-      return requeue([
-        { ...write, body: { ...write.body, base, updatedAt: device.now() } },
-      ]);
+    /** Sends the edit again, as if it were made now on the current values. */
+    preferMine: whenInState('refused', write => {
+      const base = { ...write.body.base };
+      for (const name of getContestedFields(write)) {
+        base[name] = write.current[name];
+      }
+      const now = device.now();
+      const body = { ...write.body, base, updatedAt: now };
+      return requeue([{ ...write, body, queuedAt: now }]);
     }),
 
     /** Gives up the contested fields only: the rest of the edit is still sent. */
-    keepCurrent: on('refused', write => {
-      const contested = contestedFields(write);
-      const base = without(write.body.base ?? {}, contested);
-      return Object.keys(base).length === 0
-        ? discard(write)
-        : requeue([
-            { ...write, body: { ...without(write.body, contested), base } },
-          ]);
+    keepCurrent: whenInState('refused', write => {
+      const contested = getContestedFields(write);
+      const base = omit(write.body.base ?? {}, contested);
+      if (Object.keys(base).length === 0) return discard(write);
+      const body = { ...omit(write.body, contested), base };
+      return requeue([{ ...write, body }]);
     }),
   };
 };

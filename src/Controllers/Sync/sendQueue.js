@@ -1,107 +1,115 @@
-import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
 import { getEntity } from '@tidyround/domain/commands/registry';
+import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
 import { batchAnswer, emptyAnswer, recordAnswer } from '../../API/answers.js';
 import { NetworkFault } from '../../API/client.js';
 
-const BATCH_WRITES = 500;
-const BATCH_CHARACTERS = 300_000;
+const MAX_BATCH_WRITES = 500;
+const MAX_BATCH_CHARACTERS = 300_000;
 
-// The only statuses that judge a write. Any other leaves it waiting.
-const REFUSED = [400, 403, 404, 409, 413];
+// After any other error status a write stays waiting, and is retried.
+const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 415, 422];
 
-const onTheWire = ({ key, method, path, body }) => ({
+const isFinal = ({ status }) =>
+  status < 300 || REFUSAL_STATUSES.includes(status);
+
+const toRequest = ({ key, command, method, path, body }) => ({
   key,
+  command,
   method,
   path,
   body,
 });
 
-const nextBatch = writes => {
-  let room = BATCH_CHARACTERS;
-  return writes
-    .filter(({ state }) => state === 'waiting')
-    .slice(0, BATCH_WRITES)
-    .filter(
-      ({ body }, index) =>
-        (room -= JSON.stringify(body).length) > 0 || index === 0,
-    );
+/** The first waiting writes that fit in one request, and at least one. */
+const takeBatch = writes => {
+  const batch = [];
+  let characterCount = 0;
+  for (const write of writes.filter(({ state }) => state === 'waiting')) {
+    characterCount += JSON.stringify(write.body).length;
+    const isFull =
+      batch.length === MAX_BATCH_WRITES ||
+      (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS);
+    if (isFull) break;
+    batch.push(write);
+  }
+  return batch;
 };
 
-const sendOne = (api, write) =>
-  api({
-    ...onTheWire(write),
-    answer: write.method === 'DELETE' ? emptyAnswer : recordAnswer,
-  }).then(
-    body => ({ status: 200, body }),
-    refusal => {
-      if (!REFUSED.includes(refusal.status)) throw refusal;
-      const { status, code, reason, fields, current } = refusal;
-      return { status, body: { error: { code, reason, fields }, current } };
-    },
-  );
-
-const send = async (api, writes) => {
-  if (writes.length === 1) return [await sendOne(api, writes[0])];
-  const body = { writes: writes.map(onTheWire) };
-  return (
-    await api({ method: 'POST', path: '/batch', body, answer: batchAnswer })
-  ).results;
-};
-
-// A conflict that is answered from its receipt does not name the fields again.
-const fieldsLostBy = (
-  { entity, body: { base, updatedAt, ...input } },
-  record,
-) => {
+/** Sends `write` on its own route, and returns its result as /batch would. */
+const sendWrite = async (api, write) => {
+  const answer = write.method === 'DELETE' ? emptyAnswer : recordAnswer;
   try {
-    mergeEdit({
-      record,
-      input,
-      base,
-      time: updatedAt,
-      sets: getEntity(entity).sets,
-    });
+    return { status: 200, body: await api({ ...toRequest(write), answer }) };
+  } catch (error) {
+    if (!REFUSAL_STATUSES.includes(error.status)) throw error;
+    const { status, code, reason, fields, current } = error;
+    return { status, body: { error: { code, reason, fields }, current } };
+  }
+};
+
+const sendBatch = async (api, writes) => {
+  if (writes.length === 1) return [await sendWrite(api, writes[0])];
+  const { results } = await api({
+    method: 'POST',
+    path: '/batch',
+    body: { writes: writes.map(toRequest) },
+    answer: batchAnswer,
+  });
+  return results;
+};
+
+// The response to a retried conflict does not name the fields again.
+const findConflictingFields = ({ entity, body }, record) => {
+  const { base, updatedAt, ...input } = body;
+  if (!record || !base) return undefined;
+  try {
+    const { sets } = getEntity(entity);
+    mergeEdit({ record, input, base, time: updatedAt, sets });
     return undefined;
   } catch (conflict) {
     return conflict.fields;
   }
 };
 
-const judged = (write, { status, body }) => {
-  if (status < 300)
+const applyResult = (write, { status, body }) => {
+  if (status < 300) {
     return { ...write, state: 'sent', replaced: body?.replaced };
-  const { current } = body;
-  const { code, reason, fields } = body.error;
-  const named =
-    fields ?? (current && write.body.base && fieldsLostBy(write, current));
+  }
+  const { current, error } = body;
+  const fields = error.fields ?? findConflictingFields(write, current);
   return {
     ...write,
     state: 'refused',
-    error: { code, reason, fields: named },
+    error: { code: error.code, reason: error.reason, fields },
     current,
   };
 };
 
-/** Sends the waiting writes in order. Throws while one of them has no verdict. */
+const storeResults = async (outbox, writes, results) => {
+  // The user may have discarded a write while it was in flight.
+  const queuedKeys = new Set(outbox.getWrites().map(({ key }) => key));
+  const updated = writes
+    .map((write, index) => applyResult(write, results[index]))
+    .filter(({ key }) => queuedKeys.has(key));
+  outbox.markSent(updated.filter(({ state }) => state === 'sent'));
+  const refused = updated.filter(({ state }) => state === 'refused');
+  if (refused.length > 0) await outbox.put({ writes: refused });
+};
+
+/** Sends the waiting writes in order. Throws at the first that is neither accepted nor refused. */
 export const sendQueue = async (api, outbox) => {
-  for (;;) {
-    const batch = nextBatch(outbox.writes());
-    if (batch.length === 0) return;
-
-    const results = (await send(api, batch)).slice(0, batch.length);
-    const firstOpen = results.findIndex(
-      ({ status }) => status >= 300 && !REFUSED.includes(status),
+  let batch = takeBatch(outbox.getWrites());
+  while (batch.length > 0) {
+    const results = await sendBatch(api, batch);
+    const failedIndex = batch.findIndex(
+      (_, index) => !results[index] || !isFinal(results[index]),
     );
-    const decided = firstOpen < 0 ? results : results.slice(0, firstOpen);
-    // The user may have discarded a write while it was on its way.
-    const stillQueued = new Set(outbox.writes().map(({ key }) => key));
-    const verdicts = decided
-      .map((result, index) => judged(batch[index], result))
-      .filter(({ key }) => stillQueued.has(key));
-
-    const refused = verdicts.filter(({ state }) => state === 'refused');
-    outbox.markSent(verdicts.filter(({ state }) => state === 'sent'));
-    if (refused.length > 0) await outbox.put({ writes: refused });
-    if (decided.length < batch.length) throw new NetworkFault();
+    const completed = failedIndex < 0 ? batch : batch.slice(0, failedIndex);
+    await storeResults(outbox, completed, results);
+    if (failedIndex >= 0) {
+      const status = results[failedIndex]?.status;
+      throw new NetworkFault('unexpected_response', { status });
+    }
+    batch = takeBatch(outbox.getWrites());
   }
 };

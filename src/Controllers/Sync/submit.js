@@ -1,108 +1,137 @@
-import { createOverlay } from '@tidyround/domain/records/overlay';
-import { buildPath } from '@tidyround/domain/records/write';
 import { executeCommand } from '@tidyround/domain/commands/executeCommand';
-import { Mutex } from 'async-mutex';
+import { createOverlay } from '@tidyround/domain/records/overlay';
+import { buildWrite } from '@tidyround/domain/records/write';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';
+import { buildEffect } from '../../Redux/view.js';
 
-const hasEffect = ({ save, remove }) =>
-  [...Object.values(save), ...Object.values(remove)].some(
-    list => list.length > 0,
-  );
+// One value, so that a lost sequence can never restart under the same device id.
+const TAP_COUNTER_KEY = 'tapCounter';
 
-const uploadsFor = ({ id: writeId, position }, outcome) =>
-  outcome.save.photos.map(({ id, ownerType, ownerId }) => ({
+const MAX_TIME_NUDGE_MS = 1000;
+
+const buildQueuedPhotos = (write, photoRecords = []) =>
+  photoRecords.map(({ id, ownerType, ownerId }) => ({
     id,
     ownerType,
     ownerId,
-    writeId,
-    position,
+    writeId: write.id,
+    position: write.position,
     state: 'waiting',
     failures: 0,
   }));
 
 /** Checks commands against the records on this device, and queues them. */
-export const createSubmit = (
-  { services, store, device, account, signal },
-  outbox,
-  rejectedWrites,
-) => {
-  const mutex = new Mutex();
-  let lastTime = 0;
+export const createSubmit = (context, { outbox, rejectedWrites }) => {
+  const { services, store, keyValueStorage, device, account } = context;
+  let lastEditMs = 0;
 
-  // Two taps within a millisecond must keep their order.
-  const nextTime = () => {
-    const now = Date.parse(device.now());
-    lastTime = now <= lastTime && lastTime - now < 1000 ? lastTime + 1 : now;
-    return new Date(lastTime).toISOString();
+  // Conflicts are decided by time, so two edits in one millisecond must differ.
+  const getEditTime = () => {
+    const nowMs = Date.parse(device.now());
+    const isTied =
+      nowMs <= lastEditMs && lastEditMs - nowMs < MAX_TIME_NUDGE_MS;
+    lastEditMs = isTied ? lastEditMs + 1 : nowMs;
+    return new Date(lastEditMs).toISOString();
   };
 
-  const writeFor = ({ name, method, entity }, { id, ...fields }) => {
-    const isNew = method === 'POST';
-    const body = { ...fields, updatedAt: nextTime() };
-    if (isNew) body.id = id ?? services.newId();
+  /**
+   * Adds `updatedAt` to each step's fields. A tap gets the clock's own reading,
+   * even if that went backwards, and its place in this device's sequence.
+   */
+  const stampSteps = async steps => {
+    let counter;
+    const stampedSteps = [];
+    for (const [command, fields] of steps) {
+      if (command.isTap) {
+        counter ??= await keyValueStorage.get(TAP_COUNTER_KEY);
+        counter = {
+          deviceId: counter?.deviceId ?? services.newId(),
+          sequence: (counter?.sequence ?? 0) + 1,
+        };
+      }
+      const stamp = command.isTap
+        ? { ...counter, updatedAt: device.readClock() }
+        : { updatedAt: getEditTime() };
+      stampedSteps.push([command, { ...fields, ...stamp }]);
+    }
+    const counterPairs = counter ? [[TAP_COUNTER_KEY, counter]] : [];
+    return { stampedSteps, counterPairs };
+  };
+
+  const buildQueuedWrite = (command, { id, ...fields }) => {
+    const isNew = command.method === 'POST';
+    const body = isNew ? { ...fields, id: id ?? services.newId() } : fields;
+    // As the server will parse it, with no undefined values.
+    const jsonBody = JSON.parse(JSON.stringify(body));
     return {
+      ...buildWrite(command, id, jsonBody),
       id: services.newId(),
       key: services.newId(),
+      entity: command.entity,
+      queuedAt: command.isTap ? device.now() : body.updatedAt,
       state: 'waiting',
-      command: name,
-      method,
-      path: buildPath(entity, isNew ? undefined : id),
-      // As the server will read it, with no undefined values.
-      body: JSON.parse(JSON.stringify(body)),
     };
   };
 
-  const rehearse = steps => {
-    const state = store.getState();
+  /** Runs `steps` in order on top of the view, without changing it. Throws a Refusal. */
+  const dryRunCommands = (state, steps) => {
     const { records, stage } = createOverlay(selectRecords(state));
-    const context = {
-      records,
-      actor: selectMe(state),
-      timeZone: account.timeZone,
-    };
-    return steps.map(([command, fields]) => {
-      const write = writeFor(command, fields);
-      const outcome = executeCommand(write, {
-        ...context,
-        now: write.body.updatedAt,
+    const lastPosition = state.outbox.writes.at(-1)?.position ?? 0;
+
+    return steps.map(([command, fields], index) => {
+      const draft = buildQueuedWrite(command, fields);
+      const outcome = executeCommand(draft, {
+        records,
+        actor: selectMe(state),
+        timeZone: account.timeZone,
+        now: draft.queuedAt,
       });
       stage(outcome);
+      const position = lastPosition + index + 1;
+      const write = { ...draft, recordId: outcome.id, position };
+      const effect = buildEffect(write, outcome);
       return {
-        outcome,
-        write: { ...write, entity: outcome.entity, recordId: outcome.id },
+        write,
+        effect,
+        photos: buildQueuedPhotos(write, outcome.save.photos),
+        // The server merges a tap with others that this device has not seen.
+        mustBeSent: command.isTap || effect.changes.length > 0,
       };
     });
   };
 
-  const enqueue = async (steps, replacesId) => {
-    if (signal.aborted) throw new Error('This user is no longer signed in');
-    const rehearsed = rehearse(steps);
-    const last = outbox.writes().at(-1)?.position ?? 0;
-    const writes = [];
-    const photos = [];
-    for (const { write, outcome } of rehearsed.filter(step =>
-      hasEffect(step.outcome),
-    )) {
-      writes.push({ ...write, position: last + writes.length + 1 });
-      photos.push(...uploadsFor(writes.at(-1), outcome));
-    }
-    await outbox.put({ writes, photos });
+  const enqueueCommands = async (steps, replacesId) => {
+    const { stampedSteps, counterPairs } = await stampSteps(steps);
+    const state = store.getState();
+    const results = dryRunCommands(state, stampedSteps);
+    const queued = results.filter(({ mustBeSent }) => mustBeSent);
+    await outbox.put({
+      writes: queued.map(({ write }) => write),
+      photos: queued.flatMap(({ photos }) => photos),
+      otherPairs: counterPairs,
+      replay: {
+        snapshot: state.records.snapshot,
+        effects: state.view.effects.concat(queued.map(({ effect }) => effect)),
+      },
+    });
     if (replacesId) await rejectedWrites.supersede(replacesId);
-    return rehearsed.map(({ outcome }) => outcome.id);
+    return results.map(({ write }) => write.recordId);
   };
 
   const submitAll = (steps, { replacesId } = {}) =>
-    mutex.runExclusive(() => enqueue(steps, replacesId));
+    outbox.withLock(() => enqueueCommands(steps, replacesId));
 
   return {
     /** Queues `[command, fields]` steps together, or none if one is refused. */
     submitAll,
 
     /**
-     * Gives the record's id once the write is on disk, or throws its Refusal.
-     * `fields.id` names the record. `replacesId` is a write under "Not sent".
+     * Resolves with the record's id once the write is stored, or throws its Refusal.
+     * `fields.id` names the record. `replacesId` is the id of a rejected write.
      */
-    submit: async (command, fields, options) =>
-      (await submitAll([[command, fields]], options))[0],
+    submit: async (command, fields, options) => {
+      const [recordId] = await submitAll([[command, fields]], options);
+      return recordId;
+    },
   };
 };

@@ -1,75 +1,136 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
+import { healthAnswer } from '../../API/answers.js';
 import { NetworkFault } from '../../API/client.js';
-import { syncChanged } from '../../Redux/sync.js';
-import { createWakeSignal } from './wakeSignal.js';
+import { startListening } from '../../Redux/listeners.js';
+import { outboxChanged } from '../../Redux/outbox.js';
+import { selectOutbox } from '../../Redux/selectors.js';
+import { syncRequested, syncRoundEnded } from '../../Redux/sync.js';
+import { StorageError } from '../Storage/keyValueStorage.js';
 import { sendQueue } from './sendQueue.js';
+import { createWakeSignal } from './wakeSignal.js';
 
-const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+const MIN_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
 
-// The jitter keeps a company's phones from all coming back at the same instant.
-const backOff = failures =>
-  Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) *
+// Above this many writes, serialising the queue costs more than a probe does.
+const MAX_WRITES_WITHOUT_PROBE = 20;
+
+// The jitter keeps a company's phones from all reconnecting at the same instant.
+const getBackoffMs = failureCount =>
+  Math.min(MIN_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS) *
   (0.5 + Math.random() / 2);
 
-/** One request at a time: send the queue, pull, wait. It never gives up. */
-export const createSyncLoop = (
-  { services, signal, share },
-  { api, outbox, puller },
-) => {
-  const wakeSignal = createWakeSignal(signal);
-  let waitingForRound = [];
+const isWriteQueued = action =>
+  outboxChanged.match(action) &&
+  action.payload.writes?.some(({ state }) => state === 'waiting');
 
-  const reportUnexpected = error => {
-    const isExpected =
-      error instanceof NetworkFault || error instanceof Refusal;
-    if (!isExpected && !signal.aborted) services.reportError(error);
+const isRequestError = error =>
+  error instanceof NetworkFault || error instanceof Refusal;
+
+/** Returns a `reason`, which `sync.failures` translates, and any HTTP `status`. */
+const describeFailure = error => {
+  if (error instanceof StorageError) return { reason: 'storage' };
+  if (!isRequestError(error)) return { reason: 'app_error' };
+  const status = error.status ?? error.responseStatus;
+  if (!status) return { reason: error.reason };
+  if (status === 429) return { reason: 'busy', status };
+  const isFromServer = error instanceof Refusal || status >= 500;
+  return { reason: isFromServer ? 'server_error' : error.reason, status };
+};
+
+/** Repeats a round of send, pull and wait, one request at a time, until `signal` aborts. */
+export const createSyncLoop = (context, { api, outbox, pullChanges }) => {
+  const { services, store, device, signal, reportError } = context;
+  const wakeSignal = createWakeSignal(signal);
+  let pendingResolvers = [];
+
+  /** Resolves with the error of `promise`, or with null. */
+  const captureError = promise =>
+    promise.then(
+      () => null,
+      error => {
+        if (!isRequestError(error)) reportError(error);
+        return error;
+      },
+    );
+
+  const endRound = (sendError, pullError) => {
+    const error = sendError ?? pullError;
+    const isReachable = !isRequestError(pullError);
+    store.dispatch(
+      syncRoundEnded({
+        isReachable,
+        isStuck: isReachable && Boolean(sendError),
+        lastFailure: error && { ...describeFailure(error), at: device.now() },
+      }),
+    );
+    return !error;
+  };
+
+  /** Resolves with a NetworkFault if an offline device's backlog still cannot be sent. */
+  const probeConnection = async () => {
+    const state = store.getState();
+    const hasBacklog =
+      selectOutbox(state).waiting.length > MAX_WRITES_WITHOUT_PROBE;
+    if (state.sync.isReachable || !hasBacklog) return null;
+    const error = await captureError(
+      api({ path: '/health', answer: healthAnswer }),
+    );
+    return error?.reason === 'no_connection' ? error : null;
   };
 
   /** Returns false if the loop must back off before the next round. */
-  const runRound = async waitUntil => {
-    const hasSent = await sendQueue(api, outbox).then(
-      () => true,
-      reportUnexpected,
+  const runRound = async ({ isRequested, longPollSignal }) => {
+    const probeError = isRequested ? null : await probeConnection();
+    if (probeError) return endRound(probeError, probeError);
+
+    const sendError = await captureError(sendQueue(api, outbox));
+    // Pulls continue while a write is stuck.
+    const pullError = await captureError(
+      pullChanges(sendError ? undefined : longPollSignal),
     );
-    // Pulls go on while a write is stuck.
-    const pull = await puller
-      .pull(hasSent && waitUntil)
-      .catch(reportUnexpected);
-    if (hasSent && waitUntil?.aborted) return true;
-    const isReachable = Boolean(pull);
-    share(syncChanged({ isReachable, isStuck: isReachable && !hasSent }));
-    return Boolean(hasSent && pull?.isStored);
+    const wasWoken = !sendError && longPollSignal?.aborted;
+    return wasWoken || endRound(sendError, pullError);
   };
 
-  return {
-    /** Cuts the wait short, for a new write. */
-    wake: wakeSignal.ring,
+  /** Resolves once a round that began after this call has succeeded or failed. */
+  const syncNow = () =>
+    new Promise(resolve => {
+      pendingResolvers.push(resolve);
+      wakeSignal.wake();
+      if (signal.aborted) resolve();
+    });
 
-    /** Resolves once a whole round, begun after this call, has ended either way. */
-    syncNow: () =>
-      new Promise(resolve => {
-        waitingForRound.push(resolve);
-        wakeSignal.ring();
-        if (signal.aborted) resolve();
-      }),
+  const run = async () => {
+    startListening(store, {
+      predicate: isWriteQueued,
+      effect: wakeSignal.wake,
+    });
+    startListening(store, { actionCreator: syncRequested, effect: syncNow });
 
-    run: async () => {
-      let failures = 0;
-      let isCaughtUp = false;
-      while (!signal.aborted) {
-        const woken = wakeSignal.reset();
-        const callers = waitingForRound;
-        waitingForRound = [];
+    let failureCount = 0;
+    let isUpToDate = false;
+    while (!signal.aborted) {
+      const wakeUp = wakeSignal.reset();
+      const resolvers = pendingResolvers;
+      pendingResolvers = [];
+      const isRequested = resolvers.length > 0;
 
-        isCaughtUp = await runRound(
-          isCaughtUp && callers.length === 0 ? woken : undefined,
-        );
-        callers.forEach(resolve => resolve());
-        failures = isCaughtUp ? 0 : failures + 1;
-        if (failures > 0) await services.clock.sleep(backOff(failures), woken);
+      isUpToDate = await runRound({
+        isRequested,
+        longPollSignal: isUpToDate && !isRequested ? wakeUp : undefined,
+      });
+      resolvers.forEach(resolve => resolve());
+      failureCount = isUpToDate ? 0 : failureCount + 1;
+      if (!isUpToDate) {
+        await services.clock.sleep(getBackoffMs(failureCount), wakeUp);
       }
-      waitingForRound.forEach(resolve => resolve());
-    },
+    }
   };
+
+  signal.addEventListener('abort', () =>
+    pendingResolvers.forEach(resolve => resolve()),
+  );
+
+  return { syncNow, run };
 };

@@ -1,7 +1,13 @@
-/** Lets a loop be woken. `reset` gives a signal that aborts at the next `ring`. */
+/** Lets a loop be woken. `reset` returns a signal that aborts at the next `wake`. */
 export const createWakeSignal = stopSignal => {
   let controller = new AbortController();
-  const ring = () => controller.abort();
-  stopSignal.addEventListener('abort', ring);
-  return { ring, reset: () => (controller = new AbortController()).signal };
+  const wake = () => controller.abort();
+  stopSignal.addEventListener('abort', wake);
+  return {
+    wake,
+    reset: () => {
+      controller = new AbortController();
+      return controller.signal;
+    },
+  };
 };

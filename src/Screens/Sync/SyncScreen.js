@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
-import { contestedFields } from '../../Controllers/Sync/rejectedWrites.js';
+import { getContestedFields } from '../../Controllers/Sync/rejectedWrites.js';
 import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { EmptyState } from '../../Controls/States.js';
@@ -12,6 +12,7 @@ import { FailedPhotoItem } from './Items/FailedPhotoItem.js';
 import { RefusedItem } from './Items/RefusedItem.js';
 import { ReplacedItem } from './Items/ReplacedItem.js';
 import { Connection } from './Pages/Connection.js';
+import { LastFailure } from './Pages/LastFailure.js';
 import { Waiting } from './Pages/Waiting.js';
 
 const FIRST_CARDS = 10;
@@ -28,7 +29,7 @@ const Group = ({ state, count, children }) => {
 };
 
 const renderRefused = write =>
-  contestedFields(write).length > 0 ? (
+  getContestedFields(write).length > 0 ? (
     <ConflictItem write={write} />
   ) : (
     <RefusedItem write={write} />
@@ -47,6 +48,7 @@ export const SyncScreen = () => {
       hidesBanner
     >
       <Connection />
+      <LastFailure />
       <Group state="waiting" count={waitingCount}>
         <Waiting />
       </Group>

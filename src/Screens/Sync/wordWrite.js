@@ -1,9 +1,7 @@
-import { startVisit } from '@tidyround/domain/interventions/startVisit';
 import {
   OWNER_ENTITIES,
   photoIdsOf,
 } from '@tidyround/domain/photos/attachments';
-import { resolveCommand } from '@tidyround/domain/commands/routing';
 
 const ICONS = {
   assignments: 'calendar-text-outline',
@@ -38,11 +36,11 @@ const TELLING_FIELDS = [
   'read',
 ];
 
-const actionOf = write => {
-  const { method, body } = write;
+const actionOf = ({ command, method, body }) => {
+  if (command === 'startVisit') return 'started';
+  if (command === 'cancelVisit') return 'cancelled';
   if (method === 'DELETE') return 'deleted';
-  if (method === 'POST')
-    return resolveCommand(write).command === startVisit && 'started';
+  if (method === 'POST') return null;
   return body.status ?? TELLING_FIELDS.find(name => body[name]) ?? 'edited';
 };
 

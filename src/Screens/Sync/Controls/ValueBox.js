@@ -1,18 +1,27 @@
 import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { View } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
 import { FieldError } from '../../../Controls/Forms/Field.js';
 import { PhotoGrid } from '../../../Controls/Photos/PhotoGrid.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
-import { useWording } from '../useWording.js';
-import { wordValue } from '../wordValue.js';
+import { selectValueText } from '../selectors.js';
 
 /** One field of a write. `whose` tells two versions apart, and `code` is its error. */
 export const ValueBox = ({ entity, name, value, whose, code }) => {
   const styles = useStyles();
-  const wording = useWording();
-  const { t } = wording;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const text = useRecordSelector(selectValueText, {
+    entity,
+    name,
+    value,
+    t,
+    format,
+  });
   const photoIds = photoIdsOf({ [name]: value });
   return (
     <View style={styles.box}>
@@ -22,7 +31,7 @@ export const ValueBox = ({ entity, name, value, whose, code }) => {
       {photoIds.length > 0 ? (
         <PhotoGrid ids={photoIds} />
       ) : (
-        <Text selectable>{wordValue(name, value, { ...wording, entity })}</Text>
+        <Text selectable>{text}</Text>
       )}
       <FieldError name={name} code={code} />
     </View>

@@ -1,22 +1,28 @@
 import { useUserSession } from '../../../Context/Engine.js';
-import { contestedFields } from '../../../Controllers/Sync/rejectedWrites.js';
-import { useMe } from '../../../Hooks/useRecords.js';
+import { useTranslation } from '../../../Context/Language.js';
+import { getContestedFields } from '../../../Controllers/Sync/rejectedWrites.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import {
+  useMe,
+  useRecord,
+  useRecordSelector,
+} from '../../../Hooks/useRecords.js';
 import { Choice } from '../Controls/Choice.js';
 import { BothValues } from '../Controls/ValueBox.js';
 import { WriteCard } from '../Controls/WriteCard.js';
-import { useWording } from '../useWording.js';
-import { wordWrite } from '../wordWrite.js';
+import { selectWriteWords } from '../selectors.js';
 
 /** An edit that lost against a later one. */
 export const ConflictItem = ({ write }) => {
-  const wording = useWording();
+  const { t } = useTranslation();
+  const words = useRecordSelector(selectWriteWords, write, t);
   const { rejectedWrites } = useUserSession();
   const me = useMe();
-  const { t, format, records } = wording;
+  const format = useFormat();
   const { id, current } = write;
+  const lastEditor = useRecord('users', current.updatedBy);
 
-  const editor =
-    current.updatedBy !== me.id && records.get('users', current.updatedBy);
+  const editor = current.updatedBy !== me.id && lastEditor;
   const reason = t(editor ? 'sync.changedBy' : 'sync.changedElsewhere', {
     person: editor?.displayName,
     when: format.dayAndTime(current.updatedAt),
@@ -36,14 +42,14 @@ export const ConflictItem = ({ write }) => {
   );
   return (
     <WriteCard
-      words={wordWrite(write, wording)}
+      words={words}
       icon="alert-circle-outline"
       reason={reason}
       buttons={buttons}
     >
       <BothValues
         write={write}
-        others={contestedFields(write).map(name => [name, current[name]])}
+        others={getContestedFields(write).map(name => [name, current[name]])}
         whose="current"
       />
     </WriteCard>

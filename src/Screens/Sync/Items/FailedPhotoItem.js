@@ -1,14 +1,15 @@
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
 import { Thumbnail } from '../../../Controls/Photos/Thumbnail.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { Choice, DiscardChoice } from '../Controls/Choice.js';
 import { WriteCard } from '../Controls/WriteCard.js';
-import { useWording } from '../useWording.js';
-import { wordUpload } from '../wordWrite.js';
+import { selectUploadWords } from '../selectors.js';
 
 export const FailedPhotoItem = ({ photo }) => {
-  const wording = useWording();
+  const { t } = useTranslation();
+  const words = useRecordSelector(selectUploadWords, photo, t);
   const { photos } = useUserSession();
-  const { t } = wording;
   const { id, state } = photo;
 
   const buttons = (
@@ -22,7 +23,7 @@ export const FailedPhotoItem = ({ photo }) => {
   );
   return (
     <WriteCard
-      words={wordUpload(photo, wording)}
+      words={words}
       reason={t(`sync.photoReasons.${state}`)}
       buttons={buttons}
     >

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { wordRefusal } from '@tidyround/domain/records/refusal';
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { Choice, DiscardChoice } from '../Controls/Choice.js';
 import { ValueBox } from '../Controls/ValueBox.js';
 import { WriteCard } from '../Controls/WriteCard.js';
-import { formFor } from '../formFor.js';
-import { useWording } from '../useWording.js';
-import { isContent } from '../wordValue.js';
-import { wordWrite } from '../wordWrite.js';
+import { isContent } from '../formatValue.js';
+import { selectForm, selectWriteWords } from '../selectors.js';
 
 const isFilled = value =>
   Array.isArray(value) ? value.length > 0 : value || value === 0;
@@ -22,12 +22,12 @@ const shownFields = ({ method, body, error }) =>
     );
 
 export const RefusedItem = ({ write }) => {
-  const wording = useWording();
+  const { t } = useTranslation();
+  const words = useRecordSelector(selectWriteWords, write, t);
   const navigation = useNavigation();
   const { rejectedWrites } = useUserSession();
-  const { t, records } = wording;
   const { id, entity, body, error } = write;
-  const form = formFor(write, records);
+  const form = useRecordSelector(selectForm, write);
 
   const buttons = (
     <>
@@ -49,11 +49,7 @@ export const RefusedItem = ({ write }) => {
     </>
   );
   return (
-    <WriteCard
-      words={wordWrite(write, wording)}
-      reason={wordRefusal(t, error)}
-      buttons={buttons}
-    >
+    <WriteCard words={words} reason={wordRefusal(t, error)} buttons={buttons}>
       {shownFields(write).map(name => (
         <ValueBox
           key={name}

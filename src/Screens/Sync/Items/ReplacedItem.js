@@ -1,18 +1,19 @@
 import { useUserSession } from '../../../Context/Engine.js';
+import { useTranslation } from '../../../Context/Language.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { Choice } from '../Controls/Choice.js';
 import { BothValues } from '../Controls/ValueBox.js';
 import { WriteCard } from '../Controls/WriteCard.js';
-import { useWording } from '../useWording.js';
-import { wordWrite } from '../wordWrite.js';
+import { selectWriteWords } from '../selectors.js';
 
 /** An edit that won over one which its author had not seen. */
 export const ReplacedItem = ({ write }) => {
-  const wording = useWording();
+  const { t } = useTranslation();
+  const words = useRecordSelector(selectWriteWords, write, t);
   const { rejectedWrites } = useUserSession();
-  const { t } = wording;
   return (
     <WriteCard
-      words={wordWrite(write, wording)}
+      words={words}
       icon="swap-horizontal"
       tone="brand"
       reason={t('sync.replacedNote')}

@@ -9,11 +9,12 @@ import { Note } from '../../../Controls/Note.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { Timeline } from '../../../Controls/Timeline.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { selectOutbox } from '../../../Redux/selectors.js';
-import { useWording } from '../useWording.js';
-import { wordUpload, wordWrite } from '../wordWrite.js';
+import { selectUploadWords, selectWriteWords } from '../selectors.js';
 
-const WayOut = ({ write }) => {
+const StuckNotice = ({ write }) => {
   const { t } = useTranslation();
   const { rejectedWrites } = useUserSession();
   const attempt = useAttempt();
@@ -30,35 +31,45 @@ const WayOut = ({ write }) => {
   );
 };
 
+const Entry = ({ id, words: { details, ...words }, time }) => (
+  <Timeline
+    entries={[{ ...words, id, time, detail: joinLabels(...details) }]}
+  />
+);
+
+const WriteEntry = ({ write }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const words = useRecordSelector(selectWriteWords, write, t);
+  const date = format.dateOf(write.queuedAt);
+  const time =
+    date === today
+      ? format.time(write.queuedAt)
+      : format.date(date, 'dayShort');
+  return <Entry id={write.id} words={words} time={time} />;
+};
+
+const PhotoEntry = ({ photo }) => {
+  const { t } = useTranslation();
+  const words = useRecordSelector(selectUploadWords, photo, t);
+  return <Entry id={photo.id} words={words} />;
+};
+
 /** The queue in the order of sending, and then the photos whose records have gone. */
 export const Waiting = () => {
-  const wording = useWording();
-  const today = useToday();
   const { waiting, waitingPhotos } = useSelector(selectOutbox);
   const isStuck = useSelector(({ sync }) => sync.isStuck);
-  const { format } = wording;
 
-  const timeOf = instant =>
-    format.dateOf(instant) === today
-      ? format.time(instant)
-      : format.date(format.dateOf(instant), 'dayShort');
-
-  const renderItem = item => {
-    const { id, body } = item;
-    const { details, ...words } = (body ? wordWrite : wordUpload)(
-      item,
-      wording,
-    );
-    const time = body && timeOf(body.updatedAt);
-    return (
+  const renderItem = item =>
+    item.command ? (
       <>
-        <Timeline
-          entries={[{ ...words, id, time, detail: joinLabels(...details) }]}
-        />
-        {isStuck && item === waiting[0] && <WayOut write={item} />}
+        <WriteEntry write={item} />
+        {isStuck && item === waiting[0] && <StuckNotice write={item} />}
       </>
+    ) : (
+      <PhotoEntry photo={item} />
     );
-  };
 
   return (
     <Card>

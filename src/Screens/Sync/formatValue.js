@@ -20,6 +20,7 @@ const PLUMBING = [
     'pushTokens',
     'read',
   ],
+  ...['deviceId', 'sequence', 'visitSnapshot'],
   ...['assignmentId', 'checkId', 'recheckOf', 'previousId'],
   ...[
     'confirmedFor',
@@ -64,6 +65,7 @@ const WORDS_BY_FIELD = {
   durationMin: formatMinutes,
   workedMin: formatMinutes,
   locale: language => LANGUAGE_NAMES[language],
+  absenceKind: (kind, { t }) => t(`requests.absenceKinds.${kind}`),
   role: (role, { t }) => t(`roles.${role}`),
   status: (status, { t }) => t(`sync.actions.${status}`),
   type: (type, { t, entity }) => t(`${entity}.types.${type}`),
@@ -82,7 +84,7 @@ const byShape = (value, { t, format }) => {
 const ON_ONE_LINE = ['agentIds', 'weekdays'];
 
 /** Any field's value in the reader's words: names for ids, local dates, lists spelt out. */
-export const wordValue = (name, value, wording) => {
+export const formatValue = (name, value, wording) => {
   const word = WORDS_BY_FIELD[name] ?? byShape;
   const parts = [value ?? []].flat().map(part => word(part, wording));
   const separator = ON_ONE_LINE.includes(name) ? ', ' : '\n';
