@@ -3,6 +3,12 @@ import { commands, getEntity } from './registry.js';
 
 const PATH = /^\/([a-z-]+)(?:\/([0-9a-z_-]{1,100}))?\/?$/;
 
+const commandsByRoute = new Map();
+for (const command of commands) {
+  const route = `${command.method} ${command.entity}`;
+  commandsByRoute.set(route, [...(commandsByRoute.get(route) ?? []), command]);
+}
+
 /** Splits `/reports/<id>` into its entity and id. */
 export const parsePath = path => {
   const [, name, id] = PATH.exec(path.toLowerCase()) ?? [];
@@ -14,10 +20,8 @@ export const parsePath = path => {
 /** Returns a route's entity, id and commands, or refuses a route that has none. */
 export const resolveRoute = ({ method, path }) => {
   const { entity, id } = parsePath(path);
-  const routeCommands = commands.filter(
-    command => command.entity === entity.name && command.method === method,
-  );
-  if (routeCommands.length === 0) throw new Refusal('forbidden');
+  const routeCommands = commandsByRoute.get(`${method} ${entity.name}`);
+  if (!routeCommands) throw new Refusal('forbidden');
   if ((method === 'POST') === Boolean(id)) throw new Refusal('not_found');
   return { entity, id, routeCommands };
 };

@@ -22,7 +22,7 @@ const update = (name, key, columns) => `
   from ${recordset([key, ...columns])}
   where t.org_id = $1 and t.id = r.id`;
 
-const describeTable = (name, columns, userGuardedActions) => {
+const describeTable = (name, columns) => {
   const byField = new Map(columns.map(column => [column.field, column]));
   const key = byField.get('id');
   const isForSync = ({ field }) => SYNC_FIELDS.includes(field);
@@ -35,7 +35,6 @@ const describeTable = (name, columns, userGuardedActions) => {
     name,
     byField,
     recordFields: new Set(publicColumns.map(({ field }) => field)),
-    userGuardedActions,
     projection,
     source: `${name} t, ${projection}`,
     // Each of these takes the organisation's id and a JSON list of rows.
@@ -54,17 +53,6 @@ const describeTable = (name, columns, userGuardedActions) => {
   };
 };
 
-/** Lists the statements that a policy or a trigger's condition checks against `request_user()`. */
-const findUserGuards = async pool => {
-  const { rows } = await pool.query(`
-    select tablename as "tableName", lower(cmd) as action from pg_policies
-    where schemaname = current_schema() and concat(qual, with_check) like '%request_user()%'
-    union
-    select event_object_table, lower(event_manipulation) from information_schema.triggers
-    where trigger_schema = current_schema() and action_condition like '%request_user()%'`);
-  return rows;
-};
-
 /** Each entity's SQL, made from its table's columns: no field is listed twice. */
 export const describeTables = async pool => {
   const { rows } = await pool.query(`
@@ -72,8 +60,6 @@ export const describeTables = async pool => {
     from information_schema.columns
     where table_schema = current_schema()
     order by ordinal_position`);
-
-  const userGuards = await findUserGuards(pool);
 
   return new Map(
     entities.map(entity => {
@@ -85,10 +71,7 @@ export const describeTables = async pool => {
           column: row.quoted,
           type: row.udt_name,
         }));
-      const userGuardedActions = userGuards
-        .filter(({ tableName }) => tableName === name)
-        .map(({ action }) => action);
-      return [entity.name, describeTable(name, columns, userGuardedActions)];
+      return [entity.name, describeTable(name, columns)];
     }),
   );
 };

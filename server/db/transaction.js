@@ -39,12 +39,12 @@ export const readTransaction = (pool, { actor, reach }, work) =>
 export const getSoleUserId = ([first, ...others]) =>
   others.every(({ id }) => id === first.id) ? first.id : null;
 
-/** Sets what `request_user()` returns for the rest of the transaction. */
-export const setRequestUser = (db, userId) =>
+/** Sets what `row_writer(id)` returns in a transaction that has several users. */
+export const setRowWriters = (db, userIdsByRowId) =>
   db.query({
-    name: 'set request user',
-    text: `select set_config('request.user', $1, true)`,
-    values: [userId ?? ''],
+    name: 'set row writers',
+    text: `select from set_config('request.writers', $1, true)`,
+    values: [JSON.stringify(Object.fromEntries(userIdsByRowId))],
   });
 
 /** Sees the whole organisation, for actors who share it and one role. */

@@ -7,7 +7,6 @@ import {
   getScopedKey,
   saveIdempotencyKeys,
 } from './idempotencyKeys.js';
-import { normalizeWrite } from './incomingWrites.js';
 import { buildWriteResponse } from './responses.js';
 import { MAX_ROUNDS } from './runWithRecords.js';
 
@@ -20,9 +19,10 @@ const buildRefusedResult = refusal => ({
   refusal,
 });
 
-const executeWrite = (write, context, tables) => {
+const executeWrite = (write, context) => {
+  if (write.refusal) return buildRefusedResult(write.refusal);
   try {
-    const outcome = executeCommand(normalizeWrite(write, tables), context);
+    const outcome = executeCommand(write.normalized, context);
     const status = SUCCESS_STATUSES[write.method];
     return { status, recordId: outcome.id, outcome };
   } catch (error) {
@@ -36,7 +36,7 @@ const getStoredResult = (write, usedKey) =>
     ? usedKey
     : buildRefusedResult(new Refusal('key_reused'));
 
-const executeRequest = (request, { overlay, usedKeys, now, tables }) => {
+const executeRequest = (request, { overlay, usedKeys, now }) => {
   const { actor, timeZone } = request.caller;
   const today = dateAt(now, timeZone);
   const context = { records: overlay.records, actor, timeZone, now, today };
@@ -55,7 +55,7 @@ const executeRequest = (request, { overlay, usedKeys, now, tables }) => {
       );
     }
 
-    const result = executeWrite(write, context, tables);
+    const result = executeWrite(write, context);
     const { status, errorCode, recordId, outcome } = result;
     if (outcome) {
       overlay.stage(outcome);
@@ -72,21 +72,34 @@ const executeRequest = (request, { overlay, usedKeys, now, tables }) => {
   return { actor, responses, outcomes, newKeys };
 };
 
+/** Fetches the record that each write names, which saves its command a round. */
+const preloadRecords = async ({ getRecords }, writes) => {
+  const idsByEntity = {};
+  for (const { entity, recordId } of writes) {
+    if (recordId) (idsByEntity[entity] ??= []).push(recordId);
+  }
+  for (const [entity, ids] of Object.entries(idsByEntity)) {
+    await getRecords(entity, ids);
+  }
+};
+
 /** Runs the writes of each `{ caller, writes }` in order, and returns a list of responses for each. */
-export const executeRequests = async (unitOfWork, requests, tables) => {
+export const executeRequests = async (unitOfWork, requests) => {
   const { db, now, runWithRecords, stageAs, notify } = unitOfWork;
   const { orgId } = requests[0].caller.actor;
   const storedKeys = await findIdempotencyKeys(db, orgId, requests);
 
+  const writes = requests.flatMap(request => request.writes);
+  await preloadRecords(unitOfWork, writes);
+
   // A write can depend on the one before it, so their rounds can add up.
-  const writeCount = requests.flatMap(({ writes }) => writes).length;
   const executions = await runWithRecords(records => {
     const overlay = createOverlay(records);
     const usedKeys = new Map(storedKeys);
     return requests.map(request =>
-      executeRequest(request, { overlay, usedKeys, now, tables }),
+      executeRequest(request, { overlay, usedKeys, now }),
     );
-  }, MAX_ROUNDS * writeCount);
+  }, MAX_ROUNDS * writes.length);
 
   for (const { actor, outcomes } of executions) {
     outcomes.forEach(outcome => stageAs(actor, outcome));

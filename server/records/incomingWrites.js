@@ -1,9 +1,11 @@
 import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { resolveCommand } from '@tidyround/domain/commands/routing';
+import { uuid } from '@tidyround/domain/records/fields';
 import {
   ENVELOPE_FIELDS,
   isPlainObject,
 } from '@tidyround/domain/records/input';
+import { Refusal } from '@tidyround/domain/records/refusal';
 import { randomUUID } from 'node:crypto';
 import { getFingerprint } from './idempotencyKeys.js';
 
@@ -14,14 +16,6 @@ const FIELDS_IGNORED_IN_EDITS = new Set([
   'authorId',
   'score',
 ]);
-
-/** Adds the values that must stay the same each time that `write` is executed. */
-export const prepareWrite = write => ({
-  ...write,
-  fingerprint: write.key && getFingerprint(write),
-  defaultId: randomUUID(),
-  defaultKey: randomUUID(),
-});
 
 // A REST caller may send back a record that it read, with the fields that the server set.
 const omitServerSetFields = (body, { method, entity, schema }, tables) => {
@@ -38,17 +32,34 @@ const omitServerSetFields = (body, { method, entity, schema }, tables) => {
   );
 };
 
-/** Returns a prepared `write` as the app sends it: with its command's name, a key and a new record's id. */
-export const normalizeWrite = (write, tables) => {
-  const { method, path, body, defaultId, key = write.defaultKey } = write;
+const normalizeWrite = (write, tables) => {
+  const { method, path, body, key = randomUUID() } = write;
   const commandName = write.command ?? inferCommandName(write);
-  const namedWrite = { command: commandName, method, path, key, body };
-  if (!isPlainObject(body)) return namedWrite;
-
-  const { command } = resolveCommand(namedWrite);
-  const fields = omitServerSetFields(body, command, tables);
+  const normalized = { command: commandName, method, path, key, body };
+  const { command, id } = resolveCommand(normalized);
+  if (isPlainObject(body)) {
+    normalized.body = omitServerSetFields(body, command, tables);
+    if (method === 'POST' && !('id' in body)) normalized.body.id = randomUUID();
+  }
   return {
-    ...namedWrite,
-    body: method === 'POST' ? { id: defaultId, ...fields } : fields,
+    normalized,
+    entity: command.entity,
+    recordId: id ?? uuid.safeParse(normalized.body?.id).data,
   };
+};
+
+/**
+ * Does what `write` needs once, before its transaction. `normalized` is the write
+ * as the app sends it: with its command's name, a key and a new record's id.
+ * One that matches no command has a `refusal` instead.
+ */
+export const prepareWrite = (write, tables) => {
+  const { method, path, key } = write;
+  const fingerprint = key && getFingerprint(write);
+  try {
+    return { method, path, key, fingerprint, ...normalizeWrite(write, tables) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { method, path, key, fingerprint, refusal: error };
+  }
 };

@@ -73,8 +73,8 @@ export const createRecordCache = ({ db, tables, orgId }) => {
     });
 
   const isLoaded = (entity, match) =>
-    !canMatch(entity, match) ||
-    loadedLookupKeys.has(getLookupKey(entity, match));
+    loadedLookupKeys.has(getLookupKey(entity, match)) ||
+    !canMatch(entity, match);
 
   const load = async lookups => {
     const newLookups = new Map(

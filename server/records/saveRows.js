@@ -70,7 +70,7 @@ const advanceClock = ({ db, orgId }, stamp, { rows, removals }) => {
 
 /** Writes the result of `buildRowChanges`. Each row and removal gets its own stamp above `lastStamp`. */
 export const saveRows = async (transaction, changes) => {
-  const { tables, rowWriters, lastStamp } = transaction;
+  const { tables, lastStamp } = transaction;
   if (changes.rows.length === 0) return;
   let stamp = lastStamp;
   const addStamp = row => ({ ...row, stamp: ++stamp });
@@ -84,14 +84,7 @@ export const saveRows = async (transaction, changes) => {
       .map(({ row }) => addStamp(row));
     if (rows.length === 0) continue;
 
-    const table = tables.get(entity);
-    if (table.userGuardedActions.includes(action)) {
-      await rowWriters.runPerWriter(entity, rows, writerRows =>
-        runStatement(transaction, table, action, writerRows),
-      );
-    } else {
-      await runStatement(transaction, table, action, rows);
-    }
+    await runStatement(transaction, tables.get(entity), action, rows);
   }
   await advanceClock(transaction, stamp, changes);
 };

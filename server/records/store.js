@@ -24,7 +24,7 @@ export const createStore = ({ pool, tables, clock, log }) => {
     withUnitOfWork(
       { pool, tables, clock },
       requests.map(({ caller }) => caller),
-      unitOfWork => executeRequests(unitOfWork, requests, tables),
+      unitOfWork => executeRequests(unitOfWork, requests),
     );
   const commitInGroup = createGroupCommit({ commit, runExclusive, log });
 
@@ -39,7 +39,10 @@ export const createStore = ({ pool, tables, clock, log }) => {
 
     /** Runs `writes` in order, and returns `{ status, body, outcome }` for each. */
     write: (caller, writes) =>
-      commitInGroup({ caller, writes: writes.map(prepareWrite) }),
+      commitInGroup({
+        caller,
+        writes: writes.map(write => prepareWrite(write, tables)),
+      }),
 
     /** `work` gets a unit of work, for changes that are not commands: jobs, uploads, imports. */
     transact: (caller, work) =>

@@ -6,7 +6,11 @@ import {
 } from '@tidyround/domain/records/overlay';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
-import { writeTransaction } from '../db/transaction.js';
+import {
+  getSoleUserId,
+  setRowWriters,
+  writeTransaction,
+} from '../db/transaction.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
 import { createRowWriters } from './rowWriters.js';
@@ -53,7 +57,7 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const changeSet = createChangeSet();
     const queries = createQueries(cache, changeSet.applyTo);
     const { stage } = changeSet;
-    const rowWriters = createRowWriters(db, actors);
+    const rowWriters = createRowWriters();
     const pendingNotices = [];
     const reviews = [];
 
@@ -93,8 +97,11 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const changes = await runWithRecords(cache, storedRecords =>
       buildRowChanges(storedRecords, { cache, changeSet, reviews, today }),
     );
+    if (!getSoleUserId(actors) && rowWriters.userIdsByRowId.size > 0) {
+      await setRowWriters(db, rowWriters.userIdsByRowId);
+    }
     const lastStamp = Math.max(clockStamp, Date.parse(now));
-    await saveRows({ db, tables, orgId, rowWriters, lastStamp }, changes);
+    await saveRows({ db, tables, orgId, lastStamp }, changes);
     return result;
   });
 };
