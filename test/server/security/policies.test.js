@@ -73,8 +73,8 @@ const createPopulatedTenant = async server => {
     'Idempotency-Key': order.id,
   });
   await server.pool.query(
-    `insert into no_start_alerts values ($1, 'visit', current_date)`,
-    [tenant.orgId],
+    `insert into no_start_alerts values ($1, 'visit', current_date, $2)`,
+    [tenant.orgId, tenant.agent.id],
   );
   return { ...tenant, ids };
 };
