@@ -65,17 +65,16 @@ const listComparisons = (entity, table, query, timeZone) =>
     ...listPeriodComparisons(entity, table, query, timeZone),
   ].filter(([, value]) => value !== undefined);
 
-/** Returns the `queryRows` of `pullPage` for the records that pass `comparisons`. */
-const createListQuery = (tables, entity, comparisons) => {
+/** Returns the page query for the records that pass `comparisons`. */
+const buildListQuery = (tables, entity, comparisons) => {
   const condition = comparisons
     .map(([sql], index) => `${sql} $${FIRST_CONDITION_PARAMETER + index}`)
     .join(' and ');
   const conditionValues = comparisons.map(([, value]) => value);
-  const pageSql = condition
+  const text = condition
     ? buildFilteredPageSql(tables, entity, condition)
     : buildPageSql(tables, [entity]);
-  return async (db, values) =>
-    (await db.query(pageSql, [...values, ...conditionValues])).rows;
+  return { text, conditionValues };
 };
 
 const createListRoute = (context, entity) => {
@@ -90,9 +89,9 @@ const createListRoute = (context, entity) => {
       ? await findCursorAt(context, caller, since)
       : since;
     const comparisons = listComparisons(entity, table, query, caller.timeZone);
-    const queryRows = createListQuery(tables, entity, comparisons);
+    const pageQuery = buildListQuery(tables, entity, comparisons);
     const [page] = await Promise.all([
-      pullPage(store, caller, cursor, queryRows),
+      pullPage(store, caller, cursor, () => pageQuery),
       recordListRead(context, caller),
     ]);
 

@@ -12,7 +12,7 @@ const buildAnonymousCaller = orgId => ({
  * the page of a caller who has missed only public `events`. Callers who ask in the
  * same turn of the event loop, from the same first event, share one transaction.
  */
-export const createPublicPageReader = (store, queryRows) => {
+export const createPublicPageReader = (store, query) => {
   const loadersByFirstEvent = new WeakMap();
 
   const readPages = requests => {
@@ -25,7 +25,7 @@ export const createPublicPageReader = (store, queryRows) => {
         reader,
         orgId,
         start,
-        queryRows,
+        query,
       );
       const pages = [];
       for (const { caller, cursor, events } of requests) {

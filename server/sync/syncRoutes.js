@@ -10,7 +10,7 @@ import { createSyncQueries } from './syncQueries.js';
 const MAX_WAIT_SECONDS = 25;
 
 // One commit can wake every device. Other requests are served between these batches.
-const WAKE_UP_BATCH_SIZE = 100;
+const WAKE_UP_BATCH_SIZE = 50;
 
 const isEmpty = ({ changes, removed, more, reset }) =>
   !reset && !more && Object.keys({ ...changes, ...removed }).length === 0;
@@ -31,17 +31,15 @@ const createDeadline = (res, seconds) => {
 export const syncRoutes = context => {
   const { pool, store, clock, longPollRegistry } = context;
   const { findPublicEvents, waitForChanges } = longPollRegistry;
-  const { queryInitialRows, queryIncrementalRows } = createSyncQueries(context);
-  const readPublicPage = createPublicPageReader(store, queryIncrementalRows);
+  const { buildInitialQuery, incrementalQuery } = createSyncQueries(context);
+  const readPublicPage = createPublicPageReader(store, incrementalQuery);
   const wakeUpSemaphore = new Semaphore(WAKE_UP_BATCH_SIZE);
   // Half of the pool stays free for requests other than long polls.
   const connectionSemaphore = new Semaphore(Math.ceil(pool.options.max / 2));
 
   const readPage = (caller, cursor) =>
-    pullPage(store, caller, cursor, (db, values, { stamp, filledAt }) =>
-      stamp < filledAt
-        ? queryInitialRows(db, values, caller)
-        : queryIncrementalRows(db, values),
+    pullPage(store, caller, cursor, ({ stamp, filledAt }) =>
+      stamp < filledAt ? buildInitialQuery(caller) : incrementalQuery,
     );
 
   // Most long polls have missed nothing, or only what every other device also needs.

@@ -17,14 +17,15 @@ const readPublicPages = async ({ context }, users, publicWrite, laterWrite) => {
   const event = { stamp: callers[0].clock.stamp };
   await laterWrite?.();
 
-  const queryRows = vi.fn(createSyncQueries(context).queryIncrementalRows);
-  const readPage = createPublicPageReader(context.store, queryRows);
+  const store = { read: vi.fn(context.store.read) };
+  const { incrementalQuery } = createSyncQueries(context);
+  const readPage = createPublicPageReader(store, incrementalQuery);
   const pages = await Promise.all(
     callers.map(caller =>
       readPage(caller, buildCursor(clockBefore.stamp, caller), [event]),
     ),
   );
-  return { pages, event, queryCount: queryRows.mock.calls.length };
+  return { pages, event, transactionCount: store.read.mock.calls.length };
 };
 
 const renameSite = ({ manager, site }) =>
@@ -47,16 +48,16 @@ test('an edit of a site reaches the long poll of each role', async ({
   );
 });
 
-test('callers who missed the same event share one query', async ({
+test('callers who missed the same event share one transaction', async ({
   server,
   company,
 }) => {
   const users = [company.agent, company.supervisor, company.manager];
-  const { queryCount } = await readPublicPages(server, users, () =>
+  const { transactionCount } = await readPublicPages(server, users, () =>
     renameSite(company),
   );
 
-  expect(queryCount).toBe(1);
+  expect(transactionCount).toBe(1);
 });
 
 test('a shared page shows a phone number only to those who may read it', async ({
