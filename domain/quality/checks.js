@@ -33,6 +33,7 @@ export const checks = {
     actor.id === check.agentId && !isManager(actor)
       ? { ...check, history: sinceLastHandover(check.history) }
       : check,
+  isWholeForManagers: true,
 };
 
 const item = withDefaults(

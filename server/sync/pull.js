@@ -1,4 +1,5 @@
 import { getEntity } from '@tidyround/domain/commands/registry';
+import { isManager } from '@tidyround/domain/people/roles';
 import { getStartingPoint } from './cursor.js';
 import { PAGE_SIZE } from './pageSql.js';
 
@@ -74,8 +75,8 @@ export const readChanges = async (reader, orgId, start, query) => {
 export const presentChanges = async ({ runWithRecords }, caller, changes) => {
   const presentedChanges = { ...changes };
   for (const [name, texts] of Object.entries(changes)) {
-    const { present } = getEntity(name);
-    if (!present) continue;
+    const { present, isWholeForManagers } = getEntity(name);
+    if (!present || (isWholeForManagers && isManager(caller.actor))) continue;
     const storedRecords = texts.map(text => JSON.parse(text));
     const presentedRecords = await runWithRecords(records => {
       const context = { ...caller, records };
