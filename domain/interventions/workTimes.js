@@ -19,10 +19,9 @@ const removePrivateFields = workTime => ({
 
 export const workTimes = {
   name: 'work-times',
+  // No `leadAudience`: a planner does not read the time of people outside their team.
   audience: ({ interventionId, userId }, records) =>
     audienceOf(userId, records.get('interventions', interventionId)?.agentIds),
-  leadAudience: ({ interventionId }, records) =>
-    audienceOf(records.get('interventions', interventionId)?.createdBy),
   audienceDependencies: {
     interventions: (intervention, records) =>
       workTimesOf(records, intervention),

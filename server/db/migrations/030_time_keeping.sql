@@ -75,15 +75,21 @@ create temporary table stretches as
     where corrections = '[]' and event ->> 'type' in ('start', 'resume')
       and position < jsonb_array_length(events)) candidates
   where not isempty(span);
-analyze stretches;
+
+-- Joining on the day keeps the cost linear in the length of a person's history.
+create temporary table stretch_days as
+  select * from stretches,
+    generate_series(date_trunc('day', lower(span), 'UTC'), upper(span), '24 hours') as day;
+analyze stretches, stretch_days;
 
 -- Shared time goes to a corrected entry, then to the later start, then to the greater id.
 create temporary table shared_times as
   select own.org_id, own.id, other.id as other_id, own.span * other.span as span,
     (other.is_corrected, lower(other.span), other.id collate "C")
       > (own.is_corrected, lower(own.span), own.id collate "C") as is_lost
-  from stretches own join stretches other using (org_id, user_id)
-  where own.span && other.span and own.id <> other.id;
+  from stretch_days own join stretch_days other using (org_id, user_id, day)
+  where own.span && other.span and own.id <> other.id
+    and day = date_trunc('day', lower(own.span * other.span), 'UTC');
 
 with claimed as (
   select org_id, id, sum(upper(span) - lower(span)) as duration,
@@ -151,7 +157,7 @@ where (i.org_id, i.id) = (w.org_id, w.intervention_id)
   and w.settled_on is distinct from i.settled_on;
 
 drop view crew_states;
-drop table stretches, shared_times;
+drop table stretches, stretch_days, shared_times;
 drop function pg_temp.format_instant;
 
 call create_org_index('work_times', 'user_id', 'date');
