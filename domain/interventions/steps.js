@@ -2,11 +2,10 @@ import { isLead } from '../people/roles.js';
 import { newestFirst } from '../text/sorting.js';
 import { dateAt, timeAt } from '../time/zone.js';
 import {
+  findLeadInterruption,
   getClockState,
-  getCorrection,
   hasWorked,
   isClockOpen,
-  replayClock,
 } from './clock.js';
 import { isStop } from './events.js';
 import { isStartTime } from './flags.js';
@@ -36,8 +35,7 @@ const getOwnClockSteps = (intervention, workTime) => {
   const state = getClockState(workTime);
   if (state === 'running') return ['pause', closingStep];
   if (state === 'paused') return ['resume', closingStep];
-  const wasStoppedByLead = Boolean(replayClock(workTime.events).stop?.by);
-  return wasStoppedByLead && !getCorrection(workTime) ? ['finish'] : [];
+  return findLeadInterruption(workTime) ? ['finish'] : [];
 };
 
 const getUnstartedCrewSteps = (intervention, context) => {
@@ -51,7 +49,7 @@ const getUnstartedCrewSteps = (intervention, context) => {
 };
 
 const isPausedByLead = workTime =>
-  getClockState(workTime) === 'paused' && Boolean(workTime.events.at(-1).by);
+  findLeadInterruption(workTime)?.type === 'pause';
 
 const getLeadSteps = (intervention, context) => {
   const crewTimes = workTimesOf(context.records, intervention);

@@ -20,7 +20,8 @@ export const useForm = ({ values, save }) => {
   const submit = async (...extras) => {
     if (isSaving.current) return false;
     isSaving.current = true;
-    form.clearErrors();
+    // Clearing re-renders every field, so it is skipped unless a save has failed.
+    if (Object.keys(fieldCodes).length > 0) form.clearErrors();
     setFailure(null);
     try {
       await Promise.all(pendingUpdates);

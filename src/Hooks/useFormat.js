@@ -23,12 +23,12 @@ const getFormatters = weakMapMemoize((language, timeZone, today) => {
   const getDate = instant => dateAt(instant, timeZone);
 
   /** Returns "today", "5 January", or the date with its year if that is not the current one. */
-  const formatDay = date => {
+  const formatDay = weakMapMemoize(date => {
     const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
     if (relativeKey) return t(relativeKey);
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
     return formatDateAs(date, isCurrentYear ? 'day' : 'full');
-  };
+  });
 
   return {
     timeZone,

@@ -6,12 +6,6 @@ import { selectMe, selectRecords } from '../Redux/selectors.js';
 /** The reader that domain rules take. It changes with any record: prefer the hooks below. */
 export const useRecords = () => useSelector(selectRecords);
 
-/** A reader that changes only with `entities`. Its other entities may be stale. */
-export const useRecordsOf = (...entities) =>
-  useSelector(selectRecords, (previous, next) =>
-    entities.every(entity => previous.all(entity) === next.all(entity)),
-  );
-
 /**
  * Returns `select(records, ...args)`, memoised for this component, which
  * re-renders only when the result changes. Define `select` at module level.

@@ -3,8 +3,7 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
-import { optionsOf } from '../../Controls/Forms/options.js';
-import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { PersonFilter } from '../../Controls/Lists/PersonFilter.js';
@@ -51,9 +50,9 @@ export const InterventionsScreen = ({ navigation, route }) => {
   ));
   const filterChips = (
     <>
-      <FilterChip
+      <RecordFilter
         title={t('fieldNames.siteId')}
-        options={optionsOf(sites, { chosen: siteId })}
+        records={sites}
         value={siteId}
         onChange={createFilterSetter('siteId')}
       />

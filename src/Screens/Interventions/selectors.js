@@ -106,9 +106,8 @@ export const selectCrewTimes = (records, intervention, context) => {
   ]);
   return [...userIds].map(userId => {
     const workTime = workTimeOf(records, intervention, userId);
-    const { id, interventionId, siteId, date, plannedMin } = workTime;
+    const { interventionId, siteId, date, plannedMin } = workTime;
     const entry = {
-      workTimeId: id,
       interventionId,
       userId,
       siteId,

@@ -7,9 +7,8 @@ import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { CheckRow } from '../../Controls/CheckRow.js';
 import { Chip } from '../../Controls/Chips.js';
-import { optionsOf } from '../../Controls/Forms/options.js';
 import { Column } from '../../Controls/Layout.js';
-import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { toggled } from '../../Controls/Sheets/PickerSheet.js';
@@ -70,9 +69,9 @@ export const OrdersScreen = ({ navigation, route }) => {
           onPress={() => navigation.setParams({ status: each })}
         />
       ))}
-      <FilterChip
+      <RecordFilter
         title={t('fieldNames.siteId')}
-        options={optionsOf(sites, { chosen: siteId })}
+        records={sites}
         value={siteId}
         onChange={id => navigation.setParams({ siteId: id ?? undefined })}
       />

@@ -11,6 +11,7 @@ import { EmptyState, LoadFailure, Loading } from '../../Controls/States.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
+import { CancelVisitButton } from '../Interventions/Controls/CancelVisitButton.js';
 import { WorkActions } from '../Interventions/Controls/WorkActions.js';
 import { useSteps } from '../Interventions/useSteps.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
@@ -50,6 +51,7 @@ const PlannedVisit = ({ visit, history }) => {
       <Crew visit={visit} />
       <LeadButtons visit={visit} changes={changes} />
       <PlannedTasks visit={visit} />
+      <CancelVisitButton intervention={intervention} />
       {changes.sheet}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import {
   BODY_LENGTH,
@@ -6,13 +7,14 @@ import {
   editReport,
 } from '@tidyround/domain/reports/reports';
 import { useState } from 'react';
+import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { selectRecords } from '../../Redux/selectors.js';
 import { InterventionField } from './Controls/InterventionField.js';
 import {
   ReportDrafts,
@@ -21,12 +23,24 @@ import {
 } from './Controls/ReportDrafts.js';
 import { TitleSuggestions } from './Controls/TitleSuggestions.js';
 
-const ReportForm = ({ record, route: { params = {} }, navigation }) => {
+const OtherDrafts = ({ draftName }) => {
+  const navigation = useNavigation();
+  return (
+    <ReportDrafts
+      drafts={useReportDrafts().filter(({ name }) => name !== draftName)}
+      onOpen={params => navigation.replace('ReportForm', params)}
+    />
+  );
+};
+
+const ReportForm = ({ record, route: { params = {} } }) => {
   const { t } = useTranslation();
-  const running = useRecordSelector(runningInterventionOf, useMe().id);
+  const { store, account } = useUserSession();
+  const getRunningId = () =>
+    runningInterventionOf(selectRecords(store.getState()), account.user.id)?.id;
   // An empty `interventionId` param selects no link, even while a clock is running.
   const [interventionId] = useState(
-    (params.interventionId ?? running?.id) || null,
+    () => (params.interventionId ?? getRunningId()) || null,
   );
   const draftName = record?.id ?? getNewDraftName(interventionId);
   const form = useRecordForm({
@@ -37,9 +51,6 @@ const ReportForm = ({ record, route: { params = {} }, navigation }) => {
     draftName,
     savedMessage: t('reports.saved'),
   });
-  const otherDrafts = useReportDrafts().filter(
-    ({ name }) => name !== draftName,
-  );
 
   return (
     <FormScreen
@@ -48,10 +59,7 @@ const ReportForm = ({ record, route: { params = {} }, navigation }) => {
       saveTitle={t('reports.save')}
     >
       {!record && !params.rejectedWriteId && (
-        <ReportDrafts
-          drafts={otherDrafts}
-          onOpen={draftParams => navigation.replace('ReportForm', draftParams)}
-        />
+        <OtherDrafts draftName={draftName} />
       )}
       <TextField
         name="title"

@@ -1,8 +1,7 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
-import { optionsOf } from '../../Controls/Forms/options.js';
-import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -44,16 +43,16 @@ export const ReportsScreen = ({ navigation, route }) => {
       }}
       chips={
         <>
-          <FilterChip
+          <RecordFilter
             title={t('fieldNames.siteId')}
-            options={optionsOf(sites, { chosen: siteId })}
+            records={sites}
             value={siteId}
             onChange={createFilterSetter('siteId')}
           />
           {isLead(me) && (
-            <FilterChip
+            <RecordFilter
               title={t('reports.author')}
-              options={optionsOf(authors, { chosen: authorId })}
+              records={authors}
               value={authorId}
               onChange={createFilterSetter('authorId')}
             />

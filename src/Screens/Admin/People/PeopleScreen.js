@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
 import { Note } from '../../../Controls/Note.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useAll, useRecordSelector } from '../../../Hooks/useRecords.js';
@@ -77,9 +76,9 @@ export const PeopleScreen = ({ navigation, route }) => {
         ]}
         views={['active', 'invited', 'disabled']}
         chips={
-          <FilterChip
+          <RecordFilter
             title={t('fieldNames.teamId')}
-            options={optionsOf(teams)}
+            records={teams}
             value={teamId}
             onChange={value =>
               navigation.setParams({ teamId: value ?? undefined })

@@ -3,8 +3,7 @@ import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useTranslation } from '../../../Context/Language.js';
 import { ChoiceField } from '../../../Controls/Forms/ChoiceField.js';
 import { useField } from '../../../Controls/Forms/Field.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { PickerField } from '../../../Controls/Forms/PickerField.js';
+import { RecordField } from '../../../Controls/Forms/PickerField.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { useAll } from '../../../Hooks/useRecords.js';
 
@@ -42,14 +41,12 @@ export const PersonFields = ({ login }) => {
         ]}
       />
       {showsTeam && (
-        <PickerField
+        <RecordField
           name="teamId"
           icon="account-group-outline"
           label={t('fieldNames.teamId')}
-          options={[
-            { value: null, title: t('admin.people.noTeam') },
-            ...optionsOf(teams),
-          ]}
+          records={teams}
+          noneTitle={t('admin.people.noTeam')}
         />
       )}
       <TextField

@@ -6,8 +6,7 @@ import { useRef } from 'react';
 import { useServices, useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { PickerField } from '../../../Controls/Forms/PickerField.js';
+import { RecordField } from '../../../Controls/Forms/PickerField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { toast } from '../../../Controls/Toasts.js';
 import { useDraft } from '../../../Hooks/useDraft.js';
@@ -65,24 +64,21 @@ const TeamForm = ({ record: team }) => {
       saveTitle={t('common.save')}
     >
       <NameField />
-      <PickerField
+      <RecordField
         name="supervisorId"
         icon="account-tie-outline"
         label={t('fieldNames.supervisorId')}
         hint={t('admin.teams.supervisorHint')}
-        options={[
-          { value: null, title: t('admin.teams.unled') },
-          ...optionsOf(users.filter(isLead)),
-        ]}
+        records={users.filter(isLead)}
+        noneTitle={t('admin.teams.unled')}
       />
-      <PickerField
+      <RecordField
         name="agentIds"
         icon="account-multiple-outline"
         label={t('fieldNames.agentIds')}
         hint={t('admin.teams.agentsHint')}
-        options={optionsOf(agents, {
-          subtitleOf: ({ teamId }) => getTeam(teamId)?.name,
-        })}
+        records={agents}
+        getSubtitle={({ teamId }) => getTeam(teamId)?.name}
       />
     </FormScreen>
   );

@@ -3,8 +3,10 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Chip } from '../../../Controls/Chips.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import {
+  FilterChip,
+  RecordFilter,
+} from '../../../Controls/Lists/FilterChip.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
@@ -19,21 +21,16 @@ export const AppointmentFilters = ({ filters, onChange }) => {
   const format = useFormat();
   const people = useLedPeople();
   const day = filters.date && capitalise(format.day(filters.date));
-  const worded = (section, values) =>
+  const buildOptions = (section, values) =>
     values.map(value => ({
       value,
       title: t(`appointments.${section}.${value}`),
     }));
 
-  const chips = [
-    isLead(useMe()) && [
-      'agentId',
-      t('fieldNames.agentId'),
-      optionsOf(people, { chosen: filters.agentId }),
-    ],
-    ['type', t('fieldNames.type'), worded('types', APPOINTMENT_TYPES)],
-    ['state', t('fieldNames.status'), worded('states', STATES)],
-  ];
+  const getFilterProps = name => ({
+    value: filters[name],
+    onChange: value => onChange({ [name]: value ?? undefined }),
+  });
 
   return (
     <>
@@ -46,15 +43,23 @@ export const AppointmentFilters = ({ filters, onChange }) => {
           onPress={() => onChange({ date: undefined })}
         />
       )}
-      {chips.filter(Boolean).map(([name, title, options]) => (
-        <FilterChip
-          key={name}
-          title={title}
-          options={options}
-          value={filters[name]}
-          onChange={value => onChange({ [name]: value ?? undefined })}
+      {isLead(useMe()) && (
+        <RecordFilter
+          title={t('fieldNames.agentId')}
+          records={people}
+          {...getFilterProps('agentId')}
         />
-      ))}
+      )}
+      <FilterChip
+        title={t('fieldNames.type')}
+        options={buildOptions('types', APPOINTMENT_TYPES)}
+        {...getFilterProps('type')}
+      />
+      <FilterChip
+        title={t('fieldNames.status')}
+        options={buildOptions('states', STATES)}
+        {...getFilterProps('state')}
+      />
     </>
   );
 };

@@ -14,6 +14,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useLookup, useRecord } from '../../../Hooks/useRecords.js';
 import {
   CorrectButton,
+  ReviewButtons,
   useCorrection,
 } from '../../Hours/Controls/Correction.js';
 import { Flags } from '../../Hours/Controls/Flags.js';
@@ -64,7 +65,7 @@ const TimeNotes = ({ workTime, entry }) => {
   );
 };
 
-const Member = ({ workTime, entry, hasBegun, onCorrect }) => {
+const Member = ({ workTime, entry, hasBegun, correction }) => {
   const { t } = useTranslation();
   const formatClock = useClockWording();
   const name = useRecord('users', entry.userId)?.displayName;
@@ -79,7 +80,12 @@ const Member = ({ workTime, entry, hasBegun, onCorrect }) => {
             <Text variant="title">{formatMinutes(entry.workedMin)}</Text>
           )
         }
-        action={hasBegun && <CorrectButton entry={entry} onPress={onCorrect} />}
+        action={
+          hasBegun &&
+          !entry.needsReview && (
+            <CorrectButton entry={entry} onPress={correction.open} />
+          )
+        }
       />
       {entry.flags.length > 0 && (
         <Line wrap gap={6}>
@@ -87,6 +93,9 @@ const Member = ({ workTime, entry, hasBegun, onCorrect }) => {
         </Line>
       )}
       <TimeNotes workTime={workTime} entry={entry} />
+      {entry.needsReview && (
+        <ReviewButtons fill entry={entry} correction={correction} />
+      )}
     </>
   );
 };
@@ -104,7 +113,7 @@ export const CrewTime = ({ intervention, crewTimes }) => {
           hasBegun={
             intervention.status !== 'planned' || Boolean(entry.correction)
           }
-          onCorrect={correction.open}
+          correction={correction}
         />
       ))}
       {correction.sheet}

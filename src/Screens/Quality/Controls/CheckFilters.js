@@ -2,8 +2,10 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { BANDS } from '@tidyround/domain/quality/score';
 import { PERIODS } from '@tidyround/domain/quality/trend';
 import { useTranslation } from '../../../Context/Language.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import {
+  FilterChip,
+  RecordFilter,
+} from '../../../Controls/Lists/FilterChip.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
 
@@ -11,14 +13,10 @@ export const CheckFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   const sites = useAll('sites');
   const people = useLedPeople();
-  const chip = (name, title, options) => (
-    <FilterChip
-      title={title}
-      options={options}
-      value={filters[name]}
-      onChange={value => onChange({ [name]: value ?? undefined })}
-    />
-  );
+  const getFilterProps = name => ({
+    value: filters[name],
+    onChange: value => onChange({ [name]: value ?? undefined }),
+  });
 
   const periods = Object.keys(PERIODS).map(value => ({
     value,
@@ -32,19 +30,28 @@ export const CheckFilters = ({ filters, onChange }) => {
 
   return (
     <>
-      {chip(
-        'siteId',
-        t('fieldNames.siteId'),
-        optionsOf(sites, { chosen: filters.siteId }),
+      <RecordFilter
+        title={t('fieldNames.siteId')}
+        records={sites}
+        {...getFilterProps('siteId')}
+      />
+      {isLead(useMe()) && (
+        <RecordFilter
+          title={t('fieldNames.agentId')}
+          records={people}
+          {...getFilterProps('agentId')}
+        />
       )}
-      {isLead(useMe()) &&
-        chip(
-          'agentId',
-          t('fieldNames.agentId'),
-          optionsOf(people, { chosen: filters.agentId }),
-        )}
-      {chip('period', t('quality.period'), periods)}
-      {chip('band', t('quality.score'), bands)}
+      <FilterChip
+        title={t('quality.period')}
+        options={periods}
+        {...getFilterProps('period')}
+      />
+      <FilterChip
+        title={t('quality.score')}
+        options={bands}
+        {...getFilterProps('band')}
+      />
     </>
   );
 };

@@ -1,24 +1,42 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../../Context/Language.js';
-import { useField } from '../../../Controls/Forms/Field.js';
-import { PickerField } from '../../../Controls/Forms/PickerField.js';
+import { useParentForm } from '../../../Controls/Forms/Field.js';
+import { SheetField } from '../../../Controls/Forms/PickerField.js';
+import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { selectInterventionOptions } from '../selectors.js';
+import {
+  selectInterventionLabel,
+  selectInterventionOptions,
+} from '../selectors.js';
 
-export const InterventionField = () => {
+const InterventionSheet = sheetProps => {
   const { t } = useTranslation();
   const options = useRecordSelector(selectInterventionOptions, {
-    linkedId: useField('interventionId').value,
+    linkedId: sheetProps.value,
     userId: useMe().id,
     format: useFormat(),
     t,
   });
+  return <PickerSheet {...sheetProps} options={options} />;
+};
+
+export const InterventionField = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { control } = useParentForm();
+  const linkedId = useWatch({ control, name: 'interventionId' });
+  const { title } = useRecordSelector(selectInterventionLabel, linkedId, {
+    format,
+    t,
+  });
   return (
-    <PickerField
+    <SheetField
       name="interventionId"
       icon="link-variant"
       label={t('fieldNames.interventionId')}
-      options={options}
+      text={title}
+      renderSheet={sheetProps => <InterventionSheet {...sheetProps} />}
     />
   );
 };
