@@ -86,6 +86,7 @@ export const executeCommand = (write, { records, actor, timeZone, now }) => {
     today: dateAt(now, timeZone),
     time: getPlausibleTime(claimedTime, now),
     claimedTime,
+    deviceTime: updatedAt,
     key: write.key,
     id,
     base,

@@ -21,7 +21,11 @@ const computeReplay = events => {
     const nextState = getNextState(state, event);
     if (nextState === state) continue;
     if (state === 'running') {
-      addStretch(runningSince, event.claimedAt ?? event.at);
+      // A stop from a clock that was reset runs backwards, and counts nothing.
+      addStretch(
+        runningSince,
+        event.claimedAt < event.at ? event.claimedAt : event.at,
+      );
     }
     state = nextState;
     runningSince = state === 'running' ? event.at : null;

@@ -8,7 +8,7 @@
  * @property {string} [receivedAt] Absent from events that version 1.0 stored.
  * @property {string} [deviceId]
  * @property {number} [sequence] Its position among the taps of `deviceId`.
- * @property {string} [claimedAt] The device's time, if it was too old to use as `at`.
+ * @property {string} [claimedAt] The device's time, if it was in the future or too old to use as `at`.
  * @property {boolean} [planChanged] Whether the device showed an outdated site or slot.
  * @property {string} [by] The lead who tapped, if the clock's owner did not.
  */

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { isLead, responsibleLeadIds } from '../people/roles.js';
 import { requiredText } from '../records/fields.js';
+import { minutesBetween } from '../time/dates.js';
 import { getCorrection, isClockOpen } from './clock.js';
 import { EVENT_TYPES } from './derive.js';
 import { getOwnEvents, isStart, isStop } from './events.js';
 import { isClosed, noticeAbout, workTimesOf } from './interventions.js';
 import { buildFlagNotices, reconcileWork } from './reconcile.js';
 import { workTimeOf } from './workTimes.js';
+
+const MAX_CLOCK_SKEW_MIN = 2;
 
 /** The input fields that every tap command takes. */
 export const tapFields = {
@@ -21,13 +24,15 @@ export const recordsOwnTime = (intervention, status, { records, actor }) =>
   workTimeOf(records, intervention, actor.id).events.length > 0 ||
   (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');
 
-const buildTap = ({ key, time, claimedTime, now, input }) => ({
+const buildTap = ({ key, time, deviceTime, now, input }) => ({
   id: key,
   at: time,
   receivedAt: now,
   ...(input.deviceId && { deviceId: input.deviceId }),
   ...(input.sequence !== undefined && { sequence: input.sequence }),
-  ...(claimedTime !== time && { claimedAt: claimedTime }),
+  ...(Math.abs(minutesBetween(time, deviceTime)) > MAX_CLOCK_SKEW_MIN && {
+    claimedAt: deviceTime,
+  }),
 });
 
 const addToHistory = (intervention, context, { movesClocks }) => {

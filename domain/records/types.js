@@ -69,7 +69,8 @@
  * @property {string} key The write's idempotency key. A history entry takes it as its
  *   id, so that a replay adds nothing.
  * @property {string} now The instant of this execution.
- * @property {string} claimedTime The body's `updatedAt`, at most `now`. It settles conflicts.
+ * @property {string} deviceTime The body's `updatedAt` as it was sent, or else `now`.
+ * @property {string} claimedTime `deviceTime`, at most `now`. It settles conflicts.
  * @property {string} time When the user acted: `claimedTime`, unless that is over a year ago.
  * @property {string} today
  * @property {string} timeZone The organisation's.

@@ -155,6 +155,32 @@ describe('a phone whose clock goes backwards', () => {
   });
 });
 
+test.for([
+  ['08:32', []],
+  ['08:33', ['clock_error']],
+])(
+  'a start dated %s that arrives at 08:30 counts from then, with the flags %j',
+  ([time, flags]) => {
+    const visit = organization.planVisit('08:00', '10:00');
+    organization.setNow(at('08:30'));
+    awaPhone.start(visit, time);
+    organization.setNow(at('10:00'));
+    awaPhone.complete(visit, '10:00');
+    expect(visit.getEntry(awa)).toMatchObject({ workedMin: 90, flags });
+  },
+);
+
+test('a stop dated in the future counts until it arrives', () => {
+  const visit = organization.planVisit('08:00', '10:00');
+  organization.setNow(at('10:00'));
+  awaPhone.start(visit, '08:00');
+  awaPhone.complete(visit, '15:00');
+  expect(visit.getEntry(awa)).toMatchObject({
+    workedMin: 120,
+    flags: ['clock_error'],
+  });
+});
+
 describe('a lead outside the crew', () => {
   let visit;
   beforeEach(() => {
