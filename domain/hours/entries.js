@@ -5,10 +5,8 @@ import { findAbsence } from '../requests/absences.js';
 import { findPeriod } from './people.js';
 import { NO_TIME } from './times.js';
 
-const getOrCreate = (map, key, create) => {
-  if (!map.has(key)) map.set(key, create());
-  return map.get(key);
-};
+const getOrCreate = (map, key, create) =>
+  map.get(key) ?? map.set(key, create()).get(key);
 
 const createMap = () => new Map();
 
@@ -83,34 +81,39 @@ export const buildUnworkedEntry = (
   );
 };
 
-const indexByUserAndVisit = times => {
+// The keys are the two parts of a visit's id, which repeat. Hashing each whole id
+// would be the largest cost of a year's figures.
+const indexTimes = times => {
   const index = new Map();
   for (const time of times) {
-    getOrCreate(index, time.userId, createMap).set(time.interventionId, time);
+    const timesByUser = getOrCreate(index, time.seriesId, createMap);
+    getOrCreate(timesByUser, time.userId, createMap).set(
+      time.originalDate,
+      time,
+    );
   }
   return index;
 };
 
 /**
- * Returns one entry per person and visit, planned or worked, in no order. Work
+ * Calls `onEntry` once per person and visit, planned or worked, in no order. Work
  * counts at the site and date of its time, which may no longer be its visit's.
  * `differenceMin` is null for an absence, and for work to come or under way.
  *
  * `scope` is `{ from, to, siteId?, periodsByUser, records, now, timeZone }`,
  * where `records` holds the accepted absences.
  */
-export const listEntries = ({ visits, times }, scope) => {
+export const forEachEntry = ({ visits, times }, scope, onEntry) => {
   const { from, to, siteId, periodsByUser, records, now, timeZone } = scope;
-  const unmatchedTimes = indexByUserAndVisit(times);
+  const unmatchedTimes = indexTimes(times);
   const lookUpSlot = createSlotLookup(timeZone);
-  const entries = [];
   const isAtSite = work => !siteId || work.siteId === siteId;
 
   const addWorked = (time, plannedMin) => {
     const { userId, date } = time;
     if (date < from || date > to || !isAtSite(time)) return;
     const period = findPeriod(periodsByUser, userId, date);
-    if (period) entries.push(buildWorkedEntry(time, period.teamId, plannedMin));
+    if (period) onEntry(buildWorkedEntry(time, period.teamId, plannedMin));
   };
 
   const addUnworked = (visit, userId, time) => {
@@ -119,7 +122,7 @@ export const listEntries = ({ visits, times }, scope) => {
     const slot = lookUpSlot(visit);
     // Nobody is expected on a visit that they were given after its end.
     if (getAssignmentTime(visit.assignment, userId) >= slot.plannedEnd) return;
-    entries.push(
+    onEntry(
       buildUnworkedEntry(
         { visit, userId, teamId: period.teamId, time },
         { records, now, timeZone, slot },
@@ -128,19 +131,22 @@ export const listEntries = ({ visits, times }, scope) => {
   };
 
   for (const visit of visits) {
-    if (visit.assignment.cancelled) continue;
-    for (const userId of visit.assignment.agentIds) {
-      const timesByVisit = unmatchedTimes.get(userId);
-      const time = timesByVisit?.get(visit.id);
-      timesByVisit?.delete(visit.id);
-      if (!time?.hasWorked) addUnworked(visit, userId, time);
+    const { cancelled, seriesId, agentIds } = visit.assignment;
+    if (cancelled) continue;
+    const originalDate = visit.assignment.originalDate ?? visit.date;
+    for (const userId of agentIds) {
+      const timesByDate = unmatchedTimes.get(seriesId)?.get(userId);
+      const time = timesByDate?.get(originalDate);
+      if (time) timesByDate.set(originalDate, null);
+      if (!time?.hasWorked) addUnworked(visit, userId, time ?? NO_TIME);
       else addWorked(time, time.date === visit.date ? time.plannedMin : 0);
     }
   }
-  for (const timesByVisit of unmatchedTimes.values()) {
-    timesByVisit.forEach(time => addWorked(time, 0));
+  for (const timesByUser of unmatchedTimes.values()) {
+    for (const timesByDate of timesByUser.values()) {
+      timesByDate.forEach(time => time && addWorked(time, 0));
+    }
   }
-  return entries;
 };
 
 const compare = (a, b) => (a < b ? -1 : Number(a > b));
@@ -155,3 +161,10 @@ export const sortEntries = entries =>
       compare(a.date, b.date) ||
       compare(getStart(a), getStart(b)),
   );
+
+/** Returns the entries of `forEachEntry`, sorted. */
+export const listEntries = (work, scope) => {
+  const entries = [];
+  forEachEntry(work, scope, entry => entries.push(entry));
+  return sortEntries(entries);
+};

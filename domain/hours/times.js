@@ -32,7 +32,10 @@ export const summarizeWorkTimes = (workTimes, now) => {
   const countedTimes = countWorkTimes(workTimes, now);
   return workTimes.map(workTime => {
     const counted = countedTimes.get(workTime.id);
+    const [seriesId, originalDate = ''] = workTime.interventionId.split('_');
     return {
+      seriesId,
+      originalDate,
       workTimeId: workTime.id,
       interventionId: workTime.interventionId,
       userId: workTime.userId,

@@ -37,3 +37,11 @@ export const listDisplaceableIds = (visits, { siteId }) =>
       Boolean(siteId || (originalDate && originalDate !== date)),
     )
     .map(({ id }) => id);
+
+/**
+ * The columns `seriesId` and `originalDate` of the visit id in `idColumn`. The
+ * second is null when it is the row's `date`, so that a series' rows group together.
+ */
+export const buildVisitKeyColumns = idColumn => `
+  split_part(${idColumn}, '_', 1) as "seriesId",
+  nullif(split_part(${idColumn}, '_', 2), date::text) as "originalDate"`;

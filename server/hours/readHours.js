@@ -1,4 +1,4 @@
-import { listEntries, sortEntries } from '@tidyround/domain/hours/entries';
+import { listEntries } from '@tidyround/domain/hours/entries';
 import { reaches } from '@tidyround/domain/people/roles';
 import { checkRowCount, expandWithinLimit } from '../planning/periodLimit.js';
 import { loadAbsences, loadAssignments } from './planQueries.js';
@@ -40,5 +40,5 @@ export const readHours = async (context, caller, query) => {
   const records = scope.directory;
   const presentEntry = entry =>
     reaches(records, actor, entry.userId) ? entry : removeReviewFields(entry);
-  return { entries: sortEntries(entries.map(presentEntry)), records };
+  return { entries: entries.map(presentEntry), records };
 };

@@ -5,7 +5,7 @@ import {
 import { isClockOpen } from '@tidyround/domain/interventions/clock';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { MAX_PERIOD_ROWS, checkRowCount } from '../planning/periodLimit.js';
-import { listDisplaceableIds } from './planQueries.js';
+import { buildVisitKeyColumns, listDisplaceableIds } from './planQueries.js';
 import { AT_SITE, DATED_IN_PERIOD, queryInScope } from './scope.js';
 
 const OF_PEOPLE = '(only_people is null or user_id = any (only_people))';
@@ -28,12 +28,12 @@ const buildWorkTimesSql = condition => `
 // The driver's cost is per row and column, so rows that differ little share one.
 const FINAL_MINUTES = `
   select user_id as "userId", site_id as "siteId", planned_min as "plannedMin",
-    string_agg(intervention_id, ',') as "interventionIds",
+    ${buildVisitKeyColumns('intervention_id')},
     to_json(array_agg(date - first_date)) as "dayIndexes",
     to_json(array_agg(worked_min)) as minutes
   from work_times join scope using (org_id)
   where ${IN_SCOPE} and ${IS_FINAL}
-  group by user_id, site_id, planned_min`;
+  group by user_id, site_id, planned_min, "seriesId", "originalDate"`;
 
 // The partial index on `settled_on` needs the condition on `stamp`.
 const MAY_OVERLAP_OPEN_CLOCK = `
@@ -86,12 +86,13 @@ export const loadMinutes = async (db, scope, visits) => {
   const dates = datesBetween(scope.from, scope.to);
   const times = [];
   for (const row of await queryInScope(db, scope, FINAL_MINUTES)) {
-    row.interventionIds.split(',').forEach((interventionId, index) =>
+    row.dayIndexes.forEach((dayIndex, index) =>
       times.push({
-        interventionId,
+        seriesId: row.seriesId,
+        originalDate: row.originalDate ?? dates[dayIndex],
         userId: row.userId,
         siteId: row.siteId,
-        date: dates[row.dayIndexes[index]],
+        date: dates[dayIndex],
         plannedMin: row.plannedMin ?? 0,
         workedMin: row.minutes[index],
         clock: 'stopped',

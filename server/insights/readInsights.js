@@ -1,4 +1,4 @@
-import { listEntries } from '@tidyround/domain/hours/entries';
+import { forEachEntry } from '@tidyround/domain/hours/entries';
 import { describeUnstartedVisit } from '@tidyround/domain/insights/outcomes';
 import {
   countExtraJob,
@@ -7,6 +7,7 @@ import {
   emptyTally,
   sumOf,
 } from '@tidyround/domain/insights/tally';
+import { isRepeating } from '@tidyround/domain/planning/visits';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { Semaphore } from 'async-mutex';
@@ -17,6 +18,7 @@ import { expandWithinLimit } from '../planning/periodLimit.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
 import {
+  excludeOutcomes,
   findUnstartedVisits,
   loadExtraJobs,
   loadVisitOutcomes,
@@ -38,18 +40,29 @@ const splitIntoSlices = dates =>
       to: dates[(index + 1) * SLICE_DAYS - 1] ?? dates.at(-1),
     }));
 
-const loadSlice = async (db, scope, assignments) => {
-  const visits = expandWithinLimit(assignments, scope);
+/** Passes each item of `scope` to `add(item, count)`, and returns its latest missed visits. */
+const tallySlice = async (db, scope, assignments, add) => {
+  const canOccur = assignment =>
+    isRepeating(assignment) ||
+    (assignment.date >= scope.from && assignment.date <= scope.to);
+  const visits = expandWithinLimit(assignments.filter(canOccur), scope);
   const started = await loadVisitOutcomes(db, scope);
-  const unstarted = await findUnstartedVisits(db, scope, { visits, started });
+  started.forEach(visit => add(visit, countVisit));
+
+  const unstarted = (
+    await findUnstartedVisits(db, scope, excludeOutcomes(visits, started))
+  ).map(visit => describeUnstartedVisit(visit, scope));
+  unstarted.forEach(visit => add(visit, countVisit));
+
   const extraJobs = await loadExtraJobs(db, scope);
+  extraJobs.forEach(job => add(job, countExtraJob));
+
   const times = await loadMinutes(db, scope, visits);
-  return {
-    started,
-    unstarted: unstarted.map(visit => describeUnstartedVisit(visit, scope)),
-    extraJobs,
-    entries: listEntries({ visits, times }, scope),
-  };
+  forEachEntry({ visits, times }, scope, entry => add(entry, countHours));
+
+  return unstarted
+    .filter(({ outcome }) => outcome === 'missed')
+    .slice(-MAX_MISSED_VISIT_COUNT);
 };
 
 const tallyWork = async ({ store }, scope) => {
@@ -64,33 +77,23 @@ const tallyWork = async ({ store }, scope) => {
   const days = new Map(dates.map(date => [date, emptyTally()]));
   const sites = new Map();
 
-  const add = (items, count) => {
-    for (const item of items) {
-      if (!sites.has(item.siteId)) sites.set(item.siteId, emptyTally());
-      count(sites.get(item.siteId), item);
-      count(days.get(item.date), item);
-    }
-  };
-
-  /** Adds `slice` to `days` and `sites`, and returns its latest missed visits. */
-  const tallySlice = async slice => {
-    const { started, unstarted, extraJobs, entries } = await store.read(
-      scope.caller,
-      ({ db }) => loadSlice(db, { ...scope, ...slice, records }, assignments),
+  const add = (item, count) => {
+    const { siteId, date } = item;
+    count(
+      sites.get(siteId) ?? sites.set(siteId, emptyTally()).get(siteId),
+      item,
     );
-    add(started, countVisit);
-    add(unstarted, countVisit);
-    add(extraJobs, countExtraJob);
-    add(entries, countHours);
-    return unstarted
-      .filter(({ outcome }) => outcome === 'missed')
-      .slice(-MAX_MISSED_VISIT_COUNT);
+    count(days.get(date), item);
   };
+  const readSlice = slice =>
+    store.read(scope.caller, ({ db }) =>
+      tallySlice(db, { ...scope, ...slice, records }, assignments, add),
+    );
 
   const semaphore = new Semaphore(CONCURRENT_SLICE_COUNT);
   const missedVisits = await Promise.all(
     splitIntoSlices(dates).map(slice =>
-      semaphore.runExclusive(() => tallySlice(slice)),
+      semaphore.runExclusive(() => readSlice(slice)),
     ),
   ).finally(() => semaphore.cancel());
 

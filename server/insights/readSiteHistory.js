@@ -12,6 +12,7 @@ import {
 } from '../hours/scope.js';
 import { expandWithinLimit } from '../planning/periodLimit.js';
 import {
+  excludeStarted,
   findUnstartedVisits,
   loadExtraJobs,
   loadStartedVisits,
@@ -37,7 +38,11 @@ const loadVisits = async (reader, scope) => {
   const { db } = reader;
   const visits = expandWithinLimit(await loadAssignments(reader, scope), scope);
   const started = await loadStartedVisits(db, scope);
-  const unstarted = await findUnstartedVisits(db, scope, { visits, started });
+  const unstarted = await findUnstartedVisits(
+    db,
+    scope,
+    excludeStarted(visits, started),
+  );
   const context = { ...scope, records: await loadAbsences(db, scope) };
   return sortBy(
     started.concat(

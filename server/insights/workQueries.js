@@ -3,7 +3,10 @@ import { getStartedOutcome } from '@tidyround/domain/insights/outcomes';
 import { NO_START_MINUTES } from '@tidyround/domain/planning/attendance';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { timeAt } from '@tidyround/domain/time/zone';
-import { listDisplaceableIds } from '../hours/planQueries.js';
+import {
+  buildVisitKeyColumns,
+  listDisplaceableIds,
+} from '../hours/planQueries.js';
 import {
   AT_SITE,
   DATED_IN_PERIOD,
@@ -24,12 +27,12 @@ const IS_ON_TIME = `arrived_at - planned_start < '${NO_START_MINUTES} minutes'`;
 
 // The driver's cost is per row and column, so rows that differ little share one.
 const VISIT_OUTCOMES = `
-  select site_id as "siteId", outcome, ${IS_ON_TIME} as "isOnTime",
-    string_agg(id, ',') as ids,
-    to_json(array_agg(date - first_date)) as "dayIndexes"
+  select ${buildVisitKeyColumns('id')}, site_id as "siteId", outcome,
+    to_json(array_agg(date - first_date)) as "dayIndexes",
+    to_json(array_agg(${IS_ON_TIME})) as "onTimeFlags"
   from interventions join scope using (org_id)
   where ${IS_STARTED_VISIT} and ${IN_SCOPE}
-  group by site_id, outcome, "isOnTime"`;
+  group by "seriesId", "originalDate", site_id, outcome`;
 
 const STARTED_VISITS = `
   select id, date, assignment_id as "assignmentId", site_id as "siteId",
@@ -49,19 +52,36 @@ const EXTRA_JOBS = `
   where ad_hoc and outcome = 'done' and ${IN_SCOPE}
   order by date`;
 
-/** The started or closed visits, as `{ id, siteId, date, outcome, isOnTime }`. */
+/** The started or closed visits, as `{ seriesId, originalDate, siteId, date, outcome, isOnTime }`. */
 export const loadVisitOutcomes = async (db, scope) => {
   const dates = datesBetween(scope.from, scope.to);
   const visits = [];
   for (const row of await queryInScope(db, scope, VISIT_OUTCOMES)) {
-    const { siteId, isOnTime, dayIndexes } = row;
-    const outcome = getStartedOutcome(row);
-    row.ids.split(',').forEach((id, index) => {
-      const date = dates[dayIndexes[index]];
-      visits.push({ id, siteId, date, outcome, isOnTime });
-    });
+    row.dayIndexes.forEach((dayIndex, index) =>
+      visits.push({
+        seriesId: row.seriesId,
+        originalDate: row.originalDate ?? dates[dayIndex],
+        siteId: row.siteId,
+        date: dates[dayIndex],
+        outcome: getStartedOutcome(row),
+        isOnTime: row.onTimeFlags[index],
+      }),
+    );
   }
   return visits;
+};
+
+/** Returns the `visits` that are not among `outcomes`, from `loadVisitOutcomes`. */
+export const excludeOutcomes = (visits, outcomes) => {
+  const datesBySeries = new Map();
+  for (const { seriesId, originalDate } of outcomes) {
+    if (!datesBySeries.has(seriesId)) datesBySeries.set(seriesId, []);
+    datesBySeries.get(seriesId).push(originalDate);
+  }
+  return visits.filter(
+    ({ date, assignment: { seriesId, originalDate } }) =>
+      !datesBySeries.get(seriesId)?.includes(originalDate ?? date),
+  );
 };
 
 /** The same visits, with the place, crew and slot that a list shows. */
@@ -81,19 +101,19 @@ const isInScope = ({ date, assignment }, scope) =>
   (scope.isEveryone ||
     assignment.agentIds.some(id => findPeriod(scope.periodsByUser, id, date)));
 
-/** Returns the planned `visits` in `scope` that were started neither there nor elsewhere. */
-export const findUnstartedVisits = async (db, scope, { visits, started }) => {
-  const excludeStarted = (candidates, startedVisits) => {
-    const startedIds = new Set(startedVisits.map(({ id }) => id));
-    return candidates.filter(({ id }) => !startedIds.has(id));
-  };
-  const unstarted = excludeStarted(visits, started).filter(visit =>
-    isInScope(visit, scope),
-  );
-  const displaceableIds = listDisplaceableIds(unstarted, scope);
-  if (displaceableIds.length === 0) return unstarted;
+/** Returns the `visits` whose ids are not those of `startedVisits`. */
+export const excludeStarted = (visits, startedVisits) => {
+  const startedIds = new Set(startedVisits.map(({ id }) => id));
+  return visits.filter(({ id }) => !startedIds.has(id));
+};
+
+/** Of `visits` with no start in `scope`, returns those in `scope` with none elsewhere either. */
+export const findUnstartedVisits = async (db, scope, visits) => {
+  const candidates = visits.filter(visit => isInScope(visit, scope));
+  const displaceableIds = listDisplaceableIds(candidates, scope);
+  if (displaceableIds.length === 0) return candidates;
   return excludeStarted(
-    unstarted,
+    candidates,
     await queryInScope(db, scope, STARTED_IDS, [displaceableIds]),
   );
 };

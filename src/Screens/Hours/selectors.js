@@ -55,7 +55,7 @@ export const selectEntries = (records, query, { actor, now, timeZone }) => {
   );
   const periodsByUser = getPeriodsByUser(records, actor, query);
   const scope = { ...query, periodsByUser, records, now, timeZone };
-  return sortEntries(listEntries({ visits, times }, scope));
+  return listEntries({ visits, times }, scope);
 };
 
 /** The rows of a `view` of totals. People and sites with something to review come first. */
