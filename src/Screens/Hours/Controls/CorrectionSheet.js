@@ -111,13 +111,12 @@ export const CorrectionSheet = ({ entry, onClose }) => {
         placeholder="0"
         selectTextOnFocus
       />
-      <TextField name="reason" label={t('fieldNames.reason')}>
-        <Line wrap>
-          {REASONS.map(name => t(`hours.reasons.${name}`)).map(reason =>
-            renderPreset(reason, { reason }),
-          )}
-        </Line>
-      </TextField>
+      <TextField name="reason" label={t('fieldNames.reason')} />
+      <Line wrap>
+        {REASONS.map(name => t(`hours.reasons.${name}`)).map(reason =>
+          renderPreset(reason, { reason }),
+        )}
+      </Line>
       <Note>{t(isNew ? 'hours.marksDone' : 'hours.originalStays')}</Note>
     </FormSheet>
   );

@@ -66,22 +66,16 @@ export const WorkedOfPlanned = ({ workedMin, plannedMin }) => {
   );
 };
 
-/** The difference, with the planned time that it compares with. */
-const Difference = ({
-  totals: { differenceMin, dueMin, plannedMin, absenceMin },
-}) => {
+const Difference = ({ totals: { differenceMin, absenceMin } }) => {
   const { t } = useTranslation();
-  const difference = formatDifference(differenceMin);
-  const comparison =
-    dueMin === plannedMin
-      ? difference
-      : t('hours.againstDue', { difference, planned: formatMinutes(dueMin) });
   return (
     <Text variant="secondary">
       {joinLabels(
-        differenceMin === 0 ? t('insights.asPlanned') : comparison,
+        differenceMin === 0
+          ? t('insights.asPlanned')
+          : t('hours.onPastVisits', { time: formatDifference(differenceMin) }),
         absenceMin > 0 &&
-          t('hours.uncompared.absence', { time: formatMinutes(absenceMin) }),
+          t('hours.absenceTime', { time: formatMinutes(absenceMin) }),
       )}
     </Text>
   );

@@ -19,18 +19,13 @@ const formatAmount = minutes => (minutes > 0 ? formatMinutes(minutes) : '–');
 /** The table columns of minutes, by name. */
 export const useAmountColumns = () => {
   const { t } = useTranslation();
-  const buildColumn = (title, render, width = 96) => ({ title, width, render });
+  const buildColumn = (title, render) => ({ title, render, width: 96 });
   return {
     plannedMin: buildColumn(t('hours.planned'), row =>
       formatAmount(row.plannedMin),
     ),
     absenceMin: buildColumn(t('hours.absence'), row =>
       formatAmount(row.absenceMin),
-    ),
-    dueMin: buildColumn(
-      t('hours.plannedSoFar'),
-      row => formatAmount(row.dueMin),
-      150,
     ),
     workedMin: buildColumn(t('hours.worked'), row => (
       <Text variant="label">{formatMinutes(row.workedMin)}</Text>
@@ -51,9 +46,12 @@ export const useTotalsList = (entries, view, period) => {
   const amounts = [
     amountColumns.plannedMin,
     items.some(({ absenceMin }) => absenceMin > 0) && amountColumns.absenceMin,
-    items.some(({ remainingMin }) => remainingMin > 0) && amountColumns.dueMin,
     amountColumns.workedMin,
-    amountColumns.differenceMin,
+    {
+      ...amountColumns.differenceMin,
+      title: t('hours.pastDifference'),
+      width: 130,
+    },
   ].filter(Boolean);
 
   const filtersByView = {

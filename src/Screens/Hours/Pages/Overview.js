@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
-import { Column, Line } from '../../../Controls/Layout.js';
+import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
@@ -23,28 +23,42 @@ export const GapNote = ({ gap }) => {
   );
 };
 
-const Figure = ({ value, label, variant = 'heading' }) => (
-  <Column>
+const Figure = ({ value, label, variant = 'heading', style }) => (
+  <Column style={style}>
     <Text variant={variant}>{value}</Text>
     <Text variant="secondary">{label}</Text>
   </Column>
 );
 
-/** The three figures add up. What the difference leaves out is listed under them. */
+/** The difference, beside the two figures that it compares. */
+const PastVisits = ({ dueMin, differenceMin }) => {
+  const { t } = useTranslation();
+  return (
+    <Line gap={12}>
+      <Column fill>
+        <Text variant="label">{t('hours.pastDifference')}</Text>
+        <Text variant="secondary">
+          {t('hours.workedForPlanned', {
+            worked: formatMinutes(dueMin + differenceMin),
+            planned: formatMinutes(dueMin),
+          })}
+        </Text>
+      </Column>
+      <Text variant="heading">{formatDifference(differenceMin)}</Text>
+    </Line>
+  );
+};
+
 export const Overview = ({ entries }) => {
   const { t } = useTranslation();
   const totals = useMemo(() => sumEntries(entries), [entries]);
-  const { workedMin, plannedMin, dueMin, differenceMin } = totals;
-  const uncomparedMinutes = {
-    underWay: workedMin - dueMin - differenceMin,
-    remaining: totals.remainingMin,
-    absence: totals.absenceMin,
-  };
-  const uncompared = Object.entries(uncomparedMinutes)
-    .filter(([, minutes]) => minutes > 0)
-    .map(([name, minutes]) =>
-      t(`hours.uncompared.${name}`, { time: formatMinutes(minutes) }),
-    );
+  const { workedMin, plannedMin, remainingMin, absenceMin } = totals;
+  const restOfPlan = joinLabels(
+    remainingMin > 0 &&
+      t('hours.remainingTime', { time: formatMinutes(remainingMin) }),
+    absenceMin > 0 &&
+      t('hours.absenceTime', { time: formatMinutes(absenceMin) }),
+  );
 
   return (
     <Card>
@@ -55,26 +69,20 @@ export const Overview = ({ entries }) => {
           label={t('hours.worked')}
         />
         <Figure
-          value={formatMinutes(dueMin)}
-          label={t(
-            totals.remainingMin > 0 ? 'hours.plannedSoFar' : 'hours.planned',
-          )}
-        />
-        <Figure
-          value={formatDifference(differenceMin)}
-          label={t('hours.difference')}
+          value={formatMinutes(plannedMin)}
+          label={t('hours.planned')}
+          style={styles.lastFigure}
         />
       </Line>
       {plannedMin > 0 && <ProgressBar value={workedMin / plannedMin} />}
-      {uncompared.length > 0 && (
-        <Text variant="secondary">
-          {t('hours.notCompared', { list: joinLabels(...uncompared) })}
-        </Text>
-      )}
+      {Boolean(restOfPlan) && <Text variant="secondary">{restOfPlan}</Text>}
+      <Divider />
+      <PastVisits {...totals} />
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', maxWidth: 480 },
+  figures: { alignItems: 'flex-end' },
+  lastFigure: { alignItems: 'flex-end' },
 });
