@@ -3,12 +3,20 @@ import { minutesBetween } from '../time/dates.js';
 
 const KINDS = { paused: 'pause', done: 'done', cancelled: 'cancelled' };
 
-const listStatusChanges = ({ history }) =>
-  history.map(({ id, status, at, by }, index) => {
+const listStatusChanges = ({ history }) => {
+  // After the first completion, a tap for 'done' only finishes someone's time.
+  const [, ...laterCompletions] = sortBy(
+    history.filter(({ status }) => status === 'done'),
+    ({ at }) => at,
+  );
+  return history.map((entry, index) => {
+    const { id, status, at, by } = entry;
     const startKind =
       history[index - 1]?.status === 'paused' ? 'resume' : 'start';
-    return { id, kind: KINDS[status] ?? startKind, at, userId: by };
+    const kind = laterCompletions.includes(entry) ? 'stop' : KINDS[status];
+    return { id, kind: kind ?? startKind, at, userId: by };
   });
+};
 
 const listClockEvents = ({ userId, events }) =>
   events.map(({ id, type, at }, index) => {

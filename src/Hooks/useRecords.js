@@ -3,9 +3,6 @@ import { useSelector } from 'react-redux';
 import { createRecordSelector } from '../Redux/createRecordSelector.js';
 import { selectMe, selectRecords } from '../Redux/selectors.js';
 
-/** The reader that domain rules take. It changes with any record: prefer the hooks below. */
-export const useRecords = () => useSelector(selectRecords);
-
 /**
  * Returns `select(records, ...args)`, memoised for this component, which
  * re-renders only when the result changes. Define `select` at module level.

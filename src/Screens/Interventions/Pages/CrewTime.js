@@ -3,10 +3,11 @@ import {
   roundToMinutes,
 } from '@tidyround/domain/interventions/intervals';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { Fragment } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
-import { Line } from '../../../Controls/Layout.js';
+import { Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text } from '../../../Controls/Text.js';
@@ -105,16 +106,18 @@ export const CrewTime = ({ intervention, crewTimes }) => {
   const correction = useCorrection();
   return (
     <Section icon="account-clock-outline" title={t('interventions.crewTime')}>
-      {crewTimes.map(({ workTime, entry }) => (
-        <Member
-          key={workTime.id}
-          workTime={workTime}
-          entry={entry}
-          hasBegun={
-            intervention.status !== 'planned' || Boolean(entry.correction)
-          }
-          correction={correction}
-        />
+      {crewTimes.map(({ workTime, entry }, index) => (
+        <Fragment key={workTime.id}>
+          {index > 0 && <Divider />}
+          <Member
+            workTime={workTime}
+            entry={entry}
+            hasBegun={
+              intervention.status !== 'planned' || Boolean(entry.correction)
+            }
+            correction={correction}
+          />
+        </Fragment>
       ))}
       {correction.sheet}
     </Section>

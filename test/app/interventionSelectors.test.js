@@ -1,0 +1,84 @@
+import { buildTimeline } from '@tidyround/domain/interventions/timeline';
+import { expect, test } from 'vitest';
+import {
+  getDisplayStatus,
+  selectClockControl,
+  selectCrewTimes,
+  selectInterventions,
+} from '../../src/Screens/Interventions/selectors.js';
+import {
+  EVENING,
+  at,
+  awa,
+  createOrganization,
+  jo,
+  supervisor,
+} from '../support/timeKeeping.js';
+
+/** A visit from 08:00 to 10:00, which Awa starts at 08:00 and Jo at 08:05. */
+const createStartedVisit = () => {
+  const { records, planVisit, createPhone } = createOrganization();
+  const visit = planVisit('08:00', '10:00');
+  const [awaPhone, joPhone, leadPhone] = [awa, jo, supervisor].map(createPhone);
+  awaPhone.start(visit, '08:00');
+  joPhone.start(visit, '08:05');
+  return { records, visit, awaPhone, joPhone, leadPhone };
+};
+
+test.each([
+  ['its owner', awa, ['left_running']],
+  ['their supervisor', supervisor, ['left_running']],
+  ['a colleague', jo, []],
+])('the flags of a forgotten clock, as %s sees them', (_, actor, expected) => {
+  const { records, visit } = createStartedVisit();
+  const [awaTime] = selectCrewTimes(records, visit.getIntervention(), {
+    actor,
+    now: EVENING,
+  });
+  expect(awaTime.entry.flags).toEqual(expected);
+});
+
+test('a lead’s pause is reported to the clock’s owner', () => {
+  const { records, visit, leadPhone } = createStartedVisit();
+  leadPhone.pause(visit, '09:00');
+  expect(
+    selectClockControl(records, visit.getIntervention(), awa).leadInterruption,
+  ).toMatchObject({ type: 'pause', at: at('09:00'), by: supervisor.id });
+});
+
+test('a lead’s stop is no longer reported once the owner has replaced it', () => {
+  const { records, visit, awaPhone, leadPhone } = createStartedVisit();
+  leadPhone.complete(visit, '09:00');
+  awaPhone.complete(visit, '09:30');
+  expect(
+    selectClockControl(records, visit.getIntervention(), awa).leadInterruption,
+  ).toBeNull();
+});
+
+test('a completion shows as done although a cancellation synced first', () => {
+  const { visit, awaPhone, joPhone } = createStartedVisit();
+  awaPhone.cancel(visit, '08:10');
+  joPhone.complete(visit, '10:00');
+  expect(getDisplayStatus(visit.getIntervention())).toBe('done');
+});
+
+test('the timeline shows the earliest completion once, and later ones as stops', () => {
+  const { records, visit, awaPhone, joPhone } = createStartedVisit();
+  awaPhone.complete(visit, '10:00');
+  joPhone.complete(visit, '09:30');
+  const timeline = buildTimeline(
+    visit.getIntervention(),
+    records.all('work-times'),
+  );
+  expect(timeline.slice(2)).toMatchObject([
+    { kind: 'done', userId: jo.id },
+    { kind: 'stop', userId: awa.id },
+  ]);
+});
+
+test('a missed visit with zero minutes entered is not listed', () => {
+  const { records, planVisit } = createOrganization();
+  planVisit('08:00', '10:00').enterHours(awa, { workedMin: 0 });
+  expect(records.all('interventions')).toHaveLength(1);
+  expect(selectInterventions(records, {})).toEqual([]);
+});
