@@ -1,5 +1,6 @@
 import { addDays } from '@tidyround/domain/time/dates';
-import { dateAt, instantOf, timeZoneNamed } from '@tidyround/domain/time/zone';
+import { dateAt, instantOf } from '@tidyround/domain/time/zone';
+import { findZoneName } from '@tidyround/domain/time/zoneData';
 import { randomUUID } from 'node:crypto';
 import { createContext } from '../../server/createContext.js';
 import { uploadPhoto } from '../../server/photos/upload.js';
@@ -20,7 +21,7 @@ export const seededRandom = seed => {
 /** Runs the real commands as any person at any past time, on a clock of its own. */
 export const createStudio = async services => {
   const timeZone =
-    timeZoneNamed(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
+    findZoneName(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
   const now = services.clock?.now() ?? new Date().toISOString();
   const today = dateAt(now, timeZone);
   let time = now;

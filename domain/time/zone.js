@@ -1,28 +1,29 @@
-import timeZoneData from 'moment-timezone/data/packed/latest.json' with { type: 'json' };
+// The package's main module would parse every zone as it loads.
 import moment from 'moment-timezone/moment-timezone.js';
 import { MINUTE_MS } from './dates.js';
 import { memoize } from './memoize.js';
+import { getPackedZone } from './zoneData.js';
 
-// moment-timezone's main module parses every zone when it loads. This module
-// parses a zone on first use. A packed zone is "Name|rules", a link "Name|Alias".
+const packedZones = new Map();
 
-const getZoneNames = () => [
-  ...timeZoneData.zones.map(zone => zone.slice(0, zone.indexOf('|'))),
-  ...timeZoneData.links.map(link => link.split('|')[1]),
-];
+const getZone = memoize(
+  name => new moment.tz.Zone(packedZones.get(name) ?? getPackedZone(name)),
+);
 
-const getZone = memoize(name => {
-  const suffix = `|${name}`;
-  const link = timeZoneData.links.find(each => each.endsWith(suffix));
-  const prefix = `${link?.split('|')[0] ?? name}|`;
-  const packed = timeZoneData.zones.find(zone => zone.startsWith(prefix));
-  if (!packed) throw new RangeError(`Unknown time zone: ${name}`);
-  return new moment.tz.Zone(packed);
-});
-
-/** The zone's own spelling of its name, or undefined when there is none. */
-export const timeZoneNamed = name =>
-  getZoneNames().find(known => known.toLowerCase() === name?.toLowerCase());
+/**
+ * Loads the zone `name` and returns its rules, for a device to store. It reuses
+ * `storedRules` if they are current, so that a phone does not load every zone.
+ */
+export const loadZoneRules = (name, storedRules) => {
+  const { version } = moment.tz;
+  const isCurrent =
+    storedRules?.name === name && storedRules.version === version;
+  const rules = isCurrent
+    ? storedRules
+    : { name, version, packed: getPackedZone(name) };
+  packedZones.set(name, rules.packed);
+  return rules;
+};
 
 const wallClock = (instant, timeZone) => {
   const ms = Date.parse(instant);

@@ -3,7 +3,7 @@ import { inviteUser } from '@tidyround/domain/people/users';
 import { buildWrite } from '@tidyround/domain/records/write';
 import { parse } from '@tidyround/domain/records/fields';
 import { executeCommand } from '@tidyround/domain/commands/executeCommand';
-import { timeZoneNamed } from '@tidyround/domain/time/zone';
+import { findZoneName } from '@tidyround/domain/time/zoneData';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { asOwner } from '../db/transaction.js';
@@ -15,8 +15,8 @@ const schema = z.object({
   name: organizationName,
   timeZone: z
     .string()
-    .refine(timeZoneNamed, 'not_a_time_zone')
-    .transform(timeZoneNamed),
+    .refine(findZoneName, 'not_a_time_zone')
+    .transform(findZoneName),
 });
 
 /** Creates an organisation with its first manager. */

@@ -62,6 +62,7 @@ export const createSession = ({ store, ...dependencies }) => {
 
   const open = async account => {
     if (userSession) close();
+    device.loadTimeZone(account.timeZone);
     const onEnded = code => end(code).catch(reportError);
     const opening = createUserSession({ ...dependencies, account, onEnded });
     userSession = opening;

@@ -1,3 +1,4 @@
+import { loadZoneRules } from '@tidyround/domain/time/zone';
 import { languageOf } from '@tidyround/domain/translations/languages';
 import { deviceChanged } from '../../Redux/device.js';
 
@@ -23,6 +24,13 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
   return {
     getSettings,
     change,
+
+    /** Loads the rules of `timeZone`, and stores them for the next launch. */
+    loadTimeZone: timeZone => {
+      const storedRules = getSettings().zoneRules;
+      const zoneRules = loadZoneRules(timeZone, storedRules);
+      if (zoneRules !== storedRules) change({ zoneRules });
+    },
 
     load: async () => {
       const defaults = {
