@@ -16,6 +16,12 @@ const drainQueue = async (device, server) => {
   await device.until(() => device.outbox().waitingCount === 0);
 };
 
+const installSnapshot = (device, version) =>
+  Object.assign(
+    device.disk,
+    deserializeDisk(readSnapshotJson(version, 'device')),
+  );
+
 describe.for(listVersions())('format version %s', version => {
   const { tokens, recordsByEntity } = readSnapshotJson(version, 'manager');
 
@@ -33,10 +39,7 @@ describe.for(listVersions())('format version %s', version => {
     device: async ({ server }, provide) => {
       const device = await createDevice(server, DEVICE_OPTIONS);
       device.network = offline;
-      Object.assign(
-        device.disk,
-        deserializeDisk(readSnapshotJson(version, 'device')),
-      );
+      installSnapshot(device, version);
       await device.restart();
       await provide(device);
       device.kill();
@@ -90,6 +93,86 @@ describe.for(listVersions())('format version %s', version => {
     expect(await device.userSession().drafts.list('reports')).toMatchObject([
       { name: 'new', values: { title: 'Draft report' } },
     ]);
+  });
+
+  test('the cached records have the fields that the server now sends', async ({
+    server,
+    device,
+  }) => {
+    const listFields = () =>
+      Object.entries(device.state().records.snapshot).flatMap(
+        ([entity, rows]) =>
+          [...rows.values()].flatMap(record =>
+            Object.keys(record).map(field => `${entity}.${field}`),
+          ),
+      );
+    const cachedEntities = Object.keys(device.state().records.snapshot);
+    const cachedFields = listFields();
+
+    await drainQueue(device, server);
+
+    const missingFields = listFields().filter(
+      field =>
+        cachedEntities.includes(field.split('.')[0]) &&
+        !cachedFields.includes(field),
+    );
+    expect([...new Set(missingFields)]).toEqual([]);
+  });
+
+  test.for([1, 2, 3])(
+    'the device opens the same after a crash at storage change %i of its first launch',
+    async (changeNumber, { device }) => {
+      const { outbox, view } = device.state();
+      device.kill();
+      installSnapshot(device, version);
+      let changeCount = 0;
+      await new Promise(resolve => {
+        device.onStep = name => {
+          const isChange = ['setMany', 'removeMany'].includes(name);
+          if (isChange && ++changeCount === changeNumber)
+            resolve(device.kill());
+        };
+        device.restart().then(resolve);
+      });
+
+      device.onStep = () => {};
+      await device.restart();
+
+      expect(device.state().outbox).toEqual(outbox);
+      expect(device.state().view.snapshot).toEqual(view.snapshot);
+    },
+  );
+
+  test('the device opens on a full disk', async ({ device }) => {
+    const { view } = device.state();
+    device.kill();
+    installSnapshot(device, version);
+    device.disk.isFull = true;
+
+    await device.restart();
+
+    expect(device.state().view.snapshot).toEqual(view.snapshot);
+  });
+
+  test('writes that the earlier app already sent are accepted once', async ({
+    server,
+    manager,
+    device,
+  }) => {
+    const { storage, keychain } = readSnapshotJson(version, 'device');
+    const writes = Object.values(storage)
+      .map(text => JSON.parse(text).value)
+      .filter(value => value?.path && value.state === 'waiting')
+      .map(({ key, method, path, body }) => ({ key, method, path, body }));
+    const agent = clientFor(server, JSON.parse(keychain).current);
+    await agent.post('/batch', { writes });
+    const expectedReports = await manager.list('reports');
+    expect(expectedReports).toHaveLength(2);
+
+    await drainQueue(device, server);
+
+    expect(device.outbox().refused).toMatchObject([{ entity: 'orders' }]);
+    expect(await manager.list('reports')).toEqual(expectedReports);
   });
 
   test('the device sends its queued writes and photos', async ({

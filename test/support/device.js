@@ -28,18 +28,18 @@ export const offline = () => Promise.reject(new Error('No signal'));
  */
 export const createDevice = async (
   server,
-  { clockErrorMs = 0, services } = {},
+  { clockErrorMs = 0, services, disk = createDisk(), onEngineCreated } = {},
 ) => {
   const sleepers = new Set();
   let life;
 
   const device = {
-    disk: createDisk(),
+    disk,
     network: online,
     clockErrorMs,
     /** Read at each launch, so that a test can upgrade the app. */
     appVersion: VERSION,
-    /** Called before each use of the disk. */
+    /** Called with the method's name before each use of the disk. */
     onStep: () => {},
     /** "METHOD /path" of every request so far, waiting pulls left out. */
     requests: [],
@@ -111,8 +111,8 @@ export const createDevice = async (
   const launch = () => {
     const thisLife = (life = { isOver: false });
     device.engine = createEngine({
-      ...memoryServices(device.disk, () => {
-        if (!thisLife.isOver) device.onStep();
+      ...memoryServices(device.disk, name => {
+        if (!thisLife.isOver) device.onStep(name);
         return thisLife.isOver && never;
       }),
       appVersion: device.appVersion,
@@ -127,6 +127,7 @@ export const createDevice = async (
       reportError: error => device.errors.push(error),
       ...services,
     });
+    onEngineCreated?.(device.engine);
     return device.engine.start();
   };
 

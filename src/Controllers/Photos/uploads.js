@@ -23,7 +23,7 @@ export const createUploads = (context, { api, outbox }) => {
   const wakeSignal = createWakeSignal(signal);
   const retryTimes = new Map();
 
-  const answers = () =>
+  const isServerReachable = () =>
     api({ path: '/health', answer: healthAnswer }).then(
       () => true,
       () => false,
@@ -71,7 +71,7 @@ export const createUploads = (context, { api, outbox }) => {
       return wasTakenOut ? files.remove(photo.id) : files.release(photo.id);
     }
     // Time offline uses up no try.
-    if (await answers()) return countFailure(photo);
+    if (await isServerReachable()) return countFailure(photo);
     return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);
   };
 

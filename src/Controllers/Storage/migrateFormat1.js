@@ -15,13 +15,14 @@ const mapRecords = upgradeRecord => records =>
   records.map(record => upgradeRecord(record));
 
 /**
- * By entity, a function from the records that format 1 cached to today's. A new
- * field takes one line: `sites: mapRecords(site => ({ floor: null, ...site }))`.
+ * By entity, a function from the records that format 1 cached to today's. It is
+ * built on use, so that an ordinary launch loads none of these modules.
  */
 const getRecordUpgrades = () => ({
   assignments: upgradeAssignments,
   interventions: mapRecords(upgradeIntervention),
   requests: mapRecords(upgradeRequest),
+  users: mapRecords(user => ({ formerTeams: [], ...user })),
   'work-times': mapRecords(upgradeWorkTime),
 });
 
