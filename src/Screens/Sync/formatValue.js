@@ -64,6 +64,7 @@ const WORDS_BY_FIELD = {
     format.date(addDays(A_MONDAY, weekday - 1), 'weekdayName'),
   durationMin: formatMinutes,
   workedMin: formatMinutes,
+  breakMin: formatMinutes,
   locale: language => LANGUAGE_NAMES[language],
   absenceKind: (kind, { t }) => t(`requests.absenceKinds.${kind}`),
   role: (role, { t }) => t(`roles.${role}`),
