@@ -108,6 +108,19 @@ describe('a series with a past first day', () => {
     ]);
   });
 
+  test('plans no hours for a backdated visit', async ({
+    planSeries,
+    company: { supervisor },
+  }) => {
+    await planSeries({ date: FIRST_DAY });
+
+    const { items } = await supervisor.read(
+      `/hours?from=${FIRST_DAY}&to=${TODAY}`,
+    );
+
+    expect(items).toMatchObject([{ date: TODAY, plannedMin: 120 }]);
+  });
+
   test('lets a backdated visit be cancelled', async ({ planSeries }) => {
     const series = await planSeries({ date: FIRST_DAY });
 

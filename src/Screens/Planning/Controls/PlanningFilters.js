@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
-import { useMemo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Chip } from '../../../Controls/Chips.js';
-import { optionsOf } from '../../../Controls/Forms/options.js';
-import { FilterChip } from '../../../Controls/Lists/FilterChip.js';
+import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
+
+const countActive = records =>
+  records.filter(({ active }) => active !== false).length;
 
 export const PlanningFilters = ({ filters, attentionCount }) => {
   const { t } = useTranslation();
@@ -17,16 +18,14 @@ export const PlanningFilters = ({ filters, attentionCount }) => {
   const teams = useAll('teams');
   const people = useLedPeople();
 
-  const choices = useMemo(() => {
-    const isMine = team => isManager(me) || team.supervisorId === me.id;
-    return Object.entries({
-      siteId: sites,
-      agentId: people,
-      teamId: teams.filter(isMine),
-    })
-      .map(([name, all]) => [name, optionsOf(all, { chosen: filters[name] })])
-      .filter(([name, options]) => options.length > 1 || filters[name]);
-  }, [me, sites, people, teams, filters]);
+  const recordsByFilter = {
+    siteId: sites,
+    agentId: people,
+    teamId: teams.filter(team => isManager(me) || team.supervisorId === me.id),
+  };
+  const choices = Object.entries(recordsByFilter).filter(
+    ([name, records]) => filters[name] || countActive(records) > 1,
+  );
 
   const set = (name, value) =>
     navigation.setParams({ [name]: value || undefined });
@@ -41,11 +40,11 @@ export const PlanningFilters = ({ filters, attentionCount }) => {
           onPress={() => set('attention', !filters.attention)}
         />
       )}
-      {choices.map(([name, options]) => (
-        <FilterChip
+      {choices.map(([name, records]) => (
+        <RecordFilter
           key={name}
           title={t(`fieldNames.${name}`)}
-          options={options}
+          records={records}
           value={filters[name]}
           onChange={value => set(name, value)}
         />
