@@ -189,6 +189,8 @@ test('a visit before the device’s window is not called missed until the server
     assignmentId: id,
     date: TODAY,
   });
+  // A short visit would be flagged, and flagged work stays on the device.
+  server.clock.set('2027-03-04T09:00:00Z');
   await agent.edit('interventions', work.id, { status: 'done' });
   server.clock.set('2027-03-31T06:00:00Z');
   const page = await deviceOf(manager);

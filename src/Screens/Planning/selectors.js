@@ -27,13 +27,21 @@ export const selectPlannedVisits = (records, from, to) =>
     expandVisits(records.all('assignments'), from, to).filter(isShown),
   );
 
-// The device holds no work from before `firstDate`, so only the server can tell a miss.
+const getRemoteState = ({ id, state }, remoteStatuses) => {
+  if (!remoteStatuses) return state === 'missed' ? 'unknown' : state;
+  const status = remoteStatuses.get(id) ?? 'planned';
+  return status === 'planned' ? state : status;
+};
+
+// The device lacks most work from before `firstDate`, so only the server can tell a miss.
 const applyRemoteStatus = (visit, { firstDate, remoteStatuses }) => {
   if (visit.date >= firstDate) return visit;
-  const status = remoteStatuses?.get(visit.id) ?? 'planned';
-  if (status !== 'planned') return { ...visit, state: status, problems: [] };
-  const isUnknown = !remoteStatuses && visit.state === 'missed';
-  return isUnknown ? { ...visit, state: 'unknown', problems: [] } : visit;
+  const state = getRemoteState(visit, remoteStatuses);
+  return {
+    ...visit,
+    state,
+    problems: state === 'missed' ? visit.problems : [],
+  };
 };
 
 /** Adds `state` and `problems` to each of `visits`. */
