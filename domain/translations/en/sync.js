@@ -120,6 +120,10 @@ export default {
     showMore: 'Show {{number}} more',
   },
   fieldNames: {
+    startedAt: 'Start',
+    endedAt: 'End',
+    breakMin: 'Break',
+    reviewed: 'Accepted',
     locale: 'Language',
     cancelled: 'Cancelled',
     cancelReason: 'Reason for cancelling',

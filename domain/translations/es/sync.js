@@ -122,6 +122,10 @@ export default {
     showMore: 'Ver {{number}} más',
   },
   fieldNames: {
+    startedAt: 'Inicio',
+    endedAt: 'Fin',
+    breakMin: 'Pausa',
+    reviewed: 'Aceptadas',
     locale: 'Idioma',
     cancelled: 'Cancelación',
     cancelReason: 'Motivo de la cancelación',

@@ -123,6 +123,10 @@ export default {
     showMore: 'Voir {{number}} de plus',
   },
   fieldNames: {
+    startedAt: 'Début',
+    endedAt: 'Fin',
+    breakMin: 'Pause',
+    reviewed: 'Acceptées',
     locale: 'Langue',
     cancelled: 'Annulation',
     cancelReason: 'Motif de l’annulation',

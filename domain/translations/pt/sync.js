@@ -122,6 +122,10 @@ export default {
     showMore: 'Ver mais {{number}}',
   },
   fieldNames: {
+    startedAt: 'Início',
+    endedAt: 'Fim',
+    breakMin: 'Pausa',
+    reviewed: 'Aceites',
     locale: 'Idioma',
     cancelled: 'Cancelamento',
     cancelReason: 'Motivo do cancelamento',
