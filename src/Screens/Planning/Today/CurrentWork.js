@@ -1,5 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
+import {
+  getClockState,
+  getWorkedMs,
+} from '@tidyround/domain/interventions/clock';
+import { roundToMinutes } from '@tidyround/domain/interventions/intervals';
 import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useMinute } from '../../../Context/Clock.js';
@@ -21,9 +25,10 @@ const ActiveIntervention = ({ intervention }) => {
   const now = useMinute();
   const { id, adHoc } = intervention;
   const workTime = useRecordSelector(workTimeOf, intervention, useMe().id);
-  const { clock, workedMin } = getCountedTime(workTime, now);
+  const workedMin = roundToMinutes(getWorkedMs(workTime, now));
   // In a crew, the user's clock can differ from the intervention's status.
-  const status = clock === 'paused' ? 'paused' : 'in_progress';
+  const status =
+    getClockState(workTime) === 'paused' ? 'paused' : 'in_progress';
 
   return (
     <>
