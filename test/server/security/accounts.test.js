@@ -127,14 +127,17 @@ const startPlannedVisit = async ({ plan, agent }) => {
   return visit;
 };
 
-test('a supervisor keeps the work that they planned for an agent who changed team', async ({
+test('a supervisor keeps the work that they planned for an agent who changed team, without its hours', async ({
   company,
 }) => {
   const { manager, supervisor, agent, south } = company;
   await startPlannedVisit(company);
   await manager.edit('users', agent.id, { teamId: south.id });
 
-  expect(await listSyncedWorkEntities(supervisor)).toEqual(WORK_ENTITIES);
+  expect(await listSyncedWorkEntities(supervisor)).toEqual([
+    'assignments',
+    'interventions',
+  ]);
 });
 
 test('the work that a demoted supervisor planned reaches neither them nor their new supervisor', async ({
