@@ -15,5 +15,9 @@ export const windowStart = (entity, role, today) =>
       : -HISTORY_DAYS,
   );
 
+/** Whether every device holds `date`, whatever the entity and the role. */
+export const isInEveryWindow = (date, today) =>
+  date >= addDays(today, -MANAGER_BUSY_HISTORY_DAYS);
+
 export const getRetentionDate = (entity, record, records) =>
   entity.getRetentionDate?.(record, records) ?? null;
