@@ -1,19 +1,19 @@
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
+import { isClosed } from './interventions.js';
 
 const KINDS = { paused: 'pause', done: 'done', cancelled: 'cancelled' };
 
 const listStatusChanges = ({ history }) => {
-  // After the first completion, a tap for 'done' only finishes someone's time.
-  const [, ...laterCompletions] = sortBy(
-    history.filter(({ status }) => status === 'done'),
-    ({ at }) => at,
-  );
+  // A closing that repeats an earlier one only finishes someone's time.
+  const isRepeatedClosing = entry =>
+    isClosed(entry) &&
+    history.some(({ status, at }) => status === entry.status && at < entry.at);
   return history.map((entry, index) => {
     const { id, status, at, by } = entry;
     const startKind =
       history[index - 1]?.status === 'paused' ? 'resume' : 'start';
-    const kind = laterCompletions.includes(entry) ? 'stop' : KINDS[status];
+    const kind = isRepeatedClosing(entry) ? 'stop' : KINDS[status];
     return { id, kind: kind ?? startKind, at, userId: by };
   });
 };

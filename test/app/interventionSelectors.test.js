@@ -1,5 +1,6 @@
 import { buildTimeline } from '@tidyround/domain/interventions/timeline';
 import { expect, test } from 'vitest';
+import { buildTapWrite } from '../../src/Screens/Interventions/buildTapWrite.js';
 import {
   getDisplayStatus,
   selectClockControl,
@@ -17,12 +18,12 @@ import {
 
 /** A visit from 08:00 to 10:00, which Awa starts at 08:00 and Jo at 08:05. */
 const createStartedVisit = () => {
-  const { records, planVisit, createPhone } = createOrganization();
+  const { records, patch, planVisit, createPhone } = createOrganization();
   const visit = planVisit('08:00', '10:00');
   const [awaPhone, joPhone, leadPhone] = [awa, jo, supervisor].map(createPhone);
   awaPhone.start(visit, '08:00');
   joPhone.start(visit, '08:05');
-  return { records, visit, awaPhone, joPhone, leadPhone };
+  return { records, patch, visit, awaPhone, joPhone, leadPhone };
 };
 
 test.each([
@@ -60,6 +61,19 @@ test('a completion shows as done although a cancellation synced first', () => {
   awaPhone.cancel(visit, '08:10');
   joPhone.complete(visit, '10:00');
   expect(getDisplayStatus(visit.getIntervention())).toBe('done');
+});
+
+test('finishing one’s time on cancelled work keeps the time and the cancellation', () => {
+  const { patch, visit, awaPhone } = createStartedVisit();
+  awaPhone.cancel(visit, '08:10');
+  const [, { id, ...fields }] = buildTapWrite(
+    visit.getIntervention(),
+    'finish',
+    'UTC',
+  );
+  patch(jo, 'interventions', id, { ...fields, updatedAt: at('08:20') });
+  expect(visit.getEntry(jo)).toMatchObject({ clock: 'stopped', workedMin: 15 });
+  expect(getDisplayStatus(visit.getIntervention())).toBe('cancelled');
 });
 
 test('the timeline shows the earliest completion once, and later ones as stops', () => {

@@ -18,8 +18,8 @@ import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { useMe } from '../../Hooks/useRecords.js';
+import { buildTapWrite } from './buildTapWrite.js';
 import { useHandover } from './Controls/Handover.js';
-import { useBuildStepWrite } from './useBuildStepWrite.js';
 
 const valuesSchema = createAdHoc.schema.omit({ id: true });
 
@@ -39,10 +39,9 @@ const blankFor = (
 
 const InterventionForm = ({ record, route, navigation }) => {
   const { t } = useTranslation();
-  const { submitAll } = useUserSession();
+  const { submitAll, account } = useUserSession();
   const me = useMe();
   const attempt = useAttempt();
-  const buildWrite = useBuildStepWrite();
   const params = route.params ?? {};
   const writesBeforeStart = useRef(null);
 
@@ -50,7 +49,11 @@ const InterventionForm = ({ record, route, navigation }) => {
     const writes = writesBeforeStart.current;
     if (writes)
       await attempt(
-        () => submitAll([...writes, buildWrite({ id }, 'start')]),
+        () =>
+          submitAll([
+            ...writes,
+            buildTapWrite({ id }, 'start', account.timeZone),
+          ]),
         t('interventions.taken.start'),
       );
     navigation.replace('Intervention', { id });

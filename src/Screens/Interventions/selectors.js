@@ -11,11 +11,7 @@ import {
   isClosed,
   workTimesOf,
 } from '@tidyround/domain/interventions/interventions';
-import {
-  buildStepWrite,
-  canCancel,
-  getSteps,
-} from '@tidyround/domain/interventions/steps';
+import { canCancel, getSteps } from '@tidyround/domain/interventions/steps';
 import { recordsOwnTime } from '@tidyround/domain/interventions/taps';
 import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
 import { reaches } from '@tidyround/domain/people/roles';
@@ -140,9 +136,6 @@ export const selectSteps = (records, intervention, context) =>
 
 export const selectCanCancel = (records, intervention, context) =>
   canCancel(intervention, { ...context, records });
-
-export const selectCancelWrite = (records, intervention, timeZone) =>
-  buildStepWrite(intervention, 'cancelled', { records, timeZone });
 
 /**
  * Whose clocks the actor's taps move. `leadInterruption` is the lead's pause or

@@ -1,8 +1,7 @@
+import { buildStepWrite } from '@tidyround/domain/interventions/steps';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
-import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { selectCancelWrite } from '../selectors.js';
 
 const REASONS = ['noAccess', 'siteClosed', 'clientAsked', 'noEquipment'];
 
@@ -10,11 +9,9 @@ const REASONS = ['noAccess', 'siteClosed', 'clientAsked', 'noEquipment'];
 export const CancelSheet = ({ intervention, onClose }) => {
   const { t } = useTranslation();
   const { timeZone } = useUserSession().account;
-  const [command, fields] = useRecordSelector(
-    selectCancelWrite,
-    intervention,
+  const [command, fields] = buildStepWrite(intervention, 'cancelled', {
     timeZone,
-  );
+  });
   return (
     <ReasonSheet
       title={t('interventions.cancelQuestion')}

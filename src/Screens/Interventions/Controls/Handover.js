@@ -1,21 +1,22 @@
 import { isClosed } from '@tidyround/domain/interventions/interventions';
 import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
+import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Column } from '../../../Controls/Layout.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { useBuildStepWrite } from '../useBuildStepWrite.js';
+import { buildTapWrite } from '../buildTapWrite.js';
 import { CompletionSummary } from './CompletionSummary.js';
 
 const HandoverSheet = ({ running, onChoose, onClose }) => {
   const { t } = useTranslation();
-  const buildWrite = useBuildStepWrite();
+  const { account } = useUserSession();
   const getButtonProps = step => ({
     title: t(`interventions.handover.${step}`),
     onPress: async () => {
-      await onChoose([buildWrite(running, step)]);
+      await onChoose([buildTapWrite(running, step, account.timeZone)]);
       onClose();
     },
   });

@@ -8,8 +8,8 @@ import { Line } from '../../../Controls/Layout.js';
 import { useCooldown } from '../../../Hooks/useCooldown.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { buildTapWrite } from '../buildTapWrite.js';
 import { selectClockControl } from '../selectors.js';
-import { useBuildStepWrite } from '../useBuildStepWrite.js';
 import { useSteps } from '../useSteps.js';
 import { useHandover } from './Handover.js';
 import { StepConfirmation } from './StepConfirmation.js';
@@ -29,9 +29,8 @@ const BUTTON_PROPS = {
  */
 export const WorkActions = ({ intervention, onStarted }) => {
   const { t } = useTranslation();
-  const { submitAll } = useUserSession();
+  const { submitAll, account } = useUserSession();
   const attempt = useAttempt();
-  const buildWrite = useBuildStepWrite();
   const cooldown = useCooldown();
   const steps = useSteps(intervention);
   const { startsOwnClock, stopsCrewClocks, leadInterruption } =
@@ -46,7 +45,11 @@ export const WorkActions = ({ intervention, onStarted }) => {
   const submitStep = async (step, precedingWrites = []) => {
     cooldown.start();
     const isSaved = await attempt(
-      () => submitAll([...precedingWrites, buildWrite(intervention, step)]),
+      () =>
+        submitAll([
+          ...precedingWrites,
+          buildTapWrite(intervention, step, account.timeZone),
+        ]),
       t(`interventions.taken.${step}`),
     );
     if (isSaved && step === 'start') onStarted?.(intervention.id);
