@@ -8,8 +8,6 @@ export const selectMe = state => {
   return user && (selectRecords(state).get('users', user.id) ?? user);
 };
 
-export const selectTimeZone = state => state.session.account?.timeZone;
-
 export const selectLanguage = state =>
   selectMe(state)?.locale ?? state.device.language;
 
