@@ -1,5 +1,6 @@
 import { getRecordedStart, hasWorked } from '../interventions/clock.js';
 import { countWorkTimes } from '../interventions/countedTime.js';
+import { workTimeId } from '../interventions/workTimes.js';
 import { addDays } from '../time/dates.js';
 
 /** The time of someone who has no work time on a visit. */
@@ -27,31 +28,51 @@ const getPresence = workTime => {
  */
 export const getFirstOverlapDate = now => addDays(now.slice(0, 10), -3);
 
+const buildTime = (work, counted, presence) => {
+  const { interventionId, userId } = work;
+  const [seriesId, originalDate = ''] = interventionId.split('_');
+  return {
+    seriesId,
+    originalDate,
+    workTimeId: workTimeId(interventionId, userId),
+    interventionId,
+    userId,
+    siteId: work.siteId,
+    date: work.date,
+    plannedMin: work.plannedMin ?? 0,
+    workedMin: counted.workedMin,
+    recordedMin: counted.recordedMin,
+    clock: counted.clock,
+    hasWorked: presence !== null,
+    presence,
+    startedAt: counted.startedAt,
+    endedAt: counted.endedAt,
+    flags: counted.flags,
+    needsReview: counted.needsReview,
+    correction: counted.correction,
+  };
+};
+
 /** Returns what each of `workTimes` counts for at `now`, as `listEntries` takes it. */
 export const summarizeWorkTimes = (workTimes, now) => {
   const countedTimes = countWorkTimes(workTimes, now);
-  return workTimes.map(workTime => {
-    const counted = countedTimes.get(workTime.id);
-    const [seriesId, originalDate = ''] = workTime.interventionId.split('_');
-    return {
-      seriesId,
-      originalDate,
-      workTimeId: workTime.id,
-      interventionId: workTime.interventionId,
-      userId: workTime.userId,
-      siteId: workTime.siteId,
-      date: workTime.date,
-      plannedMin: workTime.plannedMin ?? 0,
-      workedMin: counted.workedMin,
-      recordedMin: counted.recordedMin,
-      clock: counted.clock,
-      hasWorked: hasWorked(workTime),
-      presence: getPresence(workTime),
-      startedAt: counted.startedAt,
-      endedAt: counted.endedAt,
-      flags: counted.flags,
-      needsReview: counted.needsReview,
-      correction: counted.correction,
-    };
-  });
+  return workTimes.map(workTime =>
+    buildTime(workTime, countedTimes.get(workTime.id), getPresence(workTime)),
+  );
+};
+
+/** The same for finished, unflagged `work` whose stored `workedMin` is exactly as tapped. */
+export const summarizeOrdinaryTime = work => {
+  const { workedMin, startedAt, endedAt } = work;
+  const counted = {
+    workedMin,
+    recordedMin: workedMin,
+    clock: 'stopped',
+    startedAt,
+    endedAt,
+    flags: NO_TIME.flags,
+    needsReview: false,
+    correction: null,
+  };
+  return buildTime(work, counted, 'declared');
 };

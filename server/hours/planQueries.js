@@ -12,15 +12,23 @@ const ABSENCES = `
   where outcome = 'accepted' and first_day <= last_date and last_day >= first_date`;
 
 /** The assignments that can have a visit in `scope`, or that had one at its site. */
-export const loadAssignments = ({ selectRecords }, scope) => {
+export const loadAssignments = (
+  { selectRecords },
+  scope,
+  condition = 'true',
+) => {
   const { from, to, siteId, isEveryone, periodsByUser } = scope;
-  return selectRecords('assignments', ASSIGNMENT_CONDITION, [
-    from,
-    to,
-    siteId,
-    JSON.stringify([{ siteId }]),
-    isEveryone ? null : [...periodsByUser.keys()],
-  ]);
+  return selectRecords(
+    'assignments',
+    `${ASSIGNMENT_CONDITION} and ${condition}`,
+    [
+      from,
+      to,
+      siteId,
+      JSON.stringify([{ siteId }]),
+      isEveryone ? null : [...periodsByUser.keys()],
+    ],
+  );
 };
 
 /** A domain reader of the accepted absences that touch the period. */

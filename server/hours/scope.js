@@ -50,6 +50,13 @@ export const queryInScope = async (db, scope, sql, values = []) => {
   return rows;
 };
 
+/** The same rows sent as one JSON value, which is parsed faster than thousands of rows. */
+export const queryJsonInScope = async (db, scope, sql) => {
+  const jsonSql = `select json_agg(result) as rows from (${sql}) result`;
+  const [{ rows }] = await queryInScope(db, scope, jsonSql);
+  return rows ?? [];
+};
+
 /** A domain reader over `{ [entity]: records }`. */
 export const indexRecords = recordsByEntity =>
   readSnapshot(

@@ -1,12 +1,18 @@
 import {
   getFirstOverlapDate,
+  summarizeOrdinaryTime,
   summarizeWorkTimes,
 } from '@tidyround/domain/hours/times';
 import { isClockOpen } from '@tidyround/domain/interventions/clock';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { MAX_PERIOD_ROWS, checkRowCount } from '../planning/periodLimit.js';
 import { buildVisitKeyColumns, listDisplaceableIds } from './planQueries.js';
-import { AT_SITE, DATED_IN_PERIOD, queryInScope } from './scope.js';
+import {
+  AT_SITE,
+  DATED_IN_PERIOD,
+  queryInScope,
+  queryJsonInScope,
+} from './scope.js';
 
 const OF_PEOPLE = '(only_people is null or user_id = any (only_people))';
 
@@ -14,6 +20,19 @@ const IN_SCOPE = `${DATED_IN_PERIOD} and ${AT_SITE} and ${OF_PEOPLE}`;
 
 // A work time has a retention date once its clock is stopped and its flags are reviewed.
 const IS_FINAL = '(settled_on is not null and worked_min > 0)';
+
+// Nothing was flagged, corrected or counted elsewhere, so its taps need no replay.
+const IS_ORDINARY = `(${IS_FINAL}
+  and flags = '[]' and corrections = '[]' and excluded_intervals = '[]'
+  and events -> 0 ->> 'type' = 'start' and events -> -1 ->> 'type' = 'stop')`;
+
+const ORDINARY_TIMES = `
+  select intervention_id as "interventionId", user_id as "userId",
+    site_id as "siteId", date, planned_min as "plannedMin", worked_min as "workedMin",
+    events -> 0 ->> 'at' as "startedAt", events -> -1 ->> 'at' as "endedAt"
+  from work_times join scope using (org_id)
+  where ${IN_SCOPE} and ${IS_ORDINARY}
+  limit ${MAX_PERIOD_ROWS + 1}`;
 
 // A month can hold tens of thousands, so only what hours need is read.
 const buildWorkTimesSql = condition => `
@@ -25,7 +44,7 @@ const buildWorkTimesSql = condition => `
   where ${condition}
   limit ${MAX_PERIOD_ROWS + 1}`;
 
-// The driver's cost is per row and column, so rows that differ little share one.
+// One row for each person and series.
 const FINAL_MINUTES = `
   select user_id as "userId", site_id as "siteId", planned_min as "plannedMin",
     ${buildVisitKeyColumns('intervention_id')},
@@ -43,11 +62,11 @@ const MAY_OVERLAP_OPEN_CLOCK = `
     where stamp is not null and settled_on is null and ${OF_PEOPLE})`;
 
 /**
- * Returns the times that `listEntries` needs for `visits`: those in `scope` that
+ * Counts work times from their taps and corrections: those in `scope` that
  * match `condition`, those that can share minutes with a running clock, and those
  * of `visits` that are stored elsewhere.
  */
-export const loadTimes = async (db, scope, visits, condition = 'true') => {
+const loadReplayedTimes = async (db, scope, visits, condition) => {
   const loadWhere = async (where, values) => {
     const rows = await queryInScope(
       db,
@@ -81,11 +100,21 @@ export const loadTimes = async (db, scope, visits, condition = 'true') => {
   return summarizeWorkTimes(selected.concat(overlapping, displaced), scope.now);
 };
 
+/** Returns the times that `listEntries` needs for `visits` in `scope`. */
+export const loadTimes = async (db, scope, visits) => {
+  const rows = await queryJsonInScope(db, scope, ORDINARY_TIMES);
+  checkRowCount(rows.length);
+  // Replayed times come last, so one that a running clock overlaps replaces its row.
+  return rows
+    .map(summarizeOrdinaryTime)
+    .concat(await loadReplayedTimes(db, scope, visits, `not ${IS_ORDINARY}`));
+};
+
 /** Like `loadTimes`, for totals: a final time has only its stored minutes, and no details. */
 export const loadMinutes = async (db, scope, visits) => {
   const dates = datesBetween(scope.from, scope.to);
   const times = [];
-  for (const row of await queryInScope(db, scope, FINAL_MINUTES)) {
+  for (const row of await queryJsonInScope(db, scope, FINAL_MINUTES)) {
     row.dayIndexes.forEach((dayIndex, index) =>
       times.push({
         seriesId: row.seriesId,
@@ -100,6 +129,7 @@ export const loadMinutes = async (db, scope, visits) => {
       }),
     );
   }
-  // These come last, so one that a running clock overlaps replaces its stored minutes.
-  return times.concat(await loadTimes(db, scope, visits, `not ${IS_FINAL}`));
+  return times.concat(
+    await loadReplayedTimes(db, scope, visits, `not ${IS_FINAL}`),
+  );
 };

@@ -7,7 +7,6 @@ import {
   emptyTally,
   sumOf,
 } from '@tidyround/domain/insights/tally';
-import { isRepeating } from '@tidyround/domain/planning/visits';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { Semaphore } from 'async-mutex';
@@ -18,10 +17,9 @@ import { expandWithinLimit } from '../planning/periodLimit.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
 import {
-  excludeOutcomes,
   findUnstartedVisits,
+  forEachStartedVisit,
   loadExtraJobs,
-  loadVisitOutcomes,
 } from './workQueries.js';
 
 // A year goes in slices, so that it neither fills the memory nor holds up other requests.
@@ -32,6 +30,9 @@ const CONCURRENT_SLICE_COUNT = 3;
 
 const MAX_MISSED_VISIT_COUNT = 100;
 
+// Series are loaded once, and other assignments with the slice that needs them.
+const IS_SERIES = 't.weekly_repeat';
+
 const splitIntoSlices = dates =>
   dates
     .filter((date, index) => index % SLICE_DAYS === 0)
@@ -41,21 +42,21 @@ const splitIntoSlices = dates =>
     }));
 
 /** Passes each item of `scope` to `add(item, count)`, and returns its latest missed visits. */
-const tallySlice = async (db, scope, assignments, add) => {
-  const canOccur = assignment =>
-    isRepeating(assignment) ||
-    (assignment.date >= scope.from && assignment.date <= scope.to);
-  const visits = expandWithinLimit(assignments.filter(canOccur), scope);
-  const started = await loadVisitOutcomes(db, scope);
-  started.forEach(visit => add(visit, countVisit));
-
-  const unstarted = (
-    await findUnstartedVisits(db, scope, excludeOutcomes(visits, started))
-  ).map(visit => describeUnstartedVisit(visit, scope));
-  unstarted.forEach(visit => add(visit, countVisit));
-
+const tallySlice = async (reader, scope, series, add) => {
+  const { db } = reader;
   const extraJobs = await loadExtraJobs(db, scope);
   extraJobs.forEach(job => add(job, countExtraJob));
+  const isStarted = await forEachStartedVisit(db, scope, visit =>
+    add(visit, countVisit),
+  );
+
+  const oneOffs = await loadAssignments(reader, scope, `not ${IS_SERIES}`);
+  const visits = expandWithinLimit(series.concat(oneOffs), scope);
+  const candidates = visits.filter(visit => !isStarted(visit));
+  const unstarted = (await findUnstartedVisits(db, scope, candidates)).map(
+    visit => describeUnstartedVisit(visit, scope),
+  );
+  unstarted.forEach(visit => add(visit, countVisit));
 
   const times = await loadMinutes(db, scope, visits);
   forEachEntry({ visits, times }, scope, entry => add(entry, countHours));
@@ -66,13 +67,10 @@ const tallySlice = async (db, scope, assignments, add) => {
 };
 
 const tallyWork = async ({ store }, scope) => {
-  const { assignments, records } = await store.read(
-    scope.caller,
-    async reader => ({
-      assignments: await loadAssignments(reader, scope),
-      records: await loadAbsences(reader.db, scope),
-    }),
-  );
+  const { series, records } = await store.read(scope.caller, async reader => ({
+    series: await loadAssignments(reader, scope, IS_SERIES),
+    records: await loadAbsences(reader.db, scope),
+  }));
   const dates = datesBetween(scope.from, scope.to);
   const days = new Map(dates.map(date => [date, emptyTally()]));
   const sites = new Map();
@@ -86,8 +84,8 @@ const tallyWork = async ({ store }, scope) => {
     count(days.get(date), item);
   };
   const readSlice = slice =>
-    store.read(scope.caller, ({ db }) =>
-      tallySlice(db, { ...scope, ...slice, records }, assignments, add),
+    store.read(scope.caller, reader =>
+      tallySlice(reader, { ...scope, ...slice, records }, series, add),
     );
 
   const semaphore = new Semaphore(CONCURRENT_SLICE_COUNT);

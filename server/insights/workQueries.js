@@ -12,6 +12,7 @@ import {
   DATED_IN_PERIOD,
   buildPersonCondition,
   queryInScope,
+  queryJsonInScope,
 } from '../hours/scope.js';
 
 const IN_SCOPE = `${DATED_IN_PERIOD} and ${AT_SITE}
@@ -25,7 +26,7 @@ const IS_STARTED_VISIT = `not ad_hoc and status <> 'planned'`;
 // Null when nobody tapped Start.
 const IS_ON_TIME = `arrived_at - planned_start < '${NO_START_MINUTES} minutes'`;
 
-// The driver's cost is per row and column, so rows that differ little share one.
+// One row for each series and outcome.
 const VISIT_OUTCOMES = `
   select ${buildVisitKeyColumns('id')}, site_id as "siteId", outcome,
     to_json(array_agg(date - first_date)) as "dayIndexes",
@@ -52,36 +53,26 @@ const EXTRA_JOBS = `
   where ad_hoc and outcome = 'done' and ${IN_SCOPE}
   order by date`;
 
-/** The started or closed visits, as `{ seriesId, originalDate, siteId, date, outcome, isOnTime }`. */
-export const loadVisitOutcomes = async (db, scope) => {
+/**
+ * Calls `onVisit({ siteId, date, outcome, isOnTime })` for each started or closed
+ * visit. Returns a function that says whether a planned visit was among them.
+ */
+export const forEachStartedVisit = async (db, scope, onVisit) => {
   const dates = datesBetween(scope.from, scope.to);
-  const visits = [];
-  for (const row of await queryInScope(db, scope, VISIT_OUTCOMES)) {
-    row.dayIndexes.forEach((dayIndex, index) =>
-      visits.push({
-        seriesId: row.seriesId,
-        originalDate: row.originalDate ?? dates[dayIndex],
-        siteId: row.siteId,
-        date: dates[dayIndex],
-        outcome: getStartedOutcome(row),
-        isOnTime: row.onTimeFlags[index],
-      }),
-    );
-  }
-  return visits;
-};
-
-/** Returns the `visits` that are not among `outcomes`, from `loadVisitOutcomes`. */
-export const excludeOutcomes = (visits, outcomes) => {
   const datesBySeries = new Map();
-  for (const { seriesId, originalDate } of outcomes) {
-    if (!datesBySeries.has(seriesId)) datesBySeries.set(seriesId, []);
-    datesBySeries.get(seriesId).push(originalDate);
+  for (const row of await queryJsonInScope(db, scope, VISIT_OUTCOMES)) {
+    const { seriesId, originalDate, siteId, dayIndexes, onTimeFlags } = row;
+    const outcome = getStartedOutcome(row);
+    const seriesDates = datesBySeries.get(seriesId) ?? [];
+    datesBySeries.set(seriesId, seriesDates);
+    dayIndexes.forEach((dayIndex, index) => {
+      const date = dates[dayIndex];
+      seriesDates.push(originalDate ?? date);
+      onVisit({ siteId, date, outcome, isOnTime: onTimeFlags[index] });
+    });
   }
-  return visits.filter(
-    ({ date, assignment: { seriesId, originalDate } }) =>
-      !datesBySeries.get(seriesId)?.includes(originalDate ?? date),
-  );
+  return ({ date, assignment: { seriesId, originalDate } }) =>
+    Boolean(datesBySeries.get(seriesId)?.includes(originalDate ?? date));
 };
 
 /** The same visits, with the place, crew and slot that a list shows. */
