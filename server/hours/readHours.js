@@ -1,9 +1,9 @@
 import { listEntries } from '@tidyround/domain/hours/entries';
-import { reaches } from '@tidyround/domain/people/roles';
+import { isManager, reaches } from '@tidyround/domain/people/roles';
 import { checkRowCount, expandWithinLimit } from '../planning/periodLimit.js';
 import { loadAbsences, loadAssignments } from './planQueries.js';
 import { loadFigureScope } from './scope.js';
-import { loadTimes } from './timeQueries.js';
+import { loadDisplacedTimes, loadTimes } from './timeQueries.js';
 
 // Review follows the current team, so a former lead gets the figures alone.
 const removeReviewFields = entry => ({
@@ -13,16 +13,18 @@ const removeReviewFields = entry => ({
   correction: entry.correction && { ...entry.correction, reason: undefined },
 });
 
-const loadEntries = async (reader, scope) => {
+const loadPlan = async (reader, scope) => {
   const countAgents = ({ agentIds }) =>
     agentIds.filter(userId => scope.periodsByUser.has(userId)).length;
   const assignments = (await loadAssignments(reader, scope)).filter(
     assignment => !assignment.cancelled && countAgents(assignment) > 0,
   );
   const visits = expandWithinLimit(assignments, scope, countAgents);
-  const times = await loadTimes(reader.db, scope, visits);
-  const records = await loadAbsences(reader.db, scope);
-  return listEntries({ visits, times }, { ...scope, records });
+  return {
+    visits,
+    displacedTimes: await loadDisplacedTimes(reader.db, scope, visits),
+    absences: await loadAbsences(reader.db, scope),
+  };
 };
 
 /**
@@ -32,12 +34,18 @@ const loadEntries = async (reader, scope) => {
 export const readHours = async (context, caller, query) => {
   const { actor } = caller;
   const scope = await loadFigureScope(context, caller, query);
-  const entries = await context.store.read(scope.caller, reader =>
-    loadEntries(reader, scope),
+  const [{ visits, displacedTimes, absences }, times] = await Promise.all([
+    context.store.read(scope.caller, reader => loadPlan(reader, scope)),
+    context.store.read(scope.caller, ({ db }) => loadTimes(db, scope)),
+  ]);
+  const entries = listEntries(
+    { visits, times: displacedTimes.concat(times) },
+    { ...scope, records: absences },
   );
   checkRowCount(entries.length);
 
   const records = scope.directory;
+  if (isManager(actor)) return { entries, records };
   const presentEntry = entry =>
     reaches(records, actor, entry.userId) ? entry : removeReviewFields(entry);
   return { entries: entries.map(presentEntry), records };

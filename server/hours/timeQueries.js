@@ -63,10 +63,9 @@ const MAY_OVERLAP_OPEN_CLOCK = `
 
 /**
  * Counts work times from their taps and corrections: those in `scope` that
- * match `condition`, those that can share minutes with a running clock, and those
- * of `visits` that are stored elsewhere.
+ * match `condition`, and those that can share minutes with a running clock.
  */
-const loadReplayedTimes = async (db, scope, visits, condition) => {
+const loadReplayedTimes = async (db, scope, condition) => {
   const loadWhere = async (where, values) => {
     const rows = await queryInScope(
       db,
@@ -88,30 +87,21 @@ const loadReplayedTimes = async (db, scope, visits, condition) => {
         ])
       : [];
 
-  const displaceableIds = listDisplaceableIds(visits, scope);
-  const displaced =
-    displaceableIds.length > 0
-      ? await loadWhere(
-          `intervention_id = any ($9) and id <> all ($10) and not (${IN_SCOPE})`,
-          [displaceableIds, overlapping.map(({ id }) => id)],
-        )
-      : [];
-
-  return summarizeWorkTimes(selected.concat(overlapping, displaced), scope.now);
+  return summarizeWorkTimes(selected.concat(overlapping), scope.now);
 };
 
-/** Returns the times that `listEntries` needs for `visits` in `scope`. */
-export const loadTimes = async (db, scope, visits) => {
+/** Returns the times that `listEntries` needs for `scope`. */
+export const loadTimes = async (db, scope) => {
   const rows = await queryJsonInScope(db, scope, ORDINARY_TIMES);
   checkRowCount(rows.length);
   // Replayed times come last, so one that a running clock overlaps replaces its row.
   return rows
     .map(summarizeOrdinaryTime)
-    .concat(await loadReplayedTimes(db, scope, visits, `not ${IS_ORDINARY}`));
+    .concat(await loadReplayedTimes(db, scope, `not ${IS_ORDINARY}`));
 };
 
 /** Like `loadTimes`, for totals: a final time has only its stored minutes, and no details. */
-export const loadMinutes = async (db, scope, visits) => {
+export const loadMinutes = async (db, scope) => {
   const dates = datesBetween(scope.from, scope.to);
   const times = [];
   for (const row of await queryJsonInScope(db, scope, FINAL_MINUTES)) {
@@ -129,7 +119,18 @@ export const loadMinutes = async (db, scope, visits) => {
       }),
     );
   }
-  return times.concat(
-    await loadReplayedTimes(db, scope, visits, `not ${IS_FINAL}`),
+  return times.concat(await loadReplayedTimes(db, scope, `not ${IS_FINAL}`));
+};
+
+/** The times of `visits` that are stored outside `scope`. Without them, those look missed. */
+export const loadDisplacedTimes = async (db, scope, visits) => {
+  const ids = listDisplaceableIds(visits, scope);
+  if (ids.length === 0) return [];
+  const sql = buildWorkTimesSql(
+    `intervention_id = any ($9) and not (${IN_SCOPE})`,
+  );
+  return summarizeWorkTimes(
+    await queryInScope(db, scope, sql, [ids]),
+    scope.now,
   );
 };

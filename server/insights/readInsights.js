@@ -12,7 +12,7 @@ import { datesBetween } from '@tidyround/domain/time/dates';
 import { Semaphore } from 'async-mutex';
 import { loadAbsences, loadAssignments } from '../hours/planQueries.js';
 import { loadFigureScope } from '../hours/scope.js';
-import { loadMinutes } from '../hours/timeQueries.js';
+import { loadDisplacedTimes, loadMinutes } from '../hours/timeQueries.js';
 import { expandWithinLimit } from '../planning/periodLimit.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
@@ -58,7 +58,8 @@ const tallySlice = async (reader, scope, series, add) => {
   );
   unstarted.forEach(visit => add(visit, countVisit));
 
-  const times = await loadMinutes(db, scope, visits);
+  const displacedTimes = await loadDisplacedTimes(db, scope, visits);
+  const times = displacedTimes.concat(await loadMinutes(db, scope));
   forEachEntry({ visits, times }, scope, entry => add(entry, countHours));
 
   return unstarted
