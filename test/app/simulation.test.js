@@ -33,6 +33,6 @@ test('the simulation fails when taps count in arrival order', async ({
   const sabotage = SABOTAGE['tap-order'];
 
   await expect(
-    simulate(server, { seed: 11, operations: 1, sabotage }),
+    simulate(server, { seed: 11, operations: 12, writesPerDay: 1, sabotage }),
   ).rejects.toThrow('Hours differ from the real work');
 });

@@ -41,7 +41,7 @@ test('a name that means nothing is refused under its field', async ({
   expect(body.error.fields).toMatchObject({
     'dashboardWidgets.1': 'unknown',
     sidebarPins: 'invalid',
-    notifyCategories: 'invalid',
+    notifyCategories: 'unknown_field',
   });
 });
 

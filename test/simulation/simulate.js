@@ -27,7 +27,6 @@ const USERS = [
   'colleague',
   'outsider',
 ];
-const WRITES_PER_DAY = 250;
 const MAX_STEPS_PER_DAY = 10_000;
 const FULL_DISK = 'The disk refused the write';
 
@@ -156,7 +155,10 @@ const simulateDay = async (devices, world, writeCount, totals) => {
  * two records its real work on four more, while faults strike. The seed chooses
  * the taps and faults; the requests race as they will.
  */
-export const simulate = async (server, { seed, operations, sabotage }) => {
+export const simulate = async (
+  server,
+  { seed, operations, writesPerDay = 250, sabotage },
+) => {
   server.clock.set(START);
   const company = await createCompany(server);
   await company.manager.create('catalogue-items', {
@@ -190,7 +192,7 @@ export const simulate = async (server, { seed, operations, sabotage }) => {
 
   try {
     while (totals.writes < operations) {
-      const writeCount = Math.min(WRITES_PER_DAY, operations - totals.writes);
+      const writeCount = Math.min(writesPerDay, operations - totals.writes);
       await simulateDay(devices, world, writeCount, totals);
     }
     return totals;
