@@ -1,5 +1,5 @@
 import { leadsItsAgent } from '../people/ledAgent.js';
-import { leads, responsibleLeadIds } from '../people/roles.js';
+import { getCurrentLeadIds } from '../people/roles.js';
 import { requireNotErased } from '../people/users.js';
 import { Refusal } from '../records/refusal.js';
 import { addMinutes } from '../time/dates.js';
@@ -53,10 +53,6 @@ export const tellAgent = (name, appointment) =>
 /** Once the organiser no longer leads the agent, whoever does is told instead. */
 export const tellOrganiser = (name, appointment, records) => {
   const { organiserId, agentId } = appointment;
-  const organiser = records.get('users', organiserId);
-  const to =
-    organiser?.active && leads(records, organiser, agentId)
-      ? [organiserId]
-      : responsibleLeadIds(records, agentId);
+  const to = getCurrentLeadIds(records, organiserId, agentId);
   return noticeTo(to, name, appointment);
 };

@@ -6,9 +6,9 @@ import {
   canManageAppointment,
   hasOpenFollowUp,
   refuseUnlessScheduled,
-  tellAgent,
   tellOrganiser,
 } from './appointments.js';
+import { saveChange } from './changeNotices.js';
 
 const TEXT_LENGTH = 2000;
 
@@ -77,12 +77,8 @@ export const closeAppointment = {
   apply: context => {
     refuseUnlessScheduled(context.record);
     const appointment = withResults(context);
-    const isCancelled = appointment.status === 'cancelled';
-    if (!isCancelled) appointment.cancelReason = null;
-    return {
-      save: { appointments: [appointment] },
-      notices: isCancelled ? [tellAgent('cancelled', appointment)] : [],
-    };
+    if (appointment.status !== 'cancelled') appointment.cancelReason = null;
+    return saveChange(appointment, context);
   },
 };
 
@@ -93,7 +89,7 @@ export const addFollowUp = {
   schema: someOf(resultFields).extend({ followUp }),
   skipsConflictCheck: true,
   allows: canManageAppointment,
-  apply: context => ({ save: { appointments: [withResults(context)] } }),
+  apply: context => saveChange(withResults(context), context),
 };
 
 /** The outcome of telling the organiser that a follow-up is due, once per due date. */

@@ -17,6 +17,7 @@ import {
   refuseUnlessScheduled,
   tellAgent,
 } from './appointments.js';
+import { SLOT_FIELDS, hasChanged, saveChange } from './changeNotices.js';
 import { resultFields, withResults } from './followUp.js';
 
 export const APPOINTMENT_TYPES = ['interview', 'training', 'review'];
@@ -88,15 +89,10 @@ export const editAppointment = {
   apply: context => {
     const { record } = context;
     const edited = withResults(context);
-    const isMoved = ['at', 'durationMin', 'place'].some(
-      name => edited[name] !== record[name],
-    );
-    if (!isMoved) return { save: { appointments: [edited] } };
-
+    if (!hasChanged(record, edited, SLOT_FIELDS)) {
+      return saveChange(edited, context);
+    }
     refuseUnlessScheduled(record);
-    return {
-      save: { appointments: [{ ...edited, ...UNANSWERED }] },
-      notices: [tellAgent('moved', edited)],
-    };
+    return saveChange({ ...edited, ...UNANSWERED }, context);
   },
 };

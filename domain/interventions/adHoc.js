@@ -32,6 +32,8 @@ const fields = {
 
 const FIXED_ONCE_STARTED = ['siteId', 'sectorId', 'date'];
 
+const ANNOUNCED_FIELDS = [...FIXED_ONCE_STARTED, 'description'];
+
 const without = (ids, others) => ids.filter(id => !others.includes(id));
 
 const getUnknownUserProblem = (records, userIds) =>
@@ -48,11 +50,12 @@ const requireTeamMembers = ({ records, actor }, userIds) => {
   return true;
 };
 
-const saved = (intervention, added, removed = []) => ({
+const saved = (intervention, { added, removed = [], affected = [] }) => ({
   save: { interventions: [intervention] },
   notices: [
     { ...noticeAbout(intervention, 'given', added), bulk: true },
     { ...noticeAbout(intervention, 'withdrawn', removed), bulk: true },
+    { ...noticeAbout(intervention, 'changed', affected), bulk: true },
   ],
 });
 
@@ -81,7 +84,7 @@ export const createAdHoc = {
       date: input.date ?? dateAt(time, timeZone),
       createdBy: actor.id,
     });
-    return saved(intervention, agentIds);
+    return saved(intervention, { added: agentIds });
   },
 };
 
@@ -146,6 +149,13 @@ export const editIntervention = {
       tasks: records.get('sectors', edited.sectorId).tasks,
       doneTasks: [],
     };
-    return saved({ ...edited, ...newTasks, formerAgentIds }, added, removed);
+    const hasChanged = ANNOUNCED_FIELDS.some(
+      name => edited[name] !== record[name],
+    );
+    const affected = hasChanged ? without(edited.agentIds, added) : [];
+    return saved(
+      { ...edited, ...newTasks, formerAgentIds },
+      { added, removed, affected },
+    );
   },
 };

@@ -3,6 +3,7 @@ import { isLead, responsibleLeadIds } from '../people/roles.js';
 import { requiredText } from '../records/fields.js';
 import { minutesBetween } from '../time/dates.js';
 import { getCorrection, isClockOpen } from './clock.js';
+import { buildCompletionNotices } from './completionNotices.js';
 import { EVENT_TYPES } from './derive.js';
 import { getOwnEvents, isStart, isStop } from './events.js';
 import { isClosed, noticeAbout, workTimesOf } from './interventions.js';
@@ -142,7 +143,10 @@ const buildTapNotices = ({ intervention, workTime }, save, context) => {
     return [buildNotice('cancelled', [...agentIds, ...leadIds])];
   }
 
-  const notices = buildFlagNotices(save['work-times'], context);
+  const notices = [
+    ...buildFlagNotices(save['work-times'], context),
+    ...buildCompletionNotices(intervention, saved, context),
+  ];
   if (!workTime) {
     const affectedIds = save['work-times']
       .filter(({ events }) => events.some(({ id }) => id === key))

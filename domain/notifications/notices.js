@@ -6,16 +6,20 @@ const wants = (records, userId, category) => {
   return user?.active && switches?.[category] !== false;
 };
 
+const getSummaryCode = ({ code, summaryCode }) =>
+  summaryCode ?? `${categoryOf(code)}.several`;
+
 const summaryOf = group => ({
   ...group.at(-1),
-  code: `${categoryOf(group[0].code)}.several`,
+  code: getSummaryCode(group[0]),
   params: { count: group.length },
 });
 
 /**
  * Turns the notices of one request into notifications, still without ids.
  * A notice is `{ to, code, params, target: [entity, id], bulk? }`, and its code
- * starts with its category. A person's `bulk` notices of one category become one.
+ * starts with its category. A person's `bulk` notices of one category become one,
+ * whose code is their `summaryCode`, or else `<category>.several`.
  * One with a `holds(records)` test is dropped when a later write made it untrue.
  * One with `oncePerTarget` skips those who already have a notification of its target.
  */
@@ -39,7 +43,7 @@ export const notificationsFor = (notices, { records, actor }) => {
         }
         continue;
       }
-      const name = `${userId} ${notice.bulk ? category : index}`;
+      const name = `${userId} ${notice.bulk ? getSummaryCode(notice) : index}`;
       if (!groups.has(name)) groups.set(name, []);
       groups.get(name).push({ ...notice, userId });
     }
@@ -56,4 +60,18 @@ export const notificationsFor = (notices, { records, actor }) => {
       targetId,
       read: false,
     }));
+};
+
+/**
+ * Returns a function that sets a notification's `createdAt`. A user's notifications
+ * are 1 ms apart from `time` on, so that every device lists them in write order.
+ */
+export const createNotificationSequencer = time => {
+  const countsByUserId = new Map();
+  return notification => {
+    const count = countsByUserId.get(notification.userId) ?? 0;
+    countsByUserId.set(notification.userId, count + 1);
+    const createdAt = new Date(Date.parse(time) + count).toISOString();
+    return { ...notification, createdAt, updatedAt: createdAt };
+  };
 };

@@ -5,8 +5,8 @@ import { translatorFor } from '../translations/translator.js';
 /**
  * A notification stores a code and ids, never names, so it reads in the
  * reader's language of today and an erased person leaves no trace in it.
- * `siteId` gives {{site}}, `userId` {{person}}, `date` {{day}}, and `at`
- * {{day}} and {{time}}. Other parameters pass as they are.
+ * `siteId` gives {{site}}, `userId` {{person}}, `date` {{day}}, `previousDate`
+ * {{previousDay}}, and `at` {{day}} and {{time}}. Other parameters pass as they are.
  */
 export const wordNotification = (
   { code, params },
@@ -14,10 +14,12 @@ export const wordNotification = (
 ) => {
   const t = translatorFor(locale);
   const date = params.at ? dateAt(params.at, timeZone) : params.date;
+  const formatDay = day => day && formatDate(day, locale, 'weekday');
   const values = {
     site: records.get('sites', params.siteId)?.name,
     person: records.get('users', params.userId)?.displayName,
-    day: date && formatDate(date, locale, 'weekday'),
+    day: formatDay(date),
+    previousDay: formatDay(params.previousDate),
     time: params.at && timeAt(params.at, timeZone),
     ...params,
   };

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { findNotificationIds } from '../notifications/targets.js';
 import {
+  activeManagers,
   isMember,
   leads,
   managersOnly,
@@ -38,14 +40,26 @@ const refuseUnless = (order, status) => {
   }
 };
 
-const moved = (order, actor) => ({
+const buildDeliveryNotice = (order, { records, actor }) => ({
+  ...noticeOf('toDeliver', order, actor),
+  to: activeManagers(records)
+    .map(({ id }) => id)
+    .filter(id => id !== order.requesterId),
+  bulk: true,
+  summaryCode: 'order.severalToDeliver',
+});
+
+const saveTransition = (order, context) => ({
   save: { orders: [order] },
   notices: [
     {
-      ...noticeOf(order.status, order, actor),
+      ...noticeOf(order.status, order, context.actor),
       to: [order.requesterId],
       bulk: order.status === 'delivered',
     },
+    ...(order.status === 'approved'
+      ? [buildDeliveryNotice(order, context)]
+      : []),
   ],
 });
 
@@ -109,7 +123,9 @@ export const decideOrder = {
   skipsConflictCheck: true,
   allows: ({ records, actor, record }) =>
     leads(records, actor, record.requesterId),
-  apply: ({ record, input: { status, rejectReason }, actor, time }) => {
+  apply: context => {
+    const { record, actor, time } = context;
+    const { status, rejectReason } = context.input;
     const isRejected = status === 'rejected';
     refuseUnless(record, 'pending');
     refuseFields({ rejectReason: isRejected && !rejectReason && 'required' });
@@ -119,7 +135,7 @@ export const decideOrder = {
       decidedBy: actor.id,
       decidedAt: time,
     };
-    return moved({ ...record, ...decision }, actor);
+    return saveTransition({ ...record, ...decision }, context);
   },
 };
 
@@ -130,11 +146,12 @@ export const deliverOrder = {
   schema: z.object({ status: z.literal('delivered') }),
   skipsConflictCheck: true,
   allows: managersOnly,
-  apply: ({ record, input, actor, time }) => {
+  apply: context => {
+    const { record, input, actor, time } = context;
     refuseFields({ status: record.status === 'pending' && 'skipped_step' });
     refuseUnless(record, 'approved');
     const delivery = { ...input, deliveredBy: actor.id, deliveredAt: time };
-    return moved({ ...record, ...delivery }, actor);
+    return saveTransition({ ...record, ...delivery }, context);
   },
 };
 
@@ -146,10 +163,7 @@ export const deleteOrder = {
   skipsConflictCheck: true,
   allows: ({ actor, record }) => record.requesterId === actor.id,
   apply: ({ records, record }) => {
-    // The lead's "New order" would open nothing.
-    const notifications = records
-      .where('notifications', { targetId: record.id, targetType: 'orders' })
-      .map(({ id }) => id);
+    const notifications = findNotificationIds(records, 'orders', record.id);
     refuseUnless(record, 'pending');
     return { remove: { orders: [record.id], notifications } };
   },

@@ -29,6 +29,18 @@ export const responsibleLeadIds = (records, userId) => {
     : activeManagers(records).map(({ id }) => id);
 };
 
+/** Whether the user `leadId` is active and leads `userId`. */
+export const isActiveLeadOf = (records, leadId, userId) => {
+  const lead = records.get('users', leadId);
+  return Boolean(lead?.active) && leads(records, lead, userId);
+};
+
+/** `[leadId]` while that user leads `userId`, and otherwise the responsible leads. */
+export const getCurrentLeadIds = (records, leadId, userId) =>
+  isActiveLeadOf(records, leadId, userId)
+    ? [leadId]
+    : responsibleLeadIds(records, userId);
+
 export const managersOnly = ({ actor }) => isManager(actor);
 
 /** The rule of a command that every signed-in member of the organisation may run. */

@@ -33,6 +33,24 @@ const codeFor = (userId, { before, after }) => {
 const getFirstVisitDate = part =>
   (isRepeating(part) && nearestVisit(part, part.date)?.date) || part.date;
 
+const buildEditNotice = (userId, revision) => {
+  const { before, after } = revision;
+  // A removed agent knows only the previous values.
+  const part = after.agentIds.includes(userId) ? after : before;
+  const code = codeFor(userId, revision);
+  const notice = crewNotice([userId], code, part, getFirstVisitDate(part));
+  const isMoved =
+    code === ONE_DAY.changed &&
+    !isRepeating(before) &&
+    before.date !== after.date;
+  if (!isMoved) return notice;
+  return {
+    ...notice,
+    code: 'assignment.moved',
+    params: { ...notice.params, previousDate: before.date },
+  };
+};
+
 /** Builds one notice per user, for the first `{ before, after }` revision that affects them. */
 export const buildEditNotices = revisions => {
   const noticesByUserId = new Map();
@@ -40,13 +58,7 @@ export const buildEditNotices = revisions => {
     const { before, after } = revision;
     for (const userId of [...crewOf(before), ...crewOf(after)]) {
       if (noticesByUserId.has(userId)) continue;
-      // A removed agent knows only the previous values.
-      const part = after.agentIds.includes(userId) ? after : before;
-      const code = codeFor(userId, revision);
-      noticesByUserId.set(
-        userId,
-        crewNotice([userId], code, part, getFirstVisitDate(part)),
-      );
+      noticesByUserId.set(userId, buildEditNotice(userId, revision));
     }
   }
   return [...noticesByUserId.values()];

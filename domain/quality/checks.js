@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { leadsItsAgent, leadsNamedAgent } from '../people/ledAgent.js';
-import { isManager } from '../people/roles.js';
+import { getCurrentLeadIds, isManager } from '../people/roles.js';
 import { photoIds } from '../photos/attachments.js';
 import {
   date,
@@ -92,14 +92,20 @@ export const createCheck = {
   },
 };
 
-const handOver = (records, before, check) => ({
-  notices: [noticeOf('quality.new', check)],
-  remove: {
-    notifications: records
-      .where('notifications', { targetId: before.id, userId: before.agentId })
-      .map(({ id }) => id),
-  },
+const getEditCode = changes => {
+  if (changes.agentId) return 'quality.new';
+  return changes.score ? 'quality.changed' : 'quality.edited';
+};
+
+const buildInspectorNotice = (code, check, records) => ({
+  ...noticeOf(code, check),
+  to: getCurrentLeadIds(records, check.inspectorId, check.agentId),
 });
+
+const findAgentNotificationIds = (records, { id, agentId }) =>
+  records
+    .where('notifications', { targetId: id, userId: agentId })
+    .map(notification => notification.id);
 
 export const editCheck = {
   name: 'editCheck',
@@ -119,9 +125,16 @@ export const editCheck = {
     const entry = { id: key, at: time, by: actor.id, changes };
     check.history = [...record.history, entry];
 
-    const save = { [checks.name]: [check] };
-    if (changes.agentId) return { save, ...handOver(records, record, check) };
-    const notices = changes.score ? [noticeOf('quality.changed', check)] : [];
-    return { save, notices };
+    const notifications = changes.agentId
+      ? findAgentNotificationIds(records, record)
+      : [];
+    return {
+      save: { [checks.name]: [check] },
+      remove: { notifications },
+      notices: [
+        noticeOf(getEditCode(changes), check),
+        buildInspectorNotice('quality.edited', check, records),
+      ],
+    };
   },
 };

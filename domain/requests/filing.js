@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { refreshAbsenceFlags } from '../interventions/reconcile.js';
-import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
+import { leads, reaches } from '../people/roles.js';
 import {
   date,
   requiredText,
@@ -14,6 +14,7 @@ import {
   DESCRIPTION_LENGTH,
   REQUEST_TYPES,
   SUBJECT_LENGTH,
+  getAuthorLeadIds,
   requestNotice,
   withEntry,
 } from './requests.js';
@@ -73,9 +74,7 @@ const filed = (context, state) => {
 const announced = (request, context, toAuthor, toLeads) => {
   const { records, actor } = context;
   const { authorId } = request;
-  const leadIds = responsibleLeadIds(records, authorId).filter(
-    id => id !== authorId,
-  );
+  const leadIds = getAuthorLeadIds(records, request);
   return {
     save: {
       requests: [request],

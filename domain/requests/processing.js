@@ -16,6 +16,7 @@ import {
 } from './absences.js';
 import {
   REQUEST_STATUSES,
+  getAuthorLeadIds,
   isUnresolved,
   requestNotice,
   withEntry,
@@ -60,6 +61,27 @@ const outcomeProblem = request =>
     ? !request.outcome && 'required'
     : request.outcome && 'not_editable';
 
+/** Notifies the author's own leads, who plan the cover, when their days off change. */
+const buildAbsenceNotices = (before, after, records) => {
+  const wasAccepted = before.outcome === 'accepted';
+  const hasDaysChanged = ['outcome', 'firstDay', 'lastDay'].some(
+    name => before[name] !== after[name],
+  );
+  if (!hasDaysChanged || !(wasAccepted || after.outcome === 'accepted'))
+    return [];
+
+  const { authorId } = after;
+  const name = wasAccepted ? 'absenceChanged' : 'absent';
+  return [
+    requestNotice(
+      name,
+      after,
+      { id: authorId },
+      getAuthorLeadIds(records, after),
+    ),
+  ];
+};
+
 /** Saves what the input changes as one history entry, and tells those concerned. */
 const processed = context => {
   const { records, record, actor } = context;
@@ -94,6 +116,7 @@ const processed = context => {
     notices: [
       requestNotice(news, request, actor, [request.authorId]),
       requestNotice('assigned', request, actor, assigneeId ? [assigneeId] : []),
+      ...buildAbsenceNotices(record, request, records),
     ],
   };
 };

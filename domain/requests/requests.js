@@ -1,3 +1,5 @@
+import { responsibleLeadIds } from '../people/roles.js';
+
 export const REQUEST_TYPES = ['absence', 'equipment', 'incident', 'other'];
 
 /** In the order in which a request passes through them. */
@@ -40,6 +42,9 @@ export const withEntry = (request, { key, time, actor }, details) => ({
     },
   ],
 });
+
+export const getAuthorLeadIds = (records, { authorId }) =>
+  responsibleLeadIds(records, authorId).filter(id => id !== authorId);
 
 export const requestNotice = (name, request, actor, to) => ({
   to,

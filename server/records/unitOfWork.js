@@ -1,4 +1,7 @@
-import { notificationsFor } from '@tidyround/domain/notifications/notices';
+import {
+  createNotificationSequencer,
+  notificationsFor,
+} from '@tidyround/domain/notifications/notices';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import {
   createChangeSet,
@@ -21,21 +24,25 @@ import { buildRowChanges } from './syncMetadata.js';
 // Records with new ids have no earlier version to look up.
 const NO_RECORDS = { get: () => undefined };
 
-const buildNotificationOutcome = ({ notices, actor }, records, time) => {
+const buildNotifications = ({ notices, actor }, records, time) => {
   const notifications = notificationsFor(notices, { records, actor }).map(
     notification => ({ ...notification, id: randomUUID() }),
   );
   return addAuditFields(
     { save: { notifications } },
     { records: NO_RECORDS, actor, time },
-  );
+  ).save.notifications;
 };
 
 // Each request sees the notifications of the earlier ones, for `oncePerTarget`.
 const buildNotificationOutcomes = (pendingNotices, storedRecords, time) => {
   const { records, stage } = createOverlay(storedRecords);
+  const setCreationTime = createNotificationSequencer(time);
   return pendingNotices.map(request => {
-    const outcome = buildNotificationOutcome(request, records, time);
+    const notifications = buildNotifications(request, records, time);
+    const outcome = {
+      save: { notifications: notifications.map(setCreationTime) },
+    };
     stage(outcome);
     return outcome;
   });

@@ -42,7 +42,7 @@ test('a new appointment lasts 30 minutes and tells the agent, whose confirmation
   expect(await noticesOf(supervisor)).toEqual(['Appointment confirmed']);
 });
 
-test('a new time or place clears the confirmation and notifies, and other edits do not', async ({
+test('a new time or place clears the confirmation, and other edits do not', async ({
   company,
 }) => {
   const { supervisor, agent } = company;
@@ -59,6 +59,7 @@ test('a new time or place clears the confirmation and notifies, and other edits 
   expect(await staysConfirmed({ at: MONDAY_AT_TEN })).toBe(false);
   expect(await noticesOf(agent)).toEqual([
     'New appointment',
+    'Appointment details updated',
     'Appointment changed',
     'Appointment changed',
   ]);

@@ -30,6 +30,26 @@ export default {
         title: 'Follow-up due',
         body: '{{person}} · appointment of {{day}}',
       },
+      updated: {
+        title: 'Appointment details updated',
+        body: '{{day}} at {{time}}. The time and place stay the same.',
+      },
+      followedUp: {
+        title: 'Appointment follow-up',
+        body: 'The appointment of {{day}} has a new outcome, note or due date.',
+      },
+      movedByLead: {
+        title: 'Your appointment was changed',
+        body: '{{person}} · {{day}} at {{time}}. Check the time and place.',
+      },
+      cancelledByLead: {
+        title: 'Your appointment was cancelled',
+        body: '{{person}} · {{day}} at {{time}}',
+      },
+      updatedByLead: {
+        title: 'Your appointment was updated',
+        body: '{{person}} · appointment of {{day}}',
+      },
     },
   },
   calendar: {

@@ -53,6 +53,14 @@ export default {
         title: 'Your interventions changed',
         body: '{{count}} interventions are new or changed.',
       },
+      reworkDone: {
+        title: 'Rework finished',
+        body: '{{person}} · {{site}}',
+      },
+      changed: {
+        title: 'Intervention changed',
+        body: '{{site}} · {{day}}',
+      },
     },
   },
   interventions: {

@@ -21,6 +21,14 @@ export default {
         title: 'Orders delivered',
         body: '{{count}} of your orders were delivered.',
       },
+      toDeliver: {
+        title: 'Order to deliver',
+        body: '{{person}} approved an order for {{site}}.',
+      },
+      severalToDeliver: {
+        title: 'Orders to deliver',
+        body: '{{count}} orders were approved.',
+      },
     },
   },
   refusals: {

@@ -46,6 +46,10 @@ export default {
         title: 'No start received',
         body: '{{person}} · {{site}} · {{day}}, {{start}}',
       },
+      moved: {
+        title: 'Visit moved',
+        body: '{{site}} · {{day}} instead of {{previousDay}}, {{start}}–{{end}}',
+      },
     },
   },
   refusals: {

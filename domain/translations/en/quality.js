@@ -111,6 +111,10 @@ export default {
         title: 'Quality score corrected',
         body: '{{site}} · {{day}}: now {{score}} out of 100',
       },
+      edited: {
+        title: 'Quality check updated',
+        body: '{{site}} · {{day}}. See what changed.',
+      },
     },
   },
   errorsByField: {

@@ -131,6 +131,10 @@ export default {
         title: 'Request assigned to you',
         body: '{{person}} asks you to handle a request.',
       },
+      absenceChanged: {
+        title: 'Absence changed',
+        body: 'The absence of {{person}} changed. Check the planning.',
+      },
     },
   },
   fieldErrors: {

@@ -30,6 +30,26 @@ export default {
         title: 'Seguimiento pendiente',
         body: '{{person}} · cita del {{day}}',
       },
+      updated: {
+        title: 'Detalles de la cita actualizados',
+        body: 'El {{day}} a las {{time}}. La hora y el lugar no cambian.',
+      },
+      followedUp: {
+        title: 'Seguimiento de la cita',
+        body: 'La cita del {{day}} tiene un nuevo resultado, nota o fecha límite.',
+      },
+      movedByLead: {
+        title: 'Se ha modificado su cita',
+        body: '{{person}} · {{day}} a las {{time}}. Compruebe la hora y el lugar.',
+      },
+      cancelledByLead: {
+        title: 'Se ha cancelado su cita',
+        body: '{{person}} · {{day}} a las {{time}}',
+      },
+      updatedByLead: {
+        title: 'Se ha actualizado su cita',
+        body: '{{person}} · cita del {{day}}',
+      },
     },
   },
   calendar: {

@@ -53,6 +53,14 @@ export default {
         title: 'Sus servicios han cambiado',
         body: '{{count}} servicios son nuevos o han cambiado.',
       },
+      reworkDone: {
+        title: 'Repaso terminado',
+        body: '{{person}} · {{site}}',
+      },
+      changed: {
+        title: 'Servicio modificado',
+        body: '{{site}} · {{day}}',
+      },
     },
   },
   interventions: {

@@ -21,6 +21,14 @@ export default {
         title: 'Pedidos entregados',
         body: 'Se han entregado {{count}} de sus pedidos.',
       },
+      toDeliver: {
+        title: 'Pedido por entregar',
+        body: '{{person}} ha aprobado un pedido para {{site}}.',
+      },
+      severalToDeliver: {
+        title: 'Pedidos por entregar',
+        body: 'Se han aprobado {{count}} pedidos.',
+      },
     },
   },
   refusals: {

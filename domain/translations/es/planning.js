@@ -46,6 +46,10 @@ export default {
         title: 'Sin inicio recibido',
         body: '{{person}} · {{site}} · {{day}}, {{start}}',
       },
+      moved: {
+        title: 'Visita cambiada de día',
+        body: '{{site}} · el {{day}} en lugar del {{previousDay}}, {{start}}–{{end}}',
+      },
     },
   },
   refusals: {

@@ -112,6 +112,10 @@ export default {
         title: 'Puntuación de calidad corregida',
         body: '{{site}} · {{day}}: ahora {{score}} sobre 100',
       },
+      edited: {
+        title: 'Control de calidad actualizado',
+        body: '{{site}} · {{day}}. Vea qué ha cambiado.',
+      },
     },
   },
   errorsByField: {

@@ -131,6 +131,10 @@ export default {
         title: 'Se le ha asignado una solicitud',
         body: '{{person}} le pide que tramite una solicitud.',
       },
+      absenceChanged: {
+        title: 'Ausencia modificada',
+        body: 'La ausencia de {{person}} ha cambiado. Revise la planificación.',
+      },
     },
   },
   fieldErrors: {

@@ -30,6 +30,26 @@ export default {
         title: 'Suivi à faire',
         body: '{{person}} · rendez-vous du {{day}}',
       },
+      updated: {
+        title: 'Détails du rendez-vous modifiés',
+        body: 'Le {{day}} à {{time}}. L’heure et le lieu ne changent pas.',
+      },
+      followedUp: {
+        title: 'Suivi du rendez-vous',
+        body: 'Le rendez-vous du {{day}} a un nouveau bilan, une nouvelle note ou échéance.',
+      },
+      movedByLead: {
+        title: 'Votre rendez-vous a été modifié',
+        body: '{{person}} · {{day}} à {{time}}. Vérifiez l’heure et le lieu.',
+      },
+      cancelledByLead: {
+        title: 'Votre rendez-vous a été annulé',
+        body: '{{person}} · {{day}} à {{time}}',
+      },
+      updatedByLead: {
+        title: 'Votre rendez-vous a été mis à jour',
+        body: '{{person}} · rendez-vous du {{day}}',
+      },
     },
   },
   calendar: {

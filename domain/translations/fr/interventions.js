@@ -53,6 +53,14 @@ export default {
         title: 'Vos interventions ont changé',
         body: '{{count}} interventions sont nouvelles ou modifiées.',
       },
+      reworkDone: {
+        title: 'Reprise terminée',
+        body: '{{person}} · {{site}}',
+      },
+      changed: {
+        title: 'Intervention modifiée',
+        body: '{{site}} · {{day}}',
+      },
     },
   },
   interventions: {

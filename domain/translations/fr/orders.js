@@ -21,6 +21,14 @@ export default {
         title: 'Commandes livrées',
         body: '{{count}} de vos commandes ont été livrées.',
       },
+      toDeliver: {
+        title: 'Commande à livrer',
+        body: '{{person}} a approuvé une commande pour {{site}}.',
+      },
+      severalToDeliver: {
+        title: 'Commandes à livrer',
+        body: '{{count}} commandes ont été approuvées.',
+      },
     },
   },
   refusals: {

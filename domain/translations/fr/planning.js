@@ -46,6 +46,10 @@ export default {
         title: 'Aucun début reçu',
         body: '{{person}} · {{site}} · {{day}}, {{start}}',
       },
+      moved: {
+        title: 'Passage déplacé',
+        body: '{{site}} · le {{day}} au lieu du {{previousDay}}, {{start}}–{{end}}',
+      },
     },
   },
   refusals: {

@@ -113,6 +113,10 @@ export default {
         title: 'Note de qualité corrigée',
         body: '{{site}} · {{day}} : désormais {{score}} sur 100',
       },
+      edited: {
+        title: 'Contrôle qualité modifié',
+        body: '{{site}} · {{day}}. Voyez ce qui a changé.',
+      },
     },
   },
   errorsByField: {

@@ -132,6 +132,10 @@ export default {
         title: 'Une demande vous est confiée',
         body: '{{person}} vous confie une demande.',
       },
+      absenceChanged: {
+        title: 'Absence modifiée',
+        body: 'L’absence de {{person}} a changé. Vérifiez le planning.',
+      },
     },
   },
   fieldErrors: {

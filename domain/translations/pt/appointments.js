@@ -30,6 +30,26 @@ export default {
         title: 'Acompanhamento por fazer',
         body: '{{person}} · reunião de {{day}}',
       },
+      updated: {
+        title: 'Detalhes da reunião atualizados',
+        body: '{{day}} às {{time}}. A hora e o local mantêm-se.',
+      },
+      followedUp: {
+        title: 'Acompanhamento da reunião',
+        body: 'A reunião de {{day}} tem um novo resultado, nota ou prazo.',
+      },
+      movedByLead: {
+        title: 'A sua reunião foi alterada',
+        body: '{{person}} · {{day}} às {{time}}. Verifique a hora e o local.',
+      },
+      cancelledByLead: {
+        title: 'A sua reunião foi cancelada',
+        body: '{{person}} · {{day}} às {{time}}',
+      },
+      updatedByLead: {
+        title: 'A sua reunião foi atualizada',
+        body: '{{person}} · reunião de {{day}}',
+      },
     },
   },
   calendar: {

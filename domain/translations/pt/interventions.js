@@ -53,6 +53,14 @@ export default {
         title: 'Os seus serviços mudaram',
         body: '{{count}} serviços são novos ou foram alterados.',
       },
+      reworkDone: {
+        title: 'Correção concluída',
+        body: '{{person}} · {{site}}',
+      },
+      changed: {
+        title: 'Serviço alterado',
+        body: '{{site}} · {{day}}',
+      },
     },
   },
   interventions: {

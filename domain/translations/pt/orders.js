@@ -21,6 +21,14 @@ export default {
         title: 'Encomendas entregues',
         body: 'Foram entregues {{count}} das suas encomendas.',
       },
+      toDeliver: {
+        title: 'Encomenda por entregar',
+        body: '{{person}} aprovou uma encomenda para {{site}}.',
+      },
+      severalToDeliver: {
+        title: 'Encomendas por entregar',
+        body: 'Foram aprovadas {{count}} encomendas.',
+      },
     },
   },
   refusals: {

@@ -46,6 +46,10 @@ export default {
         title: 'Nenhum início recebido',
         body: '{{person}} · {{site}} · {{day}}, {{start}}',
       },
+      moved: {
+        title: 'Visita mudada de dia',
+        body: '{{site}} · {{day}} em vez de {{previousDay}}, {{start}}–{{end}}',
+      },
     },
   },
   refusals: {

@@ -113,6 +113,10 @@ export default {
         title: 'Pontuação de qualidade corrigida',
         body: '{{site}} · {{day}}: agora {{score}} em 100',
       },
+      edited: {
+        title: 'Controlo de qualidade atualizado',
+        body: '{{site}} · {{day}}. Veja o que mudou.',
+      },
     },
   },
   errorsByField: {

@@ -130,6 +130,10 @@ export default {
         title: 'Foi-lhe atribuído um pedido',
         body: '{{person}} pede-lhe que trate de um pedido.',
       },
+      absenceChanged: {
+        title: 'Ausência alterada',
+        body: 'A ausência de {{person}} mudou. Verifique o planeamento.',
+      },
     },
   },
   fieldErrors: {

@@ -1,0 +1,96 @@
+// Who is notified of each command. Expected values come from the product's rules.
+//
+// A row names a request, its sender, and every notification that it creates, as
+// `recipient code`. The request is a key of WRITE_OPERATIONS or of SCENARIOS, and
+// its record is about `agent`. `supervisor` leads them, and `admin` is a second
+// manager, who created the record unless agents create such records themselves.
+
+const TABLE = `
+PATCH /organizations/:id              | manager    | nobody
+POST /users                           | manager    | nobody
+PATCH /users/:id phone                | manager    | nobody
+POST /teams                           | manager    | nobody
+PATCH /teams/:id                      | manager    | nobody
+POST /deletion-requests               | agent      | manager request.deletionAsked, admin request.deletionAsked
+PATCH /deletion-requests/:id          | manager    | nobody
+POST /preferences                     | agent      | nobody
+PATCH /preferences/:id                | agent      | nobody
+PATCH /notifications/:id              | agent      | nobody
+
+POST /sites                           | manager    | nobody
+PATCH /sites/:id                      | manager    | nobody
+POST /sectors                         | manager    | nobody
+PATCH /sectors/:id                    | manager    | nobody
+POST /site-instructions               | manager    | nobody
+PATCH /site-instructions/:id          | manager    | nobody
+POST /catalogue-items                 | manager    | nobody
+PATCH /catalogue-items/:id            | manager    | nobody
+POST /checklist-templates             | manager    | nobody
+PATCH /checklist-templates/:id        | manager    | nobody
+DELETE /checklist-templates/:id       | manager    | nobody
+
+POST /assignments                     | supervisor | agent assignment.new
+PATCH /assignments/:id one-off        | supervisor | agent assignment.changed
+PATCH /assignments/:id series         | supervisor | agent assignment.changedFrom
+PATCH /assignments/:id move           | supervisor | agent assignment.moved
+PATCH /assignments/:id replace        | supervisor | agent assignment.removed, colleague assignment.new
+
+POST /interventions visit             | agent      | nobody
+POST /interventions cancel            | agent      | supervisor intervention.cancelled
+POST /interventions ad-hoc            | supervisor | agent intervention.given
+PATCH /interventions/:id ad-hoc       | supervisor | agent intervention.changed
+PATCH /interventions/:id status       | supervisor | agent intervention.stoppedByLead
+PATCH /interventions/:id rework       | agent      | admin intervention.reworkDone
+PATCH /interventions/:id tasks        | agent      | nobody
+POST /work-times                      | supervisor | agent intervention.corrected
+PATCH /work-times/:id                 | supervisor | agent intervention.corrected
+PATCH /work-times/:id accept          | supervisor | nobody
+
+POST /reports linked                  | agent      | nobody
+PATCH /reports/:id                    | agent      | nobody
+DELETE /photos/:id                    | agent      | nobody
+
+POST /quality-checks                  | supervisor | agent quality.new
+PATCH /quality-checks/:id             | admin      | agent quality.edited
+PATCH /quality-checks/:id             | supervisor | agent quality.edited, admin quality.edited
+PATCH /quality-checks/:id photos      | admin      | agent quality.edited
+PATCH /quality-checks/:id site        | admin      | agent quality.edited
+PATCH /quality-checks/:id date        | admin      | agent quality.edited
+PATCH /quality-checks/:id ratings     | admin      | agent quality.changed
+PATCH /quality-checks/:id agent       | admin      | colleague quality.new
+
+POST /appointments                    | supervisor | agent appointment.new
+PATCH /appointments/:id edit          | admin      | agent appointment.moved
+PATCH /appointments/:id edit          | supervisor | agent appointment.moved, admin appointment.movedByLead
+PATCH /appointments/:id close         | supervisor | agent appointment.cancelled, admin appointment.cancelledByLead
+PATCH /appointments/:id follow-up     | supervisor | agent appointment.followedUp, admin appointment.updatedByLead
+PATCH /appointments/:id notes         | admin      | agent appointment.updated
+PATCH /appointments/:id outcome       | admin      | agent appointment.followedUp
+PATCH /appointments/:id due-date      | admin      | agent appointment.followedUp
+PATCH /appointments/:id confirm       | agent      | admin appointment.confirmed
+PATCH /appointments/:id reschedule    | agent      | admin appointment.timeAsked
+
+POST /orders                          | agent      | supervisor order.new
+PATCH /orders/:id decide              | supervisor | agent order.approved, manager order.toDeliver, admin order.toDeliver
+PATCH /orders/:id reject              | supervisor | agent order.rejected
+PATCH /orders/:id deliver             | manager    | agent order.delivered
+DELETE /orders/:id                    | agent      | nobody
+
+POST /requests file                   | agent      | supervisor request.new
+POST /requests file                   | manager    | agent request.filed, supervisor request.new
+POST /requests accepted-absence       | manager    | agent request.markedAbsent, supervisor request.absent
+PATCH /requests/:id comment           | agent      | supervisor request.comment
+PATCH /requests/:id status            | supervisor | agent request.in_progress
+PATCH /requests/:id amend             | supervisor | agent request.changed
+PATCH /requests/:id accept            | manager    | agent request.accepted, supervisor request.absent
+PATCH /requests/:id shorten           | manager    | agent request.changed, supervisor request.absenceChanged
+`;
+
+export const NOTIFICATION_ROWS = TABLE.split('\n')
+  .filter(Boolean)
+  .map(line => line.split('|').map(column => column.trim()))
+  .map(([name, sender, recipients]) => ({
+    name,
+    sender,
+    expected: recipients === 'nobody' ? [] : recipients.split(', ').sort(),
+  }));
