@@ -20,13 +20,14 @@ const STATUS_BY_CODE = {
  * for the message, and `current` is the record that a write lost against.
  */
 export class Refusal extends Error {
-  constructor(code, { fields, reason, current } = {}) {
+  constructor(code, { fields, reason, current, retryAfterSeconds } = {}) {
     super(reason ?? code);
     this.code = code;
     this.status = STATUS_BY_CODE[code];
     this.fields = fields;
     this.reason = reason;
     this.current = current;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

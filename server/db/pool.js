@@ -18,5 +18,6 @@ export const createPool = connection => {
   // `error` event would also end the process.
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', () => {}));
-  return pool;
+  // A worker thread opens its own pool with the same settings.
+  return Object.assign(pool, { connection });
 };

@@ -7,7 +7,7 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { createPdf, sendPdf } from './pdf.js';
+import { createPdf, finishPdf } from './pdf.js';
 import {
   drawFacts,
   drawFigures,
@@ -111,16 +111,10 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   return pdf;
 };
 
-export const checkPdfRoutes = ({ store, photoStore }) => [
-  {
-    method: 'GET',
-    path: '/quality-checks/:id/pdf',
-    handle: async ({ caller, params }, res) => {
-      const details = await store.read(caller, reader =>
-        loadCheckDetails(reader, params.id),
-      );
-      const pictures = await loadPictures(photoStore, details.photos);
-      await sendPdf(res, buildCheckPdf(details, pictures, caller));
-    },
-  },
-];
+export default async ({ store, photoStore }, { caller, params }) => {
+  const details = await store.read(caller, reader =>
+    loadCheckDetails(reader, params.id),
+  );
+  const pictures = await loadPictures(photoStore, details.photos);
+  return finishPdf(buildCheckPdf(details, pictures, caller));
+};

@@ -77,8 +77,8 @@ export const makeRoom = ({ doc }, height) => {
 const fileNameOf = title =>
   `${title.replace(/[\p{C}\s\\/:*?"<>|%]+/gu, ' ').trim()}.pdf`;
 
-/** Adds each page's head and foot, and answers with the file. */
-export const sendPdf = async (res, pdf) => {
+/** Adds each page's head and foot, and returns `{ fileName, content }`. */
+export const finishPdf = async pdf => {
   const { doc } = pdf;
   const { count } = doc.bufferedPageRange();
   for (let page = 1; page <= count; page += 1) {
@@ -87,5 +87,5 @@ export const sendPdf = async (res, pdf) => {
     drawFoot(pdf, page, count);
   }
   doc.end();
-  res.attachment(fileNameOf(pdf.title)).send(await buffer(doc));
+  return { fileName: fileNameOf(pdf.title), content: await buffer(doc) };
 };

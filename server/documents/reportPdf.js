@@ -2,7 +2,7 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { createPdf, sendPdf } from './pdf.js';
+import { createPdf, finishPdf } from './pdf.js';
 import {
   drawFacts,
   drawParagraph,
@@ -53,16 +53,10 @@ const buildReportPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   return pdf;
 };
 
-export const reportPdfRoutes = ({ store, photoStore }) => [
-  {
-    method: 'GET',
-    path: '/reports/:id/pdf',
-    handle: async ({ caller, params }, res) => {
-      const details = await store.read(caller, reader =>
-        loadReportDetails(reader, params.id),
-      );
-      const pictures = await loadPictures(photoStore, details.photos);
-      await sendPdf(res, buildReportPdf(details, pictures, caller));
-    },
-  },
-];
+export default async ({ store, photoStore }, { caller, params }) => {
+  const details = await store.read(caller, reader =>
+    loadReportDetails(reader, params.id),
+  );
+  const pictures = await loadPictures(photoStore, details.photos);
+  return finishPdf(buildReportPdf(details, pictures, caller));
+};

@@ -1,13 +1,5 @@
-import { isManager } from '@tidyround/domain/people/roles';
-import { login } from '@tidyround/domain/people/users';
-import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
-import { requiredText } from '@tidyround/domain/records/fields';
-import { LANGUAGES } from '@tidyround/domain/translations/languages';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { setImmediate } from 'node:timers/promises';
-import { z } from 'zod';
-import { ignoreFields } from '../http/requestBody.js';
-import { createPdf, makeRoom, sendPdf } from './pdf.js';
+import { createPdf, finishPdf, makeRoom } from './pdf.js';
 import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
 import { GAP, INK, TYPE } from './pdfStyle.js';
 import { writeText } from './pdfText.js';
@@ -17,16 +9,6 @@ const HEIGHT = 216;
 const PADDING = 14;
 const MAX_VALUE_SIZE = 13;
 const MIN_VALUE_SIZE = 5;
-
-// A slip may be a whole user record, as an invitation returns it.
-const buildSlipSchema = usersTable =>
-  z.strictObject({
-    ...ignoreFields([...usersTable.recordFields]),
-    displayName: requiredText(120),
-    login,
-    temporaryPassword: requiredText(40),
-    locale: z.enum(LANGUAGES).optional(),
-  });
 
 // Credentials are never truncated: the font shrinks until `value` fits `width`.
 const getValueFontSize = ({ doc }, value, width) => {
@@ -91,43 +73,25 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
 };
 
 /** Lays out the slips that the manager was just given: the server keeps no readable password. */
-export const slipRoutes = ({ store, tables }) => {
-  const sendSlips = async ({ caller, body, req }, res) => {
-    const { actor } = caller;
-    const { slips, address = `${req.protocol}://${req.host}` } = body;
-    const organization = await store.read(caller, ({ getRecord }) =>
-      getRecord('organizations', actor.orgId),
+export default async ({ store }, { caller, slips, address }) => {
+  const { actor } = caller;
+  const organization = await store.read(caller, ({ getRecord }) =>
+    getRecord('organizations', actor.orgId),
+  );
+  const pdf = createPdf({
+    title: translatorFor(actor.locale)('slips.title', {
+      count: slips.length,
+    }),
+    organizationName: organization.name,
+    locale: actor.locale,
+  });
+
+  for (const row of inRowsOf(PER_ROW, slips)) {
+    const y = makeRoom(pdf, HEIGHT);
+    row.forEach((slip, index) =>
+      drawSlip(pdf, { ...slip, address }, { ...columnOf(index, PER_ROW), y }),
     );
-    const pdf = createPdf({
-      title: translatorFor(actor.locale)('slips.title', {
-        count: slips.length,
-      }),
-      organizationName: organization.name,
-      locale: actor.locale,
-    });
-
-    for (const row of inRowsOf(PER_ROW, slips)) {
-      const y = makeRoom(pdf, HEIGHT);
-      row.forEach((slip, index) =>
-        drawSlip(pdf, { ...slip, address }, { ...columnOf(index, PER_ROW), y }),
-      );
-      pdf.doc.y = y + HEIGHT + GAP;
-      await setImmediate();
-    }
-    await sendPdf(res, pdf);
-  };
-
-  const slipSchema = buildSlipSchema(tables.get('users'));
-  return [
-    {
-      method: 'POST',
-      path: '/login-slips',
-      allows: isManager,
-      body: {
-        address: requiredText(200).optional(),
-        slips: z.array(slipSchema).min(1).max(MOST_ROWS),
-      },
-      handle: sendSlips,
-    },
-  ];
+    pdf.doc.y = y + HEIGHT + GAP;
+  }
+  return finishPdf(pdf);
 };

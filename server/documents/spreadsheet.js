@@ -1,7 +1,5 @@
-import { Mutex } from 'async-mutex';
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import Papa from 'papaparse';
+import { buildXlsx } from './xlsx.js';
 
 // A sheet is `{ name, columns, rows }`. A column is `{ title, valueOf, kind, width }`,
 // where `kind` is 'text' unless it is 'whole', 'decimal' or 'date'. In an XLSX file,
@@ -14,7 +12,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 const OPENS_FORMULA = /^[=+\-@\t\r]/;
 
-/** Replaces each row with its values, so that the sheet can be sent to a worker. */
+/** Replaces each row with its values. */
 const evaluateSheet = ({ columns, rows, ...sheet }) => ({
   ...sheet,
   columns: columns.map(({ title, kind = 'text', width }) => ({
@@ -44,27 +42,11 @@ const buildCsv = ({ columns, rows }, locale) => {
   return `${BYTE_ORDER_MARK}${text}\r\n`;
 };
 
-// A large workbook takes seconds of CPU and hundreds of MB, so workbooks are
-// built off the main thread, one at a time.
-const xlsxMutex = new Mutex();
-
-const buildXlsx = sheets =>
-  xlsxMutex.runExclusive(async () => {
-    const worker = new Worker(new URL('./xlsxWorker.js', import.meta.url), {
-      workerData: sheets,
-    });
-    const [bytes] = await once(worker, 'message');
-    return Buffer.from(bytes);
-  });
-
-/** Answers with a file in which text stays text. A CSV holds the first sheet alone. */
-export const sendSpreadsheet = async (
-  res,
-  { name, format, locale, sheets },
-) => {
-  const file =
+/** Returns the `{ fileName, content }` of a file in which text stays text. A CSV holds the first sheet alone. */
+export const buildSpreadsheet = async ({ name, format, locale, sheets }) => ({
+  fileName: `${name}.${format}`,
+  content:
     format === 'csv'
       ? buildCsv(evaluateSheet(sheets[0]), locale)
-      : await buildXlsx(sheets.map(evaluateSheet));
-  res.attachment(`${name}.${format}`).send(file);
-};
+      : await buildXlsx(sheets.map(evaluateSheet)),
+});

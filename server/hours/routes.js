@@ -1,43 +1,22 @@
 import { uuid } from '@tidyround/domain/records/fields';
-import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
-import { translatorFor } from '@tidyround/domain/translations/translator';
+import { periodFields } from '@tidyround/domain/time/period';
 import { z } from 'zod';
-import {
-  SPREADSHEET_FORMATS,
-  sendSpreadsheet,
-} from '../documents/spreadsheet.js';
-import { hoursSheets } from './hoursSheets.js';
-import { readHours } from './readHours.js';
+import { SPREADSHEET_FORMATS } from '../documents/spreadsheet.js';
+import { createJobHandler } from '../workers/jobHandler.js';
 
-export const hoursRoutes = context => {
-  const sendHours = async ({ caller, query }, res) => {
-    const { from, to } = parsePeriod(query);
-    const { format, ...filters } = query;
-    const { entries, records } = await readHours(context, caller, filters);
-    if (!format) return res.json({ items: entries });
+const HOURS_JOB = new URL('./hoursJob.js', import.meta.url);
 
-    const { locale } = caller.actor;
-    const t = translatorFor(locale);
-    return sendSpreadsheet(res, {
-      name: `${t('menu.Hours')} ${from} ${to}`,
-      format,
-      locale,
-      sheets: hoursSheets(entries, { t, records, timeZone: caller.timeZone }),
-    });
-  };
-
-  return [
-    {
-      method: 'GET',
-      path: '/hours',
-      query: {
-        ...periodFields,
-        userId: uuid.optional(),
-        siteId: uuid.optional(),
-        teamId: uuid.optional(),
-        format: z.enum(SPREADSHEET_FORMATS).optional(),
-      },
-      handle: sendHours,
+export const hoursRoutes = context => [
+  {
+    method: 'GET',
+    path: '/hours',
+    query: {
+      ...periodFields,
+      userId: uuid.optional(),
+      siteId: uuid.optional(),
+      teamId: uuid.optional(),
+      format: z.enum(SPREADSHEET_FORMATS).optional(),
     },
-  ];
-};
+    handle: createJobHandler(context, HOURS_JOB),
+  },
+];

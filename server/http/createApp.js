@@ -5,9 +5,7 @@ import { authenticate } from '../auth/callers.js';
 import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
-import { checkPdfRoutes } from '../documents/checkPdf.js';
-import { reportPdfRoutes } from '../documents/reportPdf.js';
-import { slipRoutes } from '../documents/slipsPdf.js';
+import { documentRoutes } from '../documents/routes.js';
 import { hoursRoutes } from '../hours/routes.js';
 import { importRoutes } from '../imports/routes.js';
 import { insightRoutes } from '../insights/routes.js';
@@ -39,12 +37,10 @@ const ROUTE_GROUPS = [
   syncRoutes,
   photoRoutes,
   recordRoutes,
-  reportPdfRoutes,
+  documentRoutes,
   insightRoutes,
-  checkPdfRoutes,
   peopleRoutes,
   importRoutes,
-  slipRoutes,
   planningRoutes,
   hoursRoutes,
   listRoutes,

@@ -23,6 +23,9 @@ export const createErrorHandler = log => (error, req, res, next) => {
     const appVersion = getAppVersion(req);
     log.error({ err: error, method, path, appVersion }, 'request failed');
   }
+  if (refusal.retryAfterSeconds) {
+    res.set('Retry-After', refusal.retryAfterSeconds);
+  }
   const locale =
     req.caller?.actor.locale ?? (req.acceptsLanguages(LANGUAGES) || 'en');
   const { status, body } = buildErrorResponse(refusal, locale);

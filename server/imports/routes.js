@@ -12,11 +12,11 @@ import { translatorFor } from '@tidyround/domain/translations/translator';
 import { z } from 'zod';
 import {
   SPREADSHEET_FORMATS,
-  sendSpreadsheet,
+  buildSpreadsheet,
 } from '../documents/spreadsheet.js';
-import { previewRows, saveRows } from './importRows.js';
-import { readFile } from './readFile.js';
+import { respondWithJob } from '../workers/jobHandler.js';
 
+const IMPORT_JOB = new URL('./importJob.js', import.meta.url);
 const TEMPLATE_ROW_COUNT = 500;
 
 const requireKind = ({ kind }) => {
@@ -25,7 +25,7 @@ const requireKind = ({ kind }) => {
 };
 
 // Headings alone: an example row would be imported by whoever forgot to delete it.
-const sendTemplate = ({ caller, params, query: { format } }, res) => {
+const sendTemplate = async ({ caller, params, query: { format } }, res) => {
   const kind = requireKind(params);
   const { locale } = caller.actor;
   const t = translatorFor(locale);
@@ -35,42 +35,28 @@ const sendTemplate = ({ caller, params, query: { format } }, res) => {
     kind: DATE_COLUMNS.includes(column) ? 'date' : 'text',
     width: 22,
   }));
-  return sendSpreadsheet(res, {
+  const { fileName, content } = await buildSpreadsheet({
     name,
     format,
     locale,
     sheets: [{ name, columns, rows: [], blankRowCount: TEMPLATE_ROW_COUNT }],
   });
+  res.attachment(fileName).send(content);
 };
 
 export const importRoutes = context => {
   const progressByUser = new Map();
 
   const importFile = async ({ caller, params, query, file }, res) => {
-    const kind = requireKind(params);
-    const { commit, dateOrder } = query;
-    const { rows, ...findings } = await readFile(kind, file.buffer, dateOrder);
-    const response = {
-      ...findings,
-      rows: [],
-      added: {},
-      saved: false,
-    };
-    if (response.errors.length > 0) return res.json(response);
-
-    const report = (step, done, total) => {
-      // With nobody left to take the slips, the accounts could never be opened.
-      if (res.closed) throw new Refusal('invalid');
-      progressByUser.set(caller.actor.id, { step, done, total });
-    };
+    const { id: userId } = caller.actor;
     try {
-      const run = commit ? saveRows : previewRows;
-      return res.json({
-        ...response,
-        ...(await run(context, { caller, kind, rows, report })),
+      await respondWithJob(context, res, {
+        url: IMPORT_JOB,
+        input: { caller, kind: requireKind(params), query, bytes: file.buffer },
+        onProgress: progress => progressByUser.set(userId, progress),
       });
     } finally {
-      progressByUser.delete(caller.actor.id);
+      progressByUser.delete(userId);
     }
   };
 

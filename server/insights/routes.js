@@ -1,16 +1,11 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { uuid } from '@tidyround/domain/records/fields';
-import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
-import { sendPdf } from '../documents/pdf.js';
-import { sitePdf } from '../documents/sitePdf.js';
-import { readClientSummary } from './readClientSummary.js';
-import { readInsights } from './readInsights.js';
-import { readSiteHistory } from './readSiteHistory.js';
+import { periodFields } from '@tidyround/domain/time/period';
+import { createJobHandler } from '../workers/jobHandler.js';
 
-const getSiteScope = ({ query, params }) => ({
-  ...parsePeriod(query),
-  siteId: params.id,
-});
+const INSIGHTS_JOB = new URL('./insightsJob.js', import.meta.url);
+const SITE_HISTORY_JOB = new URL('./siteHistoryJob.js', import.meta.url);
+const SITE_PDF_JOB = new URL('./sitePdfJob.js', import.meta.url);
 
 export const insightRoutes = context => [
   {
@@ -22,30 +17,20 @@ export const insightRoutes = context => [
       teamId: uuid.optional(),
       siteId: uuid.optional(),
     },
-    handle: async ({ caller, query }, res) => {
-      const scope = { ...query, ...parsePeriod(query) };
-      res.json(await readInsights(context, caller, scope));
-    },
+    handle: createJobHandler(context, INSIGHTS_JOB),
   },
   {
     method: 'GET',
     path: '/sites/:id/history',
     allows: isLead,
     query: periodFields,
-    handle: async (input, res) => {
-      const scope = getSiteScope(input);
-      res.json(await readSiteHistory(context, input.caller, scope));
-    },
+    handle: createJobHandler(context, SITE_HISTORY_JOB),
   },
   {
     method: 'GET',
     path: '/sites/:id/pdf',
     allows: isLead,
     query: periodFields,
-    handle: async (input, res) => {
-      const scope = getSiteScope(input);
-      const summary = await readClientSummary(context, input.caller, scope);
-      await sendPdf(res, sitePdf(summary, input.caller.actor));
-    },
+    handle: createJobHandler(context, SITE_PDF_JOB),
   },
 ];

@@ -1,46 +1,13 @@
-import {
-  getVisibleAttendance,
-  getVisitState,
-} from '@tidyround/domain/planning/visitState';
-import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
-import { parsePeriod, periodFields } from '@tidyround/domain/time/period';
-import { loadAttendanceRecords } from './loadAttendanceRecords.js';
-import { loadVisits } from './loadVisits.js';
+import { periodFields } from '@tidyround/domain/time/period';
+import { createJobHandler } from '../workers/jobHandler.js';
 
-const buildItem = (visit, context) => {
-  const { id, start, end, siteId, sectorId, agentIds } = visit.assignment;
-  return {
-    id: visit.id,
-    assignmentId: id,
-    date: visit.date,
-    start,
-    end,
-    ...visitTimes(visit, context.timeZone),
-    siteId,
-    sectorId,
-    agentIds,
-    state: getVisitState(visit, context),
-    attendance: getVisibleAttendance(visit, context),
-  };
-};
+const VISITS_JOB = new URL('./visitsJob.js', import.meta.url);
 
-export const planningRoutes = ({ store, clock }) => {
-  const listVisits = async ({ caller, query }, res) => {
-    const { from, to } = parsePeriod(query);
-    const items = await store.read(caller, async reader => {
-      const visits = await loadVisits(reader, from, to);
-      const { actor, timeZone } = caller;
-      const records = await loadAttendanceRecords(reader, actor.orgId, {
-        from,
-        to,
-      });
-      const context = { records, actor, now: clock.now(), timeZone };
-      return inTimeOrder(visits).map(visit => buildItem(visit, context));
-    });
-    res.json({ items });
-  };
-
-  return [
-    { method: 'GET', path: '/visits', query: periodFields, handle: listVisits },
-  ];
-};
+export const planningRoutes = context => [
+  {
+    method: 'GET',
+    path: '/visits',
+    query: periodFields,
+    handle: createJobHandler(context, VISITS_JOB),
+  },
+];

@@ -12,6 +12,8 @@ export default {
     too_large: 'This is too large to send.',
     unsupported_media_type: 'The server cannot read data in this format.',
     too_many_requests: 'Too many attempts. Try again in 15 minutes.',
+    server_busy:
+      'The server is handling many requests from your company. Try again in a moment.',
     key_reused: 'A different change was already sent under this key.',
     server_error: 'The server had a problem. Try again in a moment.',
     unavailable: 'The server is busy. Try again in a moment.',

@@ -12,6 +12,8 @@ export default {
     too_large: 'Es demasiado grande para enviarlo.',
     unsupported_media_type: 'El servidor no puede leer datos en este formato.',
     too_many_requests: 'Demasiados intentos. Vuelva a probar en 15 minutos.',
+    server_busy:
+      'El servidor está atendiendo muchas solicitudes de su empresa. Vuelva a probar en un momento.',
     key_reused: 'Ya se envió otro cambio con esta clave.',
     server_error:
       'El servidor ha tenido un problema. Vuelva a probar en un momento.',

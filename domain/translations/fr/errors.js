@@ -13,6 +13,8 @@ export default {
     unsupported_media_type:
       'Le serveur ne peut pas lire des données dans ce format.',
     too_many_requests: 'Trop de tentatives. Réessayez dans 15 minutes.',
+    server_busy:
+      'Le serveur traite beaucoup de demandes de votre entreprise. Réessayez dans un instant.',
     key_reused: 'Une autre modification a déjà été envoyée avec cette clé.',
     server_error:
       'Le serveur a rencontré un problème. Réessayez dans un instant.',

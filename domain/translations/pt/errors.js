@@ -13,6 +13,8 @@ export default {
     unsupported_media_type: 'O servidor não consegue ler dados neste formato.',
     too_many_requests:
       'Demasiadas tentativas. Tente de novo dentro de 15 minutos.',
+    server_busy:
+      'O servidor está a tratar muitos pedidos da sua empresa. Tente de novo daqui a pouco.',
     key_reused: 'Já foi enviada outra alteração com esta chave.',
     server_error: 'O servidor teve um problema. Tente de novo daqui a pouco.',
     unavailable: 'O servidor está ocupado. Tente de novo daqui a pouco.',

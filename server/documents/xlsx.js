@@ -1,7 +1,4 @@
-import { parentPort, workerData } from 'node:worker_threads';
 import writeExcelFile from 'write-excel-file/node';
-
-// Posts the XLSX file for `workerData`: sheets from `evaluateSheet` in spreadsheet.js.
 
 const CELL_BUILDERS = {
   text: value => ({ value, type: String }),
@@ -38,6 +35,6 @@ const createSheet = sheet => ({
   ],
 });
 
-parentPort.postMessage(
-  await writeExcelFile(workerData.map(createSheet)).toBuffer(),
-);
+/** Returns the XLSX file of `sheets`, which come from `evaluateSheet` in spreadsheet.js. */
+export const buildXlsx = sheets =>
+  writeExcelFile(sheets.map(createSheet)).toBuffer();

@@ -1,0 +1,82 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { move, transferableSymbol, valueSymbol } from 'piscina';
+import { createPool } from '../db/pool.js';
+import { createLog } from '../log.js';
+import { createFolderStore } from '../photos/folderStore.js';
+import { createStore } from '../records/store.js';
+import { serializeError } from './jobErrors.js';
+
+/**
+ * A job is a module whose default export is `(context, input) => JobOutput`.
+ * `context` has the server's `pool`, `tables`, `store`, `photoStore` and `log`, a
+ * `clock` that is fixed at the job's start, `reportProgress(value)`, and a
+ * `signal` that aborts when the client has gone.
+ *
+ * @typedef {object} JobOutput Either `json`, or `fileName` and `content`.
+ * @property {unknown} [json]
+ * @property {string} [fileName]
+ * @property {string | Uint8Array | AsyncIterable<Uint8Array>} [content]
+ *   A stream goes through a temporary file, so it may be larger than memory.
+ */
+
+const log = createLog();
+let currentPool;
+
+const getPool = connection => {
+  if (!isDeepStrictEqual(currentPool?.connection, connection)) {
+    currentPool?.end();
+    currentPool = createPool(connection);
+  }
+  return currentPool;
+};
+
+const createJobContext = (description, port) => {
+  const { connection, tables, photoDirectory, now } = description;
+  const pool = getPool(connection);
+  const clock = { now: () => now };
+  const controller = new AbortController();
+  port.once('close', () => controller.abort(new Refusal('invalid')));
+  return {
+    pool,
+    tables,
+    clock,
+    log,
+    store: createStore({ pool, tables, clock, log }),
+    photoStore: createFolderStore(photoDirectory),
+    signal: controller.signal,
+    reportProgress: progress => port.postMessage(progress),
+  };
+};
+
+// Both give an ArrayBuffer of its own, which can be transferred.
+const toBytes = content =>
+  typeof content === 'string'
+    ? new TextEncoder().encode(content)
+    : new Uint8Array(content);
+
+const encodeOutput = async ({ json, fileName, content }, outputPath) => {
+  if (content?.[Symbol.asyncIterator]) {
+    const file = createWriteStream(outputPath, { flags: 'wx', mode: 0o600 });
+    await pipeline(content, file);
+    return { result: { fileName } };
+  }
+  const bytes = toBytes(content ?? JSON.stringify(json));
+  return move({
+    [transferableSymbol]: [bytes.buffer],
+    [valueSymbol]: { result: { fileName, bytes } },
+  });
+};
+
+export default async ({ url, input, outputPath, port, contextDescription }) => {
+  // Created before any `await`, or it could miss the closing of `port`.
+  const context = createJobContext(contextDescription, port);
+  try {
+    const { default: job } = await import(url);
+    return await encodeOutput(await job(context, input), outputPath);
+  } catch (error) {
+    return { error: serializeError(error) };
+  }
+};
