@@ -368,3 +368,27 @@ describe('a visit that was changed before its offline start arrived', () => {
     ]).toMatchObject([{ done: 1, workedMin: 120 }, NOTHING]);
   });
 });
+
+test('an ordinary visit’s entry spans its pause without counting it', async ({
+  company: { agent, north },
+  planAhead,
+}) => {
+  const taps = tapsOnVisit(agent, await planAhead());
+  await accepted(taps.start('08:00'));
+  await accepted(taps.pause('09:00'));
+  await accepted(taps.resume('09:15'));
+  await accepted(taps.complete('10:05'));
+
+  expect(await readEntries(agent)).toMatchObject([
+    {
+      workTimeId: `${taps.id}_${agent.id}`,
+      teamId: north.id,
+      startedAt: at('08:00'),
+      endedAt: at('10:05'),
+      workedMin: 110,
+      recordedMin: 110,
+      presence: 'declared',
+      needsReview: false,
+    },
+  ]);
+});
