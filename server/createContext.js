@@ -10,6 +10,7 @@ const systemClock = { now: () => new Date().toISOString() };
 export const createContext = async ({
   pool,
   photoStore,
+  accountLog,
   clock = systemClock,
   log = createLog(),
   channels = {},
@@ -22,6 +23,7 @@ export const createContext = async ({
   return {
     pool,
     photoStore,
+    accountLog,
     clock,
     log,
     channels,

@@ -26,6 +26,7 @@ export const FLAGS = [
   'after_stop',
   'clock_error',
   'plan_changed',
+  'after_disabling',
   'changed_since_review',
 ];
 
@@ -107,6 +108,7 @@ export const getEventFlags = (workTime, intervention, timeZone) => {
     after_stop: taps.slice(0, -1).some(isStop),
     clock_error: hasClockError(taps),
     plan_changed: taps.some(({ planChanged }) => planChanged),
+    after_disabling: taps.some(({ afterDisabling }) => afterDisabling),
   };
 };
 

@@ -25,7 +25,7 @@ export const recordsOwnTime = (intervention, status, { records, actor }) =>
   workTimeOf(records, intervention, actor.id).events.length > 0 ||
   (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');
 
-const buildTap = ({ key, time, deviceTime, now, input }) => ({
+const buildTap = ({ key, time, deviceTime, now, input, actor }) => ({
   id: key,
   at: time,
   receivedAt: now,
@@ -34,6 +34,7 @@ const buildTap = ({ key, time, deviceTime, now, input }) => ({
   ...(Math.abs(minutesBetween(time, deviceTime)) > MAX_CLOCK_SKEW_MIN && {
     claimedAt: deviceTime,
   }),
+  ...(actor.active === false && { afterDisabling: true }),
 });
 
 const addToHistory = (intervention, context, { movesClocks }) => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { refreshAbsenceFlags } from '../interventions/reconcile.js';
 import { leads, reaches } from '../people/roles.js';
+import { requireNotErased } from '../people/users.js';
 import {
   date,
   requiredText,
@@ -93,7 +94,8 @@ export const createRequest = {
   entity: 'requests',
   schema,
   allows: ({ records, actor, input }) =>
-    reaches(records, actor, input.onBehalfOf ?? actor.id),
+    reaches(records, actor, input.onBehalfOf ?? actor.id) &&
+    requireNotErased(records.get('users', input.onBehalfOf)),
   apply: context => {
     const state = { status: 'open', assigneeId: null, outcome: null };
     return announced(filed(context, state), context, 'filed', 'new');
@@ -110,7 +112,8 @@ export const markAbsent = {
     outcome: z.literal('accepted'),
   }),
   allows: ({ records, actor, input }) =>
-    leads(records, actor, input.onBehalfOf),
+    leads(records, actor, input.onBehalfOf) &&
+    requireNotErased(records.get('users', input.onBehalfOf)),
   apply: context => {
     const state = { status: 'resolved', assigneeId: context.actor.id };
     return announced(filed(context, state), context, 'markedAbsent', 'absent');

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { refreshAbsenceFlags } from '../interventions/reconcile.js';
 import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
+import { requireNotErased } from '../people/users.js';
 import {
   date,
   optionalText,
@@ -48,10 +49,12 @@ export const requestAwaits = (records, actor, request) =>
   (assigneeOf(records, request) ?? actor).id === actor.id;
 
 const processorsOnly = ({ records, actor, record }) =>
-  leads(records, actor, record.authorId);
+  leads(records, actor, record.authorId) &&
+  requireNotErased(records.get('users', record.authorId));
 
 const isAuthorOrProcessor = ({ records, actor, record }) =>
-  reaches(records, actor, record.authorId);
+  reaches(records, actor, record.authorId) &&
+  requireNotErased(records.get('users', record.authorId));
 
 const isReplay = ({ record, key, actor }) =>
   record.history.some(({ id, by }) => id === key && by === actor.id);

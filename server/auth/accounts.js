@@ -1,5 +1,6 @@
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { asOwner } from '../db/transaction.js';
+import { flushAccountLog } from './accountLog.js';
 import { newTemporaryPassword } from './passwords.js';
 
 const TEMPORARY_MINUTES = 7 * 24 * 60;
@@ -24,15 +25,16 @@ export const storePassword = (db, user, { hash, isTemporary, now }) =>
   db.query(
     `with ended as (delete from sign_ins where org_id = $1 and user_id = $2),
        voided as (delete from sign_in_codes where org_id = $1 and user_id = $2)
-     insert into accounts (org_id, user_id, password_hash, temporary_until)
-     values ($1, $2, $3, $4)
+     insert into accounts (org_id, user_id, password_hash, temporary_until, password_set_at)
+     values ($1, $2, $3, $4, $5)
      on conflict (org_id, user_id)
-       do update set password_hash = $3, temporary_until = $4`,
+       do update set password_hash = $3, temporary_until = $4, password_set_at = $5`,
     [
       user.orgId,
       user.id,
       hash,
       isTemporary ? addMinutes(now, TEMPORARY_MINUTES) : null,
+      now,
     ],
   );
 
@@ -49,5 +51,6 @@ export const setPassword = ({ store }, caller, userId, { hash, isTemporary }) =>
 export const resetPassword = async (context, caller, userId) => {
   const { password, hash } = await newTemporaryPassword();
   await setPassword(context, caller, userId, { hash, isTemporary: true });
+  await flushAccountLog(context);
   return password;
 };

@@ -6,6 +6,7 @@ const buildCallerSql = tables => `
     (select row_to_json(r) from ${tables.get('users').source}
      where (t.org_id, t.id) = (u.org_id, u.id)) as actor,
     u.active and u.role is not null and o.active as "isAuthorised",
+    s.disabled_at is not null as "hasEnded",
     a.last_contact_at > $2::timestamptz - interval '1 minute' as "wasJustSeen",
     o.time_zone as "timeZone",
     team.supervisor_id as "supervisorId",
@@ -42,7 +43,9 @@ const RECORD_CONTACTS_SQL = `
 
 const recordContacts = async (pool, callers, now) => {
   const actors = callers
-    .filter(caller => caller?.isAuthorised && !caller.wasJustSeen)
+    .filter(
+      caller => caller?.isAuthorised && !caller.hasEnded && !caller.wasJustSeen,
+    )
     .map(({ actor }) => actor);
   if (actors.length === 0) return;
   await pool.query(RECORD_CONTACTS_SQL, [

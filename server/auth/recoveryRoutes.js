@@ -14,15 +14,15 @@ export const recoveryRoutes = context => {
   const { throttle, log } = context;
   const recovery = { sendsCodes: hasChannel(context.channels) };
 
-  // Counted apart from wrong passwords, which have often reached their limit by
-  // now. Logins are in lower case, so none can pass for one of these names.
+  // Counted apart from wrong passwords, which have often reached their limit by now.
   const attemptOf = (kind, req, body) => ({
-    login: `${kind} ${body.login}`,
+    kind,
+    login: body.login,
     address: req.ip,
   });
 
   const requestCode = async ({ body, req }, res) => {
-    await throttle(attemptOf('ASK', req, body), () => false);
+    await throttle(attemptOf('code_request', req, body), () => false);
     // Answered before any account is looked up, so that timing tells nothing.
     res.status(202).json(recovery);
     if (!recovery.sendsCodes) return;
@@ -32,7 +32,7 @@ export const recoveryRoutes = context => {
   };
 
   const redeemCode = async ({ body, req }, res) => {
-    const isRight = await throttle(attemptOf('CODE', req, body), () =>
+    const isRight = await throttle(attemptOf('code', req, body), () =>
       spendCode(context, body.login, body.code),
     );
     const account = isRight && (await findAccount(context, body.login));

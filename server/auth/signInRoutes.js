@@ -2,6 +2,7 @@ import { login, newPassword } from '@tidyround/domain/people/users';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
 import { findAccount } from './accounts.js';
+import { deliveryRoutes } from './deliveryRoutes.js';
 import { verifyPassword } from './passwords.js';
 import { closeSignIn, openSignIn, rotateTokens } from './tokens.js';
 import { welcome, welcomeWithPassword } from './welcome.js';
@@ -11,8 +12,10 @@ const secret = z.string().min(1).max(200);
 export const signInRoutes = context => {
   const verifyAccount = async (attempt, password, fields) => {
     const account = await findAccount(context, attempt.login);
-    const isRight = await context.throttle(attempt, () =>
-      verifyPassword(account?.passwordHash, password),
+    const passwordHash = account?.passwordHash;
+    const isRight = await context.throttle(
+      { ...attempt, kind: 'password', passwordHash },
+      () => verifyPassword(passwordHash, password),
     );
     if (!isRight) throw new Refusal('bad_credentials', { fields });
     return account;
@@ -78,5 +81,6 @@ export const signInRoutes = context => {
       body: { refreshToken: secret },
       handle: signOut,
     },
+    ...deliveryRoutes(context),
   ];
 };

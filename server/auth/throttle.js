@@ -6,18 +6,28 @@ import { hashToken } from './tokens.js';
 const WINDOW_SECONDS = 15 * 60;
 
 // Loose for a login or an address alone: a stranger must not lock a colleague
-// out, and a whole depot shares one address.
+// out, and a whole depot shares one address. A login's failures count against
+// its current password, so a reset lifts its lock-out.
 const LIMITS = [
   {
     name: 'pair',
     failures: 5,
-    keyOf: ({ login, address }) => `${address} ${login}`,
+    keyOf: ({ login, passwordHash, address }) => [address, login, passwordHash],
   },
-  { name: 'login', failures: 50, keyOf: ({ login }) => login },
+  {
+    name: 'login',
+    failures: 50,
+    keyOf: ({ login, passwordHash }) => [login, passwordHash],
+  },
   { name: 'address', failures: 300, keyOf: ({ address }) => address },
 ];
 
-/** Gives `guarded({ login, address }, check)`, which counts the checks that fail. */
+const hashKey = parts => hashToken(JSON.stringify(parts)).toString('hex');
+
+/**
+ * Returns `throttle({ kind, login, passwordHash, address }, check)`, which counts the
+ * checks that fail. Each `kind` of attempt has its own counters.
+ */
 export const createThrottle = pool => {
   const runExclusive = createKeyedMutex();
   const limiters = LIMITS.map(({ name, failures, keyOf }) => ({
@@ -36,7 +46,7 @@ export const createThrottle = pool => {
   const onEach = (action, attempt) =>
     Promise.all(
       limiters.map(({ limiter, keyOf }) =>
-        limiter[action](hashToken(String(keyOf(attempt))).toString('hex')),
+        limiter[action](hashKey([attempt.kind, keyOf(attempt)])),
       ),
     );
 

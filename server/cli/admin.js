@@ -2,14 +2,18 @@ import { login as loginField } from '@tidyround/domain/people/users';
 import { parse } from '@tidyround/domain/records/fields';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { program } from 'commander';
+import { createAccountLog, flushAccountLog } from '../auth/accountLog.js';
 import { findAccount, resetPassword } from '../auth/accounts.js';
 import { createOrganization } from '../auth/createOrganization.js';
+import { replayAccountLog } from '../auth/replayAccountLog.js';
 import { createContext } from '../createContext.js';
 import { refusalFor } from '../db/failures.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
+import { createFolderStore } from '../photos/folderStore.js';
 import { serverCaller } from '../records/store.js';
 import { backUp, restoreBackup } from './backups.js';
+import { buildRestoreReport } from './restoreReport.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { SetupProblem, explainingSetup } from './setupProblems.js';
 
@@ -24,7 +28,12 @@ const withDatabase =
     const pool = createPool(databaseConnection());
     try {
       await migrate(pool);
-      await task(await createContext({ pool }), ...args);
+      const context = await createContext({
+        pool,
+        photoStore: createFolderStore(photoDir()),
+        accountLog: createAccountLog(photoDir()),
+      });
+      await task(context, ...args);
     } catch (error) {
       const { fields } = refusalFor(error);
       if (!fields) throw error;
@@ -44,7 +53,7 @@ const printSlip = (slip, { json }) =>
 const createOrg = async (context, options) =>
   printSlip(await createOrganization(context, options), options);
 
-const resetLogin = async (context, typed, options) => {
+const requireAccount = async (context, typed) => {
   const login = parse(loginField, typed);
   const account = await findAccount(context, login);
   if (!account) throw new SetupProblem(`Nobody has the login "${login}".`);
@@ -53,8 +62,29 @@ const resetLogin = async (context, typed, options) => {
     id: account.orgId,
     timeZone: account.timeZone,
   });
-  const temporaryPassword = await resetPassword(context, caller, account.id);
+  return { login, userId: account.id, caller };
+};
+
+const resetLogin = async (context, typed, options) => {
+  const { login, userId, caller } = await requireAccount(context, typed);
+  const temporaryPassword = await resetPassword(context, caller, userId);
   printSlip({ login, temporaryPassword }, options);
+};
+
+const promoteLogin = async (context, typed) => {
+  const { login, userId, caller } = await requireAccount(context, typed);
+  await context.store.transact(caller, async ({ getRecord, saveRecord }) => {
+    const user = await getRecord('users', userId);
+    await saveRecord('users', { ...user, role: 'manager', active: true });
+  });
+  await flushAccountLog(context);
+  console.log(`${login} is now an active manager.`);
+};
+
+const finishRestore = async (context, backupDirectory) => {
+  const replay = await replayAccountLog(context);
+  console.log(`Restored ${backupDirectory}.`);
+  console.log(await buildRestoreReport(context, replay));
 };
 
 program.name('npm run -s admin --').description('Operator tasks for Tidyround');
@@ -75,6 +105,11 @@ program
   .description('give someone a temporary password, and end their sign-ins')
   .option('--json', 'print JSON')
   .action(withDatabase(resetLogin));
+
+program
+  .command('promote <login>')
+  .description('make someone an active manager of their organisation')
+  .action(withDatabase(promoteLogin));
 
 program
   .command('backup <directory>')
@@ -100,9 +135,7 @@ program
   .description('load a backup into an empty database')
   .action(async backupDirectory => {
     await restoreBackup(databaseConnection(), photoDir(), backupDirectory);
-    console.log(
-      `Restored ${backupDirectory}. Every device will reload its records.`,
-    );
+    await withDatabase(finishRestore)(backupDirectory);
   });
 
 await explainingSetup(() => program.parseAsync());

@@ -90,6 +90,7 @@ export const backUp = (connection, photoDir, backupDirectory) =>
     return { copied: storedKeys.length, gone: keys.length - storedKeys.length };
   });
 
+/** Loads a backup into an empty database, with no sign-ins. `replayAccountLog` must follow. */
 export const restoreBackup = (connection, photoDir, backupDirectory) =>
   withClient(connection, async client => {
     const { dump, photos } = partsOf(backupDirectory);
@@ -113,5 +114,8 @@ export const restoreBackup = (connection, photoDir, backupDirectory) =>
       '--single-transaction',
       dump,
     ]);
-    await client.query('update clocks set epoch = default');
+    // A new epoch makes each device resend its writes and reload its records.
+    await client.query(
+      'delete from sign_ins; delete from sign_in_codes; update clocks set epoch = default',
+    );
   });

@@ -36,8 +36,8 @@ const readTls = () => {
 };
 
 // Express takes a number of hops, or a list of the proxies' addresses.
-const readTrustProxy = (value = env.TRUST_PROXY) => {
-  if (!value || value === 'false') return false;
+const parseTrustProxy = value => {
+  if (value === 'false') return false;
   if (value === 'true') return 1;
   return /^\d+$/.test(value) ? Number(value) : value;
 };
@@ -46,12 +46,15 @@ export const listenSettings = () => {
   const port = Number(env.PORT || 3000);
   const host = env.HOST || '127.0.0.1';
   const tls = readTls();
-  const trustProxy = readTrustProxy();
+  const isLoopback = /^(localhost|::1|127(\.\d+){3})$/.test(host);
+  // Other machines can reach a server on loopback only through a proxy on this one.
+  const trustProxy = parseTrustProxy(
+    env.TRUST_PROXY || (isLoopback ? 'loopback' : 'false'),
+  );
 
   if (!Number.isInteger(port) || port < 0 || port > 65_535) {
     throw new SetupProblem('Set PORT to a whole number up to 65535.');
   }
-  const isLoopback = /^(localhost|::1|127(\.\d+){3})$/.test(host);
   if (!isLoopback && !tls && !trustProxy) {
     throw new SetupProblem(
       `To listen on ${host}, set TLS_CERT and TLS_KEY, or TRUST_PROXY if an HTTPS proxy stands in front.`,

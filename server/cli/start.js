@@ -1,3 +1,4 @@
+import { createAccountLog } from '../auth/accountLog.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { builtApp } from '../http/builtApp.js';
@@ -12,7 +13,8 @@ await explainingSetup(async () => {
 
   const browserApp = builtApp();
   const photoStore = createFolderStore(photoDir());
-  const { url } = await serve({ pool, photoStore, browserApp });
+  const accountLog = createAccountLog(photoDir());
+  const { url } = await serve({ pool, photoStore, accountLog, browserApp });
   console.log(
     browserApp
       ? `Tidyround is at ${url}/app/`

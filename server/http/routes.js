@@ -13,6 +13,7 @@ import { createQueryReader } from './requestQuery.js';
  * @property {string | string[]} path
  * @property {boolean} [isPublic] Takes no token, and has no `caller`.
  * @property {boolean} [allowsTemporaryPassword]
+ * @property {boolean} [takesDeliveryToken] Takes that token in place of an access token.
  * @property {(actor: object) => boolean} [allows] Any signed-in user by default.
  * @property {object} [query] A zod schema for each query parameter.
  * @property {string[]} [allowsEmpty] The parameters for which an empty value means none.

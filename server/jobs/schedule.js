@@ -1,4 +1,5 @@
 import { Logger, run } from 'graphile-worker';
+import { accountLogFlush } from '../auth/accountLog.js';
 import { dueFollowUps } from './dueFollowUps.js';
 import { forgottenClocks } from './forgottenClocks.js';
 import { housekeeping } from './housekeeping.js';
@@ -12,6 +13,7 @@ const JOBS = [
   forgottenClocks,
   instructionReaders,
   housekeeping,
+  accountLogFlush,
 ];
 
 /** Runs the timed jobs. However many servers call this, one takes each run. */

@@ -4,7 +4,7 @@ import { ignoreFields } from '../http/requestBody.js';
 import { thumbKeyOf } from './folderStore.js';
 import { checkUploadFields, uploadFields, uploadPhoto } from './upload.js';
 
-const MAX_FILE_BYTES = 15 * 1024 * 1024;
+export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
 export const photoRoutes = context => {
   const { store, photoStore, tables } = context;

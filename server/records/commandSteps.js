@@ -1,5 +1,6 @@
 import { completeDeletion } from '@tidyround/domain/erasure/deletionRequests';
-import { inviteUser } from '@tidyround/domain/people/users';
+import { editUser, inviteUser } from '@tidyround/domain/people/users';
+import { flushAccountLog } from '../auth/accountLog.js';
 import { issueInvitation } from '../auth/invitations.js';
 import { eraseFiles } from '../erasure/eraseFiles.js';
 
@@ -10,7 +11,11 @@ import { eraseFiles } from '../erasure/eraseFiles.js';
  */
 const AFTER_COMMIT_STEPS = {
   [inviteUser.name]: issueInvitation,
-  [completeDeletion.name]: eraseFiles,
+  [editUser.name]: flushAccountLog,
+  [completeDeletion.name]: async context => {
+    await flushAccountLog(context);
+    await eraseFiles(context);
+  },
 };
 
 /** Takes one result of `store.write`, and returns the `{ status, body }` to send. */

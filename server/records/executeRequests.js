@@ -61,7 +61,7 @@ const executeRequest = (request, { overlay, usedKeys, now }) => {
       overlay.stage(outcome);
       outcomes.push(outcome);
     }
-    if (key) {
+    if (key && !(errorCode && write.isProvisional)) {
       const userId = actor.id;
       const newKey = { userId, key, fingerprint, status, errorCode, recordId };
       usedKeys.set(scopedKey, newKey);

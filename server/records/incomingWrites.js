@@ -54,12 +54,13 @@ const normalizeWrite = (write, tables) => {
  * One that matches no command has a `refusal` instead.
  */
 export const prepareWrite = (write, tables) => {
-  const { method, path, key } = write;
+  const { method, path, key, isProvisional } = write;
   const fingerprint = key && getFingerprint(write);
+  const prepared = { method, path, key, fingerprint, isProvisional };
   try {
-    return { method, path, key, fingerprint, ...normalizeWrite(write, tables) };
+    return { ...prepared, ...normalizeWrite(write, tables) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    return { method, path, key, fingerprint, refusal: error };
+    return { ...prepared, refusal: error };
   }
 };

@@ -10,6 +10,8 @@ import { BATCH_LIMIT } from './store.js';
 const writeSchema = z.strictObject({
   key: requiredText(200).optional(),
   command: requiredText(100).optional(),
+  // A refusal is not stored under `key`, so the same write can be tried again.
+  isProvisional: z.boolean().optional(),
   method: z.enum(['POST', 'PATCH', 'DELETE']),
   path: z.string(),
   body: z
@@ -19,6 +21,14 @@ const writeSchema = z.strictObject({
 });
 
 const batchSchema = z.object({ writes: z.array(writeSchema) });
+
+/** Returns the writes in a batch's `body`. They are counted before they are parsed. */
+export const parseBatch = body => {
+  if (body.writes.length > BATCH_LIMIT) {
+    throw new Refusal('too_large', { fields: { writes: 'too_many' } });
+  }
+  return parse(batchSchema, body).writes;
+};
 
 const COLLECTIONS = entities.map(({ name }) => `/${name}`);
 const MEMBERS = COLLECTIONS.map(path => `${path}/:id`);
@@ -43,13 +53,7 @@ export const recordRoutes = context => {
   };
 
   const writeBatch = async ({ caller, body }, res) => {
-    if (body.writes.length > BATCH_LIMIT) {
-      throw new Refusal('too_large', { fields: { writes: 'too_many' } });
-    }
-    const results = await executeWrites(
-      caller,
-      parse(batchSchema, body).writes,
-    );
+    const results = await executeWrites(caller, parseBatch(body));
     res.json({ results });
   };
 
@@ -70,7 +74,6 @@ export const recordRoutes = context => {
 
   const commandRoute = { hasCommandBody: true, handle: writeOne };
   return [
-    // The entries are counted before they are parsed.
     {
       method: 'POST',
       path: '/batch',

@@ -1,3 +1,4 @@
+import { DURABILITY } from '@tidyround/domain/commands/durability';
 import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { commands } from '@tidyround/domain/commands/registry';
 import { resolveCommand } from '@tidyround/domain/commands/routing';
@@ -22,6 +23,12 @@ test('no two commands share a name', () => {
   const names = commands.map(({ name }) => name);
 
   expect([...new Set(names)]).toEqual(names);
+});
+
+test('every command says in DURABILITY whether it is resent after a restore', () => {
+  const names = commands.map(({ name }) => name);
+
+  expect(Object.keys(DURABILITY).sort()).toEqual(names.sort());
 });
 
 test('every route has a command for a write that names none', () => {

@@ -61,7 +61,13 @@ test('after a restore, a device that was ahead resets and keeps its queue', asyn
   expect((await admin(server, 'restore', folder)).stderr).toMatch(/not empty/);
   expect(
     await admin({ connection, photoDir }, 'restore', folder),
-  ).toMatchObject({ code: 0, stderr: '' });
+  ).toMatchObject({
+    code: 0,
+    stdout: expect.stringMatching(
+      /account log .* is missing[^]*repeat what is never resent/,
+    ),
+    stderr: '',
+  });
 
   const pool = createPool(connection);
   const photoStore = createFolderStore(photoDir);
@@ -76,6 +82,7 @@ test('after a restore, a device that was ahead resets and keeps its queue', asyn
     sent.baseURL = url;
     return deliver();
   });
+  await phone.signIn(agent);
 
   expect(titlesOf(phone.records().all('reports'))).toEqual([
     'Before the backup',
@@ -85,6 +92,19 @@ test('after a restore, a device that was ahead resets and keeps its queue', asyn
   expect(await photoStore.get(photo.objectKey)).toEqual(
     await server.photoStore.get(photo.objectKey),
   );
+});
+
+test('the operator promotes a disabled agent to an active manager', async ({
+  server,
+  company: { manager, agent },
+}) => {
+  await manager.edit('users', agent.id, { active: false });
+  await admin(server, 'promote', agent.login);
+
+  expect(await manager.read(`/users/${agent.id}`)).toMatchObject({
+    role: 'manager',
+    active: true,
+  });
 });
 
 test('only the server’s user can read a restored photo directory', async ({

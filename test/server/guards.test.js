@@ -52,7 +52,8 @@ test('guesses are throttled, but not a refresh, a colleague or another address',
   server,
   company,
 }) => {
-  const host = await startProcess(server, { TRUST_PROXY: '1' });
+  // On loopback, the default settings trust a local proxy's X-Forwarded-For.
+  const host = await startProcess(server);
   onTestFinished(host.kill);
   const { agent, colleague } = company;
   const tokens = await accepted(signIn(host, agent));

@@ -50,6 +50,20 @@ test('only the right password learns that an account is not authorised', async (
   ]);
 });
 
+test('a password reset lifts a lock-out', async ({
+  server,
+  company: { manager, agent },
+}) => {
+  for (let count = 0; count < 5; count++)
+    await signIn(server, agent.login, 'wrong');
+  expect((await signIn(server, agent.login)).status).toBe(429);
+
+  const { body } = await manager.post(`/users/${agent.id}/reset-password`);
+  expect(
+    (await signIn(server, agent.login, body.temporaryPassword)).status,
+  ).toBe(200);
+});
+
 test('a temporary password opens only the password step', async ({
   server,
   company,

@@ -1,3 +1,5 @@
+import { signInAgain } from '../support/company.js';
+
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 const anAgent = ({ random, company }) =>
@@ -46,13 +48,16 @@ export const FAULTS = {
 };
 
 /** Ends every fault of this device, and signs its user in again if need be. */
-export const heal = async (device, { company }) => {
+export const heal = async (device, { company, server }) => {
   Object.assign(device, { loss: 0, onStep: () => {} });
   device.disk.isFull = false;
   const { id, active } = await company.manager.read(
     `/users/${device.person.id}`,
   );
-  if (!active) await company.manager.edit('users', id, { active: true });
+  if (!active) {
+    await company.manager.edit('users', id, { active: true });
+    await signInAgain(server.context, device.person);
+  }
 
   if (device.isDead) await device.revive();
   if (device.userSession()) await device.sync();

@@ -22,6 +22,12 @@ const signIn = async (server, user) => {
   return clientFor(server, { user, ...tokens });
 };
 
+/** Gives the API `client` of a person new tokens, after their sign-in has ended. */
+export const signInAgain = async (context, client) => {
+  const account = { ...client, passwordHash: await hashing };
+  Object.assign(client.tokens, await openSignIn(context, account));
+};
+
 /**
  * An organisation in Paris. `supervisor` leads `agent` and `colleague` in the
  * North team; `otherSupervisor` leads `outsider` in the South team.

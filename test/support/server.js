@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { localConnection, onCluster } from '../../dev/database.js';
+import { createAccountLog } from '../../server/auth/accountLog.js';
 import { restoreBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { migrate } from '../../server/db/migrate.js';
@@ -56,9 +57,17 @@ export const startServer = async ({
     await migrate(pool);
   }
   const photoStore = createFolderStore(photoDir);
+  const accountLog = createAccountLog(photoDir);
   const clock = createClock();
   const log = createLog().child({}, { level: 'warn' });
-  const api = await createServer({ pool, photoStore, clock, log, ...services });
+  const api = await createServer({
+    pool,
+    photoStore,
+    accountLog,
+    clock,
+    log,
+    ...services,
+  });
   const url = await api.listen(0, '127.0.0.1');
 
   const stop = async () => {

@@ -38,6 +38,7 @@ export default {
       received_late: 'Received over 8 days late',
       after_stop: 'Continued on another phone',
       clock_error: 'Phone’s time went backwards',
+      after_disabling: 'Sent after the account was disabled',
       plan_changed: 'Plan had changed',
       changed_since_review: 'Changed since review',
     },

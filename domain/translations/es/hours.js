@@ -38,6 +38,7 @@ export default {
       received_late: 'Recibido más de 8 días tarde',
       after_stop: 'Continuado en otro teléfono',
       clock_error: 'La hora del teléfono retrocedió',
+      after_disabling: 'Enviado tras desactivar la cuenta',
       plan_changed: 'La planificación había cambiado',
       changed_since_review: 'Cambió tras la revisión',
     },

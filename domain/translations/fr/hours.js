@@ -38,6 +38,7 @@ export default {
       received_late: 'Reçu plus de 8 jours après',
       after_stop: 'Poursuivi sur un autre téléphone',
       clock_error: 'L’heure du téléphone a reculé',
+      after_disabling: 'Envoyé après la désactivation du compte',
       plan_changed: 'Le planning avait changé',
       changed_since_review: 'Modifié depuis la vérification',
     },

@@ -38,6 +38,7 @@ export default {
       received_late: 'Recebido mais de 8 dias depois',
       after_stop: 'Continuado noutro telemóvel',
       clock_error: 'A hora do telemóvel recuou',
+      after_disabling: 'Enviado após a desativação da conta',
       plan_changed: 'O planeamento tinha mudado',
       changed_since_review: 'Alterado após a revisão',
     },

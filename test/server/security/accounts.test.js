@@ -2,18 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createThrottle } from '../../../server/auth/throttle.js';
 import { accepted, request } from '../../support/client.js';
+import { PASSWORD } from '../../support/company.js';
 import { TODAY } from '../../support/server.js';
 import { test } from './fixtures.js';
-import { PUBLIC_ROUTES, listRoutes } from './inspection.js';
+import { DELIVERY_ROUTES, PUBLIC_ROUTES, listRoutes } from './inspection.js';
 
 const PRIVATE_FIELDS = ['login', 'phone', 'email', 'staffNumber', 'pushTokens'];
 
-/** The routes, public ones aside, that do not answer `accessToken` with `errorCode`. */
+/** The routes that take an access token, and do not answer `accessToken` with `errorCode`. */
 const listRoutesWithoutError = async (server, accessToken, errorCode) => {
   const headers = accessToken && { Authorization: `Bearer ${accessToken}` };
   const routeNames = [];
   for (const routeName of listRoutes(server.app)) {
-    if (PUBLIC_ROUTES.includes(routeName)) continue;
+    if ([...PUBLIC_ROUTES, ...DELIVERY_ROUTES].includes(routeName)) continue;
     const [method, path] = routeName.replace(':id', randomUUID()).split(' ');
     const { body } = await request(server, method, path, undefined, headers);
     if (body.error?.code !== errorCode) routeNames.push(routeName);
@@ -36,7 +37,7 @@ test('a refresh token is not an access token', async ({
   );
 });
 
-test('every private route refuses a disabled account', async ({
+test('every route that takes an access token refuses a disabled account', async ({
   server,
   tenant,
 }) => {
@@ -44,6 +45,26 @@ test('every private route refuses a disabled account', async ({
   await tenant.manager.edit('users', id, { active: false });
   expect(
     await listRoutesWithoutError(server, tokens.accessToken, 'not_authorised'),
+  ).toEqual([]);
+});
+
+test.for(DELIVERY_ROUTES)(
+  '%s refuses an access token',
+  async (routeName, { tenant }) => {
+    expect((await tenant.manager.send(...routeName.split(' '))).status).toBe(
+      401,
+    );
+  },
+);
+
+test('a delivery token opens no other route', async ({ server, tenant }) => {
+  const { tokens } = await tenant.hire(randomUUID(), 'manager');
+  expect(
+    await listRoutesWithoutError(
+      server,
+      tokens.deliveryToken,
+      'unauthenticated',
+    ),
   ).toEqual([]);
 });
 
@@ -200,3 +221,16 @@ test.for([
     await expect(failAttempt(limit)).rejects.toMatchObject({ status: 429 });
   },
 );
+
+test('300 requests for a code do not block sign-ins from that address', async ({
+  server,
+  company: { agent },
+}) => {
+  const requestCode = index =>
+    request(server, 'POST', '/auth/forgot', { login: `user${index}` });
+  for (let index = 0; index < 300; index++) await requestCode(index);
+  const body = { login: agent.login, password: PASSWORD };
+
+  expect((await requestCode(300)).status).toBe(429);
+  expect((await request(server, 'POST', '/auth/login', body)).status).toBe(200);
+});

@@ -13,6 +13,13 @@ export const PUBLIC_ROUTES = [
   'POST /auth/reset',
 ];
 
+/** They take a delivery token, and run commands with the permissions of its user. */
+export const DELIVERY_ROUTES = [
+  'POST /deliveries',
+  'POST /deliveries/photos',
+  'DELETE /deliveries',
+];
+
 const listLayerRoutes = ({ route: endpoint, handle }) => {
   if (!endpoint) return handle.stack?.flatMap(listLayerRoutes) ?? [];
   return Object.keys(endpoint.methods).flatMap(method =>

@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { RECORD_TEXT, createRecord, createTenant } from './factories.js';
 import { test } from './fixtures.js';
 import {
+  DELIVERY_ROUTES,
   PUBLIC_ROUTES,
   findCommand,
   getFingerprint,
@@ -126,6 +127,7 @@ test('a write route with no command is forbidden even to a manager', async ({
 test('every route has a row', ({ server }) => {
   const coveredRoutes = new Set([
     ...PUBLIC_ROUTES,
+    ...DELIVERY_ROUTES,
     // It takes no id: any signed-in user changes their own password.
     'POST /auth/password',
     'GET /sync',

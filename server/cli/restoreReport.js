@@ -1,0 +1,42 @@
+const listUnmanagedOrganizations = async pool => {
+  const { rows } = await pool.query(
+    `select name from organizations o where not exists (
+       select from users where org_id = o.id and role = 'manager' and active)
+     order by name`,
+  );
+  return rows.map(({ name }) => name);
+};
+
+const describeReplay = (replay, logPath) => {
+  if (!replay) {
+    return [
+      `The account log ${logPath} is missing. Accounts that were disabled or erased since the backup are back, and so are old passwords: disable, erase and reset them again before anyone else signs in.`,
+    ];
+  }
+  const {
+    erasedCount,
+    disabledCount,
+    loginsWithoutPassword,
+    damagedLineCount,
+  } = replay;
+  return [
+    `Applied again from the account log: ${erasedCount} erased, ${disabledCount} disabled.`,
+    damagedLineCount > 0 &&
+      `Unreadable lines in ${logPath}: ${damagedLineCount}. Check who was disabled or erased since the backup.`,
+    loginsWithoutPassword.length > 0 &&
+      `These logins changed password since the backup, and need a reset by a manager or by reset-password: ${loginsWithoutPassword.join(', ')}`,
+  ];
+};
+
+/** What the operator must know after a restore. `replay` is the result of `replayAccountLog`. */
+export const buildRestoreReport = async ({ pool, accountLog }, replay) =>
+  [
+    'Every sign-in has ended. Each device sends its last 7 days of work again once its user signs in.',
+    ...describeReplay(replay, accountLog.filePath),
+    ...(await listUnmanagedOrganizations(pool)).map(
+      name => `"${name}" has no active manager: name one with promote <login>.`,
+    ),
+    'Ask the managers to repeat what is never resent: changes to accounts and teams, approvals of hours, month closes and imports.',
+  ]
+    .filter(Boolean)
+    .join('\n');
