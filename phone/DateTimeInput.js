@@ -52,7 +52,7 @@ const IosSheet = ({ mode, label, start, colorScheme, onChange, onClose }) => {
   );
 };
 
-export const DateTimeInput = ({ value, text, style, ...field }) => {
+export const DateTimeInput = ({ value, text, icon, style, ...field }) => {
   const { mode, label, onChange } = field;
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -76,9 +76,15 @@ export const DateTimeInput = ({ value, text, style, ...field }) => {
       <Touchable
         label={`${label}: ${text}`}
         onPress={open}
-        style={{ flex: 1, flexDirection: 'row' }}
+        style={{
+          flex: 1,
+          flexDirection: 'row',
+          alignItems: 'center',
+          paddingEnd: 12,
+        }}
       >
         <Text style={style}>{text}</Text>
+        {icon}
       </Touchable>
       {isOpen && (
         <IosSheet {...field} start={start} onClose={() => setIsOpen(false)} />

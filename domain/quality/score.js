@@ -1,5 +1,8 @@
 export const TOP_RATING = 5;
 
+/** The lowest score of the 'good' band. */
+export const TARGET_SCORE = 80;
+
 /** Best first. Each name is also a tone of the theme. */
 export const BANDS = ['good', 'warning', 'bad'];
 
@@ -10,7 +13,7 @@ export const scoreOf = items =>
   Math.round((sum(items.map(({ rating }) => rating)) * 20) / items.length);
 
 export const bandOf = score => {
-  if (score >= 80) return 'good';
+  if (score >= TARGET_SCORE) return 'good';
   return score >= 60 ? 'warning' : 'bad';
 };
 

@@ -14,6 +14,19 @@ export const formatDate = (date, locale, style) =>
     .locale(locale)
     .format(translatorFor(locale)(`dateStyles.${style}`));
 
+const STYLES_WITH_YEAR = {
+  day: 'full',
+  dayShort: 'dayShortWithYear',
+  weekday: 'weekdayWithYear',
+  weekdayShort: 'weekdayShortWithYear',
+};
+
+/** Returns the variant of `style` that includes the year, unless `date` is in the year of `today`. */
+export const resolveDateStyle = (style, date, today) =>
+  date.slice(0, 4) === today.slice(0, 4)
+    ? style
+    : (STYLES_WITH_YEAR[style] ?? style);
+
 /** "45 min", "2 h" or "1 h 56", which all four languages read. */
 export const formatMinutes = total => {
   const whole = Math.round(Math.abs(total));

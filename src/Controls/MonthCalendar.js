@@ -33,6 +33,7 @@ const MonthHeader = ({ month, addMonth }) => {
     <>
       <Line spread>
         <IconButton
+          isRepeatable
           icon="chevron-left"
           tone="text"
           label={t('calendar.previous')}
@@ -42,6 +43,7 @@ const MonthHeader = ({ month, addMonth }) => {
           {capitalise(format.date(first, 'month'))}
         </Text>
         <IconButton
+          isRepeatable
           icon="chevron-right"
           tone="text"
           label={t('calendar.next')}

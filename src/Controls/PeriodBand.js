@@ -62,19 +62,11 @@ const PeriodSheet = ({ period, onChange, onClose }) => {
   );
 };
 
-const getYear = day => day.slice(0, 4);
-
 const usePeriodName = period => {
   const format = useFormat();
   const { from, to } = period;
-  const today = useToday();
   if (isMonth(period)) return capitalise(format.date(from, 'month'));
-
-  const spansYears = getYear(from) !== getYear(to);
-  const isCurrentYear = getYear(to) === getYear(today);
-  const formatDay = (day, includesYear) =>
-    format.date(day, 'dayShort') + (includesYear ? ` ${getYear(day)}` : '');
-  return `${formatDay(from, spansYears)} – ${formatDay(to, spansYears || !isCurrentYear)}`;
+  return [from, to].map(day => format.date(day, 'dayShort')).join(' – ');
 };
 
 /** A header's band, which steps through periods `{ from, to }` or picks one. */
@@ -83,6 +75,7 @@ export const PeriodBand = ({ period, onChange }) => {
   const [isPicking, setIsPicking] = useState(false);
   const arrow = (icon, label, steps) => (
     <IconButton
+      isRepeatable
       icon={icon}
       size={34}
       tone="onHeader"

@@ -1,9 +1,25 @@
-import { StyleSheet } from 'react-native';
+import { useTheme } from '@rneui/themed';
+import { StyleSheet, Switch, View } from 'react-native';
 import { TARGET } from '../Themes/metrics.js';
-import { Icon, IconCircle } from './Icon.js';
+import { IconCircle } from './Icon.js';
 import { Column } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+
+const SwitchIndicator = ({ value }) => {
+  const { colors } = useTheme().theme;
+  return (
+    <View aria-hidden inert style={styles.indicator}>
+      <Switch
+        value={Boolean(value)}
+        trackColor={{ false: colors.muted, true: colors.brand }}
+        thumbColor={colors.onHeader}
+        // react-native-web's name for the thumb colour when `value` is true.
+        activeThumbColor={colors.onHeader}
+      />
+    </View>
+  );
+};
 
 /** The whole row is the switch, because a bare one is too small for gloves. */
 export const SwitchRow = ({ icon, title, subtitle, value, onChange }) => (
@@ -18,15 +34,12 @@ export const SwitchRow = ({ icon, title, subtitle, value, onChange }) => (
       <Text variant={icon ? 'label' : 'body'}>{title}</Text>
       {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
     </Column>
-    <Icon
-      name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-      size={44}
-      tone={value ? 'brand' : 'muted'}
-    />
+    <SwitchIndicator value={value} />
   </Touchable>
 );
 
 const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
   row: {
     minHeight: TARGET,
     flexDirection: 'row',

@@ -1,18 +1,25 @@
 import { useRef } from 'react';
 import { Pressable } from 'react-native';
+import { doubleTapGuard } from './doubleTapGuard.js';
 
-/** Shows that it was pressed, and ignores taps while `onPress`'s promise is open. */
+/**
+ * Shows that it was pressed. It ignores presses while `onPress`'s promise is
+ * pending, and the second press of a double tap. `isRepeatable` marks a control
+ * that is meant to be tapped in quick succession, such as a stepper.
+ */
 export const Touchable = ({
   onPress,
   label,
   role = 'button',
+  isRepeatable = role === 'checkbox',
   disabled,
   style,
   ...props
 }) => {
   const isBusy = useRef(false);
 
-  const handlePress = async () => {
+  const handlePress = async event => {
+    if (!doubleTapGuard.acceptPress(event, isRepeatable)) return;
     if (isBusy.current) return;
     isBusy.current = true;
     try {
@@ -34,6 +41,7 @@ export const Touchable = ({
       role={role}
       aria-label={label}
       disabled={disabled}
+      onTouchStart={doubleTapGuard.handleTouchStart}
       onPress={handlePress}
       onKeyDown={role === 'button' ? undefined : pressOnSpace}
       style={({ pressed, hovered }) => [

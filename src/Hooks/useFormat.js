@@ -1,7 +1,10 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
-import { formatDate } from '@tidyround/domain/translations/formats';
+import {
+  formatDate,
+  resolveDateStyle,
+} from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
@@ -17,7 +20,7 @@ const RELATIVE_DAY_KEYS = {
 const getFormatters = weakMapMemoize((language, timeZone, today) => {
   const t = translatorFor(language);
   const formatDateAs = weakMapMemoize((date, style) =>
-    formatDate(date, language, style),
+    formatDate(date, language, resolveDateStyle(style, date, today)),
   );
   const formatTime = instant => timeAt(instant, timeZone);
   const getDate = instant => dateAt(instant, timeZone);
@@ -25,9 +28,7 @@ const getFormatters = weakMapMemoize((language, timeZone, today) => {
   /** Returns "today", "5 January", or the date with its year if that is not the current one. */
   const formatDay = weakMapMemoize(date => {
     const relativeKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
-    if (relativeKey) return t(relativeKey);
-    const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDateAs(date, isCurrentYear ? 'day' : 'full');
+    return relativeKey ? t(relativeKey) : formatDateAs(date, 'day');
   });
 
   return {

@@ -18,8 +18,8 @@ test('an appointment warns of a clash, is moved at the agent’s request, and en
   await button(karim, 'New appointment').click();
   await button(karim, 'Agent: Choose…').click();
   await karim.getByRole('radio', { name: 'Awa Diallo' }).click();
-  await expect(clash).toBeVisible();
-  await button(karim, 'Save appointment').click();
+  await expect(clash).toBeInViewport();
+  await button(karim, 'Save anyway').click();
   await expect(button(karim, 'Tuesday 9 March · 1 appointment')).toBeVisible();
 
   await button(awa, 'Interview 9 March 14:00').click();

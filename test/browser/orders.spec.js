@@ -136,3 +136,30 @@ test('repeating the last order keeps a quantity that is already entered', async 
   await expect(textbox(page, 'Quantity: Bin bags 50 L')).toHaveValue('4');
   await expect(textbox(page, 'Quantity: Descaler 1 L')).toHaveValue('7');
 });
+
+test('a double click on Approve does not approve an order in the list behind', async ({
+  company,
+  deviceOf,
+}) => {
+  const { order } = await stockUp(company);
+  await order();
+  await order(company.colleague);
+  const page = await deviceOf(company.supervisor);
+  await button(page, /^Pending orders/).click();
+  await button(page, /Awa Diallo/).click();
+  await expect(button(page, 'Approve')).toHaveCount(1);
+
+  await button(page, 'Approve').click();
+  await expect(button(page, /Jo Okafor/)).toBeVisible();
+  await button(page, 'Approve').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await expect
+    .poll(() => company.agent.list('orders'))
+    .toMatchObject([{ status: 'approved' }]);
+  await expect(button(page, 'Approve')).toHaveCount(1);
+  expect(await company.colleague.list('orders')).toMatchObject([
+    { status: 'pending' },
+  ]);
+});

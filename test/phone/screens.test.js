@@ -117,7 +117,7 @@ describe('as a manager', () => {
     beforeAll(async () => {
       app.openLink(`appointments/form?agentId=${company.colleague.id}`);
       await confirmPicker('Date', new Date(2027, 2, 29, 0, 5));
-      await app.findRole('button', 'Date: 29 March 2027');
+      await app.findRole('button', 'Date: Mon 29 March 2027');
       await confirmPicker('Time', new Date(2001, 0, 10, 23, 45));
       await app.findRole('button', 'Time: 23:45');
     });

@@ -4,8 +4,11 @@ import { useServices } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { IconButton } from '../Button.js';
+import { Icon } from '../Icon.js';
 import { Field, useField } from './Field.js';
 import { useInputStyles } from './Input.js';
+
+const ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' };
 
 const DateTimeField = ({ mode, name, isClearable, ...frame }) => {
   const styles = useInputStyles();
@@ -15,7 +18,7 @@ const DateTimeField = ({ mode, name, isClearable, ...frame }) => {
   const format = useFormat();
   const field = useField(name);
   const { value, onChange, code } = field;
-  const text = value && mode === 'date' ? format.date(value, 'full') : value;
+  const text = value && mode === 'date' ? format.date(value, 'field') : value;
 
   return (
     <Field field={field} {...frame}>
@@ -25,6 +28,7 @@ const DateTimeField = ({ mode, name, isClearable, ...frame }) => {
           label={frame.label}
           value={value}
           text={text ?? t('common.choose')}
+          icon={<Icon name={ICONS[mode]} size={20} tone="muted" />}
           onChange={onChange}
           colorScheme={theme.mode}
           style={styles.text}

@@ -7,6 +7,11 @@ import { Note } from '../Note.js';
 import { Screen } from '../Screen/Screen.js';
 import { Text } from '../Text.js';
 import { Form, FormFailure } from './Field.js';
+import {
+  FormWarningsProvider,
+  PinnedWarnings,
+  useSaveTitle,
+} from './FormWarnings.js';
 
 const useScrollToFirstError = ({ fieldCodes, fieldViews }) => {
   const scrollRef = useRef(null);
@@ -29,6 +34,10 @@ const useScrollToFirstError = ({ fieldCodes, fieldViews }) => {
   return { scrollRef, contentRef };
 };
 
+const SaveButton = ({ title, onPress }) => (
+  <Button fill title={useSaveTitle(title)} onPress={onPress} />
+);
+
 /** Fields above a fixed save button. `footerStart` takes the place of "Draft kept". */
 export const FormScreen = ({
   form,
@@ -45,13 +54,14 @@ export const FormScreen = ({
 
   const footer = (
     <Column fill gap={10}>
+      <PinnedWarnings />
       <FormFailure />
       <Line gap={12}>
         {footerStart ??
           (draft?.isKept && (
             <Text variant="secondary">{t('common.draftKept')}</Text>
           ))}
-        <Button fill title={saveTitle} onPress={onSave} />
+        <SaveButton title={saveTitle} onPress={onSave} />
       </Line>
     </Column>
   );
@@ -66,19 +76,21 @@ export const FormScreen = ({
 
   return (
     <Form form={form}>
-      <Screen
-        title={title}
-        leading={{ icon: 'close', label: t('common.close'), onPress: goBack }}
-        footer={footer}
-        {...refs}
-      >
-        {draft?.wasRestored && (
-          <Note icon="history" action={discard}>
-            {t('common.draftRestored')}
-          </Note>
-        )}
-        {children}
-      </Screen>
+      <FormWarningsProvider>
+        <Screen
+          title={title}
+          leading={{ icon: 'close', label: t('common.close'), onPress: goBack }}
+          footer={footer}
+          {...refs}
+        >
+          {draft?.wasRestored && (
+            <Note icon="history" action={discard}>
+              {t('common.draftRestored')}
+            </Note>
+          )}
+          {children}
+        </Screen>
+      </FormWarningsProvider>
     </Form>
   );
 };

@@ -31,6 +31,7 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
     setSelectedIndex((index + offset + ids.length) % ids.length);
   const renderArrow = (name, icon, offset) => (
     <IconButton
+      isRepeatable
       icon={icon}
       size={30}
       tone="onHeader"

@@ -7,6 +7,7 @@ import { Sheet } from './Sheet.js';
 export const ConfirmSheet = ({
   title,
   message,
+  notice,
   confirmTitle,
   tone,
   onConfirm,
@@ -30,6 +31,7 @@ export const ConfirmSheet = ({
       title={title}
       onClose={onClose}
       onRequestClose={onRequestClose}
+      notice={notice}
       footer={footer}
     >
       {Boolean(message) && <Text>{message}</Text>}

@@ -3,8 +3,26 @@ import { Keyboard } from 'react-native';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../Button.js';
 import { Form, FormFailure } from '../Forms/Field.js';
+import {
+  FormWarningsProvider,
+  PinnedWarnings,
+  useSaveTitle,
+} from '../Forms/FormWarnings.js';
 import { Note } from '../Note.js';
 import { ConfirmSheet } from './ConfirmSheet.js';
+
+const SaveSheet = ({ confirmTitle, ...sheetProps }) => (
+  <ConfirmSheet
+    confirmTitle={useSaveTitle(confirmTitle)}
+    notice={
+      <>
+        <PinnedWarnings />
+        <FormFailure />
+      </>
+    }
+    {...sheetProps}
+  />
+);
 
 /**
  * A short form from `useForm`, which closes once it is saved. It has no draft, so
@@ -31,20 +49,21 @@ export const FormSheet = ({ form, children, ...sheetProps }) => {
     />
   );
   return (
-    <ConfirmSheet
-      onConfirm={form.submit}
-      onRequestClose={handleCloseRequest}
-      {...sheetProps}
-    >
-      {isConfirmingDiscard && (
-        <Note tone="warning" action={discardButton}>
-          {t('common.discardQuestion')}
-        </Note>
-      )}
-      <Form form={form}>
-        {children}
-        <FormFailure />
-      </Form>
-    </ConfirmSheet>
+    <Form form={form}>
+      <FormWarningsProvider>
+        <SaveSheet
+          onConfirm={form.submit}
+          onRequestClose={handleCloseRequest}
+          {...sheetProps}
+        >
+          {isConfirmingDiscard && (
+            <Note tone="warning" action={discardButton}>
+              {t('common.discardQuestion')}
+            </Note>
+          )}
+          {children}
+        </SaveSheet>
+      </FormWarningsProvider>
+    </Form>
   );
 };

@@ -14,6 +14,7 @@ import { useIsWide } from '../../Hooks/useIsWide.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
+import { doubleTapGuard } from '../doubleTapGuard.js';
 import { Column, Line } from '../Layout.js';
 import { Text } from '../Text.js';
 
@@ -47,6 +48,15 @@ const BottomSheet = ({ onClose, onRequestClose, children }) => {
     sheetRef.current.show();
   }, [width]);
 
+  // The backdrop appears under the finger that opened the sheet.
+  const backdropProps = {
+    onTouchStart: doubleTapGuard.handleTouchStart,
+    onPress: event => {
+      if (doubleTapGuard.acceptPress(event) && onRequestClose())
+        sheetRef.current.hide();
+    },
+  };
+
   return (
     <ActionSheet
       // Remounts on rotation, after which ActionSheet would keep its old offset.
@@ -54,6 +64,7 @@ const BottomSheet = ({ onClose, onRequestClose, children }) => {
       ref={sheetRef}
       onClose={() => onClose()}
       onRequestClose={onRequestClose}
+      backdropProps={backdropProps}
       defaultOverlayOpacity={0.5}
       containerStyle={styles.sheet}
     >
@@ -64,13 +75,14 @@ const BottomSheet = ({ onClose, onRequestClose, children }) => {
 
 /**
  * Open while it is mounted: a bottom sheet in a narrow window, a dialog in a wide one.
- * Its children scroll, unless `hasOwnScroll`, above a fixed `footer` of buttons.
+ * Its children scroll, unless `hasOwnScroll`, above a fixed `notice` and `footer` of buttons.
  * `onRequestClose` returns false to ignore Android's Back, Escape or a backdrop press.
  */
 export const Sheet = ({
   title,
   onClose,
   onRequestClose = () => true,
+  notice,
   footer,
   hasOwnScroll,
   children,
@@ -107,6 +119,7 @@ export const Sheet = ({
             {children}
           </ScrollView>
         )}
+        {notice}
         {footer && <Line style={styles.footer}>{footer}</Line>}
       </View>
     </Host>

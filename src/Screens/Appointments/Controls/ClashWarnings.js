@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../../Context/Language.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
-import { Note } from '../../../Controls/Note.js';
+import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useLookup, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { selectClashes } from '../selectors.js';
@@ -38,9 +38,7 @@ export const ClashWarnings = ({ id }) => {
       clash(describe.type(other), describe.slot(other)),
     ),
   ];
-  return warnings.filter(Boolean).map((warning, index) => (
-    <Note key={index} tone="warning">
-      {warning}
-    </Note>
-  ));
+  return warnings
+    .filter(Boolean)
+    .map((warning, index) => <FormWarning key={index} text={warning} />);
 };

@@ -9,7 +9,6 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { useRun } from '../../../Hooks/useCommands.js';
-import { useCooldown } from '../../../Hooks/useCooldown.js';
 import {
   useMe,
   useRecord,
@@ -84,12 +83,8 @@ export const useCorrection = () => {
   const store = useStore();
   const run = useRun();
   const [openEntry, setOpenEntry] = useState(null);
-  // An accepted row gives its position to the next, which a double tap would hit.
-  const cooldown = useCooldown();
 
   const accept = async ({ interventionId, userId, flags }) => {
-    if (cooldown.isActive) return;
-    cooldown.start();
     const id = workTimeId(interventionId, userId);
     const fields = { id, reviewed: true, base: { flags } };
     await run(acceptHours, fields, t('hours.acceptedToast'));
@@ -103,8 +98,7 @@ export const useCorrection = () => {
   return {
     accept,
     openForVisit,
-    open: entry => !cooldown.isActive && setOpenEntry(entry),
-    isCoolingDown: cooldown.isActive,
+    open: setOpenEntry,
     sheet: openEntry && (
       <CorrectionSheet entry={openEntry} onClose={() => setOpenEntry(null)} />
     ),

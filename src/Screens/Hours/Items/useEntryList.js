@@ -66,7 +66,6 @@ export const useEntryList = (entries, correction) => {
     ];
   }, [entries, today, t]);
 
-  const onOpen = row => !correction.isCoolingDown && openEntry(row);
   const renderActions = (row, { fill } = {}) => {
     if (!isLead(me)) return null;
     if (row.needsReview) {
@@ -83,12 +82,12 @@ export const useEntryList = (entries, correction) => {
 
   return {
     items,
-    onOpen,
+    onOpen: openEntry,
     renderCard: row => (
       <EntryItem
         entry={row}
         actions={renderActions(row, { fill: true })}
-        onPress={() => onOpen(row)}
+        onPress={() => openEntry(row)}
       />
     ),
     columns: [

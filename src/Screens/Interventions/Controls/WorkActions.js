@@ -5,7 +5,6 @@ import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
-import { useCooldown } from '../../../Hooks/useCooldown.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { buildTapWrite } from '../buildTapWrite.js';
@@ -31,7 +30,6 @@ export const WorkActions = ({ intervention, onStarted }) => {
   const { t } = useTranslation();
   const { submitAll, account } = useUserSession();
   const attempt = useAttempt();
-  const cooldown = useCooldown();
   const steps = useSteps(intervention);
   const { startsOwnClock, stopsCrewClocks, leadInterruption } =
     useRecordSelector(selectClockControl, intervention, useMe());
@@ -43,7 +41,6 @@ export const WorkActions = ({ intervention, onStarted }) => {
   if (confirmation && !isConfirmationValid) setConfirmation(null);
 
   const submitStep = async (step, precedingWrites = []) => {
-    cooldown.start();
     const isSaved = await attempt(
       () =>
         submitAll([
@@ -82,7 +79,6 @@ export const WorkActions = ({ intervention, onStarted }) => {
             key={step}
             fill
             kind={startsOwnClock ? 'solid' : 'outline'}
-            disabled={cooldown.isActive}
             title={t(`interventions.steps.${step}`)}
             onPress={() => pressStep(step)}
             {...BUTTON_PROPS[step]}

@@ -20,6 +20,7 @@ export const Stepper = ({ name, value, isInvalid, onChange }) => {
   return (
     <Line gap={2}>
       <IconButton
+        isRepeatable
         icon="minus"
         label={t('orders.fewer', { name })}
         disabled={!value}
@@ -44,6 +45,7 @@ export const Stepper = ({ name, value, isInvalid, onChange }) => {
         ]}
       />
       <IconButton
+        isRepeatable
         icon="plus"
         label={t('orders.more', { name })}
         onPress={() => step(1)}

@@ -8,6 +8,7 @@ export const WeekArrows = ({ date, onChange, children, ...look }) => {
   return (
     <>
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label={t('planning.previousWeek')}
         onPress={() => onChange(addDays(date, -7))}
@@ -15,6 +16,7 @@ export const WeekArrows = ({ date, onChange, children, ...look }) => {
       />
       {children}
       <IconButton
+        isRepeatable
         icon="chevron-right"
         label={t('planning.nextWeek')}
         onPress={() => onChange(addDays(date, 7))}

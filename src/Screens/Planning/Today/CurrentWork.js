@@ -53,10 +53,7 @@ const selectCurrentIntervention = (
   timeZone,
 ) => activeIntervention ?? selectIntervention(records, nextVisit, timeZone);
 
-/**
- * Renders `activeIntervention` or else `nextVisit`. Both share one WorkActions
- * instance, so its double-tap guard survives the switch between them.
- */
+/** Renders `activeIntervention` or else `nextVisit`. */
 export const CurrentWork = ({ activeIntervention, nextVisit }) => {
   const { timeZone } = useFormat();
   const intervention = useRecordSelector(

@@ -1,19 +1,19 @@
-import { bandOf } from '@tidyround/domain/quality/score';
+import { TARGET_SCORE, bandOf } from '@tidyround/domain/quality/score';
 import { PERIODS, scoreTrend } from '@tidyround/domain/quality/trend';
 import { useMemo } from 'react';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
-import { BarChart } from '../../../Controls/BarChart.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
-import { Text } from '../../../Controls/Text.js';
+import { ScoreChart } from '../../../Controls/ScoreChart.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 
 const DATE_STYLES = { day: 'weekdayShort', week: 'dayShort', month: 'month' };
 
-/** A title with the period's average, over one bar for each of its days, weeks or months. */
+/** A title with the period's average, over one point for each of its days, weeks or months. */
 export const ScoreTrend = ({ checks, period = '8-weeks', hasAxis, ...row }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -24,12 +24,10 @@ export const ScoreTrend = ({ checks, period = '8-weeks', hasAxis, ...row }) => {
     [checks, period, today],
   );
   const { step } = PERIODS[period];
-  const bars = steps.map(({ from, score }) => {
+  const points = steps.map(({ from, score }) => {
     const day = format.date(from, DATE_STYLES[step]);
     const name = step === 'week' ? t('quality.weekOf', { day }) : day;
-    // Good scores keep the brand colour, so that the others stand out.
-    const tone = bandOf(score) === 'good' ? 'brand' : bandOf(score);
-    return { name, value: score, tone, tick: hasTicks && name };
+    return { name, score, tick: hasTicks && name };
   });
 
   if (average === null) {
@@ -45,15 +43,18 @@ export const ScoreTrend = ({ checks, period = '8-weeks', hasAxis, ...row }) => {
     <>
       <Row
         icon="star-check-outline"
-        subtitle={t(`quality.averages.${period}`)}
+        subtitle={joinLabels(
+          t(`quality.averages.${period}`),
+          t('common.target', { score: TARGET_SCORE }),
+        )}
         aside={<StatusChip label={average} tone={bandOf(average)} />}
         {...row}
       />
-      <BarChart bars={bars} most={100} height={hasTicks ? 96 : 56} />
+      <ScoreChart points={points} height={hasTicks ? 120 : 80} />
       {hasAxis && !hasTicks && (
         <Line spread aria-hidden style={{ marginTop: -4 }}>
-          <Text variant="secondary">{bars[0].name}</Text>
-          <Text variant="secondary">{bars.at(-1).name}</Text>
+          <Text variant="secondary">{points[0].name}</Text>
+          <Text variant="secondary">{points.at(-1).name}</Text>
         </Line>
       )}
     </>

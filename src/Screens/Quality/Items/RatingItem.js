@@ -58,6 +58,7 @@ export const RatingItem = memo(function RatingItem({
           <Touchable
             key={value}
             role="radio"
+            isRepeatable
             aria-checked={value === rating}
             onPress={() => change({ rating: value })}
             style={styles.target}

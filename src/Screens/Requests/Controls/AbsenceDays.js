@@ -32,5 +32,5 @@ export const AbsenceDays = () => {
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  day: { flexGrow: 1, flexBasis: 160 },
+  day: { flexGrow: 1, flexBasis: 260 },
 });

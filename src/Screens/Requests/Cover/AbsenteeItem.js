@@ -7,7 +7,6 @@ import { Column, Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
-import { useCooldown } from '../../../Hooks/useCooldown.js';
 import { useDaysText } from '../useDaysText.js';
 import { OfferRow } from './OfferRow.js';
 import { useCover } from './useCover.js';
@@ -15,16 +14,9 @@ import { useCover } from './useCover.js';
 const BestOffer = ({ absentee, visits, onChoose }) => {
   const { t } = useTranslation();
   const { offers, acceptOffer } = useCover({ absentee, visits, limit: 1 });
-  // This mounts where "Mark absent" was, and each offer replaces the previous one.
-  const cooldown = useCooldown({ isInitiallyActive: true });
   const [best] = offers;
   const total = visits.length;
   const chooser = { small: true, kind: 'outline', onPress: onChoose };
-
-  const acceptBestOffer = () => {
-    cooldown.start();
-    return acceptOffer(best);
-  };
 
   if (!best?.freeCount) {
     return (
@@ -48,8 +40,7 @@ const BestOffer = ({ absentee, visits, onChoose }) => {
             small
             fill
             title={t('cover.give', { count: best.freeCount })}
-            disabled={cooldown.isActive}
-            onPress={acceptBestOffer}
+            onPress={() => acceptOffer(best)}
           />
         </Line>
       </Line>
