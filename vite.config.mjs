@@ -14,8 +14,7 @@ const jsxInJs = {
       : undefined,
 };
 
-// Chromium launches faster from a classic script than from a module, because
-// only a classic script gets the service worker's full code cache.
+// Chromium launches faster from a classic script than from a module.
 const classicScript = {
   name: 'classic-script',
   apply: 'build',
@@ -100,7 +99,16 @@ export default defineConfig(({ mode }) => {
         moduleTypes,
         // moment's locales test this before they call `require`, which the bundler has resolved.
         transform: { define: { 'typeof require': '"function"' } },
-        output: { format: 'iife', strict: true },
+        output: {
+          format: 'iife',
+          strict: true,
+          // Chromium decodes and stores an ASCII script at one byte a character.
+          minify: {
+            compress: true,
+            mangle: true,
+            codegen: { removeWhitespace: true, asciiOnly: true },
+          },
+        },
         // The libraries' 'use client' lines mean nothing without server components.
         checks: { moduleLevelDirective: false },
         // These packages omit `sideEffects`, so all their components would load at launch.

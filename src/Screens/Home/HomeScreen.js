@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
+import { Deferred } from '../../Controls/Deferred.js';
 import { DocumentTitle } from '../../Controls/Screen/DocumentTitle.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
@@ -40,14 +41,16 @@ export const HomeScreen = ({ navigation }) => {
           <>
             <SetupSteps />
             <Widgets shortcuts={<Tiles />} />
-            <Button
-              small
-              kind="plain"
-              icon="tune-variant"
-              title={t('home.customise')}
-              onPress={() => navigation.navigate('HomeWidgets')}
-              style={styles.customise}
-            />
+            <Deferred>
+              <Button
+                small
+                kind="plain"
+                icon="tune-variant"
+                title={t('home.customise')}
+                onPress={() => navigation.navigate('HomeWidgets')}
+                style={styles.customise}
+              />
+            </Deferred>
           </>
         ) : (
           <FirstSync />

@@ -1,6 +1,7 @@
 import { widgetsOf } from '@tidyround/domain/preferences/layout';
 import { View } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
+import { Deferred } from '../../../Controls/Deferred.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { usePreferences } from '../../../Hooks/usePreferences.js';
@@ -43,14 +44,14 @@ export const Widgets = ({ shortcuts }) => {
       <>
         {firstCard}
         {shortcuts}
-        {otherCards}
+        <Deferred>{otherCards}</Deferred>
       </>
     );
   }
 
   return (
     <>
-      {shortcuts}{' '}
+      {shortcuts}
       <Line gap={16} style={{ alignItems: 'flex-start' }}>
         {COLUMNS.map(column => (
           <Column key={column} fill gap={16}>
