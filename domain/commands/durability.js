@@ -36,6 +36,13 @@ export const DURABILITY = {
   createSiteInstructions: RESENT,
   editSiteInstructions: RESENT,
 
+  createWorkContract: RESENT,
+  editWorkContract: RESENT,
+  deleteWorkContract: RESENT,
+  createSiteContract: RESENT,
+  editSiteContract: RESENT,
+  deleteSiteContract: RESENT,
+
   createCheck: RESENT,
   editCheck: RESENT,
   createTemplate: RESENT,

@@ -1,4 +1,5 @@
 import * as appointments from '../appointments/index.js';
+import * as contracts from '../contracts/index.js';
 import * as erasure from '../erasure/index.js';
 import * as interventions from '../interventions/index.js';
 import * as notifications from '../notifications/index.js';
@@ -23,6 +24,7 @@ const subjects = [
   appointments,
   orders,
   requests,
+  contracts,
   erasure,
   photos,
   notifications,

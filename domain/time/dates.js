@@ -7,6 +7,8 @@ const DAY_MS = 86_400_000;
 
 export const MINUTE_MS = 60_000;
 
+export const WEEK_MINUTES = 7 * 24 * 60;
+
 const getDayNumber = memoize(date => Date.parse(date) / DAY_MS);
 
 const formatDayNumber = memoize(day =>

@@ -1,4 +1,7 @@
-import { organizationName } from '@tidyround/domain/people/organizations';
+import {
+  DEFAULT_SETTINGS,
+  organizationName,
+} from '@tidyround/domain/people/organizations';
 import { inviteUser } from '@tidyround/domain/people/users';
 import { buildWrite } from '@tidyround/domain/records/write';
 import { parse } from '@tidyround/domain/records/fields';
@@ -24,6 +27,7 @@ export const createOrganization = async ({ store }, options) => {
   const organization = {
     id: randomUUID(),
     ...parse(schema, options),
+    ...DEFAULT_SETTINGS,
     active: true,
   };
   const { login, displayName, locale } = options;

@@ -9,6 +9,7 @@ import insights from './insights.js';
 import interventions from './interventions.js';
 import notifications from './notifications.js';
 import orders from './orders.js';
+import payroll from './payroll.js';
 import phone from './phone.js';
 import photos from './photos.js';
 import planning from './planning.js';
@@ -31,6 +32,7 @@ export const strings = [
   interventions,
   notifications,
   orders,
+  payroll,
   phone,
   photos,
   planning,

@@ -3,6 +3,7 @@ import {
   upgradeIntervention,
   upgradeWorkTime,
 } from '@tidyround/domain/interventions/upgrade';
+import { DEFAULT_SETTINGS } from '@tidyround/domain/people/organizations';
 import {
   upgradeAssignments,
   upgradePartId,
@@ -24,6 +25,7 @@ const getRecordUpgrades = () => ({
   requests: mapRecords(upgradeRequest),
   users: mapRecords(user => ({ formerTeams: [], ...user })),
   'work-times': mapRecords(upgradeWorkTime),
+  organizations: mapRecords(record => ({ ...DEFAULT_SETTINGS, ...record })),
 });
 
 const upgradeRecords = entries => {

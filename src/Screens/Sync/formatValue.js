@@ -44,6 +44,8 @@ const nameIn =
 
 const person = nameIn('users');
 
+const formatCents = (cents, { format }) => format.number(cents / 100);
+
 const WORDS_BY_FIELD = {
   siteId: nameIn('sites'),
   sectorId: nameIn('sectors'),
@@ -65,6 +67,11 @@ const WORDS_BY_FIELD = {
   durationMin: formatMinutes,
   workedMin: formatMinutes,
   breakMin: formatMinutes,
+  weeklyMin: formatMinutes,
+  fullTimeWeeklyMin: formatMinutes,
+  soldMinPerMonth: formatMinutes,
+  monthlyPriceCents: formatCents,
+  hourlyCostCents: formatCents,
   locale: language => LANGUAGE_NAMES[language],
   absenceKind: (kind, { t }) => t(`requests.absenceKinds.${kind}`),
   role: (role, { t }) => t(`roles.${role}`),

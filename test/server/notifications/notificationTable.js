@@ -23,6 +23,12 @@ POST /sectors                         | manager    | nobody
 PATCH /sectors/:id                    | manager    | nobody
 POST /site-instructions               | manager    | nobody
 PATCH /site-instructions/:id          | manager    | nobody
+POST /work-contracts                  | manager    | nobody
+PATCH /work-contracts/:id             | manager    | nobody
+DELETE /work-contracts/:id            | manager    | nobody
+POST /site-contracts                  | manager    | nobody
+PATCH /site-contracts/:id             | manager    | nobody
+DELETE /site-contracts/:id            | manager    | nobody
 POST /catalogue-items                 | manager    | nobody
 PATCH /catalogue-items/:id            | manager    | nobody
 POST /checklist-templates             | manager    | nobody

@@ -1,3 +1,4 @@
+import { addDays } from '@tidyround/domain/time/dates';
 import { randomUUID } from 'node:crypto';
 import { accepted } from '../../support/client.js';
 import { createCompany } from '../../support/company.js';
@@ -18,6 +19,10 @@ export const createTenant = async server => {
   return { ...company, admin, item };
 };
 
+// A contract replaces one that starts on the same day.
+let contractCount = 0;
+const createContractDate = () => addDays('2001-01-01', contractCount++);
+
 export const createJpeg = () => jpeg(16, 16);
 
 const createSiteId = async subject => (await createRecord('sites', subject)).id;
@@ -35,6 +40,19 @@ const BODY_BUILDERS = {
   'site-instructions': async subject => ({
     siteId: await createSiteId(subject),
     text: RECORD_TEXT,
+  }),
+  'work-contracts': ({ user }) => ({
+    userId: user.id,
+    from: createContractDate(),
+    weeklyMin: 1200,
+  }),
+  'site-contracts': ({ site }) => ({
+    siteId: site.id,
+    from: createContractDate(),
+    until: '2030-12-31',
+    soldMinPerMonth: 5100,
+    monthlyPriceCents: 212_500,
+    hourlyCostCents: 2100,
   }),
   'catalogue-items': () => ({ name: RECORD_TEXT }),
   'checklist-templates': async subject => ({

@@ -23,6 +23,8 @@ checklist-templates                 | yes -    -     no  | yes -    -     no  | 
 site-instructions                   | yes no   no    no  | yes yes  yes   no  | yes yes  yes   no
 assignments                         | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 interventions                       | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+work-contracts                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+site-contracts                      | no  -    -     no  | no  -    -     no  | yes -    -     no
 work-times                          | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 reports                             | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 photos                              | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
@@ -90,6 +92,13 @@ POST /requests accepted-absence     | 403 403  403   403 | 403 yes  403   403 | 
 PATCH /requests/:id comment         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /requests/:id status          | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /requests/:id amend           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
+
+POST /work-contracts                | 403 403  403   403 | 403 403  403   403 | yes yes  yes   400
+PATCH /work-contracts/:id           | 403 404  404   404 | 403 403  404   404 | yes yes  yes   404
+DELETE /work-contracts/:id          | 403 404  404   404 | 403 403  404   404 | yes yes  yes   404
+POST /site-contracts                | 403 -    -     403 | 403 -    -     403 | yes -    -     400
+PATCH /site-contracts/:id           | 404 -    -     404 | 404 -    -     404 | yes -    -     404
+DELETE /site-contracts/:id          | 404 -    -     404 | 404 -    -     404 | yes -    -     404
 
 POST /preferences                   | yes -    -     -   | yes -    -     -   | yes -    -     -
 PATCH /preferences/:id              | yes 404  404   404 | yes 404  404   404 | yes 404  404   404

@@ -39,6 +39,8 @@ const WRITERS_BY_TABLE = {
   site_instructions: [MANAGER, ALL, NONE],
   assignments: [LEADS, LEADS, NONE],
   interventions: [ALL, ALL, NONE],
+  work_contracts: [MANAGER, MANAGER, MANAGER],
+  site_contracts: [MANAGER, MANAGER, MANAGER],
   work_times: [ALL, ALL, NONE],
   reports: [ALL, ALL, NONE],
   photos: [ALL, ALL, ALL],
@@ -223,6 +225,14 @@ test.for([
     expect(
       await isPermitted(server, tenant[role], sql, [tenant.ids[table]]),
     ).toBe(false);
+  },
+);
+
+test.for(['agent', 'supervisor'])(
+  'the %s cannot select a site’s terms, even while writing',
+  async (role, { server, tenant }) => {
+    const sql = 'select from site_contracts';
+    expect(await isPermitted(server, tenant[role], sql)).toBe(false);
   },
 );
 

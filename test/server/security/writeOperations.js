@@ -66,6 +66,12 @@ export const WRITE_OPERATIONS = {
   'PATCH /site-instructions/:id': buildPatch('site-instructions', {
     text: 'Code 4711',
   }),
+  'POST /work-contracts': buildPost('work-contracts'),
+  'PATCH /work-contracts/:id': buildPatch('work-contracts', { weeklyMin: 900 }),
+  'DELETE /work-contracts/:id': buildDelete('work-contracts'),
+  'POST /site-contracts': buildPost('site-contracts'),
+  'PATCH /site-contracts/:id': buildPatch('site-contracts', { until: null }),
+  'DELETE /site-contracts/:id': buildDelete('site-contracts'),
   'POST /catalogue-items': buildPost('catalogue-items'),
   'PATCH /catalogue-items/:id': buildRename('catalogue-items'),
   'POST /checklist-templates': buildPost('checklist-templates'),

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { managersOnly } from '../people/roles.js';
+import { date, someOf, uuid, withDefaults } from '../records/fields.js';
+import { refuseFields } from '../records/refusal.js';
+import { buildContractEffects, findLatestStarted } from './inForce.js';
+
+export const siteContracts = {
+  name: 'site-contracts',
+  // An empty audience leaves only the managers.
+  audience: () => [],
+  filters: ['siteId'],
+};
+
+const fields = {
+  from: date,
+  until: date.nullable(),
+  soldMinPerMonth: z.int().min(0).max(6_000_000),
+  monthlyPriceCents: z.int().min(0).max(2_000_000_000),
+  hourlyCostCents: z.int().min(0).max(100_000_000),
+};
+
+/** The one of a site's `contracts` that is in force on `day`. Later terms end earlier ones. */
+export const findTerms = (contracts, day) => {
+  const terms = findLatestStarted(contracts, day);
+  return terms?.until && terms.until < day ? undefined : terms;
+};
+
+const saveContract = ({ records, record, input }) => {
+  const contract = { ...record, ...input };
+  const { siteId, from, until } = contract;
+  const siblings = records.where(siteContracts.name, { siteId });
+  refuseFields({
+    siteId: !records.get('sites', siteId) && 'unknown',
+    until: until && until < from && 'before_first_day',
+  });
+  return buildContractEffects(siteContracts.name, contract, siblings);
+};
+
+export const createSiteContract = {
+  name: 'createSiteContract',
+  method: 'POST',
+  entity: siteContracts.name,
+  schema: withDefaults({ id: uuid, siteId: uuid, ...fields }, { until: null }),
+  allows: managersOnly,
+  apply: saveContract,
+};
+
+export const editSiteContract = {
+  name: 'editSiteContract',
+  method: 'PATCH',
+  entity: siteContracts.name,
+  schema: someOf(fields),
+  allows: managersOnly,
+  apply: saveContract,
+};
+
+export const deleteSiteContract = {
+  name: 'deleteSiteContract',
+  method: 'DELETE',
+  entity: siteContracts.name,
+  schema: z.object({}),
+  skipsConflictCheck: true,
+  allows: managersOnly,
+  apply: ({ id }) => ({ remove: { [siteContracts.name]: [id] } }),
+};
