@@ -24,7 +24,7 @@ export default {
     until: 'Hasta',
   },
   fieldErrors: {
-    not_a_currency: 'Usa un código de tres letras, como EUR.',
+    not_a_currency: 'Use un código de tres letras, como EUR.',
     same_as_start: 'El fin debe ser distinto del inicio.',
   },
 };
