@@ -32,7 +32,6 @@ const SAMPLES = {
   Order: 'orders',
   Request: 'requests',
   Site: 'sites',
-  SiteSetup: 'sites',
   InstructionsForm: 'sites',
   Person: 'users',
 };

@@ -16,6 +16,8 @@ const WORDS = {
   admin: /admin/i,
   settings: /setting/i,
   assignments: /assignment|planning|schedule|visit|today/i,
+  sites: /site/i,
+  people: /people/i,
 };
 
 /** The part of the app that a widget's or a pin's name means, if any. */

@@ -8,7 +8,9 @@ import { isTab } from './menu.js';
 import { ROUTES } from './routes.js';
 
 const pathsOf = routes =>
-  Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+  Object.fromEntries(
+    routes.map(({ name, path, aliases }) => [name, { path, alias: aliases }]),
+  );
 
 const buildHomeState = () => ({
   routes: [

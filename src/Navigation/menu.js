@@ -8,11 +8,19 @@ export const TABS = [
   { name: 'Quality', icon: 'star-check-outline', isFor: isLead },
 ];
 
-const DAILY = [
+const DIRECTORY = [
+  { name: 'Sites', icon: 'office-building-outline', isFor: isLead },
+  { name: 'People', icon: 'account-multiple-outline', isFor: isLead },
+];
+
+const INBOX = [
   { name: 'Orders', icon: 'package-variant-closed' },
   { name: 'Requests', icon: 'message-alert-outline' },
   { name: 'Appointments', icon: 'calendar-account-outline' },
   { name: 'Notifications', icon: 'bell-outline' },
+];
+
+const FIGURES = [
   { name: 'Hours', icon: 'clock-check-outline' },
   { name: 'Insights', icon: 'chart-line', isFor: isLead },
 ];
@@ -24,13 +32,15 @@ const SET_UP = [
 
 /** The phone's sidebar. Each of these can be pinned. */
 export const MORE = [
-  ...DAILY,
+  ...DIRECTORY,
+  ...INBOX,
+  ...FIGURES,
   { name: 'Sync', icon: 'cloud-sync-outline' },
   ...SET_UP,
 ];
 
 /** The desk's sidebar, where Sync is in every header instead. */
-export const DESK_GROUPS = [TABS, DAILY, SET_UP];
+export const DESK_GROUPS = [TABS, DIRECTORY, INBOX, [...FIGURES, ...SET_UP]];
 
 const namesOf = items => items.map(({ name }) => name);
 

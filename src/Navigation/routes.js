@@ -7,11 +7,13 @@ import { insightRoutes } from '../Screens/Insights/routes.js';
 import { interventionRoutes } from '../Screens/Interventions/routes.js';
 import { notificationRoutes } from '../Screens/Notifications/routes.js';
 import { orderRoutes } from '../Screens/Orders/routes.js';
+import { peopleRoutes } from '../Screens/People/routes.js';
 import { planningRoutes } from '../Screens/Planning/routes.js';
 import { qualityRoutes } from '../Screens/Quality/routes.js';
 import { reportRoutes } from '../Screens/Reports/routes.js';
 import { requestRoutes } from '../Screens/Requests/routes.js';
 import { settingsRoutes } from '../Screens/Settings/routes.js';
+import { siteRoutes } from '../Screens/Sites/routes.js';
 import { syncRoutes } from '../Screens/Sync/routes.js';
 
 /**
@@ -25,6 +27,8 @@ export const ROUTES = [
   ...interventionRoutes,
   ...reportRoutes,
   ...qualityRoutes,
+  ...siteRoutes,
+  ...peopleRoutes,
   ...orderRoutes,
   ...requestRoutes,
   ...appointmentRoutes,

@@ -1,25 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
+import { isLead } from '@tidyround/domain/people/roles';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useMe } from '../../Hooks/useRecords.js';
 import { selectUnreadCount } from '../../Redux/selectors.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { TARGET } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Line } from '../Layout.js';
+import { SearchButton } from '../Search/SearchButton.js';
 import { useSyncTrouble } from '../Sync/SyncBanner.js';
 import { Text, joinLabels } from '../Text.js';
 
-/** The cloud and the bell. */
+/** A lead's search, the cloud and the bell. */
 export const StatusButtons = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unread = useSelector(selectUnreadCount);
   const trouble = useSyncTrouble();
+  const me = useMe();
   return (
     <>
+      {isLead(me) && <SearchButton />}
       <IconButton
         icon={trouble?.icon ?? 'cloud-check-outline'}
         tone="onHeader"

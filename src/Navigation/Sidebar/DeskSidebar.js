@@ -14,6 +14,9 @@ export const DeskSidebar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const me = useMe();
   const current = getCurrentSection(state);
+  const groups = DESK_GROUPS.map(group => openTo(me, group)).filter(
+    group => group.length > 0,
+  );
 
   return (
     <>
@@ -24,17 +27,16 @@ export const DeskSidebar = ({ state, navigation }) => {
         </Text>
       </Line>
       <ScrollView contentContainerStyle={styles.groups}>
-        {DESK_GROUPS.map((group, at) => (
-          <Fragment key={at}>
-            {at > 0 && <Divider />}
+        {groups.map((group, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
             <View>
-              {openTo(me, group).map(({ name, icon }) => (
+              {group.map(({ name, icon }) => (
                 <SidebarItem
                   key={name}
                   name={name}
                   icon={icon}
                   title={t(`menu.${name}`)}
-
                   isCurrent={name === current}
                   onPress={() => navigation.dispatch(openSection(name))}
                 />

@@ -6,27 +6,19 @@ import { ChecklistFormScreen } from './Checklists/ChecklistFormScreen.js';
 import { ChecklistsScreen } from './Checklists/ChecklistsScreen.js';
 import { DeleteMyDataScreen } from './Erasure/DeleteMyDataScreen.js';
 import { DeletionRequestsScreen } from './Erasure/DeletionRequestsScreen.js';
-import { PeopleScreen } from './People/PeopleScreen.js';
 import { PersonFormScreen } from './People/PersonFormScreen.js';
-import { PersonScreen } from './People/PersonScreen.js';
 import { InstructionsFormScreen } from './Sites/InstructionsFormScreen.js';
 import { SectorFormScreen } from './Sites/SectorFormScreen.js';
 import { SiteFormScreen } from './Sites/SiteFormScreen.js';
-import { SiteSetupScreen } from './Sites/SiteSetupScreen.js';
-import { SitesScreen } from './Sites/SitesScreen.js';
 import { TeamFormScreen } from './Teams/TeamFormScreen.js';
 import { TeamsScreen } from './Teams/TeamsScreen.js';
 
 const MANAGER_ROUTES = [
   ['Admin', 'admin', () => AdminScreen],
-  ['People', 'admin/people', () => PeopleScreen],
   ['PersonForm', 'admin/people/form', () => PersonFormScreen],
-  ['Person', 'admin/people/:id', () => PersonScreen],
   ['Teams', 'admin/teams', () => TeamsScreen],
   ['TeamForm', 'admin/teams/form', () => TeamFormScreen],
-  ['Sites', 'admin/sites', () => SitesScreen],
   ['SiteForm', 'admin/sites/form', () => SiteFormScreen],
-  ['SiteSetup', 'admin/sites/:id', () => SiteSetupScreen],
   [
     'InstructionsForm',
     'admin/sites/:id/instructions',

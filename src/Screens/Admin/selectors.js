@@ -1,4 +1,4 @@
-import { isLead } from '@tidyround/domain/people/roles';
+import { isLead, reaches } from '@tidyround/domain/people/roles';
 import { isLastManager } from '@tidyround/domain/people/users';
 import { byName, newestFirst, sortBy } from '@tidyround/domain/text/sorting';
 import { selectRecords } from '../../Redux/selectors.js';
@@ -36,8 +36,9 @@ export const selectUserTeams = (records, { id, teamId }) => [
   ),
 ];
 
-export const selectPeople = (records, teamId) =>
+export const selectPeople = (records, actor, teamId) =>
   byName(records.all('users'))
+    .filter(({ id }) => reaches(records, actor, id))
     .map(user => ({ user, teams: selectUserTeams(records, user) }))
     .filter(({ teams }) => !teamId || teams.some(({ id }) => id === teamId));
 

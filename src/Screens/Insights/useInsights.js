@@ -44,7 +44,7 @@ export const useInsights = ({ from, to, teamId, siteId }) => {
   return useRemoteQuery(load, INSIGHTS_ENTITIES);
 };
 
-export const useSiteHistory = ({ from, to, siteId }) => {
+export const useSiteHistory = ({ from, to, siteId }, isEnabled = true) => {
   const { api } = useUserSession();
   const load = useCallback(
     () =>
@@ -55,5 +55,5 @@ export const useSiteHistory = ({ from, to, siteId }) => {
       }),
     [api, from, to, siteId],
   );
-  return useRemoteQuery(load, HISTORY_ENTITIES);
+  return useRemoteQuery(isEnabled && load, HISTORY_ENTITIES);
 };

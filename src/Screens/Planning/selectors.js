@@ -22,10 +22,12 @@ export const selectIntervention = (records, visit, timeZone) =>
 const isShown = ({ date, assignment }) =>
   !assignment.cancelled || date <= lastDayShown(assignment);
 
+/** The visits of `assignments` from `from` to `to`, in time order. */
+export const listShownVisits = (assignments, from, to) =>
+  inTimeOrder(expandVisits(assignments, from, to).filter(isShown));
+
 export const selectPlannedVisits = (records, from, to) =>
-  inTimeOrder(
-    expandVisits(records.all('assignments'), from, to).filter(isShown),
-  );
+  listShownVisits(records.all('assignments'), from, to);
 
 const getRemoteState = ({ id, state }, remoteStatuses) => {
   if (!remoteStatuses) return state === 'missed' ? 'unknown' : state;

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { isImportKind } from '@tidyround/domain/imports/kinds';
+import { isManager } from '@tidyround/domain/people/roles';
 import { matcherFor } from '@tidyround/domain/text/search';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -14,6 +15,7 @@ import { ListScreen } from '../../../Controls/Lists/ListScreen.js';
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark, useSyncState } from '../../../Controls/Sync/SyncMark.js';
 import { joinLabels } from '../../../Controls/Text.js';
+import { useMe } from '../../../Hooks/useRecords.js';
 import { SUBJECTS } from '../subjects.js';
 
 // A narrower window shows only the first `COMPACT_CELL_COUNT` cells of a row.
@@ -67,6 +69,7 @@ export const AdminList = ({
   const visibleHeadings = isCompact
     ? headings.slice(0, COMPACT_CELL_COUNT)
     : headings;
+  const canEdit = isManager(useMe());
   const { icon, form } = SUBJECTS[subject];
 
   const rowsIn = name =>
@@ -91,7 +94,7 @@ export const AdminList = ({
         />
       ))}
       {chips}
-      {isImportKind(subject) && (
+      {canEdit && isImportKind(subject) && (
         <Button
           small
           kind="plain"
@@ -109,6 +112,7 @@ export const AdminList = ({
       search={{ value: query, onChange: setQuery }}
       chips={views.length > 0 && toolbar}
       create={
+        canEdit &&
         onCreate !== null && {
           title: t(`admin.${subject}.one`),
           label: t(`admin.${subject}.new`),
@@ -142,9 +146,13 @@ export const AdminList = ({
       empty={{
         icon,
         message: t(`admin.${subject}.none`),
-        hint: isImportKind(subject)
-          ? t('admin.addOrImport')
-          : t(`admin.${subject}.summary`),
+        hint:
+          canEdit &&
+          t(
+            isImportKind(subject)
+              ? 'admin.addOrImport'
+              : `admin.${subject}.summary`,
+          ),
       }}
       {...list}
     />

@@ -62,7 +62,7 @@ export const DeletionRequestsScreen = ({ navigation }) => {
         views={Object.keys(STATUSES)}
         onOpen={({ user }) =>
           user.erasedAt
-            ? navigation.navigate('Person', { id: user.id })
+            ? navigation.navigate('Person', { id: user.id, tab: 'account' })
             : setLeaver(user)
         }
         onCreate={() => setIsChoosing(true)}

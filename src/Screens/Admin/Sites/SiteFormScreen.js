@@ -14,7 +14,9 @@ const SiteForm = ({ record, navigation }) => {
       record={record}
       blank={{ name: '', clientName: '', addressText: '', active: true }}
       onSaved={
-        record ? undefined : id => navigation.replace('SiteSetup', { id })
+        record
+          ? undefined
+          : id => navigation.replace('Site', { id, tab: 'setup' })
       }
     >
       <NameField />

@@ -10,20 +10,16 @@ import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { TARGET } from '../../../Themes/metrics.js';
 import { WeekArrows } from '../Controls/WeekArrows.js';
+import { formatWeek } from '../formatWeek.js';
 
 const GROUPINGS = ['agent', 'site'];
-
-const weekName = ({ from, to }, format) =>
-  from.slice(0, 7) === to.slice(0, 7)
-    ? `${Number(from.slice(8))}–${format.date(to, 'full')}`
-    : `${format.date(from, 'dayShort')} – ${format.date(to, 'full')}`;
 
 /** Selects the board's week and its row grouping. */
 export const BoardToolbar = ({ date, by, onChange, onJump }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const week = weekName(weekOf(date), useFormat());
+  const week = formatWeek(weekOf(date), useFormat());
 
   return (
     <>

@@ -1,19 +1,21 @@
+import { isManager } from '@tidyround/domain/people/roles';
 import { useMemo, useState } from 'react';
-import { useTranslation } from '../../../Context/Language.js';
-import { Button } from '../../../Controls/Button.js';
-import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
-import { Note } from '../../../Controls/Note.js';
-import { joinLabels } from '../../../Controls/Text.js';
-import { useAll, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { AdminList } from '../Controls/AdminList.js';
-import { selectPeople } from '../selectors.js';
-import { accountStateOf, accountStatus } from './accounts.js';
-import { ResetSheet } from './ResetSheet.js';
-import { useLastContact } from './useLastContact.js';
+import { useTranslation } from '../../Context/Language.js';
+import { Button } from '../../Controls/Button.js';
+import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
+import { Note } from '../../Controls/Note.js';
+import { joinLabels } from '../../Controls/Text.js';
+import { useAll, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { AdminList } from '../Admin/Controls/AdminList.js';
+import { accountStateOf, accountStatus } from '../Admin/People/accounts.js';
+import { ResetSheet } from '../Admin/People/ResetSheet.js';
+import { useLastContact } from '../Admin/People/useLastContact.js';
+import { selectPeople } from '../Admin/selectors.js';
 
 const useRows = teamId => {
   const { t } = useTranslation();
-  const people = useRecordSelector(selectPeople, teamId);
+  const me = useMe();
+  const people = useRecordSelector(selectPeople, me, teamId);
   const lastContactOf = useLastContact();
 
   return useMemo(
@@ -31,7 +33,7 @@ const useRows = teamId => {
             role,
             team,
             user.staffNumber,
-            user.login,
+            isManager(me) ? user.login : user.phone,
             lastContactOf(user),
           ],
           status: state !== 'active' && accountStatus(t, user),
@@ -39,13 +41,16 @@ const useRows = teamId => {
           isPerson: true,
         };
       }),
-    [people, lastContactOf, t],
+    [people, me, lastContactOf, t],
   );
 };
 
 export const PeopleScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const teams = useAll('teams');
+  const me = useMe();
+  const teams = useAll('teams').filter(
+    team => isManager(me) || team.supervisorId === me.id,
+  );
   const { teamId, view } = route.params ?? {};
   const rows = useRows(teamId);
   const [isResetting, setIsResetting] = useState(false);
@@ -71,10 +76,14 @@ export const PeopleScreen = ({ navigation, route }) => {
           t('fieldNames.role'),
           t('fieldNames.teamId'),
           t('fieldNames.staffNumber'),
-          t('slips.login'),
+          t(isManager(me) ? 'slips.login' : 'fieldNames.phone'),
           t('admin.people.lastContact'),
         ]}
-        views={['active', 'invited', 'disabled']}
+        views={
+          isManager(me)
+            ? ['active', 'invited', 'disabled']
+            : ['active', 'disabled']
+        }
         chips={
           <RecordFilter
             title={t('fieldNames.teamId')}

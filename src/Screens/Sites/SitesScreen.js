@@ -1,12 +1,12 @@
-import { useTranslation } from '../../../Context/Language.js';
-import { joinLabels } from '../../../Controls/Text.js';
-import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useTranslation } from '../../Context/Language.js';
+import { joinLabels } from '../../Controls/Text.js';
+import { useRecordSelector } from '../../Hooks/useRecords.js';
 import {
   ARCHIVE_VIEWS,
   AdminList,
   archivableRow,
-} from '../Controls/AdminList.js';
-import { selectSites } from '../selectors.js';
+} from '../Admin/Controls/AdminList.js';
+import { selectSites } from '../Admin/selectors.js';
 
 export const SitesScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export const SitesScreen = ({ navigation }) => {
         t('admin.sectors.title'),
       ]}
       views={ARCHIVE_VIEWS}
-      onOpen={({ id }) => navigation.navigate('SiteSetup', { id })}
+      onOpen={({ id }) => navigation.navigate('Site', { id })}
     />
   );
 };

@@ -1,0 +1,66 @@
+import { pendingDeletionOf } from '@tidyround/domain/erasure/deletionRequests';
+import { isManager } from '@tidyround/domain/people/roles';
+import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+import { useTranslation } from '../../../Context/Language.js';
+import { Section } from '../../../Controls/Card.js';
+import { StatusChip } from '../../../Controls/Chips.js';
+import { Note } from '../../../Controls/Note.js';
+import {
+  CardColumn,
+  CardColumns,
+} from '../../../Controls/RecordPage/CardColumns.js';
+import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { Facts } from '../../Admin/Controls/Facts.js';
+import { AccountActions } from '../../Admin/People/AccountActions.js';
+import { accountStatus } from '../../Admin/People/accounts.js';
+import { useLastContact } from '../../Admin/People/useLastContact.js';
+import { selectUserTeams } from '../../Admin/selectors.js';
+
+export const PersonAccount = ({ user }) => {
+  const { t } = useTranslation();
+  const teams = useRecordSelector(selectUserTeams, user);
+  const deletionRequest = useRecordSelector(pendingDeletionOf, user.id);
+  const lastContactOf = useLastContact();
+  const me = useMe();
+
+  return (
+    <CardColumns>
+      <CardColumn>
+        <Section
+          icon="card-account-details-outline"
+          title={t('pages.tabs.account')}
+          aside={<StatusChip {...accountStatus(t, user)} />}
+        >
+          <Facts
+            facts={[
+              [t('fieldNames.role'), user.role && t(`roles.${user.role}`)],
+              [
+                t('fieldNames.teamId'),
+                teams.map(({ name }) => name).join(', '),
+              ],
+              [t('fieldNames.staffNumber'), user.staffNumber],
+              [t('slips.login'), user.login],
+              [t('fieldNames.phone'), user.phone],
+              [t('fieldNames.email'), user.email],
+              [
+                t('common.language'),
+                !user.erasedAt && LANGUAGE_NAMES[user.locale],
+              ],
+              [t('admin.people.lastContact'), lastContactOf(user)],
+            ]}
+          />
+        </Section>
+      </CardColumn>
+      <CardColumn>
+        {deletionRequest && (
+          <Note tone="warning">{t('admin.people.askedForDeletion')}</Note>
+        )}
+        {user.erasedAt ? (
+          <Note>{t('refusals.erased')}</Note>
+        ) : (
+          isManager(me) && <AccountActions user={user} />
+        )}
+      </CardColumn>
+    </CardColumns>
+  );
+};

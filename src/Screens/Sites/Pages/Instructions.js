@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { editSiteInstructions } from '@tidyround/domain/planning/siteInstructions';
+import { byName } from '@tidyround/domain/text/sorting';
+import { useTranslation } from '../../../Context/Language.js';
+import { IconButton } from '../../../Controls/Button.js';
+import { Card, Section } from '../../../Controls/Card.js';
+import {
+  CardColumn,
+  CardColumns,
+} from '../../../Controls/RecordPage/CardColumns.js';
+import { Text } from '../../../Controls/Text.js';
+import { useCan } from '../../../Hooks/useCommands.js';
+import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
+import { AddressRow } from '../../Planning/Controls/links.js';
+
+/** What a crew needs on site: the way in, and each sector's tasks. */
+export const Instructions = ({ site }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const instructions = useRecord('site-instructions', site.id);
+  const sectors = useWhere('sectors', { siteId: site.id, active: true });
+  const editButton = useCan(editSiteInstructions, instructions) && (
+    <IconButton
+      icon="pencil-outline"
+      label={t('pages.editInstructions')}
+      onPress={() => navigation.navigate('InstructionsForm', { id: site.id })}
+    />
+  );
+
+  return (
+    <CardColumns>
+      <CardColumn>
+        <Section
+          icon="key-outline"
+          title={t('planning.instructions')}
+          aside={editButton}
+        >
+          <Text selectable>
+            {instructions?.text || t('pages.noInstructions')}
+          </Text>
+          <Text variant="secondary">{t('admin.sites.instructionsHint')}</Text>
+        </Section>
+        {Boolean(site.addressText) && (
+          <Card>
+            <AddressRow address={site.addressText} />
+          </Card>
+        )}
+      </CardColumn>
+      <CardColumn>
+        {byName(sectors).map(({ id, name, tasks }) => (
+          <Section key={id} icon="format-list-checks" title={name}>
+            {tasks.map((task, index) => (
+              <Text key={index}>{task}</Text>
+            ))}
+            {tasks.length === 0 && (
+              <Text tone="muted">{t('admin.sectors.noTasks')}</Text>
+            )}
+          </Section>
+        ))}
+      </CardColumn>
+    </CardColumns>
+  );
+};

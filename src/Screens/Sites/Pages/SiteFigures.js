@@ -1,0 +1,10 @@
+import { FigureTiles } from '../../../Controls/RecordPage/FigureTile.js';
+import { LastCheckFigure } from '../Figures/LastCheckFigure.js';
+import { VisitsFigure } from '../Figures/VisitsFigure.js';
+
+export const SiteFigures = ({ site }) => (
+  <FigureTiles>
+    <VisitsFigure site={site} />
+    <LastCheckFigure site={site} />
+  </FigureTiles>
+);
