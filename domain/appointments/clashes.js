@@ -1,3 +1,4 @@
+import { getClosedState } from '../planning/closedDays.js';
 import { findOverlaps } from '../planning/overlaps.js';
 import { dateAt, timeAt } from '../time/zone.js';
 import { endOf } from './appointments.js';
@@ -27,7 +28,9 @@ export const findClashes = (appointment, { records, timeZone }) => {
     endsNextDay: dateAt(endsAt, timeZone) > date,
   });
   return {
-    visits: overlaps.map(({ visit }) => visit),
+    visits: overlaps
+      .map(({ visit }) => visit)
+      .filter(visit => !getClosedState(records, visit)),
     appointments: findAppointmentsDuring(records, agentId, {
       startsAt: at,
       endsAt,

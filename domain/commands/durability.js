@@ -28,6 +28,16 @@ export const DURABILITY = {
 
   createAssignment: RESENT,
   editAssignment: RESENT,
+  createClosure: RESENT,
+  deleteClosure: RESENT,
+  createHoliday: RESENT,
+  editHoliday: RESENT,
+  deleteHoliday: RESENT,
+  createHandover: RESENT,
+  createUnavailability: RESENT,
+  deleteUnavailability: RESENT,
+  askCover: RESENT,
+  answerCover: RESENT,
 
   createSite: RESENT,
   editSite: RESENT,

@@ -61,6 +61,9 @@ export const erasureOf = (user, context) => {
     },
     remove: {
       preferences: [user.id],
+      unavailabilities: theirs('unavailabilities', 'userId').map(
+        ({ id }) => id,
+      ),
       notifications: theirs('notifications', 'userId').map(({ id }) => id),
     },
   };

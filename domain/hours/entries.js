@@ -1,4 +1,6 @@
 import { plannedMinutes } from '../interventions/workTimes.js';
+import { hasLeftBy } from '../people/leaving.js';
+import { getClosedState } from '../planning/closedDays.js';
 import { getAssignmentTime } from '../planning/history.js';
 import { visitTimes } from '../planning/visits.js';
 import { findAbsence } from '../requests/absences.js';
@@ -101,7 +103,7 @@ const indexTimes = times => {
  * `differenceMin` is null for an absence, and for work to come or under way.
  *
  * `scope` is `{ from, to, siteId?, periodsByUser, records, now, timeZone }`,
- * where `records` holds the accepted absences.
+ * where `records` holds the accepted absences, leaving dates and closed days.
  */
 export const forEachEntry = ({ visits, times }, scope, onEntry) => {
   const { from, to, siteId, periodsByUser, records, now, timeZone } = scope;
@@ -119,6 +121,7 @@ export const forEachEntry = ({ visits, times }, scope, onEntry) => {
   const addUnworked = (visit, userId, time) => {
     const period = findPeriod(periodsByUser, userId, visit.date);
     if (!period || !isAtSite(visit.assignment)) return;
+    if (hasLeftBy(records.get('users', userId), visit.date)) return;
     const slot = lookUpSlot(visit);
     // Nobody is expected on a visit that they were given after its end.
     if (getAssignmentTime(visit.assignment, userId) >= slot.plannedEnd) return;
@@ -132,7 +135,7 @@ export const forEachEntry = ({ visits, times }, scope, onEntry) => {
 
   for (const visit of visits) {
     const { cancelled, seriesId, agentIds } = visit.assignment;
-    if (cancelled) continue;
+    if (cancelled || getClosedState(records, visit)) continue;
     const originalDate = visit.assignment.originalDate ?? visit.date;
     for (const userId of agentIds) {
       const timesByDate = unmatchedTimes.get(seriesId)?.get(userId);

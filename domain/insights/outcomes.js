@@ -1,3 +1,4 @@
+import { isClosedState } from '../planning/closedDays.js';
 import { isBackdated } from '../planning/history.js';
 import { getVisitState } from '../planning/visitState.js';
 import { isAbsent } from '../requests/absences.js';
@@ -7,12 +8,13 @@ export const getStartedOutcome = intervention =>
   intervention.outcome ?? 'unfinished';
 
 /**
- * Returns missed, cancelled, open, or unrecorded for a visit that was scheduled
- * after its end. `context` is `{ records, now, timeZone }`.
+ * Returns missed, cancelled, closed, to_reschedule, open, or unrecorded for a visit
+ * that was scheduled after its end. `context` is `{ records, now, timeZone }`.
  */
 export const getUnstartedOutcome = (visit, context) => {
   const state = getVisitState(visit, context);
-  if (state === 'missed' || state === 'cancelled') return state;
+  if (state === 'missed' || state === 'cancelled' || isClosedState(state))
+    return state;
   return isBackdated(visit, context.timeZone) ? 'unrecorded' : 'open';
 };
 

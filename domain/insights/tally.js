@@ -16,10 +16,16 @@ export const sumOf = tallies => {
   return total;
 };
 
-/** Cancelled and unrecorded visits are not part of the plan. */
+const UNPLANNED_OUTCOMES = [
+  'cancelled',
+  'unrecorded',
+  'closed',
+  'to_reschedule',
+];
+
 export const countVisit = (tally, { outcome, isOnTime }) => {
   if (COUNTERS.includes(outcome)) tally[outcome] += 1;
-  if (outcome === 'cancelled' || outcome === 'unrecorded') return tally;
+  if (UNPLANNED_OUTCOMES.includes(outcome)) return tally;
   tally.planned += 1;
   if (isOnTime !== null) tally.started += 1;
   if (isOnTime) tally.onTime += 1;

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { isLead, reaches } from '../people/roles.js';
+import { getClosedState } from '../planning/closedDays.js';
 import { findSlot } from '../planning/history.js';
 import { findVisit, visitTimes } from '../planning/visits.js';
 import { date, requiredText, timeOfDay, uuid } from '../records/fields.js';
@@ -106,7 +107,9 @@ const recordVisitTap = (status, context) => {
     workTime = { ...workTime, ...getWorkTimePlan(plan) };
   }
 
-  const planChanged = !isEqual(plan, getPlan(visit, timeZone));
+  const planChanged =
+    !isEqual(plan, getPlan(visit, timeZone)) ||
+    Boolean(getClosedState(records, visit));
   const outcome = recordTap(
     { intervention, workTime, planChanged },
     { ...context, input: { ...input, status } },

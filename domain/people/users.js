@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defaultPreferences } from '../preferences/preferences.js';
 import { EVERYONE } from '../records/audience.js';
 import {
+  date,
   optionalText,
   requiredText,
   setOf,
@@ -13,6 +14,7 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { dateAt } from '../time/zone.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
+import { hasLeftBy } from './leaving.js';
 import {
   ROLES,
   activeManagers,
@@ -39,7 +41,8 @@ const presentUser = (user, { records, actor }) => {
     managerView;
   if (leads(records, actor, user.id)) return supervisorView;
 
-  const { phone, email, staffNumber, ...colleagueView } = supervisorView;
+  const { phone, email, staffNumber, lastDay, ...colleagueView } =
+    supervisorView;
   return supervisorIdOf(records, actor) === user.id
     ? { ...colleagueView, phone }
     : colleagueView;
@@ -99,6 +102,7 @@ export const inviteUser = {
       ...input,
       locale: input.locale ?? actor.locale,
       formerTeams: [],
+      lastDay: null,
       pushTokens: [],
       mustChangePassword: true,
       erasedAt: null,
@@ -130,18 +134,21 @@ export const editUser = {
   name: 'editUser',
   method: 'PATCH',
   entity: 'users',
-  schema: someOf({ ...fields, pushTokens }),
+  schema: someOf({ ...fields, pushTokens, lastDay: date.nullable() }),
   allows: context => canEditUser(context) && requireNotErased(context.record),
-  apply: ({ records, record, input, time, timeZone }) => {
-    const user = { ...record, ...input };
+  apply: ({ records, record, input, time, today, timeZone }) => {
+    // A past leaving date would disable the account again.
+    const isRehired =
+      input.active && !record.active && hasLeftBy(record, today);
+    const user = { ...record, ...(isRehired && { lastDay: null }), ...input };
     const mustStay = isLastManager(records, record);
     refuseFields({
       teamId: teamProblem(records, input.teamId),
       role: mustStay && !isManager(user) && 'last_manager',
       active: mustStay && !user.active && 'last_manager',
     });
-    const date = dateAt(time, timeZone);
-    const formerTeams = buildFormerTeams(record, user.teamId, date);
+    const editDate = dateAt(time, timeZone);
+    const formerTeams = buildFormerTeams(record, user.teamId, editDate);
     return { save: { users: [{ ...user, formerTeams }] } };
   },
 };

@@ -12,6 +12,11 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { addDays, getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
+import {
+  getFirstMonthlyDate,
+  monthlyRepeatSchema,
+  weekdayNumber,
+} from './monthlyRepeat.js';
 import { firstVisitDate, isRepeating } from './visits.js';
 
 /** Null while it goes on. A cancelled series shows for a week, not for ever. */
@@ -25,7 +30,8 @@ export const lastDayShown = assignment => {
 export const assignments = {
   name: 'assignments',
   audience: ({ agentIds }) => audienceOf(agentIds),
-  leadAudience: ({ createdBy }) => audienceOf(createdBy),
+  leadAudience: ({ createdBy, coverLeadIds }) =>
+    audienceOf(createdBy, coverLeadIds),
   getRetentionDate: lastDayShown,
   datedBy: { first: 'date', last: 'settledOn' },
   sets: ['agentIds'],
@@ -35,14 +41,15 @@ export const assignments = {
 export const assignmentFields = {
   siteId: uuid,
   sectorId: uuid,
-  agentIds: setOf(uuid, { min: 1, max: 50 }),
+  agentIds: setOf(uuid, { max: 50 }),
   date,
   start: timeOfDay,
   end: timeOfDay,
   endsNextDay: z.boolean(),
   weeklyRepeat: z.boolean(),
-  weekdays: setOf(z.int().min(1).max(7), { max: 7 }).nullable(),
+  weekdays: setOf(weekdayNumber, { max: 7 }).nullable(),
   everyWeeks: z.int().min(1).max(52),
+  monthlyRepeat: monthlyRepeatSchema.nullable(),
   repeatUntil: date.nullable(),
 };
 
@@ -51,30 +58,43 @@ export const endProblem = ({ start, end, endsNextDay }) =>
     ? end >= start && 'shift_too_long'
     : end <= start && 'end_not_after_start';
 
+export const getRepeatProblems = ({
+  weeklyRepeat,
+  weekdays,
+  monthlyRepeat,
+}) => ({
+  weekdays: weeklyRepeat && weekdays?.length === 0 && 'required',
+  monthlyRepeat: weeklyRepeat && monthlyRepeat && 'both_repeats',
+});
+
 /** Throws a Refusal that names each invalid field of `plan`. */
 export const validatePlan = (records, plan) => {
-  const { agentIds, weeklyRepeat, weekdays, repeatUntil } = plan;
+  const { agentIds, repeatUntil } = plan;
   const crew = agentIds.map(id => records.get('users', id));
   refuseFields({
     ...placeProblems(records, plan),
     agentIds: crew.includes(undefined) && 'unknown',
     end: endProblem(plan),
-    weekdays: weeklyRepeat && weekdays?.length === 0 && 'required',
+    ...getRepeatProblems(plan),
     repeatUntil: repeatUntil && repeatUntil < plan.date && 'before_first_day',
   });
 };
 
 /**
  * Whether the actor may add or remove `userIds`. A lead who names another
- * team's agent is refused on the field. Unknown ids are left to `validatePlan`.
+ * team's agent is refused on `fieldName`. Unknown ids are left to validation.
  */
-export const canAssign = ({ records, actor }, userIds) => {
+export const canAssign = (
+  { records, actor },
+  userIds,
+  fieldName = 'agentIds',
+) => {
   if (!isLead(actor)) return false;
   const outsiderIds = userIds.filter(
     id => records.get('users', id) && !reaches(records, actor, id),
   );
   if (outsiderIds.length === 0) return true;
-  throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
+  throw new Refusal('forbidden', { fields: { [fieldName]: 'not_in_team' } });
 };
 
 export const singleDay = day => ({
@@ -82,12 +102,18 @@ export const singleDay = day => ({
   weeklyRepeat: false,
   weekdays: [getWeekday(day)],
   everyWeeks: 1,
+  monthlyRepeat: null,
   rhythmFrom: day,
   repeatUntil: null,
 });
 
 /** The fields that say on which days a plan has visits, with their defaults. */
 export const scheduleFor = plan => {
+  const { monthlyRepeat, repeatUntil } = plan;
+  if (monthlyRepeat) {
+    const rhythmFrom = getFirstMonthlyDate(plan.date, monthlyRepeat);
+    return { ...singleDay(plan.date), monthlyRepeat, rhythmFrom, repeatUntil };
+  }
   if (!plan.weeklyRepeat) return singleDay(plan.date);
   const weekdays = plan.weekdays ?? [getWeekday(plan.date)];
   return {
@@ -95,8 +121,9 @@ export const scheduleFor = plan => {
     weeklyRepeat: true,
     weekdays,
     everyWeeks: plan.everyWeeks,
+    monthlyRepeat: null,
     rhythmFrom: firstVisitDate(plan.date, weekdays),
-    repeatUntil: plan.repeatUntil,
+    repeatUntil,
   };
 };
 
@@ -107,7 +134,9 @@ export const newSeries = (plan, scheduledAt) => ({
   seriesId: plan.id,
   skippedDates: [],
   originalDate: null,
+  replacesMonthly: false,
   overriddenFields: [],
+  coverLeadIds: [],
   cancelled: false,
   cancelReason: null,
   formerAgentIds: [],
@@ -127,11 +156,13 @@ export const createAssignment = {
       weeklyRepeat: false,
       weekdays: null,
       everyWeeks: 1,
+      monthlyRepeat: null,
       repeatUntil: null,
     },
   ),
   allows: context => canAssign(context, context.input.agentIds ?? []),
   apply: ({ records, actor, input, time }) => {
+    refuseFields(getRepeatProblems(input));
     const assignment = newSeries({ ...input, createdBy: actor.id }, time);
     validatePlan(records, assignment);
     const { agentIds, rhythmFrom } = assignment;

@@ -1,15 +1,27 @@
 import { hasWorked } from '../interventions/clock.js';
 import { workTimeId } from '../interventions/workTimes.js';
-import { isAbsent } from '../requests/absences.js';
+import { hasLeftBy } from '../people/leaving.js';
+import { indexAbsencesByUser } from '../requests/absences.js';
 import { minutesBetween } from '../time/dates.js';
+import { getClosedState } from './closedDays.js';
 import { getAssignmentTime } from './history.js';
 import { visitTimes } from './visits.js';
 
 export const NO_START_MINUTES = 15;
 
+// It runs for every visit of a week, so it uses an index rather than a query each time.
+const isAway = (records, userId, date) =>
+  hasLeftBy(records.get('users', userId), date) ||
+  Boolean(
+    indexAbsencesByUser(records.all('requests'))
+      .get(userId)
+      ?.some(({ firstDay, lastDay }) => firstDay <= date && date <= lastDay),
+  );
+
+/** Whether the person is disabled, has left by `date`, or is absent on it. */
 export const isUnavailable = (records, userId, date) =>
   records.get('users', userId)?.active === false ||
-  isAbsent(records, userId, date);
+  isAway(records, userId, date);
 
 /** Whether `userId` has tapped Start on `visit`, or had time entered for it. */
 export const hasStarted = (records, visit, userId) => {
@@ -18,17 +30,19 @@ export const hasStarted = (records, visit, userId) => {
   return workTime.workedMin > 0 || hasWorked(workTime);
 };
 
-/** Returns planned, in_progress, paused, done or cancelled, whatever the time. */
-export const getWorkStatus = (records, { id, assignment }) => {
-  const intervention = records.get('interventions', id);
+/** Returns planned, in_progress, paused, done, cancelled, closed or to_reschedule, whatever the time. */
+export const getWorkStatus = (records, visit) => {
+  const intervention = records.get('interventions', visit.id);
   const status = intervention?.outcome ?? intervention?.status ?? 'planned';
-  return status === 'planned' && assignment.cancelled ? 'cancelled' : status;
+  if (status !== 'planned') return status;
+  if (visit.assignment.cancelled) return 'cancelled';
+  return getClosedState(records, visit) ?? 'planned';
 };
 
 const isOverdue = (instant, now) =>
   instant < now && minutesBetween(instant, now) >= NO_START_MINUTES;
 
-/** One crew member's state: started, cancelled, absent, to_cover, missed, no_start or planned. */
+/** One crew member's state: started, cancelled, closed, absent, to_cover, missed, no_start or planned. */
 export const getAttendanceState = (visit, userId, context) => {
   const { records, now, timeZone } = context;
   const { assignment, date } = visit;
@@ -37,10 +51,11 @@ export const getAttendanceState = (visit, userId, context) => {
     return 'started';
   }
   if (status === 'cancelled') return 'cancelled';
+  if (getClosedState(records, visit)) return 'closed';
 
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
   if (endsAt <= now) {
-    if (isAbsent(records, userId, date)) return 'absent';
+    if (isAway(records, userId, date)) return 'absent';
     return getAssignmentTime(assignment, userId) < endsAt
       ? 'missed'
       : 'planned';

@@ -13,14 +13,14 @@ const isChosen = (user, { agentId, teamId }) =>
 
 export const filterVisits = (records, visits, filters) => {
   if (!Object.values(filters).some(Boolean)) return visits;
-  const { siteId, attention, query } = filters;
+  const { siteId, agentId, teamId, attention, query } = filters;
   const matches = matcherFor(query ?? '');
 
   const passes = assignment => {
     if (siteId && assignment.siteId !== siteId) return false;
     const crew = assignment.agentIds.map(id => records.get('users', id));
     return (
-      crew.some(user => isChosen(user, filters)) &&
+      (!(agentId || teamId) || crew.some(user => isChosen(user, filters))) &&
       matches(
         records.get('sites', assignment.siteId)?.name,
         records.get('sectors', assignment.sectorId)?.name,

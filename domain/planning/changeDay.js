@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { refuseFields } from '../records/refusal.js';
 import { addDays } from '../time/dates.js';
 import {
+  getRepeatProblems,
   newSeries,
   scheduleFor,
   singleDay,
@@ -19,7 +20,13 @@ import {
 } from './parts.js';
 import { getFormerAgentIds, isRepeating } from './visits.js';
 
-const REPEAT_FIELDS = ['weeklyRepeat', 'weekdays', 'everyWeeks', 'repeatUntil'];
+const REPEAT_FIELDS = [
+  'weeklyRepeat',
+  'weekdays',
+  'everyWeeks',
+  'monthlyRepeat',
+  'repeatUntil',
+];
 
 const changeOneOff = ({ now }, part, changes) => {
   const plan = { ...part, weekdays: null, ...changes };
@@ -43,16 +50,15 @@ const changeOneOff = ({ now }, part, changes) => {
   return { revisions: [revision, { before: part, after }] };
 };
 
-const changeSeriesDay = (context, { date, assignment: part }, changes) => {
+const changeSeriesDay = (context, visit, changes, getNewId) => {
+  const { date, assignment: part } = visit;
   refuseFields(
     Object.fromEntries(
       REPEAT_FIELDS.map(name => [name, changes[name] && 'series_only']),
     ),
   );
   const isSplit = isRepeating(part);
-  const before = isSplit
-    ? createException(part, date, requireNewId(context))
-    : part;
+  const before = isSplit ? createException(part, date, getNewId()) : part;
   const run = findParentRun(context.records, before);
   const after = revisePart(
     before,
@@ -80,15 +86,32 @@ const getChangedFields = ({ date, assignment }, fields) => {
   );
 };
 
-const updateInterventionCrew = (intervention, agentIds) => ({
-  ...intervention,
-  agentIds,
-  formerAgentIds: getFormerAgentIds([intervention], agentIds),
-});
+/** Returns the stored intervention of `visit`, if any, with its new crew. */
+const reviseInterventions = (records, visit, { agentIds }) => {
+  const intervention = records.get('interventions', visit.id);
+  if (!intervention || !agentIds) return [];
+  const formerAgentIds = getFormerAgentIds([intervention], agentIds);
+  return [{ ...intervention, agentIds, formerAgentIds }];
+};
+
+/**
+ * Sets the crew of one visit. The caller checks that the visit accepts the change.
+ * @returns {import('./planEdits.js').PlanEdit}
+ */
+export const changeCrew = (context, visit, agentIds) => {
+  const { assignment, date } = visit;
+  const changes = { agentIds };
+  const getNewId = () => getPartId(assignment.seriesId, date);
+  const edit = isOneOff(assignment)
+    ? changeOneOff(context, assignment, changes)
+    : changeSeriesDay(context, visit, changes, getNewId);
+  const interventions = reviseInterventions(context.records, visit, changes);
+  return { ...edit, interventions };
+};
 
 /**
  * Changes one visit: a one-off assignment, or "this day" of a series.
- * @returns {import('./editAssignment.js').PlanEdit}
+ * @returns {import('./planEdits.js').PlanEdit}
  */
 export const changeDay = (context, visit, fields) => {
   const { records, today } = context;
@@ -98,20 +121,16 @@ export const changeDay = (context, visit, fields) => {
 
   const edit = isOneOff(visit.assignment)
     ? changeOneOff(context, visit.assignment, fields)
-    : changeSeriesDay(context, visit, changes);
+    : changeSeriesDay(context, visit, changes, () => requireNewId(context));
   const [{ after }] = edit.revisions;
   const isMovedToPast = changes.date && changes.date < today;
   refuseFields({
     date: isMovedToPast && !isCorrectable(visit, context) && 'day_is_past',
-    weekdays:
-      fields.weeklyRepeat && fields.weekdays?.length === 0 && 'required',
+    ...getRepeatProblems(fields),
   });
   validatePlan(records, after);
-
-  const intervention = records.get('interventions', visit.id);
-  const interventions =
-    intervention && changes.agentIds
-      ? [updateInterventionCrew(intervention, changes.agentIds)]
-      : [];
-  return { ...edit, interventions };
+  return {
+    ...edit,
+    interventions: reviseInterventions(records, visit, changes),
+  };
 };

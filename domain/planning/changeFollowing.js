@@ -3,17 +3,17 @@ import { reaches } from '../people/roles.js';
 import { canRead } from '../records/audience.js';
 import { refuseFields } from '../records/refusal.js';
 import { addDays, getWeekday } from '../time/dates.js';
-import { assignments, endProblem, validatePlan } from './assignments.js';
+import {
+  assignments,
+  endProblem,
+  scheduleFor,
+  validatePlan,
+} from './assignments.js';
 import { revisePart } from './history.js';
 import { getLockReason } from './locks.js';
 import { clearOverrides, getInheritedChanges } from './overrides.js';
-import {
-  createException,
-  findParentRun,
-  findRunsFrom,
-  getPartId,
-  requireNewId,
-} from './parts.js';
+import { findParentRun, findRunsFrom, requireNewId } from './parts.js';
+import { splitRuns } from './splitRuns.js';
 import {
   buildVisit,
   expandVisits,
@@ -22,9 +22,6 @@ import {
   isRepeating,
   isScheduledOn,
 } from './visits.js';
-
-// Stored interventions may have been started this long before their date.
-const EARLY_START_DAYS = 62;
 
 /** A crew that is replaced whole is replaced on every part. Otherwise only the difference applies. */
 const getPartCrew = (part, incomingIds, { records, actor, record }) => {
@@ -57,7 +54,7 @@ const getPartDetails = (part, details, context) => {
   };
 };
 
-const getRhythmChanges = (run, { weekdays, everyWeeks }, from) => {
+const getWeeklyChanges = (run, { weekdays, everyWeeks }, from) => {
   const days = weekdays === null ? [getWeekday(from)] : weekdays;
   const rhythmFrom =
     everyWeeks === run.everyWeeks
@@ -69,6 +66,23 @@ const getRhythmChanges = (run, { weekdays, everyWeeks }, from) => {
   };
 };
 
+/** A new `monthlyRepeat`, or a switch to weekly, restarts the rhythm at `run.date`. */
+const getRuleChanges = (run, { monthlyRepeat, weekdays, everyWeeks = 1 }) => {
+  if (monthlyRepeat === undefined) return {};
+  if (isEqual(monthlyRepeat, run.monthlyRepeat)) {
+    const { weeklyRepeat, rhythmFrom } = run;
+    return monthlyRepeat ? { weeklyRepeat, monthlyRepeat, rhythmFrom } : {};
+  }
+  const { date, repeatUntil, ...rule } = scheduleFor({
+    date: run.date,
+    weeklyRepeat: !monthlyRepeat,
+    monthlyRepeat,
+    weekdays,
+    everyWeeks,
+  });
+  return rule;
+};
+
 const getEndChanges = (run, isLast, until) => {
   const isShortened = until !== null && until < run.repeatUntil;
   return (
@@ -76,46 +90,23 @@ const getEndChanges = (run, isLast, until) => {
   );
 };
 
-/** Started and ended visits become exceptions, so that they keep their values. */
-const detachLockedVisits = (runs, from, context) =>
-  expandVisits(runs, from, addDays(from, EARLY_START_DAYS))
-    .filter(visit => getLockReason(visit, context))
-    .map(({ date, assignment }) =>
-      createException(assignment, date, getPartId(assignment.seriesId, date)),
-    );
-
-const changeRuns = (context, { from, until, details, rhythm, exceptions }) => {
+const changeRuns = (context, { from, until, details, rhythm }) => {
   const { records, record, now } = context;
   const allRuns = findRunsFrom(records, record.seriesId, from);
   const runs = allRuns.filter(run => canRead(assignments, run, context));
-  if (runs.length === 0) return { revisions: [], otherParts: [] };
+  const getNewId = () => requireNewId(context);
+  const { openRuns, otherParts } = splitRuns(runs, { from, getNewId }, context);
 
-  const detached = detachLockedVisits(runs, from, context);
-  const replacedDates = [...exceptions, ...detached].map(
-    ({ originalDate }) => originalDate,
-  );
-  const isSplit = runs[0].date < from;
-  const firstRun = isSplit
-    ? { ...runs[0], id: requireNewId(context), date: from, formerSchedules: [] }
-    : runs[0];
-
-  const revisions = runs.map((storedRun, index) => {
-    const run = index === 0 ? firstRun : storedRun;
-    const skipped = new Set([...run.skippedDates, ...replacedDates]);
-    const skippedDates = [...skipped].filter(date => date >= run.date);
-    const before = { ...run, skippedDates };
+  const revisions = openRuns.map((before, index) => {
     const changes = {
-      ...getPartDetails(run, details, context),
-      ...getRhythmChanges(firstRun, rhythm, from),
-      ...getEndChanges(run, storedRun === allRuns.at(-1), until),
+      ...getPartDetails(before, details, context),
+      ...(before.weeklyRepeat && getWeeklyChanges(openRuns[0], rhythm, from)),
+      ...getRuleChanges(openRuns[0], rhythm),
+      ...getEndChanges(before, runs[index] === allRuns.at(-1), until),
     };
     return { before, after: revisePart(before, changes, now) };
   });
-  const endedRun = revisePart(runs[0], { repeatUntil: addDays(from, -1) }, now);
-  return {
-    revisions,
-    otherParts: isSplit ? [endedRun, ...detached] : detached,
-  };
+  return { revisions, otherParts };
 };
 
 /**
@@ -128,7 +119,7 @@ const getExceptionEnd = (exception, { until, rhythm, revisedRuns }) => {
   if (overriddenFields.includes('date')) {
     return until === undefined ? repeatUntil : null;
   }
-  const isRescheduled = [until, rhythm.weekdays, rhythm.everyWeeks].some(
+  const isRescheduled = [until, ...Object.values(rhythm)].some(
     value => value !== undefined,
   );
   if (!isRescheduled) return repeatUntil;
@@ -152,6 +143,7 @@ const getExceptionDetails = (exception, details, context) => {
 };
 
 const changeExceptions = (context, edit) => {
+  const { monthlyRepeat } = edit.rhythm;
   // Rights come from the run, so the edit reaches a day given to another team.
   const isEditable = exception =>
     exception.date >= edit.from &&
@@ -166,6 +158,9 @@ const changeExceptions = (context, edit) => {
     const changes = {
       ...getExceptionDetails(before, edit.details, context),
       repeatUntil: getExceptionEnd(before, edit),
+      ...(monthlyRepeat !== undefined && {
+        replacesMonthly: Boolean(monthlyRepeat),
+      }),
     };
     return { before, after: revisePart(before, changes, context.now) };
   });
@@ -184,21 +179,19 @@ const getFirstOpenDate = (parts, on, context) => {
 
 /**
  * Changes the visits of a series from the date `on` that have neither started nor ended.
- * @returns {import('./editAssignment.js').PlanEdit}
+ * @returns {import('./planEdits.js').PlanEdit}
  */
 export const changeFollowing = (context, on, fields) => {
   const { records, record } = context;
-  const { date = on, weeklyRepeat, repeatUntil, ...planFields } = fields;
-  const { weekdays, everyWeeks, ...details } = planFields;
-  const lastDay = weeklyRepeat === false ? on : repeatUntil;
+  const { date = on, repeatUntil, ...planFields } = fields;
+  const { weeklyRepeat, monthlyRepeat, weekdays, everyWeeks, ...details } =
+    planFields;
+  const plan = { ...record, ...planFields };
+  const stopsRepeating =
+    (weeklyRepeat === false || monthlyRepeat === null) && !isRepeating(plan);
+  const lastDay = stopsRepeating ? on : repeatUntil;
   refuseFields({ date: date !== on && 'one_day_only' });
-  validatePlan(records, {
-    ...record,
-    ...planFields,
-    date,
-    weeklyRepeat: true,
-    repeatUntil: lastDay,
-  });
+  validatePlan(records, { ...plan, date, repeatUntil: lastDay });
 
   const parts = records.where('assignments', { seriesId: record.seriesId });
   const from = getFirstOpenDate(parts, on, context);
@@ -206,7 +199,7 @@ export const changeFollowing = (context, on, fields) => {
     from,
     until: lastDay && lastDay < from ? addDays(from, -1) : lastDay,
     details,
-    rhythm: { weekdays, everyWeeks },
+    rhythm: { weekdays, everyWeeks, ...(!stopsRepeating && { monthlyRepeat }) },
     exceptions: parts.filter(part => !isRepeating(part)),
   };
   const { revisions: runRevisions, otherParts } = changeRuns(context, edit);

@@ -20,6 +20,18 @@ export const crewNotice = (to, code, { id, siteId, start, end }, date) => ({
   bulk: true,
 });
 
+/** A notice about the time-ordered `visits`, which names and opens the first. */
+export const buildVisitsNotice = (to, code, visits, userId) => {
+  const [{ date, assignment }] = visits;
+  const { id, siteId, start, end } = assignment;
+  return {
+    to,
+    code,
+    params: { siteId, date, start, end, userId, count: visits.length },
+    target: ['assignments', id],
+  };
+};
+
 const crewOf = ({ cancelled, agentIds }) => (cancelled ? [] : agentIds);
 
 const codeFor = (userId, { before, after }) => {

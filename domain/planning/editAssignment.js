@@ -9,16 +9,10 @@ import { assignmentFields, assignments, canAssign } from './assignments.js';
 import { changeDay } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
 import { buildEditNotices } from './crewNotices.js';
-import { getLockReason } from './locks.js';
+import { getLockReason, isToReschedule } from './locks.js';
 import { findRunsFrom, getSeriesFrom, isOneOff } from './parts.js';
+import { getChangedRecords } from './planEdits.js';
 import { findPlannedVisit, isRepeating } from './visits.js';
-
-/**
- * @typedef {object} PlanEdit
- * @property {{ before: object, after: object }[]} revisions Changed parts, whose crews are notified.
- * @property {object[]} [otherParts] Parts that a split rewrites without changing a visit.
- * @property {object[]} [interventions] Interventions whose crew changed.
- */
 
 const schema = someOf({
   ...assignmentFields,
@@ -41,7 +35,8 @@ export const getScopes = (visit, context) => {
   const following = hasRuns ? [{ scope: 'following', on }] : [];
   const isSeriesCancelled =
     hasRuns && getSeriesFrom(records, visit.assignment, on).cancelled;
-  const edit = lockReason ? following : [day, ...following];
+  const isDayEditable = !lockReason || isToReschedule(records, visit);
+  const edit = isDayEditable ? [day, ...following] : following;
   return {
     edit,
     restore: edit.filter(choice => choice === day || isSeriesCancelled),
@@ -105,25 +100,13 @@ const buildPlanEdit = (context, target, fields) => {
   return changeDay(context, visit, changes);
 };
 
-const buildOutcome = (planEdit, { records, record }) => {
-  const { revisions, otherParts = [], interventions = [] } = planEdit;
-  const changedRevisions = revisions.filter(
+const buildOutcome = (planEdit, { records }) => {
+  const changedRevisions = planEdit.revisions.filter(
     ({ before, after }) => !isEqual(before, after),
   );
   if (changedRevisions.length === 0) return {};
-
-  const getStored = ({ id }) => records.get('assignments', id);
-  const parts = [...otherParts, ...revisions.map(({ after }) => after)];
-  // `getPartId` is predictable, so another assignment may have been given that id.
-  const isIdTaken = parts
-    .map(getStored)
-    .some(stored => stored && stored.seriesId !== record.seriesId);
-  refuseFields({ id: isIdTaken && 'taken' });
   return {
-    save: {
-      assignments: parts.filter(part => !isEqual(part, getStored(part))),
-      interventions,
-    },
+    save: getChangedRecords(records, [planEdit]),
     notices: buildEditNotices(changedRevisions),
   };
 };

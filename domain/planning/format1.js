@@ -1,4 +1,4 @@
-// Upgrades what a device stored in format 1. Migration 025 does the same in SQL.
+// Upgrades what a device stored in format 1. Migrations 025 and 058 do the same in SQL.
 
 import { date as dateSchema } from '../records/fields.js';
 import { createTable } from '../records/table.js';
@@ -40,6 +40,9 @@ export const upgradeAssignments = parts => {
     scheduledAt: getScheduledAt(part, table.where({ seriesId: part.seriesId })),
     overriddenFields: getOverriddenFields(part),
     formerSlots: [],
+    monthlyRepeat: null,
+    replacesMonthly: false,
+    coverLeadIds: [],
     crewChangeTimes: Object.fromEntries(
       part.formerAgentIds.map(userId => [userId, part.updatedAt]),
     ),

@@ -12,6 +12,7 @@ const getSchedule = part => ({
   weeklyRepeat: part.weeklyRepeat,
   weekdays: part.weekdays,
   everyWeeks: part.everyWeeks,
+  monthlyRepeat: part.monthlyRepeat,
   rhythmFrom: part.rhythmFrom,
   repeatUntil: part.repeatUntil,
 });
@@ -54,6 +55,7 @@ const RESCHEDULING_FIELDS = [
   'weeklyRepeat',
   'weekdays',
   'everyWeeks',
+  'monthlyRepeat',
   'end',
   'endsNextDay',
 ];

@@ -1,16 +1,44 @@
 import { assignments, createAssignment } from './assignments.js';
+import { closures, createClosure, deleteClosure } from './closures.js';
 import { editAssignment } from './editAssignment.js';
+import { createHandover, handovers } from './handovers.js';
+import {
+  createHoliday,
+  deleteHoliday,
+  editHoliday,
+  holidays,
+} from './holidays.js';
 import {
   createSiteInstructions,
   editSiteInstructions,
   siteInstructions,
 } from './siteInstructions.js';
+import {
+  createUnavailability,
+  deleteUnavailability,
+  unavailabilities,
+} from './unavailabilities.js';
 
-export const entities = [assignments, siteInstructions];
+export const entities = [
+  assignments,
+  siteInstructions,
+  closures,
+  holidays,
+  handovers,
+  unavailabilities,
+];
 
 export const commands = [
   createAssignment,
   editAssignment,
   createSiteInstructions,
   editSiteInstructions,
+  createClosure,
+  deleteClosure,
+  createHoliday,
+  editHoliday,
+  deleteHoliday,
+  createHandover,
+  createUnavailability,
+  deleteUnavailability,
 ];

@@ -1,5 +1,5 @@
 import { Refusal } from '../records/refusal.js';
-import { hasStarted } from './attendance.js';
+import { getWorkStatus, hasStarted } from './attendance.js';
 import { isBackdated } from './history.js';
 import { isOneOff } from './parts.js';
 import { isStarted } from './visitState.js';
@@ -8,6 +8,9 @@ import { hasEnded } from './visits.js';
 /** A backdated one-off stays editable, because its date may be a typing error. */
 export const isCorrectable = (visit, { timeZone }) =>
   isOneOff(visit.assignment) && isBackdated(visit, timeZone);
+
+export const isToReschedule = (records, visit) =>
+  getWorkStatus(records, visit) === 'to_reschedule';
 
 /** Returns the refusal reason if `visit` has started or ended, otherwise undefined. */
 export const getLockReason = (visit, context) => {
@@ -34,13 +37,17 @@ const isReplacement = (visit, changes, { records, time, timeZone }) => {
 const isCancellation = ({ cancelled, cancelReason, ...otherChanges }) =>
   cancelled && Object.keys(otherChanges).length === 0;
 
-/** A locked visit accepts only a replacement or, if nobody started it, a cancellation. */
+/**
+ * A locked visit accepts only a replacement or, if nobody started it, a
+ * cancellation. One that is to reschedule can also be moved.
+ */
 export const checkLock = (visit, changes, context) => {
   const reason = getLockReason(visit, context);
   const isAllowed =
     !reason ||
     isReplacement(visit, changes, context) ||
-    (reason === 'visit_past' && isCancellation(changes));
+    (reason === 'visit_past' && isCancellation(changes)) ||
+    (changes.date && isToReschedule(context.records, visit));
   if (!isAllowed) {
     throw new Refusal('changed', { reason, current: visit.assignment });
   }

@@ -1,3 +1,4 @@
+import { sortBy } from '../text/sorting.js';
 import { addDays, minutesOfDay } from '../time/dates.js';
 import { scheduleFor } from './assignments.js';
 import { LONGEST_GAP_DAYS, getVisitOn, isRepeating } from './visits.js';
@@ -6,7 +7,7 @@ const DAY_MINUTES = 1440;
 
 const DAY_OFFSETS = [-1, 0, 1];
 
-const getEndMinute = ({ end, endsNextDay }) =>
+export const getEndMinute = ({ end, endsNextDay }) =>
   minutesOfDay(end) + (endsNextDay ? DAY_MINUTES : 0);
 
 /** Returns the offsets, in days after a visit of `plan`, at which one of `other` overlaps it. */
@@ -18,23 +19,47 @@ const getOverlappingOffsets = (plan, other) => {
   );
 };
 
-const findFirstVisitAtOffset = (plan, other, dayOffset) => {
+const canShareDay = (plan, other, dayOffset) =>
+  !(plan.weeklyRepeat && other.weeklyRepeat) ||
+  plan.weekdays.some(weekday =>
+    other.weekdays.includes(((weekday + dayOffset + 6) % 7) + 1),
+  );
+
+const listVisitsAtOffset = (plan, other, dayOffset, { isCounted, limit }) => {
   const otherFrom = addDays(other.date, -dayOffset);
   const from = otherFrom > plan.date ? otherFrom : plan.date;
   const searchDays =
     isRepeating(plan) && isRepeating(other) ? LONGEST_GAP_DAYS : 0;
-  for (let days = 0; days <= searchDays; days++) {
-    const visit = getVisitOn(other, addDays(from, days + dayOffset));
-    if (visit && getVisitOn(plan, addDays(from, days))) return visit;
+  const visits = [];
+  for (let days = 0; days <= searchDays && visits.length < limit; days++) {
+    const planVisit = getVisitOn(plan, addDays(from, days));
+    const visit =
+      planVisit && getVisitOn(other, addDays(from, days + dayOffset));
+    if (visit && isCounted(planVisit) && isCounted(visit)) visits.push(visit);
   }
-  return undefined;
+  return visits;
 };
 
-/** Returns the first visit of `other` that overlaps one of `plan`, whatever their crews. */
+/**
+ * Returns the first `limit` visits of `other` that overlap one of `plan` within a
+ * year, whatever their crews. Both visits must pass `isCounted`.
+ */
+export const listOverlappingVisits = (
+  plan,
+  other,
+  { isCounted = () => true, limit },
+) => {
+  const visits = getOverlappingOffsets(plan, other)
+    .filter(dayOffset => canShareDay(plan, other, dayOffset))
+    .flatMap(dayOffset =>
+      listVisitsAtOffset(plan, other, dayOffset, { isCounted, limit }),
+    );
+  return sortBy(visits, ({ date }) => date).slice(0, limit);
+};
+
+/** Returns the first visit of `other` that overlaps one of `plan`. */
 export const findOverlappingVisit = (plan, other) =>
-  getOverlappingOffsets(plan, other)
-    .map(dayOffset => findFirstVisitAtOffset(plan, other, dayOffset))
-    .find(Boolean);
+  listOverlappingVisits(plan, other, { limit: 1 })[0];
 
 /** Adds to `slot` the schedule fields that an assignment has. */
 export const createPlan = slot => {

@@ -17,6 +17,7 @@ export const createException = (run, date, id) => ({
   ...singleDay(date),
   id,
   originalDate: date,
+  replacesMonthly: Boolean(run.monthlyRepeat),
   skippedDates: [],
   formerSchedules: [],
 });
@@ -29,17 +30,22 @@ export const requireNewId = ({ records, input: { newId } }) => {
   return newId;
 };
 
-/** A name-based UUID for any further part, so that phone and server compute the same one. */
-export const getPartId = (seriesId, date) =>
-  uuidV5(`${seriesId}/${date}`, PART_ID_NAMESPACE);
+/**
+ * A name-based UUID for any further part, so that phone and server compute the
+ * same one. `name` is an exception's date, or the id of the handover that splits a run.
+ */
+export const getPartId = (seriesId, name) =>
+  uuidV5(`${seriesId}/${name}`, PART_ID_NAMESPACE);
+
+/** Whether the date range of `run` includes `from` or a later date. */
+export const reachesDate = ({ date, repeatUntil }, from) =>
+  repeatUntil === null || (repeatUntil >= from && repeatUntil >= date);
 
 /** The runs of a series that reach `from` or later, in date order. */
 export const findRunsFrom = (records, seriesId, from) => {
-  const reachesFrom = ({ date, repeatUntil }) =>
-    repeatUntil === null || (repeatUntil >= from && repeatUntil >= date);
   const runs = records
     .where('assignments', { seriesId })
-    .filter(part => isRepeating(part) && reachesFrom(part));
+    .filter(part => isRepeating(part) && reachesDate(part, from));
   return sortBy(runs, ({ date }) => date);
 };
 

@@ -4,6 +4,7 @@ import { getSteps, runningInterventionOf } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './attendance.js';
+import { isClosedState } from './closedDays.js';
 import { needsAttention } from './visitState.js';
 import { hasEnded, lastDayOf } from './visits.js';
 
@@ -38,6 +39,7 @@ export const findNextVisit = (visits, context) => {
     visit =>
       visit.assignment.agentIds.includes(actor.id) &&
       visit.state !== 'cancelled' &&
+      !isClosedState(visit.state) &&
       !isUnavailable(records, actor.id, visit.date) &&
       getSteps(interventionOf(visit, context), context).includes('start'),
   );

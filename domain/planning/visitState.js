@@ -9,13 +9,18 @@ import { isBackdated } from './history.js';
 import { visitTimes } from './visits.js';
 
 /** The states that a lead must do something about, the most urgent first. */
-export const ATTENTION_STATES = ['no_start', 'to_cover', 'missed'];
+export const ATTENTION_STATES = [
+  'no_start',
+  'to_cover',
+  'missed',
+  'to_reschedule',
+];
 
 /** Whether `visit` has an intervention that was started or closed. */
 export const isStarted = (records, visit) =>
   (records.get('interventions', visit.id)?.status ?? 'planned') !== 'planned';
 
-/** Returns planned, in_progress, paused, done, cancelled, no_start, missed or to_cover. */
+/** Returns a status of `getWorkStatus` or, in place of planned, no_start, missed or to_cover. */
 export const getVisitState = (visit, context) => {
   const { records, now, timeZone } = context;
   const status = getWorkStatus(records, visit);
@@ -24,7 +29,10 @@ export const getVisitState = (visit, context) => {
   const { agentIds } = visit.assignment;
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
   if (endsAt <= now) return isBackdated(visit, timeZone) ? 'planned' : 'missed';
-  if (agentIds.some(userId => isUnavailable(records, userId, visit.date))) {
+  if (
+    agentIds.length === 0 ||
+    agentIds.some(userId => isUnavailable(records, userId, visit.date))
+  ) {
     return 'to_cover';
   }
   const isAnyoneLate =

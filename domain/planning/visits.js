@@ -7,9 +7,12 @@ import {
 } from '../time/dates.js';
 import { memoize } from '../time/memoize.js';
 import { instantOf } from '../time/zone.js';
+import { isMonthlyDate } from './monthlyRepeat.js';
 
 /** The slowest rhythm has a visit within this many days. */
 export const LONGEST_GAP_DAYS = 371;
+
+export const MAX_DATE = '2099-12-31';
 
 const parseDay = memoize(date => ({
   date,
@@ -18,14 +21,16 @@ const parseDay = memoize(date => ({
 }));
 
 /** Whether `schedule` has more than one date. */
-export const isRepeating = schedule => schedule.weeklyRepeat;
+export const isRepeating = schedule =>
+  schedule.weeklyRepeat || Boolean(schedule.monthlyRepeat);
 
 const isScheduled = (schedule, { date, weekday, week }) => {
   const { repeatUntil, everyWeeks } = schedule;
   if (repeatUntil !== null && date > repeatUntil) return false;
   if (!isRepeating(schedule)) return schedule.date === date;
+  if (date < schedule.date) return false;
+  if (!schedule.weeklyRepeat) return isMonthlyDate(schedule, date);
   return (
-    date >= schedule.date &&
     schedule.weekdays.includes(weekday) &&
     (everyWeeks === 1 ||
       (week - getWeekNumber(schedule.rhythmFrom)) % everyWeeks === 0)
@@ -65,6 +70,24 @@ export const getVisitOn = (assignment, date) =>
   occursOn(assignment, parseDay(date))
     ? buildVisit(assignment, date)
     : undefined;
+
+/** Returns up to `limit` visits of `assignment` between the dates `from` and `to`. */
+export const listVisits = (
+  assignment,
+  { from = assignment.date, to = MAX_DATE, limit },
+) => {
+  const visits = [];
+  const lastDate = isRepeating(assignment)
+    ? assignment.repeatUntil
+    : assignment.date;
+  let date = from > assignment.date ? from : assignment.date;
+  while (visits.length < limit && date <= to && date <= (lastDate ?? to)) {
+    const visit = getVisitOn(assignment, date);
+    if (visit) visits.push(visit);
+    date = addDays(date, 1);
+  }
+  return visits;
+};
 
 export const inTimeOrder = visits =>
   sortBy(visits, ({ id, date, assignment }) => date + assignment.start + id);
@@ -157,10 +180,13 @@ export const findVisit = (records, assignmentId, date) => {
 export const lastDayOf = ({ date, assignment }) =>
   assignment.endsNextDay ? addDays(date, 1) : date;
 
-const parseZonedTime = memoize(text => instantOf(...text.split(' ')));
+// Nested, so that a lookup builds no key.
+const getInstantsInZone = memoize(timeZone =>
+  memoize(date => memoize(time => instantOf(date, time, timeZone))),
+);
 
 const getInstant = (date, time, timeZone) =>
-  parseZonedTime(`${date} ${time} ${timeZone}`);
+  getInstantsInZone(timeZone)(date)(time);
 
 const getEndInstant = (visit, timeZone) =>
   getInstant(lastDayOf(visit), visit.assignment.end, timeZone);

@@ -1,4 +1,6 @@
+import { groupBy } from '../records/groupBy.js';
 import { countDaysBetween } from '../time/dates.js';
+import { memoizeByIdentity } from '../time/memoize.js';
 
 export const ABSENCE_OUTCOMES = ['accepted', 'refused'];
 
@@ -30,3 +32,11 @@ export const findAbsence = (records, userId, date) =>
 
 export const isAbsent = (records, userId, date) =>
   Boolean(findAbsence(records, userId, date));
+
+/** Returns the accepted absences among `requests`, as a Map by user id. */
+export const indexAbsencesByUser = memoizeByIdentity(requests =>
+  groupBy(
+    requests.filter(({ outcome }) => outcome === 'accepted'),
+    ({ authorId }) => [authorId],
+  ),
+);

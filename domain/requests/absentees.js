@@ -1,7 +1,16 @@
+import { hasLeftBy } from '../people/leaving.js';
 import { reaches } from '../people/roles.js';
 import { getAttendanceState, isUnavailable } from '../planning/attendance.js';
+import { getClosedState } from '../planning/closedDays.js';
+import { indexAssignmentsByUser } from '../planning/conflicts.js';
 import { isOneOff } from '../planning/parts.js';
-import { expandVisits, isRepeating } from '../planning/visits.js';
+import { getVisitState } from '../planning/visitState.js';
+import {
+  expandVisits,
+  inTimeOrder,
+  isRepeating,
+  isScheduledOn,
+} from '../planning/visits.js';
 import { byName, sortBy } from '../text/sorting.js';
 import { addDays } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
@@ -9,21 +18,10 @@ import { absencesBetween } from './absences.js';
 
 export const MAX_PERIOD_DAYS = 62;
 
-/** Returns a lookup from a user id to the non-cancelled assignments that list it. */
-export const indexAssignmentsByUser = (records, getUserIds) => {
-  const lists = new Map();
-  for (const assignment of records.all('assignments')) {
-    for (const userId of assignment.cancelled ? [] : getUserIds(assignment)) {
-      if (!lists.has(userId)) lists.set(userId, []);
-      lists.get(userId).push(assignment);
-    }
-  }
-  return userId => lists.get(userId) ?? [];
-};
-
-const getCurrentAndReplacedIds = (records, assignment) => {
-  const { agentIds, formerAgentIds, seriesId } = assignment;
-  if (isRepeating(assignment)) return agentIds;
+/** Who was taken off the single visit of `assignment`, by Cover or by a one-day change. */
+export const getReplacedIds = (records, assignment) => {
+  const { id, formerAgentIds, seriesId, originalDate } = assignment;
+  if (isRepeating(assignment)) return [];
   // Someone who left the series for good was not replaced on this day.
   const isReplacedForOneDay = userId =>
     isOneOff(assignment) ||
@@ -31,10 +29,33 @@ const getCurrentAndReplacedIds = (records, assignment) => {
       .where('assignments', { seriesId })
       .some(
         run =>
-          run.agentIds.includes(userId) &&
-          run.skippedDates.includes(assignment.originalDate),
+          isRepeating(run) &&
+          isScheduledOn(run, originalDate) &&
+          !run.formerAgentIds.includes(userId),
       );
-  return [...agentIds, ...formerAgentIds.filter(isReplacedForOneDay)];
+  const hasDeclined = userId =>
+    records
+      .where('cover-requests', { userId, status: 'declined' })
+      .some(({ assignmentIds }) => assignmentIds.includes(id));
+  return formerAgentIds.filter(
+    userId => isReplacedForOneDay(userId) && !hasDeclined(userId),
+  );
+};
+
+// A night shift that started yesterday may still be running.
+const getFirstDate = (from, { now, timeZone }) =>
+  from === dateAt(now, timeZone) ? addDays(from, -1) : from;
+
+/** The visits to cover between `from` and `to` that have nobody on them, in time order. */
+export const findUnassignedVisits = (from, to, context) => {
+  const assignments = context.records
+    .all('assignments')
+    .filter(({ agentIds }) => agentIds.length === 0);
+  return inTimeOrder(
+    expandVisits(assignments, getFirstDate(from, context), to).filter(
+      visit => getVisitState(visit, context) === 'to_cover',
+    ),
+  );
 };
 
 // A disabled account has no last day, so only an absence yields later visits.
@@ -54,20 +75,21 @@ const findLaterVisits = (userId, absences, assignments, period) => {
 
 /**
  * Returns `{ user, absences, visits, toCover, laterVisits }` for each of the
- * actor's people who is absent or disabled between `from` and `to`. `visits`
+ * actor's people who is absent, disabled or gone between `from` and `to`. `visits`
  * includes reassigned ones. `laterVisits` are those of `absences` after `to`.
  */
 export const findAbsentees = (from, to, context) => {
-  const { records, actor, now, timeZone } = context;
-  const getAssignments = indexAssignmentsByUser(records, assignment =>
-    getCurrentAndReplacedIds(records, assignment),
-  );
-  // A night shift that started yesterday may still be running.
-  const firstDate = from === dateAt(now, timeZone) ? addDays(from, -1) : from;
+  const { records, actor } = context;
+  const getAssignments = indexAssignmentsByUser(records, assignment => [
+    ...assignment.agentIds,
+    ...getReplacedIds(records, assignment),
+  ]);
+  const firstDate = getFirstDate(from, context);
 
   const buildAbsentee = user => {
     const absences = absencesBetween(records, user.id, firstDate, to);
-    if (user.active && absences.length === 0) return null;
+    const isEmployed = user.active && !hasLeftBy(user, to);
+    if (isEmployed && absences.length === 0) return null;
 
     const assignments = getAssignments(user.id);
     const isAssigned = visit => visit.assignment.agentIds.includes(user.id);
@@ -77,7 +99,7 @@ export const findAbsentees = (from, to, context) => {
         .filter(visit =>
           isAssigned(visit)
             ? getAttendanceState(visit, user.id, context) === 'to_cover'
-            : visit.date >= from,
+            : visit.date >= from && !getClosedState(records, visit),
         ),
       ({ date, assignment }) => date + assignment.start,
     );

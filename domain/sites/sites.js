@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { managersOnly } from '../people/roles.js';
+import { endSiteSeries } from '../planning/endSiteSeries.js';
 import { EVERYONE } from '../records/audience.js';
 import {
   optionalText,
@@ -10,6 +11,7 @@ import {
   withDefaults,
 } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
+import { addDays } from '../time/dates.js';
 import { translatorFor } from '../translations/translator.js';
 
 export const sites = { name: 'sites', audience: () => EVERYONE };
@@ -18,6 +20,7 @@ const fields = {
   name: requiredText(120),
   clientName: optionalText(120),
   addressText: text(300),
+  closedOnHolidays: z.boolean(),
   active: z.boolean(),
 };
 
@@ -36,13 +39,19 @@ export const createSite = {
   entity: 'sites',
   schema: withDefaults(
     { id: uuid, ...fields },
-    { clientName: null, addressText: '', active: true },
+    {
+      clientName: null,
+      addressText: '',
+      closedOnHolidays: false,
+      active: true,
+    },
   ),
   allows: managersOnly,
   apply: ({ records, actor, input }) => {
     refuseFields({ id: records.get('sectors', input.id) && 'taken' });
     const sector = wholeSiteSector(input, actor.locale);
-    return { save: { sites: [input], sectors: [sector] } };
+    const site = { ...input, closedOnHolidaysUntil: null };
+    return { save: { sites: [site], sectors: [sector] } };
   },
 };
 
@@ -52,7 +61,17 @@ export const editSite = {
   entity: 'sites',
   schema: someOf(fields),
   allows: managersOnly,
-  apply: ({ record, input }) => ({
-    save: { sites: [{ ...record, ...input }] },
-  }),
+  apply: context => {
+    const { record, input, today } = context;
+    const site = { ...record, ...input };
+    // Otherwise the visits of past holidays would become missed.
+    if (record.closedOnHolidays && !site.closedOnHolidays) {
+      site.closedOnHolidaysUntil = addDays(today, -1);
+    }
+    const isArchiving = record.active && !site.active;
+    const { save, notices } = isArchiving
+      ? endSiteSeries(context, site.id)
+      : {};
+    return { save: { ...save, sites: [site] }, notices };
+  },
 };

@@ -14,3 +14,12 @@ export const memoize = compute => {
     return cache.get(argument);
   };
 };
+
+/** Caches a pure function by the identity of its argument, such as a list from `records.all`. */
+export const memoizeByIdentity = compute => {
+  const cache = new WeakMap();
+  return argument => {
+    if (!cache.has(argument)) cache.set(argument, compute(argument));
+    return cache.get(argument);
+  };
+};

@@ -17,6 +17,8 @@ const TONES = {
   done: 'good',
   missed: 'bad',
   cancelled: 'muted',
+  closed: 'muted',
+  to_reschedule: 'warning',
   unfinished: 'warning',
   unrecorded: 'muted',
   open: 'muted',

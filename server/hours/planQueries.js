@@ -1,3 +1,4 @@
+import { loadClosedDays } from '../planning/loadClosedDays.js';
 import { ASSIGNMENT_IN_PERIOD } from '../planning/loadVisits.js';
 import { indexRecords, queryInScope } from './scope.js';
 
@@ -10,6 +11,10 @@ const ABSENCES = `
     last_day as "lastDay", absence_kind as "absenceKind"
   from requests join scope using (org_id)
   where outcome = 'accepted' and first_day <= last_date and last_day >= first_date`;
+
+const LEAVERS = `
+  select id, last_day as "lastDay" from users join scope using (org_id)
+  where last_day < last_date`;
 
 /** The assignments that can have a visit in `scope`, or that had one at its site. */
 export const loadAssignments = (
@@ -31,9 +36,13 @@ export const loadAssignments = (
   );
 };
 
-/** A domain reader of the accepted absences that touch the period. */
-export const loadAbsences = async (db, scope) =>
-  indexRecords({ requests: await queryInScope(db, scope, ABSENCES) });
+/** A domain reader of the period's accepted absences, leaving dates and closed days. */
+export const loadDaysOff = async (db, scope) =>
+  indexRecords({
+    requests: await queryInScope(db, scope, ABSENCES),
+    users: await queryInScope(db, scope, LEAVERS),
+    ...(await loadClosedDays(db, scope.caller.actor.orgId, scope)),
+  });
 
 /**
  * Work stays at the site and date that its phone showed. Returns the ids of the

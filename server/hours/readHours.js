@@ -1,7 +1,7 @@
 import { listEntries } from '@tidyround/domain/hours/entries';
 import { isManager, reaches } from '@tidyround/domain/people/roles';
 import { checkRowCount, expandWithinLimit } from '../planning/periodLimit.js';
-import { loadAbsences, loadAssignments } from './planQueries.js';
+import { loadAssignments, loadDaysOff } from './planQueries.js';
 import { loadFigureScope } from './scope.js';
 import { loadDisplacedTimes, loadTimes } from './timeQueries.js';
 
@@ -23,7 +23,7 @@ const loadPlan = async (reader, scope) => {
   return {
     visits,
     displacedTimes: await loadDisplacedTimes(reader.db, scope, visits),
-    absences: await loadAbsences(reader.db, scope),
+    daysOff: await loadDaysOff(reader.db, scope),
   };
 };
 
@@ -34,13 +34,13 @@ const loadPlan = async (reader, scope) => {
 export const readHours = async (context, caller, query) => {
   const { actor } = caller;
   const scope = await loadFigureScope(context, caller, query);
-  const [{ visits, displacedTimes, absences }, times] = await Promise.all([
+  const [{ visits, displacedTimes, daysOff }, times] = await Promise.all([
     context.store.read(scope.caller, reader => loadPlan(reader, scope)),
     context.store.read(scope.caller, ({ db }) => loadTimes(db, scope)),
   ]);
   const entries = listEntries(
     { visits, times: displacedTimes.concat(times) },
-    { ...scope, records: absences },
+    { ...scope, records: daysOff },
   );
   checkRowCount(entries.length);
 

@@ -10,9 +10,10 @@ import {
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { Semaphore } from 'async-mutex';
-import { loadAbsences, loadAssignments } from '../hours/planQueries.js';
+import { loadAssignments, loadDaysOff } from '../hours/planQueries.js';
 import { loadFigureScope } from '../hours/scope.js';
 import { loadDisplacedTimes, loadMinutes } from '../hours/timeQueries.js';
+import { IS_SERIES } from '../planning/loadVisits.js';
 import { expandWithinLimit } from '../planning/periodLimit.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
@@ -29,9 +30,6 @@ const SLICE_DAYS = 31;
 const CONCURRENT_SLICE_COUNT = 3;
 
 const MAX_MISSED_VISIT_COUNT = 100;
-
-// Series are loaded once, and other assignments with the slice that needs them.
-const IS_SERIES = 't.weekly_repeat';
 
 const splitIntoSlices = dates =>
   dates
@@ -68,9 +66,10 @@ const tallySlice = async (reader, scope, series, add) => {
 };
 
 const tallyWork = async ({ store }, scope) => {
+  // Series are loaded once, and other assignments with the slice that needs them.
   const { series, records } = await store.read(scope.caller, async reader => ({
     series: await loadAssignments(reader, scope, IS_SERIES),
-    records: await loadAbsences(reader.db, scope),
+    records: await loadDaysOff(reader.db, scope),
   }));
   const dates = datesBetween(scope.from, scope.to);
   const days = new Map(dates.map(date => [date, emptyTally()]));

@@ -2,7 +2,7 @@ import { describeUnstartedVisit } from '@tidyround/domain/insights/outcomes';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { dateAt } from '@tidyround/domain/time/zone';
-import { loadAbsences, loadAssignments } from '../hours/planQueries.js';
+import { loadAssignments, loadDaysOff } from '../hours/planQueries.js';
 import {
   AT_SITE,
   CREATED_IN_PERIOD,
@@ -43,7 +43,7 @@ const loadVisits = async (reader, scope) => {
     scope,
     excludeStarted(visits, started),
   );
-  const context = { ...scope, records: await loadAbsences(db, scope) };
+  const context = { ...scope, records: await loadDaysOff(db, scope) };
   return sortBy(
     started.concat(
       unstarted.map(visit => describeUnstartedVisit(visit, context)),

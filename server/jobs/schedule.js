@@ -4,6 +4,7 @@ import { dueFollowUps } from './dueFollowUps.js';
 import { forgottenClocks } from './forgottenClocks.js';
 import { housekeeping } from './housekeeping.js';
 import { instructionReaders } from './instructionReaders.js';
+import { leavers } from './leavers.js';
 import { missingStarts } from './missingStarts.js';
 
 /** Each job is `{ name, cron, run(context) }`, and is safe to run twice. */
@@ -12,6 +13,7 @@ const JOBS = [
   missingStarts,
   forgottenClocks,
   instructionReaders,
+  leavers,
   housekeeping,
   accountLogFlush,
 ];

@@ -1,4 +1,5 @@
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
+import { loadClosedDays } from './loadClosedDays.js';
 
 // A period can hold tens of thousands of these, so only what attendance reads is selected.
 const SELECT_INTERVENTIONS = `
@@ -26,7 +27,14 @@ export const loadAttendanceRecords = async (reader, orgId, { from, to }) => {
     `t.outcome = 'accepted' and t.first_day <= $3 and t.last_day >= $2`,
     [from, to],
   );
+  const { closures, holidays, sites } = await loadClosedDays(db, orgId, {
+    from,
+    to,
+  });
   return readSnapshot({
+    closures: indexById(closures),
+    holidays: indexById(holidays),
+    sites: indexById(sites),
     interventions: indexById(interventions.rows),
     'work-times': indexById(workTimes.rows),
     requests: indexById(absences),

@@ -1,9 +1,6 @@
-import { editAssignment } from '@tidyround/domain/planning/editAssignment';
 import { findAbsentees } from '@tidyround/domain/requests/absentees';
-import {
-  buildCoverFields,
-  suggestCover,
-} from '@tidyround/domain/requests/cover';
+import { suggestCover } from '@tidyround/domain/requests/cover';
+import { askCover } from '@tidyround/domain/requests/coverRequests';
 import { markAbsent } from '@tidyround/domain/requests/filing';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
@@ -59,19 +56,14 @@ test('an absence marked and covered offline changes those days only, and keeps t
   await mark(agent, TODAY, FRIDAY);
 
   const [{ user, visits }] = offersFor(absentees()[0]);
-  await phone.userSession().submitAll(
-    visits.map(visit => [
-      editAssignment,
-      {
-        ...buildCoverFields(
-          visit,
-          { absenteeId: agent.id, replacementId: user.id },
-          { now: START, timeZone: 'Europe/Paris' },
-        ),
-        newId: randomUUID(),
-      },
-    ]),
-  );
+  await phone.submit(askCover, {
+    userId: user.id,
+    absenteeId: agent.id,
+    visits: visits.map(({ assignment, date }) => ({
+      assignmentId: assignment.id,
+      date,
+    })),
+  });
   expect(absentees()).toMatchObject([
     { visits: [{ date: TODAY }, { date: FRIDAY }], toCover: [] },
   ]);
@@ -208,7 +200,7 @@ test('a candidate with an overlapping appointment is not free', async ({
   expect(offersFor(absentees()[0]).at(-1)).toMatchObject({
     user: { id: colleague.id },
     freeCount: 0,
-    conflict: { start: '14:00', end: '14:30' },
+    conflict: { kind: 'appointment', slot: { start: '14:00', end: '14:30' } },
   });
 });
 
@@ -224,4 +216,35 @@ test('an absence that outlasts the period lists its later visits', async ({
     { date: '2027-03-07' },
     { date: '2027-03-08' },
   ]);
+});
+
+test('nobody is offered two visits that overlap each other', async ({
+  company: { agent, plan },
+  openCover,
+}) => {
+  await plan({ start: '08:00', end: '10:00' });
+  await plan({ start: '08:30', end: '10:30' });
+  await plan({ start: '10:00', end: '11:00' });
+  const { mark, absentees, offersFor } = await openCover();
+  await mark(agent, TODAY, TODAY);
+
+  expect(offersFor(absentees()[0])[0]).toMatchObject({
+    freeCount: 2,
+    visits: [
+      { assignment: { start: '08:00' } },
+      { assignment: { start: '10:00' } },
+    ],
+  });
+});
+
+test('a leaver is listed with the visits after their last day', async ({
+  company: { agent, manager, plan },
+  openCover,
+}) => {
+  await plan(DAILY);
+  await manager.edit('users', agent.id, { lastDay: FRIDAY });
+
+  const { absentees } = await openCover();
+
+  expect(absentees()).toMatchObject([{ toCover: [{ date: SATURDAY }] }]);
 });

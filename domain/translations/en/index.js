@@ -1,7 +1,10 @@
 import admin from './admin.js';
 import appointments from './appointments.js';
+import closures from './closures.js';
 import common from './common.js';
+import coverRequests from './coverRequests.js';
 import errors from './errors.js';
+import handovers from './handovers.js';
 import home from './home.js';
 import hours from './hours.js';
 import imports from './imports.js';
@@ -23,8 +26,11 @@ import sync from './sync.js';
 export const strings = [
   admin,
   appointments,
+  closures,
   common,
+  coverRequests,
   errors,
+  handovers,
   home,
   hours,
   imports,

@@ -47,6 +47,8 @@ export default {
       missed: 'Missed',
       cancelled: 'Cancelled',
       open: 'To do',
+      closed: 'Site closed',
+      to_reschedule: 'To reschedule',
     },
     qualityBySite: 'Quality by site',
     qualityByAgent: 'Quality by agent',

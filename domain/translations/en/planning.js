@@ -7,6 +7,7 @@ export default {
     one_day_only: 'To move the following visits, change their weekdays.',
     day_is_past: 'Choose today or a later day.',
     no_visit: 'No visit is planned on this day.',
+    both_repeats: 'Choose a weekly or a monthly repeat, not both.',
   },
   notices: {
     assignment: {
@@ -91,6 +92,8 @@ export default {
       missed: 'Missed',
       to_cover: 'To cover',
       unknown: 'Not loaded',
+      closed: 'Closed',
+      to_reschedule: 'To reschedule',
     },
     loadingOlder: 'Loading older visits…',
     lastContact: 'Last contact {{when}}',

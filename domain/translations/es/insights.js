@@ -47,6 +47,8 @@ export default {
       missed: 'No hecha',
       cancelled: 'Cancelada',
       open: 'Pendiente',
+      closed: 'Centro cerrado',
+      to_reschedule: 'Por reprogramar',
     },
     qualityBySite: 'Calidad por centro',
     qualityByAgent: 'Calidad por agente',

@@ -7,6 +7,7 @@ export default {
     one_day_only: 'Para mover las visitas siguientes, cambie sus días.',
     day_is_past: 'Elija hoy o un día posterior.',
     no_visit: 'No hay ninguna visita prevista ese día.',
+    both_repeats: 'Elija una repetición semanal o mensual, no ambas.',
   },
   notices: {
     assignment: {
@@ -91,6 +92,8 @@ export default {
       missed: 'No realizada',
       to_cover: 'Por cubrir',
       unknown: 'Sin cargar',
+      closed: 'Cerrado',
+      to_reschedule: 'Por reprogramar',
     },
     loadingOlder: 'Cargando visitas anteriores…',
     lastContact: 'Último contacto {{when}}',

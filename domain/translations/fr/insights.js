@@ -48,6 +48,8 @@ export default {
       missed: 'Manqué',
       cancelled: 'Annulé',
       open: 'À faire',
+      closed: 'Site fermé',
+      to_reschedule: 'À replanifier',
     },
     qualityBySite: 'Qualité par site',
     qualityByAgent: 'Qualité par agent',

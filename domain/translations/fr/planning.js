@@ -7,6 +7,8 @@ export default {
     one_day_only: 'Pour déplacer les passages suivants, changez leurs jours.',
     day_is_past: 'Choisissez aujourd’hui ou un jour suivant.',
     no_visit: 'Aucun passage n’est prévu ce jour-là.',
+    both_repeats:
+      'Choisissez une répétition hebdomadaire ou mensuelle, pas les deux.',
   },
   notices: {
     assignment: {
@@ -91,6 +93,8 @@ export default {
       missed: 'Manquée',
       to_cover: 'À remplacer',
       unknown: 'Non chargée',
+      closed: 'Fermé',
+      to_reschedule: 'À replanifier',
     },
     loadingOlder: 'Chargement des passages plus anciens…',
     lastContact: 'Dernier contact {{when}}',

@@ -48,6 +48,8 @@ export default {
       missed: 'Em falta',
       cancelled: 'Cancelada',
       open: 'Por fazer',
+      closed: 'Local fechado',
+      to_reschedule: 'A reagendar',
     },
     qualityBySite: 'Qualidade por local',
     qualityByAgent: 'Qualidade por agente',

@@ -7,6 +7,7 @@ export default {
     one_day_only: 'Para mudar as visitas seguintes, altere os dias da semana.',
     day_is_past: 'Escolha hoje ou um dia posterior.',
     no_visit: 'Não há nenhuma visita prevista nesse dia.',
+    both_repeats: 'Escolha uma repetição semanal ou mensal, não as duas.',
   },
   notices: {
     assignment: {
@@ -91,6 +92,8 @@ export default {
       missed: 'Não realizada',
       to_cover: 'A substituir',
       unknown: 'Por carregar',
+      closed: 'Fechado',
+      to_reschedule: 'A reagendar',
     },
     loadingOlder: 'A carregar visitas anteriores…',
     lastContact: 'Último contacto {{when}}',

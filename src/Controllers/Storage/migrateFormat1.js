@@ -23,7 +23,12 @@ const getRecordUpgrades = () => ({
   assignments: upgradeAssignments,
   interventions: mapRecords(upgradeIntervention),
   requests: mapRecords(upgradeRequest),
-  users: mapRecords(user => ({ formerTeams: [], ...user })),
+  sites: mapRecords(site => ({
+    closedOnHolidays: false,
+    closedOnHolidaysUntil: null,
+    ...site,
+  })),
+  users: mapRecords(user => ({ formerTeams: [], lastDay: null, ...user })),
   'work-times': mapRecords(upgradeWorkTime),
   organizations: mapRecords(record => ({ ...DEFAULT_SETTINGS, ...record })),
 });

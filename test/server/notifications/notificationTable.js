@@ -40,6 +40,18 @@ PATCH /assignments/:id one-off        | supervisor | agent assignment.changed
 PATCH /assignments/:id series         | supervisor | agent assignment.changedFrom
 PATCH /assignments/:id move           | supervisor | agent assignment.moved
 PATCH /assignments/:id replace        | supervisor | agent assignment.removed, colleague assignment.new
+POST /closures                        | manager    | nobody
+POST /closures planned                | manager    | agent assignment.siteClosed
+DELETE /closures/:id planned          | manager    | agent assignment.siteReopened
+POST /holidays                        | manager    | nobody
+PATCH /holidays/:id                   | manager    | nobody
+DELETE /holidays/:id                  | manager    | nobody
+POST /handovers colleague             | supervisor | agent assignment.handedOver, colleague assignment.takenOver
+POST /unavailabilities                | supervisor | nobody
+DELETE /unavailabilities/:id          | supervisor | nobody
+POST /cover-requests                  | supervisor | agent assignment.coverAsked
+PATCH /cover-requests/:id accept      | agent      | admin assignment.coverAccepted
+PATCH /cover-requests/:id decline     | agent      | admin assignment.coverDeclined
 
 POST /interventions visit             | agent      | nobody
 POST /interventions cancel            | agent      | supervisor intervention.cancelled

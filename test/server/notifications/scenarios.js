@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { rated } from '../../support/quality.js';
-import { createRecord, moveToNewSite } from '../security/factories.js';
+import {
+  buildBody,
+  createRecord,
+  moveToNewSite,
+} from '../security/factories.js';
 
 const buildPatch = (entity, getBody) => async subject => ({
   id: (await createRecord(entity, subject)).id,
@@ -8,7 +12,33 @@ const buildPatch = (entity, getBody) => async subject => ({
 });
 
 /** Requests that notify other people than their command's request in WRITE_OPERATIONS. */
+const buildPlannedClosure = async subject => {
+  const body = await buildBody('closures', subject);
+  const [siteId] = body.siteIds;
+  await createRecord('assignments', subject, {
+    siteId,
+    sectorId: siteId,
+    weeklyRepeat: true,
+  });
+  return body;
+};
+
 export const SCENARIOS = {
+  'POST /closures planned': async subject => ({
+    body: await buildPlannedClosure(subject),
+  }),
+  'DELETE /closures/:id planned': async subject => {
+    const body = await buildPlannedClosure(subject);
+    return { id: (await subject.admin.create('closures', body)).id };
+  },
+  'POST /handovers colleague': async subject => {
+    await createRecord('assignments', subject, { weeklyRepeat: true });
+    return {
+      body: await buildBody('handovers', subject, {
+        toUserId: subject.colleague.id,
+      }),
+    };
+  },
   'PATCH /assignments/:id move': buildPatch('assignments', () => ({
     date: '2027-03-05',
   })),

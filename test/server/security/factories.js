@@ -27,6 +27,9 @@ export const createJpeg = () => jpeg(16, 16);
 
 const createSiteId = async subject => (await createRecord('sites', subject)).id;
 
+// An organisation has one holiday per date.
+let holidayCount = 0;
+
 const BODY_BUILDERS = {
   users: ({ north }) => ({
     login: randomUUID(),
@@ -66,6 +69,33 @@ const BODY_BUILDERS = {
     start: '08:00',
     end: '10:00',
   }),
+  closures: async subject => ({
+    siteIds: [await createSiteId(subject)],
+    firstDay: TODAY,
+    lastDay: TODAY,
+    reason: RECORD_TEXT,
+  }),
+  holidays: () => ({ date: addDays(TODAY, holidayCount++), name: RECORD_TEXT }),
+  handovers: ({ user }) => ({
+    userId: user.id,
+    from: '2028-01-03',
+    toUserId: null,
+  }),
+  unavailabilities: ({ user }) => ({
+    userId: user.id,
+    weekdays: [6],
+    start: '08:00',
+    end: '12:00',
+    note: RECORD_TEXT,
+  }),
+  'cover-requests': async subject => {
+    const body = await buildBody('assignments', subject, { agentIds: [] });
+    const { id } = await subject.supervisor.create('assignments', body);
+    return {
+      userId: subject.user.id,
+      visits: [{ assignmentId: id, date: TODAY }],
+    };
+  },
   interventions: async subject => ({
     assignmentId: (await createRecord('assignments', subject)).id,
     date: TODAY,

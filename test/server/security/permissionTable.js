@@ -20,6 +20,11 @@ sites                               | yes -    -     no  | yes -    -     no  | 
 sectors                             | yes -    -     no  | yes -    -     no  | yes -    -     no
 catalogue-items                     | yes -    -     no  | yes -    -     no  | yes -    -     no
 checklist-templates                 | yes -    -     no  | yes -    -     no  | yes -    -     no
+closures                            | yes -    -     no  | yes -    -     no  | yes -    -     no
+holidays                            | yes -    -     no  | yes -    -     no  | yes -    -     no
+handovers                           | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+unavailabilities                    | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+cover-requests                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 site-instructions                   | yes no   no    no  | yes yes  yes   no  | yes yes  yes   no
 assignments                         | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 interventions                       | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
@@ -57,6 +62,19 @@ GET /last-contacts                  | 403 403  403   403 | yes yes  no    no  | 
 POST /assignments                   | 403 403  403   403 | yes yes  403   400 | yes yes  yes   400
 PATCH /assignments/:id one-off      | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /assignments/:id series       | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
+POST /closures                      | 403 -    -     403 | 403 -    -     403 | yes -    -     400
+DELETE /closures/:id                | 403 -    -     404 | 403 -    -     404 | yes -    -     404
+POST /holidays                      | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+PATCH /holidays/:id                 | 403 -    -     404 | 403 -    -     404 | yes -    -     404
+DELETE /holidays/:id                | 403 -    -     404 | 403 -    -     404 | yes -    -     404
+GET /public-holidays                | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+POST /handovers                     | 403 403  403   403 | yes yes  403   400 | yes yes  yes   400
+POST /handovers successor           | 403 403  403   403 | yes yes  403   400 | yes yes  yes   400
+POST /unavailabilities              | 403 403  403   403 | yes yes  403   400 | yes yes  yes   400
+DELETE /unavailabilities/:id        | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
+POST /cover-requests                | 403 403  403   403 | yes yes  403   400 | yes yes  yes   400
+PATCH /cover-requests/:id accept    | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
+PATCH /cover-requests/:id decline   | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 POST /interventions visit           | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /interventions cancel          | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /interventions ad-hoc          | yes 403  403   400 | yes yes  403   400 | yes yes  yes   400
@@ -110,6 +128,7 @@ POST /users                         | 403 -    -     403 | 403 -    -     403 | 
 PATCH /users/:id locale             | yes 403  403   404 | yes 403  403   404 | yes yes  yes   404
 PATCH /users/:id pushTokens         | yes 403  403   404 | yes 403  403   404 | yes 403  403   404
 PATCH /users/:id phone              | 403 403  403   404 | 403 403  403   404 | yes yes  yes   404
+PATCH /users/:id lastDay            | 403 403  403   404 | 403 403  403   404 | yes yes  yes   404
 PATCH /users/:id role               | 403 403  403   404 | 403 403  403   404 | yes yes  yes   404
 POST /users/:id/reset-password      | 403 403  403   403 | 403 403  403   403 | yes yes  yes   404
 POST /login-slips                   | 403 -    -     -   | 403 -    -     -   | yes -    -     -

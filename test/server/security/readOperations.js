@@ -24,7 +24,10 @@ const buildList =
       .map(field => [field, record[field]]);
     return {
       query: {
-        ...(datedBy && PERIOD),
+        ...(datedBy &&
+          (name === 'holidays'
+            ? { from: record.date, to: record.date }
+            : PERIOD)),
         updatedSince: START,
         ...Object.fromEntries(filterValues),
       },
@@ -102,6 +105,9 @@ export const VIEW_OPERATIONS = {
     await user.read('/teams');
     return { hasContent: containsId(user.id) };
   },
+  'GET /public-holidays': () => ({
+    query: { year: 2027, country: 'FR', region: '57' },
+  }),
   'GET /imports/progress': () => ({}),
   'GET /imports/:kind/template': () => ({
     id: 'people',

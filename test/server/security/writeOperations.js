@@ -44,6 +44,7 @@ export const WRITE_OPERATIONS = {
   'PATCH /users/:id locale': buildPatch('users', { locale: 'en' }),
   'PATCH /users/:id pushTokens': buildPatch('users', { pushTokens: ['abc'] }),
   'PATCH /users/:id phone': buildPatch('users', { phone: '06 39 98 00 09' }),
+  'PATCH /users/:id lastDay': buildPatch('users', { lastDay: '2028-06-30' }),
   'PATCH /users/:id role': buildPatch('users', { role: 'manager' }),
   'POST /users/:id/reset-password': ({ user }) => ({ id: user.id }),
   'POST /deletion-requests': buildPost('deletion-requests'),
@@ -95,6 +96,32 @@ export const WRITE_OPERATIONS = {
       newId: randomUUID(),
       end: '11:00',
     },
+  }),
+  'POST /closures': buildPost('closures'),
+  'DELETE /closures/:id': buildDelete('closures'),
+  'POST /holidays': buildPost('holidays'),
+  'PATCH /holidays/:id': buildRename('holidays'),
+  'DELETE /holidays/:id': buildDelete('holidays'),
+  'POST /handovers': buildPost('handovers'),
+  'POST /handovers successor': async subject => {
+    const leaver = { ...subject, user: subject.agent };
+    const { id } = await createRecord('assignments', leaver, {
+      weeklyRepeat: true,
+    });
+    const toUserId = subject.user.id;
+    const exceptions = [{ assignmentId: id, toUserId }];
+    return {
+      body: await buildBody('handovers', leaver, { toUserId, exceptions }),
+    };
+  },
+  'POST /unavailabilities': buildPost('unavailabilities'),
+  'DELETE /unavailabilities/:id': buildDelete('unavailabilities'),
+  'POST /cover-requests': buildPost('cover-requests'),
+  'PATCH /cover-requests/:id accept': buildPatch('cover-requests', {
+    status: 'accepted',
+  }),
+  'PATCH /cover-requests/:id decline': buildPatch('cover-requests', {
+    status: 'declined',
   }),
   'POST /interventions visit': buildPost('interventions'),
   'POST /interventions cancel': async subject => ({

@@ -6,6 +6,8 @@ const UNSTARTED_LOOKS = {
   no_start: { icon: 'alert-circle-outline', tone: 'bad' },
   missed: { icon: 'close-circle-outline', tone: 'bad' },
   to_cover: { icon: 'account-switch-outline', tone: 'warning' },
+  closed: { icon: 'door-closed-lock', tone: 'muted' },
+  to_reschedule: { icon: 'calendar-arrow-right', tone: 'warning' },
   unknown: { icon: 'cloud-question-outline', tone: 'muted' },
 };
 

@@ -8,7 +8,7 @@ import { useRecord } from '../../../Hooks/useRecords.js';
 export const OfferRow = ({ offer, total, onPress }) => {
   const { t } = useTranslation();
   const { user, freeCount, knowsSite, conflict } = offer;
-  const { siteId, start, end } = conflict ?? {};
+  const { siteId, start, end } = conflict?.slot ?? {};
   const site = useRecord('sites', siteId)?.name;
   const tone = freeCount === total ? 'good' : 'warning';
 

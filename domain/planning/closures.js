@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { managersOnly } from '../people/roles.js';
+import { EVERYONE } from '../records/audience.js';
+import { date, requiredText, setOf, uuid } from '../records/fields.js';
+import { groupBy } from '../records/groupBy.js';
+import { refuseFields } from '../records/refusal.js';
+import { readSnapshot } from '../records/snapshot.js';
+import { absenceProblems as getRangeProblems } from '../requests/absences.js';
+import { findClosure, getStateWhenClosed } from './closedDays.js';
+import { buildVisitsNotice } from './crewNotices.js';
+import { expandVisits, hasEnded, inTimeOrder } from './visits.js';
+
+export const CLOSURE_REASON_LENGTH = 120;
+
+export const closures = {
+  name: 'closures',
+  audience: () => EVERYONE,
+  datedBy: { first: 'firstDay', last: 'lastDay' },
+};
+
+const indexById = records =>
+  new Map(records.map(record => [record.id, record]));
+
+const readCalendarWithout = (records, { id }) =>
+  readSnapshot({
+    closures: indexById(
+      records.all('closures').filter(other => other.id !== id),
+    ),
+    holidays: indexById(records.all('holidays')),
+    sites: indexById(records.all('sites')),
+  });
+
+/** Returns `[userId, visits]` pairs, for the coming visits that only `closure` closes. */
+const groupClosedVisits = (closure, context) => {
+  const { siteIds, firstDay, lastDay } = closure;
+  const { records, today } = context;
+  const from = firstDay > today ? firstDay : today;
+  const calendar = readCalendarWithout(records, closure);
+  const assignments = siteIds.flatMap(siteId =>
+    records.where('assignments', { siteId, cancelled: false }),
+  );
+  const visits = expandVisits(assignments, from, lastDay).filter(
+    visit =>
+      getStateWhenClosed(visit) &&
+      !findClosure(calendar, visit.assignment.siteId, visit.date) &&
+      !hasEnded(visit, context),
+  );
+  return [...groupBy(inTimeOrder(visits), visit => visit.assignment.agentIds)];
+};
+
+const buildNotices = (code, closure, context) =>
+  groupClosedVisits(closure, context).map(([userId, visits]) => ({
+    ...buildVisitsNotice([userId], code, visits),
+    bulk: true,
+  }));
+
+export const createClosure = {
+  name: 'createClosure',
+  method: 'POST',
+  entity: 'closures',
+  schema: z.object({
+    id: uuid,
+    siteIds: setOf(uuid, { min: 1, max: 1000 }),
+    firstDay: date,
+    lastDay: date,
+    reason: requiredText(CLOSURE_REASON_LENGTH),
+  }),
+  allows: managersOnly,
+  apply: context => {
+    const { records, input } = context;
+    const sites = input.siteIds.map(id => records.get('sites', id));
+    refuseFields({
+      siteIds: sites.includes(undefined) && 'unknown',
+      ...getRangeProblems(input),
+    });
+    return {
+      save: { closures: [input] },
+      notices: buildNotices('assignment.siteClosed', input, context),
+    };
+  },
+};
+
+export const deleteClosure = {
+  name: 'deleteClosure',
+  method: 'DELETE',
+  entity: 'closures',
+  schema: z.object({}),
+  skipsConflictCheck: true,
+  allows: managersOnly,
+  apply: context => ({
+    remove: { closures: [context.id] },
+    notices: buildNotices('assignment.siteReopened', context.record, context),
+  }),
+};

@@ -1,0 +1,120 @@
+import { endOf } from '../appointments/appointments.js';
+import { groupBy } from '../records/groupBy.js';
+import { absencesBetween } from '../requests/absences.js';
+import { sortBy } from '../text/sorting.js';
+import { addDays } from '../time/dates.js';
+import { memoize } from '../time/memoize.js';
+import { dateAt, timeAt } from '../time/zone.js';
+import { getClosedState } from './closedDays.js';
+import { createPlan, listOverlappingVisits } from './overlaps.js';
+import { MAX_DATE, isRepeating, listVisits } from './visits.js';
+
+/**
+ * Why a person is not free for a plan.
+ *
+ * @typedef {object} Conflict
+ * @property {'left' | 'absent' | 'unavailable' | 'visit' | 'appointment'} kind
+ * @property {string} date The first day of the conflict. For `left`, the person's last day.
+ * @property {number} dayCount At most the search's `maxDayCount`.
+ * @property {object} [slot] The assignment, unavailability or appointment that overlaps, as a plan.
+ */
+
+/** Returns a lookup from a user id to the non-cancelled assignments that list it. */
+export const indexAssignmentsByUser = (
+  records,
+  getUserIds = ({ agentIds }) => agentIds,
+) => {
+  const lists = groupBy(
+    records.all('assignments').filter(({ cancelled }) => !cancelled),
+    getUserIds,
+  );
+  return userId => lists.get(userId) ?? [];
+};
+
+const createUnavailabilityPlan = ({ weekdays, start, end, endsNextDay }) =>
+  createPlan({
+    date: '2000-01-01',
+    weeklyRepeat: true,
+    weekdays,
+    everyWeeks: 1,
+    repeatUntil: null,
+    isAllDay: !start,
+    start: start ?? '00:00',
+    end: end ?? '24:00',
+    endsNextDay,
+  });
+
+const createAppointmentPlan = (appointment, timeZone) => {
+  const date = dateAt(appointment.at, timeZone);
+  const endsAt = endOf(appointment);
+  return createPlan({
+    date,
+    start: timeAt(appointment.at, timeZone),
+    end: timeAt(endsAt, timeZone),
+    endsNextDay: dateAt(endsAt, timeZone) > date,
+  });
+};
+
+const buildConflicts = (kind, visits, slot) =>
+  visits.length > 0
+    ? [{ kind, date: visits[0].date, dayCount: visits.length, slot }]
+    : [];
+
+const findDeparture = (records, userId, plan) => {
+  const lastDay = records.get('users', userId)?.lastDay;
+  const isPlannedLater =
+    lastDay &&
+    listVisits(plan, { from: addDays(lastDay, 1), limit: 1 }).length > 0;
+  return isPlannedLater ? [{ kind: 'left', date: lastDay, dayCount: 1 }] : [];
+};
+
+const findAbsences = (records, userId, plan, isCounted) => {
+  const lastDate = isRepeating(plan) ? MAX_DATE : plan.date;
+  return absencesBetween(records, userId, plan.date, lastDate).flatMap(
+    ({ firstDay: from, lastDay: to }) => {
+      const visits = listVisits(plan, { from, to, limit: Infinity });
+      return buildConflicts('absent', visits.filter(isCounted));
+    },
+  );
+};
+
+/**
+ * Returns `findConflicts(userId, plan, { isIgnored?, maxDayCount? })`, which lists a
+ * person's {@link Conflict}s with `plan`. Closed visits, and those that `isIgnored`
+ * accepts, conflict with nothing. One finder shares its indexes between calls.
+ */
+export const createConflictFinder = ({ records, timeZone }) => {
+  const getAssignments = indexAssignmentsByUser(records);
+  const listCommitments = memoize(userId => [
+    ...records.where('unavailabilities', { userId }).map(each => ({
+      kind: 'unavailable',
+      slot: createUnavailabilityPlan(each),
+    })),
+    ...getAssignments(userId).map(slot => ({ kind: 'visit', slot })),
+    ...records
+      .where('appointments', { agentId: userId, status: 'scheduled' })
+      .map(each => ({
+        kind: 'appointment',
+        slot: createAppointmentPlan(each, timeZone),
+      })),
+  ]);
+
+  return (userId, plan, { isIgnored, maxDayCount: limit = 1 } = {}) => {
+    const isCounted = visit =>
+      !isIgnored?.(visit) && !getClosedState(records, visit);
+    const overlaps = listCommitments(userId).flatMap(({ kind, slot }) =>
+      buildConflicts(
+        kind,
+        listOverlappingVisits(plan, slot, { isCounted, limit }),
+        slot,
+      ),
+    );
+    return [
+      ...findDeparture(records, userId, plan),
+      ...sortBy(
+        [...findAbsences(records, userId, plan, isCounted), ...overlaps],
+        ({ date }) => date,
+      ),
+    ];
+  };
+};

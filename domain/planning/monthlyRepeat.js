@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { addDays, datesBetween, getWeekday } from '../time/dates.js';
+import { memoize } from '../time/memoize.js';
+
+export const LAST_ORDINAL = -1;
+
+export const ORDINALS = [1, 2, 3, 4, LAST_ORDINAL];
+
+export const weekdayNumber = z.int().min(1).max(7);
+
+const hasOneRule = ({ day, weekday, ordinal }) =>
+  day ? !weekday && !ordinal : Boolean(weekday && ordinal);
+
+/** `{ everyMonths, weekday, ordinal }` or `{ everyMonths, day }`. */
+export const monthlyRepeatSchema = z
+  .object({
+    everyMonths: z.int().min(1).max(12),
+    weekday: weekdayNumber.optional(),
+    ordinal: z.literal(ORDINALS, 'out_of_range').optional(),
+    day: z.int().min(1).max(31).optional(),
+  })
+  .refine(hasOneRule, 'invalid');
+
+const getMonthNumber = memoize(
+  date => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)),
+);
+
+export const getDayOfMonth = date => Number(date.slice(8));
+
+/** 1 for the month's first occurrence of the weekday of `date`, up to 5. */
+export const getOrdinal = date => Math.ceil(getDayOfMonth(date) / 7);
+
+const isInLastDays = (date, dayCount) =>
+  getMonthNumber(addDays(date, dayCount)) > getMonthNumber(date);
+
+const matchesDay = ({ day, weekday, ordinal }, date) => {
+  if (day) {
+    const dayOfMonth = getDayOfMonth(date);
+    return dayOfMonth === day || (dayOfMonth < day && isInLastDays(date, 1));
+  }
+  if (getWeekday(date) !== weekday) return false;
+  return ordinal === LAST_ORDINAL
+    ? isInLastDays(date, 7)
+    : getOrdinal(date) === ordinal;
+};
+
+/** Whether `date` matches `monthlyRepeat`, counting months from that of `rhythmFrom`. */
+export const isMonthlyDate = ({ monthlyRepeat, rhythmFrom }, date) => {
+  const monthCount = getMonthNumber(date) - getMonthNumber(rhythmFrom);
+  return (
+    monthCount % monthlyRepeat.everyMonths === 0 &&
+    matchesDay(monthlyRepeat, date)
+  );
+};
+
+// The same weekday of two consecutive months is at most five weeks apart.
+const MAX_DAYS_TO_MATCH = 35;
+
+/** The first match on or after `from`, in whichever month. */
+export const getFirstMonthlyDate = (from, monthlyRepeat) =>
+  datesBetween(from, addDays(from, MAX_DAYS_TO_MATCH)).find(date =>
+    matchesDay(monthlyRepeat, date),
+  );

@@ -1,0 +1,33 @@
+export default {
+  refusals: {
+    already_covered: 'These visits no longer need cover.',
+    cover_answered:
+      'You have already answered. Call your supervisor to change that.',
+  },
+  notices: {
+    assignment: {
+      coverAsked: {
+        title: 'Can you cover?',
+        body_one: '{{site}} · {{day}}, {{start}}–{{end}}',
+        body_other:
+          '{{count}} visits. The first: {{site}}, {{day}}, {{start}}–{{end}}',
+      },
+      coverAccepted: {
+        title: '{{person}} will cover',
+        body_one: '{{site}} · {{day}}, {{start}}–{{end}}',
+        body_other: '{{count}} visits. The first: {{site}}, {{day}}',
+      },
+      coverDeclined: {
+        title: '{{person}} cannot cover',
+        body_one: 'To cover again: {{site}} · {{day}}, {{start}}–{{end}}',
+        body_other:
+          '{{count}} visits to cover again. The first: {{site}}, {{day}}',
+      },
+    },
+  },
+  sync: {
+    entities: {
+      'cover-requests': 'Cover',
+    },
+  },
+};

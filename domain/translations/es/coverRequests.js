@@ -1,0 +1,32 @@
+export default {
+  refusals: {
+    already_covered: 'Estas visitas ya no están por cubrir.',
+    cover_answered: 'Ya ha respondido. Llame a su supervisor para cambiarlo.',
+  },
+  notices: {
+    assignment: {
+      coverAsked: {
+        title: '¿Puede cubrir?',
+        body_one: '{{site}} · {{day}}, {{start}}–{{end}}',
+        body_other:
+          '{{count}} visitas. La primera: {{site}}, {{day}}, {{start}}–{{end}}',
+      },
+      coverAccepted: {
+        title: '{{person}} acepta cubrir',
+        body_one: '{{site}} · {{day}}, {{start}}–{{end}}',
+        body_other: '{{count}} visitas. La primera: {{site}}, {{day}}',
+      },
+      coverDeclined: {
+        title: '{{person}} no puede cubrir',
+        body_one: 'De nuevo por cubrir: {{site}} · {{day}}, {{start}}–{{end}}',
+        body_other:
+          '{{count}} visitas de nuevo por cubrir. La primera: {{site}}, {{day}}',
+      },
+    },
+  },
+  sync: {
+    entities: {
+      'cover-requests': 'Sustitución',
+    },
+  },
+};

@@ -1,0 +1,33 @@
+export default {
+  refusals: {
+    already_covered: 'Estas visitas já não precisam de substituição.',
+    cover_answered:
+      'Já respondeu. Ligue ao seu supervisor para alterar a resposta.',
+  },
+  notices: {
+    assignment: {
+      coverAsked: {
+        title: 'Pode substituir?',
+        body_one: '{{site}} · {{day}}, {{start}}–{{end}}',
+        body_other:
+          '{{count}} visitas. A primeira: {{site}}, {{day}}, {{start}}–{{end}}',
+      },
+      coverAccepted: {
+        title: '{{person}} aceita substituir',
+        body_one: '{{site}} · {{day}}, {{start}}–{{end}}',
+        body_other: '{{count}} visitas. A primeira: {{site}}, {{day}}',
+      },
+      coverDeclined: {
+        title: '{{person}} não pode substituir',
+        body_one: 'De novo a substituir: {{site}} · {{day}}, {{start}}–{{end}}',
+        body_other:
+          '{{count}} visitas de novo a substituir. A primeira: {{site}}, {{day}}',
+      },
+    },
+  },
+  sync: {
+    entities: {
+      'cover-requests': 'Substituição',
+    },
+  },
+};

@@ -1,0 +1,141 @@
+import {
+  answerCover,
+  getCoverStatus,
+} from '@tidyround/domain/requests/coverRequests';
+import { expect } from 'vitest';
+import { offline, online } from '../support/device.js';
+import { test as base } from '../support/fixtures.js';
+import { TODAY } from '../support/server.js';
+import { at, tapsOnVisit } from '../support/taps.js';
+import { listNoticeBodies, listVisitField } from '../support/visits.js';
+
+const FRIDAY = '2027-03-05';
+
+const test = base.extend({
+  /** `agent` is absent today and on Friday, and `colleague` has been asked to cover. */
+  cover: async (
+    { company: { plan, supervisor, agent, colleague } },
+    provide,
+  ) => {
+    const series = await plan({ weeklyRepeat: true, weekdays: [4, 5] });
+    await supervisor.create('requests', {
+      type: 'absence',
+      outcome: 'accepted',
+      subject: 'Time off',
+      onBehalfOf: agent.id,
+      firstDay: TODAY,
+      lastDay: FRIDAY,
+    });
+    const fields = {
+      userId: colleague.id,
+      absenteeId: agent.id,
+      visits: [TODAY, FRIDAY].map(date => ({ assignmentId: series.id, date })),
+    };
+    const { id } = await supervisor.create('cover-requests', fields);
+    const answer = status => colleague.edit('cover-requests', id, { status });
+    await provide({ id, series, fields, answer });
+  },
+});
+
+test('the replacement is asked once, and has the visits before answering', async ({
+  cover,
+  company: { colleague },
+}) => {
+  expect(await colleague.list('cover-requests')).toMatchObject([
+    { id: cover.id, status: 'asked' },
+  ]);
+  expect(await listVisitField(colleague, 'state', TODAY, FRIDAY)).toEqual([
+    'planned',
+    'planned',
+  ]);
+});
+
+test('a no, given offline, puts the visits back to cover', async ({
+  cover,
+  company: { supervisor, colleague },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(colleague);
+  await phone.connect(offline);
+
+  await phone.submit(answerCover, { id: cover.id, status: 'declined' });
+  await phone.connect(online);
+
+  expect(await listVisitField(supervisor, 'state', TODAY, FRIDAY)).toEqual([
+    'to_cover',
+    'to_cover',
+  ]);
+  expect(phone.records().all('assignments')).toEqual([]);
+});
+
+test('the lead is told of a no', async ({ cover, company: { supervisor } }) => {
+  await cover.answer('declined');
+
+  expect(
+    await listNoticeBodies(supervisor, 'assignment.coverDeclined'),
+  ).toEqual([
+    '2 visits to cover again. The first: Harbour Point, Thursday 4 March',
+  ]);
+});
+
+test('starting one of the visits accepts', async ({
+  cover,
+  company: { supervisor, colleague },
+  deviceOf,
+}) => {
+  await tapsOnVisit(colleague, cover.series).start('07:50');
+
+  const records = (await deviceOf(supervisor)).records();
+
+  expect(getCoverStatus(records, records.get('cover-requests', cover.id))).toBe(
+    'accepted',
+  );
+  await expect(cover.answer('declined')).rejects.toThrow('cover_answered');
+});
+
+test('a yes cannot be taken back', async ({ cover }) => {
+  await cover.answer('accepted');
+
+  await expect(cover.answer('declined')).rejects.toThrow('cover_answered');
+});
+
+test('a second lead cannot cover the same visits again', async ({
+  cover,
+  company: { manager, outsider },
+}) => {
+  await expect(
+    manager.create('cover-requests', { ...cover.fields, userId: outsider.id }),
+  ).rejects.toThrow('already_covered');
+});
+
+test('a supervisor cannot cover a visit that they may not read', async ({
+  company: { plan, otherSupervisor, outsider },
+}) => {
+  const { id } = await plan({ agentIds: [] });
+
+  await expect(
+    otherSupervisor.create('cover-requests', {
+      userId: outsider.id,
+      visits: [{ assignmentId: id, date: TODAY }],
+    }),
+  ).rejects.toThrow('already_covered');
+});
+
+test('someone given a visit that has begun has 15 minutes before they are late', async ({
+  server,
+  company: { plan, supervisor, colleague },
+}) => {
+  const { id } = await plan({ agentIds: [] });
+  server.clock.set(at('09:00'));
+  await supervisor.create('cover-requests', {
+    userId: colleague.id,
+    visits: [{ assignmentId: id, date: TODAY }],
+  });
+
+  server.clock.set(at('09:10'));
+  expect(await listVisitField(supervisor, 'state', TODAY)).toEqual(['planned']);
+  server.clock.set(at('09:20'));
+  expect(await listVisitField(supervisor, 'state', TODAY)).toEqual([
+    'no_start',
+  ]);
+});
