@@ -12,6 +12,7 @@ import insights from './insights.js';
 import interventions from './interventions.js';
 import notifications from './notifications.js';
 import orders from './orders.js';
+import pages from './pages.js';
 import payroll from './payroll.js';
 import phone from './phone.js';
 import photos from './photos.js';
@@ -38,6 +39,7 @@ export const strings = [
   interventions,
   notifications,
   orders,
+  pages,
   payroll,
   phone,
   photos,

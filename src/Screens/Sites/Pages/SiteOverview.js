@@ -2,8 +2,10 @@ import {
   CardColumn,
   CardColumns,
 } from '../../../Controls/RecordPage/CardColumns.js';
-import { SiteInstructions } from '../../Planning/Controls/SiteInstructions.js';
 import { RecentScoresCard } from '../../Quality/Controls/RecentScoresCard.js';
+import { CalendarCard } from '../Cards/CalendarCard.js';
+import { CrewCard } from '../Cards/CrewCard.js';
+import { ScheduleCard } from '../Cards/ScheduleCard.js';
 import { SiteFigures } from './SiteFigures.js';
 
 export const SiteOverview = ({ site }) => (
@@ -11,7 +13,11 @@ export const SiteOverview = ({ site }) => (
     <SiteFigures site={site} />
     <CardColumns>
       <CardColumn>
-        <SiteInstructions siteId={site.id} />
+        <ScheduleCard site={site} />
+      </CardColumn>
+      <CardColumn>
+        <CalendarCard site={site} />
+        <CrewCard site={site} />
       </CardColumn>
     </CardColumns>
     <RecentScoresCard siteId={site.id} />
