@@ -3,6 +3,7 @@ import { canRead } from '../records/audience.js';
 import { addAuditFields } from '../records/auditFields.js';
 import { parse } from '../records/fields.js';
 import { parseBody } from '../records/input.js';
+import { checkListLimits } from '../records/listLimit.js';
 import { buildPatch, mergeEdit } from '../records/mergeEdit.js';
 import { authorize } from '../records/permissions.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
@@ -100,6 +101,7 @@ export const executeCommand = (write, { records, actor, timeZone, now }) => {
   const effects = isCreate
     ? applyCreate(command, entity, context)
     : applyChange(command, entity, context);
+  checkListLimits(effects, context);
 
   return {
     command: command.name,

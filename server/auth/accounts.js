@@ -49,7 +49,7 @@ export const setPassword = ({ store }, caller, userId, { hash, isTemporary }) =>
   });
 
 export const resetPassword = async (context, caller, userId) => {
-  const { password, hash } = await newTemporaryPassword();
+  const { password, hash } = await newTemporaryPassword(caller.actor.orgId);
   await setPassword(context, caller, userId, { hash, isTemporary: true });
   await flushAccountLog(context);
   return password;

@@ -3,13 +3,14 @@ import { anyInstant } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { minutesBetween } from '@tidyround/domain/time/dates';
 import { z } from 'zod';
+import { createCloseSignal } from '../http/closeSignal.js';
 import { MAX_FILE_BYTES } from '../photos/routes.js';
 import {
   checkUploadFields,
   uploadFields,
   uploadPhoto,
 } from '../photos/upload.js';
-import { parseBatch } from '../records/routes.js';
+import { batchInput, parseBatch } from '../records/routes.js';
 import { SIGN_IN_MINUTES } from './tokens.js';
 
 const FORBIDDEN = new Refusal('forbidden').status;
@@ -49,14 +50,14 @@ export const deliveryRoutes = context => {
     );
     const getStatus = write => {
       const index = deliverableWrites.indexOf(write);
-      // The writes after a 5xx were not run, and have no result.
+      // A write that `store.write` did not run has no result.
       return index < 0 ? FORBIDDEN : (results[index]?.status ?? null);
     };
     res.json({ statuses: writes.map(getStatus) });
   };
 
-  const deliverPhoto = async ({ caller, body, file }, res) => {
-    await uploadPhoto(context, caller, body, file.buffer).catch(
+  const deliverPhoto = async (input, res) => {
+    await uploadPhoto(context, input, createCloseSignal(res)).catch(
       throwWithoutDetails,
     );
     res.sendStatus(204);
@@ -71,7 +72,7 @@ export const deliveryRoutes = context => {
     {
       method: 'POST',
       path: '/deliveries',
-      body: { writes: z.array(z.unknown()) },
+      ...batchInput,
       handle: deliverWrites,
     },
     {

@@ -6,7 +6,7 @@ import { newTemporaryPassword } from './passwords.js';
  * hashing outside the organisation's lock.
  */
 export const issueInvitation = async ({ pool, clock }, user) => {
-  const { password, hash } = await newTemporaryPassword();
+  const { password, hash } = await newTemporaryPassword(user.orgId);
   await storePassword(pool, user, {
     hash,
     isTemporary: true,

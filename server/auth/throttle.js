@@ -54,8 +54,11 @@ export const createThrottle = pool => {
   return (attempt, check) =>
     runExclusive(attempt.login, async () => {
       const counts = await onEach('get', attempt);
-      if (counts.some(count => count?.remainingPoints === 0)) {
-        throw new Refusal('too_many_requests');
+      const exhausted = counts.filter(count => count?.remainingPoints === 0);
+      if (exhausted.length > 0) {
+        const waitMs = Math.max(...exhausted.map(count => count.msBeforeNext));
+        const retryAfterSeconds = Math.ceil(waitMs / 1000);
+        throw new Refusal('too_many_requests', { retryAfterSeconds });
       }
       const passed = await check();
       if (!passed) await onEach('penalty', attempt);

@@ -79,9 +79,10 @@ export const backUp = (connection, photoDir, backupDirectory) =>
     ]);
 
     await mkdir(photos);
-    const storedKeys = keys.filter(key => existsSync(path.join(photoDir, key)));
+    const isStored = key => existsSync(path.join(photoDir, key));
+    const storedKeys = keys.filter(isStored);
     copyPhotoFiles(
-      [...storedKeys, ...storedKeys.map(thumbKeyOf)],
+      [...storedKeys, ...keys.map(thumbKeyOf).filter(isStored)],
       photoDir,
       photos,
     );

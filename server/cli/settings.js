@@ -8,6 +8,18 @@ if (existsSync('.env')) process.loadEnvFile('.env');
 
 const { env } = process;
 
+// The parser reads the files that sslrootcert, sslcert and sslkey name.
+const parseDatabaseUrl = url => {
+  try {
+    return parseIntoClientConfig(url);
+  } catch (error) {
+    if (error.syscall !== 'open') throw error;
+    throw new SetupProblem(
+      `${error.path} cannot be read: correct its path in DATABASE_URL.`,
+    );
+  }
+};
+
 /** pg's settings for DATABASE_URL. What it leaves out comes from PG* variables. */
 export const databaseConnection = (url = env.DATABASE_URL) => {
   if (!/^postgres(ql)?:\/\//.test(url)) {
@@ -15,7 +27,7 @@ export const databaseConnection = (url = env.DATABASE_URL) => {
       'Set DATABASE_URL to your database, such as postgres://user:password@localhost/tidyround (see .env.example).',
     );
   }
-  const connection = parseIntoClientConfig(url);
+  const connection = parseDatabaseUrl(url);
   return {
     ...connection,
     user: connection.user || env.PGUSER || userInfo().username,

@@ -5,8 +5,17 @@ const NO_DATABASE =
   'PostgreSQL does not answer: start it, or set DATABASE_URL to its address (see .env.example).';
 const WRONG_LOGIN =
   'PostgreSQL refused the user or password: correct them in DATABASE_URL (see .env.example).';
+const UNKNOWN_AUTHORITY =
+  "PostgreSQL's certificate is from an unknown authority: set sslmode=verify-full&sslrootcert=<path of that authority's PEM file> in DATABASE_URL.";
 
 const SENTENCES = {
+  DEPTH_ZERO_SELF_SIGNED_CERT: UNKNOWN_AUTHORITY,
+  SELF_SIGNED_CERT_IN_CHAIN: UNKNOWN_AUTHORITY,
+  UNABLE_TO_GET_ISSUER_CERT: UNKNOWN_AUTHORITY,
+  UNABLE_TO_GET_ISSUER_CERT_LOCALLY: UNKNOWN_AUTHORITY,
+  UNABLE_TO_VERIFY_LEAF_SIGNATURE: UNKNOWN_AUTHORITY,
+  ERR_TLS_CERT_ALTNAME_INVALID:
+    "PostgreSQL's certificate is for another host name: use that name in DATABASE_URL.",
   ECONNREFUSED: NO_DATABASE,
   ENOTFOUND: NO_DATABASE,
   EAI_AGAIN: NO_DATABASE,

@@ -9,6 +9,8 @@ const PASSING_CODES = /^(08|40|53|55P03|57|25P03|E[A-Z_]+$)/;
 const PASSING_MESSAGES =
   /^Connection terminated|connection error|trying to connect/;
 
+export const isQueryTimeout = error => error?.message === 'Query read timeout';
+
 /** What a caller is told of any error. */
 export const refusalFor = error => {
   if (error instanceof Refusal) return error;
@@ -21,6 +23,8 @@ export const refusalFor = error => {
   }
 
   const willPass =
-    PASSING_CODES.test(error.code) || PASSING_MESSAGES.test(error.message);
+    PASSING_CODES.test(error.code) ||
+    PASSING_MESSAGES.test(error.message) ||
+    isQueryTimeout(error);
   return new Refusal(willPass ? 'unavailable' : 'server_error');
 };

@@ -1,10 +1,11 @@
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
+import { withClient } from './pool.js';
 
-export const migrate = async pool => {
-  const dbClient = await pool.connect();
-  try {
-    await runner({
+// A migration of a large table may take minutes, so it has no query timeout.
+export const migrate = pool =>
+  withClient({ ...pool.connection, query_timeout: 0 }, dbClient =>
+    runner({
       dbClient,
       dir: path.join(import.meta.dirname, 'migrations'),
       direction: 'up',
@@ -13,8 +14,5 @@ export const migrate = async pool => {
       // Several servers may start at once.
       advisoryLockMode: 'wait',
       log: () => {},
-    });
-  } finally {
-    dbClient.release();
-  }
-};
+    }),
+  );

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { isQueryTimeout } from './failures.js';
 
 const arrayOf = ids => `{${ids.filter(Boolean).join()}}`;
 
@@ -16,7 +17,9 @@ const inTransaction = async (pool, begin, work) => {
     db.release();
     return result;
   } catch (error) {
-    await db.query('rollback').then(() => db.release(), db.release);
+    // A rollback would wait behind the query that timed out.
+    if (isQueryTimeout(error)) db.release(error);
+    else await db.query('rollback').then(() => db.release(), db.release);
     throw error;
   }
 };
@@ -54,7 +57,7 @@ export const writeTransaction = (pool, actors, work) =>
     `begin; ${setLocal({
       role: 'tidyround_request',
       lock_timeout: '15s',
-      idle_in_transaction_session_timeout: '60s',
+      idle_in_transaction_session_timeout: '45s',
       'request.org': actors[0].orgId,
       'request.role': actors[0].role,
       'request.users': arrayOf(actors.map(({ id }) => id)),

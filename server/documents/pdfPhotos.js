@@ -1,4 +1,4 @@
-import { thumbKeyOf } from '../photos/folderStore.js';
+import { findPhotoFile } from '../photos/findPhotoFile.js';
 import { makeRoom } from './pdf.js';
 import { columnOf, drawPanel, drawSection, inRowsOf } from './pdfBlocks.js';
 import { GAP } from './pdfStyle.js';
@@ -6,20 +6,20 @@ import { writeText } from './pdfText.js';
 
 const CAPTION_HEIGHT = 26;
 
-/** Returns `{ bytes, isPortrait }` per photo record. A pending upload has no `bytes`. */
+/** Returns `{ bytes, isUploaded, isPortrait }` per photo record. A pending or lost file has no `bytes`. */
 export const loadPictures = (photoStore, photos, size = 'full') =>
   Promise.all(
     photos.map(async photo => {
       const key = photo?.objectKey;
-      const fileKey = key && (size === 'thumb' ? thumbKeyOf(key) : key);
       return {
-        bytes: fileKey && (await photoStore.get(fileKey)),
+        bytes: key && (await findPhotoFile(photoStore, key, size)),
+        isUploaded: Boolean(key),
         isPortrait: photo?.height > photo?.width,
       };
     }),
   );
 
-const drawPicture = (pdf, { bytes, caption }, frame) => {
+const drawPicture = (pdf, { bytes, isUploaded, caption }, frame) => {
   const { x, y, width, height } = frame;
   const small = { variant: 'small', x, width, lines: 2 };
   drawPanel(pdf, frame);
@@ -30,7 +30,10 @@ const drawPicture = (pdf, { bytes, caption }, frame) => {
     pdf.doc.image(bytes, x, y, fit).restore();
   } else {
     const middle = { ...small, y: y + height / 2 - 5, align: 'center' };
-    writeText(pdf, pdf.t('photos.states.waiting'), middle);
+    const note = isUploaded
+      ? pdf.t('photos.states.missing')
+      : pdf.t('photos.states.waiting');
+    writeText(pdf, note, middle);
   }
   if (caption) writeText(pdf, caption, { ...small, y: y + height + 4 });
 };

@@ -15,21 +15,10 @@ import { recordRoutes } from '../records/routes.js';
 import { listRoutes } from '../sync/listRoutes.js';
 import { syncRoutes } from '../sync/syncRoutes.js';
 import { createErrorHandler } from './errorHandler.js';
+import { healthRoutes } from './healthRoutes.js';
 import { parseQueryString } from './requestQuery.js';
 import { mountRoutes } from './routes.js';
 import { apiHeaders, pageHeaders } from './securityHeaders.js';
-
-const healthRoutes = ({ pool }) => [
-  {
-    method: 'GET',
-    path: '/health',
-    isPublic: true,
-    handle: async (input, res) => {
-      await pool.query('select');
-      res.json({ status: 'ok' });
-    },
-  },
-];
 
 // Each takes the server's context and returns a list of routes: see routes.js.
 // `photoRoutes` must precede `recordRoutes`, because both match POST /photos.

@@ -15,22 +15,24 @@ const hasBody = req =>
   req.get('Transfer-Encoding') !== undefined ||
   Number(req.get('Content-Length')) > 0;
 
-const getJsonLimit = ({ isPublic, allowsTemporaryPassword }) =>
-  isPublic || allowsTemporaryPassword ? '4kb' : '4mb';
+const getMaxJsonBytes = ({ isPublic, allowsTemporaryPassword }) =>
+  isPublic || allowsTemporaryPassword ? 4 * 1024 : 4 * 1024 * 1024;
 
 /** Returns a function that gives a request's fields, parsed by the route's `body`. */
-export const createBodyReader = route => {
+export const createBodyReader = (route, { reserveBody }) => {
   const { body: fields, hasCommandBody, maxFileBytes } = route;
   const schema = z.strictObject({ ...WRITE_FIELDS, ...fields });
   const mediaType = maxFileBytes ? 'multipart/form-data' : 'application/json';
+  const maxBytes = maxFileBytes ?? getMaxJsonBytes(route);
   const readContent = maxFileBytes
     ? createMultipartReader(route)
-    : createJsonReader(getJsonLimit(route));
+    : createJsonReader(maxBytes);
 
   return async (req, res) => {
     if (hasBody(req) && !req.is(mediaType)) {
       throw new Refusal('unsupported_media_type');
     }
+    if (hasBody(req) && req.caller) reserveBody(req, maxBytes);
     const body = (await readContent(req, res)) ?? {};
     return hasCommandBody ? body : parse(schema, body);
   };

@@ -1,5 +1,6 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { authenticate } from '../auth/callers.js';
+import { createWriteLimits } from '../limits/writeLimits.js';
 import { createAppVersionLogger } from './appVersion.js';
 import { createBodyReader } from './requestBody.js';
 import { createQueryReader } from './requestQuery.js';
@@ -22,6 +23,7 @@ import { createQueryReader } from './requestQuery.js';
  * @property {number} [maxFileBytes] Makes the body multipart, with one `file`.
  * @property {(caller: object, fields: object) => Promise<void>} [checkBeforeFile]
  *   Can refuse before the file is buffered, from the unparsed fields that precede it.
+ * @property {(body: object) => number} [getWriteCount] For the rate limit. A request that is not a GET counts 1 by default.
  * @property {(input: RouteInput, res: import('express').Response) => unknown} handle
  *
  * @typedef {object} RouteInput
@@ -35,9 +37,9 @@ import { createQueryReader } from './requestQuery.js';
 
 const getParams = ({ params }) => ({ ...params, id: params.id?.toLowerCase() });
 
-const createHandler = (context, route, logAppVersion) => {
+const createHandler = (context, route, { logAppVersion, writeLimits }) => {
   const readQuery = createQueryReader(route);
-  const readBody = createBodyReader(route);
+  const readBody = createBodyReader(route, writeLimits);
 
   const authorize = async req => {
     req.caller = await authenticate(context, req, route);
@@ -52,6 +54,9 @@ const createHandler = (context, route, logAppVersion) => {
     const query = readQuery(req);
     const body = await readBody(req, res);
     const { caller, file } = req;
+    if (caller && route.method !== 'GET') {
+      await writeLimits.countWrites(caller, route.getWriteCount?.(body) ?? 1);
+    }
     const params = getParams(req);
     await route.handle({ caller, params, query, body, file, req }, res);
   };
@@ -64,8 +69,12 @@ const createHandler = (context, route, logAppVersion) => {
  */
 export const mountRoutes = (app, context, routes) => {
   const logAppVersion = createAppVersionLogger(context.log);
+  const writeLimits = createWriteLimits();
   for (const route of routes) {
-    const handler = createHandler(context, route, logAppVersion);
+    const handler = createHandler(context, route, {
+      logAppVersion,
+      writeLimits,
+    });
     app[route.method.toLowerCase()](route.path, handler);
   }
 };

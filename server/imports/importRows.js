@@ -11,7 +11,7 @@ import { storePassword } from '../auth/accounts.js';
 import { newTemporaryPassword } from '../auth/passwords.js';
 import { asOwner } from '../db/transaction.js';
 
-// Other requests are served between these batches of rows.
+// The job notices a client's disconnection between these batches of rows.
 const ROWS_AT_ONCE = 200;
 // Leaves half of Node's four threads to sign-ins and photos.
 const HASHES_AT_ONCE = 2;
@@ -68,13 +68,15 @@ const dryRunRows = async (reader, { caller, kind, rows, report }) => {
   return result;
 };
 
-const makePasswords = async (count, report) => {
+const makePasswords = async (count, { caller, report }) => {
   const passwords = [];
   while (passwords.length < count) {
     report('passwords', passwords.length, count);
     const length = Math.min(HASHES_AT_ONCE, count - passwords.length);
     passwords.push(
-      ...(await Promise.all(Array.from({ length }, newTemporaryPassword))),
+      ...(await Promise.all(
+        Array.from({ length }, () => newTemporaryPassword(caller.actor.orgId)),
+      )),
     );
   }
   return passwords;
@@ -119,7 +121,7 @@ export const saveRows = async (context, job) => {
   // Passwords are hashed before the organisation is locked, so they are counted first.
   const preview = job.kind === 'people' && (await previewRows(context, job));
   if (preview.errors?.length > 0) return preview;
-  const passwords = await makePasswords(preview.added?.users ?? 0, job.report);
+  const passwords = await makePasswords(preview.added?.users ?? 0, job);
 
   return context.store.transact(job.caller, async unitOfWork => {
     const result = await dryRunRows(unitOfWork, job);

@@ -6,6 +6,9 @@ import { forEachOrganization } from './organizations.js';
 const DAY_MINUTES = 24 * 60;
 const SYNC_HISTORY_DAYS = 90;
 
+// Keeps each statement far below the query timeout.
+const DELETE_BATCH_SIZE = 10_000;
+
 /** The advisory lock that a backup holds, so that no file it lists is swept away. */
 export const PHOTO_FILES_LOCK = 7_001;
 
@@ -24,6 +27,19 @@ const deleteExpiredSignIns = ({ pool, clock }) =>
      where not exists (select from tokens where sign_in_id = s.id and expires_at > $1)`,
     [clock.now()],
   );
+
+// Devices drop a notification after 60 days by themselves, so these need no removals.
+const deleteNotificationsBefore = async ({ pool }, orgId, instant) => {
+  let rowCount;
+  do {
+    ({ rowCount } = await pool.query(
+      `delete from notifications where org_id = $1 and id in (
+         select id from notifications
+         where org_id = $1 and created_at < $2 limit ${DELETE_BATCH_SIZE})`,
+      [orgId, instant],
+    ));
+  } while (rowCount === DELETE_BATCH_SIZE);
+};
 
 const sweepPhotoFiles = async ({ pool, clock, photoStore }, orgId) => {
   const { rows } = await pool.query(
@@ -54,8 +70,9 @@ export const housekeeping = {
     await deleteRemovalsBefore(context, cutoff);
     await deleteListReadsBefore(context, cutoff);
     await deleteExpiredSignIns(context);
-    await forEachOrganization(context, ({ actor }) =>
-      sweepPhotoFiles(context, actor.orgId),
-    );
+    await forEachOrganization(context, async ({ actor }) => {
+      await deleteNotificationsBefore(context, actor.orgId, cutoff);
+      await sweepPhotoFiles(context, actor.orgId);
+    });
   },
 };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   mkdir,
   open,
@@ -36,6 +37,14 @@ export const createFolderStore = root => ({
     }));
   },
   remove: key => rm(path.join(root, key), { force: true }),
+  /** Throws unless a new file can be written, which a check of permissions would not show for a full disk. */
+  checkWritable: async () => {
+    const probePath = path.join(root, `.probe-${randomUUID()}`);
+    await mkdir(root, { recursive: true, mode: 0o700 });
+    await writeFile(probePath, 'probe').finally(() =>
+      rm(probePath, { force: true }),
+    );
+  },
 });
 
 export const thumbKeyOf = objectKey =>

@@ -1,16 +1,19 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
+import { createCloseSignal } from '../http/closeSignal.js';
 import { ignoreFields } from '../http/requestBody.js';
-import { thumbKeyOf } from './folderStore.js';
+import { findPhotoFile } from './findPhotoFile.js';
 import { checkUploadFields, uploadFields, uploadPhoto } from './upload.js';
 
 export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
 export const photoRoutes = context => {
-  const { store, photoStore, tables } = context;
+  const { store, photoStore, tables, log } = context;
 
-  const upload = async ({ caller, body, file }, res) => {
-    res.status(201).json(await uploadPhoto(context, caller, body, file.buffer));
+  const upload = async (input, res) => {
+    res
+      .status(201)
+      .json(await uploadPhoto(context, input, createCloseSignal(res)));
   };
 
   const downloadPhoto = async ({ caller, params, query }, res) => {
@@ -19,9 +22,12 @@ export const photoRoutes = context => {
     );
     if (!photo?.objectKey) throw new Refusal('not_found');
 
-    const key =
-      query.size === 'thumb' ? thumbKeyOf(photo.objectKey) : photo.objectKey;
-    res.type('jpeg').send(await photoStore.get(key));
+    const bytes = await findPhotoFile(photoStore, photo.objectKey, query.size);
+    if (!bytes) {
+      log.warn({ objectKey: photo.objectKey }, 'photo file is missing');
+      throw new Refusal('not_found');
+    }
+    res.type('jpeg').send(bytes);
   };
 
   // The server sets every field of a photo that is not in `uploadFields`.

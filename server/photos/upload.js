@@ -56,14 +56,22 @@ export const checkUploadFields = async (context, caller, fields) => {
 };
 
 /** Stores the file of a photo that a record lists. A repeated upload changes nothing. */
-export const uploadPhoto = async (context, caller, input, bytes) => {
+export const uploadPhoto = async (
+  context,
+  { caller, body: input, file },
+  signal,
+) => {
   const { store, photoStore } = context;
+  const { orgId } = caller.actor;
   const listedPhoto = await requireOwnPhoto(context, caller, input);
   if (listedPhoto.objectKey) return listedPhoto;
 
   // The files are stored first, so that a row never refers to a missing file.
-  const { full, thumb, width, height } = await preparePhoto(bytes);
-  const objectKey = `${caller.actor.orgId}/${randomUUID()}.jpg`;
+  const { full, thumb, width, height } = await preparePhoto(file.buffer, {
+    orgId,
+    signal,
+  });
+  const objectKey = `${orgId}/${randomUUID()}.jpg`;
   await Promise.all([
     photoStore.put(objectKey, full),
     photoStore.put(thumbKeyOf(objectKey), thumb),

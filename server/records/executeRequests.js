@@ -2,6 +2,7 @@ import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
+import { createResponseMeter } from '../limits/responseSize.js';
 import {
   findIdempotencyKeys,
   getScopedKey,
@@ -43,7 +44,7 @@ const executeRequest = (request, { overlay, usedKeys, now }) => {
   const outcomes = [];
   const newKeys = [];
 
-  const responses = request.writes.map(write => {
+  const runWrite = write => {
     const { key, fingerprint } = write;
     const scopedKey = getScopedKey(actor.id, key);
     const usedKey = key && usedKeys.get(scopedKey);
@@ -68,7 +69,14 @@ const executeRequest = (request, { overlay, usedKeys, now }) => {
       newKeys.push(newKey);
     }
     return buildWriteResponse(write, result, context);
-  });
+  };
+
+  const responses = [];
+  const isFull = createResponseMeter();
+  for (const write of request.writes) {
+    if (isFull(responses)) break;
+    responses.push(runWrite(write));
+  }
   return { actor, responses, outcomes, newKeys };
 };
 

@@ -1,4 +1,5 @@
 import { refusalFor } from '../db/failures.js';
+import { createResponseMeter } from '../limits/responseSize.js';
 import { buildErrorResponse } from './responses.js';
 
 /** A group with this many writes takes no more requests. */
@@ -24,6 +25,7 @@ export const createGroupCommit = ({ commit, runExclusive, log }) => {
 
   const commitEachWrite = async ({ caller, writes }) => {
     const responses = [];
+    const isFull = createResponseMeter();
     for (const write of writes) {
       try {
         const [[response]] = await commit([{ caller, writes: [write] }]);
@@ -31,7 +33,7 @@ export const createGroupCommit = ({ commit, runExclusive, log }) => {
       } catch (error) {
         responses.push(buildFailureResponse(error, caller));
       }
-      if (responses.at(-1).status >= 500) break;
+      if (responses.at(-1).status >= 500 || isFull(responses)) break;
     }
     return responses;
   };

@@ -22,6 +22,12 @@ const writeSchema = z.strictObject({
 
 const batchSchema = z.object({ writes: z.array(writeSchema) });
 
+/** What a route declares to take a batch. */
+export const batchInput = {
+  body: { writes: z.array(z.unknown()) },
+  getWriteCount: ({ writes }) => Math.min(writes.length, BATCH_LIMIT),
+};
+
 /** Returns the writes in a batch's `body`. They are counted before they are parsed. */
 export const parseBatch = body => {
   if (body.writes.length > BATCH_LIMIT) {
@@ -77,7 +83,7 @@ export const recordRoutes = context => {
     {
       method: 'POST',
       path: '/batch',
-      body: { writes: z.array(z.unknown()) },
+      ...batchInput,
       handle: writeBatch,
     },
     { method: 'POST', path: COLLECTIONS, ...commandRoute },

@@ -1,4 +1,5 @@
 import { readTransaction } from '../db/transaction.js';
+import { createFairQueue } from '../limits/fairQueue.js';
 import { executeRequests } from './executeRequests.js';
 import { createGroupCommit } from './groupCommit.js';
 import { prepareWrite } from './incomingWrites.js';
@@ -19,6 +20,18 @@ export const serverCaller = ({ id, timeZone }) => ({
 /** Reads and writes an organisation's records with a caller's permissions. */
 export const createStore = ({ pool, tables, clock, log }) => {
   const runExclusive = createKeyedMutex();
+  // One organisation's reads leave half of the connections to the others.
+  const readInTurn = createFairQueue({
+    concurrency: pool.options.max,
+    concurrencyPerKey: Math.ceil(pool.options.max / 2),
+  });
+
+  const read = (caller, work) =>
+    readTransaction(pool, caller, db => {
+      const { orgId } = caller.actor;
+      const cache = createRecordCache({ db, tables, orgId });
+      return work({ db, ...createQueries(cache) });
+    });
 
   const commit = requests =>
     withUnitOfWork(
@@ -31,13 +44,12 @@ export const createStore = ({ pool, tables, clock, log }) => {
   return {
     /** `work` gets `db` and the queries, under the caller's row-level security. */
     read: (caller, work) =>
-      readTransaction(pool, caller, db => {
-        const { orgId } = caller.actor;
-        const cache = createRecordCache({ db, tables, orgId });
-        return work({ db, ...createQueries(cache) });
-      }),
+      readInTurn(caller.actor.orgId, () => read(caller, work)),
 
-    /** Runs `writes` in order, and returns `{ status, body, outcome }` for each. */
+    /**
+     * Runs `writes` in order, and returns `{ status, body, outcome }` for each that it
+     * ran. It stops after a 5xx, and once the responses hold MAX_RESPONSE_BYTES.
+     */
     write: (caller, writes) =>
       commitInGroup({
         caller,

@@ -1,15 +1,11 @@
-import pg from 'pg';
-import { CHANNEL, isRelevant } from './changeEvents.js';
+import { isRelevant } from './changeEvents.js';
+import { openChangeFeed } from './changeFeed.js';
 import { createChangeLog } from './changeLog.js';
 
-const RECONNECT_MS = 500;
-
 /** Holds long polls, with no connection of their own, until a commit concerns them. */
-export const openLongPollRegistry = async ({ pool, log }) => {
+export const openLongPollRegistry = async context => {
   const pollsByOrg = new Map();
   const changeLogsByOrg = new Map();
-  let listener;
-  let reconnectTimer;
   let isClosed = false;
 
   const releaseAll = hasChanges =>
@@ -24,37 +20,21 @@ export const openLongPollRegistry = async ({ pool, log }) => {
     return changeLogsByOrg.get(orgId);
   };
 
-  const handleNotification = ({ payload }) => {
-    const event = JSON.parse(payload);
+  const handleEvent = event => {
     ensureChangeLog(event).addEvent(event);
     pollsByOrg.get(event.orgId)?.forEach(({ caller, release }) => {
       if (isRelevant(event, caller)) release(true);
     });
   };
 
-  const listen = async () => {
-    // Notifications that were sent while disconnected are lost.
-    changeLogsByOrg.clear();
-    listener = new pg.Client(pool.options)
-      .on('notification', handleNotification)
-      .on('error', err => log.warn({ err }, 'lost the change feed'))
-      .once('end', () => {
-        if (!isClosed) reconnectTimer = setTimeout(listen, RECONNECT_MS);
-      });
-    try {
-      await listener.connect();
-      await listener.query(`listen ${CHANNEL}`);
-      const { rows: clocks } = await listener.query(
-        'select org_id as "orgId", stamp from clocks',
-      );
+  const changeFeed = await openChangeFeed(context, {
+    onEvent: handleEvent,
+    onConnect: clocks => {
       clocks.forEach(ensureChangeLog);
       releaseAll(true);
-    } catch {
-      await listener.end();
-    }
-  };
-
-  await listen();
+    },
+    onDisconnect: () => changeLogsByOrg.clear(),
+  });
 
   return {
     /** See `createChangeLog`. */
@@ -84,9 +64,8 @@ export const openLongPollRegistry = async ({ pool, log }) => {
 
     close: async () => {
       isClosed = true;
-      clearTimeout(reconnectTimer);
       releaseAll(false);
-      await listener.end();
+      await changeFeed.close();
     },
   };
 };

@@ -1,3 +1,5 @@
+import { MAX_RESPONSE_BYTES } from '../limits/responseSize.js';
+
 export const PAGE_SIZE = 12_000;
 
 /** The first parameter that the result of `getCondition` may use. */
@@ -20,12 +22,7 @@ const buildRemovalsSql = entities => `(
     and entity in (${entities.map(({ name }) => `'${name}'`)})
   order by stamp)`;
 
-/**
- * Builds the query for one page. Its parameters are the organisation's id, the
- * cursor's stamp, the clock's stamp and the cursor's `filledAt`.
- * `getCondition(entity)` returns a further SQL condition on the row `t`.
- */
-export const buildPageSql = (tables, entities, getCondition = () => 'true') => {
+const buildRowsSql = (tables, entities, getCondition) => {
   const branches = entities.map(entity =>
     buildChangesSql(entity, tables.get(entity.name), getCondition(entity)),
   );
@@ -33,17 +30,38 @@ export const buildPageSql = (tables, entities, getCondition = () => 'true') => {
     order by stamp limit ${PAGE_SIZE}`;
 };
 
+// Ends `rowsSql` with the row that "fillsPage". The condition is on a running count,
+// at which PostgreSQL stops reading. With one on the sum, it would serialise every row.
+const limitBytes = rowsSql => `
+  select * from (
+    select *, count(*) filter (where "fillsPage") over running as "fullCount"
+    from (
+      select *, sum(octet_length(json)) over running >= ${MAX_RESPONSE_BYTES} as "fillsPage"
+      from (${rowsSql}) page
+      window running as (order by stamp rows unbounded preceding)) measured
+    window running as (order by stamp rows unbounded preceding)) counted
+  where "fullCount" <= 1`;
+
+/**
+ * Builds the query for one page. Its parameters are the organisation's id, the
+ * cursor's stamp, the clock's stamp and the cursor's `filledAt`.
+ * `getCondition(entity)` returns a further SQL condition on the row `t`.
+ */
+export const buildPageSql = (tables, entities, getCondition = () => 'true') =>
+  limitBytes(buildRowsSql(tables, entities, getCondition));
+
 /**
  * Builds the query for one page of the records of `entity` that meet `condition`.
  * A changed record that does not meet it may have done so before, and gives an `unlistedId`.
  */
-export const buildFilteredPageSql = (tables, entity, condition) => `
+export const buildFilteredPageSql = (tables, entity, condition) =>
+  limitBytes(`
   select *, null::text as "unlistedId"
-  from (${buildPageSql(tables, [entity], () => condition)}) listed
+  from (${buildRowsSql(tables, [entity], () => condition)}) listed
   union all (
     select t.stamp, '${entity.name}', null, '', null, t.id::text
     from ${tables.get(entity.name).name} t
     where t.org_id = $1 and t.stamp > greatest($2::bigint, $4::bigint) and t.stamp <= $3
       and (${condition}) is not true
     order by t.stamp limit ${PAGE_SIZE})
-  order by stamp limit ${PAGE_SIZE}`;
+  order by stamp limit ${PAGE_SIZE}`);

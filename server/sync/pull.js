@@ -66,7 +66,7 @@ export const readChanges = async (reader, orgId, start, query) => {
     ...conditionValues,
   ];
   const { rows } = await reader.db.query({ name, text, values });
-  const more = rows.length === PAGE_SIZE;
+  const more = rows.length === PAGE_SIZE || rows.some(row => row.fillsPage);
   const stamp = more ? Math.max(...rows.map(row => row.stamp)) : clockStamp;
   return { ...(await groupRows(reader, sortRows(rows))), stamp, more };
 };

@@ -1,6 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { z } from 'zod';
 import { authenticate } from '../auth/callers.js';
+import { createRequestQuota } from '../limits/requestQuota.js';
 import { cursorSchema, formatCursor, getStartingPoint } from './cursor.js';
 import { stringifyPage } from './pageJson.js';
 import { createPublicPageReader } from './publicPages.js';
@@ -8,6 +9,7 @@ import { createEmptyPage, pullPage } from './pull.js';
 import { createSyncQueries } from './syncQueries.js';
 
 const MAX_WAIT_SECONDS = 25;
+const MAX_LONG_POLLS_PER_USER = 50;
 
 // One commit can wake every device. Other requests are served between these batches.
 const WAKE_UP_BATCH_SIZE = 50;
@@ -33,6 +35,7 @@ export const syncRoutes = context => {
   const { findPublicEvents, waitForChanges } = longPollRegistry;
   const { buildInitialQuery, incrementalQuery } = createSyncQueries(context);
   const readPublicPage = createPublicPageReader(store, incrementalQuery);
+  const reserveLongPoll = createRequestQuota(MAX_LONG_POLLS_PER_USER);
   const wakeUpSemaphore = new Semaphore(WAKE_UP_BATCH_SIZE);
   // Half of the pool stays free for requests other than long polls.
   const connectionSemaphore = new Semaphore(Math.ceil(pool.options.max / 2));
@@ -71,6 +74,7 @@ export const syncRoutes = context => {
   };
 
   const sendPage = async ({ caller, query, req }, res) => {
+    if (query.wait > 0) reserveLongPoll(res, caller.actor.id);
     const { changes, ...page } =
       query.wait > 0
         ? await waitForPage(req, query.cursor, createDeadline(res, query.wait))

@@ -7,7 +7,8 @@ import { deserializeError } from './jobErrors.js';
 
 const THREAD_COUNT = 3;
 const MAX_QUEUED_JOB_COUNT = 20;
-const MAX_HEAP_MB = 320;
+// Node's --max-old-space-size overrides this. `npm start` sets the same value.
+const MAX_HEAP_MB = 512;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 const JOB_TIMEOUT_MS = 30 * 60_000;
 

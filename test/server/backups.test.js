@@ -1,6 +1,6 @@
 import { createReport } from '@tidyround/domain/reports/reports';
 import { randomUUID } from 'node:crypto';
-import { stat, utimes } from 'node:fs/promises';
+import { readdir, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { onCluster } from '../../dev/database.js';
@@ -8,7 +8,10 @@ import { backUp, restoreBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { createPool } from '../../server/db/pool.js';
 import { housekeeping } from '../../server/jobs/housekeeping.js';
-import { createFolderStore } from '../../server/photos/folderStore.js';
+import {
+  createFolderStore,
+  thumbKeyOf,
+} from '../../server/photos/folderStore.js';
 import { offline } from '../support/device.js';
 import { test } from '../support/fixtures.js';
 import { jpeg } from '../support/pictures.js';
@@ -122,6 +125,57 @@ test('only the server’s user can read a restored photo directory', async ({
   );
 
   expect((await stat(photoDir)).mode & 0o777).toBe(0o700);
+});
+
+test('a backup copies a photo whose thumbnail is lost', async ({
+  server,
+  company: { agent, orgId },
+}) => {
+  const { objectKey } = await reportWithPhoto(agent, 'Leak');
+  await server.photoStore.remove(thumbKeyOf(objectKey));
+  const backupDirectory = path.join(server.photoDir, 'without-thumbnail');
+
+  await backUp(server.connection, server.photoDir, backupDirectory);
+
+  expect(await readdir(backupDirectory)).toContain('database.dump');
+  expect(await readdir(path.join(backupDirectory, 'photos', orgId))).toEqual([
+    path.basename(objectKey),
+  ]);
+});
+
+test('housekeeping deletes the notifications that are over 90 days old', async ({
+  server,
+  company: { agent, plan },
+}) => {
+  await plan();
+  server.clock.advance(2 * DAY_MINUTES);
+  await plan({ date: '2027-03-08' });
+  const [, recent] = await agent.list('notifications');
+
+  server.clock.advance(89 * DAY_MINUTES);
+  await housekeeping.run(server.context);
+
+  const { rows } = await server.pool.query(
+    'select id from notifications where user_id = $1',
+    [agent.id],
+  );
+  expect(rows).toEqual([{ id: recent.id }]);
+});
+
+test('housekeeping keeps idempotency keys', async ({
+  server,
+  company: { agent },
+}) => {
+  const send = () =>
+    agent.post('/reports', { title: 'Leak' }, { 'Idempotency-Key': 'first' });
+  const { body: report } = await send();
+
+  server.clock.advance(50 * DAY_MINUTES);
+  await agent.read('/sync');
+  server.clock.advance(50 * DAY_MINUTES);
+  await housekeeping.run(server.context);
+
+  expect((await send()).body.id).toBe(report.id);
 });
 
 test('housekeeping deletes only the old files that no record holds', async ({

@@ -1,10 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
-import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
+import { createCertificate } from '../support/certificate.js';
 import { accepted, clientFor, request } from '../support/client.js';
 import { PASSWORD } from '../support/company.js';
 import { test } from '../support/fixtures.js';
@@ -117,15 +116,8 @@ test('past each limit a server with a 512 MB heap refuses, and goes on', async (
 test('with a certificate the server speaks HTTPS, with its security headers', async ({
   server,
 }) => {
-  const [TLS_KEY, TLS_CERT] = ['key.pem', 'cert.pem'].map(name =>
-    path.join(server.photoDir, name),
-  );
-  const selfSigned =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync(
-    'openssl',
-    [...selfSigned.split(' '), '-keyout', TLS_KEY, '-out', TLS_CERT],
-    { stdio: 'ignore' },
+  const { keyPath: TLS_KEY, certificatePath: TLS_CERT } = createCertificate(
+    server.photoDir,
   );
   const host = await startProcess(server, { TLS_KEY, TLS_CERT });
   onTestFinished(host.kill);

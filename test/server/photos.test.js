@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect } from 'vitest';
+import { thumbKeyOf } from '../../server/photos/folderStore.js';
 import { test } from '../support/fixtures.js';
 import { jpeg, picture } from '../support/pictures.js';
 import { TODAY } from '../support/server.js';
@@ -138,4 +139,34 @@ test('a photo uploads when its fields follow its file', async ({
   const { body } = await agent.post('/photos', form);
 
   expect(body).toMatchObject({ status: 'uploaded' });
+});
+
+test('the full picture stands in for a lost thumbnail', async ({
+  server,
+  company: { agent },
+}) => {
+  const { body: photo } = await agent.upload(
+    '/photos',
+    await listPhoto(agent),
+    await jpeg(),
+  );
+  await server.photoStore.remove(thumbKeyOf(photo.objectKey));
+
+  expect(await agent.read(`/photos/${photo.id}/file?size=thumb`)).toEqual(
+    await server.photoStore.get(photo.objectKey),
+  );
+});
+
+test('a photo whose file is lost is not found', async ({
+  server,
+  company: { agent },
+}) => {
+  const { body: photo } = await agent.upload(
+    '/photos',
+    await listPhoto(agent),
+    await jpeg(),
+  );
+  await server.photoStore.remove(photo.objectKey);
+
+  expect((await agent.get(`/photos/${photo.id}/file`)).status).toBe(404);
 });

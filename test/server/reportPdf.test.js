@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { inVisualOrder } from '../../server/documents/pdfDirection.js';
+import { thumbKeyOf } from '../../server/photos/folderStore.js';
 import { accepted } from '../support/client.js';
 import { test } from '../support/fixtures.js';
 import { readPdf } from '../support/pdf.js';
@@ -73,6 +74,22 @@ test('a photo taken sideways is upright in the PDF, and one still on the phone s
 
   expect(pdf.pictureSizes).toEqual([[1200, 1600]]);
   expect(pdf.text).toContain('Waiting to upload');
+});
+
+test('a PDF marks a photo whose file is lost, and shows the others', async ({
+  server,
+  company: { agent },
+}) => {
+  const files = [await jpeg(100, 80), await jpeg(120, 80)];
+  const path = await fileReport(agent, { title: 'Door' }, files);
+  const lost = (await agent.list('photos')).find(({ width }) => width === 100);
+  await server.photoStore.remove(lost.objectKey);
+  await server.photoStore.remove(thumbKeyOf(lost.objectKey));
+
+  const pdf = await readPdf(await agent.read(path));
+
+  expect(pdf.pictureSizes).toEqual([[120, 80]]);
+  expect(pdf.text).toContain('File lost');
 });
 
 test('a PDF is in its reader’s language, and only for those who may read the report', async ({

@@ -1,4 +1,9 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import net from 'node:net';
+import { TLSSocket } from 'node:tls';
 import { expect, onTestFinished } from 'vitest';
+import { createCertificate } from '../support/certificate.js';
 import { request } from '../support/client.js';
 import { test } from '../support/fixtures.js';
 import { admin, startProcess, urlOf } from '../support/processes.js';
@@ -40,6 +45,37 @@ test('a faulty set-up ends with one sentence that says what to do', async ({
       expect.stringMatching(sentence),
     ]);
   }
+});
+
+test('a database certificate from a private authority says what to set', async ({
+  server,
+}) => {
+  const { keyPath, certificatePath } = createCertificate(server.photoDir);
+  const credentials = {
+    key: readFileSync(keyPath),
+    cert: readFileSync(certificatePath),
+  };
+  // PostgreSQL accepts a request for TLS with the byte S, and then shakes hands.
+  const database = net.createServer(socket =>
+    socket.once('data', () => {
+      socket.write('S');
+      new TLSSocket(socket, { isServer: true, ...credentials }).on(
+        'error',
+        () => {},
+      );
+    }),
+  );
+  await once(database.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => database.close());
+
+  const { ended } = await startProcess(server, {
+    DATABASE_URL: `postgres://127.0.0.1:${database.address().port}/any?sslmode=require`,
+  });
+
+  expect(await ended).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('set sslmode=verify-full&sslrootcert='),
+  });
 });
 
 test('the operator creates an organisation, and resets its manager’s password', async ({

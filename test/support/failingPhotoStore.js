@@ -8,6 +8,7 @@ export const createFailingPhotoStore = () => {
       files.set(key, bytes);
     },
     get: async key => files.get(key),
+    checkWritable: async () => {},
     remove: async key => files.delete(key),
   };
   return store;

@@ -14,6 +14,10 @@ export default {
     too_many_requests: 'Too many attempts. Try again in 15 minutes.',
     server_busy:
       'The server is handling many requests from your company. Try again in a moment.',
+    photo_directory_unwritable:
+      'The server cannot write to its photo directory.',
+    list_full:
+      'The history of this item is full, so it cannot take another entry. Create a new one to continue.',
     key_reused: 'A different change was already sent under this key.',
     server_error: 'The server had a problem. Try again in a moment.',
     unavailable: 'The server is busy. Try again in a moment.',

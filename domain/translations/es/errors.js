@@ -14,6 +14,10 @@ export default {
     too_many_requests: 'Demasiados intentos. Vuelva a probar en 15 minutos.',
     server_busy:
       'El servidor está atendiendo muchas solicitudes de su empresa. Vuelva a probar en un momento.',
+    photo_directory_unwritable:
+      'El servidor no puede escribir en su carpeta de fotos.',
+    list_full:
+      'El historial de este elemento está lleno y no admite más entradas. Cree uno nuevo para continuar.',
     key_reused: 'Ya se envió otro cambio con esta clave.',
     server_error:
       'El servidor ha tenido un problema. Vuelva a probar en un momento.',

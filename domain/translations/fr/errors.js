@@ -15,6 +15,10 @@ export default {
     too_many_requests: 'Trop de tentatives. Réessayez dans 15 minutes.',
     server_busy:
       'Le serveur traite beaucoup de demandes de votre entreprise. Réessayez dans un instant.',
+    photo_directory_unwritable:
+      'Le serveur ne peut pas écrire dans son dossier de photos.',
+    list_full:
+      'L’historique de cet élément est plein et ne peut plus rien recevoir. Créez-en un nouveau pour continuer.',
     key_reused: 'Une autre modification a déjà été envoyée avec cette clé.',
     server_error:
       'Le serveur a rencontré un problème. Réessayez dans un instant.',

@@ -15,6 +15,10 @@ export default {
       'Demasiadas tentativas. Tente de novo dentro de 15 minutos.',
     server_busy:
       'O servidor está a tratar muitos pedidos da sua empresa. Tente de novo daqui a pouco.',
+    photo_directory_unwritable:
+      'O servidor não consegue escrever na pasta de fotos.',
+    list_full:
+      'O histórico deste item está cheio e não aceita mais entradas. Crie um novo para continuar.',
     key_reused: 'Já foi enviada outra alteração com esta chave.',
     server_error: 'O servidor teve um problema. Tente de novo daqui a pouco.',
     unavailable: 'O servidor está ocupado. Tente de novo daqui a pouco.',
