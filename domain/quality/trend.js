@@ -36,6 +36,10 @@ const orderOf = ({ date, createdAt }) => date + createdAt;
 
 export const latestFirst = checks => sortBy(checks, orderOf).reverse();
 
-/** The last of these checks to come before `check`. */
-export const checkBefore = (check, checks) =>
-  latestFirst(checks).find(other => orderOf(other) < orderOf(check));
+/** The baseline of `check` among `checks`: the one that it re-checks, or else its agent's previous one. */
+export const findBaselineCheck = (check, checks) =>
+  latestFirst(checks).find(other =>
+    check.recheckOf
+      ? other.id === check.recheckOf
+      : other.agentId === check.agentId && orderOf(other) < orderOf(check),
+  );

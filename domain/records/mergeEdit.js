@@ -55,6 +55,9 @@ export const mergeEdit = ({ record, input, base = {}, time, sets = [] }) => {
   };
 };
 
+export const isEmptyPatch = patch =>
+  Object.keys(patch).every(name => name === 'base');
+
 /** The body of an edit: the values that differ from `base`, and what `base` held for them. */
 export const buildPatch = (base, values) => {
   const body = { base: {} };

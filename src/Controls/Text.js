@@ -10,6 +10,8 @@ const getTextStyle = memoizeStyle(({ colors, fontFamily }, variant, tone) => ({
   ...TYPE[variant],
   fontFamily,
   flexShrink: 1,
+  // Without it, a browser never makes a flex item narrower than its longest word.
+  maxWidth: '100%',
   color: colors[tone ?? DEFAULT_TONES[variant] ?? 'text'],
 }));
 

@@ -1,5 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 import { useServices, useUserSession } from '../Context/Engine.js';
+import { restoreDraftValues } from './restoreDraftValues.js';
 
 /**
  * Keeps a form's values on disk as they change, and brings them back. `origin`
@@ -21,8 +22,9 @@ export const useDraft = (name, { watch, reset, getValues }, origin) => {
 
     drafts.read(name).then(draft => {
       if (!draft || !isUntouched) return;
-      origin.current = draft.origin;
-      reset({ ...pristine.values, ...draft.values });
+      const presets = pristine.origin?.presets;
+      origin.current = { ...draft.origin, presets };
+      reset({ ...pristine.values, ...restoreDraftValues(draft, presets) });
       setWasRestored(true);
       setIsKept(true);
     }, reportError);

@@ -1,8 +1,9 @@
 import { useRoute } from '@react-navigation/native';
-import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { buildPatch, isEmptyPatch } from '@tidyround/domain/records/mergeEdit';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useServices, useUserSession } from '../Context/Engine.js';
+import { useTranslation } from '../Context/Language.js';
 import { rebaseFields } from '../Controllers/Sync/rejectedWrites.js';
 import { toast } from '../Controls/Toasts.js';
 import { useDraft } from './useDraft.js';
@@ -21,6 +22,7 @@ const pick = (source = {}, names) =>
  * when it has a `record`. `blank` names its fields and their starting values.
  * `toFields` and `toValues` convert where the form's shape is not the record's.
  * The route's `rejectedWriteId` opens a write from "Not sent" instead.
+ * `submitCommand` replaces the user session's `submit`.
  * `form.submit(extraFields)` adds fields that the form does not hold.
  */
 export const useRecordForm = ({
@@ -33,11 +35,14 @@ export const useRecordForm = ({
   draftName = record?.id ?? 'new',
   savedMessage,
   onSaved,
+  submitCommand,
 }) => {
+  const { t } = useTranslation();
   const userSession = useUserSession();
   const { newId } = useServices();
   const goBack = useGoBack();
-  const { rejectedWriteId } = useRoute().params ?? {};
+  const { params = {} } = useRoute();
+  const { rejectedWriteId } = params;
   const rejectedWrite = useSelector(state =>
     state.outbox.writes.find(({ id }) => id === rejectedWriteId),
   );
@@ -53,6 +58,7 @@ export const useRecordForm = ({
       origin: {
         id: record?.id ?? rejectedWrite?.body.id ?? newId(),
         seen: record && toFields(stored),
+        presets: record ? {} : pick(stored, Object.keys(pick(params, names))),
       },
     };
   });
@@ -61,7 +67,7 @@ export const useRecordForm = ({
   const submitFields = async fields => {
     const { id, seen } = origin.current;
     try {
-      return await userSession.submit(
+      return await (submitCommand ?? userSession.submit)(
         seen ? edit : create,
         { id, ...fields },
         { replacesId: rejectedWriteId },
@@ -81,12 +87,12 @@ export const useRecordForm = ({
       ...(seen ? buildPatch(seen, toFields(values)) : toFields(values)),
       ...extraFields,
     };
-    const isUnchanged = Object.keys(fields).every(name => name === 'base');
+    const isUnchanged = isEmptyPatch(fields);
     const savedId = isUnchanged ? id : await submitFields(fields);
     if (isUnchanged && rejectedWriteId)
       await userSession.rejectedWrites.discard(rejectedWriteId);
     draft.clear();
-    toast(savedMessage);
+    toast(isUnchanged ? t('common.nothingChanged') : savedMessage);
     (onSaved ?? goBack)(savedId);
   };
 

@@ -1,10 +1,12 @@
 import { buildTimeline } from '@tidyround/domain/interventions/timeline';
+import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { expect, test } from 'vitest';
 import { buildTapWrite } from '../../src/Screens/Interventions/buildTapWrite.js';
 import {
   getDisplayStatus,
   selectClockControl,
   selectCrewTimes,
+  selectDueWork,
   selectInterventions,
 } from '../../src/Screens/Interventions/selectors.js';
 import {
@@ -95,4 +97,28 @@ test('a missed visit with zero minutes entered is not listed', () => {
   planVisit('08:00', '10:00').enterHours(awa, { workedMin: 0 });
   expect(records.all('interventions')).toHaveLength(1);
   expect(selectInterventions(records, {})).toEqual([]);
+});
+
+test('an agent’s due work is their unstarted ad-hoc work up to today', () => {
+  const rework = {
+    adHoc: true,
+    status: 'planned',
+    agentIds: ['awa'],
+    date: '2027-03-04',
+  };
+  const rows = [
+    { ...rework, id: 'today' },
+    { ...rework, id: 'overdue', date: '2027-03-03' },
+    { ...rework, id: 'tomorrow', date: '2027-03-05' },
+    { ...rework, id: 'done', status: 'done' },
+    { ...rework, id: 'colleague', agentIds: ['jo'] },
+  ];
+  const records = readSnapshot({
+    interventions: new Map(rows.map(row => [row.id, row])),
+  });
+
+  expect(selectDueWork(records, 'awa', '2027-03-04')).toMatchObject([
+    { id: 'overdue' },
+    { id: 'today' },
+  ]);
 });

@@ -108,3 +108,18 @@ test('"Edit" is offered only where a form can hold the whole write', () => {
     null,
   );
 });
+
+test.for([
+  [
+    'dashboardWidgets',
+    ['orders', 'assignments'],
+    'Pending orders\nToday’s assignments',
+  ],
+  ['sidebarPins', ['hours'], 'Hours'],
+  ['theme', 'system', 'Same as the device'],
+])(
+  'a conflict in %s shows the names from Settings',
+  ([name, value, expected]) => {
+    expect(formatValue(name, value, wording)).toBe(expected);
+  },
+);

@@ -19,7 +19,7 @@ const expectLayout = async page => {
   await expect(widgets.first()).toHaveAccessibleName('Upcoming appointments');
   await expect(
     page.getByRole('group', { name: 'Shortcuts' }).getByRole('button'),
-  ).toHaveText([/New report/, /Orders/]);
+  ).toHaveText([/New report/, /Orders/, /Requests/, /Hours/]);
 };
 
 test('acceptance check 10: preferences persist', async ({
@@ -40,6 +40,8 @@ test('acceptance check 10: preferences persist', async ({
   await tab(page, 'More').click();
   await button(page, 'Pin Orders').click();
   await expect(button(page, 'Unpin Orders')).toBeVisible();
+  await button(page, 'Pin Hours').click();
+  await expect(button(page, 'Unpin Hours')).toBeVisible();
 
   await page.reload();
   await expectLayout(page);

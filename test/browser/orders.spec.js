@@ -23,7 +23,7 @@ test('an agent repeats the last order within 4 taps of Home, and a supervisor ap
   await expect(button(lead, 'Approve')).toHaveCount(2);
   await button(lead, 'Approve').first().click();
 
-  // It keeps its place, so a second tap cannot land on the colleague's order.
+  // The approved order keeps its position in the Pending list.
   await expect(shown(lead, 'Waiting for delivery')).toBeVisible();
   await expect(phone.getByRole('radio', { name: 'Approved 2' })).toBeVisible();
   expect((await agent.list('orders')).at(-1).lines).toMatchObject([
@@ -121,20 +121,24 @@ test('a manager picks the totals of the selected orders, and delivers them toget
     ]);
 });
 
-test('repeating the last order keeps a quantity that is already entered', async ({
+test('repeating the last order keeps the site and a quantity that are already entered', async ({
   company,
   deviceOf,
 }) => {
   const { order } = await stockUp(company);
   await order();
+  await company.manager.create('sites', { name: 'Depot' });
   const page = await deviceOf(company.agent);
   await button(page, 'Orders').click();
   await button(page, 'New order').click();
+  await button(page, /^Site: /).click();
+  await page.getByRole('radio', { name: 'Depot' }).click();
   await textbox(page, 'Quantity: Descaler 1 L').fill('7');
   await button(page, /^Repeat last order/).click();
 
   await expect(textbox(page, 'Quantity: Bin bags 50 L')).toHaveValue('4');
   await expect(textbox(page, 'Quantity: Descaler 1 L')).toHaveValue('7');
+  await expect(button(page, 'Site: Depot')).toBeVisible();
 });
 
 test('a double click on Approve does not approve an order in the list behind', async ({

@@ -197,7 +197,7 @@ test('a visit before the device’s window is not called missed until the server
 
   await goOffline(page);
   await tab(page, 'Planning').click();
-  await button(page, 'Week').click();
+  await page.getByRole('radio', { name: 'Week' }).click();
   await button(page, 'Go to a date').click();
   await button(page, 'Thursday 4 March').click();
   await expect(shown(page, 'Not loaded')).toHaveCount(2);

@@ -3,7 +3,7 @@ import { bandOf, scoreOf, weakItems } from '@tidyround/domain/quality/score';
 import { checklistFor } from '@tidyround/domain/quality/templates';
 import {
   PERIODS,
-  checkBefore,
+  findBaselineCheck,
   scoreTrend,
   stepsOf,
 } from '@tidyround/domain/quality/trend';
@@ -80,11 +80,31 @@ test('the check before goes by the date of the inspection, then by when it was s
   const evening = { date: '2027-03-04', createdAt: '2027-03-04T18:00' };
   const backdated = { date: '2027-03-01', createdAt: '2027-03-05T09:00' };
   const checks = [evening, backdated, morning];
-  expect(checks.map(check => checkBefore(check, checks))).toEqual([
+  expect(checks.map(check => findBaselineCheck(check, checks))).toEqual([
     morning,
     undefined,
     backdated,
   ]);
+});
+
+const FAILED_CHECK = {
+  id: 'failed',
+  agentId: 'awa',
+  date: '2027-03-01',
+  createdAt: '',
+};
+
+test('a re-check is compared with the check that it repeats', () => {
+  const between = { ...FAILED_CHECK, id: 'between', date: '2027-03-02' };
+  const recheck = { ...between, date: '2027-03-03', recheckOf: 'failed' };
+  expect(findBaselineCheck(recheck, [FAILED_CHECK, between])).toBe(
+    FAILED_CHECK,
+  );
+});
+
+test('a check is not compared with another agent’s', () => {
+  const check = { agentId: 'jo', date: '2027-03-02', createdAt: '' };
+  expect(findBaselineCheck(check, [FAILED_CHECK])).toBeUndefined();
 });
 
 test('an edit reads as one line for each thing that changed', () => {

@@ -14,6 +14,7 @@ import { AgentField } from '../../Controls/Forms/AgentField.js';
 import { ChoiceField } from '../../Controls/Forms/ChoiceField.js';
 import { DateField, TimeField } from '../../Controls/Forms/DateTimeField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { PastDateWarning } from '../../Controls/Forms/PastDateWarning.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { Column, Line } from '../../Controls/Layout.js';
 import { Note } from '../../Controls/Note.js';
@@ -89,7 +90,7 @@ const AppointmentForm = ({ record, route: { params = {} } }) => {
       />
       <Section icon="calendar-clock-outline" title={t('fieldNames.at')}>
         <Line wrap gap={10} style={{ alignItems: 'flex-start' }}>
-          <Column style={{ flexGrow: 3, flexBasis: 180 }}>
+          <Column style={{ flexGrow: 3, flexBasis: 260 }}>
             <DateField name="date" label={t('fieldNames.date')} />
           </Column>
           <Column style={{ flexGrow: 2, flexBasis: 130 }}>
@@ -101,6 +102,7 @@ const AppointmentForm = ({ record, route: { params = {} } }) => {
           label={t('fieldNames.durationMin')}
           options={lengthOptions(record?.durationMin)}
         />
+        <PastDateWarning name="date" timeName="time" />
         <ClashWarnings id={record?.id} />
       </Section>
       <TextField

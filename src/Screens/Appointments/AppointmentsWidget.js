@@ -6,6 +6,7 @@ import { useMinute } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Divider } from '../../Controls/Layout.js';
+import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { Row } from '../../Controls/Row.js';
 import { Caption, Text, joinLabels } from '../../Controls/Text.js';
 import { useAll, useMe, useWhere } from '../../Hooks/useRecords.js';
@@ -19,7 +20,7 @@ const RowGroup = ({ title, appointments, renderRow }) =>
     <>
       <Divider />
       <Caption>{joinLabels(title, appointments.length)}</Caption>
-      {appointments.slice(0, MAX_ROWS).map(renderRow)}
+      <ShowMore first={MAX_ROWS} items={appointments} renderItem={renderRow} />
     </>
   );
 

@@ -18,7 +18,7 @@ const useMatching = ({ query, ...filters }) => {
       describe.title(appointment),
       appointment.place,
       appointment.notes,
-      appointment.followUp,
+      ...appointment.followUpNotes.map(({ text }) => text),
       appointment.outcome,
     ],
     [describe],

@@ -1,5 +1,7 @@
+import { isEmptyPatch } from '@tidyround/domain/records/mergeEdit';
 import { useRef } from 'react';
 import { useUserSession } from '../../Context/Engine.js';
+import { useTranslation } from '../../Context/Language.js';
 import { toast } from '../../Controls/Toasts.js';
 import { useDraft } from '../../Hooks/useDraft.js';
 import { useForm } from '../../Hooks/useForm.js';
@@ -12,13 +14,16 @@ export const useNoteForm = ({
   toFields,
   savedMessage,
 }) => {
+  const { t } = useTranslation();
   const { submit } = useUserSession();
   const form = useForm({
     values,
     save: async typed => {
-      await submit(command, { id, ...toFields(typed) });
+      const fields = toFields(typed);
+      const isUnchanged = isEmptyPatch(fields);
+      if (!isUnchanged) await submit(command, { id, ...fields });
       draft.clear();
-      toast(savedMessage);
+      toast(isUnchanged ? t('common.nothingChanged') : savedMessage);
     },
   });
   const name = `appointments/${id}/${Object.keys(values)}`;

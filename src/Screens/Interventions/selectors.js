@@ -46,6 +46,18 @@ export const selectInterventions = (records, { siteId, agentId }) => {
   ];
 };
 
+/** The unstarted ad-hoc work of `userId`, such as rework, that is due by `today`. */
+export const selectDueWork = (records, userId, today) =>
+  sortBy(
+    records
+      .where('interventions', { status: 'planned' })
+      .filter(
+        ({ adHoc, agentIds, date }) =>
+          adHoc && date <= today && agentIds.includes(userId),
+      ),
+    ({ date }) => date,
+  );
+
 /** The count of listed interventions for each of OPEN_STATUSES. */
 export const selectOpenCounts = records =>
   OPEN_STATUSES.map(

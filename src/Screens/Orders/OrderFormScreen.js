@@ -50,7 +50,7 @@ export const OrderFormScreen = ({ route }) => {
     [items, sourceOrder, myOrders],
   );
 
-  // Quantities that are already entered take precedence over the repeated ones.
+  // A site and quantities that are already entered take precedence over the repeated ones.
   const repeatLastOrder = () => {
     const [lastOrder] = myOrders;
     const { siteId, lines } = selectRepeatedFields(
@@ -63,7 +63,7 @@ export const OrderFormScreen = ({ route }) => {
       ({ itemId }) => !enteredIds.includes(itemId),
     );
     setSourceOrder(lastOrder);
-    if (siteId) form.setValue('siteId', siteId);
+    form.setValue('siteId', form.getValues('siteId') ?? siteId ?? null);
     form.setValue('lines', [...enteredLines, ...addedLines]);
     form.clearErrors();
   };

@@ -19,6 +19,27 @@ export const selectOrders = (records, siteId) =>
     siteId ? records.where('orders', { siteId }) : records.all('orders'),
   );
 
+/**
+ * Adds to `listedIds` the other `orders` that have `status`: at the end, but for the
+ * pending ones of `userId`, which go first. Returns `listedIds` itself if there is none.
+ */
+export const addArrivals = (listedIds, orders, { status, userId }) => {
+  const knownIds = new Set(listedIds);
+  const arrivals = orders.filter(
+    order => order.status === status && !knownIds.has(order.id),
+  );
+  if (arrivals.length === 0) return listedIds;
+
+  const goesFirst = ({ requesterId }) =>
+    listedIds.length > 0 && status === 'pending' && requesterId === userId;
+  const getIds = predicate => arrivals.filter(predicate).map(({ id }) => id);
+  return [
+    ...getIds(goesFirst),
+    ...listedIds,
+    ...getIds(order => !goesFirst(order)),
+  ];
+};
+
 export const selectOwnOrders = (records, requesterId) =>
   newestFirst(records.where('orders', { requesterId }));
 

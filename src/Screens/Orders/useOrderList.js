@@ -1,37 +1,41 @@
-import { useMemo } from 'react';
-import { useUserSession } from '../../Context/Engine.js';
+import { useMemo, useState } from 'react';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useSearch } from '../../Hooks/useSearch.js';
-import { selectOrderSearchTexts, selectOrders } from './selectors.js';
+import {
+  addArrivals,
+  selectOrderSearchTexts,
+  selectOrders,
+} from './selectors.js';
 
-// By status, the field that holds the instant at which an order left it.
-const EXIT_TIME_FIELDS = { pending: 'decidedAt', approved: 'deliveredAt' };
+/** The ids that the list of `status` has shown since it was opened, in display order. */
+const useListedIds = (orders, status, siteId) => {
+  const userId = useMe().id;
+  const [listed, setListed] = useState({ ids: [] });
+  const isSameList = listed.status === status && listed.siteId === siteId;
+  const ids = addArrivals(isSameList ? listed.ids : [], orders, {
+    status,
+    userId,
+  });
+  if (ids !== listed.ids) setListed({ status, siteId, ids });
+  return ids;
+};
 
 /**
- * The `orders` of one status, and `countOrders(status)` for any. An order that the user has
- * just advanced keeps its position, or a double tap would land on the next one's button.
+ * The `orders` of one status, and `countOrders(status)` for any. A row keeps its
+ * position when an order arrives or changes status, so no button moves under the finger.
  */
 export const useOrderList = ({ status, siteId, query }) => {
-  const myId = useMe().id;
-  const { now } = useUserSession();
-  const matchingOrders = useSearch(
-    useRecordSelector(selectOrders, siteId),
-    selectOrderSearchTexts,
-    query,
-  );
-
-  const isListed = useMemo(() => {
-    const openedAt = now();
-    return order =>
-      order.status === status ||
-      (order.updatedBy === myId && order[EXIT_TIME_FIELDS[status]] > openedAt);
-  }, [now, status, myId]);
+  const siteOrders = useRecordSelector(selectOrders, siteId);
+  const listedIds = useListedIds(siteOrders, status, siteId);
+  const matchingOrders = useSearch(siteOrders, selectOrderSearchTexts, query);
 
   return {
-    orders: useMemo(
-      () => matchingOrders.filter(isListed),
-      [matchingOrders, isListed],
-    ),
+    orders: useMemo(() => {
+      const ordersById = new Map(
+        matchingOrders.map(order => [order.id, order]),
+      );
+      return listedIds.flatMap(id => ordersById.get(id) ?? []);
+    }, [matchingOrders, listedIds]),
     countOrders: countedStatus =>
       matchingOrders.filter(order => order.status === countedStatus).length,
   };

@@ -4,8 +4,8 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useMemo, useState } from 'react';
 import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
-import { Chip } from '../../Controls/Chips.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
+import { SegmentedControl } from '../../Controls/SegmentedControl.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
@@ -96,14 +96,17 @@ export const PlanningScreen = ({ navigation, route }) => {
         />
       ),
     },
-    chips: SPANS.map(name => (
-      <Chip
-        key={name}
-        title={t(`planning.spans.${name}`)}
-        isSelected={name === span}
-        onPress={() => navigation.setParams({ span: name })}
+    views: (
+      <SegmentedControl
+        label={t('common.view')}
+        options={SPANS.map(value => ({
+          value,
+          label: t(`planning.spans.${value}`),
+        }))}
+        value={span}
+        onChange={value => navigation.setParams({ span: value })}
       />
-    )),
+    ),
   };
 
   const { attention, ...otherFilters } = filters;

@@ -1,13 +1,16 @@
 import { isLead } from '@tidyround/domain/people/roles';
+import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Card } from '../../Controls/Card.js';
 import { Divider } from '../../Controls/Layout.js';
 import { Row } from '../../Controls/Row.js';
 import { joinLabels } from '../../Controls/Text.js';
-import { useMe, useWhere } from '../../Hooks/useRecords.js';
+import { useMe, useRecordSelector, useWhere } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
+import { selectDueWork } from '../Interventions/selectors.js';
 import { CurrentWork } from './Today/CurrentWork.js';
+import { DueWorkRow } from './Today/DueWorkRow.js';
 import { OtherVisits } from './Today/OtherVisits.js';
 import { TeamDay } from './Today/TeamDay.js';
 import { useTodaysVisits } from './Today/useTodaysVisits.js';
@@ -35,6 +38,7 @@ const AgentCard = ({
   const currentId = (activeIntervention ?? nextVisit)?.id;
   const total = expectedVisits.length;
   const done = expectedVisits.filter(({ state }) => state === 'done').length;
+  const dueWork = useRecordSelector(selectDueWork, useMe().id, useToday());
   return (
     <Card isWidget>
       {currentId && (
@@ -46,7 +50,16 @@ const AgentCard = ({
           <Divider />
         </>
       )}
-      <Heading subtitle={total > 0 && t('planning.doneOf', { done, total })} />
+      <Heading
+        subtitle={joinLabels(
+          total > 0 && t('planning.doneOf', { done, total }),
+          dueWork.length > 0 &&
+            t('common.extraJobs', { count: dueWork.length }),
+        )}
+      />
+      {dueWork.map(intervention => (
+        <DueWorkRow key={intervention.id} intervention={intervention} />
+      ))}
       <OtherVisits
         visits={visits.filter(({ id }) => id !== currentId)}
         showsNextDay={!currentId}

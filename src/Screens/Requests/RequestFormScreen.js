@@ -10,6 +10,7 @@ import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { ChoiceField } from '../../Controls/Forms/ChoiceField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { PastDateWarning } from '../../Controls/Forms/PastDateWarning.js';
 import { PickerField } from '../../Controls/Forms/PickerField.js';
 import { SiteField } from '../../Controls/Forms/PlaceFields.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
@@ -89,6 +90,7 @@ export const RequestFormScreen = () => {
       {isAbsence && (
         <Section icon="calendar-remove-outline" title={t('requests.days')}>
           <AbsenceDays />
+          <PastDateWarning name="firstDay" />
           <AbsenceKindField />
           <Note icon="shield-lock-outline">
             {t('requests.noMedicalDetail')}

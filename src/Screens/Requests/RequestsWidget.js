@@ -3,9 +3,12 @@ import {
   REQUEST_TYPES,
   isUnresolved,
 } from '@tidyround/domain/requests/requests';
+import { useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
+import { joinLabels } from '../../Controls/Text.js';
 import { useAll } from '../../Hooks/useRecords.js';
+import { selectRequestCount } from './selectors.js';
 
 export const RequestsWidget = () => {
   const { t } = useTranslation();
@@ -15,12 +18,19 @@ export const RequestsWidget = () => {
     const count = unresolved.filter(request => request.type === type).length;
     return count > 0 ? [t(`requests.counts.${type}`, { count })] : [];
   });
+  const badgeCount = useSelector(selectRequestCount);
+  const badgeLabel =
+    badgeCount > 0 &&
+    badgeCount !== unresolved.length &&
+    t('common.forYou', { total: badgeCount });
 
   return (
     <CountWidget
       icon="message-alert-outline"
       title={t('requests.widget')}
-      subtitle={summary.join(', ') || t('requests.allAnswered')}
+      subtitle={
+        joinLabels(badgeLabel, summary.join(', ')) || t('requests.allAnswered')
+      }
       count={unresolved.length}
       onPress={() => navigation.navigate('Requests')}
     />

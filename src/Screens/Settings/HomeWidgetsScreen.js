@@ -45,6 +45,8 @@ const WidgetRow = ({ name, shown, onChange }) => {
         <CheckRow
           title={title}
           isChecked={isShown}
+          // A toggle moves the row, and another takes its position.
+          isRepeatable={false}
           onPress={() => onChange(toggled(shown, name))}
         />
       </Column>

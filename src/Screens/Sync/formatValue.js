@@ -1,3 +1,4 @@
+import { subjectOf } from '@tidyround/domain/preferences/layout';
 import { date, instant } from '@tidyround/domain/records/fields';
 import { addDays } from '@tidyround/domain/time/dates';
 import {
@@ -72,6 +73,11 @@ const WORDS_BY_FIELD = {
   soldMinPerMonth: formatMinutes,
   monthlyPriceCents: formatCents,
   hourlyCostCents: formatCents,
+  dashboardWidgets: (name, { t }) =>
+    t(`home.widgets.${subjectOf(name)}`, { defaultValue: name }),
+  sidebarPins: (name, { t }) =>
+    t(`menu.${capitalise(subjectOf(name))}`, { defaultValue: name }),
+  theme: (theme, { t }) => t(`settings.themes.${theme}`),
   locale: language => LANGUAGE_NAMES[language],
   absenceKind: (kind, { t }) => t(`requests.absenceKinds.${kind}`),
   role: (role, { t }) => t(`roles.${role}`),

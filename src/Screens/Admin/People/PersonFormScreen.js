@@ -10,7 +10,7 @@ import { useForm } from '../../../Hooks/useForm.js';
 import { useGoBack } from '../../../Hooks/useGoBack.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
 import { AdminForm } from '../Controls/AdminForm.js';
-import { sendInvitation } from './accounts.js';
+import { invitePerson, sendUserEdit } from './accounts.js';
 import { PersonFields } from './PersonFields.js';
 import { SlipsSheet } from './Slips.js';
 
@@ -25,37 +25,21 @@ const BLANK = {
   locale: 'en',
 };
 
-// Another organisation on this server may hold a login that looks free here.
-const inviteUnderFreeLogin = async (api, fields, nextLogin) => {
-  for (;;) {
-    try {
-      return await sendInvitation(api, {
-        ...fields,
-        login: nextLogin(fields.displayName),
-      });
-    } catch (error) {
-      if (error.fields?.login !== 'taken') throw error;
-    }
-  }
-};
-
 // Never queued, because the password comes back once, in the server's answer.
 const Invitation = () => {
   const { t } = useTranslation();
   const { api } = useUserSession();
   const goBack = useGoBack();
-  const origin = useRef({ id: useServices().newId() });
+  const { newId } = useServices();
+  const origin = useRef({ id: newId() });
   const logins = new Set(useAll('users').map(({ login }) => login));
   const [slip, setSlip] = useState(null);
 
   const form = useForm({
     values: { ...BLANK, locale: useMe().locale },
     save: async values => {
-      const fields = { ...values, ...origin.current };
       setSlip(
-        await (values.login.trim()
-          ? sendInvitation(api, fields)
-          : inviteUnderFreeLogin(api, fields, createLoginMaker(logins))),
+        await invitePerson(values, { api, idRef: origin, newId, logins }),
       );
       draft.clear();
     },
@@ -80,19 +64,26 @@ const Invitation = () => {
   );
 };
 
-const PersonForm = ({ record }) =>
-  record ? (
+const PersonEdit = ({ record }) => {
+  const { api, submit } = useUserSession();
+  // A login is unique across organisations, so only the server can accept a new one.
+  const submitCommand = (command, patch) =>
+    'login' in patch ? sendUserEdit(api, patch) : submit(command, patch);
+  return (
     <AdminForm
       title={record.displayName}
       edit={editUser}
       record={record}
       blank={BLANK}
+      submitCommand={submitCommand}
     >
       <PersonFields login={{ isRequired: true }} />
     </AdminForm>
-  ) : (
-    <Invitation />
   );
+};
+
+const PersonForm = ({ record }) =>
+  record ? <PersonEdit record={record} /> : <Invitation />;
 
 export const PersonFormScreen = withRecord(
   'users',

@@ -9,7 +9,7 @@ import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { MenuBadge } from '../../../Navigation/MenuBadge.js';
 import { usePins } from '../../../Navigation/usePins.js';
 
-const UNTIL_PINNED = ['Orders', 'Requests'];
+const PERMANENT_TILES = ['Orders', 'Requests'];
 
 const LETTER_WIDTH = 8.4;
 
@@ -39,11 +39,9 @@ const Tile = ({ name, icon, title }) => {
 export const Tiles = () => {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { items, pinned } = usePins();
-  const shown =
-    pinned.length > 0
-      ? pinned
-      : items.filter(({ name }) => UNTIL_PINNED.includes(name));
+  const shown = usePins().items.filter(
+    ({ name, isPinned }) => isPinned || PERMANENT_TILES.includes(name),
+  );
 
   return (
     <Line

@@ -59,23 +59,28 @@ export const LinesField = ({ catalogue }) => {
   const field = useField('lines');
   const [query, setQuery] = useState('');
   const [limit, setLimit] = useState(PAGE_SIZE);
+  // A row stays while its quantity is cleared and typed again.
+  const [editedIds, setEditedIds] = useState(() => new Set());
 
   const quantities = new Map(
     field.value.map(({ itemId, qty }) => [itemId, String(qty)]),
   );
-  const setQuantity = (id, value) =>
+  const setQuantity = (id, value) => {
+    setEditedIds(new Set(editedIds).add(id));
     field.onChange(
       [...new Map(quantities).set(id, value)]
         .filter(([, qty]) => qty !== '')
         .map(([itemId, qty]) => ({ itemId, qty })),
     );
+  };
+  const isInUse = id => quantities.has(id) || editedIds.has(id);
 
   const matches = matcherFor(query);
   const matchingItems = catalogue.filter(
-    ({ id, name, active }) => (active || quantities.has(id)) && matches(name),
+    ({ id, name, active }) => (active || isInUse(id)) && matches(name),
   );
   const visibleItems = matchingItems.filter(
-    ({ id }, index) => index < limit || quantities.has(id),
+    ({ id }, index) => index < limit || isInUse(id),
   );
 
   return (

@@ -1,4 +1,4 @@
-import { checkBefore } from '@tidyround/domain/quality/trend';
+import { findBaselineCheck } from '@tidyround/domain/quality/trend';
 import { addDays } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback, useState } from 'react';
@@ -33,7 +33,10 @@ const ChangeSinceLast = ({ check }) => {
   const format = useFormat();
   const { history } = useUserSession();
   const { sectorId, date } = check;
-  const last = checkBefore(check, useWhere('quality-checks', { sectorId }));
+  const last = findBaselineCheck(
+    check,
+    useWhere('quality-checks', { sectorId }),
+  );
 
   // A sector that is checked once a quarter has its last check outside the device's window.
   const loadYear = useCallback(
