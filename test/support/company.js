@@ -4,7 +4,7 @@ import { createOrganization } from '../../server/auth/createOrganization.js';
 import { hashPassword } from '../../server/auth/passwords.js';
 import { openSignIn } from '../../server/auth/tokens.js';
 import { serverCaller } from '../../server/records/store.js';
-import { clientFor } from './client.js';
+import { accepted, clientFor } from './client.js';
 import { TODAY } from './server.js';
 
 export const PASSWORD = randomBytes(9).toString('base64url');
@@ -40,22 +40,18 @@ export const createCompany = async server => {
     login: `elise.${suffix}`,
     displayName: 'Elise Novak',
   });
-  const manager = await signIn(server, {
-    id: userId,
-    orgId,
-    login,
-    role: 'manager',
-  });
+  const actor = { id: userId, orgId, login, role: 'manager', locale: 'en' };
+  const managerCaller = { actor, reach: [userId], timeZone: TIME_ZONE };
+  const manager = await signIn(server, actor);
 
   const hire = async (displayName, role, fields) => {
     const name = `${displayName.split(' ')[0]}.${suffix}`;
-    const user = await manager.create('users', {
-      login: name,
-      displayName,
-      role,
-      ...fields,
-    });
-    return signIn(server, user);
+    const body = { login: name, displayName, role, ...fields };
+    // The route would also hash a temporary password, which no test here uses.
+    const [result] = await server.context.store.write(managerCaller, [
+      { method: 'POST', path: '/users', body },
+    ]);
+    return signIn(server, await accepted(result));
   };
 
   const [supervisor, otherSupervisor] = await Promise.all([
