@@ -20,6 +20,7 @@ export const syncInBackground = engine => {
   const sync = async () => {
     await engine.start();
     await engine.userSession()?.syncNow();
+    await engine.deliverFieldWork();
     await waitForState(engine.store, hasNothingToUpload);
     await notifier.settled();
   };

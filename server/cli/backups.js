@@ -91,8 +91,8 @@ export const backUp = (connection, photoDir, backupDirectory) =>
     return { copied: storedKeys.length, gone: keys.length - storedKeys.length };
   });
 
-/** Loads a backup into an empty database, with no sign-ins. `replayAccountLog` must follow. */
-export const restoreBackup = (connection, photoDir, backupDirectory) =>
+/** Loads a backup into an empty database, exactly as it was taken. */
+export const loadBackup = (connection, photoDir, backupDirectory) =>
   withClient(connection, async client => {
     const { dump, photos } = partsOf(backupDirectory);
     if (!existsSync(dump))
@@ -115,8 +115,15 @@ export const restoreBackup = (connection, photoDir, backupDirectory) =>
       '--single-transaction',
       dump,
     ]);
-    // A new epoch makes each device resend its writes and reload its records.
-    await client.query(
-      'delete from sign_ins; delete from sign_in_codes; update clocks set epoch = default',
-    );
   });
+
+/** Loads a backup, and ends its sign-ins. `replayAccountLog` must follow. */
+export const restoreBackup = async (connection, photoDir, backupDirectory) => {
+  await loadBackup(connection, photoDir, backupDirectory);
+  // A new epoch makes each device resend its writes and reload its records.
+  await withClient(connection, client =>
+    client.query(
+      'delete from sign_ins; delete from sign_in_codes; update clocks set epoch = default',
+    ),
+  );
+};

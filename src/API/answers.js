@@ -19,6 +19,8 @@ export const healthAnswer = z.object({ status: z.literal('ok') });
 export const signInAnswer = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  deliveryToken: z.string().optional(),
+  epoch: z.string().optional(),
   user: recordAnswer,
   timeZone: z.string(),
   serverTime: z.iso.datetime(),
@@ -28,6 +30,10 @@ export const recoveryAnswer = z.object({ sendsCodes: z.boolean() });
 
 export const batchAnswer = z.object({
   results: z.array(z.object({ status: z.int(), body: z.any() })).min(1),
+});
+
+export const deliveryAnswer = z.object({
+  statuses: z.array(z.int().nullable()).min(1),
 });
 
 export const syncAnswer = z.object({

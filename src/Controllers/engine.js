@@ -31,6 +31,9 @@ export const createEngine = handedIn => {
     signOut: () => session.end(),
     stop: session.stop,
 
+    /** Sends the field work of users who have signed out. It also runs by itself. */
+    deliverFieldWork: session.deliverFieldWork,
+
     /** For a sign-in or sign-out that another browser tab has already stored. */
     resumeSession: session.resume,
     closeSession: session.close,

@@ -10,12 +10,15 @@ import { createSignedInApi } from './Session/signedInApi.js';
 import { createCache } from './Storage/cache.js';
 import { createDrafts } from './Storage/drafts.js';
 import { createEffectCache } from './Storage/effectCache.js';
+import { createJournal } from './Storage/journal.js';
 import { keysOf } from './Storage/keyValueStorage.js';
 import { migrateFormat1 } from './Storage/migrateFormat1.js';
+import { readStoredOutbox } from './Storage/storedOutbox.js';
 import { createHistory } from './Sync/history.js';
 import { createOutbox } from './Sync/outbox.js';
 import { createPuller } from './Sync/pull.js';
 import { createRejectedWrites } from './Sync/rejectedWrites.js';
+import { createSender } from './Sync/sendQueue.js';
 import { createSubmit } from './Sync/submit.js';
 import { createSyncLoop } from './Sync/syncLoop.js';
 
@@ -57,15 +60,17 @@ export const createUserSession = options => {
   const cache = createCache(context);
   const effectCache = createEffectCache(context);
   const outbox = createOutbox(context);
-  const pullChanges = createPuller(context, { api, cache, outbox });
-  const syncLoop = createSyncLoop(context, { api, outbox, pullChanges });
-  const uploads = createUploads(context, { api, outbox });
+  const journal = createJournal(context);
   const rejectedWrites = createRejectedWrites(context, outbox);
+  const sender = createSender(context, { api, outbox, rejectedWrites });
+  const pullChanges = createPuller(context, { api, cache, outbox, journal });
+  const syncLoop = createSyncLoop(context, { api, sender, pullChanges });
+  const uploads = createUploads(context, { api, outbox, journal });
   const { submit, submitAll } = createSubmit(context, {
     outbox,
     rejectedWrites,
   });
-  const photos = createPhotos(context, { api, outbox, submit });
+  const photos = createPhotos(context, { api, outbox, journal, submit });
 
   let isLeader = false;
   let isSignedOut = false;
@@ -74,7 +79,7 @@ export const createUserSession = options => {
   const load = () =>
     outbox.withLock(async () => {
       await cache.load();
-      const stored = await outbox.read();
+      const stored = await readStoredOutbox(context);
       const writes = await migrateFormat1(context, cache, stored.writes);
       const snapshot = cache.buildSnapshot();
       const revision = cache.getRevision();
@@ -82,22 +87,26 @@ export const createUserSession = options => {
       const effects = await effectCache.load(revision);
       store.dispatch(
         storageLoaded(
-          { snapshot, revision, lastSyncedAt, writes, photos: stored.photos },
+          { ...stored, snapshot, revision, lastSyncedAt, writes },
           { snapshot, effects },
         ),
       );
     });
 
+  const retryFailedPhotos = () => photos.retryFailed().catch(reportError);
+
   const syncNow = async () => {
-    if (isLeader) await syncLoop.syncNow();
-    else store.dispatch(syncRequested());
+    const round = isLeader
+      ? syncLoop.syncNow()
+      : store.dispatch(syncRequested());
+    await Promise.all([round, retryFailedPhotos()]);
   };
 
   const runLeaderTasks = async () => {
     const saveEffects = () => effectCache.save().catch(reportError);
     observeState(store, ({ view }) => view, saveEffects);
     BACKGROUND_TASKS.forEach(startTask => startTask(userSession));
-    await Promise.all([syncLoop.run(), uploads.run()]);
+    await Promise.all([syncLoop.run(), uploads.run(), retryFailedPhotos()]);
   };
 
   const userSession = {

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-/** `{ snapshot, revision, lastSyncedAt, writes, photos }`, as read from storage. */
+/** `{ snapshot, revision, lastSyncedAt, writes, photos, damaged }`, as read from storage. */
 export const storageLoaded = createAction(
   'storage/loaded',
   (payload, replay) => ({ payload, meta: { replay } }),

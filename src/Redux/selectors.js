@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { isPending } from './view.js';
+import { failsOnServer, findBlockedWrites } from './writeDependencies.js';
 
 export const selectRecords = state => state.view.records;
 
@@ -33,20 +34,31 @@ const getReleasedPhotos = (photos, writes) => {
 
 export const selectOutbox = createSelector(
   state => state.outbox,
-  ({ writes, photos }) => {
+  ({ writes, photos, damaged }) => {
     const waiting = filterByState(writes, 'waiting');
+    const blockedWrites = findBlockedWrites(waiting, failsOnServer);
+    const isDeferred = write => write.deferral || blockedWrites.has(write);
     const refused = filterByState(writes, 'refused');
     const releasedPhotos = getReleasedPhotos(photos, writes);
     const waitingPhotos = filterByState(releasedPhotos, 'waiting');
-    const failedPhotos = filterByState(releasedPhotos, 'failed', 'missing');
+    const failedPhotos = filterByState(
+      releasedPhotos,
+      'failed',
+      'missing',
+      'unlisted',
+    );
     return {
       waiting,
+      /** The two parts of `waiting`. */
+      inOrder: waiting.filter(write => !isDeferred(write)),
+      deferred: waiting.filter(isDeferred),
       refused,
       replaced: filterByState(writes, 'replaced'),
       waitingPhotos,
       failedPhotos,
+      damaged,
       waitingCount: waiting.length + waitingPhotos.length,
-      rejectedCount: refused.length + failedPhotos.length,
+      rejectedCount: refused.length + failedPhotos.length + damaged.length,
     };
   },
 );

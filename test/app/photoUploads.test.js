@@ -1,4 +1,4 @@
-import { createReport } from '@tidyround/domain/reports/reports';
+import { createReport, editReport } from '@tidyround/domain/reports/reports';
 import { createRequest } from '@tidyround/domain/requests/filing';
 import { afterEach, expect } from 'vitest';
 import { createLog } from '../../server/log.js';
@@ -61,8 +61,7 @@ test('a photo gets one try and three spaced retries, then waits for "Retry"', as
   }
 
   await phone.submit(createReport, { title: 'Not held up' });
-  await phone.restart();
-  await phone.sync();
+  await phone.until(() => phone.state().outbox.writes.length === 0);
   expect(await agent.list('reports')).toHaveLength(2);
   expect(triesBy(phone)).toBe(4);
 
@@ -70,6 +69,45 @@ test('a photo gets one try and three spaced retries, then waits for "Retry"', as
   await phone.userSession().photos.retry(photoIds[0]);
   await untilUploaded(phone);
   expect(phone.syncStateOf(id)).toBe('synced');
+});
+
+test.for([
+  ['"Sync now"', phone => phone.sync()],
+  ['a restart', phone => phone.restart()],
+])(
+  '%s retries every failed photo',
+  async ([, retry], { company: { agent }, deviceOf }) => {
+    const phone = await deviceOf(agent);
+    photoStore.isDown = true;
+    await reportWithPhotos(phone, 2);
+    for (const tries of [1, 2, 3, 4]) {
+      await phone.until(() =>
+        uploadsOf(phone).every(({ failures }) => failures === tries),
+      );
+      phone.passTime(1);
+    }
+
+    photoStore.isDown = false;
+    await retry(phone);
+    await untilUploaded(phone);
+    expect(await agent.list('photos')).toMatchObject([
+      { status: 'uploaded' },
+      { status: 'uploaded' },
+    ]);
+  },
+);
+
+test('a photo that its user removed before the upload is deleted', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  await phone.connect(offline);
+  const { id } = await reportWithPhotos(phone, 1);
+  await phone.submit(editReport, { id, photoIds: [] });
+  await phone.connect(online);
+
+  await expect.poll(() => phone.disk.keptPhotos.size).toBe(0);
 });
 
 test('a retry stays due after the device clock is set back', async ({

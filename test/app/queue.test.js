@@ -41,7 +41,7 @@ test('a double tap whose first replies are all lost saves once', async ({
       phone.passTime(1);
       return phone.state().outbox;
     })
-    .toEqual({ writes: [], photos: [] });
+    .toEqual({ writes: [], photos: [], damaged: [] });
 
   expect(answered.size).toBeGreaterThanOrEqual(3);
   expect(await agent.list('reports')).toHaveLength(1);

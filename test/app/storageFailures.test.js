@@ -107,6 +107,58 @@ test('a corrupt write does not block the rest of the queue', async ({
   expect(await agent.list('reports')).toMatchObject([{ title: 'Intact' }]);
 });
 
+test.for([
+  ['cut short', text => text.slice(0, text.indexOf(' sink'))],
+  [
+    'valid JSON with no method',
+    text => text.replace('POST', 'P0ST').replace(' sink', ''),
+  ],
+])(
+  'a write that is %s shows under "Not sent" with its text',
+  async ([, damage], { company: { agent }, deviceOf }) => {
+    const phone = await deviceOf(agent);
+    await phone.connect(offline);
+    await phone.submit(createReport, {
+      title: 'A "leak"',
+      body: 'Under the sink',
+    });
+    const key = [...phone.disk.values.keys()].find(each =>
+      each.startsWith('write'),
+    );
+    phone.disk.values.set(key, damage(phone.disk.values.get(key)));
+
+    await phone.restart();
+
+    expect(phone.outbox()).toMatchObject({
+      waiting: [],
+      rejectedCount: 1,
+      damaged: [{ fields: { title: 'A "leak"', body: 'Under the' } }],
+    });
+  },
+);
+
+test('a photo whose queue entry is corrupt can still be uploaded', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  await phone.connect(offline);
+  await phone.submit(createReport, {
+    title: 'Leak',
+    photoIds: [await phone.takePhoto()],
+  });
+  corruptValues(phone, '"failures"');
+  await phone.restart();
+  await phone.connect(online);
+
+  await phone.userSession().photos.repair(phone.outbox().damaged[0].id);
+
+  await expect
+    .poll(() => agent.list('photos'))
+    .toMatchObject([{ status: 'uploaded' }]);
+  expect(phone.outbox().damaged).toEqual([]);
+});
+
 test('a sign-out holds after a restart although storage could not delete', async ({
   company: { agent },
   deviceOf,

@@ -61,7 +61,7 @@ test('a stuck report is warned of at sign-out, set aside, edited and sent with i
 
   await tab(phone, 'More').click();
   await button(phone, 'Sign out').click();
-  await expect(shown(phone, /1 change has not been sent/)).toBeVisible();
+  await expect(shown(phone, /1 change to your time or reports/)).toBeVisible();
   await phone.goto('/app/sync');
   await button(phone, 'Move to “Not sent”').click();
   await expect(shown(phone, 'Water leak')).toBeVisible();

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { localConnection, onCluster } from '../../dev/database.js';
 import { createAccountLog } from '../../server/auth/accountLog.js';
-import { restoreBackup } from '../../server/cli/backups.js';
+import { loadBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { migrate } from '../../server/db/migrate.js';
 import { createPool } from '../../server/db/pool.js';
@@ -39,7 +39,7 @@ const createDatabase = async template => {
 
 /**
  * Starts the real server on its own database and photo directory. Both are
- * empty, or restored from `backupDirectory`, passed to `beforeMigration` and migrated.
+ * empty, or loaded from `backupDirectory`, passed to `beforeMigration` and migrated.
  */
 export const startServer = async ({
   backupDirectory,
@@ -52,7 +52,7 @@ export const startServer = async ({
   const pool = createPool({ ...connection, max: 5 });
   const photoDir = await mkdtemp(path.join(tmpdir(), 'tidyround-'));
   if (backupDirectory) {
-    await restoreBackup(connection, photoDir, backupDirectory);
+    await loadBackup(connection, photoDir, backupDirectory);
     await beforeMigration?.(pool);
     await migrate(pool);
   }

@@ -14,6 +14,10 @@ export default {
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
     signOutMessage: 'You will need a connection to sign in again.',
+    unsentFieldWork_one:
+      '{{count}} change to your time or reports is waiting. It goes by itself once this device is online.',
+    unsentFieldWork_other:
+      '{{count}} changes to your time and reports are waiting. They go by themselves once this device is online.',
     unsentWork_one:
       '{{count}} change has not been sent. It stays on this device, and is sent when you sign in here again.',
     unsentWork_other:

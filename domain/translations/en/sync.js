@@ -2,6 +2,7 @@ export default {
   sync: {
     states: {
       waiting: 'Waiting to sync',
+      deferred: 'Still trying',
       failed: 'Not sent',
       changed: 'Changed elsewhere',
       replaced: 'Replaced a change',
@@ -61,7 +62,24 @@ export default {
       current: 'current',
       replaced: 'replaced',
     },
+    deferrals: {
+      server_error:
+        'The server keeps failing on this change. The app tries again by itself.',
+      restore:
+        'The server was restored from a backup. This change waits for work that another device has yet to send again.',
+      blocked: 'It goes as soon as an earlier change does.',
+    },
+    damaged: {
+      title: 'Damaged change',
+      write:
+        'This change was damaged on this device, and cannot be sent. Please enter it again.',
+      photo:
+        'Its upload details were damaged on this device. The photo itself is still here.',
+    },
+    addAgain: 'Add again',
     photoReasons: {
+      unlisted:
+        'The server no longer expects this photo. It is still on this device.',
       failed: 'Its upload failed several times. It is still on this device.',
       missing:
         'Its file is no longer on this device, so it cannot be uploaded.',

@@ -14,6 +14,10 @@ export default {
     signOut: 'Cerrar sesión',
     signOutQuestion: '¿Cerrar sesión?',
     signOutMessage: 'Necesitará conexión para volver a entrar.',
+    unsentFieldWork_one:
+      '{{count}} cambio de sus horas o informes está pendiente. Se enviará solo cuando este dispositivo tenga conexión.',
+    unsentFieldWork_other:
+      '{{count}} cambios de sus horas e informes están pendientes. Se enviarán solos cuando este dispositivo tenga conexión.',
     unsentWork_one:
       '{{count}} cambio no se ha enviado. Se queda en este dispositivo y se enviará cuando vuelva a entrar aquí.',
     unsentWork_other:

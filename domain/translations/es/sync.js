@@ -2,6 +2,7 @@ export default {
   sync: {
     states: {
       waiting: 'Pendiente de envío',
+      deferred: 'Reintentando',
       failed: 'No enviado',
       changed: 'Cambiado en otro lugar',
       replaced: 'Sustituyó un cambio',
@@ -63,7 +64,24 @@ export default {
       current: 'versión actual',
       replaced: 'versión sustituida',
     },
+    deferrals: {
+      server_error:
+        'El servidor sigue fallando con este cambio. La aplicación lo reintenta sola.',
+      restore:
+        'El servidor se restauró desde una copia de seguridad. Este cambio espera a que otro dispositivo reenvíe su trabajo.',
+      blocked: 'Se enviará en cuanto pase un cambio anterior.',
+    },
+    damaged: {
+      title: 'Cambio dañado',
+      write:
+        'Este cambio se dañó en este dispositivo y no se puede enviar. Introdúzcalo de nuevo.',
+      photo:
+        'Sus datos de envío se dañaron en este dispositivo. La foto sigue aquí.',
+    },
+    addAgain: 'Añadir de nuevo',
     photoReasons: {
+      unlisted:
+        'El servidor ya no espera esta foto. Sigue en este dispositivo.',
       failed: 'La subida falló varias veces. Sigue en este dispositivo.',
       missing:
         'Su archivo ya no está en este dispositivo, así que no se puede subir.',

@@ -14,6 +14,10 @@ export default {
     signOut: 'Se déconnecter',
     signOutQuestion: 'Se déconnecter ?',
     signOutMessage: 'Il vous faudra du réseau pour vous reconnecter.',
+    unsentFieldWork_one:
+      '{{count}} modification de vos heures ou rapports attend. Elle partira toute seule dès que cet appareil aura du réseau.',
+    unsentFieldWork_other:
+      '{{count}} modifications de vos heures et rapports attendent. Elles partiront toutes seules dès que cet appareil aura du réseau.',
     unsentWork_one:
       '{{count}} modification n’a pas été envoyée. Elle reste sur cet appareil et partira à votre prochaine connexion ici.',
     unsentWork_other:

@@ -2,6 +2,7 @@ export default {
   sync: {
     states: {
       waiting: 'En attente d’envoi',
+      deferred: 'Nouveaux essais en cours',
       failed: 'Non envoyé',
       changed: 'Modifié ailleurs',
       replaced: 'Modification remplacée',
@@ -63,7 +64,24 @@ export default {
       current: 'version actuelle',
       replaced: 'version remplacée',
     },
+    deferrals: {
+      server_error:
+        'Le serveur échoue toujours sur cette modification. L’application réessaie toute seule.',
+      restore:
+        'Le serveur a été restauré depuis une sauvegarde. Cette modification attend qu’un autre appareil renvoie son travail.',
+      blocked: 'Elle partira dès qu’une modification précédente sera passée.',
+    },
+    damaged: {
+      title: 'Modification endommagée',
+      write:
+        'Cette modification a été endommagée sur cet appareil et ne peut pas être envoyée. Saisissez-la de nouveau.',
+      photo:
+        'Ses informations d’envoi ont été endommagées sur cet appareil. La photo elle-même est toujours là.',
+    },
+    addAgain: 'Ajouter de nouveau',
     photoReasons: {
+      unlisted:
+        'Le serveur n’attend plus cette photo. Elle est toujours sur cet appareil.',
       failed:
         'Son envoi a échoué plusieurs fois. Elle est toujours sur cet appareil.',
       missing:

@@ -14,6 +14,10 @@ export default {
     signOut: 'Terminar sessão',
     signOutQuestion: 'Terminar sessão?',
     signOutMessage: 'Vai precisar de ligação para voltar a entrar.',
+    unsentFieldWork_one:
+      '{{count}} alteração às suas horas ou relatórios está à espera. Segue sozinha quando este dispositivo tiver ligação.',
+    unsentFieldWork_other:
+      '{{count}} alterações às suas horas e relatórios estão à espera. Seguem sozinhas quando este dispositivo tiver ligação.',
     unsentWork_one:
       '{{count}} alteração não foi enviada. Fica neste dispositivo e segue quando voltar a entrar aqui.',
     unsentWork_other:

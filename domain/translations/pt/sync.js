@@ -2,6 +2,7 @@ export default {
   sync: {
     states: {
       waiting: 'A aguardar envio',
+      deferred: 'A tentar de novo',
       failed: 'Não enviado',
       changed: 'Alterado noutro lado',
       replaced: 'Substituiu uma alteração',
@@ -63,7 +64,24 @@ export default {
       current: 'versão atual',
       replaced: 'versão substituída',
     },
+    deferrals: {
+      server_error:
+        'O servidor continua a falhar nesta alteração. A aplicação volta a tentar sozinha.',
+      restore:
+        'O servidor foi reposto a partir de uma cópia de segurança. Esta alteração espera que outro dispositivo reenvie o seu trabalho.',
+      blocked: 'Segue assim que uma alteração anterior passar.',
+    },
+    damaged: {
+      title: 'Alteração danificada',
+      write:
+        'Esta alteração ficou danificada neste dispositivo e não pode ser enviada. Introduza-a de novo.',
+      photo:
+        'Os dados de envio ficaram danificados neste dispositivo. A foto continua aqui.',
+    },
+    addAgain: 'Adicionar de novo',
     photoReasons: {
+      unlisted:
+        'O servidor já não espera esta foto. Continua neste dispositivo.',
       failed: 'O envio falhou várias vezes. Continua neste dispositivo.',
       missing:
         'O ficheiro já não está neste dispositivo, por isso não pode ser enviado.',

@@ -1,12 +1,28 @@
 import { withdrawPhoto } from '@tidyround/domain/photos/photos';
+import { editCheck } from '@tidyround/domain/quality/checks';
+import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { Refusal } from '@tidyround/domain/records/refusal';
+import { editReport } from '@tidyround/domain/reports/reports';
 import { selectRecords } from '../../Redux/selectors.js';
 
 /** What screens do with photos: show them, try them again and give them up. */
-export const createPhotos = ({ services, store }, { api, outbox, submit }) => {
+export const createPhotos = (
+  { services, store },
+  { api, outbox, journal, submit },
+) => {
   const files = services.photos;
   const downloads = new Map();
 
   const queued = id => outbox.getPhotos().filter(photo => photo.id === id);
+
+  const requeue = photos =>
+    outbox.put({
+      photos: photos.map(photo => ({
+        ...photo,
+        state: 'waiting',
+        failures: 0,
+      })),
+    });
 
   const download = async (id, size, name) => {
     const path = `/photos/${id}/file`;
@@ -32,26 +48,57 @@ export const createPhotos = ({ services, store }, { api, outbox, submit }) => {
       return downloads.get(name);
     },
 
-    retry: id =>
-      outbox.put({
-        photos: queued(id).map(photo => ({
-          ...photo,
-          state: 'waiting',
-          failures: 0,
-        })),
-      }),
+    retry: id => requeue(queued(id)),
+
+    retryFailed: async () => {
+      const photos = outbox
+        .getPhotos()
+        .filter(({ state }) => state === 'failed');
+      if (photos.length > 0) await requeue(photos);
+    },
+
+    /** Queues the photo of a damaged entry again, from its record. */
+    repair: async id => {
+      const photo = selectRecords(store.getState()).get('photos', id);
+      if (!photo) throw new Refusal('not_found');
+      const { ownerType, ownerId } = photo;
+      const write = outbox
+        .getWrites()
+        .findLast(({ recordId }) => recordId === ownerId);
+      await requeue([
+        { id, ownerType, ownerId, writeId: write?.id, position: 0 },
+      ]);
+    },
+
+    /** Adds an unlisted photo to its report or check again, which queues its upload. */
+    reattach: async id => {
+      const [{ ownerType, ownerId }] = queued(id);
+      const command = ownerType === 'report' ? editReport : editCheck;
+      const owner = selectRecords(store.getState()).get(
+        command.entity,
+        ownerId,
+      );
+      if (!owner) throw new Refusal('not_found');
+      if (owner.photoIds.includes(id)) return requeue(queued(id));
+      const photoIds = [...owner.photoIds, id];
+      return submit(command, {
+        id: ownerId,
+        ...buildPatch(owner, { photoIds }),
+      });
+    },
 
     /** Gives up an upload. Its record stops listing the photo, and so stops waiting. */
     discard: async id => {
       const photo = selectRecords(store.getState()).get('photos', id);
       if (photo?.status === 'pending') await submit(withdrawPhoto, { id });
-      await outbox.remove({ photos: queued(id) });
+      await outbox.remove({ photos: [{ id }] });
       await files.remove(id);
     },
 
-    /** Deletes the file of a photo that left a form, unless a write holds it. */
+    /** Deletes the file of a photo that left a form, unless a write or the journal holds it. */
     abandon: async id => {
-      if (queued(id).length === 0) await files.remove(id);
+      const isHeld = queued(id).length > 0 || (await journal.hasPhoto(id));
+      if (!isHeld) await files.remove(id);
     },
   };
 };

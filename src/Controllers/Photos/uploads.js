@@ -16,32 +16,34 @@ const selectUploadablePhotos = state =>
     ? selectOutbox(state).waitingPhotos
     : NO_PHOTOS;
 
+export const buildUploadRequest = ({ id, ownerType, ownerId }, file) => {
+  const body = new FormData();
+  Object.entries({ id, ownerType, ownerId, file }).forEach(part =>
+    body.append(...part),
+  );
+  return {
+    method: 'POST',
+    path: '/photos',
+    body,
+    answer: recordAnswer,
+    timeout: UPLOAD_TIMEOUT_MS,
+  };
+};
+
 /** Uploads photos one at a time, beside the sync loop, once their record has gone. */
-export const createUploads = (context, { api, outbox }) => {
-  const { services, store, signal, reportError } = context;
+export const createUploads = (context, { api, outbox, journal }) => {
+  const { services, store, device, signal, reportError } = context;
   const { clock, photos: files } = services;
   const wakeSignal = createWakeSignal(signal);
   const retryTimes = new Map();
+  // On a full disk an uploaded photo stays queued until the journal can take it.
+  const uploadedIds = new Set();
 
   const isServerReachable = () =>
     api({ path: '/health', answer: healthAnswer }).then(
       () => true,
       () => false,
     );
-
-  const post = ({ id, ownerType, ownerId }, file) => {
-    const body = new FormData();
-    Object.entries({ id, ownerType, ownerId, file }).forEach(part =>
-      body.append(...part),
-    );
-    return api({
-      method: 'POST',
-      path: '/photos',
-      body,
-      answer: recordAnswer,
-      timeout: UPLOAD_TIMEOUT_MS,
-    });
-  };
 
   const update = async (photo, changes) => {
     if (outbox.getPhotos().includes(photo))
@@ -57,19 +59,36 @@ export const createUploads = (context, { api, outbox }) => {
     });
   };
 
+  const isUploaded = ({ id }) =>
+    uploadedIds.has(id) ||
+    store.getState().records.snapshot.photos?.get(id)?.status === 'uploaded';
+
+  const completeUpload = async photo => {
+    await journal.addPhoto(photo, device.now());
+    await outbox.remove({ photos: [photo] });
+  };
+
+  // A restore can also unlist a photo. This may be its only copy, so the user decides.
+  const handleUnlisted = async photo => {
+    if (!photo.mayBeUnlisted) return update(photo, { state: 'unlisted' });
+    await outbox.remove({ photos: [photo] });
+    return files.remove(photo.id);
+  };
+
   const upload = async photo => {
+    if (isUploaded(photo)) return completeUpload(photo);
     const file = await files.uploadPart(photo.id);
     if (!file) return update(photo, { state: 'missing' });
 
-    const error = await post(photo, file).then(
+    const error = await api(buildUploadRequest(photo, file)).then(
       () => undefined,
       failure => failure,
     );
-    const wasTakenOut = error?.fields?.id === 'not_listed';
-    if (!error || wasTakenOut) {
-      await outbox.remove({ photos: [photo] });
-      return wasTakenOut ? files.remove(photo.id) : files.release(photo.id);
+    if (!error) {
+      uploadedIds.add(photo.id);
+      return completeUpload(photo);
     }
+    if (error.fields?.id === 'not_listed') return handleUnlisted(photo);
     // Time offline uses up no try.
     if (await isServerReachable()) return countFailure(photo);
     return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);

@@ -7,8 +7,14 @@ import {
   userSessionCreated,
 } from '../../Redux/session.js';
 import { userStateChanged } from '../../Redux/store.js';
-import { CACHE } from '../Storage/keyValueStorage.js';
+import { CACHE, keysOf } from '../Storage/keyValueStorage.js';
 import { createUserSession } from '../userSession.js';
+import { createEndedSignIns } from './endedSignIns.js';
+import {
+  deleteAbandonedJournals,
+  deleteJournal,
+  requeueIfRestored,
+} from './restoreRecovery.js';
 
 const ACCOUNT_KEY = 'account';
 
@@ -17,6 +23,7 @@ export const createSession = ({ store, ...dependencies }) => {
   const { services, keyValueStorage, device, tokenStore } = dependencies;
   const { locks, reportError } = services;
   const withLock = operation => locks.runExclusive('session', operation);
+  const endedSignIns = createEndedSignIns(dependencies);
   let userSession;
 
   const close = endedBy => {
@@ -30,27 +37,37 @@ export const createSession = ({ store, ...dependencies }) => {
   };
 
   // Also run at a signed-out start, to finish an interrupted sign-out.
-  const clearAccount = async () => {
+  const clearAccount = async ({ keepsJournal }) => {
     // If this fails, retiring the tokens still ends the session at the next start.
     await keyValueStorage.remove([ACCOUNT_KEY]).catch(reportError);
     await Promise.all(
       [
-        tokenStore.retire(),
+        tokenStore.retire({ keepsJournal }),
         keyValueStorage.removeByPrefix(CACHE),
         services.photos.clearViewed(),
       ].map(step => step.catch(reportError)),
     );
   };
 
-  const revokeTokens = () => {
-    tokenStore.revokeRetired().catch(reportError);
-  };
+  const getUserContext = account => ({
+    ...dependencies,
+    keyOf: keysOf(account),
+  });
 
+  /** `endedBy` is the refusal's code if the server ended the sign-in, as a restore does. */
   const end = async endedBy => {
+    const account = userSession?.account;
     close(endedBy);
     store.dispatch(signInEnded(endedBy));
-    await withLock(clearAccount);
-    revokeTokens();
+    await withLock(async () => {
+      await clearAccount({ keepsJournal: Boolean(endedBy) });
+      if (!account || endedBy) return;
+      // The journal's photos become viewed ones, so these are cleared again.
+      await deleteJournal(getUserContext(account))
+        .then(services.photos.clearViewed)
+        .catch(reportError);
+    });
+    endedSignIns.finishAll();
   };
 
   const showUserState = ({ store: userStore, signal }) => {
@@ -73,12 +90,11 @@ export const createSession = ({ store, ...dependencies }) => {
     store.dispatch(signedIn(account));
   };
 
-  const unsubscribe = services.connectivity.subscribe(revokeTokens);
-
   return {
     userSession: () => userSession,
     close,
     end,
+    deliverFieldWork: endedSignIns.finishAll,
 
     /** Opens the session of the stored account, if there is one. */
     resume: async () => {
@@ -86,25 +102,29 @@ export const createSession = ({ store, ...dependencies }) => {
         const account = await keyValueStorage.get(ACCOUNT_KEY);
         if (account) return open(account);
         close();
-        return clearAccount();
+        return clearAccount({ keepsJournal: true });
       });
-      revokeTokens();
+      endedSignIns.finishAll();
     },
 
-    begin: async (account, tokens) => {
+    begin: async (account, { epoch, serverTime, ...tokens }) => {
       await withLock(async () => {
+        await requeueIfRestored(getUserContext(account), { epoch, serverTime });
+        await deleteAbandonedJournals(dependencies, serverTime).catch(
+          reportError,
+        );
         await tokenStore.keep(account, tokens);
         await keyValueStorage.set([[ACCOUNT_KEY, account]]);
         await open(account);
       });
       store.dispatch(signInStored());
-      revokeTokens();
+      endedSignIns.finishAll();
     },
 
     /** Stops all work, and leaves the user signed in. */
     stop: () => {
       userSession?.close({ isSignOut: false });
-      unsubscribe();
+      endedSignIns.stop();
     },
   };
 };

@@ -33,15 +33,15 @@ export const createSignIn = ({ services, store, device }, session) => {
     }).catch(() => user);
   };
 
-  const enter = async ({ user, timeZone, serverTime, ...tokens }) => {
+  const enter = async ({ user, timeZone, ...answer }) => {
     temporary = undefined;
-    await device.calibrateClock(serverTime);
+    await device.calibrateClock(answer.serverTime);
     const account = {
       serverUrl: serverUrl(),
-      user: await withPickedLanguage(user, tokens.accessToken),
+      user: await withPickedLanguage(user, answer.accessToken),
       timeZone,
     };
-    await session.begin(account, tokens);
+    await session.begin(account, answer);
   };
 
   return {

@@ -1,11 +1,22 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { emptyAnswer, signInAnswer } from '../../API/answers.js';
+import { signInAnswer } from '../../API/answers.js';
 import { createClient } from '../../API/client.js';
 import { keysOf } from '../Storage/keyValueStorage.js';
 
 const holderOf = account => keysOf(account)('tokens');
 
-/** The tokens of whoever is signed in, and those still to be revoked. */
+// A sign-in of version 1.0 has no delivery token, so its refresh token stays to revoke it.
+const toEndedSignIn = (
+  { serverUrl, user, refreshToken, deliveryToken },
+  keepsJournal,
+) =>
+  deliveryToken
+    ? { serverUrl, user, deliveryToken, keepsJournal }
+    : { serverUrl, refreshToken };
+
+const getLastToken = signIn => signIn.deliveryToken ?? signIn.refreshToken;
+
+/** The tokens of whoever is signed in, and the delivery tokens of ended sign-ins. */
 export const createTokenStore = services => {
   const { secrets, locks } = services;
 
@@ -19,11 +30,16 @@ export const createTokenStore = services => {
       secrets.set(JSON.stringify(change(await read()))),
     );
 
-  const withTokens = (account, { accessToken, refreshToken }) => ({
+  const withTokens = (
+    account,
+    { accessToken, refreshToken, deliveryToken },
+  ) => ({
     holder: holderOf(account),
     serverUrl: account.serverUrl,
+    user: { id: account.user.id, orgId: account.user.orgId },
     accessToken,
     refreshToken,
+    deliveryToken,
   });
 
   const tokensOf = async account => {
@@ -33,11 +49,17 @@ export const createTokenStore = services => {
     return current;
   };
 
-  const post = ({ serverUrl, refreshToken }, path, answer, signal) =>
+  const requestTokens = ({ serverUrl, refreshToken }, signal) =>
     createClient(
       services,
       serverUrl,
-    )({ method: 'POST', path, body: { refreshToken }, answer, signal });
+    )({
+      method: 'POST',
+      path: '/auth/refresh',
+      body: { refreshToken },
+      answer: signInAnswer,
+      signal,
+    });
 
   /** Swaps the tokens for those that `obtain` gives. Refreshes wait until it is done. */
   const exchange = (account, obtain) =>
@@ -64,29 +86,29 @@ export const createTokenStore = services => {
     refresh: (account, staleToken, signal) =>
       exchange(account, tokens =>
         tokens.accessToken === staleToken
-          ? post(tokens, '/auth/refresh', signInAnswer, signal)
+          ? requestTokens(tokens, signal)
           : tokens,
       ),
 
-    retire: () =>
+    isSignedIn: async account =>
+      (await read()).current?.holder === holderOf(account),
+
+    /** Ends the current sign-in on this device. With `keepsJournal`, what it delivers is journaled. */
+    retire: ({ keepsJournal }) =>
       update(({ current, toRevoke }) => ({
-        toRevoke: toRevoke.concat(current ?? []),
+        toRevoke: toRevoke.concat(
+          current ? toEndedSignIn(current, keepsJournal) : [],
+        ),
       })),
 
-    revokeRetired: async () => {
-      for (const tokens of (await read()).toRevoke) {
-        const isRevoked = await post(tokens, '/auth/logout', emptyAnswer).then(
-          () => true,
-          () => false,
-        );
-        if (!isRevoked) continue;
-        await update(held => ({
-          ...held,
-          toRevoke: held.toRevoke.filter(
-            each => each.refreshToken !== tokens.refreshToken,
-          ),
-        }));
-      }
-    },
+    listEnded: async () => (await read()).toRevoke,
+
+    forgetEnded: signIn =>
+      update(held => ({
+        ...held,
+        toRevoke: held.toRevoke.filter(
+          each => getLastToken(each) !== getLastToken(signIn),
+        ),
+      })),
   };
 };

@@ -44,14 +44,20 @@ export const createKeyValueStorage = ({ storage, reportError }) => {
     }
   };
 
-  const readValues = async keys => {
-    let values = [];
+  const readEntries = async keys => {
+    const entries = [];
     for (const chunk of splitIntoChunks(keys)) {
       const texts = await storage.getMany(chunk);
-      values = values.concat(chunk.map(key => parseValue(key, texts[key])));
+      for (const key of chunk) {
+        const text = texts[key] ?? null;
+        entries.push({ key, text, value: parseValue(key, text) });
+      }
     }
-    return values;
+    return entries;
   };
+
+  const readValues = async keys =>
+    (await readEntries(keys)).map(({ value }) => value);
 
   const writeValues = pairs => {
     const texts = pairs.map(([key, value]) => [
@@ -76,6 +82,12 @@ export const createKeyValueStorage = ({ storage, reportError }) => {
     getByPrefix: withMutex(async prefix =>
       (await readValues(await listKeys(prefix))).filter(Boolean),
     ),
+    /** Returns `{ key, text, value }` for each key. A corrupt `text` has no `value`. */
+    getEntries: withMutex(async prefix =>
+      (await readEntries(await listKeys(prefix))).filter(
+        ({ text }) => text !== null,
+      ),
+    ),
     /** Stores `[key, value]` pairs atomically. */
     set: withMutex(writeValues),
     remove: withMutex(removeValues),
@@ -93,3 +105,9 @@ export const keysOf =
   ({ serverUrl, user }) =>
   (kind, name = '') =>
     [kind, serverUrl, user.orgId, user.id, name].join('|');
+
+/** Returns the account for which `keysOf` made `key`. */
+export const getKeyAccount = key => {
+  const [, serverUrl, orgId, id] = key.split('|');
+  return { serverUrl, user: { orgId, id } };
+};

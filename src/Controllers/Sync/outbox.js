@@ -13,11 +13,6 @@ export const createOutbox = ({ services, store, keyValueStorage, keyOf }) => {
     /** Runs `operation` while no other, in any browser tab, appends to a queue. */
     withLock: operation => services.locks.runExclusive('outbox', operation),
 
-    read: async () => ({
-      writes: await keyValueStorage.getByPrefix(keyOf('write')),
-      photos: await keyValueStorage.getByPrefix(keyOf('photo')),
-    }),
-
     /**
      * Persists `writes` and `photos` before dispatching, so the UI never shows an
      * entry that a crash would lose. `otherPairs` are stored atomically with them.
@@ -41,12 +36,13 @@ export const createOutbox = ({ services, store, keyValueStorage, keyOf }) => {
      */
     deleteConfirmed: writes => keyValueStorage.remove(toKeys('write', writes)),
 
-    remove: async ({ writes = [], photos = [] }) => {
+    remove: async ({ writes = [], photos = [], damaged = [] }) => {
       await keyValueStorage.remove([
         ...toKeys('photo', photos),
         ...toKeys('write', writes),
+        ...damaged.map(({ kind, id }) => keyOf(kind, id)),
       ]);
-      const removedIds = [...writes, ...photos].map(({ id }) => id);
+      const removedIds = [...writes, ...photos, ...damaged].map(({ id }) => id);
       store.dispatch(outboxChanged({ removedIds }));
     },
   };

@@ -23,7 +23,7 @@ const listChanges = ({ changes, removed }) => [
  * page is stored as it arrives, so the next call resumes after a failure. Nothing
  * shows before the last page, as a record can refer to one on a later page.
  */
-export const createPuller = (context, { api, cache, outbox }) => {
+export const createPuller = (context, { api, cache, outbox, journal }) => {
   const { services, store, device, account } = context;
   let prunedOn;
 
@@ -70,11 +70,13 @@ export const createPuller = (context, { api, cache, outbox }) => {
   };
 
   const completePull = async (lastPage, sentWrites) => {
+    const lastPrunedOn = prunedOn;
     const update = applyLastPage(lastPage);
     const confirmed = sentWrites.filter(({ replaced }) => !replaced);
     let confirmedIds = [];
     try {
       await cache.save();
+      await journal.addWrites(sentWrites, lastPage.serverTime);
       await outbox.deleteConfirmed(confirmed);
       confirmedIds = confirmed.map(({ id }) => id);
     } finally {
@@ -86,6 +88,7 @@ export const createPuller = (context, { api, cache, outbox }) => {
       .filter(({ replaced }) => replaced)
       .map(write => ({ ...write, state: 'replaced' }));
     if (writes.length > 0) await outbox.put({ writes });
+    if (prunedOn !== lastPrunedOn) await journal.prune(lastPage.serverTime);
   };
 
   /** With a `longPollSignal`, the server holds the request until a record changes. */

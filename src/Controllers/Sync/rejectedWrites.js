@@ -1,5 +1,6 @@
 import { getEntity } from '@tidyround/domain/commands/registry';
 import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
+import { findDependents } from '../../Redux/writeDependencies.js';
 
 /** The error code of a stuck write that the user moved to "Not sent". */
 const SET_ASIDE = 'set_aside';
@@ -7,30 +8,12 @@ const SET_ASIDE = 'set_aside';
 /** The error code of a write that depends on such a write. */
 const DEPENDS = 'depends';
 
-// An edit of part of a series creates a record too.
-const getCreatedId = ({ method, recordId, body }) =>
-  method === 'POST' ? recordId : body.newId;
-
-/** The later `writes` that name a record which `first`, or one of them, creates. */
-const findDependents = (first, writes) => {
-  const createdIds = [getCreatedId(first)];
-  const dependents = [];
-  for (const write of writes.filter(each => each.position > first.position)) {
-    const text = `${write.path} ${JSON.stringify(write.body)}`;
-    if (createdIds.some(id => id && text.includes(id))) {
-      dependents.push(write);
-      createdIds.push(getCreatedId(write));
-    }
-  }
-  return dependents;
-};
-
 const omit = (object, names) =>
   Object.fromEntries(
     Object.entries(object).filter(([name]) => !names.includes(name)),
   );
 
-const markRefused = (write, code) => ({
+const markRefused = ({ deferral, ...write }, code) => ({
   ...write,
   state: 'refused',
   error: { code },
@@ -64,15 +47,17 @@ export const createRejectedWrites = ({ services, store, device }, outbox) => {
   const requeue = writes => {
     const lastPosition = outbox.getWrites().at(-1).position;
     return outbox.put({
-      writes: writes.map(({ error, current, ...write }, index) => ({
-        ...write,
-        // The server may have applied a write that it never refused.
-        key: [SET_ASIDE, DEPENDS].includes(error.code)
-          ? write.key
-          : services.newId(),
-        state: 'waiting',
-        position: lastPosition + index + 1,
-      })),
+      writes: writes.map(
+        ({ error, current, provisionalUntil, ...write }, index) => ({
+          ...write,
+          // The server may have applied a write that it never refused.
+          key: [SET_ASIDE, DEPENDS].includes(error.code)
+            ? write.key
+            : services.newId(),
+          state: 'waiting',
+          position: lastPosition + index + 1,
+        }),
+      ),
     });
   };
 
@@ -90,6 +75,23 @@ export const createRejectedWrites = ({ services, store, device }, outbox) => {
 
   return {
     discard: whenInState('refused', discard),
+
+    discardWithDependents: whenInState('refused', async write => {
+      for (const each of [
+        ...findDependents(write, outbox.getWrites()),
+        write,
+      ]) {
+        await discard(each);
+      }
+    }),
+
+    /** Deletes an entry that could not be read. */
+    discardDamaged: async id => {
+      const damaged = store
+        .getState()
+        .outbox.damaged.filter(entry => entry.id === id);
+      await outbox.remove({ damaged });
+    },
 
     /** Clears the note that a write replaced someone's change. */
     dismiss: whenInState('replaced', write =>

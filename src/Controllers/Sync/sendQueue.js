@@ -1,62 +1,22 @@
 import { getEntity } from '@tidyround/domain/commands/registry';
 import { mergeEdit } from '@tidyround/domain/records/mergeEdit';
-import { batchAnswer, emptyAnswer, recordAnswer } from '../../API/answers.js';
+import { Refusal } from '@tidyround/domain/records/refusal';
 import { NetworkFault } from '../../API/client.js';
+import {
+  failsOnServer,
+  findBlockedWrites,
+} from '../../Redux/writeDependencies.js';
+import {
+  MAX_BATCH_WRITES,
+  isRefusalStatus,
+  sendBatch,
+  takeBatch,
+} from './writeRequests.js';
 
-const MAX_BATCH_WRITES = 500;
-const MAX_BATCH_CHARACTERS = 300_000;
+const SERVER_ERROR = 500;
+const SERVER_ERRORS_BEFORE_DEFERRAL = 5;
 
-// After any other error status a write stays waiting, and is retried.
-const REFUSAL_STATUSES = [400, 403, 404, 409, 413, 415, 422];
-
-const isFinal = ({ status }) =>
-  status < 300 || REFUSAL_STATUSES.includes(status);
-
-const toRequest = ({ key, command, method, path, body }) => ({
-  key,
-  command,
-  method,
-  path,
-  body,
-});
-
-/** The first waiting writes that fit in one request, and at least one. */
-const takeBatch = writes => {
-  const batch = [];
-  let characterCount = 0;
-  for (const write of writes.filter(({ state }) => state === 'waiting')) {
-    characterCount += JSON.stringify(write.body).length;
-    const isFull =
-      batch.length === MAX_BATCH_WRITES ||
-      (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS);
-    if (isFull) break;
-    batch.push(write);
-  }
-  return batch;
-};
-
-/** Sends `write` on its own route, and returns its result as /batch would. */
-const sendWrite = async (api, write) => {
-  const answer = write.method === 'DELETE' ? emptyAnswer : recordAnswer;
-  try {
-    return { status: 200, body: await api({ ...toRequest(write), answer }) };
-  } catch (error) {
-    if (!REFUSAL_STATUSES.includes(error.status)) throw error;
-    const { status, code, reason, fields, current } = error;
-    return { status, body: { error: { code, reason, fields }, current } };
-  }
-};
-
-const sendBatch = async (api, writes) => {
-  if (writes.length === 1) return [await sendWrite(api, writes[0])];
-  const { results } = await api({
-    method: 'POST',
-    path: '/batch',
-    body: { writes: writes.map(toRequest) },
-    answer: batchAnswer,
-  });
-  return results;
-};
+const isFinal = ({ status }) => status < 300 || isRefusalStatus(status);
 
 // The response to a retried conflict does not name the fields again.
 const findConflictingFields = ({ entity, body }, record) => {
@@ -71,45 +31,134 @@ const findConflictingFields = ({ entity, body }, record) => {
   }
 };
 
-const applyResult = (write, { status, body }) => {
+const isLostConflict = ({ code, fields }) =>
+  code === 'changed' && Boolean(fields);
+
+const isAboutErasedUser = ({ reason, fields = {} }) =>
+  [reason, ...Object.values(fields)].includes('erased');
+
+const applyResult = (
+  { deferral, ...write },
+  { status, body },
+  isProvisional,
+) => {
   if (status < 300) {
     return { ...write, state: 'sent', replaced: body?.replaced };
   }
-  const { current, error } = body;
-  const fields = error.fields ?? findConflictingFields(write, current);
-  return {
-    ...write,
-    state: 'refused',
-    error: { code: error.code, reason: error.reason, fields },
-    current,
-  };
+  const { current } = body;
+  const {
+    code,
+    reason,
+    fields = findConflictingFields(write, current),
+  } = body.error;
+  const error = { code, reason, fields };
+  // After a restore, another device may still resend the record or state that it needs.
+  return isProvisional && !isLostConflict(error) && !isAboutErasedUser(error)
+    ? { ...write, deferral: 'restore' }
+    : { ...write, state: 'refused', error, current };
 };
 
-const storeResults = async (outbox, writes, results) => {
-  // The user may have discarded a write while it was in flight.
-  const queuedKeys = new Set(outbox.getWrites().map(({ key }) => key));
-  const updated = writes
-    .map((write, index) => applyResult(write, results[index]))
-    .filter(({ key }) => queuedKeys.has(key));
-  outbox.markSent(updated.filter(({ state }) => state === 'sent'));
-  const refused = updated.filter(({ state }) => state === 'refused');
-  if (refused.length > 0) await outbox.put({ writes: refused });
-};
+/** Sends one user's queue. A deferred write is tried once a round, and holds up no other. */
+export const createSender = ({ device }, { api, outbox, rejectedWrites }) => {
+  const serverErrorCounts = new Map();
 
-/** Sends the waiting writes in order. Throws at the first that is neither accepted nor refused. */
-export const sendQueue = async (api, outbox) => {
-  let batch = takeBatch(outbox.getWrites());
-  while (batch.length > 0) {
-    const results = await sendBatch(api, batch);
-    const failedIndex = batch.findIndex(
-      (_, index) => !results[index] || !isFinal(results[index]),
+  const listWaitingWrites = () =>
+    outbox.getWrites().filter(({ state }) => state === 'waiting');
+
+  const listSendableWrites = attemptedKeys => {
+    const writes = listWaitingWrites();
+    const blockedWrites = findBlockedWrites(writes, failsOnServer);
+    return writes.filter(
+      write =>
+        !blockedWrites.has(write) &&
+        !(write.deferral && attemptedKeys.has(write.key)),
     );
-    const completed = failedIndex < 0 ? batch : batch.slice(0, failedIndex);
-    await storeResults(outbox, completed, results);
-    if (failedIndex >= 0) {
-      const status = results[failedIndex]?.status;
-      throw new NetworkFault('unexpected_response', { status });
+  };
+
+  const storeResults = async updatedWrites => {
+    // The user may have discarded a write while it was in flight.
+    const queuedWrites = new Map(
+      outbox.getWrites().map(write => [write.key, write]),
+    );
+    const writes = updatedWrites.filter(({ key }) => queuedWrites.has(key));
+    outbox.markSent(writes.filter(({ state }) => state === 'sent'));
+
+    const refused = writes.filter(({ state }) => state === 'refused');
+    const newlyDeferred = writes.filter(({ key, deferral }) => {
+      const queued = queuedWrites.get(key);
+      return (
+        deferral && queued.state === 'waiting' && queued.deferral !== deferral
+      );
+    });
+    const changed = refused.concat(newlyDeferred);
+    if (changed.length > 0) await outbox.put({ writes: changed });
+
+    // The erasure deleted what these wrote, so their text must not show under "Not sent".
+    for (const { id, isResent, error } of refused) {
+      if (isResent && isAboutErasedUser(error))
+        await rejectedWrites.discardWithDependents(id);
     }
-    batch = takeBatch(outbox.getWrites());
-  }
+  };
+
+  /** Returns the results of `batch`, or null if the whole request got our server's 500. */
+  const trySendBatch = (batch, isProvisional) =>
+    sendBatch(api, batch, isProvisional).catch(error => {
+      if (error.status !== SERVER_ERROR) throw error;
+      return batch.length > 1 ? null : [{ status: SERVER_ERROR }];
+    });
+
+  const throwUnlessDeferred = (write, status) => {
+    if (status !== SERVER_ERROR)
+      throw new NetworkFault('unexpected_response', { status });
+    if (failsOnServer(write)) return;
+    throw Object.assign(new Refusal('server_error'), { writeKey: write.key });
+  };
+
+  return {
+    /** Sends the waiting writes in order. Throws at the first that gets no final response. */
+    sendQueue: async () => {
+      const now = device.now();
+      const isProvisional = ({ provisionalUntil }) => provisionalUntil > now;
+      const attemptedKeys = new Set();
+      let maxWrites = MAX_BATCH_WRITES;
+
+      for (;;) {
+        const batch = takeBatch(listSendableWrites(attemptedKeys), maxWrites);
+        if (batch.length === 0) return;
+        const results = await trySendBatch(batch, isProvisional);
+        if (!results) {
+          // Halving the batch finds the write that the server fails on.
+          maxWrites = Math.ceil(batch.length / 2);
+          continue;
+        }
+
+        // A large response ends early, and its later writes go in the next batch.
+        const attempted = batch.slice(0, results.length);
+        const failedIndex = attempted.findIndex(
+          (_, index) => !isFinal(results[index]),
+        );
+        const completed =
+          failedIndex < 0 ? attempted : attempted.slice(0, failedIndex);
+        await storeResults(
+          completed.map((write, index) =>
+            applyResult(write, results[index], isProvisional(write)),
+          ),
+        );
+        attempted.forEach(({ key }) => attemptedKeys.add(key));
+        if (failedIndex >= 0)
+          throwUnlessDeferred(batch[failedIndex], results[failedIndex]?.status);
+      }
+    },
+
+    /** Takes an `error` of `sendQueue` from a server that is otherwise healthy. */
+    countServerError: async ({ writeKey }) => {
+      const write = listWaitingWrites().find(({ key }) => key === writeKey);
+      if (!write) return;
+      const count = (serverErrorCounts.get(writeKey) ?? 0) + 1;
+      serverErrorCounts.set(writeKey, count);
+      if (count >= SERVER_ERRORS_BEFORE_DEFERRAL) {
+        await outbox.put({ writes: [{ ...write, deferral: 'server_error' }] });
+      }
+    },
+  };
 };

@@ -20,6 +20,12 @@ const buildQueuedPhotos = (write, photoRecords = []) =>
     failures: 0,
   }));
 
+// The user took these out of their record, so their upload may find them unlisted.
+const markRemovedPhotos = (queuedPhotos, removedIds) =>
+  queuedPhotos
+    .filter(({ id }) => removedIds.includes(id))
+    .map(photo => ({ ...photo, mayBeUnlisted: true }));
+
 /** Checks commands against the records on this device, and queues them. */
 export const createSubmit = (context, { outbox, rejectedWrites }) => {
   const { services, store, keyValueStorage, device, account } = context;
@@ -93,7 +99,10 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
       return {
         write,
         effect,
-        photos: buildQueuedPhotos(write, outcome.save.photos),
+        photos: [
+          ...buildQueuedPhotos(write, outcome.save.photos),
+          ...markRemovedPhotos(state.outbox.photos, outcome.remove.photos),
+        ],
         // The server merges a tap with others that this device has not seen.
         mustBeSent: command.isTap || effect.changes.length > 0,
       };

@@ -6,7 +6,6 @@ import { outboxChanged } from '../../Redux/outbox.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { syncRequested, syncRoundEnded } from '../../Redux/sync.js';
 import { StorageError } from '../Storage/keyValueStorage.js';
-import { sendQueue } from './sendQueue.js';
 import { createWakeSignal } from './wakeSignal.js';
 
 const MIN_BACKOFF_MS = 1000;
@@ -39,7 +38,7 @@ const describeFailure = error => {
 };
 
 /** Repeats a round of send, pull and wait, one request at a time, until `signal` aborts. */
-export const createSyncLoop = (context, { api, outbox, pullChanges }) => {
+export const createSyncLoop = (context, { api, sender, pullChanges }) => {
   const { services, store, device, signal, reportError } = context;
   const wakeSignal = createWakeSignal(signal);
   let pendingResolvers = [];
@@ -84,11 +83,13 @@ export const createSyncLoop = (context, { api, outbox, pullChanges }) => {
     const probeError = isRequested ? null : await probeConnection();
     if (probeError) return endRound(probeError, probeError);
 
-    const sendError = await captureError(sendQueue(api, outbox));
+    const sendError = await captureError(sender.sendQueue());
     // Pulls continue while a write is stuck.
     const pullError = await captureError(
       pullChanges(sendError ? undefined : longPollSignal),
     );
+    if (sendError && !pullError)
+      await sender.countServerError(sendError).catch(reportError);
     const wasWoken = !sendError && longPollSignal?.aborted;
     return wasWoken || endRound(sendError, pullError);
   };

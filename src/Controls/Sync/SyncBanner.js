@@ -18,7 +18,9 @@ export const useSyncTrouble = () => {
   const isHeldUp = useSelector(({ sync }) => sync.isStuck) || isOffline;
   const rejectedCount = useSelector(state => selectOutbox(state).rejectedCount);
   const waiting = useSelector(state =>
-    isHeldUp ? selectOutbox(state).waitingCount : 0,
+    isHeldUp
+      ? selectOutbox(state).waitingCount
+      : selectOutbox(state).deferred.length,
   );
 
   const text = joinLabels(

@@ -1,3 +1,4 @@
+import { isFieldWork } from '@tidyround/domain/commands/durability';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
@@ -5,11 +6,21 @@ import { Note } from '../../Controls/Note.js';
 import { ConfirmSheet } from '../../Controls/Sheets/ConfirmSheet.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 
+const selectFieldWorkCount = state => {
+  const { waiting, waitingPhotos } = selectOutbox(state);
+  const userId = state.session.account?.user.id;
+  return (
+    waiting.filter(write => isFieldWork(write, userId)).length +
+    waitingPhotos.filter(({ ownerType }) => ownerType === 'report').length
+  );
+};
+
 export const SignOutSheet = ({ onClose }) => {
   const { t } = useTranslation();
   const { signOut } = useEngine();
   const { waitingCount, rejectedCount } = useSelector(selectOutbox);
-  const count = waitingCount + rejectedCount;
+  const fieldWorkCount = useSelector(selectFieldWorkCount);
+  const count = waitingCount + rejectedCount - fieldWorkCount;
   return (
     <ConfirmSheet
       title={t('signIn.signOutQuestion')}
@@ -18,6 +29,11 @@ export const SignOutSheet = ({ onClose }) => {
       onConfirm={signOut}
       onClose={onClose}
     >
+      {fieldWorkCount > 0 && (
+        <Note icon="cloud-upload-outline">
+          {t('signIn.unsentFieldWork', { count: fieldWorkCount })}
+        </Note>
+      )}
       {count > 0 && (
         <Note tone="warning">{t('signIn.unsentWork', { count })}</Note>
       )}

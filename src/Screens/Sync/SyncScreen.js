@@ -8,6 +8,8 @@ import { EmptyState } from '../../Controls/States.js';
 import { Caption, joinLabels } from '../../Controls/Text.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { ConflictItem } from './Items/ConflictItem.js';
+import { DamagedItem } from './Items/DamagedItem.js';
+import { DeferredItem } from './Items/DeferredItem.js';
 import { FailedPhotoItem } from './Items/FailedPhotoItem.js';
 import { RefusedItem } from './Items/RefusedItem.js';
 import { ReplacedItem } from './Items/ReplacedItem.js';
@@ -38,8 +40,15 @@ const renderRefused = write =>
 export const SyncScreen = () => {
   const { t } = useTranslation();
   const { syncNow } = useUserSession();
-  const { waitingCount, rejectedCount, refused, failedPhotos, replaced } =
-    useSelector(selectOutbox);
+  const {
+    waitingCount,
+    rejectedCount,
+    deferred,
+    refused,
+    damaged,
+    failedPhotos,
+    replaced,
+  } = useSelector(selectOutbox);
 
   return (
     <Screen
@@ -49,14 +58,26 @@ export const SyncScreen = () => {
     >
       <Connection />
       <LastFailure />
-      <Group state="waiting" count={waitingCount}>
+      <Group state="waiting" count={waitingCount - deferred.length}>
         <Waiting />
+      </Group>
+      <Group state="deferred" count={deferred.length}>
+        <ShowMore
+          first={FIRST_CARDS}
+          items={deferred}
+          renderItem={write => <DeferredItem write={write} />}
+        />
       </Group>
       <Group state="failed" count={rejectedCount}>
         <ShowMore
           first={FIRST_CARDS}
           items={refused}
           renderItem={renderRefused}
+        />
+        <ShowMore
+          first={FIRST_CARDS}
+          items={damaged}
+          renderItem={entry => <DamagedItem entry={entry} />}
         />
         <ShowMore
           first={FIRST_CARDS}

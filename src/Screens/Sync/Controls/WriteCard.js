@@ -20,6 +20,6 @@ export const WriteCard = ({
       subtitle={reason}
     />
     {children}
-    <Line wrap>{buttons}</Line>
+    {buttons && <Line wrap>{buttons}</Line>}
   </Card>
 );

@@ -10,7 +10,9 @@ export const FailedPhotoItem = ({ photo }) => {
   const { t } = useTranslation();
   const words = useRecordSelector(selectUploadWords, photo, t);
   const { photos } = useUserSession();
-  const { id, state } = photo;
+  const { id, state, ownerType } = photo;
+  // A request's photo cannot be changed once it is filed.
+  const canReattach = state === 'unlisted' && ownerType !== 'request';
 
   const buttons = (
     <>
@@ -18,7 +20,14 @@ export const FailedPhotoItem = ({ photo }) => {
         question={t('sync.discardPhoto')}
         onDiscard={() => photos.discard(id)}
       />
-      <Choice title={t('photos.retry')} onPress={() => photos.retry(id)} />
+      {canReattach ? (
+        <Choice
+          title={t('sync.addAgain')}
+          onPress={() => photos.reattach(id)}
+        />
+      ) : (
+        <Choice title={t('photos.retry')} onPress={() => photos.retry(id)} />
+      )}
     </>
   );
   return (
@@ -27,7 +36,7 @@ export const FailedPhotoItem = ({ photo }) => {
       reason={t(`sync.photoReasons.${state}`)}
       buttons={buttons}
     >
-      {state === 'failed' && <Thumbnail id={id} size={104} />}
+      {state !== 'missing' && <Thumbnail id={id} size={104} />}
     </WriteCard>
   );
 };

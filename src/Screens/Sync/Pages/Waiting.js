@@ -58,14 +58,14 @@ const PhotoEntry = ({ photo }) => {
 
 /** The queue in the order of sending, and then the photos whose records have gone. */
 export const Waiting = () => {
-  const { waiting, waitingPhotos } = useSelector(selectOutbox);
+  const { inOrder, waitingPhotos } = useSelector(selectOutbox);
   const isStuck = useSelector(({ sync }) => sync.isStuck);
 
   const renderItem = item =>
     item.command ? (
       <>
         <WriteEntry write={item} />
-        {isStuck && item === waiting[0] && <StuckNotice write={item} />}
+        {isStuck && item === inOrder[0] && <StuckNotice write={item} />}
       </>
     ) : (
       <PhotoEntry photo={item} />
@@ -76,7 +76,7 @@ export const Waiting = () => {
       <ShowMore
         isDivided
         first={6}
-        items={[...waiting, ...waitingPhotos]}
+        items={[...inOrder, ...waitingPhotos]}
         renderItem={renderItem}
       />
     </Card>
