@@ -1,7 +1,7 @@
 import { commands } from '@tidyround/domain/commands/registry';
 import { isLead } from '@tidyround/domain/people/roles';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
-import { addDays } from '@tidyround/domain/time/dates';
+import { addDays, addMinutes } from '@tidyround/domain/time/dates';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { TIME_ZONE } from '../support/company.js';
@@ -35,10 +35,10 @@ const move = (commandName, statuses, extra) =>
   }));
 
 const EVERYONES = [
-  create('createReport', async ({ text, photos, any }) => ({
+  create('createReport', async ({ random, text, photos, any }) => ({
     title: text,
     photoIds: await photos(),
-    interventionId: any('interventions')?.id,
+    interventionId: random.chance(0.7) ? any('interventions')?.id : undefined,
   })),
   edit('editReport', ({ random, text }) => ({
     [random.oneOf(['title', 'body'])]: text,
@@ -49,6 +49,15 @@ const EVERYONES = [
   create('startVisit', ({ any }) => {
     const { id, date } = any('assignments') ?? {};
     return { assignmentId: id, date };
+  }),
+  create('cancelVisit', ({ any }) => {
+    const { id, date } = any('assignments') ?? {};
+    return {
+      assignmentId: id,
+      date,
+      status: 'cancelled',
+      cancelReason: 'No access',
+    };
   }),
   create('createAdHoc', ({ place, text }) => ({
     adHoc: true,
@@ -88,6 +97,13 @@ const LEADS = [
     on: assignment.date,
     newId: randomUUID(),
   })),
+  change('acceptHours', () => ({ reviewed: true })),
+  change('correctHours', ({ random, text, now }) => ({
+    startedAt: addMinutes(now, -random.between(30, 90)),
+    endedAt: addMinutes(now, -5),
+    breakMin: random.oneOf([0, 10]),
+    reason: text,
+  })),
   create('createCheck', async ({ place, agentId, photos, today }) => ({
     ...place,
     agentId,
@@ -118,6 +134,7 @@ export const chooseAction = (device, { random, company, crew, server }) => {
   return action({
     random,
     place: company.place,
+    now: server.clock.now(),
     today: dateAt(server.clock.now(), TIME_ZONE),
     text: `Note ${random.between(1, 1e9)}`,
     agentId: random.oneOf([company.agent, company.colleague, company.outsider])

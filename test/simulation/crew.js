@@ -9,6 +9,7 @@ import { addDays } from '@tidyround/domain/time/dates';
 import { dateAt, instantOf } from '@tidyround/domain/time/zone';
 import assert from 'node:assert/strict';
 import { TIME_ZONE } from '../support/company.js';
+import { heal } from './faults.js';
 import { recordSavedWrites } from './witness.js';
 import { START_HOURS, generateDay } from './workModel.js';
 
@@ -54,7 +55,7 @@ export const planWorkDay = async ({ server, company, crew, random }) => {
 };
 
 /** Taps the button for `action`, or else the first one offered. Returns whether it was the former. */
-const tapButton = async (device, action, { date, assignmentIds }) => {
+const tapButton = async (device, action, { date, assignmentIds }, world) => {
   const context = {
     records: device.records(),
     actor: device.person,
@@ -71,8 +72,7 @@ const tapButton = async (device, action, { date, assignmentIds }) => {
   const step = intendedStep ?? offeredSteps[0];
   if (!step) {
     // A wrong clock hides "Start" until a sync corrects it.
-    device.loss = 0;
-    await device.sync();
+    await heal(device, world);
     return false;
   }
   await device.submit(
@@ -89,15 +89,16 @@ const hasWrongClock = (device, { clock }) =>
 // A device that missed the other device's taps needs a Start before it offers Pause.
 const MAX_TAPS_PER_ACTION = 4;
 
-const recordAction = async (device, action, workDay) => {
+const recordAction = async (device, action, workDay, world) => {
   for (let count = 0; count < MAX_TAPS_PER_ACTION; count++) {
-    if (await tapButton(device, action, workDay)) return;
+    if (await tapButton(device, action, workDay, world)) return;
   }
   assert.fail(`No button records ${JSON.stringify(action)}`);
 };
 
 /** Moves the clock to the day's next action, and taps it on one of that person's devices. */
-export const runNextAction = async (workDay, devices, { server, random }) => {
+export const runNextAction = async (workDay, devices, world) => {
+  const { server, random } = world;
   const action = workDay.pendingActions.shift();
   const midnightMs = Date.parse(instantOf(workDay.date, '00:00', TIME_ZONE));
   const elapsedMin = (Date.parse(server.clock.now()) - midnightMs) / 60_000;
@@ -110,12 +111,15 @@ export const runNextAction = async (workDay, devices, { server, random }) => {
   device.disk.isFull = false;
   device.onStep = () => {};
   if (device.isDead) await device.revive();
+  // A sign-in that a restore has ended is found out, and renewed, before the tap.
+  if ((device.loss === 0 && device.hasEndedSignIn) || !device.userSession())
+    await heal(device, world);
 
   workDay.pastActions.push({
     ...action,
     timeMs: Date.parse(server.clock.now()),
     hasWrongClock: hasWrongClock(device, server),
   });
-  if (!action.isForgotten) await recordAction(device, action, workDay);
+  if (!action.isForgotten) await recordAction(device, action, workDay, world);
   await device.sync();
 };

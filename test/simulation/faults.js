@@ -1,4 +1,7 @@
+import { createReport } from '@tidyround/domain/reports/reports';
+import assert from 'node:assert/strict';
 import { signInAgain } from '../support/company.js';
+import { recordSavedWrites } from './witness.js';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
@@ -12,6 +15,7 @@ export const networkFor =
     editRequest?.(request, device.person);
     const isLost = () => random.chance(device.loss);
     const send = async () => {
+      if (servers.urls().length === 0) throw new Error('No server is running');
       request.baseURL = random.oneOf(servers.urls());
       const response = await deliver();
       device.witness.overhear(request, response);
@@ -24,6 +28,29 @@ export const networkFor =
     if (isLost()) throw new Error('The reply was lost');
     return response;
   };
+
+const signOutWithUnsentWork = async (device, world) => {
+  // A sign-out deletes the journal, which the coming restore needs.
+  if (world.restoreBackup) return;
+  await heal(device, world);
+  device.loss = 1;
+  device.unsentReportId = await device.submit(createReport, {
+    title: 'Unsent at sign-out',
+    photoIds: [await device.takePhoto()],
+  });
+  recordSavedWrites(device);
+  await device.engine.signOut();
+  world.totals.signOuts++;
+};
+
+const checkDelivery = async (device, { company }) => {
+  await device.engine.deliverFieldWork();
+  const { status } = await company.manager.get(
+    `/reports/${device.unsentReportId}`,
+  );
+  assert.equal(status, 200, 'A report waited for its author to sign in');
+  device.unsentReportId = undefined;
+};
 
 export const FAULTS = {
   'no signal': device => (device.loss = 1),
@@ -42,8 +69,14 @@ export const FAULTS = {
       teamId: world.random.oneOf([north, south]).id,
     });
   },
-  'a disabled account': (device, world) =>
-    world.company.manager.edit('users', anAgent(world).id, { active: false }),
+  'a disabled account': (device, world) => {
+    // Earlier work must be dated before it, on a device whose clock is a second ahead too.
+    world.server.clock.advance(0.1);
+    return world.company.manager.edit('users', anAgent(world).id, {
+      active: false,
+    });
+  },
+  'a sign-out with unsent work': signOutWithUnsentWork,
   'a server restart': (device, { servers }) => servers.restartOne(),
 };
 
@@ -60,6 +93,8 @@ export const heal = async (device, { company, server }) => {
   }
 
   if (device.isDead) await device.revive();
+  if (device.unsentReportId) await checkDelivery(device, { company });
   if (device.userSession()) await device.sync();
   if (!device.userSession()) await device.signIn(device.person);
+  device.hasEndedSignIn = false;
 };

@@ -27,11 +27,17 @@ const createArrivalOrderEditor = () => {
   };
 };
 
+const deleteJournal = ({ disk: { values } }) =>
+  [...values.keys()]
+    .filter(key => key.startsWith('journal'))
+    .forEach(key => values.delete(key));
+
 /** Ways to take a safeguard out, from outside the product, to see the simulation notice. */
 export const SABOTAGE = {
   idempotency: { database: discardInserts('idempotency_keys') },
   removals: { database: discardInserts('removals') },
   'tap-order': { createRequestEditor: createArrivalOrderEditor },
+  resending: { afterRestore: deleteJournal },
   'clock-lock': {
     query: query =>
       query.name === 'lock clock'

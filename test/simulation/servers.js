@@ -21,13 +21,16 @@ const openServer = async ({ connection, clock, photoStore }, sabotage) => {
 /** Two more servers on a test server's database, as behind a load balancer. */
 export const openServers = async (server, sabotage) => {
   const open = () => openServer(server, sabotage);
-  const running = [await open(), await open()];
+  const running = [];
+  const start = async () => running.push(await open(), await open());
+  await start();
   return {
     urls: () => running.map(({ url }) => url),
     restartOne: async () => {
       running.push(await open());
       await running.shift().stop();
     },
-    stop: () => Promise.all(running.map(({ stop }) => stop())),
+    start,
+    stop: () => Promise.all(running.splice(0).map(({ stop }) => stop())),
   };
 };

@@ -10,10 +10,12 @@ import {
   checkHours,
   checkPhotos,
   checkRepeats,
+  checkResends,
   checkWrites,
 } from './checks.js';
 import { hireCrew, planWorkDay, runNextAction } from './crew.js';
 import { FAULTS, heal, networkFor } from './faults.js';
+import { backUpServer, restoreServer } from './restores.js';
 import { openServers } from './servers.js';
 import { createWitness, recordSavedWrites } from './witness.js';
 
@@ -79,17 +81,44 @@ const tap = async (device, world) => {
 const drainQueue = async (device, world) => {
   for (let round = 0; round < 500; round++) {
     await heal(device, world);
-    const { waitingCount, failedPhotos } = device.outbox();
-    if (waitingCount + failedPhotos.length === 0) return;
-    for (const { id } of failedPhotos)
-      await device.userSession().photos.retry(id);
+    const { inOrder, waitingPhotos, failedPhotos } = device.outbox();
+    if ([...inOrder, ...waitingPhotos, ...failedPhotos].length === 0) return;
+    // An edit on another device took these out of their record.
+    for (const { id, state } of failedPhotos) {
+      if (state === 'unlisted') await device.userSession().photos.discard(id);
+    }
     device.passTime(0.2);
   }
   assert.fail(`The queue did not drain: ${JSON.stringify(device.outbox())}`);
 };
 
-const checkEverything = async (devices, world, totals) => {
-  await Promise.all(devices.map(device => drainQueue(device, world)));
+/** Repeats until no deferred write is accepted, as one may wait for another device's. */
+const drainQueues = async (devices, world) => {
+  const countWaiting = () =>
+    devices.reduce((sum, { outbox }) => sum + outbox().waiting.length, 0);
+  let previousCount;
+  let count = Infinity;
+  do {
+    await Promise.all(devices.map(device => drainQueue(device, world)));
+    [previousCount, count] = [count, countWaiting()];
+  } while (previousCount > count && (count > 0 || previousCount < Infinity));
+};
+
+const discardUnsentWrites = async (device, totals) => {
+  const { rejectedWrites } = device.userSession();
+  totals.deferredWrites += device.outbox().deferred.length;
+  for (const { id } of device.outbox().deferred)
+    await rejectedWrites.setAside(id);
+  totals.rejectedWrites += device.outbox().refused.length;
+  for (const { id } of device.outbox().refused)
+    await rejectedWrites.discard(id);
+};
+
+const checkEverything = async (devices, world) => {
+  const { totals } = world;
+  await drainQueues(devices, world);
+  for (const device of devices)
+    totals.resentWrites += checkResends(device, world);
   for (const device of devices) {
     await device.sync();
     await checkCache(device);
@@ -104,28 +133,45 @@ const checkEverything = async (devices, world, totals) => {
       [],
     );
 
-    const { refused } = device.outbox();
-    totals.rejectedWrites += refused.length;
-    for (const { id } of refused)
-      await device.userSession().rejectedWrites.discard(id);
+    await discardUnsentWrites(device, totals);
     device.witness = createWitness();
   }
   totals.photos = await checkPhotos(world);
 };
 
 /** Runs one work day of the crew, while the other devices save `writeCount` random writes. */
-const simulateDay = async (devices, world, writeCount, totals) => {
-  const { random, crew } = world;
+const simulateDay = async (
+  devices,
+  world,
+  { writeCount, hasRestore, faultRate },
+) => {
+  const { random, crew, totals } = world;
   const isCrewDevice = ({ person }) => crew.people.includes(person);
   const workDay = await planWorkDay(world);
   await Promise.all(devices.filter(isCrewDevice).map(({ sync }) => sync()));
+
+  const actionCount = writeCount + workDay.pendingActions.length;
+  const getActionIndex = (minPercent, maxPercent) =>
+    (actionCount * random.between(minPercent, maxPercent)) / 100;
+  const operatorTasks = hasRestore
+    ? [
+        { actionIndex: getActionIndex(10, 30), run: backUpServer },
+        { actionIndex: getActionIndex(50, 70), run: restoreServer },
+      ]
+    : [];
+  await FAULTS['a sign-out with unsent work'](random.oneOf(devices), world);
 
   let savedCount = 0;
   let stepCount = 0;
   while (savedCount < writeCount || workDay.pendingActions.length > 0) {
     assert.ok(++stepCount < MAX_STEPS_PER_DAY, 'Devices refuse every write');
     const device = random.oneOf(devices);
-    if (random.chance(0.04)) {
+    if (
+      savedCount + workDay.pastActions.length >=
+      operatorTasks[0]?.actionIndex
+    ) {
+      await operatorTasks.shift().run(devices, world);
+    } else if (random.chance(faultRate)) {
       await random.oneOf(Object.values(FAULTS))(device, world);
       totals.faults++;
     } else if (random.chance(0.05)) {
@@ -144,7 +190,7 @@ const simulateDay = async (devices, world, writeCount, totals) => {
   }
   totals.writes += savedCount;
 
-  await checkEverything(devices, world, totals);
+  await checkEverything(devices, world);
   // A forgotten clock is flagged only some time after its slot.
   world.server.clock.advance(180);
   totals.ordinaryEntries += await checkHours(workDay, world);
@@ -152,12 +198,20 @@ const simulateDay = async (devices, world, writeCount, totals) => {
 
 /**
  * Eight devices save `operations` random writes in a new company, and a crew of
- * two records its real work on four more, while faults strike. The seed chooses
- * the taps and faults; the requests race as they will.
+ * two records its real work on four more, while faults strike. Each day has a
+ * restore from a backup of some hours before. The seed chooses the
+ * taps and faults; the requests race as they will.
  */
 export const simulate = async (
   server,
-  { seed, operations, writesPerDay = 250, sabotage },
+  {
+    seed,
+    operations,
+    writesPerDay = 250,
+    hasRestore = true,
+    faultRate = 0.04,
+    sabotage,
+  },
 ) => {
   server.clock.set(START);
   const company = await createCompany(server);
@@ -166,7 +220,19 @@ export const simulate = async (
     unit: 'roll',
   });
   const crew = await hireCrew(company);
+  const totals = {
+    writes: 0,
+    faults: 0,
+    signOuts: 0,
+    resentWrites: 0,
+    deferredWrites: 0,
+    rejectedWrites: 0,
+    photos: 0,
+    ordinaryEntries: 0,
+  };
   const world = {
+    totals,
+    sabotage,
     server,
     company,
     crew,
@@ -182,18 +248,11 @@ export const simulate = async (
   const devices = await Promise.all(
     people.map(person => openDevice(person, world)),
   );
-  const totals = {
-    writes: 0,
-    faults: 0,
-    rejectedWrites: 0,
-    photos: 0,
-    ordinaryEntries: 0,
-  };
 
   try {
     while (totals.writes < operations) {
       const writeCount = Math.min(writesPerDay, operations - totals.writes);
-      await simulateDay(devices, world, writeCount, totals);
+      await simulateDay(devices, world, { writeCount, hasRestore, faultRate });
     }
     return totals;
   } finally {
