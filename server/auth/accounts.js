@@ -5,15 +5,16 @@ import { newTemporaryPassword } from './passwords.js';
 
 const TEMPORARY_MINUTES = 7 * 24 * 60;
 
-/** `passwordHash` is null with no password, and once a temporary one expires. */
+/** `passwordHash` is null with no password. `isExpired` applies to a temporary one. */
 export const findAccount = async ({ pool, clock }, login) => {
   const { rows } = await pool.query(
     `select u.id, u.org_id as "orgId", o.time_zone as "timeZone",
-            a.password_hash as "passwordHash"
+            a.password_hash as "passwordHash",
+            a.temporary_until is not null as "isTemporary",
+            a.temporary_until <= $2 as "isExpired"
      from users u
      join organizations o on o.id = u.org_id
      left join accounts a on (a.org_id, a.user_id) = (u.org_id, u.id)
-       and (a.temporary_until is null or a.temporary_until > $2)
      where u.login = $1`,
     [login, clock.now()],
   );

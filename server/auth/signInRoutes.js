@@ -9,15 +9,21 @@ import { welcome, welcomeWithPassword } from './welcome.js';
 
 const secret = z.string().min(1).max(200);
 
+// A temporary password has no capital or space, but keyboards and pasting add both.
+const normalizePassword = (account, password) =>
+  account?.isTemporary ? password.trim().toLowerCase() : password;
+
 export const signInRoutes = context => {
   const verifyAccount = async (attempt, password, fields) => {
     const account = await findAccount(context, attempt.login);
     const passwordHash = account?.passwordHash;
     const isRight = await context.throttle(
       { ...attempt, kind: 'password', passwordHash },
-      () => verifyPassword(passwordHash, password),
+      () => verifyPassword(passwordHash, normalizePassword(account, password)),
     );
     if (!isRight) throw new Refusal('bad_credentials', { fields });
+    if (account.isExpired)
+      throw new Refusal('bad_credentials', { reason: 'password_expired' });
     return account;
   };
 
@@ -34,7 +40,9 @@ export const signInRoutes = context => {
       { currentPassword: 'wrong_password' },
     );
     refuseFields({
-      newPassword: body.newPassword === body.currentPassword && 'same_password',
+      newPassword:
+        body.newPassword === normalizePassword(account, body.currentPassword) &&
+        'same_password',
     });
 
     res.json(

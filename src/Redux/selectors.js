@@ -1,16 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { localizeRecords } from './localizeRecords.js';
 import { isPending } from './view.js';
 import { failsOnServer, findBlockedWrites } from './writeDependencies.js';
 
-export const selectRecords = state => state.view.records;
-
 export const selectMe = state => {
   const user = state.session.account?.user;
-  return user && (selectRecords(state).get('users', user.id) ?? user);
+  return user && (state.view.records.get('users', user.id) ?? user);
 };
 
 export const selectLanguage = state =>
   selectMe(state)?.locale ?? state.device.language;
+
+export const selectRecords = state =>
+  localizeRecords(state.view, selectLanguage(state));
 
 export const selectPreferences = state =>
   selectRecords(state).get('preferences', selectMe(state)?.id);

@@ -10,6 +10,8 @@ export default {
     newPassword: 'New password',
     passwordRule: '8 characters or more',
     savePassword: 'Save password',
+    useNewPassword:
+      'The connection dropped while your password was being saved. Sign in with the new one: your unsent work is kept.',
     backToSignIn: 'Back to sign-in',
     signOut: 'Sign out',
     signOutQuestion: 'Sign out?',
@@ -35,6 +37,10 @@ export default {
     codeSubject: 'Your Tidyround code',
     codeMessage:
       '{{code}} is your Tidyround code for choosing a new password. It lasts {{minutes}} minutes. Give it to nobody.',
+  },
+  refusals: {
+    password_expired:
+      'This temporary password has expired. Ask a manager for a new one.',
   },
   fieldErrors: {
     wrong_code: 'This code is wrong, or no longer valid.',

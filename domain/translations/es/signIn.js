@@ -10,6 +10,8 @@ export default {
     newPassword: 'Nueva contraseña',
     passwordRule: '8 caracteres o más',
     savePassword: 'Guardar la contraseña',
+    useNewPassword:
+      'La conexión se cortó al guardar su contraseña. Entre con la nueva: su trabajo sin enviar se conserva.',
     backToSignIn: 'Volver al inicio de sesión',
     signOut: 'Cerrar sesión',
     signOutQuestion: '¿Cerrar sesión?',
@@ -35,6 +37,10 @@ export default {
     codeSubject: 'Su código de Tidyround',
     codeMessage:
       '{{code}} es su código de Tidyround para elegir una nueva contraseña. Es válido {{minutes}} minutos. No se lo dé a nadie.',
+  },
+  refusals: {
+    password_expired:
+      'Esta contraseña temporal ha caducado. Pida otra a un gerente.',
   },
   fieldErrors: {
     wrong_code: 'Este código es incorrecto o ya no es válido.',

@@ -10,6 +10,8 @@ export default {
     newPassword: 'Nouveau mot de passe',
     passwordRule: '8 caractères ou plus',
     savePassword: 'Enregistrer le mot de passe',
+    useNewPassword:
+      'La connexion a été coupée pendant l’enregistrement du mot de passe. Connectez-vous avec le nouveau : votre travail non envoyé est conservé.',
     backToSignIn: 'Retour à la connexion',
     signOut: 'Se déconnecter',
     signOutQuestion: 'Se déconnecter ?',
@@ -35,6 +37,10 @@ export default {
     codeSubject: 'Votre code Tidyround',
     codeMessage:
       '{{code}} est votre code Tidyround pour choisir un nouveau mot de passe. Il est valable {{minutes}} minutes. Ne le donnez à personne.',
+  },
+  refusals: {
+    password_expired:
+      'Ce mot de passe provisoire a expiré. Demandez-en un autre à un responsable.',
   },
   fieldErrors: {
     wrong_code: 'Ce code est incorrect ou n’est plus valable.',

@@ -10,6 +10,8 @@ export default {
     newPassword: 'Nova palavra-passe',
     passwordRule: '8 caracteres ou mais',
     savePassword: 'Guardar a palavra-passe',
+    useNewPassword:
+      'A ligação caiu ao guardar a sua palavra-passe. Entre com a nova: o seu trabalho por enviar fica guardado.',
     backToSignIn: 'Voltar ao início de sessão',
     signOut: 'Terminar sessão',
     signOutQuestion: 'Terminar sessão?',
@@ -35,6 +37,10 @@ export default {
     codeSubject: 'O seu código Tidyround',
     codeMessage:
       '{{code}} é o seu código Tidyround para escolher uma nova palavra-passe. É válido por {{minutes}} minutos. Não o dê a ninguém.',
+  },
+  refusals: {
+    password_expired:
+      'Esta palavra-passe temporária expirou. Peça outra a um gestor.',
   },
   fieldErrors: {
     wrong_code: 'Este código está errado ou já não é válido.',

@@ -1,4 +1,5 @@
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { Refusal } from '@tidyround/domain/records/refusal';
 import { buildPath } from '@tidyround/domain/records/write';
 import {
   recordAnswer,
@@ -12,6 +13,8 @@ import { passwordNeeded } from '../../Redux/session.js';
 export const createSignIn = ({ services, store, device }, session) => {
   // Held in memory only, until the user has chosen a password of their own.
   let temporary;
+  // A new password whose request got no response: the server may have saved it.
+  let unconfirmedPassword;
   let pickedLanguage;
 
   const serverUrl = () => store.getState().device.serverUrl;
@@ -35,6 +38,7 @@ export const createSignIn = ({ services, store, device }, session) => {
 
   const enter = async ({ user, timeZone, ...answer }) => {
     temporary = undefined;
+    unconfirmedPassword = undefined;
     await device.calibrateClock(answer.serverTime);
     const account = {
       serverUrl: serverUrl(),
@@ -42,6 +46,34 @@ export const createSignIn = ({ services, store, device }, session) => {
       timeZone,
     };
     await session.begin(account, answer);
+  };
+
+  const sendNewPassword = async (newPassword, sendRequest) => {
+    const previous = unconfirmedPassword;
+    unconfirmedPassword = newPassword;
+    try {
+      const response = await sendRequest();
+      unconfirmedPassword = undefined;
+      return response;
+    } catch (error) {
+      if ((error.cause ?? error) instanceof Refusal)
+        unconfirmedPassword = previous;
+      throw error;
+    }
+  };
+
+  /** Returns fresh tokens. Saving `unconfirmedPassword` ended the first sign-in, so it opens another. */
+  const renewTemporarySignIn = async () => {
+    const { login, refreshToken } = temporary;
+    try {
+      return await post('/auth/refresh', { refreshToken });
+    } catch (error) {
+      if (error.code !== 'unauthenticated' || !unconfirmedPassword) throw error;
+      const password = unconfirmedPassword;
+      const response = await post('/auth/login', { login, password });
+      temporary = { login, password, refreshToken: response.refreshToken };
+      return response;
+    }
   };
 
   return {
@@ -54,26 +86,37 @@ export const createSignIn = ({ services, store, device }, session) => {
     signIn: async ({ login, password }) => {
       const answer = await post('/auth/login', { login, password });
       if (!answer.user.mustChangePassword) return enter(answer);
-      temporary = { password, refreshToken: answer.refreshToken };
+      temporary = { login, password, refreshToken: answer.refreshToken };
       return store.dispatch(passwordNeeded());
     },
 
     choosePassword: async newPassword => {
-      const { password, refreshToken } = temporary;
       // The first access token may have run out while the user was thinking.
-      const { accessToken } = await post('/auth/refresh', { refreshToken });
-      const body = { currentPassword: password, newPassword };
-      await enter(await post('/auth/password', body, { token: accessToken }));
+      const renewed = await renewTemporarySignIn();
+      const isSaved =
+        !renewed.user.mustChangePassword && newPassword === temporary.password;
+      if (isSaved) return enter(renewed);
+
+      const body = { currentPassword: temporary.password, newPassword };
+      return enter(
+        await sendNewPassword(newPassword, () =>
+          post('/auth/password', body, { token: renewed.accessToken }),
+        ),
+      );
     },
 
     changePassword: ({ currentPassword, newPassword }) =>
-      session.userSession().api({
-        method: 'POST',
-        path: '/auth/password',
-        body: { currentPassword, newPassword },
-        answer: signInAnswer,
-        replacesTokens: true,
-      }),
+      sendNewPassword(newPassword, () =>
+        session.userSession().api({
+          method: 'POST',
+          path: '/auth/password',
+          body: { currentPassword, newPassword },
+          answer: signInAnswer,
+          replacesTokens: true,
+        }),
+      ),
+
+    hasUnconfirmedPassword: () => Boolean(unconfirmedPassword),
 
     /** `{ sendsCodes }`: whether this server can help with a forgotten password. */
     readRecovery: () => call({ path: '/auth/forgot', answer: recoveryAnswer }),

@@ -15,7 +15,7 @@ import { ServerScreen, hostOf } from './ServerScreen.js';
 
 export const SignInScreen = () => {
   const { t } = useTranslation();
-  const { signIn, services } = useEngine();
+  const { signIn, hasUnconfirmedPassword, services } = useEngine();
   const { SignInExtras } = services;
   const endedBy = useSelector(state => state.session.endedBy);
   const serverUrl = useSelector(state => state.device.serverUrl);
@@ -50,7 +50,11 @@ export const SignInScreen = () => {
     <Welcome title={t('signIn.title')}>
       <Form form={form}>
         {endedBy && !form.failure && (
-          <Note tone="warning">{t(`refusals.${endedBy}`)}</Note>
+          <Note tone="warning">
+            {endedBy === 'unauthenticated' && hasUnconfirmedPassword()
+              ? t('signIn.useNewPassword')
+              : t(`refusals.${endedBy}`)}
+          </Note>
         )}
         <LoginField
           enterKeyHint="next"
