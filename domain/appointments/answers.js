@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { instant, requiredText } from '../records/fields.js';
 import { Refusal } from '../records/refusal.js';
-import { refuseUnlessScheduled, tellOrganiser } from './appointments.js';
+import {
+  refuseUnlessScheduled,
+  tellAgent,
+  tellOrganiser,
+} from './appointments.js';
+import { canManageAppointment } from './permissions.js';
 
 const answering = {
   method: 'PATCH',
@@ -10,15 +15,18 @@ const answering = {
   allows: ({ actor, record }) => record.agentId === actor.id,
 };
 
-// An answer names the time that the agent saw, which may have moved since.
+// An answer names the time that its author saw, which may have moved since.
+const requireScheduledAt = (appointment, seenAt) => {
+  refuseUnlessScheduled(appointment);
+  if (seenAt === appointment.at) return;
+  throw new Refusal('changed', {
+    reason: 'appointment_moved',
+    current: appointment,
+  });
+};
+
 const recordAnswer = ({ records, record }, seenAt, notice, answer) => {
-  refuseUnlessScheduled(record);
-  if (seenAt !== record.at) {
-    throw new Refusal('changed', {
-      reason: 'appointment_moved',
-      current: record,
-    });
-  }
+  requireScheduledAt(record, seenAt);
   const isRepeat = Object.keys(answer).every(
     name => answer[name] === record[name],
   );
@@ -49,4 +57,25 @@ export const askAnotherTime = {
       confirmed: false,
       timeRequest: context.input.timeRequest,
     }),
+};
+
+/** A lead declines the agent's request for another time, so it is to confirm again. */
+export const keepAppointmentTime = {
+  name: 'keepAppointmentTime',
+  method: 'PATCH',
+  entity: 'appointments',
+  schema: z.object({ timeReply: requiredText(500), keptAt: instant }),
+  skipsConflictCheck: true,
+  allows: canManageAppointment,
+  apply: ({ records, record, input: { timeReply, keptAt } }) => {
+    requireScheduledAt(record, keptAt);
+    if (!record.timeRequest) throw new Refusal('changed', { current: record });
+    return {
+      save: { appointments: [{ ...record, timeRequest: null, timeReply }] },
+      notices: [
+        tellAgent('timeKept', record),
+        tellOrganiser('updatedByLead', record, records),
+      ],
+    };
+  },
 };

@@ -1,17 +1,18 @@
-import { leadsItsAgent } from '../people/ledAgent.js';
 import { getCurrentLeadIds } from '../people/roles.js';
-import { requireNotErased } from '../people/users.js';
 import { Refusal } from '../records/refusal.js';
 import { addMinutes } from '../time/dates.js';
 
 export const hasOpenFollowUp = ({ followUpDue, followUpDone }) =>
   followUpDue !== null && !followUpDone;
 
+export const isOpenAppointment = appointment =>
+  appointment.status === 'scheduled' || hasOpenFollowUp(appointment);
+
 export const appointments = {
   name: 'appointments',
   audience: ({ agentId }) => [agentId],
   getRetentionDate: appointment =>
-    appointment.status === 'scheduled' || hasOpenFollowUp(appointment)
+    isOpenAppointment(appointment)
       ? null
       : [appointment.at, appointment.updatedAt].sort()[1].slice(0, 10),
   datedBy: 'at',
@@ -35,12 +36,7 @@ export const refuseUnlessScheduled = appointment => {
   });
 };
 
-/** The permission rule of a lead's changes to an appointment. */
-export const canManageAppointment = context =>
-  leadsItsAgent(context) &&
-  requireNotErased(context.records.get('users', context.record.agentId));
-
-const noticeTo = (to, name, { id, agentId, at }) => ({
+export const buildAppointmentNotice = (to, name, { id, agentId, at }) => ({
   to,
   code: `appointment.${name}`,
   params: { userId: agentId, at },
@@ -48,11 +44,11 @@ const noticeTo = (to, name, { id, agentId, at }) => ({
 });
 
 export const tellAgent = (name, appointment) =>
-  noticeTo([appointment.agentId], name, appointment);
+  buildAppointmentNotice([appointment.agentId], name, appointment);
 
 /** Once the organiser no longer leads the agent, whoever does is told instead. */
 export const tellOrganiser = (name, appointment, records) => {
   const { organiserId, agentId } = appointment;
   const to = getCurrentLeadIds(records, organiserId, agentId);
-  return noticeTo(to, name, appointment);
+  return buildAppointmentNotice(to, name, appointment);
 };

@@ -3,17 +3,25 @@ import { findOverlaps } from '../planning/overlaps.js';
 import { dateAt, timeAt } from '../time/zone.js';
 import { endOf } from './appointments.js';
 
-/** Returns the agent's scheduled appointments in the interval. Adjacent ones are excluded. */
-export const findAppointmentsDuring = (
-  records,
-  agentId,
-  { startsAt, endsAt },
-) =>
+const findScheduledDuring = (records, match, { startsAt, endsAt }) =>
   records
-    .where('appointments', { agentId, status: 'scheduled' })
+    .where('appointments', { ...match, status: 'scheduled' })
     .filter(
       appointment => appointment.at < endsAt && startsAt < endOf(appointment),
     );
+
+/** Returns the agent's scheduled appointments in the interval. Adjacent ones are excluded. */
+export const findAppointmentsDuring = (records, agentId, interval) =>
+  findScheduledDuring(records, { agentId }, interval);
+
+/** Returns the organiser's appointments with other agents that overlap `appointment`. */
+export const findOrganiserClashes = (records, appointment) => {
+  const { organiserId, agentId, at } = appointment;
+  const interval = { startsAt: at, endsAt: endOf(appointment) };
+  return findScheduledDuring(records, { organiserId }, interval).filter(
+    other => other.agentId !== agentId,
+  );
+};
 
 /** Returns the agent's `visits` and other `appointments` that overlap `appointment`. */
 export const findClashes = (appointment, { records, timeZone }) => {

@@ -3,12 +3,12 @@ import { date, optionalText, requiredText, someOf } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
 import {
-  canManageAppointment,
   hasOpenFollowUp,
   refuseUnlessScheduled,
   tellOrganiser,
 } from './appointments.js';
 import { saveChange } from './changeNotices.js';
+import { canManageAppointment } from './permissions.js';
 
 const TEXT_LENGTH = 2000;
 

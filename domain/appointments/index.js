@@ -1,4 +1,8 @@
-import { askAnotherTime, confirmAppointment } from './answers.js';
+import {
+  askAnotherTime,
+  confirmAppointment,
+  keepAppointmentTime,
+} from './answers.js';
 import { appointments } from './appointments.js';
 import { addFollowUp, closeAppointment } from './followUp.js';
 import { createAppointment, editAppointment } from './scheduling.js';
@@ -10,6 +14,7 @@ export const commands = [
   editAppointment,
   confirmAppointment,
   askAnotherTime,
+  keepAppointmentTime,
   addFollowUp,
   closeAppointment,
 ];

@@ -13,12 +13,12 @@ import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
 import {
   appointments,
-  canManageAppointment,
   refuseUnlessScheduled,
   tellAgent,
 } from './appointments.js';
 import { SLOT_FIELDS, hasChanged, saveChange } from './changeNotices.js';
 import { resultFields, withResults } from './followUp.js';
+import { canManageAppointment } from './permissions.js';
 
 export const APPOINTMENT_TYPES = ['interview', 'training', 'review'];
 export const DEFAULT_MINUTES = 30;
@@ -34,7 +34,7 @@ const fields = {
 
 const links = { checkId: uuid.nullable(), previousId: uuid.nullable() };
 
-const UNANSWERED = { confirmed: false, timeRequest: null };
+const UNANSWERED = { confirmed: false, timeRequest: null, timeReply: null };
 
 export const createAppointment = {
   name: 'createAppointment',

@@ -55,6 +55,7 @@ export const DURABILITY = {
 
   createCheck: RESENT,
   editCheck: RESENT,
+  voidCheck: RESENT,
   createTemplate: RESENT,
   editTemplate: RESENT,
   deleteTemplate: RESENT,
@@ -63,6 +64,7 @@ export const DURABILITY = {
   editAppointment: RESENT,
   confirmAppointment: RESENT,
   askAnotherTime: RESENT,
+  keepAppointmentTime: RESENT,
   closeAppointment: RESENT,
   addFollowUp: RESENT,
 
@@ -78,6 +80,7 @@ export const DURABILITY = {
   moveRequest: RESENT,
   amendRequest: RESENT,
   commentOnRequest: RESENT,
+  withdrawRequest: RESENT,
 
   editOrganization: RESENT,
   createTeam: RESENT,
@@ -86,6 +89,7 @@ export const DURABILITY = {
   inviteUser: NEVER_RESENT,
   editUser: NEVER_RESENT,
   requestDeletion: RESENT,
+  withdrawDeletion: RESENT,
   completeDeletion: NEVER_RESENT,
 
   setPreferences: RESENT,

@@ -30,9 +30,13 @@ const SHARED_ROUTES = {
   'PATCH work-times': body =>
     'reviewed' in body ? 'acceptHours' : 'correctHours',
 
+  'PATCH quality-checks': body =>
+    'voided' in body ? 'voidCheck' : 'editCheck',
+
   'PATCH appointments': body => {
     if ('confirmed' in body) return 'confirmAppointment';
     if ('timeRequest' in body) return 'askAnotherTime';
+    if ('timeReply' in body) return 'keepAppointmentTime';
     if ('status' in body) return 'closeAppointment';
     if ('followUp' in body) return 'addFollowUp';
     return 'editAppointment';

@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import {
+  buildRemovableTarget,
+  findNotificationIds,
+} from '../notifications/targets.js';
 import { activeManagers, isManager, managersOnly } from '../people/roles.js';
 import { isLastManager } from '../people/users.js';
 import { uuid } from '../records/fields.js';
@@ -40,7 +44,36 @@ export const requestDeletion = {
           to: managerIds,
           code: 'request.deletionAsked',
           params: { userId },
-          target: ['deletion-requests', id],
+          ...buildRemovableTarget('deletion-requests', id),
+        },
+      ],
+    };
+  },
+};
+
+export const withdrawDeletion = {
+  name: 'withdrawDeletion',
+  method: 'DELETE',
+  entity: 'deletion-requests',
+  schema: z.object({}),
+  skipsConflictCheck: true,
+  allows: ({ actor, record }) => record.requestedBy === actor.id,
+  apply: ({ records, record }) => {
+    const { id, userId, status } = record;
+    if (status !== 'pending') {
+      throw new Refusal('changed', { reason: 'erased', current: record });
+    }
+    return {
+      remove: {
+        'deletion-requests': [id],
+        notifications: findNotificationIds(records, 'deletion-requests', id),
+      },
+      notices: [
+        {
+          to: activeManagers(records).map(manager => manager.id),
+          code: 'request.deletionWithdrawn',
+          params: { userId },
+          target: ['users', userId],
         },
       ],
     };
@@ -65,10 +98,10 @@ export const completeDeletion = {
         fields: { status: 'last_manager' },
       });
     }
-    const { save, remove } = erasureOf(user, context);
+    const { save, ...effects } = erasureOf(user, context);
     return {
       save: { ...save, 'deletion-requests': [{ ...record, ...input }] },
-      remove,
+      ...effects,
     };
   },
 };

@@ -1,3 +1,4 @@
+import { detachFromTeams, withReassignments } from '../people/leadChanges.js';
 import { formerName } from '../people/users.js';
 import { withEntry } from '../requests/requests.js';
 import { translatorFor } from '../translations/translator.js';
@@ -35,6 +36,7 @@ const blankAppointment = appointment => ({
   place: null,
   notes: null,
   timeRequest: null,
+  timeReply: null,
   outcome: null,
   cancelReason: null,
   followUp: null,
@@ -42,23 +44,24 @@ const blankAppointment = appointment => ({
   followUpDue: null,
 });
 
-/** Everything that erasing a person changes. The database closes their account with it. */
+/**
+ * The effects of erasing a person. The transaction that saves them also closes the
+ * account and, in `replaceErasedMentions`, replaces the name wherever it was typed.
+ */
 export const erasureOf = (user, context) => {
   const theirs = (entity, field) =>
     context.records.where(entity, { [field]: user.id });
 
+  const save = {
+    users: [formerEmployee(user, context)],
+    requests: theirs('requests', 'authorId').map(request =>
+      blankRequest(request, context),
+    ),
+    appointments: theirs('appointments', 'agentId').map(blankAppointment),
+    teams: detachFromTeams(context.records, user),
+  };
   return {
-    save: {
-      users: [formerEmployee(user, context)],
-      requests: theirs('requests', 'authorId').map(request =>
-        blankRequest(request, context),
-      ),
-      appointments: theirs('appointments', 'agentId').map(blankAppointment),
-      teams: theirs('teams', 'supervisorId').map(team => ({
-        ...team,
-        supervisorId: null,
-      })),
-    },
+    ...withReassignments(save, [user.id], context),
     remove: {
       preferences: [user.id],
       unavailabilities: theirs('unavailabilities', 'userId').map(

@@ -2,8 +2,9 @@ import {
   completeDeletion,
   deletionRequests,
   requestDeletion,
+  withdrawDeletion,
 } from './deletionRequests.js';
 
 export const entities = [deletionRequests];
 
-export const commands = [requestDeletion, completeDeletion];
+export const commands = [requestDeletion, withdrawDeletion, completeDeletion];

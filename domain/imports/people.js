@@ -86,8 +86,12 @@ const start = ({ records, create, update, rows, takenLogins }) => {
 };
 
 export const people = {
-  reads: ['users', 'teams'],
+  reads: ['users', 'teams', 'appointments', 'requests'],
   makes: ['users'],
-  columnOfField: { 'users.displayName': 'name', 'teams.name': 'team' },
+  columnOfField: {
+    'users.displayName': 'name',
+    'users.teamId': 'team',
+    'teams.name': 'team',
+  },
   start,
 };

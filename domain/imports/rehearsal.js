@@ -14,7 +14,7 @@ import { sites } from './sites.js';
  */
 const IMPORTERS = { people, sites, catalogue, planning };
 
-/** The entities whose every record an import of this `kind` needs. */
+/** The entities whose every open record an import of this `kind` needs. */
 export const listEntitiesToRead = kind => IMPORTERS[kind].reads;
 
 const problemsOf = work => {

@@ -111,7 +111,9 @@ const listCrewChanges = ({ record, input, base }) => {
 
 const canEdit = context => {
   const { actor, record, input } = context;
-  if (Object.keys(input).join() === 'description') return true;
+  if (Object.keys(input).join() === 'description') {
+    return !record.adHoc || isLead(actor) || record.createdBy === actor.id;
+  }
   // Moving work that a lead assigned would give its crew another site's instructions.
   return (
     record.adHoc &&

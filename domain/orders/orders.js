@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import { findNotificationIds } from '../notifications/targets.js';
+import {
+  buildRemovableTarget,
+  findNotificationIds,
+} from '../notifications/targets.js';
 import {
   activeManagers,
   isMember,
@@ -30,7 +33,7 @@ export const orders = {
 const noticeOf = (name, { id, siteId }, actor) => ({
   code: `order.${name}`,
   params: { siteId, userId: actor.id },
-  target: ['orders', id],
+  ...buildRemovableTarget('orders', id),
 });
 
 const refuseUnless = (order, status) => {

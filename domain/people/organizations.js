@@ -10,6 +10,7 @@ const MAX_TRAVEL_GAP_MIN = 8 * 60;
 export const organizations = {
   name: 'organizations',
   audience: () => EVERYONE,
+  verbatimFields: ['timeZone'],
 };
 
 export const organizationName = requiredText(120);

@@ -14,15 +14,18 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { dateAt } from '../time/zone.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
+import { detachFromTeams, withReassignments } from './leadChanges.js';
 import { hasLeftBy } from './leaving.js';
 import {
   ROLES,
   activeManagers,
+  isLead,
   isManager,
   leads,
   managersOnly,
   supervisorIdOf,
 } from './roles.js';
+import { getStaffNumberProblem, withStaffNumberKey } from './staffNumbers.js';
 import { buildFormerTeams } from './teamHistory.js';
 
 /** What stands in for an erased person's name. */
@@ -41,8 +44,14 @@ const presentUser = (user, { records, actor }) => {
     managerView;
   if (leads(records, actor, user.id)) return supervisorView;
 
-  const { phone, email, staffNumber, lastDay, ...colleagueView } =
-    supervisorView;
+  const {
+    phone,
+    email,
+    staffNumber,
+    staffNumberKey,
+    lastDay,
+    ...colleagueView
+  } = supervisorView;
   return supervisorIdOf(records, actor) === user.id
     ? { ...colleagueView, phone }
     : colleagueView;
@@ -52,6 +61,15 @@ export const users = {
   name: 'users',
   audience: () => EVERYONE,
   sets: ['pushTokens'],
+  verbatimFields: [
+    'displayName',
+    'login',
+    'email',
+    'phone',
+    'staffNumber',
+    'staffNumberKey',
+    'pushTokens',
+  ],
   present: presentUser,
 };
 
@@ -77,8 +95,16 @@ export const MOST_PUSH_TOKENS = 20;
 
 const pushTokens = setOf(requiredText(4096), { max: MOST_PUSH_TOKENS });
 
-const teamProblem = (records, teamId) =>
-  teamId && !records.get('teams', teamId) && 'unknown';
+const getTeamProblem = (records, { teamId }, stored) => {
+  if (!teamId || teamId === stored?.teamId) return false;
+  const team = records.get('teams', teamId);
+  return team ? !team.active && 'team_archived' : 'unknown';
+};
+
+const getUserProblems = (records, user, stored) => ({
+  teamId: getTeamProblem(records, user, stored),
+  staffNumber: getStaffNumberProblem(records, user, stored),
+});
 
 export const inviteUser = {
   name: 'inviteUser',
@@ -97,9 +123,8 @@ export const inviteUser = {
   ),
   allows: managersOnly,
   apply: ({ records, actor, input }) => {
-    refuseFields({ teamId: teamProblem(records, input.teamId) });
     const user = {
-      ...input,
+      ...withStaffNumberKey(input),
       locale: input.locale ?? actor.locale,
       formerTeams: [],
       lastDay: null,
@@ -107,6 +132,7 @@ export const inviteUser = {
       mustChangePassword: true,
       erasedAt: null,
     };
+    refuseFields(getUserProblems(records, user));
     return { save: { users: [user], preferences: [defaultPreferences(user)] } };
   },
 };
@@ -130,25 +156,41 @@ const canEditUser = ({ actor, record, input }) => {
   );
 };
 
+const LEADERSHIP_FIELDS = ['role', 'teamId', 'active'];
+
+const saveUser = (user, context) => {
+  const { records, record } = context;
+  if (LEADERSHIP_FIELDS.every(name => user[name] === record[name])) {
+    return { save: { users: [user] } };
+  }
+  const teams = isLead(user) ? [] : detachFromTeams(records, user);
+  return withReassignments({ users: [user], teams }, [user.id], context);
+};
+
 export const editUser = {
   name: 'editUser',
   method: 'PATCH',
   entity: 'users',
   schema: someOf({ ...fields, pushTokens, lastDay: date.nullable() }),
   allows: context => canEditUser(context) && requireNotErased(context.record),
-  apply: ({ records, record, input, time, today, timeZone }) => {
+  apply: context => {
+    const { records, record, input, time, today, timeZone } = context;
     // A past leaving date would disable the account again.
     const isRehired =
       input.active && !record.active && hasLeftBy(record, today);
-    const user = { ...record, ...(isRehired && { lastDay: null }), ...input };
+    const user = withStaffNumberKey({
+      ...record,
+      ...(isRehired && { lastDay: null }),
+      ...input,
+    });
     const mustStay = isLastManager(records, record);
     refuseFields({
-      teamId: teamProblem(records, input.teamId),
+      ...getUserProblems(records, user, record),
       role: mustStay && !isManager(user) && 'last_manager',
       active: mustStay && !user.active && 'last_manager',
     });
     const editDate = dateAt(time, timeZone);
     const formerTeams = buildFormerTeams(record, user.teamId, editDate);
-    return { save: { users: [{ ...user, formerTeams }] } };
+    return saveUser({ ...user, formerTeams }, context);
   },
 };

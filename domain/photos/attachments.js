@@ -19,13 +19,17 @@ export const photoIdsOf = record =>
 
 /**
  * Keeps photo records in step with the ids that an outcome's records list: a
- * new id waits for its upload, and one that was taken out goes.
+ * new id waits for its upload, and one that was taken out goes, as do
+ * those of a removed record.
  */
 export const withPhotoRecords = (outcome, { records, actor }) => {
   const added = [];
   const dropped = [];
 
   for (const [ownerType, entity] of Object.entries(OWNER_ENTITIES)) {
+    for (const ownerId of outcome.remove?.[entity] ?? []) {
+      dropped.push(...photoIdsOf(records.get(entity, ownerId)));
+    }
     for (const owner of outcome.save?.[entity] ?? []) {
       const before = photoIdsOf(records.get(entity, owner.id));
       const after = photoIdsOf(owner);

@@ -1,17 +1,19 @@
 import { z } from 'zod';
+import { findNotificationIds } from '../notifications/targets.js';
 import { leadsItsAgent, leadsNamedAgent } from '../people/ledAgent.js';
 import { getCurrentLeadIds, isManager } from '../people/roles.js';
 import { photoIds } from '../photos/attachments.js';
 import {
   date,
   optionalText,
+  requiredText,
   someOf,
   text,
   uuid,
   withDefaults,
 } from '../records/fields.js';
 import { linkProblem } from '../records/links.js';
-import { refuseFields } from '../records/refusal.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { changesBetween, sinceLastHandover } from './history.js';
 import { TOP_RATING, scoreOf } from './score.js';
@@ -36,6 +38,10 @@ export const checks = {
   isWholeForManagers: true,
 };
 
+/** The checks that count in scores, trends and documents: all but the voided ones. */
+export const findValidChecks = (records, match) =>
+  records.where(checks.name, { ...match, voided: false });
+
 const item = withDefaults(
   {
     label: itemLabel,
@@ -55,12 +61,15 @@ const fields = {
   photoIds,
 };
 
-const noticeOf = (code, { id, agentId, siteId, score, date: day }) => ({
+const noticeOf = (code, { id, agentId, siteId, score, date: day, voided }) => ({
   to: [agentId],
   code,
   params: { siteId, score, date: day },
   target: [checks.name, id],
-  holds: records => records.get(checks.name, id).agentId === agentId,
+  holds: records => {
+    const current = records.get(checks.name, id);
+    return current.agentId === agentId && current.voided === voided;
+  },
 });
 
 export const createCheck = {
@@ -73,9 +82,10 @@ export const createCheck = {
   ),
   allows: leadsNamedAgent,
   apply: context => {
-    const { records, actor, input } = context;
+    const { records, actor, input, today } = context;
     refuseFields({
       ...placeProblems(records, input),
+      date: input.date > today && 'in_future',
       recheckOf: linkProblem(checks, input.recheckOf, context),
     });
 
@@ -83,6 +93,8 @@ export const createCheck = {
       ...input,
       score: scoreOf(input.items),
       inspectorId: actor.id,
+      voided: false,
+      voidReason: null,
       history: [],
     };
     return {
@@ -107,6 +119,11 @@ const findAgentNotificationIds = (records, { id, agentId }) =>
     .where('notifications', { targetId: id, userId: agentId })
     .map(notification => notification.id);
 
+export const requireNotVoided = check => {
+  if (!check.voided) return;
+  throw new Refusal('changed', { reason: 'check_voided', current: check });
+};
+
 export const editCheck = {
   name: 'editCheck',
   method: 'PATCH',
@@ -114,10 +131,15 @@ export const editCheck = {
   schema: someOf(fields),
   allows: context => leadsItsAgent(context) && leadsNamedAgent(context),
   apply: context => {
-    const { records, record, input, actor, key, time } = context;
+    const { records, record, input, actor, key, time, today } = context;
+    requireNotVoided(record);
     const check = { ...record, ...input };
     check.score = scoreOf(check.items);
-    refuseFields(placeProblems(records, check));
+    refuseFields({
+      ...placeProblems(records, check),
+      // A check that was stored with a future date stays editable.
+      date: check.date !== record.date && check.date > today && 'in_future',
+    });
 
     const changes = changesBetween(record, check);
     const isReplay = record.history.some(({ id }) => id === key);
@@ -134,6 +156,35 @@ export const editCheck = {
       notices: [
         noticeOf(getEditCode(changes), check),
         buildInspectorNotice('quality.edited', check, records),
+      ],
+    };
+  },
+};
+
+export const voidCheck = {
+  name: 'voidCheck',
+  method: 'PATCH',
+  entity: checks.name,
+  schema: z.object({
+    voided: z.literal(true),
+    voidReason: requiredText(NOTE_LENGTH),
+  }),
+  skipsConflictCheck: true,
+  allows: leadsItsAgent,
+  apply: ({ records, record, input, actor, key, time }) => {
+    if (record.voided) return {};
+    const changes = { voided: { from: false, to: true } };
+    const entry = { id: key, at: time, by: actor.id, changes };
+    const check = { ...record, ...input, history: [...record.history, entry] };
+    return {
+      save: { [checks.name]: [check] },
+      // The earlier notifications quote the score.
+      remove: {
+        notifications: findNotificationIds(records, checks.name, check.id),
+      },
+      notices: [
+        noticeOf('quality.voided', check),
+        buildInspectorNotice('quality.voided', check, records),
       ],
     };
   },

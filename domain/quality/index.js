@@ -1,4 +1,4 @@
-import { checks, createCheck, editCheck } from './checks.js';
+import { checks, createCheck, editCheck, voidCheck } from './checks.js';
 import {
   createTemplate,
   deleteTemplate,
@@ -14,4 +14,5 @@ export const commands = [
   deleteTemplate,
   createCheck,
   editCheck,
+  voidCheck,
 ];

@@ -53,6 +53,7 @@ export const wordChanges = (changes, { records, locale }) => {
       text => text && t('quality.quoted', { text }),
     ),
     changes.photoIds && photoLines(changes.photoIds),
+    changes.voided && t('quality.voided'),
   ]
     .flat()
     .filter(Boolean);

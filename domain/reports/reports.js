@@ -9,6 +9,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { withRevision } from './history.js';
 import { judgeLink } from './link.js';
 
 export const TITLE_LENGTH = 120;
@@ -56,7 +57,12 @@ export const createReport = {
   apply: context => {
     const { input, actor } = context;
     // `syncState` is for API readers. A device derives 'local' from its queue.
-    const report = { ...input, authorId: actor.id, syncState: 'synced' };
+    const report = {
+      ...input,
+      authorId: actor.id,
+      history: [],
+      syncState: 'synced',
+    };
     return saveLinked(report, context);
   },
 };
@@ -68,8 +74,8 @@ export const editReport = {
   schema: someOf(fields),
   allows: ({ actor, record }) => record.authorId === actor.id,
   apply: context => {
-    const { record, input } = context;
-    const report = { ...record, ...input };
+    const { record, input, time } = context;
+    const report = withRevision(record, { ...record, ...input }, time);
     return report.interventionId === record.interventionId
       ? { save: { reports: [report] } }
       : saveLinked(report, context);

@@ -40,3 +40,17 @@ export const indexAbsencesByUser = memoizeByIdentity(requests =>
     ({ authorId }) => [authorId],
   ),
 );
+
+/** Returns the author's other absences, pending or accepted, that share a day with this one. */
+export const findOverlappingAbsences = (
+  records,
+  { id, authorId, firstDay, lastDay },
+) =>
+  records
+    .where('requests', { authorId, type: 'absence' })
+    .filter(other => other.id !== id && other.outcome !== 'refused')
+    .filter(other => other.firstDay <= lastDay && firstDay <= other.lastDay);
+
+/** Returns the `{ firstDay, lastDay }` that an absence had before each amendment, oldest first. */
+export const listPreviousDays = ({ history }) =>
+  history.flatMap(({ previousDays }) => previousDays ?? []);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { refreshAbsenceFlags } from '../interventions/reconcile.js';
+import { findNotificationIds } from '../notifications/targets.js';
 import { leads, reaches } from '../people/roles.js';
 import { requireNotErased } from '../people/users.js';
 import {
@@ -9,7 +10,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
-import { refuseFields } from '../records/refusal.js';
+import { Refusal, refuseFields } from '../records/refusal.js';
 import { ABSENCE_KINDS, absenceProblems } from './absences.js';
 import {
   DESCRIPTION_LENGTH,
@@ -117,5 +118,39 @@ export const markAbsent = {
   apply: context => {
     const state = { status: 'resolved', assigneeId: context.actor.id };
     return announced(filed(context, state), context, 'markedAbsent', 'absent');
+  },
+};
+
+export const withdrawRequest = {
+  name: 'withdrawRequest',
+  method: 'DELETE',
+  entity: 'requests',
+  schema: z.object({}),
+  skipsConflictCheck: true,
+  allows: ({ actor, record }) => record.authorId === actor.id,
+  apply: ({ records, record, actor }) => {
+    if (record.status !== 'open') {
+      throw new Refusal('changed', {
+        reason: 'request_not_open',
+        current: record,
+      });
+    }
+    const leadIds = getAuthorLeadIds(records, record).concat(
+      record.assigneeId ?? [],
+    );
+    return {
+      remove: {
+        requests: [record.id],
+        notifications: findNotificationIds(records, 'requests', record.id),
+      },
+      notices: [
+        {
+          to: leadIds,
+          code: 'request.withdrawn',
+          params: { type: record.type, userId: actor.id },
+          target: ['users', actor.id],
+        },
+      ],
+    };
   },
 };

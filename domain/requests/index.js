@@ -1,5 +1,5 @@
 import { answerCover, askCover, coverRequests } from './coverRequests.js';
-import { createRequest, markAbsent } from './filing.js';
+import { createRequest, markAbsent, withdrawRequest } from './filing.js';
 import { amendRequest, commentOnRequest, moveRequest } from './processing.js';
 import { requests } from './requests.js';
 
@@ -13,4 +13,5 @@ export const commands = [
   moveRequest,
   amendRequest,
   commentOnRequest,
+  withdrawRequest,
 ];

@@ -37,7 +37,7 @@ export const canProcess = (records, user, request) =>
   Boolean(user?.active) && leads(records, user, request.authorId);
 
 // An assignee lapses when they leave, or the author changes team.
-const assigneeOf = (records, request) => {
+export const assigneeOf = (records, request) => {
   const assignee = records.get('users', request.assigneeId);
   return canProcess(records, assignee, request) ? assignee : undefined;
 };
@@ -110,10 +110,15 @@ const processed = context => {
   });
   if (status) request.assigneeId ??= actor.id;
 
+  const previousDays = (changes.firstDay || changes.lastDay) && {
+    previousDays: { firstDay: record.firstDay, lastDay: record.lastDay },
+  };
   const news = outcome ?? status ?? (hasChanges ? 'changed' : 'comment');
   return {
     save: {
-      requests: [withEntry(request, context, { comment, ...changes })],
+      requests: [
+        withEntry(request, context, { comment, ...changes, ...previousDays }),
+      ],
       'work-times': refreshAbsenceFlags(request, context),
     },
     notices: [
@@ -136,10 +141,30 @@ export const moveRequest = {
     const steps =
       REQUEST_STATUSES.indexOf(input.status) -
       REQUEST_STATUSES.indexOf(record.status);
+    // A step names the outcome that its author saw. Only `amendRequest` reverses one.
+    if (record.outcome && input.outcome && input.outcome !== record.outcome) {
+      const reason = `absence_${record.outcome}`;
+      throw new Refusal('changed', { reason, current: record });
+    }
     if (steps < 1) throw new Refusal('changed', { current: record });
     refuseFields({ status: steps > 1 && 'skipped_step' });
     return processed(context);
   },
+};
+
+/**
+ * Returns the fields of each `moveRequest` that takes `request` to `targetState`, a
+ * status or an outcome. A write advances one step, so deciding an open absence takes two.
+ */
+export const buildTransitions = (request, targetState, comment) => {
+  const { id, status, outcome } = request;
+  if (!ABSENCE_OUTCOMES.includes(targetState)) {
+    return [{ id, status: targetState, ...(outcome && { outcome }), comment }];
+  }
+  const resolution = { id, status: 'resolved', outcome: targetState, comment };
+  return status === 'open'
+    ? [{ id, status: 'in_progress' }, resolution]
+    : [resolution];
 };
 
 /** Hands a request to another lead, or corrects an absence: people come back early. */

@@ -1,3 +1,4 @@
+import { buildRemovableTarget } from '../notifications/targets.js';
 import { responsibleLeadIds } from '../people/roles.js';
 
 export const REQUEST_TYPES = ['absence', 'equipment', 'incident', 'other'];
@@ -50,5 +51,5 @@ export const requestNotice = (name, request, actor, to) => ({
   to,
   code: `request.${name}`,
   params: { type: request.type, userId: actor.id },
-  target: ['requests', request.id],
+  ...buildRemovableTarget('requests', request.id),
 });

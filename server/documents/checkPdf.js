@@ -1,3 +1,4 @@
+import { requireNotVoided } from '@tidyround/domain/quality/checks';
 import {
   TOP_RATING,
   bandOf,
@@ -21,10 +22,12 @@ import { drawTable } from './pdfTable.js';
 const loadCheckDetails = async ({ getRecord, getRecords }, id) => {
   const check = await getRecord('quality-checks', id);
   if (!check) throw new Refusal('not_found');
+  requireNotVoided(check);
+  const earlier = await getRecord('quality-checks', check.recheckOf);
   const photosById = await getRecords('photos', check.photoIds);
   return {
     check,
-    earlier: await getRecord('quality-checks', check.recheckOf),
+    earlier: earlier?.voided ? undefined : earlier,
     organization: await getRecord('organizations', check.orgId),
     agent: await getRecord('users', check.agentId),
     inspector: await getRecord('users', check.inspectorId),

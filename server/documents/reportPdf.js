@@ -37,6 +37,7 @@ const buildReportPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   });
 
   drawTitle(pdf, { kind: t('reports.report'), title: report.title });
+  const editedAt = report.history.at(-1)?.at;
   drawFacts(pdf, [
     [t('reports.author'), author.displayName],
     [t('fieldNames.date'), `${day}, ${timeAt(report.createdAt, timeZone)}`],
@@ -44,6 +45,10 @@ const buildReportPdf = (details, pictures, { actor: { locale }, timeZone }) => {
     [t('fieldNames.sectorId'), sector?.name],
     [t('pdf.address'), site?.addressText],
     [t('pdf.client'), site?.clientName],
+    [
+      t('quality.lastEdited'),
+      editedAt && formatDate(dateAt(editedAt, timeZone), locale, 'full'),
+    ],
   ]);
   if (report.body) {
     drawSection(pdf, t('fieldNames.body'));

@@ -6,6 +6,7 @@ import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
 import { documentRoutes } from '../documents/routes.js';
+import { mentionRoutes } from '../erasure/mentionRoutes.js';
 import { hoursRoutes } from '../hours/routes.js';
 import { importRoutes } from '../imports/routes.js';
 import { insightRoutes } from '../insights/routes.js';
@@ -29,6 +30,7 @@ const ROUTE_GROUPS = [
   documentRoutes,
   insightRoutes,
   peopleRoutes,
+  mentionRoutes,
   importRoutes,
   planningRoutes,
   hoursRoutes,

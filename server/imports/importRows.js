@@ -32,15 +32,13 @@ const findTakenLogins = async (db, rows) => {
 const indexById = records =>
   new Map(records.map(record => [record.id, record]));
 
-/** The stored records that `rows` may match: reference data, and their dates' assignments. */
-const loadRecordsToMatch = async (
-  { findRecords, selectRecords },
-  kind,
-  rows,
-) => {
+/** The stored records that `rows` may match: reference data, open records, and their dates' assignments. */
+const loadRecordsToMatch = async ({ selectRecords }, kind, rows) => {
   const snapshot = {};
   for (const entity of listEntitiesToRead(kind)) {
-    snapshot[entity] = indexById(await findRecords(entity));
+    snapshot[entity] = indexById(
+      await selectRecords(entity, 't.settled_on is null'),
+    );
   }
   const dates = new Set(rows.flatMap(({ values }) => values.date ?? []));
   snapshot.assignments = indexById(

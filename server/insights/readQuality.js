@@ -8,7 +8,7 @@ import {
 
 const CHECKS = `(
   select * from quality_checks join scope using (org_id)
-  where ${DATED_IN_PERIOD} and ${AT_SITE}
+  where not voided and ${DATED_IN_PERIOD} and ${AT_SITE}
     and ${buildPersonCondition('agent_id', DATED_IN_PERIOD)}) checks`;
 
 const AVERAGE = 'count(*) as count, round(avg(score))::int as score';

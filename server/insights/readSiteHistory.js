@@ -22,7 +22,7 @@ const CHECKS = `
   select id, date, score, sector_id as "sectorId", agent_id as "agentId",
     photo_ids as "photoIds"
   from quality_checks join scope using (org_id)
-  where ${DATED_IN_PERIOD} and ${AT_SITE}
+  where not voided and ${DATED_IN_PERIOD} and ${AT_SITE}
   order by date, created_at`;
 
 const REPORTS = `

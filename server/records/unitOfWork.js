@@ -14,6 +14,7 @@ import {
   setRowWriters,
   writeTransaction,
 } from '../db/transaction.js';
+import { replaceErasedMentions } from '../erasure/mentions.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
 import { createRowWriters } from './rowWriters.js';
@@ -109,6 +110,10 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     }
     const lastStamp = Math.max(clockStamp, Date.parse(now));
     await saveRows({ db, tables, orgId, lastStamp }, changes);
+    await replaceErasedMentions(
+      { db, tables, orgId, today },
+      { cache, changeSet },
+    );
     return result;
   });
 };

@@ -112,3 +112,19 @@ test('someone taken off it while offline keeps their time, flagged', async ({
     flags: ['off_crew'],
   });
 });
+
+test('an agent cannot rewrite the description of a lead’s job', async ({
+  company: { supervisor, agent, place },
+}) => {
+  const { id } = await supervisor.create('interventions', {
+    ...place,
+    description: 'Strip and wax the hall',
+    agentIds: [agent.id],
+  });
+
+  const { status } = await agent.patch(`/interventions/${id}`, {
+    description: 'Sweep the hall',
+  });
+
+  expect(status).toBe(403);
+});

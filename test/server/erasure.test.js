@@ -2,27 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { request } from '../support/client.js';
 import { PASSWORD } from '../support/company.js';
+import { dumpEveryTable, erase } from '../support/erasure.js';
 import { test } from '../support/fixtures.js';
 import { csv, errorsOf, importFile } from '../support/imports.js';
 import { jpeg } from '../support/pictures.js';
 import { TODAY } from '../support/server.js';
-
-const dumpEveryTable = async ({ pool }) => {
-  const { rows: tables } = await pool.query(
-    `select format('%I.%I', schemaname, tablename) as name from pg_tables
-     where schemaname not in ('pg_catalog', 'information_schema')`,
-  );
-  const selects = tables.map(
-    ({ name }) => `select t::text as line from ${name} t`,
-  );
-  const { rows } = await pool.query(selects.join(' union all '));
-  return rows.map(({ line }) => line).join('\n');
-};
-
-const erase = async (manager, { id: userId }) => {
-  const { id } = await manager.create('deletion-requests', { userId });
-  return manager.patch(`/deletion-requests/${id}`, { status: 'done' });
-};
 
 const withPhoto = async (author, entity, ownerType, fieldsFor) => {
   const id = randomUUID();

@@ -84,8 +84,13 @@ test('after a change of team the new supervisor is told instead', async ({
   await manager.edit('users', agent.id, { teamId: south.id });
   await runJobAt(server, '2027-03-10T09:00:00Z');
 
-  expect(await noticesOf(supervisor)).toEqual([]);
-  expect(await noticesOf(otherSupervisor)).toEqual(['Follow-up due']);
+  expect(await noticesOf(supervisor)).toEqual([
+    'Appointment passed to someone else',
+  ]);
+  expect(await noticesOf(otherSupervisor)).toEqual([
+    'Appointment passed to you',
+    'Follow-up due',
+  ]);
 });
 
 test('an open follow-up stays on devices for months, and a ticked one neither stays nor notifies', async ({

@@ -134,3 +134,18 @@ test('a report from the server has the syncState synced', async ({
   await agent.create('reports', { title: 'Leak', syncState: 'local' });
   expect(await agent.list('reports')).toMatchObject([{ syncState: 'synced' }]);
 });
+
+test('an edited report keeps its earlier text', async ({
+  company: { agent, supervisor },
+}) => {
+  const { id } = await agent.create('reports', {
+    title: 'Vase',
+    body: 'I broke it',
+  });
+
+  await agent.edit('reports', id, { body: 'It was broken' });
+
+  expect((await supervisor.read(`/reports/${id}`)).history).toMatchObject([
+    { title: 'Vase', body: 'I broke it' },
+  ]);
+});

@@ -79,6 +79,11 @@ const EVERYONES = [
     confirmed: true,
     confirmedFor: at,
   })),
+  change('withdrawRequest', () => ({})),
+  change('askAnotherTime', ({ text }, { at }) => ({
+    timeRequest: text,
+    insteadOf: at,
+  })),
   change('markRead', () => ({ read: true })),
 ];
 
@@ -113,6 +118,7 @@ const LEADS = [
   })),
   edit('editCheck', ({ agentId }) => ({ agentId })),
   edit('editCheck', ({ text }) => ({ comment: text })),
+  change('voidCheck', ({ text }) => ({ voided: true, voidReason: text })),
   move('decideOrder', ['approved', 'rejected'], {
     rejectReason: 'Ordered twice',
   }),
@@ -121,6 +127,10 @@ const LEADS = [
     agentId,
     at: '2027-03-12T09:00:00Z',
     type: 'review',
+  })),
+  change('keepAppointmentTime', ({ text }, { at }) => ({
+    timeReply: text,
+    keptAt: at,
   })),
   change('addFollowUp', ({ text }) => ({ followUp: text })),
 ];

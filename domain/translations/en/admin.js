@@ -38,12 +38,18 @@ export default {
   },
   fieldErrors: {
     erased: 'This person’s data was already erased.',
+    team_archived: 'This team is archived.',
+    too_common: 'Too many records hold this. Add a word.',
   },
   notices: {
     request: {
       deletionAsked: {
         title: 'Data deletion requested',
         body: 'For {{person}}. Complete it in Admin.',
+      },
+      deletionWithdrawn: {
+        title: 'Deletion request withdrawn',
+        body: 'The data of {{person}} stays.',
       },
     },
   },
@@ -185,8 +191,6 @@ export default {
       none: 'No sites yet',
       instructionsHint:
         'Door codes, keys, alarm. Agents see them only while they have work here.',
-      history: 'History and client report',
-      historyHint: 'Visits, scores and photos',
     },
     sectors: {
       title: 'Sectors',
@@ -241,5 +245,10 @@ export default {
     addressText: 'Address',
     tasks: 'Task list',
     unit: 'Unit',
+  },
+  errorsByField: {
+    staffNumber: {
+      taken: 'Someone else has this staff number. Leading zeros do not count.',
+    },
   },
 };

@@ -50,6 +50,26 @@ export default {
         title: 'Your appointment was updated',
         body: '{{person}} · appointment of {{day}}',
       },
+      timeKept: {
+        title: 'The time has to stay',
+        body: '{{day}} at {{time}}. Please confirm it.',
+      },
+      assigned: {
+        title: 'Appointment passed to you',
+        body: '{{person}} · {{day}} at {{time}}',
+      },
+      reassigned: {
+        title: 'Appointment passed to someone else',
+        body: '{{day}} at {{time}}. {{person}} is no longer in your team.',
+      },
+      newOrganiser: {
+        title: 'Your appointment is with someone else',
+        body: '{{day}} at {{time}}. The time and place stay the same.',
+      },
+      several: {
+        title: 'Your appointments changed',
+        body: '{{count}} appointments have a new organiser.',
+      },
     },
   },
   calendar: {

@@ -93,6 +93,7 @@ export default {
     original: 'Original check',
     itemsUpToStandard: 'Items rated 4 or 5',
     checkOf: 'Original check, {{day}}',
+    voided: 'Voided',
   },
   fieldNames: {
     labels: 'Checklist items',
@@ -115,6 +116,10 @@ export default {
         title: 'Quality check updated',
         body: '{{site}} · {{day}}. See what changed.',
       },
+      voided: {
+        title: 'Quality check voided',
+        body: '{{site}} · {{day}}. Its score no longer counts.',
+      },
     },
   },
   errorsByField: {
@@ -124,6 +129,9 @@ export default {
     rating: {
       required: 'Rate this item, or leave it out.',
     },
+    date: {
+      in_future: 'Choose today or an earlier day.',
+    },
   },
   common: {
     historyNeedsServer:
@@ -131,5 +139,8 @@ export default {
   },
   pdf: {
     syncFirst: 'The PDF is ready once your changes have synced.',
+  },
+  refusals: {
+    check_voided: 'This check was voided.',
   },
 };

@@ -135,6 +135,14 @@ export default {
         title: 'Absence changed',
         body: 'The absence of {{person}} changed. Check the planning.',
       },
+      several: {
+        title: 'Requests assigned to you',
+        body: '{{count}} requests are now yours to handle.',
+      },
+      withdrawn: {
+        title: 'Request withdrawn',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
     },
   },
   fieldErrors: {
@@ -198,5 +206,11 @@ export default {
     nobody: 'Nobody is free at these times',
     replacementAbsent: 'The replacement is away too',
     coveredBy: 'Covered by {{names}}',
+  },
+  refusals: {
+    request_not_open:
+      'This request is already being handled. Add a comment instead.',
+    absence_refused: 'Someone refused this absence in the meantime.',
+    absence_accepted: 'Someone accepted this absence in the meantime.',
   },
 };

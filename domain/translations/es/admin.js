@@ -38,12 +38,18 @@ export default {
   },
   fieldErrors: {
     erased: 'Los datos de esta persona ya se borraron.',
+    team_archived: 'Este equipo está archivado.',
+    too_common: 'Demasiados registros contienen este texto. Añada una palabra.',
   },
   notices: {
     request: {
       deletionAsked: {
         title: 'Eliminación de datos solicitada',
         body: 'Para {{person}}. Complétela en Administración.',
+      },
+      deletionWithdrawn: {
+        title: 'Solicitud de eliminación retirada',
+        body: 'Los datos de {{person}} se conservan.',
       },
     },
   },
@@ -186,8 +192,6 @@ export default {
       none: 'Todavía no hay centros',
       instructionsHint:
         'Códigos, llaves, alarma. Los agentes solo los ven mientras tienen trabajo aquí.',
-      history: 'Historial e informe para el cliente',
-      historyHint: 'Visitas, puntuaciones y fotos',
     },
     sectors: {
       title: 'Sectores',
@@ -242,5 +246,11 @@ export default {
     addressText: 'Dirección',
     tasks: 'Lista de tareas',
     unit: 'Unidad',
+  },
+  errorsByField: {
+    staffNumber: {
+      taken:
+        'Otra persona ya tiene este número. Los ceros iniciales no cuentan.',
+    },
   },
 };

@@ -50,6 +50,26 @@ export default {
         title: 'Se ha actualizado su cita',
         body: '{{person}} · cita del {{day}}',
       },
+      timeKept: {
+        title: 'Se mantiene la hora',
+        body: 'El {{day}} a las {{time}}. Confírmela, por favor.',
+      },
+      assigned: {
+        title: 'Se le ha asignado una cita',
+        body: '{{person}} · {{day}} a las {{time}}',
+      },
+      reassigned: {
+        title: 'Cita asignada a otra persona',
+        body: 'El {{day}} a las {{time}}. {{person}} ya no está en su equipo.',
+      },
+      newOrganiser: {
+        title: 'Su cita será con otra persona',
+        body: 'El {{day}} a las {{time}}. La hora y el lugar no cambian.',
+      },
+      several: {
+        title: 'Sus citas han cambiado',
+        body: '{{count}} citas han cambiado de organizador.',
+      },
     },
   },
   calendar: {

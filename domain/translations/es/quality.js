@@ -94,6 +94,7 @@ export default {
     original: 'Control original',
     itemsUpToStandard: 'Puntos con un 4 o un 5',
     checkOf: 'Control original, {{day}}',
+    voided: 'Anulado',
   },
   fieldNames: {
     labels: 'Puntos de control',
@@ -116,6 +117,10 @@ export default {
         title: 'Control de calidad actualizado',
         body: '{{site}} · {{day}}. Vea qué ha cambiado.',
       },
+      voided: {
+        title: 'Control de calidad anulado',
+        body: '{{site}} · {{day}}. Su puntuación ya no cuenta.',
+      },
     },
   },
   errorsByField: {
@@ -125,6 +130,9 @@ export default {
     rating: {
       required: 'Puntúe este punto, o quítelo.',
     },
+    date: {
+      in_future: 'Elija hoy o un día anterior.',
+    },
   },
   common: {
     historyNeedsServer:
@@ -132,5 +140,8 @@ export default {
   },
   pdf: {
     syncFirst: 'El PDF estará listo cuando se sincronicen sus cambios.',
+  },
+  refusals: {
+    check_voided: 'Este control se ha anulado.',
   },
 };

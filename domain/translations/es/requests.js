@@ -135,6 +135,14 @@ export default {
         title: 'Ausencia modificada',
         body: 'La ausencia de {{person}} ha cambiado. Revise la planificación.',
       },
+      several: {
+        title: 'Se le han asignado solicitudes',
+        body: 'Tiene {{count}} solicitudes más que atender.',
+      },
+      withdrawn: {
+        title: 'Solicitud retirada',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
     },
   },
   fieldErrors: {
@@ -198,5 +206,11 @@ export default {
     nobody: 'Nadie está libre a estas horas',
     replacementAbsent: 'El sustituto también falta',
     coveredBy: 'Cubierta por {{names}}',
+  },
+  refusals: {
+    request_not_open:
+      'Esta solicitud ya se está atendiendo. Añada un comentario.',
+    absence_refused: 'Alguien ha rechazado esta ausencia mientras tanto.',
+    absence_accepted: 'Alguien ha aceptado esta ausencia mientras tanto.',
   },
 };

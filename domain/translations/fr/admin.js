@@ -39,12 +39,18 @@ export default {
   },
   fieldErrors: {
     erased: 'Les données de cette personne sont déjà effacées.',
+    team_archived: 'Cette équipe est archivée.',
+    too_common: 'Trop de fiches contiennent ce texte. Ajoutez un mot.',
   },
   notices: {
     request: {
       deletionAsked: {
         title: 'Suppression de données demandée',
         body: 'Pour {{person}}. À traiter dans Administration.',
+      },
+      deletionWithdrawn: {
+        title: 'Demande de suppression retirée',
+        body: 'Les données de {{person}} sont conservées.',
       },
     },
   },
@@ -189,8 +195,6 @@ export default {
       none: 'Aucun site pour l’instant',
       instructionsHint:
         'Codes, clés, alarme. Les agents ne les voient que s’ils ont du travail ici.',
-      history: 'Historique et bilan client',
-      historyHint: 'Passages, notes et photos',
     },
     sectors: {
       title: 'Secteurs',
@@ -245,5 +249,11 @@ export default {
     addressText: 'Adresse',
     tasks: 'Liste des tâches',
     unit: 'Unité',
+  },
+  errorsByField: {
+    staffNumber: {
+      taken:
+        'Quelqu’un a déjà ce matricule. Les zéros en tête ne comptent pas.',
+    },
   },
 };

@@ -50,6 +50,26 @@ export default {
         title: 'Votre rendez-vous a été mis à jour',
         body: '{{person}} · rendez-vous du {{day}}',
       },
+      timeKept: {
+        title: 'L’horaire est maintenu',
+        body: 'Le {{day}} à {{time}}. Merci de le confirmer.',
+      },
+      assigned: {
+        title: 'Un rendez-vous vous est confié',
+        body: '{{person}} · {{day}} à {{time}}',
+      },
+      reassigned: {
+        title: 'Rendez-vous confié à quelqu’un d’autre',
+        body: 'Le {{day}} à {{time}}. {{person}} n’est plus dans votre équipe.',
+      },
+      newOrganiser: {
+        title: 'Votre rendez-vous change d’interlocuteur',
+        body: 'Le {{day}} à {{time}}. L’heure et le lieu ne changent pas.',
+      },
+      several: {
+        title: 'Vos rendez-vous ont changé',
+        body: '{{count}} rendez-vous ont changé d’organisateur.',
+      },
     },
   },
   calendar: {

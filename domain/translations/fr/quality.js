@@ -95,6 +95,7 @@ export default {
     original: 'Contrôle d’origine',
     itemsUpToStandard: 'Points notés 4 ou 5',
     checkOf: 'Contrôle d’origine, {{day}}',
+    voided: 'Annulé',
   },
   fieldNames: {
     labels: 'Points de contrôle',
@@ -117,6 +118,10 @@ export default {
         title: 'Contrôle qualité modifié',
         body: '{{site}} · {{day}}. Voyez ce qui a changé.',
       },
+      voided: {
+        title: 'Contrôle qualité annulé',
+        body: '{{site}} · {{day}}. Sa note ne compte plus.',
+      },
     },
   },
   errorsByField: {
@@ -126,6 +131,9 @@ export default {
     rating: {
       required: 'Notez ce point, ou retirez-le.',
     },
+    date: {
+      in_future: 'Choisissez aujourd’hui ou un jour passé.',
+    },
   },
   common: {
     historyNeedsServer:
@@ -133,5 +141,8 @@ export default {
   },
   pdf: {
     syncFirst: 'Le PDF sera prêt une fois vos modifications synchronisées.',
+  },
+  refusals: {
+    check_voided: 'Ce contrôle a été annulé.',
   },
 };

@@ -136,6 +136,14 @@ export default {
         title: 'Absence modifiée',
         body: 'L’absence de {{person}} a changé. Vérifiez le planning.',
       },
+      several: {
+        title: 'Des demandes vous sont confiées',
+        body: 'Vous avez {{count}} demandes de plus à traiter.',
+      },
+      withdrawn: {
+        title: 'Demande retirée',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
     },
   },
   fieldErrors: {
@@ -201,5 +209,11 @@ export default {
     nobody: 'Personne n’est disponible à ces heures',
     replacementAbsent: 'Le remplaçant est aussi absent',
     coveredBy: 'Assuré par {{names}}',
+  },
+  refusals: {
+    request_not_open:
+      'Cette demande est déjà prise en charge. Ajoutez plutôt un commentaire.',
+    absence_refused: 'Quelqu’un a refusé cette absence entre-temps.',
+    absence_accepted: 'Quelqu’un a accepté cette absence entre-temps.',
   },
 };

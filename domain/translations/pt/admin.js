@@ -39,12 +39,19 @@ export default {
   },
   fieldErrors: {
     erased: 'Os dados desta pessoa já foram apagados.',
+    team_archived: 'Esta equipa está arquivada.',
+    too_common:
+      'Demasiados registos contêm este texto. Acrescente uma palavra.',
   },
   notices: {
     request: {
       deletionAsked: {
         title: 'Eliminação de dados pedida',
         body: 'Para {{person}}. Conclua-a em Administração.',
+      },
+      deletionWithdrawn: {
+        title: 'Pedido de eliminação retirado',
+        body: 'Os dados de {{person}} mantêm-se.',
       },
     },
   },
@@ -188,8 +195,6 @@ export default {
       none: 'Ainda não há locais',
       instructionsHint:
         'Códigos, chaves, alarme. Os agentes só os veem enquanto têm trabalho aqui.',
-      history: 'Histórico e relatório para o cliente',
-      historyHint: 'Visitas, pontuações e fotografias',
     },
     sectors: {
       title: 'Setores',
@@ -244,5 +249,10 @@ export default {
     addressText: 'Morada',
     tasks: 'Lista de tarefas',
     unit: 'Unidade',
+  },
+  errorsByField: {
+    staffNumber: {
+      taken: 'Outra pessoa já tem este número. Os zeros à esquerda não contam.',
+    },
   },
 };

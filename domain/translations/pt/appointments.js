@@ -50,6 +50,26 @@ export default {
         title: 'A sua reunião foi atualizada',
         body: '{{person}} · reunião de {{day}}',
       },
+      timeKept: {
+        title: 'A hora mantém-se',
+        body: '{{day}} às {{time}}. Confirme, por favor.',
+      },
+      assigned: {
+        title: 'Foi-lhe atribuída uma reunião',
+        body: '{{person}} · {{day}} às {{time}}',
+      },
+      reassigned: {
+        title: 'Reunião atribuída a outra pessoa',
+        body: '{{day}} às {{time}}. {{person}} já não está na sua equipa.',
+      },
+      newOrganiser: {
+        title: 'A sua reunião será com outra pessoa',
+        body: '{{day}} às {{time}}. A hora e o local mantêm-se.',
+      },
+      several: {
+        title: 'As suas reuniões mudaram',
+        body: '{{count}} reuniões mudaram de organizador.',
+      },
     },
   },
   calendar: {

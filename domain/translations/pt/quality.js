@@ -95,6 +95,7 @@ export default {
     original: 'Controlo original',
     itemsUpToStandard: 'Pontos com 4 ou 5',
     checkOf: 'Controlo original, {{day}}',
+    voided: 'Anulado',
   },
   fieldNames: {
     labels: 'Pontos de controlo',
@@ -117,6 +118,10 @@ export default {
         title: 'Controlo de qualidade atualizado',
         body: '{{site}} · {{day}}. Veja o que mudou.',
       },
+      voided: {
+        title: 'Controlo de qualidade anulado',
+        body: '{{site}} · {{day}}. A pontuação já não conta.',
+      },
     },
   },
   errorsByField: {
@@ -126,6 +131,9 @@ export default {
     rating: {
       required: 'Avalie este ponto, ou retire-o.',
     },
+    date: {
+      in_future: 'Escolha hoje ou um dia anterior.',
+    },
   },
   common: {
     historyNeedsServer:
@@ -134,5 +142,8 @@ export default {
   pdf: {
     syncFirst:
       'O PDF fica pronto quando as suas alterações forem sincronizadas.',
+  },
+  refusals: {
+    check_voided: 'Este controlo foi anulado.',
   },
 };

@@ -134,6 +134,14 @@ export default {
         title: 'Ausência alterada',
         body: 'A ausência de {{person}} mudou. Verifique o planeamento.',
       },
+      several: {
+        title: 'Foram-lhe atribuídos pedidos',
+        body: 'Tem mais {{count}} pedidos para tratar.',
+      },
+      withdrawn: {
+        title: 'Pedido retirado',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
     },
   },
   fieldErrors: {
@@ -198,5 +206,11 @@ export default {
     nobody: 'Ninguém está livre a estas horas',
     replacementAbsent: 'O substituto também falta',
     coveredBy: 'Coberta por {{names}}',
+  },
+  refusals: {
+    request_not_open:
+      'Este pedido já está a ser tratado. Acrescente antes um comentário.',
+    absence_refused: 'Entretanto, alguém recusou esta ausência.',
+    absence_accepted: 'Entretanto, alguém aceitou esta ausência.',
   },
 };

@@ -88,7 +88,9 @@ export const createUploads = (context, { api, outbox, journal }) => {
       uploadedIds.add(photo.id);
       return completeUpload(photo);
     }
-    if (error.fields?.id === 'not_listed') return handleUnlisted(photo);
+    const isOwnerDeleted = error.code === 'not_found' && photo.mayBeUnlisted;
+    if (error.fields?.id === 'not_listed' || isOwnerDeleted)
+      return handleUnlisted(photo);
     // Time offline uses up no try.
     if (await isServerReachable()) return countFailure(photo);
     return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);

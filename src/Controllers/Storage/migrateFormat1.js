@@ -4,6 +4,7 @@ import {
   upgradeWorkTime,
 } from '@tidyround/domain/interventions/upgrade';
 import { DEFAULT_SETTINGS } from '@tidyround/domain/people/organizations';
+import { withStaffNumberKey } from '@tidyround/domain/people/staffNumbers';
 import {
   upgradeAssignments,
   upgradePartId,
@@ -20,15 +21,25 @@ const mapRecords = upgradeRecord => records =>
  * built on use, so that an ordinary launch loads none of these modules.
  */
 const getRecordUpgrades = () => ({
+  appointments: mapRecords(record => ({ timeReply: null, ...record })),
   assignments: upgradeAssignments,
   interventions: mapRecords(upgradeIntervention),
+  'quality-checks': mapRecords(check => ({
+    voided: false,
+    voidReason: null,
+    ...check,
+  })),
+  reports: mapRecords(report => ({ history: [], ...report })),
   requests: mapRecords(upgradeRequest),
   sites: mapRecords(site => ({
     closedOnHolidays: false,
     closedOnHolidaysUntil: null,
     ...site,
   })),
-  users: mapRecords(user => ({ formerTeams: [], lastDay: null, ...user })),
+  teams: mapRecords(team => ({ active: true, ...team })),
+  users: mapRecords(user =>
+    withStaffNumberKey({ formerTeams: [], lastDay: null, ...user }),
+  ),
   'work-times': mapRecords(upgradeWorkTime),
   organizations: mapRecords(record => ({ ...DEFAULT_SETTINGS, ...record })),
 });

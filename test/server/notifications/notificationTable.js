@@ -9,10 +9,12 @@ const TABLE = `
 PATCH /organizations/:id              | manager    | nobody
 POST /users                           | manager    | nobody
 PATCH /users/:id phone                | manager    | nobody
+PATCH /users/:id team                 | manager    | agent appointment.newOrganiser, supervisor appointment.reassigned, otherSupervisor appointment.assigned, otherSupervisor request.assigned
 POST /teams                           | manager    | nobody
 PATCH /teams/:id                      | manager    | nobody
 POST /deletion-requests               | agent      | manager request.deletionAsked, admin request.deletionAsked
 PATCH /deletion-requests/:id          | manager    | nobody
+DELETE /deletion-requests/:id         | agent      | manager request.deletionWithdrawn, admin request.deletionWithdrawn
 POST /preferences                     | agent      | nobody
 PATCH /preferences/:id                | agent      | nobody
 PATCH /notifications/:id              | agent      | nobody
@@ -76,6 +78,7 @@ PATCH /quality-checks/:id site        | admin      | agent quality.edited
 PATCH /quality-checks/:id date        | admin      | agent quality.edited
 PATCH /quality-checks/:id ratings     | admin      | agent quality.changed
 PATCH /quality-checks/:id agent       | admin      | colleague quality.new
+PATCH /quality-checks/:id void        | supervisor | agent quality.voided, admin quality.voided
 
 POST /appointments                    | supervisor | agent appointment.new
 PATCH /appointments/:id edit          | admin      | agent appointment.moved
@@ -87,6 +90,7 @@ PATCH /appointments/:id outcome       | admin      | agent appointment.followedU
 PATCH /appointments/:id due-date      | admin      | agent appointment.followedUp
 PATCH /appointments/:id confirm       | agent      | admin appointment.confirmed
 PATCH /appointments/:id reschedule    | agent      | admin appointment.timeAsked
+PATCH /appointments/:id keep-time     | admin      | agent appointment.timeKept
 
 POST /orders                          | agent      | supervisor order.new
 PATCH /orders/:id decide              | supervisor | agent order.approved, manager order.toDeliver, admin order.toDeliver
@@ -102,6 +106,7 @@ PATCH /requests/:id status            | supervisor | agent request.in_progress
 PATCH /requests/:id amend             | supervisor | agent request.changed
 PATCH /requests/:id accept            | manager    | agent request.accepted, supervisor request.absent
 PATCH /requests/:id shorten           | manager    | agent request.changed, supervisor request.absenceChanged
+DELETE /requests/:id                  | agent      | supervisor request.withdrawn
 `;
 
 export const NOTIFICATION_ROWS = TABLE.split('\n')

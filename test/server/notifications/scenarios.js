@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rated } from '../../support/quality.js';
+import { book, rated } from '../../support/quality.js';
 import {
   buildBody,
   createRecord,
@@ -11,7 +11,6 @@ const buildPatch = (entity, getBody) => async subject => ({
   body: await getBody(subject),
 });
 
-/** Requests that notify other people than their command's request in WRITE_OPERATIONS. */
 const buildPlannedClosure = async subject => {
   const body = await buildBody('closures', subject);
   const [siteId] = body.siteIds;
@@ -23,7 +22,16 @@ const buildPlannedClosure = async subject => {
   return body;
 };
 
+/** Requests that notify other people than their command's request in WRITE_OPERATIONS. */
 export const SCENARIOS = {
+  'PATCH /users/:id team': async subject => {
+    const { user, supervisor, south } = subject;
+    const request = await createRecord('requests', subject);
+    await supervisor.edit('requests', request.id, { status: 'in_progress' });
+    await book(subject);
+    return { id: user.id, body: { teamId: south.id } };
+  },
+
   'POST /closures planned': async subject => ({
     body: await buildPlannedClosure(subject),
   }),

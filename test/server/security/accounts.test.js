@@ -117,7 +117,11 @@ test.for([
   'the %s reads of the %s only %j',
   async ([readerName, userName, expected], { tenant }) => {
     const [reader, user] = [tenant[readerName], tenant[userName]];
-    const contact = { phone: '0639', email: 'a@example.com', staffNumber: '7' };
+    const contact = {
+      phone: '0639',
+      email: 'a@example.com',
+      staffNumber: userName,
+    };
     await tenant.admin.edit('users', user.id, contact);
     await user.edit('users', user.id, { pushTokens: ['abc'] });
     const findUser = users => users.find(({ id }) => id === user.id);

@@ -91,6 +91,7 @@ POST /photos                        | yes 404  404   404 | yes 403  404   404 | 
 DELETE /photos/:id                  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 POST /quality-checks                | 403 403  403   403 | 403 yes  403   400 | yes yes  yes   400
 PATCH /quality-checks/:id           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
+PATCH /quality-checks/:id void      | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 
 POST /appointments                  | 403 403  403   403 | 403 yes  403   400 | yes yes  yes   400
 PATCH /appointments/:id edit        | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
@@ -98,6 +99,7 @@ PATCH /appointments/:id follow-up   | 403 404  404   404 | 403 yes  404   404 | 
 PATCH /appointments/:id close       | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /appointments/:id confirm     | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 PATCH /appointments/:id reschedule  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
+PATCH /appointments/:id keep-time   | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 
 POST /orders                        | yes -    -     400 | yes -    -     400 | yes -    -     400
 PATCH /orders/:id decide            | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
@@ -110,6 +112,7 @@ POST /requests accepted-absence     | 403 403  403   403 | 403 yes  403   403 | 
 PATCH /requests/:id comment         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /requests/:id status          | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /requests/:id amend           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
+DELETE /requests/:id                | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 
 POST /work-contracts                | 403 403  403   403 | 403 403  403   403 | yes yes  yes   400
 PATCH /work-contracts/:id           | 403 404  404   404 | 403 403  404   404 | yes yes  yes   404
@@ -123,6 +126,9 @@ PATCH /preferences/:id              | yes 404  404   404 | yes 404  404   404 | 
 PATCH /notifications/:id            | yes 404  404   404 | yes 404  404   404 | yes 404  404   404
 POST /deletion-requests             | yes 403  403   403 | yes 403  403   403 | yes yes  yes   400
 PATCH /deletion-requests/:id        | 403 404  404   404 | 403 404  404   404 | yes yes  yes   404
+DELETE /deletion-requests/:id       | yes 404  404   404 | yes 404  404   404 | yes 403  403   404
+POST /mentions/search               | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+POST /mentions/replace              | 403 403  403   403 | 403 403  403   403 | yes yes  yes   no
 
 POST /users                         | 403 -    -     403 | 403 -    -     403 | yes -    -     400
 PATCH /users/:id locale             | yes 403  403   404 | yes 403  403   404 | yes yes  yes   404

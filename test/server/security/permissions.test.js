@@ -23,9 +23,10 @@ import {
   groupBySubject,
 } from './permissionTable.js';
 
-// These change the rights of the tenant's users, so each gets a tenant of its own.
+// These change, or depend on, the state of the tenant's users, so each gets a tenant of its own.
 const DESTRUCTIVE_OPERATIONS = [
   'PATCH /deletion-requests/:id',
+  'DELETE /deletion-requests/:id',
   'PATCH /users/:id role',
   'POST /users/:id/reset-password',
 ];

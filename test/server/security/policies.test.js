@@ -12,6 +12,7 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 const INTEGRITY_VIOLATION_CLASS = '23';
 
 const OWNER_ONLY_TABLES = [
+  'account_events',
   'accounts',
   'files_to_erase',
   'list_reads',
@@ -52,7 +53,7 @@ const WRITERS_BY_TABLE = {
   quality_checks: [LEADS, LEADS, NONE],
   appointments: [LEADS, ALL, NONE],
   orders: [ALL, MANAGER, ['agent']],
-  requests: [ALL, ALL, NONE],
+  requests: [ALL, ALL, ['agent']],
   deletion_requests: [['agent', 'manager'], MANAGER, NONE],
   notifications: [ALL, ALL, ALL],
   preferences: [ALL, ['agent'], MANAGER],

@@ -51,6 +51,17 @@ export const WRITE_OPERATIONS = {
   'PATCH /deletion-requests/:id': buildPatch('deletion-requests', {
     status: 'done',
   }),
+  'DELETE /deletion-requests/:id': async ({ user }) => ({
+    id: (await user.create('deletion-requests')).id,
+  }),
+  'POST /mentions/search': () => ({ body: { text: 'Zenobia' } }),
+  'POST /mentions/replace': async subject => {
+    const { id } = await createRecord('reports', subject, { title: 'Zenobia' });
+    return {
+      body: { text: 'Zenobia', records: [{ entity: 'reports', id }] },
+      hasContent: ({ count }) => count === 1,
+    };
+  },
   'POST /preferences': () => ({ body: { theme: 'dark' } }),
   'PATCH /preferences/:id': buildPatch('preferences', {
     notifyCategories: { order: true },
@@ -166,6 +177,10 @@ export const WRITE_OPERATIONS = {
   'PATCH /quality-checks/:id': buildPatch('quality-checks', {
     comment: 'Edited',
   }),
+  'PATCH /quality-checks/:id void': buildPatch('quality-checks', {
+    voided: true,
+    voidReason: 'Wrong site',
+  }),
 
   'POST /appointments': buildPost('appointments'),
   'PATCH /appointments/:id edit': buildPatch('appointments', {
@@ -185,6 +200,14 @@ export const WRITE_OPERATIONS = {
     timeRequest: 'Monday',
     insteadOf: TOMORROW_AT_TWO,
   }),
+  'PATCH /appointments/:id keep-time': async subject => {
+    const { id, at } = await createRecord('appointments', subject);
+    await subject.user.edit('appointments', id, {
+      timeRequest: 'Monday',
+      insteadOf: at,
+    });
+    return { id, body: { timeReply: 'No other slot', keptAt: at } };
+  },
 
   'POST /orders': buildPost('orders'),
   'PATCH /orders/:id decide': buildPatch('orders', { status: 'approved' }),
@@ -206,6 +229,7 @@ export const WRITE_OPERATIONS = {
   'PATCH /requests/:id amend': buildPatch('requests', {
     lastDay: '2027-04-03',
   }),
+  'DELETE /requests/:id': buildDelete('requests'),
 
   'POST /batch decide-order': async subject => {
     const { id } = await createRecord('orders', subject);

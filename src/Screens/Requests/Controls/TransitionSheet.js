@@ -1,22 +1,13 @@
-import { ABSENCE_OUTCOMES } from '@tidyround/domain/requests/absences';
-import { moveRequest } from '@tidyround/domain/requests/processing';
+import {
+  buildTransitions,
+  moveRequest,
+} from '@tidyround/domain/requests/processing';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { toast } from '../../../Controls/Toasts.js';
 import { useForm } from '../../../Hooks/useForm.js';
-
-// A status advances one step per write, so resolving an open absence takes two.
-const buildUpdates = ({ id, status }, targetState, comment) => {
-  if (!ABSENCE_OUTCOMES.includes(targetState)) {
-    return [{ id, status: targetState, comment }];
-  }
-  const resolution = { id, status: 'resolved', outcome: targetState, comment };
-  return status === 'open'
-    ? [{ id, status: 'in_progress' }, resolution]
-    : [resolution];
-};
 
 /** Moves `request` to `targetState`, a status or an outcome, with an optional comment. */
 export const TransitionSheet = ({ request, targetState, onClose }) => {
@@ -25,7 +16,7 @@ export const TransitionSheet = ({ request, targetState, onClose }) => {
   const form = useForm({
     values: { comment: '' },
     save: async ({ comment }) => {
-      const updates = buildUpdates(request, targetState, comment);
+      const updates = buildTransitions(request, targetState, comment);
       await submitAll(updates.map(fields => [moveRequest, fields]));
       toast(t(`notices.request.${targetState}.title`));
     },

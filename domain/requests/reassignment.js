@@ -1,0 +1,47 @@
+import { isActiveLeadOf, supervisorIdOf } from '../people/roles.js';
+import { findByAny } from '../records/findByAny.js';
+import {
+  getAuthorLeadIds,
+  isUnresolved,
+  requestNotice,
+  withEntry,
+} from './requests.js';
+
+const hasLapsedAssignee = (records, { assigneeId, authorId }) =>
+  assigneeId !== null && !isActiveLeadOf(records, assigneeId, authorId);
+
+// With no assignee, a request awaits every manager.
+const chooseAssigneeId = (records, { authorId }) => {
+  const supervisorId = supervisorIdOf(records, records.get('users', authorId));
+  return isActiveLeadOf(records, supervisorId, authorId) ? supervisorId : null;
+};
+
+/** Reassigns the unresolved requests of `userIds` whose assignee no longer leads the author. */
+export const reassignRequests = (userIds, context) => {
+  const { records, actor } = context;
+  const reassigned = findByAny(
+    records,
+    'requests',
+    ['authorId', 'assigneeId'],
+    userIds,
+  )
+    .filter(
+      request => isUnresolved(request) && hasLapsedAssignee(records, request),
+    )
+    .map(request => {
+      const change = { assigneeId: chooseAssigneeId(records, request) };
+      return withEntry({ ...request, ...change }, context, change);
+    });
+  return {
+    records: reassigned,
+    notices: reassigned.map(request => ({
+      ...requestNotice(
+        'assigned',
+        request,
+        actor,
+        getAuthorLeadIds(records, request),
+      ),
+      bulk: true,
+    })),
+  };
+};

@@ -1,0 +1,114 @@
+import { entities, getEntity } from '@tidyround/domain/commands/registry';
+import {
+  buildPersonPatterns,
+  compilePatterns,
+} from '@tidyround/domain/erasure/mentionPatterns';
+import { createChangeSet } from '@tidyround/domain/records/overlay';
+import { isDeepStrictEqual } from 'node:util';
+import { asOwner } from '../db/transaction.js';
+import { createQueries } from '../records/queries.js';
+import { createRecordCache } from '../records/recordCache.js';
+import { runWithRecords } from '../records/runWithRecords.js';
+import { lockClock, saveRows } from '../records/saveRows.js';
+import { buildRowChanges } from '../records/syncMetadata.js';
+import { mapTypedText } from './typedText.js';
+
+const TEXT_TYPES = ['text', '_text', 'jsonb'];
+
+// For a text that `replacement` would take past its field's maximum length.
+const SHORT_REPLACEMENT = '…';
+
+const buildSqlPattern = patterns =>
+  String.raw`(^|[^A-Za-z0-9]|\\[nrt])(${patterns.map(({ source }) => source).join('|')})($|[^A-Za-z0-9])`;
+
+/**
+ * Returns `{ entity, id }` for the stored records, at most `limit` of each entity,
+ * whose columns match `patterns`. It is a superset of those whose typed text does.
+ */
+export const findCandidates = async (
+  { selectRecords },
+  tables,
+  patterns,
+  limit = null,
+) => {
+  const candidates = [];
+  for (const { name: entity } of entities) {
+    const table = tables.get(entity);
+    const columns = [...table.byField.values()]
+      .filter(({ type }) => TEXT_TYPES.includes(type))
+      .map(({ column }) => column);
+    if (columns.length === 0) continue;
+
+    const records = await selectRecords(
+      entity,
+      `t.id in (select id from ${table.name}
+        where org_id = $1 and concat_ws('|', ${columns}) ~ $2 limit $3)`,
+      [buildSqlPattern(patterns), limit],
+    );
+    records.forEach(({ id }) => candidates.push({ entity, id }));
+  }
+  return candidates;
+};
+
+// Runs as the tables' owner: some records are read-only, or only their author's to edit.
+const saveReplacements = async (transaction, cache, changeSet) => {
+  const { db, orgId, today } = transaction;
+  const changes = await runWithRecords(cache, records =>
+    buildRowChanges(records, { cache, changeSet, reviews: [], today }),
+  );
+  const lastStamp = await lockClock(db, orgId);
+  await db.query(`set local "request.erasing" = 'on'`);
+  await asOwner(db, () => saveRows({ ...transaction, lastStamp }, changes));
+};
+
+/**
+ * Replaces `patterns` in the typed text of `targets`, or else of every record, and returns
+ * the count of changed records. `updatedAt` stays, so that no queued edit conflicts.
+ */
+export const replaceMentions = async (
+  transaction,
+  { targets, patterns, replacement },
+) => {
+  const cache = createRecordCache(transaction);
+  const queries = createQueries(cache);
+  const changeSet = createChangeSet();
+  const regex = compilePatterns(patterns);
+  const replaceInText = (text, maxLength) => {
+    const replaced = text.replace(regex, replacement);
+    return replaced.length > maxLength
+      ? text.replace(regex, SHORT_REPLACEMENT)
+      : replaced;
+  };
+
+  const candidates =
+    targets ?? (await findCandidates(queries, transaction.tables, patterns));
+  for (const { entity, id } of candidates) {
+    const record = await queries.getRecord(entity, id);
+    const replaced = mapTypedText(getEntity(entity), record, replaceInText);
+    if (!isDeepStrictEqual(replaced, record)) {
+      changeSet.stage({ save: { [entity]: [replaced] } });
+    }
+  }
+  await saveReplacements(transaction, cache, changeSet);
+  return changeSet.changes().length;
+};
+
+/**
+ * Replaces the name, login, address and phone number of each user whom `changeSet` has
+ * erased. Every unit of work ends with it, so no way of erasing someone can omit it.
+ */
+export const replaceErasedMentions = async (
+  transaction,
+  { cache, changeSet },
+) => {
+  for (const { entity, id, record: user } of changeSet.changes()) {
+    if (entity !== 'users' || !user?.erasedAt) continue;
+    const storedUser = cache.getTable('users').rows.get(id);
+    const patterns = storedUser.erasedAt ? [] : buildPersonPatterns(storedUser);
+    if (patterns.length === 0) continue;
+    await replaceMentions(transaction, {
+      patterns,
+      replacement: user.displayName,
+    });
+  }
+};

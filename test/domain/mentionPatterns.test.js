@@ -1,0 +1,52 @@
+import {
+  buildPersonPatterns,
+  compilePatterns,
+} from '@tidyround/domain/erasure/mentionPatterns';
+import { expect, test } from 'vitest';
+
+const PERSON = {
+  displayName: 'Zoé Le Gall',
+  login: 'z.legall',
+  email: 'z.legall@post.example',
+  phone: '07 11 22 33 44',
+};
+
+const replaceIn = (text, fields) =>
+  text.replace(
+    compilePatterns(buildPersonPatterns({ ...PERSON, ...fields })),
+    'X',
+  );
+
+test.for([
+  'Zoé Le Gall',
+  'ZOE LE GALL',
+  'Zoe\u0301 Le Gall',
+  'zoé\nle-gall',
+  'LE GALL, Zoé',
+  'Z.Legall',
+  'z.legall@post.example',
+  '07 11 22 33 44',
+  '0711223344',
+  '07.11.22.33.44',
+  '+33 7 11 22 33 44',
+  '+33 (0)7 11 22 33 44',
+])('%j is a mention', mention => {
+  expect(replaceIn(`Room 5 ${mention}.`)).toBe('Room 5 X.');
+});
+
+test.for(['Zoé', 'Zoé Le Gallec', 'z.legall2', '07 11 22 33 445'])(
+  '%j is no mention',
+  text => {
+    expect(replaceIn(text)).toBe(text);
+  },
+);
+
+test('a number stored with its country code matches its national form', () => {
+  expect(replaceIn('07 11 22 33 44', { phone: '+33711223344' })).toBe('X');
+});
+
+test('a login of letters alone does not match another person’s first name', () => {
+  expect(replaceIn('rose told Rose Martin', { login: 'rose' })).toBe(
+    'X told Rose Martin',
+  );
+});

@@ -1,0 +1,134 @@
+import { entities } from '@tidyround/domain/commands/registry';
+import { expect } from 'vitest';
+import { accepted } from '../support/client.js';
+import { dumpEveryTable, erase } from '../support/erasure.js';
+import { test } from '../support/fixtures.js';
+import { inspect } from '../support/quality.js';
+import {
+  RECORD_TEXT,
+  createRecord,
+  createTenant,
+} from './security/factories.js';
+
+test('an erasure replaces the name in the text of every entity', async ({
+  server,
+}) => {
+  const tenant = await createTenant(server);
+  const leaver = await tenant.hire(RECORD_TEXT, 'agent');
+  for (const { name } of entities) {
+    await createRecord(name, { ...tenant, user: tenant.agent });
+  }
+
+  await accepted(erase(tenant.manager, leaver));
+
+  const lines = (await dumpEveryTable(server)).split('\n');
+  expect(lines.filter(line => line.includes(RECORD_TEXT))).toEqual([]);
+});
+
+test('an erasure replaces the name and phone number in a check’s history', async ({
+  company,
+}) => {
+  const { manager, supervisor, agent } = company;
+  const { id } = await inspect(company, {
+    comment: 'Seen:\nDIALLO Awa, 0639980003',
+  });
+  await supervisor.edit('quality-checks', id, { comment: 'Fine' });
+
+  await erase(manager, agent);
+
+  const { history } = await supervisor.read(`/quality-checks/${id}`);
+  expect(history[0].changes.comment.from).toBe(
+    'Seen:\nFormer employee, Former employee',
+  );
+});
+
+test('a colleague’s device receives the replaced text', async ({ company }) => {
+  const { manager, agent, colleague } = company;
+  await colleague.create('reports', { title: 'Keys left with Awa Diallo' });
+  const { cursor } = await colleague.read('/sync');
+
+  await erase(manager, agent);
+
+  const { changes } = await colleague.read(`/sync?cursor=${cursor}`);
+  expect(changes.reports).toMatchObject([
+    { title: 'Keys left with Former employee' },
+  ]);
+});
+
+test('a text at its maximum length gets a short replacement', async ({
+  company,
+}) => {
+  const { manager, agent, colleague } = company;
+  const padding = 'x'.repeat(109);
+  const { id } = await colleague.create('reports', {
+    title: `Awa Diallo ${padding}`,
+  });
+
+  await erase(manager, agent);
+
+  expect((await manager.read(`/reports/${id}`)).title).toBe(`… ${padding}`);
+});
+
+test('a login that equals a code is replaced only in typed text', async ({
+  company,
+}) => {
+  const { manager, agent, colleague } = company;
+  await manager.edit('users', agent.id, { login: 'other' });
+  const { id } = await colleague.create('requests', {
+    type: 'other',
+    subject: 'other',
+  });
+
+  await erase(manager, agent);
+
+  expect(await manager.read(`/requests/${id}`)).toMatchObject({
+    type: 'other',
+    subject: 'Former employee',
+  });
+});
+
+test('a namesake keeps their own name', async ({ company }) => {
+  const { manager, agent, colleague } = company;
+  await manager.edit('users', colleague.id, { displayName: 'Awa Diallo' });
+
+  await accepted(erase(manager, agent));
+
+  expect((await manager.read(`/users/${colleague.id}`)).displayName).toBe(
+    'Awa Diallo',
+  );
+});
+
+test('a manager finds a first name in an earlier version of a report', async ({
+  company,
+}) => {
+  const { manager, colleague } = company;
+  const { id } = await colleague.create('reports', {
+    title: 'Awa has the keys',
+  });
+  await colleague.edit('reports', id, { title: 'Keys are away' });
+
+  const { body } = await manager.post('/mentions/search', { text: 'awa' });
+
+  expect(body.items).toMatchObject([
+    { entity: 'reports', id, excerpt: 'Awa has the keys' },
+  ]);
+});
+
+test('a manager replaces a first name only in the chosen records', async ({
+  company,
+}) => {
+  const { manager, colleague } = company;
+  const { id } = await colleague.create('reports', {
+    title: 'Awa has the keys',
+  });
+  await colleague.create('reports', { title: 'Awa Street is closed' });
+
+  await manager.post('/mentions/replace', {
+    text: 'Awa',
+    records: [{ entity: 'reports', id }],
+  });
+
+  expect(
+    (await manager.list('reports')).map(({ title }) => title).sort(),
+  ).toEqual(['Awa Street is closed', 'Former employee has the keys']);
+});
