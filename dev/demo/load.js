@@ -1,4 +1,5 @@
 import { addAppointments } from './appointments.js';
+import { addCalendar } from './calendar.js';
 import { foundCompany } from './company.js';
 import { addDeletionRequest } from './deletionRequest.js';
 import { addInstructions } from './instructions.js';
@@ -23,6 +24,7 @@ const SEED_STEPS = [
   addAppointments,
   addOrders,
   addRequests,
+  addCalendar,
   addDeletionRequest,
   readOldNotifications,
 ];

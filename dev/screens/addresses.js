@@ -34,6 +34,8 @@ const SAMPLES = {
   Site: 'sites',
   InstructionsForm: 'sites',
   Person: 'users',
+  Handover: 'unavailabilities',
+  UnavailabilityForm: 'unavailabilities',
 };
 
 const addressOf = async ({ name, path: pattern }, person) => {

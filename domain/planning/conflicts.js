@@ -78,10 +78,15 @@ const findAbsences = (records, userId, plan, isCounted) => {
   );
 };
 
+const isReplacedBy = (plan, { id, assignment }) =>
+  Boolean(plan.replacedId) &&
+  assignment !== plan &&
+  [id, assignment.seriesId].includes(plan.replacedId);
+
 /**
- * Returns `findConflicts(userId, plan, { isIgnored?, maxDayCount? })`, which lists a
- * person's {@link Conflict}s with `plan`. Closed visits, and those that `isIgnored`
- * accepts, conflict with nothing. One finder shares its indexes between calls.
+ * Returns `findConflicts(userId, plan, { maxDayCount? })`, which lists a
+ * person's {@link Conflict}s with `plan`. Closed visits do not count, nor does the visit
+ * or series whose id is `plan.replacedId`. One finder shares its indexes between calls.
  */
 export const createConflictFinder = ({ records, timeZone }) => {
   const getAssignments = indexAssignmentsByUser(records);
@@ -99,9 +104,9 @@ export const createConflictFinder = ({ records, timeZone }) => {
       })),
   ]);
 
-  return (userId, plan, { isIgnored, maxDayCount: limit = 1 } = {}) => {
+  return (userId, plan, { maxDayCount: limit = 1 } = {}) => {
     const isCounted = visit =>
-      !isIgnored?.(visit) && !getClosedState(records, visit);
+      !isReplacedBy(plan, visit) && !getClosedState(records, visit);
     const overlaps = listCommitments(userId).flatMap(({ kind, slot }) =>
       buildConflicts(
         kind,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { addDays, datesBetween, getWeekday } from '../time/dates.js';
 import { memoize } from '../time/memoize.js';
 
-export const LAST_ORDINAL = -1;
+const LAST_ORDINAL = -1;
 
 export const ORDINALS = [1, 2, 3, 4, LAST_ORDINAL];
 
@@ -25,15 +25,16 @@ const getMonthNumber = memoize(
   date => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)),
 );
 
-export const getDayOfMonth = date => Number(date.slice(8));
+const getDayOfMonth = date => Number(date.slice(8));
 
 /** 1 for the month's first occurrence of the weekday of `date`, up to 5. */
-export const getOrdinal = date => Math.ceil(getDayOfMonth(date) / 7);
+const getOrdinal = date => Math.ceil(getDayOfMonth(date) / 7);
 
 const isInLastDays = (date, dayCount) =>
   getMonthNumber(addDays(date, dayCount)) > getMonthNumber(date);
 
-const matchesDay = ({ day, weekday, ordinal }, date) => {
+/** Whether `date` is the day that a monthly repeat names in its month. */
+export const matchesDay = ({ day, weekday, ordinal }, date) => {
   if (day) {
     const dayOfMonth = getDayOfMonth(date);
     return dayOfMonth === day || (dayOfMonth < day && isInLastDays(date, 1));

@@ -19,10 +19,12 @@ const getVisitsPerWeek = ({
   return monthlyRepeat ? 1 / (monthlyRepeat.everyMonths * WEEKS_PER_MONTH) : 0;
 };
 
+export const getSlotMinutes = slot =>
+  getEndMinute(slot) - minutesOfDay(slot.start);
+
 /** The minutes that `assignment` takes each of its crew in an average week. A one-off takes none. */
 export const getWeeklyMinutes = assignment =>
-  (getEndMinute(assignment) - minutesOfDay(assignment.start)) *
-  getVisitsPerWeek(assignment);
+  getSlotMinutes(assignment) * getVisitsPerWeek(assignment);
 
 /** Whether `part` can hold a visit from the date `from` that has neither started nor ended. */
 export const isEditableFrom = (part, from, context) =>
@@ -74,8 +76,10 @@ export const findJobsFrom = ({ records, today }, userId, from) =>
         agentIds.includes(userId) && (date >= from || from <= today),
     );
 
-/** The minutes of the series of `userId` in an average week from the date `from`. */
-export const getPlannedWeeklyMinutes = (context, userId, from) =>
-  findSeriesFrom(context, userId, from)
-    .filter(({ assignment }) => assignment)
-    .reduce((sum, { assignment }) => sum + getWeeklyMinutes(assignment), 0);
+/** The minutes that the series among `assignments` take in an average week from the date `from`. */
+export const sumWeeklyMinutes = (assignments, from) =>
+  groupBySeries(
+    assignments.filter(
+      part => isRepeating(part) && !part.cancelled && reachesDate(part, from),
+    ),
+  ).reduce((sum, { assignment }) => sum + getWeeklyMinutes(assignment), 0);

@@ -99,7 +99,9 @@ export const findAbsentees = (from, to, context) => {
         .filter(visit =>
           isAssigned(visit)
             ? getAttendanceState(visit, user.id, context) === 'to_cover'
-            : visit.date >= from && !getClosedState(records, visit),
+            : visit.date >= from &&
+              visit.assignment.agentIds.length > 0 &&
+              !getClosedState(records, visit),
         ),
       ({ date, assignment }) => date + assignment.start,
     );

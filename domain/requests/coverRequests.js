@@ -31,7 +31,7 @@ export const coverRequests = {
   filters: ['userId'],
 };
 
-const listVisits = (records, { assignmentIds }) =>
+export const listRequestVisits = (records, { assignmentIds }) =>
   inTimeOrder(
     assignmentIds
       .map(id => records.get('assignments', id))
@@ -44,7 +44,7 @@ export const getCoverStatus = (records, request) => {
   const { status, userId } = request;
   const isStarted =
     status === 'asked' &&
-    listVisits(records, request)
+    listRequestVisits(records, request)
       .map(visit => hasStarted(records, visit, userId))
       .includes(true);
   return isStarted ? 'accepted' : status;
@@ -52,7 +52,7 @@ export const getCoverStatus = (records, request) => {
 
 /** The visits of `request` that its replacement still has to do at `context.now`. */
 export const listOpenVisits = (request, context) =>
-  listVisits(context.records, request).filter(visit => {
+  listRequestVisits(context.records, request).filter(visit => {
     const status = getWorkStatus(context.records, visit);
     return (
       visit.assignment.agentIds.includes(request.userId) &&

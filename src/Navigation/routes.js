@@ -1,5 +1,7 @@
 import { adminRoutes } from '../Screens/Admin/routes.js';
 import { appointmentRoutes } from '../Screens/Appointments/routes.js';
+import { closureRoutes } from '../Screens/Closures/routes.js';
+import { handoverRoutes } from '../Screens/Handover/routes.js';
 import { homeRoutes } from '../Screens/Home/routes.js';
 import { hoursRoutes } from '../Screens/Hours/routes.js';
 import { importRoutes } from '../Screens/Imports/routes.js';
@@ -24,6 +26,8 @@ import { syncRoutes } from '../Screens/Sync/routes.js';
 export const ROUTES = [
   ...homeRoutes,
   ...planningRoutes,
+  ...closureRoutes,
+  ...handoverRoutes,
   ...interventionRoutes,
   ...reportRoutes,
   ...qualityRoutes,

@@ -143,14 +143,14 @@ test('on the board a manager plans in an empty cell, then changes and cancels pa
   await button(page, 'New assignment · Awa Diallo · Friday 5 March').click();
   await chooseSite(page);
   await fillSlot(page, '14:00', '16:00');
-  await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+  await page.getByRole('radio', { name: 'Weekly' }).click();
   await expect(
     shown(
       page,
       /Overlap for Awa Diallo: Harbour Point, Fri 12 Mar, 15:00–17:00/,
     ),
-  ).toBeVisible();
-  await button(page, 'Save assignment').click();
+  ).toBeInViewport();
+  await button(page, 'Save anyway').click();
 
   await button(page, 'Next week').click();
   await button(page, /^Friday 12 March · 14:00/).click();

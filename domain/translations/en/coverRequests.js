@@ -30,4 +30,20 @@ export default {
       'cover-requests': 'Cover',
     },
   },
+  coverRequests: {
+    title: 'Cover requests',
+    accept: 'Yes, I’ll go',
+    decline: 'I can’t',
+    statuses: {
+      asked: 'Asked, no answer yet',
+      accepted: 'Accepted',
+      declined: 'Declined',
+    },
+    answered: {
+      accepted: 'You said yes',
+      declined: 'You said no',
+    },
+    overlapping: 'Some of these visits overlap',
+    lastingHint: 'For a lasting change, give their series to a successor.',
+  },
 };

@@ -18,6 +18,7 @@ import phone from './phone.js';
 import photos from './photos.js';
 import planning from './planning.js';
 import quality from './quality.js';
+import repeats from './repeats.js';
 import reports from './reports.js';
 import requests from './requests.js';
 import settings from './settings.js';
@@ -45,6 +46,7 @@ export const strings = [
   photos,
   planning,
   quality,
+  repeats,
   reports,
   requests,
   settings,

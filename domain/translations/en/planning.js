@@ -157,7 +157,6 @@ export default {
     moreOverlaps_one: 'And {{count}} more overlap.',
     moreOverlaps_other: 'And {{count}} more overlaps.',
     absentWarning: '{{name}} is absent on {{day}}.',
-    canStillSave: 'You can still save.',
     now: 'Now',
     next: 'Next',
     startsIn: 'In {{time}}',

@@ -185,7 +185,6 @@ export default {
     markHint: 'Their visits on these days will need cover.',
     isAbsent: 'Absent',
     isDisabled: 'Account disabled',
-    disabledHint: 'For a lasting change, open a visit and edit its series.',
     suggested_one: 'Suggested for {{count}} visit',
     suggested_other: 'Suggested for {{count}} visits',
     give_one: 'Give {{count}} visit',

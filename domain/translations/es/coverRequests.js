@@ -29,4 +29,20 @@ export default {
       'cover-requests': 'Sustitución',
     },
   },
+  coverRequests: {
+    title: 'Peticiones de sustitución',
+    accept: 'Sí, voy',
+    decline: 'No puedo',
+    statuses: {
+      asked: 'Preguntado, sin respuesta',
+      accepted: 'Aceptado',
+      declined: 'Rechazado',
+    },
+    answered: {
+      accepted: 'Ha aceptado',
+      declined: 'Ha rechazado',
+    },
+    overlapping: 'Algunas de estas visitas se solapan',
+    lastingHint: 'Para un cambio duradero, pase sus series a otra persona.',
+  },
 };

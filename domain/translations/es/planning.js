@@ -157,7 +157,6 @@ export default {
     moreOverlaps_one: 'Y {{count}} solapamiento más.',
     moreOverlaps_other: 'Y {{count}} solapamientos más.',
     absentWarning: '{{name}} está ausente el {{day}}.',
-    canStillSave: 'Puede guardar de todos modos.',
     now: 'Ahora',
     next: 'Siguiente',
     startsIn: 'En {{time}}',

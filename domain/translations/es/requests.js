@@ -185,7 +185,6 @@ export default {
     markHint: 'Habrá que cubrir sus visitas de estos días.',
     isAbsent: 'Ausente',
     isDisabled: 'Cuenta desactivada',
-    disabledHint: 'Para un cambio duradero, abra una visita y edite su serie.',
     suggested_one: 'Sugerencia para {{count}} visita',
     suggested_other: 'Sugerencia para {{count}} visitas',
     give_one: 'Asignar {{count}} visita',

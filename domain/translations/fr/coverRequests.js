@@ -31,4 +31,21 @@ export default {
       'cover-requests': 'Remplacement',
     },
   },
+  coverRequests: {
+    title: 'Demandes de remplacement',
+    accept: 'Oui, j’y vais',
+    decline: 'Je ne peux pas',
+    statuses: {
+      asked: 'Demandé, sans réponse',
+      accepted: 'Accepté',
+      declined: 'Refusé',
+    },
+    answered: {
+      accepted: 'Vous avez accepté',
+      declined: 'Vous avez refusé',
+    },
+    overlapping: 'Certains de ces passages se chevauchent',
+    lastingHint:
+      'Pour un changement durable, confiez ses séries à un successeur.',
+  },
 };

@@ -158,7 +158,6 @@ export default {
     moreOverlaps_one: 'Et {{count}} autre chevauchement.',
     moreOverlaps_other: 'Et {{count}} autres chevauchements.',
     absentWarning: '{{name}} a une absence le {{day}}.',
-    canStillSave: 'Vous pouvez tout de même enregistrer.',
     now: 'En ce moment',
     next: 'À suivre',
     startsIn: 'Dans {{time}}',

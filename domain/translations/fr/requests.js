@@ -187,8 +187,6 @@ export default {
     markHint: 'Ses passages de ces jours seront à remplacer.',
     isAbsent: 'En absence',
     isDisabled: 'Compte désactivé',
-    disabledHint:
-      'Pour un changement durable, ouvrez un passage et modifiez sa série.',
     suggested_one: 'Suggestion pour {{count}} passage',
     suggested_other: 'Suggestion pour {{count}} passages',
     give_one: 'Confier {{count}} passage',

@@ -30,4 +30,21 @@ export default {
       'cover-requests': 'Substituição',
     },
   },
+  coverRequests: {
+    title: 'Pedidos de substituição',
+    accept: 'Sim, eu vou',
+    decline: 'Não posso',
+    statuses: {
+      asked: 'Pedido, sem resposta',
+      accepted: 'Aceite',
+      declined: 'Recusado',
+    },
+    answered: {
+      accepted: 'Aceitou',
+      declined: 'Recusou',
+    },
+    overlapping: 'Algumas destas visitas sobrepõem-se',
+    lastingHint:
+      'Para uma mudança duradoura, passe as suas séries a outra pessoa.',
+  },
 };

@@ -25,4 +25,60 @@ export default {
       unavailabilities: 'Disponibilidade',
     },
   },
+  fieldNames: {
+    toUserId: 'Para',
+  },
+  errorsByField: {
+    toUserId: {
+      required: 'Escolha quem fica com o trabalho.',
+    },
+  },
+  handovers: {
+    title: 'Transferir',
+    save_one: 'Transferir {{count}} atribuição',
+    save_other: 'Transferir {{count}} atribuições',
+    saved: 'Trabalho transferido',
+    assignmentCount_one: '{{count}} atribuição',
+    assignmentCount_other: '{{count}} atribuições',
+    nobody: 'Ninguém',
+    nobodyHint: 'As visitas sem agente ficam por substituir',
+    hours: '{{name}} {{before}} → {{after}}',
+    toCover: '{{number}} a substituir',
+    jobsFollow_one: 'Segue também {{count}} intervenção pontual em aberto.',
+    jobsFollow_other:
+      'Seguem também {{count}} intervenções pontuais em aberto.',
+    jobsToYou_one:
+      '{{count}} intervenção pontual em aberto fica consigo, salvo se tiver outro agente.',
+    jobsToYou_other:
+      '{{count}} intervenções pontuais em aberto ficam consigo, salvo se tiverem outro agente.',
+    nothing: 'Esta pessoa não tem trabalho a partir desta data.',
+    leavingDate: 'Data de saída',
+    noLeavingDate: 'Sem data',
+    leavingHint:
+      'As visitas seguintes ficam por substituir. A conta é desativada ao meio-dia do dia seguinte.',
+    leavingPast: 'Este dia já passou, por isso a conta será desativada hoje.',
+    laterCount_one: 'Falta transferir {{count}} atribuição.',
+    laterCount_other: 'Falta transferir {{count}} atribuições.',
+  },
+  availability: {
+    title: 'Indisponibilidades',
+    none: 'Não há dias nem horas excluídos.',
+    add: 'Adicionar dias ou horas',
+    allDay: 'Todo o dia',
+    privacy: 'Só esta pessoa e os seus responsáveis o veem.',
+    noteExample: 'Outro emprego, aulas…',
+    deleteQuestion: 'De novo disponível neste horário?',
+    lastDay: 'Último dia: {{day}}',
+    absentOn: 'Ausente: {{day}}',
+    neverOnDay: 'Nunca disponível: {{weekday}}',
+    neverInSlot: 'Nunca disponível: {{weekday}}, {{slot}}',
+    warning: '{{name}}: {{reason}}.',
+    otherDays_one: 'E mais {{count}} dia.',
+    otherDays_other: 'E mais {{count}} dias.',
+    manyOtherDays: 'E muitos outros dias.',
+    perWeek: '{{hours}} por semana',
+    thatWeek: '{{hours}} nessa semana',
+    aboveContract:
+      '{{name}} ficaria com {{planned}} por semana, para um contrato de {{contract}}.',
+  },
 };

@@ -157,7 +157,6 @@ export default {
     moreOverlaps_one: 'E mais {{count}} sobreposição.',
     moreOverlaps_other: 'E mais {{count}} sobreposições.',
     absentWarning: '{{name}} está ausente: {{day}}.',
-    canStillSave: 'Pode guardar mesmo assim.',
     now: 'Agora',
     next: 'A seguir',
     startsIn: 'Daqui a {{time}}',

@@ -184,8 +184,6 @@ export default {
     markHint: 'As suas visitas destes dias ficam por cobrir.',
     isAbsent: 'Ausente',
     isDisabled: 'Conta desativada',
-    disabledHint:
-      'Para uma mudança duradoura, abra uma visita e edite a série.',
     suggested_one: 'Sugestão para {{count}} visita',
     suggested_other: 'Sugestão para {{count}} visitas',
     give_one: 'Atribuir {{count}} visita',

@@ -38,13 +38,14 @@ const SaveButton = ({ title, onPress }) => (
   <Button fill title={useSaveTitle(title)} onPress={onPress} />
 );
 
-/** Fields above a fixed save button. `footerStart` takes the place of "Draft kept". */
+/** Fields above a fixed `summary` and save button. `footerStart` takes the place of "Draft kept". */
 export const FormScreen = ({
   form,
   title,
   saveTitle,
   onSave = form.submit,
   footerStart,
+  summary,
   children,
 }) => {
   const { t } = useTranslation();
@@ -54,6 +55,7 @@ export const FormScreen = ({
 
   const footer = (
     <Column fill gap={10}>
+      {Boolean(summary) && <Text variant="secondary">{summary}</Text>}
       <PinnedWarnings />
       <FormFailure />
       <Line gap={12}>

@@ -21,7 +21,13 @@ import { SUBJECTS } from './subjects.js';
 
 const STAFF_SUBJECTS = ['people', 'teams'];
 const WORK_SUBJECTS = ['sites', 'checklists', 'catalogue'];
-const COUNTED_SUBJECTS = [...STAFF_SUBJECTS, ...WORK_SUBJECTS, 'deletions'];
+const CALENDAR_SUBJECTS = ['closures', 'holidays'];
+const COUNTED_SUBJECTS = [
+  ...STAFF_SUBJECTS,
+  ...WORK_SUBJECTS,
+  ...CALENDAR_SUBJECTS,
+  'deletions',
+];
 
 const OrganizationSheet = ({ organization, onClose }) => {
   const { t } = useTranslation();
@@ -134,6 +140,10 @@ export const AdminScreen = ({ navigation }) => {
       <Group
         title={t('admin.groups.work')}
         rows={WORK_SUBJECTS.map(buildRow)}
+      />
+      <Group
+        title={t('admin.groups.calendar')}
+        rows={CALENDAR_SUBJECTS.map(buildRow)}
       />
       <Group
         title={t('admin.groups.data')}

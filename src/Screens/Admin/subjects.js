@@ -30,6 +30,8 @@ export const SUBJECTS = {
     list: 'Checklists',
     form: 'ChecklistForm',
   },
+  closures: { icon: 'lock-outline', entity: 'closures', list: 'Closures' },
+  holidays: { icon: 'calendar-star', entity: 'holidays', list: 'Holidays' },
   deletions: {
     icon: 'account-remove-outline',
     entity: 'deletion-requests',

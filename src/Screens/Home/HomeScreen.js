@@ -12,6 +12,7 @@ import { useRefresh } from '../../Hooks/useRefresh.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
 import { Greeting } from './Pages/Greeting.js';
+import { PlanPrompts } from './Pages/PlanPrompts.js';
 import { Tiles } from './Pages/Tiles.js';
 import { Widgets } from './Pages/Widgets.js';
 
@@ -40,7 +41,14 @@ export const HomeScreen = ({ navigation }) => {
         {isFilled ? (
           <>
             <SetupSteps />
-            <Widgets shortcuts={<Tiles />} />
+            <Widgets
+              shortcuts={
+                <>
+                  <PlanPrompts />
+                  <Tiles />
+                </>
+              }
+            />
             <Deferred>
               <Button
                 small

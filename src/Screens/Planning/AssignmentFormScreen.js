@@ -2,20 +2,22 @@ import { createAssignment } from '@tidyround/domain/planning/assignments';
 import { editAssignment } from '@tidyround/domain/planning/editAssignment';
 import { useServices } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
-import { CrewField } from '../../Controls/Forms/CrewField.js';
+import { Section } from '../../Controls/Card.js';
+import { DateField } from '../../Controls/Forms/DateTimeField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
-import { PlaceFields } from '../../Controls/Forms/PlaceFields.js';
 import { Note } from '../../Controls/Note.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { ClashWarning } from './Form/ClashWarning.js';
+import { PlaceAndCrewFields } from './Form/PlaceAndCrewFields.js';
+import { PlanWarnings } from './Form/PlanWarnings.js';
 import { RepeatFields } from './Form/RepeatFields.js';
 import { SlotFields } from './Form/SlotFields.js';
 import { useFormSubject } from './Form/useFormSubject.js';
 
 const toFields = values => {
   const { weekdays, everyWeeks, repeatUntil, ...oneDay } = values;
+  if (values.monthlyRepeat) return { ...oneDay, repeatUntil };
   return values.weeklyRepeat ? values : oneDay;
 };
 
@@ -31,6 +33,7 @@ const AssignmentForm = ({ record: named, route }) => {
     savedMessage: t('planning.saved'),
     ...subject,
   });
+  const edited = scope === 'following' ? { series: subject.record } : { visit };
 
   return (
     <FormScreen
@@ -46,15 +49,15 @@ const AssignmentForm = ({ record: named, route }) => {
           })}
         </Note>
       )}
-      <PlaceFields />
-      <CrewField isRequired />
-      <SlotFields hasDate={scope !== 'following'}>
-        <ClashWarning
-          visit={visit}
-          series={scope === 'following' && subject.record}
-        />
-      </SlotFields>
-      {scope !== 'day' && <RepeatFields hasSwitch={!scope} />}
+      <PlaceAndCrewFields edited={edited} />
+      <Section icon="clock-outline" title={t('planning.when')}>
+        {!edited.series && (
+          <DateField name="date" label={t('fieldNames.date')} />
+        )}
+        <SlotFields />
+      </Section>
+      {scope !== 'day' && <RepeatFields edited={edited} />}
+      <PlanWarnings edited={edited} />
     </FormScreen>
   );
 };

@@ -1,3 +1,4 @@
+import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import {
   findPlannedVisit,
   nearestVisit,
@@ -14,6 +15,7 @@ import { useOpen } from '../../Navigation/useOpen.js';
 import { CancelVisitButton } from '../Interventions/Controls/CancelVisitButton.js';
 import { WorkActions } from '../Interventions/Controls/WorkActions.js';
 import { useSteps } from '../Interventions/useSteps.js';
+import { CoverQuestions } from '../Requests/Cover/CoverQuestions.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
 import { SiteInstructions } from './Controls/SiteInstructions.js';
 import { dateParam } from './dateParam.js';
@@ -31,7 +33,9 @@ const PlannedVisit = ({ visit, history }) => {
   const changes = usePlanChanges(visit);
   const { timeZone } = useFormat();
   const intervention = useRecordSelector(selectIntervention, visit, timeZone);
-  const footer = useSteps(intervention).length > 0 && (
+  const isWorkable =
+    !isClosedState(visit.state) && visit.assignment.agentIds.length > 0;
+  const footer = useSteps(intervention).length > 0 && isWorkable && (
     <WorkActions
       intervention={intervention}
       onStarted={id => open('Intervention', { id })}
@@ -46,6 +50,7 @@ const PlannedVisit = ({ visit, history }) => {
   return (
     <Screen title={t('planning.assignment')} action={edit} footer={footer}>
       <HistoryNote {...history} />
+      <CoverQuestions visitId={visit.id} />
       <VisitSummary visit={visit} />
       <SiteInstructions siteId={visit.assignment.siteId} />
       <Crew visit={visit} />
@@ -88,7 +93,7 @@ const Visit = ({ record, route }) => {
   const day = visit?.date ?? date;
   const { visits, history } = useVisitStates(visit ? [visit] : [], day, day);
 
-  return visit ? (
+  return visits.length > 0 ? (
     <PlannedVisit visit={visits[0]} history={history} />
   ) : (
     <Screen title={t('planning.assignment')}>

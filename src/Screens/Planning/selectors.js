@@ -1,7 +1,8 @@
 import { interventionOf } from '@tidyround/domain/interventions/startVisit';
+import { isLead } from '@tidyround/domain/people/roles';
 import { lastDayShown } from '@tidyround/domain/planning/assignments';
-import { addVisitState } from '@tidyround/domain/planning/visitState';
 import { expandVisits, inTimeOrder } from '@tidyround/domain/planning/visits';
+import { addVisitState } from '@tidyround/domain/planning/visitState';
 
 export const selectPlace = (records, { siteId, sectorId }) => {
   const site = records.get('sites', siteId);
@@ -54,7 +55,12 @@ export const selectVisitStates = (
   cacheWindow,
 ) => {
   const context = { ...planContext, records };
-  return visits.map(visit =>
+  // An agent's device holds a visit that they declined until the server confirms it.
+  const { actor } = context;
+  const readableVisits = isLead(actor)
+    ? visits
+    : visits.filter(visit => visit.assignment.agentIds.includes(actor.id));
+  return readableVisits.map(visit =>
     applyRemoteStatus(addVisitState(visit, context), cacheWindow),
   );
 };

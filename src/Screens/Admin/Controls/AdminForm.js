@@ -29,7 +29,7 @@ export const NameField = props => {
   );
 };
 
-export const InUseField = () => {
+export const InUseField = props => {
   const { t } = useTranslation();
   return (
     <Card>
@@ -38,6 +38,7 @@ export const InUseField = () => {
         icon="archive-outline"
         title={t('fieldNames.active')}
         subtitle={t('admin.archiveHint')}
+        {...props}
       />
     </Card>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';
+import { ArchiveWarning } from './ArchiveWarning.js';
 
 const SiteForm = ({ record, navigation }) => {
   const { t } = useTranslation();
@@ -31,7 +32,8 @@ const SiteForm = ({ record, navigation }) => {
         label={t('fieldNames.addressText')}
         multiline
       />
-      {record && <InUseField />}
+      {record && <InUseField subtitle={t('closures.archiveHint')} />}
+      {record && <ArchiveWarning site={record} />}
     </AdminForm>
   );
 };

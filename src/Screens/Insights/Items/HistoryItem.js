@@ -15,7 +15,7 @@ const LOOKS = {
   late: { icon: 'clock-alert-outline', tone: 'warning' },
   missed: { icon: 'close', tone: 'bad' },
   cancelled: { icon: 'cancel', tone: 'muted' },
-  closed: { icon: 'door-closed-lock', tone: 'muted' },
+  closed: { icon: 'lock-outline', tone: 'muted' },
   to_reschedule: { icon: 'calendar-arrow-right', tone: 'warning' },
   unfinished: { icon: 'play', tone: 'brand' },
   unrecorded: { icon: 'minus', tone: 'muted' },

@@ -23,6 +23,13 @@ export const PersonActions = ({ user }) => {
           />
         </>
       )}
+      {!user.erasedAt && (
+        <PageAction
+          icon="account-arrow-right-outline"
+          title={t('handovers.title')}
+          onPress={() => navigate('Handover', { userId: user.id })}
+        />
+      )}
     </>
   );
 };

@@ -2,6 +2,8 @@ import {
   CardColumn,
   CardColumns,
 } from '../../../Controls/RecordPage/CardColumns.js';
+import { AvailabilityCard } from '../../Handover/AvailabilityCard.js';
+import { LeavingCard } from '../../Handover/LeavingCard.js';
 import { RecentScoresCard } from '../../Quality/Controls/RecentScoresCard.js';
 import { AbsencesCard } from '../Cards/AbsencesCard.js';
 import { AppointmentsCard } from '../Cards/AppointmentsCard.js';
@@ -17,6 +19,8 @@ export const PersonOverview = ({ user }) => (
       </CardColumn>
       <CardColumn>
         <AbsencesCard user={user} />
+        <AvailabilityCard user={user} />
+        <LeavingCard user={user} />
         <AppointmentsCard user={user} />
         <RecentScoresCard agentId={user.id} />
       </CardColumn>

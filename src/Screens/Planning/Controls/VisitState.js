@@ -6,7 +6,7 @@ const UNSTARTED_LOOKS = {
   no_start: { icon: 'alert-circle-outline', tone: 'bad' },
   missed: { icon: 'close-circle-outline', tone: 'bad' },
   to_cover: { icon: 'account-switch-outline', tone: 'warning' },
-  closed: { icon: 'door-closed-lock', tone: 'muted' },
+  closed: { icon: 'lock-outline', tone: 'muted' },
   to_reschedule: { icon: 'calendar-arrow-right', tone: 'warning' },
   unknown: { icon: 'cloud-question-outline', tone: 'muted' },
 };

@@ -1,16 +1,15 @@
 import { endProblem } from '@tidyround/domain/planning/assignments';
 import { useEffect } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
-import { Section } from '../../../Controls/Card.js';
-import { DateField, TimeField } from '../../../Controls/Forms/DateTimeField.js';
-import { useParentForm } from '../../../Controls/Forms/Field.js';
+import { Button } from '../../../Controls/Button.js';
+import { TimeField } from '../../../Controls/Forms/DateTimeField.js';
+import { useField, useParentForm } from '../../../Controls/Forms/Field.js';
 import { SwitchField } from '../../../Controls/Forms/SwitchField.js';
 import { Line } from '../../../Controls/Layout.js';
 
 // It shows as soon as both times are there, whatever else the form still lacks.
-const useEndError = () => {
-  const { watch, setError, clearErrors, fieldCodes } = useParentForm();
-  const [start, end, endsNextDay] = watch(['start', 'end', 'endsNextDay']);
+const useEndError = ({ start, end, endsNextDay }) => {
+  const { setError, clearErrors, fieldCodes } = useParentForm();
   const problem = start && end && endProblem({ start, end, endsNextDay });
 
   // Each attempt to save clears the errors, and leaves new `fieldCodes`.
@@ -21,18 +20,30 @@ const useEndError = () => {
   }, [problem, end, fieldCodes, setError, clearErrors]);
 };
 
-export const SlotFields = ({ hasDate, children }) => {
+/** The form's `start`, `end` and `endsNextDay`. */
+export const SlotFields = () => {
   const { t } = useTranslation();
-  useEndError();
+  const start = useField('start').value;
+  const end = useField('end').value;
+  const nextDay = useField('endsNextDay');
+  useEndError({ start, end, endsNextDay: nextDay.value });
+  const suggestsNight = Boolean(start && end) && end < start && !nextDay.value;
   return (
-    <Section icon="clock-outline" title={t('planning.when')}>
-      {hasDate && <DateField name="date" label={t('fieldNames.date')} />}
+    <>
       <Line style={{ alignItems: 'flex-start' }}>
         <TimeField fill name="start" label={t('fieldNames.start')} />
         <TimeField fill name="end" label={t('fieldNames.end')} />
       </Line>
+      {suggestsNight && (
+        <Button
+          small
+          kind="outline"
+          icon="weather-night"
+          title={t('repeats.endNextDay', { end })}
+          onPress={() => nextDay.onChange(true)}
+        />
+      )}
       <SwitchField name="endsNextDay" title={t('fieldNames.endsNextDay')} />
-      {children}
-    </Section>
+    </>
   );
 };

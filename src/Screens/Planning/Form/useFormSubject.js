@@ -10,6 +10,7 @@ const NO_REPEAT = {
   weeklyRepeat: false,
   weekdays: null,
   everyWeeks: 1,
+  monthlyRepeat: null,
   repeatUntil: null,
 };
 
@@ -24,19 +25,11 @@ const blankOn = (date, { siteId = null, agentId }) => ({
   ...NO_REPEAT,
 });
 
-const onDay = (assignment, date) => ({
-  ...assignment,
-  ...(!assignment.weeklyRepeat && NO_REPEAT),
-  date,
-});
+const onDay = (assignment, date) => ({ ...assignment, ...NO_REPEAT, date });
 
-const copyInto = (blank, source, records) => {
-  const { date } = blank;
-  const { repeatUntil } = getSeriesFrom(records, source, date);
-  const copy = {
-    ...onDay(source, date),
-    repeatUntil: repeatUntil >= date ? repeatUntil : null,
-  };
+/** A copy is one visit, even of a series. */
+const copyInto = (blank, source) => {
+  const copy = onDay(source, blank.date);
   return Object.fromEntries(Object.keys(blank).map(name => [name, copy[name]]));
 };
 
@@ -47,7 +40,7 @@ const selectFormSubject = (records, named, { on, ...params }) => {
     const { copyOf, agentId, siteId } = params;
     const source = records.get('assignments', copyOf);
     return {
-      blank: source ? copyInto(blank, source, records) : blank,
+      blank: source ? copyInto(blank, source) : blank,
       draftName: ['new', on, copyOf, agentId, siteId].filter(Boolean).join(),
     };
   }
@@ -60,9 +53,13 @@ const selectFormSubject = (records, named, { on, ...params }) => {
   const scope = isOneDay ? 'day' : 'following';
   const visit = isOneDay && findPlannedVisit(records, named.id, on);
   const plan = isOneDay
-    ? { ...(visit?.assignment ?? named), ...NO_REPEAT, date: visit?.date ?? on }
+    ? onDay(visit?.assignment ?? named, visit?.date ?? on)
     : getSeriesFrom(records, named, on);
-  const record = { ...plan, id: named.id };
+  const record = {
+    ...plan,
+    ...(plan.monthlyRepeat && { weekdays: null }),
+    id: named.id,
+  };
   return {
     scope,
     on,

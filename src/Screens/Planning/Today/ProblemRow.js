@@ -33,7 +33,8 @@ export const ProblemRow = memo(function ProblemRow({
   return (
     <Row
       leading={<Avatar name={user?.displayName} />}
-      title={user?.displayName}
+      icon={userId ? undefined : 'account-question-outline'}
+      title={userId ? user?.displayName : t('repeats.nobodyYet')}
       subtitle={lines.filter(Boolean).join('\n')}
       subtitleTone={tone}
       onPress={() => navigate('Visit', { id: assignmentId, date })}

@@ -22,11 +22,16 @@ const FIGURES = [
   { name: 'toCover', states: ['to_cover'], tone: 'warning' },
 ];
 
+const getProblems = ({ assignment, state, problems }) =>
+  assignment.agentIds.length === 0 && ATTENTION_STATES.includes(state)
+    ? [{ state }]
+    : problems;
+
 /** One entry per person and visit, the most urgent first. */
 const listProblems = visits =>
   sortBy(
     visits.flatMap(visit =>
-      visit.problems.map(problem => ({ visit, problem })),
+      getProblems(visit).map(problem => ({ visit, problem })),
     ),
     ({ problem }) => ATTENTION_STATES.indexOf(problem.state),
   );

@@ -1,3 +1,4 @@
+import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import {
   filterTodaysVisits,
   findActiveIntervention,
@@ -14,7 +15,9 @@ const selectToday = (records, candidates, planContext) => {
   const activeIntervention = findActiveIntervention(context);
   return {
     visits,
-    expectedVisits: visits.filter(({ state }) => state !== 'cancelled'),
+    expectedVisits: visits.filter(
+      ({ state }) => state !== 'cancelled' && !isClosedState(state),
+    ),
     activeIntervention,
     nextVisit: activeIntervention
       ? undefined

@@ -1,6 +1,8 @@
 import { getStartTime } from '@tidyround/domain/interventions/clock';
 import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
+import { hasLeftBy } from '@tidyround/domain/people/leaving';
 import { isLead, supervisorIdOf } from '@tidyround/domain/people/roles';
+import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import { getVisibleAttendance } from '@tidyround/domain/planning/visitState';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
@@ -9,13 +11,16 @@ import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { Divider } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
+import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import {
   useMe,
   useRecord,
   useRecordSelector,
 } from '../../../Hooks/useRecords.js';
+import { CoverAnswerRow } from '../../Requests/Cover/CoverAnswerRow.js';
 import { OffersSheet } from '../../Requests/Cover/OffersSheet.js';
+import { selectCoverAnswers } from '../../Requests/Cover/selectors.js';
 import { CallButton } from '../Controls/links.js';
 import { useLastContacts } from '../useLastContacts.js';
 import { usePlanContext } from '../usePlanContext.js';
@@ -52,7 +57,11 @@ const ReplaceButton = ({ visit, user }) => {
       <Button
         small
         icon="account-switch-outline"
-        title={t('planning.replace', { name: user.displayName })}
+        title={
+          user
+            ? t('planning.replace', { name: user.displayName })
+            : t('cover.giveTo')
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -66,7 +75,7 @@ const ReplaceButton = ({ visit, user }) => {
   );
 };
 
-const CrewMember = ({ visit, userId, state, formatLastContact }) => {
+const CrewMember = ({ visit, userId, state, answer, formatLastContact }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
@@ -75,10 +84,20 @@ const CrewMember = ({ visit, userId, state, formatLastContact }) => {
   if (!user) return null;
   const problem = visit.problems.find(entry => entry.userId === userId);
 
+  if (answer && state === 'planned')
+    return <CoverAnswerRow userId={userId} status={answer} />;
+
   const describeAttendance = () => {
     if (startedAt) {
       const subtitle = t('planning.started', { when: format.time(startedAt) });
       return { subtitle, subtitleTone: 'good' };
+    }
+    if (hasLeftBy(user, visit.date)) {
+      const day = format.date(user.lastDay, 'weekdayShort');
+      return {
+        subtitle: t('availability.lastDay', { day }),
+        subtitleTone: 'warning',
+      };
     }
     if (state === 'absent' || state === 'to_cover') {
       const subtitle = t(user.active ? 'planning.absent' : 'planning.disabled');
@@ -87,6 +106,7 @@ const CrewMember = ({ visit, userId, state, formatLastContact }) => {
     if (problem) {
       const lines = [
         t(`planning.states.${problem.state}`),
+        answer && t(`coverRequests.statuses.${answer}`),
         formatLastContact(problem),
       ];
       return {
@@ -112,7 +132,12 @@ export const Crew = ({ visit }) => {
   const states = useRecordSelector(selectStatesByUserId, visit, context);
   const supervisor = useRecordSelector(selectSupervisor, context.actor);
   const formatLastContact = useLastContacts([visit]);
+  const answers = useRecordSelector(selectCoverAnswers, visit.assignment);
+  const declinerIds = Object.keys(answers).filter(
+    userId => answers[userId] === 'declined',
+  );
   const { agentIds } = visit.assignment;
+  const isVacant = agentIds.length === 0;
 
   return (
     <Section icon="account-multiple-outline" title={t('fieldNames.agentIds')}>
@@ -122,8 +147,16 @@ export const Crew = ({ visit }) => {
           visit={visit}
           userId={userId}
           state={states[userId]}
+          answer={answers[userId]}
           formatLastContact={formatLastContact}
         />
+      ))}
+      {isVacant && <Text tone="muted">{t('repeats.nobodyYet')}</Text>}
+      {isVacant &&
+        visit.state !== 'cancelled' &&
+        !isClosedState(visit.state) && <ReplaceButton visit={visit} />}
+      {declinerIds.map(userId => (
+        <CoverAnswerRow key={userId} userId={userId} status="declined" />
       ))}
       {supervisor && !agentIds.includes(supervisor.id) && (
         <>

@@ -4,8 +4,9 @@ import {
   hasStarted,
   isUnavailable,
 } from '@tidyround/domain/planning/attendance';
-import { hasState } from '@tidyround/domain/planning/visitState';
+import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import { hasEnded } from '@tidyround/domain/planning/visits';
+import { hasState } from '@tidyround/domain/planning/visitState';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
@@ -64,7 +65,8 @@ export const LeadButtons = ({ visit, changes }) => {
   // An ended visit is still planned only if it is backdated.
   const lacksHours =
     hasState(visit, 'missed') || (isEnded && state === 'planned');
-  const showsAgentActions = ledIds.length > 0 && state !== 'cancelled';
+  const showsAgentActions =
+    ledIds.length > 0 && state !== 'cancelled' && !isClosedState(state);
 
   const openCover = () =>
     agentSelection.select(

@@ -21,6 +21,7 @@ import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
 import { formatRhythm } from '../formatRhythm.js';
 import { selectPlace } from '../selectors.js';
 import { slotText } from '../slotText.js';
+import { ClosureNote } from './ClosureNote.js';
 
 const selectRepeatText = (records, { date, assignment }, { t, format }) => {
   const { originalDate, overriddenFields } = assignment;
@@ -76,6 +77,7 @@ export const VisitSummary = ({ visit }) => {
       {state === 'planned' && isBackdated(visit, format.timeZone) && (
         <Note icon="history">{t('planning.backdated')}</Note>
       )}
+      <ClosureNote visit={visit} />
       <Divider />
       <Row
         icon="calendar-outline"

@@ -7,9 +7,10 @@ import { useAbsentees } from './useAbsentees.js';
 export const CoverCard = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useAbsentees().absentees.flatMap(
-    ({ toCover }) => toCover,
-  ).length;
+  const { absentees, unassignedVisits } = useAbsentees();
+  const count =
+    absentees.flatMap(({ toCover }) => toCover).length +
+    unassignedVisits.length;
   return (
     <Card>
       <Row

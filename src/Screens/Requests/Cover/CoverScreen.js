@@ -13,6 +13,7 @@ import { CoverVisitItem } from './CoverVisitItem.js';
 import { MarkAbsentCard } from './MarkAbsentCard.js';
 import { OffersSheet } from './OffersSheet.js';
 import { PeriodChips } from './PeriodChips.js';
+import { UnassignedItem } from './UnassignedItem.js';
 import { useAbsentees } from './useAbsentees.js';
 
 const buildListItems = ({ user, absences, visits, toCover, laterVisits }) => [
@@ -25,13 +26,18 @@ const buildListItems = ({ user, absences, visits, toCover, laterVisits }) => [
   })),
 ];
 
+const buildUnassignedItems = visits => [
+  { id: 'unassigned', toCover: visits },
+  ...visits.map(visit => ({ id: visit.id, visit, toCover: [visit] })),
+];
+
 export const CoverScreen = ({
   navigation: { setParams },
   route: { params },
 }) => {
   const { t } = useTranslation();
   const team = useTeamOptions();
-  const { from, to, absentees } = useAbsentees(params);
+  const { from, to, absentees, unassignedVisits } = useAbsentees(params);
   const [isPicking, setIsPicking] = useState(false);
   const [offeredId, setOfferedId] = useState(null);
 
@@ -41,11 +47,18 @@ export const CoverScreen = ({
     team.some(({ value }) => value === agent?.id) && !isAgentAbsent;
   const items = absentees
     .filter(({ user }) => !agent || user === agent)
-    .flatMap(buildListItems);
+    .flatMap(buildListItems)
+    .concat(
+      !agent && unassignedVisits.length > 0
+        ? buildUnassignedItems(unassignedVisits)
+        : [],
+    );
   const offered = items.find(({ id }) => id === offeredId);
 
   const renderCard = item => {
     const onChoose = () => setOfferedId(item.id);
+    if (!item.visit && !item.user)
+      return <UnassignedItem visits={item.toCover} onChoose={onChoose} />;
     return item.visit ? (
       <CoverVisitItem
         assignmentId={item.visit.assignment.id}

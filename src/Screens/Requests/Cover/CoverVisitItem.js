@@ -11,6 +11,8 @@ import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { CoverAnswerRow } from './CoverAnswerRow.js';
+import { selectCoverAnswers } from './selectors.js';
 
 const UNBROKEN_DASH = '–\u2060';
 
@@ -28,6 +30,9 @@ export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
   const assignment = useRecord('assignments', assignmentId);
   const site = useRecord('sites', assignment?.siteId);
   const names = useRecordSelector(selectAvailableNames, assignment, date);
+  const answers = Object.entries(
+    useRecordSelector(selectCoverAnswers, assignment),
+  );
   if (!assignment) return null;
   const { id, start, end } = assignment;
 
@@ -69,6 +74,9 @@ export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
           <SyncMark id={id} />
         </Line>
       )}
+      {answers.map(([userId, status]) => (
+        <CoverAnswerRow key={userId} userId={userId} status={status} />
+      ))}
     </Card>
   );
 };

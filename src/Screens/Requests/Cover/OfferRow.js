@@ -1,31 +1,70 @@
+import { getClosedState } from '@tidyround/domain/planning/closedDays';
+import { expandVisits } from '@tidyround/domain/planning/visits';
+import { getSlotMinutes } from '@tidyround/domain/planning/workload';
+import { addDays, mondayOf } from '@tidyround/domain/time/dates';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Row } from '../../../Controls/Row.js';
 import { joinLabels } from '../../../Controls/Text.js';
-import { useRecord } from '../../../Hooks/useRecords.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import {
+  formatConflict,
+  formatPlannedHours,
+} from '../../Planning/formatAvailability.js';
+
+const selectAvailabilityText = (records, offer, total, { t, format }) => {
+  const { freeCount, conflict } = offer;
+  if (freeCount === total) return t('cover.free');
+  return joinLabels(
+    freeCount > 0 && t('cover.partlyFree', { free: freeCount, total }),
+    conflict
+      ? formatConflict(records, conflict, { t, format })
+      : t('coverRequests.overlapping'),
+  );
+};
+
+/** The candidate's hours in the week of the first offered visit, with the offer. */
+const selectHoursText = (records, { user, visits }, t) => {
+  const date = mondayOf(visits[0].date);
+  const sunday = addDays(date, 6);
+  const assignments = records
+    .all('assignments')
+    .filter(
+      ({ agentIds, cancelled }) => !cancelled && agentIds.includes(user.id),
+    );
+  const plannedMin = expandVisits(assignments, date, sunday)
+    .filter(visit => !getClosedState(records, visit))
+    .concat(visits.filter(visit => visit.date <= sunday))
+    .reduce((sum, { assignment }) => sum + getSlotMinutes(assignment), 0);
+  const hours = formatPlannedHours(
+    records,
+    { userId: user.id, date, plannedMin },
+    t,
+  );
+  return t('availability.thatWeek', { hours });
+};
 
 /** A cover candidate, with their availability for `total` visits. */
 export const OfferRow = ({ offer, total, onPress }) => {
   const { t } = useTranslation();
-  const { user, freeCount, knowsSite, conflict } = offer;
-  const { siteId, start, end } = conflict?.slot ?? {};
-  const site = useRecord('sites', siteId)?.name;
+  const format = useFormat();
+  const { user, freeCount, knowsSite } = offer;
+  const availability = useRecordSelector(selectAvailabilityText, offer, total, {
+    t,
+    format,
+  });
+  const hours = useRecordSelector(selectHoursText, offer, t);
   const tone = freeCount === total ? 'good' : 'warning';
-
-  const formatAvailability = () => {
-    if (freeCount === total) return t('cover.free');
-    if (freeCount > 0) return t('cover.partlyFree', { free: freeCount, total });
-    if (!siteId) return t('cover.hasAppointment', { start, end });
-    return t('cover.busy', { site, start, end });
-  };
 
   return (
     <Row
       leading={<Avatar name={user.displayName} size={38} tone={tone} />}
       title={user.displayName}
       subtitle={joinLabels(
-        formatAvailability(),
+        availability,
         knowsSite && t('cover.knowsSite'),
+        hours,
       )}
       subtitleTone={tone}
       onPress={onPress}

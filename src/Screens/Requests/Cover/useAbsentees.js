@@ -2,6 +2,7 @@ import { date } from '@tidyround/domain/records/fields';
 import {
   MAX_PERIOD_DAYS,
   findAbsentees,
+  findUnassignedVisits,
 } from '@tidyround/domain/requests/absentees';
 import { addDays } from '@tidyround/domain/time/dates';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
@@ -14,7 +15,10 @@ const isDate = value => date.safeParse(value).success;
 const selectAbsentees = (records, from, to, context) =>
   findAbsentees(from, to, { ...context, records });
 
-/** Returns the `absentees` of the requested period, and its clamped `from` and `to`. */
+const selectUnassignedVisits = (records, from, to, context) =>
+  findUnassignedVisits(from, to, { ...context, records });
+
+/** Returns the requested period's `absentees` and `unassignedVisits`, and its clamped `from` and `to`. */
 export const useAbsentees = (period = {}) => {
   const context = usePlanContext();
   const { today } = context;
@@ -27,5 +31,11 @@ export const useAbsentees = (period = {}) => {
   const [to] = [requestedTo, addDays(from, MAX_PERIOD_DAYS - 1)].sort();
 
   const absentees = useRecordSelector(selectAbsentees, from, to, context);
-  return { from, to, absentees };
+  const unassignedVisits = useRecordSelector(
+    selectUnassignedVisits,
+    from,
+    to,
+    context,
+  );
+  return { from, to, absentees, unassignedVisits };
 };

@@ -1,33 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
+import { getClosedState } from '@tidyround/domain/planning/closedDays';
+import { indexAssignmentsByUser } from '@tidyround/domain/planning/conflicts';
 import { expandVisits } from '@tidyround/domain/planning/visits';
 import { countDaysBetween } from '@tidyround/domain/time/dates';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
 import { joinLabels } from '../../../Controls/Text.js';
-import { useAll } from '../../../Hooks/useRecords.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AmendAbsenceSheet } from '../Controls/AmendAbsenceSheet.js';
 import { useDaysText } from '../useDaysText.js';
 
-const usePlannedCount = ({ authorId, firstDay, lastDay }) => {
-  const assignments = useAll('assignments');
-  return useMemo(() => {
-    const theirs = assignments.filter(
-      ({ agentIds, cancelled }) => !cancelled && agentIds.includes(authorId),
-    );
-    return expandVisits(theirs, firstDay, lastDay).length;
-  }, [assignments, authorId, firstDay, lastDay]);
-};
+const selectPlannedCount = (records, { authorId, firstDay, lastDay }) =>
+  expandVisits(
+    indexAssignmentsByUser(records)(authorId),
+    firstDay,
+    lastDay,
+  ).filter(visit => !getClosedState(records, visit)).length;
 
 export const Absence = ({ request, isProcessor }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const daysText = useDaysText();
-  const planned = usePlannedCount(request);
+  const planned = useRecordSelector(selectPlannedCount, request);
   const [isAmending, setIsAmending] = useState(false);
   const { authorId: agentId, firstDay: from, lastDay: to, outcome } = request;
 

@@ -2,6 +2,7 @@ import {
   CardColumn,
   CardColumns,
 } from '../../../Controls/RecordPage/CardColumns.js';
+import { SiteClosuresCard } from '../../Closures/SiteClosuresCard.js';
 import { RecentScoresCard } from '../../Quality/Controls/RecentScoresCard.js';
 import { CalendarCard } from '../Cards/CalendarCard.js';
 import { CrewCard } from '../Cards/CrewCard.js';
@@ -14,6 +15,7 @@ export const SiteOverview = ({ site }) => (
     <CardColumns>
       <CardColumn>
         <ScheduleCard site={site} />
+        <SiteClosuresCard site={site} />
       </CardColumn>
       <CardColumn>
         <CalendarCard site={site} />

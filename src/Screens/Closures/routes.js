@@ -1,0 +1,32 @@
+import { isManager } from '@tidyround/domain/people/roles';
+import { ClosureFormScreen } from './ClosureFormScreen.js';
+import { ClosuresScreen } from './ClosuresScreen.js';
+import { HolidaysScreen } from './HolidaysScreen.js';
+import { PublicHolidaysScreen } from './PublicHolidaysScreen.js';
+
+export const closureRoutes = [
+  {
+    name: 'Closures',
+    path: 'closures',
+    getComponent: () => ClosuresScreen,
+    isFor: isManager,
+  },
+  {
+    name: 'ClosureForm',
+    path: 'closures/form',
+    getComponent: () => ClosureFormScreen,
+    isFor: isManager,
+  },
+  {
+    name: 'Holidays',
+    path: 'holidays',
+    getComponent: () => HolidaysScreen,
+    isFor: isManager,
+  },
+  {
+    name: 'PublicHolidays',
+    path: 'holidays/public',
+    getComponent: () => PublicHolidaysScreen,
+    isFor: isManager,
+  },
+];

@@ -1,0 +1,18 @@
+import { isLead } from '@tidyround/domain/people/roles';
+import { HandoverScreen } from './HandoverScreen.js';
+import { UnavailabilityFormScreen } from './UnavailabilityFormScreen.js';
+
+export const handoverRoutes = [
+  {
+    name: 'Handover',
+    path: 'handover/:userId',
+    getComponent: () => HandoverScreen,
+    isFor: isLead,
+  },
+  {
+    name: 'UnavailabilityForm',
+    path: 'availability/:userId',
+    getComponent: () => UnavailabilityFormScreen,
+    isFor: isLead,
+  },
+];

@@ -1,0 +1,129 @@
+import { expect } from '@playwright/test';
+import { TODAY } from '../support/server.js';
+import { listVisitField } from '../support/visits.js';
+import { chooseAgent, fillSlot } from './assignmentForm.js';
+import { button, goOffline, goOnline, shown, tab, test } from './support.js';
+
+const radio = (page, name) => page.getByRole('radio', { name });
+
+/** Counts taps. A date takes two: one opens the picker, and one picks the day. */
+const createTapCounter = page => {
+  const counter = {
+    count: 0,
+    tap: locator => {
+      counter.count += 1;
+      return locator.click();
+    },
+    pickDate: (label, date) => {
+      counter.count += 2;
+      return page.getByLabel(label, { exact: true }).fill(date);
+    },
+  };
+  return counter;
+};
+
+const startSeries = async (page, kind, [start, end]) => {
+  await button(page, 'New assignment').click();
+  await fillSlot(page, start, end);
+  await radio(page, kind).click();
+};
+
+test('offline, a manager closes August within 10 taps of Home, then enters daily, monthly and quarterly work', async ({
+  company: { manager },
+  deviceOf,
+}) => {
+  await manager.create('holidays', {
+    date: '2027-07-14',
+    name: 'National Day',
+  });
+  const page = await deviceOf(manager);
+  await goOffline(page);
+
+  const taps = createTapCounter(page);
+  await taps.tap(tab(page, 'More'));
+  await taps.tap(button(page, 'Sites'));
+  await taps.tap(button(page, /^Harbour Point/));
+  await taps.tap(button(page, 'New closure'));
+  await taps.pickDate('First day', '2027-08-02');
+  await taps.pickDate('Last day', '2027-08-22');
+  await taps.tap(button(page, 'Save closure'));
+  expect(taps.count).toBeLessThanOrEqual(10);
+  await page.getByRole('switch', { name: 'Closed on public holidays' }).click();
+
+  await startSeries(page, 'Weekly', ['18:00', '20:00']);
+  await chooseAgent(page, 'Awa Diallo');
+  for (const name of ['Mon', 'Tue', 'Wed', 'Fri']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await button(page, 'Save assignment').click();
+
+  await startSeries(page, 'Monthly', ['09:00', '12:00']);
+  await chooseAgent(page, 'Tom Baker');
+  await button(page, /^Day of the month/).click();
+  await radio(page, 'First Tuesday').click();
+  await expect(
+    shown(page, 'Next: 6 Apr, 4 May, 1 Jun, 6 Jul, 3 Aug (site closed)'),
+  ).toBeVisible();
+  await button(page, 'Save assignment').click();
+
+  await startSeries(page, 'Monthly', ['13:00', '17:00']);
+  await button(page, /^How often/).click();
+  await radio(page, 'Every 3 months').click();
+  await button(page, 'Save assignment').click();
+  await goOnline(page);
+
+  const listStates = date => listVisitField(manager, 'state', date);
+  await expect
+    .poll(() => listStates('2027-06-03'))
+    .toEqual(['to_cover', 'planned']);
+  expect(await listStates('2027-07-14')).toEqual(['closed']);
+  expect(await listStates('2027-08-03')).toEqual(['to_reschedule', 'closed']);
+});
+
+test('offline, a supervisor hands a leaver’s series to one successor within 10 taps of Home', async ({
+  company: { plan, supervisor, agent, colleague },
+  deviceOf,
+}) => {
+  await plan({ weeklyRepeat: true, weekdays: [1, 2, 3, 4, 5] });
+  await plan({ weeklyRepeat: true, start: '18:00', end: '19:00' });
+  const page = await deviceOf(supervisor);
+  await goOffline(page);
+
+  const taps = createTapCounter(page);
+  await taps.tap(tab(page, 'More'));
+  await taps.tap(button(page, 'People'));
+  await taps.tap(button(page, /Awa Diallo/));
+  await taps.tap(button(page, 'Hand over'));
+  await taps.pickDate('From', '2027-04-01');
+  await taps.tap(button(page, /^To:/));
+  await taps.tap(radio(page, /^Jo Okafor Free/));
+  await expect(shown(page, /^Jo 0\smin → 11\sh$/)).toBeVisible();
+  await taps.tap(button(page, 'Hand over 2 assignments'));
+  expect(taps.count).toBeLessThanOrEqual(10);
+  await goOnline(page);
+
+  await expect
+    .poll(() =>
+      listVisitField(supervisor, 'agentIds', '2027-03-31', '2027-04-01'),
+    )
+    .toEqual([[agent.id], [colleague.id], [colleague.id]]);
+});
+
+test('a replacement declines on Home in one tap, and their lead sees it', async ({
+  company: { plan, supervisor, colleague },
+  deviceOf,
+}) => {
+  const { id } = await plan({ agentIds: [] });
+  await supervisor.create('cover-requests', {
+    userId: colleague.id,
+    visits: [{ assignmentId: id, date: TODAY }],
+  });
+  const [agentPage, leadPage] = await Promise.all(
+    [colleague, supervisor].map(person => deviceOf(person)),
+  );
+
+  await button(agentPage, 'I can’t').click();
+
+  await expect(shown(agentPage, 'No assignments today')).toBeVisible();
+  await expect(button(leadPage, /^Jo Okafor Declined/)).toBeVisible();
+});
