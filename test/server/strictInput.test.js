@@ -2,7 +2,7 @@ import { getEntity } from '@tidyround/domain/commands/registry';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { test } from './security/fixtures.js';
-import { listRoutes } from './security/inspection.js';
+import { DELIVERY_ROUTES, listRoutes } from './security/inspection.js';
 
 const PERIOD = 'from=2027-03-01&to=2027-03-31';
 const UPLOAD_PATHS = ['/photos', '/imports/people'];
@@ -17,14 +17,26 @@ const listRequests = ({ app }) =>
     return { name, method, path };
   });
 
+// Using a delivery token ends its sign-in, so it is not the shared manager's.
+const getHeaders = async (routeName, { hire }) => {
+  if (!DELIVERY_ROUTES.includes(routeName)) return {};
+  const { tokens } = await hire(randomUUID(), 'agent');
+  return { Authorization: `Bearer ${tokens.deliveryToken}` };
+};
+
 const getRefusal = ({ status, body }) => [status, body.error?.fields];
 
 test('every route refuses an unknown query parameter by name', async ({
   server,
-  tenant: { manager },
+  tenant,
 }) => {
   for (const { name, method, path } of listRequests(server)) {
-    const response = await manager.send(method, `${path}?colour=red`);
+    const response = await tenant.manager.send(
+      method,
+      `${path}?colour=red`,
+      undefined,
+      await getHeaders(name, tenant),
+    );
     expect
       .soft(getRefusal(response), name)
       .toEqual([400, { colour: 'unknown_field' }]);
@@ -34,11 +46,12 @@ test('every route refuses an unknown query parameter by name', async ({
 
 test('every write route refuses a body of another media type', async ({
   server,
-  tenant: { manager },
+  tenant,
 }) => {
   const writes = listRequests(server).filter(({ method }) => method !== 'GET');
   for (const { name, method, path } of writes) {
-    const { status, body } = await manager.send(method, path, '{}', {
+    const { status, body } = await tenant.manager.send(method, path, '{}', {
+      ...(await getHeaders(name, tenant)),
       'Content-Type': 'text/plain',
     });
     expect
@@ -90,16 +103,20 @@ test.for([
 
 test('every JSON route that runs no command refuses an unknown field by name', async ({
   server,
-  tenant: { manager },
+  tenant,
 }) => {
   const posts = listRequests(server).filter(
     ({ method, path }) =>
       method === 'POST' &&
       !getEntity(path.slice(1)) &&
-      !UPLOAD_PATHS.includes(path),
+      ![...UPLOAD_PATHS, '/deliveries/photos'].includes(path),
   );
   for (const { name, path } of posts) {
-    const response = await manager.post(path, { colour: 'red' });
+    const response = await tenant.manager.post(
+      path,
+      { colour: 'red' },
+      await getHeaders(name, tenant),
+    );
     expect
       .soft(getRefusal(response), name)
       .toMatchObject([400, { colour: 'unknown_field' }]);

@@ -138,6 +138,8 @@ export const createJournal = ({ services, keyValueStorage, keyOf }) => {
     /** Deletes every entry. A photo that is queued keeps its file. */
     clear: withManifest(async manifest => {
       await deleteEntries(manifest);
+      // A crash or a corrupt manifest can leave chunks that it does not list.
+      await keyValueStorage.removeByPrefix(keyOf('journal'));
       await keyValueStorage.remove([manifestKey]);
     }),
   };
