@@ -75,13 +75,9 @@ export const createStudio = async services => {
       // An inspector reads a check through the agent whom it is about.
       const caller = { ...callerOf(actor), reach: [owner.agentId ?? actor.id] };
       for (const [index, id] of ids.entries()) {
-        const fields = { id, ownerType, ownerId: owner.id };
-        await uploadPhoto(
-          context,
-          caller,
-          fields,
-          await drawPicture(scenes[index]),
-        );
+        const body = { id, ownerType, ownerId: owner.id };
+        const file = { buffer: await drawPicture(scenes[index]) };
+        await uploadPhoto(context, { caller, body, file });
       }
       return owner;
     },
