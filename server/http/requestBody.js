@@ -1,5 +1,5 @@
 import { parse } from '@tidyround/domain/records/fields';
-import { Refusal } from '@tidyround/domain/records/refusal';
+import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
 import { createJsonReader } from './jsonBody.js';
 import { createMultipartReader } from './multipartBody.js';
@@ -33,7 +33,11 @@ export const createBodyReader = (route, { reserveBody }) => {
       throw new Refusal('unsupported_media_type');
     }
     if (hasBody(req) && req.caller) reserveBody(req, maxBytes);
-    const body = (await readContent(req, res)) ?? {};
+    const content = await readContent(req, res);
+    // The parser skips the body once the connection has closed. A write must not
+    // run without it, which would use up its idempotency key.
+    refuseFields({ body: hasBody(req) && content === undefined && 'invalid' });
+    const body = content ?? {};
     return hasCommandBody ? body : parse(schema, body);
   };
 };

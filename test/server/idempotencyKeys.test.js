@@ -94,3 +94,13 @@ test('a key that version 1.0 stored without a fingerprint accepts its retry', as
 
   expect(response).toMatchObject({ status: 201, body: { id: report.id } });
 });
+
+test('a request whose connection closes before its body is read does not use up its key', async ({
+  server,
+  company: { agent },
+}) => {
+  server.server.once('request', ({ socket }) => socket.destroy());
+  await expect(agent.post('/reports', REPORT, HEADERS)).rejects.toThrow();
+
+  expect((await agent.post('/reports', REPORT, HEADERS)).status).toBe(201);
+});
