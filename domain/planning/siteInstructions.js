@@ -32,7 +32,10 @@ const audience = ({ siteId }, records, today) =>
       .filter(assignment => hasWorkLeft(assignment, records, today))
       .flatMap(({ agentIds }) => agentIds),
     OPEN_STATUSES.flatMap(status =>
-      records.where('interventions', { siteId, status, adHoc: true }),
+      records.where('interventions', { siteId, status, adHoc: true }, [
+        'agentIds',
+        'createdBy',
+      ]),
     ).flatMap(sentByLead),
   );
 

@@ -68,13 +68,17 @@ export const findJobsFrom = ({ records, today }, userId, from) =>
     // The server's index of open work starts with the site.
     .flatMap(({ id: siteId }) =>
       OPEN_STATUSES.flatMap(status =>
-        records.where('interventions', { siteId, status, adHoc: true }),
+        records.where('interventions', { siteId, status, adHoc: true }, [
+          'agentIds',
+          'date',
+        ]),
       ),
     )
     .filter(
       ({ agentIds, date }) =>
         agentIds.includes(userId) && (date >= from || from <= today),
-    );
+    )
+    .flatMap(({ id }) => records.get('interventions', id) ?? []);
 
 /** The minutes that the series among `assignments` take in an average week from the date `from`. */
 export const sumWeeklyMinutes = (assignments, from) =>

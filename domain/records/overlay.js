@@ -20,8 +20,8 @@ export const createChangeSet = () => {
           ? (staged.get(id) ?? undefined)
           : base.get(entity, id);
       },
-      where: (entity, match) =>
-        mergeStaged(entity, base.where(entity, match), match),
+      where: (entity, match, neededFields) =>
+        mergeStaged(entity, base.where(entity, match, neededFields), match),
       all: entity => mergeStaged(entity, base.all(entity), {}),
     }),
 

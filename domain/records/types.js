@@ -6,9 +6,10 @@
  *
  * @typedef {object} Records
  * @property {(entity: string, id: string) => object | undefined} get
- * @property {(entity: string, match: object) => object[]} where The records whose
- *   fields equal those of `match`. Null matches null, and undefined matches nothing.
+ * @property {(entity: string, match: object, neededFields?: string[]) => object[]} where
+ *   The records whose fields equal those of `match`. Null matches null, and undefined matches nothing.
  *   A `where` that runs on the server needs an index: see `create_org_index`.
+ *   With `neededFields`, the server fetches only those and `id`.
  * @property {(entity: string) => object[]} all
  */
 

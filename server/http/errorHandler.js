@@ -1,6 +1,7 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { LANGUAGES } from '@tidyround/domain/translations/languages';
 import { refusalFor } from '../db/failures.js';
+import { waitForLoopTurn } from '../limits/eventLoop.js';
 import { buildErrorResponse } from '../records/responses.js';
 import { getAppVersion } from './appVersion.js';
 
@@ -14,9 +15,15 @@ const refuseUnreadableRequest = error => {
   return new Refusal('invalid', { fields: { [part]: 'invalid' } });
 };
 
+// Node would discard refused bodies as fast as they arrive, which crowds out other
+// requests. Closing the connection instead could lose the response.
+const discardBodyInTurns = req =>
+  req.forEach(() => waitForLoopTurn('refused bodies')).catch(() => {});
+
 export const createErrorHandler = log => (error, req, res, next) => {
   if (res.headersSent) return next(error);
 
+  if (!req.complete && req.readableFlowing === null) discardBodyInTurns(req);
   const refusal = refuseUnreadableRequest(error) ?? refusalFor(error);
   if (refusal.status >= 500) {
     const { method, path } = req;

@@ -1,5 +1,6 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { authenticate } from '../auth/callers.js';
+import { waitForLoopTurn } from '../limits/eventLoop.js';
 import { createWriteLimits } from '../limits/writeLimits.js';
 import { createAppVersionLogger } from './appVersion.js';
 import { createBodyReader } from './requestBody.js';
@@ -51,10 +52,12 @@ const createHandler = (context, route, { logAppVersion, writeLimits }) => {
 
   return async (req, res) => {
     if (!route.isPublic) await authorize(req);
+    const isUserWrite = !route.isPublic && route.method !== 'GET';
+    if (isUserWrite) await waitForLoopTurn(req.caller.actor.orgId);
     const query = readQuery(req);
     const body = await readBody(req, res);
     const { caller, file } = req;
-    if (caller && route.method !== 'GET') {
+    if (isUserWrite) {
       await writeLimits.countWrites(caller, route.getWriteCount?.(body) ?? 1);
     }
     const params = getParams(req);

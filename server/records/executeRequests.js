@@ -2,6 +2,7 @@ import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
+import { createTimeSlicer } from '../limits/eventLoop.js';
 import { createResponseMeter } from '../limits/responseSize.js';
 import {
   findIdempotencyKeys,
@@ -37,7 +38,8 @@ const getStoredResult = (write, usedKey) =>
     ? usedKey
     : buildRefusedResult(new Refusal('key_reused'));
 
-const executeRequest = (request, { overlay, usedKeys, now }) => {
+const executeRequest = async (request, round) => {
+  const { overlay, usedKeys, now, yieldIfDue } = round;
   const { actor, timeZone } = request.caller;
   const today = dateAt(now, timeZone);
   const context = { records: overlay.records, actor, timeZone, now, today };
@@ -75,6 +77,7 @@ const executeRequest = (request, { overlay, usedKeys, now }) => {
   const isFull = createResponseMeter();
   for (const write of request.writes) {
     if (isFull(responses)) break;
+    await yieldIfDue();
     responses.push(runWrite(write));
   }
   return { actor, responses, outcomes, newKeys };
@@ -101,12 +104,18 @@ export const executeRequests = async (unitOfWork, requests) => {
   await preloadRecords(unitOfWork, writes);
 
   // A write can depend on the one before it, so their rounds can add up.
-  const executions = await runWithRecords(records => {
-    const overlay = createOverlay(records);
-    const usedKeys = new Map(storedKeys);
-    return requests.map(request =>
-      executeRequest(request, { overlay, usedKeys, now }),
-    );
+  const executions = await runWithRecords(async records => {
+    const round = {
+      overlay: createOverlay(records),
+      usedKeys: new Map(storedKeys),
+      now,
+      yieldIfDue: createTimeSlicer(),
+    };
+    const roundExecutions = [];
+    for (const request of requests) {
+      roundExecutions.push(await executeRequest(request, round));
+    }
+    return roundExecutions;
   }, MAX_ROUNDS * writes.length);
 
   for (const { actor, outcomes } of executions) {

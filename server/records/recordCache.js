@@ -1,16 +1,33 @@
+import { Refusal } from '@tidyround/domain/records/refusal';
 import { createTables } from '@tidyround/domain/records/table';
+import { hash } from 'node:crypto';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
-const buildSelectSql = (table, condition) => `
-  select row_to_json(r) as record, to_json(t.audience) as audience,
+const MAX_RESULT_BYTES = 64_000_000;
+
+const buildRecordSql = fields =>
+  fields
+    ? `json_build_object(${fields.map(field => `'${field}', r."${field}"`)})`
+    : 'row_to_json(r)';
+
+const buildSelectSql = (table, condition, fields) => `
+  select ${buildRecordSql(fields)} as record, to_json(t.audience) as audience,
     t.settled_on as "settledOn"
   from ${table.source}
   where t.org_id = $1 and (${condition})`;
 
+// A larger result could exhaust the heap, so the records past the limit arrive as null.
+// `offset 0` keeps PostgreSQL from serialising each record twice.
+const limitBytes = selectSql => `
+  select audience, "settledOn", case
+    when sum(octet_length(record::text)) over (rows unbounded preceding) <= ${MAX_RESULT_BYTES}
+    then record end as record
+  from (${selectSql} offset 0) selected`;
+
 // Takes one array of values per key column. `offset 0` keeps the subquery as one index
 // lookup per key; without statistics, a join or `= any` reads the whole organisation.
-const buildLookupSql = (table, keyFields, nullFields) => {
+const buildLookupSql = (table, { keyFields, nullFields, fields }) => {
   const keyColumns = keyFields.map(field => table.byField.get(field));
   const keyNames = keyColumns.map(({ column }) => column);
   const conditions = [
@@ -18,7 +35,7 @@ const buildLookupSql = (table, keyFields, nullFields) => {
     ...keyNames.map(name => `t.${name} = keys.${name}`),
     ...nullFields.map(field => `t.${table.byField.get(field).column} is null`),
   ];
-  const selectSql = buildSelectSql(table, conditions.join(' and '));
+  const selectSql = buildSelectSql(table, conditions.join(' and '), fields);
   if (keyFields.length === 0) return selectSql;
 
   const arrays = keyColumns.map(
@@ -28,43 +45,61 @@ const buildLookupSql = (table, keyFields, nullFields) => {
     lateral (${selectSql} offset 0) matches`;
 };
 
-const getLookupKey = (entity, match) => `${entity} ${JSON.stringify(match)}`;
+// Partial records have their own table, so that no other lookup finds them.
+const getTableKey = (entity, fields) =>
+  fields ? `${entity}(${fields})` : entity;
+
+const getLookupKey = ({ entity, match, fields }) =>
+  `${getTableKey(entity, fields)} ${JSON.stringify(match)}`;
 
 /** Groups `lookups` by the statement that fetches them. */
 const groupByStatement = lookups => {
   const groups = new Map();
-  for (const { entity, match } of lookups) {
-    const fields = Object.keys(match);
-    const keyFields = fields.filter(field => match[field] !== null);
-    const nullFields = fields.filter(field => match[field] === null);
-    const name = `${entity}:${keyFields}:${nullFields}`;
-    if (!groups.has(name)) {
-      groups.set(name, { name, entity, keyFields, nullFields, matches: [] });
+  for (const { entity, match, fields } of lookups) {
+    const matchFields = Object.keys(match);
+    const keyFields = matchFields.filter(field => match[field] !== null);
+    const nullFields = matchFields.filter(field => match[field] === null);
+    const key = `${getTableKey(entity, fields)}:${keyFields}:${nullFields}`;
+    if (!groups.has(key)) {
+      groups.set(key, {
+        key,
+        entity,
+        fields,
+        keyFields,
+        nullFields,
+        matches: [],
+      });
     }
-    groups.get(name).matches.push(match);
+    groups.get(key).matches.push(match);
   }
   return groups.values();
 };
 
 /**
  * The stored records that one transaction has fetched. A lookup is
- * `{ entity, match }`, where `match` holds the values that fields must equal.
+ * `{ entity, match, fields? }`, where `match` holds the values that fields must
+ * equal, and `fields` are the only ones to fetch.
  */
 export const createRecordCache = ({ db, tables, orgId }) => {
   const { getTable } = createTables();
   const syncMetadataByRecord = new WeakMap();
   const loadedLookupKeys = new Set();
 
-  const fetchRecords = async (entity, { name, text, values }) => {
-    const { rows } = await db.query({ name, text, values: [orgId, ...values] });
+  const fetchRecords = async (tableKey, { name, text, values }) => {
+    const { rows } = await db.query({
+      name,
+      text: limitBytes(text),
+      values: [orgId, ...values],
+    });
     return rows.map(({ record, ...syncMetadata }) => {
-      getTable(entity).set(record.id, record);
+      if (!record) throw new Refusal('too_large');
+      getTable(tableKey).set(record.id, record);
       syncMetadataByRecord.set(record, syncMetadata);
       return record;
     });
   };
 
-  const canMatch = (entity, match) =>
+  const canMatch = ({ entity, match }) =>
     Object.entries(match).every(([field, value]) => {
       const column = tables.get(entity).byField.get(field);
       if (!column) throw new Error(`${entity} has no field ${field}`);
@@ -72,21 +107,21 @@ export const createRecordCache = ({ db, tables, orgId }) => {
       return column.type === 'uuid' ? UUID.test(value) : value !== undefined;
     });
 
-  const isLoaded = (entity, match) =>
-    loadedLookupKeys.has(getLookupKey(entity, match)) ||
-    !canMatch(entity, match);
+  const isLoaded = lookup =>
+    loadedLookupKeys.has(getLookupKey(lookup)) || !canMatch(lookup);
 
   const load = async lookups => {
     const newLookups = new Map(
       lookups
-        .filter(({ entity, match }) => !isLoaded(entity, match))
-        .map(lookup => [getLookupKey(lookup.entity, lookup.match), lookup]),
+        .filter(lookup => !isLoaded(lookup))
+        .map(lookup => [getLookupKey(lookup), lookup]),
     );
     for (const group of groupByStatement(newLookups.values())) {
-      const { name, entity, keyFields, nullFields, matches } = group;
-      await fetchRecords(entity, {
-        name,
-        text: buildLookupSql(tables.get(entity), keyFields, nullFields),
+      const { key, entity, fields, keyFields, matches } = group;
+      await fetchRecords(getTableKey(entity, fields), {
+        // PostgreSQL cuts a statement's name at 63 characters.
+        name: hash('sha256', key, 'base64url'),
+        text: buildLookupSql(tables.get(entity), group),
         values: keyFields.map(field => matches.map(match => match[field])),
       });
     }
@@ -94,11 +129,11 @@ export const createRecordCache = ({ db, tables, orgId }) => {
   };
 
   return {
-    /** Whether the cache holds every stored record that `match` selects. */
+    /** Whether the cache holds every stored record that a lookup selects. */
     isLoaded,
     /** Fetches `lookups`, with one query for each entity and set of fields. */
     load,
-    getTable,
+    getTable: (entity, fields) => getTable(getTableKey(entity, fields)),
     /** The audiences and retention date with which a fetched record is stored. */
     getSyncMetadata: record => syncMetadataByRecord.get(record),
     selectRecords: (entity, condition, values = []) =>

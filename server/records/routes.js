@@ -3,6 +3,7 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { entities } from '@tidyround/domain/commands/registry';
 import { parsePath } from '@tidyround/domain/commands/routing';
 import { z } from 'zod';
+import { waitForLoopTurn } from '../limits/eventLoop.js';
 import { runAfterCommitStep } from './commandSteps.js';
 import { present } from './responses.js';
 import { BATCH_LIMIT } from './store.js';
@@ -44,6 +45,8 @@ export const recordRoutes = context => {
 
   const executeWrites = async (caller, writes) => {
     const results = await store.write(caller, writes);
+    // One commit can complete hundreds of requests.
+    await waitForLoopTurn(caller.actor.orgId);
     return Promise.all(
       results.map(result => runAfterCommitStep(context, result)),
     );

@@ -1,34 +1,39 @@
 /** The longest chain of dependent lookups that one rule may make. */
 export const MAX_ROUNDS = 25;
 
-const runRound = (cache, rule) => {
+const runRound = async (cache, rule) => {
   const pendingLookups = [];
   let isRunning = true;
 
-  const getTable = entity => {
+  const getTable = (entity, fields) => {
     if (!isRunning) {
       throw new Error(`${entity} was read after runWithRecords returned`);
     }
-    return cache.getTable(entity);
+    return cache.getTable(entity, fields);
   };
-  const requireLookup = (entity, match) => {
-    if (!cache.isLoaded(entity, match)) pendingLookups.push({ entity, match });
+  const requireLookup = lookup => {
+    if (!cache.isLoaded(lookup)) pendingLookups.push(lookup);
   };
   const records = {
     get: (entity, id) => {
       const record = getTable(entity).rows.get(id);
-      if (id && !record) requireLookup(entity, { id });
+      if (id && !record) requireLookup({ entity, match: { id } });
       return record;
     },
-    where: (entity, match) => {
-      requireLookup(entity, match);
-      return getTable(entity).where(match);
+    where: (entity, match, neededFields) => {
+      const fields = neededFields && [
+        'id',
+        ...Object.keys(match),
+        ...neededFields,
+      ];
+      requireLookup({ entity, match, fields });
+      return getTable(entity, fields).where(match);
     },
     all: entity => records.where(entity, {}),
   };
 
   try {
-    return { pendingLookups, result: rule(records) };
+    return { pendingLookups, result: await rule(records) };
   } catch (error) {
     return { pendingLookups, error };
   } finally {
@@ -37,7 +42,7 @@ const runRound = (cache, rule) => {
 };
 
 /**
- * Runs a synchronous domain rule, which devices also run, against the database.
+ * Runs a domain rule, which devices also run, against the database.
  *
  * `rule(records)` reads from `cache`. If it asks for records that are not loaded,
  * that round only served to find them: they are fetched together, and `rule`
@@ -46,7 +51,7 @@ const runRound = (cache, rule) => {
  */
 export const runWithRecords = async (cache, rule, maxRounds = MAX_ROUNDS) => {
   for (let roundCount = 1; ; roundCount++) {
-    const { pendingLookups, result, error } = runRound(cache, rule);
+    const { pendingLookups, result, error } = await runRound(cache, rule);
     if (pendingLookups.length === 0) {
       if (error) throw error;
       return result;

@@ -149,6 +149,29 @@ test('uploads that are cut off by a lost signal use up no try', async ({
   await expect.poll(afterAWhile(() => phone.syncStateOf(id))).toBe('synced');
 });
 
+test('uploads that get a 429 use up no try', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  const phone = await deviceOf(agent);
+  const data = { error: { code: 'too_many_requests', reason: 'server_busy' } };
+  await phone.connect(async (request, deliver) =>
+    request.line === 'POST /photos' && triesBy(phone) <= 5
+      ? { status: 429, headers: {}, data }
+      : deliver(),
+  );
+
+  const { id } = await reportWithPhotos(phone, 1);
+
+  await expect
+    .poll(() => {
+      phone.passTime(0.1);
+      return phone.syncStateOf(id);
+    })
+    .toBe('synced');
+  expect(triesBy(phone)).toBe(6);
+});
+
 test('photos outlive an emptied cache, and one whose file is gone is never called synced', async ({
   company: { agent },
   deviceOf,

@@ -120,3 +120,37 @@ test('getRecords skips ids that are null, malformed or unknown', async ({
 
   expect([...users.keys()]).toEqual([agent.id]);
 });
+
+test('a lookup of some fields leaves whole records to other lookups', async ({
+  company: { site, sector },
+  runRule,
+}) => {
+  const [partial, whole] = await runRule(records => [
+    records
+      .where('sectors', { siteId: site.id }, ['name'])
+      .find(({ id }) => id === sector.id),
+    records.get('sectors', sector.id),
+  ]);
+
+  expect(partial).toEqual({
+    id: sector.id,
+    siteId: site.id,
+    name: sector.name,
+  });
+  expect(whole).toEqual(sector);
+});
+
+test('a lookup of over 64 MB is refused', async ({
+  server,
+  company: { sector },
+  runRule,
+}) => {
+  await server.pool.query(
+    `update sectors set tasks = jsonb_build_array(repeat('t', 64000000)) where id = $1`,
+    [sector.id],
+  );
+
+  await expect(
+    runRule(records => records.get('sectors', sector.id)),
+  ).rejects.toMatchObject({ status: 413 });
+});

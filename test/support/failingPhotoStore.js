@@ -3,12 +3,14 @@ export const createFailingPhotoStore = () => {
   const files = new Map();
   const store = {
     isDown: false,
-    put: async (key, bytes) => {
+    checkWritable: async () => {
       if (store.isDown) throw new Error('The photo store is down');
+    },
+    put: async (key, bytes) => {
+      await store.checkWritable();
       files.set(key, bytes);
     },
     get: async key => files.get(key),
-    checkWritable: async () => {},
     remove: async key => files.delete(key),
   };
   return store;

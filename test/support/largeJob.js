@@ -9,7 +9,6 @@ export const prepareLargeJob = async ({ manager, site }) => {
     tasks,
   });
   return {
-    adHoc: true,
     siteId: site.id,
     sectorId: sector.id,
     description: 'Spill',

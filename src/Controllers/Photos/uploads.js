@@ -1,4 +1,5 @@
-import { healthAnswer, recordAnswer } from '../../API/answers.js';
+import { recordAnswer } from '../../API/answers.js';
+import { requestHealth } from '../../API/health.js';
 import { observeState } from '../../Redux/listeners.js';
 import { selectOutbox } from '../../Redux/selectors.js';
 import { createWakeSignal } from '../Sync/wakeSignal.js';
@@ -40,7 +41,7 @@ export const createUploads = (context, { api, outbox, journal }) => {
   const uploadedIds = new Set();
 
   const isServerReachable = () =>
-    api({ path: '/health', answer: healthAnswer }).then(
+    requestHealth(api).then(
       () => true,
       () => false,
     );
@@ -91,8 +92,9 @@ export const createUploads = (context, { api, outbox, journal }) => {
     const isOwnerDeleted = error.code === 'not_found' && photo.mayBeUnlisted;
     if (error.fields?.id === 'not_listed' || isOwnerDeleted)
       return handleUnlisted(photo);
-    // Time offline uses up no try.
-    if (await isServerReachable()) return countFailure(photo);
+    // Neither a busy server nor time offline uses up a try.
+    if (error.status !== 429 && (await isServerReachable()))
+      return countFailure(photo);
     return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);
   };
 

@@ -1,6 +1,6 @@
 import { refuseFields } from '@tidyround/domain/records/refusal';
-import { healthAnswer } from '../../API/answers.js';
 import { createClient } from '../../API/client.js';
+import { requestHealth } from '../../API/health.js';
 
 // Any path is dropped, since people paste the browser app's address.
 const ADDRESS =
@@ -21,10 +21,8 @@ export const chooseServer = async ({ services, device }, address) => {
 
   const serverUrl = `${scheme}://${host}`;
   const call = createClient(services, serverUrl);
-  await call({
-    path: '/health',
-    answer: healthAnswer,
-    timeout: CHECK_TIMEOUT_MS,
-  }).catch(() => refuseFields({ address: 'no_server' }));
+  await requestHealth(call, { timeout: CHECK_TIMEOUT_MS }).catch(() =>
+    refuseFields({ address: 'no_server' }),
+  );
   await device.change({ serverUrl });
 };

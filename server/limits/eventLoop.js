@@ -1,0 +1,25 @@
+import { setImmediate } from 'node:timers/promises';
+import { createFairQueue } from './fairQueue.js';
+
+// A pull needs several turns of the event loop, so no company may make each of them long.
+const TIME_SLICE_MS = 3;
+const REQUESTS_PER_TURN = 12;
+
+const runInTurn = createFairQueue({
+  concurrency: Infinity,
+  concurrencyPerKey: REQUESTS_PER_TURN,
+});
+
+/** Resolves for at most REQUESTS_PER_TURN callers with one `key`, such as an organisation's id, in each turn of the event loop. */
+export const waitForLoopTurn = key => runInTurn(key, setImmediate);
+
+/** Returns a function for a long loop to await, which lets other requests run after each time slice. */
+export const createTimeSlicer = () => {
+  let sliceStartTime = performance.now();
+
+  return async () => {
+    if (performance.now() - sliceStartTime < TIME_SLICE_MS) return;
+    await setImmediate();
+    sliceStartTime = performance.now();
+  };
+};
