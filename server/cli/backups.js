@@ -3,7 +3,7 @@ import { copyFileSync, cpSync, existsSync, mkdirSync } from 'node:fs';
 import { mkdir, readFile, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import pg from 'pg';
+import { withClient } from '../db/pool.js';
 import { PHOTO_FILES_LOCK } from '../jobs/housekeeping.js';
 import { thumbKeyOf } from '../photos/folderStore.js';
 import { SetupProblem } from './setupProblems.js';
@@ -17,12 +17,6 @@ const partsOf = folder => ({
   dump: path.resolve(folder, 'database.dump'),
   photos: path.resolve(folder, 'photos'),
 });
-
-const withClient = async (connection, work) => {
-  const client = new pg.Client(connection);
-  await client.connect();
-  return work(client).finally(() => client.end());
-};
 
 // The password goes by the environment, where other users of the machine cannot see it.
 const runTool = (tool, { host, port, user, password, database }, args) =>

@@ -2,9 +2,9 @@ import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import { withClient } from './pool.js';
 
-// A migration of a large table may take minutes, so it has no query timeout.
+// A migration of a large table may take minutes, which the pool's query timeout would cut short.
 export const migrate = pool =>
-  withClient({ ...pool.connection, query_timeout: 0 }, dbClient =>
+  withClient(pool.connection, dbClient =>
     runner({
       dbClient,
       dir: path.join(import.meta.dirname, 'migrations'),

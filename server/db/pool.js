@@ -24,16 +24,16 @@ const buildConfig = connection => ({
 export const createClient = connection =>
   new pg.Client(buildConfig(connection)).on('error', () => {});
 
-/** Runs `work(client)` on a new connection, and closes it. */
+/** Runs `work(client)` on a new connection, by default with no query timeout, and closes it. */
 export const withClient = async (connection, work) => {
-  const client = createClient(connection);
+  const client = createClient({ query_timeout: 0, ...connection });
   await client.connect();
   return work(client).finally(() => client.end());
 };
 
 // PostgreSQL may never see a silent connection close, and would keep its locks.
 const terminateSession = (connection, processId) =>
-  withClient(connection, client =>
+  withClient({ ...connection, query_timeout: QUERY_TIMEOUT_MS }, client =>
     client.query(
       `select pg_terminate_backend(pid) from pg_stat_activity
        where pid = $1 and datname = current_database() and usename = session_user`,
