@@ -159,5 +159,10 @@ export const addChecks = async studio => {
   await edit(people.karim, at(-1, '11:20'), 'quality-checks', latest.id, {
     comment: 'Good work overall. The washrooms need descaling once a week.',
   });
+  const duplicate = await inspect(BEATS[0], 2, { items: latest.items }, []);
+  await edit(people.karim, at(-1, '11:25'), 'quality-checks', duplicate.id, {
+    voided: true,
+    voidReason: 'Entered twice',
+  });
   return { weakCheck };
 };

@@ -7,6 +7,14 @@ export const nameKey = name =>
     .replace(/[\s'‘’"“”«»\-–—]+/g, ' ')
     .trim();
 
+/** Returns another record that fits `match` and that an import could not tell from `name`. */
+export const findSameName = (records, entity, { id, name }, match = {}) => {
+  const key = nameKey(name);
+  return records
+    .where(entity, match)
+    .find(other => other.id !== id && nameKey(other.name) === key);
+};
+
 /** Finds records by a key of their `field`. `add` takes those that the file makes. */
 export const lookupBy = (records, field, keyOf = nameKey) => {
   const groups = new Map();

@@ -158,7 +158,8 @@ const canEditUser = ({ actor, record, input }) => {
 
 const LEADERSHIP_FIELDS = ['role', 'teamId', 'active'];
 
-const saveUser = (user, context) => {
+/** Returns the effects of saving `user` over `context.record`, with what follows from the change. */
+export const buildUserEffects = (user, context) => {
   const { records, record } = context;
   if (LEADERSHIP_FIELDS.every(name => user[name] === record[name])) {
     return { save: { users: [user] } };
@@ -191,6 +192,6 @@ export const editUser = {
     });
     const editDate = dateAt(time, timeZone);
     const formerTeams = buildFormerTeams(record, user.teamId, editDate);
-    return saveUser({ ...user, formerTeams }, context);
+    return buildUserEffects({ ...user, formerTeams }, context);
   },
 };

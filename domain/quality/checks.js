@@ -38,10 +38,6 @@ export const checks = {
   isWholeForManagers: true,
 };
 
-/** The checks that count in scores, trends and documents: all but the voided ones. */
-export const findValidChecks = (records, match) =>
-  records.where(checks.name, { ...match, voided: false });
-
 const item = withDefaults(
   {
     label: itemLabel,

@@ -8,7 +8,7 @@ const listFormerAgentIds = ({ agentId, history }) =>
     .filter(formerId => formerId !== agentId);
 
 /** Returns the unstarted `reworks` and scheduled `appointments` that are still a former agent's. */
-export const findStaleFollowUps = (records, check) => {
+const findStaleFollowUps = (records, check) => {
   const formerIds = listFormerAgentIds(check);
   return {
     reworks: records

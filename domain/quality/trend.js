@@ -2,6 +2,10 @@ import { sortBy } from '../text/sorting.js';
 import { addDays, mondayOf } from '../time/dates.js';
 import { averageScore } from './score.js';
 
+/** The checks that count in scores, trends and documents: all but the voided ones. */
+export const findValidChecks = (records, match) =>
+  records.where('quality-checks', { ...match, voided: false });
+
 const firstOfMonth = date => `${date.slice(0, 8)}01`;
 
 /** The spans that a trend covers: `count` steps, each beginning on `startOf` its dates. */

@@ -18,7 +18,7 @@ const chooseAssigneeId = (records, { authorId }) => {
 
 /** Reassigns the unresolved requests of `userIds` whose assignee no longer leads the author. */
 export const reassignRequests = (userIds, context) => {
-  const { records, actor } = context;
+  const { records } = context;
   const reassigned = findByAny(
     records,
     'requests',
@@ -36,9 +36,9 @@ export const reassignRequests = (userIds, context) => {
     records: reassigned,
     notices: reassigned.map(request => ({
       ...requestNotice(
-        'assigned',
+        'reassigned',
         request,
-        actor,
+        { id: request.authorId },
         getAuthorLeadIds(records, request),
       ),
       bulk: true,

@@ -1,11 +1,33 @@
 import { getLatestExpiredDay } from '@tidyround/domain/people/leaving';
-import { isLastManager } from '@tidyround/domain/people/users';
+import {
+  buildUserEffects,
+  isLastManager,
+} from '@tidyround/domain/people/users';
+import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { sortBy } from '@tidyround/domain/text/sorting';
+import { randomUUID } from 'node:crypto';
 import { forEachOrganization } from './organizations.js';
+
+const disableUser = async (
+  { now, runWithRecords, stage, notify },
+  { actor },
+  user,
+) => {
+  const key = randomUUID();
+  const outcome = await runWithRecords(records => {
+    const context = { records, actor, record: user, key, time: now };
+    return addAuditFields(
+      buildUserEffects({ ...user, active: false }, context),
+      context,
+    );
+  });
+  stage(outcome);
+  notify(outcome.notices);
+};
 
 const disableLeavers = ({ store }, caller) =>
   store.transact(caller, async unitOfWork => {
-    const { now, selectRecords, runWithRecords, saveRecord } = unitOfWork;
+    const { now, selectRecords, runWithRecords } = unitOfWork;
     const users = await selectRecords(
       'users',
       't.active and t.last_day <= $2',
@@ -14,7 +36,7 @@ const disableLeavers = ({ store }, caller) =>
     for (const user of sortBy(users, ({ lastDay }) => lastDay)) {
       if (await runWithRecords(records => isLastManager(records, user)))
         continue;
-      await saveRecord('users', { ...user, active: false });
+      await disableUser(unitOfWork, caller, user);
     }
   });
 

@@ -148,3 +148,17 @@ test('on a phone, Settings changes the language, and Back returns to Home', asyn
     expect(await page.getByRole('tab').evaluateAll(clippedLabels)).toEqual([]);
   }
 });
+
+test('Home shows a pending deletion request to a manager who muted Requests', async ({
+  company: { manager, agent },
+  deviceOf,
+}) => {
+  await manager.edit('preferences', manager.id, {
+    notifyCategories: { request: false },
+  });
+  await agent.create('deletion-requests');
+
+  const page = await deviceOf(manager);
+
+  await expect(shown(page, '1 data deletion request')).toBeVisible();
+});

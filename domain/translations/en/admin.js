@@ -16,6 +16,7 @@ export default {
       signIns: 'Password, sign-ins, devices, preferences and notifications',
       requests: 'The text and photos of requests',
       appointments: 'The notes and outcomes of appointments',
+      mentions: 'These details wherever someone typed them in full',
     },
     stays: {
       title: 'What stays, under “Former employee”',
@@ -29,6 +30,8 @@ export default {
     confirm: 'Erase for good',
     done: 'Data erased',
     title: 'My data',
+    pendingCount_one: '{{count}} data deletion request',
+    pendingCount_other: '{{count}} data deletion requests',
   },
   refusals: {
     erased:
@@ -145,6 +148,9 @@ export default {
       disableTitle: 'Disable {{name}}?',
       disableWarning:
         'They are signed out, and their coming visits show as “To cover”. You can enable the account again at any time.',
+      sharesNumber: 'Same number',
+      sharesNumberWith:
+        '{{name}} has the same staff number. Change one, so that payroll can tell them apart.',
     },
     actions: {
       reset: {
@@ -182,6 +188,7 @@ export default {
       supervisorHint:
         'Without one, the team’s orders and requests go to the managers.',
       agentsHint: 'Adding an agent takes them out of their other team.',
+      archivedWithAgents: 'Its agents stay in this team until you move them.',
     },
     sites: {
       title: 'Sites',
@@ -232,6 +239,8 @@ export default {
       new: 'Erase a leaver',
       none: 'No request is waiting',
     },
+    duplicateName: '“{{name}}” already exists.',
+    duplicateArchivedName: '“{{name}}” already exists in the archive.',
   },
   fieldNames: {
     displayName: 'Full name',
@@ -250,5 +259,21 @@ export default {
     staffNumber: {
       taken: 'Someone else has this staff number. Leading zeros do not count.',
     },
+  },
+  mentions: {
+    title: 'Other mentions',
+    summary: 'Remove an erased person’s first name or nickname',
+    hint: 'An erasure replaces the full name, username, e-mail and phone number. Look here for whatever else names the person, in histories too.',
+    word: 'First name, nickname or other words',
+    none: 'No record holds these words',
+    choose: 'Tick those about the person',
+    replaceIn_one: 'Replace in {{count}} record',
+    replaceIn_other: 'Replace in {{count}} records',
+    confirmTitle: 'Replace “{{text}}”?',
+    confirmMessage:
+      'It becomes “$t(erasure.formerName)” throughout the ticked records and their histories. This cannot be undone.',
+    replace: 'Replace for good',
+    replaced_one: 'Replaced in {{count}} record',
+    replaced_other: 'Replaced in {{count}} records',
   },
 };

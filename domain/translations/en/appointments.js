@@ -93,6 +93,7 @@ export default {
     followUpDue: 'Due date',
     followUpDone: 'Followed up',
     timeRequest: 'Time that would suit',
+    timeReply: 'Reply',
   },
   appointments: {
     appointment: 'Appointment',
@@ -174,5 +175,13 @@ export default {
     daysLate_one: '{{count}} day late',
     daysLate_other: '{{count}} days late',
     recentScores: 'Recent scores',
+    keepTime: 'Keep the time',
+    timeKept: 'The time has to stay: “{{text}}”',
+    keepPresets: {
+      noSlot: 'No other time is free',
+      others: 'Others are coming too',
+    },
+    replySaved: 'Reply saved',
+    organiserClash: '{{organiser}} already meets {{person}}, {{slot}}',
   },
 };

@@ -94,10 +94,26 @@ export default {
     itemsUpToStandard: 'Items rated 4 or 5',
     checkOf: 'Original check, {{day}}',
     voided: 'Voided',
+    void: 'Void check',
+    voidQuestion: 'Void this check?',
+    voidWarning:
+      'It leaves every score and client document for good. Any rework or appointment stays planned.',
+    voidPresets: {
+      mistake: 'Made by mistake',
+      duplicate: 'Entered twice',
+    },
+    voidedBecause: 'This check was voided and counts in no score: “{{reason}}”',
+    followUpMove: {
+      title: 'Move the follow-up too?',
+      hint: 'The previous agent still has this check’s rework or appointment, and can read it.',
+      confirm: 'Move to {{name}}',
+      done: 'Follow-up moved to {{name}}',
+    },
   },
   fieldNames: {
     labels: 'Checklist items',
     items: 'Items',
+    voidReason: 'Reason',
   },
   fieldErrors: {
     has_template: 'There is already a checklist here. Edit that one.',

@@ -32,6 +32,8 @@ export default {
         'Its author had been taken off this work when the report arrived.',
       cancelled: 'This work had been cancelled when the report arrived.',
     },
+    earlierVersions: 'Earlier versions',
+    replacedAt: 'Replaced: {{when}}',
   },
   pdf: {
     page: 'Page {{page}} of {{pages}}',

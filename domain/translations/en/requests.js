@@ -30,7 +30,7 @@ export default {
     plannedCount_other: '{{count}} visits planned',
     amend: 'Change the absence',
     decision: 'Decision',
-    coverStays: 'Visits already given to someone else stay with them.',
+    coverStays: 'If this frees covered visits, you can give them back next.',
     lists: {
       ongoing: 'Ongoing',
       resolved: 'Resolved',
@@ -80,6 +80,16 @@ export default {
       other_one: '{{count}}\u00a0other',
       other_other: '{{count}}\u00a0others',
     },
+    withdraw: 'Withdraw request',
+    withdrawQuestion: 'Withdraw this request?',
+    withdrawWarning: 'It is deleted, with its photo and comments.',
+    overlapsPending: 'An absence is already requested: {{days}}',
+    overlapsAccepted: 'An absence is already accepted: {{days}}',
+    firstAskedFor: 'First asked for: {{days}}',
+    returnable: 'Covered visits to give back',
+    returnTo: 'Give back to {{name}}',
+    returned_one: '{{count}} visit given back to {{name}}',
+    returned_other: '{{count}} visits given back to {{name}}',
   },
   notices: {
     request: {
@@ -141,6 +151,10 @@ export default {
       },
       withdrawn: {
         title: 'Request withdrawn',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
+      reassigned: {
+        title: 'Request passed to you',
         body: '{{person}} · $t(requests.types.{{type}})',
       },
     },

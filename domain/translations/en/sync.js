@@ -132,6 +132,8 @@ export default {
       read: 'Read',
       edited: 'Edited',
       deleted: 'Deleted',
+      timeReply: 'Time kept',
+      voided: 'Voided',
     },
   },
   common: {

@@ -17,6 +17,8 @@ export default {
         'Contraseña, sesiones, dispositivos, preferencias y notificaciones',
       requests: 'El texto y las fotos de las solicitudes',
       appointments: 'Las notas y los resultados de las citas',
+      mentions:
+        'Estos datos, dondequiera que alguien los haya escrito completos',
     },
     stays: {
       title: 'Qué se conserva, como «Antiguo empleado»',
@@ -30,6 +32,8 @@ export default {
     confirm: 'Borrar para siempre',
     done: 'Datos borrados',
     title: 'Mis datos',
+    pendingCount_one: '{{count}} solicitud de eliminación',
+    pendingCount_other: '{{count}} solicitudes de eliminación',
   },
   refusals: {
     erased: 'Los datos de esta persona se borraron y ya no se pueden cambiar.',
@@ -146,6 +150,9 @@ export default {
       disableTitle: '¿Desactivar a {{name}}?',
       disableWarning:
         'Se cierra su sesión y sus próximas visitas quedan por cubrir. Puede reactivar la cuenta en cualquier momento.',
+      sharesNumber: 'Mismo número',
+      sharesNumberWith:
+        '{{name}} tiene el mismo número. Cambie uno para que la nómina los distinga.',
     },
     actions: {
       reset: {
@@ -183,6 +190,8 @@ export default {
       supervisorHint:
         'Si no hay, los pedidos y solicitudes del equipo van a los gerentes.',
       agentsHint: 'Al añadir a un agente, sale de su otro equipo.',
+      archivedWithAgents:
+        'Sus agentes siguen en este equipo hasta que los traslade.',
     },
     sites: {
       title: 'Centros',
@@ -233,6 +242,8 @@ export default {
       new: 'Borrar tras una baja',
       none: 'No hay solicitudes pendientes',
     },
+    duplicateName: '«{{name}}» ya existe.',
+    duplicateArchivedName: '«{{name}}» ya existe entre los archivados.',
   },
   fieldNames: {
     displayName: 'Nombre completo',
@@ -252,5 +263,21 @@ export default {
       taken:
         'Otra persona ya tiene este número. Los ceros iniciales no cuentan.',
     },
+  },
+  mentions: {
+    title: 'Otras menciones',
+    summary: 'Quitar el nombre de pila o el apodo de una persona eliminada',
+    hint: 'La eliminación sustituye el nombre completo, el usuario, el correo y el teléfono. Busque aquí lo que aún nombre a la persona, también en los historiales.',
+    word: 'Nombre, apodo u otras palabras',
+    none: 'Ningún registro contiene estas palabras',
+    choose: 'Marque los que se refieren a ella',
+    replaceIn_one: 'Sustituir en {{count}} registro',
+    replaceIn_other: 'Sustituir en {{count}} registros',
+    confirmTitle: '¿Sustituir «{{text}}»?',
+    confirmMessage:
+      'Pasará a ser «$t(erasure.formerName)» en los registros marcados y sus historiales. No se puede deshacer.',
+    replace: 'Sustituir para siempre',
+    replaced_one: 'Sustituido en {{count}} registro',
+    replaced_other: 'Sustituido en {{count}} registros',
   },
 };

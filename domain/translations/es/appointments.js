@@ -93,6 +93,7 @@ export default {
     followUpDue: 'Fecha límite',
     followUpDone: 'Seguimiento hecho',
     timeRequest: 'Hora que le conviene',
+    timeReply: 'Respuesta',
   },
   appointments: {
     appointment: 'Cita',
@@ -174,5 +175,13 @@ export default {
     daysLate_one: '{{count}} día tarde',
     daysLate_other: '{{count}} días tarde',
     recentScores: 'Puntuaciones recientes',
+    keepTime: 'Mantener la hora',
+    timeKept: 'Se mantiene la hora: «{{text}}»',
+    keepPresets: {
+      noSlot: 'No hay otra hora libre',
+      others: 'Asisten otras personas',
+    },
+    replySaved: 'Respuesta guardada',
+    organiserClash: '{{organiser}} ya tiene cita con {{person}}, {{slot}}',
   },
 };

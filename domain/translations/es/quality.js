@@ -95,10 +95,27 @@ export default {
     itemsUpToStandard: 'Puntos con un 4 o un 5',
     checkOf: 'Control original, {{day}}',
     voided: 'Anulado',
+    void: 'Anular el control',
+    voidQuestion: '¿Anular este control?',
+    voidWarning:
+      'Se retirará para siempre de las puntuaciones y de los documentos para clientes. Los repasos y citas previstos se mantienen.',
+    voidPresets: {
+      mistake: 'Creado por error',
+      duplicate: 'Registrado dos veces',
+    },
+    voidedBecause:
+      'Este control está anulado y no cuenta en ninguna puntuación: «{{reason}}»',
+    followUpMove: {
+      title: '¿Trasladar también el seguimiento?',
+      hint: 'El agente anterior aún tiene el repaso o la cita de este control, y puede leerlos.',
+      confirm: 'Trasladar a {{name}}',
+      done: 'Seguimiento trasladado a {{name}}',
+    },
   },
   fieldNames: {
     labels: 'Puntos de control',
     items: 'Puntos revisados',
+    voidReason: 'Motivo',
   },
   fieldErrors: {
     has_template: 'Ya hay una lista aquí. Edite esa.',

@@ -31,6 +31,8 @@ export default {
         'Su autor ya no estaba asignado a este trabajo cuando llegó el informe.',
       cancelled: 'Este trabajo estaba cancelado cuando llegó el informe.',
     },
+    earlierVersions: 'Versiones anteriores',
+    replacedAt: 'Sustituida: {{when}}',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',

@@ -30,7 +30,7 @@ export default {
     plannedCount_other: '{{count}} visitas previstas',
     amend: 'Modificar la ausencia',
     decision: 'Decisión',
-    coverStays: 'Las visitas ya asignadas a otra persona no cambian.',
+    coverStays: 'Si esto libera visitas cubiertas, después podrá devolverlas.',
     lists: {
       ongoing: 'En trámite',
       resolved: 'Resueltas',
@@ -80,6 +80,16 @@ export default {
       other_one: '{{count}}\u00a0de otro tipo',
       other_other: '{{count}}\u00a0de otro tipo',
     },
+    withdraw: 'Retirar la solicitud',
+    withdrawQuestion: '¿Retirar esta solicitud?',
+    withdrawWarning: 'Se eliminará, con su foto y sus comentarios.',
+    overlapsPending: 'Ya hay una ausencia solicitada: {{days}}',
+    overlapsAccepted: 'Ya hay una ausencia aceptada: {{days}}',
+    firstAskedFor: 'Solicitud inicial: {{days}}',
+    returnable: 'Visitas cubiertas por devolver',
+    returnTo: 'Devolver a {{name}}',
+    returned_one: '{{count}} visita devuelta a {{name}}',
+    returned_other: '{{count}} visitas devueltas a {{name}}',
   },
   notices: {
     request: {
@@ -141,6 +151,10 @@ export default {
       },
       withdrawn: {
         title: 'Solicitud retirada',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
+      reassigned: {
+        title: 'Se le ha asignado una solicitud',
         body: '{{person}} · $t(requests.types.{{type}})',
       },
     },

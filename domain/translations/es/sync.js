@@ -134,6 +134,8 @@ export default {
       read: 'Leída',
       edited: 'Cambio',
       deleted: 'Eliminación',
+      timeReply: 'Hora mantenida',
+      voided: 'Anulado',
     },
   },
   common: {

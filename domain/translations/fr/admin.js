@@ -17,6 +17,8 @@ export default {
         'Mot de passe, connexions, appareils, préférences et notifications',
       requests: 'Le texte et les photos des demandes',
       appointments: 'Les notes et conclusions des rendez-vous',
+      mentions:
+        'Ces informations, partout où quelqu’un les a écrites en entier',
     },
     stays: {
       title: 'Ce qui reste, sous « Ancien salarié »',
@@ -30,6 +32,8 @@ export default {
     confirm: 'Effacer définitivement',
     done: 'Données effacées',
     title: 'Mes données',
+    pendingCount_one: '{{count}} demande de suppression',
+    pendingCount_other: '{{count}} demandes de suppression',
   },
   refusals: {
     erased:
@@ -149,6 +153,9 @@ export default {
       disableTitle: 'Désactiver {{name}} ?',
       disableWarning:
         'Cette personne est déconnectée et ses prochains passages sont à remplacer. Vous pouvez réactiver le compte à tout moment.',
+      sharesNumber: 'Même matricule',
+      sharesNumberWith:
+        '{{name}} a le même matricule. Modifiez l’un des deux pour que la paie les distingue.',
     },
     actions: {
       reset: {
@@ -186,6 +193,8 @@ export default {
       supervisorHint:
         'À défaut, les commandes et demandes de l’équipe vont aux responsables.',
       agentsHint: 'Ajouter un agent le retire de son autre équipe.',
+      archivedWithAgents:
+        'Ses agents restent dans cette équipe tant que vous ne les déplacez pas.',
     },
     sites: {
       title: 'Sites',
@@ -236,6 +245,8 @@ export default {
       new: 'Effacer après un départ',
       none: 'Aucune demande en attente',
     },
+    duplicateName: '« {{name}} » existe déjà.',
+    duplicateArchivedName: '« {{name}} » existe déjà dans les archives.',
   },
   fieldNames: {
     displayName: 'Nom complet',
@@ -255,5 +266,21 @@ export default {
       taken:
         'Quelqu’un a déjà ce matricule. Les zéros en tête ne comptent pas.',
     },
+  },
+  mentions: {
+    title: 'Autres mentions',
+    summary: 'Retirer le prénom ou le surnom d’une personne effacée',
+    hint: 'L’effacement remplace le nom complet, l’identifiant, l’e-mail et le téléphone. Cherchez ici ce qui désigne encore la personne, historiques compris.',
+    word: 'Prénom, surnom ou autres mots',
+    none: 'Aucune fiche ne contient ces mots',
+    choose: 'Cochez celles qui la concernent',
+    replaceIn_one: 'Remplacer dans {{count}} fiche',
+    replaceIn_other: 'Remplacer dans {{count}} fiches',
+    confirmTitle: 'Remplacer « {{text}} » ?',
+    confirmMessage:
+      'Ce texte devient « $t(erasure.formerName) » dans les fiches cochées et leur historique. C’est irréversible.',
+    replace: 'Remplacer définitivement',
+    replaced_one: 'Remplacé dans {{count}} fiche',
+    replaced_other: 'Remplacé dans {{count}} fiches',
   },
 };

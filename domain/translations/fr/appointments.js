@@ -93,6 +93,7 @@ export default {
     followUpDue: 'Échéance',
     followUpDone: 'Suivi effectué',
     timeRequest: 'Horaire souhaité',
+    timeReply: 'Réponse',
   },
   appointments: {
     appointment: 'Rendez-vous',
@@ -175,5 +176,13 @@ export default {
     daysLate_one: '{{count}} j de retard',
     daysLate_other: '{{count}} j de retard',
     recentScores: 'Notes récentes',
+    keepTime: 'Maintenir l’horaire',
+    timeKept: 'L’horaire est maintenu : « {{text}} »',
+    keepPresets: {
+      noSlot: 'Aucun autre créneau libre',
+      others: 'D’autres personnes y participent',
+    },
+    replySaved: 'Réponse enregistrée',
+    organiserClash: '{{organiser}} reçoit déjà {{person}}, {{slot}}',
   },
 };

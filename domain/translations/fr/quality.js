@@ -96,10 +96,27 @@ export default {
     itemsUpToStandard: 'Points notés 4 ou 5',
     checkOf: 'Contrôle d’origine, {{day}}',
     voided: 'Annulé',
+    void: 'Annuler le contrôle',
+    voidQuestion: 'Annuler ce contrôle ?',
+    voidWarning:
+      'Il sera retiré pour de bon des notes et des documents clients. Une reprise ou un rendez-vous prévu est maintenu.',
+    voidPresets: {
+      mistake: 'Créé par erreur',
+      duplicate: 'Saisi deux fois',
+    },
+    voidedBecause:
+      'Ce contrôle est annulé et ne compte dans aucune note : « {{reason}} »',
+    followUpMove: {
+      title: 'Transférer aussi le suivi ?',
+      hint: 'L’agent précédent a toujours la reprise ou le rendez-vous de ce contrôle, et peut les lire.',
+      confirm: 'Transférer à {{name}}',
+      done: 'Suivi transféré à {{name}}',
+    },
   },
   fieldNames: {
     labels: 'Points de contrôle',
     items: 'Points contrôlés',
+    voidReason: 'Motif',
   },
   fieldErrors: {
     has_template: 'Il existe déjà une grille ici. Modifiez-la.',

@@ -32,6 +32,8 @@ export default {
         'Son auteur avait été retiré de cette intervention à l’arrivée du rapport.',
       cancelled: 'Cette intervention était annulée à l’arrivée du rapport.',
     },
+    earlierVersions: 'Versions précédentes',
+    replacedAt: 'Remplacée : {{when}}',
   },
   pdf: {
     page: 'Page {{page}} sur {{pages}}',

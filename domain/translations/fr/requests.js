@@ -31,7 +31,7 @@ export default {
     amend: 'Modifier l’absence',
     decision: 'Décision',
     coverStays:
-      'Les passages déjà confiés à quelqu’un d’autre lui restent attribués.',
+      'Si cela libère des passages remplacés, vous pourrez ensuite les rendre.',
     lists: {
       ongoing: 'En cours',
       resolved: 'Résolues',
@@ -81,6 +81,16 @@ export default {
       other_one: '{{count}}\u00a0autre',
       other_other: '{{count}}\u00a0autres',
     },
+    withdraw: 'Retirer la demande',
+    withdrawQuestion: 'Retirer cette demande ?',
+    withdrawWarning: 'Elle sera supprimée, avec sa photo et ses commentaires.',
+    overlapsPending: 'Une absence est déjà demandée : {{days}}',
+    overlapsAccepted: 'Une absence est déjà acceptée : {{days}}',
+    firstAskedFor: 'Demande initiale : {{days}}',
+    returnable: 'Passages remplacés à rendre',
+    returnTo: 'Rendre à {{name}}',
+    returned_one: '{{count}} passage rendu à {{name}}',
+    returned_other: '{{count}} passages rendus à {{name}}',
   },
   notices: {
     request: {
@@ -142,6 +152,10 @@ export default {
       },
       withdrawn: {
         title: 'Demande retirée',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
+      reassigned: {
+        title: 'Une demande vous est confiée',
         body: '{{person}} · $t(requests.types.{{type}})',
       },
     },

@@ -135,6 +135,8 @@ export default {
       read: 'Lue',
       edited: 'Modification',
       deleted: 'Suppression',
+      timeReply: 'Horaire maintenu',
+      voided: 'Annulé',
     },
   },
   common: {

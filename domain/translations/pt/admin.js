@@ -17,6 +17,8 @@ export default {
         'Palavra-passe, sessões, dispositivos, preferências e notificações',
       requests: 'O texto e as fotografias dos pedidos',
       appointments: 'As notas e os resultados das reuniões',
+      mentions:
+        'Estes dados, onde quer que alguém os tenha escrito por inteiro',
     },
     stays: {
       title: 'O que fica, como «Antigo colaborador»',
@@ -30,6 +32,8 @@ export default {
     confirm: 'Apagar de vez',
     done: 'Dados apagados',
     title: 'Os meus dados',
+    pendingCount_one: '{{count}} pedido de eliminação',
+    pendingCount_other: '{{count}} pedidos de eliminação',
   },
   refusals: {
     erased:
@@ -149,6 +153,9 @@ export default {
       disableTitle: 'Desativar {{name}}?',
       disableWarning:
         'A sessão termina e as próximas visitas ficam por cobrir. Pode reativar a conta a qualquer momento.',
+      sharesNumber: 'Mesmo número',
+      sharesNumberWith:
+        '{{name}} tem o mesmo número. Altere um deles para que os salários não se confundam.',
     },
     actions: {
       reset: {
@@ -186,6 +193,8 @@ export default {
       supervisorHint:
         'Se não houver, as encomendas e os pedidos da equipa vão para os gestores.',
       agentsHint: 'Ao adicionar um agente, este sai da outra equipa.',
+      archivedWithAgents:
+        'Os agentes ficam nesta equipa até serem transferidos.',
     },
     sites: {
       title: 'Locais',
@@ -236,6 +245,8 @@ export default {
       new: 'Apagar após uma saída',
       none: 'Não há pedidos pendentes',
     },
+    duplicateName: '«{{name}}» já existe.',
+    duplicateArchivedName: '«{{name}}» já existe no arquivo.',
   },
   fieldNames: {
     displayName: 'Nome completo',
@@ -254,5 +265,21 @@ export default {
     staffNumber: {
       taken: 'Outra pessoa já tem este número. Os zeros à esquerda não contam.',
     },
+  },
+  mentions: {
+    title: 'Outras menções',
+    summary: 'Retirar o nome próprio ou a alcunha de uma pessoa apagada',
+    hint: 'A eliminação substitui o nome completo, o utilizador, o e-mail e o telefone. Procure aqui o que ainda identifica a pessoa, também nos históricos.',
+    word: 'Nome, alcunha ou outras palavras',
+    none: 'Nenhum registo contém estas palavras',
+    choose: 'Assinale os que se referem à pessoa',
+    replaceIn_one: 'Substituir em {{count}} registo',
+    replaceIn_other: 'Substituir em {{count}} registos',
+    confirmTitle: 'Substituir «{{text}}»?',
+    confirmMessage:
+      'Passa a «$t(erasure.formerName)» nos registos assinalados e nos seus históricos. Não é possível anular.',
+    replace: 'Substituir de vez',
+    replaced_one: 'Substituído em {{count}} registo',
+    replaced_other: 'Substituído em {{count}} registos',
   },
 };

@@ -93,6 +93,7 @@ export default {
     followUpDue: 'Prazo',
     followUpDone: 'Acompanhamento feito',
     timeRequest: 'Hora pretendida',
+    timeReply: 'Resposta',
   },
   appointments: {
     appointment: 'Reunião',
@@ -174,5 +175,13 @@ export default {
     daysLate_one: '{{count}} dia de atraso',
     daysLate_other: '{{count}} dias de atraso',
     recentScores: 'Pontuações recentes',
+    keepTime: 'Manter a hora',
+    timeKept: 'A hora mantém-se: «{{text}}»',
+    keepPresets: {
+      noSlot: 'Não há outra hora livre',
+      others: 'Há outros participantes',
+    },
+    replySaved: 'Resposta guardada',
+    organiserClash: '{{organiser}} já tem reunião com {{person}}, {{slot}}',
   },
 };

@@ -96,10 +96,27 @@ export default {
     itemsUpToStandard: 'Pontos com 4 ou 5',
     checkOf: 'Controlo original, {{day}}',
     voided: 'Anulado',
+    void: 'Anular o controlo',
+    voidQuestion: 'Anular este controlo?',
+    voidWarning:
+      'Sai de vez das pontuações e dos documentos para clientes. As correções e reuniões previstas mantêm-se.',
+    voidPresets: {
+      mistake: 'Criado por engano',
+      duplicate: 'Registado duas vezes',
+    },
+    voidedBecause:
+      'Este controlo foi anulado e não conta para nenhuma pontuação: «{{reason}}»',
+    followUpMove: {
+      title: 'Transferir também o acompanhamento?',
+      hint: 'O agente anterior ainda tem a correção ou a reunião deste controlo, e pode lê-las.',
+      confirm: 'Transferir para {{name}}',
+      done: 'Acompanhamento transferido para {{name}}',
+    },
   },
   fieldNames: {
     labels: 'Pontos de controlo',
     items: 'Pontos verificados',
+    voidReason: 'Motivo',
   },
   fieldErrors: {
     has_template: 'Já existe uma lista aqui. Edite essa.',

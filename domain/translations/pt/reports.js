@@ -32,6 +32,8 @@ export default {
       cancelled:
         'Este trabalho tinha sido cancelado quando o relatório chegou.',
     },
+    earlierVersions: 'Versões anteriores',
+    replacedAt: 'Substituída: {{when}}',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',

@@ -29,7 +29,8 @@ export default {
     plannedCount_other: '{{count}} visitas previstas',
     amend: 'Alterar a ausência',
     decision: 'Decisão',
-    coverStays: 'As visitas já atribuídas a outra pessoa não mudam.',
+    coverStays:
+      'Se isto libertar visitas cobertas, poderá devolvê-las a seguir.',
     lists: {
       ongoing: 'Em aberto',
       resolved: 'Resolvidos',
@@ -79,6 +80,16 @@ export default {
       other_one: '{{count}}\u00a0outro',
       other_other: '{{count}}\u00a0outros',
     },
+    withdraw: 'Retirar o pedido',
+    withdrawQuestion: 'Retirar este pedido?',
+    withdrawWarning: 'Será eliminado, com a fotografia e os comentários.',
+    overlapsPending: 'Já há uma ausência pedida: {{days}}',
+    overlapsAccepted: 'Já há uma ausência aceite: {{days}}',
+    firstAskedFor: 'Pedido inicial: {{days}}',
+    returnable: 'Visitas cobertas a devolver',
+    returnTo: 'Devolver a {{name}}',
+    returned_one: '{{count}} visita devolvida a {{name}}',
+    returned_other: '{{count}} visitas devolvidas a {{name}}',
   },
   notices: {
     request: {
@@ -140,6 +151,10 @@ export default {
       },
       withdrawn: {
         title: 'Pedido retirado',
+        body: '{{person}} · $t(requests.types.{{type}})',
+      },
+      reassigned: {
+        title: 'Foi-lhe atribuído um pedido',
         body: '{{person}} · $t(requests.types.{{type}})',
       },
     },

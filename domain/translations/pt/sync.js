@@ -134,6 +134,8 @@ export default {
       read: 'Lida',
       edited: 'Alteração',
       deleted: 'Eliminação',
+      timeReply: 'Hora mantida',
+      voided: 'Anulado',
     },
   },
   common: {

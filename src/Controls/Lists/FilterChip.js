@@ -1,3 +1,4 @@
+import { byName } from '@tidyround/domain/text/sorting';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../Chips.js';
@@ -38,13 +39,22 @@ export const FilterChip = ({ options, ...props }) => (
   />
 );
 
-/** Narrows a list to one of the named `records`, whose id is the value. */
+/** Narrows a list to one of the named `records`, whose id is the value. Archived ones come last. */
 export const RecordFilter = ({ records, ...props }) => {
+  const { t } = useTranslation();
   const selected = records.find(({ id }) => id === props.value);
+  const getOptions = () => [
+    ...optionsOf(records),
+    ...byName(records.filter(({ active }) => active === false)).map(record => ({
+      value: record.id,
+      title: getRecordName(record),
+      subtitle: t('admin.views.archived'),
+    })),
+  ];
   return (
     <PickerChip
       selectedTitle={selected && getRecordName(selected)}
-      getOptions={() => optionsOf(records, { chosen: props.value })}
+      getOptions={getOptions}
       {...props}
     />
   );

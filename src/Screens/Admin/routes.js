@@ -6,6 +6,7 @@ import { ChecklistFormScreen } from './Checklists/ChecklistFormScreen.js';
 import { ChecklistsScreen } from './Checklists/ChecklistsScreen.js';
 import { DeleteMyDataScreen } from './Erasure/DeleteMyDataScreen.js';
 import { DeletionRequestsScreen } from './Erasure/DeletionRequestsScreen.js';
+import { MentionsScreen } from './Erasure/MentionsScreen.js';
 import { PersonFormScreen } from './People/PersonFormScreen.js';
 import { InstructionsFormScreen } from './Sites/InstructionsFormScreen.js';
 import { SectorFormScreen } from './Sites/SectorFormScreen.js';
@@ -30,6 +31,7 @@ const MANAGER_ROUTES = [
   ['Checklists', 'admin/checklists', () => ChecklistsScreen],
   ['ChecklistForm', 'admin/checklists/form', () => ChecklistFormScreen],
   ['DeletionRequests', 'admin/deletions', () => DeletionRequestsScreen],
+  ['Mentions', 'admin/mentions', () => MentionsScreen],
 ];
 
 export const adminRoutes = [

@@ -1,11 +1,15 @@
-import { isLead, reaches } from '@tidyround/domain/people/roles';
+import { isLead, isManager, reaches } from '@tidyround/domain/people/roles';
+import { findStaffNumberDuplicates } from '@tidyround/domain/people/staffNumbers';
 import { isLastManager } from '@tidyround/domain/people/users';
 import { byName, newestFirst, sortBy } from '@tidyround/domain/text/sorting';
-import { selectRecords } from '../../Redux/selectors.js';
+import { selectMe, selectRecords } from '../../Redux/selectors.js';
 import { SUBJECTS } from './subjects.js';
 
 export const selectDeletionCount = state =>
-  selectRecords(state).where('deletion-requests', { status: 'pending' }).length;
+  isManager(selectMe(state))
+    ? selectRecords(state).where('deletion-requests', { status: 'pending' })
+        .length
+    : 0;
 
 /** By subject, the count of its records that are neither archived nor done. */
 export const selectSubjectCounts = (records, subjects) =>
@@ -39,7 +43,11 @@ export const selectUserTeams = (records, { id, teamId }) => [
 export const selectPeople = (records, actor, teamId) =>
   byName(records.all('users'))
     .filter(({ id }) => reaches(records, actor, id))
-    .map(user => ({ user, teams: selectUserTeams(records, user) }))
+    .map(user => ({
+      user,
+      teams: selectUserTeams(records, user),
+      sharesStaffNumber: findStaffNumberDuplicates(records, user).length > 0,
+    }))
     .filter(({ teams }) => !teamId || teams.some(({ id }) => id === teamId));
 
 export const selectTeams = records =>

@@ -103,7 +103,7 @@ const AppointmentForm = ({ record, route: { params = {} } }) => {
           options={lengthOptions(record?.durationMin)}
         />
         <PastDateWarning name="date" timeName="time" />
-        <ClashWarnings id={record?.id} />
+        <ClashWarnings appointment={record} />
       </Section>
       <TextField
         name="place"

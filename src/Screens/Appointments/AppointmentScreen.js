@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Button, IconButton } from '../../Controls/Button.js';
 import { Section } from '../../Controls/Card.js';
+import { Line } from '../../Controls/Layout.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { Text } from '../../Controls/Text.js';
@@ -12,6 +13,7 @@ import { ConfirmButton, useCanConfirm } from './Controls/ConfirmButton.js';
 import {
   AnotherTimeSheet,
   CancelSheet,
+  KeepTimeSheet,
   OutcomeSheet,
 } from './Controls/StatusSheets.js';
 import { TimeRequest } from './Controls/TimeRequest.js';
@@ -22,6 +24,7 @@ import { FollowUp } from './Pages/FollowUp.js';
 const SHEETS = {
   anotherTime: AnotherTimeSheet,
   cancel: CancelSheet,
+  keepTime: KeepTimeSheet,
   outcome: OutcomeSheet,
 };
 
@@ -97,19 +100,19 @@ const Appointment = ({ record: appointment, navigation }) => {
       footer={runsIt ? leadButtons : agentButtons}
     >
       <AppointmentSummary appointment={appointment} />
-      <TimeRequest
-        appointment={appointment}
-        action={
-          edit && (
-            <Button
-              small
-              kind="plain"
-              title={t('appointments.move')}
-              onPress={edit}
-            />
-          )
-        }
-      />
+      <TimeRequest appointment={appointment} />
+      {edit && Boolean(appointment.timeRequest) && (
+        <Line gap={10}>
+          <Button
+            small
+            fill
+            kind="outline"
+            title={t('appointments.keepTime')}
+            onPress={() => setSheet('keepTime')}
+          />
+          <Button small fill title={t('appointments.move')} onPress={edit} />
+        </Line>
+      )}
       <Passage
         icon="cancel"
         title={t('appointments.whyCancelled')}

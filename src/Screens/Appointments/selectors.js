@@ -2,7 +2,10 @@ import {
   hasOpenFollowUp,
   stateOf,
 } from '@tidyround/domain/appointments/appointments';
-import { findClashes } from '@tidyround/domain/appointments/clashes';
+import {
+  findClashes,
+  findOrganiserClashes,
+} from '@tidyround/domain/appointments/clashes';
 import { isAbsent } from '@tidyround/domain/requests/absences';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { isWholeSlot, joinAt } from './slot.js';
@@ -28,11 +31,13 @@ export const selectAppointments = (records, { agentId, type, state }) =>
     ({ at }) => at,
   );
 
-/** What else the agent has in a form's `slot`, or null while that is incomplete. */
+/** What else the agent and the organiser have in a form's `slot`, or null while that is incomplete. */
 export const selectClashes = (records, slot, timeZone) => {
   if (!slot.agentId || !isWholeSlot(slot)) return null;
+  const appointment = joinAt(slot, timeZone);
   return {
-    ...findClashes(joinAt(slot, timeZone), { records, timeZone }),
+    ...findClashes(appointment, { records, timeZone }),
+    organiserAppointments: findOrganiserClashes(records, appointment),
     isAgentAbsent: isAbsent(records, slot.agentId, slot.date),
   };
 };

@@ -10,6 +10,7 @@ import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useRefresh } from '../../Hooks/useRefresh.js';
 import { RADIUS } from '../../Themes/metrics.js';
+import { PendingDeletions } from '../Admin/Erasure/PendingDeletions.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
 import { Greeting } from './Pages/Greeting.js';
 import { PlanPrompts } from './Pages/PlanPrompts.js';
@@ -40,6 +41,7 @@ export const HomeScreen = ({ navigation }) => {
         <SyncBanner style={styles.banner} />
         {isFilled ? (
           <>
+            <PendingDeletions />
             <SetupSteps />
             <Widgets
               shortcuts={

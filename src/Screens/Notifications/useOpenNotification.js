@@ -1,25 +1,18 @@
 import { markRead } from '@tidyround/domain/notifications/notifications';
+import { useStore } from 'react-redux';
 import { useRun } from '../../Hooks/useCommands.js';
-import { RECORD_SCREENS } from '../../Navigation/recordScreens.js';
 import { useOpen } from '../../Navigation/useOpen.js';
-import { CATEGORY_LISTS } from './categoryLists.js';
-
-/** `[screen, params]`: the record, or its list when the notice sums up several. */
-const getNotificationRoute = notification => {
-  const { category, code, params, targetType, targetId } = notification;
-  if (targetType === 'hours') return ['HoursReview'];
-  const detail = RECORD_SCREENS[targetType]?.detail;
-  if (!detail || code === `${category}.several`)
-    return [CATEGORY_LISTS[category]];
-  const day = targetType === 'assignments' && params.date;
-  return [detail, { id: targetId, ...(day && { date: day }) }];
-};
+import { selectMe, selectRecords } from '../../Redux/selectors.js';
+import { getNotificationRoute } from './getNotificationRoute.js';
 
 export const useOpenNotification = () => {
   const run = useRun();
   const open = useOpen();
+  const store = useStore();
   return notification => {
     if (!notification.read) run(markRead, { id: notification.id, read: true });
-    open(...getNotificationRoute(notification));
+    const state = store.getState();
+    const context = { records: selectRecords(state), user: selectMe(state) };
+    open(...getNotificationRoute(notification, context));
   };
 };

@@ -12,6 +12,12 @@ import { ResetSheet } from '../Admin/People/ResetSheet.js';
 import { useLastContact } from '../Admin/People/useLastContact.js';
 import { selectPeople } from '../Admin/selectors.js';
 
+const getDuplicateStatus = t => ({
+  label: t('admin.people.sharesNumber'),
+  icon: 'alert-outline',
+  tone: 'warning',
+});
+
 const useRows = teamId => {
   const { t } = useTranslation();
   const me = useMe();
@@ -20,7 +26,7 @@ const useRows = teamId => {
 
   return useMemo(
     () =>
-      people.map(({ user, teams }) => {
+      people.map(({ user, teams, sharesStaffNumber }) => {
         const role = user.role && t(`roles.${user.role}`);
         const team = teams.map(({ name }) => name).join(', ');
         const state = accountStateOf(user);
@@ -36,7 +42,9 @@ const useRows = teamId => {
             isManager(me) ? user.login : user.phone,
             lastContactOf(user),
           ],
-          status: state !== 'active' && accountStatus(t, user),
+          status: sharesStaffNumber
+            ? getDuplicateStatus(t)
+            : state !== 'active' && accountStatus(t, user),
           views: [user.active ? 'active' : 'disabled', state],
           isPerson: true,
         };

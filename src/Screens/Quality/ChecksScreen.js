@@ -10,7 +10,6 @@ import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { Note } from '../../Controls/Note.js';
 import { RecordName } from '../../Controls/RecordName.js';
-import { ScoreRing } from '../../Controls/ScoreRing.js';
 import { SyncMark } from '../../Controls/Sync/SyncMark.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
@@ -18,12 +17,12 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useHistoryRange } from '../../Hooks/useHistoryRange.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { useSearch } from '../../Hooks/useSearch.js';
-import { BandChip } from './Controls/BandChip.js';
+import { CheckRing, CheckStatus } from './Controls/CheckMarks.js';
 import { CheckFilters } from './Controls/CheckFilters.js';
 import { ScoreTrend } from './Controls/ScoreTrend.js';
 import { CheckItem } from './Items/CheckItem.js';
 import { UnfinishedChecks } from './Pages/UnfinishedChecks.js';
-import { selectCheckSearchTexts, selectChecks } from './selectors.js';
+import { VOIDED, selectCheckSearchTexts, selectChecks } from './selectors.js';
 
 const buildColumns = (t, format) => [
   {
@@ -31,8 +30,8 @@ const buildColumns = (t, format) => [
     width: 190,
     render: check => (
       <>
-        <ScoreRing score={check.score} size={40} />
-        <BandChip score={check.score} />
+        <CheckRing check={check} size={40} />
+        <CheckStatus check={check} />
       </>
     ),
   },
@@ -90,7 +89,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
       {Boolean(history.error) && (
         <Note tone="warning">{t('common.historyNeedsServer')}</Note>
       )}
-      {checks.length > 0 && (
+      {checks.length > 0 && band !== VOIDED && (
         <Card>
           <ScoreTrend
             title={t('quality.trend')}

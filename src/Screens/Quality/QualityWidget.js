@@ -1,12 +1,12 @@
 import { isLead } from '@tidyround/domain/people/roles';
-import { latestFirst } from '@tidyround/domain/quality/trend';
+import { findValidChecks, latestFirst } from '@tidyround/domain/quality/trend';
 import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
 import { Row } from '../../Controls/Row.js';
 import { ScoreRing } from '../../Controls/ScoreRing.js';
 import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useAll, useMe, useRecord } from '../../Hooks/useRecords.js';
+import { useMe, useRecord, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
 import { ScoreTrend } from './Controls/ScoreTrend.js';
 
@@ -27,7 +27,7 @@ const LatestScore = ({ checks, onPress }) => {
 export const QualityWidget = () => {
   const { t } = useTranslation();
   const open = useOpen();
-  const checks = useAll('quality-checks');
+  const checks = useRecordSelector(findValidChecks);
   return (
     <Card isWidget>
       {isLead(useMe()) ? (

@@ -1,6 +1,12 @@
 import { bandOf } from '@tidyround/domain/quality/score';
 import { latestFirst } from '@tidyround/domain/quality/trend';
 
+/** The value of the `band` filter that lists the voided checks, which every other leaves out. */
+export const VOIDED = 'voided';
+
+const isInBand = ({ voided, score }, band) =>
+  voided ? band === VOIDED : !band || bandOf(score) === band;
+
 /** The checks that pass the filters, latest first. */
 export const selectChecks = (records, { siteId, agentId, from, band }) =>
   latestFirst(
@@ -11,7 +17,7 @@ export const selectChecks = (records, { siteId, agentId, from, band }) =>
           (!siteId || check.siteId === siteId) &&
           (!agentId || check.agentId === agentId) &&
           (!from || check.date >= from) &&
-          (!band || bandOf(check.score) === band),
+          isInBand(check, band),
       ),
   );
 

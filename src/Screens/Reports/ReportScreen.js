@@ -15,6 +15,8 @@ import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecord } from '../../Hooks/useRecords.js';
+import { EditedMark } from './Controls/EditedMark.js';
+import { EarlierVersions } from './Pages/EarlierVersions.js';
 import { LinkedIntervention } from './Pages/LinkedIntervention.js';
 
 const Report = ({ record: report, navigation }) => {
@@ -43,6 +45,7 @@ const Report = ({ record: report, navigation }) => {
           leading={<Avatar name={author} size={38} />}
           title={author}
           subtitle={capitalise(format.dayAndTime(report.createdAt))}
+          status={report.history.length > 0 && <EditedMark />}
         />
       </Card>
       {flags.map(flag => (
@@ -57,6 +60,7 @@ const Report = ({ record: report, navigation }) => {
         </Section>
       )}
       <PhotoSection ids={photoIds} />
+      <EarlierVersions history={report.history} />
     </Screen>
   );
 };

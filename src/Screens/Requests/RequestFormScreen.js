@@ -18,13 +18,16 @@ import { Note } from '../../Controls/Note.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { useCurrentSiteId } from '../../Hooks/useCurrentSiteId.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
+import { useMe } from '../../Hooks/useRecords.js';
 import { AbsenceDays } from './Controls/AbsenceDays.js';
 import { AbsenceKindField } from './Controls/AbsenceKindField.js';
+import { OverlapWarnings } from './Controls/OverlapWarnings.js';
 import { useTeamOptions } from './useTeamOptions.js';
 
 export const RequestFormScreen = () => {
   const { t } = useTranslation();
   const today = useToday();
+  const me = useMe();
   const team = useTeamOptions();
   const currentSiteId = useCurrentSiteId();
   const timeOff = t('requests.timeOff');
@@ -91,6 +94,7 @@ export const RequestFormScreen = () => {
         <Section icon="calendar-remove-outline" title={t('requests.days')}>
           <AbsenceDays />
           <PastDateWarning name="firstDay" />
+          <OverlapWarnings authorId={form.watch('onBehalfOf') ?? me.id} />
           <AbsenceKindField />
           <Note icon="shield-lock-outline">
             {t('requests.noMedicalDetail')}

@@ -17,10 +17,12 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { NextStep } from './Controls/NextStep.js';
 import { RequestStatus } from './Controls/RequestStatus.js';
+import { WithdrawButton } from './Controls/WithdrawButton.js';
 import { TYPE_LOOKS } from './looks.js';
 import { Absence } from './Pages/Absence.js';
 import { Assignee } from './Pages/Assignee.js';
 import { RequestHistory } from './Pages/RequestHistory.js';
+import { ReturnableVisits } from './Pages/ReturnableVisits.js';
 
 const Request = ({ record: request }) => {
   const { t } = useTranslation();
@@ -60,8 +62,12 @@ const Request = ({ record: request }) => {
       {type === 'absence' && (
         <Absence request={request} isProcessor={isProcessor} />
       )}
+      {type === 'absence' && isProcessor && (
+        <ReturnableVisits request={request} />
+      )}
       <PhotoSection ids={photoIdsOf(request)} />
       <RequestHistory request={request} />
+      <WithdrawButton request={request} />
     </Screen>
   );
 };

@@ -1,7 +1,9 @@
 import {
+  assigneeOf,
   canProcess,
   requestAwaits,
 } from '@tidyround/domain/requests/processing';
+import { isUnresolved } from '@tidyround/domain/requests/requests';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { createRecordSelector } from '../../Redux/createRecordSelector.js';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';
@@ -32,3 +34,9 @@ export const selectRequestSearchTexts = (records, request) => [
 /** The users to whom `request` can be assigned. */
 export const selectProcessors = (records, request) =>
   records.all('users').filter(user => canProcess(records, user, request));
+
+/** Who handled `request` or, while it is unresolved, who still can. */
+export const selectAssignee = (records, request) =>
+  isUnresolved(request)
+    ? assigneeOf(records, request)
+    : records.get('users', request.assigneeId);

@@ -32,6 +32,8 @@ const TELLING_FIELDS = [
   'doneTasks',
   'confirmed',
   'timeRequest',
+  'timeReply',
+  'voided',
   'followUp',
   'read',
 ];

@@ -9,7 +9,7 @@ const TABLE = `
 PATCH /organizations/:id              | manager    | nobody
 POST /users                           | manager    | nobody
 PATCH /users/:id phone                | manager    | nobody
-PATCH /users/:id team                 | manager    | agent appointment.newOrganiser, supervisor appointment.reassigned, otherSupervisor appointment.assigned, otherSupervisor request.assigned
+PATCH /users/:id team                 | manager    | agent appointment.newOrganiser, supervisor appointment.reassigned, otherSupervisor appointment.assigned, otherSupervisor request.reassigned
 POST /teams                           | manager    | nobody
 PATCH /teams/:id                      | manager    | nobody
 POST /deletion-requests               | agent      | manager request.deletionAsked, admin request.deletionAsked

@@ -6,6 +6,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';
+import { DuplicateNameWarning } from '../Controls/DuplicateNameWarning.js';
 
 const ItemForm = ({ record }) => {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ const ItemForm = ({ record }) => {
       blank={{ name: '', unit: '', active: true }}
     >
       <NameField />
+      <DuplicateNameWarning entity="catalogue-items" id={record?.id} />
       <TextField
         name="unit"
         icon="package-variant"

@@ -1,6 +1,7 @@
 import {
   pendingDeletionOf,
   requestDeletion,
+  withdrawDeletion,
 } from '@tidyround/domain/erasure/deletionRequests';
 import { isLastManager } from '@tidyround/domain/people/users';
 import { useState } from 'react';
@@ -53,9 +54,24 @@ export const DeleteMyDataScreen = () => {
       onPress={() => setIsConfirming(true)}
     />
   );
+  const withdraw = request?.requestedBy === me.id && (
+    <Button
+      fill
+      kind="outline"
+      icon="undo-variant"
+      title={t('requests.withdraw')}
+      onPress={() =>
+        run(
+          withdrawDeletion,
+          { id: request.id },
+          t('notices.request.withdrawn.title'),
+        )
+      }
+    />
+  );
 
   return (
-    <Screen title={t('erasure.title')} footer={!request && ask}>
+    <Screen title={t('erasure.title')} footer={request ? withdraw : ask}>
       {request ? <Asked request={request} /> : <Note>{t('erasure.how')}</Note>}
       {isOnlyManager && (
         <Note tone="warning">{t('refusals.last_manager')}</Note>

@@ -8,6 +8,7 @@ import { AdminList } from '../Controls/AdminList.js';
 import { accountStatus } from '../People/accounts.js';
 import { selectDeletionRequests, selectErasableUsers } from '../selectors.js';
 import { EraseSheet } from './EraseSheet.js';
+import { MentionsLink } from './MentionsLink.js';
 
 const STATUSES = {
   pending: { icon: 'clock-outline', tone: 'warning' },
@@ -65,6 +66,7 @@ export const DeletionRequestsScreen = ({ navigation }) => {
             ? navigation.navigate('Person', { id: user.id, tab: 'account' })
             : setLeaver(user)
         }
+        header={rows.some(({ user }) => user?.erasedAt) && <MentionsLink />}
         onCreate={() => setIsChoosing(true)}
       />
       {isChoosing && (

@@ -9,7 +9,7 @@ const LISTS = [
     name: 'goes',
     icon: 'delete-outline',
     mark: { name: 'close', tone: 'bad' },
-    items: ['identity', 'signIns', 'requests', 'appointments'],
+    items: ['identity', 'mentions', 'signIns', 'requests', 'appointments'],
   },
   {
     name: 'stays',

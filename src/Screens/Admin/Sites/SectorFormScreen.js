@@ -2,6 +2,7 @@ import { createSector, editSector } from '@tidyround/domain/sites/sectors';
 import { useTranslation } from '../../../Context/Language.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';
+import { DuplicateNameWarning } from '../Controls/DuplicateNameWarning.js';
 import { LinesField, asLines } from '../Controls/LinesField.js';
 
 const SectorForm = ({ record, route }) => {
@@ -18,6 +19,11 @@ const SectorForm = ({ record, route }) => {
       {...asLines('tasks')}
     >
       <NameField />
+      <DuplicateNameWarning
+        entity="sectors"
+        id={record?.id}
+        match={{ siteId }}
+      />
       <LinesField
         name="tasks"
         label={t('fieldNames.tasks')}

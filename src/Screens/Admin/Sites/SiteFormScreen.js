@@ -3,6 +3,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { TextField } from '../../../Controls/Forms/TextField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { AdminForm, InUseField, NameField } from '../Controls/AdminForm.js';
+import { DuplicateNameWarning } from '../Controls/DuplicateNameWarning.js';
 import { ArchiveWarning } from './ArchiveWarning.js';
 
 const SiteForm = ({ record, navigation }) => {
@@ -21,6 +22,7 @@ const SiteForm = ({ record, navigation }) => {
       }
     >
       <NameField />
+      <DuplicateNameWarning entity="sites" id={record?.id} />
       <TextField
         name="clientName"
         icon="briefcase-outline"

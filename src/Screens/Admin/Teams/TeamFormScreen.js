@@ -6,6 +6,7 @@ import { useRef } from 'react';
 import { useServices, useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { FormScreen } from '../../../Controls/Forms/FormScreen.js';
+import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
 import { RecordField } from '../../../Controls/Forms/PickerField.js';
 import { withRecord } from '../../../Controls/Screen/withRecord.js';
 import { toast } from '../../../Controls/Toasts.js';
@@ -13,7 +14,8 @@ import { useDraft } from '../../../Hooks/useDraft.js';
 import { useForm } from '../../../Hooks/useForm.js';
 import { useGoBack } from '../../../Hooks/useGoBack.js';
 import { useLookup, useWhere } from '../../../Hooks/useRecords.js';
-import { NameField } from '../Controls/AdminForm.js';
+import { InUseField, NameField } from '../Controls/AdminForm.js';
+import { DuplicateNameWarning } from '../Controls/DuplicateNameWarning.js';
 
 // A team does not list its agents: each of them names it.
 const stepsFor = ({ id, seen, isNew }, { agentIds, ...fields }) => {
@@ -41,6 +43,7 @@ const TeamForm = ({ record: team }) => {
   const seen = {
     name: team?.name ?? '',
     supervisorId: team?.supervisorId ?? null,
+    active: team?.active ?? true,
     agentIds: agents
       .filter(({ teamId }) => teamId === team?.id)
       .map(({ id }) => id),
@@ -64,6 +67,7 @@ const TeamForm = ({ record: team }) => {
       saveTitle={t('common.save')}
     >
       <NameField />
+      <DuplicateNameWarning entity="teams" id={origin.current.id} />
       <RecordField
         name="supervisorId"
         icon="account-tie-outline"
@@ -80,6 +84,10 @@ const TeamForm = ({ record: team }) => {
         records={agents}
         getSubtitle={({ teamId }) => getTeam(teamId)?.name}
       />
+      {team && <InUseField />}
+      {!form.watch('active') && form.watch('agentIds').length > 0 && (
+        <FormWarning text={t('admin.teams.archivedWithAgents')} />
+      )}
     </FormScreen>
   );
 };

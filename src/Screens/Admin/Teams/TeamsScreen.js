@@ -1,26 +1,29 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { useTranslation } from '../../../Context/Language.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { AdminList } from '../Controls/AdminList.js';
+import {
+  ARCHIVE_VIEWS,
+  AdminList,
+  archivableRow,
+} from '../Controls/AdminList.js';
 import { selectTeams } from '../selectors.js';
 
 export const TeamsScreen = () => {
   const { t } = useTranslation();
   const rows = useRecordSelector(selectTeams).map(
-    ({ team: { id, name }, supervisor, agentCount }) => {
+    ({ team, supervisor, agentCount }) => {
       const isLed = supervisor?.active && isLead(supervisor);
       return {
-        id,
-        title: name,
-        cells: [
+        ...archivableRow(team, [
           isLed ? supervisor.displayName : '',
           t('admin.teams.agentCount', { count: agentCount }),
-        ],
-        status: !isLed && {
-          label: t('admin.teams.unled'),
-          icon: 'alert-outline',
-          tone: 'warning',
-        },
+        ]),
+        status: team.active &&
+          !isLed && {
+            label: t('admin.teams.unled'),
+            icon: 'alert-outline',
+            tone: 'warning',
+          },
       };
     },
   );
@@ -28,6 +31,7 @@ export const TeamsScreen = () => {
     <AdminList
       subject="teams"
       rows={rows}
+      views={ARCHIVE_VIEWS}
       headings={[t('fieldNames.supervisorId'), t('fieldNames.agentIds')]}
     />
   );

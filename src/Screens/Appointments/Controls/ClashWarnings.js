@@ -3,18 +3,25 @@ import { useTranslation } from '../../../Context/Language.js';
 import { useParentForm } from '../../../Controls/Forms/Field.js';
 import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useLookup, useRecordSelector } from '../../../Hooks/useRecords.js';
+import {
+  useLookup,
+  useMe,
+  useRecordSelector,
+} from '../../../Hooks/useRecords.js';
 import { selectClashes } from '../selectors.js';
 import { useDescribe } from '../useDescribe.js';
 
 const WATCHED = ['agentId', 'date', 'time', 'durationMin'];
 
-/** Names whatever else the agent has at the form's time. It never blocks the save. */
-export const ClashWarnings = ({ id }) => {
+/** Names whatever else the agent or the organiser has at the form's time. It never blocks the save. */
+export const ClashWarnings = ({ appointment }) => {
   const { t } = useTranslation();
   const { timeZone } = useFormat();
   const { control } = useParentForm();
   const getSite = useLookup('sites');
+  const getUser = useLookup('users');
+  const me = useMe();
+  const { id, organiserId = me.id } = appointment ?? {};
   const describe = useDescribe();
   const [agentId, date, time, durationMin] = useWatch({
     control,
@@ -22,12 +29,13 @@ export const ClashWarnings = ({ id }) => {
   });
   const clashes = useRecordSelector(
     selectClashes,
-    { id, agentId, date, time, durationMin },
+    { id, agentId, organiserId, date, time, durationMin },
     timeZone,
   );
   if (!clashes) return null;
 
-  const { visits, appointments, isAgentAbsent } = clashes;
+  const { visits, appointments, organiserAppointments, isAgentAbsent } =
+    clashes;
   const clash = (name, slot) => t('appointments.clash', { name, slot });
   const warnings = [
     isAgentAbsent && t('appointments.absentThatDay'),
@@ -36,6 +44,13 @@ export const ClashWarnings = ({ id }) => {
     ),
     ...appointments.map(other =>
       clash(describe.type(other), describe.slot(other)),
+    ),
+    ...organiserAppointments.map(other =>
+      t('appointments.organiserClash', {
+        organiser: getUser(organiserId)?.displayName,
+        person: getUser(other.agentId)?.displayName,
+        slot: describe.slot(other),
+      }),
     ),
   ];
   return warnings

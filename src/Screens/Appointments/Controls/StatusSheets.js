@@ -1,4 +1,7 @@
-import { askAnotherTime } from '@tidyround/domain/appointments/answers';
+import {
+  askAnotherTime,
+  keepAppointmentTime,
+} from '@tidyround/domain/appointments/answers';
 import { closeAppointment } from '@tidyround/domain/appointments/followUp';
 import { editAppointment } from '@tidyround/domain/appointments/scheduling';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
@@ -23,6 +26,23 @@ export const AnotherTimeSheet = ({ appointment: { id, at }, onClose }) => {
       presets={presetsOf(t, 'appointments.timePresets')}
       confirmTitle={t('appointments.sendRequest')}
       savedMessage={t('appointments.requestSaved')}
+      onClose={onClose}
+    />
+  );
+};
+
+export const KeepTimeSheet = ({ appointment: { id, at }, onClose }) => {
+  const { t } = useTranslation();
+  return (
+    <ReasonSheet
+      command={keepAppointmentTime}
+      fields={{ id, keptAt: at }}
+      name="timeReply"
+      tone="brand"
+      title={t('notices.appointment.timeKept.title')}
+      presets={presetsOf(t, 'appointments.keepPresets')}
+      confirmTitle={t('appointments.keepTime')}
+      savedMessage={t('appointments.replySaved')}
       onClose={onClose}
     />
   );

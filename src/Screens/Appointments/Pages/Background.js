@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { latestFirst } from '@tidyround/domain/quality/trend';
+import { findValidChecks, latestFirst } from '@tidyround/domain/quality/trend';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card, Section } from '../../../Controls/Card.js';
@@ -8,7 +8,11 @@ import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { Text } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
+import {
+  useRecord,
+  useRecordSelector,
+  useWhere,
+} from '../../../Hooks/useRecords.js';
 import { CheckLink } from '../../Quality/Items/CheckLink.js';
 import { AppointmentLink } from '../Items/AppointmentLink.js';
 
@@ -18,7 +22,7 @@ const RecentScores = ({ agentId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const checks = latestFirst(useWhere('quality-checks', { agentId }));
+  const checks = latestFirst(useRecordSelector(findValidChecks, { agentId }));
   if (checks.length === 0) return null;
   return (
     <Section icon="star-check-outline" title={t('appointments.recentScores')}>

@@ -3,9 +3,9 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
-import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
+import { CheckRing } from '../../Quality/Controls/CheckMarks.js';
 
 /** The quality check that this work puts right, for those who may read it. */
 export const LinkedCheck = ({ id }) => {
@@ -17,7 +17,7 @@ export const LinkedCheck = ({ id }) => {
   return (
     <Card>
       <Row
-        leading={<ScoreRing score={check.score} size={44} />}
+        leading={<CheckRing check={check} size={44} />}
         title={t('interventions.rework')}
         subtitle={capitalise(format.day(check.date))}
         onPress={() => navigation.navigate('Check', { id })}

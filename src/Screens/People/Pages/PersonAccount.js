@@ -1,5 +1,6 @@
 import { pendingDeletionOf } from '@tidyround/domain/erasure/deletionRequests';
 import { isManager } from '@tidyround/domain/people/roles';
+import { findStaffNumberDuplicates } from '@tidyround/domain/people/staffNumbers';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
@@ -11,6 +12,7 @@ import {
 } from '../../../Controls/RecordPage/CardColumns.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { Facts } from '../../Admin/Controls/Facts.js';
+import { MentionsLink } from '../../Admin/Erasure/MentionsLink.js';
 import { AccountActions } from '../../Admin/People/AccountActions.js';
 import { accountStatus } from '../../Admin/People/accounts.js';
 import { useLastContact } from '../../Admin/People/useLastContact.js';
@@ -20,6 +22,7 @@ export const PersonAccount = ({ user }) => {
   const { t } = useTranslation();
   const teams = useRecordSelector(selectUserTeams, user);
   const deletionRequest = useRecordSelector(pendingDeletionOf, user.id);
+  const duplicates = useRecordSelector(findStaffNumberDuplicates, user);
   const lastContactOf = useLastContact();
   const me = useMe();
 
@@ -55,6 +58,12 @@ export const PersonAccount = ({ user }) => {
         {deletionRequest && (
           <Note tone="warning">{t('admin.people.askedForDeletion')}</Note>
         )}
+        {duplicates.map(({ id, displayName: name }) => (
+          <Note key={id} tone="warning">
+            {t('admin.people.sharesNumberWith', { name })}
+          </Note>
+        ))}
+        {Boolean(user.erasedAt) && isManager(me) && <MentionsLink />}
         {user.erasedAt ? (
           <Note>{t('refusals.erased')}</Note>
         ) : (

@@ -8,6 +8,7 @@ import {
 } from '../../../Controls/Lists/FilterChip.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
+import { VOIDED } from '../selectors.js';
 
 export const CheckFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
@@ -49,7 +50,7 @@ export const CheckFilters = ({ filters, onChange }) => {
       />
       <FilterChip
         title={t('quality.score')}
-        options={bands}
+        options={[...bands, { value: VOIDED, title: t('quality.voided') }]}
         {...getFilterProps('band')}
       />
     </>

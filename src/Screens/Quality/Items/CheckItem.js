@@ -3,12 +3,11 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { memo } from 'react';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
-import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { BandChip } from '../Controls/BandChip.js';
+import { CheckRing, CheckStatus } from '../Controls/CheckMarks.js';
 import { selectCheckRow } from '../selectors.js';
 
 export const CheckItem = memo(function CheckItem({ id }) {
@@ -21,7 +20,7 @@ export const CheckItem = memo(function CheckItem({ id }) {
   return (
     <Card onPress={() => navigation.navigate('Check', { id })}>
       <Line gap={12}>
-        <ScoreRing score={check.score} size={56} />
+        <CheckRing check={check} size={56} />
         <Column fill gap={2}>
           <Text variant="title" numberOfLines={2}>
             {site}
@@ -35,7 +34,7 @@ export const CheckItem = memo(function CheckItem({ id }) {
             </Text>
             <Line wrap gap={4}>
               <SyncMark id={check.id} />
-              <BandChip score={check.score} />
+              <CheckStatus check={check} />
             </Line>
           </Line>
         </Column>

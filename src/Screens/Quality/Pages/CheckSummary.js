@@ -1,4 +1,7 @@
-import { findBaselineCheck } from '@tidyround/domain/quality/trend';
+import {
+  findBaselineCheck,
+  findValidChecks,
+} from '@tidyround/domain/quality/trend';
 import { addDays } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback, useState } from 'react';
@@ -8,17 +11,12 @@ import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
-import { ScoreRing } from '../../../Controls/ScoreRing.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import {
-  useRecord,
-  useRecordSelector,
-  useWhere,
-} from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
-import { BandChip } from '../Controls/BandChip.js';
+import { CheckRing, CheckStatus } from '../Controls/CheckMarks.js';
 import { selectCheckNames } from '../selectors.js';
 import { HistorySheet } from './HistorySheet.js';
 
@@ -35,7 +33,7 @@ const ChangeSinceLast = ({ check }) => {
   const { sectorId, date } = check;
   const last = findBaselineCheck(
     check,
-    useWhere('quality-checks', { sectorId }),
+    useRecordSelector(findValidChecks, { sectorId }),
   );
 
   // A sector that is checked once a quarter has its last check outside the device's window.
@@ -74,7 +72,7 @@ export const CheckSummary = ({ check }) => {
   return (
     <Card>
       <Line gap={16}>
-        <ScoreRing score={check.score} size={84} />
+        <CheckRing check={check} size={84} />
         <Column fill>
           <Text variant="heading">{site}</Text>
           <Text>{joinLabels(sector, agent)}</Text>
@@ -87,8 +85,8 @@ export const CheckSummary = ({ check }) => {
         </Column>
       </Line>
       <Line wrap gap={6}>
-        <BandChip score={check.score} />
-        <ChangeSinceLast check={check} />
+        <CheckStatus check={check} />
+        {!check.voided && <ChangeSinceLast check={check} />}
         <SyncMark id={check.id} />
       </Line>
       {lastEdit && (

@@ -14,6 +14,7 @@ import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { EditedMark } from '../Controls/EditedMark.js';
 import { selectReportRow } from '../selectors.js';
 
 export const ReportPicture = ({ report: { photoIds }, size }) =>
@@ -25,7 +26,7 @@ export const ReportPicture = ({ report: { photoIds }, size }) =>
     </ThumbnailFrame>
   );
 
-export const ReportMarks = ({ report: { id, flags } }) => {
+export const ReportMarks = ({ report: { id, flags, history } }) => {
   const { t } = useTranslation();
   return (
     <>
@@ -36,6 +37,7 @@ export const ReportMarks = ({ report: { id, flags } }) => {
           label={t('reports.flagged')}
         />
       )}
+      {history.length > 0 && <EditedMark />}
       <SyncMark id={id} />
     </>
   );

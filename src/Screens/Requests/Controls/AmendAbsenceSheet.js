@@ -7,6 +7,7 @@ import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { useRecordForm } from '../../../Hooks/useRecordForm.js';
 import { AbsenceDays } from './AbsenceDays.js';
 import { AbsenceKindField } from './AbsenceKindField.js';
+import { OverlapWarnings } from './OverlapWarnings.js';
 
 export const AmendAbsenceSheet = ({ request, onClose }) => {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ export const AmendAbsenceSheet = ({ request, onClose }) => {
       onClose={onClose}
     >
       <AbsenceDays />
+      <OverlapWarnings id={request.id} authorId={request.authorId} />
       <AbsenceKindField />
       {Boolean(request.outcome) && (
         <ChoiceField

@@ -4,10 +4,15 @@ import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Form, FormFailure } from '../../../Controls/Forms/Field.js';
+import {
+  FormWarningsProvider,
+  PinnedWarnings,
+} from '../../../Controls/Forms/FormWarnings.js';
 import { Row } from '../../../Controls/Row.js';
 import { useRecordForm } from '../../../Hooks/useRecordForm.js';
 import { AbsenceDays } from '../Controls/AbsenceDays.js';
 import { AbsenceKindField } from '../Controls/AbsenceKindField.js';
+import { OverlapWarnings } from '../Controls/OverlapWarnings.js';
 
 /** `onSaved` is given the absence's days, as `{ from, to }`. */
 export const MarkAbsentCard = ({ agentId, name, day, onSaved }) => {
@@ -41,6 +46,10 @@ export const MarkAbsentCard = ({ agentId, name, day, onSaved }) => {
       <Form form={form}>
         <AbsenceDays />
         <AbsenceKindField />
+        <FormWarningsProvider>
+          <OverlapWarnings authorId={agentId} />
+          <PinnedWarnings />
+        </FormWarningsProvider>
         <FormFailure />
       </Form>
       <Button

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getClosedState } from '@tidyround/domain/planning/closedDays';
 import { indexAssignmentsByUser } from '@tidyround/domain/planning/conflicts';
 import { expandVisits } from '@tidyround/domain/planning/visits';
+import { listPreviousDays } from '@tidyround/domain/requests/absences';
 import { countDaysBetween } from '@tidyround/domain/time/dates';
 import { useState } from 'react';
 import { useToday } from '../../../Context/Clock.js';
@@ -9,7 +10,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { Row } from '../../../Controls/Row.js';
-import { joinLabels } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AmendAbsenceSheet } from '../Controls/AmendAbsenceSheet.js';
 import { useDaysText } from '../useDaysText.js';
@@ -29,6 +30,7 @@ export const Absence = ({ request, isProcessor }) => {
   const planned = useRecordSelector(selectPlannedCount, request);
   const [isAmending, setIsAmending] = useState(false);
   const { authorId: agentId, firstDay: from, lastDay: to, outcome } = request;
+  const [firstAskedDays] = listPreviousDays(request);
 
   const amend = (
     <IconButton
@@ -49,6 +51,11 @@ export const Absence = ({ request, isProcessor }) => {
         )}
         action={isProcessor && amend}
       />
+      {firstAskedDays && (
+        <Text variant="secondary">
+          {t('requests.firstAskedFor', { days: daysText(firstAskedDays) })}
+        </Text>
+      )}
       {isProcessor && outcome === 'accepted' && to >= today && (
         <Button
           small

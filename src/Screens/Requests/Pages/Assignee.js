@@ -7,15 +7,15 @@ import { optionsOf } from '../../../Controls/Forms/options.js';
 import { Row } from '../../../Controls/Row.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { useRun } from '../../../Hooks/useCommands.js';
-import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { selectProcessors } from '../selectors.js';
+import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectAssignee, selectProcessors } from '../selectors.js';
 
 export const Assignee = ({ request, isProcessor }) => {
   const { t } = useTranslation();
   const processors = useRecordSelector(selectProcessors, request);
   const run = useRun();
   const [isPicking, setIsPicking] = useState(false);
-  const assignee = useRecord('users', request.assigneeId);
+  const assignee = useRecordSelector(selectAssignee, request);
 
   const assign = assigneeId =>
     run(
