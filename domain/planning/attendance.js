@@ -10,8 +10,7 @@ import { visitTimes } from './visits.js';
 export const NO_START_MINUTES = 15;
 
 // It runs for every visit of a week, so it uses an index rather than a query each time.
-const isAway = (records, userId, date) =>
-  hasLeftBy(records.get('users', userId), date) ||
+const hasAbsence = (records, userId, date) =>
   Boolean(
     indexAbsencesByUser(records.all('requests'))
       .get(userId)
@@ -19,9 +18,14 @@ const isAway = (records, userId, date) =>
   );
 
 /** Whether the person is disabled, has left by `date`, or is absent on it. */
-export const isUnavailable = (records, userId, date) =>
-  records.get('users', userId)?.active === false ||
-  isAway(records, userId, date);
+export const isUnavailable = (records, userId, date) => {
+  const user = records.get('users', userId);
+  return (
+    user?.active === false ||
+    hasLeftBy(user, date) ||
+    hasAbsence(records, userId, date)
+  );
+};
 
 /** Whether `userId` has tapped Start on `visit`, or had time entered for it. */
 export const hasStarted = (records, visit, userId) => {
@@ -55,7 +59,8 @@ export const getAttendanceState = (visit, userId, context) => {
 
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
   if (endsAt <= now) {
-    if (isAway(records, userId, date)) return 'absent';
+    const hasLeft = hasLeftBy(records.get('users', userId), date);
+    if (hasLeft || hasAbsence(records, userId, date)) return 'absent';
     return getAssignmentTime(assignment, userId) < endsAt
       ? 'missed'
       : 'planned';

@@ -6,7 +6,7 @@ import {
   isUnavailable,
 } from './attendance.js';
 import { isBackdated } from './history.js';
-import { visitTimes } from './visits.js';
+import { MAX_DATE, visitTimes } from './visits.js';
 
 /** The states that a lead must do something about, the most urgent first. */
 export const ATTENTION_STATES = [
@@ -20,21 +20,23 @@ export const ATTENTION_STATES = [
 export const isStarted = (records, visit) =>
   (records.get('interventions', visit.id)?.status ?? 'planned') !== 'planned';
 
+const lacksCrew = (records, { date, assignment: { agentIds } }) =>
+  agentIds.length === 0 ||
+  agentIds.some(userId => isUnavailable(records, userId, date));
+
 /** Returns a status of `getWorkStatus` or, in place of planned, no_start, missed or to_cover. */
 export const getVisitState = (visit, context) => {
-  const { records, now, timeZone } = context;
+  const { records, now, today = MAX_DATE, timeZone } = context;
   const status = getWorkStatus(records, visit);
   if (status !== 'planned') return status;
 
-  const { agentIds } = visit.assignment;
+  // Working out a visit's instants is the largest cost, and a later day needs none.
+  if (visit.date > today)
+    return lacksCrew(records, visit) ? 'to_cover' : 'planned';
+
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
   if (endsAt <= now) return isBackdated(visit, timeZone) ? 'planned' : 'missed';
-  if (
-    agentIds.length === 0 ||
-    agentIds.some(userId => isUnavailable(records, userId, visit.date))
-  ) {
-    return 'to_cover';
-  }
+  if (lacksCrew(records, visit)) return 'to_cover';
   const isAnyoneLate =
     startsAt < now &&
     getAttendance(visit, context).some(({ state }) => state === 'no_start');

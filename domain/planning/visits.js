@@ -27,9 +27,12 @@ export const isRepeating = schedule =>
 const isScheduled = (schedule, { date, weekday, week }) => {
   const { repeatUntil, everyWeeks } = schedule;
   if (repeatUntil !== null && date > repeatUntil) return false;
-  if (!isRepeating(schedule)) return schedule.date === date;
   if (date < schedule.date) return false;
-  if (!schedule.weeklyRepeat) return isMonthlyDate(schedule, date);
+  if (!schedule.weeklyRepeat) {
+    return schedule.monthlyRepeat
+      ? isMonthlyDate(schedule, date)
+      : schedule.date === date;
+  }
   return (
     schedule.weekdays.includes(weekday) &&
     (everyWeeks === 1 ||

@@ -4,10 +4,8 @@ const NO_ROWS = new Map();
 const tablesByRows = new WeakMap();
 
 // Lists and indexes live as long as their Map, so screens can memoise on them.
-const tableOf = (rows = NO_ROWS) => {
-  if (!tablesByRows.has(rows)) tablesByRows.set(rows, createTable(rows));
-  return tablesByRows.get(rows);
-};
+const tableOf = (rows = NO_ROWS) =>
+  tablesByRows.get(rows) ?? tablesByRows.set(rows, createTable(rows)).get(rows);
 
 /** Reads a snapshot: `{ [entity]: Map(id → record) }`, never changed in place. */
 export const readSnapshot = snapshot => ({

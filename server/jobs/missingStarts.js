@@ -39,7 +39,7 @@ const findNewAlerts = async (reader, { actor, timeZone }, now) => {
   );
   if (visits.length === 0) return { alerts: [], notices: [] };
 
-  const records = await loadAttendanceRecords(reader, actor.orgId, period);
+  const records = await loadAttendanceRecords(reader, actor, period);
   const { rows } = await reader.db.query(SELECT_ALERTS);
   const storedKeys = new Set(rows.map(getAlertKey));
 

@@ -1,3 +1,4 @@
+import { users } from '@tidyround/domain/people/users';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { loadClosedDays } from './loadClosedDays.js';
 
@@ -17,9 +18,19 @@ const SELECT_WORK_TIMES = `
 const indexById = records =>
   new Map(records.map(record => [record.id, record]));
 
+// Presented, so that a visit's state does not reveal a crew-mate's leaving date.
+const loadPeople = async ({ findRecords }, actor) => {
+  const storedUsers = await findRecords('users', {});
+  const teams = indexById(await findRecords('teams', {}));
+  const records = readSnapshot({ users: indexById(storedUsers), teams });
+  const presentUser = user => users.present(user, { records, actor });
+  return { users: indexById(storedUsers.map(presentUser)), teams };
+};
+
 /** Loads the `records` that give the state and attendance of a period's visits. */
-export const loadAttendanceRecords = async (reader, orgId, { from, to }) => {
-  const { db, findRecords, selectRecords } = reader;
+export const loadAttendanceRecords = async (reader, actor, { from, to }) => {
+  const { db, selectRecords } = reader;
+  const { orgId } = actor;
   const interventions = await db.query(SELECT_INTERVENTIONS, [orgId, from, to]);
   const workTimes = await db.query(SELECT_WORK_TIMES, [orgId, from, to]);
   const absences = await selectRecords(
@@ -38,7 +49,6 @@ export const loadAttendanceRecords = async (reader, orgId, { from, to }) => {
     interventions: indexById(interventions.rows),
     'work-times': indexById(workTimes.rows),
     requests: indexById(absences),
-    users: indexById(await findRecords('users', {})),
-    teams: indexById(await findRecords('teams', {})),
+    ...(await loadPeople(reader, actor)),
   });
 };

@@ -29,7 +29,7 @@ export default async ({ store, clock }, { caller, query }) => {
   const { actor, timeZone } = caller;
   const items = await store.read(caller, async reader => {
     const visits = await loadVisits(reader, from, to);
-    const records = await loadAttendanceRecords(reader, actor.orgId, {
+    const records = await loadAttendanceRecords(reader, actor, {
       from,
       to,
     });

@@ -127,3 +127,37 @@ test('a replacement declines on Home in one tap, and their lead sees it', async 
   await expect(shown(agentPage, 'No assignments today')).toBeVisible();
   await expect(button(leadPage, /^Jo Okafor Declined/)).toBeVisible();
 });
+
+test('a copy of one visit of a series, moved to Sunday night, is one visit', async ({
+  company: { plan, supervisor },
+  deviceOf,
+}) => {
+  const { id } = await plan({ weeklyRepeat: true, weekdays: [1, 4] });
+  const page = await deviceOf(supervisor);
+  await page.goto(`/app/planning/${id}`);
+
+  await button(page, 'Duplicate').click();
+  await page.getByLabel('Date', { exact: true }).fill('2027-03-07');
+  await fillSlot(page, '22:00', '05:00');
+  await button(page, 'Ends next day at 05:00').click();
+  await button(page, 'Save assignment').click();
+
+  await expect
+    .poll(() => listVisitField(supervisor, 'date', '2027-03-07', '2027-03-14'))
+    .toEqual(['2027-03-07', '2027-03-08', '2027-03-11']);
+});
+
+test('a series with no visit warns above "Save anyway"', async ({
+  company: { supervisor },
+  deviceOf,
+}) => {
+  const page = await deviceOf(supervisor);
+  await button(page, 'Plan a visit').click();
+
+  await radio(page, 'Monthly').click();
+  await page.getByLabel('Date', { exact: true }).fill('2027-03-05');
+  await page.getByLabel('Repeat until', { exact: true }).fill('2027-03-31');
+
+  await expect(shown(page, /^This series has no visit/)).toBeInViewport();
+  await expect(button(page, 'Save anyway')).toBeVisible();
+});

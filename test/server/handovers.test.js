@@ -228,6 +228,18 @@ describe('a leaving date', () => {
     ]);
   });
 
+  test('does not show in the state that a crew-mate reads', async ({
+    company: { plan, manager, agent, colleague },
+  }) => {
+    await plan({ date: FRIDAY, agentIds: [agent.id, colleague.id] });
+
+    await manager.edit('users', agent.id, { lastDay: TODAY });
+
+    expect(await listVisitField(colleague, 'state', FRIDAY)).toEqual([
+      'planned',
+    ]);
+  });
+
   test('disables the account at noon on the next day', async ({
     server,
     company: { manager, agent },

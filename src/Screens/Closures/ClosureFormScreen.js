@@ -6,7 +6,6 @@ import {
 import { expandVisits } from '@tidyround/domain/planning/visits';
 import { absenceProblems } from '@tidyround/domain/requests/absences';
 import { useWatch } from 'react-hook-form';
-import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { Chip } from '../../Controls/Chips.js';
@@ -116,14 +115,13 @@ const ReasonField = () => {
 
 export const ClosureFormScreen = ({ route }) => {
   const { t } = useTranslation();
-  const today = useToday();
   const siteId = route.params?.siteId;
   const form = useRecordForm({
     create: createClosure,
     blank: {
       siteIds: siteId ? [siteId] : [],
-      firstDay: today,
-      lastDay: today,
+      firstDay: null,
+      lastDay: null,
       reason: t('closures.reasons.annual'),
     },
     draftName: siteId ?? 'new',

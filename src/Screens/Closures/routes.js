@@ -7,25 +7,25 @@ import { PublicHolidaysScreen } from './PublicHolidaysScreen.js';
 export const closureRoutes = [
   {
     name: 'Closures',
-    path: 'closures',
+    path: 'admin/closures',
     getComponent: () => ClosuresScreen,
     isFor: isManager,
   },
   {
     name: 'ClosureForm',
-    path: 'closures/form',
+    path: 'admin/closures/form',
     getComponent: () => ClosureFormScreen,
     isFor: isManager,
   },
   {
     name: 'Holidays',
-    path: 'holidays',
+    path: 'admin/holidays',
     getComponent: () => HolidaysScreen,
     isFor: isManager,
   },
   {
     name: 'PublicHolidays',
-    path: 'holidays/public',
+    path: 'admin/holidays/public',
     getComponent: () => PublicHolidaysScreen,
     isFor: isManager,
   },

@@ -11,6 +11,7 @@ import { DateField } from '../../Controls/Forms/DateTimeField.js';
 import { Field, useField } from '../../Controls/Forms/Field.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { SheetField } from '../../Controls/Forms/PickerField.js';
+import { Column } from '../../Controls/Layout.js';
 import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { Note } from '../../Controls/Note.js';
 import { Row } from '../../Controls/Row.js';
@@ -74,14 +75,16 @@ const SeriesField = ({ rows }) => {
   return (
     <Card>
       <Field field={field}>
-        <ShowMore
-          isDivided
-          first={30}
-          items={rows}
-          renderItem={row => (
-            <SeriesRow row={row} onChoose={() => setOpenRowId(row.id)} />
-          )}
-        />
+        <Column gap={10}>
+          <ShowMore
+            isDivided
+            first={30}
+            items={rows}
+            renderItem={row => (
+              <SeriesRow row={row} onChoose={() => setOpenRowId(row.id)} />
+            )}
+          />
+        </Column>
       </Field>
       {openRow && (
         <SuccessorSheet
@@ -109,7 +112,7 @@ const Handover = ({ user }) => {
       toUserId: NOT_CHOSEN,
       exceptions: [],
     },
-    draftName: user.id,
+    draftName: null,
     savedMessage: t('handovers.saved'),
   });
   const values = useWatch({ control: form.control });

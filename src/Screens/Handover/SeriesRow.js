@@ -9,7 +9,7 @@ import { useRecord } from '../../Hooks/useRecords.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../../Themes/metrics.js';
 import { formatRhythm } from '../Planning/formatRhythm.js';
-import { slotText } from '../Planning/slotText.js';
+import { formatUnbrokenSlot } from '../Planning/slotText.js';
 import { getFirstName } from './selectors.js';
 
 /** A series that is handed over, with a button that chooses who takes it. */
@@ -30,7 +30,7 @@ export const SeriesRow = ({ row, onChoose }) => {
           {joinLabels(
             formatRhythm(assignment, { t, format }) ??
               capitalise(format.date(assignment.date, 'weekdayShort')),
-            slotText(assignment),
+            formatUnbrokenSlot(assignment),
           )}
         </Text>
         {Boolean(warning) && (

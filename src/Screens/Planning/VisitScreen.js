@@ -56,7 +56,7 @@ const PlannedVisit = ({ visit, history }) => {
       <Crew visit={visit} />
       <LeadButtons visit={visit} changes={changes} />
       <PlannedTasks visit={visit} />
-      <CancelVisitButton intervention={intervention} />
+      {isWorkable && <CancelVisitButton intervention={intervention} />}
       {changes.sheet}
     </Screen>
   );

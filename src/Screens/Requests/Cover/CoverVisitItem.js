@@ -11,10 +11,9 @@ import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { formatUnbrokenSlot } from '../../Planning/slotText.js';
 import { CoverAnswerRow } from './CoverAnswerRow.js';
 import { selectCoverAnswers } from './selectors.js';
-
-const UNBROKEN_DASH = '–\u2060';
 
 // The replacement may have become unavailable too.
 const selectAvailableNames = (records, assignment, date) =>
@@ -34,7 +33,7 @@ export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
     useRecordSelector(selectCoverAnswers, assignment),
   );
   if (!assignment) return null;
-  const { id, start, end } = assignment;
+  const { id } = assignment;
 
   return (
     <Card style={{ marginStart: 16 }}>
@@ -42,7 +41,7 @@ export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
         title={site?.name}
         subtitle={joinLabels(
           capitalise(format.date(date, 'weekdayShort')),
-          `${start}${UNBROKEN_DASH}${end}`,
+          formatUnbrokenSlot(assignment),
         )}
         onPress={() => navigation.navigate('Visit', { id, date })}
         action={
