@@ -106,3 +106,24 @@ test('accepting an open absence records both status steps', async ({
       ],
     });
 });
+
+test('leave that overlaps an earlier request gives a warning', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  await agent.create('requests', {
+    type: 'absence',
+    subject: 'Leave',
+    firstDay: '2027-03-08',
+    lastDay: '2027-03-12',
+  });
+  const phone = await deviceOf(agent);
+  await phone.goto('/app/requests/form');
+
+  await phone.getByRole('radio', { name: 'Absence' }).click();
+  await phone.getByLabel('First day').fill('2027-03-10');
+
+  await expect(
+    shown(phone, 'An absence is already requested: Mon 8 Mar – Fri 12 Mar'),
+  ).toBeVisible();
+});

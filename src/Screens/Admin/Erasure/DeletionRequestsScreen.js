@@ -33,7 +33,7 @@ const LeaverSheet = ({ onChange, onClose }) => {
   );
 };
 
-export const DeletionRequestsScreen = ({ navigation }) => {
+export const DeletionRequestsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const requests = useRecordSelector(selectDeletionRequests);
@@ -66,7 +66,7 @@ export const DeletionRequestsScreen = ({ navigation }) => {
             ? navigation.navigate('Person', { id: user.id, tab: 'account' })
             : setLeaver(user)
         }
-        header={rows.some(({ user }) => user?.erasedAt) && <MentionsLink />}
+        header={route.params?.view === 'done' && <MentionsLink />}
         onCreate={() => setIsChoosing(true)}
       />
       {isChoosing && (

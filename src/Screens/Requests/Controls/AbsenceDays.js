@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { DateField } from '../../../Controls/Forms/DateTimeField.js';
@@ -8,16 +9,13 @@ import { Line } from '../../../Controls/Layout.js';
 /** The form's `firstDay` and `lastDay`. A later first day takes the last one along. */
 export const AbsenceDays = () => {
   const { t } = useTranslation();
-  const { watch, setValue } = useParentForm();
+  const { control, getValues, setValue } = useParentForm();
+  const firstDay = useWatch({ control, name: 'firstDay' });
 
-  useEffect(
-    () =>
-      watch(({ firstDay, lastDay }, { name }) => {
-        if (name === 'firstDay' && firstDay > lastDay)
-          setValue('lastDay', firstDay);
-      }).unsubscribe,
-    [watch, setValue],
-  );
+  // Not in a `watch` callback: later subscribers would then get the stale `lastDay` last.
+  useEffect(() => {
+    if (firstDay > getValues('lastDay')) setValue('lastDay', firstDay);
+  }, [firstDay, getValues, setValue]);
 
   return (
     <Line wrap gap={10} style={styles.line}>
