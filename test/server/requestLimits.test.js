@@ -85,6 +85,23 @@ test("a user's stalled uploads do not block their small writes", async ({
   expect((await agent.post('/reports', { title: 'Leak' })).status).toBe(201);
 });
 
+test('a chunked body is read whole while it is counted', async ({
+  server,
+  company: { agent },
+}) => {
+  const response = await fetch(`${server.url}/reports`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${agent.tokens.accessToken}`,
+      'Content-Type': 'application/json',
+    },
+    body: new Blob(['{"title":', '"Leak"}']).stream(),
+    duplex: 'half',
+  });
+
+  expect(await response.json()).toMatchObject({ title: 'Leak' });
+});
+
 test('a quota is released when its response closes', () => {
   const reserve = createRequestQuota(10);
   const response = new EventEmitter();
