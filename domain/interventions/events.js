@@ -49,8 +49,20 @@ export const groupByDevice = taps => {
 // A stop sorts after the other taps of the same instant.
 const getTimeKey = tap => tap.at + Number(isStop(tap));
 
+/** Whether all of `taps` come from one device and are in its order, as is usual. */
+const isOneDeviceSequence = taps =>
+  taps.every((tap, index) => {
+    if (index === 0) return true;
+    const previous = taps[index - 1];
+    if (previous.deviceId !== tap.deviceId) return false;
+    return (previous.sequence ?? tap.sequence) === undefined
+      ? previous.at < tap.at
+      : previous.sequence < tap.sequence;
+  });
+
 /** Sorts `taps` by time, but never before an earlier tap of the same device. */
 const sortTaps = taps => {
+  if (isOneDeviceSequence(taps)) return taps;
   const keys = new Map(taps.map(tap => [tap, getTimeKey(tap)]));
   for (const deviceTaps of groupByDevice(taps)) {
     let latestKey = '';

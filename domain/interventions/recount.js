@@ -2,9 +2,10 @@ import isEqual from 'fast-deep-equal';
 import { createOverlay } from '../records/overlay.js';
 import { addDays, datesBetween } from '../time/dates.js';
 import { getWorkedIntervals } from './clock.js';
-import { LONG_DAY_MIN, setFlags } from './flags.js';
+import { LONG_DAY_MIN, mergeFlags, setFlags } from './flags.js';
 import { intersectIntervals } from './intervals.js';
 import { buildClaim, resolveOverlaps } from './overlaps.js';
+import { EMPTY_WORK_TIME } from './workTimes.js';
 
 // Overlapping entries are looked up by `date`. In UTC, an entry's time normally
 // lies within a day of its date. The few that do not are marked `isOffDate`.
@@ -27,8 +28,8 @@ const isOffDate = (span, date) =>
   (getUtcDate(span.start) < addDays(date, -1) ||
     getUtcDate(span.end) > addDays(date, 1));
 
-/** Returns the claims of the entries of `userId` that have time within `span`. */
-const findClaims = (records, userId, span) => {
+/** Returns the entries of `userId` that have time within `span`. */
+const findWorkTimesWithin = (records, userId, span) => {
   if (!span) return [];
   const dates = datesBetween(
     addDays(getUtcDate(span.start), -1),
@@ -42,22 +43,22 @@ const findClaims = (records, userId, span) => {
       getWorkedIntervals(workTime).some(interval =>
         intersectIntervals(interval, span),
       ),
-    )
-    .map(workTime => buildClaim(workTime));
+    );
 };
 
-const applyOverlaps = (workTime, records) => {
+/** `nearbyTimes` must include each of that person's entries that overlaps `workTime`. */
+const applyOverlaps = (workTime, nearbyTimes) => {
   const claim = buildClaim(workTime);
-  const span = getSpan(claim.intervals);
   const { workedMin, excludedIntervals, hasOverlap } = resolveOverlaps(
     claim,
-    findClaims(records, workTime.userId, span),
+    nearbyTimes.map(nearby => buildClaim(nearby)),
   );
   return {
-    ...setFlags(workTime, { overlap: hasOverlap }),
+    ...workTime,
+    flags: mergeFlags(workTime, { overlap: hasOverlap }),
     workedMin,
     excludedIntervals,
-    isOffDate: isOffDate(span, workTime.date),
+    isOffDate: isOffDate(getSpan(claim.intervals), workTime.date),
   };
 };
 
@@ -80,31 +81,34 @@ export const recountWorkTime = (workTime, storedRecords) => {
   const { id, userId, date } = workTime;
   const previous = storedRecords
     .where('work-times', { interventionId: workTime.interventionId })
-    .find(stored => stored.id === id);
-  const span = getSpan([
-    ...buildClaim(workTime).intervals,
-    ...(previous ? buildClaim(previous).intervals : []),
-  ]);
-  // A first start has no finished stretch, so it needs no lookup.
-  if (!span && workTime.corrections.length === 0) return [workTime];
+    .find(stored => stored.id === id) ?? { id, date, ...EMPTY_WORK_TIME };
+  const claim = buildClaim(workTime);
+  const previousClaim = buildClaim(previous);
+  // Starting or resuming ends no stretch, so it needs no lookup.
+  if (previous.date === date && isEqual(claim, previousClaim)) {
+    return [workTime];
+  }
 
   const { records, stage, changes } = createOverlay(storedRecords);
   const save = changed => stage({ save: { 'work-times': [changed] } });
-  const saveIfChanged = recounted => {
-    if (!isEqual(recounted, records.get('work-times', recounted.id))) {
-      save(recounted);
-    }
-  };
 
-  save(workTime);
-  const nearbyIds = findClaims(records, userId, span).map(claim => claim.id);
-  const dates = new Set([previous?.date ?? date]);
-  for (const affectedId of new Set([id, ...nearbyIds])) {
-    const affected = records.get('work-times', affectedId);
-    saveIfChanged(applyOverlaps(affected, records));
-    dates.add(affected.date);
+  const nearbyTimes = findWorkTimesWithin(
+    storedRecords,
+    userId,
+    getSpan(claim.intervals.concat(previousClaim.intervals)),
+  ).filter(nearby => nearby.id !== id);
+  save(applyOverlaps(workTime, nearbyTimes));
+  for (const nearby of nearbyTimes) {
+    const span = getSpan(getWorkedIntervals(nearby));
+    const recounted = applyOverlaps(
+      nearby,
+      findWorkTimesWithin(records, userId, span),
+    );
+    if (!isEqual(recounted, nearby)) save(recounted);
   }
-  for (const day of dates) {
+
+  const dates = [previous, workTime, ...nearbyTimes].map(each => each.date);
+  for (const day of new Set(dates)) {
     const dayWorkTimes = records.where('work-times', { userId, date: day });
     listLongDayChanges(dayWorkTimes).forEach(save);
   }

@@ -25,8 +25,12 @@ export const recordsOwnTime = (intervention, status, { records, actor }) =>
   workTimeOf(records, intervention, actor.id).events.length > 0 ||
   (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');
 
-const buildTap = ({ key, time, deviceTime, now, input, actor }) => ({
+const buildTap = (
+  { key, time, deviceTime, now, input, actor },
+  planChanged,
+) => ({
   id: key,
+  type: EVENT_TYPES[input.status],
   at: time,
   receivedAt: now,
   ...(input.deviceId && { deviceId: input.deviceId }),
@@ -35,6 +39,7 @@ const buildTap = ({ key, time, deviceTime, now, input, actor }) => ({
     claimedAt: deviceTime,
   }),
   ...(actor.active === false && { afterDisabling: true }),
+  ...(planChanged && { planChanged }),
 });
 
 const addToHistory = (intervention, context, { movesClocks }) => {
@@ -68,11 +73,7 @@ const skipsStart = (intervention, status) =>
 const addOwnTap = ({ intervention, workTime, planChanged }, context) => {
   const { actor, input } = context;
   const { status } = input;
-  const tap = {
-    ...buildTap(context),
-    type: EVENT_TYPES[status],
-    ...(planChanged && { planChanged }),
-  };
+  const tap = buildTap(context, planChanged);
   if (followsOwnStop(tap, workTime)) return null;
   if (workTime.events.length === 0 && skipsStart(intervention, status)) {
     return null;
@@ -165,9 +166,9 @@ const buildTapNotices = ({ intervention, workTime }, save, context) => {
  */
 export const recordTap = ({ intervention, workTime, planChanged }, context) => {
   const { actor, input, key } = context;
-  const isReplay = [...workTime.events, ...intervention.history].some(
-    ({ id, by = actor.id }) => id === key && by === actor.id,
-  );
+  const isReplay = workTime.events
+    .concat(intervention.history)
+    .some(({ id, by = actor.id }) => id === key && by === actor.id);
   if (isReplay) return { id: intervention.id };
 
   const facts = recordsOwnTime(intervention, input.status, context)

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../time/memoize.js';
 import { Refusal } from './refusal.js';
 
 // A phone stores a record in one value of at most 2 MB, at up to 3 bytes a character.
@@ -7,12 +8,26 @@ const MAX_LIST_CHARACTERS = 250_000;
 const RESERVED_CHARACTERS = 50_000;
 const CLOSING_STATUSES = ['done', 'cancelled', 'resolved', 'closed'];
 
+const getJsonLength = value => JSON.stringify(value).length;
+
+// A list grows by one entry a write, so the earlier entries are measured once.
+const getEntryLength = memoizeByIdentity(getJsonLength);
+
+const getListLength = list =>
+  list.reduce(
+    (length, item) =>
+      length +
+      (item instanceof Object ? getEntryLength(item) : getJsonLength(item)) +
+      ','.length,
+    '['.length,
+  );
+
 const findOvergrownList = (record, storedRecord, maxCharacters) =>
   Object.keys(record).find(
     name =>
       Array.isArray(record[name]) &&
       record[name].length > storedRecord[name]?.length &&
-      JSON.stringify(record[name]).length > maxCharacters,
+      getListLength(record[name]) > maxCharacters,
   );
 
 /**
