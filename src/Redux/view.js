@@ -74,13 +74,15 @@ const replayWrites = (view, writes, { records, session }) => {
   return appendEffects(view, writes.map(replayWrite));
 };
 
-/** The effects of `replay` up to the first write in which the queue differs. */
-const getValidEffects = (replay, snapshot, writes) => {
-  if (replay.snapshot !== snapshot) return [];
-  const { effects } = replay;
-  const end = effects.findIndex(({ key }, index) => key !== writes[index]?.key);
-  return end < 0 ? effects : effects.slice(0, end);
-};
+/**
+ * Returns all the effects of `replay` if the queue begins with their writes, or else
+ * none: a stored effect omits the changes that a later one overwrites.
+ */
+const getValidEffects = ({ snapshot, effects }, currentSnapshot, writes) =>
+  snapshot === currentSnapshot &&
+  effects.every(({ key }, index) => key === writes[index]?.key)
+    ? effects
+    : [];
 
 /**
  * Returns the confirmed records of `state` with its pending writes on top, as

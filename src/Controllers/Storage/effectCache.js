@@ -2,12 +2,27 @@ import { Mutex } from 'async-mutex';
 import { CACHE } from './keyValueStorage.js';
 
 // A new write stores only the last chunk again.
-const EFFECTS_PER_CHUNK = 10;
+const EFFECTS_PER_CHUNK = 20;
 
 const countChunks = effectCount => Math.ceil(effectCount / EFFECTS_PER_CHUNK);
 
 const range = (start, end) =>
   Array.from({ length: end - start }, (_, index) => start + index);
+
+/** Keeps only the last change of each record, which halves what a launch parses. */
+const dropOverwrittenChanges = effects => {
+  const getRecordKey = ({ entity, id }) => `${entity} ${id}`;
+  const lastChanges = new Map(
+    effects
+      .flatMap(({ changes }) => changes)
+      .map(change => [getRecordKey(change), change]),
+  );
+  const isLast = change => lastChanges.get(getRecordKey(change)) === change;
+  return effects.map(({ key, changes }) => ({
+    key,
+    changes: changes.filter(isLast),
+  }));
+};
 
 /**
  * Stores the view's effects, so that a launch does not run the queue again. They
@@ -46,9 +61,11 @@ export const createEffectCache = ({
     await keyValueStorage.set([
       ...range(firstChunk, chunkCount).map(index => [
         getChunkKey(index),
-        effects.slice(
-          index * EFFECTS_PER_CHUNK,
-          (index + 1) * EFFECTS_PER_CHUNK,
+        dropOverwrittenChanges(
+          effects.slice(
+            index * EFFECTS_PER_CHUNK,
+            (index + 1) * EFFECTS_PER_CHUNK,
+          ),
         ),
       ]),
       [headerKey, { appVersion, revision: records.revision, chunkCount }],
