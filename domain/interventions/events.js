@@ -9,6 +9,7 @@
  * @property {string} [deviceId]
  * @property {number} [sequence] Its position among the taps of `deviceId`.
  * @property {string} [claimedAt] The device's time, if it was in the future or too old to use as `at`.
+ * @property {boolean} [clockWasSetBack] Whether `at` is an estimate, counted from the device's last sync.
  * @property {boolean} [planChanged] Whether the device showed an outdated site or slot.
  * @property {boolean} [afterDisabling] Whether it arrived after its author's account was disabled.
  * @property {string} [by] The lead who tapped, if the clock's owner did not.

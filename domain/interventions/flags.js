@@ -82,7 +82,7 @@ const runsBackwards = taps =>
   taps.some((tap, index) => tap.at < taps[index - 1]?.at);
 
 const hasClockError = taps =>
-  taps.some(({ claimedAt }) => claimedAt) ||
+  taps.some(({ claimedAt, clockWasSetBack }) => claimedAt || clockWasSetBack) ||
   groupByDevice(taps).some(runsBackwards) ||
   runsBackwards(taps.filter(({ sequence }) => sequence === undefined));
 

@@ -16,6 +16,7 @@ const MAX_CLOCK_SKEW_MIN = 2;
 export const tapFields = {
   deviceId: requiredText(100).optional(),
   sequence: z.int().min(0).optional(),
+  clockWasSetBack: z.boolean().optional(),
 };
 
 /** Whether the actor's tap for `status` moves their own clock, and not the crew's. */
@@ -35,6 +36,7 @@ const buildTap = (
   receivedAt: now,
   ...(input.deviceId && { deviceId: input.deviceId }),
   ...(input.sequence !== undefined && { sequence: input.sequence }),
+  ...(input.clockWasSetBack && { clockWasSetBack: true }),
   ...(Math.abs(minutesBetween(time, deviceTime)) > MAX_CLOCK_SKEW_MIN && {
     claimedAt: deviceTime,
   }),

@@ -82,8 +82,8 @@ const tapButton = async (device, action, { date, assignmentIds }, world) => {
   return step === intendedStep;
 };
 
-const hasWrongClock = (device, { clock }) =>
-  Math.abs(Date.parse(device.userSession().now()) - Date.parse(clock.now())) >
+const hasWrongClock = device =>
+  Math.abs(device.clockErrorMs + device.state().device.clockOffset) >
   WRONG_CLOCK_MS;
 
 // A device that missed the other device's taps needs a Start before it offers Pause.
@@ -118,7 +118,7 @@ export const runNextAction = async (workDay, devices, world) => {
   workDay.pastActions.push({
     ...action,
     timeMs: Date.parse(server.clock.now()),
-    hasWrongClock: hasWrongClock(device, server),
+    hasWrongClock: hasWrongClock(device),
   });
   if (!action.isForgotten) await recordAction(device, action, workDay, world);
   await device.sync();

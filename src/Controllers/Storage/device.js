@@ -12,8 +12,6 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
   const getSettings = () => store.getState().device;
   let setBack = 0;
 
-  const readClockMs = () => services.clock.now() + getSettings().clockOffset;
-
   const change = changes => {
     store.dispatch(deviceChanged(changes));
     return keyValueStorage
@@ -45,12 +43,12 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
       );
     },
 
-    /** The clock plus the last measured offset. It goes backwards if the clock does. */
-    readClock: () => new Date(readClockMs()).toISOString(),
+    /** Whether the last `now` found the clock earlier than the last sync. */
+    isClockSetBack: () => setBack > 0,
 
-    /** The same, but never earlier than the last sync. */
+    /** The clock plus the last measured offset, but never earlier than the last sync. */
     now: () => {
-      const corrected = readClockMs();
+      const corrected = services.clock.now() + getSettings().clockOffset;
       // A flat battery can set the clock back. Time then runs on from the last contact.
       const behind = Date.parse(store.getState().sync.lastSyncedAt) - corrected;
       setBack = behind > 2 * CLOCK_TOLERANCE_MS ? Math.max(setBack, behind) : 0;

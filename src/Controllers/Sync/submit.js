@@ -40,10 +40,14 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
     return new Date(lastEditMs).toISOString();
   };
 
-  /**
-   * Adds `updatedAt` to each step's fields. A tap gets the clock's own reading,
-   * even if that went backwards, and its place in this device's sequence.
-   */
+  const getTapTime = () => {
+    const updatedAt = device.now();
+    return device.isClockSetBack()
+      ? { updatedAt, clockWasSetBack: true }
+      : { updatedAt };
+  };
+
+  /** Adds `updatedAt` to each step's fields. A tap also gets this device's next `sequence`. */
   const stampSteps = async steps => {
     let counter;
     const stampedSteps = [];
@@ -56,7 +60,7 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
         };
       }
       const stamp = command.isTap
-        ? { ...counter, updatedAt: device.readClock() }
+        ? { ...counter, ...getTapTime() }
         : { updatedAt: getEditTime() };
       stampedSteps.push([command, { ...fields, ...stamp }]);
     }
@@ -74,7 +78,7 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
       id: services.newId(),
       key: services.newId(),
       entity: command.entity,
-      queuedAt: command.isTap ? device.now() : body.updatedAt,
+      queuedAt: body.updatedAt,
       state: 'waiting',
     };
   };

@@ -21,7 +21,7 @@ const PLUMBING = [
     'pushTokens',
     'read',
   ],
-  ...['deviceId', 'sequence', 'visitSnapshot'],
+  ...['deviceId', 'sequence', 'clockWasSetBack', 'visitSnapshot'],
   ...['assignmentId', 'checkId', 'recheckOf', 'previousId'],
   ...[
     'confirmedFor',
