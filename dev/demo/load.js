@@ -6,6 +6,7 @@ import { addInstructions } from './instructions.js';
 import { DEMO_LOGINS } from './logins.js';
 import { readOldNotifications } from './notifications.js';
 import { addOrders } from './orders.js';
+import { addPayroll } from './payroll.js';
 import { addChecks } from './quality.js';
 import { addReports } from './reports.js';
 import { addRequests } from './requests.js';
@@ -25,6 +26,7 @@ const SEED_STEPS = [
   addOrders,
   addRequests,
   addCalendar,
+  addPayroll,
   addDeletionRequest,
   readOldNotifications,
 ];

@@ -36,6 +36,7 @@ const SAMPLES = {
   Person: 'users',
   Handover: 'unavailabilities',
   UnavailabilityForm: 'unavailabilities',
+  PersonMonth: 'users',
 };
 
 const addressOf = async ({ name, path: pattern }, person) => {

@@ -25,6 +25,9 @@ export const DURABILITY = {
   addHours: RESENT,
   correctHours: RESENT,
   acceptHours: NEVER_RESENT,
+  approvePayroll: NEVER_RESENT,
+  closePayroll: NEVER_RESENT,
+  reopenPayroll: NEVER_RESENT,
 
   createAssignment: RESENT,
   editAssignment: RESENT,

@@ -70,7 +70,10 @@ const applyChange = (command, { sets }, context) => {
  * @param {import('../records/types.js').Write} write
  * @returns {import('../records/types.js').Outcome}
  */
-export const executeCommand = (write, { records, actor, timeZone, now }) => {
+export const executeCommand = (
+  write,
+  { records, actor, timeZone, now, figures },
+) => {
   const { entity, id, command } = resolveCommand(write);
   const {
     updatedAt = now,
@@ -92,6 +95,7 @@ export const executeCommand = (write, { records, actor, timeZone, now }) => {
     id,
     base,
     input,
+    figures,
   };
 
   const isCreate = command.method === 'POST';

@@ -4,6 +4,7 @@ import * as erasure from '../erasure/index.js';
 import * as interventions from '../interventions/index.js';
 import * as notifications from '../notifications/index.js';
 import * as orders from '../orders/index.js';
+import * as payroll from '../payroll/index.js';
 import * as people from '../people/index.js';
 import * as photos from '../photos/index.js';
 import * as planning from '../planning/index.js';
@@ -25,6 +26,7 @@ const subjects = [
   orders,
   requests,
   contracts,
+  payroll,
   erasure,
   photos,
   notifications,

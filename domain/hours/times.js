@@ -47,6 +47,7 @@ const buildTime = (work, counted, presence) => {
     presence,
     startedAt: counted.startedAt,
     endedAt: counted.endedAt,
+    intervals: counted.intervals,
     flags: counted.flags,
     needsReview: counted.needsReview,
     correction: counted.correction,

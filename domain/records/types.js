@@ -74,6 +74,8 @@
  * @property {string} deviceTime The body's `updatedAt` as it was sent, or else `now`.
  * @property {string} claimedTime `deviceTime`, at most `now`. It settles conflicts.
  * @property {string} time When the user acted: `claimedTime`, unless that is over a year ago.
+ * @property {object} [figures] A month's payroll, for the commands that only the server
+ *   runs: see server/records/isolatedCommands.js.
  * @property {string} today
  * @property {string} timeZone The organisation's.
  */

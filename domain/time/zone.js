@@ -43,3 +43,21 @@ export const instantOf = (date, time, timeZone) => {
   const minutesWest = getZone(timeZone).parse(wallMs);
   return new Date(wallMs + minutesWest * MINUTE_MS).toISOString();
 };
+
+/**
+ * Converts a span between two epoch times to `[start, end]` pairs of wall-clock
+ * milliseconds. A clock change within it gives two pairs, of the same total length.
+ */
+export const toWallClockSpans = (startMs, endMs, timeZone) => {
+  const zone = getZone(timeZone);
+  const minutesWest = zone.utcOffset(startMs);
+  const toWallClock = ms => ms - minutesWest * MINUTE_MS;
+  if (zone.utcOffset(endMs) === minutesWest) {
+    return [[toWallClock(startMs), toWallClock(endMs)]];
+  }
+  const changeMs = zone.untils.find(until => until > startMs);
+  return [
+    [toWallClock(startMs), toWallClock(changeMs)],
+    ...toWallClockSpans(changeMs, endMs, timeZone),
+  ];
+};

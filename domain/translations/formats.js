@@ -37,4 +37,7 @@ export const formatMinutes = total => {
   return `${sign}${hours} h ${String(minutes).padStart(2, '0')}`;
 };
 
+export const formatSignedMinutes = total =>
+  (total > 0 ? '+' : '') + formatMinutes(total);
+
 export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);

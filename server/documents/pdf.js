@@ -53,8 +53,16 @@ const drawFoot = (pdf, page, pages) => {
   }
 };
 
-/** An A4 document for the blocks to draw on. `title` names it in its foot and its file. */
-export const createPdf = ({ title, organizationName, locale }) => {
+/**
+ * An A4 document for the blocks to draw on. `title` names it in its foot and its
+ * file. With the same `createdAt`, the same content gives the same bytes.
+ */
+export const createPdf = ({
+  title,
+  organizationName,
+  locale,
+  createdAt = Date.now(),
+}) => {
   const doc = new PDFDocument({
     size: 'A4',
     margins: MARGINS,
@@ -62,7 +70,12 @@ export const createPdf = ({ title, organizationName, locale }) => {
     lang: locale,
     bufferPages: true,
     displayTitle: true,
-    info: { Title: title, Author: organizationName, Creator: 'Tidyround' },
+    info: {
+      Title: title,
+      Author: organizationName,
+      Creator: 'Tidyround',
+      CreationDate: new Date(createdAt),
+    },
   });
   Object.entries(FONT_FILES).forEach(font => doc.registerFont(...font));
   return { doc, t: translatorFor(locale), locale, title, organizationName };

@@ -6,13 +6,13 @@ import { heightOfText, writeText } from './pdfText.js';
 const PADDING = 6;
 const HEAD_HEIGHT = 22;
 
-const placed = columns => {
+const placed = (columns, padding) => {
   const unit = WIDTH / columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
   let next = START;
   return columns.map(({ flex = 1, ...column }) => {
-    const x = next + PADDING;
+    const x = next + padding;
     next += flex * unit;
-    return { ...column, x, width: flex * unit - 2 * PADDING };
+    return { ...column, x, width: flex * unit - 2 * padding };
   });
 };
 
@@ -37,22 +37,22 @@ const cellOf = (content, column) => {
  * `columns` are `{ title, flex, align, variant }`, and each row lists its cells: a
  * value, or `{ text, tone, variant }`. The head is repeated on every page.
  */
-export const drawTable = (pdf, { columns, rows }) => {
+export const drawTable = (pdf, { columns, rows, padding = PADDING }) => {
   const { doc } = pdf;
-  const places = placed(columns);
+  const places = placed(columns, padding);
   let headedPage;
 
   for (const row of rows) {
     const cells = row.map((content, index) => cellOf(content, places[index]));
     const heights = cells.map(cell => heightOfText(pdf, cell.text, cell));
-    const height = Math.max(...heights) + 1.5 * PADDING;
+    const height = Math.max(...heights) + 1.5 * padding;
     makeRoom(pdf, height + (headedPage ? 0 : HEAD_HEIGHT));
     if (doc.page !== headedPage) drawHead(pdf, places);
     headedPage = doc.page;
 
     const { y } = doc;
     for (const cell of cells) {
-      writeText(pdf, cell.text, { ...cell, y: y + PADDING });
+      writeText(pdf, cell.text, { ...cell, y: y + padding });
     }
     drawRule(pdf, y + height);
     doc.y = y + height;

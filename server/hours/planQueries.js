@@ -6,11 +6,13 @@ const ASSIGNMENT_CONDITION = `${ASSIGNMENT_IN_PERIOD}
   and ($4::uuid is null or t.site_id = $4 or t.former_slots @> $5)
   and ($6::uuid[] is null or t.audience && $6)`;
 
+// Where two absences overlap, the one that was filed later gives the day its kind.
 const ABSENCES = `
   select id, author_id as "authorId", outcome, first_day as "firstDay",
     last_day as "lastDay", absence_kind as "absenceKind"
   from requests join scope using (org_id)
-  where outcome = 'accepted' and first_day <= last_date and last_day >= first_date`;
+  where outcome = 'accepted' and first_day <= last_date and last_day >= first_date
+  order by created_at desc, id`;
 
 const LEAVERS = `
   select id, last_day as "lastDay" from users join scope using (org_id)

@@ -26,12 +26,14 @@ const IS_ORDINARY = `(${IS_FINAL}
   and flags = '[]' and corrections = '[]' and excluded_intervals = '[]'
   and events -> 0 ->> 'type' = 'start' and events -> -1 ->> 'type' = 'stop')`;
 
-const ORDINARY_TIMES = `
+const IS_UNPAUSED = `(${IS_ORDINARY} and jsonb_array_length(events) = 2)`;
+
+const buildOrdinaryTimesSql = condition => `
   select intervention_id as "interventionId", user_id as "userId",
     site_id as "siteId", date, planned_min as "plannedMin", worked_min as "workedMin",
     events -> 0 ->> 'at' as "startedAt", events -> -1 ->> 'at' as "endedAt"
   from work_times join scope using (org_id)
-  where ${IN_SCOPE} and ${IS_ORDINARY}
+  where ${IN_SCOPE} and ${condition}
   limit ${MAX_PERIOD_ROWS + 1}`;
 
 // A month can hold tens of thousands, so only what hours need is read.
@@ -90,14 +92,27 @@ const loadReplayedTimes = async (db, scope, condition) => {
   return summarizeWorkTimes(selected.concat(overlapping), scope.now);
 };
 
-/** Returns the times that `listEntries` needs for `scope`. */
-export const loadTimes = async (db, scope) => {
-  const rows = await queryJsonInScope(db, scope, ORDINARY_TIMES);
+const loadOrdinaryAndReplayed = async (db, scope, isOrdinary) => {
+  const sql = buildOrdinaryTimesSql(isOrdinary);
+  const rows = await queryJsonInScope(db, scope, sql);
   checkRowCount(rows.length);
   // Replayed times come last, so one that a running clock overlaps replaces its row.
   return rows
     .map(summarizeOrdinaryTime)
-    .concat(await loadReplayedTimes(db, scope, `not ${IS_ORDINARY}`));
+    .concat(await loadReplayedTimes(db, scope, `not ${isOrdinary}`));
+};
+
+/** Returns the times that `listEntries` needs for `scope`. */
+export const loadTimes = (db, scope) =>
+  loadOrdinaryAndReplayed(db, scope, IS_ORDINARY);
+
+/** Like `loadTimes`, and every time has its counted `intervals`. */
+export const loadTimesWithIntervals = async (db, scope) => {
+  const times = await loadOrdinaryAndReplayed(db, scope, IS_UNPAUSED);
+  for (const time of times) {
+    time.intervals ??= [{ start: time.startedAt, end: time.endedAt }];
+  }
+  return times;
 };
 
 /** Like `loadTimes`, for totals: a final time has only its stored minutes, and no details. */

@@ -10,6 +10,7 @@ import { mentionRoutes } from '../erasure/mentionRoutes.js';
 import { hoursRoutes } from '../hours/routes.js';
 import { importRoutes } from '../imports/routes.js';
 import { insightRoutes } from '../insights/routes.js';
+import { payrollRoutes } from '../payroll/routes.js';
 import { photoRoutes } from '../photos/routes.js';
 import { planningRoutes } from '../planning/routes.js';
 import { recordRoutes } from '../records/routes.js';
@@ -34,6 +35,7 @@ const ROUTE_GROUPS = [
   importRoutes,
   planningRoutes,
   hoursRoutes,
+  payrollRoutes,
   listRoutes,
   signInRoutes,
   recoveryRoutes,

@@ -42,7 +42,9 @@ const executeRequest = async (request, round) => {
   const { overlay, usedKeys, now, yieldIfDue } = round;
   const { actor, timeZone } = request.caller;
   const today = dateAt(now, timeZone);
-  const context = { records: overlay.records, actor, timeZone, now, today };
+  const { records } = overlay;
+  const { figures } = request;
+  const context = { records, actor, timeZone, now, today, figures };
   const outcomes = [];
   const newKeys = [];
 

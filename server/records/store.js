@@ -3,6 +3,7 @@ import { createFairQueue } from '../limits/fairQueue.js';
 import { executeRequests } from './executeRequests.js';
 import { createGroupCommit } from './groupCommit.js';
 import { prepareWrite } from './incomingWrites.js';
+import { createRequestCommit } from './isolatedCommands.js';
 import { createKeyedMutex } from './keyedMutex.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
@@ -40,6 +41,11 @@ export const createStore = ({ pool, tables, clock, log }) => {
       unitOfWork => executeRequests(unitOfWork, requests),
     );
   const commitInGroup = createGroupCommit({ commit, runExclusive, log });
+  const transact = (caller, work) =>
+    runExclusive(caller.actor.orgId, () =>
+      withUnitOfWork({ pool, tables, clock }, [caller], work),
+    );
+  const commitRequest = createRequestCommit({ commitInGroup, transact, log });
 
   return {
     /** `work` gets `db` and the queries, under the caller's row-level security. */
@@ -51,15 +57,12 @@ export const createStore = ({ pool, tables, clock, log }) => {
      * ran. It stops after a 5xx, and once the responses hold MAX_RESPONSE_BYTES.
      */
     write: (caller, writes) =>
-      commitInGroup({
+      commitRequest({
         caller,
         writes: writes.map(write => prepareWrite(write, tables)),
       }),
 
     /** `work` gets a unit of work, for changes that are not commands: jobs, uploads, imports. */
-    transact: (caller, work) =>
-      runExclusive(caller.actor.orgId, () =>
-        withUnitOfWork({ pool, tables, clock }, [caller], work),
-      ),
+    transact,
   };
 };

@@ -1,3 +1,4 @@
+import { getMonthPeriod, shiftMonth } from '@tidyround/domain/time/months';
 import {
   isMonth,
   monthOf,
@@ -18,6 +19,7 @@ import { Chip } from './Chips.js';
 import { DateField } from './Forms/DateTimeField.js';
 import { Line } from './Layout.js';
 import { FormSheet } from './Sheets/FormSheet.js';
+import { Text } from './Text.js';
 
 const presetsOn = today => ({
   thisWeek: weekOf(today),
@@ -69,24 +71,33 @@ const usePeriodName = period => {
   return [from, to].map(day => format.date(day, 'dayShort')).join(' – ');
 };
 
-/** A header's band, which steps through periods `{ from, to }` or picks one. */
-export const PeriodBand = ({ period, onChange }) => {
+/** `children` between two arrows, which call `onStep` with -1 and 1. */
+const StepperBand = ({ onStep, children }) => {
   const { t } = useTranslation();
-  const [isPicking, setIsPicking] = useState(false);
-  const arrow = (icon, label, steps) => (
+  const renderArrow = (icon, label, direction) => (
     <IconButton
       isRepeatable
       icon={icon}
       size={34}
       tone="onHeader"
       label={label}
-      onPress={() => onChange(shiftPeriod(period, steps))}
+      onPress={() => onStep(direction)}
     />
   );
-
   return (
     <Line gap={0} style={[styles.band, useIsWide() && styles.wideBand]}>
-      {arrow('menu-left', t('period.previous'), -1)}
+      {renderArrow('menu-left', t('period.previous'), -1)}
+      {children}
+      {renderArrow('menu-right', t('period.next'), 1)}
+    </Line>
+  );
+};
+
+/** A header's band, which steps through periods `{ from, to }` or picks one. */
+export const PeriodBand = ({ period, onChange }) => {
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <StepperBand onStep={direction => onChange(shiftPeriod(period, direction))}>
       <Button
         small
         fill
@@ -96,7 +107,6 @@ export const PeriodBand = ({ period, onChange }) => {
         title={usePeriodName(period)}
         onPress={() => setIsPicking(true)}
       />
-      {arrow('menu-right', t('period.next'), 1)}
       {isPicking && (
         <PeriodSheet
           period={period}
@@ -104,12 +114,27 @@ export const PeriodBand = ({ period, onChange }) => {
           onClose={() => setIsPicking(false)}
         />
       )}
-    </Line>
+    </StepperBand>
   );
 };
 
+/** The same for whole months. `onChange` gets `{ month }`, and `children` follow its name. */
+export const MonthBand = ({ month, onChange, children }) => (
+  <StepperBand
+    onStep={direction => onChange({ month: shiftMonth(month, direction) })}
+  >
+    <Line fill wrap style={styles.monthName}>
+      <Text variant="label" tone="onHeader">
+        {usePeriodName(getMonthPeriod(month))}
+      </Text>
+      {children}
+    </Line>
+  </StepperBand>
+);
+
 const styles = StyleSheet.create({
   band: { paddingHorizontal: 6, paddingBottom: 6 },
+  monthName: { justifyContent: 'center' },
   wideBand: { width: 360 },
   preset: { flexGrow: 1, flexBasis: '40%' },
 });

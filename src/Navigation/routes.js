@@ -2,6 +2,7 @@ import { adminRoutes } from '../Screens/Admin/routes.js';
 import { appointmentRoutes } from '../Screens/Appointments/routes.js';
 import { closureRoutes } from '../Screens/Closures/routes.js';
 import { handoverRoutes } from '../Screens/Handover/routes.js';
+import { contractRoutes } from '../Screens/Contracts/routes.js';
 import { homeRoutes } from '../Screens/Home/routes.js';
 import { hoursRoutes } from '../Screens/Hours/routes.js';
 import { importRoutes } from '../Screens/Imports/routes.js';
@@ -10,6 +11,7 @@ import { interventionRoutes } from '../Screens/Interventions/routes.js';
 import { notificationRoutes } from '../Screens/Notifications/routes.js';
 import { orderRoutes } from '../Screens/Orders/routes.js';
 import { peopleRoutes } from '../Screens/People/routes.js';
+import { payrollRoutes } from '../Screens/Payroll/routes.js';
 import { planningRoutes } from '../Screens/Planning/routes.js';
 import { qualityRoutes } from '../Screens/Quality/routes.js';
 import { reportRoutes } from '../Screens/Reports/routes.js';
@@ -38,6 +40,8 @@ export const ROUTES = [
   ...appointmentRoutes,
   ...notificationRoutes,
   ...hoursRoutes,
+  ...payrollRoutes,
+  ...contractRoutes,
   ...insightRoutes,
   ...syncRoutes,
   ...adminRoutes,

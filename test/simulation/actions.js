@@ -1,5 +1,5 @@
 import { commands } from '@tidyround/domain/commands/registry';
-import { isLead } from '@tidyround/domain/people/roles';
+import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { addDays, addMinutes } from '@tidyround/domain/time/dates';
 import { dateAt } from '@tidyround/domain/time/zone';
@@ -135,12 +135,40 @@ const LEADS = [
   change('addFollowUp', ({ text }) => ({ followUp: text })),
 ];
 
+const CONTRACT_ACTIONS = [
+  create('createWorkContract', ({ random, agentId, today }) => ({
+    userId: agentId,
+    from: addDays(today, random.between(0, 2)),
+    weeklyMin: 1200,
+  })),
+  edit('editWorkContract', ({ random }) => ({
+    weeklyMin: random.between(0, 2100),
+  })),
+  change('deleteWorkContract', () => ({})),
+  create('createSiteContract', ({ random, place, today }) => ({
+    siteId: place.siteId,
+    from: addDays(today, random.between(0, 2)),
+    soldMinPerMonth: 5100,
+    monthlyPriceCents: 212_500,
+    hourlyCostCents: 2100,
+  })),
+  edit('editSiteContract', ({ random }) => ({
+    hourlyCostCents: random.between(1500, 2500),
+  })),
+  change('deleteSiteContract', () => ({})),
+  edit('editOrganization', ({ random }) => ({
+    travelGapMin: random.between(0, 60),
+  })),
+];
+
+const chooseActions = (person, random) => {
+  if (isManager(person) && random.chance(0.3)) return CONTRACT_ACTIONS;
+  return isLead(person) && random.chance(0.7) ? LEADS : EVERYONES;
+};
+
 /** A `[command, fields]` that this device's user might tap now. Its rules may still refuse it. */
 export const chooseAction = (device, { random, company, crew, server }) => {
-  const { person } = device;
-  const action = random.oneOf(
-    isLead(person) && random.chance(0.7) ? LEADS : EVERYONES,
-  );
+  const action = random.oneOf(chooseActions(device.person, random));
   return action({
     random,
     place: company.place,

@@ -15,6 +15,7 @@ import {
 } from './checks.js';
 import { hireCrew, planWorkDay, runNextAction } from './crew.js';
 import { FAULTS, heal, networkFor } from './faults.js';
+import { checkPayroll } from './monthClose.js';
 import { backUpServer, restoreServer } from './restores.js';
 import { openServers } from './servers.js';
 import { createWitness, recordSavedWrites } from './witness.js';
@@ -194,6 +195,7 @@ const simulateDay = async (
   // A forgotten clock is flagged only some time after its slot.
   world.server.clock.advance(180);
   totals.ordinaryEntries += await checkHours(workDay, world);
+  await checkPayroll(workDay, world);
 };
 
 /**

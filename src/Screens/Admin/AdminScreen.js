@@ -123,6 +123,20 @@ export const AdminScreen = ({ navigation }) => {
       onPress: () => navigation.navigate(list),
     };
   };
+  const payRows = [
+    {
+      icon: 'scale-balance',
+      title: t('contracts.rules'),
+      subtitle: t('contracts.rulesSummary'),
+      onPress: () => navigation.navigate('PayRules'),
+    },
+    {
+      icon: 'cash-multiple',
+      title: t('contracts.margins'),
+      subtitle: t('contracts.marginsSummary'),
+      onPress: () => navigation.navigate('Margins'),
+    },
+  ];
   const importRow = {
     icon: 'file-upload-outline',
     title: t('imports.title'),
@@ -141,6 +155,7 @@ export const AdminScreen = ({ navigation }) => {
         title={t('admin.groups.work')}
         rows={WORK_SUBJECTS.map(buildRow)}
       />
+      <Group title={t('contracts.group')} rows={payRows} />
       <Group
         title={t('admin.groups.calendar')}
         rows={CALENDAR_SUBJECTS.map(buildRow)}

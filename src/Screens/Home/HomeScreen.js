@@ -9,9 +9,11 @@ import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useRefresh } from '../../Hooks/useRefresh.js';
+import { selectMe } from '../../Redux/selectors.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { PendingDeletions } from '../Admin/Erasure/PendingDeletions.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
+import { OpenMonthNote } from '../Payroll/OpenMonthNote.js';
 import { Greeting } from './Pages/Greeting.js';
 import { PlanPrompts } from './Pages/PlanPrompts.js';
 import { Tiles } from './Pages/Tiles.js';
@@ -29,6 +31,9 @@ export const HomeScreen = ({ navigation }) => {
   const isWide = useIsWide();
   const refresh = useRefresh();
   const isFilled = useSelector(state => state.records.isFilled);
+  const isManagerRole = useSelector(
+    state => selectMe(state)?.role === 'manager',
+  );
 
   return (
     <View role="main" style={styles.screen}>
@@ -43,6 +48,7 @@ export const HomeScreen = ({ navigation }) => {
           <>
             <PendingDeletions />
             <SetupSteps />
+            {isManagerRole && <OpenMonthNote />}
             <Widgets
               shortcuts={
                 <>

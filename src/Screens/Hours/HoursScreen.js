@@ -12,6 +12,8 @@ import { SegmentedControl } from '../../Controls/SegmentedControl.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useMe } from '../../Hooks/useRecords.js';
+import { MonthClose } from '../Payroll/MonthClose.js';
+import { OwnMonth } from '../Payroll/OwnMonth.js';
 import { useCorrection } from './Controls/Correction.js';
 import { ExportSheet } from './Controls/ExportSheet.js';
 import { HoursFilters } from './Controls/HoursFilters.js';
@@ -21,22 +23,17 @@ import { useTotalsList } from './Items/useTotalsList.js';
 import { GapNote, Overview } from './Pages/Overview.js';
 import { useHours, useReviewEntries } from './useHours.js';
 
-const AGENT_VIEWS = ['visits', 'sites', 'weeks'];
+const AGENT_VIEWS = ['visits', 'sites', 'weeks', 'month'];
 const LEAD_VIEWS = ['people', ...AGENT_VIEWS];
 const NO_ENTRIES = [];
 
-export const HoursScreen = ({ navigation, route }) => {
+const PeriodHours = ({ navigation, params, view, viewControl }) => {
   const { t } = useTranslation();
-  const me = useMe();
   const isWide = useIsWide();
   const [isExportOpen, setIsExportOpen] = useState(false);
-  const params = route.params ?? {};
   const { userId, siteId, teamId } = params;
   const period = periodOr(weekOf(useToday()), params);
   const query = { ...period, userId, siteId, teamId };
-  const views = isLead(me) ? LEAD_VIEWS : AGENT_VIEWS;
-  const defaultView = userId ? 'visits' : views[0];
-  const view = views.includes(params.view) ? params.view : defaultView;
 
   const hours = useHours(query);
   const entries = hours.entries ?? NO_ENTRIES;
@@ -66,17 +63,7 @@ export const HoursScreen = ({ navigation, route }) => {
           action: !isWide && exportAction,
           band: <PeriodBand period={period} onChange={navigation.setParams} />,
         }}
-        views={
-          <SegmentedControl
-            label={t('hours.viewsLabel')}
-            options={views.map(value => ({
-              value,
-              label: t(`hours.views.${value}`),
-            }))}
-            value={view}
-            onChange={value => navigation.setParams({ view: value })}
-          />
-        }
+        views={viewControl}
         chips={
           <>
             <HoursFilters query={query} onChange={navigation.setParams} />
@@ -124,6 +111,30 @@ export const HoursScreen = ({ navigation, route }) => {
       )}
     </>
   );
+};
+
+export const HoursScreen = ({ navigation, route: { params = {} } }) => {
+  const { t } = useTranslation();
+  const me = useMe();
+  const views = isLead(me) ? LEAD_VIEWS : AGENT_VIEWS;
+  const defaultView = params.userId ? 'visits' : views[0];
+  const view = views.includes(params.view) ? params.view : defaultView;
+  const monthLabel = t(isLead(me) ? 'payroll.monthClose' : 'fieldNames.month');
+  const viewControl = (
+    <SegmentedControl
+      label={t('hours.viewsLabel')}
+      options={views.map(value => ({
+        value,
+        label: value === 'month' ? monthLabel : t(`hours.views.${value}`),
+      }))}
+      value={view}
+      onChange={value => navigation.setParams({ view: value })}
+    />
+  );
+
+  const props = { navigation, params, viewControl };
+  if (view !== 'month') return <PeriodHours view={view} {...props} />;
+  return isLead(me) ? <MonthClose {...props} /> : <OwnMonth {...props} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import { countDaysBetween } from '@tidyround/domain/time/dates';
-import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { formatSignedMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 
 export const formatDifference = minutes =>
-  minutes === null ? '–' : `${minutes > 0 ? '+' : ''}${formatMinutes(minutes)}`;
+  minutes === null ? '–' : formatSignedMinutes(minutes);
 
 /** Words when someone worked, such as "22:00–02:05 +1". Gives nothing before they start. */
 export const useClockWording = () => {

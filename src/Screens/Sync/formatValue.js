@@ -26,6 +26,7 @@ const PLUMBING = [
   ...[
     'confirmedFor',
     'insteadOf',
+    'fingerprint',
     'dashboardWidgets',
     'sidebarPins',
     'notifyCategories',

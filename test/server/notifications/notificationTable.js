@@ -25,6 +25,9 @@ POST /sectors                         | manager    | nobody
 PATCH /sectors/:id                    | manager    | nobody
 POST /site-instructions               | manager    | nobody
 PATCH /site-instructions/:id          | manager    | nobody
+POST /payroll-approvals               | supervisor | nobody
+POST /payroll-periods                 | manager    | nobody
+PATCH /payroll-periods/:id            | manager    | nobody
 POST /work-contracts                  | manager    | nobody
 PATCH /work-contracts/:id             | manager    | nobody
 DELETE /work-contracts/:id            | manager    | nobody

@@ -1,4 +1,6 @@
+import { getNextMonthToClose } from '@tidyround/domain/payroll/closingOrder';
 import { addDays } from '@tidyround/domain/time/dates';
+import { getMonth } from '@tidyround/domain/time/months';
 import { randomUUID } from 'node:crypto';
 import { accepted } from '../../support/client.js';
 import { createCompany } from '../../support/company.js';
@@ -56,6 +58,14 @@ const BODY_BUILDERS = {
     soldMinPerMonth: 5100,
     monthlyPriceCents: 212_500,
     hourlyCostCents: 2100,
+  }),
+  'payroll-approvals': ({ user }) => ({
+    userId: user.id,
+    month: getMonth(TODAY),
+  }),
+  'payroll-periods': async ({ admin }) => ({
+    month:
+      getNextMonthToClose(await admin.list('payroll-periods')) ?? '2001-01',
   }),
   'catalogue-items': () => ({ name: RECORD_TEXT }),
   'checklist-templates': async subject => ({

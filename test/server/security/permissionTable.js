@@ -30,6 +30,8 @@ assignments                         | yes no   no    no  | yes yes  no    no  | 
 interventions                       | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 work-contracts                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 site-contracts                      | no  -    -     no  | no  -    -     no  | yes -    -     no
+payroll-approvals                   | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+payroll-periods                     | no  -    -     no  | no  -    -     no  | yes -    -     no
 work-times                          | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 reports                             | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 photos                              | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
@@ -54,6 +56,11 @@ GET /visits                         | yes no   no    no  | yes yes  no    no  | 
 GET /hours json                     | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 GET /hours csv                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 GET /hours xlsx                     | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+GET /payroll json                   | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+GET /payroll csv                    | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+GET /payroll closed                 | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+GET /timesheets                     | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
+GET /margins                        | 403 -    -     403 | 403 -    -     403 | yes -    -     no
 GET /insights                       | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no
 GET /sites/:id/history              | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /sites/:id/pdf                  | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
@@ -114,6 +121,9 @@ PATCH /requests/:id status          | 403 404  404   404 | 403 yes  404   404 | 
 PATCH /requests/:id amend           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 DELETE /requests/:id                | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 
+POST /payroll-approvals             | 403 403  403   403 | 403 yes  403   403 | yes yes  yes   400
+POST /payroll-periods               | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+PATCH /payroll-periods/:id          | 404 -    -     404 | 404 -    -     404 | yes -    -     404
 POST /work-contracts                | 403 403  403   403 | 403 403  403   403 | yes yes  yes   400
 PATCH /work-contracts/:id           | 403 404  404   404 | 403 403  404   404 | yes yes  yes   404
 DELETE /work-contracts/:id          | 403 404  404   404 | 403 403  404   404 | yes yes  yes   404

@@ -45,6 +45,8 @@ const WRITERS_BY_TABLE = {
   unavailabilities: [LEADS, NONE, LEADS],
   cover_requests: [LEADS, ['agent'], NONE],
   interventions: [ALL, ALL, NONE],
+  payroll_periods: [MANAGER, MANAGER, NONE],
+  payroll_approvals: [LEADS, NONE, LEADS],
   work_contracts: [MANAGER, MANAGER, MANAGER],
   site_contracts: [MANAGER, MANAGER, MANAGER],
   work_times: [ALL, ALL, NONE],
@@ -61,6 +63,7 @@ const WRITERS_BY_TABLE = {
 
 const TENANT_TABLES = [
   ...Object.keys(WRITERS_BY_TABLE),
+  ...['payroll_changes', 'payroll_lines', 'payroll_snapshots'],
   ...['clocks', 'idempotency_keys', 'no_start_alerts', 'removals'],
 ];
 
@@ -83,6 +86,12 @@ const createPopulatedTenant = async server => {
   await server.pool.query(
     `insert into no_start_alerts values ($1, 'visit', current_date, $2)`,
     [tenant.orgId, tenant.agent.id],
+  );
+  await server.pool.query(
+    `with line as (
+       insert into payroll_lines values ($1, $2, $3, '', null, '{}', '[]', '[]', '[]'))
+     insert into payroll_changes values ($1, $2, $3, $2)`,
+    [tenant.orgId, '2001-01', tenant.manager.id],
   );
   return { ...tenant, ids };
 };

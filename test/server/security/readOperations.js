@@ -2,12 +2,14 @@ import { entities } from '@tidyround/domain/commands/registry';
 import readExcelFile from 'read-excel-file/node';
 import { START, TODAY } from '../../support/server.js';
 import {
+  buildBody,
   createRecord,
   createUploadedPhoto,
   moveToNewSite,
 } from './factories.js';
 
 const PERIOD = { from: TODAY, to: TODAY };
+const MONTH = TODAY.slice(0, 7);
 
 const containsId = id => body => JSON.stringify(body).includes(id);
 
@@ -93,6 +95,27 @@ export const VIEW_OPERATIONS = {
   'GET /hours xlsx': buildHoursView({ format: 'xlsx' }, async file =>
     (await readExcelFile(file)).some(({ data }) => data.length > 1),
   ),
+  'GET /payroll json': async subject => ({
+    query: { month: (await createRecord('payroll-approvals', subject)).month },
+    hasContent: containsId(subject.user.id),
+  }),
+  'GET /payroll csv': ({ user }) => ({
+    query: { month: MONTH, userId: user.id, format: 'csv', by: 'week' },
+    hasContent: file => file.includes(MONTH),
+  }),
+  'GET /payroll closed': async subject => {
+    const { month } = await buildBody('payroll-periods', subject);
+    await createRecord('payroll-approvals', subject, { month });
+    await createRecord('payroll-periods', subject);
+    return { query: { month }, hasContent: containsId(subject.user.id) };
+  },
+  'GET /timesheets': ({ user }) => ({
+    query: { month: MONTH, userId: user.id },
+  }),
+  'GET /margins': async subject => {
+    const { siteId } = await createRecord('site-contracts', subject);
+    return { query: { month: MONTH, siteId }, hasContent: containsId(siteId) };
+  },
   'GET /insights': buildQualityView(
     ({ quality }) => quality.count > 0,
     siteId => ({ siteId }),

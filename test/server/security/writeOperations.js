@@ -78,6 +78,12 @@ export const WRITE_OPERATIONS = {
   'PATCH /site-instructions/:id': buildPatch('site-instructions', {
     text: 'Code 4711',
   }),
+  'POST /payroll-approvals': buildPost('payroll-approvals'),
+  'POST /payroll-periods': buildPost('payroll-periods'),
+  'PATCH /payroll-periods/:id': buildPatch('payroll-periods', {
+    status: 'open',
+    reason: RECORD_TEXT,
+  }),
   'POST /work-contracts': buildPost('work-contracts'),
   'PATCH /work-contracts/:id': buildPatch('work-contracts', { weeklyMin: 900 }),
   'DELETE /work-contracts/:id': buildDelete('work-contracts'),

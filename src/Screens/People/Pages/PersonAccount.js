@@ -17,6 +17,7 @@ import { AccountActions } from '../../Admin/People/AccountActions.js';
 import { accountStatus } from '../../Admin/People/accounts.js';
 import { useLastContact } from '../../Admin/People/useLastContact.js';
 import { selectUserTeams } from '../../Admin/selectors.js';
+import { WorkContractCard } from '../../Contracts/WorkContractCard.js';
 
 export const PersonAccount = ({ user }) => {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export const PersonAccount = ({ user }) => {
             ]}
           />
         </Section>
+        <WorkContractCard user={user} />
       </CardColumn>
       <CardColumn>
         {deletionRequest && (

@@ -13,6 +13,7 @@ import {
 import { Row } from '../../../Controls/Row.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { useAll, useRecord, useWhere } from '../../../Hooks/useRecords.js';
+import { SiteTermsCard } from '../../Contracts/SiteTermsCard.js';
 import { ArchivedMark } from '../Controls/ArchivedMark.js';
 
 const Sectors = ({ siteId }) => {
@@ -67,6 +68,7 @@ export const SiteSetup = ({ site }) => {
         <Sectors siteId={id} />
       </CardColumn>
       <CardColumn>
+        <SiteTermsCard site={site} />
         <Card>
           <Row
             icon="key-outline"

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  listNonZeroAmounts,
+  sumAbsences,
+  sumAmounts,
+} from '@tidyround/domain/payroll/amounts';
+import { getAmountLabel } from '@tidyround/domain/payroll/wording';
+import {
+  formatMinutes,
+  formatSignedMinutes,
+} from '@tidyround/domain/translations/formats';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../../Context/Language.js';
+import { Column, Line } from '../../../Controls/Layout.js';
+import { Text } from '../../../Controls/Text.js';
+import { ApproveButton } from '../Controls/ApproveButton.js';
+import { ReviewMarks } from '../Controls/ReviewMarks.js';
+import { useMonthName } from '../useMonthName.js';
+import { PayrollItem, PersonName } from './PayrollItem.js';
+
+// A narrower window has no room for the table beside the sidebar, and gets cards.
+const MIN_TABLE_WINDOW_WIDTH = 1280;
+const STATUS_COLUMN_WIDTH = 268;
+
+const renderMinutes = minutes =>
+  minutes === 0 ? <Text tone="muted">–</Text> : formatMinutes(minutes);
+
+/** The change in worked time or, without one, the first category that changed. */
+const AdjustmentCell = ({ adjustments }) => {
+  const { t } = useTranslation();
+  const [first] = listNonZeroAmounts(sumAmounts(adjustments));
+  if (!first) return renderMinutes(0);
+  const [name, minutes] = first;
+  return (
+    <Column fill>
+      <Text>{formatSignedMinutes(minutes)}</Text>
+      {name !== 'workedMin' && (
+        <Text variant="secondary">{getAmountLabel(name, t)}</Text>
+      )}
+    </Column>
+  );
+};
+
+const COLUMN_MINUTES = {
+  night: row => row.nightMin,
+  sunday: row => row.sundayMin,
+  holiday: row => row.holidayMin,
+  travel: row => row.travelMin,
+  extra: row => row.extraMin,
+  overtime: row => row.overtimeMin,
+  absent: sumAbsences,
+};
+
+/** A List's props for `rows` from `selectPayrollRows`. The table leaves out an empty category. */
+export const usePayrollList = (rows, month, onApprove) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const getMonthName = useMonthName();
+  const { width } = useWindowDimensions();
+  const onOpen = ({ id }) => navigation.navigate('PersonMonth', { id, month });
+  const adjustedMonths = [
+    ...new Set(rows.flatMap(row => row.adjustments.map(each => each.month))),
+  ];
+
+  const columns = [
+    {
+      title: t('hours.person'),
+      flex: 2,
+      render: row => <PersonName row={row} variant="label" />,
+    },
+    {
+      title: t('hours.worked'),
+      flex: 1.1,
+      render: row => (
+        <Text variant="label">{formatMinutes(row.workedMin)}</Text>
+      ),
+    },
+    ...Object.entries(COLUMN_MINUTES)
+      .filter(([, getMinutes]) => rows.some(row => getMinutes(row) > 0))
+      .map(([name, getMinutes]) => ({
+        title: t(`payroll.columns.${name}`),
+        render: row => renderMinutes(getMinutes(row)),
+      })),
+    adjustedMonths.length > 0 && {
+      title:
+        adjustedMonths.length === 1
+          ? t('payroll.fromMonth', { month: getMonthName(adjustedMonths[0]) })
+          : t('payroll.fromEarlierMonths'),
+      flex: 1.2,
+      render: row => <AdjustmentCell adjustments={row.adjustments} />,
+    },
+    {
+      width: STATUS_COLUMN_WIDTH,
+      hasButtons: true,
+      render: row => (
+        <Line fill wrap gap={6} style={styles.status}>
+          <ReviewMarks row={row} limit={1} />
+          <ApproveButton small kind="outline" row={row} onApprove={onApprove} />
+        </Line>
+      ),
+    },
+  ];
+
+  return {
+    items: rows,
+    onOpen,
+    renderCard: row => (
+      <PayrollItem
+        row={row}
+        onPress={() => onOpen(row)}
+        onApprove={onApprove}
+      />
+    ),
+    columns: width >= MIN_TABLE_WINDOW_WIDTH ? columns.filter(Boolean) : null,
+  };
+};
+
+const styles = StyleSheet.create({ status: { justifyContent: 'flex-end' } });

@@ -1,0 +1,32 @@
+import { getMonth, parseMonthOr } from '@tidyround/domain/time/months';
+import { useToday } from '../../Context/Clock.js';
+import { useTranslation } from '../../Context/Language.js';
+import { MonthBand } from '../../Controls/PeriodBand.js';
+import { Screen } from '../../Controls/Screen/Screen.js';
+import { useMe } from '../../Hooks/useRecords.js';
+import { FromServer } from '../Insights/Controls/FromServer.js';
+import { MonthStatus } from './Controls/MonthStatus.js';
+import { Statement } from './Pages/Statement.js';
+import { usePayroll } from './usePayroll.js';
+
+/** The view of Hours in which an agent reads their own month. */
+export const OwnMonth = ({ navigation, params, viewControl }) => {
+  const { t } = useTranslation();
+  const month = parseMonthOr(getMonth(useToday()), params.month);
+  const query = usePayroll(month, useMe().id);
+  return (
+    <Screen
+      title={t('menu.Hours')}
+      band={
+        <MonthBand month={month} onChange={navigation.setParams}>
+          <MonthStatus payroll={query.data} />
+        </MonthBand>
+      }
+    >
+      {viewControl}
+      <FromServer answer={query}>
+        <Statement payroll={query.data} />
+      </FromServer>
+    </Screen>
+  );
+};

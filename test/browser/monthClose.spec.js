@@ -1,0 +1,41 @@
+import { expect } from '@playwright/test';
+import { text } from 'node:stream/consumers';
+import { workVisit } from '../support/figures.js';
+import { planTuesdays } from '../support/payroll.js';
+import { button, shown, test } from './support.js';
+
+test('a manager closes a month, and finds a visit that syncs late in the next', async ({
+  server,
+  company,
+  deviceOf,
+}) => {
+  const { agent, manager } = company;
+  const round = await planTuesdays(server, company, {
+    date: '2027-02-27',
+    weekdays: [6, 7],
+    repeatUntil: '2027-02-28',
+  });
+  await workVisit(agent, round, '2027-02-27', '08:00', '09:55');
+  const page = await deviceOf(manager);
+
+  await expect(shown(page, 'February is still open.')).toBeVisible();
+  await button(page, 'Month close').click();
+  await expect(shown(page, '1 h 55')).toBeVisible();
+  await button(page, 'Close February').click();
+  await expect(shown(page, /^1 visit has no hours/)).toBeVisible();
+  await button(page, 'Close the month').click();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Send').click();
+  await button(page, /^By person \(CSV\)/).click();
+  const csv = await text(await (await download).createReadStream());
+  expect(csv).toContain('Awa Diallo,2027-02,Final,,115,0,0,0,0,0,0,120,');
+
+  await button(page, 'Close').click();
+  await button(page, 'Next period').click();
+  await expect(shown(page, 'No hours in this month')).toBeVisible();
+  await workVisit(agent, round, '2027-02-28', '08:00', '09:30');
+  await expect(
+    shown(page, 'From February: Worked +1 h 30 · Sunday +1 h 30 · Missed −2 h'),
+  ).toBeVisible();
+});

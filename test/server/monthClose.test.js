@@ -1,0 +1,347 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+import { workVisit } from '../support/figures.js';
+import { test as base } from '../support/fixtures.js';
+import {
+  FEBRUARY,
+  JANUARY,
+  MARCH,
+  closeMonth,
+  enterHours,
+  getNonZeroAmounts,
+  planTuesdays,
+  readItem,
+  readPayroll,
+  reopenMonth,
+} from '../support/payroll.js';
+import { readPdf } from '../support/pdf.js';
+import { at, tapsOnVisit } from '../support/taps.js';
+
+const test = base.extend({
+  round: async ({ server, company }, provide) =>
+    provide(await planTuesdays(server, company)),
+});
+
+const tryToClose = async (manager, month) => {
+  const { status, body } = await manager.post('/payroll-periods', { month });
+  return [status, body.error?.reason ?? body.error?.fields.month];
+};
+
+const listAdjustments = async (reader, month, person) =>
+  (await readItem(reader, month, person)).adjustments.map(adjustment => [
+    adjustment.month,
+    getNonZeroAmounts(adjustment),
+  ]);
+
+const buildPost = (path, body) => ({
+  key: randomUUID(),
+  method: 'POST',
+  path,
+  body,
+});
+
+describe('approval', () => {
+  test('shows to the agent, and a later change takes it back', async ({
+    company,
+    round,
+  }) => {
+    const { agent, supervisor } = company;
+    await supervisor.create('payroll-approvals', {
+      userId: agent.id,
+      month: FEBRUARY,
+    });
+    expect((await readItem(agent, FEBRUARY, agent)).approved).toBe(true);
+
+    await enterHours(supervisor, round, '2027-02-02', 120);
+
+    expect(await readItem(agent, FEBRUARY, agent)).toMatchObject({
+      approved: false,
+      changedSinceApproval: true,
+    });
+  });
+
+  test('outlasts work in the next month', async ({ company, round }) => {
+    const { agent, supervisor } = company;
+    await supervisor.create('payroll-approvals', {
+      userId: agent.id,
+      month: FEBRUARY,
+    });
+
+    await enterHours(supervisor, round, '2027-03-02', 120);
+
+    expect((await readItem(agent, FEBRUARY, agent)).approved).toBe(true);
+  });
+
+  test('of figures that have changed since they were read is refused', async ({
+    company,
+    round,
+  }) => {
+    const { agent, supervisor } = company;
+    const { userId, fingerprint } = await readItem(supervisor, FEBRUARY, agent);
+    await enterHours(supervisor, round, '2027-02-02', 120);
+
+    const { body } = await supervisor.post('/payroll-approvals', {
+      userId,
+      month: FEBRUARY,
+      fingerprint,
+    });
+
+    expect(body.error.reason).toBe('figures_changed');
+  });
+});
+
+describe('closing', () => {
+  test('takes ended months, once and in order', async ({
+    company: { manager },
+  }) => {
+    const results = [];
+    for (const month of [
+      MARCH,
+      '2026-12',
+      '2026-12',
+      '2026-11',
+      FEBRUARY,
+      JANUARY,
+    ]) {
+      results.push(await tryToClose(manager, month));
+    }
+
+    expect(results).toEqual([
+      [400, 'month_not_ended'],
+      [201, undefined],
+      [409, 'month_closed'],
+      [409, 'later_month_closed'],
+      [409, 'earlier_month_open'],
+      [201, undefined],
+    ]);
+  });
+
+  test('waits for flagged entries, and then approves everyone', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager } = company;
+    const id = await workVisit(agent, round, '2027-02-02', '08:00', '08:10');
+    expect(await tryToClose(manager, FEBRUARY)).toEqual([
+      409,
+      'entries_to_review',
+    ]);
+
+    await manager.edit('work-times', `${id}_${agent.id}`, { reviewed: true });
+    await closeMonth(manager, FEBRUARY);
+
+    expect(await readPayroll(agent, FEBRUARY)).toMatchObject({
+      status: 'closed',
+      items: [{ workedMin: 10, missedMin: 360, approved: true }],
+    });
+  });
+
+  describe('during the month’s last night visit', () => {
+    const planLastNight = async (server, company) => {
+      const visit = await planTuesdays(server, company, {
+        date: '2027-02-28',
+        start: '22:00',
+        end: '02:00',
+        endsNextDay: true,
+      });
+      server.clock.set(at('00:30', '2027-03-01'));
+      return visit;
+    };
+
+    test('waits for its clock', async ({ server, company }) => {
+      const visit = await planLastNight(server, company);
+      await tapsOnVisit(company.agent, visit, '2027-02-28').start('22:00');
+
+      expect(await tryToClose(company.manager, FEBRUARY)).toEqual([
+        409,
+        'clocks_open',
+      ]);
+    });
+
+    test('leaves it to be missed in an adjustment', async ({
+      server,
+      company,
+    }) => {
+      const { agent, manager } = company;
+      await planLastNight(server, company);
+      await closeMonth(manager, FEBRUARY);
+
+      server.clock.advance(120);
+
+      expect(await listAdjustments(manager, MARCH, agent)).toEqual([
+        [FEBRUARY, { missedMin: 240 }],
+      ]);
+    });
+  });
+
+  test('counts the earlier writes of its batch, and adjusts for the later ones', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager } = company;
+    const hours = {
+      assignmentId: round.id,
+      userId: agent.id,
+      reason: 'Forgot',
+    };
+    const writes = [
+      buildPost('/work-times', {
+        ...hours,
+        date: '2027-02-02',
+        workedMin: 100,
+      }),
+      buildPost('/payroll-periods', { month: FEBRUARY }),
+      buildPost('/work-times', { ...hours, date: '2027-02-09', workedMin: 90 }),
+    ];
+
+    await manager.post('/batch', { writes });
+    const retry = await manager.post('/batch', { writes });
+
+    expect(retry.body.results.map(({ status }) => status)).toEqual([
+      201, 201, 201,
+    ]);
+    expect((await readItem(manager, FEBRUARY, agent)).workedMin).toBe(100);
+    expect(await listAdjustments(manager, MARCH, agent)).toEqual([
+      [FEBRUARY, { workedMin: 90, missedMin: -120 }],
+    ]);
+  });
+
+  test('counts each write that races it once, in the month or in the next', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager, supervisor } = company;
+    const enter = day => enterHours(supervisor, round, `2027-02-${day}`, 100);
+
+    await Promise.all([
+      enter('02'),
+      enter('09'),
+      closeMonth(manager, FEBRUARY),
+      enter('16'),
+      enter('23'),
+    ]);
+
+    const { workedMin } = await readItem(manager, FEBRUARY, agent);
+    const [adjustment] = (await readItem(manager, MARCH, agent)).adjustments;
+    expect(workedMin + (adjustment?.workedMin ?? 0)).toBe(400);
+  });
+});
+
+describe('a closed month', () => {
+  const readFiles = async manager => [
+    await manager.read(`/payroll?month=${JANUARY}&format=csv`),
+    await manager.read(`/timesheets?month=${JANUARY}`),
+  ];
+
+  test('keeps its files through late work and new names', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager, orgId } = company;
+    await closeMonth(manager, JANUARY);
+    const expected = await readFiles(manager);
+
+    await workVisit(agent, round, '2027-01-05', '08:00', '10:00');
+    await manager.edit('users', agent.id, {
+      displayName: 'Awa Sow',
+      staffNumber: '7',
+    });
+    await manager.edit('organizations', orgId, { name: 'Brightside Group' });
+
+    expect((await readFiles(manager)).map(String)).toEqual(
+      expected.map(String),
+    );
+  });
+
+  test('loses the name of an erased person', async ({ company, round }) => {
+    const { agent, manager } = company;
+    await enterHours(manager, round, '2027-01-05', 120);
+    await closeMonth(manager, JANUARY);
+
+    const request = await manager.create('deletion-requests', {
+      userId: agent.id,
+    });
+    await manager.edit('deletion-requests', request.id, { status: 'done' });
+
+    const [csv, pdf] = await readFiles(manager);
+    expect(String(csv)).toContain('Former employee,2027-01,Final,,120');
+    expect(csv + (await readPdf(pdf)).text).not.toContain('Awa');
+  });
+
+  test('is adjusted by its own settings, contracts and holidays', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager, orgId, site } = company;
+    await enterHours(manager, round, '2027-01-05', 120);
+    await closeMonth(manager, JANUARY);
+
+    await manager.edit('organizations', orgId, {
+      nightEnd: '09:00',
+      fullTimeWeeklyMin: 90,
+    });
+    await manager.create('work-contracts', {
+      userId: agent.id,
+      from: '2026-01-01',
+      weeklyMin: 60,
+    });
+    await manager.edit('sites', site.id, { closedOnHolidays: true });
+    for (const date of ['2027-01-05', '2027-01-26']) {
+      await manager.create('holidays', { date, name: 'Feast' });
+    }
+    await enterHours(manager, round, '2027-01-12', 120);
+
+    expect(await listAdjustments(manager, FEBRUARY, agent)).toEqual([
+      [JANUARY, { workedMin: 120, missedMin: -120 }],
+    ]);
+  });
+
+  test('gives late work to the next open month, once', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager } = company;
+    await closeMonth(manager, JANUARY);
+    await enterHours(manager, round, '2027-01-05', 120);
+    expect(await listAdjustments(manager, MARCH, agent)).toEqual([]);
+
+    await closeMonth(manager, FEBRUARY);
+    await enterHours(manager, round, '2027-01-05', 105);
+
+    expect(await listAdjustments(manager, FEBRUARY, agent)).toEqual([
+      [JANUARY, { workedMin: 120, missedMin: -120 }],
+    ]);
+    expect(await listAdjustments(manager, MARCH, agent)).toEqual([
+      [JANUARY, { workedMin: -15 }],
+    ]);
+  });
+
+  test('has its flagged late work reviewed before the next month closes', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager } = company;
+    await closeMonth(manager, JANUARY);
+
+    await workVisit(agent, round, '2027-01-05', '08:00', '20:00');
+
+    expect(await tryToClose(manager, FEBRUARY)).toEqual([
+      409,
+      'entries_to_review',
+    ]);
+  });
+
+  test('reopens only if it is the latest, and keeps the reason', async ({
+    company: { manager },
+  }) => {
+    const january = await closeMonth(manager, JANUARY);
+    const february = await closeMonth(manager, FEBRUARY);
+
+    expect((await reopenMonth(manager, january)).status).toBe(409);
+    expect((await reopenMonth(manager, february)).status).toBe(200);
+    expect(await closeMonth(manager, FEBRUARY)).toMatchObject({
+      id: february.id,
+      reopenings: [{ by: manager.id, reason: 'A visit was forgotten' }],
+    });
+  });
+});
