@@ -19,6 +19,7 @@ body,
 }
 
 /* A heading takes the focus after navigation, but is not a control. */
-h1:focus {
+h1:focus,
+h2:focus {
   outline: none;
 }

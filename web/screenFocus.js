@@ -23,3 +23,14 @@ const moveFocus = () => {
  * screen's heading or, after Back, to the element that last had it there.
  */
 export const focusScreen = () => requestAnimationFrame(moveFocus);
+
+/** Focuses a panel's `heading`. The returned function gives the focus back, if closing the panel dropped it. */
+export const borrowFocus = heading => {
+  const previousElement = document.activeElement;
+  heading.setAttribute('tabindex', '-1');
+  heading.focus({ preventScroll: true });
+  return () => {
+    if (document.activeElement === document.body)
+      previousElement.focus({ preventScroll: true });
+  };
+};

@@ -5,7 +5,7 @@ import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
 import { locks } from './locks.js';
 import { photos } from './photos.js';
-import { focusScreen } from './screenFocus.js';
+import { borrowFocus, focusScreen } from './screenFocus.js';
 
 const secretStorage = createAsyncStorage('tidyround-secrets');
 
@@ -25,6 +25,8 @@ export const services = {
   photos,
   files,
   focusScreen,
+  borrowFocus,
+  hasFinePointer: matchMedia('(pointer: fine)').matches,
   setDocumentLanguage: language => (document.documentElement.lang = language),
   setDocumentTitle: title =>
     (document.title = title ? `${title} · Tidyround` : 'Tidyround'),

@@ -1,8 +1,13 @@
+import { getContractMin } from '../contracts/workContracts.js';
 import { isLead, reaches } from '../people/roles.js';
-import { isAbsent } from '../requests/absences.js';
+import { groupBy } from '../records/groupBy.js';
+import { indexAbsencesByUser } from '../requests/absences.js';
 import { matcherFor } from '../text/search.js';
 import { byName } from '../text/sorting.js';
+import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './attendance.js';
+import { isOnPlan } from './dayState.js';
+import { visitTimes } from './visits.js';
 import { hasState, needsAttention } from './visitState.js';
 
 // Every visit here comes from `addVisitState`. `filters` holds any of `siteId`,
@@ -13,14 +18,17 @@ const isChosen = (user, { agentId, teamId }) =>
 
 export const filterVisits = (records, visits, filters) => {
   if (!Object.values(filters).some(Boolean)) return visits;
-  const { siteId, agentId, teamId, attention, query } = filters;
+  const { siteId, agentId, attention, query } = filters;
   const matches = matcherFor(query ?? '');
 
   const passes = assignment => {
     if (siteId && assignment.siteId !== siteId) return false;
     const crew = assignment.agentIds.map(id => records.get('users', id));
+    // A visit with no crew belongs to no team yet, so every team may take it.
+    const hasChosenCrew =
+      crew.length === 0 ? !agentId : crew.some(user => isChosen(user, filters));
     return (
-      (!(agentId || teamId) || crew.some(user => isChosen(user, filters))) &&
+      hasChosenCrew &&
       matches(
         records.get('sites', assignment.siteId)?.name,
         records.get('sectors', assignment.sectorId)?.name,
@@ -36,19 +44,38 @@ export const filterVisits = (records, visits, filters) => {
   );
 };
 
-const groupedBy = (visits, idsOf) => {
-  const groups = new Map();
-  for (const visit of visits) {
-    for (const id of idsOf(visit.assignment)) {
-      if (!groups.has(id)) groups.set(id, []);
-      groups.get(id).push(visit);
-    }
+const getCrewIds = ({ assignment }) => assignment.agentIds;
+const getSiteIds = ({ assignment }) => [assignment.siteId];
+
+/** Adds up the time of the week's visits, whatever the filters, once for each key that `getKeys(visit)` lists. */
+const sumPlannedMinutes = ({ allVisits, days, timeZone }, getKeys) => {
+  const totals = new Map();
+  for (const visit of allVisits) {
+    if (visit.date < days[0] || !isOnPlan(visit)) continue;
+    const { startsAt, endsAt } = visitTimes(visit, timeZone);
+    const minutes = minutesBetween(startsAt, endsAt);
+    for (const key of getKeys(visit))
+      totals.set(key, (totals.get(key) ?? 0) + minutes);
   }
-  return groups;
+  return totals;
 };
 
-const agentRows = (visits, { records, actor, days, filters }) => {
-  const groups = groupedBy(visits, ({ agentIds }) => agentIds);
+const getAbsenceKinds = (absences = [], days) =>
+  Object.fromEntries(
+    absences.flatMap(({ firstDay, lastDay, absenceKind }) =>
+      days
+        .filter(day => firstDay <= day && day <= lastDay)
+        .map(day => [day, absenceKind]),
+    ),
+  );
+
+const buildAgentRows = (visits, context) => {
+  const { records, actor, days, filters } = context;
+  const groups = groupBy(visits, getCrewIds);
+  const absencesByUser = indexAbsencesByUser(records.all('requests'));
+  const plannedMinutes = sumPlannedMinutes(context, visit =>
+    getCrewIds(visit).filter(id => !isUnavailable(records, id, visit.date)),
+  );
   const matches = matcherFor(filters.query ?? '');
   const isOfferedIdle = user =>
     !filters.siteId &&
@@ -70,13 +97,23 @@ const agentRows = (visits, { records, actor, days, filters }) => {
       visit =>
         !hasState(visit, 'to_cover') || !isUnavailable(records, id, visit.date),
     ),
-    absentDays: days.filter(day => isAbsent(records, id, day)),
+    absenceKinds: getAbsenceKinds(absencesByUser.get(id), days),
+    // The device holds only part of the week of another team's agent.
+    plannedMin: reaches(records, actor, id)
+      ? (plannedMinutes.get(id) ?? 0)
+      : null,
+    contractMin: getContractMin(records, id, days[0]),
   }));
 };
 
-const siteRows = (visits, { records, actor, filters }) => {
+const buildSiteRows = (visits, context) => {
+  const { records, actor, filters } = context;
   const { siteId, agentId, teamId, attention, query } = filters;
-  const groups = groupedBy(visits, assignment => [assignment.siteId]);
+  const groups = groupBy(visits, getSiteIds);
+  // A visit with no crew yet counts as one person's time.
+  const plannedMinutes = sumPlannedMinutes(context, ({ assignment }) =>
+    Array(assignment.agentIds.length || 1).fill(assignment.siteId),
+  );
   const matches = matcherFor(query ?? '');
   const isOfferedIdle = site =>
     isLead(actor) &&
@@ -94,13 +131,21 @@ const siteRows = (visits, { records, actor, filters }) => {
     kind: 'site',
     name,
     visits: groups.get(id) ?? [],
+    plannedMin: plannedMinutes.get(id) ?? 0,
+    contractMin: null,
   }));
 };
 
-/** A week's rows `by` 'agent' or 'site', under a row of the visits to cover. */
-export const boardRows = (visits, by, context) => {
+/**
+ * A week's rows `by` 'agent' or 'site', under a row of the visits to cover.
+ * `context` is `{ records, actor, timeZone, days, filters, allVisits }`.
+ */
+export const buildBoardRows = (visits, by, context) => {
   const toCover = visits.filter(visit => hasState(visit, 'to_cover'));
-  const rows = (by === 'site' ? siteRows : agentRows)(visits, context);
+  const rows = (by === 'site' ? buildSiteRows : buildAgentRows)(
+    visits,
+    context,
+  );
   return toCover.length > 0
     ? [{ id: 'cover', kind: 'cover', visits: toCover }, ...rows]
     : rows;

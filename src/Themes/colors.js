@@ -13,6 +13,7 @@ export const lightColors = {
   ...fixed,
   brand: '#085CA7',
   brandTint: '#E6EFF8',
+  inverseBrand: '#7DB8F0',
   onBrand: '#FFFFFF',
   header: '#085CA7',
   page: '#F1F2F7',
@@ -34,6 +35,7 @@ export const darkColors = {
   ...fixed,
   brand: '#7DB8F0',
   brandTint: '#17304A',
+  inverseBrand: '#085CA7',
   onBrand: '#06243F',
   header: '#0B3A66',
   page: '#0F1318',
@@ -54,3 +56,17 @@ export const darkColors = {
 /** Amber text is too dark for a bar or a ring, so charts have their own. */
 export const chartColor = (colors, tone) =>
   colors[`${tone}Chart`] ?? colors[tone];
+
+/** The marks that tell sites apart on the board, in both modes. */
+export const SITE_COLORS = [
+  '#2F7ED8',
+  '#8456C9',
+  '#12998A',
+  '#C9448B',
+  '#CF7318',
+  '#5F8F1F',
+  '#6B7789',
+  '#B8453A',
+  '#1B9DC4',
+  '#A88A00',
+];

@@ -1,5 +1,6 @@
 import admin from './admin.js';
 import appointments from './appointments.js';
+import board from './board.js';
 import closures from './closures.js';
 import common from './common.js';
 import coverRequests from './coverRequests.js';
@@ -28,6 +29,7 @@ import sync from './sync.js';
 export const strings = [
   admin,
   appointments,
+  board,
   closures,
   common,
   coverRequests,

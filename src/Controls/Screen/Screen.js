@@ -16,6 +16,9 @@ import { Header } from './Header.js';
 /** The names of the screens that the tabs or the open sidebar lead to. They have no Back. */
 export const RootScreens = createContext([]);
 
+/** Inside a SidePanel, the component that replaces a Screen's Frame. */
+export const PanelFrameContext = createContext(null);
+
 /** The header, the sync banner and a fixed `footer`, around children that do not scroll. */
 export const Frame = ({ footer, hidesBanner, children, ...header }) => {
   const styles = useStyles();
@@ -60,15 +63,17 @@ export const Screen = ({
   const isWide = useIsWide();
   const { KeyboardScroll = ScrollView } = useServices();
   const { bottom } = useSafeAreaInsets();
+  const PanelFrame = useContext(PanelFrameContext);
+  const Host = PanelFrame ?? Frame;
   return (
-    <Frame {...frame}>
+    <Host {...frame}>
       <KeyboardScroll
         ref={scrollRef}
         // Lets a keyboard scroll a screen that has no button.
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
-          isWide && styles.roomy,
+          isWide && !PanelFrame && styles.roomy,
           !frame.footer && { paddingBottom: bottom + 12 },
         ]}
       >
@@ -80,7 +85,7 @@ export const Screen = ({
           {children}
         </View>
       </KeyboardScroll>
-    </Frame>
+    </Host>
   );
 };
 

@@ -7,7 +7,10 @@ import { Line } from '../Layout.js';
 import { toast } from '../Toasts.js';
 import { FormSheet } from './FormSheet.js';
 
-/** Asks why, from `presets` or in free text, and queues `command` with the answer as `name`. */
+/**
+ * Asks why, from `presets` or in free text, and queues `command` with the answer
+ * as `name`. A list of `fields` queues it once for each, all or none.
+ */
 export const ReasonSheet = ({
   command,
   fields,
@@ -20,13 +23,15 @@ export const ReasonSheet = ({
   ...sheet
 }) => {
   const { t } = useTranslation();
-  const { submit } = useUserSession();
+  const { submitAll } = useUserSession();
   const label = placeholder ?? t('common.writeReason');
 
   const form = useForm({
     values: { [name]: '' },
     save: async values => {
-      await submit(command, { ...fields, ...values });
+      await submitAll(
+        [fields].flat().map(each => [command, { ...each, ...values }]),
+      );
       toast(savedMessage);
       onSaved?.();
     },

@@ -5,7 +5,7 @@ import { selectSyncStates } from '../../Redux/selectors.js';
 import { StatusChip } from '../Chips.js';
 import { IconCircle } from '../Icon.js';
 
-const LOOKS = {
+export const SYNC_LOOKS = {
   waiting: { icon: 'cloud-upload-outline', tone: 'warning' },
   failed: { icon: 'cloud-alert-outline', tone: 'bad' },
   changed: { icon: 'alert-circle-outline', tone: 'bad' },
@@ -25,9 +25,9 @@ export const SyncMark = ({ id, always, isIconOnly }) => {
   const label = t(`sync.states.${state}`);
   return isIconOnly ? (
     <View accessible role="img" aria-label={label}>
-      <IconCircle size={22} {...LOOKS[state]} />
+      <IconCircle size={22} {...SYNC_LOOKS[state]} />
     </View>
   ) : (
-    <StatusChip label={label} {...LOOKS[state]} />
+    <StatusChip label={label} {...SYNC_LOOKS[state]} />
   );
 };

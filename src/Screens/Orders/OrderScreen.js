@@ -13,6 +13,7 @@ import { Text } from '../../Controls/Text.js';
 import { useCan, useRun } from '../../Hooks/useCommands.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { useRecord } from '../../Hooks/useRecords.js';
+import { useOpenPage } from '../../Navigation/useOpenPage.js';
 import { OrderButtons, useAwaitsMe } from './Controls/OrderButtons.js';
 import { OrderLines } from './Controls/OrderLines.js';
 import { OrderStatus } from './Controls/OrderStatus.js';
@@ -23,6 +24,7 @@ const Order = ({ record: order, navigation }) => {
   const { t } = useTranslation();
   const { id, lines, note } = order;
   const site = useRecord('sites', order.siteId);
+  const openSite = useOpenPage('sites', order.siteId);
   const awaitsMe = useAwaitsMe(order);
   const run = useRun();
   const goBack = useGoBack();
@@ -55,6 +57,7 @@ const Order = ({ record: order, navigation }) => {
           icon="package-variant-closed"
           title={site?.name}
           subtitle={site?.addressText}
+          onPress={openSite}
         />
         <Line wrap>
           <OrderStatus order={order} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { filterVisits } from '@tidyround/domain/planning/board';
 import { isCarriedOver } from '@tidyround/domain/planning/today';
 import { addDays } from '@tidyround/domain/time/dates';
@@ -18,10 +19,11 @@ const selectListedVisits = (records, visits, { from, filters }, context) => {
 
 /**
  * The period and filters that the route and the search name, and their `visits`.
- * A period that starts today also lists last night's shifts.
+ * `allVisits` are not filtered. A period that starts today also lists last night's shifts.
  */
 export const usePlanningView = (route, query) => {
   const context = usePlanContext();
+  const navigation = useNavigation();
   const { siteId, agentId, teamId, attention, ...params } = route.params ?? {};
   const date = dateParam(route) ?? context.today;
   const span = useIsWide() || params.span === 'week' ? 'week' : 'day';
@@ -34,12 +36,30 @@ export const usePlanningView = (route, query) => {
     [siteId, agentId, teamId, attention, query],
   );
   const firstDate = from === context.today ? addDays(from, -1) : from;
-  const { visits: candidates, history } = useVisits(firstDate, to);
+  const { visits: allVisits, history } = useVisits(firstDate, to);
   const visits = useRecordSelector(
     selectListedVisits,
-    candidates,
+    allVisits,
     { from, filters },
     context,
   );
-  return { date, span, from, to, by, filters, visits, history };
+
+  // Today is left out of the address, so that the screen rolls over at midnight.
+  const selectDate = (day, otherParams) =>
+    navigation.setParams({
+      date: day === context.today ? undefined : day,
+      ...otherParams,
+    });
+  return {
+    date,
+    span,
+    from,
+    to,
+    by,
+    filters,
+    visits,
+    allVisits,
+    history,
+    selectDate,
+  };
 };

@@ -1,12 +1,11 @@
 import { editReport } from '@tidyround/domain/reports/reports';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
-import { Avatar } from '../../Controls/Avatar.js';
 import { Card, Section } from '../../Controls/Card.js';
 import { Line } from '../../Controls/Layout.js';
 import { Note } from '../../Controls/Note.js';
+import { PersonRow } from '../../Controls/PersonRow.js';
 import { PhotoSection } from '../../Controls/Photos/PhotoSection.js';
-import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { SharePdfButton } from '../../Controls/SharePdfButton.js';
@@ -14,7 +13,6 @@ import { SyncMark } from '../../Controls/Sync/SyncMark.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useRecord } from '../../Hooks/useRecords.js';
 import { EditedMark } from './Controls/EditedMark.js';
 import { EarlierVersions } from './Pages/EarlierVersions.js';
 import { LinkedIntervention } from './Pages/LinkedIntervention.js';
@@ -23,7 +21,6 @@ const Report = ({ record: report, navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, title, body, photoIds, interventionId, flags } = report;
-  const author = useRecord('users', report.authorId)?.displayName;
   const edit = useCan(editReport, report) && {
     icon: 'pencil-outline',
     label: t('common.edit'),
@@ -41,9 +38,8 @@ const Report = ({ record: report, navigation }) => {
           </Text>
           <SyncMark id={id} always />
         </Line>
-        <Row
-          leading={<Avatar name={author} size={38} />}
-          title={author}
+        <PersonRow
+          userId={report.authorId}
           subtitle={capitalise(format.dayAndTime(report.createdAt))}
           status={report.history.length > 0 && <EditedMark />}
         />

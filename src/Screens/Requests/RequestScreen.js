@@ -3,18 +3,19 @@ import { moveRequest } from '@tidyround/domain/requests/processing';
 import { nextStatusOf } from '@tidyround/domain/requests/requests';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
-import { Avatar } from '../../Controls/Avatar.js';
 import { Card } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';
 import { Divider, Line } from '../../Controls/Layout.js';
+import { PersonRow } from '../../Controls/PersonRow.js';
 import { PhotoSection } from '../../Controls/Photos/PhotoSection.js';
 import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
-import { Text, joinLabels } from '../../Controls/Text.js';
+import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecord } from '../../Hooks/useRecords.js';
+import { useOpenPage } from '../../Navigation/useOpenPage.js';
 import { NextStep } from './Controls/NextStep.js';
 import { RequestStatus } from './Controls/RequestStatus.js';
 import { WithdrawButton } from './Controls/WithdrawButton.js';
@@ -28,8 +29,8 @@ const Request = ({ record: request }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { type, subject, description } = request;
-  const author = useRecord('users', request.authorId)?.displayName;
   const site = useRecord('sites', request.siteId)?.name;
+  const openSite = useOpenPage('sites', request.siteId);
   const isProcessor = useCan(moveRequest, request);
 
   return (
@@ -50,13 +51,13 @@ const Request = ({ record: request }) => {
         </Line>
         {Boolean(description) && <Text selectable>{description}</Text>}
         <Divider />
-        <Row
-          leading={<Avatar name={author} size={38} />}
-          title={author}
-          subtitle={capitalise(
-            joinLabels(site, format.dayAndTime(request.createdAt)),
-          )}
+        <PersonRow
+          userId={request.authorId}
+          subtitle={capitalise(format.dayAndTime(request.createdAt))}
         />
+        {Boolean(site) && (
+          <Row icon="office-building-outline" title={site} onPress={openSite} />
+        )}
         <Assignee request={request} isProcessor={isProcessor} />
       </Card>
       {type === 'absence' && (

@@ -6,10 +6,11 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Icon, IconCircle } from '../../../Controls/Icon.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
+import { PersonRow } from '../../../Controls/PersonRow.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRecord } from '../../../Hooks/useRecords.js';
+import { useMe, useRecord } from '../../../Hooks/useRecords.js';
 import { StateChip } from '../Controls/StateChips.js';
 import { TYPE_ICONS, useDescribe } from '../useDescribe.js';
 
@@ -25,6 +26,7 @@ export const AppointmentSummary = ({ appointment }) => {
   const format = useFormat();
   const describe = useDescribe();
   const { id, type, at, durationMin, place } = appointment;
+  const me = useMe();
   const organiser = useRecord('users', appointment.organiserId);
 
   return (
@@ -50,6 +52,12 @@ export const AppointmentSummary = ({ appointment }) => {
       <Fact icon="account-tie-outline">
         {t('appointments.with', { person: organiser?.displayName })}
       </Fact>
+      {appointment.agentId !== me.id && (
+        <>
+          <Divider />
+          <PersonRow userId={appointment.agentId} />
+        </>
+      )}
     </Card>
   );
 };

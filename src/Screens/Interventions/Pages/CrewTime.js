@@ -5,14 +5,13 @@ import {
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { Fragment } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
-import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
 import { Divider, Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
-import { Row } from '../../../Controls/Row.js';
+import { PersonRow } from '../../../Controls/PersonRow.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useLookup, useRecord } from '../../../Hooks/useRecords.js';
+import { useLookup } from '../../../Hooks/useRecords.js';
 import {
   CorrectButton,
   ReviewButtons,
@@ -69,12 +68,10 @@ const TimeNotes = ({ workTime, entry }) => {
 const Member = ({ workTime, entry, hasBegun, correction }) => {
   const { t } = useTranslation();
   const formatClock = useClockWording();
-  const name = useRecord('users', entry.userId)?.displayName;
   return (
     <>
-      <Row
-        leading={<Avatar name={name} size={38} />}
-        title={name}
+      <PersonRow
+        userId={entry.userId}
         subtitle={entry.startedAt ? formatClock(entry) : t('hours.noTime')}
         aside={
           hasBegun && (

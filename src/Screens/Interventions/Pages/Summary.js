@@ -12,6 +12,7 @@ import { useSecond } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
+import { NameLink } from '../../../Controls/NameLink.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
@@ -108,7 +109,7 @@ export const Summary = ({ intervention, workTimes }) => {
     <Card>
       <Column>
         <Line spread>
-          <Text variant="title">{site?.name}</Text>
+          <NameLink entity="sites" id={intervention.siteId} variant="title" />
           <InterventionStatus status={getDisplayStatus(intervention)} />
         </Line>
         <Text variant="secondary">

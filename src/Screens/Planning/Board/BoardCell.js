@@ -1,76 +1,109 @@
-import { StyleSheet } from 'react-native';
+import { useContext, useState } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
-import { StatusChip } from '../../../Controls/Chips.js';
 import { Icon } from '../../../Controls/Icon.js';
-import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
-import { joinLabels } from '../../../Controls/Text.js';
+import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { TARGET } from '../../../Themes/metrics.js';
-import { getVisitProps } from '../getVisitProps.js';
+import { BoardContext } from './BoardContext.js';
+import { useBlockStyles } from './useBlockStyles.js';
 import { VisitBlock } from './VisitBlock.js';
 
-const FIRST_VISITS = 5;
+const MAX_COLLAPSED_VISITS = 4;
 
-/** One row's day: its visits, or a button that plans one. The first day also holds last night's shifts. */
-export const BoardCell = ({
-  row,
-  day,
-  isFirstDay,
-  formatLastContact,
-  onPlan,
-}) => {
+const PlanButton = ({ row, date }) => {
+  const styles = useBlockStyles();
   const { t } = useTranslation();
-  const dayName = useFormat().date(day, 'weekday');
-  const visits = row.visits.filter(
-    ({ date }) => date === day || (isFirstDay && date < day),
-  );
-  const isAbsent = row.absentDays?.includes(day);
-
-  if (visits.length === 0 && !isAbsent && onPlan && row.kind !== 'cover') {
-    return (
-      <Touchable
-        label={joinLabels(t('planning.new'), row.name, dayName)}
-        onPress={() => onPlan({ date: day, [`${row.kind}Id`]: row.id })}
-        style={styles.empty}
-      >
-        {({ hovered, focused }) => (
-          <Icon name="plus" tone={hovered || focused ? 'brand' : 'border'} />
-        )}
-      </Touchable>
-    );
-  }
+  const format = useFormat();
+  const { isDense, handlers } = useContext(BoardContext);
   return (
-    <>
-      {isAbsent && (
-        <StatusChip
-          icon="account-off-outline"
-          tone="muted"
-          label={t('planning.absent')}
-        />
+    <Touchable
+      label={joinLabels(
+        t('planning.new'),
+        row.name,
+        format.date(date, 'weekday'),
       )}
-      <ShowMore
-        items={visits}
-        first={FIRST_VISITS}
-        renderItem={visit => (
-          <VisitBlock
-            {...getVisitProps(visit)}
-            rowKind={row.kind}
-            rowId={row.id}
-            isCarriedOver={visit.date < day}
-            formatLastContact={formatLastContact}
-          />
-        )}
-      />
-    </>
+      onPress={() => handlers.onPlan({ date, [`${row.kind}Id`]: row.id })}
+      style={[isDense ? styles.dense : styles.touch, styles.planButton]}
+    >
+      {({ hovered, focused }) => {
+        if (hovered || focused)
+          return <Icon name="plus" size={16} tone="brand" />;
+        return !isDense && <Icon name="plus" tone="border" />;
+      }}
+    </Touchable>
   );
 };
 
-const styles = StyleSheet.create({
-  empty: {
-    flex: 1,
-    minHeight: TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+const AbsenceBlock = ({ kind }) => {
+  const styles = useBlockStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.block, styles.dense, styles.absence]}>
+      <Icon
+        name={kind === 'paid_leave' ? 'beach' : 'account-off-outline'}
+        size={13}
+        tone="muted"
+      />
+      <Text
+        variant="small"
+        tone="muted"
+        numberOfLines={1}
+        style={styles.regular}
+      >
+        {t(`requests.absenceKinds.${kind}`)}
+      </Text>
+    </View>
+  );
+};
+
+/** One row's day: its visits, or a button that plans one. The first day also holds last night's shifts. */
+export const BoardCell = ({ row, date, isFirstDay, highlights }) => {
+  const styles = useBlockStyles();
+  const { t } = useTranslation();
+  const { isDense, canPlan } = useContext(BoardContext);
+  // Cells are recycled, so the state names the cell that it belongs to.
+  const [expandedKey, setExpandedKey] = useState(null);
+  const cellKey = `${row.id} ${date}`;
+  const visits = row.visits.filter(
+    visit => visit.date === date || (isFirstDay && visit.date < date),
+  );
+  const absenceKind = row.absenceKinds?.[date];
+
+  if (visits.length === 0 && !absenceKind) {
+    return (
+      canPlan && row.kind !== 'cover' && <PlanButton row={row} date={date} />
+    );
+  }
+  const isCollapsed =
+    visits.length > MAX_COLLAPSED_VISITS && expandedKey !== cellKey;
+  const shownVisits = isCollapsed
+    ? visits.slice(0, MAX_COLLAPSED_VISITS - 1)
+    : visits;
+  return (
+    <>
+      {absenceKind && <AbsenceBlock kind={absenceKind} />}
+      {shownVisits.map((visit, index) => (
+        <VisitBlock
+          key={index}
+          visit={visit}
+          row={row}
+          isCarriedOver={visit.date < date}
+          highlights={highlights}
+        />
+      ))}
+      {isCollapsed && (
+        <Touchable
+          onPress={() => setExpandedKey(cellKey)}
+          style={[styles.block, isDense ? styles.dense : styles.touch]}
+        >
+          <Text variant="small" tone="brand" numberOfLines={1}>
+            {t('common.showMore', {
+              number: visits.length - shownVisits.length,
+            })}
+          </Text>
+        </Touchable>
+      )}
+    </>
+  );
+};

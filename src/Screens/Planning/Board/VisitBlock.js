@@ -1,117 +1,120 @@
 import { useTheme } from '@rneui/themed';
 import { getStateWithoutProblems } from '@tidyround/domain/planning/visitState';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useContext, useEffect, useRef } from 'react';
 import { Icon } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
+import { SYNC_LOOKS, useSyncState } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useLookup, useRecord } from '../../../Hooks/useRecords.js';
-import { RADIUS, TARGET } from '../../../Themes/metrics.js';
 import { useStateLook } from '../Controls/VisitState.js';
-import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
 import { slotText } from '../slotText.js';
-import { useOpenVisit } from '../useOpenVisit.js';
+import { BoardContext } from './BoardContext.js';
+import { useBlockStyles } from './useBlockStyles.js';
 
 const ORDINARY_STATES = ['planned', 'done', 'unknown'];
+const STRUCK_STATES = ['cancelled', 'closed'];
 
-const isRowProblem = ({ userId, state }, rowKind, rowId) => {
-  if (rowKind === 'agent') return userId === rowId;
-  return rowKind === 'site' || state === 'to_cover';
+const LONG_PRESS_MS = 350;
+
+/** The attendance of the row's people outranks the visit's own state. */
+const getRowState = (visit, row) => {
+  if (row.kind === 'cover') return 'to_cover';
+  const problem = visit.problems.find(
+    ({ userId }) => row.kind === 'site' || userId === row.id,
+  );
+  return problem?.state ?? getStateWithoutProblems(visit);
 };
 
-/** A visit in one row. The attendance of that row's people outranks the visit's state. */
-export const VisitBlock = memo(function VisitBlock({
-  id,
-  assignmentId,
-  date,
-  state: visitState,
-  problems,
-  rowKind,
-  rowId,
-  isCarriedOver,
-  formatLastContact,
-}) {
+const SyncIcon = ({ visit }) => {
+  const states = [useSyncState(visit.id), useSyncState(visit.assignment.id)];
+  const look = SYNC_LOOKS[states.find(state => state !== 'synced')];
+  return look ? <Icon name={look.icon} tone={look.tone} size={13} /> : null;
+};
+
+export const VisitBlock = ({ visit, row, isCarriedOver, highlights }) => {
+  const styles = useBlockStyles();
   const { colors } = useTheme().theme;
   const format = useFormat();
-  const openVisit = useOpenVisit();
-  const getUser = useLookup('users');
-  const assignment = useRecord('assignments', assignmentId);
-  const site = useRecord('sites', assignment?.siteId);
-  const rowProblems = problems.filter(problem =>
-    isRowProblem(problem, rowKind, rowId),
-  );
-  const state =
-    rowProblems[0]?.state ??
-    getStateWithoutProblems({ state: visitState, problems });
+  const { isDense, siteLooks, getUser, handlers } = useContext(BoardContext);
+  const blockRef = useRef(null);
+  const { id, date, assignment } = visit;
+  const state = getRowState(visit, row);
   const { label, icon, tone } = useStateLook(state);
-  if (!assignment) return null;
+  const isSelected = highlights.selectedIds?.includes(id);
+  const isFocusRequested = highlights.focusedId === id;
 
-  const visit = { id, date, assignment };
-  const formatNames = userIds =>
-    userIds.map(userId => getUser(userId)?.displayName).join(', ');
-  const missingIds = rowProblems
-    .filter(problem => problem.state === state)
-    .map(({ userId }) => userId);
-  const formatRemark = () => {
-    if (rowKind === 'cover') return formatNames(missingIds) || label;
-    const isPartOfCrew = missingIds.length < assignment.agentIds.length;
-    return joinLabels(
-      rowKind === 'site' && isPartOfCrew && formatNames(missingIds),
-      label,
-    );
-  };
-  const dayName = format.date(date, 'weekday');
-  const lines = [
-    isCarriedOver && dayName,
-    rowKind === 'site' ? formatNames(assignment.agentIds) : site?.name,
-    !ORDINARY_STATES.includes(state) && formatRemark(),
-    rowProblems.length === 1 && formatLastContact(rowProblems[0]),
-  ].filter(Boolean);
+  useEffect(() => {
+    if (!isFocusRequested) return;
+    blockRef.current.focus();
+    handlers.onFocused();
+  }, [isFocusRequested, handlers]);
+
+  const site = siteLooks.get(assignment.siteId);
+  const title =
+    row.kind === 'site'
+      ? assignment.agentIds
+          .map(userId => getUser(userId)?.displayName)
+          .join(', ') || label
+      : site?.name;
+  const time = isCarriedOver ? `–${assignment.end}` : assignment.start;
+  const textTone = ORDINARY_STATES.includes(state) ? 'text' : tone;
+  const textStyle = STRUCK_STATES.includes(state) && styles.struck;
+  const hasIcon = state !== 'planned' && row.kind !== 'cover';
+  const source = { visit, row };
 
   return (
     <Touchable
+      ref={blockRef}
       label={joinLabels(
-        ...new Set([dayName, slotText(assignment), ...lines, label]),
+        format.date(date, 'weekday'),
+        slotText(assignment),
+        title,
+        label,
       )}
-      onPress={() => openVisit(visit)}
-      style={[styles.block, { backgroundColor: colors[`${tone}Tint`] }]}
+      {...(isSelected !== undefined && {
+        role: 'checkbox',
+        'aria-checked': isSelected,
+      })}
+      delayPressIn={0}
+      delayLongPress={LONG_PRESS_MS}
+      onPress={() => handlers.onPress(source)}
+      onPressIn={event => handlers.onPressIn(source, event)}
+      onPressOut={handlers.onPressOut}
+      onLongPress={() => handlers.onLongPress(source)}
+      onContextMenu={event => handlers.onContextMenu(source, event)}
+      onKeyDownCapture={event => handlers.onKeyDown(source, event)}
+      style={[
+        styles.block,
+        styles.visit,
+        isDense ? styles.dense : styles.touch,
+        {
+          backgroundColor: colors[`${tone}Tint`],
+          borderStartColor: site?.color,
+        },
+        (isSelected || highlights.openId === id) && styles.highlighted,
+        highlights.draggedId === id && styles.dragged,
+      ]}
     >
-      <Line gap={2}>
-        {state !== 'planned' && <Icon name={icon} size={13} tone={tone} />}
-        <Text
-          variant="small"
-          tone={tone}
-          style={state === 'cancelled' && styles.struck}
-        >
-          {slotText(assignment)}
+      <Line gap={1}>
+        {isSelected ? (
+          <Icon name="checkbox-marked" size={13} tone="brand" />
+        ) : (
+          hasIcon && <Icon name={icon} size={13} tone={tone} />
+        )}
+        <Text variant="small" tone={textTone} style={textStyle}>
+          {time}
         </Text>
+        <SyncIcon visit={visit} />
       </Line>
-      {lines.map((line, index) => (
-        <Text
-          key={index}
-          variant="small"
-          tone={tone}
-          numberOfLines={3}
-          style={styles.plain}
-        >
-          {line}
-        </Text>
-      ))}
-      <VisitSyncMark visit={visit} isIconOnly />
+      <Text
+        variant="small"
+        tone={textTone}
+        numberOfLines={1}
+        style={[textStyle, styles.regular]}
+      >
+        {title}
+      </Text>
     </Touchable>
   );
-});
-
-const styles = StyleSheet.create({
-  block: {
-    minHeight: TARGET,
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    paddingVertical: 4,
-    borderRadius: RADIUS.field,
-  },
-  plain: { fontWeight: '400' },
-  struck: { textDecorationLine: 'line-through' },
-});
+};

@@ -4,7 +4,7 @@ import { Button } from '../../../Controls/Button.js';
 import { MonthCalendar } from '../../../Controls/MonthCalendar.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 
-export const DateSheet = ({ date, onChange, onClose }) => {
+export const DateSheet = ({ title, date, onChange, onClose }) => {
   const { t } = useTranslation();
   const today = useToday();
   const choose = day => {
@@ -21,7 +21,11 @@ export const DateSheet = ({ date, onChange, onClose }) => {
     />
   );
   return (
-    <Sheet title={t('planning.jump')} onClose={onClose} footer={footer}>
+    <Sheet
+      title={title ?? t('planning.jump')}
+      onClose={onClose}
+      footer={footer}
+    >
       <MonthCalendar value={date} onChange={choose} />
     </Sheet>
   );

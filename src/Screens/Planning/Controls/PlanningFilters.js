@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
+import { needsAttention } from '@tidyround/domain/planning/visitState';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Chip } from '../../../Controls/Chips.js';
@@ -10,54 +11,58 @@ import { useAll, useMe } from '../../../Hooks/useRecords.js';
 const countActive = records =>
   records.filter(({ active }) => active !== false).length;
 
-export const PlanningFilters = ({ filters, attentionCount }) => {
+export const AttentionFilter = ({ filters: { attention }, visits }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!isLead(useMe()) && !attention) return null;
+  return (
+    <Chip
+      title={t('planning.needsAttention')}
+      count={visits.filter(needsAttention).length}
+      isSelected={attention}
+      onPress={() =>
+        navigation.setParams({ attention: !attention || undefined })
+      }
+    />
+  );
+};
+
+/** A filter for each of `names` (siteId, agentId, teamId) that offers a choice. */
+export const RecordFilters = ({ filters, names }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
-  const sites = useAll('sites');
-  const teams = useAll('teams');
-  const people = useLedPeople();
-
-  const recordsByFilter = {
-    siteId: sites,
-    agentId: people,
-    teamId: teams.filter(team => isManager(me) || team.supervisorId === me.id),
+  const recordsByName = {
+    siteId: useAll('sites'),
+    agentId: useLedPeople(),
+    teamId: useAll('teams').filter(
+      team => isManager(me) || team.supervisorId === me.id,
+    ),
   };
-  const choices = Object.entries(recordsByFilter).filter(
-    ([name, records]) => filters[name] || countActive(records) > 1,
-  );
 
-  const set = (name, value) =>
-    navigation.setParams({ [name]: value || undefined });
+  return names
+    .filter(name => filters[name] || countActive(recordsByName[name]) > 1)
+    .map(name => (
+      <RecordFilter
+        key={name}
+        title={t(`fieldNames.${name}`)}
+        records={recordsByName[name]}
+        value={filters[name]}
+        onChange={value => navigation.setParams({ [name]: value ?? undefined })}
+      />
+    ));
+};
 
+export const CoverButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <>
-      {(isLead(me) || filters.attention) && (
-        <Chip
-          title={t('planning.needsAttention')}
-          count={attentionCount}
-          isSelected={filters.attention}
-          onPress={() => set('attention', !filters.attention)}
-        />
-      )}
-      {choices.map(([name, records]) => (
-        <RecordFilter
-          key={name}
-          title={t(`fieldNames.${name}`)}
-          records={records}
-          value={filters[name]}
-          onChange={value => set(name, value)}
-        />
-      ))}
-      {isLead(me) && (
-        <Button
-          small
-          kind="plain"
-          icon="account-switch-outline"
-          title={t('planning.absenceAndCover')}
-          onPress={() => navigation.navigate('Cover')}
-        />
-      )}
-    </>
+    <Button
+      small
+      kind="plain"
+      icon="account-switch-outline"
+      title={t('planning.absenceAndCover')}
+      onPress={() => navigation.navigate('Cover')}
+    />
   );
 };

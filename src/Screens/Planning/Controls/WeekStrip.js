@@ -1,16 +1,22 @@
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { weekOf } from '@tidyround/domain/time/period';
 import { capitalise } from '@tidyround/domain/translations/formats';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
+import { Deferred } from '../../../Controls/Deferred.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
-import { BUTTON_HEIGHT, RADIUS } from '../../../Themes/metrics.js';
+import { BUTTON_HEIGHT, RADIUS, TARGET } from '../../../Themes/metrics.js';
 import { WeekArrows } from './WeekArrows.js';
+import { WeekMarks } from './WeekMarks.js';
+
+// The days take this much of each arrow's padding.
+const ARROW_OVERLAP = 6;
 
 const Day = ({ day, isSelected, onPress }) => {
   const styles = useStyles();
@@ -48,37 +54,63 @@ const Day = ({ day, isSelected, onPress }) => {
   );
 };
 
-/** The arrows call `onChange`, and a day `onPickDay`. */
-export const WeekStrip = ({ date, isWholeWeek, onChange, onPickDay }) => {
+/** In a narrower window, arrows would leave each day less than a target's width. */
+export const MIN_WIDTH_WITH_ARROWS = 9 * TARGET - 2 * ARROW_OVERLAP;
+
+/** The week of `date`, marked for the visits that pass `filters`. It has arrows only with `onChangeWeek`. */
+export const WeekStrip = ({
+  date,
+  filters,
+  isWholeWeek,
+  onChangeWeek,
+  onPickDay,
+}) => {
   const styles = useStyles();
   const { from, to } = weekOf(date);
+  const days = useMemo(() => datesBetween(from, to), [from, to]);
+  const strip = (
+    <View
+      style={[
+        styles.days,
+        onChangeWeek && styles.betweenArrows,
+        isWholeWeek && styles.wholeWeek,
+      ]}
+    >
+      {days.map(day => (
+        <Day
+          key={day}
+          day={day}
+          isSelected={!isWholeWeek && day === date}
+          onPress={() => onPickDay(day)}
+        />
+      ))}
+      <Deferred>
+        <WeekMarks days={days} filters={filters} />
+      </Deferred>
+    </View>
+  );
   return (
     <Line gap={0} style={styles.band}>
-      <WeekArrows date={date} onChange={onChange} tone="onHeader">
-        <View style={[styles.days, isWholeWeek && styles.wholeWeek]}>
-          {datesBetween(from, to).map(day => (
-            <Day
-              key={day}
-              day={day}
-              isSelected={!isWholeWeek && day === date}
-              onPress={() => onPickDay(day)}
-            />
-          ))}
-        </View>
-      </WeekArrows>
+      {onChangeWeek ? (
+        <WeekArrows date={date} onChange={onChangeWeek} tone="onHeader">
+          {strip}
+        </WeekArrows>
+      ) : (
+        strip
+      )}
     </Line>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
-  band: { paddingBottom: 12 },
+  band: { paddingBottom: 20 },
   days: {
     flex: 1,
     flexDirection: 'row',
-    // The days borrow the arrows' padding, to be a thumb wide on most phones.
-    marginHorizontal: -6,
+    marginHorizontal: 6,
     borderRadius: RADIUS.field,
   },
+  betweenArrows: { marginHorizontal: -ARROW_OVERLAP },
   wholeWeek: { backgroundColor: colors.onHeaderTint },
   day: {
     flex: 1,

@@ -9,6 +9,7 @@ import { useMinute } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
 import { Card } from '../../../Controls/Card.js';
+import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -66,7 +67,7 @@ const CrewLine = ({ userIds, state, detail }) => {
   );
 };
 
-const VisitCard = ({ visit, formatLastContact }) => {
+const VisitCard = ({ visit, formatLastContact, isSelected, onToggle }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useMinute();
@@ -83,9 +84,14 @@ const VisitCard = ({ visit, formatLastContact }) => {
     id => !problems.some(({ userId }) => userId === id),
   );
   const rhythm = !isLead(me) && formatRhythm(assignment, { t, format });
+  const isSelecting = isSelected !== undefined;
 
   return (
-    <Card onPress={() => openVisit(visit)}>
+    <Card
+      {...(isSelecting && { role: 'checkbox', 'aria-checked': isSelected })}
+      onPress={() => (isSelecting ? onToggle(visit) : openVisit(visit))}
+      onLongPress={onToggle && (() => onToggle(visit))}
+    >
       <Line gap={10} style={styles.top}>
         <Column style={styles.slot}>
           <Text variant="title">{assignment.start}</Text>
@@ -98,8 +104,15 @@ const VisitCard = ({ visit, formatLastContact }) => {
             <VisitSyncMark visit={visit} />
           </Line>
         </Column>
+        {isSelecting && (
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            size={28}
+            tone="brand"
+          />
+        )}
       </Line>
-      {otherIds.length > 0 && (
+      {(otherIds.length > 0 || problems.length === 0) && (
         <CrewLine
           userIds={otherIds}
           state={getStateWithoutProblems(visit)}
@@ -118,9 +131,12 @@ const VisitCard = ({ visit, formatLastContact }) => {
   );
 };
 
+/** `isSelected` is undefined unless visits are being selected. */
 export const VisitItem = memo(function VisitItem({
   assignmentId,
   formatLastContact,
+  isSelected,
+  onToggle,
   ...fields
 }) {
   const assignment = useRecord('assignments', assignmentId);
@@ -129,6 +145,8 @@ export const VisitItem = memo(function VisitItem({
     <VisitCard
       visit={{ ...fields, assignment }}
       formatLastContact={formatLastContact}
+      isSelected={isSelected}
+      onToggle={onToggle}
     />
   );
 });

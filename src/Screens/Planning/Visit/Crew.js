@@ -6,11 +6,10 @@ import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import { getVisibleAttendance } from '@tidyround/domain/planning/visitState';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
-import { Avatar } from '../../../Controls/Avatar.js';
 import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { Divider } from '../../../Controls/Layout.js';
-import { Row } from '../../../Controls/Row.js';
+import { PersonRow } from '../../../Controls/PersonRow.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import {
@@ -40,10 +39,9 @@ const selectSupervisor = (records, user) =>
     ? undefined
     : records.get('users', supervisorIdOf(records, user));
 
-const PersonRow = ({ user, ...rowProps }) => (
-  <Row
-    leading={<Avatar name={user.displayName} size={38} />}
-    title={user.displayName}
+const ContactRow = ({ user, ...rowProps }) => (
+  <PersonRow
+    userId={user.id}
     action={user.id !== useMe().id && <CallButton user={user} />}
     {...rowProps}
   />
@@ -119,7 +117,7 @@ const CrewMember = ({ visit, userId, state, answer, formatLastContact }) => {
 
   return (
     <>
-      <PersonRow user={user} {...describeAttendance()} />
+      <ContactRow user={user} {...describeAttendance()} />
       {problem && isLead(me) && <ReplaceButton visit={visit} user={user} />}
     </>
   );
@@ -161,7 +159,7 @@ export const Crew = ({ visit }) => {
       {supervisor && !agentIds.includes(supervisor.id) && (
         <>
           <Divider />
-          <PersonRow user={supervisor} subtitle={t('roles.supervisor')} />
+          <ContactRow user={supervisor} subtitle={t('roles.supervisor')} />
         </>
       )}
     </Section>

@@ -10,6 +10,7 @@ import {
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
+import { NameLink } from '../../../Controls/NameLink.js';
 import { Note } from '../../../Controls/Note.js';
 import { Row } from '../../../Controls/Row.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
@@ -51,17 +52,14 @@ export const VisitSummary = ({ visit }) => {
   const { startsAt, endsAt } = visitTimes(visit, format.timeZone);
   const cancelReason =
     state === 'cancelled' && (work?.cancelReason ?? assignment.cancelReason);
-  const { siteName, sectorName, address } = useRecordSelector(
-    selectPlace,
-    assignment,
-  );
+  const { sectorName, address } = useRecordSelector(selectPlace, assignment);
   const repeatText = useRecordSelector(selectRepeatText, visit, { t, format });
 
   return (
     <Card>
       <Column gap={4}>
         <Line spread wrap gap={4}>
-          <Text variant="heading">{siteName}</Text>
+          <NameLink entity="sites" id={assignment.siteId} variant="heading" />
           <VisitState state={state} />
         </Line>
         <Line spread wrap gap={4}>

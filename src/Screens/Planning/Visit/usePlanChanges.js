@@ -20,7 +20,7 @@ const SCOPE_ICONS = {
   day: 'calendar-today',
   following: 'calendar-arrow-right',
 };
-const CANCEL_REASONS = ['closed', 'client', 'holiday', 'mistake'];
+export const CANCEL_REASONS = ['closed', 'client', 'holiday', 'mistake'];
 
 const selectScopes = (records, visit, context) =>
   getScopes(visit, { ...context, records });

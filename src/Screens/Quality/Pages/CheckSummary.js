@@ -11,8 +11,9 @@ import { Button } from '../../../Controls/Button.js';
 import { Card } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
+import { NameLink } from '../../../Controls/NameLink.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
-import { Text, joinLabels } from '../../../Controls/Text.js';
+import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
@@ -61,10 +62,7 @@ const ChangeSinceLast = ({ check }) => {
 export const CheckSummary = ({ check }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { site, sector, agent, inspector } = useRecordSelector(
-    selectCheckNames,
-    check,
-  );
+  const { sector, inspector } = useRecordSelector(selectCheckNames, check);
   const [showsHistory, setShowsHistory] = useState(false);
   const lastEdit = check.history.at(-1);
   const editor = useRecord('users', lastEdit?.by);
@@ -74,8 +72,9 @@ export const CheckSummary = ({ check }) => {
       <Line gap={16}>
         <CheckRing check={check} size={84} />
         <Column fill>
-          <Text variant="heading">{site}</Text>
-          <Text>{joinLabels(sector, agent)}</Text>
+          <NameLink entity="sites" id={check.siteId} variant="heading" />
+          <Text>{sector}</Text>
+          <NameLink entity="users" id={check.agentId} />
           <Text variant="secondary">
             {t('quality.madeBy', {
               day: capitalise(format.day(check.date)),

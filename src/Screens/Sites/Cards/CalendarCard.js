@@ -156,7 +156,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 1,
+    gap: 2,
     borderRadius: RADIUS.field,
     borderWidth: 1,
     borderColor: colors.border,

@@ -40,7 +40,7 @@ const SeriesRow = ({ assignment }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const today = useToday();
-  const { id, date, rhythmFrom, agentIds } = assignment;
+  const { id, date, agentIds } = assignment;
   const { sectorName } = useRecordSelector(selectPlace, assignment);
   const rhythm = formatRhythm(assignment, { t, format });
   const hasCrew = agentIds.length > 0;
@@ -51,8 +51,8 @@ const SeriesRow = ({ assignment }) => {
         rhythm ?? capitalise(format.date(date, 'weekdayShort')),
         slotText(assignment),
         rhythm &&
-          rhythmFrom > today &&
-          t('planning.from', { day: format.date(rhythmFrom, 'dayShort') }),
+          date > today &&
+          t('planning.from', { day: format.date(date, 'dayShort') }),
       )}
       aside={hasCrew && <CrewAvatars userIds={agentIds} />}
       status={!hasCrew && <VisitState state="to_cover" />}

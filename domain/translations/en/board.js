@@ -1,0 +1,43 @@
+export default {
+  refusals: {
+    move_cancelled: 'This visit is cancelled. Restore it first.',
+    already_in_crew: 'This person is already on that visit.',
+    slot_past: 'That time has passed. Choose a later day.',
+  },
+  board: {
+    hours: '{{planned}} h',
+    hoursOfContract: '{{planned}} / {{contract}} h',
+    closure: 'Closure',
+    moreFilters: 'More filters',
+    mouseHint:
+      'Drag a visit to move it, or press Shift and an arrow key. Right-click for its menu. Shift-click to select several.',
+    touchHint:
+      'Touch and hold a visit, then drag to move it, or let go for its menu.',
+    keyboardHint: 'Enter moves it here. Escape cancels.',
+    open: 'Open',
+    select: 'Select',
+    selectHint: 'Choose the visits to change',
+    selected_one: '{{count}} visit selected',
+    selected_other: '{{count}} visits selected',
+    actions: {
+      reassign: 'Reassign',
+      move: 'Change day',
+      cancel: 'Cancel…',
+    },
+    moveTo: 'Move to which day?',
+    whoIsReplaced: 'Who is replaced?',
+    nobody: 'Nobody for now',
+    nobodyHint: 'A visit with nobody on it is “To cover”',
+    moved: '{{site}} moved to {{day}}',
+    reassigned: '{{site}} moved to {{name}}, {{day}}',
+    unassigned: '{{name}} taken off {{site}}, {{day}}',
+    severalReassigned: '{{number}} visits moved to {{name}}',
+    severalChanged: '{{number}} visits changed',
+    siteClosed: 'The site is closed that day',
+    applyToFollowing: 'Apply to following',
+    appliedToFollowing: 'The following visits have changed too',
+    undo: 'Undo',
+    undone: 'Change undone',
+    dismiss: 'Dismiss',
+  },
+};

@@ -1,0 +1,43 @@
+export default {
+  refusals: {
+    move_cancelled: 'Esta visita está cancelada. Restáurela primero.',
+    already_in_crew: 'Esta persona ya está en esa visita.',
+    slot_past: 'Esa hora ya ha pasado. Elija un día posterior.',
+  },
+  board: {
+    hours: '{{planned}} h',
+    hoursOfContract: '{{planned}} / {{contract}} h',
+    closure: 'Cierre',
+    moreFilters: 'Más filtros',
+    mouseHint:
+      'Arrastre una visita para moverla, o pulse Mayús y una flecha. Clic derecho para su menú. Mayús y clic para seleccionar varias.',
+    touchHint:
+      'Mantenga pulsada una visita y arrástrela para moverla, o suéltela para ver su menú.',
+    keyboardHint: 'Intro la mueve aquí. Esc cancela.',
+    open: 'Abrir',
+    select: 'Seleccionar',
+    selectHint: 'Elija las visitas que quiere cambiar',
+    selected_one: '{{count}} visita seleccionada',
+    selected_other: '{{count}} visitas seleccionadas',
+    actions: {
+      reassign: 'Reasignar',
+      move: 'Mover',
+      cancel: 'Cancelar…',
+    },
+    moveTo: '¿A qué día se mueve?',
+    whoIsReplaced: '¿A quién se sustituye?',
+    nobody: 'Nadie por ahora',
+    nobodyHint: 'Una visita sin agente queda «Por cubrir»',
+    moved: '{{site}}: visita movida al {{day}}',
+    reassigned: '{{site}}: visita asignada a {{name}}, {{day}}',
+    unassigned: '{{site}}: visita retirada a {{name}}, {{day}}',
+    severalReassigned: '{{number}} visitas asignadas a {{name}}',
+    severalChanged: '{{number}} visitas cambiadas',
+    siteClosed: 'El centro está cerrado ese día',
+    applyToFollowing: 'Aplicar a las siguientes',
+    appliedToFollowing: 'Las visitas siguientes también han cambiado',
+    undo: 'Deshacer',
+    undone: 'Cambio deshecho',
+    dismiss: 'Ocultar',
+  },
+};

@@ -1,0 +1,43 @@
+export default {
+  refusals: {
+    move_cancelled: 'Ce passage est annulé. Rétablissez-le d’abord.',
+    already_in_crew: 'Cette personne fait déjà ce passage.',
+    slot_past: 'Cet horaire est passé. Choisissez un jour à venir.',
+  },
+  board: {
+    hours: '{{planned}} h',
+    hoursOfContract: '{{planned}} / {{contract}} h',
+    closure: 'Fermeture',
+    moreFilters: 'Plus de filtres',
+    mouseHint:
+      'Glissez un passage pour le déplacer, ou appuyez sur Maj et une flèche. Clic droit pour son menu. Maj-clic pour en sélectionner plusieurs.',
+    touchHint:
+      'Appuyez longuement sur un passage, puis glissez pour le déplacer, ou relâchez pour son menu.',
+    keyboardHint: 'Entrée le déplace ici. Échap annule.',
+    open: 'Ouvrir',
+    select: 'Sélectionner',
+    selectHint: 'Choisissez les passages à modifier',
+    selected_one: '{{count}} passage sélectionné',
+    selected_other: '{{count}} passages sélectionnés',
+    actions: {
+      reassign: 'Réaffecter',
+      move: 'Déplacer',
+      cancel: 'Annuler…',
+    },
+    moveTo: 'Déplacer à quel jour ?',
+    whoIsReplaced: 'Qui faut-il remplacer ?',
+    nobody: 'Personne pour l’instant',
+    nobodyHint: 'Un passage sans agent est « À remplacer »',
+    moved: '{{site}} : passage déplacé au {{day}}',
+    reassigned: '{{site}} : passage confié à {{name}}, {{day}}',
+    unassigned: '{{site}} : passage retiré à {{name}}, {{day}}',
+    severalReassigned: '{{number}} passages confiés à {{name}}',
+    severalChanged: '{{number}} passages modifiés',
+    siteClosed: 'Le site est fermé ce jour-là',
+    applyToFollowing: 'Appliquer aux suivants',
+    appliedToFollowing: 'Les passages suivants sont modifiés aussi',
+    undo: 'Annuler',
+    undone: 'Modification annulée',
+    dismiss: 'Masquer',
+  },
+};

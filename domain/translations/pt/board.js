@@ -1,0 +1,43 @@
+export default {
+  refusals: {
+    move_cancelled: 'Esta visita está cancelada. Reponha-a primeiro.',
+    already_in_crew: 'Esta pessoa já está nessa visita.',
+    slot_past: 'Essa hora já passou. Escolha um dia posterior.',
+  },
+  board: {
+    hours: '{{planned}} h',
+    hoursOfContract: '{{planned}} / {{contract}} h',
+    closure: 'Encerramento',
+    moreFilters: 'Mais filtros',
+    mouseHint:
+      'Arraste uma visita para a mover, ou prima Shift e uma seta. Clique direito para o menu. Shift e clique para selecionar várias.',
+    touchHint:
+      'Toque numa visita sem soltar e arraste para a mover, ou solte para ver o menu.',
+    keyboardHint: 'Enter move-a para aqui. Esc cancela.',
+    open: 'Abrir',
+    select: 'Selecionar',
+    selectHint: 'Escolha as visitas a alterar',
+    selected_one: '{{count}} visita selecionada',
+    selected_other: '{{count}} visitas selecionadas',
+    actions: {
+      reassign: 'Reatribuir',
+      move: 'Mover',
+      cancel: 'Cancelar…',
+    },
+    moveTo: 'Mover para que dia?',
+    whoIsReplaced: 'Quem vai ser substituído?',
+    nobody: 'Ninguém por agora',
+    nobodyHint: 'Uma visita sem agente fica «A substituir»',
+    moved: '{{site}}: visita movida para {{day}}',
+    reassigned: '{{site}}: visita atribuída a {{name}}, {{day}}',
+    unassigned: '{{site}}: visita retirada a {{name}}, {{day}}',
+    severalReassigned: '{{number}} visitas atribuídas a {{name}}',
+    severalChanged: '{{number}} visitas alteradas',
+    siteClosed: 'O local está encerrado nesse dia',
+    applyToFollowing: 'Aplicar às seguintes',
+    appliedToFollowing: 'As visitas seguintes também mudaram',
+    undo: 'Anular',
+    undone: 'Alteração anulada',
+    dismiss: 'Ocultar',
+  },
+};
