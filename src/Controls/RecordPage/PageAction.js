@@ -1,9 +1,30 @@
 import { StyleSheet } from 'react-native';
+import { useIsWide } from '../../Hooks/useIsWide.js';
 import { Button } from '../Button.js';
+import { Card } from '../Card.js';
+import { Icon } from '../Icon.js';
+import { Text } from '../Text.js';
 
-/** A secondary button of a RecordPage. On a phone, the actions share their row's width. */
-export const PageAction = props => (
-  <Button small kind="outline" style={styles.action} {...props} />
-);
+/** A secondary action of a RecordPage: a button at a desk, and one of a row of tiles on a phone. */
+export const PageAction = ({ icon, title, ...pressProps }) =>
+  useIsWide() ? (
+    <Button small kind="outline" icon={icon} title={title} {...pressProps} />
+  ) : (
+    <Card style={styles.tile} {...pressProps}>
+      <Icon name={icon} tone="brand" />
+      <Text variant="small" tone="brand" center>
+        {title}
+      </Text>
+    </Card>
+  );
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: 76,
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: 2,
+    padding: 7,
+  },
+});
