@@ -40,6 +40,7 @@ const recordAnswer = ({ records, record }, seenAt, notice, answer) => {
 export const confirmAppointment = {
   ...answering,
   name: 'confirmAppointment',
+  supersedesRefused: true,
   schema: z.object({ confirmed: z.literal(true), confirmedFor: instant }),
   apply: context =>
     recordAnswer(context, context.input.confirmedFor, 'confirmed', {
@@ -51,6 +52,7 @@ export const confirmAppointment = {
 export const askAnotherTime = {
   ...answering,
   name: 'askAnotherTime',
+  supersedesRefused: true,
   schema: z.object({ timeRequest: requiredText(500), insteadOf: instant }),
   apply: context =>
     recordAnswer(context, context.input.insteadOf, 'timeAsked', {

@@ -1,5 +1,6 @@
 import { isResendable } from '@tidyround/domain/commands/durability';
 import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
 import { BATCH_LIMIT } from '../../server/records/store.js';
 import { getExpectedEntries } from './workModel.js';
 
@@ -58,14 +59,45 @@ export const checkResends = ({ witness, person }, { crew }) => {
   return resentCount;
 };
 
+const ANSWER_COMMANDS = ['confirmAppointment', 'askAnotherTime'];
+
+/** Whether a later answer replaces the refused `write`, or a refused creation holds its fields. */
+const isSuperseded = (write, savedWrites, refusedWrites) => {
+  const isSameRecord = ({ recordId }) => recordId === write.recordId;
+  const laterWrites = savedWrites
+    .slice(savedWrites.indexOf(write) + 1)
+    .filter(isSameRecord);
+  if (ANSWER_COMMANDS.includes(write.command))
+    return laterWrites.some(({ command }) => command === write.command);
+
+  const creation = refusedWrites
+    .filter(isSameRecord)
+    .find(({ method }) => method === 'POST');
+  const { base, updatedAt, ...fields } = write.body;
+  return (
+    write.method === 'PATCH' &&
+    Boolean(creation) &&
+    Object.entries(fields).every(
+      ([name, value]) =>
+        isDeepStrictEqual(creation.body[name], value) ||
+        laterWrites.some(({ body }) => name in body),
+    )
+  );
+};
+
 export const checkWrites = device => {
-  const { savedKeys, verdicts, unstoredRefusals, undoneWrites, serverErrors } =
-    device.witness;
+  const {
+    savedWrites,
+    verdicts,
+    unstoredRefusals,
+    undoneWrites,
+    serverErrors,
+  } = device.witness;
   const { refused, deferred } = device.outbox();
   const rejectedKeys = new Set([...refused, ...deferred].map(({ key }) => key));
   assert.deepEqual(serverErrors, [], 'The server failed');
 
-  for (const key of savedKeys) {
+  for (const [key, write] of savedWrites) {
     if (undoneWrites.has(key) && !isResendable(undoneWrites.get(key))) continue;
     const statuses = [...(verdicts.get(key)?.statuses ?? [])];
     assert.ok(
@@ -73,9 +105,12 @@ export const checkWrites = device => {
       'A saved write never reached the server',
     );
     assert.ok(statuses.length <= 1, 'A repeated write was run again');
+    const isRefused = statuses.length === 0 || statuses[0] >= 300;
+    if (isRefused && isSuperseded(write, [...savedWrites.values()], refused))
+      continue;
     assert.equal(
       rejectedKeys.has(key),
-      statuses.length === 0 || statuses[0] >= 300,
+      isRefused,
       '"Not sent" differs from what was refused',
     );
   }

@@ -32,7 +32,8 @@ const judgesWrite = ({ status, body }) =>
 /** Remembers, apart from the app and the database, what one device saved and was told. */
 export const createWitness = () => {
   const witness = {
-    savedKeys: new Set(),
+    /** By key, in the order of their saves. */
+    savedWrites: new Map(),
     /** By key: the write, and every status that a server stored for it. */
     verdicts: new Map(),
     /** The keys of refusals that the database lacks: provisional ones, and undone ones. */
@@ -76,4 +77,4 @@ export const createWitness = () => {
 
 /** Notes the writes that `device` has told its user are saved. */
 export const recordSavedWrites = ({ witness, outbox }) =>
-  outbox().waiting.forEach(({ key }) => witness.savedKeys.add(key));
+  outbox().waiting.forEach(write => witness.savedWrites.set(write.key, write));

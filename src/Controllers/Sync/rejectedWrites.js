@@ -33,6 +33,18 @@ export const rebaseFields = ({ entity, body }, record) => {
     .merged;
 };
 
+// A creation that the server never refused is resent under its key, so its body must not change.
+const isMergeable = (creation, edit) =>
+  creation.method === 'POST' &&
+  ![SET_ASIDE, DEPENDS].includes(creation.error.code) &&
+  edit.method === 'PATCH' &&
+  edit.error.code === 'not_found' &&
+  edit.entity === creation.entity &&
+  edit.recordId === creation.recordId &&
+  Object.keys(edit.body).every(
+    name => name === 'base' || name in creation.body,
+  );
+
 /** What the user can do with the writes under "Not sent". Each takes a write's id. */
 export const createRejectedWrites = ({ services, store, device }, outbox) => {
   const listWrites = state =>
@@ -74,6 +86,32 @@ export const createRejectedWrites = ({ services, store, device }, outbox) => {
   };
 
   return {
+    /** Merges an edit into the refused write that was to create its record, leaving one entry. */
+    mergeIntoCreation: whenInState('refused', async edit => {
+      const creation = listWrites('refused').find(write =>
+        isMergeable(write, edit),
+      );
+      if (!creation) return;
+      const body = { ...creation.body, ...rebaseFields(edit, creation.body) };
+      await outbox.put({
+        writes: [{ ...creation, body }],
+        photos: outbox
+          .getPhotos()
+          .filter(({ writeId }) => writeId === edit.id)
+          .map(photo => ({ ...photo, writeId: creation.id })),
+      });
+      await outbox.remove({ writes: [edit] });
+    }),
+
+    /** Discards the refused attempts at the same command on the record of `write`. */
+    discardEarlierAttempts: async write => {
+      const writes = listWrites('refused').filter(
+        ({ command, recordId }) =>
+          command === write.command && recordId === write.recordId,
+      );
+      if (writes.length > 0) await outbox.remove({ writes });
+    },
+
     discard: whenInState('refused', discard),
 
     discardWithDependents: whenInState('refused', async write => {

@@ -98,6 +98,7 @@ export const createSender = ({ device }, { api, outbox, rejectedWrites }) => {
       if (isResent && isAboutErasedUser(error))
         await rejectedWrites.discardWithDependents(id);
     }
+    for (const { id } of refused) await rejectedWrites.mergeIntoCreation(id);
   };
 
   /** Returns the results of `batch`, or null if the whole request got our server's 500. */

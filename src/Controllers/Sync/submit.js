@@ -101,6 +101,7 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
       const write = { ...draft, recordId: outcome.id, position };
       const effect = buildEffect(write, outcome);
       return {
+        command,
         write,
         effect,
         photos: [
@@ -128,6 +129,10 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
       },
     });
     if (replacesId) await rejectedWrites.supersede(replacesId);
+    for (const { command, write } of queued) {
+      if (command.supersedesRefused)
+        await rejectedWrites.discardEarlierAttempts(write);
+    }
     return results.map(({ write }) => write.recordId);
   };
 
