@@ -5,6 +5,7 @@ import {
   bandOfItem,
 } from '@tidyround/domain/quality/score';
 import { Refusal } from '@tidyround/domain/records/refusal';
+import { getSectorName } from '@tidyround/domain/sites/sectorNames';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
@@ -98,7 +99,7 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   drawTitle(pdf, { kind, title: site.name, subtitle: site.addressText });
   drawScore(pdf, check, details.earlier);
   drawFacts(pdf, [
-    [t('fieldNames.sectorId'), sector.name],
+    [t('fieldNames.sectorId'), getSectorName(sector, locale)],
     [t('fieldNames.date'), day(check.date)],
     [t('fieldNames.agentId'), details.agent.displayName],
     [t('quality.inspector'), details.inspector.displayName],

@@ -1,4 +1,5 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
+import { getSectorName } from '@tidyround/domain/sites/sectorNames';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
@@ -42,7 +43,7 @@ const buildReportPdf = (details, pictures, { actor: { locale }, timeZone }) => {
     [t('reports.author'), author.displayName],
     [t('fieldNames.date'), `${day}, ${timeAt(report.createdAt, timeZone)}`],
     [t('fieldNames.siteId'), site?.name],
-    [t('fieldNames.sectorId'), sector?.name],
+    [t('fieldNames.sectorId'), sector && getSectorName(sector, locale)],
     [t('pdf.address'), site?.addressText],
     [t('pdf.client'), site?.clientName],
     [

@@ -1,6 +1,7 @@
 import { countVisit, emptyTally } from '@tidyround/domain/insights/tally';
 import { isManager } from '@tidyround/domain/people/roles';
 import { averageScore, bandOf } from '@tidyround/domain/quality/score';
+import { getSectorName } from '@tidyround/domain/sites/sectorNames';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { createPdf } from './pdf.js';
 import {
@@ -58,7 +59,10 @@ const drawLists = (pdf, { visits, extraJobs, checks, sectors }) => {
       ],
       rows: items.map(item => [
         formatDate(item.date, locale, 'weekdayShort'),
-        sectors.find(({ id }) => id === item.sectorId).name,
+        getSectorName(
+          sectors.find(({ id }) => id === item.sectorId),
+          locale,
+        ),
         ...cellsOf(item),
       ]),
     });

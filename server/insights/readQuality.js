@@ -6,7 +6,7 @@ import {
   queryInScope,
 } from '../hours/scope.js';
 
-const CHECKS = `(
+export const CHECKS = `(
   select * from quality_checks join scope using (org_id)
   where not voided and ${DATED_IN_PERIOD} and ${AT_SITE}
     and ${buildPersonCondition('agent_id', DATED_IN_PERIOD)}) checks`;

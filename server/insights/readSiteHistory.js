@@ -7,7 +7,9 @@ import {
   AT_SITE,
   CREATED_IN_PERIOD,
   DATED_IN_PERIOD,
+  buildPersonCondition,
   createRecordScope,
+  loadFigureScope,
   queryInScope,
 } from '../hours/scope.js';
 import { expandWithinLimit } from '../planning/periodLimit.js';
@@ -23,6 +25,7 @@ const CHECKS = `
     photo_ids as "photoIds"
   from quality_checks join scope using (org_id)
   where not voided and ${DATED_IN_PERIOD} and ${AT_SITE}
+    and ${buildPersonCondition('agent_id', DATED_IN_PERIOD)}
   order by date, created_at`;
 
 const REPORTS = `
@@ -32,9 +35,11 @@ const REPORTS = `
     join (select org_id, id as intervention_id, site_id from interventions) work
       using (org_id, intervention_id)
   where ${CREATED_IN_PERIOD} and ${AT_SITE}
+    and ${buildPersonCondition('author_id', CREATED_IN_PERIOD)}
   order by created_at`;
 
-const loadVisits = async (reader, scope) => {
+/** The visits of `scope` with their outcomes, oldest first. */
+export const loadVisits = async (reader, scope) => {
   const { db } = reader;
   const visits = expandWithinLimit(await loadAssignments(reader, scope), scope);
   const started = await loadStartedVisits(db, scope);
@@ -73,8 +78,11 @@ export const loadSiteHistory = async (reader, scope) => {
   };
 };
 
-/** The records that the caller may read of `{ siteId, from, to }`. */
-export const readSiteHistory = (context, caller, query) =>
-  context.store.read(caller, reader =>
-    loadSiteHistory(reader, createRecordScope(context, caller, query)),
-  );
+/** The records that the caller may read of `{ siteId, from, to, teamId? }`. */
+export const readSiteHistory = async (context, caller, query) => {
+  // A figure scope's own `caller` reaches former members, whose records must stay unread.
+  const scope = query.teamId
+    ? { ...(await loadFigureScope(context, caller, query)), caller }
+    : createRecordScope(context, caller, query);
+  return context.store.read(caller, reader => loadSiteHistory(reader, scope));
+};

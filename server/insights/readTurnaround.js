@@ -5,6 +5,10 @@ import {
   queryInScope,
 } from '../hours/scope.js';
 
+export const buildFiledCondition = authorColumn => `
+  ${CREATED_IN_PERIOD} and ${AT_SITE}
+  and ${buildPersonCondition(authorColumn, CREATED_IN_PERIOD)}`;
+
 // A median, because one forgotten order would swamp an average.
 const minutesUntil = instant => `
   round(percentile_cont(0.5) within group (
@@ -17,8 +21,7 @@ const ORDERS = `
     ${minutesUntil('decided_at')} as "decisionMin",
     ${minutesUntil('delivered_at')} as "deliveryMin"
   from orders join scope using (org_id)
-  where ${CREATED_IN_PERIOD} and ${AT_SITE}
-    and ${buildPersonCondition('requester_id', CREATED_IN_PERIOD)}`;
+  where ${buildFiledCondition('requester_id')}`;
 
 // The first entry is the filing: an absence that was filed as accepted never waited.
 const REQUESTS = `
@@ -31,8 +34,7 @@ const REQUESTS = `
       min(entry.at) filter (where entry.status = 'resolved') as resolved_at
     from jsonb_to_recordset(history - 0) as entry (at timestamptz, by uuid, status text)
     where history -> 0 ->> 'status' = 'open') steps
-  where ${CREATED_IN_PERIOD} and ${AT_SITE}
-    and ${buildPersonCondition('author_id', CREATED_IN_PERIOD)}`;
+  where ${buildFiledCondition('author_id')}`;
 
 /** How long the orders and requests that were filed in the period took. */
 export const readTurnaround = async (db, scope) => ({

@@ -68,7 +68,9 @@ const usePeriodName = period => {
   const format = useFormat();
   const { from, to } = period;
   if (isMonth(period)) return capitalise(format.date(from, 'month'));
-  return [from, to].map(day => format.date(day, 'dayShort')).join(' – ');
+  return [...new Set([from, to])]
+    .map(day => format.date(day, 'dayShort'))
+    .join(' – ');
 };
 
 /** `children` between two arrows, which call `onStep` with -1 and 1. */

@@ -11,6 +11,7 @@ import {
 } from '../support/figures.js';
 import { readPdf } from '../support/pdf.js';
 import { jpeg } from '../support/pictures.js';
+import { stockUp } from '../support/supplies.js';
 import { at, tapsOn } from '../support/taps.js';
 import { test } from '../support/work.js';
 
@@ -317,4 +318,98 @@ test('agents, unknown sites and bad periods are refused', async ({
   for (const id of [randomUUID(), 'nowhere']) {
     expect((await manager.get(`/sites/${id}/pdf?${WEEK}`)).status).toBe(404);
   }
+});
+
+const readFigureRecords = async (lead, query) =>
+  (await lead.read(`/insights/records?${query}`)).items;
+
+test('a bar’s visits span its whole period, and leave out cancelled ones and other teams', async ({
+  server,
+  company,
+}) => {
+  await liveAWeek(server, company);
+  const query = `kind=visits&from=2027-03-02&to=2027-03-10&teamId=${company.north.id}`;
+  const visits = await readFigureRecords(company.manager, query);
+
+  expect(
+    visits.map(({ date, outcome }) => `${date.slice(8)} ${outcome}`),
+  ).toEqual([
+    ...['10 open', '09 open', '08 open'],
+    ...['05 open', '04 done', '03 missed', '02 done'],
+  ]);
+});
+
+test('an agent’s figure opens only their checks of its period', async ({
+  server,
+  company,
+}) => {
+  const { supervisor, agent, colleague, place } = company;
+  await liveAWeek(server, company);
+  await check(supervisor, place, colleague, 1, 1);
+  const earlier = await check(supervisor, place, agent, 2, 2);
+  await supervisor.edit('quality-checks', earlier.id, { date: '2027-02-26' });
+
+  const checks = await readFigureRecords(
+    supervisor,
+    `kind=checks&${WEEK}&userId=${agent.id}`,
+  );
+  expect(checks.map(({ score }) => score).sort()).toEqual([70, 90]);
+});
+
+test('a weak item’s figure opens the checks that rated it', async ({
+  company,
+}) => {
+  const { supervisor, agent, place } = company;
+  await check(supervisor, place, agent, 2, 2);
+  const { id } = await supervisor.create('quality-checks', {
+    ...place,
+    agentId: agent.id,
+    date: TUESDAY,
+    items: [{ label: 'Windows', rating: 2 }],
+  });
+
+  expect(
+    await readFigureRecords(supervisor, `kind=checks&${WEEK}&label=Windows`),
+  ).toMatchObject([{ id }]);
+});
+
+test('the orders filed include those that are no longer pending', async ({
+  company,
+}) => {
+  const { id } = await (await stockUp(company)).order();
+  await company.supervisor.edit('orders', id, { status: 'approved' });
+
+  expect(
+    await readFigureRecords(company.supervisor, `kind=orders&${WEEK}`),
+  ).toMatchObject([{ id, status: 'approved', date: THURSDAY }]);
+});
+
+test('the requests filed come without their text', async ({
+  company: { agent, supervisor },
+}) => {
+  const { id } = await agent.create('requests', {
+    type: 'other',
+    subject: 'Private',
+  });
+
+  expect(await readFigureRecords(supervisor, `kind=requests&${WEEK}`)).toEqual([
+    { id, status: 'open', date: THURSDAY, authorId: agent.id, siteId: null },
+  ]);
+});
+
+test('a site’s history keeps to the chosen team', async ({
+  server,
+  company,
+}) => {
+  const { manager, site, north, south } = company;
+  await liveAWeek(server, company);
+  const countRecords = async team => {
+    const { visits, checks } = await manager.read(
+      `/sites/${site.id}/history?${WEEK}&teamId=${team.id}`,
+    );
+    return [visits.length, checks.length];
+  };
+
+  expect(await countRecords(north)).toEqual([6, 2]);
+  expect(await countRecords(south)).toEqual([0, 0]);
 });

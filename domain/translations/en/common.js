@@ -36,7 +36,7 @@ export default {
     hidePassword: 'Hide password',
     target: 'target {{score}}',
     view: 'View',
-    forYou: '{{total}} for you',
+    forYou: 'Waiting for you: {{total}}',
     extraJobs_one: '{{count}} extra job',
     extraJobs_other: '{{count}} extra jobs',
     language: 'Language',

@@ -71,6 +71,8 @@ export default {
     noneMissed: 'No visit was missed in this period.',
     noSites: 'No sites yet. A manager adds them in Admin.',
     history: 'History',
+    latestOnly:
+      'These are the latest {{total}}. Choose a shorter period, a team or a site to see the others.',
     noHistory: 'Nothing happened here in this period.',
     check: 'Quality check',
     checks: 'Quality checks',

@@ -36,7 +36,7 @@ export default {
     hidePassword: 'Ocultar la contraseña',
     target: 'objetivo {{score}}',
     view: 'Vista',
-    forYou: '{{total}} para usted',
+    forYou: 'Pendientes de usted: {{total}}',
     extraJobs_one: '{{count}} trabajo extra',
     extraJobs_other: '{{count}} trabajos extra',
     language: 'Idioma',

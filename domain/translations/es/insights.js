@@ -71,6 +71,8 @@ export default {
     noneMissed: 'No faltó ninguna visita en este periodo.',
     noSites: 'Aún no hay centros. Un gerente los añade en Administración.',
     history: 'Historial',
+    latestOnly:
+      'Estos son los {{total}} más recientes. Elija un periodo más corto, un equipo o un centro para ver los demás.',
     noHistory: 'No hubo actividad aquí en este periodo.',
     check: 'Control de calidad',
     checks: 'Controles de calidad',

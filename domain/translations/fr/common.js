@@ -36,7 +36,7 @@ export default {
     hidePassword: 'Masquer le mot de passe',
     target: 'objectif {{score}}',
     view: 'Vue',
-    forYou: '{{total}} pour vous',
+    forYou: 'À traiter par vous : {{total}}',
     extraJobs_one: '{{count}} travail ponctuel',
     extraJobs_other: '{{count}} travaux ponctuels',
     language: 'Langue',

@@ -73,6 +73,8 @@ export default {
     noSites:
       'Aucun site pour l’instant. Un responsable les ajoute dans l’administration.',
     history: 'Historique',
+    latestOnly:
+      'Voici les {{total}} plus récents. Choisissez une période plus courte, une équipe ou un site pour voir les autres.',
     noHistory: 'Aucune activité ici sur cette période.',
     check: 'Contrôle qualité',
     checks: 'Contrôles qualité',

@@ -36,7 +36,7 @@ export default {
     hidePassword: 'Ocultar a palavra-passe',
     target: 'objetivo {{score}}',
     view: 'Vista',
-    forYou: '{{total}} para si',
+    forYou: 'À sua espera: {{total}}',
     extraJobs_one: '{{count}} trabalho extra',
     extraJobs_other: '{{count}} trabalhos extra',
     language: 'Idioma',

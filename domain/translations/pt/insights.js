@@ -72,6 +72,8 @@ export default {
     noneMissed: 'Nenhuma visita ficou em falta neste período.',
     noSites: 'Ainda não há locais. Um gestor adiciona-os na Administração.',
     history: 'Histórico',
+    latestOnly:
+      'Estes são os {{total}} mais recentes. Escolha um período mais curto, uma equipa ou um local para ver os restantes.',
     noHistory: 'Não houve atividade aqui neste período.',
     check: 'Controlo de qualidade',
     checks: 'Controlos de qualidade',

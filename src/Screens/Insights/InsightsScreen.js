@@ -1,13 +1,9 @@
-import { isManager } from '@tidyround/domain/people/roles';
 import { useTranslation } from '../../Context/Language.js';
-import { Line } from '../../Controls/Layout.js';
-import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { PeriodBand } from '../../Controls/PeriodBand.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
-import { Caption } from '../../Controls/Text.js';
-import { useAll, useMe } from '../../Hooks/useRecords.js';
 import { FromServer } from './Controls/FromServer.js';
 import { Cell, Grid } from './Controls/Grid.js';
+import { TeamChoice } from './Controls/TeamChoice.js';
 import { HoursChart, VisitsChart } from './Pages/Charts.js';
 import { Headlines } from './Pages/Headlines.js';
 import { MissedVisits } from './Pages/MissedVisits.js';
@@ -15,27 +11,6 @@ import { AgentScores, SiteScores, WeakestItems } from './Pages/Rankings.js';
 import { Sites } from './Pages/Sites.js';
 import { Turnaround } from './Pages/Turnaround.js';
 import { useInsights, usePeriod } from './useInsights.js';
-
-const TeamChoice = ({ teamId, onChange }) => {
-  const { t } = useTranslation();
-  const me = useMe();
-  const teams = useAll('teams').filter(
-    ({ supervisorId }) => isManager(me) || supervisorId === me.id,
-  );
-  if (teams.length === 0) return null;
-  if (teams.length === 1 && !isManager(me))
-    return <Caption>{teams[0].name}</Caption>;
-  return (
-    <Line>
-      <RecordFilter
-        title={t('fieldNames.teamId')}
-        records={teams}
-        value={teamId}
-        onChange={id => onChange({ teamId: id ?? undefined })}
-      />
-    </Line>
-  );
-};
 
 const Dashboard = props => (
   <>

@@ -1,4 +1,5 @@
 import { isLead } from '@tidyround/domain/people/roles';
+import { FigureRecordsScreen } from './FigureRecordsScreen.js';
 import { InsightsScreen } from './InsightsScreen.js';
 
 export const insightRoutes = [
@@ -6,6 +7,12 @@ export const insightRoutes = [
     name: 'Insights',
     path: 'insights',
     getComponent: () => InsightsScreen,
+    isFor: isLead,
+  },
+  {
+    name: 'FigureRecords',
+    path: 'insights/records',
+    getComponent: () => FigureRecordsScreen,
     isFor: isLead,
   },
 ];

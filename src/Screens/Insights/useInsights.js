@@ -7,6 +7,7 @@ import { useUserSession } from '../../Context/Engine.js';
 import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 
 const insightsAnswer = z.looseObject({ days: z.array(z.any()) });
+const recordsAnswer = z.looseObject({ items: z.array(z.any()) });
 const historyAnswer = z.looseObject({ visits: z.array(z.any()) });
 
 const WORK_ENTITIES = [
@@ -44,16 +45,40 @@ export const useInsights = ({ from, to, teamId, siteId }) => {
   return useRemoteQuery(load, INSIGHTS_ENTITIES);
 };
 
-export const useSiteHistory = ({ from, to, siteId }, isEnabled = true) => {
+export const useSiteHistory = (
+  { from, to, siteId, teamId },
+  isEnabled = true,
+) => {
   const { api } = useUserSession();
   const load = useCallback(
     () =>
       api({
         path: `/sites/${siteId}/history`,
-        params: { from, to },
+        params: { from, to, teamId },
         answer: historyAnswer,
       }),
-    [api, from, to, siteId],
+    [api, from, to, siteId, teamId],
   );
   return useRemoteQuery(isEnabled && load, HISTORY_ENTITIES);
+};
+
+export const useFigureRecords = ({
+  kind,
+  from,
+  to,
+  teamId,
+  siteId,
+  userId,
+  label,
+}) => {
+  const { api } = useUserSession();
+  const load = useCallback(async () => {
+    const { items, more } = await api({
+      path: '/insights/records',
+      params: { kind, from, to, teamId, siteId, userId, label },
+      answer: recordsAnswer,
+    });
+    return { items: items.map(item => ({ ...item, kind })), more };
+  }, [api, kind, from, to, teamId, siteId, userId, label]);
+  return useRemoteQuery(load, INSIGHTS_ENTITIES);
 };

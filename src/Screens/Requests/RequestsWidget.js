@@ -6,7 +6,6 @@ import {
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
-import { joinLabels } from '../../Controls/Text.js';
 import { useAll } from '../../Hooks/useRecords.js';
 import { selectRequestCount } from './selectors.js';
 
@@ -29,7 +28,8 @@ export const RequestsWidget = () => {
       icon="message-alert-outline"
       title={t('requests.widget')}
       subtitle={
-        joinLabels(badgeLabel, summary.join(', ')) || t('requests.allAnswered')
+        [summary.join(', '), badgeLabel].filter(Boolean).join('\n') ||
+        t('requests.allAnswered')
       }
       count={unresolved.length}
       onPress={() => navigation.navigate('Requests')}

@@ -196,6 +196,7 @@ test('every view renders what the mutated writes stored', async ({
     `/hours?${period}&format=csv`,
     `/visits?${period}`,
     `/insights?${period}`,
+    `/insights/records?${period}&kind=checks&label=Floors`,
     `/sites/${site.id}/pdf?${period}`,
   ];
   for (const entity of ['reports', 'quality-checks']) {

@@ -7,7 +7,9 @@ import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
+import { OrderStatus } from '../../Orders/Controls/OrderStatus.js';
 import { ReportPicture } from '../../Reports/Items/ReportItem.js';
+import { RequestStatus } from '../../Requests/Controls/RequestStatus.js';
 import { selectUserNames } from '../selectors.js';
 
 const LOOKS = {
@@ -48,6 +50,19 @@ const ROWS = {
     people: [agentId],
     target: ['Check', { id }],
   }),
+  orders: order => ({
+    icon: 'package-variant-closed',
+    status: <OrderStatus order={order} />,
+    people: [order.authorId],
+    target: ['Order', { id: order.id }],
+  }),
+  requests: (request, t) => ({
+    icon: 'message-alert-outline',
+    title: t('requests.request'),
+    status: <RequestStatus request={request} />,
+    people: [request.authorId],
+    target: ['Request', { id: request.id }],
+  }),
   reports: report => ({
     leading: <ReportPicture report={report} size={38} />,
     people: [report.authorId],
@@ -55,17 +70,19 @@ const ROWS = {
   }),
 };
 
-export const HistoryItem = ({ entry }) => {
+/** `showsSite` is for a list that spans sites. */
+export const HistoryItem = ({ entry, showsSite }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
   const { detail, people, target, ...row } = ROWS[entry.kind](entry, t);
+  const site = useRecord('sites', entry.siteId);
   const sector = useRecord('sectors', entry.sectorId);
   const names = useRecordSelector(selectUserNames, people, entry.absentIds, t);
   return (
     <Row
+      title={entry.title ?? (showsSite || !sector ? site : sector)?.name}
       {...row}
-      title={entry.title ?? sector?.name}
       subtitle={joinLabels(capitalise(format.day(entry.date)), detail, names)}
       onPress={() => open(...target)}
     />

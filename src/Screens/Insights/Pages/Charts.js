@@ -8,10 +8,7 @@ import { wordHours } from '../wording.js';
 const MONTH_OF_DAYS = 31;
 const QUARTER_OF_WEEKS = 14;
 
-export const VisitsChart = ({
-  figures: { days, totals },
-  scope: { siteId, teamId },
-}) => {
+export const VisitsChart = ({ figures: { days, totals }, scope }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
@@ -52,7 +49,9 @@ export const VisitsChart = ({
         series={series}
         mostBars={hasRoom ? roomyBars : undefined}
         figureOf={({ done }) => done}
-        onOpen={({ from }) => open('Planning', { date: from, siteId, teamId })}
+        onOpen={({ from, to }) =>
+          open('FigureRecords', { ...scope, from, to, kind: 'visits' })
+        }
       />
     </Panel>
   );

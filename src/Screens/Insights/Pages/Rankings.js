@@ -40,7 +40,7 @@ const Ranking = ({ rows, nameOf, onOpen, empty, ...panel }) => {
   );
 };
 
-export const SiteScores = ({ figures, scope: { from, to } }) => {
+export const SiteScores = ({ figures, scope }) => {
   const { t } = useTranslation();
   const getSite = useLookup('sites');
   const open = useOpen();
@@ -50,12 +50,14 @@ export const SiteScores = ({ figures, scope: { from, to } }) => {
       title={t('insights.qualityBySite')}
       rows={figures.quality.sites}
       nameOf={({ id }) => getSite(id)?.name}
-      onOpen={({ id }) => open('Site', { id, from, to, show: 'checks' })}
+      onOpen={({ id }) =>
+        open('FigureRecords', { ...scope, kind: 'checks', siteId: id })
+      }
     />
   );
 };
 
-export const AgentScores = ({ figures, scope: { siteId } }) => {
+export const AgentScores = ({ figures, scope }) => {
   const { t } = useTranslation();
   const getUser = useLookup('users');
   const open = useOpen();
@@ -65,12 +67,14 @@ export const AgentScores = ({ figures, scope: { siteId } }) => {
       title={t('insights.qualityByAgent')}
       rows={figures.quality.agents}
       nameOf={({ id }) => getUser(id)?.displayName}
-      onOpen={({ id }) => open('Quality', { agentId: id, siteId })}
+      onOpen={({ id }) =>
+        open('FigureRecords', { ...scope, kind: 'checks', userId: id })
+      }
     />
   );
 };
 
-export const WeakestItems = ({ figures: { quality } }) => {
+export const WeakestItems = ({ figures: { quality }, scope }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
@@ -87,7 +91,9 @@ export const WeakestItems = ({ figures: { quality } }) => {
       empty={quality.count > 0 && t('insights.fullMarks')}
       rows={rows}
       nameOf={({ label }) => label}
-      onOpen={({ worstCheckId }) => open('Check', { id: worstCheckId })}
+      onOpen={({ label }) =>
+        open('FigureRecords', { ...scope, kind: 'checks', label })
+      }
     />
   );
 };

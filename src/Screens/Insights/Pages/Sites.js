@@ -15,7 +15,7 @@ const FIRST_SITES = 8;
 const findIn = (rows, site) => rows?.find(({ id }) => id === site.id);
 
 /** Every site in use, from the device, with its `figures` when the server gave them. */
-export const Sites = ({ figures, scope: { from, to } }) => {
+export const Sites = ({ figures, scope }) => {
   const { t } = useTranslation();
   const open = useOpen();
   const allSites = useAll('sites');
@@ -38,7 +38,7 @@ export const Sites = ({ figures, scope: { from, to } }) => {
       site={site}
       tally={findIn(figures?.sites, site)}
       score={findIn(figures?.quality.sites, site)?.score ?? null}
-      onPress={() => open('Site', { id: site.id, from, to })}
+      onPress={() => open('Site', { ...scope, id: site.id })}
     />
   );
   // Those that the chosen team works at come first.

@@ -7,16 +7,16 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { wordWait } from '../wording.js';
 
-const Waits = ({ screen, icon, figures, waits }) => {
+const Waits = ({ kind, title, icon, figures, waits, scope }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpen();
   return (
     <Section
       icon={icon}
-      title={t(`menu.${screen}`)}
+      title={title}
       aside={<Icon name="chevron-right" tone="muted" />}
-      onPress={() => open(screen)}
+      onPress={() => open('FigureRecords', { ...scope, kind })}
     >
       <Line style={{ alignItems: 'flex-start' }}>
         {waits.map(name => (
@@ -35,19 +35,26 @@ const Waits = ({ screen, icon, figures, waits }) => {
   );
 };
 
-export const Turnaround = ({ figures: { orders, requests } }) => (
-  <>
-    <Waits
-      screen="Orders"
-      icon="package-variant-closed"
-      figures={orders}
-      waits={['decisionMin', 'deliveryMin']}
-    />
-    <Waits
-      screen="Requests"
-      icon="message-alert-outline"
-      figures={requests}
-      waits={['answerMin', 'resolutionMin']}
-    />
-  </>
-);
+export const Turnaround = ({ figures: { orders, requests }, scope }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Waits
+        kind="orders"
+        title={t('menu.Orders')}
+        scope={scope}
+        icon="package-variant-closed"
+        figures={orders}
+        waits={['decisionMin', 'deliveryMin']}
+      />
+      <Waits
+        kind="requests"
+        title={t('menu.Requests')}
+        scope={scope}
+        icon="message-alert-outline"
+        figures={requests}
+        waits={['answerMin', 'resolutionMin']}
+      />
+    </>
+  );
+};

@@ -6,6 +6,7 @@ import { RADIUS } from '../../../Themes/metrics.js';
 import { PeriodBand } from '../../../Controls/PeriodBand.js';
 import { FromServer } from '../../Insights/Controls/FromServer.js';
 import { Cell, Grid } from '../../Insights/Controls/Grid.js';
+import { TeamChoice } from '../../Insights/Controls/TeamChoice.js';
 import { HoursChart, VisitsChart } from '../../Insights/Pages/Charts.js';
 import { Headlines } from '../../Insights/Pages/Headlines.js';
 import { AgentScores, WeakestItems } from '../../Insights/Pages/Rankings.js';
@@ -21,8 +22,9 @@ export const SiteInsights = ({ site }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const period = usePeriod(useRoute().params);
-  const scope = { ...period, siteId: site.id };
+  const { params } = useRoute();
+  const period = usePeriod(params);
+  const scope = { ...period, siteId: site.id, teamId: params.teamId };
   const insights = useInsights(scope);
   const history = useSiteHistory(scope);
   const props = { figures: insights.data, scope };
@@ -32,6 +34,7 @@ export const SiteInsights = ({ site }) => {
       <View style={[styles.period, isWide && styles.widePeriod]}>
         <PeriodBand period={period} onChange={navigation.setParams} />
       </View>
+      <TeamChoice teamId={scope.teamId} onChange={navigation.setParams} />
       <FromServer answer={insights}>
         <Headlines {...props} />
         <Grid>
