@@ -4,38 +4,21 @@ import { chartColor } from '../Themes/colors.js';
 import { Text, joinLabels } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-const Bar = ({
-  name,
-  value,
-  figure = value ?? '–',
-  tick,
-  tone = 'brand',
-  parts,
-  scale,
-  onPress,
-}) => {
+const Bar = ({ name, value, figure, tick, parts, scale, onPress }) => {
   const { colors } = useTheme().theme;
-  const Frame = onPress ? Touchable : View;
   const height = Math.max(3, value * scale);
-  const label = parts ? name : `${name}: ${figure}`;
   return (
-    <Frame
+    <Touchable
       // Voice control finds a button by the words that it shows.
-      aria-label={onPress ? joinLabels(String(figure), tick, name) : label}
+      label={joinLabels(figure, tick, name)}
       style={styles.column}
-      {...(onPress ? { onPress } : { accessible: true, role: 'img' })}
+      onPress={onPress}
     >
       <Text variant="secondary" center numberOfLines={1}>
         {figure}
       </Text>
-      <View
-        style={[
-          styles.bar,
-          parts && styles.slim,
-          { height, backgroundColor: colors.border },
-        ]}
-      >
-        {(parts ?? [{ value, tone }]).map(part => (
+      <View style={[styles.bar, { height, backgroundColor: colors.border }]}>
+        {parts.map(part => (
           <View
             key={part.tone}
             style={{
@@ -50,37 +33,36 @@ const Bar = ({
           {tick}
         </Text>
       )}
-    </Frame>
+    </Touchable>
   );
 };
 
 /**
- * Each bar is `{ name, value, figure, tick, tone, onPress }`. `name` is read
- * aloud, `tick` stands under the bar, and a null value leaves a gap. A stacked
- * bar also lists its `{ value, tone }` `parts`, from the bottom up.
+ * Each bar is `{ name, value, parts, figure, tick, onPress }`. `name` is read aloud,
+ * `tick` stands under the bar, and the `{ value, tone }` `parts` stack from the bottom up.
  */
-export const BarChart = ({
-  bars,
-  most = Math.max(1, ...bars.map(bar => bar.value)),
-  height = 56,
-  gap = 8,
-}) => (
-  <View style={[styles.chart, { gap }]}>
-    {bars.map(bar => (
-      <Bar key={bar.name} {...bar} scale={height / most} />
-    ))}
-  </View>
-);
+export const BarChart = ({ bars, height, gap }) => {
+  const scale = height / Math.max(1, ...bars.map(bar => bar.value));
+  return (
+    <View style={[styles.chart, { gap }]}>
+      {bars.map(bar => (
+        <Bar key={bar.name} {...bar} scale={scale} />
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row' },
   column: { flex: 1, gap: 2, justifyContent: 'flex-end' },
   bar: {
+    width: '100%',
+    maxWidth: 44,
+    alignSelf: 'center',
     flexDirection: 'column-reverse',
     overflow: 'hidden',
     borderTopStartRadius: 4,
     borderTopEndRadius: 4,
   },
-  slim: { width: '100%', maxWidth: 44, alignSelf: 'center' },
   tick: { fontSize: 11 },
 });
