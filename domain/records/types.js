@@ -52,6 +52,7 @@
  *   run it. It may throw a Refusal that says why not. Buttons ask it with an empty `input`.
  * @property {(context: CommandContext) => boolean} [admits] Lets in a user who can no
  *   longer read the record, and would get `not_found`.
+ * @property {boolean} [supersedesRefused] Queueing it discards its refused attempts on that record.
  * @property {boolean} [isTap] It records time, so the app adds `deviceId` and `sequence`.
  * @property {boolean} [skipsConflictCheck] For status changes and appended notes, which
  *   the record's state decides, and not the later `updatedAt`.

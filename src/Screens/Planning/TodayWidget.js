@@ -4,6 +4,7 @@ import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Card } from '../../Controls/Card.js';
 import { Divider } from '../../Controls/Layout.js';
+import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { Row } from '../../Controls/Row.js';
 import { joinLabels } from '../../Controls/Text.js';
 import { useMe, useRecordSelector, useWhere } from '../../Hooks/useRecords.js';
@@ -57,9 +58,11 @@ const AgentCard = ({
             t('common.extraJobs', { count: dueWork.length }),
         )}
       />
-      {dueWork.map(intervention => (
-        <DueWorkRow key={intervention.id} intervention={intervention} />
-      ))}
+      <ShowMore
+        first={3}
+        items={dueWork}
+        renderItem={intervention => <DueWorkRow intervention={intervention} />}
+      />
       <OtherVisits
         visits={visits.filter(({ id }) => id !== currentId)}
         showsNextDay={!currentId}

@@ -62,6 +62,7 @@ GET /payroll closed                 | yes no   no    no  | yes yes  no    no  | 
 GET /timesheets                     | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /margins                        | 403 -    -     403 | 403 -    -     403 | yes -    -     no
 GET /insights                       | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no
+GET /insights/records               | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no
 GET /sites/:id/history              | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /sites/:id/pdf                  | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /last-contacts                  | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no

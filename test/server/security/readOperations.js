@@ -120,6 +120,10 @@ export const VIEW_OPERATIONS = {
     ({ quality }) => quality.count > 0,
     siteId => ({ siteId }),
   ),
+  'GET /insights/records': buildQualityView(
+    ({ items }) => items.length > 0,
+    siteId => ({ siteId, kind: 'checks' }),
+  ),
   'GET /sites/:id/history': buildQualityView(({ checks }) => checks.length > 0),
   'GET /sites/:id/pdf': buildQualityView(file =>
     file.includes('/Subtype /Image'),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Row } from '../../../Controls/Row.js';
 import { joinLabels } from '../../../Controls/Text.js';
@@ -5,7 +6,7 @@ import { useRecord } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { useWhen } from '../../Interventions/useWhen.js';
 
-export const DueWorkRow = ({ intervention }) => {
+export const DueWorkRow = memo(function DueWorkRow({ intervention }) {
   const { t } = useTranslation();
   const open = useOpen();
   const formatSchedule = useWhen();
@@ -22,4 +23,4 @@ export const DueWorkRow = ({ intervention }) => {
       onPress={() => open('Intervention', { id })}
     />
   );
-};
+});
