@@ -6,6 +6,7 @@ import { files } from './files.js';
 import { locks } from './locks.js';
 import { photos } from './photos.js';
 import { borrowFocus, focusScreen } from './screenFocus.js';
+import { storage } from './storage.js';
 
 const secretStorage = createAsyncStorage('tidyround-secrets');
 
@@ -15,7 +16,7 @@ export const services = {
   language: navigator.language,
   fontFamily: '"Inter Variable", system-ui, sans-serif',
   newId: () => crypto.randomUUID(),
-  storage: createAsyncStorage('tidyround'),
+  storage,
   secrets: {
     get: () => secretStorage.getItem('tokens'),
     set: value => secretStorage.setItem('tokens', value),

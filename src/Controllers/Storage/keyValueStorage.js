@@ -9,7 +9,7 @@ const KEYS_PER_CALL = 500;
 /** The platform's storage refused a change, most often because the disk is full. */
 export class StorageError extends Error {
   constructor(cause) {
-    super(cause.message);
+    super(cause?.message);
     this.cause = cause;
   }
 }
