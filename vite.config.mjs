@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { lazyImports } from './scripts/lazyImports.mjs';
 
 const root = import.meta.dirname;
 
@@ -71,7 +72,7 @@ export default defineConfig(({ mode }) => {
     publicDir: path.join(root, 'web/public'),
     cacheDir: path.join(root, 'node_modules/.vite'),
     base: '/app/',
-    plugins: [jsxInJs, classicScript, VitePWA(installable)],
+    plugins: [jsxInJs, lazyImports(root), classicScript, VitePWA(installable)],
     define,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -2,7 +2,7 @@ import {
   CachesDirectoryPath,
   TemporaryDirectoryPath,
 } from '@dr.pogodin/react-native-fs';
-import { PHOTO_LONG_SIDE } from '@tidyround/domain/photos/attachments';
+import { PHOTO_LONG_SIDE } from '@tidyround/domain/photos/encoding';
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';

@@ -2,7 +2,7 @@ import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
-} from '@tidyround/domain/photos/attachments';
+} from '@tidyround/domain/photos/encoding';
 import { reportError } from './crashReports.js';
 
 const TIMEOUT_MS = 20_000;

@@ -1,4 +1,3 @@
-import { z } from 'zod';
-
 // The page's security policy forbids eval, which zod tries as each schema is made.
-z.config({ jitless: true });
+// zod reads this when it loads, so that it need not load before the first screen.
+globalThis.__zod_globalConfig = { jitless: true };

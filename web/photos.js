@@ -1,7 +1,7 @@
 import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
-} from '@tidyround/domain/photos/attachments';
+} from '@tidyround/domain/photos/encoding';
 import { createStore, del, get, set } from 'idb-keyval';
 import { chooseFiles } from './files.js';
 import { viewedPhotos } from './viewedPhotos.js';

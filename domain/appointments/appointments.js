@@ -1,5 +1,6 @@
 import { getCurrentLeadIds } from '../people/roles.js';
 import { Refusal } from '../records/refusal.js';
+import { sortBy } from '../text/sorting.js';
 import { addMinutes } from '../time/dates.js';
 
 export const hasOpenFollowUp = ({ followUpDue, followUpDone }) =>
@@ -52,3 +53,7 @@ export const tellOrganiser = (name, appointment, records) => {
   const to = getCurrentLeadIds(records, organiserId, agentId);
   return buildAppointmentNotice(to, name, appointment);
 };
+
+/** Those with a due date that is not ticked off, the most urgent first. */
+export const openFollowUps = candidates =>
+  sortBy(candidates.filter(hasOpenFollowUp), each => each.followUpDue);

@@ -2,11 +2,7 @@ import { z } from 'zod';
 import { date, optionalText, requiredText, someOf } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
-import {
-  hasOpenFollowUp,
-  refuseUnlessScheduled,
-  tellOrganiser,
-} from './appointments.js';
+import { refuseUnlessScheduled, tellOrganiser } from './appointments.js';
 import { saveChange } from './changeNotices.js';
 import { canManageAppointment } from './permissions.js';
 
@@ -19,10 +15,6 @@ export const resultFields = {
   followUpDue: date.nullable(),
   followUpDone: z.boolean(),
 };
-
-/** Those with a due date that is not ticked off, the most urgent first. */
-export const openFollowUps = appointments =>
-  sortBy(appointments.filter(hasOpenFollowUp), each => each.followUpDue);
 
 /**
  * Returns the `editAppointment` fields that toggle `followUpDone`. They include

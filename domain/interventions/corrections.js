@@ -15,7 +15,7 @@ import {
 import { noticeAbout } from './interventions.js';
 import { isTooEarly } from './limits.js';
 import { buildFlagNotices, reconcileWork } from './reconcile.js';
-import { interventionOf } from './startVisit.js';
+import { interventionOf } from './visitInterventions.js';
 import { workTimeId, workTimeOf } from './workTimes.js';
 
 const DAY_MIN = 24 * 60;

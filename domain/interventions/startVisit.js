@@ -3,56 +3,16 @@ import { z } from 'zod';
 import { isLead, reaches } from '../people/roles.js';
 import { getClosedState } from '../planning/closedDays.js';
 import { findSlot } from '../planning/history.js';
-import { findVisit, visitTimes } from '../planning/visits.js';
+import { findVisit } from '../planning/visits.js';
 import { date, requiredText, timeOfDay, uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { getRecordedStart } from './clock.js';
-import {
-  buildPlanCancellation,
-  newIntervention,
-  ruledOut,
-} from './interventions.js';
+import { ruledOut } from './interventions.js';
 import { refuseEarlyTap } from './limits.js';
 import { CANCEL_REASON_LENGTH, canRunWork } from './status.js';
-import { recordTap, recordsOwnTime, tapFields } from './taps.js';
-import { getWorkTimePlan, workTimeOf } from './workTimes.js';
-
-/** Returns the fields of an intervention that say where and when `visit` is. */
-const getPlan = (visit, timeZone) => {
-  const { startsAt, endsAt } = visitTimes(visit, timeZone);
-  return {
-    siteId: visit.assignment.siteId,
-    sectorId: visit.assignment.sectorId,
-    date: visit.date,
-    plannedStart: startsAt,
-    plannedEnd: endsAt,
-  };
-};
-
-/** A visit's intervention, or the one that its first start would create. */
-export const interventionOf = (visit, { records, timeZone }) => {
-  const { id, assignment } = visit;
-  const stored = records.get('interventions', id);
-  if (stored && stored.status !== 'planned') return stored;
-
-  // One that holds only an entry of 0 minutes still follows the plan.
-  return newIntervention(records, {
-    ...stored,
-    id,
-    adHoc: false,
-    assignmentId: assignment.id,
-    agentIds: assignment.agentIds,
-    formerAgentIds: assignment.formerAgentIds,
-    createdBy: assignment.createdBy,
-    ...getPlan(visit, timeZone),
-    ...(assignment.cancelled && {
-      status: 'cancelled',
-      outcome: 'cancelled',
-      cancelReason: assignment.cancelReason,
-      history: [buildPlanCancellation(assignment.updatedAt)],
-    }),
-  });
-};
+import { recordTap, tapFields } from './taps.js';
+import { getPlan, interventionOf } from './visitInterventions.js';
+import { getWorkTimePlan, recordsOwnTime, workTimeOf } from './workTimes.js';
 
 const isKnownAssignment = (assignment, { records, actor }) =>
   assignment.formerAgentIds.includes(actor.id) ||

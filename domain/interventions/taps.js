@@ -8,7 +8,7 @@ import { EVENT_TYPES } from './derive.js';
 import { getOwnEvents, isStart, isStop } from './events.js';
 import { isClosed, noticeAbout, workTimesOf } from './interventions.js';
 import { buildFlagNotices, reconcileWork } from './reconcile.js';
-import { workTimeOf } from './workTimes.js';
+import { recordsOwnTime, workTimeOf } from './workTimes.js';
 
 const MAX_CLOCK_SKEW_MIN = 2;
 
@@ -18,13 +18,6 @@ export const tapFields = {
   sequence: z.int().min(0).optional(),
   clockWasSetBack: z.boolean().optional(),
 };
-
-/** Whether the actor's tap for `status` moves their own clock, and not the crew's. */
-export const recordsOwnTime = (intervention, status, { records, actor }) =>
-  !isLead(actor) ||
-  intervention.agentIds.includes(actor.id) ||
-  workTimeOf(records, intervention, actor.id).events.length > 0 ||
-  (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');
 
 const buildTap = (
   { key, time, deviceTime, now, input, actor },

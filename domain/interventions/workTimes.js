@@ -1,4 +1,4 @@
-import { reaches } from '../people/roles.js';
+import { isLead, reaches } from '../people/roles.js';
 import { audienceOf } from '../records/audience.js';
 import { minutesBetween } from '../time/dates.js';
 import { interventions, workTimesOf } from './interventions.js';
@@ -77,3 +77,10 @@ export const workTimeOf = (records, intervention, userId) =>
     ...getWorkTimePlan(intervention),
     ...EMPTY_WORK_TIME,
   };
+
+/** Whether the actor's tap for `status` moves their own clock, and not the crew's. */
+export const recordsOwnTime = (intervention, status, { records, actor }) =>
+  !isLead(actor) ||
+  intervention.agentIds.includes(actor.id) ||
+  workTimeOf(records, intervention, actor.id).events.length > 0 ||
+  (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');

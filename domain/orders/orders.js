@@ -6,13 +6,12 @@ import {
 import {
   activeManagers,
   isMember,
-  leads,
-  managersOnly,
   responsibleLeadIds,
 } from '../people/roles.js';
 import { optionalText, uuid, withDefaults } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { orderLines } from './lines.js';
+import { ORDER_PERMISSIONS } from './permissions.js';
 
 export const ORDER_STATUSES = ['pending', 'approved', 'delivered', 'rejected'];
 
@@ -124,8 +123,7 @@ export const decideOrder = {
     { rejectReason: null },
   ),
   skipsConflictCheck: true,
-  allows: ({ records, actor, record }) =>
-    leads(records, actor, record.requesterId),
+  allows: ORDER_PERMISSIONS.pending,
   apply: context => {
     const { record, actor, time } = context;
     const { status, rejectReason } = context.input;
@@ -148,7 +146,7 @@ export const deliverOrder = {
   entity: 'orders',
   schema: z.object({ status: z.literal('delivered') }),
   skipsConflictCheck: true,
-  allows: managersOnly,
+  allows: ORDER_PERMISSIONS.approved,
   apply: context => {
     const { record, input, actor, time } = context;
     refuseFields({ status: record.status === 'pending' && 'skipped_step' });
@@ -171,11 +169,3 @@ export const deleteOrder = {
     return { remove: { orders: [record.id], notifications } };
   },
 };
-
-const NEXT_COMMANDS = { pending: decideOrder, approved: deliverOrder };
-
-/** Whether the order's next step is this user's to take. */
-export const orderAwaits = (records, actor, order) =>
-  Boolean(
-    NEXT_COMMANDS[order.status]?.allows({ records, actor, record: order }),
-  );

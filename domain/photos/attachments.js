@@ -2,8 +2,6 @@ import { setOf, uuid } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 
 export const PHOTO_LIMIT = 10;
-export const PHOTO_LONG_SIDE = 1600;
-export const PHOTO_QUALITY = 70;
 
 /** The entity behind each `ownerType`. */
 export const OWNER_ENTITIES = {

@@ -1,5 +1,5 @@
 import { getClockState } from '../interventions/clock.js';
-import { interventionOf } from '../interventions/startVisit.js';
+import { interventionOf } from '../interventions/visitInterventions.js';
 import { getSteps, runningInterventionOf } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';

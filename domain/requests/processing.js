@@ -17,6 +17,7 @@ import {
 } from './absences.js';
 import {
   REQUEST_STATUSES,
+  assigneeOf,
   getAuthorLeadIds,
   isUnresolved,
   requestNotice,
@@ -32,21 +33,6 @@ const fields = {
   outcome: z.enum(ABSENCE_OUTCOMES).nullable(),
   absenceKind: z.enum(ABSENCE_KINDS),
 };
-
-export const canProcess = (records, user, request) =>
-  Boolean(user?.active) && leads(records, user, request.authorId);
-
-// An assignee lapses when they leave, or the author changes team.
-export const assigneeOf = (records, request) => {
-  const assignee = records.get('users', request.assigneeId);
-  return canProcess(records, assignee, request) ? assignee : undefined;
-};
-
-/** Whether the request is this user's to move on: theirs, or nobody's yet. */
-export const requestAwaits = (records, actor, request) =>
-  isUnresolved(request) &&
-  canProcess(records, actor, request) &&
-  (assigneeOf(records, request) ?? actor).id === actor.id;
 
 const processorsOnly = ({ records, actor, record }) =>
   leads(records, actor, record.authorId) &&

@@ -1,5 +1,5 @@
 import { buildRemovableTarget } from '../notifications/targets.js';
-import { responsibleLeadIds } from '../people/roles.js';
+import { leads, responsibleLeadIds } from '../people/roles.js';
 
 export const REQUEST_TYPES = ['absence', 'equipment', 'incident', 'other'];
 
@@ -53,3 +53,18 @@ export const requestNotice = (name, request, actor, to) => ({
   params: { type: request.type, userId: actor.id },
   ...buildRemovableTarget('requests', request.id),
 });
+
+export const canProcess = (records, user, request) =>
+  Boolean(user?.active) && leads(records, user, request.authorId);
+
+// An assignee lapses when they leave, or the author changes team.
+export const assigneeOf = (records, request) => {
+  const assignee = records.get('users', request.assigneeId);
+  return canProcess(records, assignee, request) ? assignee : undefined;
+};
+
+/** Whether the request is this user's to move on: theirs, or nobody's yet. */
+export const requestAwaits = (records, actor, request) =>
+  isUnresolved(request) &&
+  canProcess(records, actor, request) &&
+  (assigneeOf(records, request) ?? actor).id === actor.id;

@@ -1,7 +1,7 @@
 import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
-} from '@tidyround/domain/photos/attachments';
+} from '@tidyround/domain/photos/encoding';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import sharp from 'sharp';
 import { createFairQueue } from '../limits/fairQueue.js';

@@ -19,7 +19,8 @@ const createProcessLocks = () => {
 
 /** The services that an entry need not hand in. */
 export const commonServices = () => ({
-  http: axios,
+  // Wrapped, so that axios loads with the first request.
+  http: { request: config => axios.request(config) },
   clock: { now: () => Date.now(), sleep },
   locks: createProcessLocks(),
   reportError: error => console.error(error),

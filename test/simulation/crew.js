@@ -1,4 +1,4 @@
-import { interventionOf } from '@tidyround/domain/interventions/startVisit';
+import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
 import {
   STEP_STATUSES,
   buildStepWrite,

@@ -1,5 +1,7 @@
-import { endOf } from '@tidyround/domain/appointments/appointments';
-import { openFollowUps } from '@tidyround/domain/appointments/followUp';
+import {
+  endOf,
+  openFollowUps,
+} from '@tidyround/domain/appointments/appointments';
 import { isLead } from '@tidyround/domain/people/roles';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { useMinute } from '../../Context/Clock.js';

@@ -1,4 +1,4 @@
-import { openFollowUps } from '@tidyround/domain/appointments/followUp';
+import { openFollowUps } from '@tidyround/domain/appointments/appointments';
 import { useCallback, useMemo } from 'react';
 import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';

@@ -12,8 +12,10 @@ import {
   workTimesOf,
 } from '@tidyround/domain/interventions/interventions';
 import { canCancel, getSteps } from '@tidyround/domain/interventions/steps';
-import { recordsOwnTime } from '@tidyround/domain/interventions/taps';
-import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
+import {
+  recordsOwnTime,
+  workTimeOf,
+} from '@tidyround/domain/interventions/workTimes';
 import { reaches } from '@tidyround/domain/people/roles';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { selectUserNames } from '../../Redux/selectUserNames.js';

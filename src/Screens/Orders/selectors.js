@@ -1,5 +1,5 @@
 import { repeatOf } from '@tidyround/domain/orders/lines';
-import { orderAwaits } from '@tidyround/domain/orders/orders';
+import { orderAwaits } from '@tidyround/domain/orders/permissions';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { createRecordSelector } from '../../Redux/createRecordSelector.js';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';

@@ -1,4 +1,4 @@
-import { interventionOf } from '@tidyround/domain/interventions/startVisit';
+import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
 import { isLead } from '@tidyround/domain/people/roles';
 import { lastDayShown } from '@tidyround/domain/planning/assignments';
 import { expandVisits, inTimeOrder } from '@tidyround/domain/planning/visits';

@@ -1,9 +1,9 @@
 import {
   assigneeOf,
   canProcess,
+  isUnresolved,
   requestAwaits,
-} from '@tidyround/domain/requests/processing';
-import { isUnresolved } from '@tidyround/domain/requests/requests';
+} from '@tidyround/domain/requests/requests';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 import { createRecordSelector } from '../../Redux/createRecordSelector.js';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';

@@ -1,4 +1,4 @@
-import { orderAwaits } from '@tidyround/domain/orders/orders';
+import { orderAwaits } from '@tidyround/domain/orders/permissions';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
