@@ -1,5 +1,3 @@
-// Hermes has no plural rules, so they must be there before the translator loads.
-import 'intl-pluralrules';
 import { useEffect } from 'react';
 import { AppRegistry, Appearance } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -12,6 +10,9 @@ import { syncInBackground } from './backgroundSync.js';
 import { reportError, tagCrashReports } from './crashReports.js';
 import { clearSharedFiles } from './files.js';
 import { services } from './services.js';
+
+// Hermes has no plural rules, so they must be there before the translator loads.
+import 'intl-pluralrules';
 
 const selectIsSignedOut = state => state.session.status === 'signedOut';
 

@@ -1,9 +1,10 @@
-// Builds both release bundles and the browser app, and fails if one contains development code.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { build } from 'vite';
 import { findLeaks } from './releaseLeaks.mjs';
+
+// Builds both release bundles and the browser app, and fails if one contains development code.
 
 // The hermes-compiler package has no binary for Linux on Arm.
 const HERMESC_PATHS = {

@@ -1,7 +1,8 @@
-// Draws both phones' icons and launch marks from web/public/mark.svg.
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+
+// Draws both phones' icons and launch marks from web/public/mark.svg.
 
 const root = path.join(import.meta.dirname, '..');
 const ANDROID = path.join(root, 'android/app/src/main/res');

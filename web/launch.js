@@ -1,11 +1,12 @@
-import './noEval.js';
-import './page.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App.js';
 import { createEngine } from '../src/Controllers/engine.js';
 import { askForPersistence } from './persistence.js';
 import { services } from './services.js';
 import { connectTabs } from './tabs.js';
+
+import './noEval.js';
+import './page.css';
 
 export const launch = extraServices => {
   const engine = createEngine({ ...services, ...extraServices });

@@ -1,7 +1,7 @@
+import { fold } from '../text/search.js';
+
 // A pattern is `{ source, isSingleWord }`. Its `source` has no word boundaries, and
 // uses only the syntax that JavaScript and PostgreSQL share.
-
-import { fold } from '../text/search.js';
 
 const MIN_MENTION_LENGTH = 2;
 

@@ -1,7 +1,8 @@
 import moment from 'moment';
-import '../translations/formats.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { bare } from './vocabulary.js';
+
+import '../translations/formats.js';
 
 /** Gives a name's number, from any start of it that has one meaning in all our languages. */
 const numbering = namesIn => {

@@ -1,7 +1,7 @@
+import { executeCommand } from '../commands/executeCommand.js';
 import { createOverlay } from '../records/overlay.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { buildWrite } from '../records/write.js';
-import { executeCommand } from '../commands/executeCommand.js';
 import { catalogue } from './catalogue.js';
 import { getChangedFields } from './matching.js';
 import { people } from './people.js';

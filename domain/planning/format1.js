@@ -1,10 +1,10 @@
-// Upgrades what a device stored in format 1. Migrations 025 and 058 do the same in SQL.
-
 import { date as dateSchema } from '../records/fields.js';
 import { createTable } from '../records/table.js';
 import { getWeekday } from '../time/dates.js';
 import { getPartId, isOneOff } from './parts.js';
 import { isRepeating } from './visits.js';
+
+// Upgrades what a device stored in format 1. Migrations 025 and 058 do the same in SQL.
 
 const PLAN_FIELDS = [
   'siteId',

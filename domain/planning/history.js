@@ -1,8 +1,8 @@
-// An offline phone may still show a visit as it was before an edit, so each
-// assignment keeps its former schedules, slots and agents.
-
 import isEqual from 'fast-deep-equal';
 import { getFormerAgentIds, hasEnded } from './visits.js';
+
+// An offline phone may still show a visit as it was before an edit, so each
+// assignment keeps its former schedules, slots and agents.
 
 const MAX_FORMER_VALUES = 20;
 const MAX_FORMER_AGENTS = 200;

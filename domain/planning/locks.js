@@ -2,8 +2,8 @@ import { Refusal } from '../records/refusal.js';
 import { getWorkStatus, hasStarted } from './attendance.js';
 import { isBackdated } from './history.js';
 import { isOneOff } from './parts.js';
-import { isStarted } from './visitState.js';
 import { hasEnded } from './visits.js';
+import { isStarted } from './visitState.js';
 
 /** A backdated one-off stays editable, because its date may be a typing error. */
 export const isCorrectable = (visit, { timeZone }) =>

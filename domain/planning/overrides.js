@@ -1,8 +1,8 @@
-// An exception stores every field, so readers need no run. `overriddenFields`
-// lists those that were set for its day. Series edits update the others.
-
 import isEqual from 'fast-deep-equal';
 import { endProblem } from './assignments.js';
+
+// An exception stores every field, so readers need no run. `overriddenFields`
+// lists those that were set for its day. Series edits update the others.
 
 const TIME_FIELDS = ['start', 'end', 'endsNextDay'];
 

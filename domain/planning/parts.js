@@ -1,11 +1,11 @@
-// A series is stored as several assignments, its parts. Runs repeat over date
-// ranges that never overlap. An exception replaces one date that the runs skip.
-
 import { v5 as uuidV5 } from 'uuid';
 import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
 import { singleDay } from './assignments.js';
 import { isRepeating } from './visits.js';
+
+// A series is stored as several assignments, its parts. Runs repeat over date
+// ranges that never overlap. An exception replaces one date that the runs skip.
 
 const PART_ID_NAMESPACE = '6f1d5c0e-8b57-4c5a-9d1e-3a7b2c94e6f8';
 

@@ -5,8 +5,8 @@ import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './attendance.js';
 import { isClosedState } from './closedDays.js';
-import { needsAttention } from './visitState.js';
 import { hasEnded, lastDayOf } from './visits.js';
+import { needsAttention } from './visitState.js';
 
 const ACTIVE_STATES = ['in_progress', 'paused'];
 

@@ -54,11 +54,11 @@ export const groupBySeries = parts => {
 export const findSeriesFrom = (context, userId, from) =>
   groupBySeries(
     context.records
-      .all('assignments')
-      .filter(
-        part =>
-          part.agentIds.includes(userId) && isEditableFrom(part, from, context),
-      ),
+      // The server fetches whole only the person's own parts.
+      .where('assignments', {}, ['agentIds'])
+      .filter(({ agentIds }) => agentIds.includes(userId))
+      .flatMap(({ id }) => context.records.get('assignments', id) ?? [])
+      .filter(part => isEditableFrom(part, from, context)),
   );
 
 /** The open ad-hoc jobs of `userId` that are due from `from`. From today, overdue ones count too. */

@@ -4,13 +4,13 @@ import { getAttendanceState, isUnavailable } from '../planning/attendance.js';
 import { getClosedState } from '../planning/closedDays.js';
 import { indexAssignmentsByUser } from '../planning/conflicts.js';
 import { isOneOff } from '../planning/parts.js';
-import { getVisitState } from '../planning/visitState.js';
 import {
   expandVisits,
   inTimeOrder,
   isRepeating,
   isScheduledOn,
 } from '../planning/visits.js';
+import { getVisitState } from '../planning/visitState.js';
 import { byName, sortBy } from '../text/sorting.js';
 import { addDays } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';

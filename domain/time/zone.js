@@ -1,8 +1,9 @@
-// The package's main module would parse every zone as it loads.
 import moment from 'moment-timezone/moment-timezone.js';
 import { MINUTE_MS } from './dates.js';
 import { memoize } from './memoize.js';
 import { getPackedZone } from './zoneData.js';
+
+// The package's main module would parse every zone as it loads.
 
 const packedZones = new Map();
 

@@ -1,8 +1,9 @@
 import moment from 'moment';
+import { translatorFor } from './translator.js';
+
 import 'moment/locale/es.js';
 import 'moment/locale/fr.js';
 import 'moment/locale/pt.js';
-import { translatorFor } from './translator.js';
 
 // Importing a locale makes it the default one.
 moment.locale('en');

@@ -1,11 +1,11 @@
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import {
   DEFAULT_SETTINGS,
   organizationName,
 } from '@tidyround/domain/people/organizations';
 import { inviteUser } from '@tidyround/domain/people/users';
-import { buildWrite } from '@tidyround/domain/records/write';
 import { parse } from '@tidyround/domain/records/fields';
-import { executeCommand } from '@tidyround/domain/commands/executeCommand';
+import { buildWrite } from '@tidyround/domain/records/write';
 import { findZoneName } from '@tidyround/domain/time/zoneData';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';

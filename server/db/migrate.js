@@ -1,5 +1,5 @@
-import path from 'node:path';
 import { runner } from 'node-pg-migrate';
+import path from 'node:path';
 import { withClient } from './pool.js';
 
 // A migration of a large table may take minutes, which the pool's query timeout would cut short.

@@ -1,9 +1,9 @@
-// Every string of every record counts as typed text, unless it is recognisably an
-// id, a date or a code. A new entity or field is therefore covered with no declaration.
-
 import { commands } from '@tidyround/domain/commands/registry';
 import { memoize } from '@tidyround/domain/time/memoize';
 import { z } from 'zod';
+
+// Every string of every record counts as typed text, unless it is recognisably an
+// id, a date or a code. A new entity or field is therefore covered with no declaration.
 
 const ID_FIELD = /^(id|by)$|(Id|Ids|By)$/;
 const ID_OR_DATE = /^([0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d(-|$)|\d\d:\d\d$)\S*$/;

@@ -1,9 +1,9 @@
 import { rowReaderFor } from '@tidyround/domain/imports/cells';
 import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
 import { findHeadings, readTable } from '@tidyround/domain/imports/table';
+import { fileRefusal } from './fileRefusal.js';
 import { readText } from './readText.js';
 import { readWorkbook } from './readWorkbook.js';
-import { fileRefusal } from './fileRefusal.js';
 
 const ZIP_MARK = '504b0304';
 

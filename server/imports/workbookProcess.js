@@ -1,8 +1,9 @@
-// Reads a workbook from standard input, and prints `{ sheets }` or `{ problem }`.
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { buffer } from 'node:stream/consumers';
 import readExcelFile from 'read-excel-file/node';
 import { parseNumber, restoreLeadingZeros } from './leadingZeros.js';
+
+// Reads a workbook from standard input, and prints `{ sheets }` or `{ problem }`.
 
 const MOST_UNPACKED_BYTES = 40 * 1024 * 1024;
 // Small, because a slice can unpack to a thousand times its size.

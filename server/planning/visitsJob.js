@@ -1,8 +1,8 @@
+import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
 import {
   getVisibleAttendance,
   getVisitState,
 } from '@tidyround/domain/planning/visitState';
-import { inTimeOrder, visitTimes } from '@tidyround/domain/planning/visits';
 import { parsePeriod } from '@tidyround/domain/time/period';
 import { loadAttendanceRecords } from './loadAttendanceRecords.js';
 import { loadVisits } from './loadVisits.js';

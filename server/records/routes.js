@@ -1,7 +1,7 @@
-import { parse, requiredText } from '@tidyround/domain/records/fields';
-import { Refusal } from '@tidyround/domain/records/refusal';
 import { entities } from '@tidyround/domain/commands/registry';
 import { parsePath } from '@tidyround/domain/commands/routing';
+import { parse, requiredText } from '@tidyround/domain/records/fields';
+import { Refusal } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
 import { waitForLoopTurn } from '../limits/eventLoop.js';
 import { runAfterCommitStep } from './commandSteps.js';

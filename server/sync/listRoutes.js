@@ -1,10 +1,10 @@
+import { entities } from '@tidyround/domain/commands/registry';
 import {
   anyInstant,
   date,
   requiredText,
   uuid,
 } from '@tidyround/domain/records/fields';
-import { entities } from '@tidyround/domain/commands/registry';
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';

@@ -3,8 +3,8 @@ import { isInEveryWindow, windowStart } from '@tidyround/domain/records/window';
 import { useCallback } from 'react';
 import { useToday } from '../Context/Clock.js';
 import { useUserSession } from '../Context/Engine.js';
-import { useRemoteQuery } from './useRemoteQuery.js';
 import { useMe } from './useRecords.js';
+import { useRemoteQuery } from './useRemoteQuery.js';
 
 /** Reads from the server the part of a span of dates that is older than the device's window. */
 export const useHistoryRange = (entity, from, to) => {

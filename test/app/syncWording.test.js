@@ -7,8 +7,8 @@ import {
   translatorFor,
 } from '@tidyround/domain/translations/translator';
 import { expect, test } from 'vitest';
+import { formatValue, isContent } from '../../src/Screens/Sync/formatValue.js';
 import { formFor } from '../../src/Screens/Sync/formFor.js';
-import { isContent, formatValue } from '../../src/Screens/Sync/formatValue.js';
 import { wordWrite } from '../../src/Screens/Sync/wordWrite.js';
 
 const byId = records => new Map(Object.entries(records));

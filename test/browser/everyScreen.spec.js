@@ -7,7 +7,7 @@ import {
   startDemoServer,
   tour,
 } from '../../dev/screens/tour.js';
-import { DESK, test as base, tab } from './support.js';
+import { DESK, tab, test as base } from './support.js';
 
 const AUDIT_TIMEOUT_MS = 600_000;
 

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { builtApp } from '../../server/http/builtApp.js';
 import { PASSWORD, createCompany } from '../support/company.js';
 import { jpeg } from '../support/pictures.js';

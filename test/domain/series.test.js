@@ -1,9 +1,9 @@
+import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
 import { findSlot, getVisitSnapshot } from '@tidyround/domain/planning/history';
 import { expandVisits, findVisit } from '@tidyround/domain/planning/visits';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { addDays, getWeekday } from '@tidyround/domain/time/dates';
 import fc from 'fast-check';

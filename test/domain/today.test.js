@@ -3,8 +3,8 @@ import {
   findNextVisit,
   isCarriedOver,
 } from '@tidyround/domain/planning/today';
-import { addVisitState } from '@tidyround/domain/planning/visitState';
 import { expandVisits } from '@tidyround/domain/planning/visits';
+import { addVisitState } from '@tidyround/domain/planning/visitState';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { readSnapshot } from '@tidyround/domain/records/snapshot';
 import { expect, test } from 'vitest';

@@ -1,7 +1,8 @@
-// Every label is a Text, so counting its renders measures what an action re-renders.
 import * as app from './support/app.js';
 import { createAssignment } from './support/company.js';
 import { setUpPhone } from './support/phone.js';
+
+// Every label is a Text, so counting its renders measures what an action re-renders.
 
 const phone = setUpPhone();
 let syncedStorageEntries;

@@ -5,6 +5,7 @@ import { addDays, addMinutes } from '@tidyround/domain/time/dates';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { TIME_ZONE } from '../support/company.js';
+import { PLAN_ACTIONS, answerAnyCover } from './planChanges.js';
 
 const getCommand = commandName =>
   commands.find(({ name }) => name === commandName);
@@ -35,6 +36,7 @@ const move = (commandName, statuses, extra) =>
   }));
 
 const EVERYONES = [
+  answerAnyCover,
   create('createReport', async ({ random, text, photos, any }) => ({
     title: text,
     photoIds: await photos(),
@@ -88,6 +90,7 @@ const EVERYONES = [
 ];
 
 const LEADS = [
+  ...PLAN_ACTIONS,
   create('createAssignment', ({ place, random, agentId, today }) => ({
     ...place,
     agentIds: [agentId],

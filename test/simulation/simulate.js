@@ -16,6 +16,7 @@ import {
 import { hireCrew, planWorkDay, runNextAction } from './crew.js';
 import { FAULTS, heal, networkFor } from './faults.js';
 import { checkPayroll } from './monthClose.js';
+import { simulateUnseenPlanChanges } from './planChanges.js';
 import { backUpServer, restoreServer } from './restores.js';
 import { openServers } from './servers.js';
 import { createWitness, recordSavedWrites } from './witness.js';
@@ -256,6 +257,7 @@ export const simulate = async (
       const writeCount = Math.min(writesPerDay, operations - totals.writes);
       await simulateDay(devices, world, { writeCount, hasRestore, faultRate });
     }
+    await simulateUnseenPlanChanges(devices, world);
     return totals;
   } finally {
     devices.forEach(device => device.kill());

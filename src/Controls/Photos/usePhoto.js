@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { useRecord } from '../../Hooks/useRecords.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 
 /** 'waiting', 'failed', 'missing' or 'uploaded'; undefined while it is only in a form. */
 export const usePhotoState = id => {

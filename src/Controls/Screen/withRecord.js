@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { useRecord } from '../../Hooks/useRecords.js';
+import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { EmptyState, LoadFailure, Loading } from '../States.js';
 import { Screen } from './Screen.js';
 

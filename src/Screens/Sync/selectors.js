@@ -1,5 +1,5 @@
-import { formFor } from './formFor.js';
 import { formatValue } from './formatValue.js';
+import { formFor } from './formFor.js';
 import { wordUpload, wordWrite } from './wordWrite.js';
 
 export const selectWriteWords = (records, write, t) =>

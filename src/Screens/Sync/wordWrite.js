@@ -5,6 +5,11 @@ import {
 
 const ICONS = {
   assignments: 'calendar-text-outline',
+  closures: 'lock-outline',
+  holidays: 'calendar-star',
+  handovers: 'account-arrow-right-outline',
+  unavailabilities: 'clock-remove-outline',
+  'cover-requests': 'account-switch-outline',
   interventions: 'broom',
   'work-times': 'clock-check-outline',
   reports: 'file-document-outline',

@@ -1,6 +1,7 @@
-// Drives the running app as a user would.
 import { createElement } from 'react';
 import { createCompany } from './company.js';
+
+// Drives the running app as a user would.
 
 export const SERVER_ORIGIN = 'https://rounds.brightside.test';
 

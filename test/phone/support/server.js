@@ -1,9 +1,10 @@
-// Runs the real server in a child process, because Jest's sandbox emulates the phone.
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { PASSWORD, createCompany } from '../../support/company.js';
 import { startServer } from '../../support/server.js';
 import prepareTemplate from '../../support/template.js';
+
+// Runs the real server in a child process, because Jest's sandbox emulates the phone.
 
 const dropDatabases = await prepareTemplate();
 const server = await startServer();

@@ -1,6 +1,6 @@
+import { strToU8, zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { strToU8, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import { accepted, clientFor, request } from '../../support/client.js';
 import { PASSWORD } from '../../support/company.js';

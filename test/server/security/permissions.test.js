@@ -1,5 +1,5 @@
-import { ROLES } from '@tidyround/domain/people/roles';
 import { commands } from '@tidyround/domain/commands/registry';
+import { ROLES } from '@tidyround/domain/people/roles';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { RECORD_TEXT, createRecord, createTenant } from './factories.js';

@@ -1,5 +1,5 @@
-import { ROLES } from '@tidyround/domain/people/roles';
 import { entities } from '@tidyround/domain/commands/registry';
+import { ROLES } from '@tidyround/domain/people/roles';
 import { expect } from 'vitest';
 import {
   readTransaction,

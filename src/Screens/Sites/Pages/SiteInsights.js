@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
+import { PeriodBand } from '../../../Controls/PeriodBand.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS } from '../../../Themes/metrics.js';
-import { PeriodBand } from '../../../Controls/PeriodBand.js';
 import { FromServer } from '../../Insights/Controls/FromServer.js';
 import { Cell, Grid } from '../../Insights/Controls/Grid.js';
 import { TeamChoice } from '../../Insights/Controls/TeamChoice.js';
