@@ -85,6 +85,11 @@ export const DURABILITY = {
   commentOnRequest: RESENT,
   withdrawRequest: RESENT,
 
+  shareReport: RESENT,
+  shareCheck: RESENT,
+  shareComplaint: RESENT,
+  shareAdHoc: RESENT,
+
   editOrganization: RESENT,
   createTeam: RESENT,
   // A team's supervisor reads its records, so this is a change of rights.

@@ -24,14 +24,21 @@ const SHARED_ROUTES = {
   'PATCH interventions': body => {
     if ('status' in body) return 'changeStatus';
     if ('doneTasks' in body) return 'tickTasks';
+    if ('sharedWithClient' in body) return 'shareAdHoc';
     return 'editIntervention';
   },
 
   'PATCH work-times': body =>
     'reviewed' in body ? 'acceptHours' : 'correctHours',
 
-  'PATCH quality-checks': body =>
-    'voided' in body ? 'voidCheck' : 'editCheck',
+  'PATCH reports': body =>
+    'sharedWithClient' in body ? 'shareReport' : 'editReport',
+
+  'PATCH quality-checks': body => {
+    if ('voided' in body) return 'voidCheck';
+    if ('sharedWithClient' in body) return 'shareCheck';
+    return 'editCheck';
+  },
 
   'PATCH appointments': body => {
     if ('confirmed' in body) return 'confirmAppointment';
@@ -51,6 +58,7 @@ const SHARED_ROUTES = {
   'PATCH requests': body => {
     if ('status' in body) return 'moveRequest';
     if (AMENDABLE_FIELDS.some(name => name in body)) return 'amendRequest';
+    if ('sharedWithClient' in body) return 'shareComplaint';
     return 'commentOnRequest';
   },
 };

@@ -12,6 +12,7 @@ import * as preferences from '../preferences/index.js';
 import * as quality from '../quality/index.js';
 import * as reports from '../reports/index.js';
 import * as requests from '../requests/index.js';
+import * as sharing from '../sharing/index.js';
 import * as sites from '../sites/index.js';
 
 const subjects = [
@@ -25,6 +26,7 @@ const subjects = [
   appointments,
   orders,
   requests,
+  sharing,
   contracts,
   payroll,
   erasure,

@@ -11,6 +11,7 @@ import {
 import { linkProblem } from '../records/links.js';
 import { mergeSet } from '../records/mergeEdit.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
+import { resetSharingOnEdit } from '../sharing/content.js';
 import { placeProblems } from '../sites/sectors.js';
 import { dateAt } from '../time/zone.js';
 import {
@@ -129,10 +130,15 @@ export const editIntervention = {
   schema: someOf(fields),
   allows: canEdit,
   apply: context => {
-    const { records, record, input } = context;
+    const { records, record, input, actor } = context;
     if (isClosed(record)) throw ruledOut(record);
 
-    const edited = { ...record, ...input };
+    const edited = resetSharingOnEdit(
+      'interventions',
+      record,
+      { ...record, ...input },
+      actor,
+    );
     const added = without(edited.agentIds, record.agentIds);
     const removed = without(record.agentIds, edited.agentIds);
     refuseFixedFields(record, edited);

@@ -1,7 +1,5 @@
 import { getCurrentLeadIds } from '../people/roles.js';
-import { noticeAbout } from './interventions.js';
-
-const isRework = ({ checkId }) => Boolean(checkId);
+import { isRework, noticeAbout } from './interventions.js';
 
 /** Notifies the lead who planned a rework when `after` completes it. */
 export const buildCompletionNotices = (before, after, { records, actor }) => {

@@ -13,6 +13,10 @@ export const isClosed = ({ status }) =>
 export const isUnstartedVisit = ({ adHoc, status }) =>
   !adHoc && status === 'planned';
 
+/** Ad-hoc work that puts right a check, a complaint or a report. */
+export const isRework = ({ checkId, requestId, reportId }) =>
+  Boolean(checkId || requestId || reportId);
+
 export const workTimesOf = (records, { id }) =>
   records.where('work-times', { interventionId: id });
 
@@ -62,6 +66,7 @@ export const newIntervention = (records, fields) => ({
   doneTasks: [],
   history: [],
   checkId: null,
+  sharedWithClient: false,
   ...fields,
 });
 

@@ -45,5 +45,6 @@ export const upgradeIntervention = intervention => {
     history,
     outcome: isClosed(intervention) ? status : null,
     arrivedAt: startedAt,
+    sharedWithClient: false,
   };
 };

@@ -14,6 +14,7 @@ import {
 } from '../records/fields.js';
 import { linkProblem } from '../records/links.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
+import { resetSharingOnEdit } from '../sharing/content.js';
 import { placeProblems } from '../sites/sectors.js';
 import { changesBetween, sinceLastHandover } from './history.js';
 import { TOP_RATING, scoreOf } from './score.js';
@@ -91,6 +92,7 @@ export const createCheck = {
       inspectorId: actor.id,
       voided: false,
       voidReason: null,
+      sharedWithClient: false,
       history: [],
     };
     return {
@@ -129,7 +131,8 @@ export const editCheck = {
   apply: context => {
     const { records, record, input, actor, key, time, today } = context;
     requireNotVoided(record);
-    const check = { ...record, ...input };
+    const edited = { ...record, ...input };
+    const check = resetSharingOnEdit(checks.name, record, edited, actor);
     check.score = scoreOf(check.items);
     refuseFields({
       ...placeProblems(records, check),

@@ -9,6 +9,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { resetSharingOnEdit } from '../sharing/content.js';
 import { withRevision } from './history.js';
 import { judgeLink } from './link.js';
 
@@ -61,6 +62,7 @@ export const createReport = {
       ...input,
       authorId: actor.id,
       history: [],
+      sharedWithClient: false,
       syncState: 'synced',
     };
     return saveLinked(report, context);
@@ -74,8 +76,9 @@ export const editReport = {
   schema: someOf(fields),
   allows: ({ actor, record }) => record.authorId === actor.id,
   apply: context => {
-    const { record, input, time } = context;
-    const report = withRevision(record, { ...record, ...input }, time);
+    const { record, input, actor, time } = context;
+    const edited = withRevision(record, { ...record, ...input }, time);
+    const report = resetSharingOnEdit('reports', record, edited, actor);
     return report.interventionId === record.interventionId
       ? { save: { reports: [report] } }
       : saveLinked(report, context);

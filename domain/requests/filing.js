@@ -65,6 +65,7 @@ const filed = (context, state) => {
     authorId: onBehalfOf ?? actor.id,
     createdBy: actor.id,
     history: [],
+    sharedWithClient: false,
   };
   return withEntry(
     request,

@@ -1,3 +1,4 @@
+import { isRework } from '@tidyround/domain/interventions/interventions';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { loadPictures } from '../documents/pdfPhotos.js';
 import { createRecordScope } from '../hours/scope.js';
@@ -21,12 +22,51 @@ const loadUploadedPhotos = async ({ getRecords }, owners) => {
     .filter(({ objectKey }) => objectKey);
 };
 
+const filterByRecord = async ({ getRecords }, entity, items, predicate) => {
+  const records = await getRecords(
+    entity,
+    items.map(({ id }) => id),
+  );
+  return items.filter(({ id }) => predicate(records.get(id)));
+};
+
+const isShared = ({ sharedWithClient }) => sharedWithClient;
+
 const loadSummary = async (reader, scope) => {
   const history = await loadSiteHistory(reader, scope);
-  const { site, visits, reports, checks } = history;
+  const { site, visits } = history;
+  const reports = await filterByRecord(
+    reader,
+    'reports',
+    history.reports,
+    isShared,
+  );
+  const checks = await filterByRecord(
+    reader,
+    'quality-checks',
+    history.checks,
+    isShared,
+  );
+  const jobs = await filterByRecord(
+    reader,
+    'interventions',
+    history.extraJobs,
+    job => !isRework(job),
+  );
+  const sharedJobs = await filterByRecord(
+    reader,
+    'interventions',
+    jobs,
+    isShared,
+  );
   checkRowCount(visits.length, MAX_VISIT_COUNT);
   return {
-    ...history,
+    site,
+    visits,
+    checks,
+    extraJobs: jobs.map(job =>
+      sharedJobs.includes(job) ? job : { ...job, description: '' },
+    ),
     organization: await reader.getRecord('organizations', site.orgId),
     sectors: await reader.findRecords('sectors', { siteId: site.id }),
     photos: await loadUploadedPhotos(reader, [...reports, ...checks]),

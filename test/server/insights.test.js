@@ -238,7 +238,7 @@ test('the time that orders and requests take is a median of those that got that 
   });
 });
 
-test('the client PDF holds the site’s visits, extra work, scores and photos, and nothing about people', async ({
+test('the client PDF holds the site’s visits, what a lead shared, and nothing about people', async ({
   server,
   company,
 }) => {
@@ -259,6 +259,16 @@ test('the client PDF holds the site’s visits, extra work, scores and photos, a
   );
 
   const path = `/sites/${site.id}/pdf?${WEEK}`;
+  const unshared = await readPdf(await manager.read(path));
+  expect(unshared.text).not.toMatch(/Carpet|Spill|\/ 100/);
+  expect(unshared.pictureSizes).toEqual([]);
+
+  for (const entity of ['reports', 'quality-checks', 'interventions']) {
+    for (const record of await manager.list(entity)) {
+      if (record.adHoc === false) continue;
+      await manager.edit(entity, record.id, { sharedWithClient: true });
+    }
+  }
   const { text, pictureSizes } = await readPdf(await manager.read(path));
   expect(text).toContain(
     '5 Visits planned 3 Visits done 1 Visits missed 1 Extra work 80 Average score',

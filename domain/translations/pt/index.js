@@ -1,6 +1,7 @@
 import admin from './admin.js';
 import appointments from './appointments.js';
 import board from './board.js';
+import clientDocuments from './clientDocuments.js';
 import closures from './closures.js';
 import common from './common.js';
 import coverRequests from './coverRequests.js';
@@ -30,6 +31,7 @@ export const strings = [
   admin,
   appointments,
   board,
+  clientDocuments,
   closures,
   common,
   coverRequests,

@@ -27,9 +27,14 @@ const getRecordUpgrades = () => ({
   'quality-checks': mapRecords(check => ({
     voided: false,
     voidReason: null,
+    sharedWithClient: false,
     ...check,
   })),
-  reports: mapRecords(report => ({ history: [], ...report })),
+  reports: mapRecords(report => ({
+    history: [],
+    sharedWithClient: false,
+    ...report,
+  })),
   requests: mapRecords(upgradeRequest),
   sites: mapRecords(site => ({
     closedOnHolidays: false,

@@ -65,12 +65,14 @@ PATCH /interventions/:id ad-hoc       | supervisor | agent intervention.changed
 PATCH /interventions/:id status       | supervisor | agent intervention.stoppedByLead
 PATCH /interventions/:id rework       | agent      | admin intervention.reworkDone
 PATCH /interventions/:id tasks        | agent      | nobody
+PATCH /interventions/:id share        | supervisor | nobody
 POST /work-times                      | supervisor | agent intervention.corrected
 PATCH /work-times/:id                 | supervisor | agent intervention.corrected
 PATCH /work-times/:id accept          | supervisor | nobody
 
 POST /reports linked                  | agent      | nobody
 PATCH /reports/:id                    | agent      | nobody
+PATCH /reports/:id share              | supervisor | nobody
 DELETE /photos/:id                    | agent      | nobody
 
 POST /quality-checks                  | supervisor | agent quality.new
@@ -82,6 +84,7 @@ PATCH /quality-checks/:id date        | admin      | agent quality.edited
 PATCH /quality-checks/:id ratings     | admin      | agent quality.changed
 PATCH /quality-checks/:id agent       | admin      | colleague quality.new
 PATCH /quality-checks/:id void        | supervisor | agent quality.voided, admin quality.voided
+PATCH /quality-checks/:id share       | supervisor | nobody
 
 POST /appointments                    | supervisor | agent appointment.new
 PATCH /appointments/:id edit          | admin      | agent appointment.moved
@@ -109,6 +112,7 @@ PATCH /requests/:id status            | supervisor | agent request.in_progress
 PATCH /requests/:id amend             | supervisor | agent request.changed
 PATCH /requests/:id accept            | manager    | agent request.accepted, supervisor request.absent
 PATCH /requests/:id shorten           | manager    | agent request.changed, supervisor request.absenceChanged
+PATCH /requests/:id share             | supervisor | nobody
 DELETE /requests/:id                  | agent      | supervisor request.withdrawn
 `;
 

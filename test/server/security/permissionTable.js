@@ -89,17 +89,20 @@ POST /interventions ad-hoc          | yes 403  403   400 | yes yes  403   400 | 
 PATCH /interventions/:id ad-hoc     | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /interventions/:id status     | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /interventions/:id tasks      | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
+PATCH /interventions/:id share      | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /work-times                    | 403 403  403   403 | 403 yes  403   403 | 403 yes  yes   400
 PATCH /work-times/:id               | 403 404  404   404 | 403 yes  404   404 | 403 yes  yes   404
 PATCH /work-times/:id accept        | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 
 POST /reports linked                | yes 400  400   400 | yes yes  400   400 | yes yes  yes   400
 PATCH /reports/:id                  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
+PATCH /reports/:id share            | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /photos                        | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 DELETE /photos/:id                  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 POST /quality-checks                | 403 403  403   403 | 403 yes  403   400 | yes yes  yes   400
 PATCH /quality-checks/:id           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /quality-checks/:id void      | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
+PATCH /quality-checks/:id share     | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 
 POST /appointments                  | 403 403  403   403 | 403 yes  403   400 | yes yes  yes   400
 PATCH /appointments/:id edit        | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
@@ -120,6 +123,7 @@ POST /requests accepted-absence     | 403 403  403   403 | 403 yes  403   403 | 
 PATCH /requests/:id comment         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /requests/:id status          | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /requests/:id amend           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
+PATCH /requests/:id share           | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 DELETE /requests/:id                | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 
 POST /payroll-approvals             | 403 403  403   403 | 403 yes  403   403 | yes yes  yes   400

@@ -125,8 +125,15 @@ export const VIEW_OPERATIONS = {
     siteId => ({ siteId, kind: 'checks' }),
   ),
   'GET /sites/:id/history': buildQualityView(({ checks }) => checks.length > 0),
-  'GET /sites/:id/pdf': buildQualityView(file =>
-    file.includes('/Subtype /Image'),
+  'GET /sites/:id/pdf': buildSiteView(
+    async subject => {
+      const { ownerId } = await createUploadedPhoto(subject, 'quality');
+      await subject.admin.edit('quality-checks', ownerId, {
+        sharedWithClient: true,
+      });
+    },
+    () => ({}),
+    file => file.includes('/Subtype /Image'),
   ),
   'GET /last-contacts': async ({ user }) => {
     await user.read('/teams');

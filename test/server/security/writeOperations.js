@@ -38,6 +38,8 @@ const buildRequestOnBehalf = fields => async subject => ({
   }),
 });
 
+const SHARED = { sharedWithClient: true };
+
 export const WRITE_OPERATIONS = {
   'PATCH /organizations/:id': buildRename('organizations'),
   'POST /users': buildPost('users'),
@@ -153,6 +155,11 @@ export const WRITE_OPERATIONS = {
       .id,
     body: { description: 'Edited', date: TODAY },
   }),
+  'PATCH /interventions/:id share': async subject => ({
+    id: (await subject.user.create('interventions', buildAdHocBody(subject)))
+      .id,
+    body: SHARED,
+  }),
   'PATCH /interventions/:id status': buildPatch('interventions', {
     status: 'done',
   }),
@@ -172,6 +179,7 @@ export const WRITE_OPERATIONS = {
     }),
   }),
   'PATCH /reports/:id': buildPatch('reports', { title: 'Edited' }),
+  'PATCH /reports/:id share': buildPatch('reports', SHARED),
   'POST /photos': async subject => ({
     body: await createPendingPhoto(subject),
     file: await createJpeg(),
@@ -183,6 +191,7 @@ export const WRITE_OPERATIONS = {
   'PATCH /quality-checks/:id': buildPatch('quality-checks', {
     comment: 'Edited',
   }),
+  'PATCH /quality-checks/:id share': buildPatch('quality-checks', SHARED),
   'PATCH /quality-checks/:id void': buildPatch('quality-checks', {
     voided: true,
     voidReason: 'Wrong site',
@@ -234,6 +243,10 @@ export const WRITE_OPERATIONS = {
   }),
   'PATCH /requests/:id amend': buildPatch('requests', {
     lastDay: '2027-04-03',
+  }),
+  'PATCH /requests/:id share': async subject => ({
+    id: (await createRecord('requests', subject, { type: 'incident' })).id,
+    body: SHARED,
   }),
   'DELETE /requests/:id': buildDelete('requests'),
 

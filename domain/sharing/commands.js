@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { leadsItsAgent } from '../people/ledAgent.js';
+import { isLead, leadsOnly } from '../people/roles.js';
+import { requireNotVoided } from '../quality/checks.js';
+import { Refusal } from '../records/refusal.js';
+import { hasChangedSince } from './content.js';
+
+const createShareCommand = ({ name, entity, allows, checkRecord }) => ({
+  name,
+  method: 'PATCH',
+  entity,
+  schema: z.object({ sharedWithClient: z.boolean() }),
+  skipsConflictCheck: true,
+  allows,
+  apply: ({ record, input, base }) => {
+    if (input.sharedWithClient === record.sharedWithClient) return {};
+    // Making a record private is never refused.
+    if (input.sharedWithClient) {
+      checkRecord?.(record);
+      if (hasChangedSince(entity, record, base)) {
+        const reason = 'edited_before_sharing';
+        throw new Refusal('changed', { reason, current: record });
+      }
+    }
+    return { save: { [entity]: [{ ...record, ...input }] } };
+  },
+});
+
+export const shareReport = createShareCommand({
+  name: 'shareReport',
+  entity: 'reports',
+  allows: leadsOnly,
+});
+
+export const shareCheck = createShareCommand({
+  name: 'shareCheck',
+  entity: 'quality-checks',
+  allows: leadsItsAgent,
+  checkRecord: requireNotVoided,
+});
+
+export const shareComplaint = createShareCommand({
+  name: 'shareComplaint',
+  entity: 'requests',
+  allows: ({ actor, record }) =>
+    isLead(actor) && record.type === 'incident' && Boolean(record.siteId),
+});
+
+export const shareAdHoc = createShareCommand({
+  name: 'shareAdHoc',
+  entity: 'interventions',
+  allows: ({ actor, record }) => isLead(actor) && record.adHoc,
+});

@@ -1,0 +1,40 @@
+import isEqual from 'fast-deep-equal';
+import { isLead } from '../people/roles.js';
+
+/** By entity, the fields that a client can see of a shared record. */
+const CONTENT_FIELDS = {
+  reports: ['title', 'body', 'photoIds'],
+  'quality-checks': ['items', 'comment', 'photoIds'],
+  requests: ['subject', 'description', 'photoId'],
+  interventions: ['description'],
+};
+
+/** The fields that decide which client sees a record. */
+const SITE_FIELDS = ['siteId', 'interventionId'];
+
+const listSharedFields = (entity, record) =>
+  [...CONTENT_FIELDS[entity], ...SITE_FIELDS].filter(name => name in record);
+
+const hasDifference = (fields, first, second) =>
+  fields.some(name => !isEqual(first[name], second[name]));
+
+/** Returns the body of a share command. Its `base` is the content that the lead saw. */
+export const buildSharingBody = (entity, record, sharedWithClient) => ({
+  id: record.id,
+  sharedWithClient,
+  base: Object.fromEntries(
+    listSharedFields(entity, record).map(name => [name, record[name]]),
+  ),
+});
+
+export const hasChangedSince = (entity, record, base = {}) =>
+  hasDifference(listSharedFields(entity, base), record, base);
+
+/** Returns `after`, made private if it changed site, or if its new content is not a lead's. */
+export const resetSharingOnEdit = (entity, before, after, actor) => {
+  const isReviewed = isLead(actor) && actor.active;
+  const fields = isReviewed ? SITE_FIELDS : listSharedFields(entity, before);
+  return hasDifference(fields, before, after)
+    ? { ...after, sharedWithClient: false }
+    : after;
+};
