@@ -4,6 +4,7 @@ import { withPhotoRecords } from '@tidyround/domain/photos/attachments';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
 import { eraseFiles } from '../erasure/eraseFiles.js';
+import { saveRestoredErasure } from '../erasure/restoredErasures.js';
 import { serverCaller } from '../records/store.js';
 
 // For each logged user who is in the database, what the database lacks.
@@ -26,7 +27,9 @@ const MISSING_CHANGES_SQL = `
   order by u.login`;
 
 const eraseUser = ({ store }, caller, userId) =>
-  store.transact(caller, async ({ now, runWithRecords, stage }) => {
+  store.transact(caller, async unitOfWork => {
+    const { now, getRecord, runWithRecords, stage } = unitOfWork;
+    await saveRestoredErasure(unitOfWork, await getRecord('users', userId));
     const key = randomUUID();
     const outcome = await runWithRecords(records => {
       const context = { ...caller, records, key, now, time: now };

@@ -47,6 +47,24 @@ test('a sign-out deletes the journal and its photos', async ({ device }) => {
   expect(keptPhotos.size + viewedPhotos.size).toBe(0);
 });
 
+test.for([
+  [29, 1],
+  [31, 0],
+])(
+  '%i days after the server ended a sign-in, its journal holds %i photo',
+  async (
+    [days, expected],
+    { server, company: { manager, agent, colleague }, device },
+  ) => {
+    await manager.edit('users', agent.id, { active: false });
+    await device.until(() => !device.userSession());
+    server.clock.advance(days * DAY_MINUTES);
+    await device.signIn(colleague);
+
+    expect(device.disk.keptPhotos.size).toBe(expected);
+  },
+);
+
 test('past 2 million characters the journal drops its oldest writes', async ({
   journal,
 }) => {

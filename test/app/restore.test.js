@@ -19,6 +19,11 @@ const runRestore = async (restore, { manager }, ...devices) => {
   for (const device of devices) await device.connect(online);
 };
 
+const eraseUser = async (manager, { id: userId }) => {
+  const { id } = await manager.create('deletion-requests', { userId });
+  await manager.edit('deletion-requests', id, { status: 'done' });
+};
+
 const waitForUploads = device =>
   device.until(() => device.outbox().waitingCount === 0);
 
@@ -113,10 +118,7 @@ test('no resent write changes an account or undoes an erasure', async ({
   await device.submit(commentOnRequest, { id, comment: 'Her back is worse' });
   await device.sync();
   expect(device.state().outbox.writes).toEqual([]);
-  const erasure = await manager.create('deletion-requests', {
-    userId: agent.id,
-  });
-  await manager.edit('deletion-requests', erasure.id, { status: 'done' });
+  await eraseUser(manager, agent);
 
   await runRestore(restore, company, device);
   await device.signIn(manager);
@@ -126,6 +128,26 @@ test('no resent write changes an account or undoes an erasure', async ({
   });
   expect(await manager.list('requests')).toEqual([]);
   expect([...device.disk.values].join()).not.toContain('Her back');
+});
+
+test('a resent report does not bring back an erased name', async ({
+  server,
+  company,
+  deviceOf,
+}) => {
+  const { manager, agent, colleague } = company;
+  const device = await deviceOf(colleague);
+  const restore = await takeBackup(server);
+  await device.submit(createReport, { title: 'Awa Diallo fell' });
+  await device.sync();
+  await eraseUser(manager, agent);
+
+  await runRestore(restore, company, device);
+  await device.signIn(colleague);
+
+  expect(await manager.list('reports')).toMatchObject([
+    { title: 'Former employee fell' },
+  ]);
 });
 
 test('an unsent photo that a restore has unlisted stays, and can be added again', async ({

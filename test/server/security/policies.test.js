@@ -17,6 +17,7 @@ const OWNER_ONLY_TABLES = [
   'files_to_erase',
   'list_reads',
   'migrations',
+  'restored_erasures',
   'sign_in_codes',
   'sign_ins',
   'throttle',
