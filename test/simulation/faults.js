@@ -12,10 +12,10 @@ const anAgent = ({ random, company }) =>
 export const networkFor =
   (device, { random, servers, editRequest }) =>
   async (request, deliver) => {
-    editRequest?.(request, device.person);
     const isLost = () => random.chance(device.loss);
     const send = async () => {
       if (servers.urls().length === 0) throw new Error('No server is running');
+      editRequest?.(request, device.person);
       request.baseURL = random.oneOf(servers.urls());
       const response = await deliver();
       device.witness.overhear(request, response);

@@ -3,7 +3,7 @@ const discardInserts = table => pool =>
 
 /**
  * Returns `editRequest(request, person)`, which dates each tap no earlier than
- * that person's previous one to be sent, so that taps count in arrival order.
+ * that person's previous one to arrive, so that taps count in arrival order.
  */
 const createArrivalOrderEditor = () => {
   const latestTimes = new Map();
