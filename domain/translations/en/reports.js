@@ -34,6 +34,7 @@ export default {
     },
     earlierVersions: 'Earlier versions',
     replacedAt: 'Replaced: {{when}}',
+    edited: 'Edited',
   },
   pdf: {
     page: 'Page {{page}} of {{pages}}',

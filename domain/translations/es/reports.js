@@ -33,6 +33,7 @@ export default {
     },
     earlierVersions: 'Versiones anteriores',
     replacedAt: 'Sustituida: {{when}}',
+    edited: 'Editado',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',

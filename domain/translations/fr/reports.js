@@ -34,6 +34,7 @@ export default {
     },
     earlierVersions: 'Versions précédentes',
     replacedAt: 'Remplacée : {{when}}',
+    edited: 'Modifié',
   },
   pdf: {
     page: 'Page {{page}} sur {{pages}}',

@@ -34,6 +34,7 @@ export default {
     },
     earlierVersions: 'Versões anteriores',
     replacedAt: 'Substituída: {{when}}',
+    edited: 'Editado',
   },
   pdf: {
     page: 'Página {{page}} de {{pages}}',

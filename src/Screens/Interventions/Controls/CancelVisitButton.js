@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
-import { Button } from '../../../Controls/Button.js';
+import { DestructiveButton } from '../../../Controls/Sheets/DestructiveButton.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { selectCanCancel } from '../selectors.js';
 import { useWorkContext } from '../useWorkContext.js';
@@ -9,7 +8,6 @@ import { CancelSheet } from './CancelSheet.js';
 /** Lets the crew cancel a visit that nobody has started, such as at a locked site. */
 export const CancelVisitButton = ({ intervention }) => {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const isCancellable = useRecordSelector(
     selectCanCancel,
     intervention,
@@ -17,21 +15,11 @@ export const CancelVisitButton = ({ intervention }) => {
   );
   if (!isCancellable || intervention.status !== 'planned') return null;
   return (
-    <>
-      <Button
-        small
-        kind="plain"
-        tone="bad"
-        icon="cancel"
-        title={t('interventions.cancel')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <CancelSheet
-          intervention={intervention}
-          onClose={() => setIsOpen(false)}
-        />
+    <DestructiveButton
+      title={t('interventions.cancel')}
+      renderSheet={onClose => (
+        <CancelSheet intervention={intervention} onClose={onClose} />
       )}
-    </>
+    />
   );
 };

@@ -1,23 +1,14 @@
 import { voidCheck } from '@tidyround/domain/quality/checks';
-import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
-import { Button } from '../../../Controls/Button.js';
+import { DestructiveButton } from '../../../Controls/Sheets/DestructiveButton.js';
 import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
 
 export const VoidButton = ({ check: { id } }) => {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        small
-        kind="plain"
-        tone="bad"
-        icon="cancel"
-        title={t('quality.void')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+    <DestructiveButton
+      title={t('quality.void')}
+      renderSheet={onClose => (
         <ReasonSheet
           command={voidCheck}
           fields={{ id, voided: true }}
@@ -29,9 +20,9 @@ export const VoidButton = ({ check: { id } }) => {
           )}
           confirmTitle={t('quality.void')}
           savedMessage={t('notices.quality.voided.title')}
-          onClose={() => setIsConfirming(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 };

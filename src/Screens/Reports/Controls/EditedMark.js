@@ -7,7 +7,7 @@ export const EditedMark = () => {
     <StatusChip
       icon="pencil-outline"
       tone="muted"
-      label={t('sync.actions.edited')}
+      label={t('reports.edited')}
     />
   );
 };

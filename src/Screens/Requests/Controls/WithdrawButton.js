@@ -1,7 +1,6 @@
 import { withdrawRequest } from '@tidyround/domain/requests/filing';
-import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
-import { Button } from '../../../Controls/Button.js';
+import { DestructiveButton } from '../../../Controls/Sheets/DestructiveButton.js';
 import { ConfirmSheet } from '../../../Controls/Sheets/ConfirmSheet.js';
 import { useCan, useRun } from '../../../Hooks/useCommands.js';
 import { useGoBack } from '../../../Hooks/useGoBack.js';
@@ -10,7 +9,6 @@ export const WithdrawButton = ({ request }) => {
   const { t } = useTranslation();
   const run = useRun();
   const goBack = useGoBack();
-  const [isConfirming, setIsConfirming] = useState(false);
   if (!useCan(withdrawRequest, request) || request.status !== 'open')
     return null;
 
@@ -19,25 +17,19 @@ export const WithdrawButton = ({ request }) => {
     if (await run(withdrawRequest, { id: request.id }, message)) goBack();
   };
   return (
-    <>
-      <Button
-        small
-        kind="plain"
-        tone="bad"
-        icon="undo-variant"
-        title={t('requests.withdraw')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
+    <DestructiveButton
+      icon="undo-variant"
+      title={t('requests.withdraw')}
+      renderSheet={onClose => (
         <ConfirmSheet
           tone="bad"
           title={t('requests.withdrawQuestion')}
           message={t('requests.withdrawWarning')}
           confirmTitle={t('requests.withdraw')}
           onConfirm={withdraw}
-          onClose={() => setIsConfirming(false)}
+          onClose={onClose}
         />
       )}
-    </>
+    />
   );
 };
