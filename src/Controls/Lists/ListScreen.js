@@ -107,7 +107,7 @@ export const ListScreen = ({
         <SearchPill autoFocus {...search} style={styles.search} />
       )}
       {views && <View style={styles.views}>{views}</View>}
-      {chips && (
+      {(chips || secondaryChips) && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
