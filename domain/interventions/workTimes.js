@@ -19,6 +19,7 @@ const removePrivateFields = workTime => ({
 
 export const workTimes = {
   name: 'work-times',
+  verbatimFields: ['events', 'flags'],
   // No `leadAudience`: a planner does not read the time of people outside their team.
   audience: ({ interventionId, userId }, records) =>
     audienceOf(userId, records.get('interventions', interventionId)?.agentIds),

@@ -3,6 +3,7 @@ import { wordNotification } from './wording.js';
 
 export const notifications = {
   name: 'notifications',
+  verbatimFields: ['category', 'code', 'targetType'],
   readers: 'owner',
   audience: ({ userId }) => [userId],
   getRetentionDate: ({ createdAt }) => createdAt.slice(0, 10),

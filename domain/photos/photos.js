@@ -19,6 +19,7 @@ const photosOf = (owner, records) =>
 /** A photo has the rights and the lifetime of the record that holds it. */
 export const photos = {
   name: 'photos',
+  verbatimFields: ['objectKey', 'ownerType', 'status'],
   audience: (photo, records) => {
     const { entity, record } = ownerOf(photo, records);
     return record ? entity.audience(record, records) : [];

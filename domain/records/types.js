@@ -36,7 +36,7 @@
  * @property {string[]} [sets] The fields whose edits merge as additions and removals.
  * @property {string | { first: string, last: string }} [datedBy] The field that a list's
  *   `from` and `to` apply to, or the fields of its first and last days.
- * @property {string[]} [verbatimFields] The fields in which an erasure replaces no name.
+ * @property {string[]} [verbatimFields] The fields that an erasure neither searches nor changes.
  * @property {string[]} [filters] The fields by which a list can be filtered.
  */
 

@@ -11,7 +11,7 @@ import { createRecordCache } from '../records/recordCache.js';
 import { runWithRecords } from '../records/runWithRecords.js';
 import { lockClock, saveRows } from '../records/saveRows.js';
 import { buildRowChanges } from '../records/syncMetadata.js';
-import { mapTypedText } from './typedText.js';
+import { isVerbatim, mapTypedText } from './typedText.js';
 
 const TEXT_TYPES = ['text', '_text', 'jsonb'];
 
@@ -36,6 +36,7 @@ export const findCandidates = async (
     const table = tables.get(entity);
     const columns = [...table.byField.values()]
       .filter(({ type }) => TEXT_TYPES.includes(type))
+      .filter(({ field }) => !isVerbatim(getEntity(entity), field))
       .map(({ column }) => column);
     if (columns.length === 0) continue;
 

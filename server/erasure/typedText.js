@@ -41,11 +41,13 @@ const getTextLimits = memoize(entityName => {
   return limits;
 });
 
+export const isVerbatim = (entity, fieldName) =>
+  ID_FIELD.test(fieldName) ||
+  Boolean(entity.verbatimFields?.includes(fieldName));
+
 /** Returns `record` with `transform(text, maxLength)` applied to its typed text, at any depth. */
 export const mapTypedText = (entity, record, transform) => {
   const limits = getTextLimits(entity.name);
-  const isSkipped = name =>
-    ID_FIELD.test(name) || entity.verbatimFields?.includes(name);
 
   const mapValue = (value, maxLength) => {
     if (typeof value === 'string') {
@@ -58,7 +60,7 @@ export const mapTypedText = (entity, record, transform) => {
     return Object.fromEntries(
       Object.entries(value).map(([name, child]) => [
         name,
-        isSkipped(name)
+        isVerbatim(entity, name)
           ? child
           : mapValue(child, limits.get(name) ?? maxLength),
       ]),
