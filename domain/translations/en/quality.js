@@ -114,6 +114,7 @@ export default {
     labels: 'Checklist items',
     items: 'Items',
     voidReason: 'Reason',
+    voided: 'Voided',
   },
   fieldErrors: {
     has_template: 'There is already a checklist here. Edit that one.',

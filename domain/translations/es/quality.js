@@ -116,6 +116,7 @@ export default {
     labels: 'Puntos de control',
     items: 'Puntos revisados',
     voidReason: 'Motivo',
+    voided: 'Anulado',
   },
   fieldErrors: {
     has_template: 'Ya hay una lista aquí. Edite esa.',

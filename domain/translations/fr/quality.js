@@ -117,6 +117,7 @@ export default {
     labels: 'Points de contrôle',
     items: 'Points contrôlés',
     voidReason: 'Motif',
+    voided: 'Annulé',
   },
   fieldErrors: {
     has_template: 'Il existe déjà une grille ici. Modifiez-la.',

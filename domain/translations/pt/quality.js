@@ -117,6 +117,7 @@ export default {
     labels: 'Pontos de controlo',
     items: 'Pontos verificados',
     voidReason: 'Motivo',
+    voided: 'Anulado',
   },
   fieldErrors: {
     has_template: 'Já existe uma lista aqui. Edite essa.',

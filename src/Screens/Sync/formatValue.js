@@ -26,6 +26,7 @@ const PLUMBING = [
   ...[
     'confirmedFor',
     'insteadOf',
+    'keptAt',
     'fingerprint',
     'dashboardWidgets',
     'sidebarPins',
