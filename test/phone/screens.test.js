@@ -136,6 +136,24 @@ describe('as a manager', () => {
       );
     });
   });
+
+  describe('on a tablet', () => {
+    const resizeWindow = width => {
+      const { Dimensions } = require('react-native');
+      const window = { ...Dimensions.get('window'), width };
+      app.act(() => Dimensions.set({ window }));
+    };
+
+    beforeAll(() => resizeWindow(1366));
+    afterAll(() => resizeWindow(390));
+
+    test('the board and its panel render a valid native tree', async () => {
+      app.openLink('planning');
+      await app.pressControl(/^Thursday 4 March · 14:00/);
+      await app.findText('Open the intervention');
+      await expectValidNativeTree('Board');
+    });
+  });
 });
 
 describe('as an agent', () => {

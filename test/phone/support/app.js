@@ -13,6 +13,8 @@ const getLibrary = () => require('@testing-library/react-native/pure');
 
 export const getScreen = () => getLibrary().screen;
 
+export const act = callback => getLibrary().act(callback);
+
 export const fireEvent = (...args) => getLibrary().fireEvent(...args);
 
 export const waitFor = (assertion, options) =>
