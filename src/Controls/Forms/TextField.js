@@ -5,14 +5,11 @@ import { Text } from '../Text.js';
 import { Field, useField } from './Field.js';
 import { Input } from './Input.js';
 
-const Counter = ({ length, limit }) => {
-  const { language } = useTranslation().i18n;
-  return (
-    <Text variant="secondary" tone={length > limit ? 'bad' : 'muted'}>
-      {length.toLocaleString(language)} / {limit.toLocaleString(language)}
-    </Text>
-  );
-};
+const Counter = ({ length, limit }) => (
+  <Text variant="secondary" tone={length > limit ? 'bad' : 'muted'}>
+    {`${length} / ${limit}`}
+  </Text>
+);
 
 /** `limit` shows a counter. It cuts nothing off, so a long paste can be shortened by hand. */
 export const TextField = ({

@@ -17,13 +17,19 @@ import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { EditedMark } from '../Controls/EditedMark.js';
 import { selectReportRow } from '../selectors.js';
 
+const PicturePlaceholder = memo(function PicturePlaceholder({ size }) {
+  return (
+    <ThumbnailFrame size={size}>
+      <Icon name="file-document-outline" size={26} tone="brand" />
+    </ThumbnailFrame>
+  );
+});
+
 export const ReportPicture = ({ report: { photoIds }, size }) =>
   photoIds.length > 0 ? (
     <Thumbnail id={photoIds[0]} size={size} />
   ) : (
-    <ThumbnailFrame size={size}>
-      <Icon name="file-document-outline" size={26} tone="brand" />
-    </ThumbnailFrame>
+    <PicturePlaceholder size={size} />
   );
 
 export const ReportMarks = ({ report: { id, flags, history } }) => {
