@@ -3,6 +3,7 @@ import { hasLeftBy } from '../people/leaving.js';
 import { getClosedState } from '../planning/closedDays.js';
 import { getAssignmentTime } from '../planning/history.js';
 import { visitTimes } from '../planning/visits.js';
+import { groupBy } from '../records/groupBy.js';
 import { findAbsence } from '../requests/absences.js';
 import { findPeriod } from './people.js';
 import { NO_TIME } from './times.js';
@@ -133,16 +134,23 @@ export const forEachEntry = ({ visits, times }, scope, onEntry) => {
     );
   };
 
-  for (const visit of visits) {
-    const { cancelled, seriesId, agentIds } = visit.assignment;
-    if (cancelled || getClosedState(records, visit)) continue;
+  const addPlanned = (visit, userId, timesByDate) => {
     const originalDate = visit.assignment.originalDate ?? visit.date;
+    const time = timesByDate?.get(originalDate);
+    if (time) timesByDate.set(originalDate, null);
+    if (!time?.hasWorked) addUnworked(visit, userId, time ?? NO_TIME);
+    else addWorked(time, time.date === visit.date ? time.plannedMin : 0);
+  };
+
+  const visitsByAssignment = groupBy(visits, visit =>
+    visit.assignment.cancelled || getClosedState(records, visit)
+      ? []
+      : [visit.assignment],
+  );
+  for (const [{ seriesId, agentIds }, plannedVisits] of visitsByAssignment) {
     for (const userId of agentIds) {
       const timesByDate = unmatchedTimes.get(seriesId)?.get(userId);
-      const time = timesByDate?.get(originalDate);
-      if (time) timesByDate.set(originalDate, null);
-      if (!time?.hasWorked) addUnworked(visit, userId, time ?? NO_TIME);
-      else addWorked(time, time.date === visit.date ? time.plannedMin : 0);
+      plannedVisits.forEach(visit => addPlanned(visit, userId, timesByDate));
     }
   }
   for (const timesByUser of unmatchedTimes.values()) {

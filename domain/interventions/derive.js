@@ -107,7 +107,8 @@ const deriveIntervention = (intervention, workTimes, timeZone) => {
 const deriveWorkTime = (workTime, intervention, timeZone) => {
   const { adHoc, siteId, date } = intervention;
   // On a visit, each person keeps the site and slot that their device showed.
-  const located = adHoc ? { ...workTime, siteId, date } : workTime;
+  const hasMoved = workTime.siteId !== siteId || workTime.date !== date;
+  const located = adHoc && hasMoved ? { ...workTime, siteId, date } : workTime;
   const flags = getRecordedStart(located)
     ? getEventFlags(located, intervention, timeZone)
     : {};

@@ -54,6 +54,7 @@ export const withPhotoRecords = (outcome, { records, actor }) => {
     }
   }
 
+  if (added.length + dropped.length === 0) return outcome;
   return {
     ...outcome,
     save: { ...outcome.save, photos: added },

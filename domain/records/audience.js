@@ -4,7 +4,7 @@ import { isLead, isManager, reaches } from '../people/roles.js';
 export const EVERYONE = null;
 
 export const audienceOf = (...userIds) =>
-  [...new Set(userIds.flat().filter(Boolean))].sort();
+  [...new Set([].concat(...userIds).filter(Boolean))].sort();
 
 /**
  * A record is read by its audience, their supervisors and the managers. An

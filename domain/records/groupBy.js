@@ -3,8 +3,9 @@ export const groupBy = (items, getKeys) => {
   const groups = new Map();
   for (const item of items) {
     for (const key of getKeys(item)) {
-      if (!groups.has(key)) groups.set(key, []);
-      groups.get(key).push(item);
+      const group = groups.get(key);
+      if (group) group.push(item);
+      else groups.set(key, [item]);
     }
   }
   return groups;

@@ -15,6 +15,9 @@ const formatDayNumber = memoize(day =>
   new Date(day * DAY_MS).toISOString().slice(0, 10),
 );
 
+/** Returns the UTC date of the epoch time `ms`. */
+export const formatUtcDate = ms => formatDayNumber(Math.floor(ms / DAY_MS));
+
 export const addDays = (date, days) =>
   formatDayNumber(getDayNumber(date) + days);
 

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone/moment-timezone.js';
-import { MINUTE_MS } from './dates.js';
+import { MINUTE_MS, formatUtcDate } from './dates.js';
 import { memoize } from './memoize.js';
 import { getPackedZone } from './zoneData.js';
 
@@ -26,17 +26,16 @@ export const loadZoneRules = (name, storedRules) => {
   return rules;
 };
 
-const wallClock = (instant, timeZone) => {
+const getWallClockMs = (instant, timeZone) => {
   const ms = Date.parse(instant);
-  const minutesWest = getZone(timeZone).utcOffset(ms);
-  return new Date(ms - minutesWest * MINUTE_MS).toISOString();
+  return ms - getZone(timeZone).utcOffset(ms) * MINUTE_MS;
 };
 
 export const dateAt = (instant, timeZone) =>
-  wallClock(instant, timeZone).slice(0, 10);
+  formatUtcDate(getWallClockMs(instant, timeZone));
 
 export const timeAt = (instant, timeZone) =>
-  wallClock(instant, timeZone).slice(11, 16);
+  new Date(getWallClockMs(instant, timeZone)).toISOString().slice(11, 16);
 
 /** The instant at which the zone's clocks show this date and time. */
 export const instantOf = (date, time, timeZone) => {

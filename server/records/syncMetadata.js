@@ -10,10 +10,14 @@ const getSyncMetadata = (entity, record, records, today) => ({
   settledOn: getRetentionDate(entity, record, records),
 });
 
+const dependentEntities = entities.filter(
+  ({ audienceDependencies }) => audienceDependencies,
+);
+
 /** Returns the records whose sync metadata depends on `record`. */
 const findDependents = (entityName, record, records) =>
-  entities.flatMap(({ name, audienceDependencies }) =>
-    (audienceDependencies?.[entityName]?.(record, records) ?? [])
+  dependentEntities.flatMap(({ name, audienceDependencies }) =>
+    (audienceDependencies[entityName]?.(record, records) ?? [])
       .filter(Boolean)
       .map(dependent => ({
         entity: name,

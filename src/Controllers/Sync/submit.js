@@ -21,7 +21,7 @@ const buildQueuedPhotos = (write, photoRecords = []) =>
   }));
 
 // The user took these out of their record, so their upload may find them unlisted.
-const markRemovedPhotos = (queuedPhotos, removedIds) =>
+const markRemovedPhotos = (queuedPhotos, removedIds = []) =>
   queuedPhotos
     .filter(({ id }) => removedIds.includes(id))
     .map(photo => ({ ...photo, mayBeUnlisted: true }));
@@ -106,7 +106,7 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
         effect,
         photos: [
           ...buildQueuedPhotos(write, outcome.save.photos),
-          ...markRemovedPhotos(state.outbox.photos, outcome.remove.photos),
+          ...markRemovedPhotos(state.outbox.photos, outcome.remove?.photos),
         ],
         // The server merges a tap with others that this device has not seen.
         mustBeSent: command.isTap || effect.changes.length > 0,
