@@ -55,7 +55,7 @@ export const addPayroll = async ({
       hourlyCostCents: HOURLY_COST_CENTS,
     });
   }
-  for (const { id: userId } of [people.ines, people.rita]) {
+  for (const { id: userId } of [people.rita, people.yusuf]) {
     await create(sofia, now, 'payroll-approvals', {
       userId,
       month: getLastMonth(today),

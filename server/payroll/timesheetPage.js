@@ -1,8 +1,9 @@
 import {
-  listNonZeroAmounts,
-  sumAbsences,
-} from '@tidyround/domain/payroll/amounts';
-import { getAmountLabel } from '@tidyround/domain/payroll/wording';
+  formatAmounts,
+  getAmountLabel,
+  listCategoryColumns,
+  preventLineBreaks,
+} from '@tidyround/domain/payroll/wording';
 import { timeAt } from '@tidyround/domain/time/zone';
 import {
   capitalise,
@@ -22,21 +23,8 @@ const ROW_PADDING = 2;
 const SUMMARY_TEXT_SIZE = 8.5;
 const SIGNATURE_HEIGHT = 58;
 
-const TABLE_CATEGORIES = [
-  'workedMin',
-  'nightMin',
-  'sundayMin',
-  'holidayMin',
-  'travelMin',
-];
-
 const formatMonth = (month, locale) =>
   formatDate(`${month}-01`, locale, 'month');
-
-const listMinuteCells = amounts =>
-  [...TABLE_CATEGORIES.map(name => amounts[name]), sumAbsences(amounts)].map(
-    minutes => (minutes > 0 ? formatMinutes(minutes) : ''),
-  );
 
 const describeDay = ({ shifts, amounts }, t, timeZone) => {
   const formatTime = instant => (instant ? timeAt(instant, timeZone) : '…');
@@ -52,19 +40,29 @@ const describeDay = ({ shifts, amounts }, t, timeZone) => {
     ...shifts.map(formatShift),
     ...absenceKinds.map(kind => getAmountLabel(kind, t)),
     ...(amounts.missedMin > 0 ? [t('payroll.missedTime', missed)] : []),
-  ].join(', ');
+  ]
+    .map(preventLineBreaks)
+    .join(', ');
 };
 
 const drawDays = (pdf, line, timeZone) => {
   const { t, locale } = pdf;
-  const minuteTitles = [
-    ...TABLE_CATEGORIES.map(name => getAmountLabel(name, t)),
-    t('payroll.columns.absent'),
+  // Empty columns give their width to the times.
+  const minuteColumns = [
+    { title: t('hours.worked'), getMinutes: amounts => amounts.workedMin },
+    ...listCategoryColumns(
+      line.days.map(day => day.amounts),
+      t,
+    ),
   ];
+  const listMinuteCells = amounts =>
+    minuteColumns.map(({ getMinutes }) =>
+      getMinutes(amounts) > 0 ? formatMinutes(getMinutes(amounts)) : '',
+    );
   const columns = [
     { title: t('fieldNames.date'), flex: 1.25 },
-    { title: t('payroll.times'), flex: 3 },
-    ...minuteTitles.map(title => ({ title, align: 'right' })),
+    { title: t('payroll.times'), flex: 9 - minuteColumns.length },
+    ...minuteColumns.map(({ title }) => ({ title, align: 'right' })),
   ];
   const dayRows = line.days.map(day => [
     capitalise(formatDate(day.date, locale, 'weekdayShort')),
@@ -81,16 +79,10 @@ const drawDays = (pdf, line, timeZone) => {
 
 const drawAmounts = (pdf, title, amounts, formatAmount) => {
   const size = SUMMARY_TEXT_SIZE;
-  // No-break spaces keep each amount with its label.
-  const parts = listNonZeroAmounts(amounts).map(([name, minutes]) =>
-    `${getAmountLabel(name, pdf.t)} ${formatAmount(minutes)}`.replaceAll(
-      ' ',
-      '\u00a0',
-    ),
-  );
+  const text = formatAmounts(amounts, pdf.t, { formatAmount });
   makeRoom(pdf, 3 * size);
   writeText(pdf, title, { variant: 'label', tone: 'brand', size });
-  writeText(pdf, parts.join('  ·  ') || pdf.t('hours.noTime'), { size });
+  writeText(pdf, text || pdf.t('hours.noTime'), { size });
   pdf.doc.y += 4;
 };
 

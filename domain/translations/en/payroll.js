@@ -44,6 +44,7 @@ export default {
     noMargins: 'No site has terms in this month',
     noMarginsHint:
       'Open a site, then enter the hours and the price that you sold in its set-up.',
+    aboveContract: 'Above contract',
   },
   sync: {
     entities: {

@@ -44,6 +44,7 @@ export default {
     noMargins: 'Ningún centro tiene condiciones este mes',
     noMarginsHint:
       'Abra un centro e introduzca las horas y el precio vendidos en su configuración.',
+    aboveContract: 'Por encima del contrato',
   },
   sync: {
     entities: {

@@ -44,6 +44,7 @@ export default {
     noMargins: 'Aucun site n’a de conditions ce mois-ci',
     noMarginsHint:
       'Ouvrez un site, puis saisissez les heures et le prix vendus dans ses réglages.',
+    aboveContract: 'Au-delà du contrat',
   },
   sync: {
     entities: {

@@ -44,6 +44,7 @@ export default {
     noMargins: 'Nenhum local tem condições neste mês',
     noMarginsHint:
       'Abra um local e introduza as horas e o preço vendidos na configuração.',
+    aboveContract: 'Acima do contrato',
   },
   sync: {
     entities: {

@@ -10,6 +10,7 @@ import { Card } from '../../Controls/Card.js';
 import { DateField } from '../../Controls/Forms/DateTimeField.js';
 import { Field, useField } from '../../Controls/Forms/Field.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { FormWarning } from '../../Controls/Forms/FormWarnings.js';
 import { SheetField } from '../../Controls/Forms/PickerField.js';
 import { Column } from '../../Controls/Layout.js';
 import { ShowMore } from '../../Controls/Lists/ShowMore.js';
@@ -26,6 +27,7 @@ import {
 import { AgentPickerSheet } from '../Planning/Controls/AgentPickerSheet.js';
 import { usePlanContext } from '../Planning/usePlanContext.js';
 import {
+  selectContractWarnings,
   selectJobCount,
   selectRows,
   selectSummary,
@@ -122,6 +124,7 @@ const Handover = ({ user }) => {
   const jobCount = useRecordSelector(selectJobCount, user.id, from, today);
   const rows = useRecordSelector(selectRows, work, values, { t, format });
   const summary = useRecordSelector(selectSummary, rows, from, t);
+  const warnings = useRecordSelector(selectContractWarnings, rows, from, t);
   const count =
     rows.filter(({ toUserId }) => toUserId !== user.id).length + jobCount;
   const hours = formatMinutes(
@@ -181,6 +184,9 @@ const Handover = ({ user }) => {
       {rows.length + jobCount === 0 && (
         <Note tone="good">{t('handovers.nothing')}</Note>
       )}
+      {warnings.map(text => (
+        <FormWarning key={text} text={text} />
+      ))}
     </FormScreen>
   );
 };

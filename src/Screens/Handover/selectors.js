@@ -15,6 +15,7 @@ import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { joinLabels } from '../../Controls/Text.js';
 import {
   formatConflict,
+  formatContractWarning,
   formatPlannedHours,
 } from '../Planning/formatAvailability.js';
 
@@ -63,33 +64,44 @@ export const selectRows = (records, work, handover, { t, format }) => {
 
 export const getFirstName = ({ displayName }) => displayName.split(' ')[0];
 
-/** Each successor's weekly hours before and after `rows`, and how many rows are left to cover. */
-export const selectSummary = (records, rows, from, t) => {
+const listSuccessorHours = (records, rows, date) => {
   const getAssignments = indexAssignmentsByUser(records);
-  const formatHours = ([successor, takenRows]) => {
+  const rowsBySuccessor = groupBy(rows, ({ successor }) =>
+    successor ? [successor] : [],
+  );
+  return [...rowsBySuccessor].map(([successor, takenRows]) => {
     const userId = successor.id;
-    const previousMin = sumWeeklyMinutes(getAssignments(userId), from);
+    const previousMin = sumWeeklyMinutes(getAssignments(userId), date);
     const plannedMin = takenRows
       .filter(({ assignment }) => !assignment.agentIds.includes(userId))
       .reduce(
         (sum, { assignment }) => sum + getWeeklyMinutes(assignment),
         previousMin,
       );
-    return t('handovers.hours', {
-      name: getFirstName(successor),
-      before: formatMinutes(previousMin),
-      after: formatPlannedHours(records, { userId, date: from, plannedMin }, t),
+    return { successor, userId, date, previousMin, plannedMin };
+  });
+};
+
+/** A warning for each successor whom `rows` take above their contract. */
+export const selectContractWarnings = (records, rows, from, t) =>
+  listSuccessorHours(records, rows, from)
+    .map(hours => formatContractWarning(records, hours, t))
+    .filter(Boolean);
+
+/** Each successor's weekly hours before and after `rows`, and how many rows are left to cover. */
+export const selectSummary = (records, rows, from, t) => {
+  const formatHours = hours =>
+    t('handovers.hours', {
+      name: getFirstName(hours.successor),
+      before: formatMinutes(hours.previousMin),
+      after: formatPlannedHours(records, hours, t),
     });
-  };
-  const rowsBySuccessor = groupBy(rows, ({ successor }) =>
-    successor ? [successor] : [],
-  );
   const vacantCount = rows.filter(
     ({ toUserId, assignment }) =>
       toUserId === null && assignment.agentIds.length === 1,
   ).length;
   return joinLabels(
-    ...[...rowsBySuccessor].map(formatHours),
+    ...listSuccessorHours(records, rows, from).map(formatHours),
     vacantCount > 0 && t('handovers.toCover', { number: vacantCount }),
   );
 };

@@ -65,7 +65,9 @@ export const MonthClose = ({ navigation, params, viewControl }) => {
   const isWide = useIsWide();
   const today = useToday();
   const monthToClose = useRecordSelector(selectMonthToClose, today);
-  const month = parseMonthOr(monthToClose ?? getLastMonth(today), params.month);
+  // A month that has just been closed stays on screen, to be sent.
+  const [initialMonth] = useState(monthToClose ?? getLastMonth(today));
+  const month = parseMonthOr(initialMonth, params.month);
   const [openSheet, setOpenSheet] = useState(null);
   const { data: payroll, error, reload } = usePayroll(month);
   const actions = usePayrollActions(month, reload);

@@ -4,6 +4,7 @@ import { useTranslation } from '../../Context/Language.js';
 import { MonthBand } from '../../Controls/PeriodBand.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { useMe } from '../../Hooks/useRecords.js';
+import { WorkContractCard } from '../Contracts/WorkContractCard.js';
 import { FromServer } from '../Insights/Controls/FromServer.js';
 import { MonthStatus } from './Controls/MonthStatus.js';
 import { Statement } from './Pages/Statement.js';
@@ -13,7 +14,8 @@ import { usePayroll } from './usePayroll.js';
 export const OwnMonth = ({ navigation, params, viewControl }) => {
   const { t } = useTranslation();
   const month = parseMonthOr(getMonth(useToday()), params.month);
-  const query = usePayroll(month, useMe().id);
+  const me = useMe();
+  const query = usePayroll(month, me.id);
   return (
     <Screen
       title={t('menu.Hours')}
@@ -27,6 +29,7 @@ export const OwnMonth = ({ navigation, params, viewControl }) => {
       <FromServer answer={query}>
         <Statement payroll={query.data} />
       </FromServer>
+      <WorkContractCard user={me} />
     </Screen>
   );
 };

@@ -39,3 +39,20 @@ export const formatPlannedHours = (
         contract: formatMinutes(contractMin),
       });
 };
+
+/** The warning for a change that takes weekly hours up from `previousMin` and above the contract, or false. */
+export const formatContractWarning = (
+  records,
+  { userId, date, plannedMin, previousMin },
+  t,
+) => {
+  const contractMin = getContractMin(records, userId, date) ?? Infinity;
+  return (
+    Math.round(plannedMin) > Math.max(contractMin, Math.round(previousMin)) &&
+    t('availability.aboveContract', {
+      name: records.get('users', userId)?.displayName,
+      planned: formatMinutes(plannedMin),
+      contract: formatMinutes(contractMin),
+    })
+  );
+};

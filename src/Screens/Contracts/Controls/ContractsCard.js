@@ -84,6 +84,8 @@ export const ContractsCard = ({
 }) => {
   const canEdit = useCan(sheetProps.commands.create);
   const [editing, setEditing] = useState(null);
+  if (contracts.length === 0 && !canEdit) return null;
+
   return (
     <Section icon={icon} title={sheetProps.title}>
       {contracts.length === 0 && <Text tone="muted">{emptyText}</Text>}

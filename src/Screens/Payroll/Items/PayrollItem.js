@@ -1,3 +1,4 @@
+import { formatAmounts } from '@tidyround/domain/payroll/wording';
 import {
   formatMinutes,
   formatSignedMinutes,
@@ -13,7 +14,6 @@ import { TARGET } from '../../../Themes/metrics.js';
 import { ApproveButton } from '../Controls/ApproveButton.js';
 import { ReviewMarks } from '../Controls/ReviewMarks.js';
 import { useMonthName } from '../useMonthName.js';
-import { formatAmounts } from '../wording.js';
 
 export const PersonName = ({ row: { displayName }, variant }) => (
   <Line fill gap={10}>

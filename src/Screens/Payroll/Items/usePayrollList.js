@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   listNonZeroAmounts,
-  sumAbsences,
   sumAmounts,
 } from '@tidyround/domain/payroll/amounts';
-import { getAmountLabel } from '@tidyround/domain/payroll/wording';
+import {
+  getAmountLabel,
+  listCategoryColumns,
+} from '@tidyround/domain/payroll/wording';
 import {
   formatMinutes,
   formatSignedMinutes,
@@ -41,16 +43,6 @@ const AdjustmentCell = ({ adjustments }) => {
   );
 };
 
-const COLUMN_MINUTES = {
-  night: row => row.nightMin,
-  sunday: row => row.sundayMin,
-  holiday: row => row.holidayMin,
-  travel: row => row.travelMin,
-  extra: row => row.extraMin,
-  overtime: row => row.overtimeMin,
-  absent: sumAbsences,
-};
-
 /** A List's props for `rows` from `selectPayrollRows`. The table leaves out an empty category. */
 export const usePayrollList = (rows, month, onApprove) => {
   const { t } = useTranslation();
@@ -75,12 +67,10 @@ export const usePayrollList = (rows, month, onApprove) => {
         <Text variant="label">{formatMinutes(row.workedMin)}</Text>
       ),
     },
-    ...Object.entries(COLUMN_MINUTES)
-      .filter(([, getMinutes]) => rows.some(row => getMinutes(row) > 0))
-      .map(([name, getMinutes]) => ({
-        title: t(`payroll.columns.${name}`),
-        render: row => renderMinutes(getMinutes(row)),
-      })),
+    ...listCategoryColumns(rows, t).map(({ title, getMinutes }) => ({
+      title,
+      render: row => renderMinutes(getMinutes(row)),
+    })),
     adjustedMonths.length > 0 && {
       title:
         adjustedMonths.length === 1

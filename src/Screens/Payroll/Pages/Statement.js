@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { listNonZeroAmounts } from '@tidyround/domain/payroll/amounts';
 import {
+  formatAmounts,
   getAmountLabel,
   getFileTitle,
 } from '@tidyround/domain/payroll/wording';
@@ -20,7 +21,6 @@ import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useShareFile } from '../../../Hooks/useShareFile.js';
 import { useMonthName } from '../useMonthName.js';
-import { formatAmounts } from '../wording.js';
 
 const AmountRow = ({ label, value, children }) => (
   <>

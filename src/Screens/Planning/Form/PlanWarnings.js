@@ -1,4 +1,3 @@
-import { getContractMin } from '@tidyround/domain/contracts/workContracts';
 import { findClosure } from '@tidyround/domain/planning/closedDays';
 import {
   createConflictFinder,
@@ -9,12 +8,14 @@ import {
   getWeeklyMinutes,
   sumWeeklyMinutes,
 } from '@tidyround/domain/planning/workload';
-import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { formatConflict } from '../formatAvailability.js';
+import {
+  formatConflict,
+  formatContractWarning,
+} from '../formatAvailability.js';
 import { slotText } from '../slotText.js';
 import { useFormPlan } from './useFormPlan.js';
 
@@ -81,19 +82,11 @@ const listHoursWarnings = (records, plan, t) => {
     const others = assignments.filter(
       ({ seriesId }) => seriesId !== plan.replacedId,
     );
-    const plannedMin = Math.round(
-      sumWeeklyMinutes(others, plan.date) + getWeeklyMinutes(plan),
-    );
-    const previousMin = Math.round(sumWeeklyMinutes(assignments, plan.date));
-    const contractMin = getContractMin(records, userId, plan.date) ?? Infinity;
-    return (
-      plannedMin > Math.max(contractMin, previousMin) &&
-      t('availability.aboveContract', {
-        name: records.get('users', userId)?.displayName,
-        planned: formatMinutes(plannedMin),
-        contract: formatMinutes(contractMin),
-      })
-    );
+    const { date } = plan;
+    const plannedMin = sumWeeklyMinutes(others, date) + getWeeklyMinutes(plan);
+    const previousMin = sumWeeklyMinutes(assignments, date);
+    const hours = { userId, date, plannedMin, previousMin };
+    return formatContractWarning(records, hours, t);
   });
 };
 

@@ -1,3 +1,4 @@
+import { getContractMin } from '@tidyround/domain/contracts/workContracts';
 import { getClosedState } from '@tidyround/domain/planning/closedDays';
 import { expandVisits } from '@tidyround/domain/planning/visits';
 import { getSlotMinutes } from '@tidyround/domain/planning/workload';
@@ -25,7 +26,7 @@ const selectAvailabilityText = (records, offer, total, { t, format }) => {
 };
 
 /** The candidate's hours in the week of the first offered visit, with the offer. */
-const selectHoursText = (records, { user, visits }, t) => {
+const selectHours = (records, { user, visits }, t) => {
   const date = mondayOf(visits[0].date);
   const sunday = addDays(date, 6);
   const assignments = records
@@ -42,7 +43,11 @@ const selectHoursText = (records, { user, visits }, t) => {
     { userId: user.id, date, plannedMin },
     t,
   );
-  return t('availability.thatWeek', { hours });
+  return {
+    text: t('availability.thatWeek', { hours }),
+    isAboveContract:
+      plannedMin > (getContractMin(records, user.id, date) ?? Infinity),
+  };
 };
 
 /** A cover candidate, with their availability for `total` visits. */
@@ -54,8 +59,9 @@ export const OfferRow = ({ offer, total, onPress }) => {
     t,
     format,
   });
-  const hours = useRecordSelector(selectHoursText, offer, t);
-  const tone = freeCount === total ? 'good' : 'warning';
+  const hours = useRecordSelector(selectHours, offer, t);
+  const tone =
+    freeCount === total && !hours.isAboveContract ? 'good' : 'warning';
 
   return (
     <Row
@@ -64,7 +70,8 @@ export const OfferRow = ({ offer, total, onPress }) => {
       subtitle={joinLabels(
         availability,
         knowsSite && t('cover.knowsSite'),
-        hours,
+        hours.text,
+        hours.isAboveContract && t('contracts.aboveContract'),
       )}
       subtitleTone={tone}
       onPress={onPress}
