@@ -1,11 +1,12 @@
 import { OPEN_STATUSES } from '../interventions/interventions.js';
 import { groupBy } from '../records/groupBy.js';
 import { sortBy } from '../text/sorting.js';
-import { minutesOfDay } from '../time/dates.js';
+import { addDays, minutesOfDay, mondayOf } from '../time/dates.js';
+import { getClosedState } from './closedDays.js';
 import { getLockReason } from './locks.js';
 import { getEndMinute } from './overlaps.js';
 import { reachesDate } from './parts.js';
-import { buildVisit, isRepeating } from './visits.js';
+import { buildVisit, expandVisits, isRepeating } from './visits.js';
 
 const WEEKS_PER_MONTH = 52 / 12;
 
@@ -25,6 +26,12 @@ export const getSlotMinutes = slot =>
 /** The minutes that `assignment` takes each of its crew in an average week. A one-off takes none. */
 export const getWeeklyMinutes = assignment =>
   getSlotMinutes(assignment) * getVisitsPerWeek(assignment);
+
+/** The minutes of the visits of `assignments` in the week of `date`, without the visit `excludedId`. */
+export const sumMinutesInWeek = (records, assignments, date, excludedId) =>
+  expandVisits(assignments, mondayOf(date), addDays(mondayOf(date), 6))
+    .filter(visit => visit.id !== excludedId && !getClosedState(records, visit))
+    .reduce((sum, { assignment }) => sum + getSlotMinutes(assignment), 0);
 
 /** Whether `part` can hold a visit from the date `from` that has neither started nor ended. */
 export const isEditableFrom = (part, from, context) =>

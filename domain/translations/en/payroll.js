@@ -1,8 +1,6 @@
 export default {
   contracts: {
     plannedOfContract: '{{planned}} of {{contract}}',
-    plannedAboveContract:
-      '{{planned}} planned, above the contract of {{contract}}',
     group: 'Pay and contracts',
     rules: 'Pay rules',
     rulesSummary: 'Night hours, the full-time week and travel',

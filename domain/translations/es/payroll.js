@@ -1,8 +1,6 @@
 export default {
   contracts: {
     plannedOfContract: '{{planned}} de {{contract}}',
-    plannedAboveContract:
-      '{{planned}} previstas, por encima del contrato de {{contract}}',
     group: 'Nómina y contratos',
     rules: 'Reglas de nómina',
     rulesSummary: 'Horas nocturnas, jornada completa y trayectos',

@@ -1,8 +1,6 @@
 export default {
   contracts: {
     plannedOfContract: '{{planned}} sur {{contract}}',
-    plannedAboveContract:
-      '{{planned}} prévues, au-delà du contrat de {{contract}}',
     group: 'Paie et contrats',
     rules: 'Règles de paie',
     rulesSummary: 'Heures de nuit, temps plein et trajets',

@@ -1,8 +1,6 @@
 export default {
   contracts: {
     plannedOfContract: '{{planned}} de {{contract}}',
-    plannedAboveContract:
-      '{{planned}} previstas, acima do contrato de {{contract}}',
     group: 'Salários e contratos',
     rules: 'Regras salariais',
     rulesSummary: 'Horas noturnas, tempo inteiro e trajetos',

@@ -5,7 +5,9 @@ import {
 } from '@tidyround/domain/planning/conflicts';
 import { isRepeating, listVisits } from '@tidyround/domain/planning/visits';
 import {
+  getSlotMinutes,
   getWeeklyMinutes,
+  sumMinutesInWeek,
   sumWeeklyMinutes,
 } from '@tidyround/domain/planning/workload';
 import { useTranslation } from '../../../Context/Language.js';
@@ -75,18 +77,33 @@ const listConflictWarnings = (records, plan, { t, format }) => {
   ];
 };
 
+// A series counts in an average week, and a single visit in its own week.
+const countWeekMinutes = (records, assignments, plan) => {
+  const { date, replacedId } = plan;
+  if (!isRepeating(plan)) {
+    return {
+      previousMin: sumMinutesInWeek(records, assignments, date),
+      plannedMin:
+        sumMinutesInWeek(records, assignments, date, replacedId) +
+        getSlotMinutes(plan),
+    };
+  }
+  const others = assignments.filter(({ seriesId }) => seriesId !== replacedId);
+  return {
+    previousMin: sumWeeklyMinutes(assignments, date),
+    plannedMin: sumWeeklyMinutes(others, date) + getWeeklyMinutes(plan),
+  };
+};
+
 const listHoursWarnings = (records, plan, t) => {
   const getAssignments = indexAssignmentsByUser(records);
   return plan.agentIds.map(userId => {
-    const assignments = getAssignments(userId);
-    const others = assignments.filter(
-      ({ seriesId }) => seriesId !== plan.replacedId,
+    const minutes = countWeekMinutes(records, getAssignments(userId), plan);
+    return formatContractWarning(
+      records,
+      { userId, date: plan.date, ...minutes },
+      t,
     );
-    const { date } = plan;
-    const plannedMin = sumWeeklyMinutes(others, date) + getWeeklyMinutes(plan);
-    const previousMin = sumWeeklyMinutes(assignments, date);
-    const hours = { userId, date, plannedMin, previousMin };
-    return formatContractWarning(records, hours, t);
   });
 };
 

@@ -1,7 +1,8 @@
 import { getContractMin } from '@tidyround/domain/contracts/workContracts';
-import { getClosedState } from '@tidyround/domain/planning/closedDays';
-import { expandVisits } from '@tidyround/domain/planning/visits';
-import { getSlotMinutes } from '@tidyround/domain/planning/workload';
+import {
+  getSlotMinutes,
+  sumMinutesInWeek,
+} from '@tidyround/domain/planning/workload';
 import { addDays, mondayOf } from '@tidyround/domain/time/dates';
 import { useTranslation } from '../../../Context/Language.js';
 import { Avatar } from '../../../Controls/Avatar.js';
@@ -34,10 +35,12 @@ const selectHours = (records, { user, visits }, t) => {
     .filter(
       ({ agentIds, cancelled }) => !cancelled && agentIds.includes(user.id),
     );
-  const plannedMin = expandVisits(assignments, date, sunday)
-    .filter(visit => !getClosedState(records, visit))
-    .concat(visits.filter(visit => visit.date <= sunday))
-    .reduce((sum, { assignment }) => sum + getSlotMinutes(assignment), 0);
+  const plannedMin = visits
+    .filter(visit => visit.date <= sunday)
+    .reduce(
+      (sum, { assignment }) => sum + getSlotMinutes(assignment),
+      sumMinutesInWeek(records, assignments, date),
+    );
   const hours = formatPlannedHours(
     records,
     { userId: user.id, date, plannedMin },
