@@ -5,6 +5,7 @@ import { buildRules } from '@tidyround/domain/payroll/rules';
 import { buildStatement } from '@tidyround/domain/payroll/statements';
 import { getMonthPeriod, shiftMonth } from '@tidyround/domain/time/months';
 import { hash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { loadWork } from './loadWork.js';
 import {
   loadApprovedFingerprints,
@@ -12,6 +13,8 @@ import {
   loadSettledAmounts,
   loadSnapshot,
 } from './queries.js';
+
+const PEOPLE_PER_TICK = 25;
 
 // A `request` is `{ caller, now, month, userIds, isEveryone }`. Its reader must
 // see the whole organisation, so that every caller gets the same figures.
@@ -26,11 +29,13 @@ const countStatements = async (reader, request, rules) => {
   const context = { month, getRules, timeZone: caller.timeZone };
 
   const workByUser = await loadWork(reader, request, rules);
-  return [...workByUser.values()].map(work => ({
-    userId: work.userId,
-    work,
-    ...buildStatement(work, context),
-  }));
+  const statements = [];
+  for (const [userId, work] of workByUser) {
+    statements.push({ userId, work, ...buildStatement(work, context) });
+    // A close counts on the main thread, which must keep serving other organisations.
+    if (statements.length % PEOPLE_PER_TICK === 0) await setImmediate();
+  }
+  return statements;
 };
 
 /**
