@@ -6,16 +6,11 @@ import { PHOTO_LONG_SIDE } from '@tidyround/domain/photos/encoding';
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PERMISSIONS, RESULTS, request } from 'react-native-permissions';
+import { requestCameraAccess } from './cameraAccess.js';
 import { reportError } from './crashReports.js';
 import { pathOfUri, removeIfThere } from './disk.js';
 import { keepPhoto } from './photoFiles.js';
 import { shrink } from './shrink.js';
-
-const CAMERA = Platform.select({
-  ios: PERMISSIONS.IOS.CAMERA,
-  android: PERMISSIONS.ANDROID.CAMERA,
-});
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -28,9 +23,9 @@ const OPTIONS = {
 
 // The picker never asks: without the permission, iOS shows a black camera.
 const openCamera = async () => {
-  const status = await request(CAMERA);
-  if (status === RESULTS.GRANTED) return launchCamera(OPTIONS);
-  const isMissing = status === RESULTS.UNAVAILABLE;
+  const access = await requestCameraAccess();
+  if (access === 'granted') return launchCamera(OPTIONS);
+  const isMissing = access === 'unavailable';
   return { errorCode: isMissing ? 'camera_unavailable' : 'permission' };
 };
 

@@ -11,6 +11,7 @@ import { KeyboardArea, KeyboardScroll } from './Keyboard.js';
 import { notifier } from './notifier.js';
 import { photoFiles } from './photoFiles.js';
 import { pickPhotos } from './pickPhotos.js';
+import { Scanner } from './Scanner.js';
 import { secrets } from './secrets.js';
 
 export const services = {
@@ -28,6 +29,8 @@ export const services = {
   reportError,
   openSettings: () => openSettings().catch(reportError),
   DateTimeInput,
+  Scanner,
+  hasTorch: true,
   KeyboardArea,
   KeyboardScroll,
 };

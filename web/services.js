@@ -5,6 +5,7 @@ import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
 import { locks } from './locks.js';
 import { photos } from './photos.js';
+import { Scanner } from './Scanner.js';
 import { borrowFocus, focusScreen } from './screenFocus.js';
 import { storage } from './storage.js';
 
@@ -26,6 +27,7 @@ export const services = {
   photos,
   files,
   focusScreen,
+  Scanner,
   borrowFocus,
   hasFinePointer: matchMedia('(pointer: fine)').matches,
   setDocumentLanguage: language => (document.documentElement.lang = language),

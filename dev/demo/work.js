@@ -4,6 +4,7 @@ import { HISTORY_DAYS } from './rounds.js';
 import { addExtraJobs } from './work/extraJobs.js';
 import { addIncidents } from './work/incidents.js';
 import { planAroundNow } from './work/rightNow.js';
+import { addSiteLabel } from './work/siteLabel.js';
 import { ordinaryTaps, sendTaps } from './work/taps.js';
 
 const MISSED_ODDS = 0.015;
@@ -31,13 +32,16 @@ export const addWork = async demo => {
       !(visit.date < day(-1) && random.chance(MISSED_ODDS)),
   );
 
+  const label = await addSiteLabel(demo);
   const sectors = await read('sectors');
   const tasksOf = ({ assignment }) =>
     sectors.find(({ id }) => id === assignment.sectorId).tasks;
   for (const person of Object.values(people)) {
     const taps = worked
       .filter(({ assignment }) => assignment.agentIds.includes(person.id))
-      .flatMap(visit => ordinaryTaps(visit, tasksOf(visit), { random, today }));
+      .flatMap(visit =>
+        ordinaryTaps(visit, tasksOf(visit), { random, today, label }),
+      );
     await sendTaps(demo, person, taps);
   }
   await addExtraJobs(demo);

@@ -9,6 +9,7 @@ import * as people from '../people/index.js';
 import * as photos from '../photos/index.js';
 import * as planning from '../planning/index.js';
 import * as preferences from '../preferences/index.js';
+import * as presence from '../presence/index.js';
 import * as quality from '../quality/index.js';
 import * as reports from '../reports/index.js';
 import * as requests from '../requests/index.js';
@@ -19,6 +20,7 @@ const subjects = [
   people,
   preferences,
   sites,
+  presence,
   planning,
   interventions,
   reports,

@@ -1,6 +1,6 @@
-import { getRecordedStart, hasWorked } from '../interventions/clock.js';
 import { countWorkTimes } from '../interventions/countedTime.js';
 import { workTimeId } from '../interventions/workTimes.js';
+import { getPresence } from '../presence/presence.js';
 import { addDays } from '../time/dates.js';
 
 /** The time of someone who has no work time on a visit. */
@@ -15,11 +15,6 @@ export const NO_TIME = {
   flags: [],
   needsReview: false,
   correction: null,
-};
-
-const getPresence = workTime => {
-  if (!hasWorked(workTime)) return null;
-  return getRecordedStart(workTime) ? 'declared' : 'entered';
 };
 
 /**
@@ -75,5 +70,5 @@ export const summarizeOrdinaryTime = work => {
     needsReview: false,
     correction: null,
   };
-  return buildTime(work, counted, 'declared');
+  return buildTime(work, counted, work.isScanned ? 'scanned' : 'declared');
 };

@@ -12,6 +12,7 @@
  * @property {boolean} [clockWasSetBack] Whether `at` is an estimate, counted from the device's last sync.
  * @property {boolean} [planChanged] Whether the device showed an outdated site or slot.
  * @property {boolean} [afterDisabling] Whether it arrived after its author's account was disabled.
+ * @property {boolean} [isScanned] Whether it came with the site's code.
  * @property {string} [by] The lead who tapped, if the clock's owner did not.
  */
 

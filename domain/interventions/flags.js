@@ -27,6 +27,7 @@ export const FLAGS = [
   'clock_error',
   'plan_changed',
   'after_disabling',
+  'not_scanned',
   'changed_since_review',
 ];
 

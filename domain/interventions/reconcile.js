@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { responsibleLeadIds } from '../people/roles.js';
+import { applyScanFlag } from '../presence/presence.js';
 import { createOverlay } from '../records/overlay.js';
 import { isAbsent } from '../requests/absences.js';
 import { addDays, datesBetween } from '../time/dates.js';
@@ -35,7 +36,12 @@ export const reconcileWork = ({ intervention, workTime }, context) => {
       : [derived.intervention],
     'work-times': derived.workTimes
       .filter(next => !storedTimes.some(previous => isEqual(previous, next)))
-      .flatMap(next => recountWorkTime(applyAbsence(next, records), records)),
+      .flatMap(next =>
+        recountWorkTime(
+          applyScanFlag(applyAbsence(next, records), records),
+          records,
+        ),
+      ),
   };
 };
 

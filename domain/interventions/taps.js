@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { isLead, responsibleLeadIds } from '../people/roles.js';
+import { addFirstScan } from '../presence/presence.js';
+import { isValidScan } from '../presence/siteCodes.js';
 import { requiredText } from '../records/fields.js';
 import { minutesBetween } from '../time/dates.js';
 import { getCorrection, isClockOpen } from './clock.js';
@@ -16,6 +18,7 @@ const MAX_CLOCK_SKEW_MIN = 2;
 export const tapFields = {
   deviceId: requiredText(100).optional(),
   sequence: z.int().min(0).optional(),
+  siteCode: requiredText(200).optional(),
   clockWasSetBack: z.boolean().optional(),
 };
 
@@ -69,6 +72,7 @@ const addOwnTap = ({ intervention, workTime, planChanged }, context) => {
   const { actor, input } = context;
   const { status } = input;
   const tap = buildTap(context, planChanged);
+  if (isValidScan(workTime.siteId, context)) tap.isScanned = true;
   if (followsOwnStop(tap, workTime)) return null;
   if (workTime.events.length === 0 && skipsStart(intervention, status)) {
     return null;
@@ -171,7 +175,10 @@ export const recordTap = ({ intervention, workTime, planChanged }, context) => {
     : addLeadTap(intervention, context);
   if (!facts) return null;
 
-  const save = reconcileWork(facts, context);
+  const reconciled = reconcileWork(facts, context);
+  const save = facts.workTime?.events.at(-1).isScanned
+    ? addFirstScan(reconciled, workTime.siteId, context)
+    : reconciled;
   const notices = buildTapNotices(facts, save, context);
   return { id: intervention.id, save, notices };
 };

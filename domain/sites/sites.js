@@ -50,7 +50,7 @@ export const createSite = {
   apply: ({ records, actor, input }) => {
     refuseFields({ id: records.get('sectors', input.id) && 'taken' });
     const sector = wholeSiteSector(input, actor.locale);
-    const site = { ...input, closedOnHolidaysUntil: null };
+    const site = { ...input, closedOnHolidaysUntil: null, hasCode: false };
     return { save: { sites: [site], sectors: [sector] } };
   },
 };

@@ -31,7 +31,8 @@ const IS_UNPAUSED = `(${IS_ORDINARY} and jsonb_array_length(events) = 2)`;
 const buildOrdinaryTimesSql = condition => `
   select intervention_id as "interventionId", user_id as "userId",
     site_id as "siteId", date, planned_min as "plannedMin", worked_min as "workedMin",
-    events -> 0 ->> 'at' as "startedAt", events -> -1 ->> 'at' as "endedAt"
+    events -> 0 ->> 'at' as "startedAt", events -> -1 ->> 'at' as "endedAt",
+    events @> '[{"isScanned": true}]' as "isScanned"
   from work_times join scope using (org_id)
   where ${IN_SCOPE} and ${condition}
   limit ${MAX_PERIOD_ROWS + 1}`;

@@ -13,6 +13,7 @@ import { insightRoutes } from '../insights/routes.js';
 import { payrollRoutes } from '../payroll/routes.js';
 import { photoRoutes } from '../photos/routes.js';
 import { planningRoutes } from '../planning/routes.js';
+import { presenceRoutes } from '../presence/routes.js';
 import { recordRoutes } from '../records/routes.js';
 import { listRoutes } from '../sync/listRoutes.js';
 import { syncRoutes } from '../sync/syncRoutes.js';
@@ -34,6 +35,7 @@ const ROUTE_GROUPS = [
   mentionRoutes,
   importRoutes,
   planningRoutes,
+  presenceRoutes,
   hoursRoutes,
   payrollRoutes,
   listRoutes,

@@ -13,6 +13,7 @@ import { orderRoutes } from '../Screens/Orders/routes.js';
 import { payrollRoutes } from '../Screens/Payroll/routes.js';
 import { peopleRoutes } from '../Screens/People/routes.js';
 import { planningRoutes } from '../Screens/Planning/routes.js';
+import { presenceRoutes } from '../Screens/Presence/routes.js';
 import { qualityRoutes } from '../Screens/Quality/routes.js';
 import { reportRoutes } from '../Screens/Reports/routes.js';
 import { requestRoutes } from '../Screens/Requests/routes.js';
@@ -31,6 +32,7 @@ export const ROUTES = [
   ...closureRoutes,
   ...handoverRoutes,
   ...interventionRoutes,
+  ...presenceRoutes,
   ...reportRoutes,
   ...qualityRoutes,
   ...siteRoutes,

@@ -19,6 +19,7 @@ import payroll from './payroll.js';
 import phone from './phone.js';
 import photos from './photos.js';
 import planning from './planning.js';
+import presence from './presence.js';
 import quality from './quality.js';
 import repeats from './repeats.js';
 import reports from './reports.js';
@@ -49,6 +50,7 @@ export const strings = [
   phone,
   photos,
   planning,
+  presence,
   quality,
   repeats,
   reports,

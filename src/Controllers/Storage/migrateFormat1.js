@@ -39,6 +39,7 @@ const getRecordUpgrades = () => ({
   sites: mapRecords(site => ({
     closedOnHolidays: false,
     closedOnHolidaysUntil: null,
+    hasCode: false,
     ...site,
   })),
   teams: mapRecords(team => ({ active: true, ...team })),

@@ -7,36 +7,8 @@ import { Button } from '../Button.js';
 import { Field, useField, useParentForm } from '../Forms/Field.js';
 import { Line } from '../Layout.js';
 import { Note } from '../Note.js';
-import { Sheet } from '../Sheets/Sheet.js';
-import { Text } from '../Text.js';
+import { SettingsLink } from '../SettingsLink.js';
 import { PhotoGrid } from './PhotoGrid.js';
-
-// A web page may not open the browser's settings, so there the link shows the way.
-const SettingsLink = () => {
-  const { t } = useTranslation();
-  const [showsSteps, setShowsSteps] = useState(false);
-  const { openSettings = () => setShowsSteps(true) } = useServices();
-  return (
-    <>
-      <Button
-        small
-        role="link"
-        kind="plain"
-        icon="cog-outline"
-        title={t('photos.openSettings')}
-        onPress={openSettings}
-      />
-      {showsSteps && (
-        <Sheet
-          title={t('photos.openSettings')}
-          onClose={() => setShowsSteps(false)}
-        >
-          <Text>{t('photos.browserSteps')}</Text>
-        </Sheet>
-      )}
-    </>
-  );
-};
 
 const toArray = value =>
   Array.isArray(value) ? value : [value].filter(Boolean);

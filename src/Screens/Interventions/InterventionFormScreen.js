@@ -17,7 +17,7 @@ import { TextField } from '../../Controls/Forms/TextField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useMe } from '../../Hooks/useRecords.js';
+import { useMe, useRecord } from '../../Hooks/useRecords.js';
 import { buildTapWrite } from './buildTapWrite.js';
 import { useHandover } from './Controls/Handover.js';
 
@@ -44,8 +44,13 @@ const InterventionForm = ({ record, route, navigation }) => {
   const attempt = useAttempt();
   const params = route.params ?? {};
   const writesBeforeStart = useRef(null);
+  const scansAfterSave = useRef(false);
 
   const handleCreated = async id => {
+    if (scansAfterSave.current) {
+      navigation.replace('Scan', { id, opensWork: true });
+      return;
+    }
     const writes = writesBeforeStart.current;
     if (writes)
       await attempt(
@@ -67,7 +72,8 @@ const InterventionForm = ({ record, route, navigation }) => {
     savedMessage: t('interventions.saved'),
     onSaved: record ? undefined : handleCreated,
   });
-  const submitForm = (writes = null) => {
+  const submitForm = (writes = null, { scans = false } = {}) => {
+    scansAfterSave.current = scans;
     writesBeforeStart.current = writes;
     return form.submit();
   };
@@ -82,11 +88,17 @@ const InterventionForm = ({ record, route, navigation }) => {
   const isMine = agentIds.length === 0 || agentIds.includes(me.id);
   const isPlanned = !record || record.status === 'planned';
   const saveButton = { title: t('common.save'), onPress: () => submitForm() };
+  const site = useRecord('sites', form.watch('siteId'));
+  const startProps = site?.hasCode
+    ? {
+        saveTitle: t('presence.scanToStart'),
+        onSave: () => submitForm(null, { scans: true }),
+      }
+    : { saveTitle: t('interventions.startNow'), onSave: submitAndStart };
   const footer =
     !record && isMine
       ? {
-          saveTitle: t('interventions.startNow'),
-          onSave: submitAndStart,
+          ...startProps,
           footerStart: <Button kind="outline" {...saveButton} />,
         }
       : { saveTitle: saveButton.title, onSave: saveButton.onPress };

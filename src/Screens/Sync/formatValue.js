@@ -21,7 +21,7 @@ const PLUMBING = [
     'pushTokens',
     'read',
   ],
-  ...['deviceId', 'sequence', 'clockWasSetBack', 'visitSnapshot'],
+  ...['deviceId', 'sequence', 'clockWasSetBack', 'visitSnapshot', 'siteCode'],
   ...['assignmentId', 'checkId', 'recheckOf', 'previousId'],
   ...[
     'confirmedFor',

@@ -72,6 +72,8 @@ export const createCameraModules = phone => {
       },
     },
     ImagePicker: { launchImageLibrary, launchCamera },
+    // The scanner's view requires this module, but calls it only to take pictures.
+    RNCameraKitModule: {},
     ImageResizer: { createResizedImage },
   };
 };

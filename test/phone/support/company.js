@@ -49,6 +49,7 @@ export const createRouteRecords = async company => {
   return {
     Visit: assignment,
     Intervention: intervention,
+    Scan: intervention,
     Person: agent,
     Site: site,
     SiteSetup: site,

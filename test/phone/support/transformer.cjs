@@ -2,6 +2,7 @@ const { createTransformer } = require('babel-jest');
 
 // Matches Metro: compile for Hermes, and load each module on first use.
 const babelTransformer = createTransformer({
+  plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
   presets: [
     [
       'module:@react-native/babel-preset',

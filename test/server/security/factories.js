@@ -18,7 +18,7 @@ export const createTenant = async server => {
   const company = await createCompany(server);
   const admin = await company.hire('Ada Lang', 'manager');
   const item = await admin.create('catalogue-items', { name: RECORD_TEXT });
-  return { ...company, admin, item };
+  return { ...company, server, admin, item };
 };
 
 // A contract replaces one that starts on the same day.
@@ -190,6 +190,15 @@ const CUSTOM_FACTORIES = {
   users: ({ user }) => user,
   preferences: ({ user }) => user,
   photos: subject => createUploadedPhoto(subject),
+  'site-codes': async subject => {
+    const siteId = await createSiteId(subject);
+    await accepted(subject.admin.post(`/sites/${siteId}/code`));
+    const { rows } = await subject.server.pool.query(
+      'select id from site_codes where site_id = $1',
+      [siteId],
+    );
+    return { id: rows[0].id, siteId };
+  },
   'site-instructions': async subject => {
     const { id } = await postRecord('site-instructions', subject);
     await postRecord('assignments', subject, { siteId: id, sectorId: id });

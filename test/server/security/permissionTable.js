@@ -29,6 +29,7 @@ site-instructions                   | yes no   no    no  | yes yes  yes   no  | 
 assignments                         | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 interventions                       | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 work-contracts                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+site-codes                          | no  -    -     no  | no  -    -     no  | no  -    -     no
 site-contracts                      | no  -    -     no  | no  -    -     no  | yes -    -     no
 payroll-approvals                   | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 payroll-periods                     | no  -    -     no  | no  -    -     no  | yes -    -     no
@@ -63,6 +64,8 @@ GET /timesheets                     | yes 404  404   404 | yes yes  404   404 | 
 GET /margins                        | 403 -    -     403 | 403 -    -     403 | yes -    -     no
 GET /insights                       | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no
 GET /insights/records               | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no
+GET /site-labels                    | 403 -    -     403 | 403 -    -     403 | yes -    -     400
+POST /sites/:id/code                | 403 -    -     403 | 403 -    -     403 | yes -    -     404
 GET /sites/:id/history              | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /sites/:id/pdf                  | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /last-contacts                  | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no

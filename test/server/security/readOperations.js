@@ -135,6 +135,12 @@ export const VIEW_OPERATIONS = {
     () => ({}),
     file => file.includes('/Subtype /Image'),
   ),
+  'GET /site-labels': async subject => ({
+    query: { siteIds: (await createRecord('site-codes', subject)).siteId },
+  }),
+  'POST /sites/:id/code': async subject => ({
+    id: (await createRecord('sites', subject)).id,
+  }),
   'GET /last-contacts': async ({ user }) => {
     await user.read('/teams');
     return { hasContent: containsId(user.id) };

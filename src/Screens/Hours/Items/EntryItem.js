@@ -37,8 +37,11 @@ const getStatus = (entry, t) => {
     const key = presence === 'entered' ? 'hours.entered' : 'hours.corrected';
     return { icon: 'pencil-outline', label: t(key) };
   }
-  return flags.length > 0 && !entry.needsReview
-    ? { icon: 'check', tone: 'good', label: t('hours.accepted') }
+  if (flags.length > 0 && !entry.needsReview) {
+    return { icon: 'check', tone: 'good', label: t('hours.accepted') };
+  }
+  return presence === 'scanned'
+    ? { icon: 'qrcode-scan', tone: 'good', label: t('presence.kinds.scanned') }
     : undefined;
 };
 

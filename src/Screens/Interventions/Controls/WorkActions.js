@@ -1,15 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { STEP_STATUSES } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
-import { useAttempt } from '../../../Hooks/useFailure.js';
-import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { buildTapWrite } from '../buildTapWrite.js';
+import {
+  useMe,
+  useRecord,
+  useRecordSelector,
+} from '../../../Hooks/useRecords.js';
 import { selectClockControl } from '../selectors.js';
 import { useSteps } from '../useSteps.js';
+import { useSubmitStep } from '../useSubmitStep.js';
 import { useHandover } from './Handover.js';
 import { StepConfirmation } from './StepConfirmation.js';
 
@@ -22,14 +25,17 @@ const BUTTON_PROPS = {
   stopClocks: { icon: 'stop' },
 };
 
+const SCANNABLE_STEPS = ['start', 'complete', 'finish'];
+
 /**
  * One button per step that the user can take on `intervention`. For a visit
  * that nobody has started, pass `interventionOf(visit)`.
  */
 export const WorkActions = ({ intervention, onStarted }) => {
   const { t } = useTranslation();
-  const { submitAll, account } = useUserSession();
-  const attempt = useAttempt();
+  const navigation = useNavigation();
+  const submitStep = useSubmitStep(intervention);
+  const site = useRecord('sites', intervention.siteId);
   const steps = useSteps(intervention);
   const { startsOwnClock, stopsCrewClocks, leadInterruption } =
     useRecordSelector(selectClockControl, intervention, useMe());
@@ -40,24 +46,30 @@ export const WorkActions = ({ intervention, onStarted }) => {
     confirmation?.id === intervention.id && steps.includes(confirmation.step);
   if (confirmation && !isConfirmationValid) setConfirmation(null);
 
-  const submitStep = async (step, precedingWrites = []) => {
-    const isSaved = await attempt(
-      () =>
-        submitAll([
-          ...precedingWrites,
-          buildTapWrite(intervention, step, account.timeZone),
-        ]),
-      t(`interventions.taken.${step}`),
-    );
+  const takeStep = async (step, precedingWrites) => {
+    const isSaved = await submitStep(step, { precedingWrites });
     if (isSaved && step === 'start') onStarted?.(intervention.id);
     return isSaved;
   };
-  const handover = useHandover(writes => submitStep(steps[0], writes));
+  const handover = useHandover(writes => takeStep(steps[0], writes));
+
+  const offersScan = step =>
+    Boolean(site?.hasCode) && startsOwnClock && SCANNABLE_STEPS.includes(step);
+  const openScanner = step => {
+    setConfirmation(null);
+    const opensWork = step === 'start' && onStarted && { opensWork: true };
+    navigation.navigate('Scan', { id: intervention.id, step, ...opensWork });
+  };
+  const scanButtonProps = {
+    icon: 'qrcode-scan',
+    title: t('presence.scanToStart'),
+    onPress: () => openScanner('start'),
+  };
 
   const needsConfirmation = {
     start: !startsOwnClock,
     pause: stopsCrewClocks,
-    finish: leadInterruption?.type === 'stop',
+    finish: leadInterruption?.type === 'stop' || offersScan('finish'),
     complete: true,
     stopClocks: true,
   };
@@ -67,7 +79,7 @@ export const WorkActions = ({ intervention, onStarted }) => {
     }
     const runsOwnClock =
       startsOwnClock && STEP_STATUSES[step] === 'in_progress';
-    return runsOwnClock ? handover.begin() : submitStep(step);
+    return runsOwnClock ? handover.begin() : takeStep(step);
   };
 
   if (steps.length === 0) return null;
@@ -82,6 +94,7 @@ export const WorkActions = ({ intervention, onStarted }) => {
             title={t(`interventions.steps.${step}`)}
             onPress={() => pressStep(step)}
             {...BUTTON_PROPS[step]}
+            {...(step === 'start' && offersScan(step) && scanButtonProps)}
           />
         ))}
       </Line>
@@ -90,7 +103,12 @@ export const WorkActions = ({ intervention, onStarted }) => {
         <StepConfirmation
           intervention={intervention}
           step={confirmation.step}
-          onConfirm={() => submitStep(confirmation.step)}
+          replacesLeadStop={leadInterruption?.type === 'stop'}
+          onConfirm={() => takeStep(confirmation.step)}
+          onScan={
+            offersScan(confirmation.step) &&
+            (() => openScanner(confirmation.step))
+          }
           onClose={() => setConfirmation(null)}
         />
       )}

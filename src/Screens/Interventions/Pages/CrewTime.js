@@ -2,6 +2,7 @@ import {
   getTotalMs,
   roundToMinutes,
 } from '@tidyround/domain/interventions/intervals';
+import { getPresence } from '@tidyround/domain/presence/presence';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { Fragment } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
@@ -11,7 +12,7 @@ import { Note } from '../../../Controls/Note.js';
 import { PersonRow } from '../../../Controls/PersonRow.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useLookup } from '../../../Hooks/useRecords.js';
+import { useLookup, useRecord } from '../../../Hooks/useRecords.js';
 import {
   CorrectButton,
   ReviewButtons,
@@ -19,6 +20,7 @@ import {
 } from '../../Hours/Controls/Correction.js';
 import { Flags } from '../../Hours/Controls/Flags.js';
 import { useClockWording } from '../../Hours/wording.js';
+import { PresenceChip } from '../../Presence/PresenceChip.js';
 
 /** Why the counted time differs from the tapped time, and who reviewed it. */
 const TimeNotes = ({ workTime, entry }) => {
@@ -68,6 +70,10 @@ const TimeNotes = ({ workTime, entry }) => {
 const Member = ({ workTime, entry, hasBegun, correction }) => {
   const { t } = useTranslation();
   const formatClock = useClockWording();
+  const presence = getPresence(workTime);
+  // Without a label, "Declared" would be true of every entry.
+  const hasLabel = useRecord('sites', workTime.siteId)?.hasCode;
+  const showsPresence = presence === 'declared' ? hasLabel : presence !== null;
   return (
     <>
       <PersonRow
@@ -85,8 +91,9 @@ const Member = ({ workTime, entry, hasBegun, correction }) => {
           )
         }
       />
-      {entry.flags.length > 0 && (
+      {(showsPresence || entry.flags.length > 0) && (
         <Line wrap gap={6}>
+          {showsPresence && <PresenceChip presence={presence} />}
           <Flags entry={entry} />
         </Line>
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../../Context/Language.js';
 import { PageAction } from '../../../Controls/RecordPage/PageAction.js';
+import { LabelAction } from '../../Presence/LabelAction.js';
 import { ClientPdfAction } from '../Controls/ClientPdfAction.js';
 
 export const SiteActions = ({ site }) => {
@@ -8,6 +9,7 @@ export const SiteActions = ({ site }) => {
   const navigation = useNavigation();
   return (
     <>
+      <LabelAction site={site} />
       {site.active && (
         <PageAction
           icon="star-check-outline"

@@ -1,0 +1,5 @@
+import { siteCodes } from './siteCodes.js';
+
+export const entities = [siteCodes];
+
+export const commands = [];
