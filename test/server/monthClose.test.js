@@ -9,6 +9,7 @@ import {
   closeMonth,
   enterHours,
   getNonZeroAmounts,
+  markAbsent,
   planTuesdays,
   readItem,
   readPayroll,
@@ -315,6 +316,65 @@ describe('a closed month', () => {
       [JANUARY, { workedMin: -15 }],
     ]);
   });
+
+  test('is adjusted for late work in the week that it shares with the month before', async ({
+    server,
+    company,
+  }) => {
+    const { agent, manager } = company;
+    const round = await planTuesdays(server, company, { date: '2026-12-29' });
+    await manager.create('work-contracts', {
+      userId: agent.id,
+      from: '2026-01-01',
+      weeklyMin: 90,
+    });
+    await closeMonth(manager, '2026-12');
+    await closeMonth(manager, JANUARY);
+
+    await enterHours(manager, round, '2026-12-29', 120);
+
+    expect(await listAdjustments(manager, FEBRUARY, agent)).toEqual([
+      ['2026-12', { workedMin: 120, missedMin: -120 }],
+      [JANUARY, { extraMin: 30 }],
+    ]);
+  });
+
+  const LAST_TUESDAY = '2027-01-26';
+  const LATE_CHANGES = {
+    absence: ({ manager, agent }) =>
+      markAbsent(manager, agent, { firstDay: LAST_TUESDAY }),
+    cancellation: ({ manager }, round) =>
+      manager.edit('assignments', round.id, {
+        scope: 'day',
+        on: LAST_TUESDAY,
+        newId: randomUUID(),
+        cancelled: true,
+        cancelReason: 'Site shut',
+      }),
+    closure: ({ manager, site }) =>
+      manager.create('closures', {
+        siteIds: [site.id],
+        firstDay: LAST_TUESDAY,
+        lastDay: LAST_TUESDAY,
+        reason: 'Works',
+      }),
+    'leaving date': ({ manager, agent }) =>
+      manager.edit('users', agent.id, { lastDay: '2027-01-25' }),
+  };
+
+  test.for(Object.keys(LATE_CHANGES))(
+    'is adjusted for a late %s',
+    async (name, { company, round }) => {
+      const { agent, manager } = company;
+      await closeMonth(manager, JANUARY);
+
+      await LATE_CHANGES[name](company, round);
+
+      expect(
+        (await readItem(manager, FEBRUARY, agent)).adjustments,
+      ).toMatchObject([{ month: JANUARY, missedMin: -120 }]);
+    },
+  );
 
   test('has its flagged late work reviewed before the next month closes', async ({
     company,
