@@ -12,11 +12,8 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { addDays, getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
-import {
-  getFirstMonthlyDate,
-  monthlyRepeatSchema,
-  weekdayNumber,
-} from './monthlyRepeat.js';
+import { getFirstMonthlyDate } from './monthlyRepeat.js';
+import { monthlyRepeatSchema, weekdayNumber } from './repeatFields.js';
 import { firstVisitDate, isRepeating } from './visits.js';
 
 /** Null while it goes on. A cancelled series shows for a week, not for ever. */

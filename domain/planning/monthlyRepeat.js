@@ -1,25 +1,9 @@
-import { z } from 'zod';
 import { addDays, datesBetween, getWeekday } from '../time/dates.js';
 import { memoize } from '../time/memoize.js';
 
 const LAST_ORDINAL = -1;
 
 export const ORDINALS = [1, 2, 3, 4, LAST_ORDINAL];
-
-export const weekdayNumber = z.int().min(1).max(7);
-
-const hasOneRule = ({ day, weekday, ordinal }) =>
-  day ? !weekday && !ordinal : Boolean(weekday && ordinal);
-
-/** `{ everyMonths, weekday, ordinal }` or `{ everyMonths, day }`. */
-export const monthlyRepeatSchema = z
-  .object({
-    everyMonths: z.int().min(1).max(12),
-    weekday: weekdayNumber.optional(),
-    ordinal: z.literal(ORDINALS, 'out_of_range').optional(),
-    day: z.int().min(1).max(31).optional(),
-  })
-  .refine(hasOneRule, 'invalid');
 
 const getMonthNumber = memoize(
   date => Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)),

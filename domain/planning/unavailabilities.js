@@ -9,7 +9,7 @@ import {
 } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { canAssign, endProblem } from './assignments.js';
-import { weekdayNumber } from './monthlyRepeat.js';
+import { weekdayNumber } from './repeatFields.js';
 
 export const UNAVAILABILITY_NOTE_LENGTH = 120;
 

@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { hasLeftBy } from '../people/leaving.js';
 import { getCurrentLeadIds } from '../people/roles.js';
 import { assignments, canAssign } from '../planning/assignments.js';
-import { getWorkStatus, hasStarted } from '../planning/attendance.js';
+import { hasStarted } from '../planning/attendance.js';
 import { changeCrew } from '../planning/changeDay.js';
-import { isClosedState } from '../planning/closedDays.js';
 import {
   buildEditNotices,
   buildVisitsNotice,
@@ -21,6 +20,7 @@ import { date, uuid, withDefaults } from '../records/fields.js';
 import { createOverlay } from '../records/overlay.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { isAbsent } from './absences.js';
+import { getCoverStatus, listOpenVisits } from './coverStatus.js';
 
 /** Asks `userId` to take the visits of `assignmentIds`, each of which has a single date. */
 export const coverRequests = {
@@ -30,37 +30,6 @@ export const coverRequests = {
   getRetentionDate: ({ lastDay }) => lastDay,
   filters: ['userId'],
 };
-
-export const listRequestVisits = (records, { assignmentIds }) =>
-  inTimeOrder(
-    assignmentIds
-      .map(id => records.get('assignments', id))
-      .map(assignment => assignment && getVisitOn(assignment, assignment.date))
-      .filter(Boolean),
-  );
-
-/** Returns asked, accepted or declined. Starting one of the visits accepts. */
-export const getCoverStatus = (records, request) => {
-  const { status, userId } = request;
-  const isStarted =
-    status === 'asked' &&
-    listRequestVisits(records, request)
-      .map(visit => hasStarted(records, visit, userId))
-      .includes(true);
-  return isStarted ? 'accepted' : status;
-};
-
-/** The visits of `request` that its replacement still has to do at `context.now`. */
-export const listOpenVisits = (request, context) =>
-  listRequestVisits(context.records, request).filter(visit => {
-    const status = getWorkStatus(context.records, visit);
-    return (
-      visit.assignment.agentIds.includes(request.userId) &&
-      status !== 'cancelled' &&
-      !isClosedState(status) &&
-      !hasEnded(visit, context)
-    );
-  });
 
 /** The distinct planned visits that `input.visits` names, in time order. */
 const findNamedVisits = ({ records, input: { visits = [] } }) => {

@@ -1,7 +1,5 @@
-import {
-  answerCover,
-  getCoverStatus,
-} from '@tidyround/domain/requests/coverRequests';
+import { answerCover } from '@tidyround/domain/requests/coverRequests';
+import { getCoverStatus } from '@tidyround/domain/requests/coverStatus';
 import { expect } from 'vitest';
 import { offline, online } from '../support/device.js';
 import { test as base } from '../support/fixtures.js';

@@ -3,7 +3,7 @@ import {
   getCoverStatus,
   listOpenVisits,
   listRequestVisits,
-} from '@tidyround/domain/requests/coverRequests';
+} from '@tidyround/domain/requests/coverStatus';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { addDays } from '@tidyround/domain/time/dates';
 
