@@ -46,4 +46,8 @@ export default {
     overlapping: 'Some of these visits overlap',
     lastingHint: 'For a lasting change, give their series to a successor.',
   },
+  fieldNames: {
+    absenteeId: 'In place of',
+    visits: 'Visits',
+  },
 };

@@ -25,6 +25,7 @@ export default {
   },
   fieldNames: {
     toUserId: 'To',
+    exceptions: 'Exceptions',
   },
   errorsByField: {
     toUserId: {

@@ -45,4 +45,8 @@ export default {
     overlapping: 'Algunas de estas visitas se solapan',
     lastingHint: 'Para un cambio duradero, pase sus series a otra persona.',
   },
+  fieldNames: {
+    absenteeId: 'En lugar de',
+    visits: 'Visitas',
+  },
 };

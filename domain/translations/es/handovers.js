@@ -27,6 +27,7 @@ export default {
   },
   fieldNames: {
     toUserId: 'A',
+    exceptions: 'Excepciones',
   },
   errorsByField: {
     toUserId: {

@@ -48,4 +48,8 @@ export default {
     lastingHint:
       'Pour un changement durable, confiez ses séries à un successeur.',
   },
+  fieldNames: {
+    absenteeId: 'À la place de',
+    visits: 'Passages',
+  },
 };

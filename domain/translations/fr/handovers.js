@@ -28,6 +28,7 @@ export default {
   },
   fieldNames: {
     toUserId: 'À',
+    exceptions: 'Exceptions',
   },
   errorsByField: {
     toUserId: {

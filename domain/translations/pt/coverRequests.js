@@ -47,4 +47,8 @@ export default {
     lastingHint:
       'Para uma mudança duradoura, passe as suas séries a outra pessoa.',
   },
+  fieldNames: {
+    absenteeId: 'No lugar de',
+    visits: 'Visitas',
+  },
 };

@@ -27,6 +27,7 @@ export default {
   },
   fieldNames: {
     toUserId: 'Para',
+    exceptions: 'Exceções',
   },
   errorsByField: {
     toUserId: {
