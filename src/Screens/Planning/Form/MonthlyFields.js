@@ -6,7 +6,7 @@ import { SheetField } from '../../../Controls/Forms/PickerField.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { formatMonthlyDay } from '../formatRhythm.js';
+import { formatMonthlyDay } from '../formatMonthlyDay.js';
 import { WEEKDAYS } from './WeekdaysField.js';
 
 const USUAL_INTERVALS = [1, 2, 3, 4, 6, 12];
