@@ -51,6 +51,8 @@ export const createRouteRecords = async company => {
     Intervention: intervention,
     Scan: intervention,
     Person: agent,
+    Handover: { userId: agent.id },
+    UnavailabilityForm: { userId: agent.id },
     Site: site,
     SiteSetup: site,
     InstructionsForm: site,
