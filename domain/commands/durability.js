@@ -19,6 +19,7 @@ export const DURABILITY = {
   createAdHoc: FIELD_WORK,
   createReport: FIELD_WORK,
   editReport: FIELD_WORK,
+  handleReport: RESENT,
   withdrawPhoto: RESENT,
 
   editIntervention: RESENT,
@@ -59,6 +60,7 @@ export const DURABILITY = {
   createCheck: RESENT,
   editCheck: RESENT,
   voidCheck: RESENT,
+  signCheck: RESENT,
   createTemplate: RESENT,
   editTemplate: RESENT,
   deleteTemplate: RESENT,

@@ -10,6 +10,9 @@ const AMENDABLE_FIELDS = [
   'firstDay',
   'lastDay',
   'absenceKind',
+  'complainant',
+  'siteId',
+  'dueOn',
 ];
 
 /** For each route that several commands share, the command that a body means. */
@@ -31,11 +34,15 @@ const SHARED_ROUTES = {
   'PATCH work-times': body =>
     'reviewed' in body ? 'acceptHours' : 'correctHours',
 
-  'PATCH reports': body =>
-    'sharedWithClient' in body ? 'shareReport' : 'editReport',
+  'PATCH reports': body => {
+    if ('handled' in body) return 'handleReport';
+    if ('sharedWithClient' in body) return 'shareReport';
+    return 'editReport';
+  },
 
   'PATCH quality-checks': body => {
     if ('voided' in body) return 'voidCheck';
+    if ('signature' in body) return 'signCheck';
     if ('sharedWithClient' in body) return 'shareCheck';
     return 'editCheck';
   },

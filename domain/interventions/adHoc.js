@@ -1,5 +1,4 @@
 import { isLead, reaches } from '../people/roles.js';
-import { checks } from '../quality/checks.js';
 import {
   date,
   requiredText,
@@ -8,7 +7,6 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
-import { linkProblem } from '../records/links.js';
 import { mergeSet } from '../records/mergeEdit.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { resetSharingOnEdit } from '../sharing/content.js';
@@ -20,6 +18,7 @@ import {
   noticeAbout,
   ruledOut,
 } from './interventions.js';
+import { advanceReworkedRequest, getReworkProblems } from './reworkLinks.js';
 
 export const DESCRIPTION_LENGTH = 2000;
 
@@ -65,8 +64,21 @@ export const createAdHoc = {
   method: 'POST',
   entity: 'interventions',
   schema: withDefaults(
-    { id: uuid, ...fields, date: date.nullable(), checkId: uuid.nullable() },
-    { agentIds: [], date: null, checkId: null },
+    {
+      id: uuid,
+      ...fields,
+      date: date.nullable(),
+      checkId: uuid.nullable(),
+      requestId: uuid.nullable(),
+      reportId: uuid.nullable(),
+    },
+    {
+      agentIds: [],
+      date: null,
+      checkId: null,
+      requestId: null,
+      reportId: null,
+    },
   ),
   allows: context => requireTeamMembers(context, context.input.agentIds ?? []),
   apply: context => {
@@ -74,7 +86,7 @@ export const createAdHoc = {
     const agentIds = input.agentIds.length > 0 ? input.agentIds : [actor.id];
     refuseFields({
       ...placeProblems(records, input),
-      checkId: linkProblem(checks, input.checkId, context),
+      ...getReworkProblems(context),
       agentIds: getUnknownUserProblem(records, input.agentIds),
     });
 
@@ -85,7 +97,12 @@ export const createAdHoc = {
       date: input.date ?? dateAt(time, timeZone),
       createdBy: actor.id,
     });
-    return saved(intervention, { added: agentIds });
+    const { save, notices } = saved(intervention, { added: agentIds });
+    const advance = advanceReworkedRequest(context);
+    return {
+      save: { ...save, requests: advance.requests },
+      notices: [...notices, ...advance.notices],
+    };
   },
 };
 

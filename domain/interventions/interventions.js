@@ -46,7 +46,7 @@ export const interventions = {
   isHighVolume: true,
   datedBy: 'date',
   sets: ['agentIds'],
-  filters: ['siteId', 'checkId'],
+  filters: ['siteId', 'checkId', 'requestId', 'reportId'],
 };
 
 /** An intervention that nobody has started, with its sector's tasks. */
@@ -66,6 +66,8 @@ export const newIntervention = (records, fields) => ({
   doneTasks: [],
   history: [],
   checkId: null,
+  requestId: null,
+  reportId: null,
   sharedWithClient: false,
   ...fields,
 });

@@ -14,7 +14,7 @@ import { recordTap, tapFields } from './taps.js';
 import { getPlan, interventionOf } from './visitInterventions.js';
 import { getWorkTimePlan, recordsOwnTime, workTimeOf } from './workTimes.js';
 
-const isKnownAssignment = (assignment, { records, actor }) =>
+export const isKnownAssignment = (assignment, { records, actor }) =>
   assignment.formerAgentIds.includes(actor.id) ||
   (isLead(actor) && assignment.createdBy === actor.id) ||
   assignment.agentIds.some(userId => reaches(records, actor, userId));

@@ -45,6 +45,8 @@ export const upgradeIntervention = intervention => {
     history,
     outcome: isClosed(intervention) ? status : null,
     arrivedAt: startedAt,
+    requestId: null,
+    reportId: null,
     sharedWithClient: false,
   };
 };

@@ -24,6 +24,10 @@ export const photos = {
     const { entity, record } = ownerOf(photo, records);
     return record ? entity.audience(record, records) : [];
   },
+  leadAudience: (photo, records) => {
+    const { entity, record } = ownerOf(photo, records);
+    return record ? entity.leadAudience?.(record, records) : null;
+  },
   getRetentionDate: (photo, records) => {
     const { entity, record } = ownerOf(photo, records);
     return record

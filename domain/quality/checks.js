@@ -6,6 +6,7 @@ import { photoIds } from '../photos/attachments.js';
 import {
   date,
   optionalText,
+  parse,
   requiredText,
   someOf,
   text,
@@ -17,11 +18,23 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { resetSharingOnEdit } from '../sharing/content.js';
 import { placeProblems } from '../sites/sectors.js';
 import { changesBetween, sinceLastHandover } from './history.js';
+import { withSiteInspections } from './inspections.js';
 import { TOP_RATING, scoreOf } from './score.js';
+import { buildSignature, signatureField } from './signature.js';
+import { awaitsSignature, isSigned } from './signedVersion.js';
 import { ITEM_LIMIT, itemLabel } from './templates.js';
 
 export const COMMENT_LENGTH = 1000;
 export const NOTE_LENGTH = 500;
+
+// What was written while it was about a colleague is not for this agent.
+const presentToAgent = check => ({
+  ...check,
+  history: sinceLastHandover(check.history),
+  signature:
+    check.signature?.version.agentId === check.agentId ? check.signature : null,
+  earlierSignatures: [],
+});
 
 export const checks = {
   name: 'quality-checks',
@@ -31,10 +44,10 @@ export const checks = {
   datedBy: 'date',
   sets: ['photoIds'],
   filters: ['siteId', 'sectorId', 'agentId'],
-  // What was written while it was about a colleague is not for this agent.
+  verbatimFields: ['path'],
   present: (check, { actor }) =>
     actor.id === check.agentId && !isManager(actor)
-      ? { ...check, history: sinceLastHandover(check.history) }
+      ? presentToAgent(check)
       : check,
   isWholeForManagers: true,
 };
@@ -69,13 +82,25 @@ const noticeOf = (code, { id, agentId, siteId, score, date: day, voided }) => ({
   },
 });
 
+/** The records to save for `check`. `record` is its stored version, which may be at another site. */
+const buildSave = (check, { records, record = check }) =>
+  withSiteInspections(records, { [checks.name]: [check] }, [
+    check.siteId,
+    record.siteId,
+  ]);
+
 export const createCheck = {
   name: 'createCheck',
   method: 'POST',
   entity: checks.name,
   schema: withDefaults(
-    { id: uuid, ...fields, recheckOf: uuid.nullable() },
-    { comment: '', photoIds: [], recheckOf: null },
+    {
+      id: uuid,
+      ...fields,
+      recheckOf: uuid.nullable(),
+      signature: signatureField.nullable(),
+    },
+    { comment: '', photoIds: [], recheckOf: null, signature: null },
   ),
   allows: leadsNamedAgent,
   apply: context => {
@@ -93,10 +118,12 @@ export const createCheck = {
       voided: false,
       voidReason: null,
       sharedWithClient: false,
+      signature: input.signature && buildSignature(input, context),
+      earlierSignatures: [],
       history: [],
     };
     return {
-      save: { [checks.name]: [check] },
+      save: buildSave(check, context),
       notices: [noticeOf('quality.new', check)],
     };
   },
@@ -150,7 +177,7 @@ export const editCheck = {
       ? findAgentNotificationIds(records, record)
       : [];
     return {
-      save: { [checks.name]: [check] },
+      save: buildSave(check, context),
       remove: { notifications },
       notices: [
         noticeOf(getEditCode(changes), check),
@@ -176,7 +203,7 @@ export const voidCheck = {
     const entry = { id: key, at: time, by: actor.id, changes };
     const check = { ...record, ...input, history: [...record.history, entry] };
     return {
-      save: { [checks.name]: [check] },
+      save: buildSave(check, { records }),
       // The earlier notifications quote the score.
       remove: {
         notifications: findNotificationIds(records, checks.name, check.id),
@@ -185,6 +212,37 @@ export const voidCheck = {
         noticeOf('quality.voided', check),
         buildInspectorNotice('quality.voided', check, records),
       ],
+    };
+  },
+};
+
+const shownContentSchema = someOf(fields);
+
+/** Its `base` is the content that the client saw, which another lead may have edited since. */
+export const signCheck = {
+  name: 'signCheck',
+  method: 'PATCH',
+  entity: checks.name,
+  schema: z.object({ signature: signatureField }),
+  skipsConflictCheck: true,
+  allows: leadsItsAgent,
+  apply: context => {
+    const { record, input, base = {}, key } = context;
+    const earlierSignatures = record.earlierSignatures.concat(
+      record.signature ?? [],
+    );
+    if (earlierSignatures.some(({ id }) => id === key)) return {};
+
+    requireNotVoided(record);
+    const shownContent = { ...record, ...parse(shownContentSchema, base) };
+    const signature = buildSignature(shownContent, context);
+    if (
+      input.signature.declined ? isSigned(record) : !awaitsSignature(record)
+    ) {
+      throw new Refusal('changed', { reason: 'check_signed', current: record });
+    }
+    return {
+      save: { [checks.name]: [{ ...record, signature, earlierSignatures }] },
     };
   },
 };

@@ -1,4 +1,11 @@
-import { checks, createCheck, editCheck, voidCheck } from './checks.js';
+import {
+  checks,
+  createCheck,
+  editCheck,
+  signCheck,
+  voidCheck,
+} from './checks.js';
+import { siteInspections } from './inspections.js';
 import {
   createTemplate,
   deleteTemplate,
@@ -6,7 +13,7 @@ import {
   templates,
 } from './templates.js';
 
-export const entities = [templates, checks];
+export const entities = [templates, checks, siteInspections];
 
 export const commands = [
   createTemplate,
@@ -15,4 +22,5 @@ export const commands = [
   createCheck,
   editCheck,
   voidCheck,
+  signCheck,
 ];

@@ -20,7 +20,7 @@ export const canRead = (entity, record, { records, actor, today }) => {
   if (audience === EVERYONE || audience.includes(actor.id)) return true;
   if (
     isLead(actor) &&
-    entity.leadAudience?.(record, records).includes(actor.id)
+    entity.leadAudience?.(record, records)?.includes(actor.id)
   ) {
     return true;
   }

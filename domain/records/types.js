@@ -20,7 +20,7 @@
  * @property {string} name Its route. Its table has the same name, with underscores.
  * @property {(record: object, records: Records, today: string) => string[] | null} audience
  *   The users who read it, or `EVERYONE`. Their supervisors and the managers read it too.
- * @property {(record: object, records: Records) => string[]} [leadAudience]
+ * @property {(record: object, records: Records) => string[] | null} [leadAudience]
  *   The users who read it only while they are a lead.
  * @property {'owner' | 'private' | 'leads'} [readers] Limits it to the audience alone,
  *   leaves out the supervisors, or adds every supervisor.

@@ -1,5 +1,5 @@
-import { createReport, editReport, reports } from './reports.js';
+import { createReport, editReport, handleReport, reports } from './reports.js';
 
 export const entities = [reports];
 
-export const commands = [createReport, editReport];
+export const commands = [createReport, editReport, handleReport];

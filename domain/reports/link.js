@@ -1,6 +1,8 @@
 import { interventions } from '../interventions/interventions.js';
+import { isKnownAssignment } from '../interventions/startVisit.js';
 import { workTimeOf } from '../interventions/workTimes.js';
 import { isLead, responsibleLeadIds } from '../people/roles.js';
+import { findVisit } from '../planning/visits.js';
 import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
 
@@ -46,4 +48,22 @@ export const judgeLink = ({ id, interventionId }, context) => {
     target: ['reports', id],
   };
   return { flags, notices: [notice] };
+};
+
+/** Returns the `siteId` and `visit` to store for those of `context.input`. A visit implies its site. */
+export const resolvePlace = context => {
+  const { records, input } = context;
+  const { siteId, visit: namedVisit } = input;
+  refuseFields({
+    siteId: siteId && !records.get('sites', siteId) && 'unknown',
+  });
+  if (!namedVisit) return {};
+
+  const visit = findVisit(records, namedVisit.assignmentId, namedVisit.date);
+  const isKnown = visit && isKnownAssignment(visit.assignment, context);
+  refuseFields({ visit: !isKnown && 'unknown' });
+  return {
+    siteId: siteId ?? visit.assignment.siteId,
+    visit: { ...namedVisit, id: visit.id },
+  };
 };

@@ -1,7 +1,9 @@
-import { isMember } from '../people/roles.js';
+import { z } from 'zod';
+import { isMember, leadsOnly } from '../people/roles.js';
 import { photoIds } from '../photos/attachments.js';
 import { audienceOf } from '../records/audience.js';
 import {
+  date,
   optionalText,
   requiredText,
   someOf,
@@ -10,8 +12,9 @@ import {
   withDefaults,
 } from '../records/fields.js';
 import { resetSharingOnEdit } from '../sharing/content.js';
+import { UNHANDLED, awaitsAction, buildActionNotice } from './action.js';
 import { withRevision } from './history.js';
-import { judgeLink } from './link.js';
+import { judgeLink, resolvePlace } from './link.js';
 
 export const TITLE_LENGTH = 120;
 export const BODY_LENGTH = 2000;
@@ -27,7 +30,8 @@ export const reports = {
     interventions: ({ id }, records) =>
       records.where('reports', { interventionId: id }),
   },
-  getRetentionDate: ({ updatedAt }) => updatedAt.slice(0, 10),
+  getRetentionDate: report =>
+    awaitsAction(report) ? null : report.updatedAt.slice(0, 10),
   isHighVolume: true,
   datedBy: 'createdAt',
   sets: ['photoIds'],
@@ -39,11 +43,26 @@ const fields = {
   body: text(BODY_LENGTH),
   photoIds,
   interventionId: optionalText(100),
+  siteId: uuid.nullable(),
+  visit: z.object({ assignmentId: uuid, date }).nullable(),
+  needsAction: z.boolean(),
 };
 
-const saveLinked = (report, context) => {
-  const { flags, notices } = judgeLink(report, context);
-  return { save: { reports: [{ ...report, flags }] }, notices };
+/** Returns the effects of saving `draft`. `context.record` is its stored version, if any. */
+const saveReport = (draft, context) => {
+  const { records, record } = context;
+  const report = { ...draft, ...resolvePlace(context) };
+  const { flags, notices } =
+    report.interventionId === record?.interventionId
+      ? { flags: record.flags, notices: [] }
+      : judgeLink(report, context);
+  if (!report.needsAction || record?.needsAction) {
+    return { save: { reports: [{ ...report, flags }] }, notices };
+  }
+  return {
+    save: { reports: [{ ...report, flags, ...UNHANDLED }] },
+    notices: [...notices, buildActionNotice(records, report)],
+  };
 };
 
 export const createReport = {
@@ -52,7 +71,14 @@ export const createReport = {
   entity: 'reports',
   schema: withDefaults(
     { id: uuid, ...fields },
-    { body: '', photoIds: [], interventionId: null },
+    {
+      body: '',
+      photoIds: [],
+      interventionId: null,
+      siteId: null,
+      visit: null,
+      needsAction: false,
+    },
   ),
   allows: isMember,
   apply: context => {
@@ -60,12 +86,13 @@ export const createReport = {
     // `syncState` is for API readers. A device derives 'local' from its queue.
     const report = {
       ...input,
+      ...UNHANDLED,
       authorId: actor.id,
       history: [],
       sharedWithClient: false,
       syncState: 'synced',
     };
-    return saveLinked(report, context);
+    return saveReport(report, context);
   },
 };
 
@@ -79,8 +106,23 @@ export const editReport = {
     const { record, input, actor, time } = context;
     const edited = withRevision(record, { ...record, ...input }, time);
     const report = resetSharingOnEdit('reports', record, edited, actor);
-    return report.interventionId === record.interventionId
-      ? { save: { reports: [report] } }
-      : saveLinked(report, context);
+    return saveReport(report, context);
+  },
+};
+
+/** Takes a report that needs action off the leads' list, or puts it back. */
+export const handleReport = {
+  name: 'handleReport',
+  method: 'PATCH',
+  entity: 'reports',
+  schema: z.object({ handled: z.boolean() }),
+  skipsConflictCheck: true,
+  allows: leadsOnly,
+  apply: ({ record, input: { handled }, actor, time }) => {
+    if (handled !== awaitsAction(record)) return {};
+    const state = handled
+      ? { handledAt: time, handledBy: actor.id }
+      : { ...UNHANDLED, needsAction: true };
+    return { save: { reports: [{ ...record, ...state }] } };
   },
 };

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { refreshAbsenceFlags } from '../interventions/reconcile.js';
 import { findNotificationIds } from '../notifications/targets.js';
-import { leads, reaches } from '../people/roles.js';
+import { isLead, leads, reaches } from '../people/roles.js';
 import { requireNotErased } from '../people/users.js';
 import {
   date,
+  optionalText,
   requiredText,
   text,
   uuid,
@@ -12,6 +13,7 @@ import {
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { ABSENCE_KINDS, absenceProblems } from './absences.js';
+import { COMPLAINANT_LENGTH, getComplaintProblems } from './complaints.js';
 import {
   DESCRIPTION_LENGTH,
   REQUEST_TYPES,
@@ -33,6 +35,8 @@ const schema = withDefaults(
     lastDay: date.nullable(),
     absenceKind: z.enum(ABSENCE_KINDS).nullable(),
     onBehalfOf: uuid.nullable(),
+    complainant: optionalText(COMPLAINANT_LENGTH),
+    dueOn: date.nullable(),
   },
   {
     description: '',
@@ -42,6 +46,8 @@ const schema = withDefaults(
     lastDay: null,
     absenceKind: null,
     onBehalfOf: null,
+    complainant: null,
+    dueOn: null,
   },
 );
 
@@ -51,7 +57,7 @@ const filed = (context, state) => {
   const isAbsence = fields.type === 'absence';
   refuseFields({
     onBehalfOf: onBehalfOf && !records.get('users', onBehalfOf) && 'unknown',
-    siteId: fields.siteId && !records.get('sites', fields.siteId) && 'unknown',
+    ...getComplaintProblems(records, fields),
     absenceKind: !isAbsence && fields.absenceKind && 'not_editable',
     ...(isAbsence && absenceProblems(fields)),
   });
@@ -96,6 +102,7 @@ export const createRequest = {
   entity: 'requests',
   schema,
   allows: ({ records, actor, input }) =>
+    (isLead(actor) || !(input.complainant || input.dueOn)) &&
     reaches(records, actor, input.onBehalfOf ?? actor.id) &&
     requireNotErased(records.get('users', input.onBehalfOf)),
   apply: context => {
@@ -130,7 +137,8 @@ export const withdrawRequest = {
   skipsConflictCheck: true,
   allows: ({ actor, record }) => record.authorId === actor.id,
   apply: ({ records, record, actor }) => {
-    if (record.status !== 'open') {
+    const reworks = records.where('interventions', { requestId: record.id });
+    if (record.status !== 'open' || reworks.length > 0) {
       throw new Refusal('changed', {
         reason: 'request_not_open',
         current: record,

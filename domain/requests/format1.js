@@ -2,5 +2,7 @@
 export const upgradeRequest = request => ({
   ...request,
   absenceKind: request.type === 'absence' ? 'other' : null,
+  complainant: null,
+  dueOn: null,
   sharedWithClient: false,
 });

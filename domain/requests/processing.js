@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { refreshAbsenceFlags } from '../interventions/reconcile.js';
-import { leads, reaches, responsibleLeadIds } from '../people/roles.js';
+import { responsibleLeadIds } from '../people/roles.js';
 import { requireNotErased } from '../people/users.js';
 import {
   date,
@@ -10,14 +10,17 @@ import {
   uuid,
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
+import { resetSharingOnEdit } from '../sharing/content.js';
 import {
   ABSENCE_KINDS,
   ABSENCE_OUTCOMES,
   absenceProblems,
 } from './absences.js';
+import { COMPLAINANT_LENGTH, getComplaintProblems } from './complaints.js';
 import {
   REQUEST_STATUSES,
   assigneeOf,
+  canProcess,
   getAuthorLeadIds,
   isUnresolved,
   requestNotice,
@@ -35,11 +38,11 @@ const fields = {
 };
 
 const processorsOnly = ({ records, actor, record }) =>
-  leads(records, actor, record.authorId) &&
+  canProcess(records, actor, record) &&
   requireNotErased(records.get('users', record.authorId));
 
 const isAuthorOrProcessor = ({ records, actor, record }) =>
-  reaches(records, actor, record.authorId) &&
+  (record.authorId === actor.id || canProcess(records, actor, record)) &&
   requireNotErased(records.get('users', record.authorId));
 
 const isReplay = ({ record, key, actor }) =>
@@ -81,11 +84,13 @@ const processed = context => {
   const hasChanges = Object.keys(changes).length > 0;
   if (!hasChanges && !comment) return {};
 
-  const request = { ...record, ...changes };
+  const edited = { ...record, ...changes };
+  const request = resetSharingOnEdit('requests', record, edited, actor);
   const { assigneeId, outcome, status } = changes;
   refuseFields({
     assigneeId: assigneeId && !assigneeOf(records, request) && 'cannot_process',
     outcome: outcomeProblem(request),
+    ...getComplaintProblems(records, request),
     ...(request.type === 'absence'
       ? absenceProblems(request)
       : {
@@ -153,12 +158,19 @@ export const buildTransitions = (request, targetState, comment) => {
     : [resolution];
 };
 
-/** Hands a request to another lead, or corrects an absence: people come back early. */
+/** Hands a request to another lead, corrects an absence or a complaint, or makes an incident a complaint. */
 export const amendRequest = {
   name: 'amendRequest',
   method: 'PATCH',
   entity: 'requests',
-  schema: someOf({ ...fields, firstDay: date, lastDay: date }),
+  schema: someOf({
+    ...fields,
+    firstDay: date,
+    lastDay: date,
+    complainant: requiredText(COMPLAINANT_LENGTH),
+    siteId: uuid,
+    dueOn: date.nullable(),
+  }),
   allows: processorsOnly,
   apply: context => (isReplay(context) ? {} : processed(context)),
 };

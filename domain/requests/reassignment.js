@@ -1,14 +1,15 @@
 import { isActiveLeadOf, supervisorIdOf } from '../people/roles.js';
 import { findByAny } from '../records/findByAny.js';
 import {
+  assigneeOf,
   getAuthorLeadIds,
   isUnresolved,
   requestNotice,
   withEntry,
 } from './requests.js';
 
-const hasLapsedAssignee = (records, { assigneeId, authorId }) =>
-  assigneeId !== null && !isActiveLeadOf(records, assigneeId, authorId);
+const hasLapsedAssignee = (records, request) =>
+  request.assigneeId !== null && !assigneeOf(records, request);
 
 // With no assignee, a request awaits every manager.
 const chooseAssigneeId = (records, { authorId }) => {

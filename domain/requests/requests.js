@@ -1,5 +1,6 @@
 import { buildRemovableTarget } from '../notifications/targets.js';
-import { leads, responsibleLeadIds } from '../people/roles.js';
+import { isLead, leads, responsibleLeadIds } from '../people/roles.js';
+import { audienceOf } from '../records/audience.js';
 
 export const REQUEST_TYPES = ['absence', 'equipment', 'incident', 'other'];
 
@@ -12,6 +13,13 @@ export const DESCRIPTION_LENGTH = 2000;
 export const isUnresolved = ({ status }) =>
   status === 'open' || status === 'in_progress';
 
+/** A complaint is an incident that a client reported. */
+export const isComplaint = ({ complainant }) => Boolean(complainant);
+
+/** The request's type, or 'complaint'. */
+export const getRequestKind = request =>
+  isComplaint(request) ? 'complaint' : request.type;
+
 export const nextStatusOf = ({ status }) =>
   REQUEST_STATUSES[REQUEST_STATUSES.indexOf(status) + 1];
 
@@ -19,13 +27,16 @@ export const nextStatusOf = ({ status }) =>
 export const requests = {
   name: 'requests',
   audience: ({ authorId }) => [authorId],
+  // A manager can hand a complaint to any supervisor.
+  leadAudience: request =>
+    isComplaint(request) ? audienceOf(request.assigneeId) : null,
   getRetentionDate: request => {
     if (isUnresolved(request)) return null;
     const changedOn = request.updatedAt.slice(0, 10);
     return request.lastDay > changedOn ? request.lastDay : changedOn;
   },
   datedBy: 'createdAt',
-  filters: ['authorId'],
+  filters: ['authorId', 'siteId'],
 };
 
 /** The request with this write at the end of its history. */
@@ -50,12 +61,19 @@ export const getAuthorLeadIds = (records, { authorId }) =>
 export const requestNotice = (name, request, actor, to) => ({
   to,
   code: `request.${name}`,
-  params: { type: request.type, userId: actor.id },
+  params: { type: getRequestKind(request), userId: actor.id },
   ...buildRemovableTarget('requests', request.id),
 });
 
+// A complaint is the client's request, so the lead who logged it may process it.
+const isComplaintLead = (user, request) =>
+  isComplaint(request) &&
+  isLead(user) &&
+  [request.authorId, request.assigneeId].includes(user.id);
+
 export const canProcess = (records, user, request) =>
-  Boolean(user?.active) && leads(records, user, request.authorId);
+  Boolean(user?.active) &&
+  (leads(records, user, request.authorId) || isComplaintLead(user, request));
 
 // An assignee lapses when they leave, or the author changes team.
 export const assigneeOf = (records, request) => {

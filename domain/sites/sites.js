@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { managersOnly } from '../people/roles.js';
 import { endSiteSeries } from '../planning/endSiteSeries.js';
+import {
+  MAX_INSPECTION_DAYS,
+  withSiteInspections,
+} from '../quality/inspections.js';
 import { EVERYONE } from '../records/audience.js';
 import {
   optionalText,
@@ -21,6 +25,7 @@ const fields = {
   clientName: optionalText(120),
   addressText: text(300),
   closedOnHolidays: z.boolean(),
+  inspectEveryDays: z.int().min(1).max(MAX_INSPECTION_DAYS).nullable(),
   active: z.boolean(),
 };
 
@@ -43,6 +48,7 @@ export const createSite = {
       clientName: null,
       addressText: '',
       closedOnHolidays: false,
+      inspectEveryDays: null,
       active: true,
     },
   ),
@@ -51,7 +57,8 @@ export const createSite = {
     refuseFields({ id: records.get('sectors', input.id) && 'taken' });
     const sector = wholeSiteSector(input, actor.locale);
     const site = { ...input, closedOnHolidaysUntil: null, hasCode: false };
-    return { save: { sites: [site], sectors: [sector] } };
+    const save = { sites: [site], sectors: [sector] };
+    return { save: withSiteInspections(records, save, [site.id]) };
   },
 };
 
@@ -62,7 +69,7 @@ export const editSite = {
   schema: someOf(fields),
   allows: managersOnly,
   apply: context => {
-    const { record, input, today } = context;
+    const { records, record, input, today } = context;
     const site = { ...record, ...input };
     // Otherwise the visits of past holidays would become missed.
     if (record.closedOnHolidays && !site.closedOnHolidays) {
@@ -72,6 +79,9 @@ export const editSite = {
     const { save, notices } = isArchiving
       ? endSiteSeries(context, site.id)
       : {};
-    return { save: { ...save, sites: [site] }, notices };
+    return {
+      save: withSiteInspections(records, { ...save, sites: [site] }, [site.id]),
+      notices,
+    };
   },
 };

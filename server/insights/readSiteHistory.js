@@ -28,14 +28,27 @@ const CHECKS = `
     and ${buildPersonCondition('agent_id', DATED_IN_PERIOD)}
   order by date, created_at`;
 
+// An intervention's site counts over the one that its report names.
 const REPORTS = `
   select id, title, created_at as "createdAt", author_id as "authorId",
     photo_ids as "photoIds"
-  from reports join scope using (org_id)
-    join (select org_id, id as intervention_id, site_id from interventions) work
-      using (org_id, intervention_id)
-  where ${CREATED_IN_PERIOD} and ${AT_SITE}
+  from (
+    select reports.*, work.site_id as report_site_id
+    from reports join interventions work
+      on (work.org_id, work.id) = (reports.org_id, reports.intervention_id)
+    union all
+    select reports.*, site_id from reports
+    where intervention_id is null and site_id is not null
+  ) located join scope using (org_id)
+  where ${CREATED_IN_PERIOD} and report_site_id = only_site
     and ${buildPersonCondition('author_id', CREATED_IN_PERIOD)}
+  order by created_at`;
+
+// A complaint is about the site, whatever the team of the lead who logged it.
+const COMPLAINTS = `
+  select id, subject, complainant, status, created_at as "createdAt"
+  from requests join scope using (org_id)
+  where complainant is not null and ${CREATED_IN_PERIOD} and ${AT_SITE}
   order by created_at`;
 
 /** The visits of `scope` with their outcomes, oldest first. */
@@ -57,15 +70,16 @@ export const loadVisits = async (reader, scope) => {
   );
 };
 
-const loadReports = async (db, scope) => {
-  const rows = await queryInScope(db, scope, REPORTS);
-  return rows.map(({ createdAt, ...report }) => ({
-    ...report,
+/** Returns the rows of `sql`, each with the `date` of its `createdAt`. */
+const loadDatedRows = async (db, scope, sql) => {
+  const rows = await queryInScope(db, scope, sql);
+  return rows.map(({ createdAt, ...row }) => ({
+    ...row,
     date: dateAt(createdAt.toISOString(), scope.timeZone),
   }));
 };
 
-/** The `site` of `scope` with its `visits`, `extraJobs`, `checks` and `reports`, each oldest first. */
+/** The `site` of `scope` with its `visits`, `extraJobs`, `checks`, `reports` and `complaints`, each oldest first. */
 export const loadSiteHistory = async (reader, scope) => {
   const site = await reader.getRecord('sites', scope.siteId);
   if (!site) throw new Refusal('not_found');
@@ -74,7 +88,8 @@ export const loadSiteHistory = async (reader, scope) => {
     visits: await loadVisits(reader, scope),
     extraJobs: await loadExtraJobs(reader.db, scope),
     checks: await queryInScope(reader.db, scope, CHECKS),
-    reports: await loadReports(reader.db, scope),
+    reports: await loadDatedRows(reader.db, scope, REPORTS),
+    complaints: await loadDatedRows(reader.db, scope, COMPLAINTS),
   };
 };
 

@@ -13,14 +13,14 @@ const buildRecordSql = fields =>
 
 const buildSelectSql = (table, condition, fields) => `
   select ${buildRecordSql(fields)} as record, to_json(t.audience) as audience,
-    t.settled_on as "settledOn"
+    to_json(t.lead_audience) as "leadAudience", t.settled_on as "settledOn"
   from ${table.source}
   where t.org_id = $1 and (${condition})`;
 
 // A larger result could exhaust the heap, so the records past the limit arrive as null.
 // `offset 0` keeps PostgreSQL from serialising each record twice.
 const limitBytes = selectSql => `
-  select audience, "settledOn", case
+  select audience, "leadAudience", "settledOn", case
     when sum(octet_length(record::text)) over (rows unbounded preceding) <= ${MAX_RESULT_BYTES}
     then record end as record
   from (${selectSql} offset 0) selected`;

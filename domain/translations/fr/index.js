@@ -4,6 +4,7 @@ import board from './board.js';
 import clientDocuments from './clientDocuments.js';
 import closures from './closures.js';
 import common from './common.js';
+import complaints from './complaints.js';
 import coverRequests from './coverRequests.js';
 import errors from './errors.js';
 import handovers from './handovers.js';
@@ -11,6 +12,7 @@ import home from './home.js';
 import hours from './hours.js';
 import imports from './imports.js';
 import insights from './insights.js';
+import inspections from './inspections.js';
 import interventions from './interventions.js';
 import notifications from './notifications.js';
 import orders from './orders.js';
@@ -35,6 +37,7 @@ export const strings = [
   clientDocuments,
   closures,
   common,
+  complaints,
   coverRequests,
   errors,
   handovers,
@@ -42,6 +45,7 @@ export const strings = [
   hours,
   imports,
   insights,
+  inspections,
   interventions,
   notifications,
   orders,

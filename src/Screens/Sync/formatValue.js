@@ -23,6 +23,7 @@ const PLUMBING = [
   ],
   ...['deviceId', 'sequence', 'clockWasSetBack', 'visitSnapshot', 'siteCode'],
   ...['assignmentId', 'checkId', 'recheckOf', 'previousId'],
+  ...['requestId', 'reportId', 'visit'],
   ...[
     'confirmedFor',
     'insteadOf',
@@ -65,6 +66,7 @@ const WORDS_BY_FIELD = {
     `${qty} × ${nameIn('catalogue-items')(itemId, wording)}`,
   items: ({ label, rating, note }) =>
     `${label} · ${rating}/5${note ? ` · ${note}` : ''}`,
+  signature: ({ name }) => name,
   weekdays: (weekday, { format }) =>
     format.date(addDays(A_MONDAY, weekday - 1), 'weekdayName'),
   durationMin: formatMinutes,

@@ -73,6 +73,7 @@ PATCH /work-times/:id accept          | supervisor | nobody
 POST /reports linked                  | agent      | nobody
 PATCH /reports/:id                    | agent      | nobody
 PATCH /reports/:id share              | supervisor | nobody
+PATCH /reports/:id handle             | supervisor | nobody
 DELETE /photos/:id                    | agent      | nobody
 
 POST /quality-checks                  | supervisor | agent quality.new
@@ -83,6 +84,7 @@ PATCH /quality-checks/:id site        | admin      | agent quality.edited
 PATCH /quality-checks/:id date        | admin      | agent quality.edited
 PATCH /quality-checks/:id ratings     | admin      | agent quality.changed
 PATCH /quality-checks/:id agent       | admin      | colleague quality.new
+PATCH /quality-checks/:id sign        | supervisor | nobody
 PATCH /quality-checks/:id void        | supervisor | agent quality.voided, admin quality.voided
 PATCH /quality-checks/:id share       | supervisor | nobody
 

@@ -204,6 +204,8 @@ const CUSTOM_FACTORIES = {
     await postRecord('assignments', subject, { siteId: id, sectorId: id });
     return { id };
   },
+  'site-inspections': subject =>
+    postRecord('sites', subject, { inspectEveryDays: 30 }),
   notifications: async subject => {
     await postRecord('appointments', subject);
     return (await subject.user.list('notifications')).at(-1);

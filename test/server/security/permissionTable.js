@@ -20,6 +20,7 @@ sites                               | yes -    -     no  | yes -    -     no  | 
 sectors                             | yes -    -     no  | yes -    -     no  | yes -    -     no
 catalogue-items                     | yes -    -     no  | yes -    -     no  | yes -    -     no
 checklist-templates                 | yes -    -     no  | yes -    -     no  | yes -    -     no
+site-inspections                    | no  -    -     no  | yes -    -     no  | yes -    -     no
 closures                            | yes -    -     no  | yes -    -     no  | yes -    -     no
 holidays                            | yes -    -     no  | yes -    -     no  | yes -    -     no
 handovers                           | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
@@ -100,10 +101,12 @@ PATCH /work-times/:id accept        | 403 404  404   404 | 403 yes  404   404 | 
 POST /reports linked                | yes 400  400   400 | yes yes  400   400 | yes yes  yes   400
 PATCH /reports/:id                  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 PATCH /reports/:id share            | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
+PATCH /reports/:id handle           | 403 404  404   404 | yes yes  404   404 | yes yes  yes   404
 POST /photos                        | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 DELETE /photos/:id                  | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 POST /quality-checks                | 403 403  403   403 | 403 yes  403   400 | yes yes  yes   400
 PATCH /quality-checks/:id           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
+PATCH /quality-checks/:id sign      | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /quality-checks/:id void      | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /quality-checks/:id share     | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 
@@ -123,6 +126,7 @@ DELETE /orders/:id                  | yes 404  404   404 | yes 403  404   404 | 
 
 POST /requests file                 | yes 403  403   403 | yes yes  403   403 | yes yes  yes   400
 POST /requests accepted-absence     | 403 403  403   403 | 403 yes  403   403 | yes yes  yes   400
+POST /requests complaint            | 403 403  403   403 | yes yes  403   403 | yes yes  yes   400
 PATCH /requests/:id comment         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 PATCH /requests/:id status          | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404
 PATCH /requests/:id amend           | 403 404  404   404 | 403 yes  404   404 | yes yes  yes   404

@@ -38,6 +38,7 @@ const WRITERS_BY_TABLE = {
   sectors: [MANAGER, MANAGER, NONE],
   catalogue_items: [MANAGER, MANAGER, NONE],
   checklist_templates: [MANAGER, MANAGER, MANAGER],
+  site_inspections: [LEADS, LEADS, NONE],
   site_instructions: [MANAGER, ALL, NONE],
   assignments: [LEADS, LEADS, NONE],
   closures: [MANAGER, NONE, MANAGER],

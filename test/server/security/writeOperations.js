@@ -180,6 +180,10 @@ export const WRITE_OPERATIONS = {
   }),
   'PATCH /reports/:id': buildPatch('reports', { title: 'Edited' }),
   'PATCH /reports/:id share': buildPatch('reports', SHARED),
+  'PATCH /reports/:id handle': async subject => ({
+    id: (await createRecord('reports', subject, { needsAction: true })).id,
+    body: { handled: true },
+  }),
   'POST /photos': async subject => ({
     body: await createPendingPhoto(subject),
     file: await createJpeg(),
@@ -192,6 +196,9 @@ export const WRITE_OPERATIONS = {
     comment: 'Edited',
   }),
   'PATCH /quality-checks/:id share': buildPatch('quality-checks', SHARED),
+  'PATCH /quality-checks/:id sign': buildPatch('quality-checks', {
+    signature: { name: RECORD_TEXT, path: 'M10 40L60 10L90 45' },
+  }),
   'PATCH /quality-checks/:id void': buildPatch('quality-checks', {
     voided: true,
     voidReason: 'Wrong site',
@@ -236,6 +243,11 @@ export const WRITE_OPERATIONS = {
   'POST /requests file': buildRequestOnBehalf(),
   'POST /requests accepted-absence': buildRequestOnBehalf({
     outcome: 'accepted',
+  }),
+  'POST /requests complaint': buildRequestOnBehalf({
+    type: 'incident',
+    complainant: RECORD_TEXT,
+    dueOn: TODAY,
   }),
   'PATCH /requests/:id comment': buildPatch('requests', { comment: 'Noted' }),
   'PATCH /requests/:id status': buildPatch('requests', {
