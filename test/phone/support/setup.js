@@ -6,6 +6,10 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// Metro loads this package's source, whereas Jest would load its build.
+jest.mock('react-native-camera-kit', () =>
+  require('react-native-camera-kit/src'),
+);
 jest.unmock('react-native/Libraries/AppState/AppState');
 
 // Responses from the real server update state outside `act`.
