@@ -19,6 +19,22 @@ const noneIfCancelled = error => {
 /** The receiving app may read a file long after the sheet has closed, so they stay until sign-out. */
 export const clearSharedFiles = () => removeIfThere(SHARED);
 
+const pickFile = async acceptedTypes => {
+  const [file] = await pick({ type: acceptedTypes }).catch(noneIfCancelled);
+  if (!file) return null;
+
+  // The right to read what was picked lapses, and an import is sent twice: to preview, then to save.
+  const name = file.name ?? 'file';
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: file.uri, fileName: name }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success') throw new Error(copy.copyError);
+
+  const type = file.type ?? 'application/octet-stream';
+  return { name, size: file.size, part: { uri: copy.localUri, name, type } };
+};
+
 export const files = {
   share: async ({ name, type, bytes }) => {
     const path = `${SHARED}/${name}`;
@@ -28,21 +44,8 @@ export const files = {
     await Share.open({ url: uriOfPath(path), type, failOnCancel: false });
   },
 
-  pickSpreadsheet: async () => {
-    const [file] = await pick({
-      type: [types.csv, types.xlsx, types.plainText],
-    }).catch(noneIfCancelled);
-    if (!file) return null;
+  pickSpreadsheet: () => pickFile([types.csv, types.xlsx, types.plainText]),
 
-    // The right to read what was picked lapses, and it is sent twice: to preview, then to save.
-    const name = file.name ?? 'spreadsheet';
-    const [copy] = await keepLocalCopy({
-      files: [{ uri: file.uri, fileName: name }],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status !== 'success') throw new Error(copy.copyError);
-
-    const type = file.type ?? 'application/octet-stream';
-    return { name, size: file.size, part: { uri: copy.localUri, name, type } };
-  },
+  // Not the photo picker, whose JPEG has no transparency.
+  pickImage: () => pickFile([types.images]),
 };

@@ -12,6 +12,11 @@ export const chooseFiles = attributes =>
     input.click();
   });
 
+const pickFile = async accept => {
+  const [file] = await chooseFiles({ accept });
+  return file ? { name: file.name, size: file.size, part: file } : null;
+};
+
 export const files = {
   share: async ({ name, type, bytes }) => {
     const href = URL.createObjectURL(new Blob([bytes], { type }));
@@ -22,8 +27,7 @@ export const files = {
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS);
   },
 
-  pickSpreadsheet: async () => {
-    const [file] = await chooseFiles({ accept: '.csv,.tsv,.txt,.xlsx' });
-    return file ? { name: file.name, size: file.size, part: file } : null;
-  },
+  pickSpreadsheet: () => pickFile('.csv,.tsv,.txt,.xlsx'),
+
+  pickImage: () => pickFile('image/png,image/jpeg,image/webp'),
 };

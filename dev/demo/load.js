@@ -11,6 +11,7 @@ import { addChecks } from './quality.js';
 import { addReports } from './reports.js';
 import { addRequests } from './requests.js';
 import { planRounds } from './rounds.js';
+import { shareWithClients } from './sharing.js';
 import { createStudio } from './studio.js';
 import { addWork } from './work.js';
 
@@ -27,6 +28,7 @@ const SEED_STEPS = [
   addRequests,
   addCalendar,
   addPayroll,
+  shareWithClients,
   addDeletionRequest,
   readOldNotifications,
 ];

@@ -33,6 +33,7 @@ const SAMPLES = {
   Order: 'orders',
   Request: 'requests',
   Site: 'sites',
+  ClientReport: 'sites',
   InstructionsForm: 'sites',
   Person: 'users',
   Handover: 'unavailabilities',

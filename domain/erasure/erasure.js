@@ -24,6 +24,7 @@ const blankRequest = (request, context) => {
     subject: translatorFor(context.actor.locale)('erasure.erasedText'),
     description: '',
     photoId: null,
+    sharedWithClient: false,
     status: 'closed',
     history: request.history.map(entry => ({ ...entry, comment: null })),
   };

@@ -9,7 +9,7 @@ import {
 } from '../records/fields.js';
 import { mergeSet } from '../records/mergeEdit.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { resetSharingOnEdit } from '../sharing/content.js';
+import { resetReportSharing, resetSharingOnEdit } from '../sharing/content.js';
 import { placeProblems } from '../sites/sectors.js';
 import { dateAt } from '../time/zone.js';
 import {
@@ -50,8 +50,11 @@ const requireTeamMembers = ({ records, actor }, userIds) => {
   return true;
 };
 
-const saved = (intervention, { added, removed = [], affected = [] }) => ({
-  save: { interventions: [intervention] },
+const saved = (
+  intervention,
+  { added, removed = [], affected = [], reports = [] },
+) => ({
+  save: { interventions: [intervention], reports },
   notices: [
     { ...noticeAbout(intervention, 'given', added), bulk: true },
     { ...noticeAbout(intervention, 'withdrawn', removed), bulk: true },
@@ -180,7 +183,12 @@ export const editIntervention = {
     const affected = hasChanged ? without(edited.agentIds, added) : [];
     return saved(
       { ...edited, ...newTasks, formerAgentIds },
-      { added, removed, affected },
+      {
+        added,
+        removed,
+        affected,
+        reports: resetReportSharing(records, record, edited),
+      },
     );
   },
 };

@@ -26,28 +26,38 @@ const createShareCommand = ({ name, entity, allows, checkRecord }) => ({
   },
 });
 
-export const shareReport = createShareCommand({
+const shareReport = createShareCommand({
   name: 'shareReport',
   entity: 'reports',
   allows: leadsOnly,
 });
 
-export const shareCheck = createShareCommand({
+const shareCheck = createShareCommand({
   name: 'shareCheck',
   entity: 'quality-checks',
   allows: leadsItsAgent,
   checkRecord: requireNotVoided,
 });
 
-export const shareComplaint = createShareCommand({
+const shareComplaint = createShareCommand({
   name: 'shareComplaint',
   entity: 'requests',
   allows: ({ actor, record }) =>
     isLead(actor) && record.type === 'incident' && Boolean(record.siteId),
 });
 
-export const shareAdHoc = createShareCommand({
+const shareAdHoc = createShareCommand({
   name: 'shareAdHoc',
   entity: 'interventions',
   allows: ({ actor, record }) => isLead(actor) && record.adHoc,
 });
+
+export const shareCommands = [
+  shareReport,
+  shareCheck,
+  shareComplaint,
+  shareAdHoc,
+];
+
+export const getShareCommand = entityName =>
+  shareCommands.find(({ entity }) => entity === entityName);

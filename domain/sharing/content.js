@@ -18,6 +18,8 @@ const listSharedFields = (entity, record) =>
 const hasDifference = (fields, first, second) =>
   fields.some(name => !isEqual(first[name], second[name]));
 
+export const isShared = record => record.sharedWithClient && !record.voided;
+
 /** Returns the body of a share command. Its `base` is the content that the lead saw. */
 export const buildSharingBody = (entity, record, sharedWithClient) => ({
   id: record.id,
@@ -38,3 +40,12 @@ export const resetSharingOnEdit = (entity, before, after, actor) => {
     ? { ...after, sharedWithClient: false }
     : after;
 };
+
+/** The shared reports on `before`, made private, if `after` moves that intervention to another site. */
+export const resetReportSharing = (records, before, after) =>
+  before.siteId === after.siteId
+    ? []
+    : records
+        .where('reports', { interventionId: before.id })
+        .filter(isShared)
+        .map(report => ({ ...report, sharedWithClient: false }));

@@ -1,10 +1,5 @@
-import {
-  shareAdHoc,
-  shareCheck,
-  shareComplaint,
-  shareReport,
-} from './commands.js';
+import { shareCommands } from './commands.js';
 
 export const entities = [];
 
-export const commands = [shareReport, shareCheck, shareComplaint, shareAdHoc];
+export const commands = shareCommands;

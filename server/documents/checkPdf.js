@@ -5,14 +5,17 @@ import {
   bandOfItem,
 } from '@tidyround/domain/quality/score';
 import { Refusal } from '@tidyround/domain/records/refusal';
+import { isShared } from '@tidyround/domain/sharing/content';
 import { getSectorName } from '@tidyround/domain/sites/sectorNames';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
+import { loadLetterhead } from './letterhead.js';
 import { createPdf, finishPdf } from './pdf.js';
 import {
   drawFacts,
   drawFigures,
+  drawInternalNotice,
   drawParagraph,
   drawSection,
   drawTitle,
@@ -20,18 +23,25 @@ import {
 import { drawPhotos, loadPictures } from './pdfPhotos.js';
 import { drawTable } from './pdfTable.js';
 
-const loadCheckDetails = async ({ getRecord, getRecords }, id) => {
+const loadCheckDetails = async (reader, id) => {
+  const { getRecord, getRecords } = reader;
   const check = await getRecord('quality-checks', id);
   if (!check) throw new Refusal('not_found');
   requireNotVoided(check);
   const earlier = await getRecord('quality-checks', check.recheckOf);
   const photosById = await getRecords('photos', check.photoIds);
+  const isForClient = isShared(check);
+  const isPrintable = record =>
+    isForClient ? isShared(record) : !record.voided;
+  const loadName = async userId =>
+    isForClient ? null : (await getRecord('users', userId)).displayName;
   return {
     check,
-    earlier: earlier?.voided ? undefined : earlier,
-    organization: await getRecord('organizations', check.orgId),
-    agent: await getRecord('users', check.agentId),
-    inspector: await getRecord('users', check.inspectorId),
+    isForClient,
+    earlier: earlier && isPrintable(earlier) ? earlier : undefined,
+    letterhead: await loadLetterhead(reader, check.orgId),
+    agentName: await loadName(check.agentId),
+    inspectorName: await loadName(check.inspectorId),
     site: await getRecord('sites', check.siteId),
     sector: await getRecord('sectors', check.sectorId),
     photos: check.photoIds.map(photoId => photosById.get(photoId)),
@@ -92,17 +102,18 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   const kind = t('quality.check');
   const pdf = createPdf({
     title: `${kind} – ${site.name} – ${day(check.date)}`,
-    organizationName: details.organization.name,
+    ...details.letterhead,
     locale,
   });
 
+  if (!details.isForClient) drawInternalNotice(pdf);
   drawTitle(pdf, { kind, title: site.name, subtitle: site.addressText });
   drawScore(pdf, check, details.earlier);
   drawFacts(pdf, [
     [t('fieldNames.sectorId'), getSectorName(sector, locale)],
     [t('fieldNames.date'), day(check.date)],
-    [t('fieldNames.agentId'), details.agent.displayName],
-    [t('quality.inspector'), details.inspector.displayName],
+    [t('fieldNames.agentId'), details.agentName],
+    [t('quality.inspector'), details.inspectorName],
     [t('pdf.client'), site.clientName],
     [t('quality.lastEdited'), editedAt && day(dateAt(editedAt, timeZone))],
   ]);

@@ -1,44 +1,50 @@
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { INK, MARGINS, START, WIDTH } from './pdfStyle.js';
-import { FONT_FILES, MISSING_MARK, writeText } from './pdfText.js';
+import { sanitizeFileName } from './fileNames.js';
+import { GAP, INK, MARGINS, START, WIDTH } from './pdfStyle.js';
+import {
+  FONT_FILES,
+  MISSING_MARK,
+  heightOfText,
+  writeText,
+} from './pdfText.js';
 
-const MARK_SIZE = 28;
-const HEAD_TOP = 36;
+const HEAD_TOP = 32;
+const HEAD_HEIGHT = 34;
+const MAX_LOGO_WIDTH = 130;
 const PAGE_NUMBER_WIDTH = 100;
-
-const drawMark = doc => {
-  doc
-    .save()
-    .translate(START, HEAD_TOP)
-    .scale(MARK_SIZE / 96);
-  doc.roundedRect(0, 0, 96, 96, 22).fill(INK.brand);
-  doc
-    .path('M46 22A26 26 0 1 0 73.7 52')
-    .lineWidth(9)
-    .lineCap('round')
-    .stroke(INK.paper);
-  doc
-    .path('M67 12Q70 27 85 30Q70 33 67 48Q64 33 49 30Q64 27 67 12Z')
-    .fill(INK.sparkle);
-  doc.restore();
-};
 
 export const drawRule = ({ doc }, y, tone = 'border') =>
   doc.rect(START, y, WIDTH, 0.75).fill(INK[tone]);
 
+/** Returns the width that the logo takes from the head. */
+const drawLogo = ({ doc, logoImage }) => {
+  if (!logoImage) return 0;
+  const aspectRatio = logoImage.width / logoImage.height;
+  const width = Math.min(MAX_LOGO_WIDTH, HEAD_HEIGHT * aspectRatio);
+  doc.image(logoImage, START, HEAD_TOP, {
+    fit: [width, HEAD_HEIGHT],
+    valign: 'center',
+  });
+  return width + GAP;
+};
+
 const drawHead = pdf => {
-  drawMark(pdf.doc);
-  writeText(pdf, pdf.organizationName, {
+  const indent = drawLogo(pdf);
+  const style = {
     variant: 'section',
     tone: 'text',
-    x: START + MARK_SIZE + 10,
-    y: HEAD_TOP + 7,
-    width: WIDTH - MARK_SIZE - 10,
-    lines: 1,
+    width: WIDTH - indent,
+    lines: 2,
+  };
+  const height = heightOfText(pdf, pdf.organizationName, style);
+  writeText(pdf, pdf.organizationName, {
+    ...style,
+    x: START + indent,
+    y: HEAD_TOP + (HEAD_HEIGHT - height) / 2,
   });
-  drawRule(pdf, HEAD_TOP + MARK_SIZE + 10, 'brand');
+  drawRule(pdf, HEAD_TOP + HEAD_HEIGHT + 8, 'brand');
 };
 
 const drawFoot = (pdf, page, pages) => {
@@ -60,6 +66,7 @@ const drawFoot = (pdf, page, pages) => {
 export const createPdf = ({
   title,
   organizationName,
+  logo,
   locale,
   createdAt = Date.now(),
 }) => {
@@ -78,7 +85,15 @@ export const createPdf = ({
     },
   });
   Object.entries(FONT_FILES).forEach(font => doc.registerFont(...font));
-  return { doc, t: translatorFor(locale), locale, title, organizationName };
+  return {
+    doc,
+    t: translatorFor(locale),
+    locale,
+    title,
+    organizationName,
+    // Opened once, so that every page shares one copy.
+    logoImage: logo && doc.openImage(logo),
+  };
 };
 
 /** Starts a new page unless this one has `height` points left. Gives where to draw. */
@@ -86,9 +101,6 @@ export const makeRoom = ({ doc }, height) => {
   if (doc.y + height > doc.page.maxY()) doc.addPage();
   return doc.y;
 };
-
-const fileNameOf = title =>
-  `${title.replace(/[\p{C}\s\\/:*?"<>|%]+/gu, ' ').trim()}.pdf`;
 
 /** Adds each page's head and foot, and returns `{ fileName, content }`. */
 export const finishPdf = async pdf => {
@@ -100,5 +112,8 @@ export const finishPdf = async pdf => {
     drawFoot(pdf, page, count);
   }
   doc.end();
-  return { fileName: fileNameOf(pdf.title), content: await buffer(doc) };
+  return {
+    fileName: `${sanitizeFileName(pdf.title)}.pdf`,
+    content: await buffer(doc),
+  };
 };

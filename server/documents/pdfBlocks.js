@@ -4,6 +4,7 @@ import { heightOfText, writeText } from './pdfText.js';
 
 const PADDING = 12;
 const FIGURE_HEIGHT = 66;
+const MIN_ENTRY_HEIGHT = 50;
 
 export const inRowsOf = (length, items) =>
   Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>
@@ -19,12 +20,12 @@ export const columnOf = (index, count) => {
 export const drawPanel = ({ doc }, { x = START, y, width = WIDTH, height }) =>
   doc.roundedRect(x, y, width, height, 6).fill(INK.panel);
 
-/** `kind` says what the document is, in small capitals above its title. */
-export const drawTitle = (pdf, { kind, title, subtitle }) => {
+/** `kind` says what the document is, in small capitals above its title. `lines` limits each text. */
+export const drawTitle = (pdf, { kind, title, subtitle, lines }) => {
   writeText(pdf, kind.toUpperCase(), { variant: 'caption', tone: 'brand' });
   pdf.doc.y += 2;
-  writeText(pdf, title, { variant: 'title' });
-  if (subtitle) writeText(pdf, subtitle, { tone: 'muted' });
+  writeText(pdf, title, { variant: 'title', lines });
+  if (subtitle) writeText(pdf, subtitle, { tone: 'muted', lines });
   pdf.doc.y += GAP;
 };
 
@@ -41,10 +42,26 @@ export const drawParagraph = (pdf, text, options) => {
   pdf.doc.y += GAP;
 };
 
+/** A titled paragraph in a list. `text` may be empty. */
+export const drawEntry = (pdf, { title, subtitle, text }) => {
+  makeRoom(pdf, MIN_ENTRY_HEIGHT);
+  writeText(pdf, title, { variant: 'label' });
+  writeText(pdf, subtitle, { variant: 'small' });
+  if (text) writeText(pdf, text);
+  pdf.doc.y += GAP;
+};
+
+/** Marks the PDF of a record that is not shared with the client. */
+export const drawInternalNotice = pdf =>
+  drawParagraph(pdf, pdf.t('clientReports.internal'), {
+    variant: 'caption',
+    tone: 'warning',
+  });
+
 /** `[label, value]` pairs, two to a row on a grey panel. Empty values are left out. */
-export const drawFacts = (pdf, facts) => {
+export const drawFacts = (pdf, facts, { lines } = {}) => {
   const width = WIDTH / 2 - 2 * PADDING;
-  const value = { variant: 'label', width };
+  const value = { variant: 'label', width, lines };
   const rows = inRowsOf(
     2,
     facts.filter(([, text]) => text),

@@ -44,20 +44,13 @@ const getFrameHeight = (row, perRow) => {
   return columnOf(0, perRow).width * (isPortraitRow ? 4 / 3 : 3 / 4);
 };
 
-/** Draws a "Photos" section of `{ bytes, isPortrait, caption }`, unless `pictures` is empty. */
-export const drawPhotos = (pdf, pictures, { perRow = 2 } = {}) => {
-  if (pictures.length === 0) return;
-  const rows = inRowsOf(perRow, pictures);
-  const captionHeight = pictures.some(({ caption }) => caption)
-    ? CAPTION_HEIGHT
-    : 0;
+const getCaptionHeight = pictures =>
+  pictures.some(({ caption }) => caption) ? CAPTION_HEIGHT : 0;
 
-  drawSection(
-    pdf,
-    pdf.t('fieldNames.photoIds'),
-    getFrameHeight(rows[0], perRow) + captionHeight,
-  );
-  for (const row of rows) {
+/** Draws `pictures` from `loadPictures`, each with an optional `caption`. */
+export const drawPictureRows = (pdf, pictures, perRow) => {
+  const captionHeight = getCaptionHeight(pictures);
+  for (const row of inRowsOf(perRow, pictures)) {
     const height = getFrameHeight(row, perRow);
     const y = makeRoom(pdf, height + captionHeight);
     row.forEach((picture, index) =>
@@ -65,4 +58,14 @@ export const drawPhotos = (pdf, pictures, { perRow = 2 } = {}) => {
     );
     pdf.doc.y = y + height + captionHeight + GAP;
   }
+};
+
+/** The same under a "Photos" heading, unless `pictures` is empty. */
+export const drawPhotos = (pdf, pictures, { perRow = 2 } = {}) => {
+  if (pictures.length === 0) return;
+  const firstRowHeight =
+    getFrameHeight(pictures.slice(0, perRow), perRow) +
+    getCaptionHeight(pictures);
+  drawSection(pdf, pdf.t('fieldNames.photoIds'), firstRowHeight);
+  drawPictureRows(pdf, pictures, perRow);
 };

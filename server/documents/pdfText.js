@@ -44,8 +44,13 @@ const prepare = ({ doc }, text, { variant = 'body', width = WIDTH, size }) => {
   return [shown, { width, lineGap: LINE_GAP }];
 };
 
-export const heightOfText = (pdf, text, options = {}) =>
-  pdf.doc.heightOfString(...prepare(pdf, text, options));
+const getLineHeight = ({ doc }) => doc.currentLineHeight(true) + LINE_GAP;
+
+export const heightOfText = (pdf, text, options = {}) => {
+  const { lines = Infinity } = options;
+  const height = pdf.doc.heightOfString(...prepare(pdf, text, options));
+  return Math.min(height, lines * getLineHeight(pdf));
+};
 
 /**
  * All text goes through here. It flows on from the last block, over pages, unless
@@ -56,7 +61,7 @@ export const writeText = (pdf, text, options = {}) => {
   const { x = START, y = doc.y, variant = 'body', align, lines } = options;
   const [shown, layout] = prepare(pdf, text, options);
   const limit = lines && {
-    height: lines * (doc.currentLineHeight(true) + LINE_GAP),
+    height: lines * getLineHeight(pdf),
     ellipsis: true,
   };
   pdf.hasMissingGlyphs ||= shown.includes(MISSING_MARK);

@@ -1,25 +1,29 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
+import { isShared } from '@tidyround/domain/sharing/content';
 import { getSectorName } from '@tidyround/domain/sites/sectorNames';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
+import { loadLetterhead } from './letterhead.js';
 import { createPdf, finishPdf } from './pdf.js';
 import {
   drawFacts,
+  drawInternalNotice,
   drawParagraph,
   drawSection,
   drawTitle,
 } from './pdfBlocks.js';
 import { drawPhotos, loadPictures } from './pdfPhotos.js';
 
-const loadReportDetails = async ({ getRecord, getRecords }, id) => {
+const loadReportDetails = async (reader, id) => {
+  const { getRecord, getRecords } = reader;
   const report = await getRecord('reports', id);
   if (!report) throw new Refusal('not_found');
   const intervention = await getRecord('interventions', report.interventionId);
   const photosById = await getRecords('photos', report.photoIds);
   return {
     report,
-    organization: await getRecord('organizations', report.orgId),
+    letterhead: await loadLetterhead(reader, report.orgId),
     author: await getRecord('users', report.authorId),
     site: await getRecord('sites', intervention?.siteId),
     sector: await getRecord('sectors', intervention?.sectorId),
@@ -28,19 +32,21 @@ const loadReportDetails = async ({ getRecord, getRecords }, id) => {
 };
 
 const buildReportPdf = (details, pictures, { actor: { locale }, timeZone }) => {
-  const { report, organization, author, site, sector } = details;
+  const { report, letterhead, author, site, sector } = details;
   const t = translatorFor(locale);
   const day = formatDate(dateAt(report.createdAt, timeZone), locale, 'full');
   const pdf = createPdf({
     title: `${t('reports.report')} – ${report.title}`,
-    organizationName: organization.name,
+    ...letterhead,
     locale,
   });
 
+  const isInternal = !isShared(report);
+  if (isInternal) drawInternalNotice(pdf);
   drawTitle(pdf, { kind: t('reports.report'), title: report.title });
   const editedAt = report.history.at(-1)?.at;
   drawFacts(pdf, [
-    [t('reports.author'), author.displayName],
+    [t('reports.author'), isInternal && author.displayName],
     [t('fieldNames.date'), `${day}, ${timeAt(report.createdAt, timeZone)}`],
     [t('fieldNames.siteId'), site?.name],
     [t('fieldNames.sectorId'), sector && getSectorName(sector, locale)],

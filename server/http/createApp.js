@@ -5,6 +5,8 @@ import { authenticate } from '../auth/callers.js';
 import { peopleRoutes } from '../auth/peopleRoutes.js';
 import { recoveryRoutes } from '../auth/recoveryRoutes.js';
 import { signInRoutes } from '../auth/signInRoutes.js';
+import { clientDocumentRoutes } from '../documents/client/routes.js';
+import { logoRoutes } from '../documents/logoRoutes.js';
 import { documentRoutes } from '../documents/routes.js';
 import { mentionRoutes } from '../erasure/mentionRoutes.js';
 import { hoursRoutes } from '../hours/routes.js';
@@ -30,6 +32,8 @@ const ROUTE_GROUPS = [
   photoRoutes,
   recordRoutes,
   documentRoutes,
+  clientDocumentRoutes,
+  logoRoutes,
   insightRoutes,
   peopleRoutes,
   mentionRoutes,

@@ -14,7 +14,7 @@ import {
   SPREADSHEET_FORMATS,
   buildSpreadsheet,
 } from '../documents/spreadsheet.js';
-import { respondWithJob } from '../workers/jobHandler.js';
+import { createProgressTracker } from '../workers/progressTracker.js';
 
 const IMPORT_JOB = new URL('./importJob.js', import.meta.url);
 const TEMPLATE_ROW_COUNT = 500;
@@ -45,23 +45,14 @@ const sendTemplate = async ({ caller, params, query: { format } }, res) => {
 };
 
 export const importRoutes = context => {
-  const progressByUser = new Map();
+  const { respondWithTrackedJob, sendProgress } =
+    createProgressTracker(context);
 
-  const importFile = async ({ caller, params, query, file }, res) => {
-    const { id: userId } = caller.actor;
-    try {
-      await respondWithJob(context, res, {
-        url: IMPORT_JOB,
-        input: { caller, kind: requireKind(params), query, bytes: file.buffer },
-        onProgress: progress => progressByUser.set(userId, progress),
-      });
-    } finally {
-      progressByUser.delete(userId);
-    }
-  };
-
-  const sendProgress = ({ caller }, res) =>
-    res.json({ progress: progressByUser.get(caller.actor.id) ?? null });
+  const importFile = ({ caller, params, query, file }, res) =>
+    respondWithTrackedJob(res, {
+      url: IMPORT_JOB,
+      input: { caller, kind: requireKind(params), query, bytes: file.buffer },
+    });
 
   return [
     {

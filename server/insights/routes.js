@@ -7,7 +7,6 @@ import { createJobHandler } from '../workers/jobHandler.js';
 const FIGURE_RECORDS_JOB = new URL('./figureRecordsJob.js', import.meta.url);
 const INSIGHTS_JOB = new URL('./insightsJob.js', import.meta.url);
 const SITE_HISTORY_JOB = new URL('./siteHistoryJob.js', import.meta.url);
-const SITE_PDF_JOB = new URL('./sitePdfJob.js', import.meta.url);
 
 export const insightRoutes = context => [
   {
@@ -43,12 +42,5 @@ export const insightRoutes = context => [
     allows: isLead,
     query: { ...periodFields, teamId: uuid.optional() },
     handle: createJobHandler(context, SITE_HISTORY_JOB),
-  },
-  {
-    method: 'GET',
-    path: '/sites/:id/pdf',
-    allows: isLead,
-    query: periodFields,
-    handle: createJobHandler(context, SITE_PDF_JOB),
   },
 ];

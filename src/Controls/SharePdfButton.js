@@ -1,28 +1,19 @@
 import { buildPath } from '@tidyround/domain/records/write';
-import { useSelector } from 'react-redux';
 import { useTranslation } from '../Context/Language.js';
-import { useShareFile } from '../Hooks/useShareFile.js';
-import { selectOutbox } from '../Redux/selectors.js';
+import { useShareDocument } from '../Hooks/useShareFile.js';
 import { Button } from './Button.js';
-import { toast } from './Toasts.js';
 
-/** The server makes a record's PDF, so it must first have the record as it shows here. */
-export const SharePdfButton = ({ entity, id, fileName, ...button }) => {
+/** Shares the PDF that the server makes of a record. `params` is that request's query. */
+export const SharePdfButton = ({ entity, id, params, fileName, ...button }) => {
   const { t } = useTranslation();
-  const share = useShareFile();
-  const isWaiting = useSelector(state =>
-    selectOutbox(state).waiting.some(({ recordId }) => recordId === id),
-  );
-  const press = () =>
-    isWaiting
-      ? toast(t('pdf.syncFirst'), 'warning')
-      : share(fileName, 'pdf', { path: `${buildPath(entity, id)}/pdf` });
+  const shareDocument = useShareDocument(id);
+  const request = { path: `${buildPath(entity, id)}/pdf`, params };
   return (
     <Button
       fill
       icon="share-variant-outline"
       title={t('pdf.share')}
-      onPress={press}
+      onPress={() => shareDocument(fileName, 'pdf', request)}
       {...button}
     />
   );

@@ -1,8 +1,13 @@
+import { useStore } from 'react-redux';
 import { useServices, useUserSession } from '../Context/Engine.js';
+import { useTranslation } from '../Context/Language.js';
+import { toast } from '../Controls/Toasts.js';
+import { selectOutbox } from '../Redux/selectors.js';
 import { useAttempt } from './useFailure.js';
 
 const TYPES = {
   pdf: 'application/pdf',
+  zip: 'application/zip',
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
@@ -23,4 +28,21 @@ export const useShareFile = () => {
         bytes: await api({ ...request, fileType: type }),
       });
     });
+};
+
+/**
+ * The same for a document that may go to a client. It is refused while the queue holds
+ * a change to `recordId` or to what is shared, which the server would not know of.
+ */
+export const useShareDocument = recordId => {
+  const { t } = useTranslation();
+  const store = useStore();
+  const shareFile = useShareFile();
+  const changesDocument = write =>
+    write.recordId === recordId || 'sharedWithClient' in write.body;
+
+  return (...args) =>
+    selectOutbox(store.getState()).waiting.some(changesDocument)
+      ? toast(t('pdf.syncFirst'), 'warning')
+      : shareFile(...args);
 };

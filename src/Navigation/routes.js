@@ -1,5 +1,6 @@
 import { adminRoutes } from '../Screens/Admin/routes.js';
 import { appointmentRoutes } from '../Screens/Appointments/routes.js';
+import { clientReportRoutes } from '../Screens/ClientReports/routes.js';
 import { closureRoutes } from '../Screens/Closures/routes.js';
 import { contractRoutes } from '../Screens/Contracts/routes.js';
 import { handoverRoutes } from '../Screens/Handover/routes.js';
@@ -45,6 +46,7 @@ export const ROUTES = [
   ...payrollRoutes,
   ...contractRoutes,
   ...insightRoutes,
+  ...clientReportRoutes,
   ...syncRoutes,
   ...adminRoutes,
   ...importRoutes,

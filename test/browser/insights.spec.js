@@ -34,7 +34,8 @@ test('a manager goes from the dashboard to a day’s visits, and to a site’s h
   ]);
 
   const download = desk.waitForEvent('download');
-  await button(desk, 'Client PDF').click();
+  await button(desk, 'Client report').click();
+  await button(desk, 'Share PDF').click();
   expect((await download).suggestedFilename()).toBe(
     'Harbour Point 2027-02-08 2027-03-07.pdf',
   );

@@ -6,6 +6,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { launchOptions } from '../../dev/chromium.js';
 import { accepted } from '../support/client.js';
+import { readClientPdfText } from '../support/figures.js';
 import { TODAY } from '../support/server.js';
 import {
   button,
@@ -68,6 +69,7 @@ test('a printed label starts a visit offline, as scanned', async ({
   await expect
     .poll(() => manager.read(`/hours?from=${TODAY}&to=${TODAY}`))
     .toMatchObject({ items: [{ presence: 'scanned' }] });
+  expect(await readClientPdfText(manager, site.id)).toContain('Scanned');
 });
 
 test('another site’s label is named, and the typed code starts the visit', async ({

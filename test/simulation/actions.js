@@ -1,6 +1,7 @@
 import { commands } from '@tidyround/domain/commands/registry';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { buildSharingBody } from '@tidyround/domain/sharing/content';
 import { addDays, addMinutes } from '@tidyround/domain/time/dates';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
@@ -34,6 +35,15 @@ const move = (commandName, statuses, extra) =>
     status: random.oneOf(statuses),
     ...extra,
   }));
+
+const toggleSharing = commandName =>
+  change(commandName, (scene, record) =>
+    buildSharingBody(
+      getCommand(commandName).entity,
+      record,
+      !record.sharedWithClient,
+    ),
+  );
 
 const EVERYONES = [
   answerAnyCover,
@@ -122,6 +132,9 @@ const LEADS = [
   edit('editCheck', ({ agentId }) => ({ agentId })),
   edit('editCheck', ({ text }) => ({ comment: text })),
   change('voidCheck', ({ text }) => ({ voided: true, voidReason: text })),
+  ...['shareReport', 'shareCheck', 'shareComplaint', 'shareAdHoc'].map(
+    toggleSharing,
+  ),
   move('decideOrder', ['approved', 'rejected'], {
     rejectReason: 'Ordered twice',
   }),

@@ -189,6 +189,14 @@ export const CONTRACT_CASES = [
     expected: null,
   },
   {
+    name: 'cancelling the image picker returns null',
+    run: async ({ files }, driver) => {
+      await driver.selectFiles([]);
+      return files.pickImage();
+    },
+    expected: null,
+  },
+  {
     name: 'a shared file keeps its name and content',
     run: async ({ files }, driver) => {
       const bytes = new TextEncoder().encode('a;b').buffer;

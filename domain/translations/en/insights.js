@@ -77,8 +77,6 @@ export default {
     check: 'Quality check',
     checks: 'Quality checks',
     score: 'Score',
-    slot: 'Planned time',
-    clientPdf: 'Client PDF',
     serviceSummary: 'Service summary',
     oneTeamOnly:
       'This summary covers the work led by one supervisor. Other teams may also have worked here.',

@@ -77,8 +77,6 @@ export default {
     check: 'Control de calidad',
     checks: 'Controles de calidad',
     score: 'Nota',
-    slot: 'Horario previsto',
-    clientPdf: 'PDF para el cliente',
     serviceSummary: 'Resumen del servicio',
     oneTeamOnly:
       'Este resumen cubre el trabajo a cargo de un solo supervisor. Otros equipos pueden haber trabajado aquí.',

@@ -79,8 +79,6 @@ export default {
     check: 'Contrôle qualité',
     checks: 'Contrôles qualité',
     score: 'Note',
-    slot: 'Horaire prévu',
-    clientPdf: 'PDF pour le client',
     serviceSummary: 'Bilan des prestations',
     oneTeamOnly:
       'Ce bilan couvre le travail encadré par un seul superviseur. D’autres équipes ont pu intervenir ici.',

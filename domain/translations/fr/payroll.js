@@ -183,7 +183,7 @@ export default {
       'Le mois est recalculé : les fichiers déjà envoyés peuvent ne plus correspondre. Inutile de rouvrir pour du travail reçu en retard, il passe au mois suivant.',
     reopenedNote: 'Rouvert par {{name}} ({{when}}) : {{reason}}',
     reopenedToast: 'Mois rouvert',
-    sendSummary: 'Paie et relevés d’heures',
+    sendSummary: 'Paie, relevés d’heures et bilans clients',
     exportDraft: 'Exporter un brouillon',
     draftHint:
       'Ce mois est ouvert : ses fichiers portent la mention Brouillon.',

@@ -78,8 +78,6 @@ export default {
     check: 'Controlo de qualidade',
     checks: 'Controlos de qualidade',
     score: 'Nota',
-    slot: 'Horário previsto',
-    clientPdf: 'PDF para o cliente',
     serviceSummary: 'Resumo do serviço',
     oneTeamOnly:
       'Este resumo abrange o trabalho a cargo de um só supervisor. Outras equipas podem ter trabalhado aqui.',

@@ -137,6 +137,12 @@ export const AdminScreen = ({ navigation }) => {
       onPress: () => navigation.navigate('Margins'),
     },
   ];
+  const clientReportsRow = {
+    icon: 'folder-zip-outline',
+    title: t('clientReports.title'),
+    subtitle: t('clientReports.summary'),
+    onPress: () => navigation.navigate('MonthReports'),
+  };
   const importRow = {
     icon: 'file-upload-outline',
     title: t('imports.title'),
@@ -162,7 +168,7 @@ export const AdminScreen = ({ navigation }) => {
       />
       <Group
         title={t('admin.groups.data')}
-        rows={[importRow, buildRow('deletions')]}
+        rows={[clientReportsRow, importRow, buildRow('deletions')]}
       />
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { MOST_BYTES } from '@tidyround/domain/imports/kinds';
 import { useState } from 'react';
 import { z } from 'zod';
+import { pollProgress } from '../../API/pollProgress.js';
 import { useServices, useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { useWordFailure } from '../../Hooks/useFailure.js';
 
-const PROGRESS_EVERY_MS = 500;
 // Making ten thousand passwords takes minutes.
 const TIMEOUT_MS = 15 * 60_000;
 
@@ -13,37 +13,25 @@ const importAnswer = z.looseObject({
   rows: z.array(z.any()),
   errors: z.array(z.any()),
 });
-const progressAnswer = z.object({ progress: z.looseObject({}).nullable() });
 
 /** Sends the file, and asks the server how far it is until the answer comes. */
-const sendWithProgress = async (api, { kind, file, params }, onProgress) => {
+const sendWithProgress = (api, { kind, file, params }, onProgress) => {
   const body = new FormData();
   body.append('file', file.part);
-  let isRunning = true;
-  const timer = setInterval(async () => {
-    // The import itself reports a lost connection.
-    const { progress } = await api({
-      path: '/imports/progress',
-      answer: progressAnswer,
-    }).catch(() => ({}));
-    if (isRunning && progress) onProgress(progress);
-  }, PROGRESS_EVERY_MS);
-
-  try {
-    return await api({
-      method: 'POST',
-      path: `/imports/${kind}`,
-      params,
-      body,
-      answer: importAnswer,
-      timeout: TIMEOUT_MS,
-      onUploadProgress: ({ loaded, total }) =>
-        isRunning && onProgress({ step: 'sending', done: loaded, total }),
-    });
-  } finally {
-    isRunning = false;
-    clearInterval(timer);
-  }
+  return pollProgress(
+    { api, path: '/imports/progress', onProgress },
+    reportProgress =>
+      api({
+        method: 'POST',
+        path: `/imports/${kind}`,
+        params,
+        body,
+        answer: importAnswer,
+        timeout: TIMEOUT_MS,
+        onUploadProgress: ({ loaded, total }) =>
+          reportProgress({ step: 'sending', done: loaded, total }),
+      }),
+  );
 };
 
 /** One file's way from the picker, through its preview, to being saved. */

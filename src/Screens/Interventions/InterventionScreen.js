@@ -14,6 +14,8 @@ import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
+import { ClientSharing } from '../ClientReports/ClientSharing.js';
+import { VisitProofButton } from '../ClientReports/VisitProofButton.js';
 import { SiteInstructions } from '../Planning/Controls/SiteInstructions.js';
 import { useInterventionMenu } from './Controls/InterventionMenu.js';
 import { WorkActions } from './Controls/WorkActions.js';
@@ -91,6 +93,9 @@ const Intervention = ({ record: intervention }) => {
           <Text selectable>{description}</Text>
         </Section>
       )}
+      {intervention.adHoc && (
+        <ClientSharing entity="interventions" record={intervention} />
+      )}
       <LinkedCheck id={checkId} />
       {steps.length > 0 && <SiteInstructions siteId={siteId} />}
       <Tasks {...work} isEditable={steps.length > 0} />
@@ -99,6 +104,7 @@ const Intervention = ({ record: intervention }) => {
       {!isFlagged && (
         <CrewTime intervention={intervention} crewTimes={crewTimes} />
       )}
+      <VisitProofButton intervention={intervention} />
       {menu.sheet}
     </Screen>
   );

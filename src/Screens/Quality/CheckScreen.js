@@ -9,6 +9,7 @@ import { SharePdfButton } from '../../Controls/SharePdfButton.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { ClientSharing } from '../ClientReports/ClientSharing.js';
 import { CheckSummary } from './Pages/CheckSummary.js';
 import { FollowUpMove } from './Pages/FollowUpMove.js';
 import { ItemResults } from './Pages/ItemResults.js';
@@ -51,6 +52,7 @@ const Check = ({ record: check, navigation }) => {
       )}
       <PhotoSection ids={photoIds} />
       <ItemResults items={check.items} />
+      <ClientSharing entity="quality-checks" record={check} />
       <StepsTaken check={check} />
       {canEdit && <NextSteps check={check} />}
       {canEdit && <VoidButton check={check} />}

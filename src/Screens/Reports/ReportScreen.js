@@ -13,6 +13,7 @@ import { SyncMark } from '../../Controls/Sync/SyncMark.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
+import { ClientSharing } from '../ClientReports/ClientSharing.js';
 import { EditedMark } from './Controls/EditedMark.js';
 import { EarlierVersions } from './Pages/EarlierVersions.js';
 import { LinkedIntervention } from './Pages/LinkedIntervention.js';
@@ -56,6 +57,7 @@ const Report = ({ record: report, navigation }) => {
         </Section>
       )}
       <PhotoSection ids={photoIds} />
+      <ClientSharing entity="reports" record={report} />
       <EarlierVersions history={report.history} />
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { useOpenPage } from '../../Navigation/useOpenPage.js';
+import { ClientSharing } from '../ClientReports/ClientSharing.js';
 import { NextStep } from './Controls/NextStep.js';
 import { RequestStatus } from './Controls/RequestStatus.js';
 import { WithdrawButton } from './Controls/WithdrawButton.js';
@@ -67,6 +68,7 @@ const Request = ({ record: request }) => {
         <ReturnableVisits request={request} />
       )}
       <PhotoSection ids={photoIdsOf(request)} />
+      <ClientSharing entity="requests" record={request} />
       <RequestHistory request={request} />
       <WithdrawButton request={request} />
     </Screen>

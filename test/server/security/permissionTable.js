@@ -54,6 +54,7 @@ GET /photos/:id/file quality        | yes 404  404   404 | yes yes  404   404 | 
 GET /photos/:id/file request        | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /reports/:id/pdf                | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /quality-checks/:id/pdf         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
+GET /interventions/:id/pdf          | 403 403  403   403 | yes yes  404   404 | yes yes  yes   404
 GET /visits                         | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 GET /hours json                     | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 GET /hours csv                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
@@ -69,6 +70,7 @@ GET /site-labels                    | 403 -    -     403 | 403 -    -     403 | 
 POST /sites/:id/code                | 403 -    -     403 | 403 -    -     403 | yes -    -     404
 GET /sites/:id/history              | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /sites/:id/pdf                  | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
+GET /sites/:id/client-report        | 403 403  403   403 | yes yes  no    404 | yes yes  yes   404
 GET /last-contacts                  | 403 403  403   403 | yes yes  no    no  | yes yes  yes   no
 
 POST /assignments                   | 403 403  403   403 | yes yes  403   400 | yes yes  yes   400
@@ -178,6 +180,11 @@ DELETE /checklist-templates/:id     | 403 -    -     404 | 403 -    -     404 | 
 POST /imports/:kind                 | 403 -    -     -   | 403 -    -     -   | yes -    -     -
 GET /imports/:kind/template         | 403 -    -     -   | 403 -    -     -   | yes -    -     -
 GET /imports/progress               | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+GET /client-reports                 | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+GET /client-reports/progress        | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+GET /logo                           | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+POST /logo                          | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+DELETE /logo                        | 403 -    -     -   | 403 -    -     -   | yes -    -     -
 `;
 
 const splitColumns = line => line.split('|').map(column => column.trim());

@@ -66,7 +66,7 @@ const WRITERS_BY_TABLE = {
 const TENANT_TABLES = [
   ...Object.keys(WRITERS_BY_TABLE),
   ...['payroll_changes', 'payroll_lines', 'payroll_snapshots'],
-  ...['clocks', 'idempotency_keys', 'no_start_alerts', 'removals'],
+  ...['clocks', 'idempotency_keys', 'logos', 'no_start_alerts', 'removals'],
 ];
 
 /** A tenant with a row in every table. `ids` holds the agent's record by table. */
@@ -95,6 +95,7 @@ const createPopulatedTenant = async server => {
      insert into payroll_changes values ($1, $2, $3, $2)`,
     [tenant.orgId, '2001-01', tenant.manager.id],
   );
+  await server.pool.query(`insert into logos values ($1, '')`, [tenant.orgId]);
   return { ...tenant, ids };
 };
 
@@ -215,6 +216,9 @@ test.for([
   ['agent', 'work_times', `review = '{}'`],
   ['agent', 'appointments', `status = 'cancelled'`],
   ['agent', 'requests', `outcome = 'accepted'`],
+  ['agent', 'reports', 'shared_with_client = true'],
+  ['agent', 'requests', 'shared_with_client = true'],
+  ['agent', 'interventions', 'shared_with_client = true'],
   ['supervisor', 'site_instructions', `text = ''`],
   ['colleague', 'reports', `title = 'Forged'`],
   ['manager', 'reports', `body = 'Forged'`],
@@ -232,6 +236,9 @@ test.for([
   ['agent', 'work_times', 'corrections', `'[{}]'::jsonb`],
   ['agent', 'work_times', 'review', `'{}'::jsonb`],
   ['agent', 'requests', 'status', `'resolved'`],
+  ['agent', 'reports', 'shared_with_client', 'true'],
+  ['agent', 'requests', 'shared_with_client', 'true'],
+  ['agent', 'interventions', 'shared_with_client', 'true'],
   ['agent', 'deletion_requests', 'status', `'done'`],
   ['supervisor', 'orders', 'status', `'approved'`],
   ['supervisor', 'quality_checks', 'inspector_id', 't.agent_id'],
@@ -252,6 +259,17 @@ test.for(['agent', 'supervisor'])(
     expect(await isPermitted(server, tenant[role], sql)).toBe(false);
   },
 );
+
+test('the agent cannot rewrite a report and leave it shared', async ({
+  server,
+  tenant,
+}) => {
+  const { agent, manager } = tenant;
+  const { id } = await agent.create('reports', { title: 'Leak' });
+  await manager.edit('reports', id, { sharedWithClient: true });
+  const sql = `update reports set title = 'Rewritten' where id = $1`;
+  expect(await isPermitted(server, agent, sql, [id])).toBe(false);
+});
 
 test('an unfiltered query gives an agent only shared rows and their own', async ({
   server,

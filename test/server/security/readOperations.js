@@ -84,6 +84,7 @@ export const VIEW_OPERATIONS = {
   'GET /photos/:id/file request': buildDownload('request', 'full'),
   'GET /reports/:id/pdf': buildGet('reports'),
   'GET /quality-checks/:id/pdf': buildGet('quality-checks'),
+  'GET /interventions/:id/pdf': buildGet('interventions'),
   'GET /visits': async subject => ({
     query: PERIOD,
     hasContent: containsId((await createRecord('assignments', subject)).id),
@@ -141,6 +142,12 @@ export const VIEW_OPERATIONS = {
   'POST /sites/:id/code': async subject => ({
     id: (await createRecord('sites', subject)).id,
   }),
+  'GET /sites/:id/client-report': buildQualityView(
+    ({ checks }) => checks.length > 0,
+  ),
+  'GET /client-reports': () => ({ query: { month: MONTH } }),
+  'GET /client-reports/progress': () => ({}),
+  'GET /logo': () => ({}),
   'GET /last-contacts': async ({ user }) => {
     await user.read('/teams');
     return { hasContent: containsId(user.id) };

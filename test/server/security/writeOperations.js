@@ -42,6 +42,8 @@ const SHARED = { sharedWithClient: true };
 
 export const WRITE_OPERATIONS = {
   'PATCH /organizations/:id': buildRename('organizations'),
+  'POST /logo': async () => ({ body: {}, file: await createJpeg() }),
+  'DELETE /logo': () => ({}),
   'POST /users': buildPost('users'),
   'PATCH /users/:id locale': buildPatch('users', { locale: 'en' }),
   'PATCH /users/:id pushTokens': buildPatch('users', { pushTokens: ['abc'] }),

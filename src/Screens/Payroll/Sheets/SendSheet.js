@@ -1,4 +1,5 @@
 import { getFileTitle } from '@tidyround/domain/payroll/wording';
+import { isManager } from '@tidyround/domain/people/roles';
 import { useState } from 'react';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
@@ -8,14 +9,15 @@ import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Loading } from '../../../Controls/States.js';
 import { useMe } from '../../../Hooks/useRecords.js';
 import { useShareFile } from '../../../Hooks/useShareFile.js';
-import { openTo } from '../../../Navigation/menu.js';
+import { useMonthZip } from '../../ClientReports/useMonthZip.js';
+import { ZipProgress } from '../../ClientReports/ZipProgress.js';
 
 // The timesheets of 500 people take longer than an ordinary request may.
 const FILE_TIMEOUT_MS = 5 * 60_000;
 
 /**
  * The month's files. `name` is its key under `payroll.files` in the strings, and
- * `kind` under `payroll.fileTitles`. `isFor(user)` would limit one to a role.
+ * `kind` under `payroll.fileTitles`.
  */
 const FILES = [
   {
@@ -58,6 +60,8 @@ export const SendSheet = ({ payroll, onClose }) => {
   const me = useMe();
   const shareFile = useShareFile();
   const [isLoading, setIsLoading] = useState(false);
+  const { progress, shareZip } = useMonthZip(payroll.month);
+  const isIdle = !isLoading && !progress;
 
   const share = async ({ kind, extension, path, params }) => {
     setIsLoading(true);
@@ -76,10 +80,10 @@ export const SendSheet = ({ payroll, onClose }) => {
       {payroll.status === 'open' && (
         <Note tone="warning">{t('payroll.draftHint')}</Note>
       )}
-      {isLoading ? (
-        <Loading />
-      ) : (
-        openTo(me, FILES).map(file => (
+      {isLoading && <Loading />}
+      {progress && <ZipProgress progress={progress} />}
+      {isIdle &&
+        FILES.map(file => (
           <Row
             key={file.name}
             icon={file.icon}
@@ -87,7 +91,14 @@ export const SendSheet = ({ payroll, onClose }) => {
             subtitle={t(`payroll.files.${file.name}.summary`)}
             onPress={() => share(file)}
           />
-        ))
+        ))}
+      {isIdle && isManager(me) && (
+        <Row
+          icon="folder-zip-outline"
+          title={t('clientReports.zipFile')}
+          subtitle={t('clientReports.zipSummary')}
+          onPress={shareZip}
+        />
       )}
     </Sheet>
   );

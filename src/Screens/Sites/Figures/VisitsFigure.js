@@ -4,8 +4,9 @@ import { monthOf, shiftPeriod } from '@tidyround/domain/time/period';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { FigureTile } from '../../../Controls/RecordPage/FigureTile.js';
+import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useInsights } from '../../Insights/useInsights.js';
+import { useClientReport } from '../../ClientReports/useClientReport.js';
 import { NO_FIGURE, wordPercent } from '../../Insights/wording.js';
 
 /** The share of last month's visits that were done. */
@@ -14,7 +15,7 @@ export const VisitsFigure = ({ site }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const month = shiftPeriod(monthOf(useToday()), -1);
-  const { data, error } = useInsights({ ...month, siteId: site.id });
+  const { data, error } = useClientReport(site.id, month);
   const label = t('pages.visitsIn', {
     month: format.date(month.from, 'monthName'),
   });
@@ -28,12 +29,15 @@ export const VisitsFigure = ({ site }) => {
     );
   }
 
-  const { done, missed } = data.totals;
+  const { done, missed, scanned } = data.totals;
   return (
     <FigureTile
       label={label}
       value={wordPercent(percentDone(data.totals), t)}
-      detail={t('insights.outOf', { part: done, whole: done + missed })}
+      detail={joinLabels(
+        t('insights.outOf', { part: done, whole: done + missed }),
+        scanned > 0 && t('clientReports.scannedCount', { count: scanned }),
+      )}
       onPress={() =>
         navigation.setParams({ ...month, tab: 'history', show: 'visits' })
       }

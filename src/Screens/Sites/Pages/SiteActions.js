@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../../Context/Language.js';
 import { PageAction } from '../../../Controls/RecordPage/PageAction.js';
 import { LabelAction } from '../../Presence/LabelAction.js';
-import { ClientPdfAction } from '../Controls/ClientPdfAction.js';
+import { ClientReportAction } from '../../ClientReports/ClientReportAction.js';
 
 export const SiteActions = ({ site }) => {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export const SiteActions = ({ site }) => {
           }
         />
       )}
-      <ClientPdfAction site={site} />
+      <ClientReportAction site={site} />
     </>
   );
 };

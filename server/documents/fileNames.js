@@ -1,0 +1,27 @@
+const MAX_SEGMENT_LENGTH = 60;
+
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i;
+
+export const sanitizeFileName = text =>
+  text.replace(/[\p{C}\s\\/:*?"<>|%]+/gu, ' ').trim();
+
+/** Returns `text` as a file or directory name that every system extracts from an archive. */
+export const toPathSegment = text =>
+  [...sanitizeFileName(text.normalize())]
+    .slice(0, MAX_SEGMENT_LENGTH)
+    .join('')
+    .replace(/^[. ]+|[. ]+$/g, '')
+    .replace(WINDOWS_DEVICE_NAME, '$&_') || '_';
+
+/** Returns a function that numbers each repeat of a path, whatever its letter case. */
+export const createPathDeduplicator = () => {
+  const usedPaths = new Set();
+  return path => {
+    let candidate = path;
+    for (let number = 2; usedPaths.has(candidate.toLowerCase()); number++) {
+      candidate = `${path} (${number})`;
+    }
+    usedPaths.add(candidate.toLowerCase());
+    return candidate;
+  };
+};
