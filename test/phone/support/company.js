@@ -51,6 +51,7 @@ export const createRouteRecords = async company => {
     Intervention: intervention,
     Scan: intervention,
     Person: agent,
+    PersonMonth: agent,
     Handover: { userId: agent.id },
     UnavailabilityForm: { userId: agent.id },
     Site: site,
