@@ -35,8 +35,8 @@ test('offline, a visit is moved by mouse, undone, then moved by keyboard with it
   await expect(getVisit('Jo Okafor', 'Sunday')).toBeVisible();
   await button(page, 'Undo').click();
 
-  await getVisit('Awa Diallo', 'Friday').press('Shift+ArrowDown');
-  await page.keyboard.press('ArrowRight');
+  await getVisit('Awa Diallo', 'Friday').press('Shift+ArrowRight');
+  await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Enter');
   await expect(getVisit('Jo Okafor', 'Saturday')).toBeFocused();
   await button(page, 'Apply to following').click();

@@ -68,8 +68,9 @@ export const VisitBlock = ({ visit, row, isCarriedOver, highlights }) => {
       ref={blockRef}
       label={joinLabels(
         format.date(date, 'weekday'),
+        // Voice control finds a button by the words that it shows.
+        `${time} ${title}`,
         slotText(assignment),
-        title,
         label,
       )}
       {...(isSelected !== undefined && {

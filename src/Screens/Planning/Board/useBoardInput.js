@@ -55,8 +55,12 @@ export const useBoardInput = ({
       event.preventDefault();
       openMenu(source);
     },
-    onKeyDown: (source, { key, shiftKey }) => {
+    onKeyDown: (source, event) => {
+      const { key, shiftKey } = event;
       if (!canPlan || !shiftKey || !isArrowKey(key)) return;
+      event.preventDefault();
+      // Otherwise the body would take the same key as a second step.
+      event.stopPropagation();
       if (!drag.start(source, 'keyboard')) return;
       drag.stepTarget(key);
       // The block may be recycled as the rows scroll, so the body takes the next keys.

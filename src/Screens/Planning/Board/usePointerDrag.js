@@ -113,6 +113,8 @@ export const usePointerDrag = ({
       updateTarget();
       gestureRef.current = null;
       drag.drop();
+      // The dropped block unmounts, and Ctrl+Z needs the focus to stay on the board.
+      bodyRef.current?.focus();
     },
     onPanResponderTerminate: () => {
       gestureRef.current = null;
