@@ -46,6 +46,7 @@ export const useDraft = (name, { watch, reset, getValues }, origin) => {
   }, [name, drafts, origin, pristine, reportError, reset, watch]);
 
   return {
+    name,
     isKept,
     wasRestored,
     clear: () => name && drafts.clear(name).catch(reportError),

@@ -70,7 +70,7 @@ export const useRecordForm = ({
       return await (submitCommand ?? userSession.submit)(
         seen ? edit : create,
         { id, ...fields },
-        { replacesId: rejectedWriteId },
+        { replacesId: rejectedWriteId, draftName: draft.name },
       );
     } catch (error) {
       // Another tab may have saved this draft, with other values, under the same id.

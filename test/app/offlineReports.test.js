@@ -83,3 +83,19 @@ test('on a shared phone, an unsent report goes unseen, under its author’s name
   ]);
   expect(await manager.list('photos')).toMatchObject([{ status: 'uploaded' }]);
 });
+
+test('a restart just after a save finds the write and not its draft', async ({
+  company,
+  deviceOf,
+}) => {
+  const device = await deviceOf(company.agent);
+  await device.connect(offline);
+  const values = { title: 'Leak', photoIds: [await device.takePhoto()] };
+  await device.userSession().drafts.keep('reports/new', { values });
+
+  await device.submit(createReport, values, { draftName: 'reports/new' });
+  await device.restart();
+
+  expect(device.outbox().waiting).toHaveLength(1);
+  expect(await device.userSession().drafts.list('reports')).toEqual([]);
+});

@@ -28,7 +28,7 @@ const markRemovedPhotos = (queuedPhotos, removedIds = []) =>
 
 /** Checks commands against the records on this device, and queues them. */
 export const createSubmit = (context, { outbox, rejectedWrites }) => {
-  const { services, store, keyValueStorage, device, account } = context;
+  const { services, store, keyValueStorage, device, account, keyOf } = context;
   let lastEditMs = 0;
 
   // Conflicts are decided by time, so two edits in one millisecond must differ.
@@ -114,15 +114,16 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
     });
   };
 
-  const enqueueCommands = async (steps, replacesId) => {
+  const enqueueCommands = async (steps, { replacesId, draftName }) => {
     const { stampedSteps, counterPairs } = await stampSteps(steps);
     const state = store.getState();
     const results = dryRunCommands(state, stampedSteps);
     const queued = results.filter(({ mustBeSent }) => mustBeSent);
+    const draftPairs = draftName ? [[keyOf('draft', draftName), null]] : [];
     await outbox.put({
       writes: queued.map(({ write }) => write),
       photos: queued.flatMap(({ photos }) => photos),
-      otherPairs: counterPairs,
+      otherPairs: [...counterPairs, ...draftPairs],
       replay: {
         snapshot: state.records.snapshot,
         effects: state.view.effects.concat(queued.map(({ effect }) => effect)),
@@ -136,8 +137,8 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
     return results.map(({ write }) => write.recordId);
   };
 
-  const submitAll = (steps, { replacesId } = {}) =>
-    outbox.withLock(() => enqueueCommands(steps, replacesId));
+  const submitAll = (steps, options = {}) =>
+    outbox.withLock(() => enqueueCommands(steps, options));
 
   return {
     /** Queues `[command, fields]` steps together, or none if one is refused. */
@@ -146,6 +147,7 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
     /**
      * Resolves with the record's id once the write is stored, or throws its Refusal.
      * `fields.id` names the record. `replacesId` is the id of a rejected write.
+     * The draft `draftName` is emptied atomically with the write, so no restart finds both.
      */
     submit: async (command, fields, options) => {
       const [recordId] = await submitAll([[command, fields]], options);

@@ -21,7 +21,8 @@ export const useNoteForm = ({
     save: async typed => {
       const fields = toFields(typed);
       const isUnchanged = isEmptyPatch(fields);
-      if (!isUnchanged) await submit(command, { id, ...fields });
+      if (!isUnchanged)
+        await submit(command, { id, ...fields }, { draftName: draft.name });
       draft.clear();
       toast(isUnchanged ? t('common.nothingChanged') : savedMessage);
     },

@@ -67,8 +67,10 @@ const Invitation = () => {
 const PersonEdit = ({ record }) => {
   const { api, submit } = useUserSession();
   // A login is unique across organisations, so only the server can accept a new one.
-  const submitCommand = (command, patch) =>
-    'login' in patch ? sendUserEdit(api, patch) : submit(command, patch);
+  const submitCommand = (command, patch, options) =>
+    'login' in patch
+      ? sendUserEdit(api, patch)
+      : submit(command, patch, options);
   return (
     <AdminForm
       title={record.displayName}

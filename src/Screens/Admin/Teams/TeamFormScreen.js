@@ -52,7 +52,9 @@ const TeamForm = ({ record: team }) => {
   const form = useForm({
     values: seen,
     save: async values => {
-      await submitAll(stepsFor(origin.current, values));
+      await submitAll(stepsFor(origin.current, values), {
+        draftName: draft.name,
+      });
       draft.clear();
       toast(t('admin.saved'));
       goBack();
