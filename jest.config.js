@@ -1,6 +1,7 @@
 // These packages ship ES modules, Flow or TypeScript, which Jest cannot load as is.
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
+  '@noble',
   '@react-navigation',
   '@reduxjs',
   '@rneui',

@@ -13,15 +13,23 @@ const SCHEDULE = {
 const hasNothingToUpload = state =>
   !state.sync.isReachable || selectOutbox(state).waitingPhotos.length === 0;
 
+const waitForUploads = ({ store, signal }) =>
+  new Promise(resolve => {
+    signal.addEventListener('abort', resolve);
+    waitForState(store, hasNothingToUpload).then(resolve);
+  });
+
 /** Lends the engine whatever time the system gives an app that is not in front. */
 export const syncInBackground = engine => {
   const { notifier, reportError } = engine.services;
 
   const sync = async () => {
     await engine.start();
-    await engine.userSession()?.syncNow();
+    await Promise.all(
+      engine.listUserSessions().map(({ syncNow }) => syncNow()),
+    );
     await engine.deliverFieldWork();
-    await waitForState(engine.store, hasNothingToUpload);
+    await Promise.all(engine.listUserSessions().map(waitForUploads));
     await notifier.settled();
   };
 

@@ -22,7 +22,11 @@ import {
 import { SideInsets } from './Controls/Screen/SideInsets.js';
 import { Toasts } from './Controls/Toasts.js';
 import { AppNavigator } from './Navigation/AppNavigator.js';
+import { selectIsShared } from './Redux/session.js';
 import { ChoosePasswordScreen } from './Screens/SignIn/ChoosePasswordScreen.js';
+import { ChoosePinScreen } from './Screens/SignIn/SharedDevice/ChoosePinScreen.js';
+import { IdleLock } from './Screens/SignIn/SharedDevice/IdleLock.js';
+import { LockScreen } from './Screens/SignIn/SharedDevice/LockScreen.js';
 import { SignInScreen } from './Screens/SignIn/SignInScreen.js';
 
 const StartFailure = ({ onRetry }) => {
@@ -38,10 +42,11 @@ const StartFailure = ({ onRetry }) => {
 
 const Session = ({ initialUrl }) => {
   const engine = useEngine();
-  const { status } = useSelector(state => state.session);
+  const status = useSelector(state => state.session.status);
 
-  if (status === 'signedOut') return <SignInScreen />;
+  if (['signedOut', 'signingIn'].includes(status)) return <SignInScreen />;
   if (status === 'choosingPassword') return <ChoosePasswordScreen />;
+  if (status === 'choosingPin') return <ChoosePinScreen />;
   return (
     <UserSessionContext value={engine.userSession()}>
       <StatusBar barStyle="light-content" />
@@ -50,6 +55,13 @@ const Session = ({ initialUrl }) => {
       </Clock>
     </UserSessionContext>
   );
+};
+
+const DeviceLock = ({ children }) => {
+  const isShared = useSelector(selectIsShared);
+  const isLocked = useSelector(state => state.session.status === 'locked');
+  if (isLocked) return <LockScreen />;
+  return isShared ? <IdleLock>{children}</IdleLock> : children;
 };
 
 /** Starts the engine. No language loads until the stored one is known. */
@@ -73,7 +85,9 @@ const Startup = ({ initialUrl }) => {
         {isStarting ? (
           <StartFailure onRetry={() => setHasFailed(false)} />
         ) : (
-          <Session initialUrl={initialUrl} />
+          <DeviceLock>
+            <Session initialUrl={initialUrl} />
+          </DeviceLock>
         )}
       </ReportingErrorBoundary>
     </Language>

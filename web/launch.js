@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App.js';
 import { createEngine } from '../src/Controllers/engine.js';
 import { askForPersistence } from './persistence.js';
+import { resetLocationOnLock } from './resetLocation.js';
 import { services } from './services.js';
 import { connectTabs } from './tabs.js';
 
@@ -12,5 +13,6 @@ export const launch = extraServices => {
   const engine = createEngine({ ...services, ...extraServices });
   connectTabs(engine, new BroadcastChannel('tidyround'));
   askForPersistence(engine.store);
+  resetLocationOnLock(engine);
   createRoot(document.getElementById('root')).render(<App engine={engine} />);
 };

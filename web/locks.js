@@ -1,13 +1,11 @@
-const LEADER_LOCK = 'lead';
-
 /** Locks that hold across this origin's tabs. */
 export const locks = {
   runExclusive: (name, operation) => navigator.locks.request(name, operation),
 
-  /** Calls `operation(hasTakenOver)` once no other tab is running its own. */
-  runAsLeader: async (operation, signal) => {
+  /** Calls `operation(hasTakenOver)` once no other tab is running one under `name`. */
+  runAsLeader: async (operation, signal, name) => {
     const hasRun = await navigator.locks.request(
-      LEADER_LOCK,
+      name,
       { ifAvailable: true },
       async lock => {
         if (lock) await operation(false);
@@ -15,8 +13,6 @@ export const locks = {
       },
     );
     if (hasRun) return;
-    await navigator.locks.request(LEADER_LOCK, { signal }, () =>
-      operation(true),
-    );
+    await navigator.locks.request(name, { signal }, () => operation(true));
   },
 };

@@ -3,8 +3,8 @@ import { pullCompleted, storageLoaded } from '../src/Redux/actions.js';
 import { startListening } from '../src/Redux/listeners.js';
 import { outboxChanged } from '../src/Redux/outbox.js';
 import {
+  activeUserChanged,
   signInEnded,
-  signInStored,
   userSessionCreated,
 } from '../src/Redux/session.js';
 import { syncRequested, syncRoundEnded } from '../src/Redux/sync.js';
@@ -47,17 +47,19 @@ const shareUserStore = ({ store, signal, keyOf }, channel) => {
 export const connectTabs = (engine, channel) => {
   startListening(engine.store, {
     actionCreator: userSessionCreated,
-    effect: () => shareUserStore(engine.userSession(), channel),
+    effect: ({ payload: userId }) =>
+      shareUserStore(engine.getUserSession(userId), channel),
   });
 
   startListening(engine.store, {
-    matcher: isAnyOf(signInStored, signInEnded),
+    matcher: isAnyOf(activeUserChanged, signInEnded),
     effect: action => channel.postMessage({ topic: SESSION_TOPIC, action }),
   });
 
   channel.addEventListener('message', ({ data: { topic, action } }) => {
     if (topic !== SESSION_TOPIC) return;
-    if (signInEnded.match(action)) engine.closeSession(action.payload);
+    if (signInEnded.match(action))
+      engine.closeSession(action.payload.userId, action.payload.endedBy);
     else engine.resumeSession().catch(engine.services.reportError);
   });
 };

@@ -12,7 +12,7 @@ const MINUTES_PAST_PLANNED_END = 15;
 const DAYS_AHEAD = 7;
 
 // iOS keeps 64 waiting notifications, and Android 50.
-const MOST_REMINDERS = 40;
+export const MOST_REMINDERS = 40;
 
 const beforeVisits = ({ records, userId, now, timeZone }) => {
   const today = dateAt(now, timeZone);

@@ -10,19 +10,11 @@ import {
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
-import { addDays, getWeekday } from '../time/dates.js';
+import { getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
 import { getFirstMonthlyDate } from './monthlyRepeat.js';
 import { monthlyRepeatSchema, weekdayNumber } from './repeatFields.js';
-import { firstVisitDate, isRepeating } from './visits.js';
-
-/** Null while it goes on. A cancelled series shows for a week, not for ever. */
-export const lastDayShown = assignment => {
-  if (!isRepeating(assignment)) return assignment.date;
-  return assignment.cancelled
-    ? addDays(assignment.date, 6)
-    : assignment.repeatUntil;
-};
+import { firstVisitDate, lastDayShown } from './visits.js';
 
 export const assignments = {
   name: 'assignments',

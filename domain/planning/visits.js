@@ -201,3 +201,14 @@ export const visitTimes = (visit, timeZone) => ({
 
 export const hasEnded = (visit, { now, timeZone }) =>
   getEndInstant(visit, timeZone) <= now;
+
+/**
+ * The last day on which `assignment` shows, or null while it goes on.
+ * A cancelled series shows for a week, not for ever.
+ */
+export const lastDayShown = assignment => {
+  if (!isRepeating(assignment)) return assignment.date;
+  return assignment.cancelled
+    ? addDays(assignment.date, 6)
+    : assignment.repeatUntil;
+};

@@ -1,11 +1,14 @@
+import { formatSlipCode } from '@tidyround/domain/people/slipCode';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { createPdf, finishPdf, makeRoom } from './pdf.js';
 import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
+import { drawQrCode } from './pdfQrCode.js';
 import { GAP, INK, TYPE } from './pdfStyle.js';
 import { writeText } from './pdfText.js';
 
 const PER_ROW = 2;
-const HEIGHT = 216;
+const HEIGHT = 220;
+const QR_SIZE = 84;
 const PADDING = 14;
 const MAX_VALUE_SIZE = 13;
 const MIN_VALUE_SIZE = 5;
@@ -25,6 +28,8 @@ const getValueFontSize = ({ doc }, value, width) => {
 const drawSlip = (pdf, slip, { x, y, width }) => {
   const t = translatorFor(slip.locale ?? pdf.locale);
   const inside = { x: x + PADDING, width: width - 2 * PADDING };
+  const qrX = x + width - QR_SIZE - PADDING / 2;
+  const besideQr = { x: inside.x, width: qrX - inside.x };
   const inPanel = { x: inside.x + GAP, width: inside.width - 2 * GAP };
 
   pdf.doc
@@ -35,38 +40,39 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
     .stroke(INK.muted)
     .restore();
   writeText(pdf, `Tidyround · ${pdf.organizationName}`, {
-    ...inside,
+    ...besideQr,
     y: y + PADDING,
     variant: 'caption',
     tone: 'brand',
-    lines: 1,
+    lines: 2,
   });
   writeText(pdf, slip.displayName, {
-    ...inside,
-    y: y + 28,
+    ...besideQr,
+    y: y + 42,
     variant: 'section',
     tone: 'text',
-    lines: 1,
+    lines: 2,
   });
-  drawPanel(pdf, { ...inside, y: y + 50, height: 114 });
+  drawQrCode(pdf, formatSlipCode(slip), { x: qrX, y: y + 3, size: QR_SIZE });
+  drawPanel(pdf, { ...inside, y: y + 87, height: 92 });
   [
     // Browsers and the phone app both default to HTTPS.
     [t('slips.address'), slip.address.replace(/^https:\/\//, '')],
     [t('slips.login'), slip.login],
     [t('slips.password'), slip.temporaryPassword],
   ].forEach(([label, value], index) => {
-    const top = y + 59 + index * 34;
+    const top = y + 91 + index * 29;
     writeText(pdf, label, { ...inPanel, y: top, variant: 'small' });
     writeText(pdf, value, {
       ...inPanel,
-      y: top + 11,
+      y: top + 9,
       variant: 'label',
       size: getValueFontSize(pdf, value, inPanel.width),
     });
   });
   writeText(pdf, t('slips.howTo'), {
     ...inside,
-    y: y + 172,
+    y: y + 183,
     variant: 'small',
     lines: 3,
   });

@@ -1,6 +1,7 @@
 import { createAppStore } from '../Redux/store.js';
 import { commonServices } from './commonServices.js';
 import { createSession } from './Session/session.js';
+import { createSharedDevice } from './Session/sharedDevice.js';
 import { createSignIn } from './Session/signIn.js';
 import { createTokenStore } from './Session/tokenStore.js';
 import { createDevice } from './Storage/device.js';
@@ -12,31 +13,36 @@ export const createEngine = handedIn => {
   const store = createAppStore(services);
   const keyValueStorage = createKeyValueStorage(services);
   const device = createDevice({ services, store, keyValueStorage });
-  const shared = {
+  const dependencies = {
     services,
     store,
     keyValueStorage,
     device,
     tokenStore: createTokenStore(services),
   };
-  const session = createSession(shared);
+  const session = createSession(dependencies);
   let starting;
 
   return {
     services,
     store,
     device,
-    ...createSignIn(shared, session),
-    userSession: session.userSession,
-    signOut: () => session.end(),
+    ...createSignIn(dependencies, session),
+    ...createSharedDevice(dependencies, session),
+    signOut: session.signOut,
     stop: session.stop,
+
+    /** The session of the active user, if there is one. */
+    userSession: session.sessions.getActive,
+    getUserSession: session.sessions.get,
+    listUserSessions: session.sessions.list,
 
     /** Sends the field work of users who have signed out. It also runs by itself. */
     deliverFieldWork: session.deliverFieldWork,
 
     /** For a sign-in or sign-out that another browser tab has already stored. */
     resumeSession: session.resume,
-    closeSession: session.close,
+    closeSession: session.sessions.remove,
 
     /** Opens what the device holds, with no network. After a failure it may be called again. */
     start: () =>

@@ -32,8 +32,9 @@ const registerToken = async (userSession, channel) => {
   const { store, signal } = userSession;
   const token = await channel.register(userSession);
   const unregisterIfSignedOut = () => {
-    // Not when the app merely stops, which is when a push is most useful.
-    if (!userSession.isSignedOut()) return;
+    // Not when the app merely stops, which is when a push is most useful,
+    // nor while other users of the device have the same token.
+    if (!userSession.wasLastSignOut()) return;
     channel.unregister().catch(userSession.services.reportError);
   };
   if (signal.aborted) return unregisterIfSignedOut();

@@ -51,7 +51,7 @@ const createContext = (options, signal) => {
  * the loops that sync them. It shares no state with another session.
  */
 export const createUserSession = options => {
-  const { services, keyValueStorage, device } = options;
+  const { services, keyValueStorage, device, deviceNotifier } = options;
   const controller = new AbortController();
   const context = createContext(options, controller.signal);
   const { store, signal, keyOf, reportError } = context;
@@ -73,7 +73,7 @@ export const createUserSession = options => {
   const photos = createPhotos(context, { api, outbox, journal, submit });
 
   let isLeader = false;
-  let isSignedOut = false;
+  let wasLastSignOut = false;
 
   // The lock keeps a write from being queued between the read and the dispatch.
   const load = () =>
@@ -118,6 +118,7 @@ export const createUserSession = options => {
     rejectedWrites,
     syncNow,
     now: device.now,
+    notifier: deviceNotifier.addUser(store),
     // A form keeps its draft as it unmounts, which can be after a sign-out.
     drafts: createDrafts({ keyValueStorage, keyOf }, photos),
     history: createHistory(context, api),
@@ -133,7 +134,9 @@ export const createUserSession = options => {
         if (!signal.aborted) await runLeaderTasks();
       };
       const loaded = load();
-      services.locks.runAsLeader(runAsLeader, signal).catch(reportError);
+      services.locks
+        .runAsLeader(runAsLeader, signal, keyOf('leader'))
+        .catch(reportError);
       signal.addEventListener(
         'abort',
         services.connectivity.subscribe(syncNow),
@@ -141,11 +144,11 @@ export const createUserSession = options => {
       return loaded;
     },
 
-    /** False after a `close` that left the user signed in. */
-    isSignedOut: () => isSignedOut,
+    /** Whether closing this session left nobody signed in on the device. */
+    wasLastSignOut: () => wasLastSignOut,
 
-    close: ({ isSignOut }) => {
-      isSignedOut = isSignOut;
+    close: ({ isLastSignOut }) => {
+      wasLastSignOut = isLastSignOut;
       controller.abort();
       store.dispatch(clearAllListeners());
     },

@@ -8,18 +8,25 @@ const initialsOf = name => {
     .toUpperCase();
 };
 
-export const Avatar = ({ name = '', size = 30, tone = 'brand', style }) => (
+export const Avatar = ({
+  name = '',
+  size = 30,
+  tone = 'brand',
+  isSolid,
+  style,
+}) => (
   <Circle
     accessible
     role="img"
     aria-label={name}
     size={size}
     tone={tone}
+    isSolid={isSolid}
     style={style}
   >
     <Text
       variant="small"
-      tone={tone}
+      tone={isSolid ? 'onBrand' : tone}
       allowFontScaling={false}
       style={{ fontSize: Math.round(size * 0.36), lineHeight: size * 0.6 }}
     >

@@ -37,9 +37,9 @@ export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }) {
   );
 });
 
-export const Circle = ({ size, tone = 'brand', style, ...props }) => {
+export const Circle = ({ size, tone = 'brand', isSolid, style, ...props }) => {
   const { colors } = useTheme().theme;
-  const circle = getCircleStyle(size, colors[`${tone}Tint`]);
+  const circle = getCircleStyle(size, colors[isSolid ? tone : `${tone}Tint`]);
   return <View style={[circle, style]} {...props} />;
 };
 

@@ -20,6 +20,10 @@ export const toast = (message, tone = 'good') => {
   });
 };
 
+export const hideToast = () => {
+  Toast.hide();
+};
+
 const Bubble = ({ text1, props: { tone }, isVisible }) => {
   const styles = useStyles();
   if (!isVisible) return null;

@@ -1,22 +1,32 @@
 import { useEffect, useRef } from 'react';
 import { useEngine } from '../Context/Engine.js';
-import { selectRecords } from '../Redux/selectors.js';
+import { useTranslation } from '../Context/Language.js';
+import { toast } from '../Controls/Toasts.js';
+import { selectMe, selectRecords } from '../Redux/selectors.js';
 import { useOpenNotification } from '../Screens/Notifications/useOpenNotification.js';
 
 /** Opens the record behind a notification or a reminder that was tapped on the device. */
 export const useNotificationTaps = () => {
   const { services, store } = useEngine();
-  const open = useRef(null);
-  open.current = useOpenNotification();
+  const { t } = useTranslation();
+  const openNotification = useOpenNotification();
+
+  const handleTap = useRef(null);
+  handleTap.current = message => {
+    const state = store.getState();
+    // Only the messages of a shared device have a `recipientId`.
+    if (message.recipientId && message.recipientId !== selectMe(state).id) {
+      toast(t('sharedPhone.forSomeoneElse'), 'warning');
+      return;
+    }
+    // A reminder is no record, so there is nothing to mark as read.
+    const read =
+      selectRecords(state).get('notifications', message.id)?.read ?? true;
+    openNotification({ ...message, read });
+  };
 
   useEffect(
-    () =>
-      services.notifier?.onTap(message => {
-        const records = selectRecords(store.getState());
-        // A reminder is no record, so there is nothing to mark as read.
-        const read = records.get('notifications', message.id)?.read ?? true;
-        open.current({ ...message, read });
-      }),
-    [services, store],
+    () => services.notifier?.onTap(message => handleTap.current(message)),
+    [services],
   );
 };

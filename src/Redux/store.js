@@ -2,11 +2,12 @@ import {
   configureStore,
   createAction,
   createListenerMiddleware,
+  isAnyOf,
 } from '@reduxjs/toolkit';
 import { deviceSlice } from './device.js';
 import { outboxReducer } from './outbox.js';
 import { recordsReducer } from './records.js';
-import { sessionSlice, signedOut } from './session.js';
+import { deviceLocked, sessionSlice, signedOut } from './session.js';
 import { syncSlice } from './sync.js';
 import { EMPTY_VIEW, updateView } from './view.js';
 
@@ -54,10 +55,12 @@ export const createUserStore = (services, account) =>
 /** Its payload is the state of the active user's store. */
 export const userStateChanged = createAction('app/userStateChanged');
 
+const isUserDeactivated = isAnyOf(signedOut, deviceLocked);
+
 const getUserState = (state, action) => {
   if (userStateChanged.match(action)) return action.payload;
-  // Phones are shared: nothing of one user stays in memory for the next.
-  return signedOut.match(action) ? EMPTY_USER_STATE : state;
+  // Phones are shared: nothing of one user stays in this store for the next.
+  return isUserDeactivated(action) ? EMPTY_USER_STATE : state;
 };
 
 const appReducer = (state, action) => ({

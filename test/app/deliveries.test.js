@@ -21,7 +21,7 @@ const test = base.extend({
   },
 });
 
-const getTokens = ({ disk }) => JSON.parse(disk.secret).current;
+const getTokens = ({ disk }) => JSON.parse(disk.secret).signIns[0];
 
 const reconnect = device => {
   device.network = online;

@@ -83,7 +83,7 @@ test('an offline sign-out is revoked at the next contact', async ({
 }) => {
   const phone = await deviceOf(company.agent);
   const headers = {
-    Authorization: `Bearer ${JSON.parse(phone.disk.secret).current.accessToken}`,
+    Authorization: `Bearer ${JSON.parse(phone.disk.secret).signIns[0].accessToken}`,
   };
   const status = async () =>
     (await request(server, 'GET', '/sites', undefined, headers)).status;

@@ -5,10 +5,11 @@ import { test } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
 
 test.for([11, 12, 13])(
-  'twelve devices lose nothing through the faults of seed %i',
+  'ten devices, two of them shared, lose nothing through the faults of seed %i',
   async (seed, { server }) => {
     const totals = await simulate(server, { seed, operations: 150 });
     expect(totals.writes).toBe(150);
+    expect(totals.userSwitches).toBeGreaterThan(0);
     expect(totals.faults).toBeGreaterThan(0);
     expect(totals.resentWrites).toBeGreaterThan(0);
     expect(totals.ordinaryEntries).toBeGreaterThan(0);

@@ -15,15 +15,15 @@ const freshPull = async person => {
   return found;
 };
 
-const cacheOf = device =>
+const cacheOf = user =>
   Object.fromEntries(
-    Object.entries(device.state().records.snapshot).flatMap(([entity, rows]) =>
+    Object.entries(user.state().records.snapshot).flatMap(([entity, rows]) =>
       [...rows].map(([id, record]) => [`${entity}/${id}`, record]),
     ),
   );
 
-export const checkCache = async device => {
-  const [cached, fresh] = [cacheOf(device), await freshPull(device.person)];
+export const checkCache = async user => {
+  const [cached, fresh] = [cacheOf(user), await freshPull(user.person)];
   for (const name of Object.keys({ ...cached, ...fresh })) {
     assert.deepEqual(
       cached[name],
@@ -85,15 +85,15 @@ const isSuperseded = (write, savedWrites, refusedWrites) => {
   );
 };
 
-export const checkWrites = device => {
+export const checkWrites = user => {
   const {
     savedWrites,
     verdicts,
     unstoredRefusals,
     undoneWrites,
     serverErrors,
-  } = device.witness;
-  const { refused, deferred } = device.outbox();
+  } = user.witness;
+  const { refused, deferred } = user.outbox();
   const rejectedKeys = new Set([...refused, ...deferred].map(({ key }) => key));
   assert.deepEqual(serverErrors, [], 'The server failed');
 
@@ -117,18 +117,18 @@ export const checkWrites = device => {
 };
 
 /** Sends every write once more, long after its time. Nothing may change. */
-export const checkRepeats = async (device, { server, company }) => {
+export const checkRepeats = async (user, { server, company }) => {
   const clock = async () =>
     (
       await server.pool.query('select stamp from clocks where org_id = $1', [
         company.orgId,
       ])
     ).rows;
-  const writes = [...device.witness.verdicts.values()]
+  const writes = [...user.witness.verdicts.values()]
     .map(({ write }) => write)
     .slice(-BATCH_LIMIT);
   const before = await clock();
-  assert.equal((await device.person.post('/batch', { writes })).status, 200);
+  assert.equal((await user.person.post('/batch', { writes })).status, 200);
   assert.deepEqual(await clock(), before, 'A repeated write was run again');
 };
 

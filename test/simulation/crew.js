@@ -9,6 +9,7 @@ import { addDays } from '@tidyround/domain/time/dates';
 import { dateAt, instantOf } from '@tidyround/domain/time/zone';
 import assert from 'node:assert/strict';
 import { TIME_ZONE } from '../support/company.js';
+import { activateUser } from './devices.js';
 import { heal } from './faults.js';
 import { recordSavedWrites } from './witness.js';
 import { START_HOURS, generateDay } from './workModel.js';
@@ -98,22 +99,24 @@ const recordAction = async (device, action, workDay, world) => {
 
 /** Moves the clock to the day's next action, and taps it on one of that person's devices. */
 export const runNextAction = async (workDay, devices, world) => {
-  const { server, random } = world;
+  const { server, random, crew } = world;
   const action = workDay.pendingActions.shift();
   const midnightMs = Date.parse(instantOf(workDay.date, '00:00', TIME_ZONE));
   const elapsedMin = (Date.parse(server.clock.now()) - midnightMs) / 60_000;
   server.clock.advance(Math.max(1, action.minute - elapsedMin));
 
-  const device = random.oneOf(
-    devices.filter(({ person }) => person.id === action.userId),
-  );
+  const person = crew.people.find(({ id }) => id === action.userId);
+  const device = random.oneOf(devices.filter(({ getUser }) => getUser(person)));
   device.loss = random.oneOf([0, 1]);
   device.disk.isFull = false;
   device.onStep = () => {};
   if (device.isDead) await device.revive();
   // A sign-in that a restore has ended is found out, and renewed, before the tap.
-  if ((device.loss === 0 && device.hasEndedSignIn) || !device.userSession())
-    await heal(device, world);
+  if (
+    (device.loss === 0 && device.hasEndedSignIn) ||
+    !(await activateUser(device, person))
+  )
+    await heal(device, world, person);
 
   workDay.pastActions.push({
     ...action,

@@ -1,33 +1,14 @@
 import { createReport } from '@tidyround/domain/reports/reports';
 import assert from 'node:assert/strict';
 import { signInAgain } from '../support/company.js';
+import { syncAllUsers } from '../support/sharedDevice.js';
+import { activateUser, signInMissingUsers } from './devices.js';
 import { recordSavedWrites } from './witness.js';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 const anAgent = ({ random, company }) =>
   random.oneOf([company.agent, company.colleague, company.outsider]);
-
-/** A network over both servers, which loses and repeats messages as often as `device.loss` says. */
-export const networkFor =
-  (device, { random, servers, editRequest }) =>
-  async (request, deliver) => {
-    const isLost = () => random.chance(device.loss);
-    const send = async () => {
-      if (servers.urls().length === 0) throw new Error('No server is running');
-      editRequest?.(request, device.person);
-      request.baseURL = random.oneOf(servers.urls());
-      const response = await deliver();
-      device.witness.overhear(request, response);
-      return response;
-    };
-
-    if (isLost()) throw new Error('The request was lost');
-    if (isLost() && !request.params?.wait) await send();
-    const response = await send();
-    if (isLost()) throw new Error('The reply was lost');
-    return response;
-  };
 
 const signOutWithUnsentWork = async (device, world) => {
   // A sign-out deletes the journal, which the coming restore needs.
@@ -80,21 +61,23 @@ export const FAULTS = {
   'a server restart': (device, { servers }) => servers.restartOne(),
 };
 
-/** Ends every fault of this device, and signs its user in again if need be. */
-export const heal = async (device, { company, server }) => {
+const enableAccount = async (person, { company, server }) => {
+  const { id, active } = await company.manager.read(`/users/${person.id}`);
+  if (active) return;
+  await company.manager.edit('users', id, { active: true });
+  await signInAgain(server.context, person);
+};
+
+/** Ends every fault of this device, signs its users in again if need be, and activates `person`. */
+export const heal = async (device, world, person = device.person) => {
   Object.assign(device, { loss: 0, onStep: () => {} });
   device.disk.isFull = false;
-  const { id, active } = await company.manager.read(
-    `/users/${device.person.id}`,
-  );
-  if (!active) {
-    await company.manager.edit('users', id, { active: true });
-    await signInAgain(server.context, device.person);
-  }
+  for (const user of device.users) await enableAccount(user.person, world);
 
   if (device.isDead) await device.revive();
-  if (device.unsentReportId) await checkDelivery(device, { company });
-  if (device.userSession()) await device.sync();
-  if (!device.userSession()) await device.signIn(device.person);
+  if (device.unsentReportId) await checkDelivery(device, world);
+  await syncAllUsers(device);
+  await signInMissingUsers(device);
+  await activateUser(device, person);
   device.hasEndedSignIn = false;
 };

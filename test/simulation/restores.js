@@ -13,16 +13,17 @@ export const backUpServer = async (devices, world) => {
 /** Stops the servers, restores the backup, and starts them again. */
 export const restoreServer = async (devices, world) => {
   const { server, servers, restoreBackup, sabotage } = world;
-  const people = new Set(devices.map(({ person }) => person));
+  const users = devices.flatMap(device => device.users);
+  const people = new Set(users.map(({ person }) => person));
   await servers.stop();
   await restoreBackup(people);
   world.restoreBackup = undefined;
 
   const { rows } = await server.pool.query('select key from idempotency_keys');
   const storedKeys = new Set(rows.map(({ key }) => key));
+  for (const { witness } of users) witness.forgetUndoneVerdicts(storedKeys);
   for (const device of devices) {
     device.hasEndedSignIn = true;
-    device.witness.forgetUndoneVerdicts(storedKeys);
     sabotage?.afterRestore?.(device);
   }
   await servers.start();

@@ -1,9 +1,7 @@
 export default {
   home: {
-    goodMorning: 'Good morning',
-    goodAfternoon: 'Good afternoon',
-    goodEvening: 'Good evening',
-    openMenu: 'Open the menu',
+    nothingPlanned:
+      'Nothing is planned for you yet: your visits will appear here.',
     pinned: 'Pinned',
     pin: 'Pin {{title}}',
     unpin: 'Unpin {{title}}',

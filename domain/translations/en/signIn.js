@@ -39,10 +39,23 @@ export default {
       '{{code}} is your Tidyround code for choosing a new password. It lasts {{minutes}} minutes. Give it to nobody.',
   },
   refusals: {
+    slip_used:
+      'This slip was already used or replaced. Sign in with your password, or ask your manager for a new slip.',
     password_expired:
       'This temporary password has expired. Ask a manager for a new one.',
   },
   fieldErrors: {
     wrong_code: 'This code is wrong, or no longer valid.',
+  },
+  slips: {
+    scan: 'Scan my slip',
+    scanHint: 'Point the camera at the square code on your login slip.',
+    scanErrors: {
+      not_a_slip: 'This code is not a login slip.',
+      other_server: 'This slip is for an address that cannot be used here.',
+    },
+    confirmTitle: 'Is this your slip?',
+    confirmHint: 'Continue only if your organisation gave it to you.',
+    confirm: 'Yes, continue',
   },
 };

@@ -1,9 +1,7 @@
 export default {
   home: {
-    goodMorning: 'Buenos días',
-    goodAfternoon: 'Buenas tardes',
-    goodEvening: 'Buenas noches',
-    openMenu: 'Abrir el menú',
+    nothingPlanned:
+      'Aún no tiene nada planificado: sus visitas aparecerán aquí.',
     pinned: 'Fijados',
     pin: 'Fijar {{title}}',
     unpin: 'Dejar de fijar {{title}}',

@@ -39,10 +39,23 @@ export default {
       '{{code}} es su código de Tidyround para elegir una nueva contraseña. Es válido {{minutes}} minutos. No se lo dé a nadie.',
   },
   refusals: {
+    slip_used:
+      'Esta ficha ya se ha usado o sustituido. Entre con su contraseña o pida una ficha nueva.',
     password_expired:
       'Esta contraseña temporal ha caducado. Pida otra a un gerente.',
   },
   fieldErrors: {
     wrong_code: 'Este código es incorrecto o ya no es válido.',
+  },
+  slips: {
+    scan: 'Escanear mi ficha',
+    scanHint: 'Apunte con la cámara al código cuadrado de su ficha de acceso.',
+    scanErrors: {
+      not_a_slip: 'Este código no es una ficha de acceso.',
+      other_server: 'La dirección de esta ficha no se puede usar aquí.',
+    },
+    confirmTitle: '¿Es esta su ficha?',
+    confirmHint: 'Continúe solo si se la ha dado su organización.',
+    confirm: 'Sí, continuar',
   },
 };

@@ -85,7 +85,7 @@ export default {
     login: 'Identifiant',
     password: 'Mot de passe provisoire',
     howTo:
-      'Ouvrez l’application Tidyround, ou cette adresse dans un navigateur. Connectez-vous sous 7 jours, puis choisissez votre mot de passe.',
+      'Sous 7 jours, ouvrez l’application Tidyround ou cette adresse, touchez « Scanner ma fiche », puis choisissez votre mot de passe.',
     print_one: 'Imprimer ou partager',
     print_other: 'Imprimer ou partager',
     shownOnce_one:

@@ -1,9 +1,7 @@
 export default {
   home: {
-    goodMorning: 'Bonjour',
-    goodAfternoon: 'Bonjour',
-    goodEvening: 'Bonsoir',
-    openMenu: 'Ouvrir le menu',
+    nothingPlanned:
+      'Rien n’est encore prévu pour vous : vos passages s’afficheront ici.',
     pinned: 'Épinglés',
     pin: 'Épingler {{title}}',
     unpin: 'Désépingler {{title}}',

@@ -39,10 +39,23 @@ export default {
       '{{code}} est votre code Tidyround pour choisir un nouveau mot de passe. Il est valable {{minutes}} minutes. Ne le donnez à personne.',
   },
   refusals: {
+    slip_used:
+      'Cette fiche a déjà servi ou a été remplacée. Connectez-vous avec votre mot de passe, ou demandez une nouvelle fiche.',
     password_expired:
       'Ce mot de passe provisoire a expiré. Demandez-en un autre à un responsable.',
   },
   fieldErrors: {
     wrong_code: 'Ce code est incorrect ou n’est plus valable.',
+  },
+  slips: {
+    scan: 'Scanner ma fiche',
+    scanHint: 'Visez le code carré de votre fiche de connexion.',
+    scanErrors: {
+      not_a_slip: 'Ce code n’est pas une fiche de connexion.',
+      other_server: 'L’adresse de cette fiche n’est pas utilisable ici.',
+    },
+    confirmTitle: 'Est-ce votre fiche ?',
+    confirmHint: 'Continuez seulement si votre organisation vous l’a remise.',
+    confirm: 'Oui, continuer',
   },
 };

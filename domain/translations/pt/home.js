@@ -1,9 +1,7 @@
 export default {
   home: {
-    goodMorning: 'Bom dia',
-    goodAfternoon: 'Boa tarde',
-    goodEvening: 'Boa noite',
-    openMenu: 'Abrir o menu',
+    nothingPlanned:
+      'Ainda não tem nada planeado: as suas visitas vão aparecer aqui.',
     pinned: 'Afixados',
     pin: 'Afixar {{title}}',
     unpin: 'Desafixar {{title}}',

@@ -27,6 +27,7 @@ import repeats from './repeats.js';
 import reports from './reports.js';
 import requests from './requests.js';
 import settings from './settings.js';
+import sharedPhone from './sharedPhone.js';
 import signIn from './signIn.js';
 import sync from './sync.js';
 
@@ -60,6 +61,7 @@ export const strings = [
   reports,
   requests,
   settings,
+  sharedPhone,
   signIn,
   sync,
 ];

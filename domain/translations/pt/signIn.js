@@ -39,10 +39,23 @@ export default {
       '{{code}} é o seu código Tidyround para escolher uma nova palavra-passe. É válido por {{minutes}} minutos. Não o dê a ninguém.',
   },
   refusals: {
+    slip_used:
+      'Esta ficha já foi usada ou substituída. Entre com a sua palavra-passe ou peça uma ficha nova.',
     password_expired:
       'Esta palavra-passe temporária expirou. Peça outra a um gestor.',
   },
   fieldErrors: {
     wrong_code: 'Este código está errado ou já não é válido.',
+  },
+  slips: {
+    scan: 'Ler a minha ficha',
+    scanHint: 'Aponte a câmara ao código quadrado da sua ficha de acesso.',
+    scanErrors: {
+      not_a_slip: 'Este código não é uma ficha de acesso.',
+      other_server: 'O endereço desta ficha não pode ser usado aqui.',
+    },
+    confirmTitle: 'Esta ficha é sua?',
+    confirmHint: 'Continue apenas se a recebeu da sua organização.',
+    confirm: 'Sim, continuar',
   },
 };

@@ -27,13 +27,14 @@ const channelsIn = language =>
 /** Shows each new notification on the device once, and takes it back when it is read or gone. */
 export const announce = ({
   services,
+  notifier,
   store,
   keyValueStorage,
   keyOf,
   now,
   signal,
 }) => {
-  const { notifier, reportError } = services;
+  const { reportError } = services;
   if (!notifier) return;
   const key = keyOf(CACHE, 'announced');
   // Whether each recent notification was unread when last seen, by id.

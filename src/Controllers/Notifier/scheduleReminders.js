@@ -23,8 +23,7 @@ const buildReminders = (records, options) => {
  * once an hour for the passing of time.
  */
 export const scheduleReminders = userSession => {
-  const { services, store, device, account } = userSession;
-  const { notifier } = services;
+  const { notifier, store, device, account } = userSession;
   if (!notifier) return;
 
   const getReminders = createRecordSelector(buildReminders);

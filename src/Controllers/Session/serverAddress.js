@@ -8,18 +8,25 @@ const ADDRESS =
 
 const CHECK_TIMEOUT_MS = 10_000;
 
+export const hostOf = serverUrl => serverUrl.replace('https://', '');
+
+/** Returns `{ scheme, serverUrl }`, with no `serverUrl` if `address` is malformed. */
+export const parseServerAddress = address => {
+  const [, scheme = 'https', host] =
+    address.trim().toLowerCase().match(ADDRESS) ?? [];
+  return { scheme, serverUrl: host && `${scheme}://${host}` };
+};
+
 /** Makes a typed address the one to sign in at, once our server has answered there. */
 export const chooseServer = async ({ services, device }, address) => {
-  const typed = address.trim().toLowerCase();
-  const [, scheme = 'https', host] = typed.match(ADDRESS) ?? [];
+  const { scheme, serverUrl } = parseServerAddress(address);
   refuseFields({
     address:
-      (!typed && 'required') ||
-      (!host && 'not_an_address') ||
+      (!address.trim() && 'required') ||
+      (!serverUrl && 'not_an_address') ||
       (!services.serverSchemes.includes(scheme) && 'not_https'),
   });
 
-  const serverUrl = `${scheme}://${host}`;
   const call = createClient(services, serverUrl);
   await requestHealth(call, { timeout: CHECK_TIMEOUT_MS }).catch(() =>
     refuseFields({ address: 'no_server' }),

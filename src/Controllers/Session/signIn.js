@@ -1,13 +1,17 @@
+import { isLead } from '@tidyround/domain/people/roles';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { buildPath } from '@tidyround/domain/records/write';
 import {
+  emptyAnswer,
   recordAnswer,
   recoveryAnswer,
   signInAnswer,
 } from '../../API/answers.js';
 import { createClient } from '../../API/client.js';
-import { passwordNeeded } from '../../Redux/session.js';
+import { passwordNeeded, selectSharedUsers } from '../../Redux/session.js';
+
+const MAX_AGENTS_PER_DEVICE = 6;
 
 /** Every way to an open session: a password, a temporary one, or a code. */
 export const createSignIn = ({ services, store, device }, session) => {
@@ -34,6 +38,16 @@ export const createSignIn = ({ services, store, device }, session) => {
       token,
       answer: recordAnswer,
     }).catch(() => user);
+  };
+
+  /** Revokes a new sign-in, and throws, if the device has no room for its user. */
+  const refuseIfDeviceIsFull = async ({ user, refreshToken }) => {
+    const otherAgents = selectSharedUsers(store.getState()).filter(
+      other => other.id !== user.id && !isLead(other),
+    );
+    if (isLead(user) || otherAgents.length < MAX_AGENTS_PER_DEVICE) return;
+    await post('/auth/logout', { refreshToken }, { answer: emptyAnswer });
+    throw new Refusal('forbidden', { reason: 'device_full' });
   };
 
   const enter = async ({ user, timeZone, ...answer }) => {
@@ -85,9 +99,18 @@ export const createSignIn = ({ services, store, device }, session) => {
 
     signIn: async ({ login, password }) => {
       const answer = await post('/auth/login', { login, password });
+      await refuseIfDeviceIsFull(answer);
       if (!answer.user.mustChangePassword) return enter(answer);
       temporary = { login, password, refreshToken: answer.refreshToken };
+      await device.change({ language: pickedLanguage ?? answer.user.locale });
       return store.dispatch(passwordNeeded());
+    },
+
+    /** Forgets an unfinished sign-in, and shows the lock screen or Sign-in. */
+    cancelSignIn: () => {
+      temporary = undefined;
+      if (session.sessions.isShared()) pickedLanguage = undefined;
+      session.sessions.deactivate();
     },
 
     choosePassword: async newPassword => {
@@ -107,7 +130,7 @@ export const createSignIn = ({ services, store, device }, session) => {
 
     changePassword: ({ currentPassword, newPassword }) =>
       sendNewPassword(newPassword, () =>
-        session.userSession().api({
+        session.sessions.getActive().api({
           method: 'POST',
           path: '/auth/password',
           body: { currentPassword, newPassword },
@@ -124,7 +147,10 @@ export const createSignIn = ({ services, store, device }, session) => {
     askForCode: login =>
       post('/auth/forgot', { login }, { answer: recoveryAnswer }),
 
-    redeemCode: async ({ login, code, newPassword }) =>
-      enter(await post('/auth/reset', { login, code, newPassword })),
+    redeemCode: async ({ login, code, newPassword }) => {
+      const answer = await post('/auth/reset', { login, code, newPassword });
+      await refuseIfDeviceIsFull(answer);
+      await enter(answer);
+    },
   };
 };

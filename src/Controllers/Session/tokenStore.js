@@ -16,19 +16,50 @@ const toEndedSignIn = (
 
 const getLastToken = signIn => signIn.deliveryToken ?? signIn.refreshToken;
 
-/** The tokens of whoever is signed in, and the delivery tokens of ended sign-ins. */
+// Format 1 held one sign-in, as `current`.
+const parseSecrets = text => {
+  const { current, ...held } = JSON.parse(text ?? '{}');
+  return { signIns: current ? [current] : [], toRevoke: [], ...held };
+};
+
+const findSignIn = ({ signIns }, account) =>
+  signIns.find(({ holder }) => holder === holderOf(account));
+
+/** Returns `held` with the result of `getChanges(signIn)` merged into the sign-in of `account`. */
+const changeSignIn = (held, account, getChanges) => ({
+  ...held,
+  signIns: held.signIns.map(signIn =>
+    signIn.holder === holderOf(account)
+      ? { ...signIn, ...getChanges(signIn) }
+      : signIn,
+  ),
+});
+
+const retireSignIns = (held, keptAccounts, keepsJournal) => {
+  const keptHolders = keptAccounts.map(holderOf);
+  const isKept = ({ holder }) => keptHolders.includes(holder);
+  return {
+    signIns: held.signIns.filter(isKept),
+    toRevoke: held.toRevoke.concat(
+      held.signIns
+        .filter(signIn => !isKept(signIn))
+        .map(signIn => toEndedSignIn(signIn, keepsJournal)),
+    ),
+  };
+};
+
+/** The tokens and PIN of everyone who is signed in, and the delivery tokens of ended sign-ins. */
 export const createTokenStore = services => {
   const { secrets, locks } = services;
 
-  const read = async () => ({
-    toRevoke: [],
-    ...JSON.parse((await secrets.get()) ?? '{}'),
-  });
+  const read = async () => parseSecrets(await secrets.get());
 
   const update = change =>
-    locks.runExclusive('secrets', async () =>
-      secrets.set(JSON.stringify(change(await read()))),
-    );
+    locks.runExclusive('secrets', async () => {
+      const held = change(await read());
+      await secrets.set(JSON.stringify(held));
+      return held;
+    });
 
   const withTokens = (
     account,
@@ -43,10 +74,9 @@ export const createTokenStore = services => {
   });
 
   const tokensOf = async account => {
-    const { current } = await read();
-    if (current?.holder !== holderOf(account))
-      throw new Refusal('unauthenticated');
-    return current;
+    const signIn = findSignIn(await read(), account);
+    if (!signIn) throw new Refusal('unauthenticated');
+    return signIn;
   };
 
   const requestTokens = ({ serverUrl, refreshToken }, signal) =>
@@ -63,14 +93,14 @@ export const createTokenStore = services => {
 
   /** Swaps the tokens for those that `obtain` gives. Refreshes wait until it is done. */
   const exchange = (account, obtain) =>
-    locks.runExclusive('refresh', async () => {
+    locks.runExclusive(keysOf(account)('refresh'), async () => {
       const tokens = await tokensOf(account);
       const fresh = withTokens(account, await obtain(tokens));
       if (fresh.accessToken === tokens.accessToken) return tokens;
       await update(held =>
-        held.current?.refreshToken === tokens.refreshToken
-          ? { ...held, current: fresh }
-          : held,
+        changeSignIn(held, account, ({ refreshToken }) =>
+          refreshToken === tokens.refreshToken ? fresh : {},
+        ),
       );
       return fresh;
     });
@@ -79,8 +109,22 @@ export const createTokenStore = services => {
     tokensOf,
     exchange,
 
-    keep: (account, tokens) =>
-      update(held => ({ ...held, current: withTokens(account, tokens) })),
+    /** Stores a new sign-in, with no PIN, and retires all but those of `otherAccounts`. */
+    keep: (account, tokens, otherAccounts) =>
+      update(held => {
+        const { signIns, toRevoke } = retireSignIns(held, otherAccounts, true);
+        return { signIns: [...signIns, withTokens(account, tokens)], toRevoke };
+      }),
+
+    getPin: async account => findSignIn(await read(), account)?.pin,
+
+    /** Stores and returns `change(pin)`, unless `account` is signed out. */
+    updatePin: async (account, change) => {
+      const updated = await update(held =>
+        changeSignIn(held, account, ({ pin }) => ({ pin: change(pin) })),
+      );
+      return findSignIn(updated, account)?.pin;
+    },
 
     /** However many calls and tabs find `staleToken` refused, one of them refreshes. */
     refresh: (account, staleToken, signal) =>
@@ -90,16 +134,11 @@ export const createTokenStore = services => {
           : tokens,
       ),
 
-    isSignedIn: async account =>
-      (await read()).current?.holder === holderOf(account),
+    isSignedIn: async account => Boolean(findSignIn(await read(), account)),
 
-    /** Ends the current sign-in on this device. With `keepsJournal`, what it delivers is journaled. */
-    retire: ({ keepsJournal }) =>
-      update(({ current, toRevoke }) => ({
-        toRevoke: toRevoke.concat(
-          current ? toEndedSignIn(current, keepsJournal) : [],
-        ),
-      })),
+    /** Ends every other sign-in on this device. With `keepsJournal`, what they deliver is journaled. */
+    retireAllExcept: (accounts, { keepsJournal }) =>
+      update(held => retireSignIns(held, accounts, keepsJournal)),
 
     listEnded: async () => (await read()).toRevoke,
 

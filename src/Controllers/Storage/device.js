@@ -11,6 +11,7 @@ const CLOCK_TOLERANCE_MS = 2000;
 export const createDevice = ({ services, store, keyValueStorage }) => {
   const getSettings = () => store.getState().device;
   let setBack = 0;
+  let lastSyncedAt;
 
   const change = changes => {
     store.dispatch(deviceChanged(changes));
@@ -49,8 +50,10 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
     /** The clock plus the last measured offset, but never earlier than the last sync. */
     now: () => {
       const corrected = services.clock.now() + getSettings().clockOffset;
+      // A locked device has no active user to read it from.
+      lastSyncedAt = store.getState().sync.lastSyncedAt ?? lastSyncedAt;
       // A flat battery can set the clock back. Time then runs on from the last contact.
-      const behind = Date.parse(store.getState().sync.lastSyncedAt) - corrected;
+      const behind = Date.parse(lastSyncedAt) - corrected;
       setBack = behind > 2 * CLOCK_TOLERANCE_MS ? Math.max(setBack, behind) : 0;
       return new Date(corrected + setBack).toISOString();
     },
@@ -63,6 +66,7 @@ export const createDevice = ({ services, store, keyValueStorage }) => {
       serverTime,
       requestedAtMs = services.clock.now(),
     ) => {
+      lastSyncedAt = serverTime;
       const minOffset = Date.parse(serverTime) - services.clock.now();
       const maxOffset = Date.parse(serverTime) - requestedAtMs;
       const { clockOffset } = getSettings();

@@ -91,8 +91,12 @@ export const createKeyValueStorage = ({ storage, reportError }) => {
     /** Stores `[key, value]` pairs atomically. */
     set: withMutex(writeValues),
     remove: withMutex(removeValues),
-    removeByPrefix: withMutex(async prefix =>
-      removeValues(await listKeys(prefix)),
+    removeByPrefix: withMutex(async (prefix, keptPrefixes = []) =>
+      removeValues(
+        (await listKeys(prefix)).filter(
+          key => !keptPrefixes.some(kept => key.startsWith(kept)),
+        ),
+      ),
     ),
   };
 };

@@ -11,6 +11,9 @@ import { createWakeSignal } from './wakeSignal.js';
 const MIN_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 
+// Only the active user long-polls: Android runs five requests per host at a time.
+const INACTIVE_POLL_INTERVAL_MS = 60_000;
+
 // Above this many writes, serialising the queue costs more than a probe does.
 const MAX_WRITES_WITHOUT_PROBE = 20;
 
@@ -39,7 +42,7 @@ const describeFailure = error => {
 
 /** Repeats a round of send, pull and wait, one request at a time, until `signal` aborts. */
 export const createSyncLoop = (context, { api, sender, pullChanges }) => {
-  const { services, store, device, signal, reportError } = context;
+  const { services, store, device, signal, reportError, isActive } = context;
   const wakeSignal = createWakeSignal(signal);
   let pendingResolvers = [];
 
@@ -116,15 +119,18 @@ export const createSyncLoop = (context, { api, sender, pullChanges }) => {
       const resolvers = pendingResolvers;
       pendingResolvers = [];
       const isRequested = resolvers.length > 0;
+      const isLongPoll = isUpToDate && !isRequested && isActive();
 
       isUpToDate = await runRound({
         isRequested,
-        longPollSignal: isUpToDate && !isRequested ? wakeUp : undefined,
+        longPollSignal: isLongPoll ? wakeUp : undefined,
       });
       resolvers.forEach(resolve => resolve());
       failureCount = isUpToDate ? 0 : failureCount + 1;
       if (!isUpToDate) {
         await services.clock.sleep(getBackoffMs(failureCount), wakeUp);
+      } else if (!isActive()) {
+        await services.clock.sleep(INACTIVE_POLL_INTERVAL_MS, wakeUp);
       }
     }
   };

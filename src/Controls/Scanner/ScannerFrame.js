@@ -27,8 +27,11 @@ const CameraError = ({ error }) => {
   );
 };
 
-/** A screen that shows the camera, and calls `onScan(text)` while a QR code is in view. */
-export const ScannerFrame = ({
+/** Shows the camera while `isActive`, and calls `onScan(text)` while a QR code is in view. */
+export const ScannerLayout = ({
+  FrameComponent,
+  isActive,
+  onClose,
   caption,
   hint,
   warning,
@@ -39,8 +42,6 @@ export const ScannerFrame = ({
   const { t } = useTranslation();
   const styles = useStyles();
   const { Scanner, hasTorch } = useServices();
-  const goBack = useGoBack();
-  const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [error, setError] = useState(null);
 
@@ -50,9 +51,8 @@ export const ScannerFrame = ({
     onPress: () => setIsTorchOn(!isTorchOn),
   };
   return (
-    <Frame
-      hidesBanner
-      leading={{ icon: 'close', label: t('common.close'), onPress: goBack }}
+    <FrameComponent
+      leading={{ icon: 'close', label: t('common.close'), onPress: onClose }}
       action={hasTorch && !error && torchButton}
       {...frameProps}
     >
@@ -60,7 +60,7 @@ export const ScannerFrame = ({
         <CameraError error={error} />
       ) : (
         <View style={[styles.center, styles.camera]}>
-          {isFocused && (
+          {isActive && (
             <Scanner isTorchOn={isTorchOn} onScan={onScan} onError={setError} />
           )}
           <View style={styles.viewfinder} />
@@ -82,9 +82,20 @@ export const ScannerFrame = ({
         </View>
       )}
       {children}
-    </Frame>
+    </FrameComponent>
   );
 };
+
+/** A ScannerLayout as a screen of the navigator. */
+export const ScannerFrame = props => (
+  <ScannerLayout
+    hidesBanner
+    FrameComponent={Frame}
+    isActive={useIsFocused()}
+    onClose={useGoBack()}
+    {...props}
+  />
+);
 
 const useStyles = makeStyles(({ colors }) => ({
   center: { flex: 1, alignItems: 'center', justifyContent: 'center' },

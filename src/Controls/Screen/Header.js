@@ -46,7 +46,7 @@ export const StatusButtons = () => {
 };
 
 /** `leading` and `action` hold an IconButton's props. `band` continues the header below. */
-export const Header = ({ title, leading, action, band }) => {
+export const Header = ({ title, leading, action, band, hidesStatus }) => {
   const styles = useStyles();
   const isWide = useIsWide();
   const { top } = useSafeAreaInsets();
@@ -73,7 +73,7 @@ export const Header = ({ title, leading, action, band }) => {
           {title}
         </Text>
         {slot(action)}
-        {isWide && <StatusButtons />}
+        {isWide && !hidesStatus && <StatusButtons />}
       </Line>
       {band}
     </View>

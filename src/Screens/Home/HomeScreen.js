@@ -14,7 +14,7 @@ import { RADIUS } from '../../Themes/metrics.js';
 import { PendingDeletions } from '../Admin/Erasure/PendingDeletions.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
 import { OpenMonthNote } from '../Payroll/OpenMonthNote.js';
-import { Greeting } from './Pages/Greeting.js';
+import { HomeHeader } from './Pages/HomeHeader.js';
 import { PlanPrompts } from './Pages/PlanPrompts.js';
 import { Tiles } from './Pages/Tiles.js';
 import { Widgets } from './Pages/Widgets.js';
@@ -38,7 +38,7 @@ export const HomeScreen = ({ navigation }) => {
   return (
     <View role="main" style={styles.screen}>
       <DocumentTitle />
-      <Greeting />
+      <HomeHeader />
       <ScrollView
         refreshControl={<RefreshControl {...refresh} />}
         contentContainerStyle={isWide ? styles.wideContent : styles.content}

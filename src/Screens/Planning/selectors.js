@@ -1,7 +1,10 @@
 import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
 import { isLead } from '@tidyround/domain/people/roles';
-import { lastDayShown } from '@tidyround/domain/planning/assignments';
-import { expandVisits, inTimeOrder } from '@tidyround/domain/planning/visits';
+import {
+  expandVisits,
+  inTimeOrder,
+  lastDayShown,
+} from '@tidyround/domain/planning/visits';
 import { addVisitState } from '@tidyround/domain/planning/visitState';
 
 export const selectPlace = (records, { siteId, sectorId }) => {

@@ -9,7 +9,7 @@ import { Welcome } from './Controls/Welcome.js';
 
 export const ChoosePasswordScreen = () => {
   const { t } = useTranslation();
-  const { choosePassword, signOut } = useEngine();
+  const { choosePassword, cancelSignIn } = useEngine();
   const form = useForm({
     values: { newPassword: '' },
     save: ({ newPassword }) => choosePassword(newPassword),
@@ -25,7 +25,7 @@ export const ChoosePasswordScreen = () => {
         <Button
           kind="plain"
           title={t('signIn.backToSignIn')}
-          onPress={signOut}
+          onPress={cancelSignIn}
         />
       </Form>
     </Welcome>

@@ -1,16 +1,18 @@
 import { useEngine } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
-import { chooseServer } from '../../Controllers/Session/serverAddress.js';
+import {
+  chooseServer,
+  hostOf,
+} from '../../Controllers/Session/serverAddress.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { Text } from '../../Controls/Text.js';
 import { useForm } from '../../Hooks/useForm.js';
+import { ScanSlipButton } from './Controls/ScanSlipButton.js';
 import { Welcome } from './Controls/Welcome.js';
 
-export const hostOf = serverUrl => serverUrl.replace('https://', '');
-
-export const ServerScreen = ({ serverUrl, onBack }) => {
+export const ServerScreen = ({ serverUrl, onScanSlip, onBack }) => {
   const { t } = useTranslation();
   const engine = useEngine();
   const form = useForm({
@@ -21,6 +23,7 @@ export const ServerScreen = ({ serverUrl, onBack }) => {
   return (
     <Welcome title={t('server.title')}>
       <Form form={form}>
+        <ScanSlipButton onPress={onScanSlip} />
         <Text tone="muted">{t('server.why')}</Text>
         <TextField
           name="address"
@@ -33,7 +36,7 @@ export const ServerScreen = ({ serverUrl, onBack }) => {
           onSubmitEditing={form.submit}
         />
         <FormFailure />
-        <Button title={t('server.use')} onPress={form.submit} />
+        <Button kind="outline" title={t('server.use')} onPress={form.submit} />
         {Boolean(serverUrl) && (
           <Button
             kind="plain"

@@ -3,15 +3,20 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
+import { hostOf } from '../../Controllers/Session/serverAddress.js';
 import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
 import { PasswordField } from '../../Controls/Forms/TextField.js';
 import { Note } from '../../Controls/Note.js';
 import { useForm } from '../../Hooks/useForm.js';
+import { selectIsShared, selectSelectedUser } from '../../Redux/session.js';
 import { LoginField } from './Controls/LoginField.js';
+import { ScanSlipButton } from './Controls/ScanSlipButton.js';
 import { Welcome } from './Controls/Welcome.js';
 import { ForgotPasswordScreen } from './ForgotPasswordScreen.js';
-import { ServerScreen, hostOf } from './ServerScreen.js';
+import { ScanSlipScreen } from './ScanSlipScreen.js';
+import { ServerScreen } from './ServerScreen.js';
+import { SharedSignInActions } from './SharedDevice/SharedSignInActions.js';
 
 export const SignInScreen = () => {
   const { t } = useTranslation();
@@ -19,11 +24,14 @@ export const SignInScreen = () => {
   const { SignInExtras } = services;
   const endedBy = useSelector(state => state.session.endedBy);
   const serverUrl = useSelector(state => state.device.serverUrl);
+  const isShared = useSelector(selectIsShared);
+  const selectedLogin = useSelector(state => selectSelectedUser(state)?.login);
   const [asksServer, setAsksServer] = useState(false);
+  const [isScanning, setIsScanning] = useState(false);
   const [hasForgotten, setHasForgotten] = useState(false);
 
   const form = useForm({
-    values: { login: '', password: '' },
+    values: { login: selectedLogin ?? '', password: '' },
     save: ({ login, password }) => {
       refuseFields({
         login: !login.trim() && 'required',
@@ -33,9 +41,14 @@ export const SignInScreen = () => {
     },
   });
 
+  if (isScanning) return <ScanSlipScreen onBack={() => setIsScanning(false)} />;
   if (asksServer || !serverUrl) {
     return (
-      <ServerScreen serverUrl={serverUrl} onBack={() => setAsksServer(false)} />
+      <ServerScreen
+        serverUrl={serverUrl}
+        onScanSlip={() => setIsScanning(true)}
+        onBack={() => setAsksServer(false)}
+      />
     );
   }
   if (hasForgotten) {
@@ -72,13 +85,15 @@ export const SignInScreen = () => {
           onPress={form.submit}
           style={{ marginTop: 12 }}
         />
+        <ScanSlipButton kind="outline" onPress={() => setIsScanning(true)} />
         <Button
           small
           kind="plain"
           title={t('signIn.forgot')}
           onPress={() => setHasForgotten(true)}
         />
-        {services.serverSchemes && (
+        {isShared && <SharedSignInActions />}
+        {services.serverSchemes && !isShared && (
           <Button
             small
             kind="plain"
