@@ -26,6 +26,7 @@ const fullest = async (entity, person) => {
 const SAMPLES = {
   Visit: 'assignments',
   Intervention: 'interventions',
+  CompleteRework: 'interventions',
   Scan: 'interventions',
   Report: 'reports',
   Check: 'quality-checks',

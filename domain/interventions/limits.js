@@ -1,8 +1,10 @@
+import { isLead } from '../people/roles.js';
 import { getRemovalTime } from '../planning/history.js';
 import { findVisit } from '../planning/visits.js';
 import { refuseFields } from '../records/refusal.js';
 import { countDaysBetween, minutesBetween } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
+import { isStartTime } from './flags.js';
 
 const FORMER_CREW_DAYS = 7;
 const MAX_EARLY_MIN = 24 * 60;
@@ -37,3 +39,11 @@ export const refuseEarlyTap = (intervention, workTime, time) =>
       isTooEarly(intervention, time) &&
       'too_early',
   });
+
+/** Refuses an agent's cancellation as a first tap unless Start was offered: it would hide a missed visit. */
+export const refuseUntimelyCancel = (plan, workTime, context) => {
+  const { actor, time, timeZone } = context;
+  if (isLead(actor) || workTime.events.length > 0) return;
+  const slot = { startsAt: plan.plannedStart, endsAt: plan.plannedEnd };
+  refuseFields({ date: !isStartTime(slot, time, timeZone) && 'not_startable' });
+};

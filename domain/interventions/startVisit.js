@@ -8,7 +8,7 @@ import { date, requiredText, timeOfDay, uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { getRecordedStart } from './clock.js';
 import { ruledOut } from './interventions.js';
-import { refuseEarlyTap } from './limits.js';
+import { refuseEarlyTap, refuseUntimelyCancel } from './limits.js';
 import { CANCEL_REASON_LENGTH, canRunWork } from './status.js';
 import { recordTap, tapFields } from './taps.js';
 import { getPlan, interventionOf } from './visitInterventions.js';
@@ -57,6 +57,7 @@ const recordVisitTap = (status, context) => {
   let intervention = interventionOf(shownVisit, context);
   let workTime = workTimeOf(records, intervention, actor.id);
   refuseEarlyTap(plan, workTime, time);
+  if (status === 'cancelled') refuseUntimelyCancel(plan, workTime, context);
 
   const isOwnStart =
     status === 'in_progress' && recordsOwnTime(intervention, status, context);

@@ -10,6 +10,8 @@ import { getSectorName } from '@tidyround/domain/sites/sectorNames';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
+import { drawFollowUp, loadFollowUp } from './checkFollowUp.js';
+import { drawSignature } from './checkSignature.js';
 import { loadLetterhead } from './letterhead.js';
 import { createPdf, finishPdf } from './pdf.js';
 import {
@@ -23,7 +25,7 @@ import {
 import { drawPhotos, loadPictures } from './pdfPhotos.js';
 import { drawTable } from './pdfTable.js';
 
-const loadCheckDetails = async (reader, id) => {
+const loadCheckDetails = async (reader, id, now) => {
   const { getRecord, getRecords } = reader;
   const check = await getRecord('quality-checks', id);
   if (!check) throw new Refusal('not_found');
@@ -39,6 +41,11 @@ const loadCheckDetails = async (reader, id) => {
     check,
     isForClient,
     earlier: earlier && isPrintable(earlier) ? earlier : undefined,
+    followUp: await loadFollowUp(reader, check, { isPrintable, now }),
+    // A check that moved to another site was signed by another client.
+    showsSignature:
+      Boolean(check.signature) &&
+      (!isForClient || check.signature.version.siteId === check.siteId),
     letterhead: await loadLetterhead(reader, check.orgId),
     agentName: await loadName(check.agentId),
     inspectorName: await loadName(check.inspectorId),
@@ -122,13 +129,15 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
     drawParagraph(pdf, check.comment);
   }
   drawItems(pdf, check.items);
+  drawFollowUp(pdf, details.followUp, timeZone);
+  if (details.showsSignature) drawSignature(pdf, check, timeZone);
   drawPhotos(pdf, pictures, { perRow: 3 });
   return pdf;
 };
 
-export default async ({ store, photoStore }, { caller, params }) => {
+export default async ({ store, clock, photoStore }, { caller, params }) => {
   const details = await store.read(caller, reader =>
-    loadCheckDetails(reader, params.id),
+    loadCheckDetails(reader, params.id, clock.now()),
   );
   const pictures = await loadPictures(photoStore, details.photos);
   return finishPdf(buildCheckPdf(details, pictures, caller));

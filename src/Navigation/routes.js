@@ -2,6 +2,7 @@ import { adminRoutes } from '../Screens/Admin/routes.js';
 import { appointmentRoutes } from '../Screens/Appointments/routes.js';
 import { clientReportRoutes } from '../Screens/ClientReports/routes.js';
 import { closureRoutes } from '../Screens/Closures/routes.js';
+import { complaintRoutes } from '../Screens/Complaints/routes.js';
 import { contractRoutes } from '../Screens/Contracts/routes.js';
 import { handoverRoutes } from '../Screens/Handover/routes.js';
 import { homeRoutes } from '../Screens/Home/routes.js';
@@ -40,6 +41,7 @@ export const ROUTES = [
   ...peopleRoutes,
   ...orderRoutes,
   ...requestRoutes,
+  ...complaintRoutes,
   ...appointmentRoutes,
   ...notificationRoutes,
   ...hoursRoutes,

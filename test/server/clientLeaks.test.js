@@ -149,6 +149,7 @@ const seedComplaints = async company => {
   const { id } = await createShared(company, manager, 'requests', {
     ...incident,
     subject: 'Sticky floor',
+    complainant: SECRET,
   });
   await manager.edit('requests', id, { comment: SECRET });
   await manager.edit('requests', id, {
@@ -182,6 +183,7 @@ const test = base.extend({
       const visitId = await seedVisits(company);
       const checkId = await seedChecks(company);
       const complaintId = await seedComplaints(company);
+      await seedAdHoc(company, { requestId: complaintId });
       await provide({
         ...company,
         visitId,
@@ -223,6 +225,11 @@ const DOCUMENTS = [
     'a shared report’s PDF',
     ({ reportId }) => `/reports/${reportId}/pdf`,
     'Carpet cleaned',
+  ],
+  [
+    'a complaint’s PDF',
+    ({ complaintId }) => `/requests/${complaintId}/pdf`,
+    '15:00–15:30',
   ],
   [
     'a shared check’s PDF',

@@ -215,3 +215,16 @@ test('a report that needs action stays on devices until it is handled', async ({
   await supervisor.edit('reports', id, { handled: true, updatedAt });
   expect(await pullReports()).toEqual([]);
 });
+
+test('an agent cannot cancel yesterday’s missed visit', async ({
+  company: { agent, plan },
+}) => {
+  const date = '2027-03-03';
+  const { body } = await agent.post('/interventions', {
+    assignmentId: (await plan({ date })).id,
+    date,
+    status: 'cancelled',
+    cancelReason: 'No access',
+  });
+  expect(body.error.fields).toEqual({ date: 'not_startable' });
+});

@@ -1,6 +1,8 @@
 import { isEditedSinceSigning } from '@tidyround/domain/quality/signedVersion';
 import { expect } from 'vitest';
+import { completeWork, planRework } from '../support/complaints.js';
 import { test } from '../support/fixtures.js';
+import { readPdf } from '../support/pdf.js';
 import { inspect, rated } from '../support/quality.js';
 
 const SIGNATURE = { name: 'Dana Whitlock', path: 'M10 40L60 10L90 45' };
@@ -136,3 +138,28 @@ test.for([
     expect(body.error.fields.signature).toBe(expected);
   },
 );
+
+const readCheckPdf = async ({ supervisor }, { id }) =>
+  (await readPdf(await supervisor.read(`/quality-checks/${id}/pdf`))).text;
+
+test('the PDF of an edited check gives the signed score', async ({
+  company,
+}) => {
+  const check = await inspect(company, { signature: SIGNATURE });
+  await editCheck(company, check, { items: rated(5, 5, 5) });
+  expect(await readCheckPdf(company, check)).toMatch(
+    /100 \/ 100.*Dana Whitlock.*Edited since signing.*Score 80 \/ 100/,
+  );
+});
+
+test('a check’s PDF includes its rework and re-check', async ({ company }) => {
+  const check = await inspect(company);
+  await completeWork(
+    company.agent,
+    await planRework(company, { checkId: check.id }),
+  );
+  await inspect(company, { recheckOf: check.id, items: rated(5, 5, 4) });
+  expect(await readCheckPdf(company, check)).toMatch(
+    /Rework 4 March 2027 .* Done Re-check 4 March 2027 93 \/ 100/,
+  );
+});

@@ -7,6 +7,7 @@ import { createProgressTracker } from '../../workers/progressTracker.js';
 const PREVIEW_JOB = new URL('./previewJob.js', import.meta.url);
 const SITE_PDF_JOB = new URL('./sitePdfJob.js', import.meta.url);
 const VISIT_PDF_JOB = new URL('./visitPdfJob.js', import.meta.url);
+const COMPLAINT_PDF_JOB = new URL('./complaintPdfJob.js', import.meta.url);
 const MONTH_ZIP_JOB = new URL('./monthZipJob.js', import.meta.url);
 
 export const clientDocumentRoutes = context => {
@@ -32,6 +33,12 @@ export const clientDocumentRoutes = context => {
       path: '/interventions/:id/pdf',
       allows: isLead,
       handle: createJobHandler(context, VISIT_PDF_JOB),
+    },
+    {
+      method: 'GET',
+      path: '/requests/:id/pdf',
+      allows: isLead,
+      handle: createJobHandler(context, COMPLAINT_PDF_JOB),
     },
     {
       method: 'GET',

@@ -15,6 +15,7 @@ import { PendingDeletions } from '../Admin/Erasure/PendingDeletions.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
 import { OpenMonthNote } from '../Payroll/OpenMonthNote.js';
 import { HomeHeader } from './Pages/HomeHeader.js';
+import { LeadPrompts } from './Pages/LeadPrompts.js';
 import { PlanPrompts } from './Pages/PlanPrompts.js';
 import { Tiles } from './Pages/Tiles.js';
 import { Widgets } from './Pages/Widgets.js';
@@ -53,6 +54,7 @@ export const HomeScreen = ({ navigation }) => {
               shortcuts={
                 <>
                   <PlanPrompts />
+                  <LeadPrompts />
                   <Tiles />
                 </>
               }

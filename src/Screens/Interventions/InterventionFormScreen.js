@@ -35,6 +35,8 @@ const blankFor = (
   // An agent's draft may be finished on another day, so it holds no date.
   date: isLead(me) ? today : null,
   checkId: params.checkId ?? null,
+  requestId: params.requestId ?? null,
+  reportId: params.reportId ?? null,
 });
 
 const InterventionForm = ({ record, route, navigation }) => {
@@ -68,7 +70,13 @@ const InterventionForm = ({ record, route, navigation }) => {
     edit: editIntervention,
     record,
     blank: blankFor(params, me, useToday()),
-    draftName: record?.id ?? params.checkId ?? params.siteId ?? 'new',
+    draftName:
+      record?.id ??
+      params.checkId ??
+      params.requestId ??
+      params.reportId ??
+      params.siteId ??
+      'new',
     savedMessage: t('interventions.saved'),
     onSaved: record ? undefined : handleCreated,
   });

@@ -17,6 +17,7 @@ import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import { ClientSharing } from '../ClientReports/ClientSharing.js';
 import { VisitProofButton } from '../ClientReports/VisitProofButton.js';
 import { SiteInstructions } from '../Planning/Controls/SiteInstructions.js';
+import { ReworkSource } from '../Rework/ReworkSource.js';
 import { useInterventionMenu } from './Controls/InterventionMenu.js';
 import { WorkActions } from './Controls/WorkActions.js';
 import { ClockNote } from './Pages/ClockNote.js';
@@ -97,6 +98,7 @@ const Intervention = ({ record: intervention }) => {
         <ClientSharing entity="interventions" record={intervention} />
       )}
       <LinkedCheck id={checkId} />
+      <ReworkSource intervention={intervention} />
       {steps.length > 0 && <SiteInstructions siteId={siteId} />}
       <Tasks {...work} isEditable={steps.length > 0} />
       <WorkTimeline {...work} />

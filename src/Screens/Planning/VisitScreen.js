@@ -15,6 +15,7 @@ import { useOpen } from '../../Navigation/useOpen.js';
 import { CancelVisitButton } from '../Interventions/Controls/CancelVisitButton.js';
 import { WorkActions } from '../Interventions/Controls/WorkActions.js';
 import { useSteps } from '../Interventions/useSteps.js';
+import { UnstartedVisitReports } from '../Reports/Pages/UnstartedVisitReports.js';
 import { CoverQuestions } from '../Requests/Cover/CoverQuestions.js';
 import { HistoryNote } from './Controls/HistoryNote.js';
 import { SiteInstructions } from './Controls/SiteInstructions.js';
@@ -56,6 +57,7 @@ const PlannedVisit = ({ visit, history }) => {
       <Crew visit={visit} />
       <LeadButtons visit={visit} changes={changes} />
       <PlannedTasks visit={visit} />
+      {isWorkable && <UnstartedVisitReports intervention={intervention} />}
       {isWorkable && <CancelVisitButton intervention={intervention} />}
       {changes.sheet}
     </Screen>

@@ -17,6 +17,7 @@ import { NextSteps } from './Pages/NextSteps.js';
 import { StepsTaken } from './Pages/StepsTaken.js';
 import { VoidButton } from './Pages/VoidButton.js';
 import { selectCheckNames } from './selectors.js';
+import { SignatureSection } from './Signature/SignatureSection.js';
 
 const Check = ({ record: check, navigation }) => {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ const Check = ({ record: check, navigation }) => {
       )}
       <PhotoSection ids={photoIds} />
       <ItemResults items={check.items} />
+      <SignatureSection check={check} />
       <ClientSharing entity="quality-checks" record={check} />
       <StepsTaken check={check} />
       {canEdit && <NextSteps check={check} />}

@@ -20,6 +20,8 @@ import { useSearch } from '../../Hooks/useSearch.js';
 import { CheckFilters } from './Controls/CheckFilters.js';
 import { CheckRing, CheckStatus } from './Controls/CheckMarks.js';
 import { ScoreTrend } from './Controls/ScoreTrend.js';
+import { QualityViews } from './Due/QualityViews.js';
+import { selectHasInspections } from './Due/selectors.js';
 import { CheckItem } from './Items/CheckItem.js';
 import { UnfinishedChecks } from './Pages/UnfinishedChecks.js';
 import { VOIDED, selectCheckSearchTexts, selectChecks } from './selectors.js';
@@ -69,6 +71,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const canCreate = useCan(createCheck);
+  const hasInspections = useRecordSelector(selectHasInspections);
   const [query, setQuery] = useState('');
   const { siteId, agentId, band } = params;
   const period = Object.keys(PERIODS).find(name => name === params.period);
@@ -110,6 +113,7 @@ export const ChecksScreen = ({ navigation, route: { params = {} } }) => {
         onChange: setQuery,
         placeholder: t('quality.search'),
       }}
+      views={canCreate && hasInspections && <QualityViews value="checks" />}
       chips={<CheckFilters filters={filters} onChange={navigation.setParams} />}
       create={
         canCreate && {

@@ -2,12 +2,13 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { CheckFormScreen } from './CheckFormScreen.js';
 import { CheckScreen } from './CheckScreen.js';
 import { ChecksScreen } from './ChecksScreen.js';
+import { QualityScreen } from './QualityScreen.js';
 
 export const qualityRoutes = [
   {
     name: 'Quality',
     path: 'quality',
-    getComponent: () => ChecksScreen,
+    getComponent: () => QualityScreen,
     isFor: isLead,
   },
   {

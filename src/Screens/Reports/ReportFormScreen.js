@@ -9,19 +9,23 @@ import {
 import { useState } from 'react';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
+import { Card } from '../../Controls/Card.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
+import { SwitchField } from '../../Controls/Forms/SwitchField.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { selectRecords } from '../../Redux/selectors.js';
-import { InterventionField } from './Controls/InterventionField.js';
 import {
   ReportDrafts,
   getNewDraftName,
   useReportDrafts,
 } from './Controls/ReportDrafts.js';
+import { ReportPlaceFields } from './Controls/ReportPlaceFields.js';
 import { TitleSuggestions } from './Controls/TitleSuggestions.js';
+import { selectVisitWork } from './selectors.js';
+import { useSubmitReport } from './useSubmitReport.js';
 
 const OtherDrafts = ({ draftName }) => {
   const navigation = useNavigation();
@@ -33,21 +37,37 @@ const OtherDrafts = ({ draftName }) => {
   );
 };
 
+const buildBlankReport = (records, params, { user, timeZone }) => {
+  const { assignmentId, date, cancelReason } = params;
+  const visit = assignmentId ? { assignmentId, date } : null;
+  // An empty `interventionId` param selects no link, even while a clock is running.
+  const linkedId =
+    params.interventionId ?? runningInterventionOf(records, user.id)?.id;
+  return {
+    title: cancelReason ?? '',
+    body: '',
+    photoIds: [],
+    interventionId: visit ? null : linkedId || null,
+    siteId: selectVisitWork(records, visit, timeZone)?.siteId ?? null,
+    visit,
+    needsAction: Boolean(cancelReason),
+    cancelsVisit: Boolean(cancelReason),
+  };
+};
+
 const ReportForm = ({ record, route: { params = {} } }) => {
   const { t } = useTranslation();
   const { store, account } = useUserSession();
-  const getRunningId = () =>
-    runningInterventionOf(selectRecords(store.getState()), account.user.id)?.id;
-  // An empty `interventionId` param selects no link, even while a clock is running.
-  const [interventionId] = useState(
-    () => (params.interventionId ?? getRunningId()) || null,
+  const [blank] = useState(() =>
+    buildBlankReport(selectRecords(store.getState()), params, account),
   );
-  const draftName = record?.id ?? getNewDraftName(interventionId);
+  const draftName = record?.id ?? getNewDraftName(blank);
   const form = useRecordForm({
     create: createReport,
     edit: editReport,
     record,
-    blank: { title: '', body: '', photoIds: [], interventionId },
+    blank,
+    submitCommand: useSubmitReport(),
     draftName,
     savedMessage: t('reports.saved'),
   });
@@ -79,7 +99,15 @@ const ReportForm = ({ record, route: { params = {} } }) => {
         multiline
       />
       <PhotoField />
-      <InterventionField />
+      <Card>
+        <SwitchField
+          name="needsAction"
+          icon="alert-outline"
+          title={t('fieldNames.needsAction')}
+          subtitle={t('reportActions.hint')}
+        />
+      </Card>
+      <ReportPlaceFields isNew={!record} />
     </FormScreen>
   );
 };

@@ -1,3 +1,4 @@
+import { isLead } from '@tidyround/domain/people/roles';
 import { editReport } from '@tidyround/domain/reports/reports';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
@@ -13,15 +14,20 @@ import { SyncMark } from '../../Controls/Sync/SyncMark.js';
 import { Text } from '../../Controls/Text.js';
 import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
+import { useMe } from '../../Hooks/useRecords.js';
 import { ClientSharing } from '../ClientReports/ClientSharing.js';
+import { ReworkSummary } from '../Rework/ReworkSummary.js';
 import { EditedMark } from './Controls/EditedMark.js';
 import { EarlierVersions } from './Pages/EarlierVersions.js';
 import { LinkedIntervention } from './Pages/LinkedIntervention.js';
+import { NamedSite } from './Pages/NamedSite.js';
+import { ReportActions } from './Pages/ReportActions.js';
 
 const Report = ({ record: report, navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, title, body, photoIds, interventionId, flags } = report;
+  const me = useMe();
   const edit = useCan(editReport, report) && {
     icon: 'pencil-outline',
     label: t('common.edit'),
@@ -50,13 +56,22 @@ const Report = ({ record: report, navigation }) => {
           {t(`reports.flags.${flag}`)}
         </Note>
       ))}
-      {interventionId && <LinkedIntervention id={interventionId} />}
+      {interventionId ? (
+        <LinkedIntervention id={interventionId} />
+      ) : (
+        <NamedSite report={report} />
+      )}
       {Boolean(body) && (
         <Section icon="text" title={t('fieldNames.body')}>
           <Text selectable>{body}</Text>
         </Section>
       )}
-      <PhotoSection ids={photoIds} />
+      {isLead(me) ? (
+        <ReworkSummary source={report} linkField="reportId" />
+      ) : (
+        <PhotoSection ids={photoIds} />
+      )}
+      <ReportActions report={report} />
       <ClientSharing entity="reports" record={report} />
       <EarlierVersions history={report.history} />
     </Screen>

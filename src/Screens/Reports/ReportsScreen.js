@@ -1,6 +1,7 @@
 import { isLead } from '@tidyround/domain/people/roles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
+import { Chip } from '../../Controls/Chips.js';
 import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
@@ -11,7 +12,11 @@ import { useSearch } from '../../Hooks/useSearch.js';
 import { ReportDrafts, useReportDrafts } from './Controls/ReportDrafts.js';
 import { buildReportColumns } from './Items/reportColumns.js';
 import { ReportItem } from './Items/ReportItem.js';
-import { selectReportSearchTexts, selectReports } from './selectors.js';
+import {
+  selectActionReportCount,
+  selectReportSearchTexts,
+  selectReports,
+} from './selectors.js';
 
 const renderCard = ({ id }) => <ReportItem id={id} />;
 
@@ -22,9 +27,15 @@ export const ReportsScreen = ({ navigation, route }) => {
   const sites = useAll('sites');
   const authors = useReachedPeople();
   const drafts = useReportDrafts();
-  const { siteId, authorId } = route.params ?? {};
+  const { siteId, authorId, show } = route.params ?? {};
+  const needsAction = show === 'action';
+  const actionCount = useRecordSelector(selectActionReportCount);
   const [query, setQuery] = useState('');
-  const reports = useRecordSelector(selectReports, { siteId, authorId });
+  const reports = useRecordSelector(selectReports, {
+    siteId,
+    authorId,
+    needsAction,
+  });
   const matchingReports = useSearch(reports, selectReportSearchTexts, query);
   const columns = useMemo(() => buildReportColumns(t, format), [t, format]);
 
@@ -43,6 +54,19 @@ export const ReportsScreen = ({ navigation, route }) => {
       }}
       chips={
         <>
+          {isLead(me) && (actionCount > 0 || needsAction) && (
+            <Chip
+              role="checkbox"
+              title={t('fieldNames.needsAction')}
+              count={actionCount}
+              isSelected={needsAction}
+              onPress={() =>
+                navigation.setParams({
+                  show: needsAction ? undefined : 'action',
+                })
+              }
+            />
+          )}
           <RecordFilter
             title={t('fieldNames.siteId')}
             records={sites}
@@ -68,7 +92,7 @@ export const ReportsScreen = ({ navigation, route }) => {
         drafts.length > 0 && <ReportDrafts drafts={drafts} onOpen={openForm} />
       }
       items={matchingReports}
-      isFiltered={Boolean(siteId || authorId)}
+      isFiltered={Boolean(siteId || authorId || needsAction)}
       renderCard={renderCard}
       columns={columns}
       onOpen={openReport}

@@ -1,3 +1,11 @@
+import { isUnstartedVisit } from '@tidyround/domain/interventions/interventions';
+import { canCancel } from '@tidyround/domain/interventions/steps';
+import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
+import { findVisit } from '@tidyround/domain/planning/visits';
+import {
+  awaitsAction,
+  getReportSiteId,
+} from '@tidyround/domain/reports/action';
 import { newestFirst, sortBy } from '@tidyround/domain/text/sorting';
 import { joinLabels } from '../../Controls/Text.js';
 import { selectUserNames } from '../../Redux/selectUserNames.js';
@@ -5,27 +13,41 @@ import { selectUserNames } from '../../Redux/selectUserNames.js';
 // A manager's device holds thousands. Any other offers "Add report" on its own screen.
 const MAX_INTERVENTION_OPTIONS = 100;
 
-export const selectReportSiteId = (records, { interventionId }) =>
-  records.get('interventions', interventionId)?.siteId;
-
 const selectReportNames = (records, report) => ({
   authorName: records.get('users', report.authorId)?.displayName,
-  siteName: records.get('sites', selectReportSiteId(records, report))?.name,
+  siteName: records.get('sites', getReportSiteId(records, report))?.name,
 });
 
-export const selectReports = (records, { siteId, authorId }) =>
+export const selectReports = (records, { siteId, authorId, needsAction }) =>
   newestFirst(
     records
       .all('reports')
       .filter(
         report =>
-          (!siteId || selectReportSiteId(records, report) === siteId) &&
+          (!siteId || getReportSiteId(records, report) === siteId) &&
+          (!needsAction || awaitsAction(report)) &&
           (!authorId || report.authorId === authorId),
       ),
   );
 
+export const selectActionReportCount = records =>
+  records.all('reports').filter(awaitsAction).length;
+
+/** Includes the reports that named the visit before it was started. */
 export const selectInterventionReportIds = (records, interventionId) =>
-  newestFirst(records.where('reports', { interventionId })).map(({ id }) => id);
+  newestFirst([
+    ...records.where('reports', { interventionId }),
+    ...records
+      .where('reports', { interventionId: null })
+      .filter(({ visit }) => visit?.id === interventionId),
+  ]).map(({ id }) => id);
+
+/** The stored or unstarted intervention of `namedVisit`, `{ assignmentId, date }`, if any. */
+export const selectVisitWork = (records, namedVisit, timeZone) => {
+  const visit =
+    namedVisit && findVisit(records, namedVisit.assignmentId, namedVisit.date);
+  return visit && interventionOf(visit, { records, timeZone });
+};
 
 export const selectReportSearchTexts = (records, report) => {
   const { authorName, siteName } = selectReportNames(records, report);
@@ -74,4 +96,9 @@ export const selectInterventionOptions = (
     value: id,
     ...selectInterventionLabel(records, id, { format, t }),
   }));
+};
+
+export const selectCanCancelVisit = (records, namedVisit, context) => {
+  const work = selectVisitWork(records, namedVisit, context.timeZone);
+  return Boolean(work) && isUnstartedVisit(work) && canCancel(work, context);
 };

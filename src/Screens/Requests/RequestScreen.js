@@ -1,6 +1,10 @@
 import { photoIdsOf } from '@tidyround/domain/photos/attachments';
 import { moveRequest } from '@tidyround/domain/requests/processing';
-import { nextStatusOf } from '@tidyround/domain/requests/requests';
+import {
+  isComplaint,
+  isUnresolved,
+  nextStatusOf,
+} from '@tidyround/domain/requests/requests';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
 import { Card } from '../../Controls/Card.js';
@@ -16,7 +20,8 @@ import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { useOpenPage } from '../../Navigation/useOpenPage.js';
-import { ClientSharing } from '../ClientReports/ClientSharing.js';
+import { Complaint } from '../Complaints/Complaint.js';
+import { NewComplaintCard } from '../Complaints/NewComplaintCard.js';
 import { NextStep } from './Controls/NextStep.js';
 import { RequestStatus } from './Controls/RequestStatus.js';
 import { WithdrawButton } from './Controls/WithdrawButton.js';
@@ -68,15 +73,20 @@ const Request = ({ record: request }) => {
         <ReturnableVisits request={request} />
       )}
       <PhotoSection ids={photoIdsOf(request)} />
-      <ClientSharing entity="requests" record={request} />
+      {type === 'incident' && isProcessor && isUnresolved(request) && (
+        <NewComplaintCard requestId={request.id} />
+      )}
       <RequestHistory request={request} />
       <WithdrawButton request={request} />
     </Screen>
   );
 };
 
+const RequestOrComplaint = props =>
+  isComplaint(props.record) ? <Complaint {...props} /> : <Request {...props} />;
+
 export const RequestScreen = withRecord(
   'requests',
   'requests.request',
-  Request,
+  RequestOrComplaint,
 );

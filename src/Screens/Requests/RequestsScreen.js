@@ -7,19 +7,23 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
-import { FilterChip } from '../../Controls/Lists/FilterChip.js';
+import { Column } from '../../Controls/Layout.js';
+import { FilterChip, RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { RecordName } from '../../Controls/RecordName.js';
 import { useFormat } from '../../Hooks/useFormat.js';
-import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { useAll, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useSearch } from '../../Hooks/useSearch.js';
+import { NewComplaintCard } from '../Complaints/NewComplaintCard.js';
 import { RequestStatus } from './Controls/RequestStatus.js';
 import { CoverCard } from './Cover/CoverCard.js';
 import { RequestItem, RequestSummary } from './Items/RequestItem.js';
 import { selectRequestSearchTexts, selectRequests } from './selectors.js';
 
 const LISTS = ['ongoing', 'resolved', 'closed'];
+
+const LEAD_FILTER_TYPES = [...REQUEST_TYPES, 'complaint'];
 
 const getListName = request =>
   isUnresolved(request) ? 'ongoing' : request.status;
@@ -28,11 +32,12 @@ export const RequestsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
-  const { type, status } = route.params ?? {};
+  const sites = useAll('sites');
+  const { type, siteId, status } = route.params ?? {};
   const shownList = LISTS.includes(status) ? status : 'ongoing';
   const [query, setQuery] = useState('');
   const requests = useSearch(
-    useRecordSelector(selectRequests, type),
+    useRecordSelector(selectRequests, { type, siteId }),
     selectRequestSearchTexts,
     query,
   );
@@ -81,13 +86,25 @@ export const RequestsScreen = ({ navigation, route }) => {
       ))}
       <FilterChip
         title={t('fieldNames.type')}
-        options={REQUEST_TYPES.map(value => ({
-          value,
-          title: t(`requests.types.${value}`),
-        }))}
+        options={(isLead(me) ? LEAD_FILTER_TYPES : REQUEST_TYPES).map(
+          value => ({
+            value,
+            title: t(`requests.types.${value}`),
+          }),
+        )}
         value={type}
         onChange={value => navigation.setParams({ type: value ?? undefined })}
       />
+      {isLead(me) && (
+        <RecordFilter
+          title={t('fieldNames.siteId')}
+          records={sites}
+          value={siteId}
+          onChange={value =>
+            navigation.setParams({ siteId: value ?? undefined })
+          }
+        />
+      )}
     </>
   );
 
@@ -105,10 +122,17 @@ export const RequestsScreen = ({ navigation, route }) => {
         label: t('requests.new'),
         onPress: () => navigation.navigate('RequestForm'),
       }}
-      header={isLead(me) && <CoverCard />}
+      header={
+        isLead(me) && (
+          <Column gap={10}>
+            <CoverCard />
+            <NewComplaintCard />
+          </Column>
+        )
+      }
       listKey={shownList}
       items={filterByList(shownList)}
-      isFiltered={Boolean(type)}
+      isFiltered={Boolean(type || siteId)}
       renderCard={({ id }) => <RequestItem id={id} />}
       columns={columns}
       onOpen={open}

@@ -2,6 +2,7 @@ export const TYPE_LOOKS = {
   absence: { icon: 'calendar-remove-outline' },
   equipment: { icon: 'vacuum-outline' },
   incident: { icon: 'alert-outline', tone: 'bad' },
+  complaint: { icon: 'account-alert-outline', tone: 'bad' },
   other: { icon: 'message-text-outline' },
 };
 

@@ -1,6 +1,7 @@
 import {
   assigneeOf,
   canProcess,
+  getRequestKind,
   isUnresolved,
   requestAwaits,
 } from '@tidyround/domain/requests/requests';
@@ -19,14 +20,23 @@ const countAwaitingRequests = createRecordSelector(
 export const selectRequestCount = state =>
   countAwaitingRequests(selectRecords(state), selectMe(state));
 
-export const selectRequests = (records, type) =>
+export const selectRequests = (records, { type, siteId }) =>
   newestFirst(
-    type ? records.where('requests', { type }) : records.all('requests'),
+    records
+      .all('requests')
+      .filter(
+        request =>
+          (!type ||
+            type === request.type ||
+            type === getRequestKind(request)) &&
+          (!siteId || request.siteId === siteId),
+      ),
   );
 
 export const selectRequestSearchTexts = (records, request) => [
   request.subject,
   request.description,
+  request.complainant,
   records.get('users', request.authorId)?.displayName,
   records.get('sites', request.siteId)?.name,
 ];

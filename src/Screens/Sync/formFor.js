@@ -21,5 +21,6 @@ export const formFor = (write, records) => {
   if (!stillFits || !isFromForm(write)) return null;
 
   const edited = isEdit && { id: recordId, ...(body.on && { date: body.on }) };
-  return [RECORD_SCREENS[entity].form, { rejectedWriteId: id, ...edited }];
+  const form = body.complainant ? 'ComplaintForm' : RECORD_SCREENS[entity].form;
+  return [form, { rejectedWriteId: id, ...edited }];
 };

@@ -49,6 +49,7 @@ export const createRouteRecords = async company => {
   return {
     Visit: assignment,
     Intervention: intervention,
+    CompleteRework: intervention,
     Scan: intervention,
     Person: agent,
     PersonMonth: agent,

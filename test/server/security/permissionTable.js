@@ -55,6 +55,7 @@ GET /photos/:id/file request        | yes 404  404   404 | yes yes  404   404 | 
 GET /reports/:id/pdf                | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /quality-checks/:id/pdf         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /interventions/:id/pdf          | 403 403  403   403 | yes yes  404   404 | yes yes  yes   404
+GET /requests/:id/pdf               | 403 403  403   403 | yes yes  404   404 | yes yes  yes   404
 GET /visits                         | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 GET /hours json                     | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 GET /hours csv                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no

@@ -85,6 +85,14 @@ export const VIEW_OPERATIONS = {
   'GET /reports/:id/pdf': buildGet('reports'),
   'GET /quality-checks/:id/pdf': buildGet('quality-checks'),
   'GET /interventions/:id/pdf': buildGet('interventions'),
+  'GET /requests/:id/pdf': async subject => {
+    const body = await buildBody('requests', subject, {
+      type: 'incident',
+      complainant: 'A tenant',
+      onBehalfOf: subject.user.id,
+    });
+    return { id: (await subject.admin.create('requests', body)).id };
+  },
   'GET /visits': async subject => ({
     query: PERIOD,
     hasContent: containsId((await createRecord('assignments', subject)).id),

@@ -63,6 +63,14 @@ const ROWS = {
     people: [request.authorId],
     target: ['Request', { id: request.id }],
   }),
+  complaints: complaint => ({
+    icon: 'account-alert-outline',
+    title: complaint.subject,
+    detail: complaint.complainant,
+    status: <RequestStatus request={complaint} />,
+    people: [],
+    target: ['Request', { id: complaint.id }],
+  }),
   reports: report => ({
     leading: <ReportPicture report={report} size={38} />,
     people: [report.authorId],

@@ -16,11 +16,12 @@ const TITLES = {
   extraJobs: 'insights.extraWork',
   checks: 'insights.checks',
   reports: 'menu.Reports',
+  complaints: 'complaints.complaints',
 };
 
 const listsOf = (history, today) => {
   const all = newestFirst(
-    ['visits', 'extraJobs', 'checks', 'reports']
+    ['visits', 'extraJobs', 'checks', 'reports', 'complaints']
       .flatMap(kind => history[kind].map(entry => ({ ...entry, kind })))
       .filter(({ date }) => date <= today),
     'date',

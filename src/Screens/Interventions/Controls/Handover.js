@@ -1,4 +1,8 @@
-import { isClosed } from '@tidyround/domain/interventions/interventions';
+import { useNavigation } from '@react-navigation/native';
+import {
+  isClosed,
+  isRework,
+} from '@tidyround/domain/interventions/interventions';
 import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { useUserSession } from '../../../Context/Engine.js';
@@ -13,10 +17,15 @@ import { CompletionSummary } from './CompletionSummary.js';
 const HandoverSheet = ({ running, onChoose, onClose }) => {
   const { t } = useTranslation();
   const { account } = useUserSession();
+  const navigation = useNavigation();
   const getButtonProps = step => ({
     title: t(`interventions.handover.${step}`),
     onPress: async () => {
-      await onChoose([buildTapWrite(running, step, account.timeZone)]);
+      if (step === 'complete' && isRework(running)) {
+        navigation.navigate('CompleteRework', { id: running.id });
+      } else {
+        await onChoose([buildTapWrite(running, step, account.timeZone)]);
+      }
       onClose();
     },
   });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isRework } from '@tidyround/domain/interventions/interventions';
 import { STEP_STATUSES } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -74,6 +75,9 @@ export const WorkActions = ({ intervention, onStarted }) => {
     stopClocks: true,
   };
   const pressStep = step => {
+    if (step === 'complete' && isRework(intervention)) {
+      return navigation.navigate('CompleteRework', { id: intervention.id });
+    }
     if (needsConfirmation[step]) {
       return setConfirmation({ step, id: intervention.id });
     }

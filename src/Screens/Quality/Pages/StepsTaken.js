@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { sortBy } from '@tidyround/domain/text/sorting';
-import { capitalise } from '@tidyround/domain/translations/formats';
 import { useCallback } from 'react';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
-import { Row } from '../../../Controls/Row.js';
-import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
 import { AppointmentLink } from '../../Appointments/Items/AppointmentLink.js';
-import { InterventionStatus } from '../../Interventions/Controls/InterventionStatus.js';
+import { ReworkRow } from '../../Rework/ReworkRow.js';
 import { CheckLink } from '../Items/CheckLink.js';
 
 const inOrder = records => sortBy(records, ({ createdAt }) => createdAt);
@@ -18,8 +14,6 @@ const inOrder = records => sortBy(records, ({ createdAt }) => createdAt);
 /** The rework, appointments and re-checks that are linked to a check, and where each stands. */
 export const StepsTaken = ({ check: { id: checkId, recheckOf } }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const navigation = useNavigation();
   const { history } = useUserSession();
   const earlier = useRecord('quality-checks', recheckOf);
   const rework = useWhere('interventions', { checkId });
@@ -40,15 +34,8 @@ export const StepsTaken = ({ check: { id: checkId, recheckOf } }) => {
   return (
     <Section icon="link-variant" title={t('fieldNames.followUp')}>
       {earlier && <CheckLink check={earlier} title={t('quality.original')} />}
-      {inOrder(rework).map(({ id, date, status }) => (
-        <Row
-          key={id}
-          icon="broom"
-          title={t('quality.rework')}
-          subtitle={capitalise(format.day(date))}
-          status={<InterventionStatus status={status} />}
-          onPress={() => navigation.push('Intervention', { id })}
-        />
+      {inOrder(rework).map(work => (
+        <ReworkRow key={work.id} rework={work} />
       ))}
       {inOrder(appointments).map(appointment => (
         <AppointmentLink key={appointment.id} appointment={appointment} />

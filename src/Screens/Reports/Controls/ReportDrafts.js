@@ -1,3 +1,4 @@
+import { getReportSiteId } from '@tidyround/domain/reports/action';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useTranslation } from '../../../Context/Language.js';
 import {
@@ -6,20 +7,30 @@ import {
 } from '../../../Controls/Forms/DraftCard.js';
 import { Column } from '../../../Controls/Layout.js';
 import { joinLabels } from '../../../Controls/Text.js';
-import { useRecord } from '../../../Hooks/useRecords.js';
+import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { selectRecords } from '../../../Redux/selectors.js';
 
 const NEW_PREFIX = 'new_';
+const VISIT_PREFIX = `${NEW_PREFIX}visit_`;
 
-/** New reports have one draft per intervention, so restoring one cannot change the link. */
-export const getNewDraftName = interventionId =>
-  NEW_PREFIX + (interventionId ?? '');
+/** New reports have one draft per intervention or visit, so restoring one cannot change the link. */
+export const getNewDraftName = ({ interventionId, visit }) =>
+  visit
+    ? `${VISIT_PREFIX}${visit.assignmentId}_${visit.date}`
+    : NEW_PREFIX + (interventionId ?? '');
 
 // The draft of an edit is named by its report's id.
-const getFormParams = draftName =>
-  draftName.startsWith(NEW_PREFIX)
+const getFormParams = draftName => {
+  if (draftName.startsWith(VISIT_PREFIX)) {
+    const [assignmentId, date] = draftName
+      .slice(VISIT_PREFIX.length)
+      .split('_');
+    return { assignmentId, date };
+  }
+  return draftName.startsWith(NEW_PREFIX)
     ? { interventionId: draftName.slice(NEW_PREFIX.length) }
     : { id: draftName };
+};
 
 const hasContent = ({ title, body, photoIds }) =>
   Boolean(title || body) || photoIds.length > 0;
@@ -41,8 +52,7 @@ export const useReportDrafts = () => {
 
 const ReportDraft = ({ values, onPress }) => {
   const { t } = useTranslation();
-  const intervention = useRecord('interventions', values.interventionId);
-  const site = useRecord('sites', intervention?.siteId);
+  const site = useRecord('sites', useRecordSelector(getReportSiteId, values));
   const photoCount = values.photoIds.length;
   return (
     <DraftCard

@@ -6,13 +6,16 @@ import { useParentForm } from '../../../Controls/Forms/Field.js';
 
 const SUGGESTIONS = ['done', 'damage', 'leak', 'noAccess', 'supplies'];
 
+const ACTION_SUGGESTIONS = ['damage', 'leak', 'noAccess'];
+
 /** Common titles, one tap each, for as long as the title is empty. */
 export const TitleSuggestions = () => {
   const { t } = useTranslation();
   const { control, setValue, clearErrors } = useParentForm();
   const hasTitle = useWatch({ control, name: 'title', compute: Boolean });
-  const chooseTitle = title => {
-    setValue('title', title);
+  const chooseTitle = name => {
+    setValue('title', t(`reports.suggestions.${name}`));
+    setValue('needsAction', ACTION_SUGGESTIONS.includes(name));
     clearErrors('title');
   };
   if (hasTitle) return null;
@@ -23,8 +26,12 @@ export const TitleSuggestions = () => {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ gap: 8 }}
     >
-      {SUGGESTIONS.map(name => t(`reports.suggestions.${name}`)).map(title => (
-        <Chip key={title} title={title} onPress={() => chooseTitle(title)} />
+      {SUGGESTIONS.map(name => (
+        <Chip
+          key={name}
+          title={t(`reports.suggestions.${name}`)}
+          onPress={() => chooseTitle(name)}
+        />
       ))}
     </ScrollView>
   );

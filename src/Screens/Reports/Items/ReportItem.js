@@ -14,6 +14,7 @@ import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { ActionMark } from '../Controls/ActionMark.js';
 import { EditedMark } from '../Controls/EditedMark.js';
 import { selectReportRow } from '../selectors.js';
 
@@ -32,10 +33,12 @@ export const ReportPicture = ({ report: { photoIds }, size }) =>
     <PicturePlaceholder size={size} />
   );
 
-export const ReportMarks = ({ report: { id, flags, history } }) => {
+export const ReportMarks = ({ report }) => {
   const { t } = useTranslation();
+  const { id, flags, history } = report;
   return (
     <>
+      {report.needsAction && <ActionMark report={report} />}
       {flags.length > 0 && (
         <StatusChip
           icon="flag-outline"

@@ -1,14 +1,11 @@
+import { getReportSiteId } from '@tidyround/domain/reports/action';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { RecordName } from '../../../Controls/RecordName.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { selectReportSiteId } from '../selectors.js';
 import { ReportMarks, ReportPicture } from './ReportItem.js';
 
 const SiteCell = ({ report }) => (
-  <RecordName
-    entity="sites"
-    id={useRecordSelector(selectReportSiteId, report)}
-  />
+  <RecordName entity="sites" id={useRecordSelector(getReportSiteId, report)} />
 );
 
 export const buildReportColumns = (t, format) => [

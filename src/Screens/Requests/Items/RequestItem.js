@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getRequestKind } from '@tidyround/domain/requests/requests';
 import { memo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
@@ -14,18 +15,19 @@ import { useDaysText } from '../useDaysText.js';
 export const RequestSummary = ({ request }) => {
   const { t } = useTranslation();
   const daysText = useDaysText();
-  const { type, subject, firstDay } = request;
+  const { subject, firstDay } = request;
+  const kind = getRequestKind(request);
   const site = useRecord('sites', request.siteId);
   return (
     <>
-      <IconCircle {...TYPE_LOOKS[type]} />
+      <IconCircle {...TYPE_LOOKS[kind]} />
       <Column fill style={{ marginStart: 4 }}>
         <Text variant="title" numberOfLines={2}>
           {subject}
         </Text>
         <Text variant="secondary">
           {joinLabels(
-            t(`requests.types.${type}`),
+            t(`requests.types.${kind}`),
             firstDay ? daysText(request) : site?.name,
           )}
         </Text>

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../../Context/Language.js';
 import { PageAction } from '../../../Controls/RecordPage/PageAction.js';
-import { LabelAction } from '../../Presence/LabelAction.js';
 import { ClientReportAction } from '../../ClientReports/ClientReportAction.js';
+import { ComplaintAction } from '../../Complaints/ComplaintAction.js';
+import { LabelAction } from '../../Presence/LabelAction.js';
 
 export const SiteActions = ({ site }) => {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export const SiteActions = ({ site }) => {
           }
         />
       )}
+      <ComplaintAction site={site} />
       <ClientReportAction site={site} />
     </>
   );

@@ -1,4 +1,5 @@
 import { FigureTiles } from '../../../Controls/RecordPage/FigureTile.js';
+import { ComplaintsFigure } from '../../Complaints/ComplaintsFigure.js';
 import { MarginFigures } from '../../Contracts/MarginFigures.js';
 import { LastCheckFigure } from '../Figures/LastCheckFigure.js';
 import { VisitsFigure } from '../Figures/VisitsFigure.js';
@@ -8,5 +9,6 @@ export const SiteFigures = ({ site }) => (
     <VisitsFigure site={site} />
     <MarginFigures site={site} />
     <LastCheckFigure site={site} />
+    <ComplaintsFigure site={site} />
   </FigureTiles>
 );

@@ -14,6 +14,7 @@ import { Row } from '../../../Controls/Row.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { useAll, useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { SiteTermsCard } from '../../Contracts/SiteTermsCard.js';
+import { InspectionIntervalRow } from '../../Quality/Due/InspectionIntervalRow.js';
 import { ArchivedMark } from '../Controls/ArchivedMark.js';
 
 const Sectors = ({ siteId }) => {
@@ -92,6 +93,8 @@ export const SiteSetup = ({ site }) => {
               template ? { id: template.id } : { siteId: id },
             )}
           />
+          <Divider />
+          <InspectionIntervalRow site={site} />
         </Card>
       </CardColumn>
     </CardColumns>

@@ -1,0 +1,17 @@
+import { isLead } from '@tidyround/domain/people/roles';
+import { CompleteReworkScreen } from '../Rework/CompleteReworkScreen.js';
+import { ComplaintFormScreen } from './ComplaintFormScreen.js';
+
+export const complaintRoutes = [
+  {
+    name: 'ComplaintForm',
+    path: 'complaints/form',
+    getComponent: () => ComplaintFormScreen,
+    isFor: isLead,
+  },
+  {
+    name: 'CompleteRework',
+    path: 'interventions/:id/complete',
+    getComponent: () => CompleteReworkScreen,
+  },
+];
