@@ -89,5 +89,11 @@ export const photoFiles = {
     await removeIfThere(markOf(id));
   },
 
+  removeViewed: async names => {
+    for (const name of names) {
+      if (!(await exists(markOf(name)))) await removeIfThere(pathOf(name));
+    }
+  },
+
   clearViewed: () => trimViewed(0),
 };

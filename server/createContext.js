@@ -2,6 +2,7 @@ import { createCallerLoader } from './auth/callerLoader.js';
 import { createThrottle } from './auth/throttle.js';
 import { describeTables } from './db/tables.js';
 import { createLog } from './log.js';
+import { sendPush } from './push/sendPush.js';
 import { createStore } from './records/store.js';
 
 const systemClock = { now: () => new Date().toISOString() };
@@ -17,7 +18,13 @@ export const createContext = async ({
   trustProxy = false,
 }) => {
   const tables = await describeTables(pool);
-  const store = createStore({ pool, tables, clock, log });
+  // Not awaited, so that a slow or failing channel delays no write.
+  const onNotified = notified => {
+    sendPush({ pool, store, channels }, notified).catch(error =>
+      log.error({ err: error }, 'push failed'),
+    );
+  };
+  const store = createStore({ pool, tables, clock, log, onNotified });
   const callerLoader = createCallerLoader({ pool, tables, clock });
   const throttle = createThrottle(pool);
   return {
@@ -30,6 +37,7 @@ export const createContext = async ({
     trustProxy,
     tables,
     store,
+    onNotified,
     callerLoader,
     throttle,
   };

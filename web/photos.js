@@ -90,6 +90,11 @@ export const photos = {
 
   remove: id => del(id, kept),
 
+  removeViewed: names => {
+    names.forEach(forgetAddress);
+    return viewedPhotos.remove(names);
+  },
+
   clearViewed: () => {
     [...addresses.keys()].forEach(forgetAddress);
     return viewedPhotos.clear();

@@ -26,5 +26,7 @@ export const viewedPhotos = {
     if (keptCount++ % TRIM_EVERY === 0) await trim();
   },
 
+  remove: names => delMany(names, store),
+
   clear: () => clear(store),
 };

@@ -15,12 +15,33 @@ const INSTRUCTIONS = {
     'Use the service entrance and the goods lift. No vacuuming before 07:00.',
 };
 
-export const addInstructions = async ({ create, at, people, placeOf }) => {
+const TRANSLATIONS = {
+  'Harbour Point': [
+    {
+      language: 'fr',
+      text: 'Porte latérale sur Rope Lane, code 4821. Les clés sont à l’accueil. Le local de ménage est à côté des ascenseurs, au 2e étage.',
+    },
+    {
+      language: 'pt',
+      text: 'Porta lateral na Rope Lane, código 4821. As chaves estão na receção. O armário da limpeza fica junto aos elevadores, no piso 2.',
+    },
+  ],
+};
+
+const SCENES = { 'Harbour Point': ['keypad', 'supplies', 'bins'] };
+
+export const addInstructions = async demo => {
+  const { create, withPictures, at, people, placeOf } = demo;
   for (const [site, text] of Object.entries(INSTRUCTIONS)) {
     const { siteId } = placeOf(site, '');
-    await create(people.elise, at(-60, '11:00'), 'site-instructions', {
-      siteId,
-      text,
-    });
+    const scenes = SCENES[site] ?? [];
+    await withPictures(people.elise, 'instructions', scenes, photoIds =>
+      create(people.elise, at(-60, '11:00'), 'site-instructions', {
+        siteId,
+        text,
+        photoIds,
+        translations: TRANSLATIONS[site],
+      }),
+    );
   }
 };

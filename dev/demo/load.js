@@ -1,3 +1,4 @@
+import { addAnnouncements } from './announcements.js';
 import { addAppointments } from './appointments.js';
 import { addCalendar } from './calendar.js';
 import { foundCompany } from './company.js';
@@ -18,8 +19,8 @@ import { addWork } from './work.js';
 // Each step receives `demo`, extended with the results of the earlier steps.
 const SEED_STEPS = [
   foundCompany,
-  planRounds,
   addInstructions,
+  planRounds,
   addWork,
   addReports,
   addChecks,
@@ -27,6 +28,7 @@ const SEED_STEPS = [
   addOrders,
   addRequests,
   addCalendar,
+  addAnnouncements,
   addPayroll,
   shareWithClients,
   addDeletionRequest,

@@ -94,6 +94,21 @@ const SCENES = {
     box(46, 44, 68, 30, '#b5573f', 5) +
     box(40, 64, 80, 20, '#c9694a', 4) +
     line('M48 85v5M112 85v5', '#3a2c20', 3),
+  keypad:
+    room('#c9b8a3', '#8d949b') +
+    box(26, 6, 50, 78, '#35607f', 1) +
+    line('M68 42v14', '#dfe5ec', 2.5) +
+    box(90, 20, 36, 52, '#39424c', 3) +
+    repeat(12, at =>
+      box(
+        95 + (at % 3) * 9.5,
+        26 + Math.floor(at / 3) * 11,
+        7,
+        7,
+        '#dfe5ec',
+        1.5,
+      ),
+    ),
   supplies:
     room('#d8dde2', '#8d949b') +
     repeat(

@@ -36,6 +36,8 @@ const SAMPLES = {
   Site: 'sites',
   ClientReport: 'sites',
   InstructionsForm: 'sites',
+  Instructions: 'site-instructions',
+  Announcement: 'announcements',
   Person: 'users',
   Handover: 'unavailabilities',
   UnavailabilityForm: 'unavailabilities',

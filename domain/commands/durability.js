@@ -49,6 +49,11 @@ export const DURABILITY = {
   editSector: RESENT,
   createSiteInstructions: RESENT,
   editSiteInstructions: RESENT,
+  markInstructionsRead: RESENT,
+
+  createAnnouncement: RESENT,
+  endAnnouncement: RESENT,
+  acknowledgeAnnouncement: RESENT,
 
   createWorkContract: RESENT,
   editWorkContract: RESENT,

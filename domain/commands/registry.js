@@ -1,3 +1,4 @@
+import * as announcements from '../announcements/index.js';
 import * as appointments from '../appointments/index.js';
 import * as contracts from '../contracts/index.js';
 import * as erasure from '../erasure/index.js';
@@ -28,6 +29,7 @@ const subjects = [
   appointments,
   orders,
   requests,
+  announcements,
   sharing,
   contracts,
   payroll,

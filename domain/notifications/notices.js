@@ -20,15 +20,16 @@ const summaryOf = group => ({
  * A notice is `{ to, code, params, target: [entity, id], bulk? }`, and its code
  * starts with its category. A person's `bulk` notices of one category become one,
  * whose code is their `summaryCode`, or else `<category>.several`.
+ * `findRecipientIds(records)` may replace `to`. It reads the records after the request's last write.
  * One with a `holds(records)` test is dropped when a later write made it untrue.
  * One with `oncePerTarget` skips those who already have a notification of its target.
  */
 export const notificationsFor = (notices, { records, actor }) => {
   const groups = new Map();
-  notices.forEach(({ to, holds, ...notice }, index) => {
+  notices.forEach(({ to, findRecipientIds, holds, ...notice }, index) => {
     if (holds && !holds(records)) return;
     const category = categoryOf(notice.code);
-    for (const userId of new Set(to)) {
+    for (const userId of new Set(findRecipientIds?.(records) ?? to)) {
       if (userId === actor.id || !wants(records, userId, category)) continue;
       if (notice.oncePerTarget) {
         const [targetType, targetId] = notice.target;

@@ -8,6 +8,8 @@ export const OWNER_ENTITIES = {
   report: 'reports',
   quality: 'quality-checks',
   request: 'requests',
+  instructions: 'site-instructions',
+  announcement: 'announcements',
 };
 
 export const photoIds = setOf(uuid, { max: PHOTO_LIMIT });

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { announcements } from '../announcements/announcements.js';
+import { siteInstructions } from '../planning/siteInstructions.js';
 import { entities as qualityEntities } from '../quality/index.js';
 import { Refusal } from '../records/refusal.js';
 import { getRetentionDate } from '../records/window.js';
@@ -6,11 +8,20 @@ import { entities as reportEntities } from '../reports/index.js';
 import { entities as requestEntities } from '../requests/index.js';
 import { OWNER_ENTITIES, photoIdsOf } from './attachments.js';
 
-const owners = [...reportEntities, ...qualityEntities, ...requestEntities];
+const owners = [
+  ...reportEntities,
+  ...qualityEntities,
+  ...requestEntities,
+  siteInstructions,
+  announcements,
+];
 
-const ownerOf = ({ ownerType, ownerId }, records) => {
-  const entity = owners.find(({ name }) => name === OWNER_ENTITIES[ownerType]);
-  return { entity, record: records.get(entity.name, ownerId) };
+const getOwnerEntity = ({ ownerType }) =>
+  owners.find(({ name }) => name === OWNER_ENTITIES[ownerType]);
+
+const ownerOf = (photo, records) => {
+  const entity = getOwnerEntity(photo);
+  return { entity, record: records.get(entity.name, photo.ownerId) };
 };
 
 const photosOf = (owner, records) =>
@@ -20,9 +31,10 @@ const photosOf = (owner, records) =>
 export const photos = {
   name: 'photos',
   verbatimFields: ['objectKey', 'ownerType', 'status'],
-  audience: (photo, records) => {
+  getReaders: photo => getOwnerEntity(photo).readers,
+  audience: (photo, records, today) => {
     const { entity, record } = ownerOf(photo, records);
-    return record ? entity.audience(record, records) : [];
+    return record ? entity.audience(record, records, today) : [];
   },
   leadAudience: (photo, records) => {
     const { entity, record } = ownerOf(photo, records);

@@ -8,6 +8,7 @@ import {
   editHoliday,
   holidays,
 } from './holidays.js';
+import { instructionReads, markInstructionsRead } from './instructionReads.js';
 import {
   createSiteInstructions,
   editSiteInstructions,
@@ -22,6 +23,7 @@ import {
 export const entities = [
   assignments,
   siteInstructions,
+  instructionReads,
   closures,
   holidays,
   handovers,
@@ -33,6 +35,7 @@ export const commands = [
   editAssignment,
   createSiteInstructions,
   editSiteInstructions,
+  markInstructionsRead,
   createClosure,
   deleteClosure,
   createHoliday,

@@ -1,43 +1,18 @@
+import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
-import { OPEN_STATUSES, isClosed } from '../interventions/interventions.js';
-import { managersOnly } from '../people/roles.js';
-import { audienceOf } from '../records/audience.js';
-import { someOf, text, uuid } from '../records/fields.js';
-import { mergeEdit } from '../records/mergeEdit.js';
+import { isClosed } from '../interventions/interventions.js';
+import { isLead, isManager, reaches } from '../people/roles.js';
+import { requiredText, setOf, someOf, text, uuid } from '../records/fields.js';
+import { mergeEdit, mergeSet } from '../records/mergeEdit.js';
 import { refuseFields } from '../records/refusal.js';
-import { expandVisits, isRepeating, lastDayOf } from './visits.js';
+import { LANGUAGES } from '../translations/languages.js';
+import { getInstructionText } from './instructionReading.js';
+import { findDueUserIds } from './siteCrew.js';
+import { isRepeating } from './visits.js';
 
 export const INSTRUCTIONS_LENGTH = 2000;
 
-const hasWorkLeft = (assignment, records, today) => {
-  const { date, repeatUntil } = assignment;
-  if (repeatUntil !== null && repeatUntil < date) return false;
-  const last = isRepeating(assignment) ? repeatUntil : date;
-  if (last && lastDayOf({ date: last, assignment }) < today) return false;
-  if (isRepeating(assignment)) return true;
-
-  const [visit] = expandVisits([assignment], date, date);
-  const intervention = records.get('interventions', visit.id);
-  return !intervention || !isClosed(intervention);
-};
-
-// Work that agents give themselves opens no door.
-const sentByLead = ({ agentIds, createdBy }) =>
-  agentIds.filter(id => id !== createdBy);
-
-const audience = ({ siteId }, records, today) =>
-  audienceOf(
-    records
-      .where('assignments', { siteId, cancelled: false })
-      .filter(assignment => hasWorkLeft(assignment, records, today))
-      .flatMap(({ agentIds }) => agentIds),
-    OPEN_STATUSES.flatMap(status =>
-      records.where('interventions', { siteId, status, adHoc: true }, [
-        'agentIds',
-        'createdBy',
-      ]),
-    ).flatMap(sentByLead),
-  );
+export const INSTRUCTIONS_PHOTO_LIMIT = 5;
 
 const ofSite = ({ siteId }, records) => [
   records.get('site-instructions', siteId),
@@ -53,31 +28,130 @@ const endsOneDayWork = (intervention, records) => {
 export const siteInstructions = {
   name: 'site-instructions',
   readers: 'leads',
-  audience,
+  sets: ['photoIds'],
+  audience: ({ siteId }, records, today) =>
+    findDueUserIds(records, siteId, today),
   audienceDependencies: {
     assignments: ofSite,
     interventions: (intervention, records) =>
       intervention.adHoc || endsOneDayWork(intervention, records)
         ? ofSite(intervention, records)
         : [],
+    // An upload gives the photo today's audience, and the two must not differ.
+    photos: ({ ownerType, ownerId }, records) =>
+      ownerType === 'instructions' ? ofSite({ siteId: ownerId }, records) : [],
   },
 };
 
-const fields = { text: text(INSTRUCTIONS_LENGTH) };
+const hasDistinctLanguages = translations =>
+  new Set(translations.map(({ language }) => language)).size ===
+  translations.length;
+
+const fields = {
+  text: text(INSTRUCTIONS_LENGTH),
+  photoIds: setOf(uuid, { max: INSTRUCTIONS_PHOTO_LIMIT }).optional(),
+  translations: z
+    .array(
+      z.object({
+        language: z.enum(LANGUAGES),
+        text: requiredText(INSTRUCTIONS_LENGTH),
+        original: text(INSTRUCTIONS_LENGTH).optional(),
+      }),
+    )
+    .max(LANGUAGES.length)
+    .refine(hasDistinctLanguages, 'repeated')
+    .optional(),
+};
+
+const canEditInstructions = ({ records, actor, record, input, today }) =>
+  isManager(actor) ||
+  (isLead(actor) &&
+    findDueUserIds(records, (record ?? input).siteId, today)
+      .map(userId => reaches(records, actor, userId))
+      .includes(true));
+
+// Without an explicit `original`, only a retyped translation counts as up to date.
+const addOriginal = (translation, stored, currentText) => {
+  const unchanged = stored.translations.find(
+    each =>
+      each.language === translation.language && each.text === translation.text,
+  );
+  return { original: unchanged?.original ?? currentText, ...translation };
+};
+
+const applyInput = (stored, input) => {
+  const edited = { ...stored, ...input };
+  refuseFields({
+    text: !edited.text && edited.translations.length > 0 && 'required',
+    photoIds: edited.photoIds.length > INSTRUCTIONS_PHOTO_LIMIT && 'too_many',
+  });
+  const translations = edited.translations.map(translation =>
+    addOriginal(translation, stored, edited.text),
+  );
+  return { ...edited, translations };
+};
+
+const getReaderContent = (instructions, language) => [
+  getInstructionText(instructions, language).text,
+  instructions.photoIds,
+];
+
+/** Returns the `revised` record, and `notices` for those in whose language it differs. */
+const reviseInstructions = (stored, input, { today }) => {
+  const { id } = stored;
+  const edited = applyInput(stored, input);
+  const isChangedFor = language =>
+    !isEqual(
+      getReaderContent(stored, language),
+      getReaderContent(edited, language),
+    );
+  const revision = stored.revision + (LANGUAGES.some(isChangedFor) ? 1 : 0);
+  const notice = {
+    findRecipientIds: records =>
+      findDueUserIds(records, id, today).filter(userId =>
+        isChangedFor(records.get('users', userId)?.locale),
+      ),
+    code: 'assignment.instructionsChanged',
+    summaryCode: 'assignment.severalInstructions',
+    bulk: true,
+    params: { siteId: id },
+    target: ['site-instructions', id],
+  };
+  return { revised: { ...edited, revision }, notices: [notice] };
+};
 
 export const createSiteInstructions = {
   name: 'createSiteInstructions',
   method: 'POST',
   entity: 'site-instructions',
   schema: z.object({ siteId: uuid, ...fields }),
-  allows: managersOnly,
-  apply: ({ records, input, time }) => {
-    const id = input.siteId;
+  allows: canEditInstructions,
+  apply: context => {
+    const { records, input, time, today } = context;
+    const { siteId: id, photoIds = [], translations = [] } = input;
     const record = records.get('site-instructions', id);
     refuseFields({ siteId: !records.get('sites', id) && 'unknown' });
-    // Two managers may each write a site's first instructions: the later wins.
-    if (record) mergeEdit({ record, input, time });
-    return { id, save: { 'site-instructions': [{ id, ...input }] } };
+
+    // Two leads may each write a site's first instructions: the later text wins, and all photos stay.
+    const texts = {
+      text: input.text,
+      ...(translations.length > 0 && { translations }),
+    };
+    if (record) mergeEdit({ record, input: texts, time });
+    const stored = record ?? {
+      ...{ id, siteId: id, text: '' },
+      ...{ photoIds: [], translations: [], revision: 0 },
+    };
+    const { revised, notices } = reviseInstructions(
+      stored,
+      { ...texts, photoIds: mergeSet(stored.photoIds, [], photoIds) },
+      context,
+    );
+    // Instructions that precede all work at the site are a change for nobody.
+    const isInitial =
+      !record && findDueUserIds(records, id, today).length === 0;
+    const saved = isInitial ? { ...revised, revision: 0 } : revised;
+    return { id, save: { 'site-instructions': [saved] }, notices };
   },
 };
 
@@ -86,8 +160,10 @@ export const editSiteInstructions = {
   method: 'PATCH',
   entity: 'site-instructions',
   schema: someOf(fields),
-  allows: managersOnly,
-  apply: ({ record, input }) => ({
-    save: { 'site-instructions': [{ ...record, ...input }] },
-  }),
+  allows: canEditInstructions,
+  apply: context => {
+    const { record, input } = context;
+    const { revised, notices } = reviseInstructions(record, input, context);
+    return { save: { 'site-instructions': [revised] }, notices };
+  },
 };

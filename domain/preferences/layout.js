@@ -8,6 +8,7 @@ const WORDS = {
   requests: /request/i,
   quality: /quality|score|check|qc/i,
   appointments: /appointment/i,
+  announcements: /announce/i,
   notifications: /notif/i,
   reports: /report/i,
   hours: /hour/i,

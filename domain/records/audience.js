@@ -6,6 +6,9 @@ export const EVERYONE = null;
 export const audienceOf = (...userIds) =>
   [...new Set([].concat(...userIds).filter(Boolean))].sort();
 
+export const getReaders = (entity, record) =>
+  entity.getReaders?.(record) ?? entity.readers ?? 'audience';
+
 /**
  * A record is read by its audience, their supervisors and the managers. An
  * entity's `readers` narrows that to the 'owner', keeps it 'private' from
@@ -13,8 +16,9 @@ export const audienceOf = (...userIds) =>
  * they are leads, so a demotion rewrites no record. `can_read` says the same in SQL.
  */
 export const canRead = (entity, record, { records, actor, today }) => {
-  if (entity.readers === 'leads' && isLead(actor)) return true;
-  if (entity.readers !== 'owner' && isManager(actor)) return true;
+  const readers = getReaders(entity, record);
+  if (readers === 'leads' && isLead(actor)) return true;
+  if (readers !== 'owner' && isManager(actor)) return true;
 
   const audience = entity.audience(record, records, today);
   if (audience === EVERYONE || audience.includes(actor.id)) return true;
@@ -25,7 +29,7 @@ export const canRead = (entity, record, { records, actor, today }) => {
     return true;
   }
   return (
-    !['owner', 'private'].includes(entity.readers) &&
+    !['owner', 'private'].includes(readers) &&
     audience.some(userId => reaches(records, actor, userId))
   );
 };

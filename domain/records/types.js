@@ -24,6 +24,7 @@
  *   The users who read it only while they are a lead.
  * @property {'owner' | 'private' | 'leads'} [readers] Limits it to the audience alone,
  *   leaves out the supervisors, or adds every supervisor.
+ * @property {(record: object) => string | undefined} [getReaders] `readers`, where it differs by record.
  * @property {Object<string, (changed: object, records: Records) => object[]>} [audienceDependencies]
  *   By entity, the records whose audience and retention date depend on `changed`.
  * @property {(record: object, context: object) => object} [present] What `context.actor`

@@ -1,6 +1,7 @@
 /**
  * The interfaces through which the server reaches a person. Whoever starts the
- * server may hand in `channels: { mail, sms }`, and it works with neither.
+ * server may hand in `channels: { mail, sms, push }`, and it works with none.
+ * The PushChannel is in server/push/sendPush.js.
  *
  * @typedef {object} MailChannel
  * @property {(mail: { to: string, subject: string, text: string }) => Promise<void>} send

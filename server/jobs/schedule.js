@@ -1,6 +1,7 @@
 import { Logger, run } from 'graphile-worker';
 import { accountLogFlush } from '../auth/accountLog.js';
 import { dueFollowUps } from './dueFollowUps.js';
+import { expiredAnnouncements } from './expiredAnnouncements.js';
 import { forgottenClocks } from './forgottenClocks.js';
 import { housekeeping } from './housekeeping.js';
 import { instructionReaders } from './instructionReaders.js';
@@ -13,6 +14,7 @@ const JOBS = [
   missingStarts,
   forgottenClocks,
   instructionReaders,
+  expiredAnnouncements,
   leavers,
   housekeeping,
   accountLogFlush,

@@ -1,4 +1,4 @@
-import { entities, getEntity } from '@tidyround/domain/commands/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { EVERYONE } from '@tidyround/domain/records/audience';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { CHANNEL, buildChangeEvent } from '../sync/changeEvents.js';
@@ -45,18 +45,18 @@ const runStatement = async ({ db, orgId }, table, action, rows) => {
   if (rowCount < rows.length) throw new Refusal('forbidden');
 };
 
-const getReadership = (entity, { audience, leadAudience }) => ({
+const getReadership = (readers, { audience, leadAudience }) => ({
   audience:
     audience === EVERYONE ? EVERYONE : [...audience, ...(leadAudience ?? [])],
-  readers: getEntity(entity).readers,
+  readers,
 });
 
 const advanceClock = ({ db, orgId }, stamp, { rows, removals }) => {
   const readerships = [
     ...rows
       .filter(({ action }) => action !== 'delete')
-      .map(({ entity, row }) => getReadership(entity, row)),
-    ...removals.map(removal => getReadership(removal.entity, removal)),
+      .map(({ readers, row }) => getReadership(readers, row)),
+    ...removals.map(removal => getReadership(removal.readers, removal)),
   ];
   const event = buildChangeEvent(orgId, stamp, readerships);
   return db.query({

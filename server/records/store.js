@@ -19,7 +19,8 @@ export const serverCaller = ({ id, timeZone }) => ({
 });
 
 /** Reads and writes an organisation's records with a caller's permissions. */
-export const createStore = ({ pool, tables, clock, log }) => {
+export const createStore = ({ pool, tables, clock, log, onNotified }) => {
+  const services = { pool, tables, clock, onNotified };
   const runExclusive = createKeyedMutex();
   // One organisation's reads leave half of the connections to the others.
   const readInTurn = createFairQueue({
@@ -36,14 +37,14 @@ export const createStore = ({ pool, tables, clock, log }) => {
 
   const commit = requests =>
     withUnitOfWork(
-      { pool, tables, clock },
+      services,
       requests.map(({ caller }) => caller),
       unitOfWork => executeRequests(unitOfWork, requests),
     );
   const commitInGroup = createGroupCommit({ commit, runExclusive, log });
   const transact = (caller, work) =>
     runExclusive(caller.actor.orgId, () =>
-      withUnitOfWork({ pool, tables, clock }, [caller], work),
+      withUnitOfWork(services, [caller], work),
     );
   const commitRequest = createRequestCommit({ commitInGroup, transact, log });
 

@@ -1,5 +1,5 @@
 import { entities, getEntity } from '@tidyround/domain/commands/registry';
-import { EVERYONE } from '@tidyround/domain/records/audience';
+import { EVERYONE, getReaders } from '@tidyround/domain/records/audience';
 import { getRetentionDate } from '@tidyround/domain/records/window';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -67,13 +67,13 @@ export const buildRowChanges = (storedRecords, options) => {
     const after = record && getSyncMetadata(definition, record, records, today);
     if (!isStaged && isDeepStrictEqual(before, after)) continue;
 
+    const readers = getReaders(definition, record ?? stored);
     if (before && (!after || hasLostReaders(before, after))) {
       const { audience, leadAudience } = before;
-      const readers = definition.readers ?? 'audience';
       removals.push({ entity, id, audience, leadAudience, readers });
     }
     const action = getAction(stored, record, isStaged);
-    rows.push({ entity, action, row: { id, ...record, ...after } });
+    rows.push({ entity, action, readers, row: { id, ...record, ...after } });
 
     for (const version of [stored, record].filter(Boolean)) {
       queue.push(...findDependents(entity, version, records));

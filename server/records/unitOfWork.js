@@ -49,11 +49,7 @@ const buildNotificationOutcomes = (pendingNotices, storedRecords, time) => {
   });
 };
 
-/**
- * Runs `work(unitOfWork)` in one write transaction, under the organisation's
- * clock lock. What it stages is saved when it returns, and discarded if it throws.
- */
-export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
+const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
   const actors = callers.map(({ actor }) => actor);
   const [{ orgId }] = actors;
 
@@ -114,6 +110,27 @@ export const withUnitOfWork = ({ pool, tables, clock }, callers, work) => {
       { db, tables, orgId, today },
       { cache, changeSet },
     );
-    return result;
+    const notifications = notificationOutcomes.flatMap(
+      ({ save }) => save.notifications,
+    );
+    return { result, notifications };
   });
+};
+
+/**
+ * Runs `work(unitOfWork)` in one write transaction, under the organisation's
+ * clock lock. What it stages is saved when it returns, and discarded if it throws.
+ * After the commit, `services.onNotified` gets the users who were notified.
+ */
+export const withUnitOfWork = async (services, callers, work) => {
+  const { result, notifications } = await commitUnitOfWork(
+    services,
+    callers,
+    work,
+  );
+  if (notifications.length > 0) {
+    const userIds = [...new Set(notifications.map(({ userId }) => userId))];
+    services.onNotified({ orgId: callers[0].actor.orgId, userIds });
+  }
+  return result;
 };

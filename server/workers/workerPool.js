@@ -45,10 +45,11 @@ const runOnThread = async (context, job, { signal, onProgress }) => {
   if (onProgress) mainPort.on('message', onProgress);
   signal?.addEventListener('abort', () => mainPort.close());
   try {
-    const { result, error } = await threads.run(
+    const { result, error, notified } = await threads.run(
       { ...job, port, contextDescription: describeContext(context) },
       { transferList: [port], signal: AbortSignal.timeout(JOB_TIMEOUT_MS) },
     );
+    notified.forEach(each => context.onNotified(each));
     if (error) throw deserializeError(error);
     return result;
   } catch (error) {

@@ -33,7 +33,7 @@ const getPool = connection => {
   return currentPool;
 };
 
-const createJobContext = (description, port) => {
+const createJobContext = (description, port, onNotified) => {
   const { connection, tables, photoDirectory, now } = description;
   const pool = getPool(connection);
   const clock = { now: () => now };
@@ -44,7 +44,7 @@ const createJobContext = (description, port) => {
     tables,
     clock,
     log,
-    store: createStore({ pool, tables, clock, log }),
+    store: createStore({ pool, tables, clock, log, onNotified }),
     photoStore: createFolderStore(photoDirectory),
     signal: controller.signal,
     reportProgress: progress => port.postMessage(progress),
@@ -57,26 +57,36 @@ const toBytes = content =>
     ? new TextEncoder().encode(content)
     : new Uint8Array(content);
 
-const encodeOutput = async ({ json, fileName, content }, outputPath) => {
+const encodeOutput = async (
+  { json, fileName, content },
+  { outputPath, notified },
+) => {
   if (content?.[Symbol.asyncIterator]) {
     const file = createWriteStream(outputPath, { flags: 'wx', mode: 0o600 });
     await pipeline(content, file);
-    return { result: { fileName } };
+    return { result: { fileName }, notified };
   }
   const bytes = toBytes(content ?? JSON.stringify(json));
   return move({
     [transferableSymbol]: [bytes.buffer],
-    [valueSymbol]: { result: { fileName, bytes } },
+    [valueSymbol]: { result: { fileName, bytes }, notified },
   });
 };
 
 export default async ({ url, input, outputPath, port, contextDescription }) => {
+  // The push channel exists only on the main thread.
+  const notified = [];
   // Created before any `await`, or it could miss the closing of `port`.
-  const context = createJobContext(contextDescription, port);
+  const context = createJobContext(contextDescription, port, each =>
+    notified.push(each),
+  );
   try {
     const { default: job } = await import(url);
-    return await encodeOutput(await job(context, input), outputPath);
+    return await encodeOutput(await job(context, input), {
+      outputPath,
+      notified,
+    });
   } catch (error) {
-    return { error: serializeError(error) };
+    return { error: serializeError(error), notified };
   }
 };

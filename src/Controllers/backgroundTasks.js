@@ -1,5 +1,6 @@
 import { announce } from './Notifier/announce.js';
 import { scheduleReminders } from './Notifier/scheduleReminders.js';
+import { prefetchPhotos } from './Photos/prefetchPhotos.js';
 import { listenForPush } from './push.js';
 
 /**
@@ -7,4 +8,9 @@ import { listenForPush } from './push.js';
  * takes the user session. Closing it aborts its `signal` and removes the listeners
  * of its `store`.
  */
-export const BACKGROUND_TASKS = [announce, scheduleReminders, listenForPush];
+export const BACKGROUND_TASKS = [
+  announce,
+  scheduleReminders,
+  listenForPush,
+  prefetchPhotos,
+];

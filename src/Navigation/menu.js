@@ -17,6 +17,7 @@ const INBOX = [
   { name: 'Orders', icon: 'package-variant-closed' },
   { name: 'Requests', icon: 'message-alert-outline' },
   { name: 'Appointments', icon: 'calendar-account-outline' },
+  { name: 'Announcements', icon: 'bullhorn-outline', isFor: isLead },
   { name: 'Notifications', icon: 'bell-outline' },
 ];
 

@@ -7,5 +7,7 @@ export const RECORD_SCREENS = {
   appointments: { detail: 'Appointment', form: 'AppointmentForm' },
   orders: { detail: 'Order', form: 'OrderForm' },
   requests: { detail: 'Request', form: 'RequestForm' },
+  announcements: { detail: 'Announcement', form: 'AnnouncementForm' },
+  'site-instructions': { detail: 'Instructions', form: 'InstructionsForm' },
   'deletion-requests': { detail: 'DeletionRequests' },
 };

@@ -1,4 +1,5 @@
 import { adminRoutes } from '../Screens/Admin/routes.js';
+import { announcementRoutes } from '../Screens/Announcements/routes.js';
 import { appointmentRoutes } from '../Screens/Appointments/routes.js';
 import { clientReportRoutes } from '../Screens/ClientReports/routes.js';
 import { closureRoutes } from '../Screens/Closures/routes.js';
@@ -9,6 +10,7 @@ import { homeRoutes } from '../Screens/Home/routes.js';
 import { hoursRoutes } from '../Screens/Hours/routes.js';
 import { importRoutes } from '../Screens/Imports/routes.js';
 import { insightRoutes } from '../Screens/Insights/routes.js';
+import { instructionRoutes } from '../Screens/Instructions/routes.js';
 import { interventionRoutes } from '../Screens/Interventions/routes.js';
 import { notificationRoutes } from '../Screens/Notifications/routes.js';
 import { orderRoutes } from '../Screens/Orders/routes.js';
@@ -43,6 +45,8 @@ export const ROUTES = [
   ...requestRoutes,
   ...complaintRoutes,
   ...appointmentRoutes,
+  ...announcementRoutes,
+  ...instructionRoutes,
   ...notificationRoutes,
   ...hoursRoutes,
   ...payrollRoutes,

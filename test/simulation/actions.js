@@ -6,6 +6,7 @@ import { addDays, addMinutes } from '@tidyround/domain/time/dates';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { TIME_ZONE } from '../support/company.js';
+import { ANNOUNCING_ACTIONS, READING_ACTIONS } from './announcements.js';
 import { PLAN_ACTIONS, answerAnyCover } from './planChanges.js';
 
 const getCommand = commandName =>
@@ -47,6 +48,7 @@ const toggleSharing = commandName =>
 
 const EVERYONES = [
   answerAnyCover,
+  ...READING_ACTIONS,
   create('createReport', async ({ random, text, photos, any }) => ({
     title: text,
     photoIds: await photos(),
@@ -101,6 +103,7 @@ const EVERYONES = [
 
 const LEADS = [
   ...PLAN_ACTIONS,
+  ...ANNOUNCING_ACTIONS,
   create('createAssignment', ({ place, random, agentId, today }) => ({
     ...place,
     agentIds: [agentId],

@@ -30,6 +30,7 @@ const photosOn = ({ keptPhotos: kept, viewedPhotos: viewed }) => ({
   keepViewed: (name, bytes) => viewed.set(name, bytes),
   release: id => viewed.set(id, kept.get(id)) && kept.delete(id),
   remove: id => kept.delete(id),
+  removeViewed: names => names.forEach(name => viewed.delete(name)),
   clearViewed: () => viewed.clear(),
 });
 

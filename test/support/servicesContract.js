@@ -138,6 +138,22 @@ export const CONTRACT_CASES = [
     expected: { before: [true, true, true], after: [true, false, false] },
   },
   {
+    name: 'removeViewed deletes only the named photos, and never an unsent one',
+    run: async (services, driver) => {
+      const { photos } = services;
+      const unsentId = await pickOnePhoto(services, driver);
+      await photos.keepViewed('named', new ArrayBuffer(8));
+      await photos.keepViewed('other', new ArrayBuffer(8));
+      await photos.uriOf('named');
+
+      await photos.removeViewed([unsentId, 'named', 'absent']);
+      return Promise.all(
+        [unsentId, 'named', 'other'].map(id => isStored(services, id)),
+      );
+    },
+    expected: [true, false, true],
+  },
+  {
     name: 'keepViewed accepts an id that is already cached',
     run: async services => {
       await services.photos.keepViewed('duplicate', new ArrayBuffer(8));

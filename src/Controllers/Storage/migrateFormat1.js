@@ -43,6 +43,12 @@ const getRecordUpgrades = () => ({
     ...report,
   })),
   requests: mapRecords(upgradeRequest),
+  'site-instructions': mapRecords(instructions => ({
+    photoIds: [],
+    translations: [],
+    revision: 0,
+    ...instructions,
+  })),
   sites: mapRecords(site => ({
     inspectEveryDays: null,
     closedOnHolidays: false,

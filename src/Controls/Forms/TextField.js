@@ -5,7 +5,7 @@ import { Text } from '../Text.js';
 import { Field, useField } from './Field.js';
 import { Input } from './Input.js';
 
-const Counter = ({ length, limit }) => (
+export const Counter = ({ length, limit }) => (
   <Text variant="secondary" tone={length > limit ? 'bad' : 'muted'}>
     {`${length} / ${limit}`}
   </Text>

@@ -13,8 +13,8 @@ import { PhotoGrid } from './PhotoGrid.js';
 const toArray = value =>
   Array.isArray(value) ? value : [value].filter(Boolean);
 
-/** Edits an array of up to PHOTO_LIMIT photo ids, or one id if the value is not an array. */
-export const PhotoField = ({ name = 'photoIds' }) => {
+/** Edits an array of up to `maxCount` photo ids, or one id if the value is not an array. */
+export const PhotoField = ({ name = 'photoIds', maxCount = PHOTO_LIMIT }) => {
   const { t } = useTranslation();
   const services = useServices();
   const { photos } = useUserSession();
@@ -24,7 +24,7 @@ export const PhotoField = ({ name = 'photoIds' }) => {
   const [errorCode, setErrorCode] = useState(null);
   const [resizingCount, setResizingCount] = useState(0);
 
-  const limit = Array.isArray(field.value) ? PHOTO_LIMIT : 1;
+  const limit = Array.isArray(field.value) ? maxCount : 1;
   const ids = toArray(field.value);
   const remainingCount = limit - ids.length - resizingCount;
   const setIds = next => field.onChange(limit === 1 ? (next[0] ?? null) : next);

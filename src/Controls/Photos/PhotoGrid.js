@@ -17,11 +17,12 @@ const BADGES = {
   uploaded: { icon: 'cloud-check', tone: 'good' },
 };
 
-const Tile = ({ id, number, onOpen, onRemove }) => {
+const Tile = ({ id, number, hidesUploaded, onOpen, onRemove }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { photos } = useUserSession();
   const state = usePhotoState(id);
+  const hidesBadge = onRemove || (hidesUploaded && state === 'uploaded');
 
   return (
     <View style={styles.tile}>
@@ -39,7 +40,7 @@ const Tile = ({ id, number, onOpen, onRemove }) => {
           </Circle>
         </Touchable>
       )}
-      {!onRemove && BADGES[state] && (
+      {!hidesBadge && BADGES[state] && (
         <View
           accessible
           role="img"
@@ -81,9 +82,15 @@ const PlaceholderTile = () => {
 
 /**
  * Three thumbnails per row, each with its upload state, followed by
- * `placeholderCount` spinners. A tap opens the viewer.
+ * `placeholderCount` spinners. A tap opens the viewer. `hidesUploaded` omits the
+ * badge of that state.
  */
-export const PhotoGrid = ({ ids, placeholderCount = 0, onRemove }) => {
+export const PhotoGrid = ({
+  ids,
+  placeholderCount = 0,
+  hidesUploaded,
+  onRemove,
+}) => {
   const styles = useStyles();
   const [viewerIndex, setViewerIndex] = useState(null);
   if (ids.length + placeholderCount === 0) return null;
@@ -94,6 +101,7 @@ export const PhotoGrid = ({ ids, placeholderCount = 0, onRemove }) => {
           key={id}
           id={id}
           number={index + 1}
+          hidesUploaded={hidesUploaded}
           onOpen={() => setViewerIndex(index)}
           onRemove={onRemove}
         />

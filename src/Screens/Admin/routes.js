@@ -8,7 +8,6 @@ import { DeleteMyDataScreen } from './Erasure/DeleteMyDataScreen.js';
 import { DeletionRequestsScreen } from './Erasure/DeletionRequestsScreen.js';
 import { MentionsScreen } from './Erasure/MentionsScreen.js';
 import { PersonFormScreen } from './People/PersonFormScreen.js';
-import { InstructionsFormScreen } from './Sites/InstructionsFormScreen.js';
 import { SectorFormScreen } from './Sites/SectorFormScreen.js';
 import { SiteFormScreen } from './Sites/SiteFormScreen.js';
 import { TeamFormScreen } from './Teams/TeamFormScreen.js';
@@ -20,11 +19,6 @@ const MANAGER_ROUTES = [
   ['Teams', 'admin/teams', () => TeamsScreen],
   ['TeamForm', 'admin/teams/form', () => TeamFormScreen],
   ['SiteForm', 'admin/sites/form', () => SiteFormScreen],
-  [
-    'InstructionsForm',
-    'admin/sites/:id/instructions',
-    () => InstructionsFormScreen,
-  ],
   ['SectorForm', 'admin/sectors/form', () => SectorFormScreen],
   ['Catalogue', 'admin/catalogue', () => CatalogueScreen],
   ['ItemForm', 'admin/catalogue/form', () => ItemFormScreen],

@@ -13,6 +13,8 @@ import { selectMe } from '../../Redux/selectors.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { PendingDeletions } from '../Admin/Erasure/PendingDeletions.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
+import { AnnouncementCards } from '../Announcements/AnnouncementCards.js';
+import { ChangedInstructions } from '../Instructions/ChangedInstructions.js';
 import { OpenMonthNote } from '../Payroll/OpenMonthNote.js';
 import { HomeHeader } from './Pages/HomeHeader.js';
 import { LeadPrompts } from './Pages/LeadPrompts.js';
@@ -50,6 +52,8 @@ export const HomeScreen = ({ navigation }) => {
             <PendingDeletions />
             <SetupSteps />
             {isManagerRole && <OpenMonthNote />}
+            <AnnouncementCards />
+            <ChangedInstructions />
             <Widgets
               shortcuts={
                 <>

@@ -14,6 +14,7 @@ import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
+import { AnnouncementCards } from '../Announcements/AnnouncementCards.js';
 import { ClientSharing } from '../ClientReports/ClientSharing.js';
 import { VisitProofButton } from '../ClientReports/VisitProofButton.js';
 import { SiteInstructions } from '../Planning/Controls/SiteInstructions.js';
@@ -99,6 +100,7 @@ const Intervention = ({ record: intervention }) => {
       )}
       <LinkedCheck id={checkId} />
       <ReworkSource intervention={intervention} />
+      {steps.length > 0 && <AnnouncementCards siteId={siteId} />}
       {steps.length > 0 && <SiteInstructions siteId={siteId} />}
       <Tasks {...work} isEditable={steps.length > 0} />
       <WorkTimeline {...work} />

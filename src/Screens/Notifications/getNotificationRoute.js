@@ -12,6 +12,7 @@ export const CATEGORY_LISTS = {
 };
 
 const ROUTES_BY_CODE = {
+  'assignment.severalInstructions': ['Home'],
   'order.several': ['Orders', { status: 'delivered' }],
   'order.severalToDeliver': ['Orders', { status: 'approved' }],
   'request.withdrawn': ['Requests'],

@@ -12,6 +12,7 @@ import { EmptyState, LoadFailure, Loading } from '../../Controls/States.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { useOpen } from '../../Navigation/useOpen.js';
+import { AnnouncementCards } from '../Announcements/AnnouncementCards.js';
 import { CancelVisitButton } from '../Interventions/Controls/CancelVisitButton.js';
 import { WorkActions } from '../Interventions/Controls/WorkActions.js';
 import { useSteps } from '../Interventions/useSteps.js';
@@ -53,6 +54,7 @@ const PlannedVisit = ({ visit, history }) => {
       <HistoryNote {...history} />
       <CoverQuestions visitId={visit.id} />
       <VisitSummary visit={visit} />
+      <AnnouncementCards siteId={visit.assignment.siteId} />
       <SiteInstructions siteId={visit.assignment.siteId} />
       <Crew visit={visit} />
       <LeadButtons visit={visit} changes={changes} />

@@ -4,6 +4,7 @@ const FORM_COMMANDS = [
   ...['createAssignment', 'editAssignment', 'createAdHoc', 'editIntervention'],
   ...['createReport', 'editReport', 'createCheck', 'editCheck'],
   ...['createAppointment', 'editAppointment', 'createOrder', 'createRequest'],
+  ...['createAnnouncement', 'editSiteInstructions'],
 ];
 
 // Buttons and sheets send these through the same commands. A form would drop them.

@@ -29,6 +29,8 @@ const PLUMBING = [
     'insteadOf',
     'keptAt',
     'fingerprint',
+    'announcementId',
+    'revision',
     'dashboardWidgets',
     'sidebarPins',
     'notifyCategories',
@@ -82,6 +84,7 @@ const WORDS_BY_FIELD = {
   sidebarPins: (name, { t }) =>
     t(`menu.${capitalise(subjectOf(name))}`, { defaultValue: name }),
   theme: (theme, { t }) => t(`settings.themes.${theme}`),
+  translations: ({ language, text }) => `${LANGUAGE_NAMES[language]} · ${text}`,
   locale: language => LANGUAGE_NAMES[language],
   absenceKind: (kind, { t }) => t(`requests.absenceKinds.${kind}`),
   role: (role, { t }) => t(`roles.${role}`),

@@ -58,6 +58,16 @@ export const createRouteRecords = async company => {
     Site: site,
     SiteSetup: site,
     InstructionsForm: site,
+    Instructions: await supervisor.create('site-instructions', {
+      siteId: site.id,
+      text: 'Side door, code 4821',
+      translations: [{ language: 'fr', text: 'Porte latérale, code 4821' }],
+    }),
+    Announcement: await supervisor.create('announcements', {
+      siteId: site.id,
+      text: 'The lift is out of order.',
+      until: TODAY,
+    }),
     Report: await agent.create('reports', {
       title: 'Leak',
       interventionId: intervention.id,

@@ -23,8 +23,12 @@ POST /sites                           | manager    | nobody
 PATCH /sites/:id                      | manager    | nobody
 POST /sectors                         | manager    | nobody
 PATCH /sectors/:id                    | manager    | nobody
-POST /site-instructions               | manager    | nobody
-PATCH /site-instructions/:id          | manager    | nobody
+POST /site-instructions               | manager    | agent assignment.instructionsChanged
+PATCH /site-instructions/:id          | supervisor | agent assignment.instructionsChanged
+POST /instruction-reads               | agent      | nobody
+POST /announcements site              | supervisor | agent assignment.announced
+PATCH /announcements/:id              | manager    | nobody
+POST /announcement-reads              | agent      | nobody
 POST /payroll-approvals               | supervisor | nobody
 POST /payroll-periods                 | manager    | nobody
 PATCH /payroll-periods/:id            | manager    | nobody

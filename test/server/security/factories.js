@@ -1,4 +1,5 @@
 import { getNextMonthToClose } from '@tidyround/domain/payroll/closingOrder';
+import { OWNER_ENTITIES } from '@tidyround/domain/photos/attachments';
 import { addDays } from '@tidyround/domain/time/dates';
 import { getMonth } from '@tidyround/domain/time/months';
 import { randomUUID } from 'node:crypto';
@@ -29,6 +30,12 @@ export const createJpeg = () => jpeg(16, 16);
 
 const createSiteId = async subject => (await createRecord('sites', subject)).id;
 
+const createPlannedSiteId = async subject => {
+  const siteId = await createSiteId(subject);
+  await createRecord('assignments', subject, { siteId, sectorId: siteId });
+  return siteId;
+};
+
 // An organisation has one holiday per date.
 let holidayCount = 0;
 
@@ -43,8 +50,18 @@ const BODY_BUILDERS = {
   sites: () => ({ name: RECORD_TEXT }),
   sectors: ({ site }) => ({ siteId: site.id, name: RECORD_TEXT }),
   'site-instructions': async subject => ({
-    siteId: await createSiteId(subject),
+    siteId: await createPlannedSiteId(subject),
     text: RECORD_TEXT,
+    translations: [{ language: 'fr', text: RECORD_TEXT }],
+  }),
+  'instruction-reads': ({ site }) => ({ siteId: site.id, revision: 0 }),
+  announcements: async subject => ({
+    siteId: await createPlannedSiteId(subject),
+    text: RECORD_TEXT,
+    until: '2027-03-31',
+  }),
+  'announcement-reads': async subject => ({
+    announcementId: (await createRecord('announcements', subject)).id,
   }),
   'work-contracts': ({ user }) => ({
     userId: user.id,
@@ -151,7 +168,14 @@ export const buildBody = async (entity, subject, fields) => ({
   ...fields,
 });
 
-const CREATED_BY_SUBJECT = ['interventions', 'reports', 'orders', 'requests'];
+const CREATED_BY_SUBJECT = [
+  'interventions',
+  'reports',
+  'orders',
+  'requests',
+  'announcement-reads',
+  'instruction-reads',
+];
 
 const postRecord = async (entity, subject, fields) => {
   const { user, admin } = subject;
@@ -170,6 +194,10 @@ const PHOTO_OWNER_FACTORIES = {
   quality: (subject, id) =>
     postRecord('quality-checks', subject, { photoIds: [id] }),
   request: (subject, id) => postRecord('requests', subject, { photoId: id }),
+  instructions: (subject, id) =>
+    postRecord('site-instructions', subject, { photoIds: [id] }),
+  announcement: (subject, id) =>
+    postRecord('announcements', subject, { photoId: id }),
 };
 
 /** Returns the multipart fields of a photo that is listed but not uploaded. */
@@ -181,7 +209,9 @@ export const createPendingPhoto = async (subject, ownerType = 'report') => {
 
 export const createUploadedPhoto = async (subject, ownerType) => {
   const fields = await createPendingPhoto(subject, ownerType);
-  const uploader = ownerType === 'quality' ? subject.admin : subject.user;
+  const uploader = CREATED_BY_SUBJECT.includes(OWNER_ENTITIES[fields.ownerType])
+    ? subject.user
+    : subject.admin;
   return accepted(uploader.upload('/photos', fields, await createJpeg()));
 };
 
@@ -198,11 +228,6 @@ const CUSTOM_FACTORIES = {
       [siteId],
     );
     return { id: rows[0].id, siteId };
-  },
-  'site-instructions': async subject => {
-    const { id } = await postRecord('site-instructions', subject);
-    await postRecord('assignments', subject, { siteId: id, sectorId: id });
-    return { id };
   },
   'site-inspections': subject =>
     postRecord('sites', subject, { inspectEveryDays: 30 }),

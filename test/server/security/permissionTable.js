@@ -27,6 +27,9 @@ handovers                           | yes no   no    no  | yes yes  no    no  | 
 unavailabilities                    | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 cover-requests                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 site-instructions                   | yes no   no    no  | yes yes  yes   no  | yes yes  yes   no
+instruction-reads                   | yes no   no    no  | yes no   no    no  | yes no   no    no
+announcements                       | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
+announcement-reads                  | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 assignments                         | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 interventions                       | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
 work-contracts                      | yes no   no    no  | yes yes  no    no  | yes yes  yes   no
@@ -52,6 +55,8 @@ const OPERATIONS = `
 GET /photos/:id/file report         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /photos/:id/file quality        | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /photos/:id/file request        | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
+GET /photos/:id/file instructions   | yes 404  404   404 | yes yes  yes   404 | yes yes  yes   404
+GET /photos/:id/file announcement   | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /reports/:id/pdf                | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /quality-checks/:id/pdf         | yes 404  404   404 | yes yes  404   404 | yes yes  yes   404
 GET /interventions/:id/pdf          | 403 403  403   403 | yes yes  404   404 | yes yes  yes   404
@@ -171,8 +176,14 @@ POST /sites                         | 403 -    -     -   | 403 -    -     -   | 
 PATCH /sites/:id                    | 403 -    -     404 | 403 -    -     404 | yes -    -     404
 POST /sectors                       | 403 -    -     403 | 403 -    -     403 | yes -    -     400
 PATCH /sectors/:id                  | 403 -    -     404 | 403 -    -     404 | yes -    -     404
-POST /site-instructions             | 403 -    -     403 | 403 -    -     403 | yes -    -     400
-PATCH /site-instructions/:id        | 403 404  404   404 | 403 403  403   404 | yes yes  yes   404
+POST /site-instructions             | 403 403  403   403 | yes yes  403   403 | yes yes  yes   400
+PATCH /site-instructions/:id        | 403 404  404   404 | yes yes  403   404 | yes yes  yes   404
+POST /instruction-reads             | yes -    -     400 | yes -    -     400 | yes -    -     400
+POST /announcements site            | 403 -    -     403 | yes -    -     400 | yes -    -     400
+POST /announcements team            | -   403  403   403 | -   yes  403   403 | -   yes  yes   400
+POST /announcements everyone        | 403 -    -     -   | 403 -    -     -   | yes -    -     -
+PATCH /announcements/:id            | 403 404  404   404 | 403 403  404   404 | yes yes  yes   404
+POST /announcement-reads            | yes 404  404   404 | yes 403  404   404 | yes 403  403   404
 POST /catalogue-items               | 403 -    -     -   | 403 -    -     -   | yes -    -     -
 PATCH /catalogue-items/:id          | 403 -    -     404 | 403 -    -     404 | yes -    -     404
 POST /checklist-templates           | 403 -    -     403 | 403 -    -     403 | yes -    -     400

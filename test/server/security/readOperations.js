@@ -82,6 +82,8 @@ export const VIEW_OPERATIONS = {
   'GET /photos/:id/file report': buildDownload('report', 'full'),
   'GET /photos/:id/file quality': buildDownload('quality', 'thumb'),
   'GET /photos/:id/file request': buildDownload('request', 'full'),
+  'GET /photos/:id/file instructions': buildDownload('instructions', 'full'),
+  'GET /photos/:id/file announcement': buildDownload('announcement', 'thumb'),
   'GET /reports/:id/pdf': buildGet('reports'),
   'GET /quality-checks/:id/pdf': buildGet('quality-checks'),
   'GET /interventions/:id/pdf': buildGet('interventions'),

@@ -38,6 +38,10 @@ const buildRequestOnBehalf = fields => async subject => ({
   }),
 });
 
+const buildAnnouncement = fields => ({
+  body: { text: RECORD_TEXT, until: '2027-03-31', ...fields },
+});
+
 const SHARED = { sharedWithClient: true };
 
 export const WRITE_OPERATIONS = {
@@ -82,6 +86,13 @@ export const WRITE_OPERATIONS = {
   'PATCH /site-instructions/:id': buildPatch('site-instructions', {
     text: 'Code 4711',
   }),
+  'POST /instruction-reads': buildPost('instruction-reads'),
+  'POST /announcements site': buildPost('announcements'),
+  'POST /announcements team': ({ user, north }) =>
+    buildAnnouncement({ teamId: user.teamId ?? north.id }),
+  'POST /announcements everyone': () => buildAnnouncement(),
+  'PATCH /announcements/:id': buildPatch('announcements', { active: false }),
+  'POST /announcement-reads': buildPost('announcement-reads'),
   'POST /payroll-approvals': buildPost('payroll-approvals'),
   'POST /payroll-periods': buildPost('payroll-periods'),
   'PATCH /payroll-periods/:id': buildPatch('payroll-periods', {

@@ -1,16 +1,9 @@
-import { useTranslation } from '../../../Context/Language.js';
-import { Section } from '../../../Controls/Card.js';
-import { Text } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
+import { InstructionsCard } from '../../Instructions/InstructionsCard.js';
 
 /** Draws nothing when the site has none, or they are not this person's to read. */
 export const SiteInstructions = ({ siteId }) => {
-  const { t } = useTranslation();
   const instructions = useRecord('site-instructions', siteId);
-  if (!instructions?.text) return null;
-  return (
-    <Section icon="key-outline" title={t('planning.instructions')}>
-      <Text selectable>{instructions.text}</Text>
-    </Section>
-  );
+  if (!instructions) return null;
+  return <InstructionsCard key={siteId} instructions={instructions} />;
 };

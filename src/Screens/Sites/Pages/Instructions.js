@@ -4,6 +4,7 @@ import { byName } from '@tidyround/domain/text/sorting';
 import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { Card, Section } from '../../../Controls/Card.js';
+import { PhotoGrid } from '../../../Controls/Photos/PhotoGrid.js';
 import {
   CardColumn,
   CardColumns,
@@ -11,6 +12,7 @@ import {
 import { Text } from '../../../Controls/Text.js';
 import { useCan } from '../../../Hooks/useCommands.js';
 import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
+import { Translations } from '../../Instructions/Translations.js';
 import { AddressRow } from '../../Planning/Controls/links.js';
 
 /** What a crew needs on site: the way in, and each sector's tasks. */
@@ -18,8 +20,12 @@ export const Instructions = ({ site }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const instructions = useRecord('site-instructions', site.id);
+  const { text, photoIds = [] } = instructions ?? {};
   const sectors = useWhere('sectors', { siteId: site.id, active: true });
-  const editButton = useCan(editSiteInstructions, instructions) && (
+  const canEdit = useCan(editSiteInstructions, instructions, {
+    siteId: site.id,
+  });
+  const editButton = canEdit && (
     <IconButton
       icon="pencil-outline"
       label={t('pages.editInstructions')}
@@ -35,11 +41,14 @@ export const Instructions = ({ site }) => {
           title={t('planning.instructions')}
           aside={editButton}
         >
-          <Text selectable>
-            {instructions?.text || t('pages.noInstructions')}
-          </Text>
+          {Boolean(text) && <Text selectable>{text}</Text>}
+          {!text && photoIds.length === 0 && (
+            <Text>{t('pages.noInstructions')}</Text>
+          )}
+          <PhotoGrid ids={photoIds} hidesUploaded />
           <Text variant="secondary">{t('admin.sites.instructionsHint')}</Text>
         </Section>
+        {instructions && <Translations instructions={instructions} />}
         {Boolean(site.addressText) && (
           <Card>
             <AddressRow address={site.addressText} />

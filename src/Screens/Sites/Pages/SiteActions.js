@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../../Context/Language.js';
 import { PageAction } from '../../../Controls/RecordPage/PageAction.js';
+import { AnnounceAction } from '../../Announcements/AnnounceAction.js';
 import { ClientReportAction } from '../../ClientReports/ClientReportAction.js';
 import { ComplaintAction } from '../../Complaints/ComplaintAction.js';
 import { LabelAction } from '../../Presence/LabelAction.js';
@@ -11,6 +12,7 @@ export const SiteActions = ({ site }) => {
   return (
     <>
       <LabelAction site={site} />
+      <AnnounceAction site={site} />
       {site.active && (
         <PageAction
           icon="star-check-outline"

@@ -11,8 +11,8 @@ export const FailedPhotoItem = ({ photo }) => {
   const words = useRecordSelector(selectUploadWords, photo, t);
   const { photos } = useUserSession();
   const { id, state, ownerType } = photo;
-  // A request's photo cannot be changed once it is filed.
-  const canReattach = state === 'unlisted' && ownerType !== 'request';
+  const canReattach =
+    state === 'unlisted' && ['report', 'quality'].includes(ownerType);
 
   const buttons = (
     <>
