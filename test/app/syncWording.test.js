@@ -80,6 +80,23 @@ test.for([
   ['repeatUntil', null, '(empty)'],
   ['weekdays', [1, 7], 'Mon, Sun'],
   ['weeklyRepeat', false, 'No'],
+  [
+    'monthlyRepeat',
+    { everyMonths: 3, weekday: 2, ordinal: 1 },
+    'First Tuesday · Every 3 months',
+  ],
+  ['siteIds', ['harbour'], 'Harbour Point'],
+  ['toUserId', 'jo', 'Jo'],
+  [
+    'exceptions',
+    [{ assignmentId: 'round', toUserId: null }],
+    'Harbour Point · Nobody',
+  ],
+  [
+    'visits',
+    [{ assignmentId: 'round', date: '2027-03-04' }],
+    'Harbour Point · 4 March 2027',
+  ],
   ['durationMin', 90, '1 h 30'],
   ['lines', [{ itemId: 'bags', qty: 4 }], '4 × Bin bags'],
   ['items', [{ label: 'Bins', rating: 0, note: 'Full' }], 'Bins · 0/5 · Full'],

@@ -6,6 +6,7 @@ import {
   formatMinutes,
 } from '@tidyround/domain/translations/formats';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+import { formatMonthlyDay } from '../Planning/formatMonthlyDay.js';
 
 const A_MONDAY = '2024-01-01';
 
@@ -50,6 +51,9 @@ const nameIn =
 
 const person = nameIn('users');
 
+const formatAssignmentSite = (id, wording) =>
+  nameIn('sites')(wording.records.get('assignments', id)?.siteId, wording);
+
 const formatCents = (cents, { format }) => format.number(cents / 100);
 
 const WORDS_BY_FIELD = {
@@ -62,6 +66,15 @@ const WORDS_BY_FIELD = {
   onBehalfOf: person,
   supervisorId: person,
   userId: person,
+  absenteeId: person,
+  toUserId: person,
+  siteIds: nameIn('sites'),
+  visits: ({ assignmentId, date: day }, wording) =>
+    `${formatAssignmentSite(assignmentId, wording)} · ${wording.format.date(day, 'full')}`,
+  exceptions: ({ assignmentId, toUserId }, wording) =>
+    `${formatAssignmentSite(assignmentId, wording)} · ${toUserId ? person(toUserId, wording) : wording.t('handovers.nobody')}`,
+  monthlyRepeat: (repeat, wording) =>
+    `${formatMonthlyDay(repeat, wording)} · ${wording.t('repeats.everyMonths', { count: repeat.everyMonths })}`,
   interventionId: (id, wording) =>
     nameIn('sites')(wording.records.get('interventions', id)?.siteId, wording),
   lines: ({ itemId, qty }, wording) =>
