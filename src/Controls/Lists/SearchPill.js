@@ -1,11 +1,9 @@
-import { startTransition, useOptimistic } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { Input } from '../Forms/Input.js';
 
-/** Displays a keystroke at once, and calls `onChange` in an interruptible transition. */
 export const SearchPill = ({
   value,
   onChange,
@@ -16,19 +14,13 @@ export const SearchPill = ({
   const styles = useStyles();
   const { t } = useTranslation();
   const label = placeholder ?? t('common.search');
-  const [text, setText] = useOptimistic(value);
-  const changeText = nextText =>
-    startTransition(() => {
-      setText(nextText);
-      onChange(nextText);
-    });
   const clearButton = (
     <IconButton
       icon="close"
       size={20}
       tone="muted"
       label={t('common.clear')}
-      onPress={() => changeText('')}
+      onPress={() => onChange('')}
     />
   );
   return (
@@ -37,11 +29,11 @@ export const SearchPill = ({
       icon="magnify"
       label={label}
       placeholder={label}
-      value={text}
-      onChangeText={changeText}
+      value={value}
+      onChangeText={onChange}
       autoCorrect={false}
       enterKeyHint="search"
-      action={text ? clearButton : null}
+      action={value ? clearButton : null}
       style={[styles.pill, style]}
       {...props}
     />
