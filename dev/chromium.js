@@ -4,6 +4,27 @@ import { SetupProblem } from '../server/cli/setupProblems.js';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
+const DISABLED_FEATURES = [
+  // These start extra renderers for each window, at over a second of CPU.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // The flag replaces Playwright's own list, from which these are needed.
+  'DestroyProfileOnBrowserClose',
+  'DialMediaRouteProvider',
+  'GlobalMediaControls',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 /** Playwright's options for the Chromium that is already on this machine. */
 export const launchOptions = () => {
   const { CHROMIUM_PATH, PATH } = process.env;
@@ -24,6 +45,7 @@ export const launchOptions = () => {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      `--disable-features=${DISABLED_FEATURES}`,
     ],
   };
 };

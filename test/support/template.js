@@ -9,8 +9,16 @@ export default async function prepareTemplate() {
   const dropAll = async () => {
     const copies =
       'select datname from pg_database where starts_with(datname, $1)';
-    for (const { datname } of (await onCluster(copies, [database])).rows) {
-      await onCluster(`drop database if exists ${datname} with (force)`);
+    const { rows } = await onCluster(copies, [database]);
+    // Each drop waits for a checkpoint, which concurrent drops share.
+    while (rows.length > 0) {
+      await Promise.all(
+        rows
+          .splice(0, 10)
+          .map(({ datname }) =>
+            onCluster(`drop database if exists ${datname} with (force)`),
+          ),
+      );
     }
   };
 
