@@ -3,10 +3,16 @@ import { ROLES } from '@tidyround/domain/people/roles';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { createRecord, createTenant } from './factories.js';
+import { clientFor } from '../../support/client.js';
+import {
+  createJpeg,
+  createPendingPhoto,
+  createRecord,
+  createTenant,
+} from './factories.js';
 import { test as base } from './fixtures.js';
 import { RUN_COUNT, SEED } from './fuzzSettings.js';
-import { getFingerprint, listRoutes } from './inspection.js';
+import { DELIVERY_ROUTES, getFingerprint, listRoutes } from './inspection.js';
 import { mutateRequest, mutationListArbitrary } from './mutations.js';
 import {
   OPERATIONS,
@@ -107,6 +113,7 @@ test('every route is fuzzed', ({ server }) => {
   const routeNames = [
     ...OPERATION_NAMES.map(getRouteName),
     ...UNSUPPORTED_WRITES,
+    ...DELIVERY_ROUTES,
   ];
   expect(
     listRoutes(server.app).filter(name => !routeNames.includes(name)),
@@ -143,6 +150,55 @@ test.for(OPERATION_NAMES)(
       foreignFingerprint,
     );
     expect({}).not.toHaveProperty('isPolluted');
+  },
+);
+
+const DELIVERY_BUILDERS = {
+  'POST /deliveries': () => {
+    const write = {
+      key: randomUUID(),
+      command: 'createReport',
+      method: 'POST',
+      path: '/reports',
+      body: { id: randomUUID(), title: 'Leak' },
+    };
+    return { body: { writes: [write] } };
+  },
+  'POST /deliveries/photos': async subject => ({
+    body: await createPendingPhoto(subject),
+    file: await createJpeg(),
+  }),
+  'DELETE /deliveries': () => ({}),
+};
+
+test.for(DELIVERY_ROUTES)(
+  'mutations of %s under a delivery token cause no server error or partial write',
+  async (name, { server, tenant }) => {
+    const [method, pattern] = name.split(' ');
+
+    await assertProperty(
+      mutationListArbitrary,
+      DELIVERY_ROUTES.indexOf(name),
+      async mutationLists => {
+        const user = await tenant.hire(randomUUID(), 'agent');
+        const caller = clientFor(server, {
+          user,
+          accessToken: user.tokens.deliveryToken,
+        });
+        const original = {
+          method,
+          pattern,
+          ...(await DELIVERY_BUILDERS[name]({ ...tenant, user })),
+        };
+        for (const mutations of mutationLists) {
+          await checkRequest(
+            server,
+            caller,
+            mutateRequest(original, mutations, tenant.ids),
+          );
+        }
+      },
+    );
   },
 );
 

@@ -53,6 +53,7 @@ const WRITERS_BY_TABLE = {
   payroll_periods: [MANAGER, MANAGER, NONE],
   payroll_approvals: [LEADS, NONE, LEADS],
   work_contracts: [MANAGER, MANAGER, MANAGER],
+  site_codes: [MANAGER, ALL, NONE],
   site_contracts: [MANAGER, MANAGER, MANAGER],
   work_times: [ALL, ALL, NONE],
   reports: [ALL, ALL, NONE],
