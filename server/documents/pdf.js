@@ -3,12 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { sanitizeFileName } from './fileNames.js';
 import { GAP, INK, MARGINS, START, WIDTH } from './pdfStyle.js';
-import {
-  FONT_FILES,
-  MISSING_MARK,
-  heightOfText,
-  writeText,
-} from './pdfText.js';
+import { FONTS, MISSING_MARK, heightOfText, writeText } from './pdfText.js';
 
 const HEAD_TOP = 32;
 const HEAD_HEIGHT = 34;
@@ -84,7 +79,7 @@ export const createPdf = ({
       CreationDate: new Date(createdAt),
     },
   });
-  Object.entries(FONT_FILES).forEach(font => doc.registerFont(...font));
+  Object.entries(FONTS).forEach(font => doc.registerFont(...font));
   return {
     doc,
     t: translatorFor(locale),

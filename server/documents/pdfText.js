@@ -6,17 +6,24 @@ import { INK, START, TYPE, WIDTH } from './pdfStyle.js';
 
 const { resolve } = createRequire(import.meta.url);
 
-const fontFile = name =>
-  readFileSync(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
+const FIRST_LIGATURE_CODE_POINT = 0xfb00;
 
-export const FONT_FILES = {
-  regular: fontFile('DejaVuSans'),
-  bold: fontFile('DejaVuSans-Bold'),
+// fontkit keeps a glyph with the characters of its first use. An "e" that one PDF
+// embedded only as a part of "é" would have none, and be unsearchable in later PDFs.
+const loadFont = name => {
+  const font = openFont(
+    readFileSync(resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`)),
+  );
+  font.characterSet
+    .filter(codePoint => codePoint < FIRST_LIGATURE_CODE_POINT)
+    .forEach(codePoint => font.glyphForCodePoint(codePoint));
+  return font;
 };
 
-const FONTS = {
-  regular: openFont(FONT_FILES.regular),
-  bold: openFont(FONT_FILES.bold),
+/** Shared by all PDFs, because parsing them takes longer than drawing a page. */
+export const FONTS = {
+  regular: loadFont('DejaVuSans'),
+  bold: loadFont('DejaVuSans-Bold'),
 };
 
 export const MISSING_MARK = '\uFFFD';
