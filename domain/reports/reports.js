@@ -50,8 +50,11 @@ const fields = {
 
 /** Returns the effects of saving `draft`. `context.record` is its stored version, if any. */
 const saveReport = (draft, context) => {
-  const { records, record } = context;
-  const report = { ...draft, ...resolvePlace(context) };
+  const { records, record, actor } = context;
+  const located = { ...draft, ...resolvePlace(context) };
+  const report = record
+    ? resetSharingOnEdit('reports', record, located, actor)
+    : located;
   const { flags, notices } =
     report.interventionId === record?.interventionId
       ? { flags: record.flags, notices: [] }
@@ -103,9 +106,8 @@ export const editReport = {
   schema: someOf(fields),
   allows: ({ actor, record }) => record.authorId === actor.id,
   apply: context => {
-    const { record, input, actor, time } = context;
-    const edited = withRevision(record, { ...record, ...input }, time);
-    const report = resetSharingOnEdit('reports', record, edited, actor);
+    const { record, input, time } = context;
+    const report = withRevision(record, { ...record, ...input }, time);
     return saveReport(report, context);
   },
 };

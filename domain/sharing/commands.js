@@ -3,6 +3,7 @@ import { leadsItsAgent } from '../people/ledAgent.js';
 import { isLead, leadsOnly } from '../people/roles.js';
 import { requireNotVoided } from '../quality/checks.js';
 import { Refusal } from '../records/refusal.js';
+import { isComplaint } from '../requests/requests.js';
 import { hasChangedSince } from './content.js';
 
 const createShareCommand = ({ name, entity, allows, checkRecord }) => ({
@@ -42,8 +43,7 @@ const shareCheck = createShareCommand({
 const shareComplaint = createShareCommand({
   name: 'shareComplaint',
   entity: 'requests',
-  allows: ({ actor, record }) =>
-    isLead(actor) && record.type === 'incident' && Boolean(record.siteId),
+  allows: ({ actor, record }) => isLead(actor) && isComplaint(record),
 });
 
 const shareAdHoc = createShareCommand({

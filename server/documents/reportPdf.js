@@ -25,7 +25,7 @@ const loadReportDetails = async (reader, id) => {
     report,
     letterhead: await loadLetterhead(reader, report.orgId),
     author: await getRecord('users', report.authorId),
-    site: await getRecord('sites', intervention?.siteId),
+    site: await getRecord('sites', intervention?.siteId ?? report.siteId),
     sector: await getRecord('sectors', intervention?.sectorId),
     photos: report.photoIds.map(photoId => photosById.get(photoId)),
   };

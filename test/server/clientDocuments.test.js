@@ -73,19 +73,31 @@ describe('a site’s PDF', () => {
     expect(text).not.toContain('Mop again');
   });
 
-  test('gives a shared complaint with its resolution', async ({
+  test('gives a shared complaint with its fix and resolution', async ({
     server,
     company,
   }) => {
-    const { manager, site } = company;
+    const { manager, agent, site } = company;
     const complaint = await createWithPhoto(
       manager,
       'requests',
-      { type: 'incident', siteId: site.id, subject: 'Sticky floor' },
+      {
+        type: 'incident',
+        siteId: site.id,
+        subject: 'Sticky floor',
+        complainant: 'Reception',
+      },
       100,
     );
     await shareRecord(manager, 'requests', complaint);
-    await manager.edit('requests', complaint.id, { status: 'in_progress' });
+    const rework = await workAdHoc(company, { requestId: complaint.id });
+    const report = await createWithPhoto(
+      agent,
+      'reports',
+      { interventionId: rework.id, title: 'Mopped' },
+      120,
+    );
+    await shareRecord(manager, 'reports', report);
     server.clock.set(at('09:00', TOMORROW));
     await manager.edit('requests', complaint.id, { status: 'resolved' });
     const { text, pictureSizes } = await readSitePdf(company);
@@ -93,7 +105,8 @@ describe('a site’s PDF', () => {
     expect(text).toContain(
       'Sticky floor Reported on 4 Mar at 22:00 · Resolved on 5 Mar at 09:00',
     );
-    expect(pictureSizes).toEqual([[100, 50]]);
+    expect(text).toContain('Thu 4 Mar 15:00–15:30 Done Declared Before After');
+    expect(pictureSizes.map(([width]) => width)).toEqual([100, 120]);
   });
 });
 

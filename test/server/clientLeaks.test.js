@@ -131,6 +131,9 @@ const seedChecks = async company => {
     comment: SECRET,
     items: [{ label: 'Floors', rating: 4 }],
   });
+  await manager.edit('quality-checks', id, {
+    signature: { name: 'Reception', path: 'M10 10L90 40' },
+  });
   await manager.edit('quality-checks', id, { comment: 'Much better' });
   await createPrivate(manager, 'quality-checks', {
     ...privateFields,
@@ -144,7 +147,11 @@ const seedComplaints = async company => {
   const incident = { type: 'incident', siteId: site.id };
   const privateText = { subject: SECRET, description: SECRET };
   await createPrivate(agent, 'requests', { ...incident, ...privateText });
-  await createPrivate(manager, 'requests', { ...incident, ...privateText });
+  await createPrivate(manager, 'requests', {
+    ...incident,
+    ...privateText,
+    complainant: SECRET,
+  });
 
   const { id } = await createShared(company, manager, 'requests', {
     ...incident,
@@ -184,6 +191,12 @@ const test = base.extend({
       const checkId = await seedChecks(company);
       const complaintId = await seedComplaints(company);
       await seedAdHoc(company, { requestId: complaintId });
+      const siteReport = await createPrivate(company.agent, 'reports', {
+        siteId: company.site.id,
+        title: SECRET,
+        needsAction: true,
+      });
+      await seedAdHoc(company, { reportId: siteReport.id });
       await provide({
         ...company,
         visitId,

@@ -124,6 +124,20 @@ test('a shared report becomes private when its work moves to another site', asyn
   ]);
 });
 
+test('a shared report becomes private when it names another site’s visit', async ({
+  company,
+}) => {
+  const { agent, site, plan } = company;
+  const { id } = await createSharedReport(company, { siteId: site.id });
+  const assignment = await plan(await createOtherPlace(company));
+
+  const report = await agent.edit('reports', id, {
+    visit: { assignmentId: assignment.id, date: TODAY },
+  });
+
+  expect(report.sharedWithClient).toBe(false);
+});
+
 test('an absence cannot be shared', async ({
   company: { agent, manager, site },
 }) => {

@@ -9,6 +9,3 @@ grant select, insert, update, delete on logos to tidyround_request;
 create policy reads on logos for select using (org_id = (select request_org()));
 create policy managers_write on logos
   using (org_id = (select request_org()) and (select request_role() = 'manager'));
-
--- A site's client report lists its complaints.
-create index on requests (org_id, site_id) where type = 'incident';

@@ -34,6 +34,11 @@ alter table reports
   add foreign key (org_id, handled_by) references users;
 call create_org_index('reports', 'site_id');
 
+create trigger agents_move_private_reports before update on reports for each row
+  when (new.shared_with_client and request_role() = 'agent'
+    and old.site_id is distinct from new.site_id)
+  execute function refuse_change();
+
 create policy new_reports_are_unhandled on reports as restrictive for insert
   with check (handled_at is null or (select request_role() <> 'agent'));
 create trigger only_leads_handle_reports before update on reports for each row

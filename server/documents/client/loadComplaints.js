@@ -17,22 +17,22 @@ export const loadComplaints = async ({ selectRecords }, scope) => {
   const wasOpenInPeriod = request =>
     dateAt(request.createdAt, timeZone) <= to &&
     dateAt(getResolutionTime(request) ?? now, timeZone) >= from;
-  const incidents = await selectRecords(
+  const complaints = await selectRecords(
     'requests',
-    `t.type = 'incident' and t.site_id = $2`,
+    `t.complainant is not null and t.site_id = $2`,
     [siteId],
   );
   return sortBy(
-    incidents.filter(wasOpenInPeriod),
+    complaints.filter(wasOpenInPeriod),
     ({ createdAt }) => createdAt,
   );
 };
 
 // Rework that was moved to another site is another client's.
 const loadRework = async ({ findRecords }, { id, siteId }) => {
-  const jobs = await findRecords('interventions', { siteId, adHoc: true });
+  const jobs = await findRecords('interventions', { requestId: id, siteId });
   return sortBy(
-    jobs.filter(job => job.requestId === id && job.outcome !== 'cancelled'),
+    jobs.filter(({ outcome }) => outcome !== 'cancelled'),
     ({ date }) => date,
   );
 };

@@ -269,10 +269,12 @@ export const WRITE_OPERATIONS = {
   'PATCH /requests/:id amend': buildPatch('requests', {
     lastDay: '2027-04-03',
   }),
-  'PATCH /requests/:id share': async subject => ({
-    id: (await createRecord('requests', subject, { type: 'incident' })).id,
-    body: SHARED,
-  }),
+  'PATCH /requests/:id share': async subject => {
+    const { body } =
+      await WRITE_OPERATIONS['POST /requests complaint'](subject);
+    const { id } = await subject.admin.create('requests', body);
+    return { id, body: SHARED };
+  },
   'DELETE /requests/:id': buildDelete('requests'),
 
   'POST /batch decide-order': async subject => {
