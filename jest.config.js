@@ -1,5 +1,6 @@
 // These packages ship ES modules, Flow or TypeScript, which Jest cannot load as is.
 const UNTRANSPILED_PACKAGES = [
+  '@sindresorhus/transliterate',
   '@?react-native',
   '@noble',
   '@react-navigation',

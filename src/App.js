@@ -8,6 +8,7 @@ import {
 import { Provider, useSelector } from 'react-redux';
 import { Breakpoints } from './Context/Breakpoints.js';
 import { Clock } from './Context/Clock.js';
+import { AppDirection } from './Context/Direction.js';
 import {
   EngineContext,
   UserSessionContext,
@@ -103,9 +104,11 @@ export const App = ({ engine, initialUrl }) => (
           <Theme>
             <Breakpoints>
               <SideInsets>
-                <Startup initialUrl={initialUrl} />
+                <AppDirection>
+                  <Startup initialUrl={initialUrl} />
+                  <Toasts />
+                </AppDirection>
               </SideInsets>
-              <Toasts />
             </Breakpoints>
           </Theme>
         </SafeAreaProvider>

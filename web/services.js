@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getDirection } from '@tidyround/domain/translations/languages';
 import { APP_VERSION } from '../src/release.js';
 import { connectivity } from './connectivity.js';
 import { DateTimeInput } from './DateTimeInput.js';
@@ -30,7 +31,11 @@ export const services = {
   Scanner,
   borrowFocus,
   hasFinePointer: matchMedia('(pointer: fine)').matches,
-  setDocumentLanguage: language => (document.documentElement.lang = language),
+  setDocumentLanguage: language => {
+    document.documentElement.lang = language;
+    // Modals render outside the app's root view.
+    document.documentElement.dir = getDirection(language);
+  },
   setDocumentTitle: title =>
     (document.title = title ? `${title} · Tidyround` : 'Tidyround'),
   DateTimeInput,

@@ -17,6 +17,7 @@ const LOOKS = {
   phone: { viewport: phone, locale: 'en' },
   small: { viewport: { width: 320, height: 640 }, locale: 'fr' },
   dark: { viewport: phone, locale: 'en', colorScheme: 'dark' },
+  arabic: { viewport: phone, locale: 'ar' },
   desk: { viewport: { width: 1440, height: 900 }, locale: 'en' },
 };
 const LOGINS = { ...DEMO_LOGINS, empty: 'n.haddad' };

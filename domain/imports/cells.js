@@ -1,4 +1,5 @@
 import { ROLES } from '../people/roles.js';
+import { normalizeDigits } from '../text/digits.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { orderSettledBy, readingsOf } from './dates.js';
 import { IMPORT_KINDS } from './kinds.js';
@@ -8,6 +9,16 @@ import { readWeekdays } from './weekdays.js';
 
 export const DATE_COLUMNS = ['date', 'until'];
 const MULTILINE_COLUMNS = ['address', 'tasks', 'instructions', 'agents'];
+// These keep their digits as typed.
+const NAME_COLUMNS = [
+  'name',
+  'team',
+  'site',
+  'client',
+  'sector',
+  'item',
+  'unit',
+];
 const LONGEST_CELL = 25_000;
 
 // What people and programs write in a cell that has no value.
@@ -46,10 +57,12 @@ const readDate = (text, order) => {
 
 const readCell = (column, text, dateOrder) => {
   if (text.length > LONGEST_CELL) return { code: 'too_long' };
-  const line = text.replace(/\s+/g, ' ');
+  const line = normalizeDigits(text).replace(/\s+/g, ' ');
   if (/\p{Cc}/u.test(line)) return { code: 'bad_characters' };
   if (MULTILINE_COLUMNS.includes(column)) return { value: text };
   if (DATE_COLUMNS.includes(column)) return readDate(line, dateOrder);
+  if (NAME_COLUMNS.includes(column))
+    return { value: text.replace(/\s+/g, ' ') };
   const [read, code] = READERS[column] ?? [String];
   return { value: read(line), code };
 };

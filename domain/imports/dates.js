@@ -44,7 +44,7 @@ export const readingsOf = text => {
 
   // The last one, because "mar." before the date is a Tuesday.
   const month = spelt
-    .match(/[a-z]{3,}/g)
+    .match(/[a-z\p{Script=Arabic}]{3,}/gu)
     ?.map(monthNamed)
     .findLast(Boolean);
   if (numbers.length !== 2 || !month) return {};

@@ -11,7 +11,9 @@ const loginsIn = rows =>
 /** The logins that these rows may ask for, before any number is added. */
 export const loginStems = rows => [
   ...loginsIn(rows),
-  ...rows.flatMap(({ values }) => (values.name ? loginFor(values.name) : [])),
+  ...rows.flatMap(({ values }) =>
+    values.name ? loginFor(values.name, values.staffNumber) : [],
+  ),
 ];
 
 /** Gives `isRepeat(row, user)`. Two rows may describe one person only in the same words. */
@@ -68,7 +70,7 @@ const start = ({ records, create, update, rows, takenLogins }) => {
     const fields = {
       displayName: unlessSame(personKey, known?.displayName, row.name),
       staffNumber: unlessSame(unpadded, known?.staffNumber, row.staffNumber),
-      login: known ? login : (login ?? nextLogin(row.name)),
+      login: known ? login : (login ?? nextLogin(row.name, row.staffNumber)),
       role: known ? row.role : (row.role ?? 'agent'),
       teamId: leadsTeam ? undefined : team?.id,
       phone: row.phone,

@@ -4,7 +4,10 @@ import { translatorFor } from '../translations/translator.js';
 
 /** A heading or keyword, however it was cased, accented, spaced or punctuated. */
 export const bare = text =>
-  fold(text.replaceAll('º', '').normalize('NFKC')).replace(/[^a-z0-9]/g, '');
+  fold(text.replaceAll('º', '').normalize('NFKC')).replace(
+    /[^a-z0-9\p{Script=Arabic}]/gu,
+    '',
+  );
 
 /** The spellings that the strings of all languages list under this key, the usual ones first. */
 export const spellingsOf = key => {

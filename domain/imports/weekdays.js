@@ -54,7 +54,9 @@ export const readWeekdays = text => {
     .replace(/([2-6])\.?ª/g, (_, ordinal) => ` ${ordinal - 1} `)
     .replace(/-?feiras?/g, '')
     .replace(/[–—>]/g, '-')
-    .match(/[a-z]+|\d|-/g);
+    // Arabic attaches "and" to the next word.
+    .replace(/و(?=ال)/g, ' ')
+    .match(/[a-z\p{Script=Arabic}]+|\d|-/gu);
   // Now "1-5" or "135". Three or more days joined by dashes are a list.
   const digits = (words ?? [])
     .map(word =>

@@ -6,6 +6,7 @@ const WHOLE_SITE_NAMES = [
   'Tout le site',
   'Todo el centro',
   'Todo o local',
+  'الموقع بأكمله',
 ];
 
 /** The name of `sector`, translated to `locale` if it is still the one that the app gave it. */

@@ -1,3 +1,5 @@
+import { normalizeDigits } from './digits.js';
+
 // Letters that Unicode does not split into a base and an accent.
 const PLAIN_LETTERS = {
   œ: 'oe',
@@ -10,14 +12,14 @@ const PLAIN_LETTERS = {
 };
 
 // Hermes allocates a regular expression each time its literal is evaluated.
-const ACCENTS = /[\u0300-\u036f]/g;
+const ACCENTS = /[\u0300-\u036f\u064b-\u065f]|\u0640/g;
 const UNSPLIT_LETTERS = /[œæßøłđı]/g;
 
 const getPlainLetter = letter => PLAIN_LETTERS[letter];
 
-/** Text without case or accents, for searching and matching. */
+/** Text without case, accents, Arabic vowel marks or Arabic digits, for searching and matching. */
 export const fold = text =>
-  text
+  normalizeDigits(text)
     .normalize('NFD')
     .replace(ACCENTS, '')
     .toLowerCase()

@@ -1,11 +1,15 @@
 import moment from 'moment';
 import { translatorFor } from './translator.js';
 
+import 'moment/locale/ar.js';
 import 'moment/locale/es.js';
 import 'moment/locale/fr.js';
 import 'moment/locale/pt.js';
 
-// Importing a locale makes it the default one.
+// Dates use the digits 0-9 in every language, like times and codes.
+moment.updateLocale('ar', { postformat: text => text });
+
+// Importing or updating a locale makes it the default one.
 moment.locale('en');
 
 /** A calendar date in one of the styles under `dateStyles` in the strings. */

@@ -1,5 +1,6 @@
 import { createInstance } from 'i18next';
 import { memoize } from '../time/memoize.js';
+import { strings as ar } from './ar/index.js';
 import { strings as en } from './en/index.js';
 import { strings as es } from './es/index.js';
 import { strings as fr } from './fr/index.js';
@@ -12,6 +13,7 @@ const STRING_LOADERS = {
   fr: () => fr,
   es: () => es,
   pt: () => pt,
+  ar: () => ar,
 };
 
 // Subjects share sections such as `fieldErrors`. Only those are copied, whereas

@@ -1,3 +1,4 @@
+import { getNumberLocale } from '@tidyround/domain/translations/languages';
 import Papa from 'papaparse';
 import { buildXlsx } from './xlsx.js';
 
@@ -25,7 +26,7 @@ const evaluateSheet = ({ columns, rows, ...sheet }) => ({
 
 const buildCsv = ({ columns, rows }, locale) => {
   // Where decimals take a comma, Excel splits columns at semicolons.
-  const decimalMark = (0.5).toLocaleString(locale)[1];
+  const decimalMark = (0.5).toLocaleString(getNumberLocale(locale))[1];
   const formatters = {
     text: value => (OPENS_FORMULA.test(value) ? `'${value}` : value),
     whole: String,

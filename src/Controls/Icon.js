@@ -2,14 +2,19 @@ import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/M
 import { useTheme } from '@rneui/themed';
 import { memo } from 'react';
 import { Text as NativeText, View } from 'react-native';
+import { useDirection } from '../Context/Direction.js';
 import { memoizeStyle } from '../Themes/makeStyles.js';
 
-const getIconStyle = memoizeStyle((fontSize, color) => ({
+// Icons that point along the reading direction. Screens name the left-to-right one.
+const DIRECTIONAL_ICON = /\b(left|right|send|undo|login|logout)\b/;
+
+const getIconStyle = memoizeStyle((fontSize, color, isMirrored) => ({
   fontSize,
   color,
   fontFamily: 'MaterialDesignIcons',
   fontWeight: 'normal',
   fontStyle: 'normal',
+  ...(isMirrored && { transform: 'scaleX(-1)' }),
 }));
 
 const getCircleStyle = memoizeStyle((size, backgroundColor) => ({
@@ -25,12 +30,13 @@ const getCircleStyle = memoizeStyle((size, backgroundColor) => ({
 // loading the font at run time, which a linked font does not need.
 export const Icon = memo(function Icon({ name, size = 22, tone = 'text' }) {
   const { colors } = useTheme().theme;
+  const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON.test(name);
   return (
     <NativeText
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={getIconStyle(size, colors[tone])}
+      style={getIconStyle(size, colors[tone], isMirrored)}
     >
       {name in glyphs && String.fromCodePoint(glyphs[name])}
     </NativeText>

@@ -54,7 +54,7 @@ const MonthHeader = ({ month, addMonth }) => {
         {datesBetween(monday, addDays(monday, 6)).map(date => (
           <Column key={date} fill>
             <Text variant="secondary" center>
-              {capitalise(format.date(date, 'weekdayName')[0])}
+              {capitalise(format.date(date, 'weekdayInitial')[0])}
             </Text>
           </Column>
         ))}

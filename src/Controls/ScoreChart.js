@@ -2,6 +2,7 @@ import { useTheme } from '@rneui/themed';
 import { TARGET_SCORE, bandOf } from '@tidyround/domain/quality/score';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line as SvgLine } from 'react-native-svg';
+import { useDirection } from '../Context/Direction.js';
 import { chartColor } from '../Themes/colors.js';
 import { Text, joinLabels } from './Text.js';
 import { Touchable } from './Touchable.js';
@@ -63,10 +64,13 @@ export const ScoreChart = ({ points, target = TARGET_SCORE, height = 80 }) => {
   const top = LABEL_HEIGHT + DOT_SIZE / 2;
   const scale = (height - top - DOT_SIZE / 2) / (MAX_SCORE - minScore);
   const getY = score => top + (MAX_SCORE - score) * scale;
+  const isRtl = useDirection() === 'rtl';
+  const getX = index => {
+    const percent = ((index + 0.5) * 100) / points.length;
+    return `${isRtl ? 100 - percent : percent}%`;
+  };
   const vertices = points.flatMap(({ score }, index) =>
-    score === null
-      ? []
-      : { x: `${((index + 0.5) * 100) / points.length}%`, y: getY(score) },
+    score === null ? [] : { x: getX(index), y: getY(score) },
   );
 
   return (

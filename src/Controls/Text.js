@@ -1,19 +1,45 @@
 import { useTheme } from '@rneui/themed';
-import { memo } from 'react';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { addBidiMarks } from '@tidyround/domain/text/bidi';
+import { Children, memo } from 'react';
+import { Platform, StyleSheet, Text as NativeText } from 'react-native';
+import { useDirection } from '../Context/Direction.js';
 import { memoizeStyle } from '../Themes/makeStyles.js';
 import { MAX_FONT_SCALE, TYPE } from '../Themes/metrics.js';
 
 const DEFAULT_TONES = { secondary: 'muted', caption: 'muted' };
 
-const getTextStyle = memoizeStyle(({ colors, fontFamily }, variant, tone) => ({
-  ...TYPE[variant],
-  fontFamily,
-  flexShrink: 1,
-  // Without it, a browser never makes a flex item narrower than its longest word.
-  maxWidth: '100%',
-  color: colors[tone ?? DEFAULT_TONES[variant] ?? 'text'],
-}));
+const RTL_STYLE = {
+  // Spacing disconnects Arabic letters.
+  letterSpacing: 0,
+  ...Platform.select({
+    web: { textAlign: 'right' },
+    // React Native swaps 'left' and 'right' in a right-to-left view.
+    default: { textAlign: 'left' },
+  }),
+};
+
+const isPrimitive = child => typeof child !== 'object';
+
+const markChildren = children => {
+  const parts = Children.toArray(children);
+  return parts.every(isPrimitive)
+    ? addBidiMarks(parts.join(''))
+    : parts.map(part =>
+        isPrimitive(part) ? addBidiMarks(String(part)) : part,
+      );
+};
+
+const getTextStyle = memoizeStyle(
+  ({ colors, fontFamily }, variant, tone, isRtl) => ({
+    ...TYPE[variant],
+    ...(isRtl && RTL_STYLE),
+    fontFamily,
+    flexShrink: 1,
+    // Without it, a browser never makes a flex item narrower than its longest word.
+    maxWidth: '100%',
+    color: colors[tone ?? DEFAULT_TONES[variant] ?? 'text'],
+  }),
+);
 
 /** `variant` is a name from TYPE, and `tone` a colour of the theme. */
 export const Text = memo(function Text({
@@ -21,9 +47,11 @@ export const Text = memo(function Text({
   tone,
   center,
   style,
+  children,
   ...props
 }) {
-  const textStyle = getTextStyle(useTheme().theme, variant, tone);
+  const isRtl = useDirection() === 'rtl';
+  const textStyle = getTextStyle(useTheme().theme, variant, tone, isRtl);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -33,7 +61,9 @@ export const Text = memo(function Text({
           : textStyle
       }
       {...props}
-    />
+    >
+      {isRtl ? markChildren(children) : children}
+    </NativeText>
   );
 });
 

@@ -5,6 +5,7 @@ import {
   formatDate,
   resolveDateStyle,
 } from '@tidyround/domain/translations/formats';
+import { getNumberLocale } from '@tidyround/domain/translations/languages';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { useSelector } from 'react-redux';
 import { useToday } from '../Context/Clock.js';
@@ -39,7 +40,7 @@ const getFormatters = weakMapMemoize((language, timeZone, today) => {
     day: formatDay,
     dayAndTime: instant =>
       `${formatDay(getDate(instant))} ${formatTime(instant)}`,
-    number: value => value.toLocaleString(language),
+    number: value => value.toLocaleString(getNumberLocale(language)),
   };
 });
 

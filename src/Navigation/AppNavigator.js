@@ -5,6 +5,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from '@rneui/themed';
 import { useMemo } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
+import { useDirection } from '../Context/Direction.js';
 import { useServices } from '../Context/Engine.js';
 import { RootScreens } from '../Controls/Screen/Screen.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
@@ -29,6 +30,9 @@ const DOCUMENT_TITLE = { enabled: false };
 // On the web, detaching is `display: none`. FlashList then measures every row as
 // 0 high, renders hundreds of them and loses its scroll offset.
 const DETACH_INACTIVE_SCREENS = Platform.OS !== 'web';
+
+// On the web, a permanent drawer's 'left' means first in its row, in either direction.
+const SIDEBAR_POSITION = Platform.select({ web: 'left' });
 
 // TabLayout decides when a tab's content mounts.
 const TAB_OPTIONS = { headerShown: false, lazy: false };
@@ -94,6 +98,7 @@ export const AppNavigator = ({ initialUrl }) => {
   const linking = useMemo(() => createLinking(initialUrl), [initialUrl]);
   const { colors, mode } = useTheme().theme;
   const isWide = useIsWide();
+  const direction = useDirection();
   const { focusScreen } = useServices();
   const { width } = useWindowDimensions();
   const theme = useMemo(
@@ -112,6 +117,7 @@ export const AppNavigator = ({ initialUrl }) => {
 
   return (
     <NavigationContainer
+      direction={direction}
       linking={linking}
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
@@ -126,10 +132,13 @@ export const AppNavigator = ({ initialUrl }) => {
             // The screen's edge belongs to the Back gesture.
             swipeEdgeWidth: 0,
             drawerType: isWide ? 'permanent' : 'front',
+            drawerPosition: isWide ? SIDEBAR_POSITION : undefined,
             drawerStyle: isWide
               ? { width: 236 }
               : {
                   width: Math.min(320, width - 40),
+                  borderTopLeftRadius: 0,
+                  borderBottomLeftRadius: 0,
                   borderTopRightRadius: 0,
                   borderBottomRightRadius: 0,
                 },

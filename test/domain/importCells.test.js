@@ -146,12 +146,13 @@ test('logins are made of plain letters, and count up past those in use', () => {
     'Cher',
     'Уляна',
   ];
-  expect(names.map(createLoginMaker(new Set(['a.diallo'])))).toEqual([
+  const nextLogin = createLoginMaker(new Set(['a.diallo']));
+  expect(names.map(name => nextLogin(name))).toEqual([
     'n.lecoeur',
     'a.diallo2',
     'a.diallo3',
     's.oneil',
     'cher',
-    'user',
+    'ulyana',
   ]);
 });

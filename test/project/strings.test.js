@@ -16,9 +16,15 @@ const stringsIn = async language => {
   return files.strings.flatMap(tree => flatten(tree));
 };
 
+// A form for a single number may spell that number out.
+const getPlaceholders = (key, text) =>
+  (text.match(/{{.+?}}/g) ?? []).filter(
+    placeholder => placeholder !== '{{count}}' || !/_(zero|one|two)$/.test(key),
+  );
+
 const shapesOf = strings =>
   strings
-    .map(([key, text]) => [key, ...new Set(text.match(/{{.+?}}/g)?.sort())])
+    .map(([key, text]) => [key, ...new Set(getPlaceholders(key, text).sort())])
     .map(parts => parts.join(' '))
     .sort();
 
@@ -31,10 +37,26 @@ const keys = [...defined.keys()].map(key => {
   return defined.has(`${stem}_one`) ? stem : key;
 });
 
+const EXTRA_PLURAL_FORMS = { ar: ['zero', 'two', 'few', 'many'] };
+
+/** The English strings, with a copy of `_other` for each plural form that `language` adds. */
+const getExpectedStrings = language => [
+  ...english,
+  ...[...new Set(keys)]
+    .filter(key => defined.has(`${key}_other`))
+    .flatMap(key =>
+      (EXTRA_PLURAL_FORMS[language] ?? []).map(form => [
+        `${key}_${form}`,
+        defined.get(`${key}_other`),
+      ]),
+    )
+    .filter(([key]) => !defined.has(key)),
+];
+
 describe.each(LANGUAGES)('the strings in %s', language => {
   test('have the keys and placeholders of English, and none is blank', async () => {
     const filled = (await stringsIn(language)).filter(([, text]) => text);
-    expect(shapesOf(filled)).toEqual(shapesOf(english));
+    expect(shapesOf(filled)).toEqual(shapesOf(getExpectedStrings(language)));
   });
 
   test('define no key twice', async () => {

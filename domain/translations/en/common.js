@@ -43,6 +43,7 @@ export default {
     unread_one: '{{count}} unread',
     unread_other: '{{count}} unread',
   },
+  durations: { hourUnit: 'h', minuteUnit: 'min' },
   dateStyles: {
     day: 'D MMMM',
     dayShort: 'D MMM',
@@ -53,6 +54,7 @@ export default {
     weekdayShort: 'ddd D MMM',
     weekdayShortWithYear: 'ddd D MMM YYYY',
     field: 'ddd D MMMM YYYY',
+    weekdayInitial: 'ddd',
     weekdayName: 'ddd',
     month: 'MMMM YYYY',
   },

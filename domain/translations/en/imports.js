@@ -39,6 +39,7 @@ export default {
       fr: 'fr, French',
       es: 'es, Spanish',
       pt: 'pt, Portuguese',
+      ar: 'ar, Arabic',
       yes: 'yes, y, true, 1, x',
       no: 'no, n, false, 0',
       everyDay: 'every day, daily',
@@ -54,7 +55,7 @@ export default {
       extra_cells: 'This line has more cells than there are headings.',
       bad_quotes: 'A quotation mark on this line is not closed.',
       unknown_role: 'Write agent, supervisor or manager.',
-      unknown_language: 'Write English, French, Spanish or Portuguese.',
+      unknown_language: 'Write English, French, Spanish, Portuguese or Arabic.',
       not_a_time: 'Write a time such as 06:30.',
       not_a_date:
         'Write a date such as 2027-03-15, in the same order as the others.',

@@ -43,6 +43,7 @@ export default {
     unread_one: '{{count}} sin leer',
     unread_other: '{{count}} sin leer',
   },
+  durations: { hourUnit: 'h', minuteUnit: 'min' },
   dateStyles: {
     day: 'D [de] MMMM',
     dayShort: 'D MMM',
@@ -53,6 +54,7 @@ export default {
     weekdayShort: 'ddd D MMM',
     weekdayShortWithYear: 'ddd D MMM YYYY',
     field: 'ddd D [de] MMMM [de] YYYY',
+    weekdayInitial: 'ddd',
     weekdayName: 'ddd',
     month: 'MMMM [de] YYYY',
   },

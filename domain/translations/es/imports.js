@@ -40,6 +40,7 @@ export default {
       fr: 'francés',
       es: 'español, castellano',
       pt: 'portugués',
+      ar: 'árabe',
       yes: 'sí, s, verdadero',
       no: 'no, falso',
       everyDay: 'todos los días, diario',
@@ -55,7 +56,7 @@ export default {
       extra_cells: 'Esta línea tiene más celdas que encabezados.',
       bad_quotes: 'Hay unas comillas sin cerrar en esta línea.',
       unknown_role: 'Escriba agente, supervisor o gerente.',
-      unknown_language: 'Escriba inglés, francés, español o portugués.',
+      unknown_language: 'Escriba inglés, francés, español, portugués o árabe.',
       not_a_time: 'Escriba una hora como 06:30.',
       not_a_date:
         'Escriba una fecha como 15/03/2027, en el mismo orden que las demás.',

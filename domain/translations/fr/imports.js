@@ -40,6 +40,7 @@ export default {
       fr: 'français',
       es: 'espagnol',
       pt: 'portugais',
+      ar: 'arabe',
       yes: 'oui, o, vrai',
       no: 'non, faux',
       everyDay: 'tous les jours, quotidien',
@@ -55,7 +56,8 @@ export default {
       extra_cells: 'Cette ligne a plus de cellules que de titres.',
       bad_quotes: 'Un guillemet de cette ligne n’est pas fermé.',
       unknown_role: 'Écrivez agent, superviseur ou responsable.',
-      unknown_language: 'Écrivez anglais, français, espagnol ou portugais.',
+      unknown_language:
+        'Écrivez anglais, français, espagnol, portugais ou arabe.',
       not_a_time: 'Écrivez une heure comme 06:30.',
       not_a_date:
         'Écrivez une date comme 15/03/2027, dans le même ordre que les autres.',

@@ -38,6 +38,7 @@ export default {
       fr: 'francês',
       es: 'espanhol',
       pt: 'português',
+      ar: 'árabe',
       yes: 'sim, verdadeiro',
       no: 'não, falso',
       everyDay: 'todos os dias, diariamente',
@@ -53,7 +54,8 @@ export default {
       extra_cells: 'Esta linha tem mais células do que cabeçalhos.',
       bad_quotes: 'Há aspas por fechar nesta linha.',
       unknown_role: 'Escreva agente, supervisor ou gestor.',
-      unknown_language: 'Escreva inglês, francês, espanhol ou português.',
+      unknown_language:
+        'Escreva inglês, francês, espanhol, português ou árabe.',
       not_a_time: 'Escreva uma hora como 06:30.',
       not_a_date:
         'Escreva uma data como 15/03/2027, pela mesma ordem das outras.',

@@ -1,9 +1,10 @@
 import { useTheme } from '@rneui/themed';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { MAX_FONT_SCALE, RADIUS, TARGET, TYPE } from '../../Themes/metrics.js';
 import { Icon } from '../Icon.js';
+import { TextInput } from './TextInput.js';
 
 /** The grey box and the text inside it, which every kind of field shares. */
 export const useInputStyles = makeStyles(({ colors, fontFamily }) => ({

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Modal, Platform, View, useWindowDimensions } from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DirectionView } from '../../Context/Direction.js';
 import { useTranslation } from '../../Context/Language.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
@@ -47,49 +48,58 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
       aria-label={t('photos.photo')}
       onRequestClose={onClose}
     >
-      <View
-        style={styles.viewer}
-        onKeyDown={({ nativeEvent }) =>
-          moveIndex(STEPS_BY_KEY[nativeEvent.key] ?? 0)
-        }
-      >
-        <IconButton
-          icon="close"
-          tone="onHeader"
-          label={t('common.close')}
-          onPress={onClose}
-          style={[styles.floating, { top: top + 12, right: right + 12 }]}
-        />
-        {ids.length > 1 && (
-          <Line
-            style={[styles.floating, styles.pager, { bottom: bottom + 24 }]}
-          >
-            {renderArrow('previous', 'chevron-left', -1)}
-            <Text variant="label" tone="onHeader" aria-live="polite">
-              {t('photos.position', { number: index + 1, total: ids.length })}
-            </Text>
-            {renderArrow('next', 'chevron-right', 1)}
-          </Line>
-        )}
-        <ImageViewer
-          // ImageViewer measures its layout and its images only on mount.
-          key={[width, height, ...ids].join()}
-          imageUrls={ids.map(id => ({ url: '', width, height, props: { id } }))}
-          index={index}
-          onChange={setSelectedIndex}
-          renderImage={renderSlide}
-          renderIndicator={renderNothing}
-          doubleClickInterval={DOUBLE_TAP_MS}
-          saveToLocalByLongPress={false}
-          enableSwipeDown
-          onCancel={onClose}
-        />
-      </View>
+      {/* ImageViewer takes its direction from I18nManager. */}
+      <DirectionView direction="ltr" style={styles.frame}>
+        <View
+          style={styles.viewer}
+          onKeyDown={({ nativeEvent }) =>
+            moveIndex(STEPS_BY_KEY[nativeEvent.key] ?? 0)
+          }
+        >
+          <IconButton
+            icon="close"
+            tone="onHeader"
+            label={t('common.close')}
+            onPress={onClose}
+            style={[styles.floating, { top: top + 12, right: right + 12 }]}
+          />
+          {ids.length > 1 && (
+            <Line
+              style={[styles.floating, styles.pager, { bottom: bottom + 24 }]}
+            >
+              {renderArrow('previous', 'chevron-left', -1)}
+              <Text variant="label" tone="onHeader" aria-live="polite">
+                {t('photos.position', { number: index + 1, total: ids.length })}
+              </Text>
+              {renderArrow('next', 'chevron-right', 1)}
+            </Line>
+          )}
+          <ImageViewer
+            // ImageViewer measures its layout and its images only on mount.
+            key={[width, height, ...ids].join()}
+            imageUrls={ids.map(id => ({
+              url: '',
+              width,
+              height,
+              props: { id },
+            }))}
+            index={index}
+            onChange={setSelectedIndex}
+            renderImage={renderSlide}
+            renderIndicator={renderNothing}
+            doubleClickInterval={DOUBLE_TAP_MS}
+            saveToLocalByLongPress={false}
+            enableSwipeDown
+            onCancel={onClose}
+          />
+        </View>
+      </DirectionView>
     </Modal>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
+  frame: { flex: 1 },
   viewer: {
     flex: 1,
     backgroundColor: colors.viewer,

@@ -1,3 +1,4 @@
+import { getNumberLocale } from '@tidyround/domain/translations/languages';
 import { useMemo } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { useMe, useRecord } from '../../Hooks/useRecords.js';
@@ -7,7 +8,7 @@ export const useMoney = () => {
   const { language } = useTranslation().i18n;
   const currency = useRecord('organizations', useMe().orgId)?.currency;
   return useMemo(() => {
-    const formatter = new Intl.NumberFormat(language, {
+    const formatter = new Intl.NumberFormat(getNumberLocale(language), {
       ...(currency && { style: 'currency', currency }),
       minimumFractionDigits: 2,
     });

@@ -17,7 +17,6 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
-    <!-- supportsRtl is false because all four languages are left-to-right. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -28,7 +27,7 @@
       android:enableOnBackInvokedCallback="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="false"
+      android:supportsRtl="true"
       tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"

@@ -45,7 +45,7 @@ const Invitation = () => {
     },
   });
   const draft = useDraft('users/new', form, origin);
-  const name = form.watch('displayName');
+  const [name, staffNumber] = form.watch(['displayName', 'staffNumber']);
 
   return (
     <FormScreen
@@ -55,7 +55,7 @@ const Invitation = () => {
     >
       <PersonFields
         login={{
-          placeholder: name && createLoginMaker(logins)(name),
+          placeholder: name && createLoginMaker(logins)(name, staffNumber),
           hint: t('admin.people.loginHint'),
         }}
       />

@@ -79,7 +79,7 @@ export const invitePerson = async (values, { api, idRef, newId, logins }) => {
   const isLoginGenerated = !values.login.trim();
   const generateLogin = createLoginMaker(logins);
   let login = isLoginGenerated
-    ? generateLogin(values.displayName)
+    ? generateLogin(values.displayName, values.staffNumber)
     : values.login;
   for (;;) {
     try {
@@ -93,7 +93,7 @@ export const invitePerson = async (values, { api, idRef, newId, logins }) => {
       if (error.fields?.id === 'taken') idRef.current = { id: newId() };
       // Another organisation on this server may hold a login that looks free here.
       else if (error.fields?.login === 'taken' && isLoginGenerated)
-        login = generateLogin(values.displayName);
+        login = generateLogin(values.displayName, values.staffNumber);
       else throw error;
     }
   }

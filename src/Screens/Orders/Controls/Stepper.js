@@ -1,8 +1,8 @@
 import { MAX_QUANTITY } from '@tidyround/domain/orders/lines';
-import { TextInput } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { IconButton } from '../../../Controls/Button.js';
 import { useInputStyles } from '../../../Controls/Forms/Input.js';
+import { TextInput } from '../../../Controls/Forms/TextInput.js';
 import { Line } from '../../../Controls/Layout.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS, TYPE } from '../../../Themes/metrics.js';

@@ -5,6 +5,7 @@ import {
 } from '@tidyround/domain/planning/moves';
 import { addDays } from '@tidyround/domain/time/dates';
 import { useRef, useState } from 'react';
+import { useDirection } from '../../../Context/Direction.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { toast } from '../../../Controls/Toasts.js';
 import { useGetPlanContext } from '../Editing/useGetPlanContext.js';
@@ -36,6 +37,7 @@ const getDestination = (source, { row, date }) => {
  */
 export const useDrag = ({ rows, days, by, listRef, moveVisit }) => {
   const { t } = useTranslation();
+  const daySign = useDirection() === 'rtl' ? -1 : 1;
   const getContext = useGetPlanContext();
   const [renderedState, setRenderedState] = useState(null);
   // A release can follow a move before React has rendered it.
@@ -83,7 +85,7 @@ export const useDrag = ({ rows, days, by, listRef, moveVisit }) => {
       const step = KEY_STEPS[key];
       const rowIndex =
         rows.findIndex(({ id }) => id === target.row.id) + step.rows;
-      const date = addDays(target.date, step.days);
+      const date = addDays(target.date, step.days * daySign);
       if (!rows[rowIndex] || !days.includes(date)) return;
       setTarget(rowIndex, date);
       const { startIndex, endIndex } = listRef.current.computeVisibleIndices();

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
+import { DirectionView } from '../../../Context/Direction.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { PIN_LENGTH } from '../../../Controllers/Session/pin.js';
 import { Icon } from '../../../Controls/Icon.js';
@@ -85,7 +86,7 @@ export const PinPad = ({ title, onComplete }) => {
       <Text role="heading" aria-level={2} variant="heading" center>
         {title}
       </Text>
-      <Column gap={8}>
+      <DirectionView direction="ltr" style={styles.keys}>
         <Dots filledCount={digitCount} />
         <View aria-live="polite" style={styles.error}>
           <Text variant="caption" tone="bad" center>
@@ -107,13 +108,14 @@ export const PinPad = ({ title, onComplete }) => {
             <Icon name="backspace-outline" size={26} />
           </Touchable>
         </Line>
-      </Column>
+      </DirectionView>
     </Column>
   );
 };
 
 const useStyles = makeStyles(({ colors }) => ({
   pad: { paddingTop: 20 },
+  keys: { gap: 8 },
   dots: { alignSelf: 'center' },
   dot: {
     width: 18,

@@ -1,0 +1,9 @@
+// Arabic-Indic digits, and their Persian and Urdu forms.
+const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+// Both ranges start at a multiple of 16.
+const getDigitValue = digit => digit.charCodeAt(0) % 16;
+
+/** Replaces the Arabic digits in `text` with 0-9. */
+export const normalizeDigits = text =>
+  text.replace(ARABIC_DIGITS, getDigitValue);

@@ -1,0 +1,118 @@
+export default {
+  fieldErrors: {
+    same_person: 'اختر شخصًا آخر.',
+    account_disabled: 'حساب هذا الشخص معطّل.',
+  },
+  notices: {
+    assignment: {
+      handedOver: {
+        title: 'سُلّم عملك إلى غيرك',
+        body_zero: 'يخرج من جدولك {{count}} تكليفات ابتداءً من {{day}}.',
+        body_one: 'يخرج من جدولك تكليف واحد ابتداءً من {{day}}.',
+        body_two: 'يخرج من جدولك تكليفان ابتداءً من {{day}}.',
+        body_few: 'يخرج من جدولك {{count}} تكليفات ابتداءً من {{day}}.',
+        body_many: 'يخرج من جدولك {{count}} تكليفًا ابتداءً من {{day}}.',
+        body_other: 'يخرج من جدولك {{count}} تكليف ابتداءً من {{day}}.',
+      },
+      takenOver: {
+        title: 'تتسلّم العمل من {{person}}',
+        body_zero: 'لديك {{count}} تكليفات ابتداءً من {{day}}.',
+        body_one: 'لديك تكليف واحد ابتداءً من {{day}}.',
+        body_two: 'لديك تكليفان ابتداءً من {{day}}.',
+        body_few: 'لديك {{count}} تكليفات ابتداءً من {{day}}.',
+        body_many: 'لديك {{count}} تكليفًا ابتداءً من {{day}}.',
+        body_other: 'لديك {{count}} تكليف ابتداءً من {{day}}.',
+      },
+    },
+  },
+  sync: {
+    entities: {
+      handovers: 'تسليم العمل',
+      unavailabilities: 'أوقات التوفر',
+    },
+  },
+  fieldNames: {
+    toUserId: 'إلى',
+    exceptions: 'الاستثناءات',
+  },
+  errorsByField: {
+    toUserId: {
+      required: 'اختر من يتسلّم العمل.',
+    },
+  },
+  handovers: {
+    title: 'تسليم العمل',
+    save_zero: 'تسليم {{count}} تكليفات',
+    save_one: 'تسليم تكليف واحد',
+    save_two: 'تسليم تكليفين',
+    save_few: 'تسليم {{count}} تكليفات',
+    save_many: 'تسليم {{count}} تكليفًا',
+    save_other: 'تسليم {{count}} تكليف',
+    saved: 'تم تسليم العمل',
+    assignmentCount_zero: '{{count}} تكليفات',
+    assignmentCount_one: 'تكليف واحد',
+    assignmentCount_two: 'تكليفان',
+    assignmentCount_few: '{{count}} تكليفات',
+    assignmentCount_many: '{{count}} تكليفًا',
+    assignmentCount_other: '{{count}} تكليف',
+    nobody: 'لا أحد',
+    nobodyHint: 'الزيارات التي تبقى بلا عامل تحتاج إلى بديل',
+    hours: '{{name}} من {{before}} إلى {{after}}',
+    toCover: '{{number}} بحاجة إلى بديل',
+    jobsFollow_zero: 'يُنقل أيضًا {{count}} تدخلات من التدخلات الطارئة المفتوحة.',
+    jobsFollow_one: 'يُنقل أيضًا تدخل واحد من التدخلات الطارئة المفتوحة.',
+    jobsFollow_two: 'يُنقل أيضًا تدخلان من التدخلات الطارئة المفتوحة.',
+    jobsFollow_few: 'يُنقل أيضًا {{count}} تدخلات من التدخلات الطارئة المفتوحة.',
+    jobsFollow_many: 'يُنقل أيضًا {{count}} تدخلًا من التدخلات الطارئة المفتوحة.',
+    jobsFollow_other: 'يُنقل أيضًا {{count}} تدخل من التدخلات الطارئة المفتوحة.',
+    jobsToYou_zero:
+      'يُحال إليك {{count}} تدخلات من التدخلات الطارئة المفتوحة، ما لم يوجد مكلّف آخر.',
+    jobsToYou_one:
+      'يُحال إليك تدخل واحد من التدخلات الطارئة المفتوحة، ما لم يوجد مكلّف آخر.',
+    jobsToYou_two:
+      'يُحال إليك تدخلان من التدخلات الطارئة المفتوحة، ما لم يوجد مكلّف آخر.',
+    jobsToYou_few:
+      'يُحال إليك {{count}} تدخلات من التدخلات الطارئة المفتوحة، ما لم يوجد مكلّف آخر.',
+    jobsToYou_many:
+      'يُحال إليك {{count}} تدخلًا من التدخلات الطارئة المفتوحة، ما لم يوجد مكلّف آخر.',
+    jobsToYou_other:
+      'يُحال إليك {{count}} تدخل من التدخلات الطارئة المفتوحة، ما لم يوجد مكلّف آخر.',
+    nothing: 'ليس لهذا الشخص عمل ابتداءً من هذا التاريخ.',
+    leavingDate: 'تاريخ المغادرة',
+    noLeavingDate: 'غير محدد',
+    leavingHint:
+      'الزيارات اللاحقة تحتاج إلى بديل. يُعطَّل الحساب ظهر اليوم التالي.',
+    leavingPast: 'مضى هذا اليوم، لذا سيُعطَّل الحساب اليوم.',
+    laterCount_zero: 'بقي تسليم {{count}} تكليفات.',
+    laterCount_one: 'بقي تسليم تكليف واحد.',
+    laterCount_two: 'بقي تسليم تكليفين.',
+    laterCount_few: 'بقي تسليم {{count}} تكليفات.',
+    laterCount_many: 'بقي تسليم {{count}} تكليفًا.',
+    laterCount_other: 'بقي تسليم {{count}} تكليف.',
+  },
+  availability: {
+    title: 'أوقات عدم التوفر',
+    none: 'لا توجد أيام أو ساعات مستبعدة بانتظام.',
+    add: 'إضافة أيام أو ساعات',
+    allDay: 'طوال اليوم',
+    privacy: 'لا يرى هذا إلا الشخص نفسه ومسؤولوه.',
+    noteExample: 'عمل ثانٍ، دراسة…',
+    deleteQuestion: 'هل أصبح متاحًا في هذه الأوقات؟',
+    lastDay: 'آخر يوم: {{day}}',
+    absentOn: 'غائب في {{day}}',
+    neverOnDay: 'غير متاح يوم {{weekday}}',
+    neverInSlot: 'غير متاح يوم {{weekday}}، {{slot}}',
+    warning: '{{name}}: {{reason}}.',
+    otherDays_zero: 'وأيضًا في {{count}} أيام غيره.',
+    otherDays_one: 'وأيضًا في يوم واحد غيره.',
+    otherDays_two: 'وأيضًا في يومين غيره.',
+    otherDays_few: 'وأيضًا في {{count}} أيام غيره.',
+    otherDays_many: 'وأيضًا في {{count}} يومًا غيره.',
+    otherDays_other: 'وأيضًا في {{count}} يوم غيره.',
+    manyOtherDays: 'وأيضًا في أيام أخرى كثيرة.',
+    perWeek: '{{hours}} أسبوعيًا',
+    thatWeek: '{{hours}} في ذلك الأسبوع',
+    aboveContract:
+      'سيكون لدى {{name}} ما مجموعه {{planned}} أسبوعيًا، والعقد {{contract}}.',
+  },
+};

@@ -1,0 +1,36 @@
+export default {
+  menu: {
+    Sites: 'المواقع',
+    People: 'الأشخاص',
+  },
+  dateStyles: {
+    monthName: 'MMMM',
+  },
+  pages: {
+    tabs: {
+      overview: 'نظرة عامة',
+      history: 'السجل',
+      instructions: 'التعليمات',
+      setup: 'الإعداد',
+      account: 'التفاصيل',
+    },
+    visitsIn: 'زيارات {{month}}',
+    lastCheck: 'آخر فحص',
+    noChecks: 'لا فحص حديث',
+    schedule: 'الجدول',
+    noSchedule: 'لا شيء مخطَّط هنا. أضف تكليفًا للبدء.',
+    perWeek: '{{time}} أسبوعيًا',
+    crew: 'الطاقم',
+    editInstructions: 'تعديل التعليمات',
+    noInstructions: 'لا توجد تعليمات بعد.',
+    workedOf: 'المنجَز، والمخطَّط {{time}}',
+    absence: 'الغياب',
+    absences: 'الغيابات',
+    noAbsences: 'لا غياب حديث أو قادم.',
+    appointment: 'الموعد',
+    noAppointments: 'لا موعد حديث أو قادم.',
+    otherTeam: 'هذا الشخص ليس في فرقك. يمكن لمشرفه أو للمدير عرض أسبوعه.',
+    search: 'البحث في الأشخاص والمواقع والعملاء',
+    searchHint: 'اكتب اسمًا أو عميلًا أو عنوانًا أو رقمًا وظيفيًا.',
+  },
+};
