@@ -6,7 +6,7 @@ import { onlyMatch } from './matching.js';
 import { createPlaces } from './places.js';
 
 // Tried in turn, because "Diallo, Awa" and "Ortega y Gasset" are one person each.
-const SEPARATORS = [/[\n;|]/, /[/+&]/, /,/, / (?:and|et|y|e) /i];
+const SEPARATORS = [/[\n;؛|]/, /[/+&]/, /[,،]/, / (?:and|et|y|e) /i];
 
 const crewIn = (text, directory, [separator, ...finer] = SEPARATORS) => {
   const user = onlyMatch(directory.called(text.trim()), 'agents');

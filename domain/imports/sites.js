@@ -10,7 +10,7 @@ import { createPlaces } from './places.js';
 const tasksIn = text => [
   ...new Set(
     text
-      .split(/[\n;|]/)
+      .split(/[\n;؛|]/)
       .map(task => task.trim())
       .filter(Boolean),
   ),

@@ -22,7 +22,9 @@ export const formatAmounts = (amounts, t, options = {}) => {
   return listNonZeroAmounts(amounts)
     .filter(([name]) => name !== omitted)
     .map(([name, minutes]) =>
-      preventLineBreaks(`${getAmountLabel(name, t)} ${formatAmount(minutes)}`),
+      preventLineBreaks(
+        `${getAmountLabel(name, t)} ${formatAmount(minutes, t)}`,
+      ),
     )
     .join(' · ');
 };

@@ -32,17 +32,18 @@ export const resolveDateStyle = (style, date, today) =>
     ? style
     : (STYLES_WITH_YEAR[style] ?? style);
 
-/** "45 min", "2 h" or "1 h 56", which all four languages read. */
-export const formatMinutes = total => {
+/** "45 min", "2 h" or "1 h 56", in the language of `t`. */
+export const formatMinutes = (total, t) => {
   const whole = Math.round(Math.abs(total));
   const sign = total < 0 && whole > 0 ? '−' : '';
   const [hours, minutes] = [Math.floor(whole / 60), whole % 60];
-  if (hours === 0) return `${sign}${minutes} min`;
-  if (minutes === 0) return `${sign}${hours} h`;
-  return `${sign}${hours} h ${String(minutes).padStart(2, '0')}`;
+  if (hours === 0) return `${sign}${minutes} ${t('durations.minuteUnit')}`;
+  const wholeHours = `${sign}${hours} ${t('durations.hourUnit')}`;
+  if (minutes === 0) return wholeHours;
+  return `${wholeHours} ${String(minutes).padStart(2, '0')}`;
 };
 
-export const formatSignedMinutes = total =>
-  (total > 0 ? '+' : '') + formatMinutes(total);
+export const formatSignedMinutes = (total, t) =>
+  (total > 0 ? '+' : '') + formatMinutes(total, t);
 
 export const capitalise = text => text.charAt(0).toUpperCase() + text.slice(1);

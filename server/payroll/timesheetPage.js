@@ -35,7 +35,7 @@ const describeDay = ({ shifts, amounts }, t, timeZone) => {
   const absenceKinds = Object.keys(amounts.absenceMin).filter(
     kind => amounts.absenceMin[kind] > 0,
   );
-  const missed = { time: formatMinutes(amounts.missedMin) };
+  const missed = { time: formatMinutes(amounts.missedMin, t) };
   return [
     ...shifts.map(formatShift),
     ...absenceKinds.map(kind => getAmountLabel(kind, t)),
@@ -57,7 +57,7 @@ const drawDays = (pdf, line, timeZone) => {
   ];
   const listMinuteCells = amounts =>
     minuteColumns.map(({ getMinutes }) =>
-      getMinutes(amounts) > 0 ? formatMinutes(getMinutes(amounts)) : '',
+      getMinutes(amounts) > 0 ? formatMinutes(getMinutes(amounts), t) : '',
     );
   const columns = [
     { title: t('fieldNames.date'), flex: 1.25 },

@@ -21,7 +21,7 @@ export default {
       coverAccepted: {
         title: 'موافقة من {{person}} على العمل بديلًا',
         body_zero: '{{count}} زيارات. الأولى: {{site}}، {{day}}',
-        body_one: '{{site}}، {{day}}',
+        body_one: '{{site}} · {{day}}، {{start}}–{{end}}',
         body_two: 'زيارتان. الأولى: {{site}}، {{day}}',
         body_few: '{{count}} زيارات. الأولى: {{site}}، {{day}}',
         body_many: '{{count}} زيارة. الأولى: {{site}}، {{day}}',
@@ -31,7 +31,7 @@ export default {
         title: 'يتعذر على {{person}} العمل بديلًا',
         body_zero:
           '{{count}} زيارات بحاجة إلى بديل مجددًا. الأولى: {{site}}، {{day}}',
-        body_one: 'زيارة واحدة بحاجة إلى بديل مجددًا: {{site}}، {{day}}',
+        body_one: 'بحاجة إلى بديل مجددًا: {{site}} · {{day}}، {{start}}–{{end}}',
         body_two: 'زيارتان بحاجة إلى بديل مجددًا. الأولى: {{site}}، {{day}}',
         body_few:
           '{{count}} زيارات بحاجة إلى بديل مجددًا. الأولى: {{site}}، {{day}}',

@@ -28,10 +28,10 @@ import { joinAt, splitAt } from './slot.js';
 
 const USUAL_LENGTHS = [15, 30, 45, 60, 90, 120, 240];
 
-const lengthOptions = current =>
+const lengthOptions = (current, t) =>
   [...new Set([...USUAL_LENGTHS, current ?? DEFAULT_MINUTES])]
     .sort((a, b) => a - b)
-    .map(value => ({ value, title: formatMinutes(value) }));
+    .map(value => ({ value, title: formatMinutes(value, t) }));
 
 const AppointmentForm = ({ record, route: { params = {} } }) => {
   const { t } = useTranslation();
@@ -100,7 +100,7 @@ const AppointmentForm = ({ record, route: { params = {} } }) => {
         <ChoiceField
           name="durationMin"
           label={t('fieldNames.durationMin')}
-          options={lengthOptions(record?.durationMin)}
+          options={lengthOptions(record?.durationMin, t)}
         />
         <PastDateWarning name="date" timeName="time" />
         <ClashWarnings appointment={record} />

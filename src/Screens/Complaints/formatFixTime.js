@@ -6,6 +6,6 @@ const MAX_HOUR_COUNT = 48;
 export const formatFixTime = (t, minutes) => {
   const hourCount = Math.max(1, Math.round(minutes / 60));
   return hourCount <= MAX_HOUR_COUNT
-    ? formatMinutes(hourCount * 60)
+    ? formatMinutes(hourCount * 60, t)
     : t('requests.dayCount', { count: Math.round(hourCount / 24) });
 };

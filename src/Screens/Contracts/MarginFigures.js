@@ -44,11 +44,11 @@ const Tiles = ({ siteId }) => {
     <>
       <FigureTile
         label={t('contracts.workedAgainstSold')}
-        value={formatSignedMinutes(workedMin - soldMin)}
+        value={formatSignedMinutes(workedMin - soldMin, t)}
         tone={workedMin > soldMin ? 'warning' : undefined}
         detail={t('insights.outOf', {
-          part: formatMinutes(workedMin),
-          whole: formatMinutes(soldMin),
+          part: formatMinutes(workedMin, t),
+          whole: formatMinutes(soldMin, t),
         })}
         onPress={() =>
           navigation.navigate('Hours', {

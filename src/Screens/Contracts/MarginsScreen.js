@@ -60,8 +60,8 @@ const MarginItem = ({ margin, onPress }) => {
         <Column fill>
           <Text variant="secondary">
             {t('contracts.workedOfSold', {
-              worked: formatMinutes(workedMin),
-              sold: formatMinutes(soldMin),
+              worked: formatMinutes(workedMin, t),
+              sold: formatMinutes(soldMin, t),
             })}
           </Text>
           <Text variant="secondary">
@@ -152,15 +152,15 @@ export const MarginsScreen = ({ navigation, route: { params = {} } }) => {
         },
         {
           title: t('contracts.sold'),
-          render: row => formatMinutes(row.soldMin),
+          render: row => formatMinutes(row.soldMin, t),
         },
         {
           title: t('hours.worked'),
-          render: row => formatMinutes(row.workedMin),
+          render: row => formatMinutes(row.workedMin, t),
         },
         {
           title: t('hours.difference'),
-          render: row => formatSignedMinutes(row.workedMin - row.soldMin),
+          render: row => formatSignedMinutes(row.workedMin - row.soldMin, t),
         },
         {
           title: t('contracts.price'),

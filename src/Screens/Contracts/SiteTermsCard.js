@@ -44,7 +44,7 @@ export const SiteTermsCard = ({ site }) => {
 
   const describe = terms => ({
     title: t('contracts.soldFor', {
-      time: formatMinutes(terms.soldMinPerMonth),
+      time: formatMinutes(terms.soldMinPerMonth, t),
       price: formatMoney(terms.monthlyPriceCents),
     }),
     subtitle: joinLabels(

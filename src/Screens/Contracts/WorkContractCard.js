@@ -34,7 +34,9 @@ export const WorkContractCard = ({ user }) => {
       addTitle={t('contracts.addHours')}
       contracts={useWhere('work-contracts', { userId: user.id })}
       describe={({ weeklyMin, from }) => ({
-        title: t('contracts.weeklyHours', { time: formatMinutes(weeklyMin) }),
+        title: t('contracts.weeklyHours', {
+          time: formatMinutes(weeklyMin, t),
+        }),
         subtitle: t('planning.from', { day: format.date(from, 'full') }),
       })}
       commands={COMMANDS}

@@ -132,6 +132,7 @@ const Handover = ({ user }) => {
       work.map(({ assignment }) => assignment),
       from,
     ),
+    t,
   );
 
   return (

@@ -93,7 +93,7 @@ export const selectSummary = (records, rows, from, t) => {
   const formatHours = hours =>
     t('handovers.hours', {
       name: getFirstName(hours.successor),
-      before: formatMinutes(hours.previousMin),
+      before: formatMinutes(hours.previousMin, t),
       after: formatPlannedHours(records, hours, t),
     });
   const vacantCount = rows.filter(

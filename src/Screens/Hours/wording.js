@@ -3,8 +3,8 @@ import { formatSignedMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 
-export const formatDifference = minutes =>
-  minutes === null ? '–' : formatSignedMinutes(minutes);
+export const formatDifference = (minutes, t) =>
+  minutes === null ? '–' : formatSignedMinutes(minutes, t);
 
 /** Words when someone worked, such as "22:00–02:05 +1". Gives nothing before they start. */
 export const useClockWording = () => {

@@ -31,12 +31,12 @@ export const formatPlannedHours = (
   t,
 ) => {
   const contractMin = getContractMin(records, userId, date);
-  const planned = formatMinutes(plannedMin);
+  const planned = formatMinutes(plannedMin, t);
   return contractMin === null
     ? planned
     : t('contracts.plannedOfContract', {
         planned,
-        contract: formatMinutes(contractMin),
+        contract: formatMinutes(contractMin, t),
       });
 };
 
@@ -51,8 +51,8 @@ export const formatContractWarning = (
     Math.round(plannedMin) > Math.max(contractMin, Math.round(previousMin)) &&
     t('availability.aboveContract', {
       name: records.get('users', userId)?.displayName,
-      planned: formatMinutes(plannedMin),
-      contract: formatMinutes(contractMin),
+      planned: formatMinutes(plannedMin, t),
+      contract: formatMinutes(contractMin, t),
     })
   );
 };

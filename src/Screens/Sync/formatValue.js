@@ -56,6 +56,8 @@ const formatAssignmentSite = (id, wording) =>
 
 const formatCents = (cents, { format }) => format.number(cents / 100);
 
+const formatDuration = (minutes, { t }) => formatMinutes(minutes, t);
+
 const WORDS_BY_FIELD = {
   siteId: nameIn('sites'),
   sectorId: nameIn('sectors'),
@@ -84,12 +86,12 @@ const WORDS_BY_FIELD = {
   signature: ({ name }) => name,
   weekdays: (weekday, { format }) =>
     format.date(addDays(A_MONDAY, weekday - 1), 'weekdayName'),
-  durationMin: formatMinutes,
-  workedMin: formatMinutes,
-  breakMin: formatMinutes,
-  weeklyMin: formatMinutes,
-  fullTimeWeeklyMin: formatMinutes,
-  soldMinPerMonth: formatMinutes,
+  durationMin: formatDuration,
+  workedMin: formatDuration,
+  breakMin: formatDuration,
+  weeklyMin: formatDuration,
+  fullTimeWeeklyMin: formatDuration,
+  soldMinPerMonth: formatDuration,
   monthlyPriceCents: formatCents,
   hourlyCostCents: formatCents,
   dashboardWidgets: (name, { t }) =>

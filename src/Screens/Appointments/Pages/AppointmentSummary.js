@@ -46,7 +46,7 @@ export const AppointmentSummary = ({ appointment }) => {
         {capitalise(describe.day(format.dateOf(at)))}
       </Fact>
       <Fact icon="clock-outline">
-        {joinLabels(describe.slot(appointment), formatMinutes(durationMin))}
+        {joinLabels(describe.slot(appointment), formatMinutes(durationMin, t))}
       </Fact>
       {place && <Fact icon="map-marker-outline">{place}</Fact>}
       <Fact icon="account-tie-outline">

@@ -28,9 +28,11 @@ const UnitField = ({ name, unit, formatValue, ...props }) => {
   );
 };
 
-export const HoursField = props => (
-  <UnitField unit={HOURS} formatValue={formatMinutes} {...props} />
-);
+export const HoursField = props => {
+  const { t } = useTranslation();
+  const formatValue = minutes => formatMinutes(minutes, t);
+  return <UnitField unit={HOURS} formatValue={formatValue} {...props} />;
+};
 
 export const MoneyField = props => (
   <UnitField unit={MONEY} formatValue={useMoney()} {...props} />

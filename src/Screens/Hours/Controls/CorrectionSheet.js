@@ -31,7 +31,7 @@ const Summary = ({ entry, minutes }) => {
   const site = useRecord('sites', entry.siteId);
   const recorded =
     entry.recordedMin > 0 &&
-    `${t('hours.recorded')} ${formatMinutes(entry.recordedMin)}`;
+    `${t('hours.recorded')} ${formatMinutes(entry.recordedMin, t)}`;
   return (
     <Line>
       <Column fill>
@@ -40,7 +40,7 @@ const Summary = ({ entry, minutes }) => {
       </Column>
       <Column aria-live="polite" style={{ alignItems: 'flex-end' }}>
         <Text variant="heading" tone="brand">
-          {minutes === null ? '–' : formatMinutes(minutes)}
+          {minutes === null ? '–' : formatMinutes(minutes, t)}
         </Text>
         <Text variant="secondary">{t('hours.worked')}</Text>
       </Column>

@@ -56,10 +56,10 @@ export const WorkedOfPlanned = ({ workedMin, plannedMin }) => {
   const { t } = useTranslation();
   return (
     <Column style={{ alignItems: 'flex-end' }}>
-      <Text variant="title">{formatMinutes(workedMin)}</Text>
+      <Text variant="title">{formatMinutes(workedMin, t)}</Text>
       <Text variant="secondary">
         {plannedMin > 0
-          ? t('hours.ofPlanned', { planned: formatMinutes(plannedMin) })
+          ? t('hours.ofPlanned', { planned: formatMinutes(plannedMin, t) })
           : t('hours.unplanned')}
       </Text>
     </Column>
@@ -73,9 +73,11 @@ const Difference = ({ totals: { differenceMin, absenceMin } }) => {
       {joinLabels(
         differenceMin === 0
           ? t('insights.asPlanned')
-          : t('hours.onPastVisits', { time: formatDifference(differenceMin) }),
+          : t('hours.onPastVisits', {
+              time: formatDifference(differenceMin, t),
+            }),
         absenceMin > 0 &&
-          t('hours.absenceTime', { time: formatMinutes(absenceMin) }),
+          t('hours.absenceTime', { time: formatMinutes(absenceMin, t) }),
       )}
     </Text>
   );

@@ -14,7 +14,8 @@ const weekWithin = (monday, { from, to }) => ({
   to: [weekOf(monday).to, to].sort()[0],
 });
 
-const formatAmount = minutes => (minutes > 0 ? formatMinutes(minutes) : '–');
+const formatAmount = (minutes, t) =>
+  minutes > 0 ? formatMinutes(minutes, t) : '–';
 
 /** The table columns of minutes, by name. */
 export const useAmountColumns = () => {
@@ -22,16 +23,16 @@ export const useAmountColumns = () => {
   const buildColumn = (title, render) => ({ title, render, width: 96 });
   return {
     plannedMin: buildColumn(t('hours.planned'), row =>
-      formatAmount(row.plannedMin),
+      formatAmount(row.plannedMin, t),
     ),
     absenceMin: buildColumn(t('hours.absence'), row =>
-      formatAmount(row.absenceMin),
+      formatAmount(row.absenceMin, t),
     ),
     workedMin: buildColumn(t('hours.worked'), row => (
-      <Text variant="label">{formatMinutes(row.workedMin)}</Text>
+      <Text variant="label">{formatMinutes(row.workedMin, t)}</Text>
     )),
     differenceMin: buildColumn(t('hours.difference'), row =>
-      formatDifference(row.differenceMin),
+      formatDifference(row.differenceMin, t),
     ),
   };
 };

@@ -39,12 +39,12 @@ const PastVisits = ({ dueMin, differenceMin }) => {
         <Text variant="label">{t('hours.pastDifference')}</Text>
         <Text variant="secondary">
           {t('hours.workedForPlanned', {
-            worked: formatMinutes(dueMin + differenceMin),
-            planned: formatMinutes(dueMin),
+            worked: formatMinutes(dueMin + differenceMin, t),
+            planned: formatMinutes(dueMin, t),
           })}
         </Text>
       </Column>
-      <Text variant="heading">{formatDifference(differenceMin)}</Text>
+      <Text variant="heading">{formatDifference(differenceMin, t)}</Text>
     </Line>
   );
 };
@@ -55,9 +55,9 @@ export const Overview = ({ entries }) => {
   const { workedMin, plannedMin, remainingMin, absenceMin } = totals;
   const restOfPlan = joinLabels(
     remainingMin > 0 &&
-      t('hours.remainingTime', { time: formatMinutes(remainingMin) }),
+      t('hours.remainingTime', { time: formatMinutes(remainingMin, t) }),
     absenceMin > 0 &&
-      t('hours.absenceTime', { time: formatMinutes(absenceMin) }),
+      t('hours.absenceTime', { time: formatMinutes(absenceMin, t) }),
   );
 
   return (
@@ -65,11 +65,11 @@ export const Overview = ({ entries }) => {
       <Line spread wrap gap={12} style={styles.figures}>
         <Figure
           variant="figure"
-          value={formatMinutes(workedMin)}
+          value={formatMinutes(workedMin, t)}
           label={t('hours.worked')}
         />
         <Figure
-          value={formatMinutes(plannedMin)}
+          value={formatMinutes(plannedMin, t)}
           label={t('hours.planned')}
           style={styles.lastFigure}
         />

@@ -19,7 +19,7 @@ const Figures = ({ tally }) => {
       tally.missed > 0 ? 'bad' : 'text',
     ],
     [t('insights.onTime'), wordPercent(percentOnTime(tally), t)],
-    [t('insights.series.worked'), wordHours(tally.workedMin, format)],
+    [t('insights.series.worked'), wordHours(tally.workedMin, { t, format })],
   ].map(([label, value, tone]) => (
     <Column key={label} style={{ width: 80 }}>
       <Text variant="label" tone={tone}>

@@ -87,7 +87,7 @@ export const HoursChart = ({ figures: { days, totals }, scope }) => {
       icon="clock-check-outline"
       title={t('menu.Hours')}
       aside={t('insights.plannedTotal', {
-        total: wordHours(totals.plannedMin, format),
+        total: wordHours(totals.plannedMin, { t, format }),
       })}
       empty={
         totals.plannedMin + totals.workedMin === 0 && t('insights.noHours')

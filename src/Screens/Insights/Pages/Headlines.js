@@ -11,7 +11,7 @@ import { NO_FIGURE, wordHours, wordPercent } from '../wording.js';
 
 const wordDifference = (minutes, t, format) => {
   if (minutes === 0) return t('insights.asPlanned');
-  const hours = wordHours(Math.abs(minutes), format);
+  const hours = wordHours(Math.abs(minutes), { t, format });
   return t(minutes > 0 ? 'insights.overPlanBy' : 'insights.underPlanBy', {
     hours,
   });
@@ -46,7 +46,7 @@ const headlinesOf = ({ totals, quality }, t, format) => {
     {
       icon: 'clock-check-outline',
       label: t('insights.hoursWorked'),
-      value: wordHours(totals.workedMin, format),
+      value: wordHours(totals.workedMin, { t, format }),
       detail: wordDifference(totals.differenceMin, t, format),
     },
     {

@@ -76,7 +76,7 @@ export const CompletionSummary = ({ intervention }) => {
         aside={
           ownTime && (
             <Text variant="heading">
-              {formatMinutes(roundToMinutes(getWorkedMs(ownTime, now)))}
+              {formatMinutes(roundToMinutes(getWorkedMs(ownTime, now)), t)}
             </Text>
           )
         }

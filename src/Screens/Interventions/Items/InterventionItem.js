@@ -20,10 +20,14 @@ import { useWorkContext } from '../useWorkContext.js';
 export const useInterventionRow = id =>
   useRecordSelector(selectInterventionRow, id, useWorkContext());
 
-export const WorkedTime = ({ row: { workedMin }, variant }) =>
-  workedMin !== null && (
-    <Text variant={variant}>{formatMinutes(workedMin)}</Text>
+export const WorkedTime = ({ row: { workedMin }, variant }) => {
+  const { t } = useTranslation();
+  return (
+    workedMin !== null && (
+      <Text variant={variant}>{formatMinutes(workedMin, t)}</Text>
+    )
   );
+};
 
 export const Marks = ({ row: { intervention, needsReview } }) => {
   const { t } = useTranslation();

@@ -41,7 +41,7 @@ const TimeNotes = ({ workTime, entry }) => {
       {excludedMin > 0 && (
         <Note icon="call-split">
           {t('interventions.countedElsewhere', {
-            time: formatMinutes(excludedMin),
+            time: formatMinutes(excludedMin, t),
           })}
         </Note>
       )}
@@ -51,8 +51,8 @@ const TimeNotes = ({ workTime, entry }) => {
         .map(correction => (
           <Note key={correction.id} icon="pencil-outline">
             {t('hours.correctionNote', {
-              recorded: formatMinutes(entry.recordedMin),
-              corrected: formatMinutes(correction.workedMin),
+              recorded: formatMinutes(entry.recordedMin, t),
+              corrected: formatMinutes(correction.workedMin, t),
               reason: correction.reason,
               ...formatSignature(correction),
             })}
@@ -81,7 +81,7 @@ const Member = ({ workTime, entry, hasBegun, correction }) => {
         subtitle={entry.startedAt ? formatClock(entry) : t('hours.noTime')}
         aside={
           hasBegun && (
-            <Text variant="title">{formatMinutes(entry.workedMin)}</Text>
+            <Text variant="title">{formatMinutes(entry.workedMin, t)}</Text>
           )
         }
         action={

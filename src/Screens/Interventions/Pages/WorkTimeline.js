@@ -36,7 +36,7 @@ export const WorkTimeline = ({ intervention, workTimes }) => {
     title: t(`interventions.events.${kind}`),
     detail: joinLabels(
       (index === 0 || !isSolo) && getUser(userId)?.displayName,
-      pausedMin >= 1 && formatMinutes(pausedMin),
+      pausedMin >= 1 && formatMinutes(pausedMin, t),
     ),
     time: formatTime(at),
     text: intervention.history.find(entry => entry.id === id)?.cancelReason,

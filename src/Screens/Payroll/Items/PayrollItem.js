@@ -33,7 +33,7 @@ export const PayrollItem = ({ row, onPress, onApprove }) => {
       <Touchable onPress={onPress} style={styles.opener}>
         <Line>
           <PersonName row={row} variant="title" />
-          <Text variant="title">{formatMinutes(row.workedMin)}</Text>
+          <Text variant="title">{formatMinutes(row.workedMin, t)}</Text>
         </Line>
         {Boolean(categories) && <Text variant="secondary">{categories}</Text>}
         {row.adjustments.map(adjustment => (

@@ -24,18 +24,18 @@ import { PayrollItem, PersonName } from './PayrollItem.js';
 const MIN_TABLE_WINDOW_WIDTH = 1280;
 const STATUS_COLUMN_WIDTH = 268;
 
-const renderMinutes = minutes =>
-  minutes === 0 ? <Text tone="muted">–</Text> : formatMinutes(minutes);
+const renderMinutes = (minutes, t) =>
+  minutes === 0 ? <Text tone="muted">–</Text> : formatMinutes(minutes, t);
 
 /** The change in worked time or, without one, the first category that changed. */
 const AdjustmentCell = ({ adjustments }) => {
   const { t } = useTranslation();
   const [first] = listNonZeroAmounts(sumAmounts(adjustments));
-  if (!first) return renderMinutes(0);
+  if (!first) return renderMinutes(0, t);
   const [name, minutes] = first;
   return (
     <Column fill>
-      <Text>{formatSignedMinutes(minutes)}</Text>
+      <Text>{formatSignedMinutes(minutes, t)}</Text>
       {name !== 'workedMin' && (
         <Text variant="secondary">{getAmountLabel(name, t)}</Text>
       )}
@@ -64,12 +64,12 @@ export const usePayrollList = (rows, month, onApprove) => {
       title: t('hours.worked'),
       flex: 1.1,
       render: row => (
-        <Text variant="label">{formatMinutes(row.workedMin)}</Text>
+        <Text variant="label">{formatMinutes(row.workedMin, t)}</Text>
       ),
     },
     ...listCategoryColumns(rows, t).map(({ title, getMinutes }) => ({
       title,
-      render: row => renderMinutes(getMinutes(row)),
+      render: row => renderMinutes(getMinutes(row), t),
     })),
     adjustedMonths.length > 0 && {
       title:

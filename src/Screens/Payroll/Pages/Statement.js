@@ -44,7 +44,7 @@ const Totals = ({ item }) => {
     <Card>
       <Line spread wrap>
         <Column>
-          <Text variant="figure">{formatMinutes(item.workedMin)}</Text>
+          <Text variant="figure">{formatMinutes(item.workedMin, t)}</Text>
           <Text variant="secondary">{t('hours.worked')}</Text>
         </Column>
         <StatusChip {...approval} />
@@ -53,7 +53,7 @@ const Totals = ({ item }) => {
         <AmountRow
           key={name}
           label={getAmountLabel(name, t)}
-          value={formatMinutes(minutes)}
+          value={formatMinutes(minutes, t)}
         />
       ))}
     </Card>
@@ -70,7 +70,7 @@ const Adjustment = ({ adjustment }) => {
         <AmountRow
           key={name}
           label={getAmountLabel(name, t)}
-          value={formatSignedMinutes(minutes)}
+          value={formatSignedMinutes(minutes, t)}
         />
       ))}
     </Section>
@@ -93,15 +93,15 @@ const Week = ({ week, month }) => {
           ? 'payroll.weekTime'
           : 'payroll.weekTimeOfContract',
         {
-          time: formatMinutes(weekMin),
-          contract: formatMinutes(contractMin),
+          time: formatMinutes(weekMin, t),
+          contract: formatMinutes(contractMin, t),
         },
       ),
   ];
   return (
     <AmountRow
       label={days.map(day => format.date(day, 'dayShort')).join(' – ')}
-      value={formatMinutes(week.workedMin)}
+      value={formatMinutes(week.workedMin, t)}
     >
       {details.filter(Boolean).map(detail => (
         <Text key={detail} variant="secondary">

@@ -26,8 +26,8 @@ export const HoursFigure = ({ user, label, period }) => {
   return (
     <FigureTile
       label={label}
-      value={formatMinutes(workedMin)}
-      detail={t('pages.workedOf', { time: formatMinutes(plannedMin) })}
+      value={formatMinutes(workedMin, t)}
+      detail={t('pages.workedOf', { time: formatMinutes(plannedMin, t) })}
       onPress={() => navigation.navigate('Hours', query)}
     />
   );

@@ -40,7 +40,9 @@ const selectProgressText = (records, visit, { t, format, now }) => {
   const minutes = workTimesOf(records, intervention).map(
     workTime => getCountedTime(workTime, now).workedMin,
   );
-  return minutes.length > 0 ? formatMinutes(Math.max(...minutes)) : undefined;
+  return minutes.length > 0
+    ? formatMinutes(Math.max(...minutes), t)
+    : undefined;
 };
 
 /** People who share a `state`. An agent who is alone in it needs no name. */

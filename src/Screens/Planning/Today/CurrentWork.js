@@ -6,6 +6,7 @@ import {
 import { roundToMinutes } from '@tidyround/domain/interventions/intervals';
 import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
+import { useTranslation } from '../../../Context/Language.js';
 import { useMinute } from '../../../Context/Clock.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Row } from '../../../Controls/Row.js';
@@ -19,6 +20,7 @@ import { selectIntervention, selectPlace } from '../selectors.js';
 import { NextVisit } from './NextVisit.js';
 
 const ActiveIntervention = ({ intervention }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const place = useRecordSelector(selectPlace, intervention);
   const formatSchedule = useWhen();
@@ -40,7 +42,7 @@ const ActiveIntervention = ({ intervention }) => {
         icon={adHoc ? 'lightning-bolt-outline' : 'office-building-outline'}
         title={place.siteName}
         subtitle={place.sectorName}
-        aside={<Text variant="title">{formatMinutes(workedMin)}</Text>}
+        aside={<Text variant="title">{formatMinutes(workedMin, t)}</Text>}
         onPress={() => navigation.navigate('Intervention', { id })}
       />
     </>

@@ -41,7 +41,7 @@ export const NextVisit = ({ visit }) => {
           <StatusChip
             icon="clock-outline"
             label={t('planning.startsIn', {
-              time: formatMinutes(minutesUntilStart),
+              time: formatMinutes(minutesUntilStart, t),
             })}
           />
         ) : (

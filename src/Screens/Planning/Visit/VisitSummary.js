@@ -86,7 +86,7 @@ export const VisitSummary = ({ visit }) => {
         icon="clock-outline"
         title={slotText(assignment)}
         subtitle={joinLabels(
-          formatMinutes(minutesBetween(startsAt, endsAt)),
+          formatMinutes(minutesBetween(startsAt, endsAt), t),
           assignment.endsNextDay && t('fieldNames.endsNextDay'),
         )}
       />

@@ -27,7 +27,7 @@ export const CrewCard = ({ site }) => {
             title={user.displayName}
             subtitle={
               weeklyMinutes > 0 &&
-              t('pages.perWeek', { time: formatMinutes(weeklyMinutes) })
+              t('pages.perWeek', { time: formatMinutes(weeklyMinutes, t) })
             }
             action={<CallButton user={user} />}
             onPress={() => navigation.navigate('Person', { id })}

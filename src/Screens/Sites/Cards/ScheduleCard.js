@@ -71,7 +71,7 @@ export const ScheduleCard = ({ site }) => {
       title={t('pages.schedule')}
       aside={
         weeklyMinutes > 0 &&
-        t('pages.perWeek', { time: formatMinutes(weeklyMinutes) })
+        t('pages.perWeek', { time: formatMinutes(weeklyMinutes, t) })
       }
     >
       <ShowMore
