@@ -1,4 +1,5 @@
 import admin from './admin.js';
+import announcements from './announcements.js';
 import appointments from './appointments.js';
 import board from './board.js';
 import clientDocuments from './clientDocuments.js';
@@ -33,6 +34,7 @@ import sync from './sync.js';
 
 export const strings = [
   admin,
+  announcements,
   appointments,
   board,
   clientDocuments,
