@@ -40,7 +40,7 @@ export const workTimes = {
     reaches(records, actor, workTime.userId)
       ? workTime
       : removePrivateFields(workTime),
-  isWholeForManagers: true,
+  subjectField: 'userId',
 };
 
 /** The time of someone who has recorded none. */

@@ -8,11 +8,16 @@ export const supervisorIdOf = (records, user) =>
   records.get('teams', user?.teamId)?.supervisorId ?? null;
 
 /** A manager leads everyone, and a supervisor the agents of their teams. */
-export const leads = (records, actor, userId) => {
-  if (actor.role !== 'supervisor') return isManager(actor);
-  const user = records.get('users', userId);
-  return supervisorIdOf(records, user) === actor.id && !isLead(user);
-};
+export const leadsUser = (records, actor, user) =>
+  actor.role === 'supervisor'
+    ? supervisorIdOf(records, user) === actor.id && !isLead(user)
+    : isManager(actor);
+
+/** `leadsUser` by id. It reads the user only for a supervisor. */
+export const leads = (records, actor, userId) =>
+  actor.role === 'supervisor'
+    ? leadsUser(records, actor, records.get('users', userId))
+    : isManager(actor);
 
 export const reaches = (records, actor, userId) =>
   actor.id === userId || leads(records, actor, userId);

@@ -21,7 +21,7 @@ import {
   activeManagers,
   isLead,
   isManager,
-  leads,
+  leadsUser,
   managersOnly,
   supervisorIdOf,
 } from './roles.js';
@@ -42,7 +42,7 @@ const presentUser = (user, { records, actor }) => {
 
   const { login, locale, mustChangePassword, createdAt, ...supervisorView } =
     managerView;
-  if (leads(records, actor, user.id)) return supervisorView;
+  if (leadsUser(records, actor, user)) return supervisorView;
 
   const {
     phone,

@@ -49,7 +49,7 @@ export const checks = {
     actor.id === check.agentId && !isManager(actor)
       ? presentToAgent(check)
       : check,
-  isWholeForManagers: true,
+  subjectField: 'agentId',
 };
 
 const item = withDefaults(

@@ -29,8 +29,8 @@
  *   By entity, the records whose audience and retention date depend on `changed`.
  * @property {(record: object, context: object) => object} [present] What `context.actor`
  *   sees of it. Every response and pull uses it, so this is where a field is hidden.
- * @property {boolean} [isWholeForManagers] `present` changes nothing for a manager, so
- *   their pull skips it and leaves the rows unparsed.
+ * @property {string} [subjectField] Holds the id of the user whom it is about. `present`
+ *   changes nothing for that user's leads, so their pulls leave the row unparsed.
  * @property {(record: object, records: Records) => string | null} [getRetentionDate]
  *   The date from which it is history, or null while it is open.
  * @property {boolean} [isHighVolume] A manager's device keeps less of its history.

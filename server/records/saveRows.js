@@ -51,7 +51,11 @@ const getReadership = (readers, { audience, leadAudience }) => ({
   readers,
 });
 
-const advanceClock = ({ db, orgId }, stamp, { rows, removals }) => {
+const advanceClock = (
+  { db, orgId },
+  { stamp, entityStamps },
+  { rows, removals },
+) => {
   const readerships = [
     ...rows
       .filter(({ action }) => action !== 'delete')
@@ -61,10 +65,11 @@ const advanceClock = ({ db, orgId }, stamp, { rows, removals }) => {
   const event = buildChangeEvent(orgId, stamp, readerships);
   return db.query({
     name: 'advance clock',
-    text: `insert into clocks (org_id, stamp) values ($1, $2)
-           on conflict (org_id) do update set stamp = excluded.stamp
-           returning pg_notify('${CHANNEL}', $3)`,
-    values: [orgId, stamp, JSON.stringify(event)],
+    text: `insert into clocks (org_id, stamp, entity_stamps) values ($1, $2, $3)
+           on conflict (org_id) do update
+             set stamp = $2, entity_stamps = clocks.entity_stamps || $3
+           returning pg_notify('${CHANNEL}', $4)`,
+    values: [orgId, stamp, entityStamps, JSON.stringify(event)],
   });
 };
 
@@ -73,18 +78,25 @@ export const saveRows = async (transaction, changes) => {
   const { tables, lastStamp } = transaction;
   if (changes.rows.length === 0) return;
   let stamp = lastStamp;
-  const addStamp = row => ({ ...row, stamp: ++stamp });
+  const entityStamps = {};
+  const addStamp = (entity, row) => {
+    entityStamps[entity] = ++stamp;
+    return { ...row, stamp };
+  };
 
   if (changes.removals.length > 0) {
-    await insertRemovals(transaction, changes.removals.map(addStamp));
+    await insertRemovals(
+      transaction,
+      changes.removals.map(removal => addStamp(removal.entity, removal)),
+    );
   }
   for (const [entity, action] of STATEMENT_ORDER) {
     const rows = changes.rows
       .filter(change => change.entity === entity && change.action === action)
-      .map(({ row }) => addStamp(row));
+      .map(({ row }) => addStamp(entity, row));
     if (rows.length === 0) continue;
 
     await runStatement(transaction, tables.get(entity), action, rows);
   }
-  await advanceClock(transaction, stamp, changes);
+  await advanceClock(transaction, { stamp, entityStamps }, changes);
 };

@@ -74,7 +74,7 @@ const buildListQuery = (tables, entity, comparisons) => {
   const text = condition
     ? buildFilteredPageSql(tables, entity, condition)
     : buildPageSql(tables, [entity]);
-  return { text, conditionValues };
+  return { getStatement: () => ({ text, conditionValues }) };
 };
 
 const createListRoute = (context, entity) => {

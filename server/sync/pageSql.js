@@ -5,10 +5,14 @@ export const PAGE_SIZE = 12_000;
 /** The first parameter that the result of `getCondition` may use. */
 export const FIRST_CONDITION_PARAMETER = 5;
 
+const buildTextSql = ({ byField }, field) =>
+  byField.has(field) ? `t.${byField.get(field).column}::text` : `''`;
+
 // Rows are sorted before they become JSON, so only those on the page are serialised.
 const buildChangesSql = (entity, table, condition) => `(
   select t.stamp, '${entity.name}' as entity, row_to_json(r)::text as json,
-    ${table.byField.has('siteId') ? 't.site_id::text' : `''`} as "siteId",
+    ${buildTextSql(table, 'siteId')} as "siteId",
+    ${buildTextSql(table, entity.subjectField)} as "subjectId",
     null as "removedId"
   from (
     select * from ${table.name} t
@@ -17,14 +21,19 @@ const buildChangesSql = (entity, table, condition) => `(
   order by t.stamp)`;
 
 const buildRemovalsSql = entities => `(
-  select stamp, entity, null, '', id from removals
+  select stamp, entity, null as json, '' as "siteId", '' as "subjectId", id as "removedId"
+  from removals
   where org_id = $1 and stamp > greatest($2::bigint, $4::bigint) and stamp <= $3
-    and entity in (${entities.map(({ name }) => `'${name}'`)})
+    and entity = any ('{${entities.map(({ name }) => name)}}')
   order by stamp)`;
 
 const buildRowsSql = (tables, entities, getCondition) => {
-  const branches = entities.map(entity =>
-    buildChangesSql(entity, tables.get(entity.name), getCondition(entity)),
+  const branches = entities.map((entity, index) =>
+    buildChangesSql(
+      entity,
+      tables.get(entity.name),
+      getCondition(entity, index),
+    ),
   );
   return `${[...branches, buildRemovalsSql(entities)].join(' union all ')}
     order by stamp limit ${PAGE_SIZE}`;
@@ -45,7 +54,7 @@ const limitBytes = rowsSql => `
 /**
  * Builds the query for one page. Its parameters are the organisation's id, the
  * cursor's stamp, the clock's stamp and the cursor's `filledAt`.
- * `getCondition(entity)` returns a further SQL condition on the row `t`.
+ * `getCondition(entity, index)` returns a further SQL condition on the row `t`.
  */
 export const buildPageSql = (tables, entities, getCondition = () => 'true') =>
   limitBytes(buildRowsSql(tables, entities, getCondition));
@@ -59,7 +68,7 @@ export const buildFilteredPageSql = (tables, entity, condition) =>
   select *, null::text as "unlistedId"
   from (${buildRowsSql(tables, [entity], () => condition)}) listed
   union all (
-    select t.stamp, '${entity.name}', null, '', null, t.id::text
+    select t.stamp, '${entity.name}', null, '', '', null, t.id::text
     from ${tables.get(entity.name).name} t
     where t.org_id = $1 and t.stamp > greatest($2::bigint, $4::bigint) and t.stamp <= $3
       and (${condition}) is not true

@@ -21,7 +21,7 @@ export const createPublicPageReader = (store, query) => {
     const start = { stamp: requests[0].cursor.stamp, filledAt: 0 };
 
     return store.read(buildAnonymousCaller(orgId), async reader => {
-      const { changes, removed, stamp, more } = await readChanges(
+      const { rowsByEntity, removed, stamp, more } = await readChanges(
         reader,
         orgId,
         start,
@@ -30,7 +30,7 @@ export const createPublicPageReader = (store, query) => {
       const pages = [];
       for (const { caller, cursor, events } of requests) {
         pages.push({
-          changes: await presentChanges(reader, caller, changes),
+          changes: await presentChanges(reader, caller, rowsByEntity),
           removed,
           // A commit after `events` may have restricted rows for this caller.
           cursor: { ...cursor, stamp: Math.min(stamp, events.at(-1).stamp) },

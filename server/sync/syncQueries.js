@@ -2,56 +2,84 @@ import { entities } from '@tidyround/domain/commands/registry';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { windowStart } from '@tidyround/domain/records/window';
 import { sortBy } from '@tidyround/domain/text/sorting';
-import { memoize } from '@tidyround/domain/time/memoize';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
 
-const getWindowCondition = entity => `t.stamp > $4 or t.settled_on is null
-  or t.settled_on >= $${FIRST_CONDITION_PARAMETER + entities.indexOf(entity)}`;
+const buildWindowCondition = index => `t.stamp > $4 or t.settled_on is null
+  or t.settled_on >= $${FIRST_CONDITION_PARAMETER + index}`;
 
 const SOLE_READER = 'case when t.audience[2] is null then t.audience[1] end';
 
-const ENTITIES_INDEXED_BY_READER = ['interventions', 'work-times'];
+// An intervention's lead audience is its planner alone.
+const PLANNER = 't.lead_audience[1]';
 
-// It only narrows the scan: the read policy still decides.
+// These only narrow the scan: the read policy still decides.
 const MAY_BE_REACHED = `${SOLE_READER} is null
   or ${SOLE_READER} = any ((select request_setting('reach')::uuid[])::uuid[])`;
+const IS_OWN_PLAN = `${PLANNER} = (select (request_users())[1])`;
 
-const readsOnlyByAudience = (actor, entity) =>
-  !isManager(actor) && !(isLead(actor) && entity.leadAudience);
+const getReaderCondition = ({ name }, actor) => {
+  if (isManager(actor)) return 'true';
+  if (name === 'interventions' && isLead(actor)) {
+    return `${MAY_BE_REACHED} or ${IS_OWN_PLAN}`;
+  }
+  return ['interventions', 'work-times'].includes(name)
+    ? MAY_BE_REACHED
+    : 'true';
+};
 
-const getInitialCondition = (entity, actor) =>
-  ENTITIES_INDEXED_BY_READER.includes(entity.name) &&
-  readsOnlyByAudience(actor, entity)
-    ? `(${getWindowCondition(entity)}) and (${MAY_BE_REACHED})`
-    : getWindowCondition(entity);
+// What agents write all day.
+const FIELD_WORK_ENTITIES = [
+  'interventions',
+  'work-times',
+  'reports',
+  'photos',
+  'notifications',
+];
 
-/** The queries for a page of all entities. */
+// Each connection keeps a plan for each group, so there are few, from small to large.
+const ENTITY_GROUPS = [
+  entities.filter(({ name }) => FIELD_WORK_ENTITIES.includes(name)),
+  entities.filter(entity => entity.getRetentionDate),
+  entities,
+];
+
+/** The PageQuery objects for a page of all entities. */
 export const createSyncQueries = ({ tables, clock }) => {
-  const getInitialSql = memoize(role =>
-    buildPageSql(tables, entities, entity =>
-      getInitialCondition(entity, { role }),
-    ),
-  );
+  // Planning one of these takes longer than running it.
+  const preparedStatements = ENTITY_GROUPS.map((group, index) => ({
+    name: `incremental page ${index}`,
+    text: buildPageSql(tables, group),
+  }));
+
+  const findPreparedStatement = changedEntities => {
+    const index = ENTITY_GROUPS.findIndex(group =>
+      changedEntities.every(entity => group.includes(entity)),
+    );
+    return preparedStatements[index];
+  };
+
+  const buildInitialStatement = ({ actor, timeZone }, changedEntities) => {
+    const today = dateAt(clock.now(), timeZone);
+    const getCondition = (entity, index) =>
+      `(${buildWindowCondition(index)}) and (${getReaderCondition(entity, actor)})`;
+    return {
+      text: buildPageSql(tables, changedEntities, getCondition),
+      conditionValues: changedEntities.map(entity =>
+        windowStart(entity, actor.role, today),
+      ),
+    };
+  };
 
   return {
     /** Leaves out the history that the caller's device does not hold. */
-    buildInitialQuery: ({ actor, timeZone }) => {
-      const today = dateAt(clock.now(), timeZone);
-      return {
-        text: getInitialSql(actor.role),
-        conditionValues: entities.map(entity =>
-          windowStart(entity, actor.role, today),
-        ),
-        // A site's records repeat its ids, and gzip only finds repeats within 32 kB.
-        sortRows: rows => sortBy(rows, ({ siteId }) => siteId),
-      };
-    },
+    buildInitialQuery: caller => ({
+      getStatement: changedEntities =>
+        buildInitialStatement(caller, changedEntities),
+      // A site's records repeat its ids, and gzip only finds repeats within 32 kB.
+      sortRows: rows => sortBy(rows, ({ siteId }) => siteId),
+    }),
 
-    // Planning this query takes longer than running it.
-    incrementalQuery: {
-      name: 'incremental page',
-      text: buildPageSql(tables, entities),
-    },
+    incrementalQuery: { isPrepared: true, getStatement: findPreparedStatement },
   };
 };
