@@ -8,6 +8,10 @@ export const notifications = {
   audience: ({ userId }) => [userId],
   getRetentionDate: ({ createdAt }) => createdAt.slice(0, 10),
   datedBy: 'createdAt',
+  getPreloadIds: ({ params }) => ({
+    sites: params.siteId,
+    users: params.userId,
+  }),
   present: (notification, { records, actor: { locale }, timeZone }) => ({
     ...notification,
     ...wordNotification(notification, { records, locale, timeZone }),

@@ -70,6 +70,7 @@ export const users = {
     'staffNumberKey',
     'pushTokens',
   ],
+  getPreloadIds: ({ teamId }) => ({ teams: teamId }),
   present: presentUser,
 };
 

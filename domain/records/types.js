@@ -29,6 +29,8 @@
  *   By entity, the records whose audience and retention date depend on `changed`.
  * @property {(record: object, context: object) => object} [present] What `context.actor`
  *   sees of it. Every response and pull uses it, so this is where a field is hidden.
+ * @property {(record: object) => Object<string, ?string>} [getPreloadIds] By entity, the id
+ *   that `present` looks up. A pull fetches these first, so that `present` runs only once.
  * @property {string} [subjectField] Holds the id of the user whom it is about. `present`
  *   changes nothing for that user's leads, so their pulls leave the row unparsed.
  * @property {(record: object, records: Records) => string | null} [getRetentionDate]

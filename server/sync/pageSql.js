@@ -6,7 +6,7 @@ export const PAGE_SIZE = 12_000;
 export const FIRST_CONDITION_PARAMETER = 5;
 
 const buildTextSql = ({ byField }, field) =>
-  byField.has(field) ? `t.${byField.get(field).column}::text` : `''`;
+  byField.has(field) ? `t.${byField.get(field).column}::text` : 'null::text';
 
 // Rows are sorted before they become JSON, so only those on the page are serialised.
 const buildChangesSql = (entity, table, condition) => `(
@@ -21,7 +21,7 @@ const buildChangesSql = (entity, table, condition) => `(
   order by t.stamp)`;
 
 const buildRemovalsSql = entities => `(
-  select stamp, entity, null as json, '' as "siteId", '' as "subjectId", id as "removedId"
+  select stamp, entity, null as json, null as "siteId", null as "subjectId", id as "removedId"
   from removals
   where org_id = $1 and stamp > greatest($2::bigint, $4::bigint) and stamp <= $3
     and entity = any ('{${entities.map(({ name }) => name)}}')
@@ -68,7 +68,7 @@ export const buildFilteredPageSql = (tables, entity, condition) =>
   select *, null::text as "unlistedId"
   from (${buildRowsSql(tables, [entity], () => condition)}) listed
   union all (
-    select t.stamp, '${entity.name}', null, '', '', null, t.id::text
+    select t.stamp, '${entity.name}', null, null, null, null, t.id::text
     from ${tables.get(entity.name).name} t
     where t.org_id = $1 and t.stamp > greatest($2::bigint, $4::bigint) and t.stamp <= $3
       and (${condition}) is not true

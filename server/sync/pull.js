@@ -94,14 +94,26 @@ export const readChanges = async (reader, orgId, start, query) => {
 const leadsSubject = ({ actor, reach }, { subjectId }) =>
   isManager(actor) || (subjectId !== actor.id && reach.includes(subjectId));
 
-const presentRows = async ({ runWithRecords }, caller, entity, rows) => {
+const preloadReferences = async ({ getRecords }, entity, storedRecords) => {
+  const idsByEntity = {};
+  for (const record of storedRecords.filter(Boolean)) {
+    const ids = entity.getPreloadIds?.(record) ?? {};
+    for (const [name, id] of Object.entries(ids)) append(idsByEntity, name, id);
+  }
+  for (const [name, ids] of Object.entries(idsByEntity)) {
+    await getRecords(name, ids);
+  }
+};
+
+const presentRows = async (reader, caller, entity, rows) => {
   const { present, subjectField } = entity;
   if (!present) return rows.map(({ json }) => json);
 
   const storedRecords = rows.map(row =>
     subjectField && leadsSubject(caller, row) ? null : JSON.parse(row.json),
   );
-  const presentedRecords = await runWithRecords(records => {
+  await preloadReferences(reader, entity, storedRecords);
+  const presentedRecords = await reader.runWithRecords(records => {
     const context = { ...caller, records };
     return storedRecords.map(record => record && present(record, context));
   });

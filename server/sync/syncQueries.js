@@ -1,7 +1,7 @@
 import { entities } from '@tidyround/domain/commands/registry';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
+import { groupBy } from '@tidyround/domain/records/groupBy';
 import { windowStart } from '@tidyround/domain/records/window';
-import { sortBy } from '@tidyround/domain/text/sorting';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
 
@@ -28,6 +28,10 @@ const getReaderCondition = ({ name }, actor) => {
     : 'true';
 };
 
+// A site's records repeat its ids, and gzip only finds repeats within 32 kB.
+const clusterBySite = rows =>
+  [...groupBy(rows, ({ siteId }) => [siteId]).values()].flat();
+
 // What agents write all day.
 const FIELD_WORK_ENTITIES = [
   'interventions',
@@ -40,7 +44,9 @@ const FIELD_WORK_ENTITIES = [
 // Each connection keeps a plan for each group, so there are few, from small to large.
 const ENTITY_GROUPS = [
   entities.filter(({ name }) => FIELD_WORK_ENTITIES.includes(name)),
-  entities.filter(entity => entity.getRetentionDate),
+  entities.filter(
+    entity => entity.getRetentionDate || entity.audienceDependencies,
+  ),
   entities,
 ];
 
@@ -76,8 +82,7 @@ export const createSyncQueries = ({ tables, clock }) => {
     buildInitialQuery: caller => ({
       getStatement: changedEntities =>
         buildInitialStatement(caller, changedEntities),
-      // A site's records repeat its ids, and gzip only finds repeats within 32 kB.
-      sortRows: rows => sortBy(rows, ({ siteId }) => siteId),
+      sortRows: clusterBySite,
     }),
 
     incrementalQuery: { isPrepared: true, getStatement: findPreparedStatement },
