@@ -1,5 +1,7 @@
+import { addBidiMarks } from '../text/bidi.js';
 import { dateAt, timeAt } from '../time/zone.js';
 import { formatDate } from '../translations/formats.js';
+import { getDirection } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
 
 /**
@@ -23,8 +25,10 @@ export const wordNotification = (
     time: params.at && timeAt(params.at, timeZone),
     ...params,
   };
-  return {
-    title: t(`notices.${code}.title`, values),
-    body: t(`notices.${code}.body`, values),
-  };
+  const title = t(`notices.${code}.title`, values);
+  const body = t(`notices.${code}.body`, values);
+  // The system's notifications do not go through the app's Text.
+  return getDirection(locale) === 'rtl'
+    ? { title: addBidiMarks(title), body: addBidiMarks(body) }
+    : { title, body };
 };

@@ -14,12 +14,15 @@ const PHONE_NUMBERS = /(\+|\(\d+\) ?)?\d(( ?\(0\) ?|[ .-])?\d){7,}/g;
 // "4521#", "12-34", "45A"
 const CODES = /[#*]?\b[a-z]*\d+[-#*a-z][\w#*-]*|[#*]\d+/gi;
 
+const markLeftToRight = text =>
+  LEFT_TO_RIGHT_MARK + text.replaceAll(' ', '\u00a0') + LEFT_TO_RIGHT_MARK;
+
 /** Keeps the time ranges, phone numbers and codes in `text` left to right. */
 export const isolateNumbers = text =>
   text
     .replace(TIME_RANGES, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`)
-    .replace(PHONE_NUMBERS, `${LEFT_TO_RIGHT_MARK}$&${LEFT_TO_RIGHT_MARK}`)
-    .replace(CODES, `${LEFT_TO_RIGHT_MARK}$&${LEFT_TO_RIGHT_MARK}`);
+    .replace(PHONE_NUMBERS, markLeftToRight)
+    .replace(CODES, markLeftToRight);
 
 const markParagraph = paragraph => {
   const arabicIndex = paragraph.search(ARABIC_LETTER);

@@ -2,6 +2,7 @@ import { translatorFor } from '@tidyround/domain/translations/translator';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { sanitizeFileName } from './fileNames.js';
+import { mirrorBox } from './pdfDirection.js';
 import { GAP, INK, MARGINS, START, WIDTH } from './pdfStyle.js';
 import { FONTS, MISSING_MARK, heightOfText, writeText } from './pdfText.js';
 
@@ -46,7 +47,8 @@ const drawFoot = (pdf, page, pages) => {
   const { doc, t, title } = pdf;
   const y = doc.page.maxY() + 20;
   const line = { variant: 'small', y, lines: 1 };
-  writeText(pdf, title, { ...line, width: WIDTH - PAGE_NUMBER_WIDTH });
+  const titleBox = { x: START, width: WIDTH - PAGE_NUMBER_WIDTH };
+  writeText(pdf, title, { ...line, ...mirrorBox(pdf, titleBox) });
   writeText(pdf, t('pdf.page', { page, pages }), { ...line, align: 'right' });
   if (pdf.hasMissingGlyphs) {
     const note = t('pdf.missingGlyphs', { mark: MISSING_MARK });

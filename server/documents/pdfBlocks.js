@@ -1,4 +1,5 @@
 import { makeRoom } from './pdf.js';
+import { mirrorBox } from './pdfDirection.js';
 import { GAP, INK, START, WIDTH } from './pdfStyle.js';
 import { heightOfText, writeText } from './pdfText.js';
 
@@ -77,7 +78,10 @@ export const drawFacts = (pdf, facts, { lines } = {}) => {
   let y = top + PADDING;
   rows.forEach((row, index) => {
     row.forEach(([label, text], column) => {
-      const x = START + PADDING + (column * WIDTH) / 2;
+      const { x } = mirrorBox(pdf, {
+        x: START + PADDING + (column * WIDTH) / 2,
+        width,
+      });
       writeText(pdf, label, { variant: 'small', x, y, width, lines: 1 });
       writeText(pdf, text, { ...value, x, y: y + 12 });
     });
@@ -90,7 +94,7 @@ export const drawFacts = (pdf, facts, { lines } = {}) => {
 export const drawFigures = (pdf, figures) => {
   const y = makeRoom(pdf, FIGURE_HEIGHT);
   figures.forEach(({ label, value, tone }, index) => {
-    const { x, width } = columnOf(index, figures.length);
+    const { x, width } = mirrorBox(pdf, columnOf(index, figures.length));
     const inside = { x: x + GAP, width: width - 2 * GAP };
     drawPanel(pdf, { x, y, width, height: FIGURE_HEIGHT });
     writeText(pdf, value, { ...inside, variant: 'figure', tone, y: y + GAP });

@@ -1,48 +1,95 @@
-// pdfkit shapes each Arabic or Hebrew word, but sets all words from left to right.
+// pdfkit shapes Arabic and Hebrew words, but has no bidirectional algorithm.
+import { addBidiMarks, isolateNumbers } from '@tidyround/domain/text/bidi';
+import { getDirection } from '@tidyround/domain/translations/languages';
+import createBidi from 'bidi-js';
+import { START, WIDTH } from './pdfStyle.js';
 
-const RIGHT_TO_LEFT = /(?=\p{L})[\p{Script=Arabic}\p{Script=Hebrew}]/u;
-const LETTER = /\p{L}/u;
-const KEEP_LAST_SPACE = '\u200B';
+const bidi = createBidi();
 
-// pdfkit moves the space after such a word to its left, so it needs a second one.
-const spaced = (word, index, words) =>
-  RIGHT_TO_LEFT.test(word) && !RIGHT_TO_LEFT.test(words[index + 1] ?? word)
-    ? `${word}  `
-    : `${word} `;
+const RTL_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const SCRIPT_CHARACTER = /[^\p{Script=Common}\p{Script=Inherited}]/u;
+const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
+const ELLIPSIS = '…';
 
-/** Groups words by direction. Numbers and signs go with the word before them. */
-const runsOf = (words, startsBackwards) => {
-  const runs = [{ isBackwards: startsBackwards, words: [] }];
-  for (const word of words) {
-    const isBackwards = RIGHT_TO_LEFT.test(word);
-    if (LETTER.test(word) && isBackwards !== runs.at(-1).isBackwards) {
-      runs.push({ isBackwards, words: [] });
+export const hasRtlScript = text => RTL_SCRIPT.test(text);
+
+export const isRtlLocale = locale => getDirection(locale) === 'rtl';
+
+/** Moves `box`, an `{ x, width }`, to the opposite side of a right-to-left page. */
+export const mirrorBox = (pdf, box) =>
+  isRtlLocale(pdf.locale)
+    ? { ...box, x: 2 * START + WIDTH - box.x - box.width }
+    : box;
+
+const removeControls = text => text.replace(BIDI_CONTROLS, '');
+
+/** Splits `paragraph` after spaces, and inside a word that fits no line. */
+const breakLines = (paragraph, fits) => {
+  const lines = [''];
+  for (const word of paragraph.split(/(?<= )/)) {
+    for (const part of fits(word) ? [word] : word) {
+      const line = lines.at(-1);
+      if (!line || fits(line + part)) lines[lines.length - 1] += part;
+      else lines.push(part);
     }
-    const run = runs.at(-1);
-    run.words[run.isBackwards ? 'unshift' : 'push'](word);
   }
-  return startsBackwards ? runs.reverse() : runs;
+  return lines;
 };
 
-const reorder = (paragraph, fits) => {
-  const startsBackwards = RIGHT_TO_LEFT.test(LETTER.exec(paragraph)[0]);
-  const set = line =>
-    runsOf(line, startsBackwards)
-      .flatMap(({ words }) => words)
-      .map(spaced)
-      .join('') + KEEP_LAST_SPACE;
-
-  const lines = [];
-  for (const word of paragraph.trim().split(/ +/)) {
-    const line = lines.at(-1);
-    if (line && fits(set([...line, word]))) line.push(word);
-    else lines.push([word]);
+/** Returns the runs of one direction in `line`. Runs and their characters go from left to right. */
+const orderRuns = (line, levels, level) => {
+  const paragraphs = [{ start: 0, end: line.length - 1, level }];
+  const runs = [];
+  let runLevel;
+  for (const index of bidi.getReorderedIndices(line, { levels, paragraphs })) {
+    const mirrored =
+      levels[index] % 2 && bidi.getMirroredCharacter(line[index]);
+    if (levels[index] !== runLevel) runs.push('');
+    runLevel = levels[index];
+    runs[runs.length - 1] += mirrored || line[index];
   }
-  return lines.map(set).join('\n');
+  return runs.map(removeControls).filter(Boolean);
 };
 
-/** Breaks right-to-left text into lines that `fits` allows, each in the order of the eye. */
-export const inVisualOrder = (text, fits) =>
-  text.replace(/.+/g, paragraph =>
-    RIGHT_TO_LEFT.test(paragraph) ? reorder(paragraph, fits) : paragraph,
-  );
+const layOutParagraph = (paragraph, fits) => {
+  const { levels, paragraphs } = bidi.getEmbeddingLevels(paragraph);
+  const level = paragraphs[0]?.level ?? 0;
+  let end = 0;
+  return breakLines(paragraph, fits).map(line => {
+    const start = end;
+    end += line.length;
+    const runs = orderRuns(line.trimEnd(), levels.slice(start, end), level);
+    return { runs, isRtl: level === 1 };
+  });
+};
+
+/**
+ * Breaks `text` into the `{ runs, isRtl }` lines that `fits` accepts, in visual
+ * order. In a right-to-left `locale`, any paragraph with Arabic runs that way.
+ */
+export const layOutBidiText = (text, { locale, fits }) =>
+  (isRtlLocale(locale) ? addBidiMarks(text) : isolateNumbers(text))
+    .split('\n')
+    .flatMap(paragraph =>
+      layOutParagraph(paragraph, line => fits(removeControls(line).trimEnd())),
+    );
+
+/** fontkit reverses any run in a right-to-left script, even one of Arabic digits. */
+export const toFontkitOrder = run =>
+  hasRtlScript(SCRIPT_CHARACTER.exec(run)?.[0] ?? '')
+    ? [...run].reverse().join('')
+    : run;
+
+/** Ends `line` with an ellipsis, dropping its last characters until it `fits`. */
+export const truncateLine = ({ runs, isRtl }, fits) => {
+  const kept = [...runs];
+  while (
+    kept.length > 0 &&
+    !fits(kept.map(toFontkitOrder).join('') + ELLIPSIS)
+  ) {
+    const index = isRtl ? 0 : kept.length - 1;
+    kept[index] = isRtl ? kept[index].slice(1) : kept[index].slice(0, -1);
+    if (!kept[index]) kept.splice(index, 1);
+  }
+  return { runs: isRtl ? [ELLIPSIS, ...kept] : [...kept, ELLIPSIS], isRtl };
+};

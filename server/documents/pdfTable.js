@@ -1,5 +1,6 @@
 import { drawRule, makeRoom } from './pdf.js';
 import { drawPanel } from './pdfBlocks.js';
+import { mirrorBox } from './pdfDirection.js';
 import { GAP, START, WIDTH } from './pdfStyle.js';
 import { heightOfText, writeText } from './pdfText.js';
 
@@ -39,7 +40,7 @@ const cellOf = (content, column) => {
  */
 export const drawTable = (pdf, { columns, rows, padding = PADDING }) => {
   const { doc } = pdf;
-  const places = placed(columns, padding);
+  const places = placed(columns, padding).map(box => mirrorBox(pdf, box));
   let headedPage;
 
   for (const row of rows) {

@@ -2,6 +2,7 @@ import { formatSlipCode } from '@tidyround/domain/people/slipCode';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { createPdf, finishPdf, makeRoom } from './pdf.js';
 import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
+import { isRtlLocale } from './pdfDirection.js';
 import { drawQrCode } from './pdfQrCode.js';
 import { GAP, INK, TYPE } from './pdfStyle.js';
 import { writeText } from './pdfText.js';
@@ -26,11 +27,18 @@ const getValueFontSize = ({ doc }, value, width) => {
 };
 
 const drawSlip = (pdf, slip, { x, y, width }) => {
-  const t = translatorFor(slip.locale ?? pdf.locale);
-  const inside = { x: x + PADDING, width: width - 2 * PADDING };
-  const qrX = x + width - QR_SIZE - PADDING / 2;
-  const besideQr = { x: inside.x, width: qrX - inside.x };
-  const inPanel = { x: inside.x + GAP, width: inside.width - 2 * GAP };
+  const locale = slip.locale ?? pdf.locale;
+  const t = translatorFor(locale);
+  const isRtl = isRtlLocale(locale);
+  const inside = { x: x + PADDING, width: width - 2 * PADDING, locale };
+  const qrX = isRtl ? x + PADDING / 2 : x + width - QR_SIZE - PADDING / 2;
+  const qrIndent = QR_SIZE - PADDING / 2;
+  const besideQr = {
+    x: inside.x + (isRtl ? qrIndent : 0),
+    width: inside.width - qrIndent,
+    locale,
+  };
+  const inPanel = { x: inside.x + GAP, width: inside.width - 2 * GAP, locale };
 
   pdf.doc
     .save()
