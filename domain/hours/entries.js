@@ -99,16 +99,16 @@ const indexTimes = times => {
 };
 
 /**
- * Calls `onEntry` once per person and visit, planned or worked, in no order. Work
- * counts at the site and date of its time, which may no longer be its visit's.
+ * Returns a function of `{ visits, times }` that calls `onEntry` once per person and
+ * visit, planned or worked, in no order. It may be given one series at a time.
+ * Work counts at the site and date of its time, which may no longer be its visit's.
  * `differenceMin` is null for an absence, and for work to come or under way.
  *
  * `scope` is `{ from, to, siteId?, periodsByUser, records, now, timeZone }`,
  * where `records` holds the accepted absences, leaving dates and closed days.
  */
-export const forEachEntry = ({ visits, times }, scope, onEntry) => {
+export const createEntryEmitter = (scope, onEntry) => {
   const { from, to, siteId, periodsByUser, records, now, timeZone } = scope;
-  const unmatchedTimes = indexTimes(times);
   const lookUpSlot = createSlotLookup(timeZone);
   const isAtSite = work => !siteId || work.siteId === siteId;
 
@@ -142,23 +142,31 @@ export const forEachEntry = ({ visits, times }, scope, onEntry) => {
     else addWorked(time, time.date === visit.date ? time.plannedMin : 0);
   };
 
-  const visitsByAssignment = groupBy(visits, visit =>
+  const getAssignmentIfPlanned = visit =>
     visit.assignment.cancelled || getClosedState(records, visit)
       ? []
-      : [visit.assignment],
-  );
-  for (const [{ seriesId, agentIds }, plannedVisits] of visitsByAssignment) {
-    for (const userId of agentIds) {
-      const timesByDate = unmatchedTimes.get(seriesId)?.get(userId);
-      plannedVisits.forEach(visit => addPlanned(visit, userId, timesByDate));
+      : [visit.assignment];
+
+  return ({ visits, times }) => {
+    const unmatchedTimes = indexTimes(times);
+    const visitsByAssignment = groupBy(visits, getAssignmentIfPlanned);
+    for (const [{ seriesId, agentIds }, plannedVisits] of visitsByAssignment) {
+      for (const userId of agentIds) {
+        const timesByDate = unmatchedTimes.get(seriesId)?.get(userId);
+        plannedVisits.forEach(visit => addPlanned(visit, userId, timesByDate));
+      }
     }
-  }
-  for (const timesByUser of unmatchedTimes.values()) {
-    for (const timesByDate of timesByUser.values()) {
-      timesByDate.forEach(time => time && addWorked(time, 0));
+    for (const timesByUser of unmatchedTimes.values()) {
+      for (const timesByDate of timesByUser.values()) {
+        timesByDate.forEach(time => time && addWorked(time, 0));
+      }
     }
-  }
+  };
 };
+
+/** Emits the entries of `work`, which is `{ visits, times }`, all at once. */
+export const forEachEntry = (work, scope, onEntry) =>
+  createEntryEmitter(scope, onEntry)(work);
 
 const compare = (a, b) => (a < b ? -1 : Number(a > b));
 

@@ -23,9 +23,13 @@ export const NO_TIME = {
  */
 export const getFirstOverlapDate = now => addDays(now.slice(0, 10), -3);
 
-const buildTime = (work, counted, presence) => {
-  const { interventionId, userId } = work;
+const parseVisitKey = interventionId => {
   const [seriesId, originalDate = ''] = interventionId.split('_');
+  return { seriesId, originalDate };
+};
+
+const buildTime = (work, { seriesId, originalDate }, counted, presence) => {
+  const { interventionId, userId } = work;
   return {
     seriesId,
     originalDate,
@@ -53,13 +57,21 @@ const buildTime = (work, counted, presence) => {
 export const summarizeWorkTimes = (workTimes, now) => {
   const countedTimes = countWorkTimes(workTimes, now);
   return workTimes.map(workTime =>
-    buildTime(workTime, countedTimes.get(workTime.id), getPresence(workTime)),
+    buildTime(
+      workTime,
+      parseVisitKey(workTime.interventionId),
+      countedTimes.get(workTime.id),
+      getPresence(workTime),
+    ),
   );
 };
 
-/** The same for finished, unflagged `work` whose stored `workedMin` is exactly as tapped. */
+/**
+ * The same for finished, unflagged `work` whose stored `workedMin` is exactly as
+ * tapped. `work` also holds its visit's `seriesId` and `originalDate`.
+ */
 export const summarizeOrdinaryTime = work => {
-  const { workedMin, startedAt, endedAt } = work;
+  const { seriesId, originalDate, workedMin, startedAt, endedAt } = work;
   const counted = {
     workedMin,
     recordedMin: workedMin,
@@ -70,5 +82,6 @@ export const summarizeOrdinaryTime = work => {
     needsReview: false,
     correction: null,
   };
-  return buildTime(work, counted, work.isScanned ? 'scanned' : 'declared');
+  const presence = work.isScanned ? 'scanned' : 'declared';
+  return buildTime(work, { seriesId, originalDate }, counted, presence);
 };

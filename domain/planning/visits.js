@@ -53,20 +53,27 @@ export const buildVisit = (assignment, date) => ({
   assignment,
 });
 
+/** Returns `expandVisits` for one period, as a function of the assignments. */
+export const createVisitExpander = (from, to) => {
+  const days = datesBetween(from, to).map(parseDay);
+  return assignments => {
+    const visits = [];
+    for (const day of days) {
+      for (const assignment of assignments) {
+        if (occursOn(assignment, day))
+          visits.push(buildVisit(assignment, day.date));
+      }
+    }
+    return visits;
+  };
+};
+
 /**
  * The dated occurrences of assignments, as `{ id, date, assignment }`. A visit
  * is known by its series and original date; its intervention takes that id.
  */
-export const expandVisits = (assignments, from, to) => {
-  const visits = [];
-  for (const day of datesBetween(from, to).map(parseDay)) {
-    for (const assignment of assignments) {
-      if (occursOn(assignment, day))
-        visits.push(buildVisit(assignment, day.date));
-    }
-  }
-  return visits;
-};
+export const expandVisits = (assignments, from, to) =>
+  createVisitExpander(from, to)(assignments);
 
 /** Returns the assignment's visit on `date`, or undefined if it has none. */
 export const getVisitOn = (assignment, date) =>

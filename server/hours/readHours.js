@@ -13,17 +13,17 @@ const removeReviewFields = entry => ({
   correction: entry.correction && { ...entry.correction, reason: undefined },
 });
 
-const loadPlan = async (reader, scope) => {
+const loadPlan = async (db, scope) => {
   const countAgents = ({ agentIds }) =>
     agentIds.filter(userId => scope.periodsByUser.has(userId)).length;
-  const assignments = (await loadAssignments(reader, scope)).filter(
+  const assignments = (await loadAssignments(db, scope)).filter(
     assignment => !assignment.cancelled && countAgents(assignment) > 0,
   );
   const visits = expandWithinLimit(assignments, scope, countAgents);
   return {
     visits,
-    displacedTimes: await loadDisplacedTimes(reader.db, scope, visits),
-    daysOff: await loadDaysOff(reader.db, scope),
+    displacedTimes: await loadDisplacedTimes(db, scope, visits),
+    daysOff: await loadDaysOff(db, scope),
   };
 };
 
@@ -35,7 +35,7 @@ export const readHours = async (context, caller, query) => {
   const { actor } = caller;
   const scope = await loadFigureScope(context, caller, query);
   const [{ visits, displacedTimes, daysOff }, times] = await Promise.all([
-    context.store.read(scope.caller, reader => loadPlan(reader, scope)),
+    context.store.read(scope.caller, ({ db }) => loadPlan(db, scope)),
     context.store.read(scope.caller, ({ db }) => loadTimes(db, scope)),
   ]);
   const entries = listEntries(

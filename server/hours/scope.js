@@ -51,9 +51,9 @@ export const queryInScope = async (db, scope, sql, values = []) => {
 };
 
 /** The same rows sent as one JSON value, which is parsed faster than thousands of rows. */
-export const queryJsonInScope = async (db, scope, sql) => {
+export const queryJsonInScope = async (db, scope, sql, values) => {
   const jsonSql = `select json_agg(result) as rows from (${sql}) result`;
-  const [{ rows }] = await queryInScope(db, scope, jsonSql);
+  const [{ rows }] = await queryInScope(db, scope, jsonSql, values);
   return rows ?? [];
 };
 

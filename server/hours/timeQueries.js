@@ -6,19 +6,19 @@ import {
 import { isClockOpen } from '@tidyround/domain/interventions/clock';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { MAX_PERIOD_ROWS, checkRowCount } from '../planning/periodLimit.js';
-import { buildVisitKeyColumns, listDisplaceableIds } from './planQueries.js';
 import {
-  AT_SITE,
-  DATED_IN_PERIOD,
-  queryInScope,
-  queryJsonInScope,
-} from './scope.js';
+  buildVisitKeyColumns,
+  listDisplaceableIds,
+  querySeriesRows,
+} from './planQueries.js';
+import { AT_SITE, DATED_IN_PERIOD, queryInScope } from './scope.js';
 
 const OF_PEOPLE = '(only_people is null or user_id = any (only_people))';
 
 const IN_SCOPE = `${DATED_IN_PERIOD} and ${AT_SITE} and ${OF_PEOPLE}`;
 
 // A work time has a retention date once its clock is stopped and its flags are reviewed.
+// The index `work_times_not_final_idx` holds the other rows.
 const IS_FINAL = '(settled_on is not null and worked_min > 0)';
 
 // Nothing was flagged, corrected or counted elsewhere, so its taps need no replay.
@@ -28,14 +28,33 @@ const IS_ORDINARY = `(${IS_FINAL}
 
 const IS_UNPAUSED = `(${IS_ORDINARY} and jsonb_array_length(events) = 2)`;
 
-const buildOrdinaryTimesSql = condition => `
-  select intervention_id as "interventionId", user_id as "userId",
-    site_id as "siteId", date, planned_min as "plannedMin", worked_min as "workedMin",
-    events -> 0 ->> 'at' as "startedAt", events -> -1 ->> 'at' as "endedAt",
-    events @> '[{"isScanned": true}]' as "isScanned"
+// One row for each person and series, with a list for each value that varies by day.
+const SERIES_COLUMNS = `
+  user_id as "userId", site_id as "siteId", planned_min as "plannedMin",
+  ${buildVisitKeyColumns('intervention_id')},
+  array_agg(date - first_date) as "dayIndexes",
+  array_agg(worked_min) as minutes`;
+
+const GROUP_BY_SERIES =
+  'group by user_id, site_id, planned_min, "seriesId", "originalDate"';
+
+const FINAL_MINUTES = `
+  select ${SERIES_COLUMNS}
   from work_times join scope using (org_id)
-  where ${IN_SCOPE} and ${condition}
-  limit ${MAX_PERIOD_ROWS + 1}`;
+  where ${IN_SCOPE} and ${IS_FINAL}
+  ${GROUP_BY_SERIES}`;
+
+const buildOrdinaryTimesSql = condition => `
+  select ${SERIES_COLUMNS},
+    array_agg(intervention_id) as "interventionIds",
+    array_agg(events -> 0 ->> 'at') as starts,
+    array_agg(events -> -1 ->> 'at') as ends,
+    array_agg(events @> '[{"isScanned": true}]') as "scanFlags"
+  from (
+    select * from work_times join scope using (org_id)
+    where ${IN_SCOPE} and ${condition}
+    limit ${MAX_PERIOD_ROWS + 1}) ordinary
+  ${GROUP_BY_SERIES}`;
 
 // A month can hold tens of thousands, so only what hours need is read.
 const buildWorkTimesSql = condition => `
@@ -46,16 +65,6 @@ const buildWorkTimesSql = condition => `
   from work_times join scope using (org_id)
   where ${condition}
   limit ${MAX_PERIOD_ROWS + 1}`;
-
-// One row for each person and series.
-const FINAL_MINUTES = `
-  select user_id as "userId", site_id as "siteId", planned_min as "plannedMin",
-    ${buildVisitKeyColumns('intervention_id')},
-    to_json(array_agg(date - first_date)) as "dayIndexes",
-    to_json(array_agg(worked_min)) as minutes
-  from work_times join scope using (org_id)
-  where ${IN_SCOPE} and ${IS_FINAL}
-  group by user_id, site_id, planned_min, "seriesId", "originalDate"`;
 
 // The partial index on `settled_on` needs the condition on `stamp`.
 const MAY_OVERLAP_OPEN_CLOCK = `
@@ -93,14 +102,37 @@ const loadReplayedTimes = async (db, scope, condition) => {
   return summarizeWorkTimes(selected.concat(overlapping), scope.now);
 };
 
+const listOrdinaryTimes = (rows, dates) => {
+  const times = [];
+  for (const row of rows) {
+    row.dayIndexes.forEach((dayIndex, index) =>
+      times.push(
+        summarizeOrdinaryTime({
+          seriesId: row.seriesId,
+          originalDate: row.originalDate ?? dates[dayIndex],
+          interventionId: row.interventionIds[index],
+          userId: row.userId,
+          siteId: row.siteId,
+          date: dates[dayIndex],
+          plannedMin: row.plannedMin,
+          workedMin: row.minutes[index],
+          startedAt: row.starts[index],
+          endedAt: row.ends[index],
+          isScanned: row.scanFlags[index],
+        }),
+      ),
+    );
+  }
+  return times;
+};
+
 const loadOrdinaryAndReplayed = async (db, scope, isOrdinary) => {
   const sql = buildOrdinaryTimesSql(isOrdinary);
-  const rows = await queryJsonInScope(db, scope, sql);
-  checkRowCount(rows.length);
+  const rows = await querySeriesRows(db, scope, sql);
+  const times = listOrdinaryTimes(rows, datesBetween(scope.from, scope.to));
+  checkRowCount(times.length);
   // Replayed times come last, so one that a running clock overlaps replaces its row.
-  return rows
-    .map(summarizeOrdinaryTime)
-    .concat(await loadReplayedTimes(db, scope, `not ${isOrdinary}`));
+  return times.concat(await loadReplayedTimes(db, scope, `not ${isOrdinary}`));
 };
 
 /** Returns the times that `listEntries` needs for `scope`. */
@@ -116,11 +148,16 @@ export const loadTimesWithIntervals = async (db, scope) => {
   return times;
 };
 
-/** Like `loadTimes`, for totals: a final time has only its stored minutes, and no details. */
-export const loadMinutes = async (db, scope) => {
-  const dates = datesBetween(scope.from, scope.to);
+/** Like `loadTimes`, for totals: `finalRows` for `listFinalTimes`, and the `replayedTimes` that override them. */
+export const loadMinutes = async (db, scope) => ({
+  finalRows: await querySeriesRows(db, scope, FINAL_MINUTES),
+  replayedTimes: await loadReplayedTimes(db, scope, `not ${IS_FINAL}`),
+});
+
+/** The times of `finalRows`, which have minutes and no details. `dates` are the scope's. */
+export const listFinalTimes = (finalRows, dates) => {
   const times = [];
-  for (const row of await queryJsonInScope(db, scope, FINAL_MINUTES)) {
+  for (const row of finalRows) {
     row.dayIndexes.forEach((dayIndex, index) =>
       times.push({
         seriesId: row.seriesId,
@@ -135,7 +172,7 @@ export const loadMinutes = async (db, scope) => {
       }),
     );
   }
-  return times.concat(await loadReplayedTimes(db, scope, `not ${IS_FINAL}`));
+  return times;
 };
 
 /** The times of `visits` that are stored outside `scope`. Without them, those look missed. */

@@ -1,33 +1,19 @@
-import { forEachEntry } from '@tidyround/domain/hours/entries';
-import { describeUnstartedVisit } from '@tidyround/domain/insights/outcomes';
-import {
-  countExtraJob,
-  countHours,
-  countVisit,
-  emptyTally,
-  sumOf,
-} from '@tidyround/domain/insights/tally';
+import { emptyTally, sumOf } from '@tidyround/domain/insights/tally';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
 import { Semaphore } from 'async-mutex';
 import { loadAssignments, loadDaysOff } from '../hours/planQueries.js';
 import { loadFigureScope } from '../hours/scope.js';
-import { loadDisplacedTimes, loadMinutes } from '../hours/timeQueries.js';
 import { IS_SERIES } from '../planning/loadVisits.js';
-import { expandWithinLimit } from '../planning/periodLimit.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
-import {
-  findUnstartedVisits,
-  forEachStartedVisit,
-  loadExtraJobs,
-} from './workQueries.js';
+import { tallySlice } from './tallySlice.js';
 
 // A year goes in slices, so that it neither fills the memory nor holds up other requests.
 const SLICE_DAYS = 31;
 
 // The database reads the next slices while this process counts one.
-const CONCURRENT_SLICE_COUNT = 3;
+const CONCURRENT_SLICE_COUNT = 4;
 
 const MAX_MISSED_VISIT_COUNT = 100;
 
@@ -39,38 +25,15 @@ const splitIntoSlices = dates =>
       to: dates[(index + 1) * SLICE_DAYS - 1] ?? dates.at(-1),
     }));
 
-/** Passes each item of `scope` to `add(item, count)`, and returns its latest missed visits. */
-const tallySlice = async (reader, scope, series, add) => {
-  const { db } = reader;
-  const extraJobs = await loadExtraJobs(db, scope);
-  extraJobs.forEach(job => add(job, countExtraJob));
-  const isStarted = await forEachStartedVisit(db, scope, visit =>
-    add(visit, countVisit),
-  );
-
-  const oneOffs = await loadAssignments(reader, scope, `not ${IS_SERIES}`);
-  const visits = expandWithinLimit(series.concat(oneOffs), scope);
-  const candidates = visits.filter(visit => !isStarted(visit));
-  const unstarted = (await findUnstartedVisits(db, scope, candidates)).map(
-    visit => describeUnstartedVisit(visit, scope),
-  );
-  unstarted.forEach(visit => add(visit, countVisit));
-
-  const displacedTimes = await loadDisplacedTimes(db, scope, visits);
-  const times = displacedTimes.concat(await loadMinutes(db, scope));
-  forEachEntry({ visits, times }, scope, entry => add(entry, countHours));
-
-  return unstarted
-    .filter(({ outcome }) => outcome === 'missed')
-    .slice(-MAX_MISSED_VISIT_COUNT);
-};
-
 const tallyWork = async ({ store }, scope) => {
   // Series are loaded once, and other assignments with the slice that needs them.
-  const { series, records } = await store.read(scope.caller, async reader => ({
-    series: await loadAssignments(reader, scope, IS_SERIES),
-    records: await loadDaysOff(reader.db, scope),
-  }));
+  const { series, records } = await store.read(
+    scope.caller,
+    async ({ db }) => ({
+      series: await loadAssignments(db, scope, IS_SERIES),
+      records: await loadDaysOff(db, scope),
+    }),
+  );
   const dates = datesBetween(scope.from, scope.to);
   const days = new Map(dates.map(date => [date, emptyTally()]));
   const sites = new Map();
@@ -83,10 +46,12 @@ const tallyWork = async ({ store }, scope) => {
     );
     count(days.get(date), item);
   };
-  const readSlice = slice =>
-    store.read(scope.caller, reader =>
-      tallySlice(reader, { ...scope, ...slice, records }, series, add),
+  const readSlice = async slice => {
+    const missedVisits = await store.read(scope.caller, ({ db }) =>
+      tallySlice(db, { ...scope, ...slice, records }, series, add),
     );
+    return missedVisits.slice(-MAX_MISSED_VISIT_COUNT);
+  };
 
   const semaphore = new Semaphore(CONCURRENT_SLICE_COUNT);
   const missedVisits = await Promise.all(

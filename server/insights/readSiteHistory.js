@@ -52,9 +52,8 @@ const COMPLAINTS = `
   order by created_at`;
 
 /** The visits of `scope` with their outcomes, oldest first. */
-export const loadVisits = async (reader, scope) => {
-  const { db } = reader;
-  const visits = expandWithinLimit(await loadAssignments(reader, scope), scope);
+export const loadVisits = async ({ db }, scope) => {
+  const visits = expandWithinLimit(await loadAssignments(db, scope), scope);
   const started = await loadStartedVisits(db, scope);
   const unstarted = await findUnstartedVisits(
     db,

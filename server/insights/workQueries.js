@@ -1,18 +1,17 @@
 import { findPeriod } from '@tidyround/domain/hours/people';
 import { getStartedOutcome } from '@tidyround/domain/insights/outcomes';
 import { NO_START_MINUTES } from '@tidyround/domain/planning/attendance';
-import { datesBetween } from '@tidyround/domain/time/dates';
 import { timeAt } from '@tidyround/domain/time/zone';
 import {
   buildVisitKeyColumns,
   listDisplaceableIds,
+  querySeriesRows,
 } from '../hours/planQueries.js';
 import {
   AT_SITE,
   DATED_IN_PERIOD,
   buildPersonCondition,
   queryInScope,
-  queryJsonInScope,
 } from '../hours/scope.js';
 
 const IN_SCOPE = `${DATED_IN_PERIOD} and ${AT_SITE}
@@ -29,8 +28,8 @@ const IS_ON_TIME = `arrived_at - planned_start < '${NO_START_MINUTES} minutes'`;
 // One row for each series and outcome.
 const VISIT_OUTCOMES = `
   select ${buildVisitKeyColumns('id')}, site_id as "siteId", outcome,
-    to_json(array_agg(date - first_date)) as "dayIndexes",
-    to_json(array_agg(${IS_ON_TIME})) as "onTimeFlags"
+    array_agg(date - first_date) as "dayIndexes",
+    array_agg(${IS_ON_TIME}) as "onTimeFlags"
   from interventions join scope using (org_id)
   where ${IS_STARTED_VISIT} and ${IN_SCOPE}
   group by "seriesId", "originalDate", site_id, outcome`;
@@ -53,26 +52,25 @@ const EXTRA_JOBS = `
   where ad_hoc and outcome = 'done' and ${IN_SCOPE}
   order by date`;
 
-/**
- * Calls `onVisit({ siteId, date, outcome, isOnTime })` for each started or closed
- * visit. Returns a function that says whether a planned visit was among them.
- */
-export const forEachStartedVisit = async (db, scope, onVisit) => {
-  const dates = datesBetween(scope.from, scope.to);
-  const datesBySeries = new Map();
-  for (const row of await queryJsonInScope(db, scope, VISIT_OUTCOMES)) {
-    const { seriesId, originalDate, siteId, dayIndexes, onTimeFlags } = row;
-    const outcome = getStartedOutcome(row);
-    const seriesDates = datesBySeries.get(seriesId) ?? [];
-    datesBySeries.set(seriesId, seriesDates);
-    dayIndexes.forEach((dayIndex, index) => {
-      const date = dates[dayIndex];
-      seriesDates.push(originalDate ?? date);
-      onVisit({ siteId, date, outcome, isOnTime: onTimeFlags[index] });
-    });
+/** The started or closed visits, as rows for `listStartedVisits`. */
+export const loadOutcomeRows = (db, scope) =>
+  querySeriesRows(db, scope, VISIT_OUTCOMES);
+
+/** Returns `{ originalDate, siteId, date, outcome, isOnTime }` for each visit. `dates` are the scope's. */
+export const listStartedVisits = (outcomeRows, dates) => {
+  const visits = [];
+  for (const row of outcomeRows) {
+    row.dayIndexes.forEach((dayIndex, index) =>
+      visits.push({
+        originalDate: row.originalDate ?? dates[dayIndex],
+        siteId: row.siteId,
+        date: dates[dayIndex],
+        outcome: getStartedOutcome(row),
+        isOnTime: row.onTimeFlags[index],
+      }),
+    );
   }
-  return ({ date, assignment: { seriesId, originalDate } }) =>
-    Boolean(datesBySeries.get(seriesId)?.includes(originalDate ?? date));
+  return visits;
 };
 
 /** The same visits, with the place, crew and slot that a list shows. */

@@ -1,0 +1,127 @@
+import { createEntryEmitter } from '@tidyround/domain/hours/entries';
+import { describeUnstartedVisit } from '@tidyround/domain/insights/outcomes';
+import {
+  countExtraJob,
+  countHours,
+  countVisit,
+} from '@tidyround/domain/insights/tally';
+import { createVisitExpander } from '@tidyround/domain/planning/visits';
+import { countDaysBetween, datesBetween } from '@tidyround/domain/time/dates';
+import { isDisplaceable, loadAssignments } from '../hours/planQueries.js';
+import {
+  listFinalTimes,
+  loadDisplacedTimes,
+  loadMinutes,
+} from '../hours/timeQueries.js';
+import { IS_SERIES } from '../planning/loadVisits.js';
+import { checkRowCount, expandWithinLimit } from '../planning/periodLimit.js';
+import {
+  findUnstartedVisits,
+  listStartedVisits,
+  loadExtraJobs,
+  loadOutcomeRows,
+} from './workQueries.js';
+
+const IS_ONE_OFF_IN_SLICE = `not ${IS_SERIES} and date >= first_date`;
+
+/** Splits `{ assignments, outcomeRows, finalRows, times }` into one such object per series. */
+const splitBySeries = work => {
+  const workBySeries = new Map();
+  const getWork = ({ seriesId }) => {
+    if (!workBySeries.has(seriesId)) {
+      workBySeries.set(seriesId, {
+        assignments: [],
+        outcomeRows: [],
+        finalRows: [],
+        times: [],
+      });
+    }
+    return workBySeries.get(seriesId);
+  };
+  work.assignments.forEach(part => getWork(part).assignments.push(part));
+  work.outcomeRows.forEach(row => getWork(row).outcomeRows.push(row));
+  work.finalRows.forEach(row => getWork(row).finalRows.push(row));
+  work.times.forEach(time => getWork(time).times.push(time));
+  return workBySeries.values();
+};
+
+const loadWork = async (db, scope, series) => {
+  const oneOffs = await loadAssignments(db, scope, IS_ONE_OFF_IN_SLICE);
+  const assignments = series.concat(oneOffs);
+  const displaceableVisits = expandWithinLimit(
+    assignments.filter(assignment => isDisplaceable(assignment, scope)),
+    scope,
+  );
+  const displacedTimes = await loadDisplacedTimes(
+    db,
+    scope,
+    displaceableVisits,
+  );
+  const { finalRows, replayedTimes } = await loadMinutes(db, scope);
+  return {
+    assignments,
+    outcomeRows: await loadOutcomeRows(db, scope),
+    finalRows,
+    times: displacedTimes.concat(replayedTimes),
+  };
+};
+
+/**
+ * Counts the hours and the started visits of `work`, and returns the other visits.
+ * It expands one series at a time: a whole slice's objects outgrow the CPU's cache.
+ */
+const countWork = (work, scope, add) => {
+  const dates = datesBetween(scope.from, scope.to);
+  const expandVisits = createVisitExpander(scope.from, scope.to);
+  const emitEntries = createEntryEmitter(scope, entry =>
+    add(entry, countHours),
+  );
+  const otherVisits = [];
+  let visitCount = 0;
+
+  for (const seriesWork of splitBySeries(work)) {
+    const visits = expandVisits(seriesWork.assignments);
+    visitCount += visits.length;
+    checkRowCount(visitCount);
+
+    const startedVisits = listStartedVisits(seriesWork.outcomeRows, dates);
+    startedVisits.forEach(visit => add(visit, countVisit));
+    const startedDates = new Set(
+      startedVisits.map(({ originalDate }) => originalDate),
+    );
+    for (const visit of visits) {
+      const originalDate = visit.assignment.originalDate ?? visit.date;
+      if (!startedDates.has(originalDate)) otherVisits.push(visit);
+    }
+
+    const finalTimes = listFinalTimes(seriesWork.finalRows, dates);
+    emitEntries({ visits, times: [...finalTimes, ...seriesWork.times] });
+  }
+  return otherVisits;
+};
+
+/** Sorts described `visits` by date, then in the order of `assignments`. */
+const sortVisits = (visits, assignments) => {
+  const indexesById = new Map(assignments.map(({ id }, index) => [id, index]));
+  return visits.toSorted(
+    (a, b) =>
+      countDaysBetween(b.date, a.date) ||
+      indexesById.get(a.assignmentId) - indexesById.get(b.assignmentId),
+  );
+};
+
+/** Passes each item of `scope` to `add(item, count)`, and returns its missed visits, oldest first. */
+export const tallySlice = async (db, scope, series, add) => {
+  const extraJobs = await loadExtraJobs(db, scope);
+  extraJobs.forEach(job => add(job, countExtraJob));
+
+  const work = await loadWork(db, scope, series);
+  const candidates = countWork(work, scope, add);
+  const unstarted = (await findUnstartedVisits(db, scope, candidates)).map(
+    visit => describeUnstartedVisit(visit, scope),
+  );
+  unstarted.forEach(visit => add(visit, countVisit));
+
+  const missedVisits = unstarted.filter(({ outcome }) => outcome === 'missed');
+  return sortVisits(missedVisits, work.assignments);
+};
