@@ -117,8 +117,9 @@ test('acceptance checks 6 and 7: an offline check is corrected, reworked, talked
     ).toHaveCount(1);
     await button(jo, 'Start intervention').click();
     await button(jo, 'Complete').click();
-    await button(jo, 'Yes, complete').click();
-    await expect(button(karim, 'Rework Today Done')).toBeVisible();
+    await textbox(jo, 'No photo? Say why').fill('The room was in use');
+    await button(jo, 'Complete').click();
+    await expect(button(karim, 'Rework Today · Jo Okafor Done')).toBeVisible();
   });
 
   await test.step('an appointment is confirmed in one tap from Home, and followed up', async () => {
