@@ -2,6 +2,7 @@ import { addAnnouncements } from './announcements.js';
 import { addAppointments } from './appointments.js';
 import { addCalendar } from './calendar.js';
 import { foundCompany } from './company.js';
+import { addComplaints } from './complaints.js';
 import { addDeletionRequest } from './deletionRequest.js';
 import { addInstructions } from './instructions.js';
 import { DEMO_LOGINS } from './logins.js';
@@ -27,6 +28,7 @@ const SEED_STEPS = [
   addAppointments,
   addOrders,
   addRequests,
+  addComplaints,
   addCalendar,
   addAnnouncements,
   addPayroll,

@@ -19,14 +19,22 @@ const formerEmployee = (user, { actor, time }) => ({
 
 // Nobody is left to answer, so what was still open is closed.
 const blankRequest = (request, context) => {
+  const erasedText = translatorFor(context.actor.locale)('erasure.erasedText');
+  const blankComplainant = ({ complainant }) =>
+    complainant && { complainant: erasedText };
   const blank = {
     ...request,
-    subject: translatorFor(context.actor.locale)('erasure.erasedText'),
+    ...blankComplainant(request),
+    subject: erasedText,
     description: '',
     photoId: null,
     sharedWithClient: false,
     status: 'closed',
-    history: request.history.map(entry => ({ ...entry, comment: null })),
+    history: request.history.map(entry => ({
+      ...entry,
+      ...blankComplainant(entry),
+      comment: null,
+    })),
   };
   return request.status === 'closed' ? blank : withEntry(blank, context);
 };

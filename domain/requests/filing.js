@@ -19,6 +19,7 @@ import {
   REQUEST_TYPES,
   SUBJECT_LENGTH,
   getAuthorLeadIds,
+  isComplaint,
   requestNotice,
   withEntry,
 } from './requests.js';
@@ -135,7 +136,8 @@ export const withdrawRequest = {
   entity: 'requests',
   schema: z.object({}),
   skipsConflictCheck: true,
-  allows: ({ actor, record }) => record.authorId === actor.id,
+  allows: ({ actor, record }) =>
+    record.authorId === actor.id && (isLead(actor) || !isComplaint(record)),
   apply: ({ records, record, actor }) => {
     const reworks = records.where('interventions', { requestId: record.id });
     if (record.status !== 'open' || reworks.length > 0) {

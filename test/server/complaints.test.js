@@ -228,3 +228,26 @@ test('an agent cannot cancel yesterday’s missed visit', async ({
   });
   expect(body.error.fields).toEqual({ date: 'not_startable' });
 });
+
+test('an agent cannot withdraw an incident that became a complaint', async ({
+  company,
+}) => {
+  const { agent } = company;
+  const { id } = await logComplaint(company, { onBehalfOf: agent.id });
+  expect((await agent.send('DELETE', `/requests/${id}`)).status).toBe(403);
+});
+
+test('erasing its author blanks the complainant, in the history too', async ({
+  company,
+}) => {
+  const { manager, supervisor } = company;
+  const { id } = await logComplaint(company);
+  await supervisor.edit('requests', id, { complainant: 'Dana Whitlock' });
+  const deletion = await manager.create('deletion-requests', {
+    userId: supervisor.id,
+  });
+  await manager.edit('deletion-requests', deletion.id, { status: 'done' });
+  expect(JSON.stringify(await manager.read(`/requests/${id}`))).not.toContain(
+    'Whitlock',
+  );
+});

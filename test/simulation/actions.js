@@ -7,6 +7,7 @@ import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { TIME_ZONE } from '../support/company.js';
 import { ANNOUNCING_ACTIONS, READING_ACTIONS } from './announcements.js';
+import { COMPLAINT_ACTIONS } from './complaints.js';
 import { PLAN_ACTIONS, answerAnyCover } from './planChanges.js';
 
 const getCommand = commandName =>
@@ -103,6 +104,7 @@ const EVERYONES = [
 
 const LEADS = [
   ...PLAN_ACTIONS,
+  ...COMPLAINT_ACTIONS,
   ...ANNOUNCING_ACTIONS,
   create('createAssignment', ({ place, random, agentId, today }) => ({
     ...place,

@@ -58,8 +58,8 @@ const PlannedVisit = ({ visit, history }) => {
       <SiteInstructions siteId={visit.assignment.siteId} />
       <Crew visit={visit} />
       <LeadButtons visit={visit} changes={changes} />
-      <PlannedTasks visit={visit} />
       {isWorkable && <UnstartedVisitReports intervention={intervention} />}
+      <PlannedTasks visit={visit} />
       {isWorkable && <CancelVisitButton intervention={intervention} />}
       {changes.sheet}
     </Screen>

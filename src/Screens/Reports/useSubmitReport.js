@@ -6,17 +6,21 @@ import { selectCanCancelVisit, selectVisitWork } from './selectors.js';
 
 /** Returns a form's `submitCommand`, which also cancels the report's visit if `cancelsVisit` is set. */
 export const useSubmitReport = () => {
-  const { store, account, submit } = useUserSession();
+  const { store, submitAll } = useUserSession();
   const context = useWorkContext();
 
   return async (command, { cancelsVisit, ...report }, options) => {
-    const id = await submit(command, report, options);
     const records = selectRecords(store.getState());
+    const work = selectVisitWork(records, report.visit, context.timeZone);
+    // A visit that left the user's plan would be refused. Its site still says where.
+    const steps = [
+      [command, report.visit && !work ? { ...report, visit: null } : report],
+    ];
     if (cancelsVisit && selectCanCancelVisit(records, report.visit, context)) {
-      const work = selectVisitWork(records, report.visit, account.timeZone);
       const fields = { cancelReason: report.title };
-      await submit(...buildStepWrite(work, 'cancelled', context, fields));
+      steps.push(buildStepWrite(work, 'cancelled', context, fields));
     }
-    return id;
+    const [reportId] = await submitAll(steps, options);
+    return reportId;
   };
 };

@@ -34,6 +34,9 @@ const useEntries = ({ history, authorId }) => {
         t('requests.newFirstDay', { day: format.date(entry.firstDay, 'day') }),
       entry.lastDay &&
         t('requests.newLastDay', { day: format.date(entry.lastDay, 'day') }),
+      entry.complainant && t('complaints.from', { name: entry.complainant }),
+      entry.dueOn &&
+        t('interventions.due', { day: format.date(entry.dueOn, 'day') }),
       entry.comment,
     ];
     return {
