@@ -4,6 +4,7 @@ import {
   bandOf,
   bandOfItem,
 } from '@tidyround/domain/quality/score';
+import { isEditedSinceSigning } from '@tidyround/domain/quality/signedVersion';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { isShared } from '@tidyround/domain/sharing/content';
 import { getSectorName } from '@tidyround/domain/sites/sectorNames';
@@ -11,7 +12,7 @@ import { dateAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { drawFollowUp, loadFollowUp } from './checkFollowUp.js';
-import { drawSignature } from './checkSignature.js';
+import { drawEditedNotice, drawSignature } from './checkSignature.js';
 import { loadLetterhead } from './letterhead.js';
 import { createPdf, finishPdf } from './pdf.js';
 import {
@@ -115,6 +116,8 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
 
   if (!details.isForClient) drawInternalNotice(pdf);
   drawTitle(pdf, { kind, title: site.name, subtitle: site.addressText });
+  if (details.showsSignature && isEditedSinceSigning(check))
+    drawEditedNotice(pdf);
   drawScore(pdf, check, details.earlier);
   drawFacts(pdf, [
     [t('fieldNames.sectorId'), getSectorName(sector, locale)],

@@ -26,13 +26,16 @@ const drawInk = (pdf, path) => {
   pdf.doc.y = y + INK_HEIGHT + GAP;
 };
 
-// Ratings only: a lead may have removed a remark because it was private.
-const drawSignedVersion = (pdf, { score, items }) => {
-  const { t } = pdf;
-  drawParagraph(pdf, t('signatures.editedSince'), {
+export const drawEditedNotice = pdf =>
+  drawParagraph(pdf, pdf.t('signatures.editedSince'), {
     variant: 'label',
     tone: 'warning',
   });
+
+// Ratings only: a lead may have removed a remark because it was private.
+const drawSignedVersion = (pdf, { score, items }) => {
+  const { t } = pdf;
+  drawEditedNotice(pdf);
   drawTable(pdf, {
     columns: [
       { title: t('signatures.signedVersion'), flex: 3 },

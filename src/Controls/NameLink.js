@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   // The negative margin keeps the line as high as plain text.
   link: {
     minHeight: TARGET,
+    paddingVertical: 10,
     marginVertical: -10,
     flexShrink: 1,
     flexDirection: 'row',

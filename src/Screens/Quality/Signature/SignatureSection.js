@@ -92,10 +92,10 @@ export const SignatureSection = ({ check }) => {
 
   return (
     <Section icon="draw-pen" title={t('fieldNames.signature')}>
-      {signature && <Signature signature={signature} />}
       {isEditedSinceSigning(check) && (
         <EditedNote version={signature.version} />
       )}
+      {signature && <Signature signature={signature} />}
       {canSign && (
         <Button
           small
