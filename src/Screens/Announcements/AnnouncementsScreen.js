@@ -54,7 +54,7 @@ export const AnnouncementsScreen = ({ navigation }) => {
         <AnnouncementItem announcement={announcement} />
       )}
       create={{
-        title: t('announcements.announce'),
+        title: t('sync.entities.announcements'),
         label: t('announcements.new'),
         onPress: () => navigation.navigate('AnnouncementForm'),
       }}
