@@ -11,8 +11,8 @@ const setLocal = settings =>
 const inTransaction = async (pool, begin, work) => {
   const db = await pool.connect();
   try {
-    await db.query(begin);
-    const result = await work(db);
+    const beginResults = await db.query(begin);
+    const result = await work(db, beginResults.at(-1).rows);
     await db.query('commit');
     db.release();
     return result;
@@ -24,8 +24,16 @@ const inTransaction = async (pool, begin, work) => {
   }
 };
 
-/** One consistent view of what the policies let this caller read. */
-export const readTransaction = (pool, { actor, reach }, work) =>
+/**
+ * One consistent view of what the policies let this caller read. `openingSql` shares
+ * the round trip of `begin`, and `work(db, openingRows)` gets its last statement's rows.
+ */
+export const readTransaction = (
+  pool,
+  { actor, reach },
+  work,
+  openingSql = '',
+) =>
   inTransaction(
     pool,
     `begin isolation level repeatable read read only; ${setLocal({
@@ -34,7 +42,7 @@ export const readTransaction = (pool, { actor, reach }, work) =>
       'request.role': actor.role,
       'request.users': arrayOf([actor.id]),
       'request.reach': arrayOf(reach),
-    })}`,
+    })}; ${openingSql}`,
     work,
   );
 

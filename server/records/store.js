@@ -28,12 +28,17 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
     concurrencyPerKey: Math.ceil(pool.options.max / 2),
   });
 
-  const read = (caller, work) =>
-    readTransaction(pool, caller, db => {
-      const { orgId } = caller.actor;
-      const cache = createRecordCache({ db, tables, orgId });
-      return work({ db, ...createQueries(cache) });
-    });
+  const read = (caller, work, openingSql) =>
+    readTransaction(
+      pool,
+      caller,
+      (db, openingRows) => {
+        const { orgId } = caller.actor;
+        const cache = createRecordCache({ db, tables, orgId });
+        return work({ db, openingRows, ...createQueries(cache) });
+      },
+      openingSql,
+    );
 
   const commit = requests =>
     withUnitOfWork(
@@ -49,9 +54,12 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
   const commitRequest = createRequestCommit({ commitInGroup, transact, log });
 
   return {
-    /** `work` gets `db` and the queries, under the caller's row-level security. */
-    read: (caller, work) =>
-      readInTurn(caller.actor.orgId, () => read(caller, work)),
+    /**
+     * `work` gets `db`, the queries and the `openingRows` of `openingSql`, under the
+     * caller's row-level security.
+     */
+    read: (caller, work, openingSql) =>
+      readInTurn(caller.actor.orgId, () => read(caller, work, openingSql)),
 
     /**
      * Runs `writes` in order, and returns `{ status, body, outcome }` for each that it

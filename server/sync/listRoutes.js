@@ -18,6 +18,7 @@ import {
   buildPageSql,
 } from './pageSql.js';
 import { pullPage } from './pull.js';
+import { sendPageJson } from './sendPageJson.js';
 
 const position = z.union([cursorSchema, anyInstant]);
 
@@ -95,7 +96,8 @@ const createListRoute = (context, entity) => {
       recordListRead(context, caller),
     ]);
 
-    res.type('json').send(
+    await sendPageJson(
+      res,
       stringifyPage('items', page.changes[entity.name] ?? [], {
         removed: page.removed[entity.name] ?? [],
         updatedSince: formatCursor(page.cursor),

@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { presentChanges, readChanges } from './pull.js';
+import { presentChanges, withChanges } from './pull.js';
 
 // Row-level security shows a caller with no id only the rows that everyone reads.
 const buildAnonymousCaller = orgId => ({
@@ -20,13 +20,9 @@ export const createPublicPageReader = (store, query) => {
     // No public row lies between any of these cursors and the first event.
     const start = { stamp: requests[0].cursor.stamp, filledAt: 0 };
 
-    return store.read(buildAnonymousCaller(orgId), async reader => {
-      const { rowsByEntity, removed, stamp, more } = await readChanges(
-        reader,
-        orgId,
-        start,
-        query,
-      );
+    const request = { caller: buildAnonymousCaller(orgId), start, query };
+    return withChanges(store, request, async (reader, result) => {
+      const { rowsByEntity, removed, stamp, more } = result;
       const pages = [];
       for (const { caller, cursor, events } of requests) {
         pages.push({

@@ -2,6 +2,7 @@ import { entities } from '@tidyround/domain/commands/registry';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { groupBy } from '@tidyround/domain/records/groupBy';
 import { windowStart } from '@tidyround/domain/records/window';
+import { memoize } from '@tidyround/domain/time/memoize';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { FIRST_CONDITION_PARAMETER, buildPageSql } from './pageSql.js';
 
@@ -50,21 +51,24 @@ const ENTITY_GROUPS = [
   entities,
 ];
 
+// Planning one of these statements takes longer than running it.
+const buildIncrementalQuery = (tables, label, getCondition) => {
+  const statements = ENTITY_GROUPS.map((group, index) => ({
+    name: `${label} page ${index}`,
+    text: buildPageSql(tables, group, getCondition),
+    group,
+  }));
+  return {
+    isPrepared: true,
+    getStatement: changedEntities =>
+      statements.find(({ group }) =>
+        changedEntities.every(entity => group.includes(entity)),
+      ),
+  };
+};
+
 /** The PageQuery objects for a page of all entities. */
 export const createSyncQueries = ({ tables, clock }) => {
-  // Planning one of these takes longer than running it.
-  const preparedStatements = ENTITY_GROUPS.map((group, index) => ({
-    name: `incremental page ${index}`,
-    text: buildPageSql(tables, group),
-  }));
-
-  const findPreparedStatement = changedEntities => {
-    const index = ENTITY_GROUPS.findIndex(group =>
-      changedEntities.every(entity => group.includes(entity)),
-    );
-    return preparedStatements[index];
-  };
-
   const buildInitialStatement = ({ actor, timeZone }, changedEntities) => {
     const today = dateAt(clock.now(), timeZone);
     const getCondition = (entity, index) =>
@@ -85,6 +89,14 @@ export const createSyncQueries = ({ tables, clock }) => {
       sortRows: clusterBySite,
     }),
 
-    incrementalQuery: { isPrepared: true, getStatement: findPreparedStatement },
+    /** Suits any caller. */
+    incrementalQuery: buildIncrementalQuery(tables, 'incremental'),
+
+    /** Gives a caller with `role` the same rows, from a narrower scan. */
+    getIncrementalQueryForRole: memoize(role =>
+      buildIncrementalQuery(tables, role, entity =>
+        getReaderCondition(entity, { role }),
+      ),
+    ),
   };
 };

@@ -6,6 +6,7 @@ import { cursorSchema, formatCursor, getStartingPoint } from './cursor.js';
 import { stringifyPage } from './pageJson.js';
 import { createPublicPageReader } from './publicPages.js';
 import { createEmptyPage, pullPage } from './pull.js';
+import { sendPageJson } from './sendPageJson.js';
 import { createSyncQueries } from './syncQueries.js';
 
 const MAX_WAIT_SECONDS = 25;
@@ -33,7 +34,8 @@ const createDeadline = (res, seconds) => {
 export const syncRoutes = context => {
   const { pool, store, clock, longPollRegistry } = context;
   const { findPublicEvents, waitForChanges } = longPollRegistry;
-  const { buildInitialQuery, incrementalQuery } = createSyncQueries(context);
+  const { buildInitialQuery, incrementalQuery, getIncrementalQueryForRole } =
+    createSyncQueries(context);
   const readPublicPage = createPublicPageReader(store, incrementalQuery);
   const reserveLongPoll = createRequestQuota(MAX_LONG_POLLS_PER_USER);
   const wakeUpSemaphore = new Semaphore(WAKE_UP_BATCH_SIZE);
@@ -42,7 +44,9 @@ export const syncRoutes = context => {
 
   const readPage = (caller, cursor) =>
     pullPage(store, caller, cursor, ({ stamp, filledAt }) =>
-      stamp < filledAt ? buildInitialQuery(caller) : incrementalQuery,
+      stamp < filledAt
+        ? buildInitialQuery(caller)
+        : getIncrementalQueryForRole(caller.actor.role),
     );
 
   // Most long polls have missed nothing, or only what every other device also needs.
@@ -80,7 +84,8 @@ export const syncRoutes = context => {
         ? await waitForPage(req, query.cursor, createDeadline(res, query.wait))
         : await readPage(caller, query.cursor);
 
-    res.type('json').send(
+    await sendPageJson(
+      res,
       stringifyPage('changes', changes, {
         ...page,
         cursor: formatCursor(page.cursor),
