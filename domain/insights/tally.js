@@ -1,5 +1,7 @@
+const COUNTED_OUTCOMES = new Set(['done', 'missed', 'cancelled', 'unrecorded']);
+
 const COUNTERS = [
-  ...['planned', 'done', 'missed', 'cancelled', 'unrecorded'],
+  ...['planned', ...COUNTED_OUTCOMES],
   ...['started', 'onTime', 'extra'],
   ...['plannedMin', 'workedMin', 'differenceMin'],
 ];
@@ -16,16 +18,16 @@ export const sumOf = tallies => {
   return total;
 };
 
-const UNPLANNED_OUTCOMES = [
+const UNPLANNED_OUTCOMES = new Set([
   'cancelled',
   'unrecorded',
   'closed',
   'to_reschedule',
-];
+]);
 
 export const countVisit = (tally, { outcome, isOnTime }) => {
-  if (COUNTERS.includes(outcome)) tally[outcome] += 1;
-  if (UNPLANNED_OUTCOMES.includes(outcome)) return tally;
+  if (COUNTED_OUTCOMES.has(outcome)) tally[outcome] += 1;
+  if (UNPLANNED_OUTCOMES.has(outcome)) return tally;
   tally.planned += 1;
   if (isOnTime !== null) tally.started += 1;
   if (isOnTime) tally.onTime += 1;

@@ -1,13 +1,13 @@
 import { emptyTally, sumOf } from '@tidyround/domain/insights/tally';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
-import { Semaphore } from 'async-mutex';
+import { Mutex, Semaphore } from 'async-mutex';
 import { loadAssignments, loadDaysOff } from '../hours/planQueries.js';
 import { loadFigureScope } from '../hours/scope.js';
 import { IS_SERIES } from '../planning/loadVisits.js';
 import { readQuality } from './readQuality.js';
 import { readTurnaround } from './readTurnaround.js';
-import { tallySlice } from './tallySlice.js';
+import { loadSlice, tallySlice } from './tallySlice.js';
 
 // A year goes in slices, so that it neither fills the memory nor holds up other requests.
 const SLICE_DAYS = 31;
@@ -26,13 +26,12 @@ const splitIntoSlices = dates =>
     }));
 
 const tallyWork = async ({ store }, scope) => {
+  const records = await store.read(scope.caller, ({ db }) =>
+    loadDaysOff(db, scope),
+  );
   // Series are loaded once, and other assignments with the slice that needs them.
-  const { series, records } = await store.read(
-    scope.caller,
-    async ({ db }) => ({
-      series: await loadAssignments(db, scope, IS_SERIES),
-      records: await loadDaysOff(db, scope),
-    }),
+  const seriesPromise = store.read(scope.caller, ({ db }) =>
+    loadAssignments(db, scope, IS_SERIES),
   );
   const dates = datesBetween(scope.from, scope.to);
   const days = new Map(dates.map(date => [date, emptyTally()]));
@@ -46,19 +45,26 @@ const tallyWork = async ({ store }, scope) => {
     );
     count(days.get(date), item);
   };
-  const readSlice = async slice => {
-    const missedVisits = await store.read(scope.caller, ({ db }) =>
-      tallySlice(db, { ...scope, ...slice, records }, series, add),
-    );
-    return missedVisits.slice(-MAX_MISSED_VISIT_COUNT);
-  };
+
+  // Slices are counted in turn. Otherwise they would all end, and all load, together.
+  const countingMutex = new Mutex();
+  const readSlice = slice =>
+    store.read(scope.caller, async ({ db }) => {
+      const sliceScope = { ...scope, ...slice, records };
+      const work = await loadSlice(db, sliceScope, seriesPromise);
+      const visits = await countingMutex.runExclusive(() =>
+        tallySlice(db, sliceScope, work, add),
+      );
+      return visits.slice(-MAX_MISSED_VISIT_COUNT);
+    });
 
   const semaphore = new Semaphore(CONCURRENT_SLICE_COUNT);
-  const missedVisits = await Promise.all(
-    splitIntoSlices(dates).map(slice =>
+  const [, ...missedVisits] = await Promise.all([
+    seriesPromise,
+    ...splitIntoSlices(dates).map(slice =>
       semaphore.runExclusive(() => readSlice(slice)),
     ),
-  ).finally(() => semaphore.cancel());
+  ]).finally(() => semaphore.cancel());
 
   return {
     totals: sumOf(days.values()),

@@ -7,6 +7,7 @@ import {
 } from '@tidyround/domain/insights/tally';
 import { createVisitExpander } from '@tidyround/domain/planning/visits';
 import { countDaysBetween, datesBetween } from '@tidyround/domain/time/dates';
+import { setImmediate } from 'node:timers/promises';
 import { isDisplaceable, loadAssignments } from '../hours/planQueries.js';
 import {
   listFinalTimes,
@@ -23,6 +24,9 @@ import {
 } from './workQueries.js';
 
 const IS_ONE_OFF_IN_SLICE = `not ${IS_SERIES} and date >= first_date`;
+
+// Counting yields to the event loop this often, so that other slices send their next query.
+const SERIES_PER_YIELD = 100;
 
 /** Splits `{ assignments, outcomeRows, finalRows, times }` into one such object per series. */
 const splitBySeries = work => {
@@ -42,12 +46,15 @@ const splitBySeries = work => {
   work.outcomeRows.forEach(row => getWork(row).outcomeRows.push(row));
   work.finalRows.forEach(row => getWork(row).finalRows.push(row));
   work.times.forEach(time => getWork(time).times.push(time));
-  return workBySeries.values();
+  return [...workBySeries.values()];
 };
 
-const loadWork = async (db, scope, series) => {
+/** Loads the work that `tallySlice` counts. `seriesPromise` resolves to the repeating assignments. */
+export const loadSlice = async (db, scope, seriesPromise) => {
+  const outcomeRows = await loadOutcomeRows(db, scope);
+  const { finalRows, replayedTimes } = await loadMinutes(db, scope);
   const oneOffs = await loadAssignments(db, scope, IS_ONE_OFF_IN_SLICE);
-  const assignments = series.concat(oneOffs);
+  const assignments = (await seriesPromise).concat(oneOffs);
   const displaceableVisits = expandWithinLimit(
     assignments.filter(assignment => isDisplaceable(assignment, scope)),
     scope,
@@ -57,12 +64,12 @@ const loadWork = async (db, scope, series) => {
     scope,
     displaceableVisits,
   );
-  const { finalRows, replayedTimes } = await loadMinutes(db, scope);
   return {
     assignments,
-    outcomeRows: await loadOutcomeRows(db, scope),
+    outcomeRows,
     finalRows,
     times: displacedTimes.concat(replayedTimes),
+    extraJobs: await loadExtraJobs(db, scope),
   };
 };
 
@@ -70,7 +77,7 @@ const loadWork = async (db, scope, series) => {
  * Counts the hours and the started visits of `work`, and returns the other visits.
  * It expands one series at a time: a whole slice's objects outgrow the CPU's cache.
  */
-const countWork = (work, scope, add) => {
+const countWork = async (work, scope, add) => {
   const dates = datesBetween(scope.from, scope.to);
   const expandVisits = createVisitExpander(scope.from, scope.to);
   const emitEntries = createEntryEmitter(scope, entry =>
@@ -79,7 +86,8 @@ const countWork = (work, scope, add) => {
   const otherVisits = [];
   let visitCount = 0;
 
-  for (const seriesWork of splitBySeries(work)) {
+  for (const [index, seriesWork] of splitBySeries(work).entries()) {
+    if (index % SERIES_PER_YIELD === 0) await setImmediate();
     const visits = expandVisits(seriesWork.assignments);
     visitCount += visits.length;
     checkRowCount(visitCount);
@@ -95,7 +103,7 @@ const countWork = (work, scope, add) => {
     }
 
     const finalTimes = listFinalTimes(seriesWork.finalRows, dates);
-    emitEntries({ visits, times: [...finalTimes, ...seriesWork.times] });
+    emitEntries({ visits, times: finalTimes.concat(seriesWork.times) });
   }
   return otherVisits;
 };
@@ -110,13 +118,10 @@ const sortVisits = (visits, assignments) => {
   );
 };
 
-/** Passes each item of `scope` to `add(item, count)`, and returns its missed visits, oldest first. */
-export const tallySlice = async (db, scope, series, add) => {
-  const extraJobs = await loadExtraJobs(db, scope);
-  extraJobs.forEach(job => add(job, countExtraJob));
-
-  const work = await loadWork(db, scope, series);
-  const candidates = countWork(work, scope, add);
+/** Passes each item of `work` to `add(item, count)`, and returns its missed visits, oldest first. */
+export const tallySlice = async (db, scope, work, add) => {
+  work.extraJobs.forEach(job => add(job, countExtraJob));
+  const candidates = await countWork(work, scope, add);
   const unstarted = (await findUnstartedVisits(db, scope, candidates)).map(
     visit => describeUnstartedVisit(visit, scope),
   );
