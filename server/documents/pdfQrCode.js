@@ -1,8 +1,8 @@
 import encodeQR from 'qr';
 
 /** Draws `text` as a square QR code of `size` points, its quiet zone included. */
-export const drawQrCode = ({ doc }, text, { x, y, size }) => {
-  const rows = encodeQR(text, 'raw', { ecc: 'quartile', border: 4 });
+export const drawQrCode = ({ doc }, text, { x, y, size, ecc = 'quartile' }) => {
+  const rows = encodeQR(text, 'raw', { ecc, border: 4 });
   doc
     .save()
     .translate(x, y)

@@ -61,15 +61,21 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
     tone: 'text',
     lines: 2,
   });
-  drawQrCode(pdf, formatSlipCode(slip), { x: qrX, y: y + 3, size: QR_SIZE });
-  drawPanel(pdf, { ...inside, y: y + 87, height: 92 });
+  drawQrCode(pdf, formatSlipCode(slip), {
+    x: qrX,
+    y: y + 3,
+    size: QR_SIZE,
+    // Larger modules matter more than error correction on a slip that is used once.
+    ecc: 'low',
+  });
+  drawPanel(pdf, { ...inside, y: y + 87, height: 96 });
   [
     // Browsers and the phone app both default to HTTPS.
     [t('slips.address'), slip.address.replace(/^https:\/\//, '')],
     [t('slips.login'), slip.login],
     [t('slips.password'), slip.temporaryPassword],
   ].forEach(([label, value], index) => {
-    const top = y + 91 + index * 29;
+    const top = y + 93 + index * 29;
     writeText(pdf, label, { ...inPanel, y: top, variant: 'small' });
     writeText(pdf, value, {
       ...inPanel,
@@ -80,9 +86,9 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
   });
   writeText(pdf, t('slips.howTo'), {
     ...inside,
-    y: y + 183,
+    y: y + 188,
     variant: 'small',
-    lines: 3,
+    lines: 2,
   });
 };
 

@@ -83,7 +83,7 @@ export default {
     login: 'Username',
     password: 'Temporary password',
     howTo:
-      'Within 7 days, open the Tidyround app or this address, and tap “Scan my slip”. Then choose your own password.',
+      'Within 7 days, open the Tidyround app or this address, and tap “Scan my slip”.',
     print_one: 'Print or share the slip',
     print_other: 'Print or share the slips',
     shownOnce_one: 'This password is available only now, and lasts 7 days.',

@@ -84,7 +84,7 @@ export default {
     login: 'Usuario',
     password: 'Contraseña provisional',
     howTo:
-      'Antes de 7 días, abra la aplicación Tidyround o esta dirección, toque «Escanear mi ficha» y elija su contraseña.',
+      'Antes de 7 días, abra la aplicación Tidyround o esta dirección y toque «Escanear mi ficha».',
     print_one: 'Imprimir o compartir',
     print_other: 'Imprimir o compartir',
     shownOnce_one: 'Esta contraseña solo está disponible ahora y dura 7 días.',

@@ -85,7 +85,7 @@ export default {
     login: 'Identifiant',
     password: 'Mot de passe provisoire',
     howTo:
-      'Sous 7 jours, ouvrez l’application Tidyround ou cette adresse, touchez « Scanner ma fiche », puis choisissez votre mot de passe.',
+      'Sous 7 jours, ouvrez l’application Tidyround ou cette adresse, et touchez « Scanner ma fiche ».',
     print_one: 'Imprimer ou partager',
     print_other: 'Imprimer ou partager',
     shownOnce_one:

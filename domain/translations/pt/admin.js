@@ -86,7 +86,7 @@ export default {
     login: 'Utilizador',
     password: 'Palavra-passe provisória',
     howTo:
-      'No prazo de 7 dias, abra a aplicação Tidyround ou este endereço, toque em «Ler a minha ficha» e escolha a sua palavra-passe.',
+      'No prazo de 7 dias, abra a aplicação Tidyround ou este endereço e toque em «Ler a minha ficha».',
     print_one: 'Imprimir ou partilhar',
     print_other: 'Imprimir ou partilhar',
     shownOnce_one: 'Esta palavra-passe só está disponível agora e dura 7 dias.',
