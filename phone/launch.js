@@ -4,8 +4,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { name } from '../app.json';
 import { App } from '../src/App.js';
 import { createEngine } from '../src/Controllers/engine.js';
-import { observeState } from '../src/Redux/listeners.js';
+import { observeState, startListening } from '../src/Redux/listeners.js';
 import { selectMe, selectPreferences } from '../src/Redux/selectors.js';
+import { signInEnded } from '../src/Redux/session.js';
 import { syncInBackground } from './backgroundSync.js';
 import { reportError, tagCrashReports } from './crashReports.js';
 import { clearSharedFiles } from './files.js';
@@ -33,6 +34,12 @@ export const launch = extraServices => {
   const engine = createEngine({ ...services, ...extraServices });
   observeState(engine.store, selectMe, tagCrashReports);
   observeState(engine.store, selectIsSignedOut, clearUserData);
+  startListening(engine.store, {
+    // One user of a shared phone has left, and the others remain.
+    predicate: (action, state) =>
+      signInEnded.match(action) && !selectIsSignedOut(state),
+    effect: () => clearSharedFiles(),
+  });
   syncInBackground(engine);
 
   // SceneDelegate.swift sets `initialUrl`.

@@ -6,7 +6,8 @@ import { restoreDraftValues } from './restoreDraftValues.js';
  * Keeps a form's values on disk as they change, and brings them back. `origin`
  * is a ref to whatever else the draft must remember. With no name it does nothing.
  */
-export const useDraft = (name, { watch, reset, getValues }, origin) => {
+export const useDraft = (name, form, origin) => {
+  const { watch, reset, getValues, pickerResults } = form;
   const { drafts } = useUserSession();
   const { reportError } = useServices();
   const [pristine] = useState(() => ({
@@ -41,9 +42,19 @@ export const useDraft = (name, { watch, reset, getValues }, origin) => {
     });
     return () => {
       isUntouched = false;
-      unsubscribe();
+      // A shared phone can lock while the camera is open. Its photo still joins the draft.
+      Promise.all(pickerResults).then(unsubscribe);
     };
-  }, [name, drafts, origin, pristine, reportError, reset, watch]);
+  }, [
+    name,
+    drafts,
+    origin,
+    pickerResults,
+    pristine,
+    reportError,
+    reset,
+    watch,
+  ]);
 
   return {
     name,

@@ -5,7 +5,8 @@ import { useWordFailure } from './useFailure.js';
 /**
  * react-hook-form, judged by `save`: a Refusal's codes land under their fields,
  * and any other failure in `failure`. The values stay either way.
- * A field adds a promise to `pendingUpdates` to delay `save` until its value is set.
+ * A field adds a promise to `pendingUpdates` to delay `save` until its value is set,
+ * and one to `pickerResults` if its value may arrive after the form has unmounted.
  */
 export const useForm = ({ values, save }) => {
   const form = useHookForm({ defaultValues: values });
@@ -14,6 +15,7 @@ export const useForm = ({ values, save }) => {
   const [fieldCodes, setFieldCodes] = useState({});
   const fieldViews = useRef(new Map()).current;
   const pendingUpdates = useRef([]).current;
+  const pickerResults = useRef([]).current;
   const isSaving = useRef(false);
 
   /** Calls `save(values, ...extras)` and returns whether it succeeded. */
@@ -40,5 +42,13 @@ export const useForm = ({ values, save }) => {
     }
   };
 
-  return { ...form, submit, failure, fieldCodes, fieldViews, pendingUpdates };
+  return {
+    ...form,
+    submit,
+    failure,
+    fieldCodes,
+    fieldViews,
+    pendingUpdates,
+    pickerResults,
+  };
 };

@@ -18,7 +18,7 @@ export const PhotoField = ({ name = 'photoIds', maxCount = PHOTO_LIMIT }) => {
   const { t } = useTranslation();
   const services = useServices();
   const { photos } = useUserSession();
-  const { getValues, pendingUpdates } = useParentForm();
+  const { getValues, pendingUpdates, pickerResults } = useParentForm();
   const attempt = useAttempt();
   const field = useField(name);
   const [errorCode, setErrorCode] = useState(null);
@@ -48,6 +48,7 @@ export const PhotoField = ({ name = 'photoIds', maxCount = PHOTO_LIMIT }) => {
         pendingUpdates.push(update);
       }),
     );
+    pickerResults.push(update);
     return update;
   };
 

@@ -2,9 +2,11 @@ import { isFieldWork } from '@tidyround/domain/commands/durability';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
+import { Button } from '../../Controls/Button.js';
 import { Note } from '../../Controls/Note.js';
 import { ConfirmSheet } from '../../Controls/Sheets/ConfirmSheet.js';
 import { selectOutbox } from '../../Redux/selectors.js';
+import { selectIsShared } from '../../Redux/session.js';
 
 const selectFieldWorkCount = state => {
   const { waiting, waitingPhotos } = selectOutbox(state);
@@ -17,7 +19,8 @@ const selectFieldWorkCount = state => {
 
 export const SignOutSheet = ({ onClose }) => {
   const { t } = useTranslation();
-  const { signOut } = useEngine();
+  const { signOut, lock } = useEngine();
+  const isShared = useSelector(selectIsShared);
   const { waitingCount, rejectedCount } = useSelector(selectOutbox);
   const fieldWorkCount = useSelector(selectFieldWorkCount);
   const count = waitingCount + rejectedCount - fieldWorkCount;
@@ -36,6 +39,14 @@ export const SignOutSheet = ({ onClose }) => {
       )}
       {count > 0 && (
         <Note tone="warning">{t('signIn.unsentWork', { count })}</Note>
+      )}
+      {isShared && (
+        <Button
+          kind="outline"
+          icon="account-multiple-outline"
+          title={t('sharedPhone.switchPerson')}
+          onPress={lock}
+        />
       )}
     </ConfirmSheet>
   );
