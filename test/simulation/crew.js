@@ -65,14 +65,14 @@ const tapButton = async (device, action, { date, assignmentIds }, world) => {
   };
   const assignmentId = assignmentIds.get(action.startHour);
   const visit = findVisit(context.records, assignmentId, date);
-  const intervention = interventionOf(visit, context);
-  const offeredSteps = getSteps(intervention, context);
+  const intervention = visit && interventionOf(visit, context);
+  const offeredSteps = visit ? getSteps(intervention, context) : [];
   const intendedStep = STEPS_BY_ACTION[action.type].find(step =>
     offeredSteps.includes(step),
   );
   const step = intendedStep ?? offeredSteps[0];
   if (!step) {
-    // A wrong clock hides "Start" until a sync corrects it.
+    // A wrong clock, or a failed first pull after a sign-in, hides "Start" until the next sync.
     await heal(device, world);
     return false;
   }

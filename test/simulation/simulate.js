@@ -142,7 +142,7 @@ const simulateDay = async (
   const { random, crew, totals } = world;
   const isCrewDevice = ({ person }) => crew.people.includes(person);
   const workDay = await planWorkDay(world);
-  await Promise.all(devices.filter(isCrewDevice).map(({ sync }) => sync()));
+  await Promise.all(devices.filter(isCrewDevice).map(syncAllUsers));
 
   const actionCount = writeCount + workDay.pendingActions.length;
   const getActionIndex = (minPercent, maxPercent) =>
