@@ -54,7 +54,7 @@ test('acceptance check 10: preferences persist', async ({
   await expectLayout(await deviceOf(company.agent, DESK));
 });
 
-test('a notification opens its record or says that it is gone, and read marks follow the user', async ({
+test('a notification opens its record or else a list, and read marks follow the user', async ({
   company: { supervisor, agent, colleague, plan },
   deviceOf,
 }) => {
@@ -78,8 +78,9 @@ test('a notification opens its record or says that it is gone, and read marks fo
   await expect(button(desk, 'Notifications · 2 unread')).toBeVisible();
 
   await dots.first().click();
-  await expect(shown(phone, /^This no longer exists/)).toBeVisible();
-  await button(phone, 'Back').click();
+  await expect(title(phone)).toHaveText('Planning');
+  await tab(phone, 'Home').click();
+  await button(phone, 'Notifications · 1 unread').click();
   await button(phone, 'Quality').click();
   await expect(shown(phone, 'Nothing in this category')).toBeVisible();
   await button(phone, 'All 1').click();
