@@ -3,6 +3,7 @@ import http from 'node:http';
 import https from 'node:https';
 import { createContext } from './createContext.js';
 import { createApp } from './http/createApp.js';
+import { createMessageClasses } from './http/messageClasses.js';
 import { startListReads } from './sync/listReads.js';
 import { openLongPollRegistry } from './sync/longPollRegistry.js';
 
@@ -14,7 +15,8 @@ export const createServer = async ({ browserApp, tls, ...services }) => {
   await startListReads(context);
   const longPollRegistry = await openLongPollRegistry(context);
   const app = createApp({ ...context, longPollRegistry }, browserApp);
-  const server = tls ? https.createServer(tls, app) : http.createServer(app);
+  const options = { ...tls, ...createMessageClasses(app) };
+  const server = (tls ? https : http).createServer(options, app);
 
   return {
     app,
