@@ -1,6 +1,7 @@
 import { ROLES } from '../people/roles.js';
 import { normalizeDigits } from '../text/digits.js';
 import { LANGUAGES } from '../translations/languages.js';
+import { readCents, readDuration } from './amounts.js';
 import { orderSettledBy, readingsOf } from './dates.js';
 import { IMPORT_KINDS } from './kinds.js';
 import { readTime } from './times.js';
@@ -22,7 +23,9 @@ const NAME_COLUMNS = [
 const LONGEST_CELL = 25_000;
 
 // What people and programs write in a cell that has no value.
-const NOTHING = /^([-–—]+|#?n\/a|null)$/i;
+const NOTHING = /^([-–—]+|n\/a|null)$/i;
+// #REF!, #DIV/0!, #NAME?, #N/A and their translations.
+const FORMULA_ERROR = /(^|\s)#([¡¿]?[\p{Lu}/0]{3,12}[!?]|N\/[AD])(,?\s|$)/u;
 
 const spelt = names =>
   dictionaryOf(names.map(name => [name, `imports.words.${name}`]));
@@ -37,6 +40,15 @@ const yesOrNo = dictionaryOf([
 const wholeNumber = text =>
   /^\d+([.,]0+)?$/.test(text) ? parseInt(text, 10) : undefined;
 
+const lastWeek = dictionaryOf([[-1, 'imports.words.last']]);
+
+const createRangeReader = max => text => {
+  const value = wholeNumber(text);
+  return value >= 1 && value <= max ? value : undefined;
+};
+
+const readWeekNumber = createRangeReader(4);
+
 // Each gives undefined for text that it cannot read.
 const READERS = {
   role: [spelt(ROLES), 'unknown_role'],
@@ -45,6 +57,13 @@ const READERS = {
   end: [readTime, 'not_a_time'],
   days: [readWeekdays, 'not_weekdays'],
   everyWeeks: [wholeNumber, 'not_whole'],
+  everyMonths: [createRangeReader(12), 'out_of_range'],
+  weekOfMonth: [text => readWeekNumber(text) ?? lastWeek(text), 'not_a_week'],
+  dayOfMonth: [createRangeReader(31), 'out_of_range'],
+  contractHours: [readDuration, 'not_hours'],
+  soldHours: [readDuration, 'not_hours'],
+  monthlyPrice: [readCents, 'not_an_amount'],
+  hourlyCost: [readCents, 'not_an_amount'],
   endsNextDay: [yesOrNo, 'not_yes_or_no'],
 };
 
@@ -59,6 +78,7 @@ const readCell = (column, text, dateOrder) => {
   if (text.length > LONGEST_CELL) return { code: 'too_long' };
   const line = normalizeDigits(text).replace(/\s+/g, ' ');
   if (/\p{Cc}/u.test(line)) return { code: 'bad_characters' };
+  if (FORMULA_ERROR.test(line)) return { code: 'formula_error' };
   if (MULTILINE_COLUMNS.includes(column)) return { value: text };
   if (DATE_COLUMNS.includes(column)) return readDate(line, dateOrder);
   if (NAME_COLUMNS.includes(column))
@@ -76,7 +96,7 @@ export const rowReaderFor = (kind, rows, dateOrder) => {
     DATE_COLUMNS.flatMap(column => texts[column] ?? []),
   );
   const order = orderSettledBy(dates) ?? dateOrder;
-  const { required } = IMPORT_KINDS[kind];
+  const { required, mayBeEmpty = [] } = IMPORT_KINDS[kind];
 
   return ({ texts }) => {
     const values = {};
@@ -88,7 +108,8 @@ export const rowReaderFor = (kind, rows, dateOrder) => {
       else values[column] = value;
     }
     for (const column of required) {
-      if (!(column in values)) problems[column] ??= 'required';
+      if (!(column in values) && !mayBeEmpty.includes(column))
+        problems[column] ??= 'required';
     }
     return { values, problems };
   };

@@ -17,36 +17,49 @@ export const createDirectory = users => {
   const byNumber = lookupBy(users, 'staffNumber', fold);
   const byUnpadded = lookupBy(users, 'staffNumber', unpadded);
   const byLogin = lookupBy(users, 'login', lowerCase);
+  const byEmail = lookupBy(users, 'email', lowerCase);
   const byName = lookupBy(
     users.filter(({ erasedAt }) => !erasedAt),
     'displayName',
     personKey,
   );
 
-  // A namesake with another staff number or login is another person.
-  const namesakes = ({ name, staffNumber, login }) =>
-    byName
-      .find(name)
-      .filter(
-        user =>
-          !(login && lowerCase(login) !== user.login) &&
-          !(
-            staffNumber &&
-            user.staffNumber &&
-            unpadded(staffNumber) !== unpadded(user.staffNumber)
-          ),
-      );
+  // Someone with another staff number or login is another person.
+  const filterCompatible = (candidates, { staffNumber, login }) =>
+    candidates.filter(
+      user =>
+        !(login && lowerCase(login) !== user.login) &&
+        !(
+          staffNumber &&
+          user.staffNumber &&
+          unpadded(staffNumber) !== unpadded(user.staffNumber)
+        ),
+    );
+
+  const findByNumber = staffNumber =>
+    onlyMatch(byNumber.find(staffNumber), 'staffNumber') ??
+    onlyMatch(byUnpadded.find(staffNumber), 'staffNumber');
+
+  // An address that several people share identifies none of them.
+  const findByEmail = row => {
+    const owners = byEmail.find(row.email);
+    return owners.length === 1 ? filterCompatible(owners, row)[0] : undefined;
+  };
 
   return {
     /** The user whom a row of people describes. */
     described: row => {
-      const numbered = onlyMatch(byNumber.find(row.staffNumber), 'staffNumber');
+      const numbered = findByNumber(row.staffNumber);
       const [signedIn] = byLogin.find(row.login);
       refuseFields({
-        staffNumber: numbered?.erasedAt && 'erased',
         login: numbered && signedIn && numbered !== signedIn && 'ambiguous',
       });
-      return numbered ?? signedIn ?? onlyMatch(namesakes(row), 'name');
+      return (
+        numbered ??
+        signedIn ??
+        onlyMatch(filterCompatible(byName.find(row.name), row), 'name') ??
+        findByEmail(row)
+      );
     },
 
     /** The users whom a staff number, login or name may stand for. */

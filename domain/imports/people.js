@@ -2,6 +2,7 @@ import { createLoginMaker, loginFor } from '../people/logins.js';
 import { createTeam, editTeam } from '../people/teams.js';
 import { editUser, inviteUser } from '../people/users.js';
 import { refuseFields } from '../records/refusal.js';
+import { saveContractHours } from './contracts.js';
 import { createDirectory, personKey, unpadded } from './directory.js';
 import { createAgreement, lookupBy, nameKey, onlyMatch } from './matching.js';
 
@@ -43,7 +44,13 @@ const createRegister = () => {
 const unlessSame = (keyOf, stored, given) =>
   stored && given && keyOf(stored) === keyOf(given) ? undefined : given;
 
-const start = ({ records, create, update, rows, takenLogins }) => {
+const start = context => {
+  const { records, rows, takenLogins, erasedNames } = context;
+  const { create, update, annotate, skip } = context;
+  const rowsByEmail = lookupBy(
+    rows.map(({ values }) => values),
+    'email',
+  );
   const directory = createDirectory(records.all('users'));
   const teams = lookupBy(records.all('teams'), 'name');
   const isRepeat = createRegister();
@@ -57,22 +64,36 @@ const start = ({ records, create, update, rows, takenLogins }) => {
     return records.get('teams', onlyMatch(teams.find(name), 'team').id);
   };
 
-  return row => {
-    const known = directory.described(row);
+  const assignTeams = (supervisor, text) => {
+    const names = teams.find(text).length > 0 ? [text] : text.split(/ ?; ?/);
+    for (const team of names.filter(Boolean).map(teamNamed)) {
+      agreeOnSupervisor(team.id, { team: supervisor.id });
+      update(editTeam, team, { supervisorId: supervisor.id });
+    }
+  };
+
+  return (row, { isIncluded }) => {
+    const isEmailShared = rowsByEmail.find(row.email).length > 1;
+    const known = directory.described(
+      isEmailShared ? { ...row, email: undefined } : row,
+    );
+    const isErased = known ? known.erasedAt : erasedNames.has(row.name);
+    if (isErased && !isIncluded) return skip('erased');
+    refuseFields({ staffNumber: known?.erasedAt && 'erased' });
     if (isRepeat(row, known)) return;
     const login = row.login?.toLowerCase();
     refuseFields({
       login: login !== known?.login && takenLogins.has(login) && 'taken',
     });
 
-    const team = row.team && teamNamed(row.team);
-    const leadsTeam = team && (row.role ?? known?.role) === 'supervisor';
+    const leadsTeams = row.team && (row.role ?? known?.role) === 'supervisor';
+    const team = row.team && !leadsTeams ? teamNamed(row.team) : undefined;
     const fields = {
       displayName: unlessSame(personKey, known?.displayName, row.name),
       staffNumber: unlessSame(unpadded, known?.staffNumber, row.staffNumber),
       login: known ? login : (login ?? nextLogin(row.name, row.staffNumber)),
       role: known ? row.role : (row.role ?? 'agent'),
-      teamId: leadsTeam ? undefined : team?.id,
+      teamId: team?.id,
       phone: row.phone,
       email: row.email,
       locale: row.language,
@@ -80,19 +101,20 @@ const start = ({ records, create, update, rows, takenLogins }) => {
     const user = known
       ? update(editUser, known, fields)
       : create(inviteUser, fields);
-    if (leadsTeam) {
-      agreeOnSupervisor(team.id, { team: user.id });
-      update(editTeam, team, { supervisorId: user.id });
-    }
+    saveContractHours(context, user.id, row.contractHours);
+    if (known?.active && known.mustChangePassword)
+      annotate({ invitedId: known.id });
+    if (leadsTeams) assignTeams(user, row.team);
   };
 };
 
 export const people = {
-  reads: ['users', 'teams', 'appointments', 'requests'],
+  reads: ['users', 'teams', 'appointments', 'requests', 'work-contracts'],
   makes: ['users'],
   columnOfField: {
     'users.displayName': 'name',
     'users.teamId': 'team',
+    'work-contracts.weeklyMin': 'contractHours',
     'teams.name': 'team',
   },
   start,

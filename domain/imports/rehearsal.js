@@ -2,6 +2,7 @@ import { executeCommand } from '../commands/executeCommand.js';
 import { createOverlay } from '../records/overlay.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { buildWrite } from '../records/write.js';
+import { listAccessChanges } from './accessChanges.js';
 import { catalogue } from './catalogue.js';
 import { getChangedFields } from './matching.js';
 import { people } from './people.js';
@@ -33,7 +34,7 @@ const problemsOf = work => {
  */
 export const createRehearsal = (
   kind,
-  { newId, rows, takenLogins, ...context },
+  { newId, rows, takenLogins, erasedNames, ...context },
 ) => {
   const { start, makes, columnOfField } = IMPORTERS[kind];
   const { records, stage } = createOverlay(context.records);
@@ -41,6 +42,14 @@ export const createRehearsal = (
   const columnOf = (entity, field) =>
     columnOfField[`${entity}.${field}`] ?? field;
   let row;
+
+  /** Adds `fields` to the current row of the preview. Its `replaces` accumulate. */
+  const annotate = ({ replaces, ...fields }) => {
+    Object.assign(row, fields);
+    if (replaces) row.replaces = { ...row.replaces, ...replaces };
+  };
+
+  const skip = reason => annotate({ action: 'skipped', reason });
 
   const write = (command, id, body) => {
     const { entity } = command;
@@ -51,11 +60,14 @@ export const createRehearsal = (
     refuseFields(
       Object.fromEntries(
         Object.entries(problems)
-          .filter(([field]) => !field.includes('.'))
+          .filter(([field]) => !columnOf(entity, field).includes('.'))
           .map(([field, code]) => [columnOf(entity, field), code]),
       ),
     );
     const outcome = result.outcomes.at(-1);
+    for (const change of listAccessChanges(records, outcome)) {
+      (row.accessChanges ??= []).push(change);
+    }
     stage(outcome);
     if (row.action !== 'create') row.action = 'update';
     return records.get(entity, outcome.id);
@@ -75,22 +87,46 @@ export const createRehearsal = (
     for (const field of Object.keys(changes)) {
       const column = columnOf(command.entity, field);
       if (column in row.values && record[field]?.length > 0) {
-        row.replaces = { ...row.replaces, [column]: record[field] };
+        annotate({ replaces: { [column]: record[field] } });
       }
     }
     return write(command, record.id, { ...changes, base: record });
   };
 
-  const saveRow = start({ records, create, update, rows, takenLogins });
+  const saveRow = start({
+    ...context,
+    records,
+    rows,
+    takenLogins,
+    erasedNames,
+    newId,
+    write,
+    create,
+    update,
+    annotate,
+    skip,
+  });
 
-  const run = ({ line, texts, values, problems, fault }) => {
+  const run = ({
+    line,
+    texts,
+    values,
+    problems,
+    fault,
+    skipReason,
+    isIncluded,
+  }) => {
+    if (skipReason) {
+      result.rows.push({ line, action: 'skipped', reason: skipReason, values });
+      return;
+    }
     row = { line, action: 'unchanged', values };
     const found = fault
       ? [[null, fault]]
       : Object.entries(
           problemsOf(() => {
             refuseFields(problems);
-            saveRow(values);
+            saveRow(values, { isIncluded });
           }),
         );
     result.errors.push(

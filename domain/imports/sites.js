@@ -4,6 +4,7 @@ import {
 } from '../planning/siteInstructions.js';
 import { createSector, editSector } from '../sites/sectors.js';
 import { createSite, editSite } from '../sites/sites.js';
+import { TERM_FIELDS, saveSiteTerms } from './contracts.js';
 import { createAgreement } from './matching.js';
 import { createPlaces } from './places.js';
 
@@ -16,7 +17,8 @@ const tasksIn = text => [
   ),
 ];
 
-const start = ({ records, create, update }) => {
+const start = context => {
+  const { records, create, update } = context;
   const places = createPlaces(records);
   const agree = createAgreement();
 
@@ -47,13 +49,16 @@ const start = ({ records, create, update }) => {
 
   return row => {
     const site = saveSite(row);
+    const { soldHours, monthlyPrice, hourlyCost } = row;
     saveSector(site, row);
+    agree(site.id, { soldHours, monthlyPrice, hourlyCost });
+    saveSiteTerms(context, site.id, row);
     if (row.instructions) saveInstructions(site, row.instructions);
   };
 };
 
 export const sites = {
-  reads: ['sites', 'sectors', 'site-instructions'],
+  reads: ['sites', 'sectors', 'site-instructions', 'site-contracts'],
   makes: ['sites', 'sectors'],
   columnOfField: {
     'sites.name': 'site',
@@ -61,6 +66,12 @@ export const sites = {
     'sites.clientName': 'client',
     'sectors.name': 'sector',
     'site-instructions.text': 'instructions',
+    ...Object.fromEntries(
+      Object.entries(TERM_FIELDS).map(([column, field]) => [
+        `site-contracts.${field}`,
+        column,
+      ]),
+    ),
   },
   start,
 };

@@ -1,12 +1,19 @@
-import { IMPORT_KINDS } from './kinds.js';
-import { bare, spellingsOf } from './vocabulary.js';
+import { refuseFields } from '../records/refusal.js';
+import { guessMapping, hasText, sampleColumn } from './header.js';
+import {
+  FIELD_SEPARATORS,
+  IMPORT_KINDS,
+  MAX_COLUMN_COUNT,
+  listFields,
+} from './kinds.js';
+import { findSkipReasons } from './skippedRows.js';
 
-/** The headings are looked for in this many rows, empty ones aside. */
-export const HEAD_ROWS = 30;
+const SAMPLE_COUNT = 3;
+const MAX_SAMPLE_LENGTH = 80;
+const RANGE_SEPARATOR = / ?[-–—/>→]+ ?| (?:to|à|a|às|até|إلى) /i;
 
-const LONGEST_HEADING = 80;
-
-const hasText = cell => /[\p{L}\p{N}]/u.test(cell);
+// A field that stands in for a required one.
+const SUBSTITUTES = { name: 'lastName', start: 'timeRange', end: 'timeRange' };
 
 const tidy = (cell = '') =>
   cell
@@ -18,69 +25,24 @@ const tidy = (cell = '') =>
     // Payroll exports write ="007" to keep the zeros.
     .replace(/^="(.*)"$/, '$1');
 
-/** A sheet is a list of these. A row with no letter or digit, such as a ruler, gives undefined. */
-export const sheetRow = (line, cells) =>
-  cells.some(hasText) ? { line, cells } : undefined;
+const listMappingErrors = (kind, mapping, { line }) => [
+  ...IMPORT_KINDS[kind].required
+    .filter(column => !mapping[column] && !mapping[SUBSTITUTES[column]])
+    .map(column => ({ line, column, code: 'missing_column' })),
+  ...Object.keys(mapping)
+    .filter(column => mapping[column].length > 1 && !FIELD_SEPARATORS[column])
+    .map(column => ({ line, column, code: 'column_twice' })),
+];
 
-const knownHeadings = ({ columns, unlisted = [], borrows = {} }) =>
-  new Map(
-    [...columns, ...unlisted].flatMap(column =>
-      [column, ...(borrows[column] ?? [])]
-        .flatMap(name => spellingsOf(`imports.headings.${name}`))
-        .map((spelling, rank) => [spelling, { column, rank }])
-        .reverse(),
-    ),
-  );
-
-/** Where each column is. Of two headings for one column, the more usual wins. */
-const placesIn = ({ cells }, known) => {
-  const places = new Map();
-  cells.forEach((cell, index) => {
-    if (cell.length > LONGEST_HEADING) return;
-    const heading =
-      known.get(bare(cell)) ?? known.get(bare(cell.replace(/[([].*/s, '')));
-    if (!heading) return;
-    const rival = places.get(heading.column);
-    if (rival?.rank === heading.rank) rival.isDoubled = true;
-    else if (!(rival?.rank < heading.rank))
-      places.set(heading.column, { ...heading, index });
+const validateMapping = (kind, mapping) => {
+  const entries = Object.entries(mapping);
+  const fields = listFields(kind);
+  refuseFields({
+    options: entries.some(([field]) => !fields.includes(field)) && 'invalid',
   });
-  return places;
-};
-
-// A title such as "Sites" reads as a heading too, but has an empty row under it.
-const beats = (candidate, best) =>
-  candidate.places.size > best.places.size ||
-  (candidate.places.size === 1 &&
-    best.places.size === 1 &&
-    candidate.sheet === best.sheet &&
-    candidate.index === best.index + 1 &&
-    candidate.row.line > best.row.line + 1);
-
-/** The row, in any of these sheets, that names the most columns. */
-export const findHeadings = (kind, sheets) => {
-  const known = knownHeadings(IMPORT_KINDS[kind]);
-  let best;
-  for (const sheet of sheets) {
-    sheet.slice(0, HEAD_ROWS).forEach((row, index) => {
-      const candidate = { sheet, row, index, places: placesIn(row, known) };
-      if (!best || beats(candidate, best)) best = candidate;
-    });
-  }
-  return best;
-};
-
-const headingErrors = (kind, { row: { line }, places }) => {
-  const has = column =>
-    places.has(column) || (column === 'name' && places.has('lastName'));
-  return [
-    ...IMPORT_KINDS[kind].required
-      .filter(column => !has(column))
-      .map(column => ({ line, column, code: 'missing_column' })),
-    ...[...places.values()]
-      .filter(({ isDoubled }) => isDoubled)
-      .map(({ column }) => ({ line, column, code: 'column_twice' })),
-  ];
+  return Object.fromEntries(
+    entries.filter(([, indexes]) => indexes.length > 0),
+  );
 };
 
 // Beside "Prénom", "Nom" is the last name; beside "Apellidos", "Nombre" is the first.
@@ -95,34 +57,90 @@ const joinNameColumns = ({ firstName, lastName, secondLastName, ...texts }) => {
   return { ...texts, name: words.filter(Boolean).join(' ') };
 };
 
-/** The rows under the headings, as `{ line, texts }` with no empty cell in `texts`. */
-export const readTable = (kind, headings) => {
-  const { sheet, index, places, row: head } = headings;
-  const used = new Set([...places.values()].map(place => place.index));
-  const headText = head.cells.join('\n');
+const splitTimeRange = ({ timeRange, ...texts }) => {
+  if (!timeRange) return texts;
+  // A second range stays in `end`, which is then refused.
+  const [start, ...rest] = timeRange.split(RANGE_SEPARATOR);
+  return { start, end: rest.join(' - '), ...texts };
+};
 
-  const textsOf = cells =>
-    Object.fromEntries(
-      [...places]
-        .map(([column, place]) => [column, tidy(cells[place.index])])
-        .filter(([, text]) => text),
-    );
+const readTexts = (cells, mapping) => {
+  const texts = {};
+  for (const [field, indexes] of Object.entries(mapping)) {
+    const parts = indexes.map(index => tidy(cells[index]));
+    const text =
+      parts.length === 1
+        ? parts[0]
+        : parts.filter(hasText).join(FIELD_SEPARATORS[field]);
+    if (text) texts[field] = text;
+  }
+  return splitTimeRange(joinNameColumns(texts));
+};
+
+const listColumns = header => {
+  const { sheet, row } = header;
+  const widestRows = sheet.isDelimited ? [row] : sheet.rows;
+  const width = widestRows.reduce(
+    (max, { cells }) => Math.max(max, cells.length),
+    0,
+  );
+  const shorten = cell => tidy(cell).slice(0, MAX_SAMPLE_LENGTH);
+  return Array.from(
+    { length: Math.min(width, MAX_COLUMN_COUNT) },
+    (_, index) => ({
+      index,
+      heading: shorten(row.cells[index]),
+      samples: sampleColumn(header, index).slice(0, SAMPLE_COUNT).map(shorten),
+    }),
+  ).filter(({ heading, samples }) => hasText(heading) || samples.length > 0);
+};
+
+/** The rows under `header`, without repeated headings and pre-numbered blank lines. */
+const listBodyRows = (kind, { sheet, index, row }, mapping) => {
+  const headingText = row.cells.join('\n');
+  const nameIndexes = mapping[IMPORT_KINDS[kind].required[0]] ?? [];
+  const isLineNumber = (cell, cellIndex) =>
+    /^\s*\d+\.?\s*$/.test(cell) && !nameIndexes.includes(cellIndex);
+  const isBlank = cells =>
+    cells.some(isLineNumber) && cells.filter(hasText).length === 1;
+  return sheet.rows
+    .slice(index + 1)
+    .filter(({ cells }) => cells.join('\n') !== headingText && !isBlank(cells));
+};
+
+/** Reads the rows under `header` as `{ line, texts }`, with no empty cell in `texts`. */
+export const readTable = (kind, header, options) => {
+  const mapping = options.mapping
+    ? validateMapping(kind, options.mapping)
+    : guessMapping(header);
+  const mappedIndexes = Object.values(mapping).flat();
+  const columns = listColumns(header);
+  const bodyRows = listBodyRows(kind, header, mapping);
+
+  const includedLines = new Set(options.includeLines);
+  const skipReasons = findSkipReasons(bodyRows, header);
+  includedLines.forEach(line => skipReasons.delete(line));
+  options.skipLines?.forEach(line => skipReasons.set(line, 'chosen'));
+
+  // A separator inside an unquoted cell shifts every cell after it.
+  const hasExtraCells = cells =>
+    header.sheet.isDelimited &&
+    cells.slice(header.row.cells.length).some(hasText);
 
   return {
-    errors: headingErrors(kind, headings),
-    ignoredColumns: head.cells
-      .filter((cell, at) => hasText(cell) && !used.has(at))
-      .map(tidy),
-    rows: sheet
-      .slice(index + 1)
-      .filter(({ cells }) => cells.join('\n') !== headText)
-      .map(({ line, cells, fault }) => ({
-        line,
-        texts: joinNameColumns(textsOf(cells)),
-        // A separator inside an unquoted cell shifts every cell after it.
-        fault:
-          fault ||
-          (cells.slice(head.cells.length).some(hasText) && 'extra_cells'),
-      })),
+    columns,
+    mapping,
+    errors: listMappingErrors(kind, mapping, header.row),
+    ignoredColumns: columns
+      .filter(({ index, heading }) => heading && !mappedIndexes.includes(index))
+      .map(({ heading }) => heading),
+    rows: bodyRows.map(({ line, cells, fault }) => ({
+      line,
+      texts: readTexts(cells, mapping),
+      fault: fault || (hasExtraCells(cells) && 'extra_cells'),
+      // A row with an unclosed quote contains the rows after it, so it is never skipped.
+      skipReason: fault ? undefined : skipReasons.get(line),
+      isIncluded: includedLines.has(line),
+    })),
   };
 };

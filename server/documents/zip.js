@@ -1,6 +1,9 @@
 import { Zip, ZipPassThrough } from 'fflate';
 
-/** Yields the ZIP of `files`, an async iterable of `{ path, content }` that needs no compression. */
+/**
+ * Yields the uncompressed ZIP of `files`, an async iterable of `{ path, content }`.
+ * A `content` is bytes, or an async iterable of bytes.
+ */
 export async function* streamZip(files) {
   const chunks = [];
   const zip = new Zip((error, chunk) => {
@@ -10,8 +13,13 @@ export async function* streamZip(files) {
   for await (const { path, content } of files) {
     const entry = new ZipPassThrough(path);
     zip.add(entry);
-    entry.push(content, true);
-    yield* chunks.splice(0);
+    for await (const bytes of content[Symbol.asyncIterator]
+      ? content
+      : [content]) {
+      entry.push(bytes);
+      yield* chunks.splice(0);
+    }
+    entry.push(new Uint8Array(), true);
   }
   zip.end();
   yield* chunks;

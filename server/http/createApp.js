@@ -10,6 +10,7 @@ import { logoRoutes } from '../documents/logoRoutes.js';
 import { documentRoutes } from '../documents/routes.js';
 import { mentionRoutes } from '../erasure/mentionRoutes.js';
 import { hoursRoutes } from '../hours/routes.js';
+import { exportRoutes } from '../export/routes.js';
 import { importRoutes } from '../imports/routes.js';
 import { insightRoutes } from '../insights/routes.js';
 import { payrollRoutes } from '../payroll/routes.js';
@@ -38,6 +39,7 @@ const ROUTE_GROUPS = [
   peopleRoutes,
   mentionRoutes,
   importRoutes,
+  exportRoutes,
   planningRoutes,
   presenceRoutes,
   hoursRoutes,

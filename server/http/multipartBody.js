@@ -12,7 +12,11 @@ const buildRefusal = ({ code, field = 'file' }) => {
 };
 
 /** Returns a function that gives a multipart body's fields, and puts its one `file` in `req.file`. */
-export const createMultipartReader = ({ maxFileBytes, checkBeforeFile }) => {
+export const createMultipartReader = ({
+  maxFileBytes,
+  maxFieldBytes = 1024,
+  checkBeforeFile,
+}) => {
   const acceptFile = async req => {
     await checkBeforeFile?.(req.caller, req.body);
     return true;
@@ -21,7 +25,12 @@ export const createMultipartReader = ({ maxFileBytes, checkBeforeFile }) => {
     multer({
       defParamCharset: 'utf8',
       fileFilter: callbackify(acceptFile),
-      limits: { fileSize: maxFileBytes, files: 1, fields: 20, fieldSize: 1024 },
+      limits: {
+        fileSize: maxFileBytes,
+        files: 1,
+        fields: 20,
+        fieldSize: maxFieldBytes,
+      },
     }).single('file'),
   );
 

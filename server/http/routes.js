@@ -22,6 +22,7 @@ import { createQueryReader } from './requestQuery.js';
  * @property {object} [body] A zod schema for each field of the body.
  * @property {boolean} [hasCommandBody] Leaves the body's fields for its command to check.
  * @property {number} [maxFileBytes] Makes the body multipart, with one `file`.
+ * @property {number} [maxFieldBytes] The limit on each other field of a multipart body.
  * @property {(caller: object, fields: object) => Promise<void>} [checkBeforeFile]
  *   Can refuse before the file is buffered, from the unparsed fields that precede it.
  * @property {(body: object) => number} [getWriteCount] For the rate limit. A request that is not a GET counts 1 by default.

@@ -1,14 +1,21 @@
 import { previewRows, saveRows } from './importRows.js';
-import { readFile } from './readFile.js';
+import { openFile, parseTable } from './readFile.js';
+import { findSavedMapping } from './savedMappings.js';
 
-export default async (context, { caller, kind, query, bytes }) => {
+export default async (context, { caller, kind, query, options, bytes }) => {
   const { commit, dateOrder } = query;
-  const { rows, ...findings } = await readFile(
-    kind,
-    Buffer.from(bytes),
+  const { header, source } = await openFile(kind, Buffer.from(bytes), options);
+  const mapping =
+    options.mapping ??
+    (await context.store.read(caller, ({ db }) =>
+      findSavedMapping(db, { kind, header }),
+    ));
+  const { rows, ...table } = parseTable(kind, header, {
+    ...options,
+    mapping,
     dateOrder,
-  );
-  const response = { ...findings, rows: [], added: {}, saved: false };
+  });
+  const response = { ...source, ...table, rows: [], added: {}, saved: false };
   if (response.errors.length > 0) return { json: response };
 
   const report = (step, done, total) => {
@@ -17,6 +24,6 @@ export default async (context, { caller, kind, query, bytes }) => {
     context.reportProgress({ step, done, total });
   };
   const run = commit ? saveRows : previewRows;
-  const result = await run(context, { caller, kind, rows, report });
-  return { json: { ...response, ...result } };
+  const job = { caller, kind, header, options, rows, report };
+  return { json: { ...response, ...(await run(context, job)) } };
 };

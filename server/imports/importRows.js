@@ -1,61 +1,36 @@
-import { loginStems } from '@tidyround/domain/imports/people';
-import {
-  createRehearsal,
-  listEntitiesToRead,
-} from '@tidyround/domain/imports/rehearsal';
+import { createRehearsal } from '@tidyround/domain/imports/rehearsal';
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { readSnapshot } from '@tidyround/domain/records/snapshot';
+import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { storePassword } from '../auth/accounts.js';
 import { newTemporaryPassword } from '../auth/passwords.js';
 import { asOwner } from '../db/transaction.js';
+import { saveMapping } from './savedMappings.js';
+import {
+  findErasedNames,
+  findTakenLogins,
+  loadRecordsToMatch,
+} from './storedRecords.js';
 
 // The job notices a client's disconnection between these batches of rows.
 const ROWS_AT_ONCE = 200;
 // Leaves half of Node's four threads to sign-ins and photos.
 const HASHES_AT_ONCE = 2;
 
-// A login is unique on the whole server.
-const findTakenLogins = async (db, rows) => {
-  const stems = loginStems(rows).filter(stem => !stem.includes('\0'));
-  if (stems.length === 0) return new Set();
-  const found = await asOwner(db, () =>
-    db.query(
-      `select login from users where login = any ($1) or rtrim(login, '0123456789') = any ($1)`,
-      [stems],
-    ),
-  );
-  return new Set(found.rows.map(({ login }) => login));
-};
-
-const indexById = records =>
-  new Map(records.map(record => [record.id, record]));
-
-/** The stored records that `rows` may match: reference data, open records, and their dates' assignments. */
-const loadRecordsToMatch = async ({ selectRecords }, kind, rows) => {
-  const snapshot = {};
-  for (const entity of listEntitiesToRead(kind)) {
-    snapshot[entity] = indexById(
-      await selectRecords(entity, 't.settled_on is null'),
-    );
-  }
-  const dates = new Set(rows.flatMap(({ values }) => values.date ?? []));
-  snapshot.assignments = indexById(
-    await selectRecords('assignments', 't.date = any ($2)', [[...dates]]),
-  );
-  return readSnapshot(snapshot);
-};
-
-const dryRunRows = async (reader, { caller, kind, rows, report }) => {
+const dryRunRows = async (reader, { caller, kind, options, rows, report }) => {
   const { db, now } = reader;
+  const today = dateAt(now, caller.timeZone);
   const { run, result } = createRehearsal(kind, {
     actor: caller.actor,
     timeZone: caller.timeZone,
     now,
+    today,
+    applyFrom: options.applyFrom ?? today,
     rows,
     newId: randomUUID,
-    records: await loadRecordsToMatch(reader, kind, rows),
+    records: await loadRecordsToMatch(reader, { kind, rows, today }),
+    erasedNames: await findErasedNames(db, rows),
     takenLogins: await findTakenLogins(db, rows),
   });
   for (const [index, row] of rows.entries()) {
@@ -132,6 +107,7 @@ export const saveRows = async (context, job) => {
     if (users.length > passwords.length) throw new Refusal('changed');
 
     job.report('saving', job.rows.length, job.rows.length);
+    if (job.options.mapping) await saveMapping(unitOfWork.db, job);
     outcomes.forEach(unitOfWork.stage);
     unitOfWork.notify(
       outcomes

@@ -1,30 +1,48 @@
 import { rowReaderFor } from '@tidyround/domain/imports/cells';
+import { findHeader } from '@tidyround/domain/imports/header';
 import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
-import { findHeadings, readTable } from '@tidyround/domain/imports/table';
+import { readTable } from '@tidyround/domain/imports/table';
 import { fileRefusal } from './fileRefusal.js';
 import { readText } from './readText.js';
 import { readWorkbook } from './readWorkbook.js';
 
-const ZIP_MARK = '504b0304';
+const ZIP_SIGNATURE = '504b0304';
 
-/** A file's `rows` with their values, the `errors` in its headings, and what was left out. */
-export const readFile = async (kind, bytes, dateOrder) => {
-  const isWorkbook = bytes.toString('hex', 0, 4) === ZIP_MARK;
-  const tabs = isWorkbook ? await readWorkbook(bytes) : readText(kind, bytes);
-  const headings = findHeadings(
+/** Returns the file's `header`, and the `source` fields that say where and how it was found. */
+export const openFile = async (kind, bytes, options) => {
+  const isWorkbook = bytes.toString('hex', 0, 4) === ZIP_SIGNATURE;
+  const { sheets, encoding = null } = isWorkbook
+    ? await readWorkbook(bytes)
+    : readText(kind, bytes, options.encoding);
+  const sheetNames = sheets.flatMap(({ name }) => name ?? []);
+  if (options.sheet && !sheetNames.includes(options.sheet)) {
+    throw fileRefusal('unknown_sheet');
+  }
+
+  const header = findHeader(
     kind,
-    tabs.map(({ sheet }) => sheet),
+    sheets.filter(({ name }) => !options.sheet || name === options.sheet),
   );
-  if (!headings) throw fileRefusal('empty_file');
+  if (!header) throw fileRefusal('empty_file');
+  const sheet = header.sheet.name ?? null;
+  const ignoredSheets = sheetNames.filter(name => name !== sheet);
+  return {
+    header,
+    source: { sheet, sheets: sheetNames, ignoredSheets, encoding },
+  };
+};
 
-  const table = readTable(kind, headings);
+/** Returns the table under `header`, with the `values` and `problems` of each row. */
+export const parseTable = (kind, header, options) => {
+  const table = readTable(kind, header, options);
   if (table.rows.length > MOST_ROWS) throw fileRefusal('too_many_rows');
-  const readRow = rowReaderFor(kind, table.rows, dateOrder);
+  const readRow = rowReaderFor(
+    kind,
+    table.rows.filter(({ skipReason }) => !skipReason),
+    options.dateOrder,
+  );
   return {
     ...table,
     rows: table.rows.map(row => ({ ...row, ...readRow(row) })),
-    ignoredSheets: tabs
-      .filter(({ sheet }) => sheet !== headings.sheet)
-      .map(({ name }) => name),
   };
 };

@@ -1,9 +1,9 @@
-import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
 import {
   HEAD_ROWS,
-  findHeadings,
-  sheetRow,
-} from '@tidyround/domain/imports/table';
+  findHeader,
+  isFilledRow,
+} from '@tidyround/domain/imports/header';
+import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
 import iconv from 'iconv-lite';
 import jschardet from 'jschardet';
 import Papa from 'papaparse';
@@ -19,10 +19,10 @@ const ENDLESS_LINE = /^.{50000}/m;
 
 const detectEncodings = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
 
-const decode = bytes => {
+const detectEncoding = bytes => {
   const { encoding } = jschardet.detect(bytes, { detectEncodings });
   if (!encoding) throw fileRefusal('not_a_spreadsheet');
-  return iconv.decode(bytes, encoding);
+  return encoding.toLowerCase().replace('ascii', 'utf-8');
 };
 
 // Excel writes a line of separators for every row that was ever formatted.
@@ -33,33 +33,40 @@ const withoutEmptyEnd = text => {
 };
 
 const split = (text, delimiter, mostRows) => {
-  const sheet = [];
+  const rows = [];
   let line = 0;
   Papa.parse(text, {
     delimiter,
     newline: '\n',
     step: ({ data: cells, errors }, parser) => {
       if (line >= MOST_LINES) throw fileRefusal('too_many_rows');
-      const row = sheetRow(++line, cells);
-      if (row) sheet.push({ ...row, fault: errors.length > 0 && 'bad_quotes' });
-      if (sheet.length > mostRows) parser.abort();
+      const row = {
+        line: ++line,
+        cells,
+        fault: errors.length > 0 && 'bad_quotes',
+      };
+      if (isFilledRow(row)) rows.push(row);
+      if (rows.length > mostRows) parser.abort();
     },
   });
-  return sheet;
+  return { rows, isDelimited: true };
 };
 
 /** The one sheet of a CSV file. Its separator is the one that reveals the most headings. */
-export const readText = (kind, bytes) => {
-  const text = withoutEmptyEnd(decode(bytes)).replace(/\r\n?/g, '\n');
+export const readText = (kind, bytes, encoding = detectEncoding(bytes)) => {
+  const text = withoutEmptyEnd(iconv.decode(bytes, encoding)).replace(
+    /\r\n?/g,
+    '\n',
+  );
   if (ENDLESS_LINE.test(text)) throw fileRefusal('line_too_long');
 
   const top = text.slice(0, TOP_LENGTH);
   const tops = SEPARATORS.map(separator => split(top, separator, HEAD_ROWS));
-  const best = findHeadings(kind, tops);
-  if (!best) return [];
+  const best = findHeader(kind, tops);
+  if (!best) return { sheets: [] };
 
   const mostRows = HEAD_ROWS + MOST_ROWS;
   const sheet = split(text, SEPARATORS[tops.indexOf(best.sheet)], mostRows);
-  if (sheet.length > mostRows) throw fileRefusal('too_many_rows');
-  return [{ sheet }];
+  if (sheet.rows.length > mostRows) throw fileRefusal('too_many_rows');
+  return { sheets: [sheet], encoding };
 };

@@ -1,16 +1,18 @@
-import { sheetRow } from '@tidyround/domain/imports/table';
+import { isFilledRow } from '@tidyround/domain/imports/header';
+import { MAX_COLUMN_COUNT } from '@tidyround/domain/imports/kinds';
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { createKeyedMutex } from '../records/keyedMutex.js';
 import { fileRefusal } from './fileRefusal.js';
+import { repackWorkbook } from './repackWorkbook.js';
 
 const SCRIPT = fileURLToPath(new URL('workbookProcess.js', import.meta.url));
 const LIMITS = { timeout: 30_000, maxBuffer: 32 * 1024 * 1024 };
 
 const runExclusive = createKeyedMutex();
 
-// A few bytes can place a cell so far out that its grid fills any memory, so
+// A few bytes can declare a range of cells that fills any heap, so
 // workbooks are opened one at a time, in a small process of their own.
 const open = async bytes => {
   const running = promisify(execFile)(
@@ -28,14 +30,19 @@ const open = async bytes => {
   }
 };
 
-/** Each `{ name, sheet }` of a workbook that holds anything. */
+const isTooWide = ({ rows }) =>
+  rows.some(({ cells }) => cells.length > MAX_COLUMN_COUNT);
+
+/** Returns the visible `sheets` of a workbook that hold anything. */
 export const readWorkbook = async bytes => {
-  const { sheets, problem } = await runExclusive('workbook', () => open(bytes));
+  const { sheets, problem } = await runExclusive('workbook', () =>
+    open(repackWorkbook(bytes)),
+  );
   if (problem) throw fileRefusal(problem);
-  return sheets
-    .map(({ name, rows }) => ({
-      name,
-      sheet: rows.flatMap(row => sheetRow(...row) ?? []),
-    }))
-    .filter(({ sheet }) => sheet.length > 0);
+  if (sheets.some(isTooWide)) throw fileRefusal('workbook_too_large');
+  return {
+    sheets: sheets
+      .map(sheet => ({ ...sheet, rows: sheet.rows.filter(isFilledRow) }))
+      .filter(({ rows }) => rows.length > 0),
+  };
 };

@@ -5,6 +5,7 @@ import {
   MOST_BYTES,
   isImportKind,
 } from '@tidyround/domain/imports/kinds';
+import { importOptions } from '@tidyround/domain/imports/options';
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { isManager } from '@tidyround/domain/people/roles';
 import { Refusal } from '@tidyround/domain/records/refusal';
@@ -18,6 +19,7 @@ import { createProgressTracker } from '../workers/progressTracker.js';
 
 const IMPORT_JOB = new URL('./importJob.js', import.meta.url);
 const TEMPLATE_ROW_COUNT = 500;
+const MAX_OPTIONS_BYTES = 128 * 1024;
 
 const requireKind = ({ kind }) => {
   if (!isImportKind(kind)) throw new Refusal('not_found');
@@ -48,10 +50,19 @@ export const importRoutes = context => {
   const { respondWithTrackedJob, sendProgress } =
     createProgressTracker(context);
 
-  const importFile = ({ caller, params, query, file }, res) =>
+  const importFile = (
+    { caller, params, query, body: { options = {} }, file },
+    res,
+  ) =>
     respondWithTrackedJob(res, {
       url: IMPORT_JOB,
-      input: { caller, kind: requireKind(params), query, bytes: file.buffer },
+      input: {
+        caller,
+        kind: requireKind(params),
+        query,
+        options,
+        bytes: file.buffer,
+      },
     });
 
   return [
@@ -76,7 +87,9 @@ export const importRoutes = context => {
         commit: z.stringbool().default(false),
         dateOrder: z.enum(DATE_ORDERS).optional(),
       },
+      body: { options: importOptions.optional() },
       maxFileBytes: MOST_BYTES,
+      maxFieldBytes: MAX_OPTIONS_BYTES,
       handle: importFile,
     },
   ];

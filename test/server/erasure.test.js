@@ -4,7 +4,7 @@ import { request } from '../support/client.js';
 import { PASSWORD } from '../support/company.js';
 import { dumpEveryTable, erase } from '../support/erasure.js';
 import { test } from '../support/fixtures.js';
-import { csv, errorsOf, importFile } from '../support/imports.js';
+import { csv, listOutcomes, importFile } from '../support/imports.js';
 import { jpeg } from '../support/pictures.js';
 import { TODAY } from '../support/server.js';
 
@@ -202,14 +202,14 @@ test('an erased supervisor leaves their team, and nothing revives them', async (
     ).status,
   ).toBe(409);
   expect(
-    errorsOf(
+    listOutcomes(
       await importFile(
         manager,
         'people',
         csv('name,staff number', 'Karim Meunier,9'),
       ),
     ),
-  ).toEqual(['2 staffNumber erased']);
+  ).toEqual(['erased']);
 
   await agent.edit('users', agent.id, { locale: 'fr' });
   expect(await agent.read(path)).toMatchObject({

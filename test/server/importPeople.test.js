@@ -234,7 +234,7 @@ test('number cells keep the leading zeros that their format displays', async ({
   ]);
   const { rows } = await importFile(manager, 'people', file, '');
   expect(rows.map(({ values }) => values)).toEqual([
-    { name: 'Ana Paz', staffNumber: '007', phone: '0639980001' },
+    { name: 'Ana Paz', staffNumber: '007', phone: '06 39 98 00 01' },
     { name: 'Bo Kim', staffNumber: '8' },
   ]);
 });

@@ -28,21 +28,35 @@ export const signInAgain = async (context, client) => {
   Object.assign(client.tokens, await openSignIn(context, account));
 };
 
-/**
- * An organisation in Paris. `supervisor` leads `agent` and `colleague` in the
- * North team; `otherSupervisor` leads `outsider` in the South team.
- */
-export const createCompany = async server => {
-  const suffix = randomBytes(4).toString('hex');
+const createSuffix = () => randomBytes(4).toString('hex');
+
+/** Creates an empty organisation, and returns the client of its manager. */
+export const createFirstManager = async (server, suffix = createSuffix()) => {
   const { orgId, userId, login } = await createOrganization(server.context, {
     name: 'Brightside Cleaning',
     timeZone: TIME_ZONE,
     login: `elise.${suffix}`,
     displayName: 'Elise Novak',
   });
-  const actor = { id: userId, orgId, login, role: 'manager', locale: 'en' };
-  const managerCaller = { actor, reach: [userId], timeZone: TIME_ZONE };
-  const manager = await signIn(server, actor);
+  return signIn(server, {
+    id: userId,
+    orgId,
+    login,
+    role: 'manager',
+    locale: 'en',
+  });
+};
+
+/**
+ * An organisation in Paris. `supervisor` leads `agent` and `colleague` in the
+ * North team; `otherSupervisor` leads `outsider` in the South team.
+ */
+export const createCompany = async server => {
+  const suffix = createSuffix();
+  const manager = await createFirstManager(server, suffix);
+  const { id, orgId, login } = manager;
+  const actor = { id, orgId, login, role: 'manager', locale: 'en' };
+  const managerCaller = { actor, reach: [id], timeZone: TIME_ZONE };
 
   const hire = async (displayName, role, fields) => {
     const name = `${displayName.split(' ')[0]}.${suffix}`;

@@ -22,7 +22,7 @@ export default {
       instructions: 'Instructions, Site instructions, Access',
       item: 'Item, Item name, Items, Product, Product name',
       unit: 'Unit, Units, Packaging',
-      agents: 'Agents, Agent, Cleaners, Employees, People',
+      agents: 'Agents, Agent, Cleaners, Employees, People, Workers, Worker',
       date: 'Date, Start date, First day',
       start: 'Start, Start time, Starts, From',
       end: 'End, End time, Ends, Finish, To',
@@ -30,6 +30,18 @@ export default {
       everyWeeks: 'Weeks apart, Every weeks, Interval',
       until: 'Until, Repeat until, End date, Last day',
       endsNextDay: 'Ends next day, Next day, Overnight',
+      addressPart:
+        'Street, Street address, Address 1, Address 2, Address 3, Address line 1, Address line 2, Address line 3, Postcode, Postal code, ZIP, ZIP code, City, Town, Town/City, County, Country',
+      description: 'Description, Item description',
+      timeRange: 'Start and end, Time, Times, Shift times',
+      everyMonths: 'Months apart, Every months',
+      weekOfMonth: 'Week of the month, Week of month',
+      dayOfMonth: 'Day of the month, Day of month',
+      contractHours:
+        'Hours a week, Contract hours, Contracted hours, Weekly hours, Hours per week',
+      soldHours: 'Hours sold a month, Hours sold, Sold hours',
+      monthlyPrice: 'Monthly price, Price a month, Price per month',
+      hourlyCost: 'Hourly cost, Cost per hour',
     },
     words: {
       agent: 'agent, cleaner, operative',
@@ -47,11 +59,13 @@ export default {
       weekend: 'weekend, weekends',
       and: 'and, from, every, on',
       to: 'to, through, thru',
+      total:
+        'total, totals, subtotal, grand total, total staff, total employees, total sites, total items, total hours',
+      note: 'note, notes, NB, source',
+      last: 'last',
     },
     problems: {
       required: 'This cell is empty. Fill it in.',
-      missing_column: 'No column has this heading.',
-      column_twice: 'Two columns have this heading. Keep one.',
       extra_cells: 'This line has more cells than there are headings.',
       bad_quotes: 'A quotation mark on this line is not closed.',
       unknown_role: 'Write agent, supervisor or manager.',
@@ -76,6 +90,13 @@ export default {
         'Someone here is not among your people. Check the spelling, or import them first.',
       end_not_after_start:
         'The end must be after the start. For a night, write yes under “Ends next day”.',
+      formula_error:
+        'The formula in this cell shows an error. Correct it or empty the cell.',
+      not_hours: 'Write hours such as 35 or 17:30.',
+      not_an_amount: 'Write an amount such as 1250.50.',
+      not_a_week: 'Write 1, 2, 3, 4 or last.',
+      one_monthly_rule:
+        'A monthly row takes one weekday and its week, or a day of the month.',
     },
     kinds: {
       people: 'People',
@@ -125,9 +146,8 @@ export default {
       update: 'Changed',
       unchanged: 'Already here',
       error: 'To correct',
+      skipped: 'Skipped',
     },
-    correct:
-      'Nothing was saved. Correct these lines in your file, then choose it again.',
     nothingNew: 'This file holds nothing new.',
     whichDate: 'Which day is {{text}}?',
     whichDateHint:
@@ -164,11 +184,86 @@ export default {
       everyWeeks: '2 for every other week',
       until: '2027-12-31',
       endsNextDay: 'yes, for a night shift',
+      contractHours: '35',
+      soldHours: '86',
+      monthlyPrice: '2150',
+      hourlyCost: '18.50',
+      everyMonths: '3 for every quarter',
+      weekOfMonth: '1 to 4, or last',
+      dayOfMonth: '15',
     },
     ignoredColumns: 'Columns left out: {{names}}',
     ignoredSheets: 'Only one sheet is read. Left out: {{names}}',
+    skipReasons: {
+      hidden: 'This line is hidden in the file.',
+      total: 'This looks like a total.',
+      footnote: 'This looks like a note.',
+      chosen: 'You skipped this line.',
+      erased: 'The data of someone with this name or staff number was erased.',
+      outdated:
+        'The planning has changed since. Include this line to change it back.',
+      other_agents:
+        'Other agents are on these visits. Include this line to change them for everyone.',
+      several_series:
+        'This line overlaps several assignments. Change them in Planning.',
+      locked: 'It would change visits that are past, started or cancelled.',
+    },
+    access: {
+      loses_team: '{{name}} no longer leads {{team}}.',
+      leads_team: '{{name}} will lead {{team}}.',
+      joins_team: '{{name}} moves to {{team}}.',
+      becomes_agent: '{{name}} will have an agent’s access.',
+      becomes_supervisor: '{{name}} will have a supervisor’s access.',
+      becomes_manager: '{{name}} will have a manager’s access.',
+    },
+    accessTitle: 'Changes of access',
+    skipLine: 'Skip line {{line}}',
+    includeLine: 'Include line {{line}}',
+    skip: 'Skip',
+    include: 'Include',
+    sheet: 'Sheet',
+    encoding: 'Text encoding',
+    encodingHint: 'Change it if letters look wrong',
+    applyFrom: 'Changes apply from',
+    leftOut: 'Left out',
+    columnNumber: 'Column {{number}}',
+    changeColumns: 'Change',
+    hideColumns: 'Hide',
+    mappingProblems: {
+      missing_column: 'Choose the column that holds: {{names}}',
+      column_twice: 'Keep only one column for: {{names}}',
+    },
+    correct:
+      'Nothing was saved. Skip these lines, or correct them in your file and choose it again.',
+  },
+  dataExport: {
+    title: 'Export all data',
+    summary: 'Every record and photo, in one ZIP',
+    lists: {
+      title: 'People, sites, catalogue and planning',
+      summary: 'Excel files that can be imported again',
+    },
+    records: {
+      title: 'The whole history',
+      summary: 'A spreadsheet each for hours, reports, checks and the rest',
+    },
+    photos: {
+      title: 'Photos',
+      summary: 'In folders by site and date',
+    },
+    privacy:
+      'It holds no passwords, but it does hold personal data and site instructions. Keep it safe.',
+    sizeHint: 'With many photos the file is large: use a computer.',
+    download: 'Download the ZIP',
+    noSite: 'No site',
+    steps: {
+      records: 'Gathering the records…',
+      photos: 'Adding photos: {{done}} of {{total}}',
+      downloading: 'Downloading…',
+    },
   },
   fieldErrors: {
+    unknown_sheet: 'This file has no such sheet.',
     too_many_rows:
       'This file has more than 10,000 rows. Split it into several.',
     workbook_too_large:

@@ -30,6 +30,17 @@ export default {
       everyWeeks: 'Intervalo en semanas, Intervalo',
       until: 'Hasta, Fecha de fin',
       endsNextDay: 'Termina al día siguiente, Día siguiente',
+      addressPart:
+        'Calle, Código postal, Ciudad, Población, Localidad, Municipio, Provincia, País',
+      description: 'Descripción',
+      timeRange: 'Inicio y fin, Horario',
+      everyMonths: 'Intervalo en meses',
+      weekOfMonth: 'Semana del mes',
+      dayOfMonth: 'Día del mes',
+      contractHours: 'Horas por semana, Horas semanales',
+      soldHours: 'Horas vendidas al mes, Horas vendidas',
+      monthlyPrice: 'Precio mensual',
+      hourlyCost: 'Coste por hora',
     },
     words: {
       agent: 'agente, limpiador, limpiadora, operario, operaria',
@@ -48,11 +59,12 @@ export default {
       weekend: 'fin de semana, fines de semana',
       and: 'y, de, los, el, cada',
       to: 'a, al',
+      total: 'total, totales, total general',
+      note: 'nota, notas, fuente',
+      last: 'última, último',
     },
     problems: {
       required: 'Esta celda está vacía. Rellénela.',
-      missing_column: 'Ninguna columna tiene este encabezado.',
-      column_twice: 'Dos columnas tienen este encabezado. Deje una.',
       extra_cells: 'Esta línea tiene más celdas que encabezados.',
       bad_quotes: 'Hay unas comillas sin cerrar en esta línea.',
       unknown_role: 'Escriba agente, supervisor o gerente.',
@@ -78,6 +90,13 @@ export default {
         'Alguna de estas personas no consta. Revise la ortografía o impórtela antes.',
       end_not_after_start:
         'El fin debe ser posterior al inicio. Para una noche, escriba sí en «Termina al día siguiente».',
+      formula_error:
+        'La fórmula de esta celda da un error. Corríjala o vacíe la celda.',
+      not_hours: 'Escriba horas como 35 o 17:30.',
+      not_an_amount: 'Escriba un importe como 1250,50.',
+      not_a_week: 'Escriba 1, 2, 3, 4 o última.',
+      one_monthly_rule:
+        'Una fila mensual lleva un solo día y su semana, o un día del mes.',
     },
     kinds: {
       people: 'Personal',
@@ -128,9 +147,8 @@ export default {
       update: 'Modificado',
       unchanged: 'Ya consta',
       error: 'Por corregir',
+      skipped: 'Omitida',
     },
-    correct:
-      'No se ha guardado nada. Corrija estas líneas en su archivo y vuelva a elegirlo.',
     nothingNew: 'Este archivo no contiene nada nuevo.',
     whichDate: '¿Qué día es el {{text}}?',
     whichDateHint:
@@ -167,11 +185,87 @@ export default {
       everyWeeks: '2 para semanas alternas',
       until: '31/12/2027',
       endsNextDay: 'sí, para un turno de noche',
+      contractHours: '35',
+      soldHours: '86',
+      monthlyPrice: '2150',
+      hourlyCost: '18,50',
+      everyMonths: '3 para cada trimestre',
+      weekOfMonth: '1 a 4, o última',
+      dayOfMonth: '15',
     },
     ignoredColumns: 'Columnas omitidas: {{names}}',
     ignoredSheets: 'Solo se lee una hoja. Omitidas: {{names}}',
+    skipReasons: {
+      hidden: 'Esta línea está oculta en el archivo.',
+      total: 'Parece un total.',
+      footnote: 'Parece una nota.',
+      chosen: 'Ha omitido esta línea.',
+      erased:
+        'Se borraron los datos de alguien con este nombre o número de empleado.',
+      outdated:
+        'La planificación ha cambiado desde entonces. Incluya esta línea para deshacer el cambio.',
+      other_agents:
+        'Hay otros agentes en estas visitas. Incluya esta línea para cambiarlas para todos.',
+      several_series:
+        'Esta línea se solapa con varias asignaciones. Cámbielas en la planificación.',
+      locked: 'Cambiaría visitas pasadas, empezadas o canceladas.',
+    },
+    access: {
+      loses_team: '{{name}} deja de dirigir {{team}}.',
+      leads_team: '{{name}} dirigirá {{team}}.',
+      joins_team: '{{name}} pasa a {{team}}.',
+      becomes_agent: '{{name}} tendrá acceso de agente.',
+      becomes_supervisor: '{{name}} tendrá acceso de supervisor.',
+      becomes_manager: '{{name}} tendrá acceso de gerente.',
+    },
+    accessTitle: 'Cambios de acceso',
+    skipLine: 'Omitir la línea {{line}}',
+    includeLine: 'Incluir la línea {{line}}',
+    skip: 'Omitir',
+    include: 'Incluir',
+    sheet: 'Hoja',
+    encoding: 'Codificación del texto',
+    encodingHint: 'Cámbiela si hay letras que se ven mal',
+    applyFrom: 'Cambios a partir del',
+    leftOut: 'Sin usar',
+    columnNumber: 'Columna {{number}}',
+    changeColumns: 'Cambiar',
+    hideColumns: 'Ocultar',
+    mappingProblems: {
+      missing_column: 'Elija la columna que contiene: {{names}}',
+      column_twice: 'Deje una sola columna para: {{names}}',
+    },
+    correct:
+      'No se ha guardado nada. Omita estas líneas, o corríjalas en su archivo y vuelva a elegirlo.',
+  },
+  dataExport: {
+    title: 'Exportar todos los datos',
+    summary: 'Todos los registros y fotos, en un ZIP',
+    lists: {
+      title: 'Personas, centros, catálogo y planificación',
+      summary: 'Archivos de Excel que se pueden volver a importar',
+    },
+    records: {
+      title: 'Todo el historial',
+      summary: 'Una hoja para horas, informes, controles y lo demás',
+    },
+    photos: {
+      title: 'Fotos',
+      summary: 'En carpetas por centro y fecha',
+    },
+    privacy:
+      'No contiene contraseñas, pero sí datos personales e instrucciones de los centros. Guárdelo en un lugar seguro.',
+    sizeHint: 'Con muchas fotos el archivo es grande: use un ordenador.',
+    download: 'Descargar el ZIP',
+    noSite: 'Sin centro',
+    steps: {
+      records: 'Reuniendo los registros…',
+      photos: 'Añadiendo fotos: {{done}} de {{total}}',
+      downloading: 'Descargando…',
+    },
   },
   fieldErrors: {
+    unknown_sheet: 'Este archivo no tiene esa hoja.',
     too_many_rows: 'Este archivo supera las 10 000 filas. Divídalo en varios.',
     workbook_too_large:
       'Este libro es demasiado grande. Copie la lista en uno nuevo.',

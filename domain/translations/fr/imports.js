@@ -29,6 +29,17 @@ export default {
       everyWeeks: 'Intervalle en semaines, Intervalle',
       until: 'Jusqu’au, Date de fin',
       endsNextDay: 'Finit le lendemain, Se termine le lendemain, Lendemain',
+      addressPart:
+        'Rue, Adresse 1, Adresse 2, Complément d’adresse, Code postal, CP, Ville, Commune, Pays',
+      description: 'Description',
+      timeRange: 'Début et fin, Horaire, Horaires, Créneau',
+      everyMonths: 'Intervalle en mois',
+      weekOfMonth: 'Semaine du mois',
+      dayOfMonth: 'Jour du mois',
+      contractHours: 'Heures par semaine, Heures hebdomadaires, Heures hebdo',
+      soldHours: 'Heures vendues par mois, Heures vendues',
+      monthlyPrice: 'Prix mensuel, Forfait mensuel',
+      hourlyCost: 'Coût horaire',
     },
     words: {
       agent:
@@ -48,11 +59,12 @@ export default {
       weekend: 'week-end, le week-end',
       and: 'et, du, le, les, chaque, tous',
       to: 'au, à',
+      total: 'total, totaux, sous-total, total général, effectif total',
+      note: 'remarque',
+      last: 'dernière, dernier',
     },
     problems: {
       required: 'Cette cellule est vide. Remplissez-la.',
-      missing_column: 'Aucune colonne ne porte ce titre.',
-      column_twice: 'Deux colonnes portent ce titre. Gardez-en une.',
       extra_cells: 'Cette ligne a plus de cellules que de titres.',
       bad_quotes: 'Un guillemet de cette ligne n’est pas fermé.',
       unknown_role: 'Écrivez agent, superviseur ou responsable.',
@@ -77,6 +89,13 @@ export default {
         'Une de ces personnes est inconnue. Vérifiez l’orthographe, ou importez-la d’abord.',
       end_not_after_start:
         'La fin doit suivre le début. Pour une nuit, écrivez oui sous « Finit le lendemain ».',
+      formula_error:
+        'La formule de cette cellule affiche une erreur. Corrigez-la ou videz la cellule.',
+      not_hours: 'Écrivez des heures comme 35 ou 17:30.',
+      not_an_amount: 'Écrivez un montant comme 1250,50.',
+      not_a_week: 'Écrivez 1, 2, 3, 4 ou dernière.',
+      one_monthly_rule:
+        'Une ligne mensuelle prend un seul jour et sa semaine, ou un jour du mois.',
     },
     kinds: {
       people: 'Personnel',
@@ -128,9 +147,8 @@ export default {
       update: 'Modifié',
       unchanged: 'Déjà présent',
       error: 'À corriger',
+      skipped: 'Ignorée',
     },
-    correct:
-      'Rien n’a été enregistré. Corrigez ces lignes dans votre fichier, puis choisissez-le de nouveau.',
     nothingNew: 'Ce fichier ne contient rien de nouveau.',
     whichDate: 'Quel jour est le {{text}} ?',
     whichDateHint:
@@ -167,11 +185,89 @@ export default {
       everyWeeks: '2 pour une semaine sur deux',
       until: '31/12/2027',
       endsNextDay: 'oui, pour une nuit',
+      contractHours: '35',
+      soldHours: '86',
+      monthlyPrice: '2150',
+      hourlyCost: '18,50',
+      everyMonths: '3 pour chaque trimestre',
+      weekOfMonth: '1 à 4, ou dernière',
+      dayOfMonth: '15',
     },
     ignoredColumns: 'Colonnes ignorées : {{names}}',
     ignoredSheets: 'Une seule feuille est lue. Ignorées : {{names}}',
+    skipReasons: {
+      hidden: 'Cette ligne est masquée dans le fichier.',
+      total: 'Cela ressemble à un total.',
+      footnote: 'Cela ressemble à une note.',
+      chosen: 'Vous avez ignoré cette ligne.',
+      erased:
+        'Les données d’une personne de ce nom ou de ce matricule ont été effacées.',
+      outdated:
+        'Le planning a changé depuis. Incluez cette ligne pour revenir en arrière.',
+      other_agents:
+        'D’autres agents sont sur ces passages. Incluez cette ligne pour les modifier pour tous.',
+      several_series:
+        'Cette ligne recoupe plusieurs affectations. Modifiez-les dans le planning.',
+      locked: 'Elle modifierait des passages passés, commencés ou annulés.',
+    },
+    access: {
+      loses_team: '{{name}} n’encadre plus {{team}}.',
+      leads_team: '{{name}} encadrera {{team}}.',
+      joins_team: '{{name}} rejoint {{team}}.',
+      becomes_agent: '{{name}} aura un accès d’agent.',
+      becomes_supervisor: '{{name}} aura un accès de superviseur.',
+      becomes_manager: '{{name}} aura un accès de responsable.',
+    },
+    accessTitle: 'Changements d’accès',
+    skipLine: 'Ignorer la ligne {{line}}',
+    includeLine: 'Inclure la ligne {{line}}',
+    skip: 'Ignorer',
+    include: 'Inclure',
+    sheet: 'Feuille',
+    encoding: 'Encodage du texte',
+    encodingHint: 'À changer si des lettres s’affichent mal',
+    applyFrom: 'Changements à partir du',
+    leftOut: 'Non utilisée',
+    columnNumber: 'Colonne {{number}}',
+    changeColumns: 'Modifier',
+    hideColumns: 'Masquer',
+    mappingProblems: {
+      missing_column: 'Choisissez la colonne qui contient : {{names}}',
+      column_twice: 'Ne gardez qu’une colonne pour : {{names}}',
+    },
+    correct:
+      'Rien n’a été enregistré. Ignorez ces lignes, ou corrigez-les dans votre fichier et choisissez-le à nouveau.',
+  },
+  dataExport: {
+    title: 'Exporter toutes les données',
+    summary: 'Toutes les données et photos, dans un ZIP',
+    lists: {
+      title: 'Personnes, sites, catalogue et planning',
+      summary: 'Des fichiers Excel à réimporter',
+    },
+    records: {
+      title: 'Tout l’historique',
+      summary:
+        'Un tableau pour les heures, les rapports, les contrôles et le reste',
+    },
+    photos: {
+      title: 'Photos',
+      summary: 'Classées par site et par date',
+    },
+    privacy:
+      'Il ne contient aucun mot de passe, mais des données personnelles et les consignes des sites. Gardez-le en lieu sûr.',
+    sizeHint:
+      'Avec beaucoup de photos, le fichier est lourd : utilisez un ordinateur.',
+    download: 'Télécharger le ZIP',
+    noSite: 'Sans site',
+    steps: {
+      records: 'Collecte des données…',
+      photos: 'Ajout des photos : {{done}} sur {{total}}',
+      downloading: 'Téléchargement…',
+    },
   },
   fieldErrors: {
+    unknown_sheet: 'Ce fichier n’a pas cette feuille.',
     too_many_rows: 'Ce fichier dépasse 10 000 lignes. Divisez-le en plusieurs.',
     workbook_too_large:
       'Ce classeur est trop volumineux. Copiez la liste dans un nouveau classeur.',

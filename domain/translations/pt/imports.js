@@ -29,6 +29,16 @@ export default {
       everyWeeks: 'Intervalo em semanas',
       until: 'Até, Data de fim',
       endsNextDay: 'Termina no dia seguinte, Dia seguinte',
+      addressPart: 'Rua, Código postal, Cidade, Localidade, Concelho, País',
+      description: 'Descrição',
+      timeRange: 'Início e fim, Horário',
+      everyMonths: 'Intervalo em meses',
+      weekOfMonth: 'Semana do mês',
+      dayOfMonth: 'Dia do mês',
+      contractHours: 'Horas por semana, Horas semanais',
+      soldHours: 'Horas vendidas por mês',
+      monthlyPrice: 'Preço mensal',
+      hourlyCost: 'Custo por hora',
     },
     words: {
       agent: 'agente, empregado de limpeza, empregada de limpeza',
@@ -46,11 +56,12 @@ export default {
       weekend: 'fim de semana, fins de semana',
       and: 'e, de, aos, às',
       to: 'a, até',
+      total: 'total, totais, total geral',
+      note: 'nota, observação, fonte',
+      last: 'última, último',
     },
     problems: {
       required: 'Esta célula está vazia. Preencha-a.',
-      missing_column: 'Nenhuma coluna tem este cabeçalho.',
-      column_twice: 'Duas colunas têm este cabeçalho. Mantenha uma.',
       extra_cells: 'Esta linha tem mais células do que cabeçalhos.',
       bad_quotes: 'Há aspas por fechar nesta linha.',
       unknown_role: 'Escreva agente, supervisor ou gestor.',
@@ -77,6 +88,13 @@ export default {
         'Uma destas pessoas não consta. Verifique a ortografia ou importe-a primeiro.',
       end_not_after_start:
         'O fim tem de ser depois do início. Para uma noite, escreva sim em «Termina no dia seguinte».',
+      formula_error:
+        'A fórmula desta célula dá um erro. Corrija-a ou esvazie a célula.',
+      not_hours: 'Escreva horas como 35 ou 17:30.',
+      not_an_amount: 'Escreva um valor como 1250,50.',
+      not_a_week: 'Escreva 1, 2, 3, 4 ou última.',
+      one_monthly_rule:
+        'Uma linha mensal leva um só dia e a sua semana, ou um dia do mês.',
     },
     kinds: {
       people: 'Pessoal',
@@ -126,9 +144,8 @@ export default {
       update: 'Alterado',
       unchanged: 'Já consta',
       error: 'Por corrigir',
+      skipped: 'Ignorada',
     },
-    correct:
-      'Nada foi guardado. Corrija estas linhas no ficheiro e volte a escolhê-lo.',
     nothingNew: 'Este ficheiro não tem nada de novo.',
     whichDate: 'Que dia é {{text}}?',
     whichDateHint:
@@ -165,11 +182,87 @@ export default {
       everyWeeks: '2 para semanas alternadas',
       until: '31/12/2027',
       endsNextDay: 'sim, para um turno da noite',
+      contractHours: '35',
+      soldHours: '86',
+      monthlyPrice: '2150',
+      hourlyCost: '18,50',
+      everyMonths: '3 para cada trimestre',
+      weekOfMonth: '1 a 4, ou última',
+      dayOfMonth: '15',
     },
     ignoredColumns: 'Colunas ignoradas: {{names}}',
     ignoredSheets: 'Só é lida uma folha. Ignoradas: {{names}}',
+    skipReasons: {
+      hidden: 'Esta linha está oculta no ficheiro.',
+      total: 'Parece um total.',
+      footnote: 'Parece uma nota.',
+      chosen: 'Ignorou esta linha.',
+      erased:
+        'Os dados de alguém com este nome ou número de colaborador foram apagados.',
+      outdated:
+        'O planeamento mudou entretanto. Inclua esta linha para desfazer a alteração.',
+      other_agents:
+        'Há outros agentes nestas visitas. Inclua esta linha para as alterar para todos.',
+      several_series:
+        'Esta linha sobrepõe-se a várias atribuições. Altere-as no planeamento.',
+      locked: 'Alteraria visitas passadas, iniciadas ou canceladas.',
+    },
+    access: {
+      loses_team: '{{name}} deixa de chefiar {{team}}.',
+      leads_team: '{{name}} vai chefiar {{team}}.',
+      joins_team: '{{name}} passa para {{team}}.',
+      becomes_agent: '{{name}} terá acesso de agente.',
+      becomes_supervisor: '{{name}} terá acesso de supervisor.',
+      becomes_manager: '{{name}} terá acesso de gestor.',
+    },
+    accessTitle: 'Alterações de acesso',
+    skipLine: 'Ignorar a linha {{line}}',
+    includeLine: 'Incluir a linha {{line}}',
+    skip: 'Ignorar',
+    include: 'Incluir',
+    sheet: 'Folha',
+    encoding: 'Codificação do texto',
+    encodingHint: 'Altere-a se houver letras erradas',
+    applyFrom: 'Alterações a partir de',
+    leftOut: 'Não usada',
+    columnNumber: 'Coluna {{number}}',
+    changeColumns: 'Alterar',
+    hideColumns: 'Ocultar',
+    mappingProblems: {
+      missing_column: 'Escolha a coluna que contém: {{names}}',
+      column_twice: 'Deixe só uma coluna para: {{names}}',
+    },
+    correct:
+      'Nada foi guardado. Ignore estas linhas, ou corrija-as no seu ficheiro e escolha-o de novo.',
+  },
+  dataExport: {
+    title: 'Exportar todos os dados',
+    summary: 'Todos os registos e fotos, num ZIP',
+    lists: {
+      title: 'Pessoas, locais, catálogo e planeamento',
+      summary: 'Ficheiros Excel que podem ser importados de novo',
+    },
+    records: {
+      title: 'Todo o histórico',
+      summary: 'Uma folha para horas, relatórios, controlos e o resto',
+    },
+    photos: {
+      title: 'Fotos',
+      summary: 'Em pastas por local e data',
+    },
+    privacy:
+      'Não contém palavras-passe, mas contém dados pessoais e instruções dos locais. Guarde-o em segurança.',
+    sizeHint: 'Com muitas fotos o ficheiro é grande: use um computador.',
+    download: 'Transferir o ZIP',
+    noSite: 'Sem local',
+    steps: {
+      records: 'A reunir os registos…',
+      photos: 'A juntar fotos: {{done}} de {{total}}',
+      downloading: 'A transferir…',
+    },
   },
   fieldErrors: {
+    unknown_sheet: 'Este ficheiro não tem essa folha.',
     too_many_rows:
       'Este ficheiro tem mais de 10 000 linhas. Divida-o em vários.',
     workbook_too_large:

@@ -149,6 +149,12 @@ export const AdminScreen = ({ navigation }) => {
     subtitle: t('imports.summary'),
     onPress: () => navigation.navigate('Import', { kind: 'people' }),
   };
+  const exportRow = {
+    icon: 'database-export-outline',
+    title: t('dataExport.title'),
+    subtitle: t('dataExport.summary'),
+    onPress: () => navigation.navigate('Export'),
+  };
 
   return (
     <Screen title={t('menu.Admin')} isFullWidth>
@@ -168,7 +174,7 @@ export const AdminScreen = ({ navigation }) => {
       />
       <Group
         title={t('admin.groups.data')}
-        rows={[clientReportsRow, importRow, buildRow('deletions')]}
+        rows={[clientReportsRow, importRow, exportRow, buildRow('deletions')]}
       />
     </Screen>
   );

@@ -1,9 +1,10 @@
 import { MOST_BYTES } from '@tidyround/domain/imports/kinds';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { pollProgress } from '../../API/pollProgress.js';
 import { useServices, useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
+import { toggled } from '../../Controls/Sheets/PickerSheet.js';
 import { useWordFailure } from '../../Hooks/useFailure.js';
 
 // Making ten thousand passwords takes minutes.
@@ -15,8 +16,9 @@ const importAnswer = z.looseObject({
 });
 
 /** Sends the file, and asks the server how far it is until the answer comes. */
-const sendWithProgress = (api, { kind, file, params }, onProgress) => {
+const sendWithProgress = (api, { kind, file, options, params }, onProgress) => {
   const body = new FormData();
+  body.append('options', JSON.stringify(options));
   body.append('file', file.part);
   return pollProgress(
     { api, path: '/imports/progress', onProgress },
@@ -34,6 +36,19 @@ const sendWithProgress = (api, { kind, file, params }, onProgress) => {
   );
 };
 
+/** Returns the `skipLines` and `includeLines` that reverse whether a row is skipped. */
+const toggleLine = (
+  { skipLines = [], includeLines = [] },
+  { line, reason },
+) => {
+  const isAutomatic = reason
+    ? reason !== 'chosen'
+    : includeLines.includes(line);
+  return isAutomatic
+    ? { includeLines: toggled(includeLines, line) }
+    : { skipLines: toggled(skipLines, line) };
+};
+
 /** One file's way from the picker, through its preview, to being saved. */
 export const useImport = kind => {
   const { t } = useTranslation();
@@ -41,6 +56,9 @@ export const useImport = kind => {
   const { files } = useServices();
   const wordFailure = useWordFailure();
   const [job, setJob] = useState({});
+  // The corrections that the preview does not show yet.
+  const [pendingOptions, setPendingOptions] = useState(null);
+  const requestCount = useRef(0);
   const [progress, setProgress] = useState(null);
   const [failure, setFailure] = useState(null);
 
@@ -51,16 +69,36 @@ export const useImport = kind => {
         : wordFailure(error),
     );
 
-  const send = async ({ file, dateOrder }, commit) => {
+  const send = async (
+    { file, dateOrder, options },
+    { commit, isRefresh } = {},
+  ) => {
+    const requestNumber = ++requestCount.current;
+    const isLatest = () => requestNumber === requestCount.current;
+    const showProgress = value => isRefresh || setProgress(value);
     setFailure(null);
-    setProgress({ step: 'sending', done: 0, total: 1 });
+    showProgress({ step: 'sending', done: 0, total: 1 });
     await sendWithProgress(
       api,
-      { kind, file, params: { commit, dateOrder } },
-      setProgress,
-    ).then(result => setJob({ file, dateOrder, result }), fail);
+      { kind, file, options, params: { commit, dateOrder } },
+      showProgress,
+    ).then(
+      result => isLatest() && setJob({ file, dateOrder, options, result }),
+      error => isLatest() && fail(error),
+    );
+    if (!isLatest()) return;
     setProgress(null);
+    setPendingOptions(null);
   };
+
+  const refreshPreview = nextOptions => {
+    setPendingOptions(nextOptions);
+    return send({ ...job, options: nextOptions }, { isRefresh: true });
+  };
+
+  const latestOptions = pendingOptions ?? job.options;
+  const changeOptions = changes =>
+    refreshPreview({ ...latestOptions, ...changes });
 
   const choose = async () => {
     const file = await files.pickSpreadsheet().catch(fail);
@@ -68,15 +106,21 @@ export const useImport = kind => {
     setJob({});
     if (file.size > MOST_BYTES) setFailure(t('imports.tooLarge'));
     else if (file.size === 0) setFailure(t('fieldErrors.empty_file'));
-    else await send({ file });
+    else await send({ file, options: {} });
   };
 
   return {
     ...job,
+    options: latestOptions,
+    isRefreshing: Boolean(pendingOptions),
     progress,
     failure,
     choose,
     settleDates: dateOrder => send({ ...job, dateOrder }),
-    commit: () => send(job, true),
+    changeOptions,
+    // Another sheet has other columns and lines.
+    changeSheet: sheet => refreshPreview({ sheet }),
+    toggleRow: row => changeOptions(toggleLine(latestOptions, row)),
+    commit: () => send(job, { commit: true }),
   };
 };

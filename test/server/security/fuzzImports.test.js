@@ -22,6 +22,7 @@ const ROW_BUILDERS = {
     'a@example.com',
     '',
     'fr',
+    '35',
   ],
   sites: index => [
     `Depot ${index}`,
@@ -30,6 +31,9 @@ const ROW_BUILDERS = {
     'Hall',
     'Mop;Dust',
     'Code 4711',
+    '86',
+    '2150',
+    '18.50',
   ],
   catalogue: index => [`Gloves ${index}`, 'box'],
   planning: () => [
@@ -43,6 +47,9 @@ const ROW_BUILDERS = {
     '1',
     '2027-04-01',
     'no',
+    '',
+    '',
+    '',
   ],
 };
 

@@ -71,6 +71,7 @@ const TENANT_TABLES = [
   ...Object.keys(WRITERS_BY_TABLE),
   ...['payroll_changes', 'payroll_lines', 'payroll_snapshots'],
   ...['clocks', 'idempotency_keys', 'logos', 'no_start_alerts', 'removals'],
+  ...['erased_names', 'import_mappings'],
 ];
 
 /** A tenant with a row in every table. `ids` holds the agent's record by table. */
@@ -100,6 +101,11 @@ const createPopulatedTenant = async server => {
     [tenant.orgId, '2001-01', tenant.manager.id],
   );
   await server.pool.query(`insert into logos values ($1, '')`, [tenant.orgId]);
+  await server.pool.query(
+    `with name as (insert into erased_names values ($1, ''))
+     insert into import_mappings values ($1, 'people', '', '{}')`,
+    [tenant.orgId],
+  );
   return { ...tenant, ids };
 };
 

@@ -165,6 +165,8 @@ export const VIEW_OPERATIONS = {
   'GET /public-holidays': () => ({
     query: { year: 2027, country: 'FR', region: '57' },
   }),
+  'GET /export': () => ({}),
+  'GET /export/progress': () => ({}),
   'GET /imports/progress': () => ({}),
   'GET /imports/:kind/template': () => ({
     id: 'people',

@@ -9,6 +9,7 @@ const LOOKS = {
   create: { icon: 'plus', tone: 'good' },
   update: { icon: 'pencil-outline', tone: 'warning' },
   unchanged: { icon: 'equal', tone: 'brand' },
+  skipped: { icon: 'minus-circle-outline', tone: 'warning' },
 };
 
 /** What importing does with a row. */

@@ -2,11 +2,12 @@ import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { useMemo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
-import { Column } from '../../../Controls/Layout.js';
+import { Column, Line } from '../../../Controls/Layout.js';
 import { List } from '../../../Controls/Lists/List.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
+import { SkipButton } from '../Controls/SkipButton.js';
 
-export const ErrorList = ({ result: { rows, errors }, header }) => {
+export const ErrorList = ({ rows, errors, header, onToggle }) => {
   const { t } = useTranslation();
   const items = useMemo(() => {
     const valuesByLine = new Map(
@@ -32,17 +33,20 @@ export const ErrorList = ({ result: { rows, errors }, header }) => {
 
   const renderCard = error => (
     <Card>
-      <Column gap={2}>
-        <Text variant="title">
-          {joinLabels(`${t('imports.line')} ${error.line}`, columnOf(error))}
-        </Text>
-        {Boolean(error.value) && (
-          <Text tone="muted" numberOfLines={2}>
-            {error.value}
+      <Line>
+        <Column fill gap={2}>
+          <Text variant="title">
+            {joinLabels(`${t('imports.line')} ${error.line}`, columnOf(error))}
           </Text>
-        )}
-        {problemOf(error)}
-      </Column>
+          {Boolean(error.value) && (
+            <Text tone="muted" numberOfLines={2}>
+              {error.value}
+            </Text>
+          )}
+          {problemOf(error)}
+        </Column>
+        <SkipButton row={error} onToggle={onToggle} />
+      </Line>
     </Card>
   );
 
@@ -51,6 +55,11 @@ export const ErrorList = ({ result: { rows, errors }, header }) => {
     { title: t('imports.column'), isMain: true, render: columnOf },
     { title: t('imports.inFile'), render: ({ value }) => value },
     { title: t('imports.problem'), flex: 3, render: problemOf },
+    {
+      width: 112,
+      hasButtons: true,
+      render: error => <SkipButton row={error} onToggle={onToggle} />,
+    },
   ];
 
   return (

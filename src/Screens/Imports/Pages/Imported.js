@@ -10,6 +10,7 @@ import { useOpen } from '../../../Navigation/useOpen.js';
 import { SlipsButton } from '../../Admin/People/Slips.js';
 import { SUBJECTS } from '../../Admin/subjects.js';
 import { ActionCounts } from '../Controls/ActionChip.js';
+import { LostSlips } from '../Controls/LostSlips.js';
 
 export const Imported = ({ kind, result: { rows, slips } }) => {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ export const Imported = ({ kind, result: { rows, slips } }) => {
           <SlipsButton slips={slips} />
         </Section>
       )}
+      {count === 0 && <LostSlips rows={rows} />}
     </Screen>
   );
 };

@@ -4,46 +4,68 @@ import { addDays, mondayOf } from '@tidyround/domain/time/dates';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
+import { Column, Line } from '../../../Controls/Layout.js';
 import { List } from '../../../Controls/Lists/List.js';
 import { Row } from '../../../Controls/Row.js';
+import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { Facts } from '../../Admin/Controls/Facts.js';
+import { useMoney } from '../../Contracts/useMoney.js';
 import { ActionChip } from '../Controls/ActionChip.js';
+import { SkipButton } from '../Controls/SkipButton.js';
 
 const FLEX = { site: 1.3, agents: 1.5, start: 0.6, end: 0.6, endsNextDay: 0.8 };
 
-// The sidebar, the page margins, and the line and action columns.
-const RESERVED_WIDTH = 500;
+// The sidebar, the page margins, and the line, action and button columns.
+const RESERVED_WIDTH = 612;
 const MIN_COLUMN_WIDTH = 90;
 
 const useCellText = () => {
   const { t } = useTranslation();
   const format = useFormat();
+  const formatMoney = useMoney();
+  const monday = mondayOf(useToday());
+  const formatHours = minutes => format.number(minutes / 60);
   const fullDate = date => format.date(date, 'full');
   const writers = {
     role: role => t(`roles.${role}`),
     language: language => LANGUAGE_NAMES[language],
     date: fullDate,
     until: fullDate,
-    days: (days, { date }) =>
+    days: days =>
       days
-        .map(day =>
-          format.date(addDays(mondayOf(date), day - 1), 'weekdayName'),
-        )
+        .map(day => format.date(addDays(monday, day - 1), 'weekdayName'))
         .join(' '),
     endsNextDay: isSo => (isSo ? t('imports.yes') : ''),
+    weekOfMonth: week =>
+      week > 0 ? week : t('imports.words.last').split(',')[0],
+    contractHours: formatHours,
+    soldHours: formatHours,
+    monthlyPrice: formatMoney,
+    hourlyCost: formatMoney,
   };
-  return ({ values, replaces }, column) =>
-    [replaces?.[column], values[column]]
-      .filter(value => value !== undefined)
-      .map(value => (writers[column] ?? String)(value, values))
-      .join(' → ');
+  return ({ values, replaces = {} }, column) => {
+    const formatValue = (value = null) =>
+      value === null ? '–' : (writers[column] ?? String)(value);
+    if (column in replaces) {
+      return [replaces[column], values[column]].map(formatValue).join(' → ');
+    }
+    return column in values ? formatValue(values[column]) : '';
+  };
+};
+
+const SkipReason = ({ row: { reason } }) => {
+  const { t } = useTranslation();
+  return reason ? (
+    <Text variant="secondary">{t(`imports.skipReasons.${reason}`)}</Text>
+  ) : null;
 };
 
 /** The rows as they were understood, so that a misread shows before it is saved. */
-export const RowList = ({ kind, rows, header }) => {
+export const RowList = ({ kind, rows, header, onToggle }) => {
   const { t } = useTranslation();
   const textOf = useCellText();
   const items = useMemo(
@@ -51,7 +73,9 @@ export const RowList = ({ kind, rows, header }) => {
     [rows],
   );
   const filledColumns = IMPORT_KINDS[kind].columns.filter(column =>
-    rows.some(({ values }) => column in values),
+    rows.some(
+      ({ values, replaces = {} }) => column in values || column in replaces,
+    ),
   );
   const [main, ...others] = filledColumns;
   const { width } = useWindowDimensions();
@@ -63,7 +87,8 @@ export const RowList = ({ kind, rows, header }) => {
       <Row
         title={textOf(row, main)}
         subtitle={`${t('imports.line')} ${row.line}`}
-        aside={<ActionChip action={row.action} />}
+        status={<ActionChip action={row.action} />}
+        action={!row.reason && <SkipButton row={row} onToggle={onToggle} />}
       />
       <Facts
         facts={others.map(column => [
@@ -71,6 +96,14 @@ export const RowList = ({ kind, rows, header }) => {
           textOf(row, column),
         ])}
       />
+      {row.reason && (
+        <Line>
+          <Column fill>
+            <SkipReason row={row} />
+          </Column>
+          <SkipButton row={row} onToggle={onToggle} />
+        </Line>
+      )}
     </Card>
   );
 
@@ -82,7 +115,22 @@ export const RowList = ({ kind, rows, header }) => {
       flex: FLEX[column],
       render: row => textOf(row, column),
     })),
-    { width: 140, render: ({ action }) => <ActionChip action={action} /> },
+    {
+      width: rows.some(({ reason }) => reason) ? 240 : 140,
+      render: row => (
+        <Column gap={4}>
+          <Line>
+            <ActionChip action={row.action} />
+          </Line>
+          <SkipReason row={row} />
+        </Column>
+      ),
+    },
+    {
+      width: 112,
+      hasButtons: true,
+      render: row => <SkipButton row={row} onToggle={onToggle} />,
+    },
   ];
 
   return (

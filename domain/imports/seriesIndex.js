@@ -1,0 +1,63 @@
+import { findOverlappingVisit } from '../planning/overlaps.js';
+import { isOneOff } from '../planning/parts.js';
+import { isRepeating } from '../planning/visits.js';
+
+/** A row with nobody on it matches any crew: its series may have been staffed since. */
+const sharesAgent = ({ agentIds }, part) =>
+  agentIds.length === 0 ||
+  agentIds.some(
+    id => part.agentIds.includes(id) || part.formerAgentIds.includes(id),
+  );
+
+const wasNeverStaffed = ({ agentIds, formerAgentIds }) =>
+  agentIds.length + formerAgentIds.length === 0;
+
+const overlaps = (plan, version) =>
+  plan.sectorId === version.sectorId &&
+  findOverlappingVisit(plan, { ...version, skippedDates: [] });
+
+/** Returns `part` with each combination of the slots and schedules that it has had. */
+export const listVersions = part =>
+  [{}, ...part.formerSlots].flatMap(slot =>
+    [{}, ...part.formerSchedules].map(schedule => ({
+      ...part,
+      ...slot,
+      ...schedule,
+    })),
+  );
+
+const getDayKey = ({ sectorId, date }) => `${sectorId} ${date}`;
+
+/** Finds the assignments that a planning row may describe. */
+export const createSeriesIndex = records => {
+  const seriesIdsByKey = new Map();
+
+  // One-offs are indexed by date, so that a long roster is not compared pairwise.
+  const add = part => {
+    for (const version of listVersions(part)) {
+      const key = isOneOff(part) ? getDayKey(version) : version.sectorId;
+      if (!seriesIdsByKey.has(key)) seriesIdsByKey.set(key, new Set());
+      seriesIdsByKey.get(key).add(part.seriesId);
+    }
+  };
+  records.all('assignments').forEach(add);
+
+  /** Returns one part of each series of the same agents that overlaps `plan`, or once did. */
+  const findOverlapping = plan => {
+    const parts = [plan.sectorId, getDayKey(plan)]
+      .flatMap(key => [...(seriesIdsByKey.get(key) ?? [])])
+      .flatMap(seriesId => records.where('assignments', { seriesId }))
+      .filter(part => isRepeating(part) || isOneOff(part));
+    const ownParts = parts.filter(part => sharesAgent(plan, part));
+    const matches =
+      [
+        ownParts.filter(part =>
+          listVersions(part).some(version => overlaps(plan, version)),
+        ),
+        parts.filter(part => wasNeverStaffed(part) && overlaps(plan, part)),
+      ].find(found => found.length > 0) ?? [];
+    return [...new Map(matches.map(part => [part.seriesId, part])).values()];
+  };
+
+  return { add, findOverlapping };
+};

@@ -1,0 +1,126 @@
+import { unzipSync } from 'fflate';
+import Papa from 'papaparse';
+import { expect } from 'vitest';
+import { createWithPhoto } from '../support/clientDocuments.js';
+import { createFirstManager } from '../support/company.js';
+import { test } from '../support/fixtures.js';
+import { csv, importFile } from '../support/imports.js';
+
+const downloadExport = async manager =>
+  unzipSync(await manager.read('/export'));
+
+const readText = bytes => Buffer.from(bytes).toString();
+
+const readCsv = bytes =>
+  Papa.parse(readText(bytes), { header: true, skipEmptyLines: true }).data;
+
+test('people, sites, catalogue and planning import into an empty organisation', async ({
+  server,
+  company: { manager, supervisor, south },
+}) => {
+  await manager.edit('teams', south.id, { supervisorId: supervisor.id });
+  await importFile(
+    manager,
+    'people',
+    csv('name,hours a week', 'Awa Diallo,17.5'),
+  );
+  await importFile(manager, 'catalogue', csv('item,unit', '=Bleach,can'));
+  await importFile(
+    manager,
+    'planning',
+    csv(
+      'site,sector,agents,date,start,end,days,weeks apart,week of the month',
+      'Harbour Point,Floor 2 offices,Awa Diallo;Jo Okafor,2027-02-22,6,8,Mon Tue,2,',
+      'Harbour Point,,,2027-02-01,9,10,Fri,,last',
+    ),
+  );
+  const series = (await manager.list('assignments')).find(
+    ({ weeklyRepeat }) => weeklyRepeat,
+  );
+  await manager.edit('assignments', series.id, {
+    scope: 'day',
+    on: '2027-03-09',
+    newId: crypto.randomUUID(),
+    start: '07:00',
+  });
+  const files = await downloadExport(manager);
+  const owner = await createFirstManager(server);
+
+  for (const [index, name] of [
+    'People',
+    'Sites',
+    'Catalogue',
+    'Planning',
+  ].entries()) {
+    const { errors } = await importFile(
+      owner,
+      name.toLowerCase(),
+      files[`${index + 1} ${name}.xlsx`],
+    );
+    expect(errors).toEqual([]);
+  }
+
+  const { items } = await owner.read('/visits?from=2027-03-01&to=2027-03-31');
+  expect(
+    items.map(({ startsAt, agentIds }) => [
+      startsAt.slice(5, 13),
+      agentIds.length,
+    ]),
+  ).toEqual([
+    ['03-08T05', 2],
+    ['03-09T06', 2],
+    ['03-22T05', 2],
+    ['03-23T05', 2],
+    ['03-26T08', 0],
+  ]);
+  const [firstTeam, secondTeam] = await owner.list('teams');
+  expect([firstTeam.supervisorId, secondTeam.supervisorId]).toEqual([
+    expect.any(String),
+    firstTeam.supervisorId,
+  ]);
+  expect(await owner.list('work-contracts')).toMatchObject([
+    { weeklyMin: 1050 },
+  ]);
+  expect(await owner.list('catalogue-items')).toMatchObject([
+    { name: '=Bleach', unit: 'can' },
+  ]);
+});
+
+test('photos are filed by site and date', async ({
+  company: { manager, agent, site },
+}) => {
+  await createWithPhoto(agent, 'reports', {
+    siteId: site.id,
+    title: 'Leak',
+    body: 'Hall',
+  });
+  const [photo] = await manager.list('photos');
+  const paths = Object.keys(await downloadExport(manager));
+  expect(paths.filter(path => path.startsWith('photos/'))).toEqual([
+    `photos/Harbour Point/2027-03-04/${photo.id}.jpg`,
+  ]);
+});
+
+test('a kind of record with several pages is whole, and no cell is a formula', async ({
+  company: { manager },
+}) => {
+  const names = Array.from({ length: 1001 }, (_, index) => `=Item ${index}`);
+  await importFile(manager, 'catalogue', csv('item', ...names));
+  const rows = readCsv(
+    (await downloadExport(manager))['records/catalogue_items.csv'],
+  );
+  expect(rows.map(({ name }) => name).sort()).toEqual(
+    names.map(name => `'${name}`).sort(),
+  );
+});
+
+test('no push token, password hash or site code is exported', async ({
+  company: { manager, agent },
+}) => {
+  await agent.edit('users', agent.id, { pushTokens: ['device-token'] });
+  const files = await downloadExport(manager);
+  const text = Object.values(files).map(readText).join();
+  expect(text).toContain(agent.login);
+  expect(text).not.toMatch(/device-token|argon2/);
+  expect(Object.keys(files)).not.toContain('records/site_codes.csv');
+});
