@@ -87,7 +87,11 @@ export const createRehearsal = (
     for (const field of Object.keys(changes)) {
       const column = columnOf(command.entity, field);
       if (column in row.values && record[field]?.length > 0) {
-        annotate({ replaces: { [column]: record[field] } });
+        const value =
+          field === 'teamId'
+            ? records.get('teams', record.teamId).name
+            : record[field];
+        annotate({ replaces: { [column]: value } });
       }
     }
     return write(command, record.id, { ...changes, base: record });

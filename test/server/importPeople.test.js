@@ -129,6 +129,7 @@ test('people match on staff number, then login, then name, and empty cells erase
   );
   expect(actionsOf(answer)).toEqual(['update', 'update', 'update', 'create']);
   expect(answer.rows[0].replaces).toEqual({ name: 'Awa Diallo' });
+  expect(answer.rows[1].replaces.team).toBe('North team');
   expect(await userNamed(manager, 'Awa Martin')).toMatchObject({
     id: agent.id,
     teamId: agent.teamId,

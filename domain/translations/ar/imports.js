@@ -213,6 +213,8 @@ export default {
       becomes_supervisor: 'منح {{name}} صلاحيات مشرف.',
       becomes_manager: 'منح {{name}} صلاحيات مدير.',
     },
+    noValue: '(فارغ)',
+    change: '{{before}} ← {{after}}',
     accessTitle: 'تغييرات الصلاحيات',
     skipLine: 'تخطّي السطر {{line}}',
     includeLine: 'إدراج السطر {{line}}',

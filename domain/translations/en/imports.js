@@ -216,6 +216,8 @@ export default {
       becomes_supervisor: '{{name}} will have a supervisor’s access.',
       becomes_manager: '{{name}} will have a manager’s access.',
     },
+    noValue: '(empty)',
+    change: '{{before}} → {{after}}',
     accessTitle: 'Changes of access',
     skipLine: 'Skip line {{line}}',
     includeLine: 'Include line {{line}}',

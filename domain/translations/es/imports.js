@@ -218,6 +218,8 @@ export default {
       becomes_supervisor: '{{name}} tendrá acceso de supervisor.',
       becomes_manager: '{{name}} tendrá acceso de gerente.',
     },
+    noValue: '(vacío)',
+    change: '{{before}} → {{after}}',
     accessTitle: 'Cambios de acceso',
     skipLine: 'Omitir la línea {{line}}',
     includeLine: 'Incluir la línea {{line}}',

@@ -218,6 +218,8 @@ export default {
       becomes_supervisor: '{{name}} aura un accès de superviseur.',
       becomes_manager: '{{name}} aura un accès de responsable.',
     },
+    noValue: '(vide)',
+    change: '{{before}} → {{after}}',
     accessTitle: 'Changements d’accès',
     skipLine: 'Ignorer la ligne {{line}}',
     includeLine: 'Inclure la ligne {{line}}',

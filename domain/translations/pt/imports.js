@@ -215,6 +215,8 @@ export default {
       becomes_supervisor: '{{name}} terá acesso de supervisor.',
       becomes_manager: '{{name}} terá acesso de gestor.',
     },
+    noValue: '(vazio)',
+    change: '{{before}} → {{after}}',
     accessTitle: 'Alterações de acesso',
     skipLine: 'Ignorar a linha {{line}}',
     includeLine: 'Incluir a linha {{line}}',

@@ -49,9 +49,14 @@ const useCellText = () => {
   };
   return ({ values, replaces = {} }, column) => {
     const formatValue = (value = null) =>
-      value === null ? '–' : (writers[column] ?? String)(value);
+      value === null
+        ? t('imports.noValue')
+        : (writers[column] ?? String)(value);
     if (column in replaces) {
-      return [replaces[column], values[column]].map(formatValue).join(' → ');
+      return t('imports.change', {
+        before: formatValue(replaces[column]),
+        after: formatValue(values[column]),
+      });
     }
     return column in values ? formatValue(values[column]) : '';
   };
