@@ -28,24 +28,37 @@ export const listVersions = part =>
 
 const getDayKey = ({ sectorId, date }) => `${sectorId} ${date}`;
 
+const ANY_CREW = 'any';
+const NO_CREW = 'none';
+
 /** Finds the assignments that a planning row may describe. */
 export const createSeriesIndex = records => {
   const seriesIdsByKey = new Map();
 
-  // One-offs are indexed by date, so that a long roster is not compared pairwise.
+  // Indexed by agent, and one-offs by date, so that a long roster is not compared pairwise.
   const add = part => {
+    const crewKeys = wasNeverStaffed(part)
+      ? [NO_CREW]
+      : [...part.agentIds, ...part.formerAgentIds];
     for (const version of listVersions(part)) {
-      const key = isOneOff(part) ? getDayKey(version) : version.sectorId;
-      if (!seriesIdsByKey.has(key)) seriesIdsByKey.set(key, new Set());
-      seriesIdsByKey.get(key).add(part.seriesId);
+      const sectorKey = isOneOff(part) ? getDayKey(version) : version.sectorId;
+      for (const crewKey of [ANY_CREW, ...crewKeys]) {
+        const key = `${sectorKey} ${crewKey}`;
+        if (!seriesIdsByKey.has(key)) seriesIdsByKey.set(key, new Set());
+        seriesIdsByKey.get(key).add(part.seriesId);
+      }
     }
   };
   records.all('assignments').forEach(add);
 
   /** Returns one part of each series of the same agents that overlaps `plan`, or once did. */
   const findOverlapping = plan => {
-    const parts = [plan.sectorId, getDayKey(plan)]
-      .flatMap(key => [...(seriesIdsByKey.get(key) ?? [])])
+    const crewKeys =
+      plan.agentIds.length > 0 ? [...plan.agentIds, NO_CREW] : [ANY_CREW];
+    const seriesIds = [plan.sectorId, getDayKey(plan)]
+      .flatMap(sectorKey => crewKeys.map(crewKey => `${sectorKey} ${crewKey}`))
+      .flatMap(key => [...(seriesIdsByKey.get(key) ?? [])]);
+    const parts = [...new Set(seriesIds)]
       .flatMap(seriesId => records.where('assignments', { seriesId }))
       .filter(part => isRepeating(part) || isOneOff(part));
     const ownParts = parts.filter(part => sharesAgent(plan, part));
