@@ -5,7 +5,7 @@ import { test } from './security/fixtures.js';
 import { DELIVERY_ROUTES, listRoutes } from './security/inspection.js';
 
 const PERIOD = 'from=2027-03-01&to=2027-03-31';
-const UPLOAD_PATHS = ['/photos', '/imports/people'];
+const UPLOAD_PATHS = ['/logo', '/photos', '/imports/people'];
 
 /** Every registered route as `{ name, method, path }`, with its parameters filled in. */
 const listRequests = ({ app }) =>
