@@ -14,17 +14,20 @@ import { reportError } from './crashReports.js';
 
 const MONDAY = 1;
 
-// The pickers deal in instants of the phone's zone, and we in what its clock
-// shows. A date stands at noon, and a time on a day with no clock change.
+// The pickers exchange instants. Both sides convert them in UTC, because Hermes
+// and the system can disagree about the device's offset on a given date.
+const TIME_ZONE = 'UTC';
+
 const WALL_CLOCK = {
   date: { format: 'YYYY-MM-DD', complete: date => `${date}T12:00` },
   time: { format: 'HH:mm', complete: time => `2001-01-10T${time}` },
 };
 
 const toPicker = (mode, value) =>
-  moment(WALL_CLOCK[mode].complete(value)).toDate();
+  moment.utc(WALL_CLOCK[mode].complete(value)).toDate();
 
-const fromPicker = (mode, date) => moment(date).format(WALL_CLOCK[mode].format);
+const fromPicker = (mode, date) =>
+  moment.utc(date).format(WALL_CLOCK[mode].format);
 
 const IosSheet = ({ mode, label, start, colorScheme, onChange, onClose }) => {
   const { t, i18n } = useTranslation();
@@ -41,6 +44,7 @@ const IosSheet = ({ mode, label, start, colorScheme, onChange, onClose }) => {
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={toPicker(mode, value)}
+        timeZoneName={TIME_ZONE}
         onValueChange={(event, date) => setValue(fromPicker(mode, date))}
         // This region has weeks from Monday and 24 hours, as the rest of the app does.
         locale={`${i18n.language}_GB`}
@@ -64,6 +68,7 @@ export const DateTimeInput = ({ value, text, icon, style, ...field }) => {
     return DateTimePickerAndroid.open({
       mode,
       value: toPicker(mode, start),
+      timeZoneName: TIME_ZONE,
       is24Hour: true,
       firstDayOfWeek: MONDAY,
       onValueChange: (event, date) => onChange(fromPicker(mode, date)),

@@ -1,4 +1,8 @@
-import { CachesDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  mkdir,
+  moveFile,
+} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   keepLocalCopy,
@@ -6,7 +10,8 @@ import {
   types,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import { removeIfThere, uriOfPath, writeBytes } from './disk.js';
+import uuid from 'react-native-uuid';
+import { pathOfUri, removeIfThere, uriOfPath, writeBytes } from './disk.js';
 
 // Android lets other apps read from the cache only.
 const SHARED = `${CachesDirectoryPath}/shared`;
@@ -18,6 +23,16 @@ const noneIfCancelled = error => {
 
 /** The receiving app may read a file long after the sheet has closed, so they stay until sign-out. */
 export const clearSharedFiles = () => removeIfThere(SHARED);
+
+/** Moves a picked file to where `clearSharedFiles` deletes it, and returns its new URI. */
+const moveToShared = async uri => {
+  const sourcePath = pathOfUri(uri);
+  const directory = `${SHARED}/${uuid.v4()}`;
+  const targetPath = `${directory}/${sourcePath.split('/').at(-1)}`;
+  await mkdir(directory);
+  await moveFile(sourcePath, targetPath);
+  return uriOfPath(targetPath);
+};
 
 const pickFile = async acceptedTypes => {
   const [file] = await pick({ type: acceptedTypes }).catch(noneIfCancelled);
@@ -31,8 +46,9 @@ const pickFile = async acceptedTypes => {
   });
   if (copy.status !== 'success') throw new Error(copy.copyError);
 
+  const uri = await moveToShared(copy.localUri);
   const type = file.type ?? 'application/octet-stream';
-  return { name, size: file.size, part: { uri: copy.localUri, name, type } };
+  return { name, size: file.size, part: { uri, name, type } };
 };
 
 export const files = {

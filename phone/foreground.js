@@ -7,3 +7,13 @@ export const onForeground = listener => {
   });
   return () => subscription.remove();
 };
+
+let changeCount = 0;
+AppState.addEventListener('change', () => {
+  changeCount += 1;
+});
+
+export const appState = {
+  isInBackground: () => AppState.currentState === 'background',
+  getChangeCount: () => changeCount,
+};

@@ -1,6 +1,7 @@
 import {
   CachesDirectoryPath,
   TemporaryDirectoryPath,
+  readDir,
 } from '@dr.pogodin/react-native-fs';
 import { PHOTO_LONG_SIDE } from '@tidyround/domain/photos/encoding';
 import { Mutex } from 'async-mutex';
@@ -11,6 +12,8 @@ import { reportError } from './crashReports.js';
 import { pathOfUri, removeIfThere } from './disk.js';
 import { keepPhoto } from './photoFiles.js';
 import { shrink } from './shrink.js';
+
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 const OPTIONS = {
   mediaType: 'photo',
@@ -40,14 +43,26 @@ const isTemporary = path =>
     path.includes(folder.replace(/^\/private/, '')),
   );
 
+// Android's picker copies each gallery photo twice, and reports only one copy.
+const listCachedCopies = async () =>
+  (await readDir(CachesDirectoryPath))
+    .filter(({ name }) => name.startsWith(ANDROID_COPY_PREFIX))
+    .map(({ path }) => path);
+
+const listReportedCopies = assets =>
+  assets
+    .map(({ uri }) => uri)
+    .filter(uri => uri && isTemporary(uri))
+    .map(pathOfUri);
+
 /** The picker's copies are large, and say where they were taken. The gallery's own files stay. */
-const removeCopies = assets =>
-  Promise.all(
-    assets
-      .flatMap(({ uri = '', originalPath = '' }) => [uri, originalPath])
-      .filter(isTemporary)
-      .map(uri => removeIfThere(pathOfUri(uri)).catch(reportError)),
-  );
+const removeCopies = async assets => {
+  const paths =
+    Platform.OS === 'android'
+      ? await listCachedCopies()
+      : listReportedCopies(assets);
+  await Promise.all(paths.map(removeIfThere));
+};
 
 const keepAll = async (assets, { limit, newId }) => {
   const ids = [];
@@ -70,7 +85,9 @@ const pick = async ({ source, limit, newId, onSelect }) => {
     : launchImageLibrary({ ...OPTIONS, selectionLimit: limit }));
   if (errorCode) return { ids: [], problem: problemOf(errorCode, source) };
   onSelect?.(assets.length);
-  return keepAll(assets, { limit, newId }).finally(() => removeCopies(assets));
+  return keepAll(assets, { limit, newId }).finally(() =>
+    removeCopies(assets).catch(reportError),
+  );
 };
 
 // A second launch would take over the first one's answer.

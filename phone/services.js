@@ -7,6 +7,7 @@ import { connectivity } from './connectivity.js';
 import { reportError } from './crashReports.js';
 import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
+import { appState } from './foreground.js';
 import { KeyboardArea, KeyboardScroll } from './Keyboard.js';
 import { notifier } from './notifier.js';
 import { photoFiles } from './photoFiles.js';
@@ -23,6 +24,7 @@ export const services = {
   storage: createAsyncStorage('tidyround'),
   secrets,
   connectivity,
+  appState,
   photos: { ...photoFiles, pick: pickPhotos },
   files,
   notifier,

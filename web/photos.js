@@ -2,11 +2,12 @@ import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
 } from '@tidyround/domain/photos/encoding';
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
 import { chooseFiles } from './files.js';
+import { createReopeningStore } from './reopeningStore.js';
 import { viewedPhotos } from './viewedPhotos.js';
 
-const kept = createStore('tidyround-kept-photos', 'files');
+const kept = createReopeningStore('tidyround-kept-photos', 'files');
 const addresses = new Map();
 
 const forgetAddress = name => {

@@ -1,12 +1,12 @@
 import {
-  createStore,
   delMany,
   keys as listKeys,
   promisifyRequest,
   setMany,
 } from 'idb-keyval';
+import { createReopeningStore } from './reopeningStore.js';
 
-const database = createStore('tidyround', 'entries');
+const database = createReopeningStore('tidyround', 'entries');
 
 // The keys of one call share a prefix, so one range replaces a request for each.
 const getMany = keys =>

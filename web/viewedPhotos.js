@@ -1,11 +1,12 @@
-import { clear, createStore, delMany, entries, get, set } from 'idb-keyval';
+import { clear, delMany, entries, get, set } from 'idb-keyval';
+import { createReopeningStore } from './reopeningStore.js';
 
 const MOST_BYTES = 200 * 1024 * 1024;
 
 // Trimming lists the whole store, which is too slow to do for every thumbnail.
 const TRIM_EVERY = 50;
 
-const store = createStore('tidyround-viewed-photos', 'files');
+const store = createReopeningStore('tidyround-viewed-photos', 'files');
 let keptCount = 0;
 
 const trim = async () => {

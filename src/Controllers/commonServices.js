@@ -23,5 +23,6 @@ export const commonServices = () => ({
   http: { request: config => axios.request(config) },
   clock: { now: () => Date.now(), sleep },
   locks: createProcessLocks(),
+  appState: { isInBackground: () => false, getChangeCount: () => 0 },
   reportError: error => console.error(error),
 });

@@ -149,6 +149,34 @@ test('uploads that are cut off by a lost signal use up no try', async ({
   await expect.poll(afterAWhile(() => phone.syncStateOf(id))).toBe('synced');
 });
 
+test('uploads that are cut off by a suspension use up no try', async ({
+  company: { agent },
+  deviceOf,
+}) => {
+  let changeCount = 0;
+  const appState = {
+    isInBackground: () => false,
+    getChangeCount: () => changeCount,
+  };
+  const phone = await deviceOf(agent, { services: { appState } });
+  await phone.connect((request, deliver) => {
+    if (request.line !== 'POST /photos' || triesBy(phone) > 5) return deliver();
+    // To the background and back.
+    changeCount += 2;
+    return offline();
+  });
+
+  const { id } = await reportWithPhotos(phone, 1);
+
+  await expect
+    .poll(() => {
+      phone.passTime(0.1);
+      return phone.syncStateOf(id);
+    })
+    .toBe('synced');
+  expect(triesBy(phone)).toBe(6);
+});
+
 test('uploads that get a 429 use up no try', async ({
   company: { agent },
   deviceOf,

@@ -1,4 +1,5 @@
 import { sortBy } from '@tidyround/domain/text/sorting';
+import { getPickerTimestamp } from './native/system.js';
 import * as app from './support/app.js';
 import { createRouteRecords } from './support/company.js';
 import { findNativeViolations } from './support/nativeViolations.js';
@@ -97,28 +98,28 @@ describe('as a manager', () => {
   });
 
   describe('the native date and time pickers', () => {
-    const confirmPicker = async (label, date) => {
-      phone.selectedDate = date;
+    const confirmPicker = async (label, wallClock) => {
+      phone.selectedWallClock = wallClock;
       await app.pressControl(new RegExp(`^${label}:`));
       if (!isIos) return;
       const picker = app.getScreen().UNSAFE_getByType('RNDateTimePicker');
       app.fireEvent(picker, 'change', {
-        nativeEvent: { timestamp: date.getTime() },
+        nativeEvent: { timestamp: getPickerTimestamp(wallClock, picker.props) },
       });
       await app.pressControl('Done');
     };
 
     const cancelPicker = async label => {
-      phone.selectedDate = null;
+      phone.selectedWallClock = null;
       await app.pressControl(new RegExp(`^${label}:`));
       if (isIos) await app.pressControl('Close');
     };
 
     beforeAll(async () => {
       app.openLink(`appointments/form?agentId=${company.colleague.id}`);
-      await confirmPicker('Date', new Date(2027, 2, 29, 0, 5));
+      await confirmPicker('Date', '2027-03-29T00:05');
       await app.findRole('button', 'Date: Mon 29 March 2027');
-      await confirmPicker('Time', new Date(2001, 0, 10, 23, 45));
+      await confirmPicker('Time', '2001-01-10T23:45');
       await app.findRole('button', 'Time: 23:45');
     });
 

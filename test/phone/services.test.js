@@ -99,6 +99,18 @@ describe('photos', () => {
   });
 });
 
+describe('picked files', () => {
+  const phone = setUpPhone();
+
+  test('the copy is deleted with the shared files', async () => {
+    const { files } = loadServices(phone);
+    phone.selectedFiles = await buildSampleFiles(['small.png']);
+    await files.pickImage();
+    await require('../../phone/files.js').clearSharedFiles();
+    expect(phone.listFiles('caches')).toEqual([]);
+  });
+});
+
 describe('secrets', () => {
   const phone = setUpPhone();
   let secrets;

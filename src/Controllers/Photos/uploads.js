@@ -34,7 +34,7 @@ export const buildUploadRequest = ({ id, ownerType, ownerId }, file) => {
 /** Uploads photos one at a time, beside the sync loop, once their record has gone. */
 export const createUploads = (context, { api, outbox, journal }) => {
   const { services, store, device, signal, reportError } = context;
-  const { clock, photos: files } = services;
+  const { appState, clock, photos: files } = services;
   const wakeSignal = createWakeSignal(signal);
   const retryTimes = new Map();
   // On a full disk an uploaded photo stays queued until the journal can take it.
@@ -81,6 +81,7 @@ export const createUploads = (context, { api, outbox, journal }) => {
     const file = await files.uploadPart(photo.id);
     if (!file) return update(photo, { state: 'missing' });
 
+    const changeCount = appState.getChangeCount();
     const error = await api(buildUploadRequest(photo, file)).then(
       () => undefined,
       failure => failure,
@@ -92,8 +93,16 @@ export const createUploads = (context, { api, outbox, journal }) => {
     const isOwnerDeleted = error.code === 'not_found' && photo.mayBeUnlisted;
     if (error.fields?.id === 'not_listed' || isOwnerDeleted)
       return handleUnlisted(photo);
-    // Neither a busy server nor time offline uses up a try.
-    if (error.status !== 429 && (await isServerReachable()))
+    const hasResponse = Boolean(error.status ?? error.responseStatus);
+    const mayHaveBeenSuspended =
+      !hasResponse &&
+      (appState.isInBackground() || appState.getChangeCount() !== changeCount);
+    // A suspension, a busy server and time offline use up no try.
+    if (
+      !mayHaveBeenSuspended &&
+      error.status !== 429 &&
+      (await isServerReachable())
+    )
       return countFailure(photo);
     return retryTimes.set(photo.id, clock.now() + OFFLINE_PAUSE_MS);
   };

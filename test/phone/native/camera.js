@@ -13,16 +13,25 @@ const SHARP_FIT_BY_MODE = {
 export const createCameraModules = phone => {
   let isCameraGranted = false;
 
-  const createFilePath = (directoryName, extension) =>
+  const createFilePath = (directoryName, extension, prefix = '') =>
     path.join(
       phone.getDirectory(directoryName),
-      `${randomUUID()}.${extension}`,
+      `${prefix}${randomUUID()}.${extension}`,
     );
 
-  const writeAsset = ({ buffer }) => {
-    const filePath = createFilePath('temporary', 'jpg');
+  const writeCopy = buffer => {
+    const filePath = phone.isIos
+      ? createFilePath('temporary', 'jpg')
+      : createFilePath('caches', 'jpg', 'rn_image_picker_lib_temp_');
     writeFileSync(filePath, buffer);
-    return { uri: pathToFileURL(filePath).href };
+    return pathToFileURL(filePath).href;
+  };
+
+  const writeAsset = ({ buffer }) => {
+    if (phone.isIos) return { uri: writeCopy(buffer) };
+    // Android makes an unreported copy while it looks for `originalPath`, which a cloud photo lacks.
+    writeCopy(buffer);
+    return { uri: writeCopy(buffer), originalPath: null };
   };
 
   // Ignores `options.selectionLimit`, as the pickers of older Android versions do.

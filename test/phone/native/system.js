@@ -20,13 +20,17 @@ const createFirebaseModules = ({ tags, reports }) => ({
   },
 });
 
-/** Android's date or time dialog. It confirms `phone.selectedDate`, or cancels if that is null. */
+/** The instant that a native picker reports for `wallClock`. Its default offset differs from JavaScript's. */
+export const getPickerTimestamp = (wallClock, { timeZoneName }) =>
+  Date.parse(`${wallClock}${timeZoneName === 'UTC' ? 'Z' : '+05:45'}`);
+
+/** Android's date or time dialog. It confirms `phone.selectedWallClock`, or cancels if that is null. */
 const createDialogModule = (phone, confirmAction) => ({
-  open: async () =>
-    phone.selectedDate
+  open: async options =>
+    phone.selectedWallClock
       ? {
           action: confirmAction,
-          timestamp: phone.selectedDate.getTime(),
+          timestamp: getPickerTimestamp(phone.selectedWallClock, options),
           utcOffset: 0,
         }
       : { action: 'dismissedAction' },
