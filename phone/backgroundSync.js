@@ -28,6 +28,7 @@ export const syncInBackground = engine => {
     await Promise.all(
       engine.listUserSessions().map(({ syncNow }) => syncNow()),
     );
+    await notifier.restoreReminders();
     await engine.deliverFieldWork();
     await Promise.all(engine.listUserSessions().map(waitForUploads));
     await notifier.settled();

@@ -54,6 +54,13 @@ const getAlarmType = settings =>
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 
+const getMissingPermission = settings => {
+  if (!isAllowed(settings)) return 'notifications';
+  return settings.android.alarm === AndroidNotificationSetting.DISABLED
+    ? 'alarms'
+    : null;
+};
+
 let reminders;
 let scheduledAlarmType;
 
@@ -64,11 +71,19 @@ const syncTriggers = inTurn(async () => {
     reminders.map(reminder => [JSON.stringify(reminder), reminder]),
   );
 
+  const upcomingIds = new Set(
+    reminders
+      .filter(({ timestamp }) => timestamp > Date.now())
+      .map(({ id }) => id),
+  );
+
+  // Creating a trigger replaces the one with its id. Cancelling first would race with it.
   const scheduledKeys = new Set();
   for (const { notification } of await notifee.getTriggerNotifications()) {
     const key = notification.data?.message;
     if (expected.has(key)) scheduledKeys.add(key);
-    else await notifee.cancelTriggerNotification(notification.id);
+    else if (!upcomingIds.has(notification.id))
+      await notifee.cancelTriggerNotification(notification.id);
   }
 
   // A force-stop or a revoked permission cancels alarms that Notifee still lists,
@@ -105,6 +120,20 @@ export const notifier = {
   askPermission: () =>
     notifee.requestPermission().then(syncTriggers, reportError),
 
+  /** Calls `listener` with 'notifications', 'alarms' or null, now and on each return to the app. */
+  observeMissingPermission: listener => {
+    const readPermission = () =>
+      notifee
+        .getNotificationSettings()
+        .then(getMissingPermission)
+        .then(listener, reportError);
+    readPermission();
+    return onForeground(readPermission);
+  },
+
+  openAlarmSettings: () =>
+    notifee.openAlarmPermissionSettings().catch(reportError),
+
   show: inTurn(async message => {
     if (isAllowed(await notifee.getNotificationSettings()))
       await notifee.displayNotification(toNotifee(message));
@@ -119,6 +148,8 @@ export const notifier = {
     reminders = messages;
     return syncTriggers();
   },
+
+  restoreReminders: syncTriggers,
 
   clear: () => {
     reminders = undefined;

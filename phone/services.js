@@ -1,7 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { openSettings } from 'react-native-permissions';
 import uuid from 'react-native-uuid';
-import { serverUrl } from '../app.json';
+import { privacyPolicyUrl, serverUrl } from '../app.json';
 import { APP_VERSION } from '../src/release.js';
 import { connectivity } from './connectivity.js';
 import { reportError } from './crashReports.js';
@@ -18,6 +18,7 @@ import { secrets } from './secrets.js';
 export const services = {
   appVersion: APP_VERSION,
   serverUrl,
+  privacyPolicyUrl,
   serverSchemes: ['https'],
   language: new Intl.DateTimeFormat().resolvedOptions().locale,
   newId: () => uuid.v4(),

@@ -172,6 +172,26 @@ if (!isIos) {
       expect(getTrigger().alarmManager.type).toBe(EXACT_WHILE_IDLE);
     });
 
+    test('a changed one is replaced without being cancelled', async () => {
+      const deleteSpy = jest.spyOn(phone.triggerNotifications, 'delete');
+      const timestamp = Date.parse('2100-01-02');
+      await notifier.schedule([{ ...reminder, timestamp }]);
+      expect(getTrigger().timestamp).toBe(timestamp);
+      expect(deleteSpy).not.toHaveBeenCalled();
+    });
+
+    test('a missing one is restored', async () => {
+      phone.triggerNotifications.clear();
+      await notifier.restoreReminders();
+      expect(getTrigger().timestamp).toBe(reminder.timestamp);
+    });
+
+    test('the missing exact-alarm permission is reported', async () => {
+      expect(await new Promise(notifier.observeMissingPermission)).toBe(
+        'alarms',
+      );
+    });
+
     test('they are created once per process', async () => {
       const firstTrigger = getTrigger();
       await notifier.schedule([reminder]);

@@ -27,6 +27,13 @@ export default {
     signedInAs: 'Signed in as',
     timeZone: 'Time zone of the planning',
     server: 'Server',
+    privacyPolicy: 'Privacy policy',
+    missingPermission: {
+      notifications:
+        'This phone blocks the app’s notifications, so you get no alerts or reminders.',
+      alarms:
+        'Reminders can be up to an hour late. Allow “Alarms & reminders” to get them on time.',
+    },
     whoHoldsData:
       'Your organisation keeps your data on this server. Ask a manager about it, or for help with the app.',
   },

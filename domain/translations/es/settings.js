@@ -27,6 +27,13 @@ export default {
     signedInAs: 'Usuario',
     timeZone: 'Zona horaria de la agenda',
     server: 'Servidor',
+    privacyPolicy: 'Política de privacidad',
+    missingPermission: {
+      notifications:
+        'Este teléfono bloquea las notificaciones de la aplicación. No recibe avisos ni recordatorios.',
+      alarms:
+        'Los recordatorios pueden retrasarse hasta una hora. Permita «Alarmas y recordatorios» para recibirlos a tiempo.',
+    },
     whoHoldsData:
       'Su organización guarda sus datos en este servidor. Para cualquier duda o ayuda, diríjase a un gerente.',
   },

@@ -27,6 +27,13 @@ export default {
     signedInAs: 'Identifiant',
     timeZone: 'Fuseau horaire du planning',
     server: 'Serveur',
+    privacyPolicy: 'Politique de confidentialité',
+    missingPermission: {
+      notifications:
+        'Ce téléphone bloque les notifications de l’application. Vous ne recevez ni alertes ni rappels.',
+      alarms:
+        'Les rappels peuvent avoir jusqu’à une heure de retard. Autorisez « Alarmes et rappels » pour les recevoir à l’heure.',
+    },
     whoHoldsData:
       'Votre organisation conserve vos données sur ce serveur. Pour toute question ou pour de l’aide, adressez-vous à un responsable.',
   },

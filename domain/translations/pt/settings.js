@@ -27,6 +27,13 @@ export default {
     signedInAs: 'Utilizador',
     timeZone: 'Fuso horário da agenda',
     server: 'Servidor',
+    privacyPolicy: 'Política de privacidade',
+    missingPermission: {
+      notifications:
+        'Este telemóvel bloqueia as notificações da aplicação. Não recebe avisos nem lembretes.',
+      alarms:
+        'Os lembretes podem atrasar-se até uma hora. Permita «Alarmes e lembretes» para os receber a horas.',
+    },
     whoHoldsData:
       'A sua organização guarda os seus dados neste servidor. Para dúvidas ou ajuda, fale com um gestor.',
   },

@@ -46,6 +46,9 @@ export const createSyncLoop = (context, { api, sender, pullChanges }) => {
   const wakeSignal = createWakeSignal(signal);
   let pendingResolvers = [];
 
+  // Android keeps a background app running, where long polls would drain the battery.
+  const canLongPoll = () => isActive() && !services.appState.isInBackground();
+
   /** Resolves with the error of `promise`, or with null. */
   const captureError = promise =>
     promise.then(
@@ -119,7 +122,7 @@ export const createSyncLoop = (context, { api, sender, pullChanges }) => {
       const resolvers = pendingResolvers;
       pendingResolvers = [];
       const isRequested = resolvers.length > 0;
-      const isLongPoll = isUpToDate && !isRequested && isActive();
+      const isLongPoll = isUpToDate && !isRequested && canLongPoll();
 
       isUpToDate = await runRound({
         isRequested,
@@ -129,7 +132,7 @@ export const createSyncLoop = (context, { api, sender, pullChanges }) => {
       failureCount = isUpToDate ? 0 : failureCount + 1;
       if (!isUpToDate) {
         await services.clock.sleep(getBackoffMs(failureCount), wakeUp);
-      } else if (!isActive()) {
+      } else if (!canLongPoll()) {
         await services.clock.sleep(INACTIVE_POLL_INTERVAL_MS, wakeUp);
       }
     }

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from '../../Context/Language.js';
+import { useScreenReaderMessage } from '../../Hooks/useScreenReaderMessage.js';
 import { Section } from '../Card.js';
 import { Icon } from '../Icon.js';
 import { Column, Line } from '../Layout.js';
@@ -30,16 +31,20 @@ export const useField = name => {
 
 export const FieldError = ({ name, code }) => {
   const { t } = useTranslation();
+  const message =
+    code &&
+    t([
+      `errorsByField.${name}.${code}`,
+      `fieldErrors.${code}`,
+      'fieldErrors.invalid',
+    ]);
+  useScreenReaderMessage(message);
   if (!code) return null;
   return (
     <Line gap={6} role="alert">
       <Icon name="alert-circle-outline" size={16} tone="bad" />
       <Text variant="secondary" tone="bad">
-        {t([
-          `errorsByField.${name}.${code}`,
-          `fieldErrors.${code}`,
-          'fieldErrors.invalid',
-        ])}
+        {message}
       </Text>
     </Line>
   );
@@ -48,6 +53,7 @@ export const FieldError = ({ name, code }) => {
 /** What went wrong with a save, when no field is to blame. */
 export const FormFailure = () => {
   const { failure } = useParentForm();
+  useScreenReaderMessage(failure);
   return failure && <Note tone="bad">{failure}</Note>;
 };
 

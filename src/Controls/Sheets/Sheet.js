@@ -11,12 +11,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { useScreenReaderMessage } from '../../Hooks/useScreenReaderMessage.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
 import { IconButton } from '../Button.js';
 import { doubleTapGuard } from '../doubleTapGuard.js';
 import { Column, Line } from '../Layout.js';
 import { Text } from '../Text.js';
+import { SheetToast } from '../Toasts.js';
 
 const Dialog = ({ title, onClose, onRequestClose, children }) => {
   const styles = useStyles();
@@ -91,6 +93,7 @@ export const Sheet = ({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const Host = useIsWide() ? Dialog : BottomSheet;
+  useScreenReaderMessage(title);
 
   return (
     <Host title={title} onClose={onClose} onRequestClose={onRequestClose}>
@@ -120,6 +123,7 @@ export const Sheet = ({
           </ScrollView>
         )}
         {notice}
+        <SheetToast />
         {footer && <Line style={styles.footer}>{footer}</Line>}
       </View>
     </Host>

@@ -2,6 +2,7 @@ import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Column } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';
+import { PrivacyLink } from '../../Controls/PrivacyLink.js';
 import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { Text } from '../../Controls/Text.js';
@@ -42,6 +43,7 @@ export const AboutScreen = () => {
           subtitle={serverUrl}
         />
       </Group>
+      <PrivacyLink />
     </Screen>
   );
 };

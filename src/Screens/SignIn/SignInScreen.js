@@ -8,6 +8,7 @@ import { Button } from '../../Controls/Button.js';
 import { Form, FormFailure } from '../../Controls/Forms/Field.js';
 import { PasswordField } from '../../Controls/Forms/TextField.js';
 import { Note } from '../../Controls/Note.js';
+import { PrivacyLink } from '../../Controls/PrivacyLink.js';
 import { useForm } from '../../Hooks/useForm.js';
 import { selectIsShared, selectSelectedUser } from '../../Redux/session.js';
 import { LoginField } from './Controls/LoginField.js';
@@ -103,6 +104,7 @@ export const SignInScreen = () => {
             onPress={() => setAsksServer(true)}
           />
         )}
+        <PrivacyLink />
         {SignInExtras && <SignInExtras />}
       </Form>
     </Welcome>

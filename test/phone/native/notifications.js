@@ -64,6 +64,9 @@ export const createNotificationModules = (
       },
       getTriggerNotifications: async () => [...triggerNotifications.values()],
       cancelTriggerNotification: async id => triggerNotifications.delete(id),
+      openAlarmPermissionSettings: async () => {
+        phone.hasOpenedSettings = true;
+      },
 
       cancelAllNotificationsWithIds: async (ids, type) => {
         const notifications =

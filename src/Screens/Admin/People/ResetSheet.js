@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
+import { Button } from '../../../Controls/Button.js';
+import { Form, FormFailure } from '../../../Controls/Forms/Field.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
-import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { Sheet } from '../../../Controls/Sheets/Sheet.js';
+import { Text } from '../../../Controls/Text.js';
 import { useForm } from '../../../Hooks/useForm.js';
 import { resetPassword } from './accounts.js';
-import { SlipsSheet } from './Slips.js';
+import { SlipList, SlipsButton } from './Slips.js';
 
 /** Asks, then gives each of `users` a new temporary password and shows their slips. */
 export const ResetSheet = ({ users, onClose }) => {
@@ -25,18 +28,37 @@ export const ResetSheet = ({ users, onClose }) => {
     },
   });
 
-  if (slips.length === count)
-    return <SlipsSheet slips={slips} onClose={onClose} />;
+  // Both steps return a Sheet, so React keeps one Modal. iOS may not present
+  // a second while it dismisses the first.
+  if (slips.length === count) {
+    return (
+      <Sheet
+        title={t('slips.title', { count })}
+        onClose={onClose}
+        footer={<SlipsButton fill slips={slips} />}
+      >
+        <SlipList slips={slips} />
+      </Sheet>
+    );
+  }
   return (
-    <FormSheet
-      form={form}
+    <Sheet
       title={t('slips.resetTitle', { count, name: everyone[0].displayName })}
-      message={t('slips.resetWarning', { count })}
-      confirmTitle={t('slips.reset')}
-      onConfirm={() => form.submit().then(() => false)}
       onClose={onClose}
+      notice={
+        <Form form={form}>
+          <FormFailure />
+        </Form>
+      }
+      footer={
+        <>
+          <Button kind="outline" title={t('common.back')} onPress={onClose} />
+          <Button fill title={t('slips.reset')} onPress={form.submit} />
+        </>
+      }
     >
+      <Text>{t('slips.resetWarning', { count })}</Text>
       {slips.length > 0 && <ProgressBar value={slips.length / count} />}
-    </FormSheet>
+    </Sheet>
   );
 };

@@ -32,16 +32,12 @@ export const SlipsButton = ({ slips, ...button }) => {
   );
 };
 
-export const SlipsSheet = ({ slips, onClose }) => {
+export const SlipList = ({ slips }) => {
   const { t } = useTranslation();
   const { serverUrl } = useUserSession().account;
   const count = slips.length;
   return (
-    <Sheet
-      title={t('slips.title', { count })}
-      onClose={onClose}
-      footer={<SlipsButton fill slips={slips} />}
-    >
+    <>
       <Note tone="warning">{t('slips.shownOnce', { count })}</Note>
       <ShowMore
         items={slips}
@@ -62,6 +58,19 @@ export const SlipsSheet = ({ slips, onClose }) => {
           </Card>
         )}
       />
+    </>
+  );
+};
+
+export const SlipsSheet = ({ slips, onClose }) => {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t('slips.title', { count: slips.length })}
+      onClose={onClose}
+      footer={<SlipsButton fill slips={slips} />}
+    >
+      <SlipList slips={slips} />
     </Sheet>
   );
 };
