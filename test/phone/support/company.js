@@ -56,6 +56,7 @@ export const createRouteRecords = async company => {
     Handover: { userId: agent.id },
     UnavailabilityForm: { userId: agent.id },
     Site: site,
+    ClientReport: site,
     SiteSetup: site,
     InstructionsForm: site,
     Instructions: await supervisor.create('site-instructions', {
