@@ -116,6 +116,8 @@ const mayMoveClock = (intervention, { records, actor, input, time }) => {
 };
 
 const addLeadTap = (intervention, context) => {
+  // A disabled lead's delivery token could backdate a tap, and cut the crew's hours.
+  if (context.actor.active === false) return null;
   if (skipsStart(intervention, context.input.status)) return null;
   if (isClosed(intervention) && !mayMoveClock(intervention, context)) {
     return null;
