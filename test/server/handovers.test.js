@@ -1,9 +1,11 @@
 import { createHandover } from '@tidyround/domain/planning/handovers';
+import { addMinutes } from '@tidyround/domain/time/dates';
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { leavers } from '../../server/jobs/leavers.js';
 import { offline, online } from '../support/device.js';
 import { test as base } from '../support/fixtures.js';
+import { MARCH, markAbsent, readItem } from '../support/payroll.js';
 import { TODAY } from '../support/server.js';
 import { at } from '../support/taps.js';
 import { listNoticeBodies, listVisitField } from '../support/visits.js';
@@ -41,6 +43,26 @@ describe('a handover', () => {
       [agent.id, outsider.id],
       [colleague.id, outsider.id],
     ]);
+  });
+
+  test('keeps the absence minutes of a visit that was already covered', async ({
+    server,
+    company: { plan, supervisor, agent, colleague },
+    handOver,
+  }) => {
+    const { id } = await plan(WEEKLY);
+    await markAbsent(supervisor, agent, { firstDay: MARCH_11 });
+    await supervisor.create('cover-requests', {
+      userId: colleague.id,
+      absenteeId: agent.id,
+      visits: [{ assignmentId: id, date: MARCH_11 }],
+    });
+    server.clock.set(addMinutes(server.clock.now(), 1));
+
+    await handOver();
+
+    const { absenceMin } = await readItem(supervisor, MARCH, agent);
+    expect(absenceMin.other).toBe(120);
   });
 
   test('from a past date leaves a visit that has ended', async ({
