@@ -6,6 +6,7 @@ import { findSlot } from '../planning/history.js';
 import { findVisit } from '../planning/visits.js';
 import { date, requiredText, timeOfDay, uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
+import { resetReportSharing } from '../sharing/content.js';
 import { getRecordedStart } from './clock.js';
 import { ruledOut } from './interventions.js';
 import { refuseEarlyTap, refuseUntimelyCancel } from './limits.js';
@@ -75,9 +76,13 @@ const recordVisitTap = (status, context) => {
     { intervention, workTime, planChanged },
     { ...context, input: { ...input, status } },
   );
+  const stored = records.get('interventions', visit.id);
+  if (outcome?.save && stored && stored.siteId !== intervention.siteId) {
+    const reports = resetReportSharing(records, stored, intervention);
+    return { ...outcome, save: { ...outcome.save, reports } };
+  }
   if (outcome) return outcome;
 
-  const stored = records.get('interventions', visit.id);
   if (!stored) {
     throw new Refusal('changed', { reason: 'intervention_cancelled' });
   }

@@ -5,6 +5,7 @@ import { clientFor } from '../support/client.js';
 import { shareRecord } from '../support/clientDocuments.js';
 import { test } from '../support/fixtures.js';
 import { TODAY } from '../support/server.js';
+import { at, tapsOnVisit } from '../support/taps.js';
 
 const createSharedReport = async ({ agent, supervisor }, fields) =>
   shareRecord(
@@ -136,6 +137,36 @@ test('a shared report becomes private when it names another site’s visit', asy
   });
 
   expect(report.sharedWithClient).toBe(false);
+});
+
+test('a shared report becomes private when an earlier start moves its visit to another site', async ({
+  server,
+  company,
+}) => {
+  const { agent, colleague, supervisor, place, plan } = company;
+  server.clock.set(at('07:00'));
+  const assignment = await plan({ agentIds: [agent.id, colleague.id] });
+  await supervisor.edit(
+    'assignments',
+    assignment.id,
+    await createOtherPlace(company),
+  );
+  server.clock.set(at('08:10'));
+  const taps = tapsOnVisit(agent, assignment);
+  await taps.start('08:05');
+  const { id } = await createSharedReport(company, { interventionId: taps.id });
+
+  const { siteId } = await colleague.create('interventions', {
+    assignmentId: assignment.id,
+    date: TODAY,
+    visitSnapshot: { ...place, start: '08:00', end: '10:00' },
+    updatedAt: at('08:00'),
+  });
+
+  expect(siteId).toBe(place.siteId);
+  expect(await supervisor.read(`/reports/${id}`)).toMatchObject({
+    sharedWithClient: false,
+  });
 });
 
 test('an absence cannot be shared', async ({
