@@ -24,8 +24,9 @@ const listReplacedVisits = (records, assignments) =>
  * Sorts what decides `month` into a Map from each of `userIds` to `{ userId, times,
  * unworkedEntries, unsettledEntries }`. The last are those that prevent a close.
  * `records` holds the assignments, the declined cover requests and the days off.
+ * `adjacentTimes` are dated outside the work period, and only decide journeys.
  */
-export const groupWorkByUser = ({ visits, times }, context) => {
+export const groupWorkByUser = ({ visits, times, adjacentTimes }, context) => {
   const { month, userIds, records, now, timeZone } = context;
   const workByUser = new Map(
     userIds.map(userId => [
@@ -42,6 +43,7 @@ export const groupWorkByUser = ({ visits, times }, context) => {
       workByUser.get(userId)?.times.push(time);
     }
   }
+  adjacentTimes.forEach(time => workByUser.get(time.userId)?.times.push(time));
 
   const period = getMonthPeriod(month);
   const periodsByUser = new Map(userIds.map(userId => [userId, [period]]));

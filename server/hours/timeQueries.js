@@ -4,7 +4,7 @@ import {
   summarizeWorkTimes,
 } from '@tidyround/domain/hours/times';
 import { isClockOpen } from '@tidyround/domain/interventions/clock';
-import { datesBetween } from '@tidyround/domain/time/dates';
+import { addDays, datesBetween } from '@tidyround/domain/time/dates';
 import { MAX_PERIOD_ROWS, checkRowCount } from '../planning/periodLimit.js';
 import {
   buildVisitKeyColumns,
@@ -186,4 +186,48 @@ export const loadDisplacedTimes = async (db, scope, visits) => {
     await queryInScope(db, scope, sql, [ids]),
     scope.now,
   );
+};
+
+const OFF_DATE_TIMES = buildWorkTimesSql(`is_off_date and ${OF_PEOPLE}`);
+
+const TIMES_BY_USER_AND_DATE = buildWorkTimesSql(
+  `not is_off_date and (user_id, date) in (
+    select * from unnest($9::uuid[], $10::date[]))`,
+);
+
+/** The dates on which work that precedes a stretch of `time` can be stored. */
+const listDatesAround = ({ intervals }) =>
+  intervals.flatMap(({ start }) =>
+    [-1, 0, 1].map(dayCount => addDays(start.slice(0, 10), dayCount)),
+  );
+
+/**
+ * The worked times dated outside `scope` from which a journey in it can start.
+ * An entry keeps its date, however much later it is resumed.
+ */
+export const loadAdjacentTimes = async (db, scope) => {
+  const loadWorkedTimes = async (sql, values) =>
+    summarizeWorkTimes(
+      await queryInScope(db, scope, sql, values),
+      scope.now,
+    ).filter(({ hasWorked }) => hasWorked);
+  const isInPeriod = ({ date }) => scope.from <= date && date <= scope.to;
+
+  const offDateTimes = await loadWorkedTimes(OFF_DATE_TIMES);
+  const keys = offDateTimes
+    .filter(isInPeriod)
+    .flatMap(time =>
+      listDatesAround(time).map(date => ({ userId: time.userId, date })),
+    )
+    .filter(key => !isInPeriod(key));
+  const surroundingTimes =
+    keys.length > 0
+      ? await loadWorkedTimes(TIMES_BY_USER_AND_DATE, [
+          keys.map(({ userId }) => userId),
+          keys.map(({ date }) => date),
+        ])
+      : [];
+  return offDateTimes
+    .filter(time => !isInPeriod(time))
+    .concat(surroundingTimes);
 };

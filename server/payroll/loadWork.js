@@ -4,6 +4,7 @@ import { getMonthPeriod } from '@tidyround/domain/time/months';
 import { loadDaysOff } from '../hours/planQueries.js';
 import { indexRecords } from '../hours/scope.js';
 import {
+  loadAdjacentTimes,
   loadDisplacedTimes,
   loadTimesWithIntervals,
 } from '../hours/timeQueries.js';
@@ -55,6 +56,7 @@ export const loadWork = async (reader, request, rules) => {
     ...(await loadDisplacedTimes(reader.db, workScope, visits)),
     ...(await loadTimesWithIntervals(reader.db, workScope)),
   ];
+  const adjacentTimes = await loadAdjacentTimes(reader.db, workScope);
   const daysOff = await loadDaysOff(reader.db, workScope);
   const records = indexRecords({
     assignments: assignments.concat(await loadParentRuns(reader, assignments)),
@@ -67,7 +69,7 @@ export const loadWork = async (reader, request, rules) => {
   });
 
   return groupWorkByUser(
-    { visits, times },
+    { visits, times, adjacentTimes },
     { month, userIds, records, now, timeZone },
   );
 };
