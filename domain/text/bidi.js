@@ -4,8 +4,12 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_ISOLATE = '\u2069';
 
+const WORD_JOINER = '\u2060';
+
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 const PARAGRAPHS = /.+/g;
+// Without a mark, a number after one of these joins a Latin name before it.
+const SEPARATORS = /[·،:] (?![\u0621-\u064a])/g;
 
 // "22:00–02:00 +1"
 const TIME_RANGES = /\d\d:\d\d–\u2060?(\d\d:\d\d|…)(\s\+\d)?/g;
@@ -14,21 +18,26 @@ const PHONE_NUMBERS = /(\+|\(\d+\) ?)?\d(( ?\(0\) ?|[ .-])?\d){7,}/g;
 // "4521#", "12-34", "45A"
 const CODES = /[#*]?\b[a-z]*\d+[-#*a-z][\w#*-]*|[#*]\d+/gi;
 
+// Neither may wrap: its halves would land at opposite edges.
+const isolateTimeRange = range =>
+  LEFT_TO_RIGHT_ISOLATE + range.replace('–', `–${WORD_JOINER}`) + POP_ISOLATE;
+
 const markLeftToRight = text =>
   LEFT_TO_RIGHT_MARK + text.replaceAll(' ', '\u00a0') + LEFT_TO_RIGHT_MARK;
 
 /** Keeps the time ranges, phone numbers and codes in `text` left to right. */
 export const isolateNumbers = text =>
   text
-    .replace(TIME_RANGES, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`)
+    .replace(TIME_RANGES, isolateTimeRange)
     .replace(PHONE_NUMBERS, markLeftToRight)
     .replace(CODES, markLeftToRight);
 
 const markParagraph = paragraph => {
   const arabicIndex = paragraph.search(ARABIC_LETTER);
-  return (
-    (arabicIndex > 0 ? RIGHT_TO_LEFT_MARK : '') + isolateNumbers(paragraph)
-  );
+  const isolated = isolateNumbers(paragraph);
+  if (arabicIndex === -1) return isolated;
+  const separated = isolated.replace(SEPARATORS, `$&${RIGHT_TO_LEFT_MARK}`);
+  return arabicIndex === 0 ? separated : RIGHT_TO_LEFT_MARK + separated;
 };
 
 /**

@@ -8,7 +8,7 @@ const bidi = createBidi();
 
 const RTL_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const SCRIPT_CHARACTER = /[^\p{Script=Common}\p{Script=Inherited}]/u;
-const BIDI_CONTROLS = /\p{Bidi_Control}/gu;
+const FORMAT_CONTROLS = /\p{Cf}/gu;
 const ELLIPSIS = '…';
 
 export const hasRtlScript = text => RTL_SCRIPT.test(text);
@@ -21,7 +21,7 @@ export const mirrorBox = (pdf, box) =>
     ? { ...box, x: 2 * START + WIDTH - box.x - box.width }
     : box;
 
-const removeControls = text => text.replace(BIDI_CONTROLS, '');
+const removeControls = text => text.replace(FORMAT_CONTROLS, '');
 
 /** Splits `paragraph` after spaces, and inside a word that fits no line. */
 const breakLines = (paragraph, fits) => {

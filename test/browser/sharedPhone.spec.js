@@ -12,7 +12,7 @@ import {
 } from './support.js';
 
 const english = translatorFor('en');
-const SECOND_LANGUAGE = 'fr';
+const SECOND_LANGUAGE = 'ar';
 const translate = translatorFor(SECOND_LANGUAGE);
 
 const enterDigits = async (page, digits) => {

@@ -47,6 +47,10 @@ test('Arabic and Persian digits become 0-9', () => {
   expect(normalizeDigits('٠١٢٣٤٥٦٧٨٩ ۰۴۹')).toBe('0123456789 049');
 });
 
+test('the Arabic decimal separator becomes a point', () => {
+  expect(normalizeDigits('١٧٫٥')).toBe('17.5');
+});
+
 test('a search ignores hamzas, vowel marks and the form of digits', () => {
   expect(matcherFor('احمد ١٢')('أَحمد', '12')).toBe(true);
 });

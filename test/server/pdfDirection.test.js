@@ -63,6 +63,12 @@ test('an Arabic document starts a sentence on the right, even with a Latin name'
   expect(printLines(`Maria ${ROOM}`, { locale: 'ar' })).toEqual(['ROOM Maria']);
 });
 
+test('a number after a separator stays with its Arabic word', () => {
+  expect(printLines(`Maria · 12 ${ROOM}`, { locale: 'ar' })).toEqual([
+    'ROOM 12 · Maria',
+  ]);
+});
+
 test('wrapped text has its first words on the first line', () => {
   expect(
     printLines(`${LEAK} Harbour Point ${ROOM} 12`, { width: 105 }),

@@ -159,7 +159,7 @@ export default {
     people: {
       title: 'الأشخاص',
       summary: 'الدعوات والأدوار وكلمات المرور',
-      one: 'الشخص',
+      one: 'شخص',
       new: 'دعوة شخص',
       none: 'لا أحد هنا بعد',
       invite: 'دعوة',
@@ -203,7 +203,7 @@ export default {
     teams: {
       title: 'الفرق',
       summary: 'المشرفون وعمالهم',
-      one: 'الفريق',
+      one: 'فريق',
       new: 'فريق جديد',
       none: 'لا توجد فرق بعد',
       unled: 'بلا مشرف',
@@ -220,7 +220,7 @@ export default {
     sites: {
       title: 'المواقع',
       summary: 'العملاء والأقسام والمهام والدخول',
-      one: 'الموقع',
+      one: 'موقع',
       new: 'موقع جديد',
       none: 'لا توجد مواقع بعد',
       instructionsHint:
@@ -247,7 +247,7 @@ export default {
     catalogue: {
       title: 'دليل المستلزمات',
       summary: 'ما يمكن للعمال طلبه',
-      one: 'الصنف',
+      one: 'صنف',
       new: 'صنف جديد',
       none: 'الدليل فارغ',
       unitHint: 'وحدة الطلب: لفة، علبة، عبوة 5 لترات…',

@@ -95,7 +95,7 @@ export default {
     timeReply: 'الرد',
   },
   appointments: {
-    appointment: 'الموعد',
+    appointment: 'موعد',
     new: 'موعد جديد',
     edit: 'تعديل الموعد',
     save: 'حفظ الموعد',

@@ -6,8 +6,8 @@ export default {
   },
   board: {
     hours: '{{planned}} س',
-    hoursOfContract: '{{planned}} / {{contract}} س',
-    closure: 'الإغلاق',
+    hoursOfContract: '{{planned}} من {{contract}} س',
+    closure: 'إغلاق موقع',
     moreFilters: 'مزيد من المرشّحات',
     mouseHint:
       'اسحب زيارة لنقلها، أو اضغط Shift مع سهم. انقر بالزر الأيمن لقائمتها، وانقر مع Shift لتحديد عدة زيارات.',

@@ -70,9 +70,9 @@ export default {
     month: 'MMMM YYYY',
   },
   roles: {
-    agent: 'العامل',
-    supervisor: 'المشرف',
-    manager: 'المدير',
+    agent: 'عامل',
+    supervisor: 'مشرف',
+    manager: 'مدير',
   },
   menu: {
     Home: 'الرئيسية',
@@ -81,7 +81,7 @@ export default {
     Reports: 'التقارير',
     Quality: 'الجودة',
     More: 'المزيد',
-    Orders: 'الطلبيات',
+    Orders: 'المستلزمات',
     Requests: 'الطلبات',
     Appointments: 'المواعيد',
     Notifications: 'الإشعارات',

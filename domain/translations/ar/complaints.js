@@ -29,7 +29,7 @@ export default {
     },
   },
   complaints: {
-    complaint: 'الشكوى',
+    complaint: 'شكوى',
     complaints: 'الشكاوى',
     new: 'شكوى جديدة',
     log: 'تسجيل شكوى عميل',

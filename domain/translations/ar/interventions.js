@@ -65,7 +65,7 @@ export default {
   },
   interventions: {
     statuses: {
-      planned: 'المخطَّط',
+      planned: 'مخطَّط',
       in_progress: 'قيد التنفيذ',
       paused: 'متوقف مؤقتًا',
       done: 'تم',

@@ -59,7 +59,7 @@ export default {
   },
   planning: {
     instructions: 'تعليمات الموقع',
-    assignment: 'التكليف',
+    assignment: 'تكليف',
     new: 'تكليف جديد',
     edit: 'تعديل التكليف',
     save: 'حفظ التكليف',

@@ -5,7 +5,7 @@ export default {
     interventionId: 'التدخل المرتبط',
   },
   reports: {
-    report: 'التقرير',
+    report: 'تقرير',
     new: 'تقرير جديد',
     edit: 'تعديل التقرير',
     save: 'حفظ التقرير',

@@ -12,7 +12,7 @@ export default {
       unpaid: 'إجازة غير مدفوعة',
       other: 'غياب آخر',
     },
-    request: 'الطلب',
+    request: 'طلب',
     new: 'طلب جديد',
     send: 'إرسال الطلب',
     saved: 'تم حفظ الطلب',
