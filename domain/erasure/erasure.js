@@ -1,6 +1,6 @@
 import { detachFromTeams, withReassignments } from '../people/leadChanges.js';
 import { formerName } from '../people/users.js';
-import { withEntry } from '../requests/requests.js';
+import { isComplaint, withEntry } from '../requests/requests.js';
 import { translatorFor } from '../translations/translator.js';
 
 // The role and team stay, so that past work keeps its readers; payroll needs the staff number.
@@ -20,21 +20,13 @@ const formerEmployee = (user, { actor, time }) => ({
 // Nobody is left to answer, so what was still open is closed.
 const blankRequest = (request, context) => {
   const erasedText = translatorFor(context.actor.locale)('erasure.erasedText');
-  const blankComplainant = ({ complainant }) =>
-    complainant && { complainant: erasedText };
   const blank = {
     ...request,
-    ...blankComplainant(request),
     subject: erasedText,
     description: '',
     photoId: null,
-    sharedWithClient: false,
     status: 'closed',
-    history: request.history.map(entry => ({
-      ...entry,
-      ...blankComplainant(entry),
-      comment: null,
-    })),
+    history: request.history.map(entry => ({ ...entry, comment: null })),
   };
   return request.status === 'closed' ? blank : withEntry(blank, context);
 };
@@ -63,9 +55,10 @@ export const erasureOf = (user, context) => {
 
   const save = {
     users: [formerEmployee(user, context)],
-    requests: theirs('requests', 'authorId').map(request =>
-      blankRequest(request, context),
-    ),
+    // A complaint belongs to the client, whoever logged it.
+    requests: theirs('requests', 'authorId')
+      .filter(request => !isComplaint(request))
+      .map(request => blankRequest(request, context)),
     appointments: theirs('appointments', 'agentId').map(blankAppointment),
     teams: detachFromTeams(context.records, user),
   };

@@ -22,6 +22,7 @@ import {
   assigneeOf,
   canProcess,
   getAuthorLeadIds,
+  isComplaint,
   isUnresolved,
   requestNotice,
   withEntry,
@@ -37,13 +38,17 @@ const fields = {
   absenceKind: z.enum(ABSENCE_KINDS),
 };
 
+// An erasure blanks its subject's requests, except for complaints.
+const requireNotBlanked = (records, request) =>
+  isComplaint(request) ||
+  requireNotErased(records.get('users', request.authorId));
+
 const processorsOnly = ({ records, actor, record }) =>
-  canProcess(records, actor, record) &&
-  requireNotErased(records.get('users', record.authorId));
+  canProcess(records, actor, record) && requireNotBlanked(records, record);
 
 const isAuthorOrProcessor = ({ records, actor, record }) =>
   (record.authorId === actor.id || canProcess(records, actor, record)) &&
-  requireNotErased(records.get('users', record.authorId));
+  requireNotBlanked(records, record);
 
 const isReplay = ({ record, key, actor }) =>
   record.history.some(({ id, by }) => id === key && by === actor.id);

@@ -237,17 +237,42 @@ test('an agent cannot withdraw an incident that became a complaint', async ({
   expect((await agent.send('DELETE', `/requests/${id}`)).status).toBe(403);
 });
 
-test('erasing its author blanks the complainant, in the history too', async ({
+const eraseSupervisor = async ({ manager, supervisor }) => {
+  const { id } = await manager.create('deletion-requests', {
+    userId: supervisor.id,
+  });
+  await manager.edit('deletion-requests', id, { status: 'done' });
+};
+
+test('erasing the lead who logged a complaint only replaces their name in it', async ({
+  company,
+}) => {
+  const { manager, supervisor } = company;
+  const { displayName } = await manager.read(`/users/${supervisor.id}`);
+  const { id, subject, complainant } = await logComplaint(company, {
+    description: `Phoned ${displayName} twice`,
+  });
+
+  await eraseSupervisor(company);
+
+  expect(await manager.read(`/requests/${id}`)).toMatchObject({
+    status: 'open',
+    subject,
+    complainant,
+    description: 'Phoned Former employee twice',
+  });
+});
+
+test('a manager takes over the complaint of an erased lead', async ({
   company,
 }) => {
   const { manager, supervisor } = company;
   const { id } = await logComplaint(company);
-  await supervisor.edit('requests', id, { complainant: 'Dana Whitlock' });
-  const deletion = await manager.create('deletion-requests', {
-    userId: supervisor.id,
-  });
-  await manager.edit('deletion-requests', deletion.id, { status: 'done' });
-  expect(JSON.stringify(await manager.read(`/requests/${id}`))).not.toContain(
-    'Whitlock',
-  );
+  await supervisor.edit('requests', id, { status: 'in_progress' });
+
+  await eraseSupervisor(company);
+
+  expect(
+    await manager.edit('requests', id, { status: 'resolved' }),
+  ).toMatchObject({ status: 'resolved', assigneeId: manager.id });
 });
