@@ -1,9 +1,20 @@
+import { normalizeDigits } from '@tidyround/domain/text/digits';
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { asOwner } from '../db/transaction.js';
 import { flushAccountLog } from './accountLog.js';
 import { newTemporaryPassword } from './passwords.js';
 
 const TEMPORARY_MINUTES = 7 * 24 * 60;
+
+/** Returns `typedLogin` if a user has exactly that login, and otherwise with the digits 0-9. */
+export const resolveLogin = async ({ pool }, typedLogin) => {
+  const normalizedLogin = normalizeDigits(typedLogin);
+  if (normalizedLogin === typedLogin) return typedLogin;
+  const { rowCount } = await pool.query('select from users where login = $1', [
+    typedLogin,
+  ]);
+  return rowCount > 0 ? typedLogin : normalizedLogin;
+};
 
 /** `passwordHash` is null with no password. `isExpired` applies to a temporary one. */
 export const findAccount = async ({ pool, clock }, login) => {

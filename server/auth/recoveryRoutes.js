@@ -2,7 +2,7 @@ import { login, newPassword } from '@tidyround/domain/people/users';
 import { requiredText } from '@tidyround/domain/records/fields';
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { serverCaller } from '../records/store.js';
-import { findAccount } from './accounts.js';
+import { findAccount, resolveLogin } from './accounts.js';
 import { hasChannel } from './channels.js';
 import { sendCode, spendCode } from './codes.js';
 import { welcomeWithPassword } from './welcome.js';
@@ -15,27 +15,29 @@ export const recoveryRoutes = context => {
   const recovery = { sendsCodes: hasChannel(context.channels) };
 
   // Counted apart from wrong passwords, which have often reached their limit by now.
-  const attemptOf = (kind, req, body) => ({
+  const buildAttempt = async (kind, req, body) => ({
     kind,
-    login: body.login,
+    login: await resolveLogin(context, body.login),
     address: req.ip,
   });
 
   const requestCode = async ({ body, req }, res) => {
-    await throttle(attemptOf('code_request', req, body), () => false);
-    // Answered before any account is looked up, so that timing tells nothing.
+    const attempt = await buildAttempt('code_request', req, body);
+    await throttle(attempt, () => false);
+    // Answered before a code is created or sent, so that timing tells nothing.
     res.status(202).json(recovery);
     if (!recovery.sendsCodes) return;
-    await sendCode(context, body.login).catch(err =>
+    await sendCode(context, attempt.login).catch(err =>
       log.error({ err }, 'sending a code failed'),
     );
   };
 
   const redeemCode = async ({ body, req }, res) => {
-    const isRight = await throttle(attemptOf('code', req, body), () =>
-      spendCode(context, body.login, body.code),
+    const attempt = await buildAttempt('code', req, body);
+    const isRight = await throttle(attempt, () =>
+      spendCode(context, attempt.login, body.code),
     );
-    const account = isRight && (await findAccount(context, body.login));
+    const account = isRight && (await findAccount(context, attempt.login));
     refuseFields({ code: !account && 'wrong_code' });
 
     const caller = serverCaller({ ...account, id: account.orgId });

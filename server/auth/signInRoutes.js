@@ -1,7 +1,7 @@
 import { login, newPassword } from '@tidyround/domain/people/users';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
-import { findAccount } from './accounts.js';
+import { findAccount, resolveLogin } from './accounts.js';
 import { deliveryRoutes } from './deliveryRoutes.js';
 import { verifyPassword } from './passwords.js';
 import { closeSignIn, openSignIn, rotateTokens } from './tokens.js';
@@ -28,7 +28,10 @@ export const signInRoutes = context => {
   };
 
   const signIn = async ({ body, req }, res) => {
-    const attempt = { login: body.login, address: req.ip };
+    const attempt = {
+      login: await resolveLogin(context, body.login),
+      address: req.ip,
+    };
     const account = await verifyAccount(attempt, body.password);
     res.json(await welcome(context, await openSignIn(context, account)));
   };

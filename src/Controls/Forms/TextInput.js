@@ -2,10 +2,11 @@ import { normalizeDigits } from '@tidyround/domain/text/digits';
 import { StyleSheet, TextInput as NativeTextInput } from 'react-native';
 import { useDirection } from '../../Context/Direction.js';
 
-/** Every text input. Arabic digits become 0-9, except in passwords and multiline text. */
-export const TextInput = ({ onChangeText, style, ...props }) => {
+/** Every text input. Arabic digits become 0-9, except in passwords, multiline text and with `keepsDigits`. */
+export const TextInput = ({ onChangeText, keepsDigits, style, ...props }) => {
   const isRtl = useDirection() === 'rtl';
-  const isVerbatim = props.multiline || 'secureTextEntry' in props;
+  const isVerbatim =
+    keepsDigits || props.multiline || 'secureTextEntry' in props;
   return (
     <NativeTextInput
       onChangeText={text =>

@@ -11,6 +11,7 @@ export const LoginField = props => {
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete="username"
+      keepsDigits
       submitBehavior="submit"
       {...props}
     />
