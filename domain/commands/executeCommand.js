@@ -9,6 +9,7 @@ import { authorize } from '../records/permissions.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { minutesBetween } from '../time/dates.js';
 import { dateAt } from '../time/zone.js';
+import { getExecutionTime } from './restoreWindow.js';
 import { resolveCommand } from './routing.js';
 
 const YEAR_MINUTES = 365 * 24 * 60;
@@ -72,7 +73,7 @@ const applyChange = (command, { sets }, context) => {
  */
 export const executeCommand = (
   write,
-  { records, actor, timeZone, now, figures },
+  { records, actor, timeZone, now, figures, restoreWindow },
 ) => {
   const { entity, id, command } = resolveCommand(write);
   const {
@@ -82,13 +83,15 @@ export const executeCommand = (
     unknownFields,
   } = parseBody(command, write.body);
   const claimedTime = clampToNow(updatedAt, now);
+  const time = getPlausibleTime(claimedTime, now);
+  const executionTime = getExecutionTime(command, { time, now, restoreWindow });
   const context = {
     records,
     actor,
     timeZone,
-    now,
-    today: dateAt(now, timeZone),
-    time: getPlausibleTime(claimedTime, now),
+    now: executionTime,
+    today: dateAt(executionTime, timeZone),
+    time,
     claimedTime,
     deviceTime: updatedAt,
     key: write.key,

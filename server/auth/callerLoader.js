@@ -11,6 +11,9 @@ const buildCallerSql = tables => `
     o.time_zone as "timeZone",
     team.supervisor_id as "supervisorId",
     json_build_object('stamp', c.stamp, 'epoch', c.epoch, 'prunedTo', c.pruned_to) as clock,
+    case when c.restored_at is not null then
+      json_build_object('backedUpAt', c.backed_up_at, 'restoredAt', c.restored_at)
+    end as "restoreWindow",
     u.id || array(
       select member.id from teams led
       join users member on (member.org_id, member.team_id) = (led.org_id, led.id)

@@ -12,7 +12,7 @@ import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { createFolderStore } from '../photos/folderStore.js';
 import { serverCaller } from '../records/store.js';
-import { backUp, restoreBackup } from './backups.js';
+import { backUp, restoreBackup, saveRestoreWindow } from './backups.js';
 import { buildRestoreReport } from './restoreReport.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { SetupProblem, explainingSetup } from './setupProblems.js';
@@ -82,6 +82,7 @@ const promoteLogin = async (context, typed) => {
 };
 
 const finishRestore = async (context, backupDirectory) => {
+  await saveRestoreWindow(context);
   const replay = await replayAccountLog(context);
   console.log(`Restored ${backupDirectory}.`);
   console.log(await buildRestoreReport(context, replay));

@@ -40,11 +40,19 @@ const getStoredResult = (write, usedKey) =>
 
 const executeRequest = async (request, round) => {
   const { overlay, usedKeys, now, yieldIfDue } = round;
-  const { actor, timeZone } = request.caller;
+  const { actor, timeZone, restoreWindow } = request.caller;
   const today = dateAt(now, timeZone);
   const { records } = overlay;
   const { figures } = request;
-  const context = { records, actor, timeZone, now, today, figures };
+  const context = {
+    records,
+    actor,
+    timeZone,
+    now,
+    today,
+    figures,
+    restoreWindow,
+  };
   const outcomes = [];
   const newKeys = [];
 

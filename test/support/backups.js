@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { replayAccountLog } from '../../server/auth/replayAccountLog.js';
-import { backUp, restoreBackup } from '../../server/cli/backups.js';
+import {
+  backUp,
+  restoreBackup,
+  saveRestoreWindow,
+} from '../../server/cli/backups.js';
 import { signInAgain } from './company.js';
 
 /**
@@ -16,6 +20,7 @@ export const takeBackup = async ({ connection, photoDir, pool, context }) => {
     await pool.query('drop schema public cascade; create schema public');
     await pool.query('grant usage on schema public to public');
     await restoreBackup(connection, photoDir, backupDirectory);
+    await saveRestoreWindow(context);
     const replay = await replayAccountLog(context);
     for (const client of clients) await signInAgain(context, client);
     return replay;

@@ -1,0 +1,4 @@
+-- The period that the latest restore undid: from the organisation's last write in the backup.
+alter table clocks
+  add backed_up_at timestamptz,
+  add restored_at timestamptz;
