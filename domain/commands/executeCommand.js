@@ -1,4 +1,5 @@
 import { withPhotoRecords } from '../photos/attachments.js';
+import { withLaterStarts } from '../planning/laterStarts.js';
 import { canRead } from '../records/audience.js';
 import { addAuditFields } from '../records/auditFields.js';
 import { parse } from '../records/fields.js';
@@ -91,6 +92,7 @@ export const executeCommand = (
     timeZone,
     now: executionTime,
     today: dateAt(executionTime, timeZone),
+    isRewound: executionTime !== now,
     time,
     claimedTime,
     deviceTime: updatedAt,
@@ -105,9 +107,12 @@ export const executeCommand = (
   if (!isCreate) context.record = requireRecord(command, entity, context);
   authorize(command, context);
   refuseFields(unknownFields);
-  const effects = isCreate
+  const commandEffects = isCreate
     ? applyCreate(command, entity, context)
     : applyChange(command, entity, context);
+  const effects = context.isRewound
+    ? withLaterStarts(commandEffects, context, dateAt(now, timeZone))
+    : commandEffects;
   checkListLimits(effects, context);
 
   return {

@@ -1,6 +1,7 @@
 import { Refusal } from '../records/refusal.js';
 import { getWorkStatus, hasStarted } from './attendance.js';
 import { isBackdated } from './history.js';
+import { isStartedLater } from './laterStarts.js';
 import { isOneOff } from './parts.js';
 import { hasEnded } from './visits.js';
 import { isStarted } from './visitState.js';
@@ -14,7 +15,9 @@ export const isToReschedule = (records, visit) =>
 
 /** Returns the refusal reason if `visit` has started or ended, otherwise undefined. */
 export const getLockReason = (visit, context) => {
-  if (isStarted(context.records, visit)) return 'visit_started';
+  if (isStarted(context.records, visit) && !isStartedLater(visit, context)) {
+    return 'visit_started';
+  }
   const isPast = hasEnded(visit, context) && !isCorrectable(visit, context);
   return isPast ? 'visit_past' : undefined;
 };
