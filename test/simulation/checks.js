@@ -35,7 +35,7 @@ export const checkCache = async user => {
 
 // Field work that needs no other device's record, and so can meet no conflict.
 const isIndependentFieldWork = ({ command, body }) =>
-  command === 'createAdHoc' ||
+  (command === 'createAdHoc' && !body.requestId && !body.reportId) ||
   (command === 'createReport' && !body.interventionId);
 
 /**
