@@ -4,6 +4,8 @@ import { launchOptions } from './dev/chromium.js';
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/template.js',
+  // Plain modules, which Playwright would otherwise pass through Babel.
+  build: { external: ['**/server/**', '**/domain/**'] },
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
