@@ -36,11 +36,18 @@ const loadClientVisits = async (reader, visits, scope) => {
   );
   const work = await loadClientWork(reader, interventions, scope.now);
   const workById = new Map(work.map(item => [item.id, item]));
+  // A visit's intervention is stored as planned only after a lead entered 0 minutes.
+  const confirmedMissedIds = new Set(
+    interventions
+      .filter(({ status }) => status === 'planned')
+      .map(({ id }) => id),
+  );
   return visits.map(visit => {
     const { id, date, sectorId, start, end } = visit;
-    const outcome = isAwaitingConfirmation(visit, scope)
-      ? 'awaiting'
-      : visit.outcome;
+    const outcome =
+      !confirmedMissedIds.has(id) && isAwaitingConfirmation(visit, scope)
+        ? 'awaiting'
+        : visit.outcome;
     return {
       ...NO_WORK,
       ...workById.get(id),
