@@ -256,7 +256,10 @@ test('every view renders what the mutated writes stored', async ({
     `/sites/${site.id}/pdf?${period}`,
   ];
   for (const entity of ['reports', 'quality-checks']) {
-    const records = await manager.list(entity);
+    // A voided check has no PDF.
+    const records = (await manager.list(entity)).filter(
+      ({ voided }) => !voided,
+    );
     paths.push(...records.map(({ id }) => `/${entity}/${id}/pdf`));
   }
 
