@@ -78,7 +78,7 @@ test('a notification opens its record or else a list, and read marks follow the 
   await expect(button(desk, 'Notifications · 2 unread')).toBeVisible();
 
   await dots.first().click();
-  await expect(title(phone)).toHaveText('Planning');
+  await expect(title(phone)).toHaveText('March 2027');
   await tab(phone, 'Home').click();
   await button(phone, 'Notifications · 1 unread').click();
   await button(phone, 'Quality').click();
