@@ -27,37 +27,32 @@ const createShareCommand = ({ name, entity, allows, checkRecord }) => ({
   },
 });
 
-const shareReport = createShareCommand({
+export const shareReport = createShareCommand({
   name: 'shareReport',
   entity: 'reports',
   allows: leadsOnly,
 });
 
-const shareCheck = createShareCommand({
+export const shareCheck = createShareCommand({
   name: 'shareCheck',
   entity: 'quality-checks',
   allows: leadsItsAgent,
   checkRecord: requireNotVoided,
 });
 
-const shareComplaint = createShareCommand({
+export const shareComplaint = createShareCommand({
   name: 'shareComplaint',
   entity: 'requests',
   allows: ({ actor, record }) => isLead(actor) && isComplaint(record),
 });
 
-const shareAdHoc = createShareCommand({
+export const shareAdHoc = createShareCommand({
   name: 'shareAdHoc',
   entity: 'interventions',
   allows: ({ actor, record }) => isLead(actor) && record.adHoc,
 });
 
-export const shareCommands = [
-  shareReport,
-  shareCheck,
-  shareComplaint,
-  shareAdHoc,
-];
+const shareCommands = [shareReport, shareCheck, shareComplaint, shareAdHoc];
 
 export const getShareCommand = entityName =>
   shareCommands.find(({ entity }) => entity === entityName);

@@ -1,5 +1,10 @@
-import { shareCommands } from './commands.js';
+import {
+  shareAdHoc,
+  shareCheck,
+  shareComplaint,
+  shareReport,
+} from './commands.js';
 
 export const entities = [];
 
-export const commands = shareCommands;
+export const commands = [shareReport, shareCheck, shareComplaint, shareAdHoc];
