@@ -84,9 +84,8 @@ describe('error handling', () => {
 
   describe('a render error in a form', () => {
     beforeAll(async () => {
-      // The form's character counters call this.
       const spy = jest
-        .spyOn(Number.prototype, 'toLocaleString')
+        .spyOn(require('../../src/Controls/Forms/Input.js'), 'Input')
         .mockImplementation(() => {
           throw new Error('Injected render error');
         });
