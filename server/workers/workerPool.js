@@ -53,6 +53,8 @@ const runOnThread = async (context, job, { signal, onProgress }) => {
     if (error) throw deserializeError(error);
     return result;
   } catch (error) {
+    // An abort before a thread takes the job detaches `port`, which fails the transfer.
+    signal?.throwIfAborted();
     if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
     context.log.error({ err: error, job: job.url }, 'job ran out of memory');
     throw new Refusal('too_large');
