@@ -9,13 +9,20 @@ import { openLongPollRegistry } from './sync/longPollRegistry.js';
 
 const IDLE_SWEEP_MS = 20;
 
+// Outlasts a proxy's usual 60 s: a request is reset if it is sent as the server closes its connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 /** The API, and the `browserApp` if one is handed in, ready to `listen`. */
 export const createServer = async ({ browserApp, tls, ...services }) => {
   const context = await createContext(services);
   await startListReads(context);
   const longPollRegistry = await openLongPollRegistry(context);
   const app = createApp({ ...context, longPollRegistry }, browserApp);
-  const options = { ...tls, ...createMessageClasses(app) };
+  const options = {
+    ...tls,
+    ...createMessageClasses(app),
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+  };
   const server = (tls ? https : http).createServer(options, app);
 
   return {
