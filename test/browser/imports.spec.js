@@ -38,7 +38,7 @@ test('a manager maps a file with unknown headings, and skips a row', async ({
   await mapColumn(page, 'Road', 'Address');
   await mapColumn(page, 'Where', 'Address');
   await mapColumn(page, 'Premises', 'Site');
-  await button(page, 'Skip line 3').click();
+  await button(page, 'Skip row 3').click();
   await button(page, 'Import 1 row').click();
 
   await expect(shown(page, 'Import finished')).toBeVisible();

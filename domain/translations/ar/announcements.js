@@ -63,7 +63,7 @@ export default {
     ended: 'انتهى الإعلان',
   },
   instructions: {
-    changed: 'معدَّل',
+    changed: 'معدَّلة',
     removed: 'لم تعد لهذا الموقع تعليمات.',
     outdated: 'قديمة',
     outdatedNote: 'اتبع النص أعلاه. الترجمة أدناه أقدم، وقد تكون رموزها خاطئة.',

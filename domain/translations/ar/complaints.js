@@ -41,7 +41,7 @@ export default {
     resolved: 'تم حل الشكوى',
     close: 'إغلاق الشكوى',
     from: 'من: {{name}}',
-    overdue: 'متأخر',
+    overdue: 'متأخرة',
     overdueTitle: 'الشكاوى المتأخرة',
     overdueCount_zero: 'المتأخرة: {{count}}',
     overdueCount_one: 'المتأخرة: {{count}}',

@@ -47,7 +47,7 @@ export default {
     checkCount_many: '{{count}} فحصًا',
     checkCount_other: '{{count}} فحص',
     series: {
-      done: 'تم',
+      done: 'منجزة',
       missed: 'فائتة',
       open: 'لم تُنجَز بعد',
       worked: 'المنجَز',
@@ -57,10 +57,10 @@ export default {
     outcomes: {
       unfinished: 'غير مكتملة',
       unrecorded: 'غير مسجَّلة',
-      done: 'تم',
+      done: 'منجزة',
       late: 'بدأت متأخرة',
       missed: 'فائتة',
-      cancelled: 'ملغى',
+      cancelled: 'ملغاة',
       open: 'للتنفيذ',
       closed: 'الموقع مغلق',
       to_reschedule: 'بحاجة إلى تاريخ جديد',

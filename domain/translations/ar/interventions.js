@@ -139,7 +139,6 @@ export default {
       finish: 'إنهاء وقتي والبدء هنا',
     },
     intervention: 'التدخل',
-    widget: 'التدخلات المفتوحة',
     counts: {
       in_progress: '{{total}} قيد التنفيذ',
       paused: '{{total}} في توقف مؤقت',

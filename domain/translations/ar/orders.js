@@ -151,7 +151,6 @@ export default {
     deleteMessage: 'ستُحذف عند الجميع، ولن يُوصَّل شيء.',
     deleteConfirm: 'حذف',
     deleted: 'حُذفت الطلبية',
-    widget: 'طلبيات قيد الانتظار',
     oldestFrom: 'أقدمها بتاريخ {{day}}',
     toDeliver: '{{total}} للتوصيل',
     nothingWaits: 'لا شيء قيد الانتظار',

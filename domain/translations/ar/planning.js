@@ -44,7 +44,7 @@ export default {
         body: '{{site}} · ابتداءً من {{day}}، {{start}}–{{end}}',
       },
       noStart: {
-        title: 'لم يصل تسجيل البدء',
+        title: 'لم يُسجَّل البدء',
         body: '{{person}} · {{site}} · {{day}}، {{start}}',
       },
       moved: {
@@ -81,14 +81,13 @@ export default {
     },
     needsAttention: 'يتطلب الانتباه',
     allClear: 'لا شيء يتطلب الانتباه',
-    absenceAndCover: 'الغياب والبدلاء',
     none: {
       today: 'لا تكليفات اليوم',
       day: 'لا تكليفات في هذا اليوم',
       week: 'لا تكليفات هذا الأسبوع',
     },
     states: {
-      no_start: 'لم يصل تسجيل البدء',
+      no_start: 'لم يُسجَّل البدء',
       missed: 'فائتة',
       to_cover: 'بحاجة إلى بديل',
       unknown: 'لم تُحمَّل',
@@ -175,9 +174,9 @@ export default {
     visits_many: '{{count}} زيارة',
     visits_other: '{{count}} زيارة',
     figures: {
-      done: 'تم',
-      running: 'جارية',
-      noStart: 'لم تبدأ',
+      done: 'منجزة',
+      running: 'قيد التنفيذ',
+      noStart: 'لم يُسجَّل البدء',
       toCover: 'بحاجة إلى بديل',
     },
     cover: 'تعيين بديل',

@@ -26,7 +26,7 @@ export default {
     },
     kinds: {
       scanned: 'تم المسح',
-      declared: 'مصرَّح به',
+      declared: 'بإقرار العامل',
       entered: 'أدخله المكتب',
     },
     labels: {

@@ -1,7 +1,7 @@
 export default {
   requests: {
     types: {
-      absence: 'الغياب',
+      absence: 'غياب',
       equipment: 'معدات',
       incident: 'حادث',
       other: 'أخرى',
@@ -52,7 +52,7 @@ export default {
     noneHint: 'اطلب إجازة أو معدات، أو أبلغ عن حادث، وتابع الرد هنا.',
     states: {
       open: 'مفتوح',
-      in_progress: 'قيد التنفيذ',
+      in_progress: 'قيد المعالجة',
       resolved: 'تم الحل',
       closed: 'مغلق',
       accepted: 'مقبول',
@@ -75,7 +75,6 @@ export default {
     newKind: 'النوع الجديد: {{kind}}',
     newFirstDay: 'اليوم الأول الجديد: {{day}}',
     newLastDay: 'اليوم الأخير الجديد: {{day}}',
-    widget: 'الطلبات المفتوحة',
     allAnswered: 'لا شيء بانتظار الرد',
     counts: {
       absence_zero: '{{count}} غيابات',
@@ -137,8 +136,8 @@ export default {
         body: 'سُجّل غياب {{person}}.',
       },
       in_progress: {
-        title: 'الطلب قيد التنفيذ',
-        body: 'طلبك قيد التنفيذ لدى {{person}}.',
+        title: 'الطلب قيد المعالجة',
+        body: 'طلبك قيد المعالجة لدى {{person}}.',
       },
       resolved: {
         title: 'تم حل الطلب',

@@ -16,7 +16,7 @@ export default {
     title: 'Client reports',
     summary: 'Every site’s PDF for a month, and your logo',
     alwaysIncluded:
-      'The client sees every visit with its real times, presence and tasks, and never a cleaner’s name.',
+      'The client sees every visit with its real times, presence and tasks, and never an agent’s name.',
     tickHint: 'Everything below stays private unless you tick it.',
     nothingToTick:
       'This period has no report, check, complaint or extra work to share.',
@@ -39,8 +39,8 @@ export default {
     progress: 'Sites ready: {{done}} of {{total}}',
     noClient: 'No client',
     logo: {
-      title: 'Company logo',
-      hint: 'Printed beside your company’s name on documents for clients.',
+      title: 'Your logo',
+      hint: 'Printed beside your organisation’s name on documents for clients.',
       choose: 'Choose an image',
       remove: 'Remove the logo',
       errors: {

@@ -52,7 +52,7 @@ export default {
     shareProof: 'Share proof',
     shareQuestion: 'Show this to the client?',
     shareHint:
-      'The client will see the complaint, its rework and the photos that you leave on. Comments and cleaners’ names stay private.',
+      'The client will see the complaint, its rework and the photos that you leave on. Comments and agents’ names stay private.',
   },
   rework: {
     complete: 'Complete rework',

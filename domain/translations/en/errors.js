@@ -13,7 +13,7 @@ export default {
     unsupported_media_type: 'The server cannot read data in this format.',
     too_many_requests: 'Too many attempts. Try again in 15 minutes.',
     server_busy:
-      'The server is handling many requests from your company. Try again in a moment.',
+      'The server is handling many requests from your organisation. Try again in a moment.',
     photo_directory_unwritable:
       'The server cannot write to its photo directory.',
     list_full:
@@ -62,9 +62,9 @@ export default {
     password_too_short: 'Use at least 8 characters.',
     wrong_password: 'This is not your current password.',
     same_password: 'Choose a password that differs from the old one.',
-    not_a_picture: 'This file is not a picture that can be read.',
+    not_a_picture: 'This file is not an image that can be read.',
     not_listed: 'The record does not list this photo.',
-    too_many_pixels: 'This picture has too many pixels.',
+    too_many_pixels: 'This image has too many pixels.',
     file_too_large: 'This file is too large.',
   },
 };

@@ -43,12 +43,12 @@ export default {
     nobodyHint: 'Visits left with no agent are to cover',
     hours: '{{name}} {{before}} → {{after}}',
     toCover: '{{number}} to cover',
-    jobsFollow_one: '{{count}} open ad-hoc job follows.',
-    jobsFollow_other: '{{count}} open ad-hoc jobs follow.',
+    jobsFollow_one: '{{count}} open ad-hoc intervention follows.',
+    jobsFollow_other: '{{count}} open ad-hoc interventions follow.',
     jobsToYou_one:
-      '{{count}} open ad-hoc job comes to you, unless someone else is on it.',
+      '{{count}} open ad-hoc intervention comes to you, unless someone else is on it.',
     jobsToYou_other:
-      '{{count}} open ad-hoc jobs come to you, unless someone else is on them.',
+      '{{count}} open ad-hoc interventions come to you, unless someone else is on them.',
     nothing: 'This person has no work from this date.',
     leavingDate: 'Leaving date',
     noLeavingDate: 'None set',

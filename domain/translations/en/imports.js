@@ -66,8 +66,8 @@ export default {
     },
     problems: {
       required: 'This cell is empty. Fill it in.',
-      extra_cells: 'This line has more cells than there are headings.',
-      bad_quotes: 'A quotation mark on this line is not closed.',
+      extra_cells: 'This row has more cells than there are headings.',
+      bad_quotes: 'A quotation mark on this row is not closed.',
       unknown_role: 'Write agent, supervisor or manager.',
       unknown_language: 'Write English, French, Spanish, Portuguese or Arabic.',
       not_a_time: 'Write a time such as 06:30.',
@@ -79,11 +79,11 @@ export default {
       ambiguous:
         'Several records match this. Use a staff number, or rename one in Admin.',
       person_twice:
-        'An earlier line may be the same person. Give each their own staff number and username.',
+        'An earlier row may be the same person. Give each their own staff number and username.',
       two_supervisors:
-        'An earlier line gives this team another supervisor. A team has one.',
+        'An earlier row gives this team another supervisor. A team has one.',
       contradicts:
-        'An earlier line with the same name says something else here.',
+        'An earlier row with the same name says something else here.',
       unknown_site: 'No site has this name. Import your sites first.',
       unknown_sector: 'This site has no sector of this name.',
       unknown_person:
@@ -152,7 +152,7 @@ export default {
     whichDate: 'Which day is {{text}}?',
     whichDateHint:
       'The file does not show whether the day or the month comes first. Your answer applies to all its dates.',
-    line: 'Line',
+    line: 'Row',
     column: 'Column',
     inFile: 'In the file',
     problem: 'What to correct',
@@ -195,17 +195,17 @@ export default {
     ignoredColumns: 'Columns left out: {{names}}',
     ignoredSheets: 'Only one sheet is read. Left out: {{names}}',
     skipReasons: {
-      hidden: 'This line is hidden in the file.',
+      hidden: 'This row is hidden in the file.',
       total: 'This looks like a total.',
       footnote: 'This looks like a note.',
-      chosen: 'You skipped this line.',
+      chosen: 'You skipped this row.',
       erased: 'The data of someone with this name or staff number was erased.',
       outdated:
-        'The planning has changed since. Include this line to change it back.',
+        'The planning has changed since. Include this row to change it back.',
       other_agents:
-        'Other agents are on these visits. Include this line to change them for everyone.',
+        'Other agents are on these visits. Include this row to change them for everyone.',
       several_series:
-        'This line overlaps several assignments. Change them in Planning.',
+        'This row overlaps several assignments. Change them in Planning.',
       locked: 'It would change visits that are past, started or cancelled.',
     },
     access: {
@@ -219,8 +219,8 @@ export default {
     noValue: '(empty)',
     change: '{{before}} → {{after}}',
     accessTitle: 'Changes of access',
-    skipLine: 'Skip line {{line}}',
-    includeLine: 'Include line {{line}}',
+    skipLine: 'Skip row {{line}}',
+    includeLine: 'Include row {{line}}',
     skip: 'Skip',
     include: 'Include',
     sheet: 'Sheet',
@@ -236,7 +236,7 @@ export default {
       column_twice: 'Keep only one column for: {{names}}',
     },
     correct:
-      'Nothing was saved. Skip these lines, or correct them in your file and choose it again.',
+      'Nothing was saved. Skip these rows, or correct them in your file and choose it again.',
   },
   dataExport: {
     title: 'Export all data',
@@ -273,6 +273,6 @@ export default {
     not_a_spreadsheet:
       'This file cannot be read. Save it as XLSX or CSV, with no password.',
     empty_file: 'This file has no rows.',
-    line_too_long: 'This file has a line of over 50,000 characters.',
+    line_too_long: 'This file has a row of over 50,000 characters.',
   },
 };

@@ -17,7 +17,7 @@ export default {
     hoursWorked: 'Hours worked',
     averageScore: 'Average score',
     extraWork: 'Extra work',
-    beyondPlan: 'Ad-hoc jobs done',
+    beyondPlan: 'Ad-hoc interventions done',
     asPlanned: 'No gap to plan',
     overPlanBy: '{{hours}} over plan',
     underPlanBy: '{{hours}} under plan',

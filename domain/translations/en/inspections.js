@@ -14,7 +14,7 @@ export default {
     check_signed: 'The client has already signed this check.',
   },
   inspections: {
-    title: 'Inspections',
+    title: 'Check frequency',
     checks: 'Checks',
     due: 'Due {{number}}',
     search: 'Search sites',
@@ -27,7 +27,7 @@ export default {
     noneHint: 'A site shows here a week before its next check.',
     unscheduled: 'Set how often this site is checked',
     intervalHint: 'From 1 to {{max}}. Leave it empty for no schedule.',
-    saved: 'Inspections saved',
+    saved: 'Check frequency saved',
   },
   signatures: {
     ask: 'Ask the client to sign',

@@ -126,7 +126,6 @@ export default {
       finish: 'Finish my time and start here',
     },
     intervention: 'Intervention',
-    widget: 'Open interventions',
     counts: {
       in_progress: '{{total}} in progress',
       paused: '{{total}} paused',

@@ -133,7 +133,6 @@ export default {
       'It will be removed for everyone, and nothing will be delivered.',
     deleteConfirm: 'Delete',
     deleted: 'Order deleted',
-    widget: 'Pending orders',
     oldestFrom: 'Oldest from {{day}}',
     toDeliver: '{{total}} to deliver',
     nothingWaits: 'Nothing is waiting',

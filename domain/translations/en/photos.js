@@ -20,7 +20,7 @@ export default {
       unavailable:
         'The camera is not available. Choose a photo from the gallery.',
       not_a_picture:
-        'A file was left out, because it is not a picture that can be read.',
+        'A file was left out, because it is not an image that can be read.',
       too_many_one:
         'There is room for {{count}} photo. Remove it to add another.',
       too_many_other:

@@ -81,7 +81,6 @@ export default {
     },
     needsAttention: 'Needs attention',
     allClear: 'Nothing needs attention',
-    absenceAndCover: 'Absence and cover',
     none: {
       today: 'No assignments today',
       day: 'No assignments on this day',
@@ -137,7 +136,7 @@ export default {
     restored: 'Back on the planning',
     reasons: {
       closed: 'Site closed',
-      client: 'Client’s request',
+      client: 'The client asked',
       holiday: 'Public holiday',
       mistake: 'Planned by mistake',
     },
@@ -165,7 +164,7 @@ export default {
     visits_other: '{{count}} visits',
     figures: {
       done: 'Done',
-      running: 'Running',
+      running: 'In progress',
       noStart: 'No start',
       toCover: 'To cover',
     },

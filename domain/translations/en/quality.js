@@ -53,7 +53,7 @@ export default {
       warning: '60 to 79',
       bad: 'Under 60',
     },
-    inspector: 'Inspector',
+    inspector: 'Checked by',
     comment: 'General comment',
     commentHint: 'What should the agent know?',
     changeSubject: 'Change site, sector, agent or date',

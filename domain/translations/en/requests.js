@@ -21,7 +21,7 @@ export default {
     myself: 'Myself',
     nobodyYet: 'Nobody yet',
     timeOff: 'Time off',
-    days: 'Days away',
+    days: 'Days of absence',
     noMedicalDetail:
       'The dates and the kind are enough. Do not give any medical details.',
     dayCount_one: '{{count}} day',
@@ -68,7 +68,6 @@ export default {
     newKind: 'New kind: {{kind}}',
     newFirstDay: 'New first day: {{day}}',
     newLastDay: 'New last day: {{day}}',
-    widget: 'Open requests',
     allAnswered: 'Nothing awaits an answer',
     counts: {
       absence_one: '{{count}}\u00a0absence',
@@ -190,7 +189,7 @@ export default {
     laterCount_other: '{{count}} later visits need cover.',
     showLater: 'Show',
     nothing: 'Nothing to cover',
-    none: 'Nobody is away',
+    none: 'Nobody is absent',
     noneHint:
       'If someone cannot come, mark them absent and give their visits to a colleague.',
     markSomeone: 'New absence',
@@ -217,7 +216,7 @@ export default {
     hasAppointment: 'Has an appointment, {{start}}–{{end}}',
     knowsSite: 'Knows the site',
     nobody: 'Nobody is free at these times',
-    replacementAbsent: 'The replacement is away too',
+    replacementAbsent: 'The replacement is absent too',
     coveredBy: 'Covered by {{names}}',
   },
   refusals: {

@@ -56,7 +56,7 @@ export default {
     useMine: 'Use mine',
     replacedNote:
       'Your edit was saved, in place of an earlier one that you had not seen.',
-    understood: 'Got it',
+    understood: 'Understood',
     whose: {
       mine: 'yours',
       current: 'current',
@@ -127,7 +127,7 @@ export default {
       closed: 'Closed',
       doneTasks: 'Tasks ticked',
       confirmed: 'Confirmed',
-      timeRequest: 'Another time asked',
+      timeRequest: 'Another time requested',
       followUp: 'Follow-up note',
       read: 'Read',
       edited: 'Edited',

@@ -82,7 +82,7 @@ export default {
     title_other: 'Fichas de acceso',
     address: 'Dirección',
     login: 'Usuario',
-    password: 'Contraseña provisional',
+    password: 'Contraseña temporal',
     howTo:
       'Antes de 7 días, abra la aplicación Tidyround o esta dirección y toque «Escanear mi ficha».',
     print_one: 'Imprimir o compartir',
@@ -266,8 +266,8 @@ export default {
   },
   mentions: {
     title: 'Otras menciones',
-    summary: 'Quitar el nombre de pila o el apodo de una persona eliminada',
-    hint: 'La eliminación sustituye el nombre completo, el usuario, el correo y el teléfono. Busque aquí lo que aún nombre a la persona, también en los historiales.',
+    summary: 'Quitar el nombre de pila o el apodo de una persona borrada',
+    hint: 'El borrado sustituye el nombre completo, el usuario, el correo y el teléfono. Busque aquí lo que aún nombre a la persona, también en los historiales.',
     word: 'Nombre, apodo u otras palabras',
     none: 'Ningún registro contiene estas palabras',
     choose: 'Marque los que se refieren a ella',

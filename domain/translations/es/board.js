@@ -1,6 +1,6 @@
 export default {
   refusals: {
-    move_cancelled: 'Esta visita está cancelada. Restáurela primero.',
+    move_cancelled: 'Esta visita está cancelada. Restablézcala primero.',
     already_in_crew: 'Esta persona ya está en esa visita.',
     slot_past: 'Esa hora ya ha pasado. Elija un día posterior.',
   },

@@ -23,7 +23,7 @@ export default {
     clientSees: {
       reports: 'Al compartir se ven el título, el texto y las fotos.',
       'quality-checks':
-        'Al compartir se ven la nota, las observaciones y las fotos.',
+        'Al compartir se ven la puntuación, las observaciones y las fotos.',
       requests:
         'Al compartir se ven el texto, la foto y el repaso, nunca los comentarios.',
       interventions:
@@ -42,8 +42,8 @@ export default {
     progress: 'Centros listos: {{done}} de {{total}}',
     noClient: 'Sin cliente',
     logo: {
-      title: 'Logotipo de la empresa',
-      hint: 'Se imprime junto al nombre de su empresa en los documentos para clientes.',
+      title: 'Su logotipo',
+      hint: 'Se imprime junto al nombre de su organización en los documentos para clientes.',
       choose: 'Elegir una imagen',
       remove: 'Quitar el logotipo',
       errors: {

@@ -1,17 +1,18 @@
 export default {
   requests: {
     types: {
-      complaint: 'Queja de cliente',
+      complaint: 'Reclamación de cliente',
     },
   },
   fieldNames: {
-    complainant: 'Quién se quejó',
+    complainant: 'Quién reclamó',
     dueOn: 'Corregir antes del',
     needsAction: 'Requiere acción',
     handled: 'Atendido',
   },
   fieldErrors: {
-    not_an_incident: 'Solo una incidencia o una queja puede tener un repaso.',
+    not_an_incident:
+      'Solo una incidencia o una reclamación puede tener un repaso.',
     not_startable:
       'Solo puede cancelar una visita mientras pueda iniciarla. Consulte a su supervisor.',
     photo_or_reason:
@@ -30,29 +31,29 @@ export default {
     },
   },
   complaints: {
-    complaint: 'Queja',
-    complaints: 'Quejas',
-    new: 'Nueva queja',
-    log: 'Registrar una queja de cliente',
-    fromIncident: 'Convertir en queja de cliente',
+    complaint: 'Reclamación',
+    complaints: 'Reclamaciones',
+    new: 'Nueva reclamación',
+    log: 'Registrar una reclamación de cliente',
+    fromIncident: 'Convertir en reclamación de cliente',
     logHint: 'Fije una fecha, planifique el repaso y demuestre el resultado',
     complainantHint: 'Un nombre o un cargo',
-    save: 'Guardar queja',
-    saved: 'Queja guardada',
-    resolved: 'Queja resuelta',
-    close: 'Cerrar queja',
+    save: 'Guardar reclamación',
+    saved: 'Reclamación guardada',
+    resolved: 'Reclamación resuelta',
+    close: 'Cerrar reclamación',
     from: 'De: {{name}}',
-    overdue: 'Con retraso',
-    overdueTitle: 'Quejas con retraso',
+    overdue: 'Atrasada',
+    overdueTitle: 'Reclamaciones atrasadas',
     overdueCount_one: '{{count}} con retraso',
     overdueCount_other: '{{count}} con retraso',
-    open: 'Quejas abiertas',
+    open: 'Reclamaciones abiertas',
     fixedIn: 'Corregida en {{duration}}',
     lastFixedIn: 'La última se corrigió en {{duration}}',
     shareProof: 'Compartir la prueba',
     shareQuestion: '¿Mostrar esto al cliente?',
     shareHint:
-      'El cliente verá la queja, su repaso y las fotos que deje activadas. Los comentarios y los nombres de los agentes siguen siendo privados.',
+      'El cliente verá la reclamación, su repaso y las fotos que deje activadas. Los comentarios y los nombres de los agentes siguen siendo privados.',
   },
   rework: {
     complete: 'Terminar el repaso',

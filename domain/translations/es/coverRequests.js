@@ -30,7 +30,7 @@ export default {
     },
   },
   coverRequests: {
-    title: 'Peticiones de sustitución',
+    title: 'Solicitudes de sustitución',
     accept: 'Sí, voy',
     decline: 'No puedo',
     statuses: {

@@ -13,7 +13,7 @@ export default {
     unsupported_media_type: 'El servidor no puede leer datos en este formato.',
     too_many_requests: 'Demasiados intentos. Vuelva a probar en 15 minutos.',
     server_busy:
-      'El servidor está atendiendo muchas solicitudes de su empresa. Vuelva a probar en un momento.',
+      'El servidor está atendiendo muchas solicitudes de su organización. Vuelva a probar en un momento.',
     photo_directory_unwritable:
       'El servidor no puede escribir en su carpeta de fotos.',
     list_full:

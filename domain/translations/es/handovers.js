@@ -7,10 +7,9 @@ export default {
     assignment: {
       handedOver: {
         title: 'Su trabajo se ha traspasado',
-        body_one:
-          '{{count}} asignación sale de su planificación desde el {{day}}.',
+        body_one: '{{count}} asignación sale de su agenda desde el {{day}}.',
         body_other:
-          '{{count}} asignaciones salen de su planificación desde el {{day}}.',
+          '{{count}} asignaciones salen de su agenda desde el {{day}}.',
       },
       takenOver: {
         title: 'Releva a {{person}}',
@@ -45,13 +44,12 @@ export default {
     nobodyHint: 'Las visitas sin agente quedan por cubrir',
     hours: '{{name}} {{before}} → {{after}}',
     toCover: '{{number}} por cubrir',
-    jobsFollow_one: 'También pasa {{count}} intervención puntual abierta.',
-    jobsFollow_other:
-      'También pasan {{count}} intervenciones puntuales abiertas.',
+    jobsFollow_one: 'También pasa {{count}} servicio puntual abierto.',
+    jobsFollow_other: 'También pasan {{count}} servicios puntuales abiertos.',
     jobsToYou_one:
-      '{{count}} intervención puntual abierta pasa a usted, salvo que tenga otro agente.',
+      '{{count}} servicio puntual abierto pasa a usted, salvo que tenga otro agente.',
     jobsToYou_other:
-      '{{count}} intervenciones puntuales abiertas pasan a usted, salvo que tengan otro agente.',
+      '{{count}} servicios puntuales abiertos pasan a usted, salvo que tengan otro agente.',
     nothing: 'Esta persona no tiene trabajo a partir de esta fecha.',
     leavingDate: 'Fecha de salida',
     noLeavingDate: 'Sin fecha',

@@ -12,7 +12,7 @@ export default {
       interventions: 'Servicios abiertos',
       orders: 'Pedidos pendientes',
       requests: 'Solicitudes abiertas',
-      quality: 'Últimas notas de calidad',
+      quality: 'Últimas puntuaciones de calidad',
       appointments: 'Próximas citas',
     },
   },

@@ -39,7 +39,7 @@ export default {
       after_stop: 'Continuado en otro teléfono',
       clock_error: 'La hora del teléfono retrocedió',
       after_disabling: 'Enviado tras desactivar la cuenta',
-      plan_changed: 'La planificación había cambiado',
+      plan_changed: 'La agenda había cambiado',
       changed_since_review: 'Cambió tras la revisión',
     },
     planned: 'Previsto',

@@ -65,8 +65,8 @@ export default {
     },
     problems: {
       required: 'Esta celda está vacía. Rellénela.',
-      extra_cells: 'Esta línea tiene más celdas que encabezados.',
-      bad_quotes: 'Hay unas comillas sin cerrar en esta línea.',
+      extra_cells: 'Esta fila tiene más celdas que encabezados.',
+      bad_quotes: 'Hay unas comillas sin cerrar en esta fila.',
       unknown_role: 'Escriba agente, supervisor o gerente.',
       unknown_language: 'Escriba inglés, francés, español, portugués o árabe.',
       not_a_time: 'Escriba una hora como 06:30.',
@@ -78,11 +78,11 @@ export default {
       ambiguous:
         'Coinciden varios registros. Use un número de empleado o renombre uno en Administración.',
       person_twice:
-        'Una línea anterior puede ser la misma persona. Dé a cada una su número de empleado y su usuario.',
+        'Una fila anterior puede ser la misma persona. Dé a cada una su número de empleado y su usuario.',
       two_supervisors:
-        'Una línea anterior da otro supervisor a este equipo, que solo tiene uno.',
+        'Una fila anterior da otro supervisor a este equipo, que solo tiene uno.',
       contradicts:
-        'Una línea anterior con el mismo nombre indica otra cosa aquí.',
+        'Una fila anterior con el mismo nombre indica otra cosa aquí.',
       unknown_site:
         'Ningún centro tiene este nombre. Importe antes sus centros.',
       unknown_sector: 'Este centro no tiene ningún sector con este nombre.',
@@ -153,7 +153,7 @@ export default {
     whichDate: '¿Qué día es el {{text}}?',
     whichDateHint:
       'El archivo no indica si va primero el día o el mes. Su respuesta vale para todas sus fechas.',
-    line: 'Línea',
+    line: 'Fila',
     column: 'Columna',
     inFile: 'En el archivo',
     problem: 'Qué corregir',
@@ -196,18 +196,18 @@ export default {
     ignoredColumns: 'Columnas omitidas: {{names}}',
     ignoredSheets: 'Solo se lee una hoja. Omitidas: {{names}}',
     skipReasons: {
-      hidden: 'Esta línea está oculta en el archivo.',
+      hidden: 'Esta fila está oculta en el archivo.',
       total: 'Parece un total.',
       footnote: 'Parece una nota.',
-      chosen: 'Ha omitido esta línea.',
+      chosen: 'Ha omitido esta fila.',
       erased:
         'Se borraron los datos de alguien con este nombre o número de empleado.',
       outdated:
-        'La planificación ha cambiado desde entonces. Incluya esta línea para deshacer el cambio.',
+        'La agenda ha cambiado desde entonces. Incluya esta fila para deshacer el cambio.',
       other_agents:
-        'Hay otros agentes en estas visitas. Incluya esta línea para cambiarlas para todos.',
+        'Hay otros agentes en estas visitas. Incluya esta fila para cambiarlas para todos.',
       several_series:
-        'Esta línea se solapa con varias asignaciones. Cámbielas en la planificación.',
+        'Esta fila se solapa con varias asignaciones. Cámbielas en la agenda.',
       locked: 'Cambiaría visitas pasadas, empezadas o canceladas.',
     },
     access: {
@@ -221,8 +221,8 @@ export default {
     noValue: '(vacío)',
     change: '{{before}} → {{after}}',
     accessTitle: 'Cambios de acceso',
-    skipLine: 'Omitir la línea {{line}}',
-    includeLine: 'Incluir la línea {{line}}',
+    skipLine: 'Omitir la fila {{line}}',
+    includeLine: 'Incluir la fila {{line}}',
     skip: 'Omitir',
     include: 'Incluir',
     sheet: 'Hoja',
@@ -238,13 +238,13 @@ export default {
       column_twice: 'Deje una sola columna para: {{names}}',
     },
     correct:
-      'No se ha guardado nada. Omita estas líneas, o corríjalas en su archivo y vuelva a elegirlo.',
+      'No se ha guardado nada. Omita estas filas, o corríjalas en su archivo y vuelva a elegirlo.',
   },
   dataExport: {
     title: 'Exportar todos los datos',
     summary: 'Todos los registros y fotos, en un ZIP',
     lists: {
-      title: 'Personas, centros, catálogo y planificación',
+      title: 'Personal, centros, catálogo y agenda',
       summary: 'Archivos de Excel que se pueden volver a importar',
     },
     records: {
@@ -274,6 +274,6 @@ export default {
     not_a_spreadsheet:
       'No se puede leer este archivo. Guárdelo como XLSX o CSV, sin contraseña.',
     empty_file: 'Este archivo no tiene filas.',
-    line_too_long: 'Este archivo tiene una línea de más de 50 000 caracteres.',
+    line_too_long: 'Este archivo tiene una fila de más de 50 000 caracteres.',
   },
 };

@@ -3,7 +3,7 @@ export default {
     order: {
       new: {
         title: 'Nuevo pedido',
-        body: '{{person}} pide material para {{site}}.',
+        body: '{{person}} pide suministros para {{site}}.',
       },
       approved: {
         title: 'Pedido aprobado',
@@ -83,7 +83,7 @@ export default {
       rejected: 'No hay pedidos rechazados',
     },
     noneHint:
-      '¿Falta material en un centro? Pídalo del catálogo, incluso sin cobertura.',
+      '¿Faltan suministros en un centro? Pídalos del catálogo, incluso sin cobertura.',
     approve: 'Aprobar',
     reject: 'Rechazar',
     rejectOrder: 'Rechazar pedido',
@@ -108,8 +108,8 @@ export default {
       delivered: 'Movido a Entregados',
     },
     ordered: 'Solicitado',
-    timeline: 'Seguimiento',
-    select: 'Elegir',
+    timeline: 'Cronología',
+    select: 'Seleccionar',
     pickingList: 'Por preparar',
     count_one: '{{count}} pedido',
     count_other: '{{count}} pedidos',
@@ -133,7 +133,6 @@ export default {
     deleteMessage: 'Se eliminará para todos y no se entregará nada.',
     deleteConfirm: 'Eliminar',
     deleted: 'Pedido eliminado',
-    widget: 'Pedidos pendientes',
     oldestFrom: 'El más antiguo: {{day}}',
     toDeliver: '{{total}} por entregar',
     nothingWaits: 'Nada pendiente',

@@ -41,7 +41,7 @@ export default {
       'Este mes no ha terminado: los precios son del mes entero y los costes, los de hasta hoy.',
     noMargins: 'Ningún centro tiene condiciones este mes',
     noMarginsHint:
-      'Abra un centro e introduzca las horas y el precio vendidos en su configuración.',
+      'Abra un centro e introduzca las horas y el precio vendidos en sus ajustes.',
     aboveContract: 'Por encima del contrato',
   },
   sync: {
@@ -94,8 +94,8 @@ export default {
     final: 'Definitivo',
     inMinutes: '{{label}} (min)',
     inHours: '{{label}} (h)',
-    adjustedMonth: 'Ajuste de',
-    adjustmentFor: 'Ajuste de {{month}}',
+    adjustedMonth: 'Regularización de',
+    adjustmentFor: 'Regularización de {{month}}',
     timesheet: 'Hoja de horas',
     times: 'Horario',
     total: 'Total',
@@ -164,7 +164,7 @@ export default {
     closeMonth: 'Cerrar {{month}}',
     confirmClose: 'Cerrar el mes',
     closeHint:
-      'Sus cifras y archivos ya no cambiarán. El trabajo que llegue después aparecerá en el mes siguiente, como ajuste.',
+      'Sus cifras y archivos ya no cambiarán. El trabajo que llegue después aparecerá en el mes siguiente, como regularización.',
     missedWarning_one:
       '{{count}} visita no tiene horas y contará como no realizada.',
     missedWarning_other:
@@ -222,7 +222,7 @@ export default {
     entries_to_review:
       'Quedan registros por revisar. Acéptelos o corríjalos primero.',
     clocks_open:
-      'Un reloj sigue en marcha o en pausa. Hay que pararlo o corregirlo primero.',
+      'Un reloj sigue en marcha o en pausa. Hay que detenerlo o corregirlo primero.',
     figures_changed:
       'Estas horas acaban de cambiar. Revíselas y apruebe de nuevo.',
     not_latest_closed: 'Solo se puede reabrir el último mes cerrado.',

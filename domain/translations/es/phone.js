@@ -10,7 +10,7 @@ export default {
         body: 'Con {{person}}',
       },
       clock: {
-        title: 'Su tiempo sigue contando',
+        title: 'Su reloj sigue en marcha',
         body: '{{site}}: el fin estaba previsto a las {{time}}.',
       },
     },
@@ -37,8 +37,8 @@ export default {
       'No se ha borrado nada. Libere espacio o reinicie este dispositivo y vuelva a intentarlo.',
   },
   phoneChannels: {
-    assignment: 'Planificación y visitas',
-    intervention: 'Servicios y tiempo en curso',
+    assignment: 'Agenda y visitas',
+    intervention: 'Servicios y relojes en marcha',
     quality: 'Controles de calidad',
     order: 'Pedidos de suministros',
     request: 'Solicitudes',

@@ -1,16 +1,16 @@
 export default {
   presence: {
-    scanToStart: 'Escanear para empezar',
+    scanToStart: 'Escanear para iniciar',
     scanTitle: 'Escanear la etiqueta',
     scanHint: 'Apunte la cámara a la etiqueta.',
     scanAnd: {
-      complete: 'Escanear y completar',
-      finish: 'Escanear y terminar',
+      complete: 'Escanear y terminar',
+      finish: 'Escanear y cerrar',
     },
     withoutScan: {
-      start: 'Empezar sin escanear',
-      complete: 'Completar sin escanear',
-      finish: 'Terminar sin escanear',
+      start: 'Iniciar sin escanear',
+      complete: 'Terminar sin escanear',
+      finish: 'Cerrar sin escanear',
     },
     typeCode: 'Escribir el código',
     code: 'Código del centro',
@@ -33,7 +33,7 @@ export default {
       title: 'Etiquetas de los centros',
       action: 'Etiqueta',
       explanation:
-        'Coloque la etiqueta en el centro. El personal la escanea para acreditar su presencia. No se toma la ubicación ni ninguna foto.',
+        'Coloque la etiqueta en el centro. Los agentes la escanean para acreditar su presencia. No se toma la ubicación ni ninguna foto.',
       howTo: 'Escanee o escriba el código en Tidyround.',
       print_one: 'Imprimir la etiqueta',
       print_other: 'Imprimir {{count}} etiquetas',

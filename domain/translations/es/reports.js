@@ -23,7 +23,7 @@ export default {
       damage: 'Daño detectado',
       leak: 'Fuga de agua',
       noAccess: 'Sin acceso',
-      supplies: 'Falta material',
+      supplies: 'Faltan suministros',
     },
     flagged: 'Por revisar',
     flags: {

@@ -68,7 +68,6 @@ export default {
     newKind: 'Nuevo tipo: {{kind}}',
     newFirstDay: 'Nuevo primer día: {{day}}',
     newLastDay: 'Nuevo último día: {{day}}',
-    widget: 'Solicitudes abiertas',
     allAnswered: 'Nada espera respuesta',
     counts: {
       absence_one: '{{count}}\u00a0ausencia',
@@ -143,7 +142,7 @@ export default {
       },
       absenceChanged: {
         title: 'Ausencia modificada',
-        body: 'La ausencia de {{person}} ha cambiado. Revise la planificación.',
+        body: 'La ausencia de {{person}} ha cambiado. Revise la agenda.',
       },
       several: {
         title: 'Se le han asignado solicitudes',
@@ -223,7 +222,7 @@ export default {
   refusals: {
     request_not_open:
       'Esta solicitud ya se está atendiendo. Añada un comentario.',
-    absence_refused: 'Alguien ha rechazado esta ausencia mientras tanto.',
+    absence_refused: 'Alguien ha denegado esta ausencia mientras tanto.',
     absence_accepted: 'Alguien ha aceptado esta ausencia mientras tanto.',
   },
 };

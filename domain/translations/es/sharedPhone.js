@@ -6,7 +6,7 @@ export default {
     tapYourName: 'Toque su nombre',
     notListed: 'Mi nombre no está',
     addSomeone: 'Añadir a alguien',
-    clockRunning: 'Tiempo en curso',
+    clockRunning: 'Reloj en marcha',
     enterPin: '{{name}}, introduzca su PIN',
     digitsEntered: 'Cifras introducidas: {{entered}} de {{total}}',
     deleteDigit: 'Borrar la última cifra',
@@ -39,6 +39,6 @@ export default {
   },
   refusals: {
     device_full:
-      'Ya usan este teléfono seis personas. Una de ellas debe cerrar sesión antes.',
+      'Ya usan este teléfono seis agentes. Uno de ellos debe cerrar sesión antes.',
   },
 };

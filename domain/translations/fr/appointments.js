@@ -36,7 +36,7 @@ export default {
       },
       followedUp: {
         title: 'Suivi du rendez-vous',
-        body: 'Le rendez-vous du {{day}} a un nouveau bilan, une nouvelle note ou échéance.',
+        body: 'Le rendez-vous du {{day}} a une nouvelle conclusion, note ou échéance.',
       },
       movedByLead: {
         title: 'Votre rendez-vous a été modifié',

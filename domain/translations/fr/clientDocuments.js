@@ -42,8 +42,8 @@ export default {
     progress: 'Sites prêts : {{done}} sur {{total}}',
     noClient: 'Sans client',
     logo: {
-      title: 'Logo de l’entreprise',
-      hint: 'Imprimé à côté du nom de votre entreprise sur les documents des clients.',
+      title: 'Votre logo',
+      hint: 'Imprimé à côté du nom de votre organisation sur les documents des clients.',
       choose: 'Choisir une image',
       remove: 'Retirer le logo',
       errors: {

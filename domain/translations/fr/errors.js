@@ -14,7 +14,7 @@ export default {
       'Le serveur ne peut pas lire des données dans ce format.',
     too_many_requests: 'Trop de tentatives. Réessayez dans 15 minutes.',
     server_busy:
-      'Le serveur traite beaucoup de demandes de votre entreprise. Réessayez dans un instant.',
+      'Le serveur traite beaucoup de demandes de votre organisation. Réessayez dans un instant.',
     photo_directory_unwritable:
       'Le serveur ne peut pas écrire dans son dossier de photos.',
     list_full:

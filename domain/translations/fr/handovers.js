@@ -66,7 +66,7 @@ export default {
     none: 'Aucun jour ni horaire n’est exclu.',
     add: 'Ajouter des jours ou horaires',
     allDay: 'Toute la journée',
-    privacy: 'Seuls cette personne et ses responsables le voient.',
+    privacy: 'Seuls cette personne et son encadrement le voient.',
     noteExample: 'Autre employeur, cours…',
     deleteQuestion: 'De nouveau disponible à ces horaires ?',
     lastDay: 'Dernier jour le {{day}}',

@@ -244,7 +244,7 @@ export default {
     title: 'Exporter toutes les données',
     summary: 'Toutes les données et photos, dans un ZIP',
     lists: {
-      title: 'Personnes, sites, catalogue et planning',
+      title: 'Personnel, sites, catalogue et planning',
       summary: 'Des fichiers Excel à réimporter',
     },
     records: {

@@ -44,7 +44,7 @@ export default {
       unfinished: 'Non terminé',
       unrecorded: 'Non enregistré',
       done: 'Fait',
-      late: 'En retard',
+      late: 'Démarré en retard',
       missed: 'Manqué',
       cancelled: 'Annulé',
       open: 'À faire',
@@ -71,7 +71,7 @@ export default {
     fullMarks: 'Tous les points ont eu la note maximale.',
     noneMissed: 'Aucun passage manqué sur cette période.',
     noSites:
-      'Aucun site pour l’instant. Un responsable les ajoute dans l’administration.',
+      'Aucun site pour l’instant. Un responsable les ajoute dans Administration.',
     history: 'Historique',
     latestOnly:
       'Voici les {{total}} plus récents. Choisissez une période plus courte, une équipe ou un site pour voir les autres.',

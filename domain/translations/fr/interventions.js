@@ -9,7 +9,7 @@ export default {
     too_early: 'C’est plus de 24 heures avant le passage.',
     before_start: 'La fin ne peut pas précéder le début.',
     in_future: 'Cette heure n’est pas encore passée.',
-    over_a_day: 'Une saisie dure 24 heures au plus.',
+    over_a_day: 'Un pointage dure 24 heures au plus.',
   },
   notices: {
     intervention: {
@@ -77,10 +77,10 @@ export default {
       resume: 'Reprendre',
       complete: 'Terminer',
       finish: 'Finir mon temps',
-      stopClocks: 'Arrêter les temps en cours',
+      stopClocks: 'Arrêter les chronos',
     },
     taken: {
-      stopClocks: 'Temps arrêtés',
+      stopClocks: 'Chronos arrêtés',
       start: 'Intervention démarrée',
       pause: 'Pause enregistrée',
       resume: 'Intervention reprise',
@@ -102,7 +102,7 @@ export default {
         confirm: 'Oui, finir',
       },
       stopClocks: {
-        title: 'Arrêter les temps en cours ?',
+        title: 'Arrêter les chronos ?',
         confirm: 'Oui, arrêter',
       },
     },
@@ -113,10 +113,10 @@ export default {
     leadInterruptions: {
       pause:
         '{{name}} a mis votre temps en pause ({{when}}). Reprenez quand vous vous remettez au travail.',
-      stop: '{{name}} a arrêté votre temps ({{when}}). Si vous travaillez encore, terminez votre temps en partant.',
+      stop: '{{name}} a arrêté votre temps ({{when}}). Si vous travaillez encore, finissez votre temps en partant.',
     },
     lateStartHint:
-      'Cette intervention est close, mais vous pouvez encore enregistrer votre temps.',
+      'Cette intervention est clôturée, mais vous pouvez encore enregistrer votre temps.',
     noOwnTime: 'Vous n’avez enregistré aucun temps',
     countedElsewhere:
       'Déjà compté sur un autre travail au même moment : {{time}}.',
@@ -126,18 +126,15 @@ export default {
     unticked_one: '{{count}} tâche n’est pas cochée.',
     unticked_other: '{{count}} tâches ne sont pas cochées.',
     allTicked: 'Toutes les tâches sont cochées.',
-    othersGoOn:
-      'Encore au travail : {{names}}. Chacun termine son propre temps.',
-    stopsClocks:
-      'Le temps de {{names}} sera arrêté et signalé pour vérification.',
+    othersGoOn: 'Encore au travail : {{names}}. Chacun finit son propre temps.',
+    stopsClocks: 'Le temps de {{names}} sera arrêté et signalé à vérifier.',
     handover: {
-      title: 'Votre temps tourne ailleurs',
-      pause: 'Suspendre et démarrer ici',
+      title: 'Votre chrono tourne ailleurs',
+      pause: 'Mettre en pause et démarrer ici',
       complete: 'Terminer et démarrer ici',
       finish: 'Finir mon temps et démarrer ici',
     },
     intervention: 'Intervention',
-    widget: 'Interventions ouvertes',
     counts: {
       in_progress: '{{total}} en cours',
       paused: '{{total}} en pause',
@@ -145,7 +142,7 @@ export default {
     },
     open: 'Ouvertes',
     search: 'Site, agent ou description',
-    none: 'Aucune intervention pour le moment',
+    none: 'Aucune intervention pour l’instant',
     noneOpen: 'Rien en cours',
     noneHint:
       'Les passages apparaissent ici une fois démarrés. Pour un imprévu, ajoutez une intervention ponctuelle.',
@@ -163,7 +160,7 @@ export default {
       'Les temps et les rapports plus anciens nécessitent une connexion.',
     cancelledFor: 'Annulée : {{reason}}',
     finishHint:
-      'Cette intervention est close, mais votre temps reste ouvert. Terminez-le en partant.',
+      'Cette intervention est clôturée, mais votre temps reste ouvert. Finissez-le en partant.',
     cancel: 'Annuler l’intervention',
     cancelQuestion: 'Pourquoi l’annuler ?',
     reasons: {
@@ -189,7 +186,7 @@ export default {
     },
     addReport: 'Ajouter un rapport',
     crewTime: 'Temps par personne',
-    formTitle: 'Travail ponctuel',
+    formTitle: 'Intervention ponctuelle',
   },
   fieldNames: {
     doneTasks: 'Tâches',

@@ -30,8 +30,8 @@ export default {
     appointment: 'Rendez-vous',
     noAppointments: 'Aucun rendez-vous récent ou à venir.',
     otherTeam:
-      'Cette personne n’est pas dans vos équipes. Seuls ses responsables voient sa semaine.',
-    search: 'Chercher personnes, sites et clients',
+      'Cette personne n’est pas dans vos équipes. Seul son encadrement voit sa semaine.',
+    search: 'Rechercher personne, site ou client',
     searchHint: 'Saisissez un nom, un client, une adresse ou un matricule.',
   },
 };

@@ -32,7 +32,7 @@ export default {
     sold: 'Vendu',
     price: 'Prix',
     cost: 'Coût',
-    workedAgainstSold: 'Travaillé face au vendu',
+    workedAgainstSold: 'Écart travaillé / vendu',
     workedOfSold: 'Travaillé {{worked}}, vendu {{sold}}',
     priceAndCost: 'Prix {{price}}, coût {{cost}}',
     marginAgainstSold: '{{margin}}, contre {{sold}} prévus',
@@ -46,7 +46,7 @@ export default {
   },
   sync: {
     entities: {
-      'work-contracts': 'Heures du contrat',
+      'work-contracts': 'Heures au contrat',
       'site-contracts': 'Conditions du contrat',
       'payroll-periods': 'Clôture du mois',
       'payroll-approvals': 'Validation des heures',
@@ -140,8 +140,8 @@ export default {
     silentHint:
       'Sans contact depuis leur dernier passage, ils peuvent contenir des heures. Demandez à chacun d’ouvrir l’application.',
     reviewHint:
-      'Les heures signalées et les chronos ouverts empêchent la clôture. Si un passage manqué a été fait, saisissez ses heures.',
-    allReviewed: 'Aucune heure signalée, aucun passage manqué',
+      'Les pointages signalés et les chronos ouverts empêchent la clôture. Si un passage manqué a été fait, saisissez ses heures.',
+    allReviewed: 'Aucun pointage signalé, aucun passage manqué',
     approvedOf_one: '{{approved}} sur {{count}} personne',
     approvedOf_other: '{{approved}} sur {{count}} personnes',
     approveFor: 'Valider le mois de {{name}}',
@@ -205,9 +205,9 @@ export default {
         summary: 'Une page par personne, à signer',
       },
     },
-    fromMonth: 'Report {{month}}',
+    fromMonth: 'Régul. {{month}}',
     fromEarlierMonths: 'Mois précédents',
-    adjustmentLine: 'Report {{month}} : {{amounts}}',
+    adjustmentLine: 'Régularisation de {{month}} : {{amounts}}',
     adjustmentHint:
       'Ceci a changé après la clôture de ce mois-là, et compte avec celui-ci.',
     weekTime: 'Semaine entière, trajets compris : {{time}}',
@@ -221,7 +221,7 @@ export default {
     later_month_closed:
       'Un mois plus récent est déjà clôturé : celui-ci ne peut plus l’être.',
     entries_to_review:
-      'Des heures restent à vérifier. Acceptez-les ou corrigez-les d’abord.',
+      'Des pointages restent à vérifier. Acceptez-les ou corrigez-les d’abord.',
     clocks_open:
       'Un chrono tourne encore ou est en pause. Il faut d’abord l’arrêter ou le corriger.',
     figures_changed:

@@ -10,7 +10,7 @@ export default {
         body: 'Avec {{person}}',
       },
       clock: {
-        title: 'Votre temps est toujours compté',
+        title: 'Votre chrono tourne toujours',
         body: '{{site}} : la fin était prévue à {{time}}.',
       },
     },
@@ -38,7 +38,7 @@ export default {
   },
   phoneChannels: {
     assignment: 'Planning et passages',
-    intervention: 'Interventions et temps en cours',
+    intervention: 'Interventions et chronos en cours',
     quality: 'Contrôles qualité',
     order: 'Commandes de fournitures',
     request: 'Demandes',

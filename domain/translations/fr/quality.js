@@ -27,8 +27,8 @@ export default {
       'Quand votre travail est contrôlé, le résultat s’affiche ici.',
     noneLately: 'Aucun contrôle récent',
     unfinished: 'Contrôle inachevé',
-    latestScore: 'Dernière note de qualité',
-    latestScores: 'Dernières notes de qualité',
+    latestScore: 'Dernière note qualité',
+    latestScores: 'Dernières notes qualité',
     trend: 'Tendance',
     weekOf: 'Sem. du {{day}}',
     period: 'Période',
@@ -129,7 +129,7 @@ export default {
         body: '{{site}} · {{day}} : {{score}} sur 100',
       },
       changed: {
-        title: 'Note de qualité corrigée',
+        title: 'Note qualité corrigée',
         body: '{{site}} · {{day}} : désormais {{score}} sur 100',
       },
       edited: {

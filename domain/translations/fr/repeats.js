@@ -10,7 +10,7 @@ export default {
     kinds: {
       once: 'Une fois',
       weekly: 'Hebdo',
-      monthly: 'Mensuelle',
+      monthly: 'Mensuel',
     },
     everyMonths_one: 'Chaque mois',
     everyMonths_other: 'Tous les {{count}} mois',

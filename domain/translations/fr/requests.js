@@ -38,7 +38,7 @@ export default {
       closed: 'Clôturées',
     },
     none: {
-      ongoing: 'Aucune demande en cours',
+      ongoing: 'Aucune demande ouverte',
       resolved: 'Aucune demande résolue',
       closed: 'Aucune demande clôturée',
     },
@@ -65,11 +65,10 @@ export default {
     commented: 'Commentaire ajouté',
     history: 'Historique',
     filedFor: 'Au nom de {{name}}',
-    assignedTo: 'Responsable : {{name}}',
+    assignedTo: 'Suivie par {{name}}',
     newKind: 'Nouveau type\u00a0: {{kind}}',
     newFirstDay: 'Nouveau premier jour : {{day}}',
     newLastDay: 'Nouveau dernier jour : {{day}}',
-    widget: 'Demandes en cours',
     allAnswered: 'Rien n’attend de réponse',
     counts: {
       absence_one: '{{count}}\u00a0absence',
@@ -179,7 +178,7 @@ export default {
     firstDay: 'Premier jour',
     lastDay: 'Dernier jour',
     onBehalfOf: 'Au nom de',
-    assigneeId: 'Responsable',
+    assigneeId: 'Suivie par',
   },
   cover: {
     title: 'Remplacements',

@@ -26,7 +26,7 @@ export default {
       '{{count}} modifications n’ont pas été envoyées. Elles restent sur cet appareil et partiront à votre prochaine connexion ici.',
     forgot: 'Mot de passe oublié ?',
     askManager:
-      'Demandez à un responsable de le réinitialiser. Vous recevrez un mot de passe temporaire, puis choisirez le vôtre.',
+      'Demandez à un responsable de le réinitialiser. Vous recevrez un mot de passe provisoire, puis choisirez le vôtre.',
     howCodesWork:
       'Nous enverrons un code à l’adresse e-mail ou au téléphone connus de votre organisation.',
     sendCode: 'Envoyer un code',

@@ -153,7 +153,7 @@ export default {
     on: 'Jour concerné',
     text: 'Texte',
     userId: 'Personne',
-    outcome: 'Résultat',
+    outcome: 'Conclusion',
     confirmed: 'Confirmation',
   },
 };

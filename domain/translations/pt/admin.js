@@ -15,14 +15,14 @@ export default {
       identity: 'Nome, utilizador, telefone e e-mail',
       signIns:
         'Palavra-passe, sessões, dispositivos, preferências e notificações',
-      requests: 'O texto e as fotografias dos pedidos',
+      requests: 'O texto e as fotos dos pedidos',
       appointments: 'As notas e os resultados das reuniões',
       mentions:
         'Estes dados, onde quer que alguém os tenha escrito por inteiro',
     },
     stays: {
       title: 'O que fica, como «Antigo colaborador»',
-      visits: 'As visitas, e as horas com o número de colaborador',
+      visits: 'As visitas, e as horas com o número de funcionário',
       work: 'Os relatórios, controlos de qualidade e encomendas',
     },
     erasedText: 'Texto apagado',
@@ -84,7 +84,7 @@ export default {
     title_other: 'Fichas de acesso',
     address: 'Endereço',
     login: 'Utilizador',
-    password: 'Palavra-passe provisória',
+    password: 'Palavra-passe temporária',
     howTo:
       'No prazo de 7 dias, abra a aplicação Tidyround ou este endereço e toque em «Ler a minha ficha».',
     print_one: 'Imprimir ou partilhar',
@@ -113,7 +113,7 @@ export default {
     },
     addOrImport: 'Adicione-os um a um ou importe uma folha.',
     archiveHint:
-      'Desligue para arquivar. Deixa de aparecer nos formulários; o histórico e o que já está previsto mantêm-se.',
+      'Desative para arquivar. Deixa de aparecer nos formulários; o histórico e o que já está previsto mantêm-se.',
     onePerLine: 'Uma entrada por linha',
     lineCount_one: '{{count}} linha',
     lineCount_other: '{{count}} linhas',
@@ -251,7 +251,7 @@ export default {
   fieldNames: {
     displayName: 'Nome completo',
     role: 'Função',
-    staffNumber: 'Número de colaborador',
+    staffNumber: 'Número de funcionário',
     phone: 'Telefone',
     email: 'E-mail',
     active: 'Em uso',

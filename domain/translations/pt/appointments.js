@@ -149,7 +149,7 @@ export default {
     timeRequested: 'Pedido de outra hora: «{{text}}»',
     cancel: 'Cancelar a reunião',
     cancelQuestion: 'Cancelar esta reunião?',
-    optionalReason: 'Motivo (facultativo)',
+    optionalReason: 'Motivo (opcional)',
     cancelPresets: {
       notNeeded: 'Já não é necessária',
       agentAway: 'Agente indisponível',
@@ -169,7 +169,7 @@ export default {
     addNote: 'Adicionar uma nota',
     saveNote: 'Guardar a nota',
     noteSaved: 'Nota guardada',
-    dueHint: 'Facultativo. Aparece no Início até ser assinalado.',
+    dueHint: 'Opcional. Aparece no Início até ser assinalado.',
     dueOn: 'Prazo: {{day}}',
     followUpDue: 'Acompanhamento por fazer',
     daysLate_one: '{{count}} dia de atraso',

@@ -22,7 +22,8 @@ export default {
       'Não há relatórios, controlos, reclamações nem trabalhos extra para partilhar neste período.',
     clientSees: {
       reports: 'A partilha mostra o título, o texto e as fotos.',
-      'quality-checks': 'A partilha mostra a nota, as observações e as fotos.',
+      'quality-checks':
+        'A partilha mostra a pontuação, as observações e as fotos.',
       requests:
         'A partilha mostra o texto, a foto e a correção, nunca os comentários.',
       interventions: 'A partilha junta a descrição à data e às horas.',
@@ -40,8 +41,8 @@ export default {
     progress: 'Locais prontos: {{done}} de {{total}}',
     noClient: 'Sem cliente',
     logo: {
-      title: 'Logótipo da empresa',
-      hint: 'É impresso junto ao nome da sua empresa nos documentos para clientes.',
+      title: 'O seu logótipo',
+      hint: 'É impresso junto ao nome da sua organização nos documentos para clientes.',
       choose: 'Escolher uma imagem',
       remove: 'Remover o logótipo',
       errors: {

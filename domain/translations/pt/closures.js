@@ -65,15 +65,15 @@ export default {
       closed_other: '{{count}} visitas semanais não se realizam.',
       to_reschedule_one: '{{count}} visita mensal fica por reagendar.',
       to_reschedule_other: '{{count}} visitas mensais ficam por reagendar.',
-      standing_one: '{{count}} visita pontual ou mudada mantém-se nestes dias.',
+      standing_one: '{{count}} visita pontual ou movida mantém-se nestes dias.',
       standing_other:
-        '{{count}} visitas pontuais ou mudadas mantêm-se nestes dias.',
+        '{{count}} visitas pontuais ou movidas mantêm-se nestes dias.',
     },
     delete: 'Eliminar',
     deleted: 'Eliminado',
     deleteQuestion: 'Eliminar este encerramento?',
     deleteHint:
-      'As suas visitas são repostas. As passadas que ninguém fez contam como falhadas.',
+      'As suas visitas são repostas. As passadas que ninguém fez contam como em falta.',
     closedOn: 'O local está fechado: {{day}} ({{reason}}).',
     visitClosed: 'O local está fechado ({{reason}}), por isso não há visita.',
     visitOwed:

@@ -1,6 +1,6 @@
 export default {
   refusals: {
-    already_covered: 'Estas visitas já não precisam de substituição.',
+    already_covered: 'Estas visitas já não estão por cobrir.',
     cover_answered:
       'Já respondeu. Ligue ao seu supervisor para alterar a resposta.',
   },
@@ -21,7 +21,7 @@ export default {
         title: '{{person}} não pode substituir',
         body_one: 'De novo a substituir: {{site}} · {{day}}, {{start}}–{{end}}',
         body_other:
-          '{{count}} visitas de novo a substituir. A primeira: {{site}}, {{day}}',
+          '{{count}} visitas de novo por cobrir. A primeira: {{site}}, {{day}}',
       },
     },
   },

@@ -14,7 +14,7 @@ export default {
     too_many_requests:
       'Demasiadas tentativas. Tente de novo dentro de 15 minutos.',
     server_busy:
-      'O servidor está a tratar muitos pedidos da sua empresa. Tente de novo daqui a pouco.',
+      'O servidor está a tratar muitos pedidos da sua organização. Tente de novo daqui a pouco.',
     photo_directory_unwritable:
       'O servidor não consegue escrever na pasta de fotos.',
     list_full:

@@ -7,10 +7,9 @@ export default {
     assignment: {
       handedOver: {
         title: 'O seu trabalho foi transferido',
-        body_one:
-          '{{count}} atribuição sai do seu planeamento a partir de {{day}}.',
+        body_one: '{{count}} atribuição sai da sua agenda a partir de {{day}}.',
         body_other:
-          '{{count}} atribuições saem do seu planeamento a partir de {{day}}.',
+          '{{count}} atribuições saem da sua agenda a partir de {{day}}.',
       },
       takenOver: {
         title: 'Fica com o trabalho de {{person}}',
@@ -42,21 +41,20 @@ export default {
     assignmentCount_one: '{{count}} atribuição',
     assignmentCount_other: '{{count}} atribuições',
     nobody: 'Ninguém',
-    nobodyHint: 'As visitas sem agente ficam por substituir',
+    nobodyHint: 'As visitas sem agente ficam por cobrir',
     hours: '{{name}} {{before}} → {{after}}',
-    toCover: '{{number}} a substituir',
-    jobsFollow_one: 'Segue também {{count}} intervenção pontual em aberto.',
-    jobsFollow_other:
-      'Seguem também {{count}} intervenções pontuais em aberto.',
+    toCover: '{{number}} por cobrir',
+    jobsFollow_one: 'Segue também {{count}} serviço pontual em aberto.',
+    jobsFollow_other: 'Seguem também {{count}} serviços pontuais em aberto.',
     jobsToYou_one:
-      '{{count}} intervenção pontual em aberto fica consigo, salvo se tiver outro agente.',
+      '{{count}} serviço pontual em aberto fica consigo, salvo se tiver outro agente.',
     jobsToYou_other:
-      '{{count}} intervenções pontuais em aberto ficam consigo, salvo se tiverem outro agente.',
+      '{{count}} serviços pontuais em aberto ficam consigo, salvo se tiverem outro agente.',
     nothing: 'Esta pessoa não tem trabalho a partir desta data.',
     leavingDate: 'Data de saída',
     noLeavingDate: 'Sem data',
     leavingHint:
-      'As visitas seguintes ficam por substituir. A conta é desativada ao meio-dia do dia seguinte.',
+      'As visitas seguintes ficam por cobrir. A conta é desativada ao meio-dia do dia seguinte.',
     leavingPast: 'Este dia já passou, por isso a conta será desativada hoje.',
     laterCount_one: 'Falta transferir {{count}} atribuição.',
     laterCount_other: 'Falta transferir {{count}} atribuições.',

@@ -12,7 +12,7 @@ export default {
       interventions: 'Serviços em aberto',
       orders: 'Encomendas pendentes',
       requests: 'Pedidos em aberto',
-      quality: 'Últimas notas de qualidade',
+      quality: 'Últimas pontuações de qualidade',
       appointments: 'Próximas reuniões',
     },
   },

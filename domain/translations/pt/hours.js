@@ -39,7 +39,7 @@ export default {
       after_stop: 'Continuado noutro telemóvel',
       clock_error: 'A hora do telemóvel recuou',
       after_disabling: 'Enviado após a desativação da conta',
-      plan_changed: 'O planeamento tinha mudado',
+      plan_changed: 'A agenda tinha mudado',
       changed_since_review: 'Alterado após a revisão',
     },
     planned: 'Previsto',

@@ -8,7 +8,7 @@ export default {
       role: 'Função, Perfil, Papel',
       team: 'Equipa',
       staffNumber:
-        'Número de colaborador, N.º de colaborador, N.º colaborador, Número de funcionário, N.º funcionário, Número mecanográfico',
+        'Número de funcionário, N.º funcionário, Número de colaborador, N.º de colaborador, N.º colaborador, Número mecanográfico',
       phone: 'Telefone, Telemóvel, Tlm',
       email: 'E-mail, Correio eletrónico',
       login: 'Utilizador, Nome de utilizador',
@@ -74,7 +74,7 @@ export default {
       not_weekdays: 'Escreva dias como «seg qua» ou «seg-sex».',
       not_yes_or_no: 'Escreva sim ou não.',
       ambiguous:
-        'Vários registos correspondem. Use um número de colaborador ou mude o nome de um em Administração.',
+        'Vários registos correspondem. Use um número de funcionário ou mude o nome de um em Administração.',
       person_twice:
         'Uma linha anterior pode ser a mesma pessoa. Dê a cada uma o seu número e o seu utilizador.',
       two_supervisors:
@@ -198,13 +198,13 @@ export default {
       footnote: 'Parece uma nota.',
       chosen: 'Ignorou esta linha.',
       erased:
-        'Os dados de alguém com este nome ou número de colaborador foram apagados.',
+        'Os dados de alguém com este nome ou número de funcionário foram apagados.',
       outdated:
-        'O planeamento mudou entretanto. Inclua esta linha para desfazer a alteração.',
+        'A agenda mudou entretanto. Inclua esta linha para desfazer a alteração.',
       other_agents:
         'Há outros agentes nestas visitas. Inclua esta linha para as alterar para todos.',
       several_series:
-        'Esta linha sobrepõe-se a várias atribuições. Altere-as no planeamento.',
+        'Esta linha sobrepõe-se a várias atribuições. Altere-as na agenda.',
       locked: 'Alteraria visitas passadas, iniciadas ou canceladas.',
     },
     access: {
@@ -241,7 +241,7 @@ export default {
     title: 'Exportar todos os dados',
     summary: 'Todos os registos e fotos, num ZIP',
     lists: {
-      title: 'Pessoas, locais, catálogo e planeamento',
+      title: 'Pessoal, locais, catálogo e agenda',
       summary: 'Ficheiros Excel que podem ser importados de novo',
     },
     records: {
@@ -255,12 +255,12 @@ export default {
     privacy:
       'Não contém palavras-passe, mas contém dados pessoais e instruções dos locais. Guarde-o em segurança.',
     sizeHint: 'Com muitas fotos o ficheiro é grande: use um computador.',
-    download: 'Transferir o ZIP',
+    download: 'Descarregar o ZIP',
     noSite: 'Sem local',
     steps: {
       records: 'A reunir os registos…',
       photos: 'A juntar fotos: {{done}} de {{total}}',
-      downloading: 'A transferir…',
+      downloading: 'A descarregar…',
     },
   },
   fieldErrors: {

@@ -3,7 +3,7 @@ export default {
     order: {
       new: {
         title: 'Nova encomenda',
-        body: '{{person}} pede material para {{site}}.',
+        body: '{{person}} pede consumíveis para {{site}}.',
       },
       approved: {
         title: 'Encomenda aprovada',
@@ -83,7 +83,7 @@ export default {
       rejected: 'Sem encomendas rejeitadas',
     },
     noneHint:
-      'Falta material num local? Encomende do catálogo, mesmo sem rede.',
+      'Faltam consumíveis num local? Encomende do catálogo, mesmo sem rede.',
     approve: 'Aprovar',
     reject: 'Rejeitar',
     rejectOrder: 'Rejeitar encomenda',
@@ -109,7 +109,7 @@ export default {
     },
     ordered: 'Encomendada',
     timeline: 'Cronologia',
-    select: 'Escolher',
+    select: 'Selecionar',
     pickingList: 'A preparar',
     count_one: '{{count}} encomenda',
     count_other: '{{count}} encomendas',
@@ -133,7 +133,6 @@ export default {
     deleteMessage: 'Será removida para todos e nada será entregue.',
     deleteConfirm: 'Eliminar',
     deleted: 'Encomenda eliminada',
-    widget: 'Encomendas pendentes',
     oldestFrom: 'A mais antiga: {{day}}',
     toDeliver: '{{total}} por entregar',
     nothingWaits: 'Nada pendente',

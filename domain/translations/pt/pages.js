@@ -11,7 +11,7 @@ export default {
       overview: 'Resumo',
       history: 'Histórico',
       instructions: 'Instruções',
-      setup: 'Ajustes',
+      setup: 'Definições',
       account: 'Ficha',
     },
     visitsIn: 'Visitas em {{month}}',
@@ -32,8 +32,8 @@ export default {
     noAppointments: 'Nenhuma reunião recente ou prevista.',
     otherTeam:
       'Esta pessoa não está nas suas equipas. Só os seus responsáveis veem a sua semana.',
-    search: 'Procurar pessoas, locais e clientes',
+    search: 'Pesquisar pessoas, locais e clientes',
     searchHint:
-      'Escreva um nome, um cliente, uma morada ou um número de colaborador.',
+      'Escreva um nome, um cliente, uma morada ou um número de funcionário.',
   },
 };

@@ -41,7 +41,7 @@ export default {
       'Este mês ainda não terminou: os preços são do mês inteiro e os custos, os de até hoje.',
     noMargins: 'Nenhum local tem condições neste mês',
     noMarginsHint:
-      'Abra um local e introduza as horas e o preço vendidos na configuração.',
+      'Abra um local e introduza as horas e o preço vendidos nas definições.',
     aboveContract: 'Acima do contrato',
   },
   sync: {

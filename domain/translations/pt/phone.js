@@ -10,7 +10,7 @@ export default {
         body: 'Com {{person}}',
       },
       clock: {
-        title: 'O seu tempo continua a contar',
+        title: 'O seu relógio continua a contar',
         body: '{{site}}: o fim estava previsto para as {{time}}.',
       },
     },
@@ -37,10 +37,10 @@ export default {
       'Nada foi apagado. Liberte espaço ou reinicie este dispositivo e tente novamente.',
   },
   phoneChannels: {
-    assignment: 'Planeamento e visitas',
-    intervention: 'Serviços e tempo em curso',
+    assignment: 'Agenda e visitas',
+    intervention: 'Serviços e relógios a contar',
     quality: 'Controlos de qualidade',
-    order: 'Encomendas de material',
+    order: 'Encomendas de consumíveis',
     request: 'Pedidos',
     appointment: 'Reuniões',
   },

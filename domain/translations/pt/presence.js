@@ -5,12 +5,12 @@ export default {
     scanHint: 'Aponte a câmara para a etiqueta.',
     scanAnd: {
       complete: 'Ler e concluir',
-      finish: 'Ler e terminar',
+      finish: 'Ler e fechar',
     },
     withoutScan: {
       start: 'Iniciar sem ler',
       complete: 'Concluir sem ler',
-      finish: 'Terminar sem ler',
+      finish: 'Fechar sem ler',
     },
     typeCode: 'Escrever o código',
     code: 'Código do local',
@@ -21,7 +21,7 @@ export default {
     torchOn: 'Ligar a lanterna',
     torchOff: 'Desligar a lanterna',
     cameraErrors: {
-      denied: 'O Tidyround não tem autorização para usar a câmara.',
+      denied: 'O Tidyround não tem permissão para usar a câmara.',
       unavailable: 'A câmara não está disponível.',
     },
     kinds: {
@@ -33,7 +33,7 @@ export default {
       title: 'Etiquetas dos locais',
       action: 'Etiqueta',
       explanation:
-        'Afixe a etiqueta no local. O pessoal lê-a para comprovar a sua presença. Não é recolhida a localização nem qualquer fotografia.',
+        'Afixe a etiqueta no local. Os agentes leem-na para comprovar a sua presença. Não é recolhida a localização nem qualquer foto.',
       howTo: 'Leia ou escreva o código no Tidyround.',
       print_one: 'Imprimir a etiqueta',
       print_other: 'Imprimir {{count}} etiquetas',

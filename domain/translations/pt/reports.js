@@ -23,7 +23,7 @@ export default {
       damage: 'Dano detetado',
       leak: 'Fuga de água',
       noAccess: 'Sem acesso',
-      supplies: 'Falta material',
+      supplies: 'Faltam consumíveis',
     },
     flagged: 'A rever',
     flags: {

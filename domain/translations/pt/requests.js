@@ -68,7 +68,6 @@ export default {
     newKind: 'Novo tipo: {{kind}}',
     newFirstDay: 'Novo primeiro dia: {{day}}',
     newLastDay: 'Novo último dia: {{day}}',
-    widget: 'Pedidos em aberto',
     allAnswered: 'Nada aguarda resposta',
     counts: {
       absence_one: '{{count}}\u00a0ausência',
@@ -82,7 +81,7 @@ export default {
     },
     withdraw: 'Retirar o pedido',
     withdrawQuestion: 'Retirar este pedido?',
-    withdrawWarning: 'Será eliminado, com a fotografia e os comentários.',
+    withdrawWarning: 'Será eliminado, com a foto e os comentários.',
     overlapsPending: 'Já há uma ausência pedida: {{days}}',
     overlapsAccepted: 'Já há uma ausência aceite: {{days}}',
     firstAskedFor: 'Pedido inicial: {{days}}',
@@ -143,7 +142,7 @@ export default {
       },
       absenceChanged: {
         title: 'Ausência alterada',
-        body: 'A ausência de {{person}} mudou. Verifique o planeamento.',
+        body: 'A ausência de {{person}} mudou. Verifique a agenda.',
       },
       several: {
         title: 'Foram-lhe atribuídos pedidos',

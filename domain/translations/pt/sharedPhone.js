@@ -6,7 +6,7 @@ export default {
     tapYourName: 'Toque no seu nome',
     notListed: 'O meu nome não está aqui',
     addSomeone: 'Adicionar alguém',
-    clockRunning: 'Tempo a contar',
+    clockRunning: 'Relógio a contar',
     enterPin: '{{name}}, introduza o seu PIN',
     digitsEntered: 'Algarismos introduzidos: {{entered}} de {{total}}',
     deleteDigit: 'Apagar o último algarismo',
@@ -39,6 +39,6 @@ export default {
   },
   refusals: {
     device_full:
-      'Este telemóvel já é usado por seis pessoas. Uma delas tem de terminar sessão primeiro.',
+      'Este telemóvel já é usado por seis agentes. Um deles tem de terminar sessão primeiro.',
   },
 };

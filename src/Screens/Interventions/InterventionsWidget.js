@@ -18,7 +18,7 @@ export const InterventionsWidget = () => {
   return (
     <CountWidget
       icon="broom"
-      title={t('interventions.widget')}
+      title={t('home.widgets.interventions')}
       subtitle={joinLabels(...parts) || t('interventions.noneOpen')}
       count={counts.reduce((sum, count) => sum + count)}
       onPress={() => open('Interventions', { status: 'open' })}

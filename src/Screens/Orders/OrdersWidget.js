@@ -30,7 +30,7 @@ export const OrdersWidget = () => {
   return (
     <CountWidget
       icon="package-variant-closed"
-      title={t('orders.widget')}
+      title={t('home.widgets.orders')}
       subtitle={summary || t('orders.nothingWaits')}
       count={pending.length}
       onPress={() => navigation.navigate('Orders')}

@@ -26,7 +26,7 @@ export const RequestsWidget = () => {
   return (
     <CountWidget
       icon="message-alert-outline"
-      title={t('requests.widget')}
+      title={t('home.widgets.requests')}
       subtitle={
         [summary.join(', '), badgeLabel].filter(Boolean).join('\n') ||
         t('requests.allAnswered')

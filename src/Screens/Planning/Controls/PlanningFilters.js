@@ -61,7 +61,7 @@ export const CoverButton = () => {
       small
       kind="plain"
       icon="account-switch-outline"
-      title={t('planning.absenceAndCover')}
+      title={t('cover.title')}
       onPress={() => navigation.navigate('Cover')}
     />
   );

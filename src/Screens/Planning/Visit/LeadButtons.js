@@ -97,7 +97,7 @@ export const LeadButtons = ({ visit, changes }) => {
     showsAgentActions &&
       (date >= today || !isEnded) && {
         icon: 'account-switch-outline',
-        title: t('planning.absenceAndCover'),
+        title: t('cover.title'),
         onPress: openCover,
       },
     {
