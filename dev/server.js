@@ -6,7 +6,7 @@ import { photoDir } from '../server/cli/settings.js';
 import { explainingSetup } from '../server/cli/setupProblems.js';
 import { migrate } from '../server/db/migrate.js';
 import { createPool } from '../server/db/pool.js';
-import { createFolderStore } from '../server/photos/folderStore.js';
+import { createFileSystemPhotoStore } from '../server/photos/fileSystemPhotoStore.js';
 import { createDatabaseIfMissing, localConnection } from './database.js';
 import { loadDemoOnce } from './demo/load.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
@@ -18,7 +18,7 @@ await explainingSetup(async () => {
   const pool = createPool(connection);
   await migrate(pool);
 
-  const photoStore = createFolderStore(photoDir());
+  const photoStore = createFileSystemPhotoStore(photoDir());
   await loadDemoOnce({ pool, photoStore });
 
   const browserApp = Router();

@@ -4,7 +4,7 @@ import { Refusal } from '../records/refusal.js';
 import {
   refuseUnlessScheduled,
   tellAgent,
-  tellOrganiser,
+  buildOrganiserNotice,
 } from './appointments.js';
 import { canManageAppointment } from './permissions.js';
 
@@ -33,7 +33,7 @@ const recordAnswer = ({ records, record }, seenAt, notice, answer) => {
   if (isRepeat) return {};
   return {
     save: { appointments: [{ ...record, ...answer }] },
-    notices: [tellOrganiser(notice, record, records)],
+    notices: [buildOrganiserNotice(notice, record, records)],
   };
 };
 
@@ -76,7 +76,7 @@ export const keepAppointmentTime = {
       save: { appointments: [{ ...record, timeRequest: null, timeReply }] },
       notices: [
         tellAgent('timeKept', record),
-        tellOrganiser('updatedByLead', record, records),
+        buildOrganiserNotice('updatedByLead', record, records),
       ],
     };
   },

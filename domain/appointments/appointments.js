@@ -48,7 +48,7 @@ export const tellAgent = (name, appointment) =>
   buildAppointmentNotice([appointment.agentId], name, appointment);
 
 /** Once the organiser no longer leads the agent, whoever does is told instead. */
-export const tellOrganiser = (name, appointment, records) => {
+export const buildOrganiserNotice = (name, appointment, records) => {
   const { organiserId, agentId } = appointment;
   const to = getCurrentLeadIds(records, organiserId, agentId);
   return buildAppointmentNotice(to, name, appointment);

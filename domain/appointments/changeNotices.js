@@ -1,4 +1,4 @@
-import { tellAgent, tellOrganiser } from './appointments.js';
+import { tellAgent, buildOrganiserNotice } from './appointments.js';
 
 /** A change to one of these needs a new confirmation. */
 export const SLOT_FIELDS = ['at', 'durationMin', 'place'];
@@ -31,7 +31,7 @@ export const saveChange = (appointment, { records, record }) => {
   const notices = name
     ? [
         tellAgent(name, appointment),
-        tellOrganiser(ORGANISER_NOTICES[name], appointment, records),
+        buildOrganiserNotice(ORGANISER_NOTICES[name], appointment, records),
       ]
     : [];
   return { save: { appointments: [appointment] }, notices };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { date, optionalText, requiredText, someOf } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
-import { refuseUnlessScheduled, tellOrganiser } from './appointments.js';
+import { refuseUnlessScheduled, buildOrganiserNotice } from './appointments.js';
 import { saveChange } from './changeNotices.js';
 import { canManageAppointment } from './permissions.js';
 
@@ -89,5 +89,5 @@ export const remindOfFollowUp = (appointment, records) => ({
   save: {
     appointments: [{ ...appointment, remindedFor: appointment.followUpDue }],
   },
-  notices: [tellOrganiser('followUpDue', appointment, records)],
+  notices: [buildOrganiserNotice('followUpDue', appointment, records)],
 });

@@ -1,5 +1,5 @@
 import { withPhotoRecords } from '../photos/attachments.js';
-import { withLaterStarts } from '../planning/laterStarts.js';
+import { addLaterStarts } from '../planning/laterStarts.js';
 import { canRead } from '../records/audience.js';
 import { addAuditFields } from '../records/auditFields.js';
 import { parse } from '../records/fields.js';
@@ -111,7 +111,7 @@ export const executeCommand = (
     ? applyCreate(command, entity, context)
     : applyChange(command, entity, context);
   const effects = context.isRewound
-    ? withLaterStarts(commandEffects, context, dateAt(now, timeZone))
+    ? addLaterStarts(commandEffects, context, dateAt(now, timeZone))
     : commandEffects;
   checkListLimits(effects, context);
 

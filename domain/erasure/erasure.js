@@ -1,4 +1,4 @@
-import { detachFromTeams, withReassignments } from '../people/leadChanges.js';
+import { detachFromTeams, addReassignments } from '../people/leadChanges.js';
 import { formerName } from '../people/users.js';
 import { isComplaint, withEntry } from '../requests/requests.js';
 import { translatorFor } from '../translations/translator.js';
@@ -63,7 +63,7 @@ export const erasureOf = (user, context) => {
     teams: detachFromTeams(context.records, user),
   };
   return {
-    ...withReassignments(save, [user.id], context),
+    ...addReassignments(save, [user.id], context),
     remove: {
       preferences: [user.id],
       unavailabilities: theirs('unavailabilities', 'userId').map(

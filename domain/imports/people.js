@@ -1,4 +1,4 @@
-import { createLoginMaker, loginFor } from '../people/logins.js';
+import { createLoginMaker, suggestLogin } from '../people/logins.js';
 import { createTeam, editTeam } from '../people/teams.js';
 import { editUser, inviteUser } from '../people/users.js';
 import { refuseFields } from '../records/refusal.js';
@@ -13,7 +13,7 @@ const loginsIn = rows =>
 export const loginStems = rows => [
   ...loginsIn(rows),
   ...rows.flatMap(({ values }) =>
-    values.name ? loginFor(values.name, values.staffNumber) : [],
+    values.name ? suggestLogin(values.name, values.staffNumber) : [],
   ),
 ];
 

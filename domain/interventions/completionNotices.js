@@ -1,12 +1,12 @@
 import { getCurrentLeadIds } from '../people/roles.js';
-import { assigneeOf, canProcess } from '../requests/requests.js';
+import { findAssignee, canProcess } from '../requests/requests.js';
 import { isRework, noticeAbout } from './interventions.js';
 
 /** Returns the assignee of `request`, and those of `leadIds` who can resolve it too. */
 const listResolverIds = (records, request, leadIds) =>
   leadIds
     .filter(id => canProcess(records, records.get('users', id), request))
-    .concat(assigneeOf(records, request)?.id ?? []);
+    .concat(findAssignee(records, request)?.id ?? []);
 
 /**
  * Notifies the lead who planned a rework when `after` completes it. Those who can

@@ -15,8 +15,8 @@ import {
 import { noticeAbout } from './interventions.js';
 import { isTooEarly } from './limits.js';
 import { buildFlagNotices, reconcileWork } from './reconcile.js';
-import { interventionOf } from './visitInterventions.js';
-import { workTimeId, workTimeOf } from './workTimes.js';
+import { getVisitIntervention } from './visitInterventions.js';
+import { workTimeId, getUserWorkTime } from './workTimes.js';
 
 const DAY_MIN = 24 * 60;
 
@@ -164,7 +164,7 @@ const findIntervention = context => {
   refuseFields({ date: !input.date && 'required' });
   const visit = findVisit(records, input.assignmentId, input.date);
   refuseFields({ date: !visit && 'no_visit' });
-  return interventionOf(visit, context);
+  return getVisitIntervention(visit, context);
 };
 
 /** The same correction, for someone who may have recorded no time at all. */
@@ -186,7 +186,7 @@ export const addHours = {
     const crewIds = [...intervention.agentIds, ...intervention.formerAgentIds];
     refuseFields({ userId: !crewIds.includes(input.userId) && 'unknown' });
 
-    const workTime = workTimeOf(records, intervention, input.userId);
+    const workTime = getUserWorkTime(records, intervention, input.userId);
     return applyCorrection(intervention, workTime, context);
   },
 };

@@ -3,7 +3,7 @@ import { linkProblem } from '../records/links.js';
 import { reports } from '../reports/reports.js';
 import {
   canProcess,
-  requestNotice,
+  buildRequestNotice,
   requests,
   withEntry,
 } from '../requests/requests.js';
@@ -38,6 +38,8 @@ export const advanceReworkedRequest = context => {
   };
   return {
     requests: [withEntry(advanced, context)],
-    notices: [requestNotice('in_progress', request, actor, [request.authorId])],
+    notices: [
+      buildRequestNotice('in_progress', request, actor, [request.authorId]),
+    ],
   };
 };

@@ -12,8 +12,12 @@ import { ruledOut } from './interventions.js';
 import { refuseEarlyTap, refuseUntimelyCancel } from './limits.js';
 import { CANCEL_REASON_LENGTH, canRunWork } from './status.js';
 import { recordTap, tapFields } from './taps.js';
-import { getPlan, interventionOf } from './visitInterventions.js';
-import { getWorkTimePlan, recordsOwnTime, workTimeOf } from './workTimes.js';
+import { getPlan, getVisitIntervention } from './visitInterventions.js';
+import {
+  getWorkTimePlan,
+  recordsOwnTime,
+  getUserWorkTime,
+} from './workTimes.js';
 
 export const isKnownAssignment = (assignment, { records, actor }) =>
   assignment.formerAgentIds.includes(actor.id) ||
@@ -24,7 +28,7 @@ export const isKnownAssignment = (assignment, { records, actor }) =>
 const canRunVisit = context => {
   const { records, input } = context;
   const visit = findVisit(records, input.assignmentId, input.date);
-  const record = visit && interventionOf(visit, context);
+  const record = visit && getVisitIntervention(visit, context);
   if (record && canRunWork({ ...context, record })) return true;
 
   const assignment =
@@ -55,8 +59,8 @@ const recordVisitTap = (status, context) => {
   const visit = findVisit(records, input.assignmentId, input.date);
   const shownVisit = getShownVisit(visit, input);
   const plan = getPlan(shownVisit, timeZone);
-  let intervention = interventionOf(shownVisit, context);
-  let workTime = workTimeOf(records, intervention, actor.id);
+  let intervention = getVisitIntervention(shownVisit, context);
+  let workTime = getUserWorkTime(records, intervention, actor.id);
   refuseEarlyTap(plan, workTime, time);
   if (status === 'cancelled') refuseUntimelyCancel(plan, workTime, context);
 

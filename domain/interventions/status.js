@@ -5,7 +5,7 @@ import { refuseFields } from '../records/refusal.js';
 import { STATUSES, interventions, ruledOut } from './interventions.js';
 import { refuseEarlyTap, wasRecentlyOnCrew } from './limits.js';
 import { recordTap, tapFields } from './taps.js';
-import { workTimeOf } from './workTimes.js';
+import { getUserWorkTime } from './workTimes.js';
 
 export const CANCEL_REASON_LENGTH = 500;
 
@@ -38,7 +38,7 @@ export const changeStatus = {
     });
     if (input.status === 'planned') throw ruledOut(intervention);
 
-    const workTime = workTimeOf(records, intervention, actor.id);
+    const workTime = getUserWorkTime(records, intervention, actor.id);
     refuseEarlyTap(intervention, workTime, time);
     const outcome = recordTap({ intervention, workTime }, context);
     if (!outcome) throw ruledOut(intervention);

@@ -12,7 +12,7 @@ import { isStartTime } from './flags.js';
 import { isClosed, isUnstartedVisit, workTimesOf } from './interventions.js';
 import { cancelVisit, startVisit } from './startVisit.js';
 import { changeStatus } from './status.js';
-import { workTimeOf } from './workTimes.js';
+import { getUserWorkTime } from './workTimes.js';
 
 /** The status that each step asks for. */
 export const STEP_STATUSES = {
@@ -69,7 +69,7 @@ const getLeadSteps = (intervention, context) => {
 /** Returns the steps to offer the actor at `now`. The server accepts more, from late devices. */
 export const getSteps = (intervention, context) => {
   const { records, actor } = context;
-  const workTime = workTimeOf(records, intervention, actor.id);
+  const workTime = getUserWorkTime(records, intervention, actor.id);
   if (getClockState(workTime) !== 'idle' || workTime.events.some(isStop)) {
     return getOwnClockSteps(intervention, workTime);
   }
@@ -112,7 +112,7 @@ export const buildStepWrite = (intervention, status, context, fields) => {
 };
 
 /** The intervention on which this person's clock is running, if there is one. */
-export const runningInterventionOf = (records, userId) => {
+export const findRunningIntervention = (records, userId) => {
   const running = records
     .where('work-times', { userId })
     .filter(workTime => getClockState(workTime) === 'running');

@@ -10,7 +10,7 @@ import { EVENT_TYPES } from './derive.js';
 import { getOwnEvents, isStart, isStop } from './events.js';
 import { isClosed, noticeAbout, workTimesOf } from './interventions.js';
 import { buildFlagNotices, reconcileWork } from './reconcile.js';
-import { recordsOwnTime, workTimeOf } from './workTimes.js';
+import { recordsOwnTime, getUserWorkTime } from './workTimes.js';
 
 const MAX_CLOCK_SKEW_MIN = 2;
 
@@ -110,7 +110,7 @@ const mayMoveClock = (intervention, { records, actor, input, time }) => {
   return (
     Boolean(input.deviceId) ||
     intervention.agentIds.some(userId =>
-      isUnfinished(workTimeOf(records, intervention, userId)),
+      isUnfinished(getUserWorkTime(records, intervention, userId)),
     )
   );
 };

@@ -5,7 +5,7 @@ import { isClockOpen } from './clock.js';
 import { getOwnEvents } from './events.js';
 import { isClosed, ruledOut } from './interventions.js';
 import { admitsFormerCrew, canRunWork } from './status.js';
-import { workTimeOf } from './workTimes.js';
+import { getUserWorkTime } from './workTimes.js';
 
 /** The ticked tasks, with those that colleagues ticked after it was closed. */
 export const doneTasksOf = ({ tasks, doneTasks }, workTimes) =>
@@ -36,7 +36,7 @@ export const tickTasks = {
     }
 
     // Closed work never changes, so late ticks go with their owner's time.
-    const actorWorkTime = workTimeOf(records, record, actor.id);
+    const actorWorkTime = getUserWorkTime(records, record, actor.id);
     const events = getOwnEvents(actorWorkTime.events);
     if (!isClockOpen({ events, corrections: [] })) throw ruledOut(record);
     const lateTasks = ticked(actorWorkTime.lateTasks);

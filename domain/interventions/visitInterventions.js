@@ -14,7 +14,7 @@ export const getPlan = (visit, timeZone) => {
 };
 
 /** A visit's intervention, or the one that its first start would create. */
-export const interventionOf = (visit, { records, timeZone }) => {
+export const getVisitIntervention = (visit, { records, timeZone }) => {
   const { id, assignment } = visit;
   const stored = records.get('interventions', id);
   if (stored && stored.status !== 'planned') return stored;

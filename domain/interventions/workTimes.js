@@ -70,7 +70,7 @@ export const getWorkTimePlan = intervention => ({
 });
 
 /** This person's time on an intervention, which is empty before they start. */
-export const workTimeOf = (records, intervention, userId) =>
+export const getUserWorkTime = (records, intervention, userId) =>
   workTimesOf(records, intervention).find(time => time.userId === userId) ?? {
     id: workTimeId(intervention.id, userId),
     interventionId: intervention.id,
@@ -83,5 +83,5 @@ export const workTimeOf = (records, intervention, userId) =>
 export const recordsOwnTime = (intervention, status, { records, actor }) =>
   !isLead(actor) ||
   intervention.agentIds.includes(actor.id) ||
-  workTimeOf(records, intervention, actor.id).events.length > 0 ||
+  getUserWorkTime(records, intervention, actor.id).events.length > 0 ||
   (intervention.formerAgentIds.includes(actor.id) && status === 'in_progress');

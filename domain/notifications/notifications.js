@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { wordNotification } from './wording.js';
+import { formatNotification } from './wording.js';
 
 export const notifications = {
   name: 'notifications',
@@ -14,7 +14,7 @@ export const notifications = {
   }),
   present: (notification, { records, actor: { locale }, timeZone }) => ({
     ...notification,
-    ...wordNotification(notification, { records, locale, timeZone }),
+    ...formatNotification(notification, { records, locale, timeZone }),
   }),
 };
 

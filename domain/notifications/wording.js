@@ -10,7 +10,7 @@ import { translatorFor } from '../translations/translator.js';
  * `siteId` gives {{site}}, `userId` {{person}}, `date` {{day}}, `previousDate`
  * {{previousDay}}, and `at` {{day}} and {{time}}. Other parameters pass as they are.
  */
-export const wordNotification = (
+export const formatNotification = (
   { code, params },
   { records, locale, timeZone },
 ) => {

@@ -6,7 +6,7 @@ import { reassignRequests } from '../requests/reassignment.js';
  * Returns the effects of `save`, which changes who leads whom. They include the open
  * appointments and requests of `userIds`, as agent or as lead, that need a new lead.
  */
-export const withReassignments = (save, userIds, context) => {
+export const addReassignments = (save, userIds, context) => {
   const { records, stage } = createOverlay(context.records);
   stage({ save });
   const appointments = reassignAppointments(userIds, { ...context, records });

@@ -12,7 +12,7 @@ const isCapitals = word => word.length > 2 && word === word.toUpperCase();
  * Other scripts are transliterated. Arabic omits its short vowels, so
  * an Arabic `name` gets `staffNumber` if there is one.
  */
-export const loginFor = (name, staffNumber) => {
+export const suggestLogin = (name, staffNumber) => {
   const staffLogin = fold(staffNumber ?? '').replace(/[^a-z\d]/g, '');
   if (staffLogin && hasArabicLetter(name)) return staffLogin;
 
@@ -37,7 +37,7 @@ export const loginFor = (name, staffNumber) => {
 export const createLoginMaker = taken => {
   const counts = new Map();
   return (name, staffNumber) => {
-    const stem = loginFor(name, staffNumber);
+    const stem = suggestLogin(name, staffNumber);
     for (;;) {
       const count = (counts.get(stem) ?? 0) + 1;
       const login = count === 1 ? stem : stem + count;

@@ -2,7 +2,7 @@
 const getStaffNumberKey = staffNumber =>
   staffNumber ? staffNumber.toLowerCase().replace(/^0+(?=\d)/, '') : null;
 
-export const withStaffNumberKey = user => ({
+export const addStaffNumberKey = user => ({
   ...user,
   staffNumberKey: getStaffNumberKey(user.staffNumber),
 });

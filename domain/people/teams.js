@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EVERYONE } from '../records/audience.js';
 import { requiredText, someOf, uuid, withDefaults } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
-import { withReassignments } from './leadChanges.js';
+import { addReassignments } from './leadChanges.js';
 import { isLead, managersOnly } from './roles.js';
 
 export const teams = { name: 'teams', audience: () => EVERYONE };
@@ -29,7 +29,7 @@ const saveTeam = context => {
   if (!record || team.supervisorId === record.supervisorId) return { save };
 
   const members = records.where('users', { teamId: team.id });
-  return withReassignments(
+  return addReassignments(
     save,
     members.map(({ id }) => id),
     context,

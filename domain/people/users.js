@@ -14,7 +14,7 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { dateAt } from '../time/zone.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
-import { detachFromTeams, withReassignments } from './leadChanges.js';
+import { detachFromTeams, addReassignments } from './leadChanges.js';
 import { hasLeftBy } from './leaving.js';
 import {
   ROLES,
@@ -25,7 +25,7 @@ import {
   managersOnly,
   supervisorIdOf,
 } from './roles.js';
-import { getStaffNumberProblem, withStaffNumberKey } from './staffNumbers.js';
+import { getStaffNumberProblem, addStaffNumberKey } from './staffNumbers.js';
 import { buildFormerTeams } from './teamHistory.js';
 
 /** What stands in for an erased person's name. */
@@ -125,7 +125,7 @@ export const inviteUser = {
   allows: managersOnly,
   apply: ({ records, actor, input }) => {
     const user = {
-      ...withStaffNumberKey(input),
+      ...addStaffNumberKey(input),
       locale: input.locale ?? actor.locale,
       formerTeams: [],
       lastDay: null,
@@ -166,7 +166,7 @@ export const buildUserEffects = (user, context) => {
     return { save: { users: [user] } };
   }
   const teams = isLead(user) ? [] : detachFromTeams(records, user);
-  return withReassignments({ users: [user], teams }, [user.id], context);
+  return addReassignments({ users: [user], teams }, [user.id], context);
 };
 
 export const editUser = {
@@ -180,7 +180,7 @@ export const editUser = {
     // A past leaving date would disable the account again.
     const isRehired =
       input.active && !record.active && hasLeftBy(record, today);
-    const user = withStaffNumberKey({
+    const user = addStaffNumberKey({
       ...record,
       ...(isRehired && { lastDay: null }),
       ...input,

@@ -14,14 +14,14 @@ import { getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
 import { getFirstMonthlyDate } from './monthlyRepeat.js';
 import { monthlyRepeatSchema, weekdayNumber } from './repeatFields.js';
-import { firstVisitDate, lastDayShown } from './visits.js';
+import { firstVisitDate, getLastShownDay } from './visits.js';
 
 export const assignments = {
   name: 'assignments',
   audience: ({ agentIds }) => audienceOf(agentIds),
   leadAudience: ({ createdBy, coverLeadIds }) =>
     audienceOf(createdBy, coverLeadIds),
-  getRetentionDate: lastDayShown,
+  getRetentionDate: getLastShownDay,
   datedBy: { first: 'date', last: 'settledOn' },
   sets: ['agentIds'],
   filters: ['seriesId'],
@@ -86,7 +86,7 @@ export const canAssign = (
   throw new Refusal('forbidden', { fields: { [fieldName]: 'not_in_team' } });
 };
 
-export const singleDay = day => ({
+export const buildOneDaySchedule = day => ({
   date: day,
   weeklyRepeat: false,
   weekdays: [getWeekday(day)],
@@ -97,13 +97,18 @@ export const singleDay = day => ({
 });
 
 /** The fields that say on which days a plan has visits, with their defaults. */
-export const scheduleFor = plan => {
+export const buildSchedule = plan => {
   const { monthlyRepeat, repeatUntil } = plan;
   if (monthlyRepeat) {
     const rhythmFrom = getFirstMonthlyDate(plan.date, monthlyRepeat);
-    return { ...singleDay(plan.date), monthlyRepeat, rhythmFrom, repeatUntil };
+    return {
+      ...buildOneDaySchedule(plan.date),
+      monthlyRepeat,
+      rhythmFrom,
+      repeatUntil,
+    };
   }
-  if (!plan.weeklyRepeat) return singleDay(plan.date);
+  if (!plan.weeklyRepeat) return buildOneDaySchedule(plan.date);
   const weekdays = plan.weekdays ?? [getWeekday(plan.date)];
   return {
     date: plan.date,
@@ -116,9 +121,9 @@ export const scheduleFor = plan => {
   };
 };
 
-export const newSeries = (plan, scheduledAt) => ({
+export const buildSeries = (plan, scheduledAt) => ({
   ...plan,
-  ...scheduleFor(plan),
+  ...buildSchedule(plan),
   scheduledAt,
   seriesId: plan.id,
   skippedDates: [],
@@ -152,7 +157,7 @@ export const createAssignment = {
   allows: context => canAssign(context, context.input.agentIds ?? []),
   apply: ({ records, actor, input, time }) => {
     refuseFields(getRepeatProblems(input));
-    const assignment = newSeries({ ...input, createdBy: actor.id }, time);
+    const assignment = buildSeries({ ...input, createdBy: actor.id }, time);
     validatePlan(records, assignment);
     const { agentIds, rhythmFrom } = assignment;
     return {

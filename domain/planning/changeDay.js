@@ -3,9 +3,9 @@ import { refuseFields } from '../records/refusal.js';
 import { addDays } from '../time/dates.js';
 import {
   getRepeatProblems,
-  newSeries,
-  scheduleFor,
-  singleDay,
+  buildSeries,
+  buildSchedule,
+  buildOneDaySchedule,
   validatePlan,
 } from './assignments.js';
 import { revisePart } from './history.js';
@@ -32,11 +32,11 @@ const changeOneOff = ({ now }, part, changes) => {
   const plan = { ...part, weekdays: null, ...changes };
   const isMoved = plan.date !== part.date;
   const asOneOff = {
-    ...singleDay(plan.date),
+    ...buildOneDaySchedule(plan.date),
     originalDate: part.originalDate ?? (isMoved ? part.date : null),
   };
   const becomesRun = isRepeating(plan) && !part.originalDate;
-  const schedule = becomesRun ? scheduleFor(plan) : asOneOff;
+  const schedule = becomesRun ? buildSchedule(plan) : asOneOff;
   const revision = {
     before: part,
     after: revisePart(part, { ...changes, ...schedule }, now),
@@ -45,7 +45,7 @@ const changeOneOff = ({ now }, part, changes) => {
 
   // A moved visit keeps its id, which one of its repeats might also claim.
   const id = getPartId(part.id, plan.date);
-  const repeats = newSeries({ ...plan, id }, now);
+  const repeats = buildSeries({ ...plan, id }, now);
   const after = { ...repeats, date: addDays(plan.date, 1) };
   return { revisions: [revision, { before: part, after }] };
 };
@@ -64,7 +64,7 @@ const changeSeriesDay = (context, visit, changes, getNewId) => {
     before,
     {
       ...changes,
-      ...singleDay(changes.date ?? date),
+      ...buildOneDaySchedule(changes.date ?? date),
       overriddenFields: getOverriddenFields(before, changes, run),
     },
     context.now,

@@ -6,7 +6,7 @@ import { addDays, getWeekday } from '../time/dates.js';
 import {
   assignments,
   endProblem,
-  scheduleFor,
+  buildSchedule,
   validatePlan,
 } from './assignments.js';
 import { revisePart } from './history.js';
@@ -73,7 +73,7 @@ const getRuleChanges = (run, { monthlyRepeat, weekdays, everyWeeks = 1 }) => {
     const { weeklyRepeat, rhythmFrom } = run;
     return monthlyRepeat ? { weeklyRepeat, monthlyRepeat, rhythmFrom } : {};
   }
-  const { date, repeatUntil, ...rule } = scheduleFor({
+  const { date, repeatUntil, ...rule } = buildSchedule({
     date: run.date,
     weeklyRepeat: !monthlyRepeat,
     monthlyRepeat,

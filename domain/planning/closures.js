@@ -5,7 +5,7 @@ import { date, requiredText, setOf, uuid } from '../records/fields.js';
 import { groupBy } from '../records/groupBy.js';
 import { refuseFields } from '../records/refusal.js';
 import { readSnapshot } from '../records/snapshot.js';
-import { absenceProblems as getRangeProblems } from '../requests/absences.js';
+import { getDayRangeProblems } from '../requests/absences.js';
 import { findClosure, getStateWhenClosed } from './closedDays.js';
 import { buildVisitsNotice } from './crewNotices.js';
 import { expandVisits, hasEnded, inTimeOrder } from './visits.js';
@@ -71,7 +71,7 @@ export const createClosure = {
     const sites = input.siteIds.map(id => records.get('sites', id));
     refuseFields({
       siteIds: sites.includes(undefined) && 'unknown',
-      ...getRangeProblems(input),
+      ...getDayRangeProblems(input),
     });
     return {
       save: { closures: [input] },

@@ -18,7 +18,7 @@ const reviseIntervention = ({ id, assignment }, records) => {
 };
 
 /** Adds to `effects` the new crews of the interventions that began later, up to `arrivalDate`. */
-export const withLaterStarts = (effects, context, arrivalDate) => {
+export const addLaterStarts = (effects, context, arrivalDate) => {
   const { assignments, interventions = [] } = effects.save ?? {};
   if (!assignments) return effects;
 

@@ -1,6 +1,6 @@
 import { sortBy } from '../text/sorting.js';
 import { addDays, minutesOfDay } from '../time/dates.js';
-import { scheduleFor } from './assignments.js';
+import { buildSchedule } from './assignments.js';
 import { LONGEST_GAP_DAYS, getVisitOn, isRepeating } from './visits.js';
 
 const DAY_MINUTES = 1440;
@@ -63,7 +63,7 @@ export const findOverlappingVisit = (plan, other) =>
 
 /** Adds to `slot` the schedule fields that an assignment has. */
 export const createPlan = slot => {
-  const schedule = scheduleFor(slot);
+  const schedule = buildSchedule(slot);
   const rhythmFrom = slot.rhythmFrom ?? schedule.rhythmFrom;
   return { skippedDates: [], ...slot, ...schedule, rhythmFrom };
 };

@@ -1,7 +1,7 @@
 import { v5 as uuidV5 } from 'uuid';
 import { refuseFields } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
-import { singleDay } from './assignments.js';
+import { buildOneDaySchedule } from './assignments.js';
 import { isRepeating } from './visits.js';
 
 // A series is stored as several assignments, its parts. Runs repeat over date
@@ -14,7 +14,7 @@ export const isOneOff = part => part.id === part.seriesId && !isRepeating(part);
 /** Returns an exception with the values of `run` on `date`. */
 export const createException = (run, date, id) => ({
   ...run,
-  ...singleDay(date),
+  ...buildOneDaySchedule(date),
   id,
   originalDate: date,
   replacesMonthly: Boolean(run.monthlyRepeat),

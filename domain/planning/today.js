@@ -1,6 +1,6 @@
 import { getClockState } from '../interventions/clock.js';
-import { interventionOf } from '../interventions/visitInterventions.js';
-import { getSteps, runningInterventionOf } from '../interventions/steps.js';
+import { getVisitIntervention } from '../interventions/visitInterventions.js';
+import { getSteps, findRunningIntervention } from '../interventions/steps.js';
 import { sortBy } from '../text/sorting.js';
 import { minutesBetween } from '../time/dates.js';
 import { isUnavailable } from './attendance.js';
@@ -29,7 +29,7 @@ const findPausedIntervention = ({ records, actor, now }) => {
 
 /** The intervention, planned or ad-hoc, on which the actor is working or taking a break. */
 export const findActiveIntervention = context =>
-  runningInterventionOf(context.records, context.actor.id) ??
+  findRunningIntervention(context.records, context.actor.id) ??
   findPausedIntervention(context);
 
 /** The first of the time-ordered `visits` that the actor can start. Ended visits rank last. */
@@ -41,7 +41,7 @@ export const findNextVisit = (visits, context) => {
       visit.state !== 'cancelled' &&
       !isClosedState(visit.state) &&
       !isUnavailable(records, actor.id, visit.date) &&
-      getSteps(interventionOf(visit, context), context).includes('start'),
+      getSteps(getVisitIntervention(visit, context), context).includes('start'),
   );
   return (
     startableVisits.find(visit => !hasEnded(visit, context)) ??

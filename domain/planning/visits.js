@@ -213,7 +213,7 @@ export const hasEnded = (visit, { now, timeZone }) =>
  * The last day on which `assignment` shows, or null while it goes on.
  * A cancelled series shows for a week, not for ever.
  */
-export const lastDayShown = assignment => {
+export const getLastShownDay = assignment => {
   if (!isRepeating(assignment)) return assignment.date;
   return assignment.cancelled
     ? addDays(assignment.date, 6)

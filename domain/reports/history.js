@@ -8,7 +8,7 @@ const MAX_REVISION_COUNT = 20;
  * Returns `after` with the content of `before` added to its `history`, as the version
  * that was replaced `at` that instant. Past the limit, the original and the latest stay.
  */
-export const withRevision = (before, after, at) => {
+export const addRevision = (before, after, at) => {
   if (CONTENT_FIELDS.every(name => isEqual(before[name], after[name])))
     return after;
 

@@ -1,6 +1,6 @@
 import { interventions } from '../interventions/interventions.js';
 import { isKnownAssignment } from '../interventions/startVisit.js';
-import { workTimeOf } from '../interventions/workTimes.js';
+import { getUserWorkTime } from '../interventions/workTimes.js';
 import { isLead, responsibleLeadIds } from '../people/roles.js';
 import { findVisit } from '../planning/visits.js';
 import { linkProblem } from '../records/links.js';
@@ -24,7 +24,7 @@ const getFlags = ({ agentIds, outcome, history }, actor) => {
  * Gives a newly linked report's `flags` and `notices`. Someone who was taken off
  * the work while offline is let in and flagged; a stranger to it is refused.
  */
-export const judgeLink = ({ id, interventionId }, context) => {
+export const resolveInterventionLink = ({ id, interventionId }, context) => {
   if (!interventionId) return { flags: [], notices: [] };
   const { records, actor } = context;
   const intervention = records.get('interventions', interventionId);
@@ -37,7 +37,7 @@ export const judgeLink = ({ id, interventionId }, context) => {
   const flags = getFlags(intervention, actor);
   const isNews =
     flags.length > 0 &&
-    workTimeOf(records, intervention, actor.id).flags.length === 0;
+    getUserWorkTime(records, intervention, actor.id).flags.length === 0;
   if (!isNews) return { flags, notices: [] };
 
   const { siteId, date } = intervention;

@@ -13,8 +13,8 @@ import {
 } from '../records/fields.js';
 import { resetSharingOnEdit } from '../sharing/content.js';
 import { UNHANDLED, awaitsAction, buildActionNotice } from './action.js';
-import { withRevision } from './history.js';
-import { judgeLink, resolvePlace } from './link.js';
+import { addRevision } from './history.js';
+import { resolveInterventionLink, resolvePlace } from './link.js';
 
 export const TITLE_LENGTH = 120;
 export const BODY_LENGTH = 2000;
@@ -58,7 +58,7 @@ const saveReport = (draft, context) => {
   const { flags, notices } =
     report.interventionId === record?.interventionId
       ? { flags: record.flags, notices: [] }
-      : judgeLink(report, context);
+      : resolveInterventionLink(report, context);
   if (!report.needsAction || record?.needsAction) {
     return { save: { reports: [{ ...report, flags }] }, notices };
   }
@@ -107,7 +107,7 @@ export const editReport = {
   allows: ({ actor, record }) => record.authorId === actor.id,
   apply: context => {
     const { record, input, time } = context;
-    const report = withRevision(record, { ...record, ...input }, time);
+    const report = addRevision(record, { ...record, ...input }, time);
     return saveReport(report, context);
   },
 };

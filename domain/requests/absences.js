@@ -15,7 +15,7 @@ const lastDayProblem = (firstDay, lastDay) => {
   return countDaysBetween(firstDay, lastDay) >= LONGEST_DAYS && 'over_a_year';
 };
 
-export const absenceProblems = ({ firstDay, lastDay }) => ({
+export const getDayRangeProblems = ({ firstDay, lastDay }) => ({
   firstDay: !firstDay && 'required',
   lastDay: lastDayProblem(firstDay, lastDay),
 });

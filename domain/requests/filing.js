@@ -12,7 +12,7 @@ import {
   withDefaults,
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { ABSENCE_KINDS, absenceProblems } from './absences.js';
+import { ABSENCE_KINDS, getDayRangeProblems } from './absences.js';
 import { COMPLAINANT_LENGTH, getComplaintProblems } from './complaints.js';
 import {
   DESCRIPTION_LENGTH,
@@ -20,7 +20,7 @@ import {
   SUBJECT_LENGTH,
   getAuthorLeadIds,
   isComplaint,
-  requestNotice,
+  buildRequestNotice,
   withEntry,
 } from './requests.js';
 
@@ -60,7 +60,7 @@ const filed = (context, state) => {
     onBehalfOf: onBehalfOf && !records.get('users', onBehalfOf) && 'unknown',
     ...getComplaintProblems(records, fields),
     absenceKind: !isAbsence && fields.absenceKind && 'not_editable',
-    ...(isAbsence && absenceProblems(fields)),
+    ...(isAbsence && getDayRangeProblems(fields)),
   });
 
   const request = {
@@ -91,8 +91,8 @@ const announced = (request, context, toAuthor, toLeads) => {
       'work-times': refreshAbsenceFlags(request, context),
     },
     notices: [
-      requestNotice(toAuthor, request, actor, [authorId]),
-      requestNotice(toLeads, request, { id: authorId }, leadIds),
+      buildRequestNotice(toAuthor, request, actor, [authorId]),
+      buildRequestNotice(toLeads, request, { id: authorId }, leadIds),
     ],
   };
 };

@@ -14,17 +14,17 @@ import { resetSharingOnEdit } from '../sharing/content.js';
 import {
   ABSENCE_KINDS,
   ABSENCE_OUTCOMES,
-  absenceProblems,
+  getDayRangeProblems,
 } from './absences.js';
 import { COMPLAINANT_LENGTH, getComplaintProblems } from './complaints.js';
 import {
   REQUEST_STATUSES,
-  assigneeOf,
+  findAssignee,
   canProcess,
   getAuthorLeadIds,
   isComplaint,
   isUnresolved,
-  requestNotice,
+  buildRequestNotice,
   withEntry,
 } from './requests.js';
 
@@ -70,7 +70,7 @@ const buildAbsenceNotices = (before, after, records) => {
   const { authorId } = after;
   const name = wasAccepted ? 'absenceChanged' : 'absent';
   return [
-    requestNotice(
+    buildRequestNotice(
       name,
       after,
       { id: authorId },
@@ -93,11 +93,12 @@ const processed = context => {
   const request = resetSharingOnEdit('requests', record, edited, actor);
   const { assigneeId, outcome, status } = changes;
   refuseFields({
-    assigneeId: assigneeId && !assigneeOf(records, request) && 'cannot_process',
+    assigneeId:
+      assigneeId && !findAssignee(records, request) && 'cannot_process',
     outcome: outcomeProblem(request),
     ...getComplaintProblems(records, request),
     ...(request.type === 'absence'
-      ? absenceProblems(request)
+      ? getDayRangeProblems(request)
       : {
           firstDay: request.firstDay && 'not_editable',
           lastDay: request.lastDay && 'not_editable',
@@ -118,8 +119,13 @@ const processed = context => {
       'work-times': refreshAbsenceFlags(request, context),
     },
     notices: [
-      requestNotice(news, request, actor, [request.authorId]),
-      requestNotice('assigned', request, actor, assigneeId ? [assigneeId] : []),
+      buildRequestNotice(news, request, actor, [request.authorId]),
+      buildRequestNotice(
+        'assigned',
+        request,
+        actor,
+        assigneeId ? [assigneeId] : [],
+      ),
       ...buildAbsenceNotices(record, request, records),
     ],
   };
@@ -190,7 +196,7 @@ export const commentOnRequest = {
   apply: context => {
     if (isReplay(context)) return {};
     const { records, record, input, actor } = context;
-    const assignee = assigneeOf(records, record);
+    const assignee = findAssignee(records, record);
     const leadIds = assignee
       ? [assignee.id]
       : responsibleLeadIds(records, record.authorId);
@@ -200,7 +206,10 @@ export const commentOnRequest = {
     return {
       save: { requests: [withEntry(record, context, input)] },
       notices: [
-        requestNotice('comment', record, actor, [record.authorId, ...leadIds]),
+        buildRequestNotice('comment', record, actor, [
+          record.authorId,
+          ...leadIds,
+        ]),
       ],
     };
   },

@@ -1,15 +1,15 @@
 import { isActiveLeadOf, supervisorIdOf } from '../people/roles.js';
 import { findByAny } from '../records/findByAny.js';
 import {
-  assigneeOf,
+  findAssignee,
   getAuthorLeadIds,
   isUnresolved,
-  requestNotice,
+  buildRequestNotice,
   withEntry,
 } from './requests.js';
 
 const hasLapsedAssignee = (records, request) =>
-  request.assigneeId !== null && !assigneeOf(records, request);
+  request.assigneeId !== null && !findAssignee(records, request);
 
 // With no assignee, a request awaits every manager.
 const chooseAssigneeId = (records, { authorId }) => {
@@ -36,7 +36,7 @@ export const reassignRequests = (userIds, context) => {
   return {
     records: reassigned,
     notices: reassigned.map(request => ({
-      ...requestNotice(
+      ...buildRequestNotice(
         'reassigned',
         request,
         { id: request.authorId },

@@ -58,7 +58,7 @@ export const withEntry = (request, { key, time, actor }, details) => ({
 export const getAuthorLeadIds = (records, { authorId }) =>
   responsibleLeadIds(records, authorId).filter(id => id !== authorId);
 
-export const requestNotice = (name, request, actor, to) => ({
+export const buildRequestNotice = (name, request, actor, to) => ({
   to,
   code: `request.${name}`,
   params: { type: getRequestKind(request), userId: actor.id },
@@ -76,7 +76,7 @@ export const canProcess = (records, user, request) =>
   (leads(records, user, request.authorId) || isComplaintLead(user, request));
 
 // An assignee lapses when they leave, or the author changes team.
-export const assigneeOf = (records, request) => {
+export const findAssignee = (records, request) => {
   const assignee = records.get('users', request.assigneeId);
   return canProcess(records, assignee, request) ? assignee : undefined;
 };
@@ -85,4 +85,4 @@ export const assigneeOf = (records, request) => {
 export const requestAwaits = (records, actor, request) =>
   isUnresolved(request) &&
   canProcess(records, actor, request) &&
-  (assigneeOf(records, request) ?? actor).id === actor.id;
+  (findAssignee(records, request) ?? actor).id === actor.id;

@@ -2,7 +2,7 @@ import { normalizeDigits } from '@tidyround/domain/text/digits';
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { asOwner } from '../db/transaction.js';
 import { flushAccountLog } from './accountLog.js';
-import { newTemporaryPassword } from './passwords.js';
+import { createTemporaryPassword } from './passwords.js';
 
 const TEMPORARY_MINUTES = 7 * 24 * 60;
 
@@ -61,7 +61,7 @@ export const setPassword = ({ store }, caller, userId, { hash, isTemporary }) =>
   });
 
 export const resetPassword = async (context, caller, userId) => {
-  const { password, hash } = await newTemporaryPassword(caller.actor.orgId);
+  const { password, hash } = await createTemporaryPassword(caller.actor.orgId);
   await setPassword(context, caller, userId, { hash, isTemporary: true });
   await flushAccountLog(context);
   return password;

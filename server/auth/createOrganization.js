@@ -12,7 +12,7 @@ import { z } from 'zod';
 import { asOwner } from '../db/transaction.js';
 import { serverCaller } from '../records/store.js';
 import { storePassword } from './accounts.js';
-import { newTemporaryPassword } from './passwords.js';
+import { createTemporaryPassword } from './passwords.js';
 
 const schema = z.object({
   name: organizationName,
@@ -38,7 +38,7 @@ export const createOrganization = async ({ store }, options) => {
     locale,
     role: 'manager',
   };
-  const { password, hash } = await newTemporaryPassword();
+  const { password, hash } = await createTemporaryPassword();
   const caller = serverCaller(organization);
 
   return store.transact(caller, async unitOfWork => {

@@ -23,7 +23,7 @@ export const verifyPassword = (hash, password) =>
       )
     : hashPassword(password).then(() => false);
 
-export const newTemporaryPassword = async orgId => {
+export const createTemporaryPassword = async orgId => {
   const password = 'xxxx-xxxx-xxxx'.replace(
     /x/g,
     () => SLIP_ALPHABET[randomInt(SLIP_ALPHABET.length)],

@@ -2,7 +2,7 @@ import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { resetPassword } from './accounts.js';
 
-export const peopleRoutes = context => {
+export const createPeopleRoutes = context => {
   const { pool, store } = context;
 
   const resetUserPassword = async ({ caller, params }, res) => {

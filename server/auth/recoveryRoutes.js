@@ -5,12 +5,12 @@ import { serverCaller } from '../records/store.js';
 import { findAccount, resolveLogin } from './accounts.js';
 import { hasChannel } from './channels.js';
 import { sendCode, spendCode } from './codes.js';
-import { welcomeWithPassword } from './welcome.js';
+import { signInWithNewPassword } from './sessions.js';
 
 const code = requiredText(40).transform(typed => typed.replace(/[\s-]/g, ''));
 
 /** "Forgot your password?". No answer shows whether an account exists. */
-export const recoveryRoutes = context => {
+export const createRecoveryRoutes = context => {
   const { throttle, log } = context;
   const recovery = { sendsCodes: hasChannel(context.channels) };
 
@@ -42,7 +42,7 @@ export const recoveryRoutes = context => {
 
     const caller = serverCaller({ ...account, id: account.orgId });
     res.json(
-      await welcomeWithPassword(context, caller, account, body.newPassword),
+      await signInWithNewPassword(context, caller, account, body.newPassword),
     );
   };
 

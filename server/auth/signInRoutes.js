@@ -5,7 +5,7 @@ import { findAccount, resolveLogin } from './accounts.js';
 import { deliveryRoutes } from './deliveryRoutes.js';
 import { verifyPassword } from './passwords.js';
 import { closeSignIn, openSignIn, rotateTokens } from './tokens.js';
-import { welcome, welcomeWithPassword } from './welcome.js';
+import { buildSession, signInWithNewPassword } from './sessions.js';
 
 const secret = z.string().min(1).max(200);
 
@@ -13,7 +13,7 @@ const secret = z.string().min(1).max(200);
 const normalizePassword = (account, password) =>
   account?.isTemporary ? password.trim().toLowerCase() : password;
 
-export const signInRoutes = context => {
+export const createSignInRoutes = context => {
   const verifyAccount = async (attempt, password, fields) => {
     const account = await findAccount(context, attempt.login);
     const passwordHash = account?.passwordHash;
@@ -33,7 +33,7 @@ export const signInRoutes = context => {
       address: req.ip,
     };
     const account = await verifyAccount(attempt, body.password);
-    res.json(await welcome(context, await openSignIn(context, account)));
+    res.json(await buildSession(context, await openSignIn(context, account)));
   };
 
   const changePassword = async ({ caller, body, req }, res) => {
@@ -49,13 +49,13 @@ export const signInRoutes = context => {
     });
 
     res.json(
-      await welcomeWithPassword(context, caller, account, body.newPassword),
+      await signInWithNewPassword(context, caller, account, body.newPassword),
     );
   };
 
   const refreshSession = async ({ body }, res) => {
     const tokens = await rotateTokens(context, body.refreshToken);
-    res.json(await welcome(context, tokens));
+    res.json(await buildSession(context, tokens));
   };
 
   const signOut = async ({ body }, res) => {

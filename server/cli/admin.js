@@ -7,10 +7,10 @@ import { findAccount, resetPassword } from '../auth/accounts.js';
 import { createOrganization } from '../auth/createOrganization.js';
 import { replayAccountLog } from '../auth/replayAccountLog.js';
 import { createContext } from '../createContext.js';
-import { refusalFor } from '../db/failures.js';
+import { toRefusal } from '../db/failures.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
-import { createFolderStore } from '../photos/folderStore.js';
+import { createFileSystemPhotoStore } from '../photos/fileSystemPhotoStore.js';
 import { serverCaller } from '../records/store.js';
 import { backUp, restoreBackup, saveRestoreWindow } from './backups.js';
 import { buildRestoreReport } from './restoreReport.js';
@@ -30,12 +30,12 @@ const withDatabase =
       await migrate(pool);
       const context = await createContext({
         pool,
-        photoStore: createFolderStore(photoDir()),
+        photoStore: createFileSystemPhotoStore(photoDir()),
         accountLog: createAccountLog(photoDir()),
       });
       await task(context, ...args);
     } catch (error) {
-      const { fields } = refusalFor(error);
+      const { fields } = toRefusal(error);
       if (!fields) throw error;
       throw new SetupProblem(Object.entries(fields).map(wordOption).join('\n'));
     } finally {

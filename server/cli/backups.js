@@ -5,7 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { withClient } from '../db/pool.js';
 import { PHOTO_FILES_LOCK } from '../jobs/housekeeping.js';
-import { thumbKeyOf } from '../photos/folderStore.js';
+import { thumbKeyOf } from '../photos/fileSystemPhotoStore.js';
 import { SetupProblem } from './setupProblems.js';
 
 const REQUEST_ROLE_SQL = new URL(

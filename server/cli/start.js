@@ -2,7 +2,7 @@ import { createAccountLog } from '../auth/accountLog.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { builtApp } from '../http/builtApp.js';
-import { createFolderStore } from '../photos/folderStore.js';
+import { createFileSystemPhotoStore } from '../photos/fileSystemPhotoStore.js';
 import { serve } from './serve.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { explainingSetup } from './setupProblems.js';
@@ -12,7 +12,7 @@ await explainingSetup(async () => {
   await migrate(pool);
 
   const browserApp = builtApp();
-  const photoStore = createFolderStore(photoDir());
+  const photoStore = createFileSystemPhotoStore(photoDir());
   const accountLog = createAccountLog(photoDir());
   const { url } = await serve({ pool, photoStore, accountLog, browserApp });
   console.log(

@@ -12,7 +12,7 @@ const PASSING_MESSAGES =
 export const isQueryTimeout = error => error?.message === 'Query read timeout';
 
 /** What a caller is told of any error. */
-export const refusalFor = error => {
+export const toRefusal = error => {
   if (error instanceof Refusal) return error;
   if (error.code === INSUFFICIENT_PRIVILEGE) return new Refusal('forbidden');
 

@@ -12,7 +12,7 @@ const buildLogoResponse = jpeg => ({
   dataUri: jpeg ? `data:image/jpeg;base64,${jpeg.toString('base64')}` : null,
 });
 
-export const logoRoutes = ({ store }) => {
+export const createLogoRoutes = ({ store }) => {
   const sendLogo = async ({ caller }, res) => {
     const jpeg = await store.read(caller, ({ db }) =>
       findLogo(db, caller.actor.orgId),

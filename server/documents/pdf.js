@@ -4,7 +4,12 @@ import PDFDocument from 'pdfkit';
 import { sanitizeFileName } from './fileNames.js';
 import { mirrorBox } from './pdfDirection.js';
 import { GAP, INK, MARGINS, START, WIDTH } from './pdfStyle.js';
-import { FONTS, MISSING_MARK, heightOfText, writeText } from './pdfText.js';
+import {
+  FONTS,
+  MISSING_MARK,
+  measureTextHeight,
+  writeText,
+} from './pdfText.js';
 
 const HEAD_TOP = 32;
 const HEAD_HEIGHT = 34;
@@ -34,7 +39,7 @@ const drawHead = pdf => {
     width: WIDTH - indent,
     lines: 2,
   };
-  const height = heightOfText(pdf, pdf.organizationName, style);
+  const height = measureTextHeight(pdf, pdf.organizationName, style);
   writeText(pdf, pdf.organizationName, {
     ...style,
     x: START + indent,

@@ -1,7 +1,7 @@
 import { makeRoom } from './pdf.js';
 import { mirrorBox } from './pdfDirection.js';
 import { GAP, INK, START, WIDTH } from './pdfStyle.js';
-import { heightOfText, writeText } from './pdfText.js';
+import { measureTextHeight, writeText } from './pdfText.js';
 
 const PADDING = 12;
 const FIGURE_HEIGHT = 66;
@@ -69,7 +69,8 @@ export const drawFacts = (pdf, facts, { lines } = {}) => {
   );
   const heights = rows.map(
     row =>
-      20 + Math.max(...row.map(([, text]) => heightOfText(pdf, text, value))),
+      20 +
+      Math.max(...row.map(([, text]) => measureTextHeight(pdf, text, value))),
   );
   const height = heights.reduce((sum, each) => sum + each, PADDING + 2);
   const top = makeRoom(pdf, height);

@@ -2,7 +2,7 @@ import { drawRule, makeRoom } from './pdf.js';
 import { drawPanel } from './pdfBlocks.js';
 import { mirrorBox } from './pdfDirection.js';
 import { GAP, START, WIDTH } from './pdfStyle.js';
-import { heightOfText, writeText } from './pdfText.js';
+import { measureTextHeight, writeText } from './pdfText.js';
 
 const PADDING = 6;
 const HEAD_HEIGHT = 22;
@@ -45,7 +45,7 @@ export const drawTable = (pdf, { columns, rows, padding = PADDING }) => {
 
   for (const row of rows) {
     const cells = row.map((content, index) => cellOf(content, places[index]));
-    const heights = cells.map(cell => heightOfText(pdf, cell.text, cell));
+    const heights = cells.map(cell => measureTextHeight(pdf, cell.text, cell));
     const height = Math.max(...heights) + 1.5 * padding;
     makeRoom(pdf, height + (headedPage ? 0 : HEAD_HEIGHT));
     if (doc.page !== headedPage) drawHead(pdf, places);

@@ -80,7 +80,7 @@ const prepareText = (pdf, input, options) => {
 
 const getLineHeight = ({ doc }) => doc.currentLineHeight(true) + LINE_GAP;
 
-export const heightOfText = (pdf, input, options = {}) => {
+export const measureTextHeight = (pdf, input, options = {}) => {
   const { lines = Infinity } = options;
   const { text, width, bidiLines } = prepareText(pdf, input, options);
   if (bidiLines) return bidiLines.length * getLineHeight(pdf);

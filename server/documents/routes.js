@@ -21,7 +21,7 @@ const buildSlipSchema = usersTable =>
     locale: z.enum(LANGUAGES).optional(),
   });
 
-export const documentRoutes = context => {
+export const createDocumentRoutes = context => {
   const sendSlips = ({ caller, body, req }, res) => {
     const { slips, address = `${req.protocol}://${req.host}` } = body;
     const input = { caller, slips, address };

@@ -1,5 +1,5 @@
 import { PHOTO_FILES_LOCK } from '../jobs/housekeeping.js';
-import { thumbKeyOf } from '../photos/folderStore.js';
+import { thumbKeyOf } from '../photos/fileSystemPhotoStore.js';
 
 /**
  * Deletes the photo files that a committed erasure listed. Those that a crash or

@@ -75,7 +75,7 @@ const findMentions = async (reader, tables, patterns) => {
 };
 
 /** For what an erasure cannot recognise: a first name, a nickname or a misspelling. */
-export const mentionRoutes = ({ store, tables }) => [
+export const createMentionRoutes = ({ store, tables }) => [
   {
     // A POST keeps the name out of URLs, and so out of logs.
     method: 'POST',

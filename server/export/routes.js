@@ -3,7 +3,7 @@ import { createProgressTracker } from '../workers/progressTracker.js';
 
 const EXPORT_JOB = new URL('./exportJob.js', import.meta.url);
 
-export const exportRoutes = context => {
+export const createExportRoutes = context => {
   const { respondWithTrackedJob, sendProgress } =
     createProgressTracker(context);
   const sendExport = ({ caller }, res) =>

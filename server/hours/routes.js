@@ -6,7 +6,7 @@ import { createJobHandler } from '../workers/jobHandler.js';
 
 const HOURS_JOB = new URL('./hoursJob.js', import.meta.url);
 
-export const hoursRoutes = context => [
+export const createHoursRoutes = context => [
   {
     method: 'GET',
     path: '/hours',

@@ -2,52 +2,52 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import compression from 'compression';
 import express from 'express';
 import { authenticate } from '../auth/callers.js';
-import { peopleRoutes } from '../auth/peopleRoutes.js';
-import { recoveryRoutes } from '../auth/recoveryRoutes.js';
-import { signInRoutes } from '../auth/signInRoutes.js';
-import { clientDocumentRoutes } from '../documents/client/routes.js';
-import { logoRoutes } from '../documents/logoRoutes.js';
-import { documentRoutes } from '../documents/routes.js';
-import { mentionRoutes } from '../erasure/mentionRoutes.js';
-import { hoursRoutes } from '../hours/routes.js';
-import { exportRoutes } from '../export/routes.js';
-import { importRoutes } from '../imports/routes.js';
-import { insightRoutes } from '../insights/routes.js';
-import { payrollRoutes } from '../payroll/routes.js';
-import { photoRoutes } from '../photos/routes.js';
-import { planningRoutes } from '../planning/routes.js';
-import { presenceRoutes } from '../presence/routes.js';
+import { createPeopleRoutes } from '../auth/peopleRoutes.js';
+import { createRecoveryRoutes } from '../auth/recoveryRoutes.js';
+import { createSignInRoutes } from '../auth/signInRoutes.js';
+import { createClientDocumentRoutes } from '../documents/client/routes.js';
+import { createLogoRoutes } from '../documents/logoRoutes.js';
+import { createDocumentRoutes } from '../documents/routes.js';
+import { createMentionRoutes } from '../erasure/mentionRoutes.js';
+import { createHoursRoutes } from '../hours/routes.js';
+import { createExportRoutes } from '../export/routes.js';
+import { createImportRoutes } from '../imports/routes.js';
+import { createInsightRoutes } from '../insights/routes.js';
+import { createPayrollRoutes } from '../payroll/routes.js';
+import { createPhotoRoutes } from '../photos/routes.js';
+import { createPlanningRoutes } from '../planning/routes.js';
+import { createPresenceRoutes } from '../presence/routes.js';
 import { recordRoutes } from '../records/routes.js';
-import { listRoutes } from '../sync/listRoutes.js';
-import { syncRoutes } from '../sync/syncRoutes.js';
+import { createListRoutes } from '../sync/listRoutes.js';
+import { createSyncRoutes } from '../sync/syncRoutes.js';
 import { createErrorHandler } from './errorHandler.js';
-import { healthRoutes } from './healthRoutes.js';
+import { createHealthRoutes } from './healthRoutes.js';
 import { parseQueryString } from './requestQuery.js';
 import { mountRoutes } from './routes.js';
 import { apiHeaders, pageHeaders } from './securityHeaders.js';
 
 // Each takes the server's context and returns a list of routes: see routes.js.
-// `photoRoutes` must precede `recordRoutes`, because both match POST /photos.
+// `createPhotoRoutes` must precede `recordRoutes`, because both match POST /photos.
 const ROUTE_GROUPS = [
-  syncRoutes,
-  photoRoutes,
+  createSyncRoutes,
+  createPhotoRoutes,
   recordRoutes,
-  documentRoutes,
-  clientDocumentRoutes,
-  logoRoutes,
-  insightRoutes,
-  peopleRoutes,
-  mentionRoutes,
-  importRoutes,
-  exportRoutes,
-  planningRoutes,
-  presenceRoutes,
-  hoursRoutes,
-  payrollRoutes,
-  listRoutes,
-  signInRoutes,
-  recoveryRoutes,
-  healthRoutes,
+  createDocumentRoutes,
+  createClientDocumentRoutes,
+  createLogoRoutes,
+  createInsightRoutes,
+  createPeopleRoutes,
+  createMentionRoutes,
+  createImportRoutes,
+  createExportRoutes,
+  createPlanningRoutes,
+  createPresenceRoutes,
+  createHoursRoutes,
+  createPayrollRoutes,
+  createListRoutes,
+  createSignInRoutes,
+  createRecoveryRoutes,
+  createHealthRoutes,
 ];
 
 export const createApp = (context, browserApp) => {

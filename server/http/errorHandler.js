@@ -1,6 +1,6 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { LANGUAGES } from '@tidyround/domain/translations/languages';
-import { refusalFor } from '../db/failures.js';
+import { toRefusal } from '../db/failures.js';
 import { waitForLoopTurn } from '../limits/eventLoop.js';
 import { buildErrorResponse } from '../records/responses.js';
 import { getAppVersion } from './appVersion.js';
@@ -24,7 +24,7 @@ export const createErrorHandler = log => (error, req, res, next) => {
   if (res.headersSent) return next(error);
 
   if (!req.complete && req.readableFlowing === null) discardBodyInTurns(req);
-  const refusal = refuseUnreadableRequest(error) ?? refusalFor(error);
+  const refusal = refuseUnreadableRequest(error) ?? toRefusal(error);
   if (refusal.status >= 500) {
     const { method, path } = req;
     const appVersion = getAppVersion(req);

@@ -1,6 +1,6 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 
-export const healthRoutes = ({ pool, photoStore, log }) => {
+export const createHealthRoutes = ({ pool, photoStore, log }) => {
   let pendingCheck;
 
   // Concurrent requests share one write, since the route is public.

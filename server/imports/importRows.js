@@ -4,7 +4,7 @@ import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { storePassword } from '../auth/accounts.js';
-import { newTemporaryPassword } from '../auth/passwords.js';
+import { createTemporaryPassword } from '../auth/passwords.js';
 import { asOwner } from '../db/transaction.js';
 import { saveMapping } from './savedMappings.js';
 import {
@@ -48,7 +48,9 @@ const makePasswords = async (count, { caller, report }) => {
     const length = Math.min(HASHES_AT_ONCE, count - passwords.length);
     passwords.push(
       ...(await Promise.all(
-        Array.from({ length }, () => newTemporaryPassword(caller.actor.orgId)),
+        Array.from({ length }, () =>
+          createTemporaryPassword(caller.actor.orgId),
+        ),
       )),
     );
   }

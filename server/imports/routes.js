@@ -46,7 +46,7 @@ const sendTemplate = async ({ caller, params, query: { format } }, res) => {
   res.attachment(fileName).send(content);
 };
 
-export const importRoutes = context => {
+export const createImportRoutes = context => {
   const { respondWithTrackedJob, sendProgress } =
     createProgressTracker(context);
 

@@ -8,7 +8,7 @@ const FIGURE_RECORDS_JOB = new URL('./figureRecordsJob.js', import.meta.url);
 const INSIGHTS_JOB = new URL('./insightsJob.js', import.meta.url);
 const SITE_HISTORY_JOB = new URL('./siteHistoryJob.js', import.meta.url);
 
-export const insightRoutes = context => [
+export const createInsightRoutes = context => [
   {
     method: 'GET',
     path: '/insights',

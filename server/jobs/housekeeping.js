@@ -1,6 +1,6 @@
 import { addMinutes } from '@tidyround/domain/time/dates';
 import { deleteExpiredRestoredErasures } from '../erasure/restoredErasures.js';
-import { thumbKeyOf } from '../photos/folderStore.js';
+import { thumbKeyOf } from '../photos/fileSystemPhotoStore.js';
 import { deleteListReadsBefore } from '../sync/listReads.js';
 import { forEachOrganization } from './organizations.js';
 

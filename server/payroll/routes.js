@@ -9,7 +9,7 @@ const PAYROLL_JOB = new URL('./payrollJob.js', import.meta.url);
 const TIMESHEETS_JOB = new URL('./timesheetsJob.js', import.meta.url);
 const MARGINS_JOB = new URL('./marginsJob.js', import.meta.url);
 
-export const payrollRoutes = context => [
+export const createPayrollRoutes = context => [
   {
     method: 'GET',
     path: '/payroll',

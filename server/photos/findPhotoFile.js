@@ -1,4 +1,4 @@
-import { thumbKeyOf } from './folderStore.js';
+import { thumbKeyOf } from './fileSystemPhotoStore.js';
 
 const findFile = (photoStore, key) =>
   photoStore.get(key).catch(error => {

@@ -7,7 +7,7 @@ import { checkUploadFields, uploadFields, uploadPhoto } from './upload.js';
 
 export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
-export const photoRoutes = context => {
+export const createPhotoRoutes = context => {
   const { store, photoStore, tables, log } = context;
 
   const upload = async (input, res) => {

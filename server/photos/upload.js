@@ -3,7 +3,7 @@ import { uuid } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
-import { thumbKeyOf } from './folderStore.js';
+import { thumbKeyOf } from './fileSystemPhotoStore.js';
 import { preparePhoto } from './prepare.js';
 
 export const uploadFields = {

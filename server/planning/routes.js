@@ -7,7 +7,7 @@ import { createJobHandler } from '../workers/jobHandler.js';
 const VISITS_JOB = new URL('./visitsJob.js', import.meta.url);
 const PUBLIC_HOLIDAYS_JOB = new URL('./publicHolidaysJob.js', import.meta.url);
 
-export const planningRoutes = context => [
+export const createPlanningRoutes = context => [
   {
     method: 'GET',
     path: '/visits',

@@ -14,7 +14,7 @@ const siteIds = z
   .transform(text => text.split(','))
   .pipe(setOf(uuid, { min: 1, max: MAX_SITE_IDS }));
 
-export const presenceRoutes = context => [
+export const createPresenceRoutes = context => [
   {
     method: 'POST',
     path: '/sites/:id/code',

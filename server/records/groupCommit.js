@@ -1,4 +1,4 @@
-import { refusalFor } from '../db/failures.js';
+import { toRefusal } from '../db/failures.js';
 import { createResponseMeter } from '../limits/responseSize.js';
 import { buildErrorResponse } from './responses.js';
 
@@ -18,7 +18,7 @@ export const createGroupCommit = ({ commit, runExclusive, log }) => {
   const openGroups = new Map();
 
   const buildFailureResponse = (error, { actor }) => {
-    const refusal = refusalFor(error);
+    const refusal = toRefusal(error);
     if (refusal.code !== 'invalid') log.error({ err: error }, 'write failed');
     return buildErrorResponse(refusal, actor.locale);
   };
@@ -42,7 +42,7 @@ export const createGroupCommit = ({ commit, runExclusive, log }) => {
     try {
       return await commit(requests);
     } catch (error) {
-      if (refusalFor(error).code === 'unavailable') {
+      if (toRefusal(error).code === 'unavailable') {
         return requests.map(({ caller }) => [
           buildFailureResponse(error, caller),
         ]);

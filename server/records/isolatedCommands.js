@@ -1,6 +1,6 @@
 import { approvePayroll } from '@tidyround/domain/payroll/approvals';
 import { closePayroll } from '@tidyround/domain/payroll/periods';
-import { refusalFor } from '../db/failures.js';
+import { toRefusal } from '../db/failures.js';
 import {
   freezeFigures,
   loadFiguresToApprove,
@@ -69,7 +69,7 @@ export const createRequestCommit = ({ commitInGroup, transact, log }) => {
     } catch (error) {
       log.error({ err: error }, 'write failed');
       const response = buildErrorResponse(
-        refusalFor(error),
+        toRefusal(error),
         caller.actor.locale,
       );
       return response.status >= 500 ? [response] : writes.map(() => response);

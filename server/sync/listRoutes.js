@@ -116,5 +116,5 @@ const createListRoute = (context, entity) => {
   };
 };
 
-export const listRoutes = context =>
+export const createListRoutes = context =>
   entities.map(entity => createListRoute(context, entity));

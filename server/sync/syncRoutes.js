@@ -31,7 +31,7 @@ const createDeadline = (res, seconds) => {
   return controller.signal;
 };
 
-export const syncRoutes = context => {
+export const createSyncRoutes = context => {
   const { pool, store, clock, longPollRegistry } = context;
   const { findPublicEvents, waitForChanges } = longPollRegistry;
   const { buildInitialQuery, incrementalQuery, getIncrementalQueryForRole } =

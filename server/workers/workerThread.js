@@ -5,7 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { move, transferableSymbol, valueSymbol } from 'piscina';
 import { createPool } from '../db/pool.js';
 import { createLog } from '../log.js';
-import { createFolderStore } from '../photos/folderStore.js';
+import { createFileSystemPhotoStore } from '../photos/fileSystemPhotoStore.js';
 import { createStore } from '../records/store.js';
 import { serializeError } from './jobErrors.js';
 
@@ -45,7 +45,7 @@ const createJobContext = (description, port, onNotified) => {
     clock,
     log,
     store: createStore({ pool, tables, clock, log, onNotified }),
-    photoStore: createFolderStore(photoDirectory),
+    photoStore: createFileSystemPhotoStore(photoDirectory),
     signal: controller.signal,
     reportProgress: progress => port.postMessage(progress),
   };

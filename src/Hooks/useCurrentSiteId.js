@@ -1,8 +1,8 @@
-import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
+import { findRunningIntervention } from '@tidyround/domain/interventions/steps';
 import { useMe, useRecordSelector } from './useRecords.js';
 
 const selectRunningSiteId = (records, userId) =>
-  runningInterventionOf(records, userId)?.siteId ?? null;
+  findRunningIntervention(records, userId)?.siteId ?? null;
 
 /** Returns the id of the site where the user's clock is running, or null. */
 export const useCurrentSiteId = () =>

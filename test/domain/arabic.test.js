@@ -1,6 +1,6 @@
 import { rowReaderFor } from '@tidyround/domain/imports/cells';
 import { readWeekdays } from '@tidyround/domain/imports/weekdays';
-import { loginFor } from '@tidyround/domain/people/logins';
+import { suggestLogin } from '@tidyround/domain/people/logins';
 import { addBidiMarks } from '@tidyround/domain/text/bidi';
 import { normalizeDigits } from '@tidyround/domain/text/digits';
 import { matcherFor } from '@tidyround/domain/text/search';
@@ -86,6 +86,6 @@ test.each([
 ])(
   '%s with the staff number "%s" gets the login %s',
   (name, staffNumber, expected) => {
-    expect(loginFor(name, staffNumber)).toBe(expected);
+    expect(suggestLogin(name, staffNumber)).toBe(expected);
   },
 );

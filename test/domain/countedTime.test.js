@@ -2,7 +2,7 @@ import {
   canAccept,
   canCorrect,
 } from '@tidyround/domain/interventions/corrections';
-import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
+import { findRunningIntervention } from '@tidyround/domain/interventions/steps';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   DATE,
@@ -190,7 +190,9 @@ describe('a correction', () => {
       needsReview: false,
     });
     expect(visit.getIntervention().status).toBe('done');
-    expect(runningInterventionOf(organization.records, awa.id)).toBeUndefined();
+    expect(
+      findRunningIntervention(organization.records, awa.id),
+    ).toBeUndefined();
   });
 
   test('subtracts its break', () => {

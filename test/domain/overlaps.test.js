@@ -1,4 +1,4 @@
-import { newSeries } from '@tidyround/domain/planning/assignments';
+import { buildSeries } from '@tidyround/domain/planning/assignments';
 import { findOverlaps } from '@tidyround/domain/planning/overlaps';
 import { expect, test } from 'vitest';
 
@@ -18,7 +18,7 @@ const slot = (day, start, end, fields) => ({
 const morning = (day, fields) => slot(day, '08:00', '10:00', fields);
 
 const clashDays = (planned, wanted) =>
-  findOverlaps([{ ...newSeries(planned), ...planned }], wanted).map(
+  findOverlaps([{ ...buildSeries(planned), ...planned }], wanted).map(
     ({ visit }) => visit.date,
   );
 

@@ -9,9 +9,9 @@ import { createServer } from '../../server/createServer.js';
 import { createPool } from '../../server/db/pool.js';
 import { housekeeping } from '../../server/jobs/housekeeping.js';
 import {
-  createFolderStore,
+  createFileSystemPhotoStore,
   thumbKeyOf,
-} from '../../server/photos/folderStore.js';
+} from '../../server/photos/fileSystemPhotoStore.js';
 import { offline } from '../support/device.js';
 import { test } from '../support/fixtures.js';
 import { jpeg } from '../support/pictures.js';
@@ -73,7 +73,7 @@ test('after a restore, a device that was ahead resets and keeps its queue', asyn
   });
 
   const pool = createPool(connection);
-  const photoStore = createFolderStore(photoDir);
+  const photoStore = createFileSystemPhotoStore(photoDir);
   const restored = await createServer({
     pool,
     photoStore,

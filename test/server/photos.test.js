@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { thumbKeyOf } from '../../server/photos/folderStore.js';
+import { thumbKeyOf } from '../../server/photos/fileSystemPhotoStore.js';
 import { test } from '../support/fixtures.js';
 import { jpeg, picture } from '../support/pictures.js';
 import { TODAY } from '../support/server.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { thumbKeyOf } from '../../server/photos/folderStore.js';
+import { thumbKeyOf } from '../../server/photos/fileSystemPhotoStore.js';
 import { accepted } from '../support/client.js';
 import { test } from '../support/fixtures.js';
 import { readPdf } from '../support/pdf.js';

@@ -1,4 +1,4 @@
-import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
+import { getVisitIntervention } from '@tidyround/domain/interventions/visitInterventions';
 import {
   STEP_STATUSES,
   buildStepWrite,
@@ -65,7 +65,7 @@ const tapButton = async (device, action, { date, assignmentIds }, world) => {
   };
   const assignmentId = assignmentIds.get(action.startHour);
   const visit = findVisit(context.records, assignmentId, date);
-  const intervention = visit && interventionOf(visit, context);
+  const intervention = visit && getVisitIntervention(visit, context);
   const offeredSteps = visit ? getSteps(intervention, context) : [];
   const intendedStep = STEPS_BY_ACTION[action.type].find(step =>
     offeredSteps.includes(step),

@@ -9,7 +9,7 @@ import { createServer } from '../../server/createServer.js';
 import { migrate } from '../../server/db/migrate.js';
 import { createPool } from '../../server/db/pool.js';
 import { createLog } from '../../server/log.js';
-import { createFolderStore } from '../../server/photos/folderStore.js';
+import { createFileSystemPhotoStore } from '../../server/photos/fileSystemPhotoStore.js';
 
 /** Tests begin on Thursday 4 March 2027, at 07:50 in Paris, whenever they are run. */
 export const START = '2027-03-04T06:50:00.000Z';
@@ -56,7 +56,7 @@ export const startServer = async ({
     await beforeMigration?.(pool);
     await migrate(pool);
   }
-  const photoStore = createFolderStore(photoDir);
+  const photoStore = createFileSystemPhotoStore(photoDir);
   const accountLog = createAccountLog(photoDir);
   const clock = createClock();
   const log = createLog().child({}, { level: 'warn' });

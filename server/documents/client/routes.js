@@ -10,7 +10,7 @@ const VISIT_PDF_JOB = new URL('./visitPdfJob.js', import.meta.url);
 const COMPLAINT_PDF_JOB = new URL('./complaintPdfJob.js', import.meta.url);
 const MONTH_ZIP_JOB = new URL('./monthZipJob.js', import.meta.url);
 
-export const clientDocumentRoutes = context => {
+export const createClientDocumentRoutes = context => {
   const { respondWithTrackedJob, sendProgress } =
     createProgressTracker(context);
   return [

@@ -1,5 +1,5 @@
 import { remindersFor } from '@tidyround/domain/notifications/reminders';
-import { wordNotification } from '@tidyround/domain/notifications/wording';
+import { formatNotification } from '@tidyround/domain/notifications/wording';
 import isEqual from 'fast-deep-equal';
 import { createRecordSelector } from '../../Redux/createRecordSelector.js';
 import { observeState } from '../../Redux/listeners.js';
@@ -11,7 +11,7 @@ const buildReminders = (records, options) => {
   const { userId, now, locale, timeZone, clockOffset } = options;
   return remindersFor({ records, userId, now, timeZone }).map(reminder => ({
     ...reminder,
-    ...wordNotification(reminder, { records, locale, timeZone }),
+    ...formatNotification(reminder, { records, locale, timeZone }),
     // The system fires it by the device's own clock, however wrong.
     timestamp: Date.parse(reminder.dueAt) - clockOffset,
   }));

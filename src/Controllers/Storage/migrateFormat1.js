@@ -4,7 +4,7 @@ import {
   upgradeWorkTime,
 } from '@tidyround/domain/interventions/upgrade';
 import { DEFAULT_SETTINGS } from '@tidyround/domain/people/organizations';
-import { withStaffNumberKey } from '@tidyround/domain/people/staffNumbers';
+import { addStaffNumberKey } from '@tidyround/domain/people/staffNumbers';
 import {
   upgradeAssignments,
   upgradePartId,
@@ -58,7 +58,7 @@ const getRecordUpgrades = () => ({
   })),
   teams: mapRecords(team => ({ active: true, ...team })),
   users: mapRecords(user =>
-    withStaffNumberKey({ formerTeams: [], lastDay: null, ...user }),
+    addStaffNumberKey({ formerTeams: [], lastDay: null, ...user }),
   ),
   'work-times': mapRecords(upgradeWorkTime),
   organizations: mapRecords(record => ({ ...DEFAULT_SETTINGS, ...record })),

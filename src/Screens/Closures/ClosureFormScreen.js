@@ -4,7 +4,7 @@ import {
   createClosure,
 } from '@tidyround/domain/planning/closures';
 import { expandVisits } from '@tidyround/domain/planning/visits';
-import { absenceProblems } from '@tidyround/domain/requests/absences';
+import { getDayRangeProblems } from '@tidyround/domain/requests/absences';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
@@ -23,7 +23,7 @@ import { AbsenceDays } from '../Requests/Controls/AbsenceDays.js';
 const REASONS = ['annual', 'works', 'school'];
 
 const selectVisitCounts = (records, { siteIds, firstDay, lastDay }) => {
-  if (Object.values(absenceProblems({ firstDay, lastDay })).some(Boolean))
+  if (Object.values(getDayRangeProblems({ firstDay, lastDay })).some(Boolean))
     return {};
   const assignments = siteIds.flatMap(siteId =>
     records.where('assignments', { siteId, cancelled: false }),

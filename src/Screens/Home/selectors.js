@@ -1,6 +1,6 @@
 import { openFollowUps } from '@tidyround/domain/appointments/appointments';
 import { isLead } from '@tidyround/domain/people/roles';
-import { lastDayOf, lastDayShown } from '@tidyround/domain/planning/visits';
+import { lastDayOf, getLastShownDay } from '@tidyround/domain/planning/visits';
 import { findValidChecks } from '@tidyround/domain/quality/trend';
 import { selectOpenCounts } from '../Interventions/selectors.js';
 
@@ -17,7 +17,8 @@ export const selectHasNothingPlanned = (records, user, today) => {
   if (isLead(user)) return false;
   const isCurrent = assignment =>
     assignment.agentIds.includes(user.id) &&
-    lastDayOf({ assignment, date: lastDayShown(assignment) ?? today }) >= today;
+    lastDayOf({ assignment, date: getLastShownDay(assignment) ?? today }) >=
+      today;
   return (
     !records.all('assignments').some(isCurrent) &&
     !HAS_CONTENT_BY_WIDGET.interventions(records)

@@ -14,7 +14,7 @@ import {
 import { canCancel, getSteps } from '@tidyround/domain/interventions/steps';
 import {
   recordsOwnTime,
-  workTimeOf,
+  getUserWorkTime,
 } from '@tidyround/domain/interventions/workTimes';
 import { reaches } from '@tidyround/domain/people/roles';
 import { sortBy } from '@tidyround/domain/text/sorting';
@@ -115,7 +115,7 @@ export const selectCrewTimes = (records, intervention, context) => {
     ...workTimesOf(records, intervention).map(({ userId }) => userId),
   ]);
   return [...userIds].map(userId => {
-    const workTime = workTimeOf(records, intervention, userId);
+    const workTime = getUserWorkTime(records, intervention, userId);
     const { interventionId, siteId, date, plannedMin } = workTime;
     const entry = {
       interventionId,
@@ -162,6 +162,6 @@ export const selectClockControl = (records, intervention, actor) => ({
   }),
   stopsCrewClocks: !recordsOwnTime(intervention, 'done', { records, actor }),
   leadInterruption: findLeadInterruption(
-    workTimeOf(records, intervention, actor.id),
+    getUserWorkTime(records, intervention, actor.id),
   ),
 });

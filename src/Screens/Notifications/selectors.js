@@ -1,4 +1,4 @@
-import { wordNotification } from '@tidyround/domain/notifications/wording';
+import { formatNotification } from '@tidyround/domain/notifications/wording';
 import { newestFirst } from '@tidyround/domain/text/sorting';
 
 export const selectNotifications = (records, category) =>
@@ -21,7 +21,7 @@ export const selectLocalizedNotification = (
   return (
     notification && {
       ...notification,
-      ...wordNotification(notification, { records, locale, timeZone }),
+      ...formatNotification(notification, { records, locale, timeZone }),
     }
   );
 };

@@ -1,9 +1,9 @@
-import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
+import { getVisitIntervention } from '@tidyround/domain/interventions/visitInterventions';
 import { isLead } from '@tidyround/domain/people/roles';
 import {
   expandVisits,
   inTimeOrder,
-  lastDayShown,
+  getLastShownDay,
 } from '@tidyround/domain/planning/visits';
 import { addVisitState } from '@tidyround/domain/planning/visitState';
 
@@ -21,10 +21,10 @@ export const selectNames = (records, userIds) =>
 
 /** The visit's intervention, or the one that its first start would create. */
 export const selectIntervention = (records, visit, timeZone) =>
-  interventionOf(visit, { records, timeZone });
+  getVisitIntervention(visit, { records, timeZone });
 
 const isShown = ({ date, assignment }) =>
-  !assignment.cancelled || date <= lastDayShown(assignment);
+  !assignment.cancelled || date <= getLastShownDay(assignment);
 
 /** The visits of `assignments` from `from` to `to`, in time order. */
 export const listShownVisits = (assignments, from, to) =>

@@ -1,4 +1,4 @@
-import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
+import { getVisitIntervention } from '@tidyround/domain/interventions/visitInterventions';
 import { findVisit } from '@tidyround/domain/planning/visits';
 
 /** The intervention `id`, or the one that starting the visit with that id would create. */
@@ -7,5 +7,5 @@ export const selectWorkToScan = (records, id, timeZone) => {
   if (stored?.adHoc) return stored;
   const [seriesId, date] = id.split('_');
   const visit = date && findVisit(records, seriesId, date);
-  return visit ? interventionOf(visit, { records, timeZone }) : stored;
+  return visit ? getVisitIntervention(visit, { records, timeZone }) : stored;
 };

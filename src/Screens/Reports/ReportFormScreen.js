@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
+import { findRunningIntervention } from '@tidyround/domain/interventions/steps';
 import {
   BODY_LENGTH,
   TITLE_LENGTH,
@@ -42,7 +42,7 @@ const buildBlankReport = (records, params, { user, timeZone }) => {
   const visit = assignmentId ? { assignmentId, date } : null;
   // An empty `interventionId` param selects no link, even while a clock is running.
   const linkedId =
-    params.interventionId ?? runningInterventionOf(records, user.id)?.id;
+    params.interventionId ?? findRunningIntervention(records, user.id)?.id;
   return {
     title: cancelReason ?? '',
     body: '',

@@ -1,6 +1,6 @@
 import { isUnstartedVisit } from '@tidyround/domain/interventions/interventions';
 import { canCancel } from '@tidyround/domain/interventions/steps';
-import { interventionOf } from '@tidyround/domain/interventions/visitInterventions';
+import { getVisitIntervention } from '@tidyround/domain/interventions/visitInterventions';
 import { findVisit } from '@tidyround/domain/planning/visits';
 import {
   awaitsAction,
@@ -46,7 +46,7 @@ export const selectInterventionReportIds = (records, interventionId) =>
 export const selectVisitWork = (records, namedVisit, timeZone) => {
   const visit =
     namedVisit && findVisit(records, namedVisit.assignmentId, namedVisit.date);
-  return visit && interventionOf(visit, { records, timeZone });
+  return visit && getVisitIntervention(visit, { records, timeZone });
 };
 
 export const selectReportSearchTexts = (records, report) => {

@@ -1,5 +1,5 @@
 import {
-  assigneeOf,
+  findAssignee,
   canProcess,
   getRequestKind,
   isUnresolved,
@@ -48,5 +48,5 @@ export const selectProcessors = (records, request) =>
 /** Who handled `request` or, while it is unresolved, who still can. */
 export const selectAssignee = (records, request) =>
   isUnresolved(request)
-    ? assigneeOf(records, request)
+    ? findAssignee(records, request)
     : records.get('users', request.assigneeId);

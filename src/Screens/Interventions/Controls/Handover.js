@@ -3,7 +3,7 @@ import {
   isClosed,
   isRework,
 } from '@tidyround/domain/interventions/interventions';
-import { runningInterventionOf } from '@tidyround/domain/interventions/steps';
+import { findRunningIntervention } from '@tidyround/domain/interventions/steps';
 import { useState } from 'react';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
@@ -55,7 +55,7 @@ const HandoverSheet = ({ running, onChoose, onClose }) => {
  */
 export const useHandover = onStart => {
   const [promptedId, setPromptedId] = useState(null);
-  const running = useRecordSelector(runningInterventionOf, useMe().id);
+  const running = useRecordSelector(findRunningIntervention, useMe().id);
   const sheet = running?.id === promptedId && (
     <HandoverSheet
       running={running}

@@ -30,7 +30,7 @@ const SCANNABLE_STEPS = ['start', 'complete', 'finish'];
 
 /**
  * One button per step that the user can take on `intervention`. For a visit
- * that nobody has started, pass `interventionOf(visit)`.
+ * that nobody has started, pass `getVisitIntervention(visit)`.
  */
 export const WorkActions = ({ intervention, onStarted }) => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import {
   getWorkedMs,
 } from '@tidyround/domain/interventions/clock';
 import { roundToMinutes } from '@tidyround/domain/interventions/intervals';
-import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
+import { getUserWorkTime } from '@tidyround/domain/interventions/workTimes';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { useMinute } from '../../../Context/Clock.js';
@@ -26,7 +26,7 @@ const ActiveIntervention = ({ intervention }) => {
   const formatSchedule = useWhen();
   const now = useMinute();
   const { id, adHoc } = intervention;
-  const workTime = useRecordSelector(workTimeOf, intervention, useMe().id);
+  const workTime = useRecordSelector(getUserWorkTime, intervention, useMe().id);
   const workedMin = roundToMinutes(getWorkedMs(workTime, now));
   // In a crew, the user's clock can differ from the intervention's status.
   const status =

@@ -1,5 +1,5 @@
 import { getStartTime } from '@tidyround/domain/interventions/clock';
-import { workTimeOf } from '@tidyround/domain/interventions/workTimes';
+import { getUserWorkTime } from '@tidyround/domain/interventions/workTimes';
 import { hasLeftBy } from '@tidyround/domain/people/leaving';
 import { isLead, supervisorIdOf } from '@tidyround/domain/people/roles';
 import { isClosedState } from '@tidyround/domain/planning/closedDays';
@@ -32,7 +32,7 @@ const selectStatesByUserId = (records, visit, context) =>
   );
 
 const selectStartTime = (records, visit, userId) =>
-  getStartTime(workTimeOf(records, visit, userId));
+  getStartTime(getUserWorkTime(records, visit, userId));
 
 const selectSupervisor = (records, user) =>
   isLead(user)

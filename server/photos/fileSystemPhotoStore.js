@@ -16,7 +16,7 @@ const syncFolder = async folder => {
 };
 
 /** Keeps photos as files that never change, one folder per organisation. */
-export const createFolderStore = root => ({
+export const createFileSystemPhotoStore = root => ({
   directory: root,
   put: async (key, bytes) => {
     const file = path.join(root, key);

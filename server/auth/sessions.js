@@ -5,7 +5,7 @@ import { hashPassword } from './passwords.js';
 import { openSignIn, withdrawTokens } from './tokens.js';
 
 /** The answer to a sign-in, or a refusal if the account is not authorised. */
-export const welcome = async (context, tokens) => {
+export const buildSession = async (context, tokens) => {
   const { actor, timeZone, clock } = await loadCaller(
     context,
     tokens.accessToken,
@@ -23,7 +23,7 @@ export const welcome = async (context, tokens) => {
 };
 
 /** Stores the password that a user chose, which ends their sign-ins, and opens a new one. */
-export const welcomeWithPassword = async (
+export const signInWithNewPassword = async (
   context,
   caller,
   account,
@@ -33,5 +33,5 @@ export const welcomeWithPassword = async (
   await setPassword(context, caller, account.id, { hash, isTemporary: false });
   await flushAccountLog(context);
   const tokens = await openSignIn(context, { ...account, passwordHash: hash });
-  return welcome(context, tokens);
+  return buildSession(context, tokens);
 };
