@@ -50,6 +50,7 @@ export const createAppointment = {
       previousId: null,
     },
   ),
+  sourceLinks: Object.keys(links),
   allows: context =>
     leadsNamedAgent(context) &&
     requireNotErased(context.records.get('users', context.input.agentId)),

@@ -45,3 +45,6 @@ export const commands = subjects.flatMap(subject => subject.commands);
 const entitiesByName = new Map(entities.map(entity => [entity.name, entity]));
 
 export const getEntity = name => entitiesByName.get(name);
+
+export const getCommand = commandName =>
+  commands.find(({ name }) => name === commandName);

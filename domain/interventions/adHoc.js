@@ -83,6 +83,7 @@ export const createAdHoc = {
       reportId: null,
     },
   ),
+  sourceLinks: ['checkId', 'requestId', 'reportId'],
   allows: context => requireTeamMembers(context, context.input.agentIds ?? []),
   apply: context => {
     const { records, actor, input, time, timeZone } = context;

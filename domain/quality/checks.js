@@ -102,6 +102,7 @@ export const createCheck = {
     },
     { comment: '', photoIds: [], recheckOf: null, signature: null },
   ),
+  sourceLinks: ['recheckOf'],
   allows: leadsNamedAgent,
   apply: context => {
     const { records, actor, input, today } = context;

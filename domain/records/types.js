@@ -56,6 +56,8 @@
  * @property {(context: CommandContext) => boolean} [admits] Lets in a user who can no
  *   longer read the record, and would get `not_found`.
  * @property {boolean} [supersedesRefused] Queueing it discards its refused attempts on that record.
+ * @property {string[]} [sourceLinks] Its optional fields that name the record which led to it.
+ *   If the server refuses only these, as `unknown`, a device sends it again without them.
  * @property {boolean} [isTap] It records time, so the app adds `deviceId` and `sequence`.
  * @property {boolean} [skipsConflictCheck] For status changes and appended notes, which
  *   the record's state decides, and not the later `updatedAt`.

@@ -1,4 +1,4 @@
-import { commands } from '@tidyround/domain/commands/registry';
+import { getCommand } from '@tidyround/domain/commands/registry';
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { buildSharingBody } from '@tidyround/domain/sharing/content';
@@ -9,9 +9,6 @@ import { TIME_ZONE } from '../support/company.js';
 import { ANNOUNCING_ACTIONS, READING_ACTIONS } from './announcements.js';
 import { COMPLAINT_ACTIONS } from './complaints.js';
 import { PLAN_ACTIONS, answerAnyCover } from './planChanges.js';
-
-const getCommand = commandName =>
-  commands.find(({ name }) => name === commandName);
 
 const create = (commandName, fieldsFor) => async scene => [
   getCommand(commandName),

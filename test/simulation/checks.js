@@ -33,9 +33,10 @@ export const checkCache = async user => {
   }
 };
 
-// Field work that needs no other device's record, and so can meet no conflict.
-const isIndependentFieldWork = ({ command, body }) =>
-  (command === 'createAdHoc' && !body.requestId && !body.reportId) ||
+// Field work that lacks no other device's record, and so can meet no conflict.
+const isIndependentFieldWork = ({ command, body }, { requests }) =>
+  (command === 'createAdHoc' &&
+    (!body.requestId || requests?.has(body.requestId))) ||
   (command === 'createReport' && !body.interventionId);
 
 /**
@@ -43,13 +44,13 @@ const isIndependentFieldWork = ({ command, body }) =>
  * field work. Another write may instead be refused, if its device shows that. Returns the
  * number that were accepted again.
  */
-export const checkResends = ({ witness, person }, { crew }) => {
+export const checkResends = ({ witness, person, state }, { crew }) => {
   let resentCount = 0;
   for (const [key, write] of witness.undoneWrites) {
     const [status] = witness.verdicts.get(key)?.statuses ?? [];
     const mustBeAccepted =
       (crew.people.includes(person) && write.body.deviceId) ||
-      isIndependentFieldWork(write);
+      isIndependentFieldWork(write, state().records.snapshot);
     assert.ok(
       status < 300 || !mustBeAccepted,
       `A restore lost an acknowledged write: ${JSON.stringify(write)}`,
@@ -85,6 +86,18 @@ const isSuperseded = (write, savedWrites, refusedWrites) => {
   );
 };
 
+/** Whether the server accepted `write` under another key, with at most its `requestId` cleared. */
+const wasSentWithoutSource = ({ path, body }, verdicts) =>
+  [...verdicts.values()].some(
+    ({ write, statuses }) =>
+      [...statuses][0] < 300 &&
+      write.path === path &&
+      isDeepStrictEqual(
+        { ...write.body, requestId: null },
+        { ...body, requestId: null },
+      ),
+  );
+
 export const checkWrites = user => {
   const {
     savedWrites,
@@ -94,7 +107,7 @@ export const checkWrites = user => {
     serverErrors,
   } = user.witness;
   const { refused, deferred } = user.outbox();
-  const rejectedKeys = new Set([...refused, ...deferred].map(({ key }) => key));
+  const rejectedIds = new Set([...refused, ...deferred].map(({ id }) => id));
   assert.deepEqual(serverErrors, [], 'The server failed');
 
   for (const [key, write] of savedWrites) {
@@ -106,10 +119,11 @@ export const checkWrites = user => {
     );
     assert.ok(statuses.length <= 1, 'A repeated write was run again');
     const isRefused = statuses.length === 0 || statuses[0] >= 300;
+    if (isRefused && wasSentWithoutSource(write, verdicts)) continue;
     if (isRefused && isSuperseded(write, [...savedWrites.values()], refused))
       continue;
     assert.equal(
-      rejectedKeys.has(key),
+      rejectedIds.has(write.id),
       isRefused,
       '"Not sent" differs from what was refused',
     );

@@ -6,6 +6,7 @@ import {
   failsOnServer,
   findBlockedWrites,
 } from '../../Redux/writeDependencies.js';
+import { buildRetriesWithoutSources } from './missingSources.js';
 import {
   MAX_BATCH_WRITES,
   isRefusalStatus,
@@ -59,7 +60,7 @@ const applyResult = (
 };
 
 /** Sends one user's queue. A deferred write is tried once a round, and holds up no other. */
-export const createSender = ({ device }, { api, outbox, rejectedWrites }) => {
+export const createSender = ({ services, device }, { api, outbox, rejectedWrites }) => {
   const serverErrorCounts = new Map();
 
   const listWaitingWrites = () =>
@@ -83,14 +84,17 @@ export const createSender = ({ device }, { api, outbox, rejectedWrites }) => {
     const writes = updatedWrites.filter(({ key }) => queuedWrites.has(key));
     outbox.markSent(writes.filter(({ state }) => state === 'sent'));
 
-    const refused = writes.filter(({ state }) => state === 'refused');
+    const allRefused = writes.filter(({ state }) => state === 'refused');
+    const retries = buildRetriesWithoutSources(allRefused, services.newId);
+    const retriedIds = new Set(retries.map(({ id }) => id));
+    const refused = allRefused.filter(({ id }) => !retriedIds.has(id));
     const newlyDeferred = writes.filter(({ key, deferral }) => {
       const queued = queuedWrites.get(key);
       return (
         deferral && queued.state === 'waiting' && queued.deferral !== deferral
       );
     });
-    const changed = refused.concat(newlyDeferred);
+    const changed = refused.concat(retries, newlyDeferred);
     if (changed.length > 0) await outbox.put({ writes: changed });
 
     // The erasure deleted what these wrote, so their text must not show under "Not sent".
