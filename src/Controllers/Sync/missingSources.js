@@ -27,9 +27,7 @@ export const buildRetriesWithoutSources = (refusedWrites, createKey) => {
   const unlinkedWrites = refusedWrites
     .filter(isRefusedOnlyForSources)
     .map(clearRefusedFields);
-  const writesById = new Map(
-    unlinkedWrites.map(write => [write.id, write]),
-  );
+  const writesById = new Map(unlinkedWrites.map(write => [write.id, write]));
   // A dependent keeps its link, since its source is created by the retry.
   for (const write of unlinkedWrites) {
     for (const dependent of findDependents(write, refusedWrites)) {

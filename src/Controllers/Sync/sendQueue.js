@@ -60,7 +60,10 @@ const applyResult = (
 };
 
 /** Sends one user's queue. A deferred write is tried once a round, and holds up no other. */
-export const createSender = ({ services, device }, { api, outbox, rejectedWrites }) => {
+export const createSender = (
+  { services, device },
+  { api, outbox, rejectedWrites },
+) => {
   const serverErrorCounts = new Map();
 
   const listWaitingWrites = () =>
