@@ -24,14 +24,26 @@ end $$;
 
 create function mark_work_time_change() returns trigger
 language plpgsql security definer set search_path from current as $$
+declare
+  day date;
 begin
-  if new.flags ? 'plan_changed' then
-    -- Its visit may have been moved to any other date, where it is no longer missed.
+  if new.flags ? 'plan_changed' or new.is_off_date or old.is_off_date then
+    -- Its visit may have been moved to any other date, where it is no longer missed,
+    -- and time away from its date takes part in the journeys of other dates.
     call mark_payroll_changes(new.org_id, to_jsonb(new.user_id), '2000-01-01', null);
-  else
-    call mark_payroll_changes(new.org_id, to_jsonb(new.user_id),
-      least(old.date, new.date), greatest(old.date, new.date));
+    return null;
   end if;
+
+  call mark_payroll_changes(new.org_id, to_jsonb(new.user_id),
+    least(old.date, new.date), greatest(old.date, new.date));
+  -- A journey from this entry counts on the date of the next, which has no time after its `updated_at`.
+  for day in
+    select date from work_times
+    where org_id = new.org_id and is_off_date and user_id = new.user_id
+      and updated_at::date >= least(old.date, new.date) - 1
+  loop
+    call mark_payroll_changes(new.org_id, to_jsonb(new.user_id), day, day);
+  end loop;
   return null;
 end $$;
 
@@ -41,8 +53,9 @@ create trigger marks_payroll_changes after insert or update on work_times
 create function mark_absence_change() returns trigger
 language plpgsql security definer set search_path from current as $$
 begin
+  -- It also decides whether a later absence counts the visits of a handover.
   call mark_payroll_changes(new.org_id, to_jsonb(new.author_id),
-    least(old.first_day, new.first_day), greatest(old.last_day, new.last_day));
+    least(old.first_day, new.first_day), null);
   return null;
 end $$;
 
