@@ -2,28 +2,49 @@ import { forEachEntry } from '../hours/entries.js';
 import { buildVisit } from '../planning/visits.js';
 import { findAbsence } from '../requests/absences.js';
 import { getReplacedIds } from '../requests/absentees.js';
-import { getMonth, getMonthPeriod } from '../time/months.js';
+import { getMonthPeriod } from '../time/months.js';
+import { listHandedOverVisits } from './handedOverVisits.js';
 import { getWorkPeriod } from './rules.js';
 
 /**
- * The visits that absent people were taken off, each as if its one absentee were
- * still on it. A visit that was also moved out of the absence keeps its first date.
+ * The `{ userId, visit }` that Cover or a one-day change took from absent people.
+ * A visit that was also moved out of the absence keeps its first date.
  */
-const listReplacedVisits = (records, assignments) =>
-  assignments.flatMap(assignment =>
+const listReplacements = records =>
+  records.all('assignments').flatMap(assignment =>
     getReplacedIds(records, assignment).flatMap(userId => {
       const date = [assignment.date, assignment.originalDate].find(
         day => day && findAbsence(records, userId, day),
       );
-      const crew = { agentIds: [userId], crewChangeTimes: {} };
-      return date ? [buildVisit({ ...assignment, ...crew }, date)] : [];
+      return date ? [{ userId, visit: buildVisit(assignment, date) }] : [];
     }),
   );
+
+/** The visits in `period` that absent people were taken off, each as if its one absentee were still on it. */
+const listReplacedVisits = (records, period) => {
+  const handedOver = records.all('handovers').flatMap(handover =>
+    listHandedOverVisits(records, handover, period).map(visit => ({
+      userId: handover.userId,
+      visit,
+    })),
+  );
+  const visitsByKey = new Map();
+  for (const { userId, visit } of [
+    ...handedOver,
+    ...listReplacements(records),
+  ]) {
+    const { id, date, assignment } = visit;
+    if (date < period.from || date > period.to) continue;
+    const crew = { agentIds: [userId], crewChangeTimes: {} };
+    visitsByKey.set(id + userId, buildVisit({ ...assignment, ...crew }, date));
+  }
+  return [...visitsByKey.values()];
+};
 
 /**
  * Sorts what decides `month` into a Map from each of `userIds` to `{ userId, times,
  * unworkedEntries, unsettledEntries }`. The last are those that prevent a close.
- * `records` holds the assignments, the declined cover requests and the days off.
+ * `records` holds the assignments, handovers, declined cover requests and days off.
  * `adjacentTimes` are dated outside the work period, and only decide journeys.
  */
 export const groupWorkByUser = ({ visits, times, adjacentTimes }, context) => {
@@ -47,10 +68,7 @@ export const groupWorkByUser = ({ visits, times, adjacentTimes }, context) => {
 
   const period = getMonthPeriod(month);
   const periodsByUser = new Map(userIds.map(userId => [userId, [period]]));
-  const replacedVisits = listReplacedVisits(
-    records,
-    records.all('assignments'),
-  ).filter(({ date }) => getMonth(date) === month);
+  const replacedVisits = listReplacedVisits(records, period);
   forEachEntry(
     { visits: visits.concat(replacedVisits), times },
     { ...period, periodsByUser, records, now, timeZone },
