@@ -3,11 +3,14 @@ import { audienceOf } from '../records/audience.js';
 import { minutesBetween } from '../time/dates.js';
 import { interventions, workTimesOf } from './interventions.js';
 
+/** Returns `event` without the fields from which flags are derived. */
+const removeFlagSources = ({ receivedAt, claimedAt, clockWasSetBack, planChanged, afterDisabling, ...event }) => event;
+
 /** Returns `workTime` without what only its owner and their leads may read. */
 const removePrivateFields = workTime => ({
   ...workTime,
   events: workTime.events.map(
-    ({ receivedAt, claimedAt, planChanged, ...event }) => event,
+    removeFlagSources
   ),
   corrections: workTime.corrections.map(
     ({ reason, ...correction }) => correction,

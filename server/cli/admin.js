@@ -1,5 +1,6 @@
 import { login as loginField } from '@tidyround/domain/people/users';
 import { parse } from '@tidyround/domain/records/fields';
+import { LANGUAGES } from '@tidyround/domain/translations/languages';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { program } from 'commander';
 import { createAccountLog, flushAccountLog } from '../auth/accountLog.js';
@@ -97,7 +98,7 @@ program
   .requiredOption('--time-zone <zone>', 'such as Europe/Paris')
   .requiredOption('--login <login>', "the manager's username or e-mail")
   .requiredOption('--display-name <name>', "the manager's name")
-  .option('--locale <language>', 'en, fr, es or pt', 'en')
+  .option('--locale <language>', LANGUAGES.join(', '), 'en')
   .option('--json', 'print JSON')
   .action(withDatabase(createOrg));
 
@@ -116,17 +117,17 @@ program
   .command('backup <directory>')
   .description('copy the database and its photos, while the server runs')
   .action(async backupDirectory => {
-    const { copied, gone } = await backUp(
+    const { copiedCount, missingCount } = await backUp(
       databaseConnection(),
       photoDir(),
       backupDirectory,
     );
     console.log(
-      `Backed up the database and ${copied} photos to ${backupDirectory}.`,
+      `Backed up the database and ${copiedCount} photos to ${backupDirectory}.`,
     );
-    if (gone > 0) {
+    if (missingCount > 0) {
       throw new SetupProblem(
-        `${gone} photos were not in ${photoDir()}: check PHOTO_DIR, and back up again.`,
+        `${missingCount} photos were not in ${photoDir()}: check PHOTO_DIR, and back up again.`,
       );
     }
   });

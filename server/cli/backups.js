@@ -13,15 +13,23 @@ const REQUEST_ROLE_SQL = new URL(
   import.meta.url,
 );
 
-const partsOf = folder => ({
+const getBackupPaths = folder => ({
   dump: path.resolve(folder, 'database.dump'),
   photos: path.resolve(folder, 'photos'),
 });
 
+/** The TLS settings of `connection` as libpq's variables. libpq verifies a server only against a `sslrootcert`. */
+export const getTlsVariables = ({ ssl, sslmode, sslrootcert, sslcert, sslkey }) => ({
+  ...(ssl && { PGSSLMODE: 'require' }),
+  ...(sslrootcert && sslmode === 'verify-full' && { PGSSLMODE: sslmode, PGSSLROOTCERT: sslrootcert }),
+  ...(sslcert && { PGSSLCERT: sslcert, PGSSLKEY: sslkey }),
+});
+
 // The password goes by the environment, where other users of the machine cannot see it.
-const runTool = (tool, { host, port, user, password, database }, args) =>
+const runTool = (tool, connection, { host, port, user, password, database }, args) =>
   promisify(execFile)(tool, ['--dbname', database, '--no-password', ...args], {
     env: {
+      ...getTlsVariables(connection),
       ...process.env,
       PGHOST: host,
       PGPORT: port,
@@ -48,7 +56,7 @@ const copyPhotoFiles = (keys, sourceDirectory, targetDirectory) => {
 /** Copies a snapshot of the database, and the photo files that it references. */
 export const backUp = (connection, photoDir, backupDirectory) =>
   withClient(connection, async client => {
-    const { dump, photos } = partsOf(backupDirectory);
+    const { dump, photos } = getBackupPaths(backupDirectory);
     await mkdir(backupDirectory, { recursive: true, mode: 0o700 });
     if ((await readdir(backupDirectory)).length > 0) {
       throw new SetupProblem(
@@ -65,7 +73,7 @@ export const backUp = (connection, photoDir, backupDirectory) =>
               array(select object_key from photos where object_key is not null) as keys`,
     );
     const [{ snapshot, keys }] = rows;
-    await runTool('pg_dump', client, [
+    await runTool('pg_dump', connection, client, [
       '--format=custom',
       '--exclude-schema=graphile_worker',
       `--snapshot=${snapshot}`,
@@ -82,13 +90,13 @@ export const backUp = (connection, photoDir, backupDirectory) =>
     );
     // Renamed last, so that an interrupted backup cannot be restored.
     await rename(`${dump}.part`, dump);
-    return { copied: storedKeys.length, gone: keys.length - storedKeys.length };
+    return { copiedCount: storedKeys.length, missingCount: keys.length - storedKeys.length };
   });
 
 /** Loads a backup into an empty database, exactly as it was taken. */
 export const loadBackup = (connection, photoDir, backupDirectory) =>
   withClient(connection, async client => {
-    const { dump, photos } = partsOf(backupDirectory);
+    const { dump, photos } = getBackupPaths(backupDirectory);
     if (!existsSync(dump))
       throw new SetupProblem(`${backupDirectory} holds no finished backup.`);
     const tables = await client.query(
@@ -104,7 +112,7 @@ export const loadBackup = (connection, photoDir, backupDirectory) =>
     cpSync(photos, photoDir, { recursive: true });
     // A dump holds grants, but not the role that they name.
     await client.query(await readFile(REQUEST_ROLE_SQL, 'utf8'));
-    await runTool('pg_restore', client, [
+    await runTool('pg_restore', connection, client, [
       '--no-owner',
       '--single-transaction',
       dump,

@@ -1,4 +1,4 @@
-import { requireNotVoided } from '@tidyround/domain/quality/checks';
+import { checks, requireNotVoided } from '@tidyround/domain/quality/checks';
 import {
   TOP_RATING,
   bandOf,
@@ -26,10 +26,11 @@ import {
 import { drawPhotos, loadPictures } from './pdfPhotos.js';
 import { drawTable } from './pdfTable.js';
 
-const loadCheckDetails = async (reader, id, now) => {
+const loadCheckDetails = async (reader, id, { actor, now }) => {
   const { getRecord, getRecords } = reader;
-  const check = await getRecord('quality-checks', id);
-  if (!check) throw new Refusal('not_found');
+  const storedCheck = await getRecord('quality-checks', id);
+  if (!storedCheck) throw new Refusal('not_found');
+  const check = checks.present(storedCheck, { actor });
   requireNotVoided(check);
   const earlier = await getRecord('quality-checks', check.recheckOf);
   const photosById = await getRecords('photos', check.photoIds);
@@ -105,11 +106,11 @@ const drawItems = (pdf, items) => {
 const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   const { check, site, sector } = details;
   const t = translatorFor(locale);
-  const day = date => formatDate(date, locale, 'full');
+  const formatDay = date => formatDate(date, locale, 'full');
   const editedAt = check.history.at(-1)?.at;
   const kind = t('quality.check');
   const pdf = createPdf({
-    title: `${kind} – ${site.name} – ${day(check.date)}`,
+    title: `${kind} – ${site.name} – ${formatDay(check.date)}`,
     ...details.letterhead,
     locale,
   });
@@ -121,11 +122,11 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
   drawScore(pdf, check, details.earlier);
   drawFacts(pdf, [
     [t('fieldNames.sectorId'), getSectorName(sector, locale)],
-    [t('fieldNames.date'), day(check.date)],
+    [t('fieldNames.date'), formatDay(check.date)],
     [t('fieldNames.agentId'), details.agentName],
     [t('quality.inspector'), details.inspectorName],
     [t('pdf.client'), site.clientName],
-    [t('quality.lastEdited'), editedAt && day(dateAt(editedAt, timeZone))],
+    [t('quality.lastEdited'), editedAt && formatDay(dateAt(editedAt, timeZone))],
   ]);
   if (check.comment) {
     drawSection(pdf, t('quality.comment'));
@@ -140,7 +141,7 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
 
 export default async ({ store, clock, photoStore }, { caller, params }) => {
   const details = await store.read(caller, reader =>
-    loadCheckDetails(reader, params.id, clock.now()),
+    loadCheckDetails(reader, params.id, { actor: caller.actor, now: clock.now() }),
   );
   const pictures = await loadPictures(photoStore, details.photos);
   return finishPdf(buildCheckPdf(details, pictures, caller));

@@ -9,9 +9,9 @@ import { buildXlsx } from './xlsx.js';
 export const SPREADSHEET_FORMATS = ['csv', 'xlsx'];
 
 // Without it, Excel reads UTF-8 as the computer's own code page.
-const BYTE_ORDER_MARK = '\ufeff';
+export const BYTE_ORDER_MARK = '\ufeff';
 
-const OPENS_FORMULA = /^[=+\-@\t\r]/;
+export const OPENS_FORMULA = /^[=+\-@\t\r]/;
 
 /** Replaces each row with its values. */
 const evaluateSheet = ({ columns, rows, ...sheet }) => ({

@@ -1,5 +1,6 @@
 import { dateAt } from '@tidyround/domain/time/zone';
 import { toPathSegment } from '../documents/fileNames.js';
+import { findPhotoFile } from '../photos/findPhotoFile.js';
 import { generatePages } from './pages.js';
 
 const countPhotos = async db => {
@@ -13,7 +14,10 @@ const countPhotos = async db => {
 const findSiteNames = async (db, photos) => {
   const { rows } = await db.query(
     `select owners.id, sites.name from (
-       select id, site_id from reports union all
+       select reports.id, coalesce(work.site_id, reports.site_id) as site_id
+       from reports left join interventions work
+         on (work.org_id, work.id) = (reports.org_id, reports.intervention_id) union all
+       select id, site_id from announcements union all
        select id, site_id from quality_checks union all
        select id, site_id from requests union all
        select id, site_id from site_instructions
@@ -23,20 +27,14 @@ const findSiteNames = async (db, photos) => {
   return new Map(rows.map(({ id, name }) => [id, name]));
 };
 
-const readIfPresent = (photoStore, objectKey) =>
-  photoStore.get(objectKey).catch(error => {
-    if (error.code !== 'ENOENT') throw error;
-  });
-
 /** Yields the photos one at a time, then a list of those whose file is gone. */
 export async function* generatePhotoFiles(context, caller, t) {
   const { store, photoStore, reportProgress } = context;
   const total = await store.read(caller, ({ db }) => countPhotos(db));
   const missingPaths = [];
   let done = 0;
-  for await (const page of generatePages(context, caller, {
-    table: 'photos',
-  })) {
+  const pages = generatePages(context, caller, { table: 'photos' });
+  for await (const page of pages) {
     const siteNames = await store.read(caller, ({ db }) =>
       findSiteNames(db, page),
     );
@@ -50,7 +48,7 @@ export async function* generatePhotoFiles(context, caller, t) {
         caller.timeZone,
       );
       const path = `photos/${site}/${date}/${photo.id}.jpg`;
-      const content = await readIfPresent(photoStore, photo.object_key);
+      const content = await findPhotoFile(photoStore, photo.object_key);
       if (content) yield { path, content };
       else missingPaths.push(path);
     }

@@ -1,34 +1,23 @@
 import { entities } from '@tidyround/domain/commands/registry';
 import Papa from 'papaparse';
+import { BYTE_ORDER_MARK, OPENS_FORMULA } from '../documents/spreadsheet.js';
 import { generatePages } from './pages.js';
 
-// A site's code proves presence, and the other two belong to one person.
-const PRIVATE_ENTITIES = ['site-codes', 'notifications', 'preferences'];
-
-const SYNC_COLUMNS = [
-  'org_id',
-  'stamp',
-  'audience',
-  'lead_audience',
-  'settled_on',
-];
-const OMITTED_COLUMNS = [...SYNC_COLUMNS, 'push_tokens'];
+const OMITTED_COLUMNS = ['org_id', 'stamp', 'audience', 'lead_audience', 'settled_on', 'push_tokens'];
 
 const SOURCES = [
   ...entities
-    .filter(({ name }) => !PRIVATE_ENTITIES.includes(name))
+    .filter(({ readers }) => readers !== 'owner')
     .map(({ name }) => ({ table: name.replaceAll('-', '_') })),
   { table: 'payroll_lines', keyColumns: ['month', 'user_id'] },
 ];
-
-const BYTE_ORDER_MARK = '\ufeff';
 
 const toCell = value =>
   value !== null && typeof value === 'object' ? JSON.stringify(value) : value;
 
 // The library's own pattern misses a formula that has a line break.
 const formatLines = lines =>
-  `${Papa.unparse(lines, { escapeFormulae: /^[=+\-@\t\r]/ })}\r\n`;
+  `${Papa.unparse(lines, { escapeFormulae: OPENS_FORMULA })}\r\n`;
 
 async function* generateCsv(pages) {
   let columns;

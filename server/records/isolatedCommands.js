@@ -46,18 +46,15 @@ const executeIsolated = async (unitOfWork, request) => {
   const [responses] = await executeRequests(unitOfWork, [
     { ...request, figures },
   ]);
-  if (
-    figures &&
-    responses.some(({ outcome }) => outcome?.save[outcome.entity])
-  ) {
-    await save?.(unitOfWork, caller, figures);
-  }
+  const hasSaved = responses.some(({ outcome }) => outcome?.save[outcome.entity]);
+  if (hasSaved) await save?.(unitOfWork, caller, figures);
   return responses;
 };
 
 /**
  * Returns a function that commits a request's writes in order: isolated commands
- * with `transact`, and all others with `commitInGroup`. It stops at a server failure.
+ * with `transact`, and all others with `commitInGroup`. Responses are matched to writes
+ * by index, so it stops at a server failure and at the first write that was not run.
  */
 export const createRequestCommit = ({ commitInGroup, transact, log }) => {
   const commitIsolated = async request => {
@@ -78,12 +75,13 @@ export const createRequestCommit = ({ commitInGroup, transact, log }) => {
 
   return async request => {
     const responses = [];
-    for (const { isolationKey, writes } of splitAtIsolatedWrites(
-      request.writes,
-    )) {
+    const segments = splitAtIsolatedWrites(request.writes);
+    for (const { isolationKey, writes } of segments) {
       const commit = isolationKey ? commitIsolated : commitInGroup;
-      responses.push(...(await commit({ ...request, writes })));
-      if (responses.at(-1).status >= 500) break;
+      const segmentResponses = await commit({ ...request, writes });
+      responses.push(...segmentResponses);
+      const hasEndedEarly = segmentResponses.length < writes.length;
+      if (hasEndedEarly || responses.at(-1).status >= 500) break;
     }
     return responses;
   };

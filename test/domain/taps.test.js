@@ -1,3 +1,4 @@
+import { workTimes } from '@tidyround/domain/interventions/workTimes';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   at,
@@ -244,4 +245,14 @@ test('a start is accepted 24 hours before its visit, and no earlier', () => {
   );
   awaPhone.start(visit, '08:00', '2027-03-03');
   expect(visit.getEntry(awa).flags).toContain('outside_times');
+});
+
+test('a colleague reads a tap without the fields that raise flags', () => {
+  const tap = { id: 'tap', type: 'start', at: at('08:00') };
+  const workTime = {
+    userId: awa.id,
+    events: [{ ...tap, clockWasSetBack: true, afterDisabling: true }],
+    corrections: [],
+  };
+  expect(workTimes.present(workTime, { actor: jo }).events).toEqual([tap]);
 });

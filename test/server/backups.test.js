@@ -4,7 +4,7 @@ import { readdir, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { onCluster } from '../../dev/database.js';
-import { backUp, restoreBackup } from '../../server/cli/backups.js';
+import { backUp, getTlsVariables, restoreBackup } from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { createPool } from '../../server/db/pool.js';
 import { housekeeping } from '../../server/jobs/housekeeping.js';
@@ -219,4 +219,10 @@ test('a cursor from before the forgotten removals resets', async ({
 
   expect((await agent.read(`/sync?cursor=${before.cursor}`)).reset).toBe(true);
   expect((await agent.read(`/sync?cursor=${after.cursor}`)).reset).toBe(false);
+});
+
+test('pg_dump verifies the database’s certificate as the server does', () => {
+  expect(
+    getTlsVariables({ ssl: {}, sslmode: 'verify-full', sslrootcert: 'ca.pem' }),
+  ).toEqual({ PGSSLMODE: 'verify-full', PGSSLROOTCERT: 'ca.pem' });
 });

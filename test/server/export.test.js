@@ -86,13 +86,17 @@ test('people, sites, catalogue and planning import into an empty organisation', 
   ]);
 });
 
-test('photos are filed by site and date', async ({
+test('photos are filed by the site of their report’s work, and by date', async ({
   company: { manager, agent, site },
 }) => {
-  await createWithPhoto(agent, 'reports', {
+  const job = await agent.create('interventions', {
     siteId: site.id,
+    sectorId: site.id,
+    description: 'Mop the hall',
+  });
+  await createWithPhoto(agent, 'reports', {
+    interventionId: job.id,
     title: 'Leak',
-    body: 'Hall',
   });
   const [photo] = await manager.list('photos');
   const paths = Object.keys(await downloadExport(manager));

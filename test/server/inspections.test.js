@@ -152,6 +152,15 @@ test('the PDF of an edited check gives the signed score', async ({
   );
 });
 
+test('an agent’s PDF omits the version that was signed about a colleague', async ({
+  company,
+}) => {
+  const check = await inspect(company, { signature: SIGNATURE });
+  await editCheck(company, check, { agentId: company.colleague.id });
+  const bytes = await company.colleague.read(`/quality-checks/${check.id}/pdf`);
+  expect((await readPdf(bytes)).text).not.toContain(SIGNATURE.name);
+});
+
 test('a check’s PDF includes its rework and re-check', async ({ company }) => {
   const check = await inspect(company);
   await completeWork(

@@ -9,6 +9,9 @@ import { TODAY } from '../support/server.js';
 // About 7.3 MB in all.
 const JOB_COUNT = 120;
 
+// It takes a transaction of its own, and must not run after writes that were left out.
+const ISOLATED_WRITE = { method: 'POST', path: '/payroll-periods' };
+
 const expectAbout6Megabytes = body => {
   const byteCount = Buffer.byteLength(JSON.stringify(body));
   expect(byteCount).toBeGreaterThan(5_900_000);
@@ -18,7 +21,7 @@ const expectAbout6Megabytes = body => {
 const listSortedIds = records => records.map(({ id }) => id).sort();
 
 const test = base.extend({
-  /** Sends the jobs as one batch, and then those that it left out. */
+  /** Sends the jobs as one batch that ends with `ISOLATED_WRITE`, and then those that it left out. */
   sent: [
     async ({ server }, provide) => {
       const company = await createCompany(server);
@@ -28,21 +31,17 @@ const test = base.extend({
         ...fields,
         id: randomUUID(),
       }));
-      const sendBatch = bodies =>
-        accepted(
-          agent.post('/batch', {
-            writes: bodies.map(body => ({
-              method: 'POST',
-              path: '/interventions',
-              key: body.id,
-              body,
-            })),
-          }),
-        );
+      const jobWrites = jobs.map(body => ({
+        method: 'POST',
+        path: '/interventions',
+        key: body.id,
+        body,
+      }));
+      const sendBatch = writes => accepted(agent.post('/batch', { writes }));
 
-      const { results } = await sendBatch(jobs);
+      const { results } = await sendBatch([...jobWrites, ISOLATED_WRITE]);
       const { rows } = await server.pool.query('select id from interventions');
-      await sendBatch(jobs.slice(results.length));
+      await sendBatch(jobWrites.slice(results.length));
       await provide({ agent, jobs, results, storedAfterFirstBatch: rows });
     },
     { scope: 'file' },
