@@ -4,14 +4,19 @@ import { minutesBetween } from '../time/dates.js';
 import { interventions, workTimesOf } from './interventions.js';
 
 /** Returns `event` without the fields from which flags are derived. */
-const removeFlagSources = ({ receivedAt, claimedAt, clockWasSetBack, planChanged, afterDisabling, ...event }) => event;
+const removeFlagSources = ({
+  receivedAt,
+  claimedAt,
+  clockWasSetBack,
+  planChanged,
+  afterDisabling,
+  ...event
+}) => event;
 
 /** Returns `workTime` without what only its owner and their leads may read. */
 const removePrivateFields = workTime => ({
   ...workTime,
-  events: workTime.events.map(
-    removeFlagSources
-  ),
+  events: workTime.events.map(removeFlagSources),
   corrections: workTime.corrections.map(
     ({ reason, ...correction }) => correction,
   ),

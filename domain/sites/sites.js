@@ -76,12 +76,14 @@ export const editSite = {
       site.closedOnHolidaysUntil = addDays(today, -1);
     }
     const isArchiving = record.active && !site.active;
-    const { save, notices } = isArchiving
-      ? endSiteSeries(context, site.id)
-      : {};
+    const seriesEnds = isArchiving ? endSiteSeries(context, site.id) : {};
+    const save = { ...seriesEnds.save, sites: [site] };
     return {
-      save: withSiteInspections(records, { ...save, sites: [site] }, [site.id]),
-      notices,
+      // While a site has `inspectEveryDays`, its checks keep its inspection record current.
+      save: record.inspectEveryDays
+        ? save
+        : withSiteInspections(records, save, [site.id]),
+      notices: seriesEnds.notices,
     };
   },
 };

@@ -19,14 +19,29 @@ const getBackupPaths = folder => ({
 });
 
 /** The TLS settings of `connection` as libpq's variables. libpq verifies a server only against a `sslrootcert`. */
-export const getTlsVariables = ({ ssl, sslmode, sslrootcert, sslcert, sslkey }) => ({
+export const getTlsVariables = ({
+  ssl,
+  sslmode,
+  sslrootcert,
+  sslcert,
+  sslkey,
+}) => ({
   ...(ssl && { PGSSLMODE: 'require' }),
-  ...(sslrootcert && sslmode === 'verify-full' && { PGSSLMODE: sslmode, PGSSLROOTCERT: sslrootcert }),
+  ...(sslrootcert &&
+    sslmode === 'verify-full' && {
+      PGSSLMODE: sslmode,
+      PGSSLROOTCERT: sslrootcert,
+    }),
   ...(sslcert && { PGSSLCERT: sslcert, PGSSLKEY: sslkey }),
 });
 
 // The password goes by the environment, where other users of the machine cannot see it.
-const runTool = (tool, connection, { host, port, user, password, database }, args) =>
+const runTool = (
+  tool,
+  connection,
+  { host, port, user, password, database },
+  args,
+) =>
   promisify(execFile)(tool, ['--dbname', database, '--no-password', ...args], {
     env: {
       ...getTlsVariables(connection),
@@ -90,7 +105,10 @@ export const backUp = (connection, photoDir, backupDirectory) =>
     );
     // Renamed last, so that an interrupted backup cannot be restored.
     await rename(`${dump}.part`, dump);
-    return { copiedCount: storedKeys.length, missingCount: keys.length - storedKeys.length };
+    return {
+      copiedCount: storedKeys.length,
+      missingCount: keys.length - storedKeys.length,
+    };
   });
 
 /** Loads a backup into an empty database, exactly as it was taken. */

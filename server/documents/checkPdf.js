@@ -126,7 +126,10 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
     [t('fieldNames.agentId'), details.agentName],
     [t('quality.inspector'), details.inspectorName],
     [t('pdf.client'), site.clientName],
-    [t('quality.lastEdited'), editedAt && formatDay(dateAt(editedAt, timeZone))],
+    [
+      t('quality.lastEdited'),
+      editedAt && formatDay(dateAt(editedAt, timeZone)),
+    ],
   ]);
   if (check.comment) {
     drawSection(pdf, t('quality.comment'));
@@ -141,7 +144,10 @@ const buildCheckPdf = (details, pictures, { actor: { locale }, timeZone }) => {
 
 export default async ({ store, clock, photoStore }, { caller, params }) => {
   const details = await store.read(caller, reader =>
-    loadCheckDetails(reader, params.id, { actor: caller.actor, now: clock.now() }),
+    loadCheckDetails(reader, params.id, {
+      actor: caller.actor,
+      now: clock.now(),
+    }),
   );
   const pictures = await loadPictures(photoStore, details.photos);
   return finishPdf(buildCheckPdf(details, pictures, caller));

@@ -3,7 +3,14 @@ import Papa from 'papaparse';
 import { BYTE_ORDER_MARK, OPENS_FORMULA } from '../documents/spreadsheet.js';
 import { generatePages } from './pages.js';
 
-const OMITTED_COLUMNS = ['org_id', 'stamp', 'audience', 'lead_audience', 'settled_on', 'push_tokens'];
+const OMITTED_COLUMNS = [
+  'org_id',
+  'stamp',
+  'audience',
+  'lead_audience',
+  'settled_on',
+  'push_tokens',
+];
 
 const SOURCES = [
   ...entities

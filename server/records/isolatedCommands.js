@@ -46,7 +46,9 @@ const executeIsolated = async (unitOfWork, request) => {
   const [responses] = await executeRequests(unitOfWork, [
     { ...request, figures },
   ]);
-  const hasSaved = responses.some(({ outcome }) => outcome?.save[outcome.entity]);
+  const hasSaved = responses.some(
+    ({ outcome }) => outcome?.save[outcome.entity],
+  );
   if (hasSaved) await save?.(unitOfWork, caller, figures);
   return responses;
 };

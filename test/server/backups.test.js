@@ -4,7 +4,11 @@ import { readdir, stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { onCluster } from '../../dev/database.js';
-import { backUp, getTlsVariables, restoreBackup } from '../../server/cli/backups.js';
+import {
+  backUp,
+  getTlsVariables,
+  restoreBackup,
+} from '../../server/cli/backups.js';
 import { createServer } from '../../server/createServer.js';
 import { createPool } from '../../server/db/pool.js';
 import { housekeeping } from '../../server/jobs/housekeeping.js';

@@ -2,6 +2,7 @@ import { isEditedSinceSigning } from '@tidyround/domain/quality/signedVersion';
 import { expect } from 'vitest';
 import { completeWork, planRework } from '../support/complaints.js';
 import { test } from '../support/fixtures.js';
+import { csv, importFile } from '../support/imports.js';
 import { readPdf } from '../support/pdf.js';
 import { inspect, rated } from '../support/quality.js';
 
@@ -23,6 +24,19 @@ test('every lead knows the date of a site’s last check, however old it is', as
   await inspect(company, { date: '2026-09-01' });
   await scheduleInspections(company);
   expect(await readLastCheckDate(company)).toBe('2026-09-01');
+});
+
+test('an import that edits a site keeps the date of its last check', async ({
+  company,
+}) => {
+  await scheduleInspections(company);
+  await inspect(company, { date: '2027-02-01' });
+  await importFile(
+    company.manager,
+    'sites',
+    csv('site,client', 'Harbour Point,New Owner'),
+  );
+  expect(await readLastCheckDate(company)).toBe('2027-02-01');
 });
 
 test('voiding the last check makes the previous one the last', async ({
