@@ -65,19 +65,19 @@ const buildLoginPattern = login =>
   };
 
 // A country code has 1 to 3 digits.
-const listNationalNumbers = phone => {
+export const listNationalNumbers = phone => {
   const digits = phone.replace('(0)', '').replace(/\D/g, '').replace(/^0+/, '');
   const isInternational = /^\(?(\+|00)/.test(phone);
-  return isInternational
-    ? [1, 2, 3].map(length => digits.slice(length))
-    : [digits];
+  return (isInternational ? [1, 2, 3] : [0])
+    .map(length => digits.slice(length))
+    .filter(number => number.length >= MIN_PHONE_DIGIT_COUNT);
 };
 
 /** Matches the national and international forms of `phone`, however its digits are grouped. */
 const buildPhonePattern = phone => {
-  const sources = listNationalNumbers(phone ?? '')
-    .filter(digits => digits.length >= MIN_PHONE_DIGIT_COUNT)
-    .map(digits => [...digits].join(DIGIT_SEPARATOR));
+  const sources = listNationalNumbers(phone ?? '').map(digits =>
+    [...digits].join(DIGIT_SEPARATOR),
+  );
   if (sources.length === 0) return null;
 
   const prefix = String.raw`(?:(?:\+|00)[0-9]{1,3}${DIGIT_SEPARATOR})?(?:0${DIGIT_SEPARATOR})?`;
@@ -88,7 +88,7 @@ const buildPhonePattern = phone => {
 export const buildPersonPatterns = ({ displayName, login, email, phone }) =>
   [
     buildLoginPattern(email),
-    buildNamePattern(displayName),
+    displayName && buildNamePattern(displayName),
     buildLoginPattern(login),
     buildPhonePattern(phone),
   ].filter(Boolean);

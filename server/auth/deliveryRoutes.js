@@ -3,7 +3,6 @@ import { anyInstant } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { minutesBetween } from '@tidyround/domain/time/dates';
 import { z } from 'zod';
-import { replaceResentMentions } from '../erasure/restoredErasures.js';
 import { createCloseSignal } from '../http/closeSignal.js';
 import { MAX_FILE_BYTES } from '../photos/routes.js';
 import {
@@ -49,7 +48,6 @@ export const deliveryRoutes = context => {
       caller,
       deliverableWrites.map(write => ({ ...write, isProvisional: true })),
     );
-    await replaceResentMentions(context, caller, results);
     const getStatus = write => {
       const index = deliverableWrites.indexOf(write);
       // A write that `store.write` did not run has no result.

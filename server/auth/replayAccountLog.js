@@ -4,7 +4,6 @@ import { withPhotoRecords } from '@tidyround/domain/photos/attachments';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
 import { eraseFiles } from '../erasure/eraseFiles.js';
-import { saveRestoredErasure } from '../erasure/restoredErasures.js';
 import { serverCaller } from '../records/store.js';
 
 // For each logged user who is in the database, what the database lacks.
@@ -28,8 +27,7 @@ const MISSING_CHANGES_SQL = `
 
 const eraseUser = ({ store }, caller, userId) =>
   store.transact(caller, async unitOfWork => {
-    const { now, getRecord, runWithRecords, stage } = unitOfWork;
-    await saveRestoredErasure(unitOfWork, await getRecord('users', userId));
+    const { now, runWithRecords, stage } = unitOfWork;
     const key = randomUUID();
     const outcome = await runWithRecords(records => {
       const context = { ...caller, records, key, now, time: now };

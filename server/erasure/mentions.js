@@ -1,8 +1,5 @@
 import { entities, getEntity } from '@tidyround/domain/commands/registry';
-import {
-  buildPersonPatterns,
-  compilePatterns,
-} from '@tidyround/domain/erasure/mentionPatterns';
+import { buildPersonPatterns } from '@tidyround/domain/erasure/mentionPatterns';
 import { createChangeSet } from '@tidyround/domain/records/overlay';
 import { isDeepStrictEqual } from 'node:util';
 import { asOwner } from '../db/transaction.js';
@@ -11,12 +8,10 @@ import { createRecordCache } from '../records/recordCache.js';
 import { runWithRecords } from '../records/runWithRecords.js';
 import { lockClock, saveRows } from '../records/saveRows.js';
 import { buildRowChanges } from '../records/syncMetadata.js';
-import { isVerbatim, mapTypedText } from './typedText.js';
+import { saveErasureDigests } from './lateMentions.js';
+import { createTextReplacer, isVerbatim, mapTypedText } from './typedText.js';
 
 const TEXT_TYPES = ['text', '_text', 'jsonb'];
-
-// For a text that `replacement` would take past its field's maximum length.
-const SHORT_REPLACEMENT = '…';
 
 const buildSqlPattern = patterns =>
   String.raw`(^|[^A-Za-z0-9]|\\[nrt])(${patterns.map(({ source }) => source).join('|')})($|[^A-Za-z0-9])`;
@@ -57,7 +52,7 @@ const saveReplacements = async (transaction, cache, changeSet) => {
   const changes = await runWithRecords(cache, records =>
     buildRowChanges(records, { cache, changeSet, reviews: [], today }),
   );
-  const lastStamp = await lockClock(db, orgId);
+  const { stamp: lastStamp } = await lockClock(db, orgId);
   await db.query(`set local "request.erasing" = 'on'`);
   await asOwner(db, () => saveRows({ ...transaction, lastStamp }, changes));
 };
@@ -73,13 +68,7 @@ export const replaceMentions = async (
   const cache = createRecordCache(transaction);
   const queries = createQueries(cache);
   const changeSet = createChangeSet();
-  const regex = compilePatterns(patterns);
-  const replaceInText = (text, maxLength) => {
-    const replaced = text.replace(regex, replacement);
-    return replaced.length > maxLength
-      ? text.replace(regex, SHORT_REPLACEMENT)
-      : replaced;
-  };
+  const replaceInText = createTextReplacer(patterns, replacement);
 
   const candidates =
     targets ?? (await findCandidates(queries, transaction.tables, patterns));
@@ -111,5 +100,6 @@ export const replaceErasedMentions = async (
       patterns,
       replacement: user.displayName,
     });
+    await saveErasureDigests(transaction, storedUser, user.displayName);
   }
 };

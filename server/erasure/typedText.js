@@ -1,4 +1,5 @@
 import { commands } from '@tidyround/domain/commands/registry';
+import { compilePatterns } from '@tidyround/domain/erasure/mentionPatterns';
 import { memoize } from '@tidyround/domain/time/memoize';
 import { z } from 'zod';
 
@@ -8,6 +9,9 @@ import { z } from 'zod';
 const ID_FIELD = /^(id|by)$|(Id|Ids|By)$/;
 const ID_OR_DATE = /^([0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d(-|$)|\d\d:\d\d$)\S*$/;
 const CODE = /^[a-z][A-Za-z_-]*$/;
+
+// For a text that a replacement would take past its field's maximum length.
+const SHORT_REPLACEMENT = '…';
 
 const collectTextLimits = (schema, fieldName, limits) => {
   if (schema.maxLength) {
@@ -67,4 +71,15 @@ export const mapTypedText = (entity, record, transform) => {
     );
   };
   return mapValue(record);
+};
+
+/** Returns a `transform` for `mapTypedText` that replaces `patterns`. */
+export const createTextReplacer = (patterns, replacement) => {
+  const regex = compilePatterns(patterns);
+  return (text, maxLength) => {
+    const replaced = text.replace(regex, replacement);
+    return replaced.length > maxLength
+      ? text.replace(regex, SHORT_REPLACEMENT)
+      : replaced;
+  };
 };

@@ -1,5 +1,5 @@
 import { addMinutes } from '@tidyround/domain/time/dates';
-import { deleteExpiredRestoredErasures } from '../erasure/restoredErasures.js';
+import { deleteExpiredErasureDigests } from '../erasure/lateMentions.js';
 import { thumbKeyOf } from '../photos/fileSystemPhotoStore.js';
 import { deleteListReadsBefore } from '../sync/listReads.js';
 import { forEachOrganization } from './organizations.js';
@@ -71,7 +71,7 @@ export const housekeeping = {
     await deleteRemovalsBefore(context, cutoff);
     await deleteListReadsBefore(context, cutoff);
     await deleteExpiredSignIns(context);
-    await deleteExpiredRestoredErasures(context);
+    await deleteExpiredErasureDigests(context);
     await forEachOrganization(context, async ({ actor }) => {
       await deleteNotificationsBefore(context, actor.orgId, cutoff);
       await sweepPhotoFiles(context, actor.orgId);

@@ -2,6 +2,7 @@ import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
+import { replaceLateMentions } from '../erasure/lateMentions.js';
 import { createTimeSlicer } from '../limits/eventLoop.js';
 import { createResponseMeter } from '../limits/responseSize.js';
 import {
@@ -105,8 +106,9 @@ const preloadRecords = async ({ getRecords }, writes) => {
 };
 
 /** Runs the writes of each `{ caller, writes }` in order, and returns a list of responses for each. */
-export const executeRequests = async (unitOfWork, requests) => {
+export const executeRequests = async (unitOfWork, incomingRequests) => {
   const { db, now, runWithRecords, stageAs, notify } = unitOfWork;
+  const requests = await replaceLateMentions(unitOfWork, incomingRequests);
   const { orgId } = requests[0].caller.actor;
   const storedKeys = await findIdempotencyKeys(db, orgId, requests);
 

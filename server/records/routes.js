@@ -3,7 +3,6 @@ import { parsePath } from '@tidyround/domain/commands/routing';
 import { parse, requiredText } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
-import { replaceResentMentions } from '../erasure/restoredErasures.js';
 import { waitForLoopTurn } from '../limits/eventLoop.js';
 import { runAfterCommitStep } from './commandSteps.js';
 import { present } from './responses.js';
@@ -46,9 +45,6 @@ export const recordRoutes = context => {
 
   const executeWrites = async (caller, writes) => {
     const results = await store.write(caller, writes);
-    if (writes.some(({ isProvisional }) => isProvisional)) {
-      await replaceResentMentions(context, caller, results);
-    }
     // One commit can complete hundreds of requests.
     await waitForLoopTurn(caller.actor.orgId);
     return Promise.all(

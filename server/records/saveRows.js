@@ -16,14 +16,15 @@ const assertStorable = (table, row) => {
   if (field) throw new Error(`${table.name} has no column for ${field}`);
 };
 
-/** Locks the organisation against other writers, and returns its latest stamp. */
+/** Locks the organisation against other writers, and returns its clock. */
 export const lockClock = async (db, orgId) => {
   const { rows } = await db.query({
     name: 'lock clock',
-    text: 'select stamp from clocks where org_id = $1 for update',
+    text: `select stamp, erases_typed_before as "erasesTypedBefore"
+           from clocks where org_id = $1 for update`,
     values: [orgId],
   });
-  return rows[0]?.stamp ?? 0;
+  return rows[0] ?? { stamp: 0 };
 };
 
 const insertRemovals = ({ db, orgId }, removals) =>

@@ -54,7 +54,7 @@ const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
   const [{ orgId }] = actors;
 
   return writeTransaction(pool, actors, async db => {
-    const clockStamp = await lockClock(db, orgId);
+    const { stamp: clockStamp, erasesTypedBefore } = await lockClock(db, orgId);
     const now = clock.now();
     const today = dateAt(now, callers[0].timeZone);
     const cache = createRecordCache({ db, tables, orgId });
@@ -68,6 +68,7 @@ const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const result = await work({
       db,
       now,
+      erasesTypedBefore,
       ...queries,
       stage,
       /** Stages the `outcome` of one of several callers. */
@@ -107,7 +108,7 @@ const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const lastStamp = Math.max(clockStamp, Date.parse(now));
     await saveRows({ db, tables, orgId, lastStamp }, changes);
     await replaceErasedMentions(
-      { db, tables, orgId, today },
+      { db, tables, orgId, now, today },
       { cache, changeSet },
     );
     const notifications = notificationOutcomes.flatMap(

@@ -1,4 +1,8 @@
 import {
+  iteratePossibleMentions,
+  listPersonKeys,
+} from '@tidyround/domain/erasure/mentionKeys';
+import {
   buildPersonPatterns,
   compilePatterns,
 } from '@tidyround/domain/erasure/mentionPatterns';
@@ -17,7 +21,7 @@ const replaceIn = (text, fields) =>
     'X',
   );
 
-test.for([
+const MENTIONS = [
   'Zoé Le Gall',
   'ZOE LE GALL',
   'Zoe\u0301 Le Gall',
@@ -30,8 +34,20 @@ test.for([
   '07.11.22.33.44',
   '+33 7 11 22 33 44',
   '+33 (0)7 11 22 33 44',
-])('%j is a mention', mention => {
+];
+
+test.for(MENTIONS)('%j is a mention', mention => {
   expect(replaceIn(`Room 5 ${mention}.`)).toBe('Room 5 X.');
+});
+
+test.for(MENTIONS)('%j is recognised from the person’s keys alone', mention => {
+  const text = `Room 5 ${mention}.`;
+
+  const patterns = [...iteratePossibleMentions(text)]
+    .filter(({ key }) => listPersonKeys(PERSON).includes(key))
+    .flatMap(({ person }) => buildPersonPatterns(person));
+
+  expect(text.replace(compilePatterns(patterns), 'X')).toBe('Room 5 X.');
 });
 
 test.for(['Zoé', 'Zoé Le Gallec', 'z.legall2', '07 11 22 33 445'])(

@@ -10,6 +10,8 @@ import {
   createTenant,
 } from './security/factories.js';
 
+const DAY_MINUTES = 24 * 60;
+
 test('an erasure replaces the name in the text of every entity', async ({
   server,
 }) => {
@@ -96,6 +98,70 @@ test('a namesake keeps their own name', async ({ company }) => {
   expect((await manager.read(`/users/${colleague.id}`)).displayName).toBe(
     'Awa Diallo',
   );
+});
+
+test('text that was typed before an erasure and arrives weeks later is replaced', async ({
+  server,
+  company,
+}) => {
+  const { manager, agent, colleague } = company;
+  const updatedAt = server.clock.now();
+  await erase(manager, agent);
+  server.clock.advance(50 * DAY_MINUTES);
+
+  const report = await colleague.create('reports', {
+    title: 'DIALLO Awa has the keys',
+    body: `Ask ${agent.login} on +33 6 39 98 00 03`,
+    updatedAt,
+  });
+
+  expect(report).toMatchObject({
+    title: 'Former employee has the keys',
+    body: 'Ask Former employee on Former employee',
+  });
+});
+
+test('an edit from a phone that has not heard of the erasure replaces no change', async ({
+  company,
+}) => {
+  const { manager, agent, colleague } = company;
+  const base = { title: 'Awa Diallo has the keys' };
+  const { id } = await colleague.create('reports', base);
+  await erase(manager, agent);
+
+  const { title, replaced } = await colleague.edit('reports', id, {
+    title: 'Awa Diallo has both keys',
+    base,
+  });
+
+  expect({ title, replaced }).toEqual({
+    title: 'Former employee has both keys',
+  });
+});
+
+test('a phone number that another account has taken over stays in new text', async ({
+  company,
+}) => {
+  const { manager, agent, colleague } = company;
+  await erase(manager, agent);
+  await manager.edit('users', colleague.id, { phone: agent.phone });
+
+  const { title } = await colleague.create('reports', { title: agent.phone });
+
+  expect(title).toBe('06 39 98 00 03');
+});
+
+test('a name that is typed over 7 days after the erasure stays', async ({
+  server,
+  company,
+}) => {
+  const { manager, agent } = company;
+  await erase(manager, agent);
+  server.clock.advance(8 * DAY_MINUTES);
+
+  const { name } = await manager.create('sites', { name: 'Awa Diallo School' });
+
+  expect(name).toBe('Awa Diallo School');
 });
 
 test('a manager finds a first name in an earlier version of a report', async ({

@@ -14,10 +14,10 @@ const INTEGRITY_VIOLATION_CLASS = '23';
 const OWNER_ONLY_TABLES = [
   'account_events',
   'accounts',
+  'erasure_digests',
   'files_to_erase',
   'list_reads',
   'migrations',
-  'restored_erasures',
   'sign_in_codes',
   'sign_ins',
   'throttle',

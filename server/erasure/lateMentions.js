@@ -1,0 +1,125 @@
+import { getEntity } from '@tidyround/domain/commands/registry';
+import {
+  iteratePossibleMentions,
+  listPersonKeys,
+} from '@tidyround/domain/erasure/mentionKeys';
+import { buildPersonPatterns } from '@tidyround/domain/erasure/mentionPatterns';
+import { anyInstant } from '@tidyround/domain/records/fields';
+import { addMinutes } from '@tidyround/domain/time/dates';
+import { hash } from 'node:crypto';
+import { asOwner } from '../db/transaction.js';
+import { createTimeSlicer } from '../limits/eventLoop.js';
+import { createTextReplacer, mapTypedText } from './typedText.js';
+
+const DAY_MINUTES = 24 * 60;
+
+// An offline phone or a draft still holds the name for some days after the erasure.
+const GRACE_MINUTES = 7 * DAY_MINUTES;
+
+const RETENTION_MINUTES = 180 * DAY_MINUTES;
+
+const getDigest = (orgId, key) => hash('sha256', `${orgId} ${key}`, 'base64');
+
+const listDigests = user =>
+  listPersonKeys(user).map(key => getDigest(user.orgId, key));
+
+/** Stores what `replaceLateMentions` needs, in the transaction that erases `user`. */
+export const saveErasureDigests = ({ db, now }, user, replacement) =>
+  asOwner(db, () =>
+    db.query(
+      `with erasure as (insert into erasure_digests values ($1, $2, $3, $4))
+       update clocks set erases_typed_before = $2 where org_id = $1`,
+      [
+        user.orgId,
+        addMinutes(now, GRACE_MINUTES),
+        replacement,
+        listDigests(user),
+      ],
+    ),
+  );
+
+export const deleteExpiredErasureDigests = ({ pool, clock }) =>
+  pool.query('delete from erasure_digests where typed_before < $1', [
+    addMinutes(clock.now(), -RETENTION_MINUTES),
+  ]);
+
+const loadErasures = async (db, orgId) => {
+  const { rows } = await asOwner(db, () =>
+    db.query(
+      `select org_id as "orgId", typed_before as "typedBefore", replacement, digests
+       from erasure_digests where org_id = $1`,
+      [orgId],
+    ),
+  );
+  return rows;
+};
+
+// A namesake has the name, or a successor the company's phone.
+const isInUse = async ({ findRecords }, key) =>
+  (await findRecords('users')).some(user => listPersonKeys(user).includes(key));
+
+/** Returns the patterns of the phrases of `texts` whose digests `erasure` holds. */
+const recoverPatterns = async (context, { orgId, digests }, texts) => {
+  const patternsBySource = new Map();
+  for (const text of texts) {
+    for (const { key, person } of iteratePossibleMentions(text)) {
+      await context.yieldIfDue();
+      if (!digests.includes(getDigest(orgId, key))) continue;
+      if (await isInUse(context, key)) continue;
+      for (const pattern of buildPersonPatterns(person)) {
+        patternsBySource.set(pattern.source, pattern);
+      }
+    }
+  }
+  return [...patternsBySource.values()];
+};
+
+const replaceInWrite = async (context, write) => {
+  const { now, erasesTypedBefore, getErasures } = context;
+  if (write.refusal) return write;
+  let { body } = write.normalized;
+  const typedAt = new Date(anyInstant.safeParse(body.updatedAt).data ?? now);
+  if (typedAt >= erasesTypedBefore) return write;
+
+  const entity = getEntity(write.entity);
+  const texts = new Set();
+  mapTypedText(entity, body, text => texts.add(text));
+  if (texts.size === 0) return write;
+
+  for (const erasure of await getErasures()) {
+    if (typedAt >= erasure.typedBefore) continue;
+    const patterns = await recoverPatterns(context, erasure, texts);
+    if (patterns.length === 0) continue;
+    body = mapTypedText(
+      entity,
+      body,
+      createTextReplacer(patterns, erasure.replacement),
+    );
+  }
+  return { ...write, normalized: { ...write.normalized, body } };
+};
+
+/**
+ * Returns `requests` with erased people's names replaced in the writes that were typed before
+ * the erasure, or soon after. That includes `base`, which then equals the stored text.
+ */
+export const replaceLateMentions = async (unitOfWork, requests) => {
+  if (!unitOfWork.erasesTypedBefore) return requests;
+  const { orgId } = requests[0].caller.actor;
+  let erasures;
+  const context = {
+    ...unitOfWork,
+    getErasures: () => (erasures ??= loadErasures(unitOfWork.db, orgId)),
+    yieldIfDue: createTimeSlicer(),
+  };
+
+  const replacedRequests = [];
+  for (const request of requests) {
+    const writes = [];
+    for (const write of request.writes) {
+      writes.push(await replaceInWrite(context, write));
+    }
+    replacedRequests.push({ ...request, writes });
+  }
+  return replacedRequests;
+};
