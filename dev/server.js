@@ -9,7 +9,11 @@ import { createPool } from '../server/db/pool.js';
 import { createFileSystemPhotoStore } from '../server/photos/fileSystemPhotoStore.js';
 import { createDatabaseIfMissing, localConnection } from './database.js';
 import { loadDemoOnce } from './demo/load.js';
-import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/logins.js';
+import {
+  ARABIC_AGENT_LOGIN,
+  DEMO_LOGINS,
+  DEMO_PASSWORD,
+} from './demo/logins.js';
 import { consoleChannels } from './standIns/consoleChannels.js';
 
 await explainingSetup(async () => {
@@ -44,4 +48,5 @@ await explainingSetup(async () => {
   for (const [role, login] of Object.entries(DEMO_LOGINS)) {
     console.log(`  ${role.padEnd(12)}${login}`);
   }
+  console.log(`  ${'in Arabic'.padEnd(12)}${ARABIC_AGENT_LOGIN}`);
 });

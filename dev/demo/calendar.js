@@ -1,4 +1,5 @@
 import { addDays, mondayOf } from '@tidyround/domain/time/dates';
+import { getLastMonth } from '@tidyround/domain/time/months';
 
 const FIXED_HOLIDAYS = {
   '01-01': 'New Year’s Day',
@@ -6,62 +7,82 @@ const FIXED_HOLIDAYS = {
   '12-25': 'Christmas Day',
 };
 
+const getDayOfMonth = date => Number(date.slice(8));
+
+const listHolidays = ({ today, day, historyDays }) => {
+  const currentYear = Number(today.slice(0, 4));
+  const fixedHolidays = [currentYear - 1, currentYear, currentYear + 1].flatMap(
+    year =>
+      Object.entries(FIXED_HOLIDAYS).map(([monthAndDay, name]) => ({
+        date: `${year}-${monthAndDay}`,
+        name,
+      })),
+  );
+  return [
+    ...fixedHolidays.filter(({ date }) => date >= day(-historyDays)),
+    // Gives last month's payroll holiday hours, whatever the date.
+    { date: mondayOf(`${getLastMonth(today)}-21`), name: 'Town festival' },
+  ];
+};
+
+/** Plans a monthly series that falls on `closedTuesday`, and a quarterly one with nobody on it. */
 const planMonthlyWork = async (
   { create, at, day, people, placeOf },
   closedTuesday,
 ) => {
-  const plan = fields =>
+  const planSeries = fields =>
     create(people.karim, at(-3, '10:00'), 'assignments', {
+      date: day(2),
       start: '13:00',
       end: '16:00',
       ...fields,
     });
-  const ordinal = Math.ceil(Number(closedTuesday.slice(8)) / 7);
-  await plan({
-    ...placeOf('Corn Exchange', ''),
+  const ordinal = Math.ceil(getDayOfMonth(closedTuesday) / 7);
+  await planSeries({
+    ...placeOf('Corn Exchange'),
     agentIds: [people.tom.id],
-    date: day(2),
     monthlyRepeat: {
       everyMonths: 1,
       weekday: 2,
       ordinal: ordinal > 4 ? -1 : ordinal,
     },
   });
-  await plan({
-    ...placeOf('Corn Exchange', 'Entrance hall'),
+  await planSeries({
+    ...placeOf('Central Depot'),
     agentIds: [],
-    date: day(2),
-    monthlyRepeat: { everyMonths: 3, weekday: 6, ordinal: -1 },
+    monthlyRepeat: { everyMonths: 3, day: getDayOfMonth(day(2)) },
   });
 };
 
-/** Adds monthly work, a closure, holidays, a second employer and a leaver, all after today. */
+/** Adds holidays, closures and monthly work, and returns `isClosed(visit)` for visits up to today. */
 export const addCalendar = async demo => {
-  const { create, edit, at, day, today, people, placeOf } = demo;
-  const { elise: manager, karim, jo, rita } = people;
-  const instant = at(-3, '11:00');
-  const { siteId } = placeOf('Corn Exchange', '');
-  const firstDay = mondayOf(day(28));
-  const year = Number(today.slice(0, 4));
+  const { create, edit, at, day, historyDays, people, placeOf } = demo;
+  const { siteId } = placeOf('Corn Exchange');
 
-  await planMonthlyWork(demo, addDays(firstDay, 1));
-  await create(manager, instant, 'closures', {
-    siteIds: [siteId],
-    firstDay,
-    lastDay: addDays(firstDay, 4),
-    reason: 'Building works',
-  });
-  for (const [monthAndDay, name] of Object.entries(FIXED_HOLIDAYS)) {
-    const date = [year, year + 1, year + 2]
-      .map(each => `${each}-${monthAndDay}`)
-      .find(each => each > day(1));
-    await create(manager, instant, 'holidays', { date, name });
+  const holidays = listHolidays(demo);
+  const listedAt = at(-historyDays - 5, '11:00');
+  for (const holiday of holidays) {
+    await create(people.elise, listedAt, 'holidays', holiday);
   }
-  await edit(manager, instant, 'sites', siteId, { closedOnHolidays: true });
-  await create(karim, instant, 'unavailabilities', {
-    userId: jo.id,
-    weekdays: [6, 7],
-    note: 'Second employer',
+  await edit(people.elise, listedAt, 'sites', siteId, {
+    closedOnHolidays: true,
   });
-  await edit(manager, instant, 'users', rita.id, { lastDay: day(24) });
+
+  const closeSite = (site, firstDay, dayCount, reason) =>
+    create(people.elise, at(-3, '11:00'), 'closures', {
+      siteIds: [placeOf(site).siteId],
+      firstDay,
+      lastDay: addDays(firstDay, dayCount - 1),
+      reason,
+    });
+  const closedMonday = mondayOf(day(28));
+  await planMonthlyWork(demo, addDays(closedMonday, 1));
+  await closeSite('Corn Exchange', closedMonday, 5, 'Building works');
+  await closeSite('Town Library', mondayOf(day(7)), 2, 'Stocktaking');
+
+  return {
+    isClosed: visit =>
+      visit.assignment.siteId === siteId &&
+      holidays.some(({ date }) => date === visit.date),
+  };
 };

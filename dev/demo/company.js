@@ -11,6 +11,7 @@ const TEAMS = {
     'Lena Petit',
     'Maria Silva',
     'Tom Baker',
+    'Samira Mansour',
   ],
   'South team': [
     'Sofia Rossi',
@@ -87,7 +88,7 @@ const loginOf = name => name.toLowerCase().replace(/^(.)\S+ /, '$1.');
 /** Gives `people` by lower-case first name, and `placeOf(site, sector)` by their names. */
 export const foundCompany = async studio => {
   const { context, timeZone, at, callerOf } = studio;
-  const founded = studio.travelTo(at(-63, '09:00'));
+  const founded = studio.travelTo(at(-studio.historyDays - 7, '09:00'));
   const { orgId, userId } = await createOrganization(context, {
     name: 'Brightside Cleaning',
     timeZone,

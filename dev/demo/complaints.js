@@ -74,6 +74,6 @@ export const addComplaints = async demo => {
     });
   }
   await edit(karim, weakCheck.createdAt, 'quality-checks', weakCheck.id, {
-    signature: { name: 'The practice manager', path: SIGNATURE_PATH },
+    signature: { name: 'The building manager', path: SIGNATURE_PATH },
   });
 };

@@ -25,10 +25,44 @@ const TRANSLATIONS = {
       language: 'pt',
       text: 'Porta lateral na Rope Lane, código 4821. As chaves estão na receção. O armário da limpeza fica junto aos elevadores, no piso 2.',
     },
+    {
+      language: 'ar',
+      text: 'الباب الجانبي في Rope Lane، الرمز 4821. المفاتيح في مكتب الاستقبال. خزانة أدوات التنظيف بجانب المصاعد في الطابق 2.',
+    },
+  ],
+  'Corn Exchange': [
+    {
+      language: 'ar',
+      text: 'صندوق المفاتيح على يسار الباب الرئيسي، الرمز 1907. يجب إيقاف جهاز الإنذار خلال 30 ثانية.',
+    },
   ],
 };
 
 const SCENES = { 'Harbour Point': ['keypad', 'supplies', 'bins'] };
+
+/** Changes a door code, which outdates its translation. Only Maria has opened the change. */
+export const changeInstructions = async ({
+  create,
+  edit,
+  at,
+  people,
+  placeOf,
+}) => {
+  const { siteId } = placeOf('Corn Exchange');
+  const { revision } = await edit(
+    people.karim,
+    at(-1, '15:00'),
+    'site-instructions',
+    siteId,
+    {
+      text: INSTRUCTIONS['Corn Exchange'].replace('1907', '2613'),
+    },
+  );
+  await create(people.maria, at(-1, '17:20'), 'instruction-reads', {
+    siteId,
+    revision,
+  });
+};
 
 export const addInstructions = async demo => {
   const { create, withPictures, at, people, placeOf } = demo;

@@ -5,3 +5,5 @@ export const DEMO_LOGINS = {
   supervisor: 'k.meunier',
   manager: 'e.novak',
 };
+
+export const ARABIC_AGENT_LOGIN = 's.mansour';

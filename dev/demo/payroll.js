@@ -1,65 +1,47 @@
-import { getLastMonth } from '@tidyround/domain/time/months';
-import { HISTORY_DAYS } from './rounds.js';
+import { hasOpenFlags } from '@tidyround/domain/interventions/flags';
+import { addMinutes } from '@tidyround/domain/time/dates';
+import {
+  getLastMonth,
+  getMonth,
+  shiftMonth,
+} from '@tidyround/domain/time/months';
+import { instantOf } from '@tidyround/domain/time/zone';
 
-const WEEKLY_HOURS = {
-  awa: 35,
-  jo: 24,
-  lena: 10,
-  maria: 24,
-  tom: 16,
-  ines: 12,
-  rita: 10,
-  pavel: 8,
-  yusuf: 8,
+const acceptFlaggedHours = async ({ edit, people }, workTimes) => {
+  for (const { id, events } of workTimes.filter(hasOpenFlags)) {
+    const reviewedAt = addMinutes(events.at(-1).receivedAt, 30);
+    await edit(people.elise, reviewedAt, 'work-times', id, { reviewed: true });
+  }
 };
 
-/** The hours sold per month, and their price. */
-const TERMS = {
-  'Harbour Point': [90, 2520],
-  'Linden Clinic': [105, 2940],
-  'Maple School': [70, 1610],
-  'Corn Exchange': [80, 2000],
-  'Central Depot': [70, 2100],
-  'Town Library': [68, 1770],
-  'Riverside Hotel': [90, 2430],
-};
+/**
+ * Closes the month before last, then corrects one of its entries. Last month gets
+ * that adjustment, has nothing left to review, and is approved for the South team.
+ */
+export const addPayroll = async demo => {
+  const { create, edit, list, now, today, timeZone, people } = demo;
+  const { elise, karim, sofia, tom, ines, pavel, rita, yusuf } = people;
+  const lastMonth = getLastMonth(today);
+  const closedMonth = shiftMonth(lastMonth, -1);
+  const workTimes = await list(elise, 'work-times');
 
-const HOURLY_COST_CENTS = 2100;
+  await acceptFlaggedHours(
+    demo,
+    workTimes.filter(({ date }) => getMonth(date) <= lastMonth),
+  );
 
-export const addPayroll = async ({
-  create,
-  at,
-  day,
-  now,
-  today,
-  people,
-  placeOf,
-}) => {
-  const { elise, sofia } = people;
-  const signedAt = at(-HISTORY_DAYS - 5, '10:00');
-  const from = day(-HISTORY_DAYS);
+  const closedAt = instantOf(`${lastMonth}-08`, '10:00', timeZone);
+  await create(elise, closedAt, 'payroll-periods', { month: closedMonth });
 
-  for (const [name, hours] of Object.entries(WEEKLY_HOURS)) {
-    await create(elise, signedAt, 'work-contracts', {
-      userId: people[name].id,
-      from,
-      weeklyMin: hours * 60,
-    });
+  const { id, workedMin } = workTimes.find(
+    ({ userId, date }) => userId === tom.id && getMonth(date) === closedMonth,
+  );
+  await edit(karim, addMinutes(closedAt, 24 * 60), 'work-times', id, {
+    workedMin: workedMin + 45,
+    reason: 'Stayed to mop up a leak',
+  });
+
+  for (const { id: userId } of [ines, pavel, rita, yusuf]) {
+    await create(sofia, now, 'payroll-approvals', { userId, month: lastMonth });
   }
-  for (const [site, [hours, price]] of Object.entries(TERMS)) {
-    await create(elise, signedAt, 'site-contracts', {
-      siteId: placeOf(site).siteId,
-      from,
-      soldMinPerMonth: hours * 60,
-      monthlyPriceCents: price * 100,
-      hourlyCostCents: HOURLY_COST_CENTS,
-    });
-  }
-  for (const { id: userId } of [people.rita, people.yusuf]) {
-    await create(sofia, now, 'payroll-approvals', {
-      userId,
-      month: getLastMonth(today),
-    });
-  }
-  return {};
 };

@@ -137,3 +137,14 @@ export const drawPicture = scene => {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="720" viewBox="0 0 160 120">${SCENES[scene]}</svg>`;
   return (drawn[scene] ??= sharp(Buffer.from(svg)).jpeg().toBuffer());
 };
+
+/** Returns the demo company's logo, a sparkle on a blue tile, as a JPEG. */
+export const drawLogo = () => {
+  const shapes =
+    box(0, 0, 100, 100, '#fff') +
+    box(0, 0, 100, 100, '#2f74b5', 22) +
+    shape('M44 24q5 27 30 32q-25 5-30 32q-5-27-30-32q25-5 30-32', '#fff') +
+    shape('M73 13q2 12 13 14q-11 2-13 14q-2-12-13-14q11-2 13-14', '#f5c421');
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="400" viewBox="0 0 100 100">${shapes}</svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+};

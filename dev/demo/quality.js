@@ -1,4 +1,4 @@
-import { HISTORY_DAYS } from './rounds.js';
+import { MIN_HISTORY_DAYS } from './studio.js';
 
 const CHECKLIST = [
   'Floors',
@@ -49,7 +49,7 @@ const rated = (ratings, notes = {}) =>
   }));
 
 const addRoutineChecks = async ({ random }, inspect) => {
-  for (let daysAgo = HISTORY_DAYS; daysAgo > 0; daysAgo -= 1) {
+  for (let daysAgo = MIN_HISTORY_DAYS; daysAgo > 0; daysAgo -= 1) {
     const beat = BEATS[daysAgo % BEATS.length];
     const [, , site, , usual] = beat;
     // Standards rise over the weeks, so that the trend has a story to tell.
@@ -119,7 +119,7 @@ export const addChecks = async studio => {
   const addTemplate = fields =>
     create(
       people.elise,
-      at(-HISTORY_DAYS - 5, '09:30'),
+      at(-MIN_HISTORY_DAYS - 5, '09:30'),
       'checklist-templates',
       fields,
     );

@@ -58,7 +58,7 @@ const FINDINGS = [
   ],
 ];
 
-const VISITS_PER_REPORT = 16;
+const VISITS_PER_REPORT = 24;
 const REPORTS_BY_DEMO_AGENT = 5;
 
 const pickWork = (interventions, { awa }) => {
@@ -74,12 +74,8 @@ const pickWork = (interventions, { awa }) => {
 };
 
 export const addReports = async demo => {
-  const { context, callerOf, people, interventions, create, withPictures } =
-    demo;
-  const sectors = await context.store.read(
-    callerOf(people.elise),
-    ({ findRecords }) => findRecords('sectors'),
-  );
+  const { people, interventions, create, list, withPictures } = demo;
+  const sectors = await list(people.elise, 'sectors');
   const findings = [...FINDINGS];
 
   for (const work of pickWork(interventions, people)) {

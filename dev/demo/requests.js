@@ -28,7 +28,12 @@ const STORIES = [
       'lena',
       -8,
       '13:15',
-      { type: 'absence', subject: 'Moving house', days: [0, 4] },
+      {
+        type: 'absence',
+        absenceKind: 'paid_leave',
+        subject: 'Moving house',
+        days: [0, 4],
+      },
     ],
     ['karim', -8, '16:20', TAKEN],
     [
@@ -85,7 +90,12 @@ const STORIES = [
       'maria',
       -1,
       '08:25',
-      { type: 'absence', subject: 'My sister’s wedding', days: [15, 18] },
+      {
+        type: 'absence',
+        absenceKind: 'paid_leave',
+        subject: 'My sister’s wedding',
+        days: [15, 18],
+      },
     ],
   ],
   [

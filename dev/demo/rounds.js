@@ -45,8 +45,6 @@ const ROUNDS = {
   ],
 };
 
-export const HISTORY_DAYS = 56;
-
 const changeNextWeek = async (
   { edit, at, day, people, placeOf },
   assignments,
@@ -76,21 +74,21 @@ const hearFromPhones = ({ context, now, people }) =>
     [addMinutes(now, -95), people.karim.orgId],
   );
 
-/** Plans the weekly rounds from 8 weeks ago, and gives their `assignments`. */
+/** Plans the weekly rounds from the start of the history, and returns their `assignments`. */
 export const planRounds = async demo => {
-  const { create, at, day, people, placeOf } = demo;
+  const { create, at, day, historyDays, people, placeOf } = demo;
   const assignments = [];
   for (const [planner, rounds] of Object.entries(ROUNDS)) {
     for (const [crew, site, sector, start, end, weekdays] of rounds) {
       assignments.push(
         await create(
           people[planner],
-          at(-HISTORY_DAYS - 6, '10:00'),
+          at(-historyDays - 6, '10:00'),
           'assignments',
           {
             ...placeOf(site, sector),
             agentIds: crew.map(name => people[name].id),
-            date: day(-HISTORY_DAYS),
+            date: day(-historyDays),
             start,
             end,
             endsNextDay: end < start,

@@ -1,4 +1,5 @@
-import { addDays } from '@tidyround/domain/time/dates';
+import { addDays, countDaysBetween } from '@tidyround/domain/time/dates';
+import { getLastMonth, getMonthPeriod } from '@tidyround/domain/time/months';
 import { dateAt, instantOf } from '@tidyround/domain/time/zone';
 import { findZoneName } from '@tidyround/domain/time/zoneData';
 import { randomUUID } from 'node:crypto';
@@ -16,6 +17,19 @@ export const seededRandom = seed => {
     chance: odds => next() < odds,
     oneOf: items => items[between(0, items.length - 1)],
   };
+};
+
+export const MIN_HISTORY_DAYS = 56;
+
+const MIN_CLOSED_MONTH_DAYS = 14;
+
+/** The history covers last month, and at least the end of the month before, which gets closed. */
+const countHistoryDays = today => {
+  const { from } = getMonthPeriod(getLastMonth(today));
+  return Math.max(
+    MIN_HISTORY_DAYS,
+    countDaysBetween(from, today) + MIN_CLOSED_MONTH_DAYS,
+  );
 };
 
 /** Runs the real commands as any person at any past time, on a clock of its own. */
@@ -51,6 +65,7 @@ export const createStudio = async services => {
     timeZone,
     now,
     today,
+    historyDays: countHistoryDays(today),
     travelTo,
     callerOf,
     random: seededRandom(20_270_104),
@@ -61,6 +76,11 @@ export const createStudio = async services => {
     /** The instant `days` from today, at a time of day. */
     at: (days, timeOfDay) =>
       instantOf(addDays(today, days), timeOfDay, timeZone),
+
+    list: (actor, entity, match) =>
+      context.store.read(callerOf(actor), ({ findRecords }) =>
+        findRecords(entity, match),
+      ),
 
     create: (actor, instant, entity, fields) =>
       write(actor, instant, 'POST', `/${entity}`, fields),

@@ -1,52 +1,68 @@
 import { expandVisits, visitTimes } from '@tidyround/domain/planning/visits';
 import { addMinutes } from '@tidyround/domain/time/dates';
-import { HISTORY_DAYS } from './rounds.js';
+import { getMonth } from '@tidyround/domain/time/months';
 import { addExtraJobs } from './work/extraJobs.js';
 import { addIncidents } from './work/incidents.js';
 import { planAroundNow } from './work/rightNow.js';
-import { addSiteLabel } from './work/siteLabel.js';
-import { ordinaryTaps, sendTaps } from './work/taps.js';
+import { addSiteCodes } from './work/siteCodes.js';
+import { buildOrdinaryTaps, sendTaps } from './work/taps.js';
 
 const MISSED_ODDS = 0.015;
 
-/** Works the rounds from 8 weeks ago up to this minute, and gives their `interventions`. */
-export const addWork = async demo => {
-  const { context, callerOf, people, random, day, today, now, timeZone } = demo;
-  const read = entity =>
-    context.store.read(callerOf(people.elise), ({ findRecords }) =>
-      findRecords(entity),
-    );
-  const visitsOf = (assignments, from) =>
-    expandVisits(assignments, from, day(1)).map(visit => ({
-      ...visit,
-      ...visitTimes(visit, timeZone),
-    }));
+const listOpenVisits = ({ day, timeZone, isClosed }, assignments, from) =>
+  expandVisits(assignments, from, day(1))
+    .filter(visit => !isClosed(visit))
+    .map(visit => ({ ...visit, ...visitTimes(visit, timeZone) }));
 
-  const rounds = visitsOf(demo.assignments, day(-HISTORY_DAYS));
+// Its running clock would prevent the close of last month.
+const isStillRunningFromLastMonth = ({ date, endsAt }, { now, today }) =>
+  getMonth(date) < getMonth(today) && addMinutes(endsAt, 60) > now;
+
+/** Works the rounds from the start of the history up to this minute, and returns their `interventions`. */
+export const addWork = async demo => {
+  const { list, people, random, day, today, now, historyDays } = demo;
+  const getScannedCode = await addSiteCodes(demo);
+  const rounds = listOpenVisits(demo, demo.assignments, day(-historyDays));
   const { extraAssignments, unstarted } = await planAroundNow(demo, rounds);
   const incidents = await addIncidents(demo, rounds);
-  const worked = [...rounds, ...visitsOf(extraAssignments, day(-1))].filter(
+  const workedVisits = [
+    ...rounds,
+    ...listOpenVisits(demo, extraAssignments, day(-1)),
+  ].filter(
     visit =>
       addMinutes(visit.startsAt, -10) < now &&
       ![...unstarted, ...incidents].includes(visit) &&
+      !isStillRunningFromLastMonth(visit, demo) &&
       !(visit.date < day(-1) && random.chance(MISSED_ODDS)),
   );
 
-  const label = await addSiteLabel(demo);
-  const sectors = await read('sectors');
-  const tasksOf = ({ assignment }) =>
+  const sectors = await list(people.elise, 'sectors');
+  const absences = await list(people.elise, 'requests', {
+    outcome: 'accepted',
+  });
+  const getTasks = ({ assignment }) =>
     sectors.find(({ id }) => id === assignment.sectorId).tasks;
+  const isOnDuty = ({ id }, { assignment, date }) =>
+    assignment.agentIds.includes(id) &&
+    !absences.some(
+      ({ authorId, firstDay, lastDay }) =>
+        authorId === id && firstDay <= date && date <= lastDay,
+    );
   for (const person of Object.values(people)) {
-    const taps = worked
-      .filter(({ assignment }) => assignment.agentIds.includes(person.id))
+    const taps = workedVisits
+      .filter(visit => isOnDuty(person, visit))
       .flatMap(visit =>
-        ordinaryTaps(visit, tasksOf(visit), { random, today, label }),
+        buildOrdinaryTaps(visit, getTasks(visit), {
+          random,
+          today,
+          getScannedCode,
+        }),
       );
     await sendTaps(demo, person, taps);
   }
   await addExtraJobs(demo);
 
-  const interventions = await read('interventions');
+  const interventions = await list(people.elise, 'interventions');
   interventions.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   return { interventions };
 };

@@ -13,7 +13,11 @@ export const tap = ({ id }, updatedAt, fields) => ({
 });
 
 /** A usual day on a visit: about on time, now and then a break or a task left out. */
-export const ordinaryTaps = (visit, tasks, { random, today, label }) => {
+export const buildOrdinaryTaps = (
+  visit,
+  tasks,
+  { random, today, getScannedCode },
+) => {
   const isLate = visit.date < today && random.chance(0.06);
   const delay = isLate ? random.between(16, 35) : random.between(-6, 6);
   const start = addMinutes(visit.startsAt, delay);
@@ -21,12 +25,9 @@ export const ordinaryTaps = (visit, tasks, { random, today, label }) => {
   const after = minutes => addMinutes(start, minutes);
   const doneTasks = random.chance(0.05) ? tasks.slice(0, -1) : tasks;
   const hasBreak = visit.date < today && random.chance(0.2);
-  const scan = visit.assignment.siteId === label?.siteId && {
-    siteCode: label.code,
-  };
 
   return [
-    startTap(visit, start, scan),
+    startTap(visit, start, { siteCode: getScannedCode(visit) }),
     visit.date === today &&
       tap(visit, after(20), { doneTasks: tasks.slice(0, 1) }),
     hasBreak && tap(visit, after(50), { status: 'paused' }),
