@@ -19,6 +19,13 @@ import { PanelFrameContext } from './Screen.js';
 // In a narrower window the panel lies over the end of the content instead.
 const MIN_SIDE_BY_SIDE_WIDTH = 1280;
 
+const PANEL_WIDTH = 390;
+
+const useIsOverlay = () => useWindowDimensions().width < MIN_SIDE_BY_SIDE_WIDTH;
+
+/** The width of the content that an open panel hides. */
+export const usePanelOverlap = () => (useIsOverlay() ? PANEL_WIDTH : 0);
+
 /** Takes the place of a Screen's Frame. */
 const PanelFrame = ({ title, action, footer, children }) => {
   const styles = useStyles();
@@ -26,7 +33,7 @@ const PanelFrame = ({ title, action, footer, children }) => {
   const navigation = useNavigation();
   const headingRef = useRef(null);
   const { borrowFocus } = useServices();
-  const isOverlay = useWindowDimensions().width < MIN_SIDE_BY_SIDE_WIDTH;
+  const isOverlay = useIsOverlay();
 
   useEffect(() => borrowFocus?.(headingRef.current), [borrowFocus]);
 
@@ -106,7 +113,7 @@ export const SidePanel = ({
 
 const useStyles = makeStyles(({ colors }) => ({
   panel: {
-    width: 390,
+    width: PANEL_WIDTH,
     overflow: 'hidden',
     borderRadius: RADIUS.card,
     borderWidth: 1,

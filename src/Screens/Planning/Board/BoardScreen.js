@@ -94,7 +94,9 @@ export const BoardScreen = ({ route }) => {
                 onPlan={openForm}
               />
             )}
-            {editing.overlay}
+            <View style={[styles.overlay, { end: panel.overlap }]}>
+              {editing.overlay}
+            </View>
           </Column>
           {panel.element}
         </View>
@@ -106,4 +108,11 @@ export const BoardScreen = ({ route }) => {
 const styles = StyleSheet.create({
   page: { paddingHorizontal: 20, paddingVertical: 12 },
   panes: { flex: 1, flexDirection: 'row', gap: 12 },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    pointerEvents: 'box-none',
+  },
 });

@@ -1,7 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { findPlannedVisit } from '@tidyround/domain/planning/visits';
 import { useState } from 'react';
-import { SidePanel } from '../../../Controls/Screen/SidePanel.js';
+import {
+  SidePanel,
+  usePanelOverlap,
+} from '../../../Controls/Screen/SidePanel.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { AssignmentFormScreen } from '../AssignmentFormScreen.js';
 import { dateParam } from '../dateParam.js';
@@ -20,6 +23,7 @@ export const useBoardPanel = () => {
   const date = dateParam({ params: { date: on } });
   const visitId = useRecordSelector(selectVisitId, id, date);
   const [formParams, setFormParams] = useState(null);
+  const overlap = usePanelOverlap();
 
   const showVisit = params => {
     setFormParams(null);
@@ -48,5 +52,5 @@ export const useBoardPanel = () => {
       )
     : Boolean(id) &&
       renderPanel('Visit', VisitScreen, { id, date }, () => showVisit({}));
-  return { element, visitId, openScreen };
+  return { element, visitId, openScreen, overlap: element ? overlap : 0 };
 };

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
@@ -9,13 +9,17 @@ import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS, READABLE_WIDTH } from '../../../Themes/metrics.js';
 
+// In less width, the buttons go under the message.
+const MIN_SINGLE_ROW_WIDTH = 640;
+
 /** A bar that floats above the foot of the screen, with BarButtons as its children. */
 export const ActionBar = ({ message, warning, onClose, children }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isWide = useIsWide();
+  const [width, setWidth] = useState(Infinity);
+  const isSingleRow = useIsWide() && width >= MIN_SINGLE_ROW_WIDTH;
   const buttons = (
-    <Line wrap gap={0} style={!isWide && styles.phoneButtons}>
+    <Line wrap gap={0} style={!isSingleRow && styles.stackedButtons}>
       {children}
     </Line>
   );
@@ -26,8 +30,16 @@ export const ActionBar = ({ message, warning, onClose, children }) => {
   }, [message, warning]);
 
   return (
-    <View style={styles.anchor}>
-      <View style={[styles.bar, isWide ? styles.wideBar : styles.phoneBar]}>
+    <View
+      style={styles.anchor}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View
+        style={[
+          styles.bar,
+          isSingleRow ? styles.singleRowBar : styles.stackedBar,
+        ]}
+      >
         <Line gap={4}>
           <Column role="alert" gap={2} style={styles.texts}>
             <Text tone="card">{message}</Text>
@@ -40,7 +52,7 @@ export const ActionBar = ({ message, warning, onClose, children }) => {
               </Line>
             )}
           </Column>
-          {isWide && buttons}
+          {isSingleRow && buttons}
           {onClose && (
             <IconButton
               icon="close"
@@ -51,7 +63,7 @@ export const ActionBar = ({ message, warning, onClose, children }) => {
             />
           )}
         </Line>
-        {!isWide && buttons}
+        {!isSingleRow && buttons}
       </View>
     </View>
   );
@@ -77,13 +89,13 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.text,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
-  wideBar: { marginBottom: 16 },
-  phoneBar: { width: '100%', maxWidth: READABLE_WIDTH },
+  singleRowBar: { marginBottom: 16 },
+  stackedBar: { width: '100%', maxWidth: READABLE_WIDTH },
   texts: {
     flexGrow: 1,
     flexShrink: 1,
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  phoneButtons: { justifyContent: 'space-between' },
+  stackedButtons: { justifyContent: 'space-between' },
 }));
