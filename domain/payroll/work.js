@@ -41,6 +41,12 @@ const listReplacedVisits = (records, period) => {
   return [...visitsByKey.values()];
 };
 
+// A clock that was left paused has its final minutes once a lead accepts them.
+const isUnsettled = ({ needsReview, clock, flags }) =>
+  needsReview ||
+  clock === 'running' ||
+  (clock === 'paused' && !flags.includes('left_paused'));
+
 /**
  * Sorts what decides `month` into a Map from each of `userIds` to `{ userId, times,
  * unworkedEntries, unsettledEntries }`. The last are those that prevent a close.
@@ -75,9 +81,7 @@ export const groupWorkByUser = ({ visits, times, adjacentTimes }, context) => {
     entry => {
       const work = workByUser.get(entry.userId);
       if (entry.presence === null) work.unworkedEntries.push(entry);
-      if (entry.needsReview || ['running', 'paused'].includes(entry.clock)) {
-        work.unsettledEntries.push(entry);
-      }
+      if (isUnsettled(entry)) work.unsettledEntries.push(entry);
     },
   );
   return workByUser;

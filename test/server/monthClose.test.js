@@ -137,6 +137,23 @@ describe('closing', () => {
     });
   });
 
+  test('does not wait for a clock left paused once it is accepted', async ({
+    company,
+    round,
+  }) => {
+    const { agent, manager } = company;
+    const date = '2027-02-02';
+    const taps = tapsOnVisit(agent, round, date);
+    await taps.start('08:00');
+    await taps.pause('09:30', { updatedAt: at('09:30', date) });
+
+    await manager.edit('work-times', `${taps.id}_${agent.id}`, {
+      reviewed: true,
+    });
+
+    expect(await tryToClose(manager, FEBRUARY)).toEqual([201, undefined]);
+  });
+
   describe('during the month’s last night visit', () => {
     const planLastNight = async (server, company) => {
       const visit = await planTuesdays(server, company, {
