@@ -32,8 +32,12 @@ test('offline, a visit is moved by mouse, undone, then moved by keyboard with it
   await getVisit('Awa Diallo', 'Friday').dragTo(
     button(page, 'New assignment · Jo Okafor · Sunday 7 March'),
   );
-  await expect(getVisit('Jo Okafor', 'Sunday')).toBeVisible();
+  // At this width the visit's panel lies over the board, and must leave Undo in reach.
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await getVisit('Jo Okafor', 'Sunday').click();
+  await expect(button(page, 'Close')).toBeVisible();
   await button(page, 'Undo').click();
+  await button(page, 'Close').click();
 
   await getVisit('Awa Diallo', 'Friday').press('Shift+ArrowRight');
   await page.keyboard.press('ArrowDown');
