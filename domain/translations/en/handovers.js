@@ -50,6 +50,8 @@ export default {
     jobsToYou_other:
       '{{count}} open ad-hoc interventions come to you, unless someone else is on them.',
     nothing: 'This person has no work from this date.',
+    startsToday:
+      'Past visits stay as they are. The work changes hands from today.',
     leavingDate: 'Leaving date',
     noLeavingDate: 'None set',
     leavingHint:

@@ -51,6 +51,8 @@ export default {
     jobsToYou_other:
       '{{count}} servicios puntuales abiertos pasan a usted, salvo que tengan otro agente.',
     nothing: 'Esta persona no tiene trabajo a partir de esta fecha.',
+    startsToday:
+      'Las visitas pasadas no cambian. El trabajo se traspasa a partir de hoy.',
     leavingDate: 'Fecha de salida',
     noLeavingDate: 'Sin fecha',
     leavingHint:

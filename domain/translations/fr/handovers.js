@@ -53,6 +53,8 @@ export default {
     jobsToYou_other:
       '{{count}} interventions ponctuelles ouvertes vous reviennent, sauf si elles ont un autre agent.',
     nothing: 'Cette personne n’a pas de travail à partir de cette date.',
+    startsToday:
+      'Les passages passés ne changent pas. Le travail est transféré à partir d’aujourd’hui.',
     leavingDate: 'Date de départ',
     noLeavingDate: 'Aucune',
     leavingHint:

@@ -51,6 +51,8 @@ export default {
     jobsToYou_other:
       '{{count}} serviços pontuais em aberto ficam consigo, salvo se tiverem outro agente.',
     nothing: 'Esta pessoa não tem trabalho a partir desta data.',
+    startsToday:
+      'As visitas passadas não mudam. O trabalho é transferido a partir de hoje.',
     leavingDate: 'Data de saída',
     noLeavingDate: 'Sem data',
     leavingHint:

@@ -185,6 +185,9 @@ const Handover = ({ user }) => {
       {rows.length + jobCount === 0 && (
         <Note tone="good">{t('handovers.nothing')}</Note>
       )}
+      {Boolean(values.from) && values.from < today && (
+        <FormWarning text={t('handovers.startsToday')} />
+      )}
       {warnings.map(text => (
         <FormWarning key={text} text={text} />
       ))}
