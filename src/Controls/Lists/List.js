@@ -75,6 +75,7 @@ export const List = ({
       }
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
+      ListFooterComponentStyle={isTable && styles.tableFooter}
     />
   );
 };
@@ -86,4 +87,5 @@ const styles = StyleSheet.create({
   card: { paddingBottom: 10 },
   heading: { paddingTop: 4, paddingBottom: 8 },
   tableHeading: { paddingHorizontal: 16, paddingVertical: 10 },
+  tableFooter: { paddingTop: 10 },
 });

@@ -12,6 +12,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { useMe, useRecord } from '../../../Hooks/useRecords.js';
 import { TARGET } from '../../../Themes/metrics.js';
+import { VisitState } from '../../Planning/Controls/VisitState.js';
 import { Flags } from '../Controls/Flags.js';
 import { useClockWording } from '../wording.js';
 import { WorkedOfPlanned } from './TotalsItem.js';
@@ -71,9 +72,12 @@ export const EntryName = ({ entry }) => {
 export const EntryMarks = ({ entry }) => {
   const { t } = useTranslation();
   const status = getStatus(entry, t);
+  const intervention = useRecord('interventions', entry.interventionId);
+  const isCalledOff = !entry.presence && intervention?.outcome === 'cancelled';
   return (
     <>
       {status && <StatusChip {...status} />}
+      {isCalledOff && <VisitState state="cancelled" />}
       {(entry.needsReview || !entry.correction) && <Flags entry={entry} />}
       <SyncMark id={entry.id} />
     </>

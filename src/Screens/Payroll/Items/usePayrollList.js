@@ -7,6 +7,7 @@ import {
   getAmountLabel,
   listCategoryColumns,
 } from '@tidyround/domain/payroll/wording';
+import { sortBy } from '@tidyround/domain/text/sorting';
 import {
   formatMinutes,
   formatSignedMinutes,
@@ -27,10 +28,13 @@ const STATUS_COLUMN_WIDTH = 268;
 const renderMinutes = (minutes, t) =>
   minutes === 0 ? <Text tone="muted">–</Text> : formatMinutes(minutes, t);
 
-/** The change in worked time or, without one, the first category that changed. */
+/** The change in worked time or, without one, the first category that changed. Missed time, which is not paid, comes last. */
 const AdjustmentCell = ({ adjustments }) => {
   const { t } = useTranslation();
-  const [first] = listNonZeroAmounts(sumAmounts(adjustments));
+  const [first] = sortBy(
+    listNonZeroAmounts(sumAmounts(adjustments)),
+    ([name]) => name === 'missedMin',
+  );
   if (!first) return renderMinutes(0, t);
   const [name, minutes] = first;
   return (
