@@ -3,12 +3,12 @@ import { instant, requiredText } from '../records/fields.js';
 import { Refusal } from '../records/refusal.js';
 import {
   refuseUnlessScheduled,
-  tellAgent,
+  buildAgentNotice,
   buildOrganiserNotice,
 } from './appointments.js';
 import { canManageAppointment } from './permissions.js';
 
-const answering = {
+const AGENT_ANSWER = {
   method: 'PATCH',
   entity: 'appointments',
   skipsConflictCheck: true,
@@ -16,17 +16,17 @@ const answering = {
 };
 
 // An answer names the time that its author saw, which may have moved since.
-const requireScheduledAt = (appointment, seenAt) => {
+const requireScheduledAt = (appointment, expectedAt) => {
   refuseUnlessScheduled(appointment);
-  if (seenAt === appointment.at) return;
+  if (expectedAt === appointment.at) return;
   throw new Refusal('changed', {
     reason: 'appointment_moved',
     current: appointment,
   });
 };
 
-const recordAnswer = ({ records, record }, seenAt, notice, answer) => {
-  requireScheduledAt(record, seenAt);
+const recordAnswer = ({ records, record }, expectedAt, notice, answer) => {
+  requireScheduledAt(record, expectedAt);
   const isRepeat = Object.keys(answer).every(
     name => answer[name] === record[name],
   );
@@ -38,7 +38,7 @@ const recordAnswer = ({ records, record }, seenAt, notice, answer) => {
 };
 
 export const confirmAppointment = {
-  ...answering,
+  ...AGENT_ANSWER,
   name: 'confirmAppointment',
   supersedesRefused: true,
   schema: z.object({ confirmed: z.literal(true), confirmedFor: instant }),
@@ -50,7 +50,7 @@ export const confirmAppointment = {
 };
 
 export const askAnotherTime = {
-  ...answering,
+  ...AGENT_ANSWER,
   name: 'askAnotherTime',
   supersedesRefused: true,
   schema: z.object({ timeRequest: requiredText(500), insteadOf: instant }),
@@ -75,7 +75,7 @@ export const keepAppointmentTime = {
     return {
       save: { appointments: [{ ...record, timeRequest: null, timeReply }] },
       notices: [
-        tellAgent('timeKept', record),
+        buildAgentNotice('timeKept', record),
         buildOrganiserNotice('updatedByLead', record, records),
       ],
     };

@@ -2,6 +2,7 @@ import { getCurrentLeadIds } from '../people/roles.js';
 import { Refusal } from '../records/refusal.js';
 import { sortBy } from '../text/sorting.js';
 import { addMinutes } from '../time/dates.js';
+import { dateAt, timeAt } from '../time/zone.js';
 
 export const hasOpenFollowUp = ({ followUpDue, followUpDone }) =>
   followUpDue !== null && !followUpDone;
@@ -21,6 +22,18 @@ export const appointments = {
 };
 
 export const endOf = ({ at, durationMin }) => addMinutes(at, durationMin);
+
+/** The `{ date, start, end, endsNextDay }` of `appointment`, on the wall clock of `timeZone`. */
+export const getAppointmentSlot = (appointment, timeZone) => {
+  const date = dateAt(appointment.at, timeZone);
+  const endsAt = endOf(appointment);
+  return {
+    date,
+    start: timeAt(appointment.at, timeZone),
+    end: timeAt(endsAt, timeZone),
+    endsNextDay: dateAt(endsAt, timeZone) > date,
+  };
+};
 
 /** Its status, with 'scheduled' told apart by the agent's answer. */
 export const stateOf = ({ status, confirmed, timeRequest }) => {
@@ -44,7 +57,7 @@ export const buildAppointmentNotice = (to, name, { id, agentId, at }) => ({
   target: ['appointments', id],
 });
 
-export const tellAgent = (name, appointment) =>
+export const buildAgentNotice = (name, appointment) =>
   buildAppointmentNotice([appointment.agentId], name, appointment);
 
 /** Once the organiser no longer leads the agent, whoever does is told instead. */

@@ -1,4 +1,4 @@
-import { tellAgent, buildOrganiserNotice } from './appointments.js';
+import { buildAgentNotice, buildOrganiserNotice } from './appointments.js';
 
 /** A change to one of these needs a new confirmation. */
 export const SLOT_FIELDS = ['at', 'durationMin', 'place'];
@@ -30,7 +30,7 @@ export const saveChange = (appointment, { records, record }) => {
   const name = getNoticeName(record, appointment);
   const notices = name
     ? [
-        tellAgent(name, appointment),
+        buildAgentNotice(name, appointment),
         buildOrganiserNotice(ORGANISER_NOTICES[name], appointment, records),
       ]
     : [];

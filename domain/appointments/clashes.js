@@ -1,7 +1,6 @@
 import { getClosedState } from '../planning/closedDays.js';
 import { findOverlaps } from '../planning/overlaps.js';
-import { dateAt, timeAt } from '../time/zone.js';
-import { endOf } from './appointments.js';
+import { endOf, getAppointmentSlot } from './appointments.js';
 
 const findScheduledDuring = (records, match, { startsAt, endsAt }) =>
   records
@@ -27,13 +26,9 @@ export const findOrganiserClashes = (records, appointment) => {
 export const findClashes = (appointment, { records, timeZone }) => {
   const { id, agentId, at } = appointment;
   const endsAt = endOf(appointment);
-  const date = dateAt(at, timeZone);
   const overlaps = findOverlaps(records.all('assignments'), {
     agentIds: [agentId],
-    date,
-    start: timeAt(at, timeZone),
-    end: timeAt(endsAt, timeZone),
-    endsNextDay: dateAt(endsAt, timeZone) > date,
+    ...getAppointmentSlot(appointment, timeZone),
   });
   return {
     visits: overlaps

@@ -18,7 +18,7 @@ const buildNotices = (before, after) =>
 /** Gives a new organiser to the open appointments of `userIds` whose own no longer leads the agent. */
 export const reassignAppointments = (userIds, context) => {
   const { records } = context;
-  const lapsed = findByAny(
+  const staleAppointments = findByAny(
     records,
     'appointments',
     ['agentId', 'organiserId'],
@@ -29,14 +29,14 @@ export const reassignAppointments = (userIds, context) => {
       ({ organiserId, agentId }) =>
         !isActiveLeadOf(records, organiserId, agentId),
     );
-  const reassigned = lapsed.map(appointment => ({
+  const reassigned = staleAppointments.map(appointment => ({
     ...appointment,
     organiserId: chooseOrganiserId(appointment, context),
   }));
   return {
     records: reassigned,
     notices: reassigned.flatMap((after, index) =>
-      buildNotices(lapsed[index], after),
+      buildNotices(staleAppointments[index], after),
     ),
   };
 };

@@ -14,7 +14,7 @@ import { refuseFields } from '../records/refusal.js';
 import {
   appointments,
   refuseUnlessScheduled,
-  tellAgent,
+  buildAgentNotice,
 } from './appointments.js';
 import { SLOT_FIELDS, hasChanged, saveChange } from './changeNotices.js';
 import { resultFields, withResults } from './followUp.js';
@@ -76,7 +76,7 @@ export const createAppointment = {
     };
     return {
       save: { appointments: [appointment] },
-      notices: [tellAgent('new', appointment)],
+      notices: [buildAgentNotice('new', appointment)],
     };
   },
 };

@@ -1,13 +1,12 @@
+import { groupBy } from '../records/groupBy.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { commands, getEntity } from './registry.js';
 
 const PATH = /^\/([a-z-]+)(?:\/([0-9a-z_-]{1,100}))?\/?$/;
 
-const commandsByRoute = new Map();
-for (const command of commands) {
-  const route = `${command.method} ${command.entity}`;
-  commandsByRoute.set(route, [...(commandsByRoute.get(route) ?? []), command]);
-}
+const commandsByRoute = groupBy(commands, ({ method, entity }) => [
+  `${method} ${entity}`,
+]);
 
 /** Splits `/reports/<id>` into its entity and id. */
 export const parsePath = path => {

@@ -13,21 +13,23 @@ const buildMargin = (siteId, contracts, dates, getWorkedMin) => {
   if (days.length === 0) return null;
 
   // Each figure is rounded once, after its days are added up.
-  const sum = getValue => days.reduce((total, day) => total + getValue(day), 0);
-  const prorate = getValue =>
-    Math.round(sum(({ terms }) => getValue(terms)) / dates.length);
+  const sumOverDays = getValue =>
+    days.reduce((total, day) => total + getValue(day), 0);
+  const getProratedTotal = getValue =>
+    Math.round(sumOverDays(({ terms }) => getValue(terms)) / dates.length);
 
-  const priceCents = prorate(terms => terms.monthlyPriceCents);
+  const priceCents = getProratedTotal(terms => terms.monthlyPriceCents);
   const costCents = Math.round(
-    sum(({ terms, workedMin }) => workedMin * terms.hourlyCostCents) / 60,
+    sumOverDays(({ terms, workedMin }) => workedMin * terms.hourlyCostCents) /
+      60,
   );
-  const soldCostCents = prorate(
+  const soldCostCents = getProratedTotal(
     terms => (terms.soldMinPerMonth * terms.hourlyCostCents) / 60,
   );
   return {
     siteId,
-    soldMin: prorate(terms => terms.soldMinPerMonth),
-    workedMin: sum(({ workedMin }) => workedMin),
+    soldMin: getProratedTotal(terms => terms.soldMinPerMonth),
+    workedMin: sumOverDays(({ workedMin }) => workedMin),
     priceCents,
     costCents,
     marginCents: priceCents - costCents,

@@ -50,26 +50,30 @@ const blankAppointment = appointment => ({
  * account and, in `replaceErasedMentions`, replaces the name wherever it was typed.
  */
 export const erasureOf = (user, context) => {
-  const theirs = (entity, field) =>
+  const findUserRecords = (entity, field) =>
     context.records.where(entity, { [field]: user.id });
 
   const save = {
     users: [formerEmployee(user, context)],
     // A complaint belongs to the client, whoever logged it.
-    requests: theirs('requests', 'authorId')
+    requests: findUserRecords('requests', 'authorId')
       .filter(request => !isComplaint(request))
       .map(request => blankRequest(request, context)),
-    appointments: theirs('appointments', 'agentId').map(blankAppointment),
+    appointments: findUserRecords('appointments', 'agentId').map(
+      blankAppointment,
+    ),
     teams: detachFromTeams(context.records, user),
   };
   return {
     ...addReassignments(save, [user.id], context),
     remove: {
       preferences: [user.id],
-      unavailabilities: theirs('unavailabilities', 'userId').map(
+      unavailabilities: findUserRecords('unavailabilities', 'userId').map(
         ({ id }) => id,
       ),
-      notifications: theirs('notifications', 'userId').map(({ id }) => id),
+      notifications: findUserRecords('notifications', 'userId').map(
+        ({ id }) => id,
+      ),
     },
   };
 };

@@ -5,6 +5,7 @@ import { getAssignmentTime } from '../planning/history.js';
 import { visitTimes } from '../planning/visits.js';
 import { groupBy } from '../records/groupBy.js';
 import { findAbsence } from '../requests/absences.js';
+import { compareValues } from '../text/sorting.js';
 import { findPeriod } from './people.js';
 import { NO_TIME } from './times.js';
 
@@ -168,8 +169,6 @@ export const createEntryEmitter = (scope, onEntry) => {
 export const forEachEntry = (work, scope, onEntry) =>
   createEntryEmitter(scope, onEntry)(work);
 
-const compare = (a, b) => (a < b ? -1 : Number(a > b));
-
 const getStart = entry => entry.plannedStart ?? entry.startedAt ?? '';
 
 /** Sorts `entries` in place: those that need review first, then by date and start. */
@@ -177,8 +176,8 @@ export const sortEntries = entries =>
   entries.sort(
     (a, b) =>
       b.needsReview - a.needsReview ||
-      compare(a.date, b.date) ||
-      compare(getStart(a), getStart(b)),
+      compareValues(a.date, b.date) ||
+      compareValues(getStart(a), getStart(b)),
   );
 
 /** Returns the entries of `forEachEntry`, sorted. */

@@ -1,3 +1,4 @@
+import { groupBy } from '../records/groupBy.js';
 import { fold } from '../text/search.js';
 import { sortBy } from '../text/sorting.js';
 import { mondayOf } from '../time/dates.js';
@@ -45,12 +46,7 @@ const GROUPINGS = {
 /** Totals by 'people', 'sites' or 'weeks', in order, each with its `id`, `name` and `teamIds`. */
 export const listTotals = (records, entries, grouping) => {
   const { getKey, getName } = GROUPINGS[grouping];
-  const groups = new Map();
-  for (const entry of entries) {
-    const key = getKey(entry);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(entry);
-  }
+  const groups = groupBy(entries, entry => [getKey(entry)]);
   const totals = [...groups].map(([id, group]) => ({
     id,
     name: getName(id, records) ?? '',

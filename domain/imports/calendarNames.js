@@ -1,13 +1,13 @@
 import moment from 'moment';
 import { LANGUAGES } from '../translations/languages.js';
-import { bare } from './vocabulary.js';
+import { toKeyword } from './vocabulary.js';
 
 import '../translations/formats.js';
 
 /** Gives a name's number, from any start of it that has one meaning in all our languages. */
 const numbering = namesIn => {
   const lists = LANGUAGES.map(language =>
-    namesIn(moment.localeData(language)).map(bare),
+    namesIn(moment.localeData(language)).map(toKeyword),
   );
   return word => {
     const numbers = lists.flatMap(names =>

@@ -1,7 +1,7 @@
 import { createCatalogueItem, editCatalogueItem } from '../orders/catalogue.js';
 import { createAgreement, lookupBy, onlyMatch } from './matching.js';
 
-const start = ({ records, create, update }) => {
+const createRowSaver = ({ records, create, update }) => {
   const items = lookupBy(records.all('catalogue-items'), 'name');
   const agree = createAgreement();
 
@@ -15,8 +15,8 @@ const start = ({ records, create, update }) => {
 };
 
 export const catalogue = {
-  reads: ['catalogue-items'],
-  makes: ['catalogue-items'],
+  readEntities: ['catalogue-items'],
+  mainEntities: ['catalogue-items'],
   columnOfField: { 'catalogue-items.name': 'item' },
-  start,
+  createRowSaver,
 };

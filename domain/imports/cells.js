@@ -91,7 +91,7 @@ const readCell = (column, text, dateOrder) => {
  * Gives `readRow(row)`, which gives a row's `values`, and its `problems` by column.
  * `dateOrder` is the user's answer, for a file whose dates do not settle it.
  */
-export const rowReaderFor = (kind, rows, dateOrder) => {
+export const createRowReader = (kind, rows, dateOrder) => {
   const dates = rows.flatMap(({ texts }) =>
     DATE_COLUMNS.flatMap(column => texts[column] ?? []),
   );

@@ -13,7 +13,7 @@ export const TERM_FIELDS = {
 };
 
 export const saveContractHours = (
-  { records, create, annotate, applyFrom },
+  { records, create, annotateRow, applyFrom },
   userId,
   weeklyMin,
 ) => {
@@ -23,13 +23,13 @@ export const saveContractHours = (
     applyFrom,
   );
   if (current?.weeklyMin === weeklyMin) return;
-  if (current) annotate({ replaces: { contractHours: current.weeklyMin } });
+  if (current) annotateRow({ replaces: { contractHours: current.weeklyMin } });
   const from = current ? applyFrom : mondayOf(applyFrom);
   create(createWorkContract, { userId, from, weeklyMin });
 };
 
 export const saveSiteTerms = (
-  { records, create, annotate, applyFrom },
+  { records, create, annotateRow, applyFrom },
   siteId,
   row,
 ) => {
@@ -41,7 +41,7 @@ export const saveSiteTerms = (
   );
   if (changedTerms.length === 0) return;
   for (const [column, field] of changedTerms) {
-    if (latest) annotate({ replaces: { [column]: latest[field] } });
+    if (latest) annotateRow({ replaces: { [column]: latest[field] } });
   }
   create(createSiteContract, {
     siteId,

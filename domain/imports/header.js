@@ -1,6 +1,6 @@
 import { memoize } from '../time/memoize.js';
 import { IMPORT_KINDS, listFields } from './kinds.js';
-import { bare, spellingsOf } from './vocabulary.js';
+import { toKeyword, spellingsOf } from './vocabulary.js';
 
 // A sheet is `{ name?, rows, hiddenColumns? }`, and a row is `{ line, cells, isHidden? }`.
 
@@ -42,8 +42,8 @@ const matchHeadings = ({ cells }, { hiddenColumns }, headings) =>
   cells.flatMap((cell, index) => {
     if (!cell || cell.length > MAX_HEADING_LENGTH) return [];
     const match =
-      headings.get(bare(cell)) ??
-      headings.get(bare(cell.replace(/[([].*/s, '')));
+      headings.get(toKeyword(cell)) ??
+      headings.get(toKeyword(cell.replace(/[([].*/s, '')));
     return match && !hiddenColumns?.includes(index) ? { ...match, index } : [];
   });
 
@@ -96,7 +96,7 @@ const filterByValues = (header, field, matches) => {
     return matches.filter(
       match =>
         textMatches.includes(match) ||
-        !SURFACE_HEADING.test(bare(header.row.cells[match.index])),
+        !SURFACE_HEADING.test(toKeyword(header.row.cells[match.index])),
     );
   }
   return NAME_FIELDS.includes(field) && textMatches.length > 0

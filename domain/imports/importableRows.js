@@ -16,12 +16,12 @@ const formatHours = minutes =>
 
 const formatCents = cents => (cents / 100).toFixed(2);
 
-const isMember = ({ active, role }) => active && role !== null;
+const isCurrentMember = ({ active, role }) => active && role !== null;
 
 /** A login is unique on a server, so it is given only where nothing else tells namesakes apart. */
 const createLoginSelector = records => {
   const namesakes = lookupBy(
-    records.all('users').filter(isMember),
+    records.all('users').filter(isCurrentMember),
     'displayName',
     personKey,
   );
@@ -37,7 +37,7 @@ const listPeopleRows = ({ records, today, t }) => {
       : [records.get('teams', teamId)];
 
   return sortBy(
-    records.all('users').filter(isMember),
+    records.all('users').filter(isCurrentMember),
     user => user.displayName,
   ).map(user => {
     const contract = findLatestStarted(
@@ -126,7 +126,7 @@ const listPlanningRows = ({ records, today, t }) => {
         sector: part.sectorId === part.siteId ? null : values.sector,
         agents: part.agentIds
           .map(id => records.get('users', id))
-          .filter(isMember)
+          .filter(isCurrentMember)
           .map(
             user => user.staffNumber ?? selectLogin(user) ?? user.displayName,
           )

@@ -54,15 +54,15 @@ export const getChangedFields = (record, fields) =>
 
 /** Gives `agree(id, values)`, which refuses what contradicts an earlier row on that record. */
 export const createAgreement = (code = 'contradicts') => {
-  const said = new Map();
+  const valuesById = new Map();
   return (id, values) => {
-    const earlier = said.get(id) ?? {};
-    const news = getChangedFields(earlier, values);
+    const earlier = valuesById.get(id) ?? {};
+    const changes = getChangedFields(earlier, values);
     refuseFields(
       Object.fromEntries(
-        Object.keys(news).map(column => [column, column in earlier && code]),
+        Object.keys(changes).map(column => [column, column in earlier && code]),
       ),
     );
-    said.set(id, { ...earlier, ...news });
+    valuesById.set(id, { ...earlier, ...changes });
   };
 };

@@ -6,12 +6,12 @@ import { saveContractHours } from './contracts.js';
 import { createDirectory, personKey, unpadded } from './directory.js';
 import { createAgreement, lookupBy, nameKey, onlyMatch } from './matching.js';
 
-const loginsIn = rows =>
+const listLogins = rows =>
   rows.flatMap(({ values }) => values.login?.toLowerCase() ?? []);
 
 /** The logins that these rows may ask for, before any number is added. */
-export const loginStems = rows => [
-  ...loginsIn(rows),
+export const listLoginStems = rows => [
+  ...listLogins(rows),
   ...rows.flatMap(({ values }) =>
     values.name ? suggestLogin(values.name, values.staffNumber) : [],
   ),
@@ -44,9 +44,9 @@ const createRegister = () => {
 const unlessSame = (keyOf, stored, given) =>
   stored && given && keyOf(stored) === keyOf(given) ? undefined : given;
 
-const start = context => {
+const createRowSaver = context => {
   const { records, rows, takenLogins, erasedNames } = context;
-  const { create, update, annotate, skip } = context;
+  const { create, update, annotateRow, skipRow } = context;
   const rowsByEmail = lookupBy(
     rows.map(({ values }) => values),
     'email',
@@ -56,7 +56,7 @@ const start = context => {
   const isRepeat = createRegister();
   const agreeOnSupervisor = createAgreement('two_supervisors');
   const nextLogin = createLoginMaker(
-    new Set([...takenLogins, ...loginsIn(rows)]),
+    new Set([...takenLogins, ...listLogins(rows)]),
   );
 
   const teamNamed = name => {
@@ -74,48 +74,63 @@ const start = context => {
 
   return (row, { isIncluded }) => {
     const isEmailShared = rowsByEmail.find(row.email).length > 1;
-    const known = directory.described(
+    const storedUser = directory.described(
       isEmailShared ? { ...row, email: undefined } : row,
     );
-    const isErased = known ? known.erasedAt : erasedNames.has(row.name);
-    if (isErased && !isIncluded) return skip('erased');
-    refuseFields({ staffNumber: known?.erasedAt && 'erased' });
-    if (isRepeat(row, known)) return;
+    const isErased = storedUser
+      ? storedUser.erasedAt
+      : erasedNames.has(row.name);
+    if (isErased && !isIncluded) return skipRow('erased');
+    refuseFields({ staffNumber: storedUser?.erasedAt && 'erased' });
+    if (isRepeat(row, storedUser)) return;
     const login = row.login?.toLowerCase();
     refuseFields({
-      login: login !== known?.login && takenLogins.has(login) && 'taken',
+      login: login !== storedUser?.login && takenLogins.has(login) && 'taken',
     });
 
-    const leadsTeams = row.team && (row.role ?? known?.role) === 'supervisor';
+    const leadsTeams =
+      row.team && (row.role ?? storedUser?.role) === 'supervisor';
     const team = row.team && !leadsTeams ? teamNamed(row.team) : undefined;
     const fields = {
-      displayName: unlessSame(personKey, known?.displayName, row.name),
-      staffNumber: unlessSame(unpadded, known?.staffNumber, row.staffNumber),
-      login: known ? login : (login ?? nextLogin(row.name, row.staffNumber)),
-      role: known ? row.role : (row.role ?? 'agent'),
+      displayName: unlessSame(personKey, storedUser?.displayName, row.name),
+      staffNumber: unlessSame(
+        unpadded,
+        storedUser?.staffNumber,
+        row.staffNumber,
+      ),
+      login: storedUser
+        ? login
+        : (login ?? nextLogin(row.name, row.staffNumber)),
+      role: storedUser ? row.role : (row.role ?? 'agent'),
       teamId: team?.id,
       phone: row.phone,
       email: row.email,
       locale: row.language,
     };
-    const user = known
-      ? update(editUser, known, fields)
+    const user = storedUser
+      ? update(editUser, storedUser, fields)
       : create(inviteUser, fields);
     saveContractHours(context, user.id, row.contractHours);
-    if (known?.active && known.mustChangePassword)
-      annotate({ invitedId: known.id });
+    if (storedUser?.active && storedUser.mustChangePassword)
+      annotateRow({ invitedId: storedUser.id });
     if (leadsTeams) assignTeams(user, row.team);
   };
 };
 
 export const people = {
-  reads: ['users', 'teams', 'appointments', 'requests', 'work-contracts'],
-  makes: ['users'],
+  readEntities: [
+    'users',
+    'teams',
+    'appointments',
+    'requests',
+    'work-contracts',
+  ],
+  mainEntities: ['users'],
   columnOfField: {
     'users.displayName': 'name',
     'users.teamId': 'team',
     'work-contracts.weeklyMin': 'contractHours',
     'teams.name': 'team',
   },
-  start,
+  createRowSaver,
 };

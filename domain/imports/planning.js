@@ -10,16 +10,16 @@ import { createPlaces } from './places.js';
 import { compareWithSeries, getReplacedValues } from './planChanges.js';
 import { createSeriesIndex } from './seriesIndex.js';
 
-// Tried in turn, because "Diallo, Awa" and "Ortega y Gasset" are one person each.
+// Tried in order, because "Diallo, Awa" and "Ortega y Gasset" are one person each.
 const SEPARATORS = [/[\n;؛|]/, /[/+&]/, /[,،]/, / (?:and|et|y|e) /i];
 
-const crewIn = (text, directory, [separator, ...finer] = SEPARATORS) => {
+const parseCrew = (text, directory, [separator, ...finer] = SEPARATORS) => {
   const user = onlyMatch(directory.called(text.trim()), 'agents');
   if (user || !separator) return [user?.id];
   return text
     .split(separator)
     .filter(part => part.trim())
-    .flatMap(part => crewIn(part, directory, finer));
+    .flatMap(part => parseCrew(part, directory, finer));
 };
 
 const readMonthlyRepeat = ({
@@ -48,7 +48,7 @@ const readMonthlyRepeat = ({
 const readInput = (row, { directory, places }) => {
   const site = places.siteNamed(row.site);
   const sector = site && places.sectorNamed(site, row.sector);
-  const crew = row.agents ? crewIn(row.agents, directory) : [];
+  const crew = row.agents ? parseCrew(row.agents, directory) : [];
   refuseFields({
     site: !site && 'unknown_site',
     sector: site && !sector && 'unknown_sector',
@@ -73,8 +73,9 @@ const readInput = (row, { directory, places }) => {
   };
 };
 
-const start = context => {
-  const { records, applyFrom, newId, create, write, annotate, skip } = context;
+const createRowSaver = context => {
+  const { records, applyFrom, newId, create, write, annotateRow, skipRow } =
+    context;
   const directory = createDirectory(records.all('users'));
   const places = createPlaces(records);
   const seriesIndex = createSeriesIndex(records);
@@ -105,12 +106,12 @@ const start = context => {
   const applyChanges = (input, match, isIncluded) => {
     const { current, scope, changes } = match;
     describedIds.add(current.seriesId);
-    annotate({ replaces: getReplacedValues(records, match) });
-    if (match.isOutdated && !isIncluded) return skip('outdated');
-    if (match.hasOtherAgents && !isIncluded) return skip('other_agents');
+    annotateRow({ replaces: getReplacedValues(records, match) });
+    if (match.isOutdated && !isIncluded) return skipRow('outdated');
+    if (match.hasOtherAgents && !isIncluded) return skipRow('other_agents');
     if (!match.isOpen) {
       const from = isRepeating(current) ? applyFrom : addDays(current.date, 1);
-      if (!isRepeating(input) || !addVisits(input, from)) skip('locked');
+      if (!isRepeating(input) || !addVisits(input, from)) skipRow('locked');
       return;
     }
     write(editAssignment, current.id, { ...scope, ...changes, newId: newId() });
@@ -145,14 +146,14 @@ const start = context => {
       return followsEdit ? addVisits(input, applyFrom) : addSeries(input);
     }
     const open = candidates.filter(match => match.isOpen);
-    if (open.length > 1) return skip('several_series');
+    if (open.length > 1) return skipRow('several_series');
     return applyChanges(input, open[0] ?? candidates[0], isIncluded);
   };
 };
 
 export const planning = {
-  reads: ['users', 'sites', 'sectors'],
-  makes: ['assignments'],
+  readEntities: ['users', 'sites', 'sectors'],
+  mainEntities: ['assignments'],
   columnOfField: {
     'assignments.agentIds': 'agents',
     'assignments.weekdays': 'days',
@@ -161,5 +162,5 @@ export const planning = {
     'assignments.monthlyRepeat': 'everyMonths',
     'assignments.monthlyRepeat.everyMonths': 'everyMonths',
   },
-  start,
+  createRowSaver,
 };

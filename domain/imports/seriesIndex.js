@@ -12,7 +12,7 @@ const sharesAgent = ({ agentIds }, part) =>
 const wasNeverStaffed = ({ agentIds, formerAgentIds }) =>
   agentIds.length + formerAgentIds.length === 0;
 
-const overlaps = (plan, version) =>
+const isOverlapping = (plan, version) =>
   plan.sectorId === version.sectorId &&
   findOverlappingVisit(plan, { ...version, skippedDates: [] });
 
@@ -65,9 +65,11 @@ export const createSeriesIndex = records => {
     const matches =
       [
         ownParts.filter(part =>
-          listVersions(part).some(version => overlaps(plan, version)),
+          listVersions(part).some(version => isOverlapping(plan, version)),
         ),
-        parts.filter(part => wasNeverStaffed(part) && overlaps(plan, part)),
+        parts.filter(
+          part => wasNeverStaffed(part) && isOverlapping(plan, part),
+        ),
       ].find(found => found.length > 0) ?? [];
     return [...new Map(matches.map(part => [part.seriesId, part])).values()];
   };

@@ -8,7 +8,7 @@ import { TERM_FIELDS, saveSiteTerms } from './contracts.js';
 import { createAgreement } from './matching.js';
 import { createPlaces } from './places.js';
 
-const tasksIn = text => [
+const parseTasks = text => [
   ...new Set(
     text
       .split(/[\n;؛|]/)
@@ -17,7 +17,7 @@ const tasksIn = text => [
   ),
 ];
 
-const start = context => {
+const createRowSaver = context => {
   const { records, create, update } = context;
   const places = createPlaces(records);
   const agree = createAgreement();
@@ -32,7 +32,7 @@ const start = context => {
   };
 
   const saveSector = (site, { sector: name, tasks: text }) => {
-    const tasks = text && tasksIn(text);
+    const tasks = text && parseTasks(text);
     if (!places.sectorNamed(site, name)) {
       places.addSector(create(createSector, { siteId: site.id, name, tasks }));
     }
@@ -58,8 +58,8 @@ const start = context => {
 };
 
 export const sites = {
-  reads: ['sites', 'sectors', 'site-instructions', 'site-contracts'],
-  makes: ['sites', 'sectors'],
+  readEntities: ['sites', 'sectors', 'site-instructions', 'site-contracts'],
+  mainEntities: ['sites', 'sectors'],
   columnOfField: {
     'sites.name': 'site',
     'sites.addressText': 'address',
@@ -73,5 +73,5 @@ export const sites = {
       ]),
     ),
   },
-  start,
+  createRowSaver,
 };

@@ -84,13 +84,15 @@ const listColumns = header => {
     (max, { cells }) => Math.max(max, cells.length),
     0,
   );
-  const shorten = cell => tidy(cell).slice(0, MAX_SAMPLE_LENGTH);
+  const truncateCell = cell => tidy(cell).slice(0, MAX_SAMPLE_LENGTH);
   return Array.from(
     { length: Math.min(width, MAX_COLUMN_COUNT) },
     (_, index) => ({
       index,
-      heading: shorten(row.cells[index]),
-      samples: sampleColumn(header, index).slice(0, SAMPLE_COUNT).map(shorten),
+      heading: truncateCell(row.cells[index]),
+      samples: sampleColumn(header, index)
+        .slice(0, SAMPLE_COUNT)
+        .map(truncateCell),
     }),
   ).filter(({ heading, samples }) => hasText(heading) || samples.length > 0);
 };

@@ -3,7 +3,7 @@ import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
 
 /** A heading or keyword, however it was cased, accented, spaced or punctuated. */
-export const bare = text =>
+export const toKeyword = text =>
   fold(text.replaceAll('º', '').normalize('NFKC')).replace(
     /[^a-z0-9\p{Script=Arabic}]/gu,
     '',
@@ -12,7 +12,7 @@ export const bare = text =>
 /** The spellings that the strings of all languages list under this key, the usual ones first. */
 export const spellingsOf = key => {
   const lists = LANGUAGES.map(language =>
-    translatorFor(language)(key).split(',').map(bare),
+    translatorFor(language)(key).split(',').map(toKeyword),
   );
   return [...new Set([...lists.map(([usual]) => usual), ...lists.flat()])];
 };
@@ -24,7 +24,7 @@ export const dictionaryOf = pairs => {
       spellingsOf(key).map(spelling => [spelling, meaning]),
     ),
   );
-  return text => meanings.get(bare(text));
+  return text => meanings.get(toKeyword(text));
 };
 
 /** A column's heading in the template and on screen. */

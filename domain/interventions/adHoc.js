@@ -1,4 +1,7 @@
-import { isLead, reaches } from '../people/roles.js';
+import isEqual from 'fast-deep-equal';
+import { requireTeamMembers } from '../people/ledAgent.js';
+import { isLead } from '../people/roles.js';
+import { getFormerAgentIds } from '../planning/visits.js';
 import {
   date,
   requiredText,
@@ -7,14 +10,14 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
-import { mergeSet } from '../records/mergeEdit.js';
-import { Refusal, refuseFields } from '../records/refusal.js';
+import { listSetChanges } from '../records/mergeEdit.js';
+import { refuseFields } from '../records/refusal.js';
 import { resetReportSharing, resetSharingOnEdit } from '../sharing/content.js';
 import { placeProblems } from '../sites/sectors.js';
 import { dateAt } from '../time/zone.js';
 import {
   isClosed,
-  newIntervention,
+  buildIntervention,
   noticeAbout,
   ruledOut,
 } from './interventions.js';
@@ -32,25 +35,14 @@ const fields = {
 
 const FIXED_ONCE_STARTED = ['siteId', 'sectorId', 'date'];
 
-const ANNOUNCED_FIELDS = [...FIXED_ONCE_STARTED, 'description'];
+const NOTIFIED_FIELDS = [...FIXED_ONCE_STARTED, 'description'];
 
-const without = (ids, others) => ids.filter(id => !others.includes(id));
+const excludeIds = (ids, others) => ids.filter(id => !others.includes(id));
 
 const getUnknownUserProblem = (records, userIds) =>
   userIds.map(id => records.get('users', id)).includes(undefined) && 'unknown';
 
-/** Refuses `userIds` that the actor does not reach. Validation reports unknown ones. */
-const requireTeamMembers = ({ records, actor }, userIds) => {
-  const strangerIds = userIds.filter(
-    id => !reaches(records, actor, id) && records.get('users', id),
-  );
-  if (strangerIds.length > 0) {
-    throw new Refusal('forbidden', { fields: { agentIds: 'not_in_team' } });
-  }
-  return true;
-};
-
-const saved = (
+const buildAdHocEffects = (
   intervention,
   { added, removed = [], affected = [], reports = [] },
 ) => ({
@@ -94,14 +86,16 @@ export const createAdHoc = {
       agentIds: getUnknownUserProblem(records, input.agentIds),
     });
 
-    const intervention = newIntervention(records, {
+    const intervention = buildIntervention(records, {
       ...input,
       adHoc: true,
       agentIds,
       date: input.date ?? dateAt(time, timeZone),
       createdBy: actor.id,
     });
-    const { save, notices } = saved(intervention, { added: agentIds });
+    const { save, notices } = buildAdHocEffects(intervention, {
+      added: agentIds,
+    });
     const advance = advanceReworkedRequest(context);
     return {
       save: { ...save, requests: advance.requests },
@@ -120,20 +114,15 @@ const isSelfAssigned = ({ createdBy, agentIds }, actor) =>
   [createdBy, ...agentIds].every(userId => userId === actor.id);
 
 /** Returns the ids that an edit adds to or removes from the crew, once it is merged. */
-const listCrewChanges = ({ record, input, base }) => {
-  if (!input.agentIds) return [];
-  const agentIds = Array.isArray(base?.agentIds)
-    ? mergeSet(record.agentIds, base.agentIds, input.agentIds)
-    : input.agentIds;
-  return [
-    ...without(agentIds, record.agentIds),
-    ...without(record.agentIds, agentIds),
-  ];
-};
+const listCrewChanges = ({ record, input, base }) =>
+  input.agentIds
+    ? listSetChanges(record.agentIds, base?.agentIds, input.agentIds)
+    : [];
 
 const canEdit = context => {
   const { actor, record, input } = context;
-  if (Object.keys(input).join() === 'description') {
+  const isDescriptionEdit = isEqual(Object.keys(input), ['description']);
+  if (isDescriptionEdit) {
     return !record.adHoc || isLead(actor) || record.createdBy === actor.id;
   }
   // Moving work that a lead assigned would give its crew another site's instructions.
@@ -160,8 +149,8 @@ export const editIntervention = {
       { ...record, ...input },
       actor,
     );
-    const added = without(edited.agentIds, record.agentIds);
-    const removed = without(record.agentIds, edited.agentIds);
+    const added = excludeIds(edited.agentIds, record.agentIds);
+    const removed = excludeIds(record.agentIds, edited.agentIds);
     refuseFixedFields(record, edited);
     refuseFields({
       ...placeProblems(records, edited),
@@ -170,19 +159,16 @@ export const editIntervention = {
         getUnknownUserProblem(records, added),
     });
 
-    const formerAgentIds = [
-      ...without(record.formerAgentIds, added),
-      ...removed,
-    ];
+    const formerAgentIds = getFormerAgentIds([record], edited.agentIds);
     const newTasks = edited.sectorId !== record.sectorId && {
       tasks: records.get('sectors', edited.sectorId).tasks,
       doneTasks: [],
     };
-    const hasChanged = ANNOUNCED_FIELDS.some(
+    const hasChanged = NOTIFIED_FIELDS.some(
       name => edited[name] !== record[name],
     );
-    const affected = hasChanged ? without(edited.agentIds, added) : [];
-    return saved(
+    const affected = hasChanged ? excludeIds(edited.agentIds, added) : [];
+    return buildAdHocEffects(
       { ...edited, ...newTasks, formerAgentIds },
       {
         added,

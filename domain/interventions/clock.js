@@ -1,4 +1,5 @@
 import { MINUTE_MS, addMinutes } from '../time/dates.js';
+import { memoizeByIdentity } from '../time/memoize.js';
 import { getNextState, isStart } from './events.js';
 import { getTotalMs, subtractIntervals } from './intervals.js';
 
@@ -34,20 +35,13 @@ const computeReplay = events => {
   return { stretches, totalMs: getTotalMs(stretches), runningSince, stop };
 };
 
-// One tap reads the same list of events many times, and lists are never modified.
-const replaysByEvents = new WeakMap();
-
 /**
  * Replays ordered `events`. `stretches` are the disjoint intervals during which
  * the clock ran, for `totalMs`, without the one that is still running since
- * `runningSince`. `stop` is the event that left the clock stopped.
+ * `runningSince`. `stop` is the event that left the clock stopped. It is memoised,
+ * because one tap reads the same list many times.
  */
-export const replayClock = events => {
-  if (!replaysByEvents.has(events)) {
-    replaysByEvents.set(events, computeReplay(events));
-  }
-  return replaysByEvents.get(events);
-};
+export const replayClock = memoizeByIdentity(computeReplay);
 
 /** Returns the correction that counts, which is the latest, or null. */
 export const getCorrection = ({ corrections }) => corrections.at(-1) ?? null;

@@ -3,7 +3,7 @@ import { leads } from '../people/roles.js';
 import { findVisit } from '../planning/visits.js';
 import { date, instant, requiredText, uuid } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
-import { addMinutes, minutesBetween } from '../time/dates.js';
+import { DAY_MINUTES, addMinutes, minutesBetween } from '../time/dates.js';
 import { getClockState, getRecordedStart, isClockOpen } from './clock.js';
 import { getCountedTime, getCurrentFlags } from './countedTime.js';
 import {
@@ -18,9 +18,7 @@ import { buildFlagNotices, reconcileWork } from './reconcile.js';
 import { getVisitIntervention } from './visitInterventions.js';
 import { workTimeId, getUserWorkTime } from './workTimes.js';
 
-const DAY_MIN = 24 * 60;
-
-const minutes = z.int().min(0).max(DAY_MIN);
+const minutes = z.int().min(0).max(DAY_MINUTES);
 
 const correctionFields = {
   startedAt: instant.optional(),
@@ -81,7 +79,7 @@ const parseTimes = (intervention, { input, now }) => {
     startedAt: isTooEarly(intervention, startedAt) && 'too_early',
     endedAt:
       (endedAt < startedAt && 'before_start') ||
-      (spanMin > DAY_MIN && 'over_a_day') ||
+      (spanMin > DAY_MINUTES && 'over_a_day') ||
       (endedAt > now && 'in_future'),
   });
   refuseFields({ breakMin: breakMin > spanMin && 'out_of_range' });

@@ -24,7 +24,7 @@ import {
 import { buildClaim, resolveOverlaps } from './overlaps.js';
 
 /** Whether `workTime` needs review, or can come to need it with time alone. */
-export const isUnresolved = workTime =>
+export const isTimeUnresolved = workTime =>
   hasOpenFlags(workTime) || isClockOpen(workTime);
 
 // Nobody knows when a clock left running should have stopped, so its last stretch counts nothing.

@@ -1,3 +1,6 @@
+import { groupBy } from '../records/groupBy.js';
+import { compareValues } from '../text/sorting.js';
+
 /**
  * One tap, stored as it was made.
  *
@@ -33,18 +36,13 @@ export const isStop = ({ type }) => type === 'stop';
 
 export const getOwnEvents = events => events.filter(({ by }) => !by);
 
-const compare = (first, second) =>
-  first < second ? -1 : Number(first > second);
-
 /** Returns one list per device, of the `taps` that have a sequence, in that sequence. */
 export const groupByDevice = taps => {
-  const groups = new Map();
-  for (const tap of taps.filter(({ sequence }) => sequence !== undefined)) {
-    if (!groups.has(tap.deviceId)) groups.set(tap.deviceId, []);
-    groups.get(tap.deviceId).push(tap);
-  }
+  const groups = groupBy(taps, ({ deviceId, sequence }) =>
+    sequence === undefined ? [] : [deviceId],
+  );
   return [...groups.values()].map(group =>
-    group.sort((a, b) => a.sequence - b.sequence || compare(a.at, b.at)),
+    group.sort((a, b) => a.sequence - b.sequence || compareValues(a.at, b.at)),
   );
 };
 
@@ -75,9 +73,9 @@ const sortTaps = taps => {
   }
   return [...taps].sort(
     (a, b) =>
-      compare(keys.get(a), keys.get(b)) ||
-      compare(a.deviceId ?? '', b.deviceId ?? '') ||
-      compare(a.sequence, b.sequence),
+      compareValues(keys.get(a), keys.get(b)) ||
+      compareValues(a.deviceId ?? '', b.deviceId ?? '') ||
+      compareValues(a.sequence, b.sequence),
   );
 };
 

@@ -1,6 +1,6 @@
 import { audienceOf } from '../records/audience.js';
 import { Refusal } from '../records/refusal.js';
-import { isUnresolved } from './countedTime.js';
+import { isTimeUnresolved } from './countedTime.js';
 
 export const OPEN_STATUSES = ['in_progress', 'paused', 'planned'];
 
@@ -24,7 +24,7 @@ export const workTimesOf = (records, { id }) =>
 const getRetentionDate = (intervention, records) => {
   const { date, endedAt } = intervention;
   if (!isClosed(intervention) && !isUnstartedVisit(intervention)) return null;
-  if (workTimesOf(records, intervention).some(isUnresolved)) return null;
+  if (workTimesOf(records, intervention).some(isTimeUnresolved)) return null;
   return endedAt > date ? endedAt.slice(0, 10) : date;
 };
 
@@ -50,7 +50,7 @@ export const interventions = {
 };
 
 /** An intervention that nobody has started, with its sector's tasks. */
-export const newIntervention = (records, fields) => ({
+export const buildIntervention = (records, fields) => ({
   assignmentId: null,
   formerAgentIds: [],
   description: '',

@@ -48,7 +48,7 @@ const getShownVisit = (visit, input) => {
   return { ...visit, date: input.date, assignment };
 };
 
-const precedes = (time, earliest) => !earliest || time < earliest;
+const isEarliestTime = (time, earliest) => !earliest || time < earliest;
 
 /**
  * Records a tap on the visit in `input`. The intervention takes the site and
@@ -66,10 +66,10 @@ const recordVisitTap = (status, context) => {
 
   const isOwnStart =
     status === 'in_progress' && recordsOwnTime(intervention, status, context);
-  if (isOwnStart && precedes(time, intervention.arrivedAt)) {
+  if (isOwnStart && isEarliestTime(time, intervention.arrivedAt)) {
     intervention = { ...intervention, ...plan };
   }
-  if (isOwnStart && precedes(time, getRecordedStart(workTime))) {
+  if (isOwnStart && isEarliestTime(time, getRecordedStart(workTime))) {
     workTime = { ...workTime, ...getWorkTimePlan(plan) };
   }
 

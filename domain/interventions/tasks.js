@@ -25,13 +25,15 @@ export const tickTasks = {
   allows: canRunWork,
   apply: ({ records, actor, record, input, base }) => {
     // A phone may have copied an older task list, whose ticks mean nothing here.
-    const ticked = current => {
-      const seen = Array.isArray(base?.doneTasks) ? base.doneTasks : current;
-      const merged = mergeSet(current, seen, input.doneTasks);
+    const mergeTicks = current => {
+      const baseTasks = Array.isArray(base?.doneTasks)
+        ? base.doneTasks
+        : current;
+      const merged = mergeSet(current, baseTasks, input.doneTasks);
       return record.tasks.filter(task => merged.includes(task));
     };
     if (!isClosed(record)) {
-      const doneTasks = ticked(record.doneTasks);
+      const doneTasks = mergeTicks(record.doneTasks);
       return { save: { interventions: [{ ...record, doneTasks }] } };
     }
 
@@ -39,7 +41,7 @@ export const tickTasks = {
     const actorWorkTime = getUserWorkTime(records, record, actor.id);
     const events = getOwnEvents(actorWorkTime.events);
     if (!isClockOpen({ events, corrections: [] })) throw ruledOut(record);
-    const lateTasks = ticked(actorWorkTime.lateTasks);
+    const lateTasks = mergeTicks(actorWorkTime.lateTasks);
     return { save: { 'work-times': [{ ...actorWorkTime, lateTasks }] } };
   },
 };

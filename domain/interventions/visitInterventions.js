@@ -1,5 +1,5 @@
 import { visitTimes } from '../planning/visits.js';
-import { buildPlanCancellation, newIntervention } from './interventions.js';
+import { buildPlanCancellation, buildIntervention } from './interventions.js';
 
 /** Returns the fields of an intervention that say where and when `visit` is. */
 export const getPlan = (visit, timeZone) => {
@@ -20,7 +20,7 @@ export const getVisitIntervention = (visit, { records, timeZone }) => {
   if (stored && stored.status !== 'planned') return stored;
 
   // One that holds only an entry of 0 minutes still follows the plan.
-  return newIntervention(records, {
+  return buildIntervention(records, {
     ...stored,
     id,
     adHoc: false,

@@ -1,19 +1,28 @@
-const categoryOf = code => code.split('.')[0];
+const getCategory = code => code.split('.')[0];
 
-const wants = (records, userId, category) => {
+const isSubscribed = (records, userId, category) => {
   const user = records.get('users', userId);
   const switches = records.get('preferences', userId)?.notifyCategories;
   return user?.active && switches?.[category] !== false;
 };
 
 const getSummaryCode = ({ code, summaryCode }) =>
-  summaryCode ?? `${categoryOf(code)}.several`;
+  summaryCode ?? `${getCategory(code)}.several`;
 
-const summaryOf = group => ({
+const buildSummary = group => ({
   ...group.at(-1),
   code: getSummaryCode(group[0]),
   params: { count: group.length },
 });
+
+/** A user's notices with the same key become one notification. */
+const getGroupKey = (notice, index) => {
+  if (notice.oncePerTarget) return notice.target.join();
+  return notice.bulk ? getSummaryCode(notice) : index;
+};
+
+const hasNotification = (records, userId, [targetType, targetId]) =>
+  records.where('notifications', { targetId, targetType, userId }).length > 0;
 
 /**
  * Turns the notices of one request into notifications, still without ids.
@@ -24,37 +33,29 @@ const summaryOf = group => ({
  * One with a `holds(records)` test is dropped when a later write made it untrue.
  * One with `oncePerTarget` skips those who already have a notification of its target.
  */
-export const notificationsFor = (notices, { records, actor }) => {
+export const resolveNotices = (notices, { records, actor }) => {
   const groups = new Map();
   notices.forEach(({ to, findRecipientIds, holds, ...notice }, index) => {
     if (holds && !holds(records)) return;
-    const category = categoryOf(notice.code);
+    const category = getCategory(notice.code);
     for (const userId of new Set(findRecipientIds?.(records) ?? to)) {
-      if (userId === actor.id || !wants(records, userId, category)) continue;
-      if (notice.oncePerTarget) {
-        const [targetType, targetId] = notice.target;
-        const name = `${userId} ${notice.target}`;
-        const earlier = records.where('notifications', {
-          targetId,
-          targetType,
-          userId,
-        });
-        if (earlier.length === 0 && !groups.has(name)) {
-          groups.set(name, [{ ...notice, userId }]);
-        }
+      if (userId === actor.id || !isSubscribed(records, userId, category))
         continue;
-      }
-      const name = `${userId} ${notice.bulk ? getSummaryCode(notice) : index}`;
-      if (!groups.has(name)) groups.set(name, []);
-      groups.get(name).push({ ...notice, userId });
+      const key = `${userId} ${getGroupKey(notice, index)}`;
+      const isRepeat =
+        notice.oncePerTarget &&
+        (hasNotification(records, userId, notice.target) || groups.has(key));
+      if (isRepeat) continue;
+      if (!groups.has(key)) groups.set(key, []);
+      groups.get(key).push({ ...notice, userId });
     }
   });
 
   return [...groups.values()]
-    .map(group => (group.length > 1 ? summaryOf(group) : group[0]))
+    .map(group => (group.length > 1 ? buildSummary(group) : group[0]))
     .map(({ userId, code, params = {}, target: [targetType, targetId] }) => ({
       userId,
-      category: categoryOf(code),
+      category: getCategory(code),
       code,
       params,
       targetType,

@@ -14,13 +14,13 @@ const DAYS_AHEAD = 7;
 // iOS keeps 64 waiting notifications, and Android 50.
 export const MOST_REMINDERS = 40;
 
-const beforeVisits = ({ records, userId, now, timeZone }) => {
+const listVisitReminders = ({ records, userId, now, timeZone }) => {
   const today = dateAt(now, timeZone);
-  const mine = records
+  const ownAssignments = records
     .all('assignments')
     .filter(each => !each.cancelled && each.agentIds.includes(userId));
 
-  return expandVisits(mine, today, addDays(today, DAYS_AHEAD))
+  return expandVisits(ownAssignments, today, addDays(today, DAYS_AHEAD))
     .map(visit => ({ ...visit, ...visitTimes(visit, timeZone) }))
     .filter(
       visit =>
@@ -39,7 +39,7 @@ const beforeVisits = ({ records, userId, now, timeZone }) => {
     }));
 };
 
-const beforeAppointments = ({ records, userId, now }) =>
+const listAppointmentReminders = ({ records, userId, now }) =>
   records
     .all('appointments')
     .filter(
@@ -58,7 +58,7 @@ const beforeAppointments = ({ records, userId, now }) =>
       targetId: id,
     }));
 
-const forRunningClocks = ({ records, userId }) =>
+const listClockReminders = ({ records, userId }) =>
   records
     .where('work-times', { userId })
     .filter(workTime => getClockState(workTime) === 'running')
@@ -81,7 +81,11 @@ const forRunningClocks = ({ records, userId }) =>
 export const remindersFor = context => {
   const { records, userId } = context;
   const switches = records.get('preferences', userId)?.notifyCategories;
-  const reminders = [beforeVisits, beforeAppointments, forRunningClocks]
+  const reminders = [
+    listVisitReminders,
+    listAppointmentReminders,
+    listClockReminders,
+  ]
     .flatMap(find => find(context))
     .filter(({ category }) => switches?.[category] !== false);
   return sortBy(reminders, ({ dueAt }) => dueAt).slice(0, MOST_REMINDERS);

@@ -29,13 +29,13 @@ export const orders = {
   filters: ['siteId'],
 };
 
-const noticeOf = (name, { id, siteId }, actor) => ({
+const buildOrderNotice = (name, { id, siteId }, actor) => ({
   code: `order.${name}`,
   params: { siteId, userId: actor.id },
   ...buildRemovableTarget('orders', id),
 });
 
-const refuseUnless = (order, status) => {
+const requireStatus = (order, status) => {
   if (order.status !== status) {
     const reason = `order_${order.status}`;
     throw new Refusal('changed', { current: order, reason });
@@ -43,7 +43,7 @@ const refuseUnless = (order, status) => {
 };
 
 const buildDeliveryNotice = (order, { records, actor }) => ({
-  ...noticeOf('toDeliver', order, actor),
+  ...buildOrderNotice('toDeliver', order, actor),
   to: activeManagers(records)
     .map(({ id }) => id)
     .filter(id => id !== order.requesterId),
@@ -55,7 +55,7 @@ const saveTransition = (order, context) => ({
   save: { orders: [order] },
   notices: [
     {
-      ...noticeOf(order.status, order, context.actor),
+      ...buildOrderNotice(order.status, order, context.actor),
       to: [order.requesterId],
       bulk: order.status === 'delivered',
     },
@@ -106,7 +106,7 @@ export const createOrder = {
     };
     return {
       save: { orders: [order] },
-      notices: [{ ...noticeOf('new', order, actor), to }],
+      notices: [{ ...buildOrderNotice('new', order, actor), to }],
     };
   },
 };
@@ -128,7 +128,7 @@ export const decideOrder = {
     const { record, actor, time } = context;
     const { status, rejectReason } = context.input;
     const isRejected = status === 'rejected';
-    refuseUnless(record, 'pending');
+    requireStatus(record, 'pending');
     refuseFields({ rejectReason: isRejected && !rejectReason && 'required' });
     const decision = {
       status,
@@ -150,7 +150,7 @@ export const deliverOrder = {
   apply: context => {
     const { record, input, actor, time } = context;
     refuseFields({ status: record.status === 'pending' && 'skipped_step' });
-    refuseUnless(record, 'approved');
+    requireStatus(record, 'approved');
     const delivery = { ...input, deliveredBy: actor.id, deliveredAt: time };
     return saveTransition({ ...record, ...delivery }, context);
   },
@@ -165,7 +165,7 @@ export const deleteOrder = {
   allows: ({ actor, record }) => record.requesterId === actor.id,
   apply: ({ records, record }) => {
     const notifications = findNotificationIds(records, 'orders', record.id);
-    refuseUnless(record, 'pending');
+    requireStatus(record, 'pending');
     return { remove: { orders: [record.id], notifications } };
   },
 };

@@ -13,21 +13,21 @@ const getEnd = ({ startedAt, endedAt, plannedMin }) =>
  * contact, so that the phone may still hold work of `month`.
  */
 export const isPhoneSilent = (work, lastContactAt, { month, now }) => {
-  const heardUntil = lastContactAt
+  const syncedUntil = lastContactAt
     ? addMinutes(lastContactAt, CONTACT_RESOLUTION_MIN)
     : '';
-  const isUnheard = end => heardUntil < end && end <= now;
+  const isUnsynced = end => syncedUntil < end && end <= now;
   return (
     work.times.some(
       time =>
         time.startedAt &&
         getMonth(time.date) === month &&
-        isUnheard(getEnd(time)),
+        isUnsynced(getEnd(time)),
     ) ||
     work.unworkedEntries.some(
       entry =>
         isMissed(entry) &&
-        isUnheard(addMinutes(entry.plannedStart, entry.plannedMin)),
+        isUnsynced(addMinutes(entry.plannedStart, entry.plannedMin)),
     )
   );
 };

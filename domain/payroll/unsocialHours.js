@@ -1,9 +1,12 @@
 import { roundToMinutes } from '../interventions/intervals.js';
-import { MINUTE_MS, addDays, getWeekday, minutesOfDay } from '../time/dates.js';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  formatUtcDate,
+  getWeekday,
+  minutesOfDay,
+} from '../time/dates.js';
 import { toWallClockSpans } from '../time/zone.js';
-
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const EPOCH_DATE = '1970-01-01';
 
 const isSunday = date => getWeekday(date) === 7;
 
@@ -12,7 +15,7 @@ const splitAtMidnight = ([startMs, endMs]) => {
   const parts = [];
   for (let day = Math.floor(startMs / DAY_MS); day * DAY_MS < endMs; day += 1) {
     parts.push({
-      date: addDays(EPOCH_DATE, day),
+      date: formatUtcDate(day * DAY_MS),
       startMs: Math.max(0, startMs - day * DAY_MS),
       endMs: Math.min(DAY_MS, endMs - day * DAY_MS),
     });

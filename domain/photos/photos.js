@@ -19,12 +19,12 @@ const owners = [
 const getOwnerEntity = ({ ownerType }) =>
   owners.find(({ name }) => name === OWNER_ENTITIES[ownerType]);
 
-const ownerOf = (photo, records) => {
+const findOwner = (photo, records) => {
   const entity = getOwnerEntity(photo);
   return { entity, record: records.get(entity.name, photo.ownerId) };
 };
 
-const photosOf = (owner, records) =>
+const listPhotos = (owner, records) =>
   photoIdsOf(owner).map(id => records.get('photos', id));
 
 /** A photo has the rights and the lifetime of the record that holds it. */
@@ -33,21 +33,21 @@ export const photos = {
   verbatimFields: ['objectKey', 'ownerType', 'status'],
   getReaders: photo => getOwnerEntity(photo).readers,
   audience: (photo, records, today) => {
-    const { entity, record } = ownerOf(photo, records);
+    const { entity, record } = findOwner(photo, records);
     return record ? entity.audience(record, records, today) : [];
   },
   leadAudience: (photo, records) => {
-    const { entity, record } = ownerOf(photo, records);
+    const { entity, record } = findOwner(photo, records);
     return record ? entity.leadAudience?.(record, records) : null;
   },
   getRetentionDate: (photo, records) => {
-    const { entity, record } = ownerOf(photo, records);
+    const { entity, record } = findOwner(photo, records);
     return record
       ? getRetentionDate(entity, record, records)
       : photo.createdAt.slice(0, 10);
   },
   audienceDependencies: Object.fromEntries(
-    Object.values(OWNER_ENTITIES).map(name => [name, photosOf]),
+    Object.values(OWNER_ENTITIES).map(name => [name, listPhotos]),
   ),
   datedBy: 'createdAt',
   filters: ['ownerId'],
@@ -62,7 +62,7 @@ export const withdrawPhoto = {
   skipsConflictCheck: true,
   allows: ({ actor, record }) => record.addedBy === actor.id,
   apply: ({ records, record: photo }) => {
-    const { entity, record } = ownerOf(photo, records);
+    const { entity, record } = findOwner(photo, records);
     if (!record) throw new Refusal('not_found');
     if (photo.objectKey) throw new Refusal('changed', { current: photo });
 

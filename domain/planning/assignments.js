@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { isLead, reaches } from '../people/roles.js';
+import { requireTeamMembers } from '../people/ledAgent.js';
+import { isLead } from '../people/roles.js';
 import { audienceOf } from '../records/audience.js';
 import {
   date,
@@ -8,7 +9,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
-import { Refusal, refuseFields } from '../records/refusal.js';
+import { refuseFields } from '../records/refusal.js';
 import { placeProblems } from '../sites/sectors.js';
 import { getWeekday } from '../time/dates.js';
 import { crewNotice } from './crewNotices.js';
@@ -69,22 +70,9 @@ export const validatePlan = (records, plan) => {
   });
 };
 
-/**
- * Whether the actor may add or remove `userIds`. A lead who names another
- * team's agent is refused on `fieldName`. Unknown ids are left to validation.
- */
-export const canAssign = (
-  { records, actor },
-  userIds,
-  fieldName = 'agentIds',
-) => {
-  if (!isLead(actor)) return false;
-  const outsiderIds = userIds.filter(
-    id => records.get('users', id) && !reaches(records, actor, id),
-  );
-  if (outsiderIds.length === 0) return true;
-  throw new Refusal('forbidden', { fields: { [fieldName]: 'not_in_team' } });
-};
+/** Whether the actor may add or remove `userIds`. A lead who names another team's agent is refused on `fieldName`. */
+export const canAssign = (context, userIds, fieldName) =>
+  isLead(context.actor) && requireTeamMembers(context, userIds, fieldName);
 
 export const buildOneDaySchedule = day => ({
   date: day,

@@ -43,7 +43,7 @@ export const getWorkStatus = (records, visit) => {
   return getClosedState(records, visit) ?? 'planned';
 };
 
-const isOverdue = (instant, now) =>
+const isStartOverdue = (instant, now) =>
   instant < now && minutesBetween(instant, now) >= NO_START_MINUTES;
 
 /** One crew member's state: started, cancelled, closed, absent, to_cover, missed, no_start or planned. */
@@ -70,7 +70,7 @@ export const getAttendanceState = (visit, userId, context) => {
   }
   // Someone who joins a visit that has begun gets the same grace period.
   const joinedAt = assignment.crewChangeTimes[userId] ?? startsAt;
-  const isLate = isOverdue(startsAt, now) && isOverdue(joinedAt, now);
+  const isLate = isStartOverdue(startsAt, now) && isStartOverdue(joinedAt, now);
   return isLate ? 'no_start' : 'planned';
 };
 

@@ -13,23 +13,25 @@ import { hasState, needsAttention } from './visitState.js';
 // Every visit here comes from `addVisitState`. `filters` holds any of `siteId`,
 // `agentId`, `teamId`, `attention` and `query`.
 
-const isChosen = (user, { agentId, teamId }) =>
+const matchesPersonFilters = (user, { agentId, teamId }) =>
   (!agentId || user?.id === agentId) && (!teamId || user?.teamId === teamId);
 
 export const filterVisits = (records, visits, filters) => {
   if (!Object.values(filters).some(Boolean)) return visits;
   const { siteId, agentId, attention, query } = filters;
-  const matches = matcherFor(query ?? '');
+  const matchesQuery = matcherFor(query ?? '');
 
-  const passes = assignment => {
+  const matchesFilters = assignment => {
     if (siteId && assignment.siteId !== siteId) return false;
     const crew = assignment.agentIds.map(id => records.get('users', id));
     // A visit with no crew belongs to no team yet, so every team may take it.
-    const hasChosenCrew =
-      crew.length === 0 ? !agentId : crew.some(user => isChosen(user, filters));
+    const hasMatchingCrew =
+      crew.length === 0
+        ? !agentId
+        : crew.some(user => matchesPersonFilters(user, filters));
     return (
-      hasChosenCrew &&
-      matches(
+      hasMatchingCrew &&
+      matchesQuery(
         records.get('sites', assignment.siteId)?.name,
         records.get('sectors', assignment.sectorId)?.name,
         ...crew.map(user => user?.displayName),
@@ -37,10 +39,11 @@ export const filterVisits = (records, visits, filters) => {
     );
   };
   const assignments = new Set(visits.map(({ assignment }) => assignment));
-  const passing = new Set([...assignments].filter(passes));
+  const matchingAssignments = new Set([...assignments].filter(matchesFilters));
   return visits.filter(
     visit =>
-      passing.has(visit.assignment) && (!attention || needsAttention(visit)),
+      matchingAssignments.has(visit.assignment) &&
+      (!attention || needsAttention(visit)),
   );
 };
 
@@ -76,17 +79,18 @@ const buildAgentRows = (visits, context) => {
   const plannedMinutes = sumPlannedMinutes(context, visit =>
     getCrewIds(visit).filter(id => !isUnavailable(records, id, visit.date)),
   );
-  const matches = matcherFor(filters.query ?? '');
-  const isOfferedIdle = user =>
+  const matchesQuery = matcherFor(filters.query ?? '');
+  const isListedWithoutVisits = user =>
     !filters.siteId &&
     !filters.attention &&
     user.active &&
     user.role === 'agent' &&
     reaches(records, actor, user.id) &&
-    matches(user.displayName);
+    matchesQuery(user.displayName);
   const people = (isLead(actor) ? records.all('users') : [actor]).filter(
     user =>
-      isChosen(user, filters) && (groups.has(user.id) || isOfferedIdle(user)),
+      matchesPersonFilters(user, filters) &&
+      (groups.has(user.id) || isListedWithoutVisits(user)),
   );
 
   return byName(people).map(({ id, displayName }) => ({
@@ -114,18 +118,20 @@ const buildSiteRows = (visits, context) => {
   const plannedMinutes = sumPlannedMinutes(context, ({ assignment }) =>
     Array(assignment.agentIds.length || 1).fill(assignment.siteId),
   );
-  const matches = matcherFor(query ?? '');
-  const isOfferedIdle = site =>
+  const matchesQuery = matcherFor(query ?? '');
+  const isListedWithoutVisits = site =>
     isLead(actor) &&
     !(agentId || teamId || attention) &&
     site.active &&
     (!siteId || site.id === siteId) &&
-    matches(site.name);
+    matchesQuery(site.name);
   const sites = byName(records.all('sites'));
 
   return [
     ...sites.filter(({ id }) => groups.has(id)),
-    ...sites.filter(site => !groups.has(site.id) && isOfferedIdle(site)),
+    ...sites.filter(
+      site => !groups.has(site.id) && isListedWithoutVisits(site),
+    ),
   ].map(({ id, name }) => ({
     id,
     kind: 'site',
@@ -142,10 +148,10 @@ const buildSiteRows = (visits, context) => {
  */
 export const buildBoardRows = (visits, by, context) => {
   const toCover = visits.filter(visit => hasState(visit, 'to_cover'));
-  const rows = (by === 'site' ? buildSiteRows : buildAgentRows)(
-    visits,
-    context,
-  );
+  const rows =
+    by === 'site'
+      ? buildSiteRows(visits, context)
+      : buildAgentRows(visits, context);
   return toCover.length > 0
     ? [{ id: 'cover', kind: 'cover', visits: toCover }, ...rows]
     : rows;

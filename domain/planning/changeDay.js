@@ -18,7 +18,8 @@ import {
   isOneOff,
   requireNewId,
 } from './parts.js';
-import { getFormerAgentIds, isRepeating } from './visits.js';
+import { setInterventionCrew } from './planEdits.js';
+import { isRepeating } from './visits.js';
 
 const REPEAT_FIELDS = [
   'weeklyRepeat',
@@ -90,8 +91,7 @@ const getChangedFields = ({ date, assignment }, fields) => {
 const reviseInterventions = (records, visit, { agentIds }) => {
   const intervention = records.get('interventions', visit.id);
   if (!intervention || !agentIds) return [];
-  const formerAgentIds = getFormerAgentIds([intervention], agentIds);
-  return [{ ...intervention, agentIds, formerAgentIds }];
+  return [setInterventionCrew(intervention, agentIds)];
 };
 
 /**

@@ -4,7 +4,7 @@ import { EVERYONE } from '../records/audience.js';
 import { date, requiredText, setOf, uuid } from '../records/fields.js';
 import { groupBy } from '../records/groupBy.js';
 import { refuseFields } from '../records/refusal.js';
-import { readSnapshot } from '../records/snapshot.js';
+import { indexRecords } from '../records/snapshot.js';
 import { getDayRangeProblems } from '../requests/absences.js';
 import { findClosure, getStateWhenClosed } from './closedDays.js';
 import { buildVisitsNotice } from './crewNotices.js';
@@ -18,16 +18,11 @@ export const closures = {
   datedBy: { first: 'firstDay', last: 'lastDay' },
 };
 
-const indexById = records =>
-  new Map(records.map(record => [record.id, record]));
-
 const readCalendarWithout = (records, { id }) =>
-  readSnapshot({
-    closures: indexById(
-      records.all('closures').filter(other => other.id !== id),
-    ),
-    holidays: indexById(records.all('holidays')),
-    sites: indexById(records.all('sites')),
+  indexRecords({
+    closures: records.all('closures').filter(other => other.id !== id),
+    holidays: records.all('holidays'),
+    sites: records.all('sites'),
   });
 
 /** Returns `[userId, visits]` pairs, for the coming visits that only `closure` closes. */

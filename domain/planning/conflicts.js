@@ -1,10 +1,9 @@
-import { endOf } from '../appointments/appointments.js';
+import { getAppointmentSlot } from '../appointments/appointments.js';
 import { groupBy } from '../records/groupBy.js';
 import { absencesBetween } from '../requests/absences.js';
 import { sortBy } from '../text/sorting.js';
 import { addDays } from '../time/dates.js';
 import { memoize } from '../time/memoize.js';
-import { dateAt, timeAt } from '../time/zone.js';
 import { getClosedState } from './closedDays.js';
 import { createPlan, listOverlappingVisits } from './overlaps.js';
 import { MAX_DATE, isRepeating, listVisits } from './visits.js';
@@ -43,17 +42,6 @@ const createUnavailabilityPlan = ({ weekdays, start, end, endsNextDay }) =>
     end: end ?? '24:00',
     endsNextDay,
   });
-
-const createAppointmentPlan = (appointment, timeZone) => {
-  const date = dateAt(appointment.at, timeZone);
-  const endsAt = endOf(appointment);
-  return createPlan({
-    date,
-    start: timeAt(appointment.at, timeZone),
-    end: timeAt(endsAt, timeZone),
-    endsNextDay: dateAt(endsAt, timeZone) > date,
-  });
-};
 
 const buildConflicts = (kind, visits, slot) =>
   visits.length > 0
@@ -100,7 +88,7 @@ export const createConflictFinder = ({ records, timeZone }) => {
       .where('appointments', { agentId: userId, status: 'scheduled' })
       .map(each => ({
         kind: 'appointment',
-        slot: createAppointmentPlan(each, timeZone),
+        slot: createPlan(getAppointmentSlot(each, timeZone)),
       })),
   ]);
 

@@ -32,13 +32,15 @@ export const buildVisitsNotice = (to, code, visits, userId) => {
   };
 };
 
-const crewOf = ({ cancelled, agentIds }) => (cancelled ? [] : agentIds);
+const getActiveCrew = ({ cancelled, agentIds }) => (cancelled ? [] : agentIds);
 
-const codeFor = (userId, { before, after }) => {
+const getNoticeCode = (userId, { before, after }) => {
   const codes = isRepeating(after) ? FROM_A_DAY : ONE_DAY;
   if (after.cancelled) return codes.cancelled;
   if (!after.agentIds.includes(userId)) return codes.removed;
-  return crewOf(before).includes(userId) ? codes.changed : 'assignment.new';
+  return getActiveCrew(before).includes(userId)
+    ? codes.changed
+    : 'assignment.new';
 };
 
 // A notification opens the visit on its date, and a run may have none on `part.date`.
@@ -49,7 +51,7 @@ const buildEditNotice = (userId, revision) => {
   const { before, after } = revision;
   // A removed agent knows only the previous values.
   const part = after.agentIds.includes(userId) ? after : before;
-  const code = codeFor(userId, revision);
+  const code = getNoticeCode(userId, revision);
   const notice = crewNotice([userId], code, part, getFirstVisitDate(part));
   const isMoved =
     code === ONE_DAY.changed &&
@@ -68,7 +70,7 @@ export const buildEditNotices = revisions => {
   const noticesByUserId = new Map();
   for (const revision of revisions) {
     const { before, after } = revision;
-    for (const userId of [...crewOf(before), ...crewOf(after)]) {
+    for (const userId of [...getActiveCrew(before), ...getActiveCrew(after)]) {
       if (noticesByUserId.has(userId)) continue;
       noticesByUserId.set(userId, buildEditNotice(userId, revision));
     }

@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 import { canRead } from '../records/audience.js';
 import { date, optionalText, parse, someOf, uuid } from '../records/fields.js';
-import { mergeEdit, mergeSet } from '../records/mergeEdit.js';
+import { listSetChanges, mergeEdit } from '../records/mergeEdit.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { addDays } from '../time/dates.js';
 import { assignmentFields, assignments, canAssign } from './assignments.js';
@@ -70,12 +70,7 @@ const getAddedAndRemovedIds = context => {
   const { input, base } = context;
   if (!input.agentIds) return [];
   const currentIds = findTarget(context).agentIds;
-  const nextIds = Array.isArray(base?.agentIds)
-    ? mergeSet(currentIds, base.agentIds, input.agentIds)
-    : input.agentIds;
-  return [...currentIds, ...nextIds].filter(
-    id => currentIds.includes(id) !== nextIds.includes(id),
-  );
+  return listSetChanges(currentIds, base?.agentIds, input.agentIds);
 };
 
 const canEditAssignment = context => {

@@ -5,9 +5,13 @@ import { refuseFields } from '../records/refusal.js';
 import { canAssign } from './assignments.js';
 import { revisePart } from './history.js';
 import { getPartId } from './parts.js';
-import { getChangedRecords, replaceInCrew } from './planEdits.js';
+import {
+  getChangedRecords,
+  replaceInCrew,
+  setInterventionCrew,
+} from './planEdits.js';
 import { splitRuns } from './splitRuns.js';
-import { getFormerAgentIds, isRepeating } from './visits.js';
+import { isRepeating } from './visits.js';
 import { findJobsFrom, findSeriesFrom } from './workload.js';
 
 /** The record of who was given a person's work. The assignments hold its effect. */
@@ -38,12 +42,7 @@ const handOverSeries = ({ seriesId, parts, toUserId }, from, context) => {
 // An ad-hoc job always has someone on it, so one that nobody takes goes to the lead.
 const handOverJob = (job, { actor, input }) => {
   const crewIds = replaceInCrew(job.agentIds, input.userId, input.toUserId);
-  const agentIds = crewIds.length > 0 ? crewIds : [actor.id];
-  return {
-    ...job,
-    agentIds,
-    formerAgentIds: getFormerAgentIds([job], agentIds),
-  };
+  return setInterventionCrew(job, crewIds.length > 0 ? crewIds : [actor.id]);
 };
 
 /** `successorIds` has one entry for each series and job that changes hands. */

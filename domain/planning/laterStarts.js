@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { addDays } from '../time/dates.js';
-import { expandVisits, getFormerAgentIds } from './visits.js';
+import { setInterventionCrew } from './planEdits.js';
+import { expandVisits } from './visits.js';
 
 // After a restore, devices resend in any order: a crew-mate's start can reach the
 // server before a change of the plan that preceded it. Such a write `isRewound`.
@@ -13,8 +14,7 @@ const reviseIntervention = ({ id, assignment }, records) => {
   const intervention = records.get('interventions', id);
   const { agentIds } = assignment;
   if (isEqual(agentIds, intervention.agentIds)) return [];
-  const formerAgentIds = getFormerAgentIds([intervention], agentIds);
-  return [{ ...intervention, agentIds, formerAgentIds }];
+  return [setInterventionCrew(intervention, agentIds)];
 };
 
 /** Adds to `effects` the new crews of the interventions that began later, up to `arrivalDate`. */

@@ -1,9 +1,7 @@
 import { sortBy } from '../text/sorting.js';
-import { addDays, minutesOfDay } from '../time/dates.js';
+import { DAY_MINUTES, addDays, minutesOfDay } from '../time/dates.js';
 import { buildSchedule } from './assignments.js';
 import { LONGEST_GAP_DAYS, getVisitOn, isRepeating } from './visits.js';
-
-const DAY_MINUTES = 1440;
 
 const DAY_OFFSETS = [-1, 0, 1];
 

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { isLead, supervisorIdOf } from '../people/roles.js';
 import { audienceOf } from '../records/audience.js';
 import { refuseFields } from '../records/refusal.js';
+import { getFormerAgentIds } from './visits.js';
 
 /**
  * @typedef {object} PlanEdit
@@ -15,6 +16,13 @@ export const replaceInCrew = (agentIds, userId, toUserId) =>
   [...new Set(agentIds.map(id => (id === userId ? toUserId : id)))].filter(
     Boolean,
   );
+
+/** Returns `intervention` with the crew `agentIds`, and anyone removed among its former agents. */
+export const setInterventionCrew = (intervention, agentIds) => ({
+  ...intervention,
+  agentIds,
+  formerAgentIds: getFormerAgentIds([intervention], agentIds),
+});
 
 const getLeadId = (records, userId) => {
   const user = records.get('users', userId);

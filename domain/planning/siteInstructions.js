@@ -14,7 +14,7 @@ export const INSTRUCTIONS_LENGTH = 2000;
 
 export const INSTRUCTIONS_PHOTO_LIMIT = 5;
 
-const ofSite = ({ siteId }, records) => [
+const listSiteInstructions = ({ siteId }, records) => [
   records.get('site-instructions', siteId),
 ];
 
@@ -32,14 +32,16 @@ export const siteInstructions = {
   audience: ({ siteId }, records, today) =>
     findDueUserIds(records, siteId, today),
   audienceDependencies: {
-    assignments: ofSite,
+    assignments: listSiteInstructions,
     interventions: (intervention, records) =>
       intervention.adHoc || endsOneDayWork(intervention, records)
-        ? ofSite(intervention, records)
+        ? listSiteInstructions(intervention, records)
         : [],
     // An upload gives the photo today's audience, and the two must not differ.
     photos: ({ ownerType, ownerId }, records) =>
-      ownerType === 'instructions' ? ofSite({ siteId: ownerId }, records) : [],
+      ownerType === 'instructions'
+        ? listSiteInstructions({ siteId: ownerId }, records)
+        : [],
   },
 };
 
@@ -63,6 +65,7 @@ const fields = {
     .optional(),
 };
 
+// `map` rather than `some`, so that the server fetches every user in one round.
 const canEditInstructions = ({ records, actor, record, input, today }) =>
   isManager(actor) ||
   (isLead(actor) &&
@@ -139,8 +142,12 @@ export const createSiteInstructions = {
     };
     if (record) mergeEdit({ record, input: texts, time });
     const stored = record ?? {
-      ...{ id, siteId: id, text: '' },
-      ...{ photoIds: [], translations: [], revision: 0 },
+      id,
+      siteId: id,
+      text: '',
+      photoIds: [],
+      translations: [],
+      revision: 0,
     };
     const { revised, notices } = reviseInstructions(
       stored,

@@ -18,7 +18,7 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { resetSharingOnEdit } from '../sharing/content.js';
 import { placeProblems } from '../sites/sectors.js';
 import { changesBetween, sinceLastHandover } from './history.js';
-import { withSiteInspections } from './inspections.js';
+import { addSiteInspections } from './inspections.js';
 import { TOP_RATING, scoreOf } from './score.js';
 import { buildSignature, signatureField } from './signature.js';
 import { awaitsSignature, isSigned } from './signedVersion.js';
@@ -71,7 +71,10 @@ const fields = {
   photoIds,
 };
 
-const noticeOf = (code, { id, agentId, siteId, score, date: day, voided }) => ({
+const buildCheckNotice = (
+  code,
+  { id, agentId, siteId, score, date: day, voided },
+) => ({
   to: [agentId],
   code,
   params: { siteId, score, date: day },
@@ -84,7 +87,7 @@ const noticeOf = (code, { id, agentId, siteId, score, date: day, voided }) => ({
 
 /** The records to save for `check`. `record` is its stored version, which may be at another site. */
 const buildSave = (check, { records, record = check }) =>
-  withSiteInspections(records, { [checks.name]: [check] }, [
+  addSiteInspections(records, { [checks.name]: [check] }, [
     check.siteId,
     record.siteId,
   ]);
@@ -125,7 +128,7 @@ export const createCheck = {
     };
     return {
       save: buildSave(check, context),
-      notices: [noticeOf('quality.new', check)],
+      notices: [buildCheckNotice('quality.new', check)],
     };
   },
 };
@@ -136,7 +139,7 @@ const getEditCode = changes => {
 };
 
 const buildInspectorNotice = (code, check, records) => ({
-  ...noticeOf(code, check),
+  ...buildCheckNotice(code, check),
   to: getCurrentLeadIds(records, check.inspectorId, check.agentId),
 });
 
@@ -181,7 +184,7 @@ export const editCheck = {
       save: buildSave(check, context),
       remove: { notifications },
       notices: [
-        noticeOf(getEditCode(changes), check),
+        buildCheckNotice(getEditCode(changes), check),
         buildInspectorNotice('quality.edited', check, records),
       ],
     };
@@ -210,7 +213,7 @@ export const voidCheck = {
         notifications: findNotificationIds(records, checks.name, check.id),
       },
       notices: [
-        noticeOf('quality.voided', check),
+        buildCheckNotice('quality.voided', check),
         buildInspectorNotice('quality.voided', check, records),
       ],
     };

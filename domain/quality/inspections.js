@@ -19,7 +19,7 @@ const findLastCheckDate = (records, siteId) =>
     .at(-1) ?? null;
 
 /** Returns `save` with the inspection records of `siteIds` that it makes out of date. */
-export const withSiteInspections = (storedRecords, save, siteIds) => {
+export const addSiteInspections = (storedRecords, save, siteIds) => {
   const { records, stage } = createOverlay(storedRecords);
   stage({ save });
   const inspections = [...new Set(siteIds)]

@@ -9,7 +9,7 @@ const MAX_COORDINATE = 100_000;
 const normalizePath = path =>
   parseSvgPath(path).abs().unarc().unshort().round(2).toString();
 
-/** Returns a valid `path` in normal form, with the `x`, `y`, `width` and `height` of its ink. */
+/** Returns a valid `path` in normal form, with the `x`, `y`, `width` and `height` of its bounding box. */
 const measurePath = path => {
   const normalized = normalizePath(path);
   const [x, y, maxX, maxY] = svgPathBbox(normalized);
@@ -32,10 +32,10 @@ export const isDrawablePath = path => {
 
 /** Returns a valid `path` scaled to fit `box`, `{ x, y, width, height }`, and centred in it. */
 export const fitPath = (path, box) => {
-  const ink = measurePath(path);
-  const scale = Math.min(box.width / ink.width, box.height / ink.height);
-  return parseSvgPath(ink.normalized)
-    .translate(-ink.x - ink.width / 2, -ink.y - ink.height / 2)
+  const bounds = measurePath(path);
+  const scale = Math.min(box.width / bounds.width, box.height / bounds.height);
+  return parseSvgPath(bounds.normalized)
+    .translate(-bounds.x - bounds.width / 2, -bounds.y - bounds.height / 2)
     .scale(scale)
     .translate(box.x + box.width / 2, box.y + box.height / 2)
     .round(2)

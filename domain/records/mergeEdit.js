@@ -7,6 +7,16 @@ export const mergeSet = (current, base, incoming) => [
   ...incoming.filter(item => !base.includes(item) && !current.includes(item)),
 ];
 
+/** The items that an edit from `base` to `incoming` adds to or removes from the list `current`. */
+export const listSetChanges = (current, base, incoming) => {
+  const merged = Array.isArray(base)
+    ? mergeSet(current, base, incoming)
+    : incoming;
+  return [...current, ...merged].filter(
+    item => current.includes(item) !== merged.includes(item),
+  );
+};
+
 const isMap = value => value?.constructor === Object;
 
 // A map of switches is the set of those that are on.

@@ -4,15 +4,28 @@ const NO_ROWS = new Map();
 const tablesByRows = new WeakMap();
 
 // Lists and indexes live as long as their Map, so screens can memoise on them.
-const tableOf = (rows = NO_ROWS) =>
-  tablesByRows.get(rows) ?? tablesByRows.set(rows, createTable(rows)).get(rows);
+const getTable = (rows = NO_ROWS) => {
+  if (!tablesByRows.has(rows)) tablesByRows.set(rows, createTable(rows));
+  return tablesByRows.get(rows);
+};
 
 /** Reads a snapshot: `{ [entity]: Map(id → record) }`, never changed in place. */
 export const readSnapshot = snapshot => ({
   get: (entity, id) => snapshot[entity]?.get(id),
-  where: (entity, match) => tableOf(snapshot[entity]).where(match),
-  all: entity => tableOf(snapshot[entity]).all(),
+  where: (entity, match) => getTable(snapshot[entity]).where(match),
+  all: entity => getTable(snapshot[entity]).all(),
 });
+
+/** Returns a reader of `{ [entity]: records }`. */
+export const indexRecords = recordsByEntity =>
+  readSnapshot(
+    Object.fromEntries(
+      Object.entries(recordsByEntity).map(([entity, records]) => [
+        entity,
+        new Map(records.map(record => [record.id, record])),
+      ]),
+    ),
+  );
 
 const applyRowChanges = (rows, changes) => {
   const nextRows = new Map(rows);
@@ -22,7 +35,7 @@ const applyRowChanges = (rows, changes) => {
   }
   if (tablesByRows.has(rows)) {
     const changedIds = changes.map(({ id }) => id);
-    tablesByRows.set(nextRows, tableOf(rows).fork(nextRows, changedIds));
+    tablesByRows.set(nextRows, getTable(rows).fork(nextRows, changedIds));
   }
   return nextRows;
 };

@@ -90,7 +90,7 @@
  * @typedef {object} Effects
  * @property {Object<string, object[]>} [save] Whole records, by entity.
  * @property {Object<string, string[]>} [remove] Ids, by entity.
- * @property {object[]} [notices] See `notificationsFor`.
+ * @property {object[]} [notices] See `resolveNotices`.
  * @property {string} [id] The record to respond with, if the write does not name it.
  */
 

@@ -1,7 +1,7 @@
 import { addDays } from '../time/dates.js';
 
 const HISTORY_DAYS = 60;
-const MANAGER_BUSY_HISTORY_DAYS = 14;
+const MANAGER_HIGH_VOLUME_DAYS = 14;
 
 /**
  * The first day of history that a device holds. Records with no `getRetentionDate`
@@ -11,13 +11,13 @@ export const windowStart = (entity, role, today) =>
   addDays(
     today,
     entity.isHighVolume && role === 'manager'
-      ? -MANAGER_BUSY_HISTORY_DAYS
+      ? -MANAGER_HIGH_VOLUME_DAYS
       : -HISTORY_DAYS,
   );
 
 /** Whether every device holds `date`, whatever the entity and the role. */
 export const isInEveryWindow = (date, today) =>
-  date >= addDays(today, -MANAGER_BUSY_HISTORY_DAYS);
+  date >= addDays(today, -MANAGER_HIGH_VOLUME_DAYS);
 
 export const getRetentionDate = (entity, record, records) =>
   entity.getRetentionDate?.(record, records) ?? null;

@@ -89,7 +89,7 @@ export const suggestCover = (
       const knownSiteCount = siteIds.filter(id =>
         assignments.some(({ siteId }) => siteId === id),
       ).length;
-      return { user, assignments, knownSiteCount };
+      return { user, knownSiteCount };
     })
     .sort(
       (a, b) =>

@@ -2,7 +2,7 @@ import { isUnavailable } from '../planning/attendance.js';
 import { getRemovalTime } from '../planning/history.js';
 import { getLockReason } from '../planning/locks.js';
 import { findParentRun, isOneOff } from '../planning/parts.js';
-import { expandVisits, isRepeating } from '../planning/visits.js';
+import { expandVisits, inTimeOrder, isRepeating } from '../planning/visits.js';
 import { sortBy } from '../text/sorting.js';
 import { listPreviousDays } from './absences.js';
 
@@ -40,7 +40,7 @@ export const findReturnableVisits = (request, context) => {
       !isUnavailable(records, authorId, visit.date) &&
       !getLockReason(visit, context),
   );
-  return sortBy(visits, ({ date, assignment }) => date + assignment.start);
+  return inTimeOrder(visits);
 };
 
 /** Returns the first person who joined `visit` once `absenteeId` was taken off it, if any. */

@@ -13,6 +13,7 @@ export const listRequestVisits = (records, { assignmentIds }) =>
 /** Returns asked, accepted or declined. Starting one of the visits accepts. */
 export const getCoverStatus = (records, request) => {
   const { status, userId } = request;
+  // `map` rather than `some`, so that the server fetches every work time in one round.
   const isStarted =
     status === 'asked' &&
     listRequestVisits(records, request)

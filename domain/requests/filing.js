@@ -52,7 +52,7 @@ const schema = withDefaults(
   },
 );
 
-const filed = (context, state) => {
+const buildRequest = (context, state) => {
   const { records, actor } = context;
   const { onBehalfOf, ...fields } = context.input;
   const isAbsence = fields.type === 'absence';
@@ -81,7 +81,7 @@ const filed = (context, state) => {
   );
 };
 
-const announced = (request, context, toAuthor, toLeads) => {
+const buildFilingEffects = (request, context, { authorNotice, leadNotice }) => {
   const { records, actor } = context;
   const { authorId } = request;
   const leadIds = getAuthorLeadIds(records, request);
@@ -91,8 +91,8 @@ const announced = (request, context, toAuthor, toLeads) => {
       'work-times': refreshAbsenceFlags(request, context),
     },
     notices: [
-      buildRequestNotice(toAuthor, request, actor, [authorId]),
-      buildRequestNotice(toLeads, request, { id: authorId }, leadIds),
+      buildRequestNotice(authorNotice, request, actor, [authorId]),
+      buildRequestNotice(leadNotice, request, { id: authorId }, leadIds),
     ],
   };
 };
@@ -108,7 +108,10 @@ export const createRequest = {
     requireNotErased(records.get('users', input.onBehalfOf)),
   apply: context => {
     const state = { status: 'open', assigneeId: null, outcome: null };
-    return announced(filed(context, state), context, 'filed', 'new');
+    return buildFilingEffects(buildRequest(context, state), context, {
+      authorNotice: 'filed',
+      leadNotice: 'new',
+    });
   },
 };
 
@@ -126,7 +129,10 @@ export const markAbsent = {
     requireNotErased(records.get('users', input.onBehalfOf)),
   apply: context => {
     const state = { status: 'resolved', assigneeId: context.actor.id };
-    return announced(filed(context, state), context, 'markedAbsent', 'absent');
+    return buildFilingEffects(buildRequest(context, state), context, {
+      authorNotice: 'markedAbsent',
+      leadNotice: 'absent',
+    });
   },
 };
 

@@ -43,7 +43,7 @@ const requireNotBlanked = (records, request) =>
   isComplaint(request) ||
   requireNotErased(records.get('users', request.authorId));
 
-const processorsOnly = ({ records, actor, record }) =>
+const isProcessor = ({ records, actor, record }) =>
   canProcess(records, actor, record) && requireNotBlanked(records, record);
 
 const isAuthorOrProcessor = ({ records, actor, record }) =>
@@ -53,7 +53,7 @@ const isAuthorOrProcessor = ({ records, actor, record }) =>
 const isReplay = ({ record, key, actor }) =>
   record.history.some(({ id, by }) => id === key && by === actor.id);
 
-const outcomeProblem = request =>
+const getOutcomeProblem = request =>
   request.type === 'absence' && !isUnresolved(request)
     ? !request.outcome && 'required'
     : request.outcome && 'not_editable';
@@ -80,11 +80,11 @@ const buildAbsenceNotices = (before, after, records) => {
 };
 
 /** Saves what the input changes as one history entry, and tells those concerned. */
-const processed = context => {
+const applyRequestChanges = context => {
   const { records, record, actor } = context;
-  const { comment = null, ...wanted } = context.input;
+  const { comment = null, ...incoming } = context.input;
   const changes = Object.fromEntries(
-    Object.entries(wanted).filter(([name, value]) => record[name] !== value),
+    Object.entries(incoming).filter(([name, value]) => record[name] !== value),
   );
   const hasChanges = Object.keys(changes).length > 0;
   if (!hasChanges && !comment) return {};
@@ -95,7 +95,7 @@ const processed = context => {
   refuseFields({
     assigneeId:
       assigneeId && !findAssignee(records, request) && 'cannot_process',
-    outcome: outcomeProblem(request),
+    outcome: getOutcomeProblem(request),
     ...getComplaintProblems(records, request),
     ...(request.type === 'absence'
       ? getDayRangeProblems(request)
@@ -110,7 +110,7 @@ const processed = context => {
   const previousDays = (changes.firstDay || changes.lastDay) && {
     previousDays: { firstDay: record.firstDay, lastDay: record.lastDay },
   };
-  const news = outcome ?? status ?? (hasChanges ? 'changed' : 'comment');
+  const noticeName = outcome ?? status ?? (hasChanges ? 'changed' : 'comment');
   return {
     save: {
       requests: [
@@ -119,7 +119,7 @@ const processed = context => {
       'work-times': refreshAbsenceFlags(request, context),
     },
     notices: [
-      buildRequestNotice(news, request, actor, [request.authorId]),
+      buildRequestNotice(noticeName, request, actor, [request.authorId]),
       buildRequestNotice(
         'assigned',
         request,
@@ -137,10 +137,10 @@ export const moveRequest = {
   entity: 'requests',
   schema: someOf(fields).extend({ status: z.enum(REQUEST_STATUSES) }),
   skipsConflictCheck: true,
-  allows: processorsOnly,
+  allows: isProcessor,
   apply: context => {
     const { record, input } = context;
-    const steps =
+    const stepCount =
       REQUEST_STATUSES.indexOf(input.status) -
       REQUEST_STATUSES.indexOf(record.status);
     // A step names the outcome that its author saw. Only `amendRequest` reverses one.
@@ -148,9 +148,9 @@ export const moveRequest = {
       const reason = `absence_${record.outcome}`;
       throw new Refusal('changed', { reason, current: record });
     }
-    if (steps < 1) throw new Refusal('changed', { current: record });
-    refuseFields({ status: steps > 1 && 'skipped_step' });
-    return processed(context);
+    if (stepCount < 1) throw new Refusal('changed', { current: record });
+    refuseFields({ status: stepCount > 1 && 'skipped_step' });
+    return applyRequestChanges(context);
   },
 };
 
@@ -182,8 +182,8 @@ export const amendRequest = {
     siteId: uuid,
     dueOn: date.nullable(),
   }),
-  allows: processorsOnly,
-  apply: context => (isReplay(context) ? {} : processed(context)),
+  allows: isProcessor,
+  apply: context => (isReplay(context) ? {} : applyRequestChanges(context)),
 };
 
 export const commentOnRequest = {

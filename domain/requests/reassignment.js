@@ -8,7 +8,7 @@ import {
   withEntry,
 } from './requests.js';
 
-const hasLapsedAssignee = (records, request) =>
+const hasStaleAssignee = (records, request) =>
   request.assigneeId !== null && !findAssignee(records, request);
 
 // With no assignee, a request awaits every manager.
@@ -27,7 +27,7 @@ export const reassignRequests = (userIds, context) => {
     userIds,
   )
     .filter(
-      request => isUnresolved(request) && hasLapsedAssignee(records, request),
+      request => isUnresolved(request) && hasStaleAssignee(records, request),
     )
     .map(request => {
       const change = { assigneeId: chooseAssigneeId(records, request) };

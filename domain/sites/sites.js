@@ -3,7 +3,7 @@ import { managersOnly } from '../people/roles.js';
 import { endSiteSeries } from '../planning/endSiteSeries.js';
 import {
   MAX_INSPECTION_DAYS,
-  withSiteInspections,
+  addSiteInspections,
 } from '../quality/inspections.js';
 import { EVERYONE } from '../records/audience.js';
 import {
@@ -58,7 +58,7 @@ export const createSite = {
     const sector = wholeSiteSector(input, actor.locale);
     const site = { ...input, closedOnHolidaysUntil: null, hasCode: false };
     const save = { sites: [site], sectors: [sector] };
-    return { save: withSiteInspections(records, save, [site.id]) };
+    return { save: addSiteInspections(records, save, [site.id]) };
   },
 };
 
@@ -82,7 +82,7 @@ export const editSite = {
       // While a site has `inspectEveryDays`, its checks keep its inspection record current.
       save: record.inspectEveryDays
         ? save
-        : withSiteInspections(records, save, [site.id]),
+        : addSiteInspections(records, save, [site.id]),
       notices: seriesEnds.notices,
     };
   },

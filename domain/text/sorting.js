@@ -1,5 +1,7 @@
 import { fold } from './search.js';
 
+export const compareValues = (a, b) => (a < b ? -1 : Number(a > b));
+
 /** Returns a sorted copy, calling `getKey` once per item. */
 export const sortBy = (items, getKey) =>
   items

@@ -3,11 +3,13 @@ import { memoize } from './memoize.js';
 // Calendar dates are `YYYY-MM-DD` strings. They sort as text, and their
 // arithmetic runs on day numbers: moment's parser is too slow on a phone.
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export const MINUTE_MS = 60_000;
 
-export const WEEK_MINUTES = 7 * 24 * 60;
+export const DAY_MINUTES = 24 * 60;
+
+export const WEEK_MINUTES = 7 * DAY_MINUTES;
 
 const getDayNumber = memoize(date => Date.parse(date) / DAY_MS);
 

@@ -4,8 +4,9 @@ const TYPED_TIME = /^(\d{1,2}?)\s*[:h.,]?\s*(\d{2})?\s*(?:([ap])m?)?$/i;
 export const parseTypedTime = text => {
   const match = TYPED_TIME.exec(text.trim());
   if (!match) return null;
-  const [, typedHours, minutes = '00', meridiem] = match;
-  if (typedHours > (meridiem ? 12 : 23) || minutes > 59) return null;
+  const [, hoursText, minutes = '00', meridiem] = match;
+  const typedHours = Number(hoursText);
+  if (typedHours > (meridiem ? 12 : 23) || Number(minutes) > 59) return null;
 
   const hours = meridiem
     ? (typedHours % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0)

@@ -37,7 +37,7 @@ const throwWithoutDetails = error => {
 };
 
 /** All that a delivery token can do: send field work, and revoke itself. It reads nothing. */
-export const deliveryRoutes = context => {
+export const createDeliveryRoutes = context => {
   const { pool, store } = context;
 
   const deliverWrites = async ({ caller, body }, res) => {

@@ -1,6 +1,7 @@
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { resetPassword } from './accounts.js';
+import { loadLastContacts } from './lastContacts.js';
 
 export const createPeopleRoutes = context => {
   const { pool, store } = context;
@@ -16,13 +17,10 @@ export const createPeopleRoutes = context => {
 
   // Kept out of the user records, or every pull would cause another.
   const listLastContacts = async ({ caller: { actor, reach } }, res) => {
-    const { rows } = await pool.query(
-      `select user_id as "userId", last_contact_at as at from accounts
-       where org_id = $1 and last_contact_at is not null
-         and ($2 or user_id = any ($3))`,
-      [actor.orgId, isManager(actor), reach],
-    );
-    res.json({ items: rows });
+    const items = [...(await loadLastContacts(pool, actor.orgId))]
+      .filter(([userId]) => isManager(actor) || reach.includes(userId))
+      .map(([userId, at]) => ({ userId, at }));
+    res.json({ items });
   };
 
   return [

@@ -4,7 +4,7 @@ import { loadCaller } from './callers.js';
 import { hashPassword } from './passwords.js';
 import { openSignIn, withdrawTokens } from './tokens.js';
 
-/** The answer to a sign-in, or a refusal if the account is not authorised. */
+/** The response to a sign-in, or a refusal if the account is not authorised. */
 export const buildSession = async (context, tokens) => {
   const { actor, timeZone, clock } = await loadCaller(
     context,

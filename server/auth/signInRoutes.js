@@ -2,7 +2,7 @@ import { login, newPassword } from '@tidyround/domain/people/users';
 import { Refusal, refuseFields } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
 import { findAccount, resolveLogin } from './accounts.js';
-import { deliveryRoutes } from './deliveryRoutes.js';
+import { createDeliveryRoutes } from './deliveryRoutes.js';
 import { verifyPassword } from './passwords.js';
 import { closeSignIn, openSignIn, rotateTokens } from './tokens.js';
 import { buildSession, signInWithNewPassword } from './sessions.js';
@@ -92,6 +92,6 @@ export const createSignInRoutes = context => {
       body: { refreshToken: secret },
       handle: signOut,
     },
-    ...deliveryRoutes(context),
+    ...createDeliveryRoutes(context),
   ];
 };

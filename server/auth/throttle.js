@@ -12,14 +12,18 @@ const LIMITS = [
   {
     name: 'pair',
     failures: 5,
-    keyOf: ({ login, passwordHash, address }) => [address, login, passwordHash],
+    getKey: ({ login, passwordHash, address }) => [
+      address,
+      login,
+      passwordHash,
+    ],
   },
   {
     name: 'login',
     failures: 50,
-    keyOf: ({ login, passwordHash }) => [login, passwordHash],
+    getKey: ({ login, passwordHash }) => [login, passwordHash],
   },
-  { name: 'address', failures: 300, keyOf: ({ address }) => address },
+  { name: 'address', failures: 300, getKey: ({ address }) => address },
 ];
 
 const hashKey = parts => hashToken(JSON.stringify(parts)).toString('hex');
@@ -30,8 +34,8 @@ const hashKey = parts => hashToken(JSON.stringify(parts)).toString('hex');
  */
 export const createThrottle = pool => {
   const runExclusive = createKeyedMutex();
-  const limiters = LIMITS.map(({ name, failures, keyOf }) => ({
-    keyOf,
+  const limiters = LIMITS.map(({ name, failures, getKey }) => ({
+    getKey,
     limiter: new RateLimiterPostgres({
       storeClient: pool,
       storeType: 'pool',
@@ -43,17 +47,17 @@ export const createThrottle = pool => {
     }),
   }));
 
-  const onEach = (action, attempt) =>
+  const callLimiters = (action, attempt) =>
     Promise.all(
-      limiters.map(({ limiter, keyOf }) =>
-        limiter[action](hashKey([attempt.kind, keyOf(attempt)])),
+      limiters.map(({ limiter, getKey }) =>
+        limiter[action](hashKey([attempt.kind, getKey(attempt)])),
       ),
     );
 
-  // In turn, so that guesses sent together cannot all slip under the limit.
+  // One at a time per login, so that concurrent attempts cannot all pass the limit check.
   return (attempt, check) =>
     runExclusive(attempt.login, async () => {
-      const counts = await onEach('get', attempt);
+      const counts = await callLimiters('get', attempt);
       const exhausted = counts.filter(count => count?.remainingPoints === 0);
       if (exhausted.length > 0) {
         const waitMs = Math.max(...exhausted.map(count => count.msBeforeNext));
@@ -61,7 +65,7 @@ export const createThrottle = pool => {
         throw new Refusal('too_many_requests', { retryAfterSeconds });
       }
       const passed = await check();
-      if (!passed) await onEach('penalty', attempt);
+      if (!passed) await callLimiters('penalty', attempt);
       return passed;
     });
 };

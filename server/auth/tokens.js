@@ -7,16 +7,16 @@ const ACCESS_MINUTES = 15;
 /** The lifetime of a refresh token and of a delivery token. */
 export const SIGN_IN_MINUTES = 60 * 24 * 60;
 
-const newToken = () => randomBytes(32).toString('base64url');
+const createToken = () => randomBytes(32).toString('base64url');
 
 export const hashToken = token => createHash('sha256').update(token).digest();
 
 // `steps` ends in `sign_in (id, parent_hash)`, and its values start at $6.
-const issue = async ({ pool, clock }, steps, values) => {
+const issueTokens = async ({ pool, clock }, steps, values) => {
   const tokens = {
-    accessToken: newToken(),
-    refreshToken: newToken(),
-    deliveryToken: newToken(),
+    accessToken: createToken(),
+    refreshToken: createToken(),
+    deliveryToken: createToken(),
   };
   const { rowCount } = await pool.query(
     `with ${steps}
@@ -38,7 +38,7 @@ const issue = async ({ pool, clock }, steps, values) => {
 
 /** Opens nothing if the password was reset while it was being checked. */
 export const openSignIn = (context, { orgId, id, passwordHash }) =>
-  issue(
+  issueTokens(
     context,
     `sign_in as (
        insert into sign_ins (org_id, user_id)
@@ -53,7 +53,7 @@ export const openSignIn = (context, { orgId, id, passwordHash }) =>
  * reply signs nobody out. A delivery token lasts as long as the one issued with it.
  */
 export const rotateTokens = (context, refreshToken) =>
-  issue(
+  issueTokens(
     context,
     `sign_in as (
        select s.id, t.hash as parent_hash, t.parent_hash as grandparent_hash

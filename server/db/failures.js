@@ -4,9 +4,9 @@ const UNIQUE_VIOLATION = '23505';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 // Lost connections, full disks, lock time-outs and shutdowns.
-const PASSING_CODES = /^(08|40|53|55P03|57|25P03|E[A-Z_]+$)/;
+const TRANSIENT_CODES = /^(08|40|53|55P03|57|25P03|E[A-Z_]+$)/;
 // pg reports its own connection faults with no code.
-const PASSING_MESSAGES =
+const TRANSIENT_MESSAGES =
   /^Connection terminated|connection error|trying to connect/;
 
 export const isQueryTimeout = error => error?.message === 'Query read timeout';
@@ -22,9 +22,9 @@ export const toRefusal = error => {
     return new Refusal('invalid', { fields: { [field]: 'taken' } });
   }
 
-  const willPass =
-    PASSING_CODES.test(error.code) ||
-    PASSING_MESSAGES.test(error.message) ||
+  const isTransient =
+    TRANSIENT_CODES.test(error.code) ||
+    TRANSIENT_MESSAGES.test(error.message) ||
     isQueryTimeout(error);
-  return new Refusal(willPass ? 'unavailable' : 'server_error');
+  return new Refusal(isTransient ? 'unavailable' : 'server_error');
 };

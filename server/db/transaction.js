@@ -1,14 +1,14 @@
 import pg from 'pg';
 import { isQueryTimeout } from './failures.js';
 
-const arrayOf = ids => `{${ids.filter(Boolean).join()}}`;
+const formatSqlArray = ids => `{${ids.filter(Boolean).join()}}`;
 
 const setLocal = settings =>
   Object.entries(settings)
     .map(([name, value]) => `set local "${name}" = ${pg.escapeLiteral(value)}`)
     .join(';');
 
-const inTransaction = async (pool, begin, work) => {
+const runTransaction = async (pool, begin, work) => {
   const db = await pool.connect();
   try {
     const beginResults = await db.query(begin);
@@ -34,14 +34,14 @@ export const readTransaction = (
   work,
   openingSql = '',
 ) =>
-  inTransaction(
+  runTransaction(
     pool,
     `begin isolation level repeatable read read only; ${setLocal({
       role: 'tidyround_request',
       'request.org': actor.orgId,
       'request.role': actor.role,
-      'request.users': arrayOf([actor.id]),
-      'request.reach': arrayOf(reach),
+      'request.users': formatSqlArray([actor.id]),
+      'request.reach': formatSqlArray(reach),
     })}; ${openingSql}`,
     work,
   );
@@ -60,7 +60,7 @@ export const setRowWriters = (db, userIdsByRowId) =>
 
 /** Sees the whole organisation, for actors who share it and one role. */
 export const writeTransaction = (pool, actors, work) =>
-  inTransaction(
+  runTransaction(
     pool,
     `begin; ${setLocal({
       role: 'tidyround_request',
@@ -68,7 +68,7 @@ export const writeTransaction = (pool, actors, work) =>
       idle_in_transaction_session_timeout: '45s',
       'request.org': actors[0].orgId,
       'request.role': actors[0].role,
-      'request.users': arrayOf(actors.map(({ id }) => id)),
+      'request.users': formatSqlArray(actors.map(({ id }) => id)),
       'request.user': getSoleUserId(actors) ?? '',
       'request.writing': 'on',
     })}`,

@@ -21,6 +21,16 @@ export const columnOf = (index, count) => {
 export const drawPanel = ({ doc }, { x = START, y, width = WIDTH, height }) =>
   doc.roundedRect(x, y, width, height, 6).fill(INK.panel);
 
+/** A dashed outline along which a label or a slip is cut out. */
+export const drawCutLine = ({ doc }, { x, y, width, height }) =>
+  doc
+    .save()
+    .roundedRect(x, y, width, height, 6)
+    .dash(3)
+    .lineWidth(0.5)
+    .stroke(INK.muted)
+    .restore();
+
 /** `kind` says what the document is, in small capitals above its title. `lines` limits each text. */
 export const drawTitle = (pdf, { kind, title, subtitle, lines }) => {
   writeText(pdf, kind.toUpperCase(), { variant: 'caption', tone: 'brand' });

@@ -7,7 +7,7 @@ import { measureTextHeight, writeText } from './pdfText.js';
 const PADDING = 6;
 const HEAD_HEIGHT = 22;
 
-const placed = (columns, padding) => {
+const layOutColumns = (columns, padding) => {
   const unit = WIDTH / columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
   let next = START;
   return columns.map(({ flex = 1, ...column }) => {
@@ -28,7 +28,7 @@ const drawHead = (pdf, columns) => {
 };
 
 // Line breaks could make a row taller than a page.
-const cellOf = (content, column) => {
+const buildCell = (content, column) => {
   const cell = content?.text === undefined ? { text: content } : content;
   const text = String(cell.text ?? '').replace(/\s*[\r\n]\s*/g, ' ');
   return { ...column, ...cell, text };
@@ -40,15 +40,19 @@ const cellOf = (content, column) => {
  */
 export const drawTable = (pdf, { columns, rows, padding = PADDING }) => {
   const { doc } = pdf;
-  const places = placed(columns, padding).map(box => mirrorBox(pdf, box));
+  const columnBoxes = layOutColumns(columns, padding).map(box =>
+    mirrorBox(pdf, box),
+  );
   let headedPage;
 
   for (const row of rows) {
-    const cells = row.map((content, index) => cellOf(content, places[index]));
+    const cells = row.map((content, index) =>
+      buildCell(content, columnBoxes[index]),
+    );
     const heights = cells.map(cell => measureTextHeight(pdf, cell.text, cell));
     const height = Math.max(...heights) + 1.5 * padding;
     makeRoom(pdf, height + (headedPage ? 0 : HEAD_HEIGHT));
-    if (doc.page !== headedPage) drawHead(pdf, places);
+    if (doc.page !== headedPage) drawHead(pdf, columnBoxes);
     headedPage = doc.page;
 
     const { y } = doc;

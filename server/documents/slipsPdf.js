@@ -1,10 +1,10 @@
 import { formatSlipCode } from '@tidyround/domain/people/slipCode';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { createPdf, finishPdf, makeRoom } from './pdf.js';
-import { columnOf, drawPanel, inRowsOf } from './pdfBlocks.js';
+import { columnOf, drawCutLine, drawPanel, inRowsOf } from './pdfBlocks.js';
 import { isRtlLocale } from './pdfDirection.js';
 import { drawQrCode } from './pdfQrCode.js';
-import { GAP, INK, TYPE } from './pdfStyle.js';
+import { GAP, TYPE } from './pdfStyle.js';
 import { writeText } from './pdfText.js';
 
 const PER_ROW = 2;
@@ -40,13 +40,7 @@ const drawSlip = (pdf, slip, { x, y, width }) => {
   };
   const inPanel = { x: inside.x + GAP, width: inside.width - 2 * GAP, locale };
 
-  pdf.doc
-    .save()
-    .roundedRect(x, y, width, HEIGHT, 6)
-    .dash(3)
-    .lineWidth(0.5)
-    .stroke(INK.muted)
-    .restore();
+  drawCutLine(pdf, { x, y, width, height: HEIGHT });
   writeText(pdf, `Tidyround · ${pdf.organizationName}`, {
     ...besideQr,
     y: y + PADDING,

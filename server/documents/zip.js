@@ -13,9 +13,8 @@ export async function* streamZip(files) {
   for await (const { path, content } of files) {
     const entry = new ZipPassThrough(path);
     zip.add(entry);
-    for await (const bytes of content[Symbol.asyncIterator]
-      ? content
-      : [content]) {
+    const parts = content[Symbol.asyncIterator] ? content : [content];
+    for await (const bytes of parts) {
       entry.push(bytes);
       yield* chunks.splice(0);
     }

@@ -1,10 +1,9 @@
-import { DATE_COLUMNS } from '@tidyround/domain/imports/cells';
 import { ROW_BUILDERS } from '@tidyround/domain/imports/importableRows';
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
-import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { buildSpreadsheet } from '../documents/spreadsheet.js';
 import { loadRecordsToMatch } from '../imports/storedRecords.js';
+import { listTemplateColumns } from '../imports/templateColumns.js';
 
 /** Yields one workbook for each kind of import, numbered in the order in which to import them. */
 export async function* generateImportableFiles({ store, clock }, caller, t) {
@@ -14,12 +13,7 @@ export async function* generateImportableFiles({ store, clock }, caller, t) {
       loadRecordsToMatch(reader, { kind, rows: [], today }),
     );
     const name = t(`imports.kinds.${kind}`);
-    const columns = IMPORT_KINDS[kind].columns.map(column => ({
-      title: headingOf(t, column),
-      kind: DATE_COLUMNS.includes(column) ? 'date' : 'text',
-      width: 22,
-      valueOf: row => row[column]?.toString(),
-    }));
+    const columns = listTemplateColumns(kind, t);
     const { fileName, content } = await buildSpreadsheet({
       name: `${index + 1} ${name}`,
       format: 'xlsx',

@@ -1,7 +1,7 @@
 import { parsePeriod } from '@tidyround/domain/time/period';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { buildSpreadsheet } from '../documents/spreadsheet.js';
-import { hoursSheets } from './hoursSheets.js';
+import { buildHoursSheets } from './hoursSheets.js';
 import { readHours } from './readHours.js';
 
 export default async (context, { caller, query }) => {
@@ -16,6 +16,10 @@ export default async (context, { caller, query }) => {
     name: `${t('menu.Hours')} ${from} ${to}`,
     format,
     locale,
-    sheets: hoursSheets(entries, { t, records, timeZone: caller.timeZone }),
+    sheets: buildHoursSheets(entries, {
+      t,
+      records,
+      timeZone: caller.timeZone,
+    }),
   });
 };

@@ -3,7 +3,7 @@ import { timeAt } from '@tidyround/domain/time/zone';
 
 const NAME_WIDTH = 26;
 
-const columnsFor = ({ t, records, timeZone }) => {
+const buildColumns = ({ t, records, timeZone }) => {
   const column = (name, valueOf, kind, width) => ({
     title: t(name),
     valueOf,
@@ -20,7 +20,7 @@ const columnsFor = ({ t, records, timeZone }) => {
     );
   const user = id => records.get('users', id);
 
-  const person = (field, getTeamIds) => [
+  const listPersonColumns = (field, getTeamIds) => [
     column('hours.columns.staffNumber', row => user(row[field]).staffNumber),
     text('hours.person', row => user(row[field]).displayName),
     text('fieldNames.teamId', row =>
@@ -37,7 +37,7 @@ const columnsFor = ({ t, records, timeZone }) => {
   return {
     visits: [
       column('fieldNames.date', row => row.date, 'date', 12),
-      ...person('userId', row => [row.teamId]),
+      ...listPersonColumns('userId', row => [row.teamId]),
       text('fieldNames.siteId', row => records.get('sites', row.siteId).name),
       ...['startedAt', 'endedAt'].map(time),
       ...amounts,
@@ -54,7 +54,7 @@ const columnsFor = ({ t, records, timeZone }) => {
       ),
     ],
     people: [
-      ...person('id', row => row.teamIds),
+      ...listPersonColumns('id', row => row.teamIds),
       ...amounts,
       minutes('absenceMin'),
     ],
@@ -64,8 +64,8 @@ const columnsFor = ({ t, records, timeZone }) => {
 };
 
 /** Every entry on the first sheet, then the totals by person, site and week. */
-export const hoursSheets = (entries, context) =>
-  Object.entries(columnsFor(context)).map(([view, columns]) => ({
+export const buildHoursSheets = (entries, context) =>
+  Object.entries(buildColumns(context)).map(([view, columns]) => ({
     name: context.t(`hours.views.${view}`),
     columns,
     rows:

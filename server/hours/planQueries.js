@@ -1,7 +1,8 @@
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { loadClosedDays } from '../planning/loadClosedDays.js';
 import { ASSIGNMENT_IN_PERIOD } from '../planning/loadVisits.js';
 import { MAX_PERIOD_ROWS, checkRowCount } from '../planning/periodLimit.js';
-import { indexRecords, queryInScope, queryJsonInScope } from './scope.js';
+import { queryInScope, queryJsonInScope } from './scope.js';
 
 // A year can hold tens of thousands, so only what visits, their states and entries need is read.
 const buildAssignmentsSql = condition => `

@@ -1,6 +1,6 @@
 import { getPeriodsByUser } from '@tidyround/domain/hours/people';
 import { isManager } from '@tidyround/domain/people/roles';
-import { readSnapshot } from '@tidyround/domain/records/snapshot';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
 
@@ -56,17 +56,6 @@ export const queryJsonInScope = async (db, scope, sql, values) => {
   const [{ rows }] = await queryInScope(db, scope, jsonSql, values);
   return rows ?? [];
 };
-
-/** A domain reader over `{ [entity]: records }`. */
-export const indexRecords = recordsByEntity =>
-  readSnapshot(
-    Object.fromEntries(
-      Object.entries(recordsByEntity).map(([entity, records]) => [
-        entity,
-        new Map(records.map(record => [record.id, record])),
-      ]),
-    ),
-  );
 
 /** The scope of every record that `caller` may read, for `query`: `{ from, to, siteId? }`. */
 export const createRecordScope = ({ clock }, caller, query) => ({

@@ -17,7 +17,7 @@ import { createPayrollRoutes } from '../payroll/routes.js';
 import { createPhotoRoutes } from '../photos/routes.js';
 import { createPlanningRoutes } from '../planning/routes.js';
 import { createPresenceRoutes } from '../presence/routes.js';
-import { recordRoutes } from '../records/routes.js';
+import { createRecordRoutes } from '../records/routes.js';
 import { createListRoutes } from '../sync/listRoutes.js';
 import { createSyncRoutes } from '../sync/syncRoutes.js';
 import { createErrorHandler } from './errorHandler.js';
@@ -27,11 +27,11 @@ import { mountRoutes } from './routes.js';
 import { apiHeaders, pageHeaders } from './securityHeaders.js';
 
 // Each takes the server's context and returns a list of routes: see routes.js.
-// `createPhotoRoutes` must precede `recordRoutes`, because both match POST /photos.
+// `createPhotoRoutes` must precede `createRecordRoutes`, because both match POST /photos.
 const ROUTE_GROUPS = [
   createSyncRoutes,
   createPhotoRoutes,
-  recordRoutes,
+  createRecordRoutes,
   createDocumentRoutes,
   createClientDocumentRoutes,
   createLogoRoutes,

@@ -1,6 +1,6 @@
 import { SSF, read } from '@e965/xlsx';
+import { DAY_MINUTES } from '@tidyround/domain/time/dates';
 
-const DAY_MINUTES = 24 * 60;
 const FORMAT_LITERAL = /".*?"|\\.|\[[^\]hms]*\]|\[\$.*?\]/gi;
 
 const READ_OPTIONS = {

@@ -1,4 +1,4 @@
-import { previewRows, saveRows } from './importRows.js';
+import { commitRows, previewRows } from './importRows.js';
 import { openFile, parseTable } from './readFile.js';
 import { findSavedMapping } from './savedMappings.js';
 
@@ -18,12 +18,12 @@ export default async (context, { caller, kind, query, options, bytes }) => {
   const response = { ...source, ...table, rows: [], added: {}, saved: false };
   if (response.errors.length > 0) return { json: response };
 
-  const report = (step, done, total) => {
+  const reportProgress = (step, done, total) => {
     // With nobody left to take the slips, the accounts could never be opened.
     context.signal.throwIfAborted();
     context.reportProgress({ step, done, total });
   };
-  const run = commit ? saveRows : previewRows;
-  const job = { caller, kind, header, options, rows, report };
+  const run = commit ? commitRows : previewRows;
+  const job = { caller, kind, header, options, rows, reportProgress };
   return { json: { ...response, ...(await run(context, job)) } };
 };

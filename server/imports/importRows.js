@@ -1,4 +1,4 @@
-import { createRehearsal } from '@tidyround/domain/imports/rehearsal';
+import { createDryRun } from '@tidyround/domain/imports/dryRun';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { randomUUID } from 'node:crypto';
@@ -18,10 +18,13 @@ const ROWS_AT_ONCE = 200;
 // Leaves half of Node's four threads to sign-ins and photos.
 const HASHES_AT_ONCE = 2;
 
-const dryRunRows = async (reader, { caller, kind, options, rows, report }) => {
+const dryRunRows = async (
+  reader,
+  { caller, kind, options, rows, reportProgress },
+) => {
   const { db, now } = reader;
   const today = dateAt(now, caller.timeZone);
-  const { run, result } = createRehearsal(kind, {
+  const { runRow, result } = createDryRun(kind, {
     actor: caller.actor,
     timeZone: caller.timeZone,
     now,
@@ -35,16 +38,16 @@ const dryRunRows = async (reader, { caller, kind, options, rows, report }) => {
   });
   for (const [index, row] of rows.entries()) {
     if (index % ROWS_AT_ONCE === 0)
-      await setImmediate(report('checking', index, rows.length));
-    run(row);
+      await setImmediate(reportProgress('checking', index, rows.length));
+    runRow(row);
   }
   return result;
 };
 
-const makePasswords = async (count, { caller, report }) => {
+const makePasswords = async (count, { caller, reportProgress }) => {
   const passwords = [];
   while (passwords.length < count) {
-    report('passwords', passwords.length, count);
+    reportProgress('passwords', passwords.length, count);
     const length = Math.min(HASHES_AT_ONCE, count - passwords.length);
     passwords.push(
       ...(await Promise.all(
@@ -83,7 +86,7 @@ const buildResponse = ({ rows, errors, created }) => ({
   ),
 });
 
-/** What saving these rows would do. `report(step, done, total)` hears of the progress. */
+/** What saving these rows would do. `job.reportProgress(step, done, total)` is called as it advances. */
 export const previewRows = ({ store, clock }, job) =>
   store
     .read(job.caller, reader =>
@@ -92,7 +95,7 @@ export const previewRows = ({ store, clock }, job) =>
     .then(buildResponse);
 
 /** Saves every row, or none if one is refused. */
-export const saveRows = async (context, job) => {
+export const commitRows = async (context, job) => {
   // Passwords are hashed before the organisation is locked, so they are counted first.
   const preview = job.kind === 'people' && (await previewRows(context, job));
   if (preview.errors?.length > 0) return preview;
@@ -108,7 +111,7 @@ export const saveRows = async (context, job) => {
     if (errors.length > 0) return buildResponse(result);
     if (users.length > passwords.length) throw new Refusal('changed');
 
-    job.report('saving', job.rows.length, job.rows.length);
+    job.reportProgress('saving', job.rows.length, job.rows.length);
     if (job.options.mapping) await saveMapping(unitOfWork.db, job);
     outcomes.forEach(unitOfWork.stage);
     unitOfWork.notify(

@@ -1,4 +1,4 @@
-import { rowReaderFor } from '@tidyround/domain/imports/cells';
+import { createRowReader } from '@tidyround/domain/imports/cells';
 import { findHeader } from '@tidyround/domain/imports/header';
 import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
 import { readTable } from '@tidyround/domain/imports/table';
@@ -36,7 +36,7 @@ export const openFile = async (kind, bytes, options) => {
 export const parseTable = (kind, header, options) => {
   const table = readTable(kind, header, options);
   if (table.rows.length > MOST_ROWS) throw fileRefusal('too_many_rows');
-  const readRow = rowReaderFor(
+  const readRow = createRowReader(
     kind,
     table.rows.filter(({ skipReason }) => !skipReason),
     options.dateOrder,

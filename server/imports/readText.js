@@ -14,7 +14,7 @@ const FILLERS = new Set([...SEPARATORS, ' ', '\r', '\n']);
 
 // These bound the time that an odd file can hold the server.
 const TOP_LENGTH = 100_000;
-const MOST_LINES = 5 * MOST_ROWS;
+const MAX_LINE_COUNT = 5 * MOST_ROWS;
 const ENDLESS_LINE = /^.{50000}/m;
 
 const detectEncodings = ['UTF-8', 'windows-1252', 'UTF-16LE', 'UTF-16BE'];
@@ -32,21 +32,21 @@ const withoutEmptyEnd = text => {
   return text.slice(0, end);
 };
 
-const split = (text, delimiter, mostRows) => {
+const parseRows = (text, delimiter, maxRowCount) => {
   const rows = [];
   let line = 0;
   Papa.parse(text, {
     delimiter,
     newline: '\n',
     step: ({ data: cells, errors }, parser) => {
-      if (line >= MOST_LINES) throw fileRefusal('too_many_rows');
+      if (line >= MAX_LINE_COUNT) throw fileRefusal('too_many_rows');
       const row = {
         line: ++line,
         cells,
         fault: errors.length > 0 && 'bad_quotes',
       };
       if (isFilledRow(row)) rows.push(row);
-      if (rows.length > mostRows) parser.abort();
+      if (rows.length > maxRowCount) parser.abort();
     },
   });
   return { rows, isDelimited: true };
@@ -61,12 +61,18 @@ export const readText = (kind, bytes, encoding = detectEncoding(bytes)) => {
   if (ENDLESS_LINE.test(text)) throw fileRefusal('line_too_long');
 
   const top = text.slice(0, TOP_LENGTH);
-  const tops = SEPARATORS.map(separator => split(top, separator, HEAD_ROWS));
+  const tops = SEPARATORS.map(separator =>
+    parseRows(top, separator, HEAD_ROWS),
+  );
   const best = findHeader(kind, tops);
   if (!best) return { sheets: [] };
 
-  const mostRows = HEAD_ROWS + MOST_ROWS;
-  const sheet = split(text, SEPARATORS[tops.indexOf(best.sheet)], mostRows);
-  if (sheet.rows.length > mostRows) throw fileRefusal('too_many_rows');
+  const maxRowCount = HEAD_ROWS + MOST_ROWS;
+  const sheet = parseRows(
+    text,
+    SEPARATORS[tops.indexOf(best.sheet)],
+    maxRowCount,
+  );
+  if (sheet.rows.length > maxRowCount) throw fileRefusal('too_many_rows');
   return { sheets: [sheet], encoding };
 };

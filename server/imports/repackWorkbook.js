@@ -2,7 +2,7 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import { fileRefusal } from './fileRefusal.js';
 
-const MOST_UNPACKED_BYTES = 40 * 1024 * 1024;
+const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
 // Small, because a slice can unpack to a thousand times its size.
 const SLICE_BYTES = 8192;
 
@@ -22,12 +22,12 @@ const unpackParts = bytes => {
     entry.start();
   });
   archive.register(UnzipInflate);
-  for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+  for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
     archive.push(
-      bytes.subarray(at, at + SLICE_BYTES),
-      at + SLICE_BYTES >= bytes.length,
+      bytes.subarray(offset, offset + SLICE_BYTES),
+      offset + SLICE_BYTES >= bytes.length,
     );
-    if (size > MOST_UNPACKED_BYTES) throw fileRefusal('workbook_too_large');
+    if (size > MAX_UNPACKED_BYTES) throw fileRefusal('workbook_too_large');
   }
   return parts;
 };

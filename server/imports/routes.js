@@ -1,12 +1,6 @@
-import { DATE_COLUMNS } from '@tidyround/domain/imports/cells';
 import { DATE_ORDERS } from '@tidyround/domain/imports/dates';
-import {
-  IMPORT_KINDS,
-  MOST_BYTES,
-  isImportKind,
-} from '@tidyround/domain/imports/kinds';
+import { MOST_BYTES, isImportKind } from '@tidyround/domain/imports/kinds';
 import { importOptions } from '@tidyround/domain/imports/options';
-import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { isManager } from '@tidyround/domain/people/roles';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { translatorFor } from '@tidyround/domain/translations/translator';
@@ -16,6 +10,7 @@ import {
   buildSpreadsheet,
 } from '../documents/spreadsheet.js';
 import { createProgressTracker } from '../workers/progressTracker.js';
+import { listTemplateColumns } from './templateColumns.js';
 
 const IMPORT_JOB = new URL('./importJob.js', import.meta.url);
 const TEMPLATE_ROW_COUNT = 500;
@@ -32,11 +27,7 @@ const sendTemplate = async ({ caller, params, query: { format } }, res) => {
   const { locale } = caller.actor;
   const t = translatorFor(locale);
   const name = t(`imports.kinds.${kind}`);
-  const columns = IMPORT_KINDS[kind].columns.map(column => ({
-    title: headingOf(t, column),
-    kind: DATE_COLUMNS.includes(column) ? 'date' : 'text',
-    width: 22,
-  }));
+  const columns = listTemplateColumns(kind, t);
   const { fileName, content } = await buildSpreadsheet({
     name,
     format,

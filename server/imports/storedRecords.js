@@ -1,12 +1,12 @@
-import { loginStems } from '@tidyround/domain/imports/people';
-import { listEntitiesToRead } from '@tidyround/domain/imports/rehearsal';
-import { readSnapshot } from '@tidyround/domain/records/snapshot';
+import { listLoginStems } from '@tidyround/domain/imports/people';
+import { listEntitiesToRead } from '@tidyround/domain/imports/dryRun';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { addDays } from '@tidyround/domain/time/dates';
 import { asOwner } from '../db/transaction.js';
 
 // A login is unique on the whole server.
 export const findTakenLogins = async (db, rows) => {
-  const stems = loginStems(rows).filter(stem => !stem.includes('\0'));
+  const stems = listLoginStems(rows).filter(stem => !stem.includes('\0'));
   if (stems.length === 0) return new Set();
   const found = await asOwner(db, () =>
     db.query(
@@ -30,9 +30,6 @@ export const findErasedNames = async (db, rows) => {
   return new Set(found.rows.map(({ name }) => name));
 };
 
-const indexById = records =>
-  new Map(records.map(record => [record.id, record]));
-
 /** Every part of the series that reach the rows' dates, and the work that locks their visits. */
 const loadPlanning = async ({ selectRecords }, rows, today) => {
   const dates = rows.flatMap(({ values }) => values.date ?? []);
@@ -48,20 +45,18 @@ const loadPlanning = async ({ selectRecords }, rows, today) => {
     '(t.settled_on is null or t.settled_on >= $2)',
     [addDays(today, -1)],
   );
-  return {
-    assignments: indexById(assignments),
-    interventions: indexById(interventions),
-  };
+  return { assignments, interventions };
 };
 
 /** Returns a reader of the stored records that `rows` may match. */
 export const loadRecordsToMatch = async (reader, { kind, rows, today }) => {
-  const snapshot =
+  const recordsByEntity =
     kind === 'planning' ? await loadPlanning(reader, rows, today) : {};
   for (const entity of listEntitiesToRead(kind)) {
-    snapshot[entity] = indexById(
-      await reader.selectRecords(entity, 't.settled_on is null'),
+    recordsByEntity[entity] = await reader.selectRecords(
+      entity,
+      't.settled_on is null',
     );
   }
-  return readSnapshot(snapshot);
+  return indexRecords(recordsByEntity);
 };

@@ -1,9 +1,8 @@
 import { countVisit, emptyTally } from '@tidyround/domain/insights/tally';
 import { addDays } from '@tidyround/domain/time/dates';
-import { dateAt } from '@tidyround/domain/time/zone';
 import { loadFigureScope, queryInScope } from '../hours/scope.js';
 import { CHECKS } from './readQuality.js';
-import { loadVisits } from './readSiteHistory.js';
+import { loadDatedRows, loadVisitOutcomes } from './readSiteHistory.js';
 import { buildFiledCondition } from './readTurnaround.js';
 
 const MAX_RECORD_COUNT = 1000;
@@ -25,12 +24,6 @@ const buildFiledRowsSql = (table, authorColumn) => `
   where ${buildFiledCondition(authorColumn)}
   order by created_at desc, id ${LIMIT}`;
 
-const loadFiledRows = async (db, scope, sql) =>
-  (await queryInScope(db, scope, sql)).map(({ createdAt, ...row }) => ({
-    ...row,
-    date: dateAt(createdAt.toISOString(), scope.timeZone),
-  }));
-
 const isPlanned = visit => countVisit(emptyTally(), visit).planned > 0;
 
 /** Reads a week at a time from the latest, and stops once MAX_RECORD_COUNT is exceeded. */
@@ -40,7 +33,7 @@ const loadPlannedVisits = async (reader, scope) => {
   while (to >= scope.from && visits.length <= MAX_RECORD_COUNT) {
     const weekStart = addDays(to, -6);
     const from = weekStart > scope.from ? weekStart : scope.from;
-    const weekVisits = await loadVisits(reader, { ...scope, from, to });
+    const weekVisits = await loadVisitOutcomes(reader, { ...scope, from, to });
     visits = visits.concat(weekVisits.filter(isPlanned).reverse());
     to = addDays(from, -1);
   }
@@ -51,9 +44,9 @@ const LOADERS = {
   visits: loadPlannedVisits,
   checks: ({ db }, scope) => queryInScope(db, scope, CHECK_ROWS, [scope.label]),
   orders: ({ db }, scope) =>
-    loadFiledRows(db, scope, buildFiledRowsSql('orders', 'requester_id')),
+    loadDatedRows(db, scope, buildFiledRowsSql('orders', 'requester_id')),
   requests: ({ db }, scope) =>
-    loadFiledRows(db, scope, buildFiledRowsSql('requests', 'author_id')),
+    loadDatedRows(db, scope, buildFiledRowsSql('requests', 'author_id')),
 };
 
 /**

@@ -37,23 +37,21 @@ const tallyWork = async ({ store }, scope) => {
   const days = new Map(dates.map(date => [date, emptyTally()]));
   const sites = new Map();
 
-  const add = (item, count) => {
+  const addToTallies = (item, countItem) => {
     const { siteId, date } = item;
-    count(
-      sites.get(siteId) ?? sites.set(siteId, emptyTally()).get(siteId),
-      item,
-    );
-    count(days.get(date), item);
+    if (!sites.has(siteId)) sites.set(siteId, emptyTally());
+    countItem(sites.get(siteId), item);
+    countItem(days.get(date), item);
   };
 
-  // Slices are counted in turn. Otherwise they would all end, and all load, together.
+  // Slices are counted one at a time. Otherwise they would all end, and all load, together.
   const countingMutex = new Mutex();
   const readSlice = slice =>
     store.read(scope.caller, async ({ db }) => {
       const sliceScope = { ...scope, ...slice, records };
       const work = await loadSlice(db, sliceScope, seriesPromise);
       const visits = await countingMutex.runExclusive(() =>
-        tallySlice(db, sliceScope, work, add),
+        tallySlice(db, sliceScope, work, addToTallies),
       );
       return visits.slice(-MAX_MISSED_VISIT_COUNT);
     });

@@ -52,7 +52,7 @@ const COMPLAINTS = `
   order by created_at`;
 
 /** The visits of `scope` with their outcomes, oldest first. */
-export const loadVisits = async ({ db }, scope) => {
+export const loadVisitOutcomes = async ({ db }, scope) => {
   const visits = expandWithinLimit(await loadAssignments(db, scope), scope);
   const started = await loadStartedVisits(db, scope);
   const unstarted = await findUnstartedVisits(
@@ -70,7 +70,7 @@ export const loadVisits = async ({ db }, scope) => {
 };
 
 /** Returns the rows of `sql`, each with the `date` of its `createdAt`. */
-const loadDatedRows = async (db, scope, sql) => {
+export const loadDatedRows = async (db, scope, sql) => {
   const rows = await queryInScope(db, scope, sql);
   return rows.map(({ createdAt, ...row }) => ({
     ...row,
@@ -84,7 +84,7 @@ export const loadSiteHistory = async (reader, scope) => {
   if (!site) throw new Refusal('not_found');
   return {
     site,
-    visits: await loadVisits(reader, scope),
+    visits: await loadVisitOutcomes(reader, scope),
     extraJobs: await loadExtraJobs(reader.db, scope),
     checks: await queryInScope(reader.db, scope, CHECKS),
     reports: await loadDatedRows(reader.db, scope, REPORTS),

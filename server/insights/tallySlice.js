@@ -77,11 +77,11 @@ export const loadSlice = async (db, scope, seriesPromise) => {
  * Counts the hours and the started visits of `work`, and returns the other visits.
  * It expands one series at a time: a whole slice's objects outgrow the CPU's cache.
  */
-const countWork = async (work, scope, add) => {
+const countWork = async (work, scope, addToTallies) => {
   const dates = datesBetween(scope.from, scope.to);
   const expandVisits = createVisitExpander(scope.from, scope.to);
   const emitEntries = createEntryEmitter(scope, entry =>
-    add(entry, countHours),
+    addToTallies(entry, countHours),
   );
   const otherVisits = [];
   let visitCount = 0;
@@ -93,7 +93,7 @@ const countWork = async (work, scope, add) => {
     checkRowCount(visitCount);
 
     const startedVisits = listStartedVisits(seriesWork.outcomeRows, dates);
-    startedVisits.forEach(visit => add(visit, countVisit));
+    startedVisits.forEach(visit => addToTallies(visit, countVisit));
     const startedDates = new Set(
       startedVisits.map(({ originalDate }) => originalDate),
     );
@@ -118,14 +118,14 @@ const sortVisits = (visits, assignments) => {
   );
 };
 
-/** Passes each item of `work` to `add(item, count)`, and returns its missed visits, oldest first. */
-export const tallySlice = async (db, scope, work, add) => {
-  work.extraJobs.forEach(job => add(job, countExtraJob));
-  const candidates = await countWork(work, scope, add);
+/** Passes each item of `work` to `addToTallies(item, countItem)`, and returns its missed visits, oldest first. */
+export const tallySlice = async (db, scope, work, addToTallies) => {
+  work.extraJobs.forEach(job => addToTallies(job, countExtraJob));
+  const candidates = await countWork(work, scope, addToTallies);
   const unstarted = (await findUnstartedVisits(db, scope, candidates)).map(
     visit => describeUnstartedVisit(visit, scope),
   );
-  unstarted.forEach(visit => add(visit, countVisit));
+  unstarted.forEach(visit => addToTallies(visit, countVisit));
 
   const missedVisits = unstarted.filter(({ outcome }) => outcome === 'missed');
   return sortVisits(missedVisits, work.assignments);

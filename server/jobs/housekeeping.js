@@ -1,10 +1,9 @@
-import { addMinutes } from '@tidyround/domain/time/dates';
+import { DAY_MINUTES, addMinutes } from '@tidyround/domain/time/dates';
 import { deleteExpiredErasureDigests } from '../erasure/lateMentions.js';
 import { thumbKeyOf } from '../photos/fileSystemPhotoStore.js';
 import { deleteListReadsBefore } from '../sync/listReads.js';
 import { forEachOrganization } from './organizations.js';
 
-const DAY_MINUTES = 24 * 60;
 const SYNC_HISTORY_DAYS = 90;
 
 // Keeps each statement far below the query timeout.

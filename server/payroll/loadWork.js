@@ -1,8 +1,8 @@
 import { getWorkPeriod } from '@tidyround/domain/payroll/rules';
 import { groupWorkByUser } from '@tidyround/domain/payroll/work';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { getMonthPeriod } from '@tidyround/domain/time/months';
 import { loadDaysOff } from '../hours/planQueries.js';
-import { indexRecords } from '../hours/scope.js';
 import {
   loadAdjacentTimes,
   loadDisplacedTimes,

@@ -1,10 +1,10 @@
 import { listMargins } from '@tidyround/domain/contracts/margins';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { getMonthPeriod } from '@tidyround/domain/time/months';
 import {
   AT_SITE,
   DATED_IN_PERIOD,
   createRecordScope,
-  indexRecords,
   queryJsonInScope,
 } from '../hours/scope.js';
 

@@ -3,9 +3,9 @@ import { isPhoneSilent } from '@tidyround/domain/payroll/silentPhones';
 import { isMissed } from '@tidyround/domain/payroll/statements';
 import { getFileTitle } from '@tidyround/domain/payroll/wording';
 import { translatorFor } from '@tidyround/domain/translations/translator';
+import { loadLastContacts } from '../auth/lastContacts.js';
 import { buildSpreadsheet } from '../documents/spreadsheet.js';
 import { buildPayrollSheets } from './payrollSheets.js';
-import { loadLastContacts } from './queries.js';
 import { readPayroll } from './readPayroll.js';
 
 const buildItem = line => ({

@@ -1,4 +1,4 @@
-import { indexRecords } from '../hours/scope.js';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 
 const IS_CLOSED = `(org_id, month) in (
   select org_id, month from payroll_periods where org_id = $1 and status = 'closed')`;
@@ -82,16 +82,6 @@ export const loadApprovedFingerprints = async (db, orgId, month) => {
     rowMode: 'array',
   });
   return new Map(rows);
-};
-
-/** By user id, when their phone last reached the server. Only the owner of `pool` reads that. */
-export const loadLastContacts = async (pool, orgId) => {
-  const { rows } = await pool.query({
-    text: 'select user_id, last_contact_at from accounts where org_id = $1',
-    values: [orgId],
-    rowMode: 'array',
-  });
-  return new Map(rows.map(([userId, at]) => [userId, at?.toISOString()]));
 };
 
 /** Freezes the figures of `month`, in place of those of an earlier close. */

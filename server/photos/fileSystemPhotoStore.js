@@ -10,12 +10,12 @@ import {
 } from 'node:fs/promises';
 import path from 'node:path';
 
-const syncFolder = async folder => {
-  const handle = await open(folder);
+const syncDirectory = async directory => {
+  const handle = await open(directory);
   await handle.sync().finally(() => handle.close());
 };
 
-/** Keeps photos as files that never change, one folder per organisation. */
+/** Keeps photos as files that never change, one directory per organisation. */
 export const createFileSystemPhotoStore = root => ({
   directory: root,
   put: async (key, bytes) => {
@@ -23,17 +23,17 @@ export const createFileSystemPhotoStore = root => ({
     await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
     await writeFile(file, bytes, { flag: 'wx', flush: true });
     // The phone deletes its copy on our answer, so the name must be on disk too.
-    if (process.platform !== 'win32') await syncFolder(path.dirname(file));
+    if (process.platform !== 'win32') await syncDirectory(path.dirname(file));
   },
   get: key => readFile(path.join(root, key)),
-  /** Each `{ key, storedAt }` in an organisation's folder. */
+  /** Each `{ key, storedAt }` in an organisation's directory. */
   list: async orgId => {
-    const folder = path.join(root, orgId);
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    return (await readdir(folder)).map(name => ({
+    const directory = path.join(root, orgId);
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    return (await readdir(directory)).map(name => ({
       key: `${orgId}/${name}`,
       storedAt: async () =>
-        (await stat(path.join(folder, name))).mtime.toISOString(),
+        (await stat(path.join(directory, name))).mtime.toISOString(),
     }));
   },
   remove: key => rm(path.join(root, key), { force: true }),

@@ -19,7 +19,7 @@ const FORMATS = ['jpeg', 'png', 'webp'];
 sharp.cache(false);
 
 // An interlaced picture is decoded whole in memory, so large ones go one at a time.
-const decodeLargeInTurn = createFairQueue({
+const enqueueLargeDecoding = createFairQueue({
   concurrency: 1,
   concurrencyPerKey: 1,
   maxQueuedPerKey: 20,
@@ -67,12 +67,12 @@ const convertPhoto = async bytes => {
   };
 };
 
-/** Decodes an upload in full, in its organisation's turn, and gives it upright, small and without metadata. */
+/** Decodes an upload in full, through its organisation's queue, and gives it upright, small and without metadata. */
 export const preparePhoto = async (bytes, { orgId, signal }) => {
-  const runInTurn = work => runNativeWork(`photos ${orgId}`, work, signal);
-  const convertInTurn = () => runInTurn(() => convertPhoto(bytes));
-  const decodedBytes = await runInTurn(() => measureDecodedBytes(bytes));
+  const enqueueWork = work => runNativeWork(`photos ${orgId}`, work, signal);
+  const enqueueConversion = () => enqueueWork(() => convertPhoto(bytes));
+  const decodedBytes = await enqueueWork(() => measureDecodedBytes(bytes));
   return decodedBytes > LARGE_DECODED_BYTES
-    ? decodeLargeInTurn(orgId, convertInTurn, signal)
-    : convertInTurn();
+    ? enqueueLargeDecoding(orgId, enqueueConversion, signal)
+    : enqueueConversion();
 };

@@ -10,7 +10,7 @@ export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 export const createPhotoRoutes = context => {
   const { store, photoStore, tables, log } = context;
 
-  const upload = async (input, res) => {
+  const receivePhoto = async (input, res) => {
     res
       .status(201)
       .json(await uploadPhoto(context, input, createCloseSignal(res)));
@@ -40,7 +40,7 @@ export const createPhotoRoutes = context => {
       maxFileBytes: MAX_FILE_BYTES,
       checkBeforeFile: (caller, fields) =>
         checkUploadFields(context, caller, fields),
-      handle: upload,
+      handle: receivePhoto,
     },
     {
       method: 'GET',

@@ -1,5 +1,5 @@
 import { users } from '@tidyround/domain/people/users';
-import { readSnapshot } from '@tidyround/domain/records/snapshot';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { loadClosedDays } from './loadClosedDays.js';
 
 // A period can hold tens of thousands of these, so only what attendance reads is selected.
@@ -15,16 +15,13 @@ const SELECT_WORK_TIMES = `
   from work_times
   where org_id = $1 and date between $2 and $3`;
 
-const indexById = records =>
-  new Map(records.map(record => [record.id, record]));
-
 // Presented, so that a visit's state does not reveal a crew-mate's leaving date.
 const loadPeople = async ({ findRecords }, actor) => {
   const storedUsers = await findRecords('users', {});
-  const teams = indexById(await findRecords('teams', {}));
-  const records = readSnapshot({ users: indexById(storedUsers), teams });
+  const teams = await findRecords('teams', {});
+  const records = indexRecords({ users: storedUsers, teams });
   const presentUser = user => users.present(user, { records, actor });
-  return { users: indexById(storedUsers.map(presentUser)), teams };
+  return { users: storedUsers.map(presentUser), teams };
 };
 
 /** Loads the `records` that give the state and attendance of a period's visits. */
@@ -38,17 +35,11 @@ export const loadAttendanceRecords = async (reader, actor, { from, to }) => {
     `t.outcome = 'accepted' and t.first_day <= $3 and t.last_day >= $2`,
     [from, to],
   );
-  const { closures, holidays, sites } = await loadClosedDays(db, orgId, {
-    from,
-    to,
-  });
-  return readSnapshot({
-    closures: indexById(closures),
-    holidays: indexById(holidays),
-    sites: indexById(sites),
-    interventions: indexById(interventions.rows),
-    'work-times': indexById(workTimes.rows),
-    requests: indexById(absences),
+  return indexRecords({
+    interventions: interventions.rows,
+    'work-times': workTimes.rows,
+    requests: absences,
+    ...(await loadClosedDays(db, orgId, { from, to })),
     ...(await loadPeople(reader, actor)),
   });
 };

@@ -1,10 +1,8 @@
 import { HOLIDAY_NAME_LENGTH } from '@tidyround/domain/planning/holidays';
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { byName } from '@tidyround/domain/text/sorting';
-import { addDays, datesBetween } from '@tidyround/domain/time/dates';
+import { DAY_MS, addDays, datesBetween } from '@tidyround/domain/time/dates';
 import Holidays from 'date-holidays';
-
-const DAY_MS = 86_400_000;
 
 // The library names most countries only in their own language.
 const listCountries = locale => {
@@ -33,10 +31,8 @@ const listHolidays = ({ country, region, year }, locale) => {
       1,
       Math.round((holiday.end - holiday.start) / DAY_MS),
     );
-    for (const date of datesBetween(
-      firstDay,
-      addDays(firstDay, dayCount - 1),
-    )) {
+    const lastDay = addDays(firstDay, dayCount - 1);
+    for (const date of datesBetween(firstDay, lastDay)) {
       namesByDate.set(date, holiday.name.slice(0, HOLIDAY_NAME_LENGTH));
     }
   }

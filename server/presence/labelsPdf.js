@@ -5,9 +5,9 @@ import {
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { createPdf, finishPdf, makeRoom } from '../documents/pdf.js';
-import { columnOf, inRowsOf } from '../documents/pdfBlocks.js';
+import { columnOf, drawCutLine, inRowsOf } from '../documents/pdfBlocks.js';
 import { drawQrCode } from '../documents/pdfQrCode.js';
-import { GAP, INK } from '../documents/pdfStyle.js';
+import { GAP } from '../documents/pdfStyle.js';
 import { writeText } from '../documents/pdfText.js';
 
 const LABELS_PER_ROW = 3;
@@ -36,13 +36,7 @@ const drawLabel = (pdf, label, { x, y, width }) => {
     width: width - 2 * PADDING,
     align: 'center',
   };
-  pdf.doc
-    .save()
-    .roundedRect(x, y, width, LABEL_HEIGHT, 6)
-    .dash(3)
-    .lineWidth(0.5)
-    .stroke(INK.muted)
-    .restore();
+  drawCutLine(pdf, { x, y, width, height: LABEL_HEIGHT });
   writeText(pdf, label.organizationName, {
     ...textBox,
     y: y + PADDING,

@@ -40,7 +40,7 @@ export const parseBatch = body => {
 const COLLECTIONS = entities.map(({ name }) => `/${name}`);
 const MEMBERS = COLLECTIONS.map(path => `${path}/:id`);
 
-export const recordRoutes = context => {
+export const createRecordRoutes = context => {
   const { store } = context;
 
   const executeWrites = async (caller, writes) => {

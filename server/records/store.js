@@ -23,7 +23,7 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
   const services = { pool, tables, clock, onNotified };
   const runExclusive = createKeyedMutex();
   // One organisation's reads leave half of the connections to the others.
-  const readInTurn = createFairQueue({
+  const enqueueRead = createFairQueue({
     concurrency: pool.options.max,
     concurrencyPerKey: Math.ceil(pool.options.max / 2),
   });
@@ -59,7 +59,7 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
      * caller's row-level security.
      */
     read: (caller, work, openingSql) =>
-      readInTurn(caller.actor.orgId, () => read(caller, work, openingSql)),
+      enqueueRead(caller.actor.orgId, () => read(caller, work, openingSql)),
 
     /**
      * Runs `writes` in order, and returns `{ status, body, outcome }` for each that it

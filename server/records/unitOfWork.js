@@ -1,6 +1,6 @@
 import {
   createNotificationSequencer,
-  notificationsFor,
+  resolveNotices,
 } from '@tidyround/domain/notifications/notices';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import {
@@ -26,7 +26,7 @@ import { buildRowChanges } from './syncMetadata.js';
 const NO_RECORDS = { get: () => undefined };
 
 const buildNotifications = ({ notices, actor }, records, time) => {
-  const notifications = notificationsFor(notices, { records, actor }).map(
+  const notifications = resolveNotices(notices, { records, actor }).map(
     notification => ({ ...notification, id: randomUUID() }),
   );
   return addAuditFields(

@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { presentChanges, withChanges } from './pull.js';
+import { presentChanges, withChangedRows } from './pull.js';
 
 // Row-level security shows a caller with no id only the rows that everyone reads.
 const buildAnonymousCaller = orgId => ({
@@ -21,7 +21,7 @@ export const createPublicPageReader = (store, query) => {
     const start = { stamp: requests[0].cursor.stamp, filledAt: 0 };
 
     const request = { caller: buildAnonymousCaller(orgId), start, query };
-    return withChanges(store, request, async (reader, result) => {
+    return withChangedRows(store, request, async (reader, result) => {
       const { rowsByEntity, removed, stamp, more } = result;
       const pages = [];
       for (const { caller, cursor, events } of requests) {

@@ -78,7 +78,7 @@ const readChanges = async (reader, orgId, start, query) => {
  *
  * @param {{ caller: object, start: object, query: PageQuery }} request
  */
-export const withChanges = (store, { caller, start, query }, work) =>
+export const withChangedRows = (store, { caller, start, query }, work) =>
   store.read(
     caller,
     async reader =>
@@ -147,7 +147,7 @@ export const pullPage = async (store, caller, cursor, getQuery) => {
   }
 
   const request = { caller, start, query: getQuery(start) };
-  return withChanges(
+  return withChangedRows(
     store,
     request,
     async (reader, { rowsByEntity, removed, stamp, more }) => ({

@@ -1,4 +1,4 @@
-import { rowReaderFor } from '@tidyround/domain/imports/cells';
+import { createRowReader } from '@tidyround/domain/imports/cells';
 import { readWeekdays } from '@tidyround/domain/imports/weekdays';
 import { suggestLogin } from '@tidyround/domain/people/logins';
 import { addBidiMarks } from '@tidyround/domain/text/bidi';
@@ -73,7 +73,7 @@ test.each([
 
 test('an import reads dates and times in Arabic digits', () => {
   const row = { texts: { date: '١٥ مارس ٢٠٢٧', start: '٠٦:٣٠' } };
-  expect(rowReaderFor('planning', [row])(row).values).toEqual({
+  expect(createRowReader('planning', [row])(row).values).toEqual({
     date: '2027-03-15',
     start: '06:30',
   });

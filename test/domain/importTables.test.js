@@ -1,5 +1,5 @@
 import { readCents, readDuration } from '@tidyround/domain/imports/amounts';
-import { rowReaderFor } from '@tidyround/domain/imports/cells';
+import { createRowReader } from '@tidyround/domain/imports/cells';
 import { findHeader, isFilledRow } from '@tidyround/domain/imports/header';
 import { readTable } from '@tidyround/domain/imports/table';
 import { expect, test } from 'vitest';
@@ -114,7 +114,7 @@ test('pre-numbered blank lines are empty', () => {
 test.for(['#REF!', '#N/A', '#DIV/0!', '#NAME?', '#¡VALOR!'])(
   '%s is an error, not a name',
   name => {
-    const { problems } = rowReaderFor('people', [])({ texts: { name } });
+    const { problems } = createRowReader('people', [])({ texts: { name } });
     expect(problems).toEqual({ name: 'formula_error' });
   },
 );

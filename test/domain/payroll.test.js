@@ -3,6 +3,7 @@ import { listNonZeroAmounts } from '@tidyround/domain/payroll/amounts';
 import { buildRules } from '@tidyround/domain/payroll/rules';
 import { buildStatement } from '@tidyround/domain/payroll/statements';
 import { DEFAULT_SETTINGS } from '@tidyround/domain/people/organizations';
+import { indexRecords } from '@tidyround/domain/records/snapshot';
 import {
   addDays,
   datesBetween,
@@ -10,7 +11,6 @@ import {
 } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
 import { describe, expect, test } from 'vitest';
-import { indexRecords } from '../../server/hours/scope.js';
 
 const timeZone = 'Europe/Paris';
 

@@ -4,9 +4,9 @@ import {
   isAwaitingConfirmation,
   isScannedWork,
 } from '@tidyround/domain/sharing/clientWork';
+import { loadLastContacts } from '../../auth/lastContacts.js';
 import { createRecordScope } from '../../hours/scope.js';
 import { loadSiteHistory } from '../../insights/readSiteHistory.js';
-import { loadLastContacts } from '../../payroll/queries.js';
 import { checkRowCount } from '../../planning/periodLimit.js';
 import { loadComplaints } from './loadComplaints.js';
 import { loadClientWork } from './loadWork.js';

@@ -13,7 +13,7 @@ import {
   canAccept,
   canCorrect,
 } from '@tidyround/domain/interventions/corrections';
-import { isUnresolved } from '@tidyround/domain/interventions/countedTime';
+import { isTimeUnresolved } from '@tidyround/domain/interventions/countedTime';
 import {
   EMPTY_WORK_TIME,
   workTimeId,
@@ -32,7 +32,7 @@ const selectTimes = (records, now, isIncluded) => {
       workTime =>
         workTime.date >= firstOverlapDate ||
         isIncluded(workTime) ||
-        isUnresolved(workTime),
+        isTimeUnresolved(workTime),
     );
   return summarizeWorkTimes(workTimes, now);
 };

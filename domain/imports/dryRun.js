@@ -10,15 +10,15 @@ import { planning } from './planning.js';
 import { sites } from './sites.js';
 
 /**
- * An importer `reads` some entities whole, and a row is new when it `makes` one
- * of these. `start` gives the function that saves a row's values or refuses them.
+ * An importer loads the open records of its `readEntities`. A row is new when it creates one of
+ * its `mainEntities`. `createRowSaver` returns the function that saves a row's values or refuses them.
  */
 const IMPORTERS = { people, sites, catalogue, planning };
 
 /** The entities whose every open record an import of this `kind` needs. */
-export const listEntitiesToRead = kind => IMPORTERS[kind].reads;
+export const listEntitiesToRead = kind => IMPORTERS[kind].readEntities;
 
-const problemsOf = work => {
+const catchFieldProblems = work => {
   try {
     work();
     return {};
@@ -32,36 +32,36 @@ const problemsOf = work => {
  * Runs rows through the commands that the forms use, on top of `context.records`,
  * and saves nothing. `outcomes` are then ready to stage, unless there are `errors`.
  */
-export const createRehearsal = (
+export const createDryRun = (
   kind,
   { newId, rows, takenLogins, erasedNames, ...context },
 ) => {
-  const { start, makes, columnOfField } = IMPORTERS[kind];
+  const { createRowSaver, mainEntities, columnOfField } = IMPORTERS[kind];
   const { records, stage } = createOverlay(context.records);
   const result = { rows: [], errors: [], created: {}, outcomes: [] };
-  const columnOf = (entity, field) =>
+  const getColumn = (entity, field) =>
     columnOfField[`${entity}.${field}`] ?? field;
   let row;
 
   /** Adds `fields` to the current row of the preview. Its `replaces` accumulate. */
-  const annotate = ({ replaces, ...fields }) => {
+  const annotateRow = ({ replaces, ...fields }) => {
     Object.assign(row, fields);
     if (replaces) row.replaces = { ...row.replaces, ...replaces };
   };
 
-  const skip = reason => annotate({ action: 'skipped', reason });
+  const skipRow = reason => annotateRow({ action: 'skipped', reason });
 
   const write = (command, id, body) => {
     const { entity } = command;
     const request = buildWrite(command, id, body);
-    const problems = problemsOf(() =>
+    const problems = catchFieldProblems(() =>
       result.outcomes.push(executeCommand(request, { ...context, records })),
     );
     refuseFields(
       Object.fromEntries(
         Object.entries(problems)
-          .filter(([field]) => !columnOf(entity, field).includes('.'))
-          .map(([field, code]) => [columnOf(entity, field), code]),
+          .filter(([field]) => !getColumn(entity, field).includes('.'))
+          .map(([field, code]) => [getColumn(entity, field), code]),
       ),
     );
     const outcome = result.outcomes.at(-1);
@@ -77,7 +77,7 @@ export const createRehearsal = (
     const { entity } = command;
     const record = write(command, undefined, { id: newId(), ...fields });
     (result.created[entity] ??= []).push(record);
-    if (makes.includes(entity)) row.action = 'create';
+    if (mainEntities.includes(entity)) row.action = 'create';
     return record;
   };
 
@@ -85,19 +85,19 @@ export const createRehearsal = (
     const changes = getChangedFields(record, fields);
     if (Object.keys(changes).length === 0) return record;
     for (const field of Object.keys(changes)) {
-      const column = columnOf(command.entity, field);
+      const column = getColumn(command.entity, field);
       if (column in row.values && record[field]?.length > 0) {
         const value =
           field === 'teamId'
             ? records.get('teams', record.teamId).name
             : record[field];
-        annotate({ replaces: { [column]: value } });
+        annotateRow({ replaces: { [column]: value } });
       }
     }
     return write(command, record.id, { ...changes, base: record });
   };
 
-  const saveRow = start({
+  const saveRow = createRowSaver({
     ...context,
     records,
     rows,
@@ -107,11 +107,11 @@ export const createRehearsal = (
     write,
     create,
     update,
-    annotate,
-    skip,
+    annotateRow,
+    skipRow,
   });
 
-  const run = ({
+  const runRow = ({
     line,
     texts,
     values,
@@ -125,21 +125,21 @@ export const createRehearsal = (
       return;
     }
     row = { line, action: 'unchanged', values };
-    const found = fault
+    const rowErrors = fault
       ? [[null, fault]]
       : Object.entries(
-          problemsOf(() => {
+          catchFieldProblems(() => {
             refuseFields(problems);
             saveRow(values, { isIncluded });
           }),
         );
     result.errors.push(
-      ...found.map(([column, code]) => ({ line, column, code })),
+      ...rowErrors.map(([column, code]) => ({ line, column, code })),
     );
     result.rows.push(
-      found.length > 0 ? { line, action: 'error', values: texts } : row,
+      rowErrors.length > 0 ? { line, action: 'error', values: texts } : row,
     );
   };
 
-  return { run, result };
+  return { runRow, result };
 };
