@@ -61,6 +61,15 @@ test('the browser services satisfy the contract', async ({ page }) => {
   await exposeDriver(page);
   await page.goto('https://services.test/');
 
+  await test.step('storage opens the database of version 1.0', async () => {
+    const expected = { account: '{"format":1}' };
+    const actual = await page.evaluate(
+      values => window.readFormat1Values(values),
+      expected,
+    );
+    expect(actual).toEqual(expected);
+  });
+
   for (const [index, { name, expected }] of CONTRACT_CASES.entries()) {
     const actual = await page.evaluate(
       caseIndex => window.runContractCase(caseIndex),

@@ -12,8 +12,9 @@ const createRefusedWrite = async (device, supervisor) => {
   await device.connect(onlineNetwork);
 };
 
-/** Leaves a refused write, two queued writes, a queued photo and a draft on an agent's `device`. */
-export const seedDevice = async (device, { supervisor }) => {
+/** Leaves a refused write, two queued writes, a queued photo and a draft of `agent` on `device`. */
+export const seedDevice = async (device, { agent, supervisor }) => {
+  await device.signIn(agent);
   await createRefusedWrite(device, supervisor);
 
   await device.connect(offline);

@@ -39,10 +39,11 @@ const createDatabase = async template => {
 
 /**
  * Starts the real server on its own database and photo directory. Both are
- * empty, or loaded from `backupDirectory`, passed to `beforeMigration` and migrated.
+ * empty, or filled from `backupDirectory` by `load`, passed to `beforeMigration` and migrated.
  */
 export const startServer = async ({
   backupDirectory,
+  load = loadBackup,
   beforeMigration,
   ...services
 } = {}) => {
@@ -52,7 +53,7 @@ export const startServer = async ({
   const pool = createPool({ ...connection, max: 5 });
   const photoDir = await mkdtemp(path.join(tmpdir(), 'tidyround-'));
   if (backupDirectory) {
-    await loadBackup(connection, photoDir, backupDirectory);
+    await load(connection, photoDir, backupDirectory);
     await beforeMigration?.(pool);
     await migrate(pool);
   }

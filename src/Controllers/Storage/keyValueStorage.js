@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 /** Stored with every value, so that a later release can migrate it. */
-const FORMAT = 2;
+export const FORMAT = 2;
 
 // Older Androids bind at most 999 variables in one query.
 const KEYS_PER_CALL = 500;
