@@ -6,7 +6,8 @@ import { useDirection } from '../Context/Direction.js';
 import { memoizeStyle } from '../Themes/makeStyles.js';
 
 // Icons that point along the reading direction. Screens name the left-to-right one.
-const DIRECTIONAL_ICON = /\b(left|right|send|undo|login|logout)\b/;
+const DIRECTIONAL_ICON =
+  /\b(left|right|send|undo|login|logout|trending|bulleted|bullhorn)\b|^text$/;
 
 const getIconStyle = memoizeStyle((fontSize, color, isMirrored) => ({
   fontSize,

@@ -34,6 +34,13 @@ const DETACH_INACTIVE_SCREENS = Platform.OS !== 'web';
 // On the web, a permanent drawer's 'left' means first in its row, in either direction.
 const SIDEBAR_POSITION = Platform.select({ web: 'left' });
 
+// Sidebar draws the border, because the drawer's own ignores the direction on the web.
+const DESK_DRAWER_STYLE = {
+  width: 236,
+  borderLeftWidth: 0,
+  borderRightWidth: 0,
+};
+
 // TabLayout decides when a tab's content mounts.
 const TAB_OPTIONS = { headerShown: false, lazy: false };
 
@@ -134,7 +141,7 @@ export const AppNavigator = ({ initialUrl }) => {
             drawerType: isWide ? 'permanent' : 'front',
             drawerPosition: isWide ? SIDEBAR_POSITION : undefined,
             drawerStyle: isWide
-              ? { width: 236 }
+              ? DESK_DRAWER_STYLE
               : {
                   width: Math.min(320, width - 40),
                   borderTopLeftRadius: 0,

@@ -214,7 +214,7 @@ export default {
       becomes_manager: 'منح {{name}} صلاحيات مدير.',
     },
     noValue: '(فارغ)',
-    change: '{{before}} ← {{after}}',
+    change: 'من {{before}} إلى {{after}}',
     accessTitle: 'تغييرات الصلاحيات',
     skipLine: 'تخطّي الصف {{line}}',
     includeLine: 'إدراج الصف {{line}}',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Modal, Platform, View, useWindowDimensions } from 'react-native';
 import ImageViewer from 'react-native-image-zoom-viewer';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DirectionView } from '../../Context/Direction.js';
+import { DirectionView, useDirection } from '../../Context/Direction.js';
 import { useTranslation } from '../../Context/Language.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS } from '../../Themes/metrics.js';
@@ -11,7 +11,10 @@ import { Line } from '../Layout.js';
 import { Text } from '../Text.js';
 import { Slide } from './Slide.js';
 
-const STEPS_BY_KEY = { ArrowLeft: -1, ArrowRight: 1 };
+const STEPS_BY_KEY = {
+  ltr: { ArrowLeft: -1, ArrowRight: 1 },
+  rtl: { ArrowLeft: 1, ArrowRight: -1 },
+};
 
 // The library's default is too quick for a gloved thumb.
 const DOUBLE_TAP_MS = 300;
@@ -23,10 +26,15 @@ const renderNothing = () => null;
 export const PhotoViewer = ({ ids, start, onClose }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { top, right, bottom } = useSafeAreaInsets();
+  const direction = useDirection();
+  const isRtl = direction === 'rtl';
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const [selectedIndex, setSelectedIndex] = useState(start);
   const index = Math.min(selectedIndex, ids.length - 1);
+  // ImageViewer always lays out its slides from left to right.
+  const slideIds = isRtl ? [...ids].reverse() : ids;
+  const mirrorIndex = value => (isRtl ? ids.length - 1 - value : value);
 
   const moveIndex = offset =>
     setSelectedIndex((index + offset + ids.length) % ids.length);
@@ -48,12 +56,11 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
       aria-label={t('photos.photo')}
       onRequestClose={onClose}
     >
-      {/* ImageViewer takes its direction from I18nManager. */}
-      <DirectionView direction="ltr" style={styles.frame}>
+      <DirectionView direction={direction} style={styles.frame}>
         <View
           style={styles.viewer}
           onKeyDown={({ nativeEvent }) =>
-            moveIndex(STEPS_BY_KEY[nativeEvent.key] ?? 0)
+            moveIndex(STEPS_BY_KEY[direction][nativeEvent.key] ?? 0)
           }
         >
           <IconButton
@@ -61,7 +68,10 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
             tone="onHeader"
             label={t('common.close')}
             onPress={onClose}
-            style={[styles.floating, { top: top + 12, right: right + 12 }]}
+            style={[
+              styles.floating,
+              { top: top + 12, end: (isRtl ? left : right) + 12 },
+            ]}
           />
           {ids.length > 1 && (
             <Line
@@ -74,24 +84,26 @@ export const PhotoViewer = ({ ids, start, onClose }) => {
               {renderArrow('next', 'chevron-right', 1)}
             </Line>
           )}
-          <ImageViewer
-            // ImageViewer measures its layout and its images only on mount.
-            key={[width, height, ...ids].join()}
-            imageUrls={ids.map(id => ({
-              url: '',
-              width,
-              height,
-              props: { id },
-            }))}
-            index={index}
-            onChange={setSelectedIndex}
-            renderImage={renderSlide}
-            renderIndicator={renderNothing}
-            doubleClickInterval={DOUBLE_TAP_MS}
-            saveToLocalByLongPress={false}
-            enableSwipeDown
-            onCancel={onClose}
-          />
+          <DirectionView direction="ltr" style={styles.frame}>
+            <ImageViewer
+              // ImageViewer measures its layout and its images only on mount.
+              key={[width, height, ...slideIds].join()}
+              imageUrls={slideIds.map(id => ({
+                url: '',
+                width,
+                height,
+                props: { id },
+              }))}
+              index={mirrorIndex(index)}
+              onChange={slideIndex => setSelectedIndex(mirrorIndex(slideIndex))}
+              renderImage={renderSlide}
+              renderIndicator={renderNothing}
+              doubleClickInterval={DOUBLE_TAP_MS}
+              saveToLocalByLongPress={false}
+              enableSwipeDown
+              onCancel={onClose}
+            />
+          </DirectionView>
         </View>
       </DirectionView>
     </Modal>

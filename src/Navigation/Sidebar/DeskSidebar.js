@@ -1,14 +1,34 @@
 import { Fragment } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
+import { useServices } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Divider, Line } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe } from '../../Hooks/useRecords.js';
+import { TARGET } from '../../Themes/metrics.js';
 import { DESK_GROUPS, openTo } from '../menu.js';
 import { getCurrentSection, openSection } from '../sections.js';
 import { Identity } from './Identity.js';
 import { SidebarItem } from './SidebarItem.js';
+
+// The logo, the dividers, Identity and the padding.
+const RESERVED_HEIGHT = 168;
+const MIN_MOUSE_TARGET = 30;
+
+/** With a mouse, items shrink until all `itemCount` fit. On a touch screen they scroll. */
+const useItemHeight = itemCount => {
+  const { hasFinePointer } = useServices();
+  const { height } = useWindowDimensions();
+  if (!hasFinePointer) return TARGET;
+  const fittingHeight = Math.floor((height - RESERVED_HEIGHT) / itemCount);
+  return Math.min(TARGET, Math.max(MIN_MOUSE_TARGET, fittingHeight));
+};
 
 export const DeskSidebar = ({ state, navigation }) => {
   const { t } = useTranslation();
@@ -17,6 +37,7 @@ export const DeskSidebar = ({ state, navigation }) => {
   const groups = DESK_GROUPS.map(group => openTo(me, group)).filter(
     group => group.length > 0,
   );
+  const itemHeight = useItemHeight(groups.flat().length);
 
   return (
     <>
@@ -37,6 +58,7 @@ export const DeskSidebar = ({ state, navigation }) => {
                   name={name}
                   icon={icon}
                   title={t(`menu.${name}`)}
+                  minHeight={itemHeight}
                   isCurrent={name === current}
                   onPress={() => navigation.dispatch(openSection(name))}
                 />

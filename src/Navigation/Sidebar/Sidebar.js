@@ -1,9 +1,10 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PageStatusBar } from '../../Controls/Screen/PageStatusBar.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
+import { makeStyles } from '../../Themes/makeStyles.js';
 import { DeskSidebar } from './DeskSidebar.js';
 import { PhoneSidebar } from './PhoneSidebar.js';
 
@@ -24,6 +25,7 @@ const useIsInSight = isOpen => {
 };
 
 export const Sidebar = drawer => {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const isOpen = useDrawerStatus() === 'open';
@@ -36,7 +38,7 @@ export const Sidebar = drawer => {
     <View
       role="navigation"
       aria-hidden={!isWide && !isOpen}
-      style={[styles.sidebar, insets]}
+      style={[styles.sidebar, isWide && styles.border, insets]}
     >
       {!isWide && <PageStatusBar />}
       {isWide ? <DeskSidebar {...drawer} /> : <PhoneSidebar {...drawer} />}
@@ -44,6 +46,7 @@ export const Sidebar = drawer => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   sidebar: { flex: 1, gap: 4, paddingHorizontal: 12 },
-});
+  border: { borderEndWidth: 1, borderColor: colors.border },
+}));

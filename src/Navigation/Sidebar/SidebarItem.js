@@ -12,6 +12,7 @@ export const SidebarItem = ({
   icon,
   title,
   action,
+  minHeight = action ? 48 : TARGET,
   isCurrent,
   onPress,
 }) => {
@@ -23,11 +24,7 @@ export const SidebarItem = ({
         <Touchable
           aria-current={isCurrent ? 'page' : undefined}
           onPress={onPress}
-          style={[
-            styles.item,
-            action && styles.besideAction,
-            isCurrent && styles.current,
-          ]}
+          style={[styles.item, { minHeight }, isCurrent && styles.current]}
         >
           <Icon name={icon} tone={tone} />
           <Text tone={tone} style={[styles.title, isCurrent && styles.bold]}>
@@ -44,7 +41,6 @@ export const SidebarItem = ({
 const useStyles = makeStyles(({ colors }) => ({
   item: {
     flex: 1,
-    minHeight: TARGET,
     paddingStart: 12,
     paddingEnd: 40,
     flexDirection: 'row',
@@ -52,7 +48,6 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 14,
     borderRadius: RADIUS.field,
   },
-  besideAction: { minHeight: 48 },
   current: { backgroundColor: colors.brandTint },
   title: { flex: 1, fontWeight: '500' },
   bold: { fontWeight: '700' },
