@@ -1,9 +1,10 @@
 import { useTheme } from '@rneui/themed';
 import { TARGET_SCORE, bandOf } from '@tidyround/domain/quality/score';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line as SvgLine } from 'react-native-svg';
 import { useDirection } from '../Context/Direction.js';
 import { chartColor } from '../Themes/colors.js';
+import { makeStyles } from '../Themes/makeStyles.js';
 import { Text, joinLabels } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -17,6 +18,7 @@ const getDotTone = (score, target) => {
 };
 
 const Point = ({ name, score, tick, onPress, y, color, height }) => {
+  const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   const figure = String(score ?? '–');
   return (
@@ -36,7 +38,11 @@ const Point = ({ name, score, tick, onPress, y, color, height }) => {
       >
         {score !== null && (
           <>
-            <Text variant="secondary" maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="secondary"
+              maxFontSizeMultiplier={1.2}
+              style={styles.score}
+            >
               {score}
             </Text>
             <View style={[styles.dot, { backgroundColor: color }]} />
@@ -58,6 +64,7 @@ const Point = ({ name, score, tick, onPress, y, color, height }) => {
  * the point, and the line skips a null `score`.
  */
 export const ScoreChart = ({ points, target = TARGET_SCORE, height = 80 }) => {
+  const styles = useStyles();
   const { colors } = useTheme().theme;
   const minScore =
     Math.min(target, ...points.map(({ score }) => score ?? target)) - 5;
@@ -109,11 +116,18 @@ export const ScoreChart = ({ points, target = TARGET_SCORE, height = 80 }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   chart: { flexDirection: 'row' },
   lines: { position: 'absolute' },
   column: { flex: 1, gap: 2 },
   plot: { alignItems: 'center', justifyContent: 'flex-end' },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
+  // Masks the target line, which would strike through a score just under it.
+  score: {
+    paddingHorizontal: 2,
+    marginBottom: 2,
+    lineHeight: 14,
+    backgroundColor: colors.card,
+  },
   tick: { fontSize: 11 },
-});
+}));

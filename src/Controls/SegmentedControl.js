@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsWide } from '../Hooks/useIsWide.js';
 import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../Themes/metrics.js';
 import { Text } from './Text.js';
@@ -16,6 +17,7 @@ export const SegmentedControl = ({
   style,
 }) => {
   const styles = useStyles();
+  const isWide = useIsWide();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
@@ -28,7 +30,13 @@ export const SegmentedControl = ({
             style={styles.segment}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isWide && styles.wideThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <Text variant="caption" tone={isSelected ? 'text' : 'muted'}>
                 {option.label}
               </Text>
@@ -55,6 +63,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: RADIUS.field,
   },
+  wideThumb: { paddingHorizontal: 12 },
   selectedThumb: {
     backgroundColor: colors.card,
     boxShadow: `0 1px 2px ${colors.shadow}`,

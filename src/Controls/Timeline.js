@@ -10,7 +10,7 @@ export const Timeline = ({ entries }) =>
       <Column fill gap={2} style={{ paddingTop: 3 }}>
         <Line spread wrap style={{ alignItems: 'baseline', rowGap: 0 }}>
           <Text variant="label">
-            {title}{' '}
+            {title && `${title} `}
             <Text variant="secondary" style={{ fontWeight: '400' }}>
               {detail}
             </Text>

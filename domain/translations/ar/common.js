@@ -81,7 +81,7 @@ export default {
     Reports: 'التقارير',
     Quality: 'الجودة',
     More: 'المزيد',
-    Orders: 'الطلبيات',
+    Orders: 'المستلزمات',
     Requests: 'الطلبات',
     Appointments: 'المواعيد',
     Notifications: 'الإشعارات',

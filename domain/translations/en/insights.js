@@ -17,7 +17,7 @@ export default {
     hoursWorked: 'Hours worked',
     averageScore: 'Average score',
     extraWork: 'Extra work',
-    beyondPlan: 'Ad-hoc interventions done',
+    beyondPlan: 'Ad-hoc interventions',
     asPlanned: 'No gap to plan',
     overPlanBy: '{{hours}} over plan',
     underPlanBy: '{{hours}} under plan',

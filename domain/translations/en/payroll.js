@@ -117,7 +117,7 @@ export default {
       absent: 'Absent',
     },
     monthClose: 'Month close',
-    stillOpen: '{{month}} is still open.',
+    stillOpen: '{{month}} is still open',
     states: {
       open: 'Open',
       closed: 'Closed',
@@ -181,7 +181,7 @@ export default {
       'The month is counted again, so files that you have sent may no longer match. Late work needs no reopening: it goes to the next month.',
     reopenedNote: 'Reopened by {{name}} ({{when}}): {{reason}}',
     reopenedToast: 'Month reopened',
-    sendSummary: 'Payroll, timesheets and client reports',
+    sendSummary: 'Payroll and client reports',
     exportDraft: 'Export draft',
     draftHint: 'This month is open, so its files say “Draft”.',
     files: {

@@ -117,7 +117,7 @@ export default {
       absent: 'Ausencia',
     },
     monthClose: 'Cierre',
-    stillOpen: '{{month}} sigue abierto.',
+    stillOpen: '{{month}} sigue abierto',
     states: {
       open: 'Abierto',
       closed: 'Cerrado',
@@ -183,7 +183,7 @@ export default {
       'El mes se vuelve a calcular, así que los archivos enviados pueden dejar de coincidir. El trabajo tardío no exige reabrir: pasa al mes siguiente.',
     reopenedNote: 'Reabierto por {{name}} ({{when}}): {{reason}}',
     reopenedToast: 'Mes reabierto',
-    sendSummary: 'Nómina, hojas de horas y resúmenes de clientes',
+    sendSummary: 'Nómina y resúmenes de clientes',
     exportDraft: 'Exportar borrador',
     draftHint:
       'Este mes está abierto, así que sus archivos indican «Borrador».',

@@ -179,7 +179,7 @@ export default {
       created: 'Créée',
       start: 'Démarrée',
       pause: 'Pause',
-      resume: 'Reprise',
+      resume: 'Fin de pause',
       stop: 'Fin du temps',
       done: 'Terminée',
       cancelled: 'Annulée',

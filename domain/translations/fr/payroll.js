@@ -117,7 +117,7 @@ export default {
       absent: 'Absence',
     },
     monthClose: 'Clôture',
-    stillOpen: '{{month}} n’est pas encore clôturé.',
+    stillOpen: '{{month}} n’est pas encore clôturé',
     states: {
       open: 'Ouvert',
       closed: 'Clôturé',
@@ -183,7 +183,7 @@ export default {
       'Le mois est recalculé : les fichiers déjà envoyés peuvent ne plus correspondre. Inutile de rouvrir pour du travail reçu en retard, il passe au mois suivant.',
     reopenedNote: 'Rouvert par {{name}} ({{when}}) : {{reason}}',
     reopenedToast: 'Mois rouvert',
-    sendSummary: 'Paie, relevés d’heures et bilans clients',
+    sendSummary: 'Paie et bilans clients',
     exportDraft: 'Exporter un brouillon',
     draftHint:
       'Ce mois est ouvert : ses fichiers portent la mention Brouillon.',

@@ -89,9 +89,9 @@ export default {
     },
     states: {
       no_start: 'Non pointé',
-      missed: 'Manqué',
+      missed: 'Manquée',
       to_cover: 'À remplacer',
-      unknown: 'Non chargé',
+      unknown: 'Non chargée',
       closed: 'Fermé',
       to_reschedule: 'À replanifier',
     },

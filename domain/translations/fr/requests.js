@@ -65,7 +65,7 @@ export default {
     commented: 'Commentaire ajouté',
     history: 'Historique',
     filedFor: 'Au nom de {{name}}',
-    assignedTo: 'Suivie par {{name}}',
+    assignedTo: 'En charge : {{name}}',
     newKind: 'Nouveau type\u00a0: {{kind}}',
     newFirstDay: 'Nouveau premier jour : {{day}}',
     newLastDay: 'Nouveau dernier jour : {{day}}',
@@ -178,7 +178,7 @@ export default {
     firstDay: 'Premier jour',
     lastDay: 'Dernier jour',
     onBehalfOf: 'Au nom de',
-    assigneeId: 'Suivie par',
+    assigneeId: 'En charge',
   },
   cover: {
     title: 'Remplacements',

@@ -117,7 +117,7 @@ export default {
       absent: 'Ausência',
     },
     monthClose: 'Fecho',
-    stillOpen: '{{month}} continua aberto.',
+    stillOpen: '{{month}} continua aberto',
     states: {
       open: 'Aberto',
       closed: 'Fechado',
@@ -183,7 +183,7 @@ export default {
       'O mês é calculado de novo, pelo que os ficheiros enviados podem deixar de coincidir. O trabalho em atraso não exige reabrir: passa para o mês seguinte.',
     reopenedNote: 'Reaberto por {{name}} ({{when}}): {{reason}}',
     reopenedToast: 'Mês reaberto',
-    sendSummary: 'Salários, folhas de horas e resumos de clientes',
+    sendSummary: 'Salários e resumos de clientes',
     exportDraft: 'Exportar rascunho',
     draftHint:
       'Este mês está aberto, pelo que os ficheiros indicam «Rascunho».',

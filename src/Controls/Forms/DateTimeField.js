@@ -31,7 +31,7 @@ const DateTimeField = ({ mode, name, isClearable, ...frame }) => {
           icon={<Icon name={ICONS[mode]} size={20} tone="muted" />}
           onChange={onChange}
           colorScheme={theme.mode}
-          style={styles.text}
+          style={[styles.text, !value && styles.placeholder]}
         />
         {isClearable && Boolean(value) && (
           <IconButton

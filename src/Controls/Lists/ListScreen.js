@@ -176,6 +176,9 @@ const useStyles = makeStyles(({ colors }) => ({
     end: 16,
     paddingHorizontal: 20,
     borderRadius: RADIUS.round,
+    // Separates it from a solid button that scrolls beneath it.
+    borderWidth: 1,
+    borderColor: colors.card,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
 }));

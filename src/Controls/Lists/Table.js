@@ -13,16 +13,19 @@ export const TableHead = ({ columns }) => {
     <View style={[styles.row, styles.head]}>
       {columns.map((column, at) => (
         <View key={at} style={sizeOf(column)}>
-          <Text variant="caption" tone="text" style={styles.cell}>
-            {column.title}
-          </Text>
+          <View style={[styles.cell, column.isNumeric && styles.numeric]}>
+            <Text variant="caption">{column.title}</Text>
+          </View>
         </View>
       ))}
     </View>
   );
 };
 
-/** Columns marked `hasButtons` come last, have a `width`, and do not open the row. */
+/**
+ * Columns marked `hasButtons` come last, have a `width`, and do not open the row.
+ * Those marked `isNumeric` align to the end.
+ */
 export const TableRow = ({ columns, item, isLast, onOpen }) => {
   const styles = useStyles();
   const Opener = onOpen ? Touchable : View;
@@ -31,7 +34,7 @@ export const TableRow = ({ columns, item, isLast, onOpen }) => {
     const content = column.render(item);
     return (
       <View key={at} style={sizeOf(column)}>
-        <View style={[styles.cell, styles.content]}>
+        <View style={[styles.cell, column.isNumeric && styles.numeric]}>
           {isValidElement(content) ? (
             content
           ) : (
@@ -63,17 +66,18 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     paddingHorizontal: 8,
     borderWidth: 1,
-    borderTopWidth: 0,
+    // FlashList lets a row overlap the previous one by 1 px, which would hide a bottom border.
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   head: {
     minHeight: 40,
-    borderTopWidth: 1,
     borderTopStartRadius: RADIUS.card,
     borderTopEndRadius: RADIUS.card,
   },
   last: {
+    borderBottomWidth: 1,
     borderBottomStartRadius: RADIUS.card,
     borderBottomEndRadius: RADIUS.card,
   },
@@ -83,11 +87,13 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  cell: { padding: 8 },
-  content: {
+  cell: {
+    paddingHorizontal: 8,
+    paddingVertical: 6,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: 6,
   },
+  numeric: { justifyContent: 'flex-end' },
 }));

@@ -21,7 +21,7 @@ export const PageAction = ({ icon, title, ...pressProps }) =>
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 76,
+    minWidth: '30%',
     maxWidth: '100%',
     alignItems: 'center',
     gap: 2,

@@ -67,7 +67,7 @@ export const Header = ({ title, leading, action, band, hidesStatus }) => {
           variant="heading"
           tone="onHeader"
           center={!isWide}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.title}
         >
           {title}

@@ -167,14 +167,17 @@ export const AdminScreen = ({ navigation }) => {
         title={t('admin.groups.work')}
         rows={WORK_SUBJECTS.map(buildRow)}
       />
-      <Group title={t('contracts.group')} rows={payRows} />
+      <Group
+        title={t('contracts.group')}
+        rows={[...payRows, clientReportsRow]}
+      />
       <Group
         title={t('admin.groups.calendar')}
         rows={CALENDAR_SUBJECTS.map(buildRow)}
       />
       <Group
         title={t('admin.groups.data')}
-        rows={[clientReportsRow, importRow, exportRow, buildRow('deletions')]}
+        rows={[importRow, exportRow, buildRow('deletions')]}
       />
     </Screen>
   );
@@ -182,6 +185,7 @@ export const AdminScreen = ({ navigation }) => {
 
 const styles = StyleSheet.create({
   group: { paddingTop: 8 },
-  sideBySide: { flexDirection: 'row' },
-  tile: { flex: 1, justifyContent: 'center', minHeight: 104 },
+  // The padding leaves room for the two gaps between three tiles.
+  sideBySide: { flexDirection: 'row', paddingEnd: 20 },
+  tile: { width: '33.33%', justifyContent: 'center', minHeight: 88 },
 });

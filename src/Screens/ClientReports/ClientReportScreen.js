@@ -10,7 +10,7 @@ import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { SharePdfButton } from '../../Controls/SharePdfButton.js';
-import { Text } from '../../Controls/Text.js';
+import { Text, joinLabels } from '../../Controls/Text.js';
 import { FromServer } from '../Insights/Controls/FromServer.js';
 import { ShareableRecords } from './ShareableRecords.js';
 import { useClientReport } from './useClientReport.js';
@@ -35,7 +35,10 @@ const SECTIONS = [
     titleKey: 'insights.checks',
     describe: ({ score, comment, items }) => ({
       title: `${score} / 100`,
-      text: [comment, ...items.map(({ note }) => note)]
+      text: [
+        comment,
+        ...items.map(({ label, note }) => note && joinLabels(label, note)),
+      ]
         .filter(Boolean)
         .join('\n'),
     }),

@@ -21,7 +21,7 @@ export const DeleteButton = ({
   return (
     <>
       <IconButton
-        icon="trash-can-outline"
+        icon="delete-outline"
         tone="muted"
         label={joinLabels(t('closures.delete'), name)}
         onPress={() => setIsConfirming(true)}

@@ -114,6 +114,7 @@ export const HolidaysScreen = ({ navigation }) => {
   const renderCard = holiday => (
     <Card>
       <Row
+        icon="calendar-star"
         title={holiday.name}
         subtitle={capitalise(format.date(holiday.date, 'weekday'))}
         aside={<SyncMark id={holiday.id} />}

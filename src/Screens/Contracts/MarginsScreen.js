@@ -152,30 +152,36 @@ export const MarginsScreen = ({ navigation, route: { params = {} } }) => {
         },
         {
           title: t('contracts.sold'),
+          isNumeric: true,
           render: row => formatMinutes(row.soldMin, t),
         },
         {
           title: t('hours.worked'),
+          isNumeric: true,
           render: row => formatMinutes(row.workedMin, t),
         },
         {
           title: t('hours.difference'),
+          isNumeric: true,
           render: row => formatSignedMinutes(row.workedMin - row.soldMin, t),
         },
         {
           title: t('contracts.price'),
           flex: 1.2,
+          isNumeric: true,
           render: row => formatMoney(row.priceCents),
         },
         {
           title: t('contracts.cost'),
           flex: 1.2,
+          isNumeric: true,
           render: row => formatMoney(row.costCents),
         },
         {
           title: t('contracts.margin'),
           flex: 1.2,
           isMain: true,
+          isNumeric: true,
           render: row => formatMoney(row.marginCents),
         },
         { width: 100, render: row => <MarginChip margin={row} /> },

@@ -9,17 +9,11 @@ import { LoadFailure, Loading } from '../../Controls/States.js';
 import { SyncBanner } from '../../Controls/Sync/SyncBanner.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useRefresh } from '../../Hooks/useRefresh.js';
-import { selectMe } from '../../Redux/selectors.js';
 import { RADIUS } from '../../Themes/metrics.js';
-import { PendingDeletions } from '../Admin/Erasure/PendingDeletions.js';
 import { SetupSteps } from '../Admin/SetupSteps.js';
 import { AnnouncementCards } from '../Announcements/AnnouncementCards.js';
 import { ChangedInstructions } from '../Instructions/ChangedInstructions.js';
-import { OpenMonthNote } from '../Payroll/OpenMonthNote.js';
 import { HomeHeader } from './Pages/HomeHeader.js';
-import { LeadPrompts } from './Pages/LeadPrompts.js';
-import { PlanPrompts } from './Pages/PlanPrompts.js';
-import { Tiles } from './Pages/Tiles.js';
 import { Widgets } from './Pages/Widgets.js';
 
 const FirstSync = () => {
@@ -34,9 +28,6 @@ export const HomeScreen = ({ navigation }) => {
   const isWide = useIsWide();
   const refresh = useRefresh();
   const isFilled = useSelector(state => state.records.isFilled);
-  const isManagerRole = useSelector(
-    state => selectMe(state)?.role === 'manager',
-  );
 
   return (
     <View role="main" style={styles.screen}>
@@ -49,20 +40,10 @@ export const HomeScreen = ({ navigation }) => {
         <SyncBanner style={styles.banner} />
         {isFilled ? (
           <>
-            <PendingDeletions />
             <SetupSteps />
-            {isManagerRole && <OpenMonthNote />}
             <AnnouncementCards />
             <ChangedInstructions />
-            <Widgets
-              shortcuts={
-                <>
-                  <PlanPrompts />
-                  <LeadPrompts />
-                  <Tiles />
-                </>
-              }
-            />
+            <Widgets />
             <Deferred>
               <Button
                 small

@@ -31,7 +31,7 @@ const TranslationInput = ({ translation, original, onChange, onRemove }) => {
         </Column>
         <Counter length={text.length} limit={INSTRUCTIONS_LENGTH} />
         <IconButton
-          icon="trash-can-outline"
+          icon="delete-outline"
           tone="muted"
           label={t('instructions.removeTranslation', { languageName })}
           onPress={onRemove}

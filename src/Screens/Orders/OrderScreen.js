@@ -33,7 +33,7 @@ const Order = ({ record: order, navigation }) => {
 
   const remove = useCan(deleteOrder, order) &&
     order.status === 'pending' && {
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       label: t('orders.delete'),
       onPress: () => setIsDeleting(true),
     };

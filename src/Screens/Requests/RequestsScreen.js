@@ -7,10 +7,13 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
-import { Column } from '../../Controls/Layout.js';
 import { FilterChip, RecordFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
+import {
+  CardColumn,
+  CardColumns,
+} from '../../Controls/RecordPage/CardColumns.js';
 import { RecordName } from '../../Controls/RecordName.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useAll, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
@@ -124,10 +127,14 @@ export const RequestsScreen = ({ navigation, route }) => {
       }}
       header={
         isLead(me) && (
-          <Column gap={10}>
-            <CoverCard />
-            <NewComplaintCard />
-          </Column>
+          <CardColumns>
+            <CardColumn>
+              <CoverCard />
+            </CardColumn>
+            <CardColumn>
+              <NewComplaintCard />
+            </CardColumn>
+          </CardColumns>
         )
       }
       listKey={shownList}

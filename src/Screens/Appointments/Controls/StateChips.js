@@ -38,5 +38,11 @@ export const DueChip = ({ date }) => {
     date < today
       ? t('appointments.daysLate', { count: countDaysBetween(date, today) })
       : capitalise(format.day(date));
-  return <StatusChip label={label} tone={toneOfDueDate(date, today)} />;
+  return (
+    <StatusChip
+      icon={date < today ? 'clock-alert-outline' : 'clock-outline'}
+      label={label}
+      tone={toneOfDueDate(date, today)}
+    />
+  );
 };

@@ -14,7 +14,10 @@ import { TodayWidget } from '../../Planning/TodayWidget.js';
 import { QualityWidget } from '../../Quality/QualityWidget.js';
 import { RequestsWidget } from '../../Requests/RequestsWidget.js';
 import { selectEmptyWidgets, selectHasNothingPlanned } from '../selectors.js';
+import { LeadPrompts } from './LeadPrompts.js';
 import { NothingPlanned } from './NothingPlanned.js';
+import { PlanPrompts } from './PlanPrompts.js';
+import { Tiles } from './Tiles.js';
 
 const CARDS = {
   assignments: TodayWidget,
@@ -25,10 +28,8 @@ const CARDS = {
   appointments: AppointmentsWidget,
 };
 
-const COLUMNS = [0, 1];
-
-/** On a phone `shortcuts` follow the first widget, so that they need no scrolling. */
-export const Widgets = ({ shortcuts }) => {
+/** The user's widgets. The prompts and tiles stay next to the first, so that they need no scrolling. */
+export const Widgets = () => {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [{ dashboardWidgets }] = usePreferences();
@@ -55,12 +56,14 @@ export const Widgets = ({ shortcuts }) => {
       </View>
     );
   });
+  const [firstCard, ...otherCards] = cards;
   if (!isWide) {
-    const [firstCard, ...otherCards] = cards;
     return (
       <>
         {firstCard}
-        {shortcuts}
+        <PlanPrompts />
+        <LeadPrompts />
+        <Tiles />
         <Deferred>{otherCards}</Deferred>
       </>
     );
@@ -68,13 +71,17 @@ export const Widgets = ({ shortcuts }) => {
 
   return (
     <>
-      {shortcuts}
+      <Tiles />
       <Line gap={16} style={{ alignItems: 'flex-start' }}>
-        {COLUMNS.map(column => (
-          <Column key={column} fill gap={16}>
-            {cards.filter((card, index) => index % COLUMNS.length === column)}
-          </Column>
-        ))}
+        <Column fill gap={16}>
+          {firstCard}
+          <PlanPrompts />
+          {otherCards.filter((card, index) => index % 2 === 1)}
+        </Column>
+        <Column fill gap={16}>
+          <LeadPrompts />
+          {otherCards.filter((card, index) => index % 2 === 0)}
+        </Column>
       </Line>
     </>
   );

@@ -20,7 +20,12 @@ const formatAmount = (minutes, t) =>
 /** The table columns of minutes, by name. */
 export const useAmountColumns = () => {
   const { t } = useTranslation();
-  const buildColumn = (title, render) => ({ title, render, width: 96 });
+  const buildColumn = (title, render) => ({
+    title,
+    render,
+    width: 96,
+    isNumeric: true,
+  });
   return {
     plannedMin: buildColumn(t('hours.planned'), row =>
       formatAmount(row.plannedMin, t),
@@ -51,7 +56,7 @@ export const useTotalsList = (entries, view, period) => {
     {
       ...amountColumns.differenceMin,
       title: t('hours.pastDifference'),
-      width: 130,
+      width: 190,
     },
   ].filter(Boolean);
 

@@ -4,10 +4,10 @@ import { headingOf } from '@tidyround/domain/imports/vocabulary';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
-import { Chip } from '../../../Controls/Chips.js';
 import { Line } from '../../../Controls/Layout.js';
 import { Note } from '../../../Controls/Note.js';
 import { Screen } from '../../../Controls/Screen/Screen.js';
+import { SegmentedControl } from '../../../Controls/SegmentedControl.js';
 import { Text } from '../../../Controls/Text.js';
 import { useShareFile } from '../../../Hooks/useShareFile.js';
 import { Facts } from '../../Admin/Controls/Facts.js';
@@ -66,17 +66,15 @@ export const ChooseFile = ({ kind, job }) => {
         />
       }
     >
-      <Line wrap role="radiogroup" aria-label={t('imports.what')}>
-        {Object.keys(IMPORT_KINDS).map(name => (
-          <Chip
-            key={name}
-            role="radio"
-            title={t(`imports.kinds.${name}`)}
-            isSelected={name === kind}
-            onPress={() => navigation.setParams({ kind: name })}
-          />
-        ))}
-      </Line>
+      <SegmentedControl
+        label={t('imports.what')}
+        options={Object.keys(IMPORT_KINDS).map(value => ({
+          value,
+          label: t(`imports.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={value => navigation.setParams({ kind: value })}
+      />
       {job.failure && <Note tone="bad">{job.failure}</Note>}
       <Note>{t(`imports.intros.${kind}`)}</Note>
       <Columns kind={kind} />

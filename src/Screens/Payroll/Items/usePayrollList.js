@@ -38,7 +38,7 @@ const AdjustmentCell = ({ adjustments }) => {
   if (!first) return renderMinutes(0, t);
   const [name, minutes] = first;
   return (
-    <Column fill>
+    <Column fill style={styles.adjustment}>
       <Text>{formatSignedMinutes(minutes, t)}</Text>
       {name !== 'workedMin' && (
         <Text variant="secondary">{getAmountLabel(name, t)}</Text>
@@ -67,12 +67,14 @@ export const usePayrollList = (rows, month, onApprove) => {
     {
       title: t('hours.worked'),
       flex: 1.1,
+      isNumeric: true,
       render: row => (
         <Text variant="label">{formatMinutes(row.workedMin, t)}</Text>
       ),
     },
     ...listCategoryColumns(rows, t).map(({ title, getMinutes }) => ({
       title,
+      isNumeric: true,
       render: row => renderMinutes(getMinutes(row), t),
     })),
     adjustedMonths.length > 0 && {
@@ -81,6 +83,7 @@ export const usePayrollList = (rows, month, onApprove) => {
           ? t('payroll.fromMonth', { month: getMonthName(adjustedMonths[0]) })
           : t('payroll.fromEarlierMonths'),
       flex: 1.2,
+      isNumeric: true,
       render: row => <AdjustmentCell adjustments={row.adjustments} />,
     },
     {
@@ -109,4 +112,7 @@ export const usePayrollList = (rows, month, onApprove) => {
   };
 };
 
-const styles = StyleSheet.create({ status: { justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  adjustment: { alignItems: 'flex-end' },
+  status: { justifyContent: 'flex-end' },
+});

@@ -16,13 +16,13 @@ export const PersonOverview = ({ user }) => (
     <CardColumns>
       <CardColumn>
         <WeekCard user={user} />
+        <RecentScoresCard agentId={user.id} />
       </CardColumn>
       <CardColumn>
         <AbsencesCard user={user} />
         <AvailabilityCard user={user} />
         <LeavingCard user={user} />
         <AppointmentsCard user={user} />
-        <RecentScoresCard agentId={user.id} />
       </CardColumn>
     </CardColumns>
   </>

@@ -97,7 +97,7 @@ export const LeadButtons = ({ visit, changes }) => {
     showsAgentActions &&
       (date >= today || !isEnded) && {
         icon: 'account-switch-outline',
-        title: t('cover.title'),
+        title: t('pages.absence'),
         onPress: openCover,
       },
     {

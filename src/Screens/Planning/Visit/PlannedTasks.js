@@ -5,6 +5,14 @@ import { Line } from '../../../Controls/Layout.js';
 import { Text } from '../../../Controls/Text.js';
 import { useRecord } from '../../../Hooks/useRecords.js';
 
+export const TaskList = ({ tasks }) =>
+  tasks.map(task => (
+    <Line key={task} gap={10}>
+      <Icon name="circle-small" size={28} tone="brand" />
+      <Text>{task}</Text>
+    </Line>
+  ));
+
 /** What there is to do. The ticks are on the intervention. */
 export const PlannedTasks = ({ visit }) => {
   const { t } = useTranslation();
@@ -19,12 +27,7 @@ export const PlannedTasks = ({ visit }) => {
       title={t('fieldNames.doneTasks')}
       aside={String(tasks.length)}
     >
-      {tasks.map(task => (
-        <Line key={task} gap={10}>
-          <Icon name="circle-small" size={28} tone="brand" />
-          <Text>{task}</Text>
-        </Line>
-      ))}
+      <TaskList tasks={tasks} />
     </Section>
   );
 };

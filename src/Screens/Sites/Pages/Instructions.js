@@ -14,6 +14,7 @@ import { useCan } from '../../../Hooks/useCommands.js';
 import { useRecord, useWhere } from '../../../Hooks/useRecords.js';
 import { Translations } from '../../Instructions/Translations.js';
 import { AddressRow } from '../../Planning/Controls/links.js';
+import { TaskList } from '../../Planning/Visit/PlannedTasks.js';
 
 /** What a crew needs on site: the way in, and each sector's tasks. */
 export const Instructions = ({ site }) => {
@@ -43,7 +44,7 @@ export const Instructions = ({ site }) => {
         >
           {Boolean(text) && <Text selectable>{text}</Text>}
           {!text && photoIds.length === 0 && (
-            <Text>{t('pages.noInstructions')}</Text>
+            <Text tone="muted">{t('pages.noInstructions')}</Text>
           )}
           <PhotoGrid ids={photoIds} hidesUploaded />
           <Text variant="secondary">{t('admin.sites.instructionsHint')}</Text>
@@ -58,9 +59,7 @@ export const Instructions = ({ site }) => {
       <CardColumn>
         {byName(sectors).map(({ id, name, tasks }) => (
           <Section key={id} icon="format-list-checks" title={name}>
-            {tasks.map((task, index) => (
-              <Text key={index}>{task}</Text>
-            ))}
+            <TaskList tasks={tasks} />
             {tasks.length === 0 && (
               <Text tone="muted">{t('admin.sectors.noTasks')}</Text>
             )}

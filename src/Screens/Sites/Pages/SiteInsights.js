@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
+import { Line } from '../../../Controls/Layout.js';
 import { PeriodBand } from '../../../Controls/PeriodBand.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
@@ -31,10 +32,12 @@ export const SiteInsights = ({ site }) => {
 
   return (
     <>
-      <View style={[styles.period, isWide && styles.widePeriod]}>
-        <PeriodBand period={period} onChange={navigation.setParams} />
-      </View>
-      <TeamChoice teamId={scope.teamId} onChange={navigation.setParams} />
+      <Line wrap gap={10}>
+        <View style={[styles.period, !isWide && styles.phonePeriod]}>
+          <PeriodBand period={period} onChange={navigation.setParams} />
+        </View>
+        <TeamChoice teamId={scope.teamId} onChange={navigation.setParams} />
+      </Line>
       <FromServer answer={insights}>
         <Headlines {...props} />
         <Grid>
@@ -65,5 +68,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.header,
   },
-  widePeriod: { alignSelf: 'flex-start' },
+  phonePeriod: { flexGrow: 1, flexBasis: 250 },
 }));

@@ -15,11 +15,11 @@ export const SiteOverview = ({ site }) => (
     <CardColumns>
       <CardColumn>
         <ScheduleCard site={site} />
-        <SiteClosuresCard site={site} />
+        <CrewCard site={site} />
       </CardColumn>
       <CardColumn>
         <CalendarCard site={site} />
-        <CrewCard site={site} />
+        <SiteClosuresCard site={site} />
       </CardColumn>
     </CardColumns>
     <RecentScoresCard siteId={site.id} />
