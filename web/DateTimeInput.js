@@ -3,10 +3,10 @@ import { useState } from 'react';
 import {
   StyleSheet,
   Text,
-  TextInput,
   View,
   unstable_createElement as createElement,
 } from 'react-native';
+import { TextInput } from '../src/Controls/Forms/TextInput.js';
 
 /**
  * `<input type="date">` uses the browser's format, so it lies invisible over

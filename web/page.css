@@ -18,6 +18,11 @@ body,
   display: flex;
 }
 
+/* Gives each paragraph its own direction, as phones do, not that of the first. */
+[dir='auto'] {
+  unicode-bidi: plaintext;
+}
+
 /* A heading takes the focus after navigation, but is not a control. */
 h1:focus,
 h2:focus {

@@ -23,13 +23,13 @@ export default {
   },
   sync: {
     entities: {
-      announcements: 'الإعلان',
+      announcements: 'إعلان',
       'announcement-reads': 'تم فهم الإعلان',
       'instruction-reads': 'تمت قراءة التعليمات',
     },
   },
   announcements: {
-    announce: 'إعلان',
+    announce: 'نشر إعلان',
     new: 'إعلان جديد',
     none: 'لا توجد إعلانات بعد',
     hint: 'أبلغ فريقًا أو موقعًا بأمر ما، واعرف من قرأه.',

@@ -34,7 +34,7 @@ export default {
   },
   sync: {
     entities: {
-      closures: 'الإغلاق',
+      closures: 'إغلاق',
       holidays: 'عطلة رسمية',
     },
   },

@@ -21,8 +21,7 @@ export const PageAction = ({ icon, title, ...pressProps }) =>
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    minWidth: 64,
     alignItems: 'center',
     gap: 2,
     padding: 7,

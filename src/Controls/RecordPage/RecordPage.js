@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { Button } from '../Button.js';
 import { Line } from '../Layout.js';
@@ -30,11 +30,24 @@ export const RecordPage = ({
     >
       <Line wrap gap={10}>
         <View style={styles.identity}>{identity}</View>
-        <Line wrap style={isWide ? styles.wideActions : styles.actions}>
-          {actions}
-          {isWide && mainAction && <Button small {...mainAction} />}
-        </Line>
+        {isWide && (
+          <Line wrap style={styles.wideActions}>
+            {actions}
+            {mainAction && <Button small {...mainAction} />}
+          </Line>
+        )}
       </Line>
+      {!isWide && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.fullBleed}
+          contentContainerStyle={styles.actions}
+        >
+          {actions}
+        </ScrollView>
+      )}
       <SegmentedControl
         label={screenProps.title}
         options={tabs}
@@ -49,7 +62,8 @@ export const RecordPage = ({
 
 const styles = StyleSheet.create({
   identity: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  actions: { width: '100%' },
+  fullBleed: { marginHorizontal: -12 },
+  actions: { flexGrow: 1, gap: 6, paddingHorizontal: 12 },
   wideActions: { flexShrink: 1 },
   wideTabs: { alignSelf: 'flex-start' },
 });

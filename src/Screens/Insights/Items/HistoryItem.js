@@ -87,11 +87,12 @@ export const HistoryItem = ({ entry, showsSite }) => {
   const site = useRecord('sites', entry.siteId);
   const sector = useRecord('sectors', entry.sectorId);
   const names = useRecordSelector(selectUserNames, people, entry.absentIds, t);
+  const timeLine = joinLabels(capitalise(format.day(entry.date)), detail);
   return (
     <Row
       title={entry.title ?? (showsSite || !sector ? site : sector)?.name}
       {...row}
-      subtitle={joinLabels(capitalise(format.day(entry.date)), detail, names)}
+      subtitle={[timeLine, names].filter(Boolean).join('\n')}
       onPress={() => open(...target)}
     />
   );
