@@ -2,12 +2,21 @@ import { appendFile, mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 
-const eventSchema = z.object({
-  at: z.iso.datetime(),
-  type: z.enum(['disabled', 'enabled', 'erased', 'password_changed']),
-  orgId: z.guid(),
-  userId: z.guid(),
-});
+const eventFields = { at: z.iso.datetime(), orgId: z.guid() };
+
+const eventSchema = z.discriminatedUnion('type', [
+  z.object({
+    ...eventFields,
+    type: z.enum(['disabled', 'enabled', 'erased', 'password_changed']),
+    userId: z.guid(),
+  }),
+  z.object({
+    ...eventFields,
+    type: z.literal('site_code'),
+    siteId: z.guid(),
+    code: z.string(),
+  }),
+]);
 
 const parseLine = line => {
   try {
@@ -18,8 +27,8 @@ const parseLine = line => {
 };
 
 /**
- * An append-only file of the account changes that a restore must not undo, one
- * JSON line each. It is in `photoDir`, which outlives the database.
+ * An append-only file of the account changes and site codes that a restore must
+ * not undo, one JSON line each. It is in `photoDir`, which outlives the database.
  */
 export const createAccountLog = photoDir => {
   const filePath = path.join(photoDir, 'account-log.jsonl');

@@ -4,6 +4,7 @@ import { withPhotoRecords } from '@tidyround/domain/photos/attachments';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
 import { eraseFiles } from '../erasure/eraseFiles.js';
+import { replaySiteCodes } from '../presence/replaySiteCodes.js';
 import { serverCaller } from '../records/store.js';
 
 // For each logged user who is in the database, what the database lacks.
@@ -76,6 +77,7 @@ export const replayAccountLog = async context => {
     if (user.change) await APPLY_CHANGE[user.change](context, caller, user.id);
   }
   await eraseFiles(context);
+  await replaySiteCodes(context, log.events);
 
   const countChanges = name =>
     users.filter(user => user.change === name).length;

@@ -10,7 +10,7 @@ const listUnmanagedOrganizations = async pool => {
 const describeReplay = (replay, logPath) => {
   if (!replay) {
     return [
-      `The account log ${logPath} is missing. Accounts that were disabled or erased since the backup are back, and so are old passwords: disable, erase and reset them again before anyone else signs in.`,
+      `The account log ${logPath} is missing. Accounts that were disabled or erased since the backup are back, and so are old passwords: disable, erase and reset them again before anyone else signs in. Site labels printed since the backup must be printed again.`,
     ];
   }
   const {
@@ -36,7 +36,7 @@ export const buildRestoreReport = async ({ pool, accountLog }, replay) =>
     ...(await listUnmanagedOrganizations(pool)).map(
       name => `"${name}" has no active manager: name one with promote <login>.`,
     ),
-    'Ask the managers to repeat what is never resent: changes to accounts and teams, approvals of hours, month closes and imports.',
+    'Ask the managers to repeat what is never resent: changes to accounts and teams, approvals of hours, month closes, imports, a new logo and the labels of new sites.',
   ]
     .filter(Boolean)
     .join('\n');

@@ -14,30 +14,47 @@ const generateCode = siteId => {
   return appendCheckCharacter(characters.join(''), siteId);
 };
 
-/** Gives the site a new code, ends its previous one, and returns the new code. */
-export const replaceSiteCode = ({ store }, caller, siteId) =>
-  store.transact(
+/** Makes `code` the site's code from `validFrom`, and ends its previous one then. */
+export const saveSiteCode = async (unitOfWork, site, { code, validFrom }) => {
+  const { findRecords, saveRecord } = unitOfWork;
+  const siteId = site.id;
+  const [previous] = await findRecords('site-codes', {
+    siteId,
+    replacedAt: null,
+  });
+  if (previous)
+    await saveRecord('site-codes', { ...previous, replacedAt: validFrom });
+  else await saveRecord('sites', { ...site, hasCode: true });
+
+  return saveRecord('site-codes', {
+    id: randomUUID(),
+    siteId,
+    code,
+    validFrom,
+    replacedAt: null,
+    firstScannedAt: null,
+  });
+};
+
+/** Gives the site a new code and returns it. It is logged, because its label outlasts a restore. */
+export const replaceSiteCode = async (
+  { store, accountLog, log },
+  caller,
+  siteId,
+) => {
+  const { orgId, code, validFrom } = await store.transact(
     caller,
-    async ({ now, getRecord, findRecords, saveRecord }) => {
-      const site = await getRecord('sites', siteId);
+    async unitOfWork => {
+      const site = await unitOfWork.getRecord('sites', siteId);
       if (!site) throw new Refusal('not_found');
-      if (!site.hasCode) await saveRecord('sites', { ...site, hasCode: true });
-
-      const [previous] = await findRecords('site-codes', {
-        siteId,
-        replacedAt: null,
-      });
-      if (previous)
-        await saveRecord('site-codes', { ...previous, replacedAt: now });
-
-      const { code } = await saveRecord('site-codes', {
-        id: randomUUID(),
-        siteId,
+      return saveSiteCode(unitOfWork, site, {
         code: generateCode(siteId),
-        validFrom: now,
-        replacedAt: null,
-        firstScannedAt: null,
+        validFrom: unitOfWork.now,
       });
-      return code;
     },
   );
+  await accountLog
+    ?.append([{ at: validFrom, type: 'site_code', orgId, siteId, code }])
+    .catch(err => log.error({ err }, 'logging a site code failed'));
+  return code;
+};

@@ -1,9 +1,11 @@
+import { formatCode } from '@tidyround/domain/presence/codeFormat';
 import { appendFile, readFile } from 'node:fs/promises';
 import { expect } from 'vitest';
 import { takeBackup } from '../support/backups.js';
 import { request } from '../support/client.js';
 import { PASSWORD, createCompany } from '../support/company.js';
 import { test as base } from '../support/fixtures.js';
+import { readPdf } from '../support/pdf.js';
 
 const test = base.extend({
   /** A company whose accounts changed between a backup and its restore. */
@@ -16,6 +18,8 @@ const test = base.extend({
         type: 'incident',
         subject: 'My back hurts',
       });
+      const codePath = `/sites/${company.site.id}/code`;
+      await manager.post(codePath);
       const restore = await takeBackup(server);
 
       await manager.edit('users', colleague.id, { active: false });
@@ -28,7 +32,14 @@ const test = base.extend({
       });
       await manager.edit('deletion-requests', id, { status: 'done' });
 
-      await provide({ ...company, incident, replay: await restore([manager]) });
+      const siteCode = (await manager.post(codePath)).body.code;
+
+      await provide({
+        ...company,
+        incident,
+        siteCode,
+        replay: await restore([manager]),
+      });
     },
     { scope: 'file' },
   ],
@@ -84,6 +95,14 @@ test('no write adds text to the requests of an erased person', async ({
     'erased',
     'erased',
   ]);
+});
+
+test('a label that was printed after the backup stays valid', async ({
+  restored: { manager, siteCode },
+}) => {
+  const { text } = await readPdf(await manager.read('/site-labels'));
+
+  expect(text).toContain(formatCode(siteCode));
 });
 
 test('the replay reports what it applied and what it could not read', ({
