@@ -13,6 +13,9 @@ const AMENDABLE_FIELDS = [
   'complainant',
   'siteId',
   'dueOn',
+  'subject',
+  'description',
+  'photoId',
 ];
 
 /** For each route that several commands share, the command that a body means. */

@@ -7,6 +7,7 @@ import {
   optionalText,
   requiredText,
   someOf,
+  text,
   uuid,
 } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
@@ -16,9 +17,16 @@ import {
   ABSENCE_OUTCOMES,
   getDayRangeProblems,
 } from './absences.js';
-import { COMPLAINANT_LENGTH, getComplaintProblems } from './complaints.js';
 import {
+  COMPLAINANT_LENGTH,
+  getComplaintProblems,
+  getContentProblems,
+  getPreviousText,
+} from './complaints.js';
+import {
+  DESCRIPTION_LENGTH,
   REQUEST_STATUSES,
+  SUBJECT_LENGTH,
   findAssignee,
   canProcess,
   getAuthorLeadIds,
@@ -97,6 +105,7 @@ const applyRequestChanges = context => {
       assigneeId && !findAssignee(records, request) && 'cannot_process',
     outcome: getOutcomeProblem(request),
     ...getComplaintProblems(records, request),
+    ...getContentProblems(record, request, actor),
     ...(request.type === 'absence'
       ? getDayRangeProblems(request)
       : {
@@ -114,7 +123,12 @@ const applyRequestChanges = context => {
   return {
     save: {
       requests: [
-        withEntry(request, context, { comment, ...changes, ...previousDays }),
+        withEntry(request, context, {
+          comment,
+          ...changes,
+          ...previousDays,
+          ...getPreviousText(record, request),
+        }),
       ],
       'work-times': refreshAbsenceFlags(request, context),
     },
@@ -181,6 +195,9 @@ export const amendRequest = {
     complainant: requiredText(COMPLAINANT_LENGTH),
     siteId: uuid,
     dueOn: date.nullable(),
+    subject: requiredText(SUBJECT_LENGTH),
+    description: text(DESCRIPTION_LENGTH),
+    photoId: uuid.nullable(),
   }),
   allows: isProcessor,
   apply: context => (isReplay(context) ? {} : applyRequestChanges(context)),

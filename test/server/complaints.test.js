@@ -42,6 +42,50 @@ test('a supervisor processes the complaint that they logged', async ({
   });
 });
 
+test('a lead rewords a complaint, and its history keeps the earlier text', async ({
+  company,
+}) => {
+  const { id, subject } = await logComplaint(company, {
+    description: 'Awa forgot it',
+  });
+
+  const { description, history } = await company.supervisor.edit(
+    'requests',
+    id,
+    { description: '' },
+  );
+
+  expect(description).toBe('');
+  expect(history[1].previousText).toEqual({
+    subject,
+    description: 'Awa forgot it',
+  });
+});
+
+test.for([
+  [
+    'text of an incident that is no complaint',
+    'subject',
+    { subject: 'Reworded' },
+  ],
+  [
+    'photo of an agent’s incident',
+    'photoId',
+    { complainant: 'The client', photoId: null },
+  ],
+])('a lead cannot change the %s', async ([, name, fields], { company }) => {
+  const { agent, supervisor, site } = company;
+  const { id } = await agent.create('requests', {
+    ...INCIDENT,
+    siteId: site.id,
+    photoId: randomUUID(),
+  });
+
+  const { body } = await supervisor.patch(`/requests/${id}`, fields);
+
+  expect(body.error.fields).toEqual({ [name]: 'not_editable' });
+});
+
 test('a supervisor cannot make their own incident a complaint', async ({
   company: { supervisor, site },
 }) => {

@@ -41,6 +41,7 @@ export default {
     resolved: 'تم حل الشكوى',
     close: 'إغلاق الشكوى',
     from: 'من: {{name}}',
+    previousText: 'النص السابق: {{text}}',
     overdue: 'متأخرة',
     overdueTitle: 'الشكاوى المتأخرة',
     overdueCount_zero: 'المتأخرة: {{count}}',

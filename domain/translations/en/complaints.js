@@ -42,6 +42,7 @@ export default {
     resolved: 'Complaint resolved',
     close: 'Close complaint',
     from: 'From: {{name}}',
+    previousText: 'Earlier text: {{text}}',
     overdue: 'Overdue',
     overdueTitle: 'Overdue complaints',
     overdueCount_one: '{{count}} overdue',

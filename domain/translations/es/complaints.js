@@ -43,6 +43,7 @@ export default {
     resolved: 'Reclamación resuelta',
     close: 'Cerrar reclamación',
     from: 'De: {{name}}',
+    previousText: 'Texto anterior: {{text}}',
     overdue: 'Atrasada',
     overdueTitle: 'Reclamaciones atrasadas',
     overdueCount_one: '{{count}} con retraso',

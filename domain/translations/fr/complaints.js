@@ -43,6 +43,7 @@ export default {
     resolved: 'Réclamation résolue',
     close: 'Clôturer la réclamation',
     from: 'De\u00a0: {{name}}',
+    previousText: 'Texte précédent\u00a0: {{text}}',
     overdue: 'En retard',
     overdueTitle: 'Réclamations en retard',
     overdueCount_one: '{{count}} en retard',

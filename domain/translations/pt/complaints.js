@@ -42,6 +42,7 @@ export default {
     resolved: 'Reclamação resolvida',
     close: 'Fechar reclamação',
     from: 'De: {{name}}',
+    previousText: 'Texto anterior: {{text}}',
     overdue: 'Em atraso',
     overdueTitle: 'Reclamações em atraso',
     overdueCount_one: '{{count}} em atraso',

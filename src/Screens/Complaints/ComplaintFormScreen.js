@@ -15,6 +15,7 @@ import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
 import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
+import { useMe } from '../../Hooks/useRecords.js';
 
 const DEFAULT_DAYS_TO_FIX = 2;
 
@@ -22,6 +23,7 @@ const DEFAULT_DAYS_TO_FIX = 2;
 const ComplaintForm = ({ record, route: { params = {} }, navigation }) => {
   const { t } = useTranslation();
   const today = useToday();
+  const me = useMe();
   const form = useRecordForm({
     create: createRequest,
     edit: amendRequest,
@@ -30,12 +32,10 @@ const ComplaintForm = ({ record, route: { params = {} }, navigation }) => {
       siteId: params.siteId ?? null,
       complainant: '',
       dueOn: addDays(today, DEFAULT_DAYS_TO_FIX),
-      ...(!record && {
-        type: 'incident',
-        subject: '',
-        description: '',
-        photoId: null,
-      }),
+      subject: '',
+      description: '',
+      photoId: null,
+      ...(!record && { type: 'incident' }),
     },
     draftName: `complaint_${record?.id ?? 'new'}`,
     savedMessage: t('complaints.saved'),
@@ -49,15 +49,13 @@ const ComplaintForm = ({ record, route: { params = {} }, navigation }) => {
       saveTitle={t('complaints.save')}
     >
       <SiteField isRequired />
-      {!record && (
-        <TextField
-          name="subject"
-          icon="format-title"
-          label={t('fieldNames.subject')}
-          limit={SUBJECT_LENGTH}
-          isRequired
-        />
-      )}
+      <TextField
+        name="subject"
+        icon="format-title"
+        label={t('fieldNames.subject')}
+        limit={SUBJECT_LENGTH}
+        isRequired
+      />
       <TextField
         name="complainant"
         icon="account-alert-outline"
@@ -72,18 +70,14 @@ const ComplaintForm = ({ record, route: { params = {} }, navigation }) => {
         label={t('fieldNames.dueOn')}
         isClearable={Boolean(record)}
       />
-      {!record && (
-        <>
-          <TextField
-            name="description"
-            icon="text"
-            label={t('fieldNames.description')}
-            limit={DESCRIPTION_LENGTH}
-            multiline
-          />
-          <PhotoField name="photoId" />
-        </>
-      )}
+      <TextField
+        name="description"
+        icon="text"
+        label={t('fieldNames.description')}
+        limit={DESCRIPTION_LENGTH}
+        multiline
+      />
+      {(!record || record.authorId === me.id) && <PhotoField name="photoId" />}
     </FormScreen>
   );
 };

@@ -37,6 +37,9 @@ const useEntries = ({ history, authorId }) => {
       entry.complainant && t('complaints.from', { name: entry.complainant }),
       entry.dueOn &&
         t('interventions.due', { day: format.date(entry.dueOn, 'day') }),
+      entry.previousText &&
+        t('complaints.previousText', { text: entry.previousText.subject }),
+      entry.previousText?.description,
       entry.comment,
     ];
     return {
