@@ -3,6 +3,7 @@ import {
   createAdHoc,
   editIntervention,
 } from '@tidyround/domain/interventions/adHoc';
+import { isRework } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
 import { useRef } from 'react';
 import { useToday } from '../../Context/Clock.js';
@@ -93,7 +94,12 @@ const InterventionForm = ({ record, route, navigation }) => {
       : submitForm();
 
   const agentIds = form.watch('agentIds');
-  const isMine = agentIds.length === 0 || agentIds.includes(me.id);
+  // Rework is usually for an agent who has yet to be chosen.
+  const isMine =
+    agentIds.includes(me.id) || (agentIds.length === 0 && !isRework(params));
+  const createTitle = isRework(params)
+    ? 'quality.planRework'
+    : 'interventions.formTitle';
   const isPlanned = !record || record.status === 'planned';
   const saveButton = { title: t('common.save'), onPress: () => submitForm() };
   const site = useRecord('sites', form.watch('siteId'));
@@ -114,7 +120,7 @@ const InterventionForm = ({ record, route, navigation }) => {
   return (
     <FormScreen
       form={form}
-      title={t(record ? 'interventions.edit' : 'interventions.formTitle')}
+      title={t(record ? 'interventions.edit' : createTitle)}
       {...footer}
     >
       {isPlanned && <PlaceFields />}

@@ -3,11 +3,17 @@ import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 
 /** `link` is `{ requestId }` or `{ reportId }`. `texts` become the description that the crew reads. */
-export const PlanReworkButton = ({ link, siteId, texts, ...buttonProps }) => {
+export const PlanReworkButton = ({
+  link,
+  siteId,
+  sectorId = siteId,
+  texts,
+  ...buttonProps
+}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const description = texts.filter(Boolean).join('\n');
-  const params = { ...link, description, ...(siteId && { siteId }) };
+  const params = { ...link, description, ...(siteId && { siteId, sectorId }) };
   return (
     <Button
       icon="broom"

@@ -1,3 +1,4 @@
+import { isRework } from '@tidyround/domain/interventions/interventions';
 import { memo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Row } from '../../../Controls/Row.js';
@@ -10,14 +11,14 @@ export const DueWorkRow = memo(function DueWorkRow({ intervention }) {
   const { t } = useTranslation();
   const open = useOpen();
   const formatSchedule = useWhen();
-  const { id, siteId, checkId } = intervention;
+  const { id, siteId } = intervention;
   return (
     <Row
       icon="lightning-bolt-outline"
       tone="warning"
       title={useRecord('sites', siteId)?.name}
       subtitle={joinLabels(
-        t(checkId ? 'quality.rework' : 'insights.extraWork'),
+        t(isRework(intervention) ? 'quality.rework' : 'insights.extraWork'),
         formatSchedule(intervention),
       )}
       onPress={() => open('Intervention', { id })}

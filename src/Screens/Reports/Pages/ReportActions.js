@@ -43,6 +43,7 @@ export const ReportActions = ({ report }) => {
   const run = useRun();
   const { id, title, body } = report;
   const siteId = useRecordSelector(getReportSiteId, report);
+  const intervention = useRecord('interventions', report.interventionId);
   const canHandle = useCan(handleReport, report);
   const buttonProps = { small: true, kind: 'outline', style: { flexGrow: 1 } };
 
@@ -59,6 +60,7 @@ export const ReportActions = ({ report }) => {
           <PlanReworkButton
             link={{ reportId: id }}
             siteId={siteId}
+            sectorId={intervention?.sectorId}
             texts={[title, body]}
             {...buttonProps}
           />
