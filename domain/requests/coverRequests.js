@@ -20,7 +20,11 @@ import { date, uuid, withDefaults } from '../records/fields.js';
 import { createOverlay } from '../records/overlay.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { isAbsent } from './absences.js';
-import { getCoverStatus, listOpenVisits } from './coverStatus.js';
+import {
+  getCoverStatus,
+  listOpenVisits,
+  listRequestVisits,
+} from './coverStatus.js';
 
 /** Asks `userId` to take the visits of `assignmentIds`, each of which has a single date. */
 export const coverRequests = {
@@ -171,6 +175,14 @@ const getDeclinedCrew = (
   return replaceInCrew(agentIds, userId, isRestored ? absenteeId : null);
 };
 
+// A visit that is closed or cancelled in the plan can return, so it is declined too.
+const listDeclinedVisits = ({ records, record, time, timeZone }) =>
+  listRequestVisits(records, record).filter(
+    visit =>
+      visit.assignment.agentIds.includes(record.userId) &&
+      !hasEnded(visit, { now: time, timeZone }),
+  );
+
 const ANSWER_CODES = {
   accepted: 'assignment.coverAccepted',
   declined: 'assignment.coverDeclined',
@@ -200,7 +212,8 @@ export const answerCover = {
     }
 
     const visits = listOpenVisits(record, { ...context, now: time });
-    const declinedVisits = status === 'declined' ? visits : [];
+    const declinedVisits =
+      status === 'declined' ? listDeclinedVisits(context) : [];
     const { save } = changeCrews(context, declinedVisits, visit =>
       getDeclinedCrew(visit, context),
     );

@@ -66,6 +66,24 @@ test('a no, given offline, puts the visits back to cover', async ({
   expect(phone.records().all('assignments')).toEqual([]);
 });
 
+test('a no also gives back a visit whose site is closed', async ({
+  cover,
+  company: { manager, site, agent },
+}) => {
+  await manager.create('closures', {
+    siteIds: [site.id],
+    firstDay: FRIDAY,
+    lastDay: FRIDAY,
+    reason: 'Building works',
+  });
+
+  await cover.answer('declined');
+
+  expect(await listVisitField(manager, 'agentIds', FRIDAY)).toEqual([
+    [agent.id],
+  ]);
+});
+
 test('the lead is told of a no', async ({ cover, company: { supervisor } }) => {
   await cover.answer('declined');
 
