@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { managersOnly } from '../people/roles.js';
 import { date, someOf, uuid, withDefaults } from '../records/fields.js';
 import { refuseFields } from '../records/refusal.js';
+import { getMonth, getMonthPeriod } from '../time/months.js';
 import { buildContractEffects, findLatestStarted } from './inForce.js';
 
 export const siteContracts = {
@@ -23,6 +24,13 @@ const fields = {
 export const findTerms = (contracts, day) => {
   const terms = findLatestStarted(contracts, day);
   return terms?.until && terms.until < day ? undefined : terms;
+};
+
+/** The terms of `siteId` that outlast the month of `today`, each ended with that month. */
+export const endTermsWithMonth = (records, siteId, today) => {
+  const { to: until } = getMonthPeriod(getMonth(today));
+  const terms = findTerms(records.where(siteContracts.name, { siteId }), until);
+  return terms && terms.until !== until ? [{ ...terms, until }] : [];
 };
 
 const saveContract = ({ records, record, input }) => {

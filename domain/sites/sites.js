@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { endTermsWithMonth } from '../contracts/siteContracts.js';
 import { managersOnly } from '../people/roles.js';
 import { endSiteSeries } from '../planning/endSiteSeries.js';
 import {
@@ -56,10 +57,31 @@ export const createSite = {
   apply: ({ records, actor, input }) => {
     refuseFields({ id: records.get('sectors', input.id) && 'taken' });
     const sector = wholeSiteSector(input, actor.locale);
-    const site = { ...input, closedOnHolidaysUntil: null, hasCode: false };
+    const site = {
+      ...input,
+      closedOnHolidaysSince: null,
+      closedOnHolidaysUntil: null,
+      hasCode: false,
+    };
     const save = { sites: [site], sectors: [sector] };
     return { save: addSiteInspections(records, save, [site.id]) };
   },
+};
+
+/**
+ * Switching `closedOnHolidays` off keeps past holidays closed, or their visits would
+ * become missed. If none has passed since it was switched on, that is undone instead.
+ */
+const getHolidayHistory = ({ records, record, input, today }) => {
+  const { closedOnHolidays = record.closedOnHolidays } = input;
+  if (closedOnHolidays === record.closedOnHolidays) return {};
+  if (closedOnHolidays) return { closedOnHolidaysSince: today };
+
+  const since = record.closedOnHolidaysSince;
+  const isUndone =
+    since &&
+    !records.all('holidays').some(({ date }) => since <= date && date < today);
+  return isUndone ? {} : { closedOnHolidaysUntil: addDays(today, -1) };
 };
 
 export const editSite = {
@@ -70,14 +92,16 @@ export const editSite = {
   allows: managersOnly,
   apply: context => {
     const { records, record, input, today } = context;
-    const site = { ...record, ...input };
-    // Otherwise the visits of past holidays would become missed.
-    if (record.closedOnHolidays && !site.closedOnHolidays) {
-      site.closedOnHolidaysUntil = addDays(today, -1);
-    }
+    const site = { ...record, ...input, ...getHolidayHistory(context) };
     const isArchiving = record.active && !site.active;
     const seriesEnds = isArchiving ? endSiteSeries(context, site.id) : {};
-    const save = { ...seriesEnds.save, sites: [site] };
+    const save = {
+      ...seriesEnds.save,
+      ...(isArchiving && {
+        'site-contracts': endTermsWithMonth(records, site.id, today),
+      }),
+      sites: [site],
+    };
     return {
       // While a site has `inspectEveryDays`, its checks keep its inspection record current.
       save: record.inspectEveryDays

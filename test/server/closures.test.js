@@ -269,6 +269,21 @@ describe('a holiday', () => {
     expect(await listStates()).toEqual(['closed', 'planned', 'planned']);
   });
 
+  test('that was a working day stays one when closing on holidays is switched on and off', async ({
+    server,
+    company: { plan, manager, site },
+    listStates,
+  }) => {
+    await plan(WEEKLY);
+    await manager.create('holidays', { date: TODAY, name: 'Town day' });
+    server.clock.set(at('09:00', FRIDAY));
+
+    await manager.edit('sites', site.id, { closedOnHolidays: true });
+    await manager.edit('sites', site.id, { closedOnHolidays: false });
+
+    expect(await listStates()).toEqual(['missed', 'planned', 'planned']);
+  });
+
   test('is refused on a date that has one', async ({
     company: { manager },
   }) => {
@@ -316,6 +331,24 @@ describe('archiving a site', () => {
     await manager.edit('sites', site.id, { active: false });
 
     expect(await listStates()).toEqual(['missed']);
+  });
+
+  test('ends its terms with the month', async ({
+    company: { manager, site },
+  }) => {
+    await manager.create('site-contracts', {
+      siteId: site.id,
+      from: '2027-01-01',
+      soldMinPerMonth: 600,
+      monthlyPriceCents: 25_000,
+      hourlyCostCents: 2100,
+    });
+
+    await manager.edit('sites', site.id, { active: false });
+
+    expect(await manager.list('site-contracts')).toMatchObject([
+      { until: '2027-03-31' },
+    ]);
   });
 
   test('leaves a one-off visit', async ({

@@ -126,6 +126,7 @@ export default {
     archiveWarning_few: 'تُنهي الأرشفة اليوم {{count}} سلاسل في هذا الموقع.',
     archiveWarning_many: 'تُنهي الأرشفة اليوم {{count}} سلسلة في هذا الموقع.',
     archiveWarning_other: 'تُنهي الأرشفة اليوم {{count}} سلسلة في هذا الموقع.',
+    archiveEndsTerms: 'تنتهي شروطه في {{day}}.',
   },
   holidays: {
     new: 'عطلة رسمية جديدة',

@@ -85,6 +85,7 @@ export default {
       'Switch off to archive. Its series end, and it is no longer offered in forms. Its history and one-off visits stay.',
     archiveWarning_one: 'Archiving ends {{count}} series at this site today.',
     archiveWarning_other: 'Archiving ends {{count}} series at this site today.',
+    archiveEndsTerms: 'Its terms will end on {{day}}.',
   },
   holidays: {
     new: 'New public holiday',

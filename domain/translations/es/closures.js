@@ -88,6 +88,7 @@ export default {
       'Al archivar, hoy termina {{count}} serie en este centro.',
     archiveWarning_other:
       'Al archivar, hoy terminan {{count}} series en este centro.',
+    archiveEndsTerms: 'Sus condiciones terminarán el {{day}}.',
   },
   holidays: {
     new: 'Nuevo día festivo',

@@ -88,6 +88,7 @@ export default {
       'L’archivage met fin aujourd’hui à {{count}} série sur ce site.',
     archiveWarning_other:
       'L’archivage met fin aujourd’hui à {{count}} séries sur ce site.',
+    archiveEndsTerms: 'Ses conditions prendront fin le {{day}}.',
   },
   holidays: {
     new: 'Nouveau jour férié',

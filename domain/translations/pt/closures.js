@@ -85,6 +85,7 @@ export default {
       'Desative para arquivar. As suas séries terminam e deixa de ser proposto. O histórico e as visitas pontuais mantêm-se.',
     archiveWarning_one: 'Arquivar termina hoje {{count}} série neste local.',
     archiveWarning_other: 'Arquivar termina hoje {{count}} séries neste local.',
+    archiveEndsTerms: 'As suas condições terminam a {{day}}.',
   },
   holidays: {
     new: 'Novo feriado',

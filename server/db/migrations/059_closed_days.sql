@@ -20,5 +20,7 @@ call create_org_index('holidays', 'date');
 
 alter table sites
   add closed_on_holidays boolean not null default false,
+  -- The day on which `closed_on_holidays` was last switched on, if it was by an edit.
+  add closed_on_holidays_since date,
   -- The last day on which `closed_on_holidays` held, if it has been switched off.
   add closed_on_holidays_until date;

@@ -52,6 +52,7 @@ const getRecordUpgrades = () => ({
   sites: mapRecords(site => ({
     inspectEveryDays: null,
     closedOnHolidays: false,
+    closedOnHolidaysSince: null,
     closedOnHolidaysUntil: null,
     hasCode: false,
     ...site,

@@ -1,7 +1,9 @@
+import { endTermsWithMonth } from '@tidyround/domain/contracts/siteContracts';
 import { findSiteSeries } from '@tidyround/domain/planning/endSiteSeries';
 import { useTranslation } from '../../../Context/Language.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
+import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { usePlanContext } from '../../Planning/usePlanContext.js';
 
@@ -10,13 +12,27 @@ const selectSeriesCount = (records, siteId, context) =>
     ({ assignment }) => assignment,
   ).length;
 
-/** Says how many series end if the form archives `site`. */
+/** Says how many series end, and when the terms do, if the form archives `site`. */
 export const ArchiveWarning = ({ site }) => {
   const { t } = useTranslation();
+  const format = useFormat();
+  const context = usePlanContext();
   const isArchiving = !useField('active').value && site.active;
-  const count = useRecordSelector(selectSeriesCount, site.id, usePlanContext());
+  const count = useRecordSelector(selectSeriesCount, site.id, context);
+  const [terms] = useRecordSelector(endTermsWithMonth, site.id, context.today);
+  if (!isArchiving) return null;
   return (
-    isArchiving &&
-    count > 0 && <FormWarning text={t('closures.archiveWarning', { count })} />
+    <>
+      {count > 0 && (
+        <FormWarning text={t('closures.archiveWarning', { count })} />
+      )}
+      {terms && (
+        <FormWarning
+          text={t('closures.archiveEndsTerms', {
+            day: format.date(terms.until, 'day'),
+          })}
+        />
+      )}
+    </>
   );
 };
