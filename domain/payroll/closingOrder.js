@@ -1,4 +1,4 @@
-import { shiftMonth } from '../time/months.js';
+import { getLastMonth, getMonth, shiftMonth } from '../time/months.js';
 
 const listMonths = periods => periods.map(({ month }) => month).sort();
 
@@ -18,4 +18,19 @@ export const findOrderProblem = (periods, month) => {
   if (month > getNextMonthToClose(periods)) return 'earlier_month_open';
   if (month < getLatestClosedMonth(periods)) return 'later_month_closed';
   return undefined;
+};
+
+/** The earliest ended month that a manager has still to close, or undefined. */
+export const findMonthToClose = (records, today) => {
+  const lastMonth = getLastMonth(today);
+  const next = getNextMonthToClose(records.all('payroll-periods'));
+  if (next) return next <= lastMonth ? next : undefined;
+
+  const hadVisits = records
+    .all('assignments')
+    .some(
+      ({ date, scheduledAt }) =>
+        getMonth(date) <= lastMonth && getMonth(scheduledAt) <= lastMonth,
+    );
+  return hadVisits ? lastMonth : undefined;
 };

@@ -7,6 +7,9 @@ export const isLead = user => user.role === 'supervisor' || isManager(user);
 export const supervisorIdOf = (records, user) =>
   records.get('teams', user?.teamId)?.supervisorId ?? null;
 
+export const findSupervisor = (records, user) =>
+  records.get('users', supervisorIdOf(records, user));
+
 /** A manager leads everyone, and a supervisor the agents of their teams. */
 export const leadsUser = (records, actor, user) =>
   actor.role === 'supervisor'
@@ -27,8 +30,7 @@ export const activeManagers = records =>
 
 /** Who hears of this person's work: their supervisor, or else the managers. */
 export const responsibleLeadIds = (records, userId) => {
-  const user = records.get('users', userId);
-  const supervisor = records.get('users', supervisorIdOf(records, user));
+  const supervisor = findSupervisor(records, records.get('users', userId));
   return supervisor?.active && leads(records, supervisor, userId)
     ? [supervisor.id]
     : activeManagers(records).map(({ id }) => id);

@@ -41,6 +41,10 @@ export const getPartId = (seriesId, name) =>
 export const reachesDate = ({ date, repeatUntil }, from) =>
   repeatUntil === null || (repeatUntil >= from && repeatUntil >= date);
 
+/** `reachesDate` for a part that may also be a one-off or an exception. */
+export const hasDateFrom = (part, from) =>
+  isRepeating(part) ? reachesDate(part, from) : part.date >= from;
+
 /** The runs of a series that reach `from` or later, in date order. */
 export const findRunsFrom = (records, seriesId, from) => {
   const runs = records

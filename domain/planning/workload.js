@@ -94,3 +94,12 @@ export const sumWeeklyMinutes = (assignments, from) =>
       part => isRepeating(part) && !part.cancelled && reachesDate(part, from),
     ),
   ).reduce((sum, { assignment }) => sum + getWeeklyMinutes(assignment), 0);
+
+/** The working time of an average week. A series that has no crew yet counts as one person. */
+export const sumCrewMinutes = assignments =>
+  assignments.reduce(
+    (sum, assignment) =>
+      sum +
+      getWeeklyMinutes(assignment) * Math.max(1, assignment.agentIds.length),
+    0,
+  );

@@ -11,6 +11,9 @@ export const DAY_MINUTES = 24 * 60;
 
 export const WEEK_MINUTES = 7 * DAY_MINUTES;
 
+/** From Monday to Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 const getDayNumber = memoize(date => Date.parse(date) / DAY_MS);
 
 const formatDayNumber = memoize(day =>

@@ -34,3 +34,15 @@ export const Avatar = ({
     </Text>
   </Circle>
 );
+
+/** The avatars of the first `maxCount` of `names`, then the count of the others. */
+export const AvatarList = ({ names, maxCount }) => (
+  <>
+    {names.slice(0, maxCount).map((name, index) => (
+      <Avatar key={index} name={name} />
+    ))}
+    {names.length > maxCount && (
+      <Text variant="caption">+{names.length - maxCount}</Text>
+    )}
+  </>
+);

@@ -54,6 +54,10 @@ export const LoadFailure = ({ error, onRetry }) => {
   );
 };
 
+/** Stands in for a remote query's data: its `error`, or else a spinner. */
+export const LoadState = ({ error, onRetry }) =>
+  error ? <LoadFailure error={error} onRetry={onRetry} /> : <Loading />;
+
 const styles = StyleSheet.create({
   state: {
     alignItems: 'center',

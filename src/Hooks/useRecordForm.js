@@ -54,7 +54,7 @@ export const useRecordForm = ({
       rejectedWrite && toValues(rebaseFields(rejectedWrite, record));
     return {
       values: { ...stored, ...pick(unsent, names) },
-      // What the user saw when they began, however the record changes meanwhile.
+      // Drafts store these names. `seen` is the base of the patch, fixed when the form opens.
       origin: {
         id: record?.id ?? rejectedWrite?.body.id ?? newId(),
         seen: record && toFields(stored),

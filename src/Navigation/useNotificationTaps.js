@@ -1,7 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useEngine } from '../Context/Engine.js';
 import { useTranslation } from '../Context/Language.js';
 import { toast } from '../Controls/Toasts.js';
+import { useStableCallbacks } from '../Hooks/useStableCallbacks.js';
 import { selectMe, selectRecords } from '../Redux/selectors.js';
 import { useOpenNotification } from '../Screens/Notifications/useOpenNotification.js';
 
@@ -11,8 +12,7 @@ export const useNotificationTaps = () => {
   const { t } = useTranslation();
   const openNotification = useOpenNotification();
 
-  const handleTap = useRef(null);
-  handleTap.current = message => {
+  const openMessage = message => {
     const state = store.getState();
     // Only the messages of a shared device have a `recipientId`.
     if (message.recipientId && message.recipientId !== selectMe(state).id) {
@@ -25,8 +25,7 @@ export const useNotificationTaps = () => {
     openNotification({ ...message, read });
   };
 
-  useEffect(
-    () => services.notifier?.onTap(message => handleTap.current(message)),
-    [services],
-  );
+  const { onTap } = useStableCallbacks({ onTap: openMessage });
+
+  useEffect(() => services.notifier?.onTap(onTap), [services, onTap]);
 };

@@ -1,3 +1,6 @@
+export const selectDisplayNames = (records, userIds) =>
+  userIds.map(id => records.get('users', id)?.displayName);
+
 /** "Awa Diallo, Jo Okafor". */
 export const selectUserNames = (records, userIds) =>
-  userIds.map(id => records.get('users', id)?.displayName).join(', ');
+  selectDisplayNames(records, userIds).join(', ');

@@ -4,7 +4,8 @@ import { useLookup, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useField } from './Field.js';
 import { RecordField } from './PickerField.js';
 
-const selectCrewCandidates = (records, me, agentIds) =>
+/** The people whom `me` may plan, and those in `agentIds`. */
+export const selectCrewCandidates = (records, me, agentIds) =>
   records
     .all('users')
     .filter(

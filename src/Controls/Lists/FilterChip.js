@@ -5,6 +5,13 @@ import { Chip } from '../Chips.js';
 import { getRecordName, optionsOf } from '../Forms/options.js';
 import { PickerSheet } from '../Sheets/PickerSheet.js';
 
+/** Returns the `value` and `onChange` of the filter for the route parameter `name`. */
+export const bindFilter = (name, params, setParams) => ({
+  value: params?.[name],
+  // A null would stay in the address as text.
+  onChange: value => setParams({ [name]: value ?? undefined }),
+});
+
 /** Calls `getOptions` only while its sheet is open. A null value lets everything through. */
 const PickerChip = ({ title, selectedTitle, getOptions, value, onChange }) => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { useRecord } from '../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
-import { EmptyState, LoadFailure, Loading } from '../States.js';
+import { EmptyState, LoadState } from '../States.js';
 import { Screen } from './Screen.js';
 
 // It may be older than the device's window, so the server is asked before it is called gone.
@@ -21,7 +21,7 @@ const Absent = ({ entity, id }) => {
   if (error?.code === 'not_found') {
     return <EmptyState icon="file-hidden" message={t('refusals.not_found')} />;
   }
-  return error ? <LoadFailure error={error} onRetry={reload} /> : <Loading />;
+  return <LoadState error={error} onRetry={reload} />;
 };
 
 /**

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatAddress } from '@tidyround/domain/sites/address';
 import {
   buildDirectory,
   searchDirectory,
@@ -41,7 +42,7 @@ const SiteResult = ({ site, onPress }) => {
       title={site.name}
       subtitle={joinLabels(
         site.clientName,
-        site.addressText.replaceAll('\n', ', '),
+        formatAddress(site),
         !site.active && t('admin.states.archived'),
       )}
       onPress={onPress}
@@ -62,10 +63,8 @@ export const SearchSheet = ({ onClose }) => {
     navigation.push(PAGE_NAMES[entity], { id: record.id });
   };
 
-  // `query` is set in a transition, so it may be behind the submitted text.
-  const openFirstResult = ({ nativeEvent }) => {
-    const [result] = searchDirectory(directory, nativeEvent.text);
-    if (result) openResult(result);
+  const openFirstResult = () => {
+    if (results.length > 0) openResult(results[0]);
   };
 
   const renderResult = ({ item }) =>

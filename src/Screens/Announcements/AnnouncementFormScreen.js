@@ -11,21 +11,17 @@ import { DateField } from '../../Controls/Forms/DateTimeField.js';
 import { FormScreen } from '../../Controls/Forms/FormScreen.js';
 import { TextField } from '../../Controls/Forms/TextField.js';
 import { PhotoField } from '../../Controls/Photos/PhotoField.js';
+import { useLedTeams } from '../../Hooks/useLedTeams.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
-import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { useMe } from '../../Hooks/useRecords.js';
 import { RecipientFields } from './RecipientFields.js';
 
 const DEFAULT_DAY_COUNT = 7;
 
-const selectLedTeams = (records, user) =>
-  byName(records.where('teams', { active: true })).filter(
-    ({ supervisorId }) => isManager(user) || supervisorId === user.id,
-  );
-
 export const AnnouncementFormScreen = ({ route }) => {
   const { t } = useTranslation();
   const me = useMe();
-  const teams = useRecordSelector(selectLedTeams, me);
+  const teams = byName(useLedTeams()).filter(({ active }) => active);
   const siteId = route.params?.siteId ?? null;
   const needsTeam = !siteId && !isManager(me);
   const form = useRecordForm({

@@ -142,7 +142,7 @@ const ClientReport = ({ record: site, route, navigation }) => {
         />
       }
     >
-      <FromServer answer={query}>
+      <FromServer query={query}>
         <Preview site={site} preview={query.data} sharing={sharing} />
       </FromServer>
     </Screen>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { emptyAnswer } from '../../API/answers.js';
@@ -9,8 +9,8 @@ import { Section } from '../../Controls/Card.js';
 import { Line } from '../../Controls/Layout.js';
 import { Note } from '../../Controls/Note.js';
 import { Text } from '../../Controls/Text.js';
+import { useApiQuery } from '../../Hooks/useApiQuery.js';
 import { useWordFailure } from '../../Hooks/useFailure.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 
 const LOGO_REQUEST = {
   path: '/logo',
@@ -23,8 +23,7 @@ export const LogoCard = () => {
   const { files } = useServices();
   const wordFailure = useWordFailure();
   const [failure, setFailure] = useState(null);
-  const load = useCallback(() => api(LOGO_REQUEST), [api]);
-  const { data, error: loadError, reload } = useRemoteQuery(load);
+  const { data, error: loadError, reload } = useApiQuery(LOGO_REQUEST);
   const uri = data?.dataUri;
 
   const changeLogo = async sendRequest => {

@@ -1,7 +1,5 @@
 import { photoIdsOf } from '@tidyround/domain/photos/attachments';
-import { dateAt } from '@tidyround/domain/time/zone';
 import { StyleSheet } from 'react-native';
-import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { CheckRow } from '../../Controls/CheckRow.js';
@@ -15,8 +13,7 @@ const INITIAL_ITEM_COUNT = 10;
 
 const ShareableItem = ({ record, title, text, isChecked, onPress }) => {
   const format = useFormat();
-  const { timeZone } = useUserSession().account;
-  const date = record.date ?? dateAt(record.createdAt, timeZone);
+  const date = record.date ?? format.dateOf(record.createdAt);
   return (
     <Column>
       <CheckRow

@@ -1,8 +1,7 @@
 import { findHoliday } from '@tidyround/domain/planning/closedDays';
 import { createHoliday } from '@tidyround/domain/planning/holidays';
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useCallback, useState } from 'react';
-import { itemsAnswer } from '../../API/answers.js';
+import { useState } from 'react';
 import { useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
@@ -16,27 +15,20 @@ import { Row } from '../../Controls/Row.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
 import { LoadFailure, Loading } from '../../Controls/States.js';
 import { Text } from '../../Controls/Text.js';
+import { useApiQuery } from '../../Hooks/useApiQuery.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 import { useForm } from '../../Hooks/useForm.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 
 /** The query, with the `places` of its last response, which fill the pickers while the next one loads. */
 const usePublicHolidays = ({ year, country, region }) => {
-  const { api } = useUserSession();
   const [places, setPlaces] = useState();
-  const load = useCallback(
-    () =>
-      api({
-        path: '/public-holidays',
-        params: { year, country, region },
-        answer: itemsAnswer,
-      }),
-    [api, year, country, region],
-  );
-  const query = useRemoteQuery(load);
+  const query = useApiQuery({
+    path: '/public-holidays',
+    params: { year, country, region },
+  });
   if (query.data && query.data !== places) setPlaces(query.data);
   return { ...query, places };
 };

@@ -15,7 +15,7 @@ import {
   FigureTile,
   FigureTiles,
 } from '../../Controls/RecordPage/FigureTile.js';
-import { LoadFailure, Loading } from '../../Controls/States.js';
+import { LoadState } from '../../Controls/States.js';
 import { Text } from '../../Controls/Text.js';
 import { useLookup } from '../../Hooks/useRecords.js';
 import { GapNote } from '../Hours/Pages/Overview.js';
@@ -196,8 +196,7 @@ export const MarginsScreen = ({ navigation, route: { params = {} } }) => {
         },
       }}
     >
-      {!data &&
-        (error ? <LoadFailure error={error} onRetry={reload} /> : <Loading />)}
+      {!data && <LoadState error={error} onRetry={reload} />}
     </ListScreen>
   );
 };

@@ -1,20 +1,14 @@
-import { useCallback } from 'react';
-import { itemsAnswer } from '../../API/answers.js';
-import { useUserSession } from '../../Context/Engine.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
+import { useApiQuery } from '../../Hooks/useApiQuery.js';
 
 const MARGIN_ENTITIES = ['site-contracts', 'work-times'];
 
 /** `GET /margins`, as `useRemoteQuery` returns it. */
-export const useMargins = (month, siteId) => {
-  const { api } = useUserSession();
-  const load = useCallback(
-    () =>
-      api({ path: '/margins', params: { month, siteId }, answer: itemsAnswer }),
-    [api, month, siteId],
-  );
-  return useRemoteQuery(load, MARGIN_ENTITIES);
-};
+export const useMargins = (month, siteId) =>
+  useApiQuery({
+    path: '/margins',
+    params: { month, siteId },
+    entities: MARGIN_ENTITIES,
+  });
 
 /** Red for a loss, and amber for less than was sold. */
 export const getMarginTone = ({ marginCents, soldMarginCents }) => {

@@ -24,8 +24,8 @@ import {
   useRecord,
   useRecordSelector,
 } from '../../Hooks/useRecords.js';
+import { useRuleContext } from '../../Hooks/useRuleContext.js';
 import { AgentPickerSheet } from '../Planning/Controls/AgentPickerSheet.js';
-import { usePlanContext } from '../Planning/usePlanContext.js';
 import {
   selectContractWarnings,
   selectJobCount,
@@ -104,7 +104,7 @@ const SeriesField = ({ rows }) => {
 const Handover = ({ user }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const context = usePlanContext();
+  const context = useRuleContext();
   const { today } = context;
   const form = useRecordForm({
     create: createHandover,

@@ -17,7 +17,7 @@ import { useCan } from '../../Hooks/useCommands.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
-import { usePlanContext } from '../Planning/usePlanContext.js';
+import { useRuleContext } from '../../Hooks/useRuleContext.js';
 import { selectWork } from './selectors.js';
 
 const LeavingSheet = ({ user, onClose }) => {
@@ -65,7 +65,7 @@ export const LeavingCard = ({ user }) => {
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
   const canEdit = useCan(editUser, user, { lastDay: null });
-  const count = useRecordSelector(selectLaterWorkCount, user, usePlanContext());
+  const count = useRecordSelector(selectLaterWorkCount, user, useRuleContext());
   if (!canEdit && !user.lastDay) return null;
   return (
     <Card>

@@ -1,3 +1,4 @@
+import { getFirstName } from '@tidyround/domain/people/firstName';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../Context/Language.js';
 import { Icon } from '../../Controls/Icon.js';
@@ -10,7 +11,6 @@ import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../../Themes/metrics.js';
 import { formatRhythm } from '../Planning/formatRhythm.js';
 import { formatUnbrokenSlot } from '../Planning/slotText.js';
-import { getFirstName } from './selectors.js';
 
 /** A series that is handed over, with a button that chooses who takes it. */
 export const SeriesRow = ({ row, onChoose }) => {

@@ -1,3 +1,4 @@
+import { getFirstName } from '@tidyround/domain/people/firstName';
 import {
   createConflictFinder,
   indexAssignmentsByUser,
@@ -61,8 +62,6 @@ export const selectRows = (records, work, handover, { t, format }) => {
     return { ...series, toUserId, successor, warning };
   });
 };
-
-export const getFirstName = ({ displayName }) => displayName.split(' ')[0];
 
 const listSuccessorHours = (records, rows, date) => {
   const getAssignments = indexAssignmentsByUser(records);

@@ -9,7 +9,7 @@ import { Column } from '../../Controls/Layout.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { PeriodBand } from '../../Controls/PeriodBand.js';
 import { SegmentedControl } from '../../Controls/SegmentedControl.js';
-import { LoadFailure, Loading } from '../../Controls/States.js';
+import { LoadState } from '../../Controls/States.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useMe } from '../../Hooks/useRecords.js';
 import { MonthClose } from '../Payroll/MonthClose.js';
@@ -93,12 +93,9 @@ const PeriodHours = ({ navigation, params, view, viewControl }) => {
         }}
         {...(view === 'visits' ? entryList : totalsList)}
       >
-        {!hours.entries &&
-          (hours.error ? (
-            <LoadFailure error={hours.error} onRetry={hours.reload} />
-          ) : (
-            <Loading />
-          ))}
+        {!hours.entries && (
+          <LoadState error={hours.error} onRetry={hours.reload} />
+        )}
       </ListScreen>
       {correction.sheet}
       {isExportOpen && (

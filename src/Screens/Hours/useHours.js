@@ -1,18 +1,17 @@
 import { workTimes } from '@tidyround/domain/interventions/workTimes';
 import { windowStart } from '@tidyround/domain/records/window';
-import { useCallback } from 'react';
 import { z } from 'zod';
 import { useMinute, useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
+import { useApiQuery } from '../../Hooks/useApiQuery.js';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 import {
   selectEntries,
   selectHasFormerMembers,
   selectReviewEntries,
 } from './selectors.js';
 
-const answer = z.looseObject({ items: z.array(z.any()) });
+const hoursAnswer = z.looseObject({ items: z.array(z.any()) });
 
 const HOURS_ENTITIES = [
   'work-times',
@@ -26,19 +25,14 @@ const HOURS_ENTITIES = [
 export const useFirstDayHeld = () =>
   windowStart(workTimes, useMe().role, useToday());
 
-const useServerHours = ({ from, to, userId, siteId, teamId }, isEnabled) => {
-  const { api } = useUserSession();
-  const load = useCallback(
-    () =>
-      api({
-        path: '/hours',
-        params: { from, to, userId, siteId, teamId },
-        answer,
-      }),
-    [api, from, to, userId, siteId, teamId],
-  );
-  return useRemoteQuery(isEnabled && load, HOURS_ENTITIES);
-};
+const useServerHours = ({ from, to, userId, siteId, teamId }, isEnabled) =>
+  useApiQuery({
+    path: '/hours',
+    params: { from, to, userId, siteId, teamId },
+    answer: hoursAnswer,
+    entities: HOURS_ENTITIES,
+    isEnabled,
+  });
 
 /**
  * The `entries` of `query`, from the device where it holds them all and otherwise

@@ -79,7 +79,7 @@ const RecordList = ({ kind, showsSite, result: { items, more }, ...panel }) => {
         first={20}
         items={filterItems(series)}
         renderItem={entry => (
-          <HistoryItem entry={entry} showsSite={showsSite} />
+          <HistoryItem entry={{ ...entry, kind }} showsSite={showsSite} />
         )}
       />
     </Panel>
@@ -100,7 +100,7 @@ export const FigureRecordsScreen = ({ navigation, route: { params = {} } }) => {
       title={t(titleKey)}
       band={<PeriodBand period={period} onChange={navigation.setParams} />}
     >
-      <FromServer answer={query}>
+      <FromServer query={query}>
         <RecordList
           key={kind}
           kind={kind}

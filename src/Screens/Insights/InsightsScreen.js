@@ -60,7 +60,7 @@ export const InsightsScreen = ({ navigation, route: { params = {} } }) => {
       band={<PeriodBand period={period} onChange={navigation.setParams} />}
     >
       <TeamChoice teamId={scope.teamId} onChange={navigation.setParams} />
-      <FromServer answer={insights}>
+      <FromServer query={insights}>
         <Dashboard figures={insights.data} scope={scope} />
       </FromServer>
       {insights.error && !insights.data && <Sites scope={scope} />}

@@ -1,5 +1,5 @@
 /** The names of `userIds`, with those in `absentIds` marked as absent. */
-export const selectUserNames = (records, userIds, absentIds, t) =>
+export const selectCrewNames = (records, userIds, absentIds, t) =>
   userIds
     .map(id => {
       const name = records.get('users', id)?.displayName;

@@ -14,6 +14,7 @@ import { withRecord } from '../../Controls/Screen/withRecord.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
+import { useRuleContext } from '../../Hooks/useRuleContext.js';
 import { AnnouncementCards } from '../Announcements/AnnouncementCards.js';
 import { ClientSharing } from '../ClientReports/ClientSharing.js';
 import { VisitProofButton } from '../ClientReports/VisitProofButton.js';
@@ -34,7 +35,6 @@ import {
   selectRetentionDate,
 } from './selectors.js';
 import { useSteps } from './useSteps.js';
-import { useWorkContext } from './useWorkContext.js';
 
 // Work from before the device's window comes without its times and reports.
 const useOlderDetails = intervention => {
@@ -62,7 +62,7 @@ const Intervention = ({ record: intervention }) => {
   const crewTimes = useRecordSelector(
     selectCrewTimes,
     intervention,
-    useWorkContext(),
+    useRuleContext(),
   );
   const steps = useSteps(intervention);
   const menu = useInterventionMenu(intervention);

@@ -3,7 +3,7 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
-import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter, bindFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { PersonFilter } from '../../Controls/Lists/PersonFilter.js';
@@ -35,8 +35,6 @@ export const InterventionsScreen = ({ navigation, route }) => {
 
   const openIntervention = ({ id }) =>
     navigation.navigate('Intervention', { id });
-  const createFilterSetter = name => value =>
-    navigation.setParams({ [name]: value ?? undefined });
 
   const statusChips = STATUS_FILTERS.map(name => (
     <Chip
@@ -53,13 +51,11 @@ export const InterventionsScreen = ({ navigation, route }) => {
       <RecordFilter
         title={t('fieldNames.siteId')}
         records={sites}
-        value={siteId}
-        onChange={createFilterSetter('siteId')}
+        {...bindFilter('siteId', route.params, navigation.setParams)}
       />
       {isLead(me) && (
         <PersonFilter
-          value={agentId}
-          onChange={createFilterSetter('agentId')}
+          {...bindFilter('agentId', route.params, navigation.setParams)}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { useTranslation } from '../../Context/Language.js';
 import { CheckRow } from '../../Controls/CheckRow.js';
 import { Chip } from '../../Controls/Chips.js';
 import { Column } from '../../Controls/Layout.js';
-import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter, bindFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { toggled } from '../../Controls/Sheets/PickerSheet.js';
@@ -72,8 +72,7 @@ export const OrdersScreen = ({ navigation, route }) => {
       <RecordFilter
         title={t('fieldNames.siteId')}
         records={sites}
-        value={siteId}
-        onChange={id => navigation.setParams({ siteId: id ?? undefined })}
+        {...bindFilter('siteId', route.params, navigation.setParams)}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { findMonthToClose } from '@tidyround/domain/payroll/closingOrder';
 import { isManager } from '@tidyround/domain/people/roles';
 import { getLastMonth, parseMonthOr } from '@tidyround/domain/time/months';
 import { useState } from 'react';
@@ -8,18 +9,14 @@ import { Button } from '../../Controls/Button.js';
 import { Column, Line } from '../../Controls/Layout.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { MonthBand } from '../../Controls/PeriodBand.js';
-import { LoadFailure, Loading } from '../../Controls/States.js';
+import { LoadState } from '../../Controls/States.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { GapNote } from '../Hours/Pages/Overview.js';
 import { MonthStatus } from './Controls/MonthStatus.js';
 import { usePayrollList } from './Items/usePayrollList.js';
 import { Steps } from './Pages/Steps.js';
-import {
-  hasSomethingToReview,
-  selectMonthToClose,
-  selectPayrollRows,
-} from './selectors.js';
+import { hasSomethingToReview, selectPayrollRows } from './selectors.js';
 import { ApproveSheet } from './Sheets/ApproveSheet.js';
 import { CloseSheet } from './Sheets/CloseSheet.js';
 import { SendSheet } from './Sheets/SendSheet.js';
@@ -64,7 +61,7 @@ export const MonthClose = ({ navigation, params, viewControl }) => {
   const me = useMe();
   const isWide = useIsWide();
   const today = useToday();
-  const monthToClose = useRecordSelector(selectMonthToClose, today);
+  const monthToClose = useRecordSelector(findMonthToClose, today);
   // A month that has just been closed stays on screen, to be sent.
   const [initialMonth] = useState(monthToClose ?? getLastMonth(today));
   const month = parseMonthOr(initialMonth, params.month);
@@ -149,12 +146,7 @@ export const MonthClose = ({ navigation, params, viewControl }) => {
         }}
         {...list}
       >
-        {!payroll &&
-          (error ? (
-            <LoadFailure error={error} onRetry={reload} />
-          ) : (
-            <Loading />
-          ))}
+        {!payroll && <LoadState error={error} onRetry={reload} />}
       </ListScreen>
       {payroll && openSheet === 'approve' && (
         <ApproveSheet

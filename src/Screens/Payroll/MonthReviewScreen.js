@@ -2,35 +2,21 @@ import { getLastMonth, parseMonthOr } from '@tidyround/domain/time/months';
 import { useMemo } from 'react';
 import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
-import { Avatar } from '../../Controls/Avatar.js';
 import { Section } from '../../Controls/Card.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { ShowMore } from '../../Controls/Lists/ShowMore.js';
 import { MonthBand } from '../../Controls/PeriodBand.js';
-import { Row } from '../../Controls/Row.js';
-import { LoadFailure, Loading } from '../../Controls/States.js';
+import { PersonRow } from '../../Controls/PersonRow.js';
+import { LoadState } from '../../Controls/States.js';
 import { Text } from '../../Controls/Text.js';
-import { useRecord } from '../../Hooks/useRecords.js';
-import { useOpenPage } from '../../Navigation/useOpenPage.js';
 import { useCorrection } from '../Hours/Controls/Correction.js';
 import { useEntryList } from '../Hours/Items/useEntryList.js';
 import { useSilenceLabel } from './Controls/ReviewMarks.js';
 import { usePayroll } from './usePayroll.js';
 
-const SilentPhoneRow = ({ phone }) => {
-  const name = useRecord('users', phone.userId)?.displayName;
-  return (
-    <Row
-      leading={<Avatar name={name} size={38} />}
-      title={name}
-      subtitle={useSilenceLabel()(phone)}
-      onPress={useOpenPage('users', phone.userId)}
-    />
-  );
-};
-
 const SilentPhones = ({ phones }) => {
   const { t } = useTranslation();
+  const getSilenceLabel = useSilenceLabel();
   if (phones.length === 0) return null;
   return (
     <Section
@@ -42,7 +28,9 @@ const SilentPhones = ({ phones }) => {
         isDivided
         first={10}
         items={phones.map(phone => ({ ...phone, id: phone.userId }))}
-        renderItem={phone => <SilentPhoneRow phone={phone} />}
+        renderItem={phone => (
+          <PersonRow userId={phone.userId} subtitle={getSilenceLabel(phone)} />
+        )}
       />
     </Section>
   );
@@ -81,12 +69,7 @@ export const MonthReviewScreen = ({ navigation, route: { params = {} } }) => {
         }}
         {...entryList}
       >
-        {!data &&
-          (error ? (
-            <LoadFailure error={error} onRetry={reload} />
-          ) : (
-            <Loading />
-          ))}
+        {!data && <LoadState error={error} onRetry={reload} />}
       </ListScreen>
       {correction.sheet}
     </>

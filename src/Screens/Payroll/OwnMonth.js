@@ -26,7 +26,7 @@ export const OwnMonth = ({ navigation, params, viewControl }) => {
       }
     >
       {viewControl}
-      <FromServer answer={query}>
+      <FromServer query={query}>
         <Statement payroll={query.data} />
       </FromServer>
       <WorkContractCard user={me} />

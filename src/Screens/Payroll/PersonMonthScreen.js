@@ -47,7 +47,7 @@ export const PersonMonthScreen = ({ navigation, route: { params } }) => {
       }
       footer={footer}
     >
-      <FromServer answer={query}>
+      <FromServer query={query}>
         {(needsReview || row?.changedSinceApproval) && (
           <Line wrap gap={6}>
             <ReviewMarks row={{ ...row, approved: false }} />

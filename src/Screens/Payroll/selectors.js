@@ -1,23 +1,6 @@
-import { getNextMonthToClose } from '@tidyround/domain/payroll/closingOrder';
 import { leads } from '@tidyround/domain/people/roles';
 import { groupBy } from '@tidyround/domain/records/groupBy';
 import { sortBy } from '@tidyround/domain/text/sorting';
-import { getLastMonth, getMonth } from '@tidyround/domain/time/months';
-
-/** The earliest ended month that a manager has still to close, or undefined. */
-export const selectMonthToClose = (records, today) => {
-  const lastMonth = getLastMonth(today);
-  const next = getNextMonthToClose(records.all('payroll-periods'));
-  if (next) return next <= lastMonth ? next : undefined;
-
-  const hadVisits = records
-    .all('assignments')
-    .some(
-      ({ date, scheduledAt }) =>
-        getMonth(date) <= lastMonth && getMonth(scheduledAt) <= lastMonth,
-    );
-  return hadVisits ? lastMonth : undefined;
-};
 
 const getUrgencyRank = ({ reviewCount, silentPhone, approved }) => {
   if (reviewCount > 0) return 0;

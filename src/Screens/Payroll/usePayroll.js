@@ -1,10 +1,9 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
-import { useCallback } from 'react';
-import { batchAnswer, itemsAnswer } from '../../API/answers.js';
+import { batchAnswer } from '../../API/answers.js';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
+import { useApiQuery } from '../../Hooks/useApiQuery.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
-import { useRemoteQuery } from '../../Hooks/useRemoteQuery.js';
 
 const BATCH_SIZE = 500;
 
@@ -23,15 +22,12 @@ const PAYROLL_ENTITIES = [
 ];
 
 /** `GET /payroll`, as `useRemoteQuery` returns it. */
-export const usePayroll = (month, userId) => {
-  const { api } = useUserSession();
-  const load = useCallback(
-    () =>
-      api({ path: '/payroll', params: { month, userId }, answer: itemsAnswer }),
-    [api, month, userId],
-  );
-  return useRemoteQuery(load, PAYROLL_ENTITIES);
-};
+export const usePayroll = (month, userId) =>
+  useApiQuery({
+    path: '/payroll',
+    params: { month, userId },
+    entities: PAYROLL_ENTITIES,
+  });
 
 /**
  * The decisions on `month`. They need the server's figures, so they are never

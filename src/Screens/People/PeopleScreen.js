@@ -2,10 +2,11 @@ import { isManager } from '@tidyround/domain/people/roles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
-import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter, bindFilter } from '../../Controls/Lists/FilterChip.js';
 import { Note } from '../../Controls/Note.js';
 import { joinLabels } from '../../Controls/Text.js';
-import { useAll, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
+import { useLedTeams } from '../../Hooks/useLedTeams.js';
+import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
 import { AdminList } from '../Admin/Controls/AdminList.js';
 import { accountStateOf, accountStatus } from '../Admin/People/accounts.js';
 import { ResetSheet } from '../Admin/People/ResetSheet.js';
@@ -56,9 +57,7 @@ const useRows = teamId => {
 export const PeopleScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const me = useMe();
-  const teams = useAll('teams').filter(
-    team => isManager(me) || team.supervisorId === me.id,
-  );
+  const teams = useLedTeams();
   const { teamId, view } = route.params ?? {};
   const rows = useRows(teamId);
   const [isResetting, setIsResetting] = useState(false);
@@ -96,10 +95,7 @@ export const PeopleScreen = ({ navigation, route }) => {
           <RecordFilter
             title={t('fieldNames.teamId')}
             records={teams}
-            value={teamId}
-            onChange={value =>
-              navigation.setParams({ teamId: value ?? undefined })
-            }
+            {...bindFilter('teamId', route.params, navigation.setParams)}
           />
         }
         header={

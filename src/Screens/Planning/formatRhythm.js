@@ -1,10 +1,6 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { joinLabels } from '../../Controls/Text.js';
-import { formatMonthlyDay, getSampleDate } from './formatMonthlyDay.js';
-
-/** `weekday` is 1 for Monday to 7 for Sunday. */
-export const formatWeekday = (weekday, format) =>
-  format.date(getSampleDate(weekday), 'weekdayName');
+import { formatMonthlyDay, formatWeekday } from './dayNames.js';
 
 export const formatWeekdays = (weekdays, { t, format }) => {
   if (weekdays.length === 7) return t('planning.everyDay');

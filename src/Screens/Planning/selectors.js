@@ -16,9 +16,6 @@ export const selectPlace = (records, { siteId, sectorId }) => {
   };
 };
 
-export const selectNames = (records, userIds) =>
-  userIds.map(id => records.get('users', id)?.displayName);
-
 /** The visit's intervention, or the one that its first start would create. */
 export const selectIntervention = (records, visit, timeZone) =>
   getVisitIntervention(visit, { records, timeZone });

@@ -6,8 +6,8 @@ import { weekOf } from '@tidyround/domain/time/period';
 import { useMemo } from 'react';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { useRuleContext } from '../../Hooks/useRuleContext.js';
 import { dateParam } from './dateParam.js';
-import { usePlanContext } from './usePlanContext.js';
 import { useVisits } from './useVisits.js';
 
 const selectListedVisits = (records, visits, { from, filters }, context) => {
@@ -22,7 +22,7 @@ const selectListedVisits = (records, visits, { from, filters }, context) => {
  * `allVisits` are not filtered. A period that starts today also lists last night's shifts.
  */
 export const usePlanningView = (route, query) => {
-  const context = usePlanContext();
+  const context = useRuleContext();
   const navigation = useNavigation();
   const { siteId, agentId, teamId, attention, ...params } = route.params ?? {};
   const date = dateParam(route) ?? context.today;

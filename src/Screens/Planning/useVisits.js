@@ -3,14 +3,15 @@ import { windowStart } from '@tidyround/domain/records/window';
 import { useMemo } from 'react';
 import { useHistoryRange } from '../../Hooks/useHistoryRange.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
+import { useRuleContext } from '../../Hooks/useRuleContext.js';
+import { getDisplayStatus } from '../Interventions/selectors.js';
 import { selectPlannedVisits, selectVisitStates } from './selectors.js';
-import { usePlanContext } from './usePlanContext.js';
 
 const indexStatuses = remoteInterventions =>
   new Map(
-    remoteInterventions.map(({ id, outcome, status }) => [
-      id,
-      outcome ?? status,
+    remoteInterventions.map(intervention => [
+      intervention.id,
+      getDisplayStatus(intervention),
     ]),
   );
 
@@ -19,7 +20,7 @@ const indexStatuses = remoteInterventions =>
  * states. `history` is the request for dates that the device no longer holds.
  */
 export const useVisitStates = (plannedVisits, from, to) => {
-  const context = usePlanContext();
+  const context = useRuleContext();
   const remotePlan = useHistoryRange('assignments', from, to);
   const remoteWork = useHistoryRange('interventions', from, to);
   const remoteStatuses = useMemo(

@@ -7,6 +7,7 @@ import { CheckRow } from '../../Controls/CheckRow.js';
 import { Column, Divider } from '../../Controls/Layout.js';
 import { Note } from '../../Controls/Note.js';
 import { Screen } from '../../Controls/Screen/Screen.js';
+import { toggled } from '../../Controls/Sheets/PickerSheet.js';
 import { EmptyState } from '../../Controls/States.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
 import { useSiteLabels } from './useSiteLabels.js';
@@ -22,10 +23,6 @@ export const LabelsScreen = () => {
 
   const selectedSites = sites.filter(({ id }) => selectedIds.includes(id));
   const isAllSelected = selectedSites.length === sites.length;
-  const toggleSite = siteId =>
-    setSelectedIds(ids =>
-      ids.includes(siteId) ? ids.filter(id => id !== siteId) : [...ids, siteId],
-    );
   const printSelection = () =>
     printLabels(
       selectedSites,
@@ -72,7 +69,7 @@ export const LabelsScreen = () => {
               title={name}
               subtitle={!hasCode && t('presence.labels.noCodeYet')}
               isChecked={selectedIds.includes(id)}
-              onPress={() => toggleSite(id)}
+              onPress={() => setSelectedIds(ids => toggled(ids, id))}
             />
           ))}
         </Column>

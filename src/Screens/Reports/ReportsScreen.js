@@ -2,7 +2,7 @@ import { isLead } from '@tidyround/domain/people/roles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
-import { RecordFilter } from '../../Controls/Lists/FilterChip.js';
+import { RecordFilter, bindFilter } from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import { useFormat } from '../../Hooks/useFormat.js';
@@ -41,8 +41,6 @@ export const ReportsScreen = ({ navigation, route }) => {
 
   const openForm = params => navigation.navigate('ReportForm', params);
   const openReport = ({ id }) => navigation.navigate('Report', { id });
-  const createFilterSetter = name => value =>
-    navigation.setParams({ [name]: value ?? undefined });
 
   return (
     <ListScreen
@@ -70,15 +68,13 @@ export const ReportsScreen = ({ navigation, route }) => {
           <RecordFilter
             title={t('fieldNames.siteId')}
             records={sites}
-            value={siteId}
-            onChange={createFilterSetter('siteId')}
+            {...bindFilter('siteId', route.params, navigation.setParams)}
           />
           {isLead(me) && (
             <RecordFilter
               title={t('reports.author')}
               records={authors}
-              value={authorId}
-              onChange={createFilterSetter('authorId')}
+              {...bindFilter('authorId', route.params, navigation.setParams)}
             />
           )}
         </>

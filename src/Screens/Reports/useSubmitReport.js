@@ -1,13 +1,13 @@
 import { buildStepWrite } from '@tidyround/domain/interventions/steps';
 import { useUserSession } from '../../Context/Engine.js';
+import { useRuleContext } from '../../Hooks/useRuleContext.js';
 import { selectRecords } from '../../Redux/selectors.js';
-import { useWorkContext } from '../Interventions/useWorkContext.js';
 import { selectCanCancelVisit, selectVisitWork } from './selectors.js';
 
 /** Returns a form's `submitCommand`, which also cancels the report's visit if `cancelsVisit` is set. */
 export const useSubmitReport = () => {
   const { store, submitAll } = useUserSession();
-  const context = useWorkContext();
+  const context = useRuleContext();
 
   return async (command, { cancelsVisit, ...report }, options) => {
     const records = selectRecords(store.getState());

@@ -7,7 +7,11 @@ import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { Chip } from '../../Controls/Chips.js';
-import { FilterChip, RecordFilter } from '../../Controls/Lists/FilterChip.js';
+import {
+  FilterChip,
+  RecordFilter,
+  bindFilter,
+} from '../../Controls/Lists/FilterChip.js';
 import { ListScreen } from '../../Controls/Lists/ListScreen.js';
 import { OlderHistory } from '../../Controls/Lists/OlderHistory.js';
 import {
@@ -95,17 +99,13 @@ export const RequestsScreen = ({ navigation, route }) => {
             title: t(`requests.types.${value}`),
           }),
         )}
-        value={type}
-        onChange={value => navigation.setParams({ type: value ?? undefined })}
+        {...bindFilter('type', route.params, navigation.setParams)}
       />
       {isLead(me) && (
         <RecordFilter
           title={t('fieldNames.siteId')}
           records={sites}
-          value={siteId}
-          onChange={value =>
-            navigation.setParams({ siteId: value ?? undefined })
-          }
+          {...bindFilter('siteId', route.params, navigation.setParams)}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import { formatAddress } from '@tidyround/domain/sites/address';
 import { editSite } from '@tidyround/domain/sites/sites';
 import { useTranslation } from '../../Context/Language.js';
 import { RecordPage } from '../../Controls/RecordPage/RecordPage.js';
@@ -45,7 +46,7 @@ const Site = ({ record: site, navigation, route: { params } }) => {
         <Row
           icon="office-building-outline"
           title={site.clientName || site.name}
-          subtitle={site.addressText.replaceAll('\n', ', ')}
+          subtitle={formatAddress(site)}
           aside={active ? <SyncMark id={id} /> : <ArchivedMark />}
         />
       }

@@ -1,3 +1,4 @@
+import { formatAddress } from '@tidyround/domain/sites/address';
 import { useTranslation } from '../../Context/Language.js';
 import { joinLabels } from '../../Controls/Text.js';
 import { useRecordSelector } from '../../Hooks/useRecords.js';
@@ -11,7 +12,7 @@ import { selectSites } from '../Admin/selectors.js';
 export const SitesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const rows = useRecordSelector(selectSites).map(({ site, sectorCount }) => {
-    const address = site.addressText.replaceAll('\n', ', ');
+    const address = formatAddress(site);
     const sectorsLabel = t('admin.sectors.count', { count: sectorCount });
     return {
       ...archivableRow(site, [site.clientName, address, sectorsLabel]),

@@ -1,18 +1,16 @@
 import { findClosure } from '@tidyround/domain/planning/closedDays';
 import { getDayState } from '@tidyround/domain/planning/dayState';
-import { reachesDate } from '@tidyround/domain/planning/parts';
-import { expandVisits, isRepeating } from '@tidyround/domain/planning/visits';
+import { hasDateFrom } from '@tidyround/domain/planning/parts';
+import { expandVisits } from '@tidyround/domain/planning/visits';
 import { addVisitState } from '@tidyround/domain/planning/visitState';
 import {
   getWeeklyMinutes,
   groupBySeries,
+  sumWeeklyMinutes,
 } from '@tidyround/domain/planning/workload';
 import { groupBy } from '@tidyround/domain/records/groupBy';
 import { byName, sortBy } from '@tidyround/domain/text/sorting';
 import { datesBetween } from '@tidyround/domain/time/dates';
-
-const hasDateFrom = (part, date) =>
-  isRepeating(part) ? reachesDate(part, date) : part.date >= date;
 
 /** One assignment for each current series of the site, longest first, then its one-offs by date. */
 export const selectSchedule = (records, siteId, today) => {
@@ -25,21 +23,6 @@ export const selectSchedule = (records, siteId, today) => {
   return sortBy(assignments, assignment => -getWeeklyMinutes(assignment));
 };
 
-const sumWeeklyMinutes = assignments =>
-  assignments.reduce(
-    (sum, assignment) => sum + getWeeklyMinutes(assignment),
-    0,
-  );
-
-/** The working time of an average week. A series that has no crew yet counts as one person. */
-export const sumCrewMinutes = schedule =>
-  schedule.reduce(
-    (sum, assignment) =>
-      sum +
-      getWeeklyMinutes(assignment) * Math.max(1, assignment.agentIds.length),
-    0,
-  );
-
 /** Everyone on the site's schedule, with their `weeklyMinutes` there. */
 export const selectCrew = (records, siteId, today) => {
   const schedule = selectSchedule(records, siteId, today);
@@ -50,13 +33,12 @@ export const selectCrew = (records, siteId, today) => {
   return byName(users).map(user => ({
     id: user.id,
     user,
-    weeklyMinutes: sumWeeklyMinutes(assignmentsByUserId.get(user.id)),
+    weeklyMinutes: sumWeeklyMinutes(assignmentsByUserId.get(user.id), today),
   }));
 };
 
 const STATES_BY_OUTCOME = {
   done: 'done',
-  late: 'done',
   unfinished: 'done',
   missed: 'missed',
 };

@@ -1,16 +1,14 @@
 import { subjectOf } from '@tidyround/domain/preferences/layout';
 import { date, instant } from '@tidyround/domain/records/fields';
-import { addDays } from '@tidyround/domain/time/dates';
 import {
   capitalise,
   formatMinutes,
 } from '@tidyround/domain/translations/formats';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
-import { formatMonthlyDay } from '../Planning/formatMonthlyDay.js';
+import { CATEGORY_LISTS } from '../Notifications/getNotificationRoute.js';
+import { formatMonthlyDay, formatWeekday } from '../Planning/dayNames.js';
 
-const A_MONDAY = '2024-01-01';
-
-// They steer a write, and hold nothing that its author typed or chose.
+// Ids, versions and settings, which hold no text that the author could lose.
 const PLUMBING = [
   ...[
     'id',
@@ -84,8 +82,7 @@ const WORDS_BY_FIELD = {
   items: ({ label, rating, note }) =>
     `${label} · ${rating}/5${note ? ` · ${note}` : ''}`,
   signature: ({ name }) => name,
-  weekdays: (weekday, { format }) =>
-    format.date(addDays(A_MONDAY, weekday - 1), 'weekdayName'),
+  weekdays: (weekday, { format }) => formatWeekday(weekday, format),
   durationMin: formatDuration,
   workedMin: formatDuration,
   breakMin: formatDuration,
@@ -98,6 +95,11 @@ const WORDS_BY_FIELD = {
     t(`home.widgets.${subjectOf(name)}`, { defaultValue: name }),
   sidebarPins: (name, { t }) =>
     t(`menu.${capitalise(subjectOf(name))}`, { defaultValue: name }),
+  notifyCategories: (isEnabledByCategory, { t }) =>
+    Object.entries(CATEGORY_LISTS)
+      .filter(([category]) => isEnabledByCategory[category])
+      .map(([, listName]) => t(`menu.${listName}`))
+      .join(', '),
   theme: (theme, { t }) => t(`settings.themes.${theme}`),
   translations: ({ language, text }) => `${LANGUAGE_NAMES[language]} · ${text}`,
   locale: language => LANGUAGE_NAMES[language],

@@ -11,6 +11,7 @@ import { TextField } from '../../../Controls/Forms/TextField.js';
 import { Note } from '../../../Controls/Note.js';
 import { Screen } from '../../../Controls/Screen/Screen.js';
 import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
+import { toggled } from '../../../Controls/Sheets/PickerSheet.js';
 import { EmptyState } from '../../../Controls/States.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { toast } from '../../../Controls/Toasts.js';
@@ -53,12 +54,6 @@ const MentionList = ({ mentions, selected, onChange }) => {
   if (mentions.length === 0) {
     return <EmptyState icon="text-search" message={t('mentions.none')} />;
   }
-  const toggle = mention =>
-    onChange(
-      selected.includes(mention)
-        ? selected.filter(other => other !== mention)
-        : [...selected, mention],
-    );
 
   return (
     <Section
@@ -75,7 +70,7 @@ const MentionList = ({ mentions, selected, onChange }) => {
             format.date(format.dateOf(mention.createdAt), 'day'),
           )}
           isChecked={selected.includes(mention)}
-          onPress={() => toggle(mention)}
+          onPress={() => onChange(toggled(selected, mention))}
         />
       ))}
     </Section>

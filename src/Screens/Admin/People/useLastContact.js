@@ -1,21 +1,14 @@
 import { capitalise } from '@tidyround/domain/translations/formats';
-import { useCallback, useMemo } from 'react';
-import { itemsAnswer } from '../../../API/answers.js';
-import { useUserSession } from '../../../Context/Engine.js';
+import { useMemo } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
+import { useApiQuery } from '../../../Hooks/useApiQuery.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { useRemoteQuery } from '../../../Hooks/useRemoteQuery.js';
 
 /** Gives `lastContactOf(user)`, in words. It is empty until the server has answered. */
 export const useLastContact = () => {
   const { t } = useTranslation();
-  const { api } = useUserSession();
   const format = useFormat();
-  const load = useCallback(
-    () => api({ path: '/last-contacts', answer: itemsAnswer }),
-    [api],
-  );
-  const { data } = useRemoteQuery(load);
+  const { data } = useApiQuery({ path: '/last-contacts' });
 
   return useMemo(() => {
     const instants = new Map(data?.items.map(({ userId, at }) => [userId, at]));

@@ -5,7 +5,7 @@ import { useField } from '../../../Controls/Forms/Field.js';
 import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { usePlanContext } from '../../Planning/usePlanContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 
 const selectSeriesCount = (records, siteId, context) =>
   findSiteSeries({ ...context, records }, siteId).filter(
@@ -16,7 +16,7 @@ const selectSeriesCount = (records, siteId, context) =>
 export const ArchiveWarning = ({ site }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const context = usePlanContext();
+  const context = useRuleContext();
   const isArchiving = !useField('active').value && site.active;
   const count = useRecordSelector(selectSeriesCount, site.id, context);
   const [terms] = useRecordSelector(endTermsWithMonth, site.id, context.today);

@@ -6,6 +6,7 @@ import { Chip } from '../../../Controls/Chips.js';
 import {
   FilterChip,
   RecordFilter,
+  bindFilter,
 } from '../../../Controls/Lists/FilterChip.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
@@ -27,11 +28,6 @@ export const AppointmentFilters = ({ filters, onChange }) => {
       title: t(`appointments.${section}.${value}`),
     }));
 
-  const getFilterProps = name => ({
-    value: filters[name],
-    onChange: value => onChange({ [name]: value ?? undefined }),
-  });
-
   return (
     <>
       {day && (
@@ -47,18 +43,18 @@ export const AppointmentFilters = ({ filters, onChange }) => {
         <RecordFilter
           title={t('fieldNames.agentId')}
           records={people}
-          {...getFilterProps('agentId')}
+          {...bindFilter('agentId', filters, onChange)}
         />
       )}
       <FilterChip
         title={t('fieldNames.type')}
         options={buildOptions('types', APPOINTMENT_TYPES)}
-        {...getFilterProps('type')}
+        {...bindFilter('type', filters, onChange)}
       />
       <FilterChip
         title={t('fieldNames.status')}
         options={buildOptions('states', STATES)}
-        {...getFilterProps('state')}
+        {...bindFilter('state', filters, onChange)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { supervisorIdOf } from '@tidyround/domain/people/roles';
+import { findSupervisor } from '@tidyround/domain/people/roles';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
@@ -9,12 +9,9 @@ import { Text } from '../../../Controls/Text.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { CallButton } from '../../Planning/Controls/links.js';
 
-const selectSupervisor = (records, user) =>
-  records.get('users', supervisorIdOf(records, user));
-
 export const NothingPlanned = () => {
   const { t } = useTranslation();
-  const supervisor = useRecordSelector(selectSupervisor, useMe());
+  const supervisor = useRecordSelector(findSupervisor, useMe());
   return (
     <Card isWidget>
       <Column gap={12} style={styles.message}>

@@ -1,6 +1,9 @@
 import { isLead, isManager } from '@tidyround/domain/people/roles';
 import { useTranslation } from '../../../Context/Language.js';
-import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
+import {
+  RecordFilter,
+  bindFilter,
+} from '../../../Controls/Lists/FilterChip.js';
 import { PersonFilter } from '../../../Controls/Lists/PersonFilter.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
 
@@ -9,21 +12,19 @@ export const HoursFilters = ({ query, onChange }) => {
   const me = useMe();
   const sites = useAll('sites');
   const teams = useAll('teams');
-  const bindFilter = name => ({
-    value: query[name],
-    onChange: value => onChange({ [name]: value ?? undefined }),
-  });
   const renderFilter = (name, records) => (
     <RecordFilter
       title={t(`fieldNames.${name}`)}
       records={records}
-      {...bindFilter(name)}
+      {...bindFilter(name, query, onChange)}
     />
   );
 
   return (
     <>
-      {isLead(me) && <PersonFilter {...bindFilter('userId')} />}
+      {isLead(me) && (
+        <PersonFilter {...bindFilter('userId', query, onChange)} />
+      )}
       {renderFilter('siteId', sites)}
       {isManager(me) && renderFilter('teamId', teams)}
     </>

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Divider } from '../../../Controls/Layout.js';
-import { MonthCalendar } from '../../../Controls/MonthCalendar.js';
 import { Row } from '../../../Controls/Row.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
-import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { DateSheet } from '../../Planning/Controls/DateSheet.js';
 
 const CONTRACT_COLUMNS = [
   'contractHours',
@@ -22,18 +21,6 @@ const changesSeries = ({ values, replaces }) => values.date && replaces;
 const startsContract = ({ action, values }) =>
   ['create', 'update'].includes(action) &&
   CONTRACT_COLUMNS.some(column => column in values);
-
-const DateSheet = ({ title, value, onChange, onClose }) => (
-  <Sheet title={title} onClose={onClose}>
-    <MonthCalendar
-      value={value}
-      onChange={date => {
-        onChange(date);
-        onClose();
-      }}
-    />
-  </Sheet>
-);
 
 const OptionRow = ({ subtitle, Picker = PickerSheet, ...picker }) => {
   const [isOpen, setIsOpen] = useState(false);

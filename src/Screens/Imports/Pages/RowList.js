@@ -1,10 +1,8 @@
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
-import { addDays, mondayOf } from '@tidyround/domain/time/dates';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Line } from '../../../Controls/Layout.js';
@@ -14,6 +12,7 @@ import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { Facts } from '../../Admin/Controls/Facts.js';
 import { useMoney } from '../../Contracts/useMoney.js';
+import { formatWeekday } from '../../Planning/dayNames.js';
 import { ActionChip } from '../Controls/ActionChip.js';
 import { SkipButton } from '../Controls/SkipButton.js';
 
@@ -27,7 +26,6 @@ const useCellText = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const formatMoney = useMoney();
-  const monday = mondayOf(useToday());
   const formatHours = minutes => format.number(minutes / 60);
   const fullDate = date => format.date(date, 'full');
   const writers = {
@@ -35,10 +33,7 @@ const useCellText = () => {
     language: language => LANGUAGE_NAMES[language],
     date: fullDate,
     until: fullDate,
-    days: days =>
-      days
-        .map(day => format.date(addDays(monday, day - 1), 'weekdayName'))
-        .join(' '),
+    days: days => days.map(day => formatWeekday(day, format)).join(' '),
     endsNextDay: isSo => (isSo ? t('imports.yes') : ''),
     weekOfMonth: week =>
       week > 0 ? week : t('imports.words.last').split(',')[0],

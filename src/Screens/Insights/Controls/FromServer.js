@@ -1,12 +1,11 @@
 import { useTranslation } from '../../../Context/Language.js';
 import { Note } from '../../../Controls/Note.js';
-import { LoadFailure, Loading } from '../../../Controls/States.js';
+import { LoadState } from '../../../Controls/States.js';
 
-/** Draws its children once an `answer` from `useRemoteQuery` has data, and keeps them offline. */
-export const FromServer = ({ answer: { data, error, reload }, children }) => {
+/** Draws its children once a `query` from `useRemoteQuery` has data, and keeps them offline. */
+export const FromServer = ({ query: { data, error, reload }, children }) => {
   const { t } = useTranslation();
-  if (!data)
-    return error ? <LoadFailure error={error} onRetry={reload} /> : <Loading />;
+  if (!data) return <LoadState error={error} onRetry={reload} />;
   return (
     <>
       {error && (

@@ -1,16 +1,18 @@
 import { isManager } from '@tidyround/domain/people/roles';
 import { useTranslation } from '../../../Context/Language.js';
 import { Line } from '../../../Controls/Layout.js';
-import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
+import {
+  RecordFilter,
+  bindFilter,
+} from '../../../Controls/Lists/FilterChip.js';
 import { Caption } from '../../../Controls/Text.js';
-import { useAll, useMe } from '../../../Hooks/useRecords.js';
+import { useLedTeams } from '../../../Hooks/useLedTeams.js';
+import { useMe } from '../../../Hooks/useRecords.js';
 
 export const TeamChoice = ({ teamId, onChange }) => {
   const { t } = useTranslation();
   const me = useMe();
-  const teams = useAll('teams').filter(
-    ({ supervisorId }) => isManager(me) || supervisorId === me.id,
-  );
+  const teams = useLedTeams();
   if (teams.length === 0) return null;
   if (teams.length === 1 && !isManager(me))
     return <Caption>{teams[0].name}</Caption>;
@@ -19,8 +21,7 @@ export const TeamChoice = ({ teamId, onChange }) => {
       <RecordFilter
         title={t('fieldNames.teamId')}
         records={teams}
-        value={teamId}
-        onChange={id => onChange({ teamId: id ?? undefined })}
+        {...bindFilter('teamId', { teamId }, onChange)}
       />
     </Line>
   );

@@ -10,7 +10,7 @@ import { useOpen } from '../../../Navigation/useOpen.js';
 import { OrderStatus } from '../../Orders/Controls/OrderStatus.js';
 import { ReportPicture } from '../../Reports/Items/ReportItem.js';
 import { RequestStatus } from '../../Requests/Controls/RequestStatus.js';
-import { selectUserNames } from '../selectors.js';
+import { selectCrewNames } from '../selectors.js';
 
 const LOOKS = {
   done: { icon: 'check', tone: 'good' },
@@ -86,7 +86,7 @@ export const HistoryItem = ({ entry, showsSite }) => {
   const { detail, people, target, ...row } = ROWS[entry.kind](entry, t);
   const site = useRecord('sites', entry.siteId);
   const sector = useRecord('sectors', entry.sectorId);
-  const names = useRecordSelector(selectUserNames, people, entry.absentIds, t);
+  const names = useRecordSelector(selectCrewNames, people, entry.absentIds, t);
   const timeLine = joinLabels(capitalise(format.day(entry.date)), detail);
   return (
     <Row

@@ -7,7 +7,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { Panel } from '../Controls/Grid.js';
-import { selectUserNames } from '../selectors.js';
+import { selectCrewNames } from '../selectors.js';
 
 const MissedVisit = ({
   assignmentId,
@@ -21,7 +21,7 @@ const MissedVisit = ({
   const format = useFormat();
   const open = useOpen();
   const site = useRecord('sites', siteId);
-  const names = useRecordSelector(selectUserNames, agentIds, absentIds, t);
+  const names = useRecordSelector(selectCrewNames, agentIds, absentIds, t);
   return (
     <Row
       title={site?.name}

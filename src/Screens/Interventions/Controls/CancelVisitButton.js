@@ -1,8 +1,8 @@
 import { useTranslation } from '../../../Context/Language.js';
 import { DestructiveButton } from '../../../Controls/Sheets/DestructiveButton.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { selectCanCancel } from '../selectors.js';
-import { useWorkContext } from '../useWorkContext.js';
 import { CancelSheet } from './CancelSheet.js';
 
 /** Lets the crew cancel a visit that nobody has started, such as at a locked site. */
@@ -11,7 +11,7 @@ export const CancelVisitButton = ({ intervention }) => {
   const isCancellable = useRecordSelector(
     selectCanCancel,
     intervention,
-    useWorkContext(),
+    useRuleContext(),
   );
   if (!isCancellable || intervention.status !== 'planned') return null;
   return (

@@ -11,8 +11,8 @@ import {
   useRecord,
   useRecordSelector,
 } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { selectCanCancel } from '../selectors.js';
-import { useWorkContext } from '../useWorkContext.js';
 import { CancelSheet } from './CancelSheet.js';
 
 /** The header's `action`, and the `sheet` that it has open. */
@@ -26,7 +26,7 @@ export const useInterventionMenu = intervention => {
   const isCancellable = useRecordSelector(
     selectCanCancel,
     intervention,
-    useWorkContext(),
+    useRuleContext(),
   );
   const agentId = agentIds.find(userId => userId !== me.id);
 

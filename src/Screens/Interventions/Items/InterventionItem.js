@@ -11,14 +11,14 @@ import { Column, Line } from '../../../Controls/Layout.js';
 import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { InterventionStatus } from '../Controls/InterventionStatus.js';
 import { getDisplayStatus, selectInterventionRow } from '../selectors.js';
 import { useWhen } from '../useWhen.js';
-import { useWorkContext } from '../useWorkContext.js';
 
 /** Returns the `row` that the parts below take, or undefined once the record is gone. */
 export const useInterventionRow = id =>
-  useRecordSelector(selectInterventionRow, id, useWorkContext());
+  useRecordSelector(selectInterventionRow, id, useRuleContext());
 
 export const WorkedTime = ({ row: { workedMin }, variant }) => {
   const { t } = useTranslation();

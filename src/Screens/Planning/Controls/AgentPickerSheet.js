@@ -1,4 +1,3 @@
-import { reaches } from '@tidyround/domain/people/roles';
 import {
   createConflictFinder,
   indexAssignmentsByUser,
@@ -6,20 +5,13 @@ import {
 import { sumWeeklyMinutes } from '@tidyround/domain/planning/workload';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
+import { selectCrewCandidates } from '../../../Controls/Forms/CrewField.js';
 import { optionsOf } from '../../../Controls/Forms/options.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { formatConflict, formatPlannedHours } from '../formatAvailability.js';
-
-const selectCandidates = (records, me, chosenIds) =>
-  records
-    .all('users')
-    .filter(
-      ({ id, role }) =>
-        chosenIds.includes(id) || (role && reaches(records, me, id)),
-    );
 
 /** By user id, whether each person whom `me` reaches is free for `plans`, and their weekly hours. */
 const selectSubtitles = (records, plans, { me, today, t, format }) => {
@@ -51,7 +43,7 @@ const selectSubtitles = (records, plans, { me, today, t, format }) => {
     );
   };
   return Object.fromEntries(
-    selectCandidates(records, me, []).map(user => [
+    selectCrewCandidates(records, me, []).map(user => [
       user.id,
       formatSubtitle(user),
     ]),
@@ -72,7 +64,7 @@ export const AgentPickerSheet = ({
   const me = useMe();
   const context = { me, today: useToday(), t, format: useFormat() };
   const chosen = [sheetProps.value].flat();
-  const candidates = useRecordSelector(selectCandidates, me, chosen);
+  const candidates = useRecordSelector(selectCrewCandidates, me, chosen);
   const subtitles = useRecordSelector(selectSubtitles, plans, context);
   const options = optionsOf(
     candidates.filter(({ id }) => id !== excludedId),

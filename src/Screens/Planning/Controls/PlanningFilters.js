@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { isLead, isManager } from '@tidyround/domain/people/roles';
+import { isLead } from '@tidyround/domain/people/roles';
 import { needsAttention } from '@tidyround/domain/planning/visitState';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Chip } from '../../../Controls/Chips.js';
-import { RecordFilter } from '../../../Controls/Lists/FilterChip.js';
+import {
+  RecordFilter,
+  bindFilter,
+} from '../../../Controls/Lists/FilterChip.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
+import { useLedTeams } from '../../../Hooks/useLedTeams.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
 
 const countActive = records =>
@@ -31,13 +35,10 @@ export const AttentionFilter = ({ filters: { attention }, visits }) => {
 export const RecordFilters = ({ filters, names }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const me = useMe();
   const recordsByName = {
     siteId: useAll('sites'),
     agentId: useLedPeople(),
-    teamId: useAll('teams').filter(
-      team => isManager(me) || team.supervisorId === me.id,
-    ),
+    teamId: useLedTeams(),
   };
 
   return names
@@ -47,8 +48,7 @@ export const RecordFilters = ({ filters, names }) => {
         key={name}
         title={t(`fieldNames.${name}`)}
         records={recordsByName[name]}
-        value={filters[name]}
-        onChange={value => navigation.setParams({ [name]: value ?? undefined })}
+        {...bindFilter(name, filters, navigation.setParams)}
       />
     ));
 };

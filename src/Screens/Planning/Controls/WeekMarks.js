@@ -10,8 +10,8 @@ import { Icon } from '../../../Controls/Icon.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { selectPlannedVisits, selectVisitStates } from '../selectors.js';
-import { usePlanContext } from '../usePlanContext.js';
 
 const selectDayStates = (records, weekVisits, { days, filters }, context) => {
   const firstDate = windowStart(
@@ -40,7 +40,7 @@ export const WeekMarks = ({ days, filters }) => {
     selectDayStates,
     weekVisits,
     { days, filters },
-    usePlanContext(),
+    useRuleContext(),
   );
 
   const renderMark = (day, index) => {

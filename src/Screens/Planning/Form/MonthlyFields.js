@@ -1,13 +1,13 @@
 import { ORDINALS, matchesDay } from '@tidyround/domain/planning/monthlyRepeat';
 import { sortBy } from '@tidyround/domain/text/sorting';
+import { WEEKDAYS } from '@tidyround/domain/time/dates';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { SheetField } from '../../../Controls/Forms/PickerField.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { PickerSheet } from '../../../Controls/Sheets/PickerSheet.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { formatMonthlyDay } from '../formatMonthlyDay.js';
-import { WEEKDAYS } from './WeekdaysField.js';
+import { formatMonthlyDay } from '../dayNames.js';
 
 const USUAL_INTERVALS = [1, 2, 3, 4, 6, 12];
 

@@ -9,8 +9,8 @@ import { SiteField } from '../../../Controls/Forms/PlaceFields.js';
 import { IconCircle } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { useRecordSelector, useWhere } from '../../../Hooks/useRecords.js';
+import { selectUserNames } from '../../../Redux/selectUserNames.js';
 import { AgentPickerSheet } from '../Controls/AgentPickerSheet.js';
-import { selectNames } from '../selectors.js';
 import { useFormPlan } from './useFormPlan.js';
 
 const FieldLine = ({ icon, children }) => (
@@ -33,7 +33,7 @@ export const PlaceAndCrewFields = ({ edited }) => {
   const siteId = useField('siteId').value;
   const sector = useField('sectorId');
   const sectors = useWhere('sectors', { siteId });
-  const names = useRecordSelector(selectNames, useField('agentIds').value);
+  const names = useRecordSelector(selectUserNames, useField('agentIds').value);
   return (
     <Card>
       <FieldLine icon="office-building-outline">
@@ -60,7 +60,7 @@ export const PlaceAndCrewFields = ({ edited }) => {
           hidesLabel
           name="agentIds"
           label={t('fieldNames.agentIds')}
-          text={names.join(', ')}
+          text={names}
           placeholder={t('repeats.nobodyYet')}
           renderSheet={sheetProps => (
             <CrewSheet edited={edited} {...sheetProps} />

@@ -1,3 +1,4 @@
+import { WEEKDAYS } from '@tidyround/domain/time/dates';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
@@ -6,9 +7,7 @@ import { Field, useField } from '../../../Controls/Forms/Field.js';
 import { Line } from '../../../Controls/Layout.js';
 import { toggled } from '../../../Controls/Sheets/PickerSheet.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
-import { formatWeekday } from '../formatRhythm.js';
-
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { formatWeekday } from '../dayNames.js';
 
 /** The form's `weekdays`. While that is null, `defaultDays` show as chosen. */
 export const WeekdaysField = ({ defaultDays = [] }) => {

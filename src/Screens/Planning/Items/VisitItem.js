@@ -7,7 +7,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMinute } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
-import { Avatar } from '../../../Controls/Avatar.js';
+import { AvatarList } from '../../../Controls/Avatar.js';
 import { Card } from '../../../Controls/Card.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
@@ -18,10 +18,11 @@ import {
   useRecord,
   useRecordSelector,
 } from '../../../Hooks/useRecords.js';
+import { selectDisplayNames } from '../../../Redux/selectUserNames.js';
 import { VisitState } from '../Controls/VisitState.js';
 import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
 import { formatRhythm } from '../formatRhythm.js';
-import { selectNames, selectPlace } from '../selectors.js';
+import { selectPlace } from '../selectors.js';
 import { endText } from '../slotText.js';
 import { useOpenVisit } from '../useOpenVisit.js';
 
@@ -47,19 +48,14 @@ const selectProgressText = (records, visit, { t, format, now }) => {
 
 /** People who share a `state`. An agent who is alone in it needs no name. */
 const CrewLine = ({ userIds, state, detail }) => {
-  const names = useRecordSelector(selectNames, userIds);
+  const names = useRecordSelector(selectDisplayNames, userIds);
   const me = useMe();
   const isOnlyMe = !isLead(me) && userIds.every(id => id === me.id);
   const lines = [!(isOnlyMe && detail) && names.join(', '), detail];
   return (
     <Line wrap>
       <Line gap={4} style={styles.crew}>
-        {names.slice(0, MAX_AVATARS).map((name, index) => (
-          <Avatar key={userIds[index]} name={name} />
-        ))}
-        {names.length > MAX_AVATARS && (
-          <Text variant="caption">+{names.length - MAX_AVATARS}</Text>
-        )}
+        <AvatarList names={names} maxCount={MAX_AVATARS} />
         <Text variant="secondary" numberOfLines={3} style={styles.note}>
           {lines.filter(Boolean).join('\n')}
         </Text>

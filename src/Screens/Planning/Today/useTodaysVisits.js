@@ -6,7 +6,7 @@ import {
 } from '@tidyround/domain/planning/today';
 import { addDays } from '@tidyround/domain/time/dates';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { usePlanContext } from '../usePlanContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { useVisits } from '../useVisits.js';
 
 const selectToday = (records, candidates, planContext) => {
@@ -27,7 +27,7 @@ const selectToday = (records, candidates, planContext) => {
 
 /** At most one of `activeIntervention` and `nextVisit` is defined. */
 export const useTodaysVisits = () => {
-  const context = usePlanContext();
+  const context = useRuleContext();
   const { today } = context;
   const { visits } = useVisits(addDays(today, -1), addDays(today, 1));
   return useRecordSelector(selectToday, visits, context);

@@ -1,7 +1,7 @@
 import { getStartTime } from '@tidyround/domain/interventions/clock';
 import { getUserWorkTime } from '@tidyround/domain/interventions/workTimes';
 import { hasLeftBy } from '@tidyround/domain/people/leaving';
-import { isLead, supervisorIdOf } from '@tidyround/domain/people/roles';
+import { findSupervisor, isLead } from '@tidyround/domain/people/roles';
 import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import { getVisibleAttendance } from '@tidyround/domain/planning/visitState';
 import { useState } from 'react';
@@ -17,12 +17,12 @@ import {
   useRecord,
   useRecordSelector,
 } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { CoverAnswerRow } from '../../Requests/Cover/CoverAnswerRow.js';
 import { OffersSheet } from '../../Requests/Cover/OffersSheet.js';
 import { selectCoverAnswers } from '../../Requests/Cover/selectors.js';
 import { CallButton } from '../Controls/links.js';
 import { useLastContacts } from '../useLastContacts.js';
-import { usePlanContext } from '../usePlanContext.js';
 
 const selectStatesByUserId = (records, visit, context) =>
   Object.fromEntries(
@@ -35,9 +35,7 @@ const selectStartTime = (records, visit, userId) =>
   getStartTime(getUserWorkTime(records, visit, userId));
 
 const selectSupervisor = (records, user) =>
-  isLead(user)
-    ? undefined
-    : records.get('users', supervisorIdOf(records, user));
+  isLead(user) ? undefined : findSupervisor(records, user);
 
 const ContactRow = ({ user, ...rowProps }) => (
   <PersonRow
@@ -126,7 +124,7 @@ const CrewMember = ({ visit, userId, state, answer, formatLastContact }) => {
 /** Each crew member's attendance, and for an agent the supervisor to call. */
 export const Crew = ({ visit }) => {
   const { t } = useTranslation();
-  const context = usePlanContext();
+  const context = useRuleContext();
   const states = useRecordSelector(selectStatesByUserId, visit, context);
   const supervisor = useRecordSelector(selectSupervisor, context.actor);
   const formatLastContact = useLastContacts([visit]);

@@ -15,8 +15,8 @@ import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { MenuSheet } from '../../../Controls/Sheets/MenuSheet.js';
 import { useLookup, useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { useCorrection } from '../../Hours/Controls/Correction.js';
-import { usePlanContext } from '../usePlanContext.js';
 
 const selectLedIds = (records, { assignment }, actor) =>
   assignment.agentIds.filter(
@@ -51,7 +51,7 @@ const useAgentSelection = () => {
 export const LeadButtons = ({ visit, changes }) => {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { actor, now, today, timeZone } = usePlanContext();
+  const { actor, now, today, timeZone } = useRuleContext();
   const ledIds = useRecordSelector(selectLedIds, visit, actor);
   const unavailableIds = useRecordSelector(selectUnavailableIds, visit, ledIds);
   const unstartedIds = useRecordSelector(selectUnstartedIds, visit, ledIds);

@@ -13,8 +13,8 @@ import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useCan, useRun } from '../../../Hooks/useCommands.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { selectPlace } from '../selectors.js';
-import { usePlanContext } from '../usePlanContext.js';
 
 const SCOPE_ICONS = {
   day: 'calendar-today',
@@ -37,7 +37,7 @@ export const usePlanChanges = visit => {
   const run = useRun();
   const [sheet, setSheet] = useState(null);
   const { id, cancelled, cancelReason } = visit.assignment;
-  const scopes = useRecordSelector(selectScopes, visit, usePlanContext());
+  const scopes = useRecordSelector(selectScopes, visit, useRuleContext());
   if (!useCan(editAssignment, visit.assignment)) return {};
 
   const closeSheet = () => setSheet(null);

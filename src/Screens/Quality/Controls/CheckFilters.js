@@ -5,6 +5,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import {
   FilterChip,
   RecordFilter,
+  bindFilter,
 } from '../../../Controls/Lists/FilterChip.js';
 import { useLedPeople } from '../../../Hooks/useLedPeople.js';
 import { useAll, useMe } from '../../../Hooks/useRecords.js';
@@ -14,10 +15,6 @@ export const CheckFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
   const sites = useAll('sites');
   const people = useLedPeople();
-  const getFilterProps = name => ({
-    value: filters[name],
-    onChange: value => onChange({ [name]: value ?? undefined }),
-  });
 
   const periods = Object.keys(PERIODS).map(value => ({
     value,
@@ -34,24 +31,24 @@ export const CheckFilters = ({ filters, onChange }) => {
       <RecordFilter
         title={t('fieldNames.siteId')}
         records={sites}
-        {...getFilterProps('siteId')}
+        {...bindFilter('siteId', filters, onChange)}
       />
       {isLead(useMe()) && (
         <RecordFilter
           title={t('fieldNames.agentId')}
           records={people}
-          {...getFilterProps('agentId')}
+          {...bindFilter('agentId', filters, onChange)}
         />
       )}
       <FilterChip
         title={t('quality.period')}
         options={periods}
-        {...getFilterProps('period')}
+        {...bindFilter('period', filters, onChange)}
       />
       <FilterChip
         title={t('quality.score')}
         options={[...bands, { value: VOIDED, title: t('quality.voided') }]}
-        {...getFilterProps('band')}
+        {...bindFilter('band', filters, onChange)}
       />
     </>
   );

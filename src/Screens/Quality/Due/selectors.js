@@ -1,5 +1,5 @@
 import { isManager } from '@tidyround/domain/people/roles';
-import { isRepeating } from '@tidyround/domain/planning/visits';
+import { hasDateFrom } from '@tidyround/domain/planning/parts';
 import { getInspectionSchedule } from '@tidyround/domain/quality/inspections';
 import { findValidChecks, latestFirst } from '@tidyround/domain/quality/trend';
 import { byName, sortBy } from '@tidyround/domain/text/sorting';
@@ -15,10 +15,7 @@ const listInspectableSites = (records, user, today) => {
   if (isManager(user) || sites.length === 0) return sites;
 
   const isCurrent = assignment =>
-    !assignment.cancelled &&
-    (isRepeating(assignment)
-      ? (assignment.repeatUntil ?? today)
-      : assignment.date) >= today;
+    !assignment.cancelled && hasDateFrom(assignment, today);
   const siteIds = new Set(
     [
       ...records.all('assignments').filter(isCurrent),

@@ -9,7 +9,7 @@ import { RecordName } from '../../../Controls/RecordName.js';
 import { Row } from '../../../Controls/Row.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { useWorkContext } from '../../Interventions/useWorkContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { selectCanCancelVisit, selectVisitWork } from '../selectors.js';
 import { InterventionField } from './InterventionField.js';
 
@@ -20,7 +20,7 @@ const VisitFields = ({ visit, isNew }) => {
   const isCancellable = useRecordSelector(
     selectCanCancelVisit,
     visit,
-    useWorkContext(),
+    useRuleContext(),
   );
   if (!work) return null;
 

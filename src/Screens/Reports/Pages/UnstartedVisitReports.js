@@ -5,7 +5,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Line } from '../../../Controls/Layout.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { useWorkContext } from '../../Interventions/useWorkContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { ReportItem } from '../Items/ReportItem.js';
 import { selectInterventionReportIds } from '../selectors.js';
 
@@ -13,7 +13,7 @@ import { selectInterventionReportIds } from '../selectors.js';
 export const UnstartedVisitReports = ({ intervention }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const context = useWorkContext();
+  const context = useRuleContext();
   const { id, assignmentId, date, agentIds } = intervention;
   const reportIds = useRecordSelector(selectInterventionReportIds, id);
   if (!isUnstartedVisit(intervention)) return null;

@@ -9,7 +9,7 @@ import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { Text } from '../../../Controls/Text.js';
 import { useRun } from '../../../Hooks/useCommands.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { usePlanContext } from '../../Planning/usePlanContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { useVisitText } from '../../Planning/useVisitText.js';
 import { selectAskedRequests } from './selectors.js';
 
@@ -59,7 +59,7 @@ const CoverQuestion = ({ id, visits }) => {
 
 /** "Can you cover?", for each request that the user has yet to answer, or only for that of `visitId`. */
 export const CoverQuestions = ({ visitId }) =>
-  useRecordSelector(selectAskedRequests, usePlanContext())
+  useRecordSelector(selectAskedRequests, useRuleContext())
     .filter(({ visits }) => !visitId || visits.some(({ id }) => id === visitId))
     .map(request => <CoverQuestion key={request.id} {...request} />);
 

@@ -3,8 +3,8 @@ import { Section } from '../../../Controls/Card.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { useOpenVisit } from '../../Planning/useOpenVisit.js';
-import { usePlanContext } from '../../Planning/usePlanContext.js';
 import { useVisitText } from '../../Planning/useVisitText.js';
 import { CoverAnswerRow } from './CoverAnswerRow.js';
 import { selectUnsettledRequests } from './selectors.js';
@@ -14,7 +14,7 @@ export const UnsettledCoverCard = () => {
   const { t } = useTranslation();
   const openVisit = useOpenVisit();
   const formatVisit = useVisitText();
-  const requests = useRecordSelector(selectUnsettledRequests, usePlanContext());
+  const requests = useRecordSelector(selectUnsettledRequests, useRuleContext());
   if (requests.length === 0) return null;
   return (
     <Section

@@ -6,7 +6,7 @@ import {
 } from '@tidyround/domain/requests/absentees';
 import { addDays } from '@tidyround/domain/time/dates';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
-import { usePlanContext } from '../../Planning/usePlanContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 
 export const DEFAULT_PERIOD_DAYS = 14;
 
@@ -20,7 +20,7 @@ const selectUnassignedVisits = (records, from, to, context) =>
 
 /** Returns the requested period's `absentees` and `unassignedVisits`, and its clamped `from` and `to`. */
 export const useAbsentees = (period = {}) => {
-  const context = usePlanContext();
+  const context = useRuleContext();
   const { today } = context;
 
   const from = isDate(period.from) && period.from > today ? period.from : today;

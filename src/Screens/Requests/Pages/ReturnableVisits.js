@@ -11,11 +11,12 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { CheckRow } from '../../../Controls/CheckRow.js';
+import { toggled } from '../../../Controls/Sheets/PickerSheet.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useAttempt } from '../../../Hooks/useFailure.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useLookup, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { usePlanContext } from '../../Planning/usePlanContext.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 
 const selectVisits = (records, request, context) =>
   findReturnableVisits(request, { ...context, records });
@@ -28,17 +29,13 @@ export const ReturnableVisits = ({ request }) => {
   const attempt = useAttempt();
   const getSite = useLookup('sites');
   const getUser = useLookup('users');
-  const visits = useRecordSelector(selectVisits, request, usePlanContext());
+  const visits = useRecordSelector(selectVisits, request, useRuleContext());
   const [untickedIds, setUntickedIds] = useState([]);
   if (visits.length === 0) return null;
 
   const { authorId } = request;
   const name = getUser(authorId)?.displayName;
   const ticked = visits.filter(({ id }) => !untickedIds.includes(id));
-  const toggle = ({ id }) =>
-    setUntickedIds(ids =>
-      ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id],
-    );
   const returnVisits = () =>
     attempt(
       () =>
@@ -65,7 +62,7 @@ export const ReturnableVisits = ({ request }) => {
             getUser(findReplacementId(visit, authorId))?.displayName,
           )}
           isChecked={ticked.includes(visit)}
-          onPress={() => toggle(visit)}
+          onPress={() => setUntickedIds(ids => toggled(ids, visit.id))}
         />
       ))}
       <Button

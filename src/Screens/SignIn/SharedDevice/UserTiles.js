@@ -1,3 +1,4 @@
+import { getFirstName } from '@tidyround/domain/people/firstName';
 import { sortBy } from '@tidyround/domain/text/sorting';
 import { useSelector } from 'react-redux';
 import { useEngine } from '../../../Context/Engine.js';
@@ -8,8 +9,6 @@ import { Line } from '../../../Controls/Layout.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { selectSharedUsers } from '../../../Redux/session.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
-
-const getFirstName = ({ displayName }) => displayName.split(/\s/)[0];
 
 /** The first name of `user`, or the whole name if another of `users` has the same. */
 export const getShortName = (user, users) => {

@@ -1,7 +1,7 @@
 import { useTheme } from '@rneui/themed';
 import { interventions } from '@tidyround/domain/interventions/interventions';
 import { windowStart } from '@tidyround/domain/records/window';
-import { datesBetween, mondayOf } from '@tidyround/domain/time/dates';
+import { WEEKDAYS, datesBetween, mondayOf } from '@tidyround/domain/time/dates';
 import { monthOf, shiftPeriod } from '@tidyround/domain/time/period';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useState } from 'react';
@@ -17,20 +17,18 @@ import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsNarrow } from '../../../Hooks/useIsNarrow.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { useRuleContext } from '../../../Hooks/useRuleContext.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../../../Themes/metrics.js';
 import { useSiteHistory } from '../../Insights/useInsights.js';
 import { HistoryNote } from '../../Planning/Controls/HistoryNote.js';
 import { useStateLook } from '../../Planning/Controls/VisitState.js';
-import { formatWeekday } from '../../Planning/formatRhythm.js';
-import { usePlanContext } from '../../Planning/usePlanContext.js';
+import { formatWeekday } from '../../Planning/dayNames.js';
 import { selectDayStates } from '../selectors.js';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
 const useDayStates = (siteId, month) => {
-  const context = usePlanContext();
+  const context = useRuleContext();
   const firstCachedDate = windowStart(
     interventions,
     context.actor.role,

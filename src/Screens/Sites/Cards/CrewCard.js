@@ -1,18 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
-import { Avatar } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
-import { Row } from '../../../Controls/Row.js';
+import { PersonRow } from '../../../Controls/PersonRow.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { CallButton } from '../../Planning/Controls/links.js';
 import { selectCrew } from '../selectors.js';
 
 export const CrewCard = ({ site }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const crew = useRecordSelector(selectCrew, site.id, useToday());
   if (crew.length === 0) return null;
   return (
@@ -22,15 +19,13 @@ export const CrewCard = ({ site }) => {
         first={4}
         items={crew}
         renderItem={({ id, user, weeklyMinutes }) => (
-          <Row
-            leading={<Avatar name={user.displayName} size={38} />}
-            title={user.displayName}
+          <PersonRow
+            userId={id}
             subtitle={
               weeklyMinutes > 0 &&
               t('pages.perWeek', { time: formatMinutes(weeklyMinutes, t) })
             }
             action={<CallButton user={user} />}
-            onPress={() => navigation.navigate('Person', { id })}
           />
         )}
       />

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumCrewMinutes } from '@tidyround/domain/planning/workload';
 import {
   capitalise,
   formatMinutes,
 } from '@tidyround/domain/translations/formats';
 import { useToday } from '../../../Context/Clock.js';
 import { useTranslation } from '../../../Context/Language.js';
-import { Avatar } from '../../../Controls/Avatar.js';
+import { AvatarList } from '../../../Controls/Avatar.js';
 import { Section } from '../../../Controls/Card.js';
 import { Line } from '../../../Controls/Layout.js';
 import { ShowMore } from '../../../Controls/Lists/ShowMore.js';
@@ -13,24 +14,20 @@ import { Row } from '../../../Controls/Row.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
+import { selectDisplayNames } from '../../../Redux/selectUserNames.js';
 import { VisitState } from '../../Planning/Controls/VisitState.js';
 import { formatRhythm } from '../../Planning/formatRhythm.js';
-import { selectNames, selectPlace } from '../../Planning/selectors.js';
+import { selectPlace } from '../../Planning/selectors.js';
 import { slotText } from '../../Planning/slotText.js';
-import { selectSchedule, sumCrewMinutes } from '../selectors.js';
+import { selectSchedule } from '../selectors.js';
 
 const MAX_AVATARS = 2;
 
 const CrewAvatars = ({ userIds }) => {
-  const names = useRecordSelector(selectNames, userIds);
+  const names = useRecordSelector(selectDisplayNames, userIds);
   return (
     <Line gap={4}>
-      {names.slice(0, MAX_AVATARS).map((name, index) => (
-        <Avatar key={userIds[index]} name={name} />
-      ))}
-      {names.length > MAX_AVATARS && (
-        <Text variant="caption">+{names.length - MAX_AVATARS}</Text>
-      )}
+      <AvatarList names={names} maxCount={MAX_AVATARS} />
     </Line>
   );
 };

@@ -38,7 +38,7 @@ export const SiteInsights = ({ site }) => {
         </View>
         <TeamChoice teamId={scope.teamId} onChange={navigation.setParams} />
       </Line>
-      <FromServer answer={insights}>
+      <FromServer query={insights}>
         <Headlines {...props} />
         <Grid>
           <Cell span={2}>
@@ -48,7 +48,7 @@ export const SiteInsights = ({ site }) => {
             <HoursChart {...props} />
           </Cell>
           <Cell span={2}>
-            <FromServer answer={history}>
+            <FromServer query={history}>
               <SiteHistory history={history.data} />
             </FromServer>
           </Cell>

@@ -3,7 +3,11 @@ import { addDays } from '@tidyround/domain/time/dates';
 const REFERENCE_MONDAY = '2024-01-01';
 
 /** Any date on `weekday`, from which to format its name. */
-export const getSampleDate = weekday => addDays(REFERENCE_MONDAY, weekday - 1);
+const getSampleDate = weekday => addDays(REFERENCE_MONDAY, weekday - 1);
+
+/** `weekday` is 1 for Monday to 7 for Sunday. */
+export const formatWeekday = (weekday, format) =>
+  format.date(getSampleDate(weekday), 'weekdayName');
 
 const ORDINAL_NAMES = {
   1: 'first',

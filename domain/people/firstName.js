@@ -1,0 +1,1 @@
+export const getFirstName = ({ displayName }) => displayName.split(/\s/)[0];
