@@ -35,12 +35,12 @@ const shareUserStore = ({ store, signal, keyOf }, channel) => {
       effect: () => resolve(),
     }),
   );
-  const receive = async ({ data }) => {
+  const handleMessage = async ({ data }) => {
     if (data.topic !== topic) return;
     await loaded;
     store.dispatch({ ...data.action, meta: { isRemote: true } });
   };
-  channel.addEventListener('message', receive, { signal });
+  channel.addEventListener('message', handleMessage, { signal });
 };
 
 /** Keeps `engine` in step with the other tabs on `channel`, which share its storage. */

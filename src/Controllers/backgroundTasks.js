@@ -1,4 +1,4 @@
-import { announce } from './Notifier/announce.js';
+import { showNotifications } from './Notifier/showNotifications.js';
 import { scheduleReminders } from './Notifier/scheduleReminders.js';
 import { prefetchPhotos } from './Photos/prefetchPhotos.js';
 import { listenForPush } from './push.js';
@@ -9,7 +9,7 @@ import { listenForPush } from './push.js';
  * of its `store`.
  */
 export const BACKGROUND_TASKS = [
-  announce,
+  showNotifications,
   scheduleReminders,
   listenForPush,
   prefetchPhotos,

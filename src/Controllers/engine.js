@@ -8,8 +8,8 @@ import { createDevice } from './Storage/device.js';
 import { createKeyValueStorage } from './Storage/keyValueStorage.js';
 
 /** The whole app but its screens. It imports no React Native, so it runs in Node too. */
-export const createEngine = handedIn => {
-  const services = { ...commonServices(), ...handedIn };
+export const createEngine = platformServices => {
+  const services = { ...commonServices(), ...platformServices };
   const store = createAppStore(services);
   const keyValueStorage = createKeyValueStorage(services);
   const device = createDevice({ services, store, keyValueStorage });
@@ -21,7 +21,7 @@ export const createEngine = handedIn => {
     tokenStore: createTokenStore(services),
   };
   const session = createSession(dependencies);
-  let starting;
+  let startPromise;
 
   return {
     services,
@@ -46,11 +46,11 @@ export const createEngine = handedIn => {
 
     /** Opens what the device holds, with no network. After a failure it may be called again. */
     start: () =>
-      (starting ??= device
+      (startPromise ??= device
         .load()
         .then(session.resume)
         .catch(error => {
-          starting = undefined;
+          startPromise = undefined;
           throw error;
         })),
   };

@@ -15,8 +15,8 @@ import { selectMe } from '../Redux/selectors.js';
  * @property {() => Promise<void>} unregister  Makes the token worthless.
  */
 
-// The token takes the place of the one that this device held before.
-const keepToken = async ({ store, device, submit }, pushToken) => {
+// `pushToken` replaces this device's previous token.
+const saveToken = async ({ store, device, submit }, pushToken) => {
   const me = selectMe(store.getState());
   if (!me.pushTokens.includes(pushToken)) {
     const pushTokens = me.pushTokens
@@ -41,7 +41,7 @@ const registerToken = async (userSession, channel) => {
   signal.addEventListener('abort', unregisterIfSignedOut);
 
   await waitForState(store, ({ records }) => records.isFilled);
-  return token ? keepToken(userSession, token) : undefined;
+  return token ? saveToken(userSession, token) : undefined;
 };
 
 export const listenForPush = userSession => {

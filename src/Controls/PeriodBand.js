@@ -21,7 +21,7 @@ import { Line } from './Layout.js';
 import { FormSheet } from './Sheets/FormSheet.js';
 import { Text } from './Text.js';
 
-const presetsOn = today => ({
+const getPresets = today => ({
   thisWeek: weekOf(today),
   lastWeek: shiftPeriod(weekOf(today), -1),
   thisMonth: monthOf(today),
@@ -30,12 +30,12 @@ const presetsOn = today => ({
 
 const PeriodSheet = ({ period, onChange, onClose }) => {
   const { t } = useTranslation();
-  const presets = presetsOn(useToday());
+  const presets = getPresets(useToday());
   const form = useForm({
     values: period,
     save: values => onChange(parsePeriod(values)),
   });
-  const choose = preset => {
+  const selectPreset = preset => {
     onChange(preset);
     onClose();
   };
@@ -53,7 +53,7 @@ const PeriodSheet = ({ period, onChange, onClose }) => {
             key={name}
             title={t(`period.presets.${name}`)}
             isSelected={preset.from === period.from && preset.to === period.to}
-            onPress={() => choose(preset)}
+            onPress={() => selectPreset(preset)}
             style={styles.preset}
           />
         ))}

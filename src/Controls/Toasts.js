@@ -15,7 +15,7 @@ const BOTTOM_OFFSET = 144;
 const SUCCESS_DURATION_MS = 2500;
 const PROBLEM_DURATION_MS = 6000;
 
-// The `show` function of each open sheet, topmost last.
+// The `showProblem` function of each open sheet, topmost last.
 const sheetHandlers = [];
 
 const showBubble = (message, tone) =>
@@ -43,18 +43,18 @@ export const SheetToast = () => {
   useEffect(() => {
     let current = null;
     let timer;
-    const update = next => {
+    const updateProblem = next => {
       current = next;
       setProblem(next);
     };
-    const show = (message, tone) => {
-      update({ message, tone });
+    const showProblem = (message, tone) => {
+      updateProblem({ message, tone });
       clearTimeout(timer);
-      timer = setTimeout(() => update(null), PROBLEM_DURATION_MS);
+      timer = setTimeout(() => updateProblem(null), PROBLEM_DURATION_MS);
     };
-    sheetHandlers.push(show);
+    sheetHandlers.push(showProblem);
     return () => {
-      sheetHandlers.splice(sheetHandlers.indexOf(show), 1);
+      sheetHandlers.splice(sheetHandlers.indexOf(showProblem), 1);
       clearTimeout(timer);
       if (current) showBubble(current.message, current.tone);
     };

@@ -18,7 +18,7 @@ const isShallowEqual = (a, b) => {
 const runTracked = (select, records, args) => {
   const rowsByEntity = {};
   let hasReturned = false;
-  const track = entity => {
+  const trackEntity = entity => {
     if (hasReturned) {
       throw new Error(`A selector read "${entity}" after it had returned`);
     }
@@ -26,9 +26,9 @@ const runTracked = (select, records, args) => {
     return entity;
   };
   const trackedRecords = {
-    get: (entity, id) => records.get(track(entity), id),
-    where: (entity, match) => records.where(track(entity), match),
-    all: entity => records.all(track(entity)),
+    get: (entity, id) => records.get(trackEntity(entity), id),
+    where: (entity, match) => records.where(trackEntity(entity), match),
+    all: entity => records.all(trackEntity(entity)),
   };
   const result = select(trackedRecords, ...args);
   hasReturned = true;

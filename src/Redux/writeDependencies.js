@@ -2,7 +2,7 @@
 const getCreatedId = ({ method, recordId, body }) =>
   method === 'POST' ? recordId : body.newId;
 
-const namesAny = ({ path, body }, recordIds) => {
+const referencesAnyId = ({ path, body }, recordIds) => {
   const text = `${path} ${JSON.stringify(body)}`;
   return recordIds.some(id => id && text.includes(id));
 };
@@ -12,7 +12,7 @@ export const findDependents = (first, writes) => {
   const createdIds = [getCreatedId(first)];
   return writes.filter(write => {
     const isDependent =
-      write.position > first.position && namesAny(write, createdIds);
+      write.position > first.position && referencesAnyId(write, createdIds);
     if (isDependent) createdIds.push(getCreatedId(write));
     return isDependent;
   });

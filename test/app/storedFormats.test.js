@@ -244,7 +244,7 @@ describe.for(listVersions())('format version %s', version => {
         .filter(value => value?.path && value.state === 'waiting')
         .map(({ key, method, path, body }) => ({ key, method, path, body }));
       const { tokenStore, account } = device.userSession();
-      const agent = clientFor(server, await tokenStore.tokensOf(account));
+      const agent = clientFor(server, await tokenStore.getTokens(account));
       await agent.post('/batch', { writes });
       const expectedReports = await manager.list('reports');
       expect(expectedReports).toHaveLength(2);

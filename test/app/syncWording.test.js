@@ -140,3 +140,11 @@ test.for([
     expect(formatValue(name, value, wording)).toBe(expected);
   },
 );
+
+test('notification categories show as the names of those that are on', () => {
+  const value = { assignment: true, quality: false, order: true };
+
+  expect(formatValue('notifyCategories', value, wording)).toBe(
+    'Planning, Orders',
+  );
+});

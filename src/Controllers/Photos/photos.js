@@ -5,7 +5,7 @@ import { Refusal } from '@tidyround/domain/records/refusal';
 import { editReport } from '@tidyround/domain/reports/reports';
 import { selectRecords } from '../../Redux/selectors.js';
 
-/** What screens do with photos: show them, try them again and give them up. */
+/** Resolves photo URIs for screens, and retries or discards queued uploads. */
 export const createPhotos = (
   { services, store },
   { api, outbox, journal, submit },
@@ -13,9 +13,10 @@ export const createPhotos = (
   const files = services.photos;
   const downloads = new Map();
 
-  const queued = id => outbox.getPhotos().filter(photo => photo.id === id);
+  const findQueuedPhotos = id =>
+    outbox.getPhotos().filter(photo => photo.id === id);
 
-  const requeue = photos =>
+  const requeuePhotos = photos =>
     outbox.put({
       photos: photos.map(photo => ({
         ...photo,
@@ -24,7 +25,7 @@ export const createPhotos = (
       })),
     });
 
-  const download = async (id, size, name) => {
+  const downloadPhoto = async (id, size, name) => {
     const path = `/photos/${id}/file`;
     await files.keepViewed(
       name,
@@ -42,19 +43,19 @@ export const createPhotos = (
       if (!downloads.has(name)) {
         downloads.set(
           name,
-          download(id, size, name).finally(() => downloads.delete(name)),
+          downloadPhoto(id, size, name).finally(() => downloads.delete(name)),
         );
       }
       return downloads.get(name);
     },
 
-    retry: id => requeue(queued(id)),
+    retry: id => requeuePhotos(findQueuedPhotos(id)),
 
     retryFailed: async () => {
       const photos = outbox
         .getPhotos()
         .filter(({ state }) => state === 'failed');
-      if (photos.length > 0) await requeue(photos);
+      if (photos.length > 0) await requeuePhotos(photos);
     },
 
     /** Queues the photo of a damaged entry again, from its record. */
@@ -65,21 +66,22 @@ export const createPhotos = (
       const write = outbox
         .getWrites()
         .findLast(({ recordId }) => recordId === ownerId);
-      await requeue([
+      await requeuePhotos([
         { id, ownerType, ownerId, writeId: write?.id, position: 0 },
       ]);
     },
 
     /** Adds an unlisted photo to its report or check again, which queues its upload. */
     reattach: async id => {
-      const [{ ownerType, ownerId }] = queued(id);
+      const [{ ownerType, ownerId }] = findQueuedPhotos(id);
       const command = ownerType === 'report' ? editReport : editCheck;
       const owner = selectRecords(store.getState()).get(
         command.entity,
         ownerId,
       );
       if (!owner) throw new Refusal('not_found');
-      if (owner.photoIds.includes(id)) return requeue(queued(id));
+      if (owner.photoIds.includes(id))
+        return requeuePhotos(findQueuedPhotos(id));
       const photoIds = [...owner.photoIds, id];
       return submit(command, {
         id: ownerId,
@@ -87,7 +89,7 @@ export const createPhotos = (
       });
     },
 
-    /** Gives up an upload. Its record stops listing the photo, and so stops waiting. */
+    /** Deletes a queued photo, and removes its id from its record. */
     discard: async id => {
       const photo = selectRecords(store.getState()).get('photos', id);
       if (photo?.status === 'pending') await submit(withdrawPhoto, { id });
@@ -97,7 +99,8 @@ export const createPhotos = (
 
     /** Deletes the file of a photo that left a form, unless a write or the journal holds it. */
     abandon: async id => {
-      const isHeld = queued(id).length > 0 || (await journal.hasPhoto(id));
+      const isHeld =
+        findQueuedPhotos(id).length > 0 || (await journal.hasPhoto(id));
       if (!isHeld) await files.remove(id);
     },
   };

@@ -46,7 +46,7 @@ export const createUploads = (context, { api, outbox, journal }) => {
       () => false,
     );
 
-  const update = async (photo, changes) => {
+  const updatePhoto = async (photo, changes) => {
     if (outbox.getPhotos().includes(photo))
       await outbox.put({ photos: [{ ...photo, ...changes }] });
   };
@@ -54,7 +54,7 @@ export const createUploads = (context, { api, outbox, journal }) => {
   const countFailure = photo => {
     const delay = RETRY_AFTER_MS[photo.failures];
     retryTimes.set(photo.id, delay ? clock.now() + delay : 0);
-    return update(photo, {
+    return updatePhoto(photo, {
       failures: photo.failures + 1,
       state: delay ? 'waiting' : 'failed',
     });
@@ -71,15 +71,15 @@ export const createUploads = (context, { api, outbox, journal }) => {
 
   // A restore can also unlist a photo. This may be its only copy, so the user decides.
   const handleUnlisted = async photo => {
-    if (!photo.mayBeUnlisted) return update(photo, { state: 'unlisted' });
+    if (!photo.mayBeUnlisted) return updatePhoto(photo, { state: 'unlisted' });
     await outbox.remove({ photos: [photo] });
     return files.remove(photo.id);
   };
 
-  const upload = async photo => {
+  const uploadPhoto = async photo => {
     if (isUploaded(photo)) return completeUpload(photo);
     const file = await files.uploadPart(photo.id);
-    if (!file) return update(photo, { state: 'missing' });
+    if (!file) return updatePhoto(photo, { state: 'missing' });
 
     const changeCount = appState.getChangeCount();
     const error = await api(buildUploadRequest(photo, file)).then(
@@ -118,18 +118,18 @@ export const createUploads = (context, { api, outbox, journal }) => {
     run: async () => {
       observeState(store, selectUploadablePhotos, wakeSignal.wake);
       while (!signal.aborted) {
-        const woken = wakeSignal.reset();
+        const wakeUp = wakeSignal.reset();
         const waiting = selectUploadablePhotos(store.getState());
         const next = waiting.find(photo => getRetryDelay(photo) <= 0);
         if (next) {
-          await upload(next).catch(error => {
+          await uploadPhoto(next).catch(error => {
             retryTimes.set(next.id, clock.now() + OFFLINE_PAUSE_MS);
             reportError(error);
           });
         } else {
           await clock.sleep(
             Math.min(IDLE_MS, ...waiting.map(getRetryDelay)),
-            woken,
+            wakeUp,
           );
         }
       }

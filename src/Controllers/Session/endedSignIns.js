@@ -73,7 +73,7 @@ export const createEndedSignIns = dependencies => {
         reportError(error);
       return error.code === 'unauthenticated';
     });
-    if (isRevoked) await tokenStore.forgetEnded(signIn);
+    if (isRevoked) await tokenStore.removeEnded(signIn);
     return isRevoked;
   };
 

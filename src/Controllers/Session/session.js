@@ -90,7 +90,7 @@ export const createSession = ({ store, ...dependencies }) => {
       : [];
     await requeueIfRestored(getUserContext(account), { epoch, serverTime });
     await deleteAbandonedJournals(dependencies, serverTime).catch(reportError);
-    await tokenStore.keep(account, tokens, otherAccounts);
+    await tokenStore.addSignIn(account, tokens, otherAccounts);
     await storedAccounts.write({
       accounts: [...otherAccounts, account],
       isShared: otherAccounts.length > 0,
@@ -119,15 +119,15 @@ export const createSession = ({ store, ...dependencies }) => {
       endedSignIns.finishAll();
     },
 
-    /** Stores the sign-in that the server's `answer` grants, and activates its user. */
-    begin: async (identity, answer) => {
-      const account = { ...identity, signedInAt: answer.serverTime };
+    /** Stores the sign-in that the server's `response` grants, and activates its user. */
+    begin: async (identity, response) => {
+      const account = { ...identity, signedInAt: response.serverTime };
       const { user } = account;
       await withLock(async () => {
         // A user who forgot their PIN still has a session, which owns their queue.
         sessions.close(user.id);
         try {
-          await storeSignIn(account, answer);
+          await storeSignIn(account, response);
         } finally {
           await reconcileSessions(await storedAccounts.read());
         }

@@ -21,8 +21,8 @@ export const createSignIn = ({ services, store, device }, session) => {
   let unconfirmedPassword;
   let pickedLanguage;
 
-  const serverUrl = () => store.getState().device.serverUrl;
-  const call = request => createClient(services, serverUrl())(request);
+  const getServerUrl = () => store.getState().device.serverUrl;
+  const call = request => createClient(services, getServerUrl())(request);
   const post = (path, body, options) =>
     call({ method: 'POST', path, body, answer: signInAnswer, ...options });
 
@@ -50,16 +50,16 @@ export const createSignIn = ({ services, store, device }, session) => {
     throw new Refusal('forbidden', { reason: 'device_full' });
   };
 
-  const enter = async ({ user, timeZone, ...answer }) => {
+  const beginSession = async ({ user, timeZone, ...response }) => {
     temporary = undefined;
     unconfirmedPassword = undefined;
-    await device.calibrateClock(answer.serverTime);
+    await device.calibrateClock(response.serverTime);
     const account = {
-      serverUrl: serverUrl(),
-      user: await withPickedLanguage(user, answer.accessToken),
+      serverUrl: getServerUrl(),
+      user: await withPickedLanguage(user, response.accessToken),
       timeZone,
     };
-    await session.begin(account, answer);
+    await session.begin(account, response);
   };
 
   const sendNewPassword = async (newPassword, sendRequest) => {
@@ -98,11 +98,11 @@ export const createSignIn = ({ services, store, device }, session) => {
     },
 
     signIn: async ({ login, password }) => {
-      const answer = await post('/auth/login', { login, password });
-      await refuseIfDeviceIsFull(answer);
-      if (!answer.user.mustChangePassword) return enter(answer);
-      temporary = { login, password, refreshToken: answer.refreshToken };
-      await device.change({ language: pickedLanguage ?? answer.user.locale });
+      const response = await post('/auth/login', { login, password });
+      await refuseIfDeviceIsFull(response);
+      if (!response.user.mustChangePassword) return beginSession(response);
+      temporary = { login, password, refreshToken: response.refreshToken };
+      await device.change({ language: pickedLanguage ?? response.user.locale });
       return store.dispatch(passwordNeeded());
     },
 
@@ -114,14 +114,14 @@ export const createSignIn = ({ services, store, device }, session) => {
     },
 
     choosePassword: async newPassword => {
-      // The first access token may have run out while the user was thinking.
+      // The first access token may have expired since the sign-in.
       const renewed = await renewTemporarySignIn();
       const isSaved =
         !renewed.user.mustChangePassword && newPassword === temporary.password;
-      if (isSaved) return enter(renewed);
+      if (isSaved) return beginSession(renewed);
 
       const body = { currentPassword: temporary.password, newPassword };
-      return enter(
+      return beginSession(
         await sendNewPassword(newPassword, () =>
           post('/auth/password', body, { token: renewed.accessToken }),
         ),
@@ -148,9 +148,9 @@ export const createSignIn = ({ services, store, device }, session) => {
       post('/auth/forgot', { login }, { answer: recoveryAnswer }),
 
     redeemCode: async ({ login, code, newPassword }) => {
-      const answer = await post('/auth/reset', { login, code, newPassword });
-      await refuseIfDeviceIsFull(answer);
-      await enter(answer);
+      const response = await post('/auth/reset', { login, code, newPassword });
+      await refuseIfDeviceIsFull(response);
+      await beginSession(response);
     },
   };
 };

@@ -7,7 +7,7 @@ const ENDS_SIGN_IN = [
 ];
 
 // A pull that waits on a refreshed token can still lose it to a change of password.
-const MOST_REFRESHES = 2;
+const MAX_REFRESH_COUNT = 2;
 
 /** The client for one account. Once `signal` aborts it sends and delivers nothing. */
 export const createSignedInApi = ({
@@ -22,13 +22,13 @@ export const createSignedInApi = ({
 
   const send = async (request, token) => {
     if (signal.aborted) throw new NetworkFault('signed_out');
-    const answer = await call({ signal, ...request, token });
+    const response = await call({ signal, ...request, token });
     if (signal.aborted) throw new NetworkFault('signed_out');
-    return answer;
+    return response;
   };
 
-  const sendOrRefresh = async (request, refreshesLeft = MOST_REFRESHES) => {
-    const token = (accessToken ??= (await tokenStore.tokensOf(account))
+  const sendOrRefresh = async (request, refreshesLeft = MAX_REFRESH_COUNT) => {
+    const token = (accessToken ??= (await tokenStore.getTokens(account))
       .accessToken);
     const { replacesTokens, ...sent } = request;
     try {

@@ -3,7 +3,7 @@ import { signInAnswer } from '../../API/answers.js';
 import { createClient } from '../../API/client.js';
 import { keysOf } from '../Storage/keyValueStorage.js';
 
-const holderOf = account => keysOf(account)('tokens');
+const getHolderKey = account => keysOf(account)('tokens');
 
 // A sign-in of version 1.0 has no delivery token, so its refresh token stays to revoke it.
 const toEndedSignIn = (
@@ -18,30 +18,30 @@ const getLastToken = signIn => signIn.deliveryToken ?? signIn.refreshToken;
 
 // Format 1 held one sign-in, as `current`.
 const parseSecrets = text => {
-  const { current, ...held } = JSON.parse(text ?? '{}');
-  return { signIns: current ? [current] : [], toRevoke: [], ...held };
+  const { current, ...stored } = JSON.parse(text ?? '{}');
+  return { signIns: current ? [current] : [], toRevoke: [], ...stored };
 };
 
 const findSignIn = ({ signIns }, account) =>
-  signIns.find(({ holder }) => holder === holderOf(account));
+  signIns.find(({ holder }) => holder === getHolderKey(account));
 
-/** Returns `held` with the result of `getChanges(signIn)` merged into the sign-in of `account`. */
-const changeSignIn = (held, account, getChanges) => ({
-  ...held,
-  signIns: held.signIns.map(signIn =>
-    signIn.holder === holderOf(account)
+/** Returns `stored` with the result of `getChanges(signIn)` merged into the sign-in of `account`. */
+const changeSignIn = (stored, account, getChanges) => ({
+  ...stored,
+  signIns: stored.signIns.map(signIn =>
+    signIn.holder === getHolderKey(account)
       ? { ...signIn, ...getChanges(signIn) }
       : signIn,
   ),
 });
 
-const retireSignIns = (held, keptAccounts, keepsJournal) => {
-  const keptHolders = keptAccounts.map(holderOf);
+const retireSignIns = (stored, keptAccounts, keepsJournal) => {
+  const keptHolders = keptAccounts.map(getHolderKey);
   const isKept = ({ holder }) => keptHolders.includes(holder);
   return {
-    signIns: held.signIns.filter(isKept),
-    toRevoke: held.toRevoke.concat(
-      held.signIns
+    signIns: stored.signIns.filter(isKept),
+    toRevoke: stored.toRevoke.concat(
+      stored.signIns
         .filter(signIn => !isKept(signIn))
         .map(signIn => toEndedSignIn(signIn, keepsJournal)),
     ),
@@ -52,20 +52,20 @@ const retireSignIns = (held, keptAccounts, keepsJournal) => {
 export const createTokenStore = services => {
   const { secrets, locks } = services;
 
-  const read = async () => parseSecrets(await secrets.get());
+  const readSecrets = async () => parseSecrets(await secrets.get());
 
-  const update = change =>
+  const updateSecrets = change =>
     locks.runExclusive('secrets', async () => {
-      const held = change(await read());
-      await secrets.set(JSON.stringify(held));
-      return held;
+      const stored = change(await readSecrets());
+      await secrets.set(JSON.stringify(stored));
+      return stored;
     });
 
-  const withTokens = (
+  const buildSignIn = (
     account,
     { accessToken, refreshToken, deliveryToken },
   ) => ({
-    holder: holderOf(account),
+    holder: getHolderKey(account),
     serverUrl: account.serverUrl,
     user: { id: account.user.id, orgId: account.user.orgId },
     accessToken,
@@ -73,8 +73,8 @@ export const createTokenStore = services => {
     deliveryToken,
   });
 
-  const tokensOf = async account => {
-    const signIn = findSignIn(await read(), account);
+  const getTokens = async account => {
+    const signIn = findSignIn(await readSecrets(), account);
     if (!signIn) throw new Refusal('unauthenticated');
     return signIn;
   };
@@ -91,37 +91,44 @@ export const createTokenStore = services => {
       signal,
     });
 
-  /** Swaps the tokens for those that `obtain` gives. Refreshes wait until it is done. */
-  const exchange = (account, obtain) =>
+  /** Swaps the tokens for those that `fetchTokens` gives. Refreshes wait until it is done. */
+  const exchange = (account, fetchTokens) =>
     locks.runExclusive(keysOf(account)('refresh'), async () => {
-      const tokens = await tokensOf(account);
-      const fresh = withTokens(account, await obtain(tokens));
-      if (fresh.accessToken === tokens.accessToken) return tokens;
-      await update(held =>
-        changeSignIn(held, account, ({ refreshToken }) =>
-          refreshToken === tokens.refreshToken ? fresh : {},
+      const tokens = await getTokens(account);
+      const newSignIn = buildSignIn(account, await fetchTokens(tokens));
+      if (newSignIn.accessToken === tokens.accessToken) return tokens;
+      await updateSecrets(stored =>
+        changeSignIn(stored, account, ({ refreshToken }) =>
+          refreshToken === tokens.refreshToken ? newSignIn : {},
         ),
       );
-      return fresh;
+      return newSignIn;
     });
 
   return {
-    tokensOf,
+    getTokens,
     exchange,
 
     /** Stores a new sign-in, with no PIN, and retires all but those of `otherAccounts`. */
-    keep: (account, tokens, otherAccounts) =>
-      update(held => {
-        const { signIns, toRevoke } = retireSignIns(held, otherAccounts, true);
-        return { signIns: [...signIns, withTokens(account, tokens)], toRevoke };
+    addSignIn: (account, tokens, otherAccounts) =>
+      updateSecrets(stored => {
+        const { signIns, toRevoke } = retireSignIns(
+          stored,
+          otherAccounts,
+          true,
+        );
+        return {
+          signIns: [...signIns, buildSignIn(account, tokens)],
+          toRevoke,
+        };
       }),
 
-    getPin: async account => findSignIn(await read(), account)?.pin,
+    getPin: async account => findSignIn(await readSecrets(), account)?.pin,
 
     /** Stores and returns `change(pin)`, unless `account` is signed out. */
     updatePin: async (account, change) => {
-      const updated = await update(held =>
-        changeSignIn(held, account, ({ pin }) => ({ pin: change(pin) })),
+      const updated = await updateSecrets(stored =>
+        changeSignIn(stored, account, ({ pin }) => ({ pin: change(pin) })),
       );
       return findSignIn(updated, account)?.pin;
     },
@@ -134,18 +141,19 @@ export const createTokenStore = services => {
           : tokens,
       ),
 
-    isSignedIn: async account => Boolean(findSignIn(await read(), account)),
+    isSignedIn: async account =>
+      Boolean(findSignIn(await readSecrets(), account)),
 
     /** Ends every other sign-in on this device. With `keepsJournal`, what they deliver is journaled. */
     retireAllExcept: (accounts, { keepsJournal }) =>
-      update(held => retireSignIns(held, accounts, keepsJournal)),
+      updateSecrets(stored => retireSignIns(stored, accounts, keepsJournal)),
 
-    listEnded: async () => (await read()).toRevoke,
+    listEnded: async () => (await readSecrets()).toRevoke,
 
-    forgetEnded: signIn =>
-      update(held => ({
-        ...held,
-        toRevoke: held.toRevoke.filter(
+    removeEnded: signIn =>
+      updateSecrets(stored => ({
+        ...stored,
+        toRevoke: stored.toRevoke.filter(
           each => getLastToken(each) !== getLastToken(signIn),
         ),
       })),

@@ -6,7 +6,7 @@ const EFFECTS_PER_CHUNK = 20;
 
 const countChunks = effectCount => Math.ceil(effectCount / EFFECTS_PER_CHUNK);
 
-const range = (start, end) =>
+const createRange = (start, end) =>
   Array.from({ length: end - start }, (_, index) => start + index);
 
 /** Keeps only the last change of each record, which halves what a launch parses. */
@@ -59,7 +59,7 @@ export const createEffectCache = ({
     const unchangedCount = changedIndex < 0 ? effects.length : changedIndex;
     const firstChunk = Math.floor(unchangedCount / EFFECTS_PER_CHUNK);
     await keyValueStorage.set([
-      ...range(firstChunk, chunkCount).map(index => [
+      ...createRange(firstChunk, chunkCount).map(index => [
         getChunkKey(index),
         dropOverwrittenChanges(
           effects.slice(
@@ -70,7 +70,9 @@ export const createEffectCache = ({
       ]),
       [headerKey, { appVersion, revision: records.revision, chunkCount }],
     ]);
-    const unusedKeys = range(chunkCount, storedChunkCount).map(getChunkKey);
+    const unusedKeys = createRange(chunkCount, storedChunkCount).map(
+      getChunkKey,
+    );
     storedEffects = effects;
     storedChunkCount = chunkCount;
     await keyValueStorage.remove(unusedKeys);
@@ -84,7 +86,7 @@ export const createEffectCache = ({
       const isValid =
         header?.appVersion === appVersion && header?.revision === revision;
       const chunks = await keyValueStorage.getMany(
-        range(0, isValid ? storedChunkCount : 0).map(getChunkKey),
+        createRange(0, isValid ? storedChunkCount : 0).map(getChunkKey),
       );
       storedEffects = chunks.every(Boolean) ? chunks.flat() : [];
       return storedEffects;

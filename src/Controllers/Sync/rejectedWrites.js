@@ -8,7 +8,7 @@ const SET_ASIDE = 'set_aside';
 /** The error code of a write that depends on such a write. */
 const DEPENDS = 'depends';
 
-const omit = (object, names) =>
+const omitKeys = (object, names) =>
   Object.fromEntries(
     Object.entries(object).filter(([name]) => !names.includes(name)),
   );
@@ -56,7 +56,7 @@ export const createRejectedWrites = ({ services, store, device }, outbox) => {
     if (write) await operation(write);
   };
 
-  const requeue = writes => {
+  const requeueWrites = writes => {
     const lastPosition = outbox.getWrites().at(-1).position;
     return outbox.put({
       writes: writes.map(
@@ -137,12 +137,12 @@ export const createRejectedWrites = ({ services, store, device }, outbox) => {
     ),
 
     sendAgain: whenInState('refused', write =>
-      requeue([write, ...findDependents(write, listWrites('refused'))]),
+      requeueWrites([write, ...findDependents(write, listWrites('refused'))]),
     ),
 
     /** Discards a write that was edited and queued anew, and requeues its dependents. */
     supersede: whenInState('refused', async write => {
-      await requeue(findDependents(write, listWrites('refused')));
+      await requeueWrites(findDependents(write, listWrites('refused')));
       await discard(write);
     }),
 
@@ -164,16 +164,16 @@ export const createRejectedWrites = ({ services, store, device }, outbox) => {
       }
       const now = device.now();
       const body = { ...write.body, base, updatedAt: now };
-      return requeue([{ ...write, body, queuedAt: now }]);
+      return requeueWrites([{ ...write, body, queuedAt: now }]);
     }),
 
     /** Gives up the contested fields only: the rest of the edit is still sent. */
     keepCurrent: whenInState('refused', write => {
       const contested = getContestedFields(write);
-      const base = omit(write.body.base ?? {}, contested);
+      const base = omitKeys(write.body.base ?? {}, contested);
       if (Object.keys(base).length === 0) return discard(write);
-      const body = { ...omit(write.body, contested), base };
-      return requeue([{ ...write, body }]);
+      const body = { ...omitKeys(write.body, contested), base };
+      return requeueWrites([{ ...write, body }]);
     }),
   };
 };

@@ -44,7 +44,7 @@ export const ErrorFallback = ({ message, hint, onRetry, onBack }) => {
 export const ReportingErrorBoundary = ({ onBack, children }) => {
   const { t } = useTranslation();
   const { reportError } = useServices();
-  const fallback = ({ resetErrorBoundary }) => (
+  const renderFallback = ({ resetErrorBoundary }) => (
     <ErrorFallback
       message={t('errorFallback.screen')}
       hint={t('errorFallback.workIsSafe')}
@@ -54,7 +54,7 @@ export const ReportingErrorBoundary = ({ onBack, children }) => {
   );
   return (
     <ErrorBoundary
-      fallbackRender={fallback}
+      fallbackRender={renderFallback}
       onError={error => reportError(error)}
     >
       {children}

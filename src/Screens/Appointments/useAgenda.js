@@ -8,7 +8,7 @@ import { useSearch } from '../../Hooks/useSearch.js';
 import { FOLLOW_UP, selectAppointments } from './selectors.js';
 import { useDescribe } from './useDescribe.js';
 
-const under = (heading, rows) =>
+const addHeading = (heading, rows) =>
   rows.length > 0 ? [{ id: heading, heading }, ...rows] : [];
 
 const useMatching = ({ query, ...filters }) => {
@@ -57,7 +57,7 @@ export const useAgenda = ({ date, month, ...filters }) => {
         appointment,
         isFollowUp: true,
       }));
-    const items = under(t('appointments.followUpDue'), followUps);
+    const items = addHeading(t('appointments.followUpDue'), followUps);
     const marks = {};
     const earlier = [];
     const span = date ?? month;
@@ -68,7 +68,7 @@ export const useAgenda = ({ date, month, ...filters }) => {
       const isPast = row =>
         !span && day < today && row.appointment.status !== 'scheduled';
       items.push(
-        ...under(
+        ...addHeading(
           describe.day(day),
           rows.filter(row => !isPast(row)),
         ),
@@ -77,7 +77,7 @@ export const useAgenda = ({ date, month, ...filters }) => {
         ...rows.filter(isPast).map(row => ({ ...row, showsDay: true })),
       );
     }
-    items.push(...under(t('appointments.earlier'), earlier.reverse()));
+    items.push(...addHeading(t('appointments.earlier'), earlier.reverse()));
     return { items, marks };
   }, [matching, date, month, listsFollowUps, today, format, describe, t]);
 };

@@ -12,7 +12,7 @@ import { Row } from '../../Controls/Row.js';
 import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useLookup, useMe, useRecordSelector } from '../../Hooks/useRecords.js';
-import { slotText } from '../Planning/slotText.js';
+import { formatSlot } from '../Planning/formatSlot.js';
 import { useOpenVisit } from '../Planning/useOpenVisit.js';
 
 const DAYS_AHEAD = 45;
@@ -56,7 +56,7 @@ export const RescheduleCard = () => {
             title={getSite(visit.assignment.siteId)?.name}
             subtitle={joinLabels(
               capitalise(format.date(visit.date, 'weekdayShort')),
-              slotText(visit.assignment),
+              formatSlot(visit.assignment),
             )}
             onPress={() => openVisit(visit)}
           />

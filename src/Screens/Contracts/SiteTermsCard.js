@@ -42,7 +42,7 @@ export const SiteTermsCard = ({ site }) => {
     hourlyCostCents: '',
   };
 
-  const describe = terms => ({
+  const describeTerms = terms => ({
     title: t('contracts.soldFor', {
       time: formatMinutes(terms.soldMinPerMonth, t),
       price: formatMoney(terms.monthlyPriceCents),
@@ -62,7 +62,7 @@ export const SiteTermsCard = ({ site }) => {
       emptyText={t('contracts.noTerms')}
       addTitle={t('contracts.addTerms')}
       contracts={useWhere('site-contracts', { siteId: site.id })}
-      describe={describe}
+      describe={describeTerms}
       commands={COMMANDS}
       formOptions={{ blank, ...CONVERTERS }}
     >

@@ -37,12 +37,15 @@ export const MONEY = {
 
 /** The `toFields` and `toValues` of `useRecordForm`, for fields that have a unit. */
 export const createConverters = unitsByField => {
-  const convertWith = method => source => {
+  const createConverter = method => source => {
     const converted = { ...source };
     for (const [name, unit] of Object.entries(unitsByField)) {
       if (name in source) converted[name] = unit[method](source[name]);
     }
     return converted;
   };
-  return { toFields: convertWith('parse'), toValues: convertWith('format') };
+  return {
+    toFields: createConverter('parse'),
+    toValues: createConverter('format'),
+  };
 };

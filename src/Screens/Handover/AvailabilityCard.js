@@ -16,14 +16,14 @@ import { useFormat } from '../../Hooks/useFormat.js';
 import { useWhere } from '../../Hooks/useRecords.js';
 import { DeleteButton } from '../Closures/DeleteButton.js';
 import { formatWeekdays } from '../Planning/formatRhythm.js';
-import { slotText } from '../Planning/slotText.js';
+import { formatSlot } from '../Planning/formatSlot.js';
 
 const UnavailabilityRow = ({ record }) => {
   const { t } = useTranslation();
   const days = capitalise(
     formatWeekdays(record.weekdays, { t, format: useFormat() }),
   );
-  const times = record.start ? slotText(record) : t('availability.allDay');
+  const times = record.start ? formatSlot(record) : t('availability.allDay');
   return (
     <Row
       title={days}

@@ -10,7 +10,7 @@ import { useRecord } from '../../Hooks/useRecords.js';
 import { makeStyles } from '../../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../../Themes/metrics.js';
 import { formatRhythm } from '../Planning/formatRhythm.js';
-import { formatUnbrokenSlot } from '../Planning/slotText.js';
+import { formatUnbrokenSlot } from '../Planning/formatSlot.js';
 
 /** A series that is handed over, with a button that chooses who takes it. */
 export const SeriesRow = ({ row, onChoose }) => {

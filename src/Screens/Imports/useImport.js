@@ -15,7 +15,7 @@ const importAnswer = z.looseObject({
   errors: z.array(z.any()),
 });
 
-/** Sends the file, and asks the server how far it is until the answer comes. */
+/** Uploads `file`, and reports the upload's and then the import's progress to `onProgress`. */
 const sendWithProgress = (api, { kind, file, options, params }, onProgress) => {
   const body = new FormData();
   body.append('options', JSON.stringify(options));
@@ -49,7 +49,7 @@ const toggleLine = (
     : { skipLines: toggled(skipLines, line) };
 };
 
-/** One file's way from the picker, through its preview, to being saved. */
+/** Holds one import of `kind`: its file, options, preview and commit. */
 export const useImport = kind => {
   const { t } = useTranslation();
   const { api } = useUserSession();
@@ -62,14 +62,14 @@ export const useImport = kind => {
   const [progress, setProgress] = useState(null);
   const [failure, setFailure] = useState(null);
 
-  const fail = error =>
+  const showFailure = error =>
     setFailure(
       error.fields?.file
         ? t(`fieldErrors.${error.fields.file}`)
         : wordFailure(error),
     );
 
-  const send = async (
+  const sendFile = async (
     { file, dateOrder, options },
     { commit, isRefresh } = {},
   ) => {
@@ -84,7 +84,7 @@ export const useImport = kind => {
       showProgress,
     ).then(
       result => isLatest() && setJob({ file, dateOrder, options, result }),
-      error => isLatest() && fail(error),
+      error => isLatest() && showFailure(error),
     );
     if (!isLatest()) return;
     setProgress(null);
@@ -93,7 +93,7 @@ export const useImport = kind => {
 
   const refreshPreview = nextOptions => {
     setPendingOptions(nextOptions);
-    return send({ ...job, options: nextOptions }, { isRefresh: true });
+    return sendFile({ ...job, options: nextOptions }, { isRefresh: true });
   };
 
   const latestOptions = pendingOptions ?? job.options;
@@ -101,12 +101,12 @@ export const useImport = kind => {
     refreshPreview({ ...latestOptions, ...changes });
 
   const choose = async () => {
-    const file = await files.pickSpreadsheet().catch(fail);
+    const file = await files.pickSpreadsheet().catch(showFailure);
     if (!file) return;
     setJob({});
     if (file.size > MOST_BYTES) setFailure(t('imports.tooLarge'));
     else if (file.size === 0) setFailure(t('fieldErrors.empty_file'));
-    else await send({ file, options: {} });
+    else await sendFile({ file, options: {} });
   };
 
   return {
@@ -116,11 +116,11 @@ export const useImport = kind => {
     progress,
     failure,
     choose,
-    settleDates: dateOrder => send({ ...job, dateOrder }),
+    settleDates: dateOrder => sendFile({ ...job, dateOrder }),
     changeOptions,
     // Another sheet has other columns and lines.
     changeSheet: sheet => refreshPreview({ sheet }),
     toggleRow: row => changeOptions(toggleLine(latestOptions, row)),
-    commit: () => send(job, { commit: true }),
+    commit: () => sendFile(job, { commit: true }),
   };
 };

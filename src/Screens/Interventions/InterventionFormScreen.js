@@ -20,7 +20,7 @@ import { useAttempt } from '../../Hooks/useFailure.js';
 import { useRecordForm } from '../../Hooks/useRecordForm.js';
 import { useMe, useRecord } from '../../Hooks/useRecords.js';
 import { buildTapWrite } from './buildTapWrite.js';
-import { useHandover } from './Controls/Handover.js';
+import { useClockSwitch } from './Controls/ClockSwitch.js';
 
 const valuesSchema = createAdHoc.schema.omit({ id: true });
 
@@ -86,11 +86,11 @@ const InterventionForm = ({ record, route, navigation }) => {
     writesBeforeStart.current = writes;
     return form.submit();
   };
-  const handover = useHandover(submitForm);
+  const clockSwitch = useClockSwitch(submitForm);
   // Invalid values are submitted directly, to show their errors before any prompt.
   const submitAndStart = () =>
     valuesSchema.safeParse(form.getValues()).success
-      ? handover.begin()
+      ? clockSwitch.begin()
       : submitForm();
 
   const agentIds = form.watch('agentIds');
@@ -141,7 +141,7 @@ const InterventionForm = ({ record, route, navigation }) => {
           label={t('interventions.dueDate')}
         />
       )}
-      {handover.sheet}
+      {clockSwitch.sheet}
     </FormScreen>
   );
 };

@@ -23,7 +23,7 @@ const useRows = teamId => {
   const { t } = useTranslation();
   const me = useMe();
   const people = useRecordSelector(selectPeople, me, teamId);
-  const lastContactOf = useLastContact();
+  const formatLastContact = useLastContact();
 
   return useMemo(
     () =>
@@ -41,7 +41,7 @@ const useRows = teamId => {
             team,
             user.staffNumber,
             isManager(me) ? user.login : user.phone,
-            lastContactOf(user),
+            formatLastContact(user),
           ],
           status: sharesStaffNumber
             ? getDuplicateStatus(t)
@@ -50,7 +50,7 @@ const useRows = teamId => {
           isPerson: true,
         };
       }),
-    [people, me, lastContactOf, t],
+    [people, me, formatLastContact, t],
   );
 };
 
@@ -65,7 +65,7 @@ export const PeopleScreen = ({ navigation, route }) => {
     .filter(({ views }) => views.includes('invited'))
     .map(({ user }) => user);
 
-  const reprint = (
+  const renewButton = (
     <Button
       small
       kind="plain"
@@ -100,7 +100,9 @@ export const PeopleScreen = ({ navigation, route }) => {
         }
         header={
           view === 'invited' &&
-          invited.length > 0 && <Note action={reprint}>{t('slips.lost')}</Note>
+          invited.length > 0 && (
+            <Note action={renewButton}>{t('slips.lost')}</Note>
+          )
         }
         onOpen={({ id }) => navigation.navigate('Person', { id })}
       />

@@ -1,6 +1,6 @@
 import { getContractMin } from '@tidyround/domain/contracts/workContracts';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
-import { slotText } from './slotText.js';
+import { formatSlot } from './formatSlot.js';
 
 /** Says why a person is not free, for a conflict of `createConflictFinder`. */
 export const formatConflict = (
@@ -21,7 +21,7 @@ export const formatConflict = (
   const weekday = format.date(date, 'weekdayFullName');
   return slot.isAllDay
     ? t('availability.neverOnDay', { weekday })
-    : t('availability.neverInSlot', { weekday, slot: slotText(slot) });
+    : t('availability.neverInSlot', { weekday, slot: formatSlot(slot) });
 };
 
 /** Returns "18 h of 20 h", or "18 h" for a person with no contract hours on `date`. */

@@ -1,7 +1,7 @@
 import { joinLabels } from '../../Controls/Text.js';
 import { useFormat } from '../../Hooks/useFormat.js';
 import { useLookup } from '../../Hooks/useRecords.js';
-import { formatUnbrokenSlot } from './slotText.js';
+import { formatUnbrokenSlot } from './formatSlot.js';
 
 /** Returns a function that words a visit as "Maple School · today 11:00–13:00". */
 export const useVisitText = () => {

@@ -9,7 +9,7 @@ import { Screen } from '../../Controls/Screen/Screen.js';
 import { EmptyState } from '../../Controls/States.js';
 import { useGoBack } from '../../Hooks/useGoBack.js';
 import { useLookup, useRecordSelector } from '../../Hooks/useRecords.js';
-import { useHandover } from '../Interventions/Controls/Handover.js';
+import { useClockSwitch } from '../Interventions/Controls/ClockSwitch.js';
 import { useSteps } from '../Interventions/useSteps.js';
 import { useSubmitStep } from '../Interventions/useSubmitStep.js';
 import { CodeSheet } from './CodeSheet.js';
@@ -41,12 +41,12 @@ const Scan = ({ intervention, step, onSaved }) => {
     isSubmitted.current = await submitStep(step, { precedingWrites, fields });
     if (isSubmitted.current) onSaved();
   };
-  const handover = useHandover(saveTap);
+  const clockSwitch = useClockSwitch(saveTap);
 
-  const continueWith = code => {
-    if (isSubmitted.current || handover.sheet) return undefined;
+  const submitCode = code => {
+    if (isSubmitted.current || clockSwitch.sheet) return undefined;
     siteCode.current = code;
-    return step === 'start' ? handover.begin() : saveTap();
+    return step === 'start' ? clockSwitch.begin() : saveTap();
   };
 
   const handleScan = text => {
@@ -57,7 +57,7 @@ const Scan = ({ intervention, step, onSaved }) => {
     } else if (labelSite.id !== intervention.siteId) {
       setWarning(t('presence.otherSite', { name: labelSite.name }));
     } else if (!isTyping) {
-      continueWith(label.code);
+      submitCode(label.code);
     }
   };
 
@@ -80,17 +80,17 @@ const Scan = ({ intervention, step, onSaved }) => {
           <Button
             kind="plain"
             title={t(`presence.withoutScan.${step}`)}
-            onPress={() => continueWith(undefined)}
+            onPress={() => submitCode(undefined)}
           />
         </Column>
       }
     >
-      {handover.sheet}
+      {clockSwitch.sheet}
       {isTyping && (
         <CodeSheet
           siteId={intervention.siteId}
           confirmTitle={t(`interventions.steps.${step}`)}
-          onCode={continueWith}
+          onCode={submitCode}
           onClose={() => setIsTyping(false)}
         />
       )}

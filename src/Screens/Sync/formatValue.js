@@ -9,7 +9,7 @@ import { CATEGORY_LISTS } from '../Notifications/getNotificationRoute.js';
 import { formatMonthlyDay, formatWeekday } from '../Planning/dayNames.js';
 
 // Ids, versions and settings, which hold no text that the author could lose.
-const PLUMBING = [
+const HIDDEN_FIELDS = [
   ...[
     'id',
     'newId',
@@ -38,47 +38,53 @@ const PLUMBING = [
 ];
 
 /** Whether "Not sent" shows this field of a write. */
-export const isContent = name => !PLUMBING.includes(name);
+export const isContent = name => !HIDDEN_FIELDS.includes(name);
 
-const nameIn =
+const createNameFormatter =
   entity =>
   (id, { records, t }) => {
     const record = records.get(entity, id);
     return record?.name ?? record?.displayName ?? t('sync.unknownRecord');
   };
 
-const person = nameIn('users');
+const formatUserName = createNameFormatter('users');
 
-const formatAssignmentSite = (id, wording) =>
-  nameIn('sites')(wording.records.get('assignments', id)?.siteId, wording);
+const formatAssignmentSite = (id, context) =>
+  createNameFormatter('sites')(
+    context.records.get('assignments', id)?.siteId,
+    context,
+  );
 
 const formatCents = (cents, { format }) => format.number(cents / 100);
 
 const formatDuration = (minutes, { t }) => formatMinutes(minutes, t);
 
-const WORDS_BY_FIELD = {
-  siteId: nameIn('sites'),
-  sectorId: nameIn('sectors'),
-  teamId: nameIn('teams'),
-  agentId: person,
-  agentIds: person,
-  assigneeId: person,
-  onBehalfOf: person,
-  supervisorId: person,
-  userId: person,
-  absenteeId: person,
-  toUserId: person,
-  siteIds: nameIn('sites'),
-  visits: ({ assignmentId, date: day }, wording) =>
-    `${formatAssignmentSite(assignmentId, wording)} · ${wording.format.date(day, 'full')}`,
-  exceptions: ({ assignmentId, toUserId }, wording) =>
-    `${formatAssignmentSite(assignmentId, wording)} · ${toUserId ? person(toUserId, wording) : wording.t('handovers.nobody')}`,
-  monthlyRepeat: (repeat, wording) =>
-    `${formatMonthlyDay(repeat, wording)} · ${wording.t('repeats.everyMonths', { count: repeat.everyMonths })}`,
-  interventionId: (id, wording) =>
-    nameIn('sites')(wording.records.get('interventions', id)?.siteId, wording),
-  lines: ({ itemId, qty }, wording) =>
-    `${qty} × ${nameIn('catalogue-items')(itemId, wording)}`,
+const FORMATTERS_BY_FIELD = {
+  siteId: createNameFormatter('sites'),
+  sectorId: createNameFormatter('sectors'),
+  teamId: createNameFormatter('teams'),
+  agentId: formatUserName,
+  agentIds: formatUserName,
+  assigneeId: formatUserName,
+  onBehalfOf: formatUserName,
+  supervisorId: formatUserName,
+  userId: formatUserName,
+  absenteeId: formatUserName,
+  toUserId: formatUserName,
+  siteIds: createNameFormatter('sites'),
+  visits: ({ assignmentId, date: day }, context) =>
+    `${formatAssignmentSite(assignmentId, context)} · ${context.format.date(day, 'full')}`,
+  exceptions: ({ assignmentId, toUserId }, context) =>
+    `${formatAssignmentSite(assignmentId, context)} · ${toUserId ? formatUserName(toUserId, context) : context.t('handovers.nobody')}`,
+  monthlyRepeat: (repeat, context) =>
+    `${formatMonthlyDay(repeat, context)} · ${context.t('repeats.everyMonths', { count: repeat.everyMonths })}`,
+  interventionId: (id, context) =>
+    createNameFormatter('sites')(
+      context.records.get('interventions', id)?.siteId,
+      context,
+    ),
+  lines: ({ itemId, qty }, context) =>
+    `${qty} × ${createNameFormatter('catalogue-items')(itemId, context)}`,
   items: ({ label, rating, note }) =>
     `${label} · ${rating}/5${note ? ` · ${note}` : ''}`,
   signature: ({ name }) => name,
@@ -111,7 +117,7 @@ const WORDS_BY_FIELD = {
     entity === 'requests' ? t(`requests.states.${outcome}`) : outcome,
 };
 
-const byShape = (value, { t, format }) => {
+const formatByType = (value, { t, format }) => {
   if (typeof value === 'boolean') return t(value ? 'sync.yes' : 'sync.no');
   if (date.safeParse(value).success) return format.date(value, 'full');
   return instant.safeParse(value).success
@@ -119,12 +125,12 @@ const byShape = (value, { t, format }) => {
     : String(value);
 };
 
-const ON_ONE_LINE = ['agentIds', 'weekdays'];
+const SINGLE_LINE_FIELDS = ['agentIds', 'weekdays'];
 
-/** Any field's value in the reader's words: names for ids, local dates, lists spelt out. */
-export const formatValue = (name, value, wording) => {
-  const word = WORDS_BY_FIELD[name] ?? byShape;
-  const parts = [value ?? []].flat().map(part => word(part, wording));
-  const separator = ON_ONE_LINE.includes(name) ? ', ' : '\n';
-  return parts.join(separator) || wording.t('sync.empty');
+/** Formats the `value` of the field `name` for display. `context` is `{ records, entity, t, format }`. */
+export const formatValue = (name, value, context) => {
+  const formatPart = FORMATTERS_BY_FIELD[name] ?? formatByType;
+  const parts = [value ?? []].flat().map(part => formatPart(part, context));
+  const separator = SINGLE_LINE_FIELDS.includes(name) ? ', ' : '\n';
+  return parts.join(separator) || context.t('sync.empty');
 };

@@ -4,7 +4,7 @@ import { useTranslation } from '../../../Context/Language.js';
 import { useApiQuery } from '../../../Hooks/useApiQuery.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 
-/** Gives `lastContactOf(user)`, in words. It is empty until the server has answered. */
+/** Returns `formatLastContact(user)`, whose text is empty until the server has responded. */
 export const useLastContact = () => {
   const { t } = useTranslation();
   const format = useFormat();

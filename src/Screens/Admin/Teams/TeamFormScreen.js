@@ -18,7 +18,7 @@ import { InUseField, NameField } from '../Controls/AdminForm.js';
 import { DuplicateNameWarning } from '../Controls/DuplicateNameWarning.js';
 
 // A team does not list its agents: each of them names it.
-const stepsFor = ({ id, seen, isNew }, { agentIds, ...fields }) => {
+const buildSteps = ({ id, seen, isNew }, { agentIds, ...fields }) => {
   const move = teamId => userId => [editUser, { id: userId, teamId }];
   return [
     isNew
@@ -52,7 +52,7 @@ const TeamForm = ({ record: team }) => {
   const form = useForm({
     values: seen,
     save: async values => {
-      await submitAll(stepsFor(origin.current, values), {
+      await submitAll(buildSteps(origin.current, values), {
         draftName: draft.name,
       });
       draft.clear();

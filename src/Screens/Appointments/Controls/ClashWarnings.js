@@ -36,14 +36,14 @@ export const ClashWarnings = ({ appointment }) => {
 
   const { visits, appointments, organiserAppointments, isAgentAbsent } =
     clashes;
-  const clash = (name, slot) => t('appointments.clash', { name, slot });
+  const formatClash = (name, slot) => t('appointments.clash', { name, slot });
   const warnings = [
     isAgentAbsent && t('appointments.absentThatDay'),
     ...visits.map(({ assignment: { siteId, start, end } }) =>
-      clash(getSite(siteId)?.name, `${start}–${end}`),
+      formatClash(getSite(siteId)?.name, `${start}–${end}`),
     ),
     ...appointments.map(other =>
-      clash(describe.type(other), describe.slot(other)),
+      formatClash(describe.type(other), describe.slot(other)),
     ),
     ...organiserAppointments.map(other =>
       t('appointments.organiserClash', {

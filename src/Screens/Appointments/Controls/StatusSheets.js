@@ -11,7 +11,7 @@ import { FormSheet } from '../../../Controls/Sheets/FormSheet.js';
 import { ReasonSheet } from '../../../Controls/Sheets/ReasonSheet.js';
 import { useNoteForm } from '../useNoteForm.js';
 
-const presetsOf = (t, key) => Object.values(t(key, { returnObjects: true }));
+const listPresets = (t, key) => Object.values(t(key, { returnObjects: true }));
 
 export const AnotherTimeSheet = ({ appointment: { id, at }, onClose }) => {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export const AnotherTimeSheet = ({ appointment: { id, at }, onClose }) => {
       tone="brand"
       title={t('appointments.askAnotherTime')}
       placeholder={t('appointments.whenSuits')}
-      presets={presetsOf(t, 'appointments.timePresets')}
+      presets={listPresets(t, 'appointments.timePresets')}
       confirmTitle={t('appointments.sendRequest')}
       savedMessage={t('appointments.requestSaved')}
       onClose={onClose}
@@ -40,7 +40,7 @@ export const KeepTimeSheet = ({ appointment: { id, at }, onClose }) => {
       name="timeReply"
       tone="brand"
       title={t('notices.appointment.timeKept.title')}
-      presets={presetsOf(t, 'appointments.keepPresets')}
+      presets={listPresets(t, 'appointments.keepPresets')}
       confirmTitle={t('appointments.keepTime')}
       savedMessage={t('appointments.replySaved')}
       onClose={onClose}
@@ -57,7 +57,7 @@ export const CancelSheet = ({ appointment: { id }, onClose }) => {
       name="cancelReason"
       title={t('appointments.cancelQuestion')}
       placeholder={t('appointments.optionalReason')}
-      presets={presetsOf(t, 'appointments.cancelPresets')}
+      presets={listPresets(t, 'appointments.cancelPresets')}
       confirmTitle={t('appointments.cancel')}
       savedMessage={t('appointments.cancelled')}
       onClose={onClose}

@@ -48,7 +48,7 @@ const getStatus = (entry, t) => {
 
 export const EntryName = ({ entry }) => {
   const format = useFormat();
-  const wordClock = useClockWording();
+  const formatClock = useClockWording();
   const { userId, siteId, date, plannedStart } = entry;
   const site = useRecord('sites', siteId)?.name;
   const person = useRecord('users', userId)?.displayName;
@@ -56,7 +56,7 @@ export const EntryName = ({ entry }) => {
   const siteLine = showsPerson && site;
   const timeLine = joinLabels(
     capitalise(format.date(date, 'weekdayShort')),
-    wordClock(entry) ?? (plannedStart && format.time(plannedStart)),
+    formatClock(entry) ?? (plannedStart && format.time(plannedStart)),
   );
   const lines = useIsWide()
     ? [joinLabels(timeLine, siteLine)]

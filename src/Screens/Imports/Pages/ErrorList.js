@@ -20,8 +20,8 @@ export const ErrorList = ({ rows, errors, header, onToggle }) => {
     }));
   }, [rows, errors]);
 
-  const columnOf = ({ column }) => column && headingOf(t, column);
-  const problemOf = ({ code }) => (
+  const getColumnTitle = ({ column }) => column && headingOf(t, column);
+  const renderProblem = ({ code }) => (
     <Text tone="bad">
       {t([
         `imports.problems.${code}`,
@@ -36,14 +36,17 @@ export const ErrorList = ({ rows, errors, header, onToggle }) => {
       <Line>
         <Column fill gap={2}>
           <Text variant="title">
-            {joinLabels(`${t('imports.line')} ${error.line}`, columnOf(error))}
+            {joinLabels(
+              `${t('imports.line')} ${error.line}`,
+              getColumnTitle(error),
+            )}
           </Text>
           {Boolean(error.value) && (
             <Text tone="muted" numberOfLines={2}>
               {error.value}
             </Text>
           )}
-          {problemOf(error)}
+          {renderProblem(error)}
         </Column>
         <SkipButton row={error} onToggle={onToggle} />
       </Line>
@@ -52,9 +55,9 @@ export const ErrorList = ({ rows, errors, header, onToggle }) => {
 
   const columns = [
     { title: t('imports.line'), width: 64, render: ({ line }) => line },
-    { title: t('imports.column'), isMain: true, render: columnOf },
+    { title: t('imports.column'), isMain: true, render: getColumnTitle },
     { title: t('imports.inFile'), render: ({ value }) => value },
-    { title: t('imports.problem'), flex: 3, render: problemOf },
+    { title: t('imports.problem'), flex: 3, render: renderProblem },
     {
       width: 112,
       hasButtons: true,

@@ -27,14 +27,14 @@ const useCellText = () => {
   const format = useFormat();
   const formatMoney = useMoney();
   const formatHours = minutes => format.number(minutes / 60);
-  const fullDate = date => format.date(date, 'full');
-  const writers = {
+  const formatFullDate = date => format.date(date, 'full');
+  const formatters = {
     role: role => t(`roles.${role}`),
     language: language => LANGUAGE_NAMES[language],
-    date: fullDate,
-    until: fullDate,
+    date: formatFullDate,
+    until: formatFullDate,
     days: days => days.map(day => formatWeekday(day, format)).join(' '),
-    endsNextDay: isSo => (isSo ? t('imports.yes') : ''),
+    endsNextDay: endsNextDay => (endsNextDay ? t('imports.yes') : ''),
     weekOfMonth: week =>
       week > 0 ? week : t('imports.words.last').split(',')[0],
     contractHours: formatHours,
@@ -46,7 +46,7 @@ const useCellText = () => {
     const formatValue = (value = null) =>
       value === null
         ? t('imports.noValue')
-        : (writers[column] ?? String)(value);
+        : (formatters[column] ?? String)(value);
     if (column in replaces) {
       return t('imports.change', {
         before: formatValue(replaces[column]),
@@ -67,7 +67,7 @@ const SkipReason = ({ row: { reason } }) => {
 /** The rows as they were understood, so that a misread shows before it is saved. */
 export const RowList = ({ kind, rows, header, onToggle }) => {
   const { t } = useTranslation();
-  const textOf = useCellText();
+  const formatCell = useCellText();
   const items = useMemo(
     () => rows.map(row => ({ ...row, id: String(row.line) })),
     [rows],
@@ -85,7 +85,7 @@ export const RowList = ({ kind, rows, header, onToggle }) => {
   const renderCard = row => (
     <Card>
       <Row
-        title={textOf(row, main)}
+        title={formatCell(row, main)}
         subtitle={`${t('imports.line')} ${row.line}`}
         status={<ActionChip action={row.action} />}
         action={!row.reason && <SkipButton row={row} onToggle={onToggle} />}
@@ -93,7 +93,7 @@ export const RowList = ({ kind, rows, header, onToggle }) => {
       <Facts
         facts={others.map(column => [
           headingOf(t, column),
-          textOf(row, column),
+          formatCell(row, column),
         ])}
       />
       {row.reason && (
@@ -113,7 +113,7 @@ export const RowList = ({ kind, rows, header, onToggle }) => {
       title: headingOf(t, column),
       isMain: column === main,
       flex: FLEX[column],
-      render: row => textOf(row, column),
+      render: row => formatCell(row, column),
     })),
     {
       width: rows.some(({ reason }) => reason) ? 240 : 140,

@@ -14,7 +14,7 @@ import {
 import { selectClockControl } from '../selectors.js';
 import { useSteps } from '../useSteps.js';
 import { useSubmitStep } from '../useSubmitStep.js';
-import { useHandover } from './Handover.js';
+import { useClockSwitch } from './ClockSwitch.js';
 import { StepConfirmation } from './StepConfirmation.js';
 
 const BUTTON_PROPS = {
@@ -52,7 +52,7 @@ export const WorkActions = ({ intervention, onStarted }) => {
     if (isSaved && step === 'start') onStarted?.(intervention.id);
     return isSaved;
   };
-  const handover = useHandover(writes => takeStep(steps[0], writes));
+  const clockSwitch = useClockSwitch(writes => takeStep(steps[0], writes));
 
   const offersScan = step =>
     Boolean(site?.hasCode) && startsOwnClock && SCANNABLE_STEPS.includes(step);
@@ -83,7 +83,7 @@ export const WorkActions = ({ intervention, onStarted }) => {
     }
     const runsOwnClock =
       startsOwnClock && STEP_STATUSES[step] === 'in_progress';
-    return runsOwnClock ? handover.begin() : takeStep(step);
+    return runsOwnClock ? clockSwitch.begin() : takeStep(step);
   };
 
   if (steps.length === 0) return null;
@@ -102,7 +102,7 @@ export const WorkActions = ({ intervention, onStarted }) => {
           />
         ))}
       </Line>
-      {handover.sheet}
+      {clockSwitch.sheet}
       {isConfirmationValid && (
         <StepConfirmation
           intervention={intervention}

@@ -25,11 +25,12 @@ import { useWhen } from '../useWhen.js';
 // The bar turns amber once the work has taken this share of its slot.
 const OVERRUN = 1.25;
 
-const twoDigits = value => String(Math.floor(value) % 60).padStart(2, '0');
+const formatTwoDigits = value =>
+  String(Math.floor(value) % 60).padStart(2, '0');
 
 const formatClock = ms => {
   const seconds = ms / 1000;
-  return `${Math.floor(seconds / 3600)}:${twoDigits(seconds / 60)}:${twoDigits(seconds)}`;
+  return `${Math.floor(seconds / 3600)}:${formatTwoDigits(seconds / 60)}:${formatTwoDigits(seconds)}`;
 };
 
 // Minutes that an overlapping entry counts are left out, as they are in Hours.

@@ -10,12 +10,12 @@ import { useIsWide } from '../../../Hooks/useIsWide.js';
 const DONE = { icon: 'check', tone: 'good' };
 
 const listSteps = ({ items, review, closedAt }, t, format) => {
-  const countLabel = (key, { length }) =>
+  const formatCount = (key, { length }) =>
     length > 0 && t(key, { count: length });
   const toReview = joinLabels(
-    countLabel('payroll.entryCount', review.entries),
-    countLabel('payroll.missedCount', review.missedVisits),
-    countLabel('payroll.silentCount', review.silentPhones),
+    formatCount('payroll.entryCount', review.entries),
+    formatCount('payroll.missedCount', review.missedVisits),
+    formatCount('payroll.silentCount', review.silentPhones),
   );
   const approvedCount = items.filter(({ approved }) => approved).length;
   return [

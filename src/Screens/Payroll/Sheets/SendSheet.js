@@ -63,7 +63,7 @@ export const SendSheet = ({ payroll, onClose }) => {
   const { progress, shareZip } = useMonthZip(payroll.month);
   const isIdle = !isLoading && !progress;
 
-  const share = async ({ kind, extension, path, params }) => {
+  const sharePayrollFile = async ({ kind, extension, path, params }) => {
     setIsLoading(true);
     // The server builds the file, so queued corrections must reach it first.
     await syncNow();
@@ -89,7 +89,7 @@ export const SendSheet = ({ payroll, onClose }) => {
             icon={file.icon}
             title={t(`payroll.files.${file.name}.title`)}
             subtitle={t(`payroll.files.${file.name}.summary`)}
-            onPress={() => share(file)}
+            onPress={() => sharePayrollFile(file)}
           />
         ))}
       {isIdle && isManager(me) && (

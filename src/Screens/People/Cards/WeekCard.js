@@ -16,7 +16,7 @@ import { VisitState } from '../../Planning/Controls/VisitState.js';
 import { WeekArrows } from '../../Planning/Controls/WeekArrows.js';
 import { formatWeek } from '../../Planning/formatWeek.js';
 import { listShownVisits, selectPlace } from '../../Planning/selectors.js';
-import { slotText } from '../../Planning/slotText.js';
+import { formatSlot } from '../../Planning/formatSlot.js';
 import { useOpenVisit } from '../../Planning/useOpenVisit.js';
 import { useVisitStates } from '../../Planning/useVisits.js';
 
@@ -56,7 +56,7 @@ const VisitRow = ({ visit, userId, isFirstOfDay }) => {
       <Row
         leading={<Column style={styles.day}>{day}</Column>}
         title={siteName}
-        subtitle={joinLabels(slotText(visit.assignment), sectorName)}
+        subtitle={joinLabels(formatSlot(visit.assignment), sectorName)}
         status={state !== 'planned' && <VisitState state={state} />}
         onPress={() => openVisit(visit)}
       />

@@ -24,7 +24,7 @@ export const PersonAccount = ({ user }) => {
   const teams = useRecordSelector(selectUserTeams, user);
   const deletionRequest = useRecordSelector(pendingDeletionOf, user.id);
   const duplicates = useRecordSelector(findStaffNumberDuplicates, user);
-  const lastContactOf = useLastContact();
+  const formatLastContact = useLastContact();
   const me = useMe();
 
   return (
@@ -50,7 +50,7 @@ export const PersonAccount = ({ user }) => {
                 t('common.language'),
                 !user.erasedAt && LANGUAGE_NAMES[user.locale],
               ],
-              [t('admin.people.lastContact'), lastContactOf(user)],
+              [t('admin.people.lastContact'), formatLastContact(user)],
             ]}
           />
         </Section>

@@ -8,7 +8,7 @@ import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useStateLook } from '../Controls/VisitState.js';
-import { slotText } from '../slotText.js';
+import { formatSlot } from '../formatSlot.js';
 import { BoardContext } from './BoardContext.js';
 import { useBlockStyles } from './useBlockStyles.js';
 
@@ -70,7 +70,7 @@ export const VisitBlock = ({ visit, row, isCarriedOver, highlights }) => {
         format.date(date, 'weekday'),
         // Voice control finds a button by the words that it shows.
         `${time} ${title}`,
-        slotText(assignment),
+        formatSlot(assignment),
         label,
       )}
       {...(isSelected !== undefined && {

@@ -18,7 +18,7 @@ import {
   formatConflict,
   formatContractWarning,
 } from '../formatAvailability.js';
-import { slotText } from '../slotText.js';
+import { formatSlot } from '../formatSlot.js';
 import { useFormPlan } from './useFormPlan.js';
 
 const MAX_NAMED_CONFLICTS = 3;
@@ -49,7 +49,7 @@ const formatFirstDay = (records, conflict, { t, format }) => {
     names: name,
     site: records.get('sites', slot.siteId)?.name,
     day: format.date(date, 'weekdayShort'),
-    slot: slotText(slot),
+    slot: formatSlot(slot),
   });
 };
 

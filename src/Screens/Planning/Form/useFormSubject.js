@@ -14,7 +14,7 @@ const NO_REPEAT = {
   repeatUntil: null,
 };
 
-const blankOn = (date, { siteId = null, agentId }) => ({
+const buildBlankValues = (date, { siteId = null, agentId }) => ({
   siteId,
   sectorId: siteId,
   agentIds: agentId ? [agentId] : [],
@@ -25,40 +25,40 @@ const blankOn = (date, { siteId = null, agentId }) => ({
   ...NO_REPEAT,
 });
 
-const onDay = (assignment, date) => ({ ...assignment, ...NO_REPEAT, date });
+const toOneOff = (assignment, date) => ({ ...assignment, ...NO_REPEAT, date });
 
 /** A copy is one visit, even of a series. */
-const copyInto = (blank, source) => {
-  const copy = onDay(source, blank.date);
+const buildCopyValues = (blank, source) => {
+  const copy = toOneOff(source, blank.date);
   return Object.fromEntries(Object.keys(blank).map(name => [name, copy[name]]));
 };
 
-const selectFormSubject = (records, named, { on, ...params }) => {
-  const blank = blankOn(on, params);
+const selectFormSubject = (records, assignment, { on, ...params }) => {
+  const blank = buildBlankValues(on, params);
 
-  if (!named) {
+  if (!assignment) {
     const { copyOf, agentId, siteId } = params;
     const source = records.get('assignments', copyOf);
     return {
-      blank: source ? copyInto(blank, source) : blank,
+      blank: source ? buildCopyValues(blank, source) : blank,
       draftName: ['new', on, copyOf, agentId, siteId].filter(Boolean).join(),
     };
   }
-  if (isOneOff(named)) {
-    const visit = findPlannedVisit(records, named.id, named.date);
-    return { blank, visit, record: onDay(named, named.date) };
+  if (isOneOff(assignment)) {
+    const visit = findPlannedVisit(records, assignment.id, assignment.date);
+    return { blank, visit, record: toOneOff(assignment, assignment.date) };
   }
 
   const isOneDay = params.scope === 'day';
   const scope = isOneDay ? 'day' : 'following';
-  const visit = isOneDay && findPlannedVisit(records, named.id, on);
+  const visit = isOneDay && findPlannedVisit(records, assignment.id, on);
   const plan = isOneDay
-    ? onDay(visit?.assignment ?? named, visit?.date ?? on)
-    : getSeriesFrom(records, named, on);
+    ? toOneOff(visit?.assignment ?? assignment, visit?.date ?? on)
+    : getSeriesFrom(records, assignment, on);
   const record = {
     ...plan,
     ...(plan.monthlyRepeat && { weekdays: null }),
-    id: named.id,
+    id: assignment.id,
   };
   return {
     scope,
@@ -66,7 +66,7 @@ const selectFormSubject = (records, named, { on, ...params }) => {
     visit,
     blank,
     record,
-    draftName: [named.id, scope, on].join(),
+    draftName: [assignment.id, scope, on].join(),
   };
 };
 
@@ -74,13 +74,13 @@ const selectFormSubject = (records, named, { on, ...params }) => {
  * What the route asks the form to work on: a new assignment, a copy, a one-off,
  * or the `scope` of a series from the day `on`.
  */
-export const useFormSubject = (named, route) => {
+export const useFormSubject = (assignment, route) => {
   const today = useToday();
   const params = route.params ?? {};
   const rejectedWrite = useSelector(state =>
     state.outbox.writes.find(({ id }) => id === params.rejectedWriteId),
   );
-  return useRecordSelector(selectFormSubject, named, {
+  return useRecordSelector(selectFormSubject, assignment, {
     ...params,
     on: dateParam(route) ?? today,
     scope: (rejectedWrite?.body ?? params).scope,

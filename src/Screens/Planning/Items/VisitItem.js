@@ -23,7 +23,7 @@ import { VisitState } from '../Controls/VisitState.js';
 import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
 import { formatRhythm } from '../formatRhythm.js';
 import { selectPlace } from '../selectors.js';
-import { endText } from '../slotText.js';
+import { formatSlotEnd } from '../formatSlot.js';
 import { useOpenVisit } from '../useOpenVisit.js';
 
 const MAX_AVATARS = 3;
@@ -93,7 +93,7 @@ const VisitCard = ({ visit, formatLastContact, isSelected, onToggle }) => {
       <Line gap={10} style={styles.top}>
         <Column style={styles.slot}>
           <Text variant="title">{assignment.start}</Text>
-          <Text variant="secondary">{endText(assignment)}</Text>
+          <Text variant="secondary">{formatSlotEnd(assignment)}</Text>
         </Column>
         <Column fill>
           <Text variant="title">{siteName}</Text>

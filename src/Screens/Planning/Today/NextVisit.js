@@ -12,7 +12,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { VisitState } from '../Controls/VisitState.js';
 import { selectPlace } from '../selectors.js';
-import { slotText } from '../slotText.js';
+import { formatSlot } from '../formatSlot.js';
 import { useOpenVisit } from '../useOpenVisit.js';
 
 /** The visit that the user should start next. A colleague may have started it already. */
@@ -36,7 +36,7 @@ export const NextVisit = ({ visit }) => {
   return (
     <>
       <Line spread wrap gap={4}>
-        <Caption>{joinLabels(dayLabel, slotText(assignment))}</Caption>
+        <Caption>{joinLabels(dayLabel, formatSlot(assignment))}</Caption>
         {state === 'planned' && minutesUntilStart > 0 ? (
           <StatusChip
             icon="clock-outline"

@@ -21,7 +21,7 @@ import { VisitState } from '../Controls/VisitState.js';
 import { VisitSyncMark } from '../Controls/VisitSyncMark.js';
 import { formatRhythm } from '../formatRhythm.js';
 import { selectPlace } from '../selectors.js';
-import { slotText } from '../slotText.js';
+import { formatSlot } from '../formatSlot.js';
 import { ClosureNote } from './ClosureNote.js';
 
 const selectRepeatText = (records, { date, assignment }, { t, format }) => {
@@ -84,7 +84,7 @@ export const VisitSummary = ({ visit }) => {
       />
       <Row
         icon="clock-outline"
-        title={slotText(assignment)}
+        title={formatSlot(assignment)}
         subtitle={joinLabels(
           formatMinutes(minutesBetween(startsAt, endsAt), t),
           assignment.endsNextDay && t('fieldNames.endsNextDay'),

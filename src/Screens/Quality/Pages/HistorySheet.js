@@ -6,7 +6,7 @@ import { useFormat } from '../../../Hooks/useFormat.js';
 import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 
 const selectHistoryEntries = (records, check, { t, format, locale }) => {
-  const signature = (userId, instant) => ({
+  const buildAuthorFields = (userId, instant) => ({
     title: records.get('users', userId)?.displayName,
     time: format.dayAndTime(instant),
   });
@@ -15,13 +15,13 @@ const selectHistoryEntries = (records, check, { t, format, locale }) => {
     id: check.id,
     icon: 'star-check-outline',
     text: t('quality.created'),
-    ...signature(check.inspectorId, check.createdAt),
+    ...buildAuthorFields(check.inspectorId, check.createdAt),
   };
   const edits = check.history.map(({ id, at, by, changes }) => ({
     id,
     icon: 'pencil-outline',
     text: wordChanges(changes, { records, locale }).join('\n'),
-    ...signature(by, at),
+    ...buildAuthorFields(by, at),
   }));
 
   return [creation, ...edits].reverse();

@@ -9,7 +9,7 @@ import { useDaysText } from '../useDaysText.js';
 /** Names the other absences of `authorId` that share a day with the form's. */
 export const OverlapWarnings = ({ id, authorId }) => {
   const { t } = useTranslation();
-  const daysText = useDaysText();
+  const formatDays = useDaysText();
   const [firstDay, lastDay] = useWatch({
     control: useParentForm().control,
     name: ['firstDay', 'lastDay'],
@@ -27,7 +27,7 @@ export const OverlapWarnings = ({ id, authorId }) => {
         other.outcome
           ? 'requests.overlapsAccepted'
           : 'requests.overlapsPending',
-        { days: daysText(other) },
+        { days: formatDays(other) },
       )}
     />
   ));

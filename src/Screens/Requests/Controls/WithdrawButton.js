@@ -12,7 +12,7 @@ export const WithdrawButton = ({ request }) => {
   if (!useCan(withdrawRequest, request) || request.status !== 'open')
     return null;
 
-  const withdraw = async () => {
+  const handleConfirm = async () => {
     const message = t('notices.request.withdrawn.title');
     if (await run(withdrawRequest, { id: request.id }, message)) goBack();
   };
@@ -26,7 +26,7 @@ export const WithdrawButton = ({ request }) => {
           title={t('requests.withdrawQuestion')}
           message={t('requests.withdrawWarning')}
           confirmTitle={t('requests.withdraw')}
-          onConfirm={withdraw}
+          onConfirm={handleConfirm}
           onClose={onClose}
         />
       )}

@@ -21,12 +21,12 @@ export const AbsenteeItem = ({
 }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const daysText = useDaysText();
+  const formatDays = useDaysText();
   const format = useFormat();
   const [absence] = absences;
-  const awayText = joinLabels(
+  const absenceText = joinLabels(
     absence && t('cover.isAbsent'),
-    ...absences.map(daysText),
+    ...absences.map(formatDays),
     user.lastDay &&
       t('availability.lastDay', {
         day: format.date(user.lastDay, 'weekdayShort'),
@@ -40,7 +40,7 @@ export const AbsenteeItem = ({
       <Row
         leading={<Avatar name={user.displayName} size={38} tone="warning" />}
         title={user.displayName}
-        subtitle={user.active ? awayText : t('cover.isDisabled')}
+        subtitle={user.active ? absenceText : t('cover.isDisabled')}
         subtitleTone="warning"
         onPress={
           absence && (() => navigation.navigate('Request', { id: absence.id }))

@@ -19,7 +19,7 @@ const CoverQuestion = ({ id, visits }) => {
   const { t } = useTranslation();
   const run = useRun();
   const formatVisit = useVisitText();
-  const answer = status =>
+  const sendAnswer = status =>
     run(answerCover, { id, status }, t(`coverRequests.answered.${status}`));
   return (
     <Card isWidget>
@@ -44,13 +44,13 @@ const CoverQuestion = ({ id, visits }) => {
           fill
           kind="outline"
           title={t('coverRequests.decline')}
-          onPress={() => answer('declined')}
+          onPress={() => sendAnswer('declined')}
         />
         <Button
           small
           fill
           title={t('coverRequests.accept')}
-          onPress={() => answer('accepted')}
+          onPress={() => sendAnswer('accepted')}
         />
       </Line>
     </Card>

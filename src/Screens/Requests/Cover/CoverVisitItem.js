@@ -11,7 +11,7 @@ import { SyncMark } from '../../../Controls/Sync/SyncMark.js';
 import { joinLabels } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useRecord, useRecordSelector } from '../../../Hooks/useRecords.js';
-import { formatUnbrokenSlot } from '../../Planning/slotText.js';
+import { formatUnbrokenSlot } from '../../Planning/formatSlot.js';
 import { CoverAnswerRow } from './CoverAnswerRow.js';
 import { selectCoverAnswers } from './selectors.js';
 

@@ -26,8 +26,8 @@ export const Absence = ({ request, isProcessor }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const daysText = useDaysText();
-  const planned = useRecordSelector(selectPlannedCount, request);
+  const formatDays = useDaysText();
+  const plannedCount = useRecordSelector(selectPlannedCount, request);
   const [isAmending, setIsAmending] = useState(false);
   const { authorId: agentId, firstDay: from, lastDay: to, outcome } = request;
   const [firstAskedDays] = listPreviousDays(request);
@@ -43,17 +43,17 @@ export const Absence = ({ request, isProcessor }) => {
     <Card>
       <Row
         icon="calendar-remove-outline"
-        title={daysText(request)}
+        title={formatDays(request)}
         subtitle={joinLabels(
           t(`requests.absenceKinds.${request.absenceKind}`),
           t('requests.dayCount', { count: countDaysBetween(from, to) + 1 }),
-          !outcome && t('requests.plannedCount', { count: planned }),
+          !outcome && t('requests.plannedCount', { count: plannedCount }),
         )}
         action={isProcessor && amend}
       />
       {firstAskedDays && (
         <Text variant="secondary">
-          {t('requests.firstAskedFor', { days: daysText(firstAskedDays) })}
+          {t('requests.firstAskedFor', { days: formatDays(firstAskedDays) })}
         </Text>
       )}
       {isProcessor && outcome === 'accepted' && to >= today && (

@@ -18,7 +18,7 @@ import { selectDisplayNames } from '../../../Redux/selectUserNames.js';
 import { VisitState } from '../../Planning/Controls/VisitState.js';
 import { formatRhythm } from '../../Planning/formatRhythm.js';
 import { selectPlace } from '../../Planning/selectors.js';
-import { slotText } from '../../Planning/slotText.js';
+import { formatSlot } from '../../Planning/formatSlot.js';
 import { selectSchedule } from '../selectors.js';
 
 const MAX_AVATARS = 2;
@@ -46,7 +46,7 @@ const SeriesRow = ({ assignment }) => {
       title={sectorName}
       subtitle={joinLabels(
         rhythm ?? capitalise(format.date(date, 'weekdayShort')),
-        slotText(assignment),
+        formatSlot(assignment),
         rhythm &&
           date > today &&
           t('planning.from', { day: format.date(date, 'dayShort') }),

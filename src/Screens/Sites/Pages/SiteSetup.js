@@ -21,11 +21,12 @@ const Sectors = ({ siteId }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sectors = useWhere('sectors', { siteId });
-  const rankOf = ({ id, active }) => Number(id !== siteId) + Number(!active);
+  const getSortRank = ({ id, active }) =>
+    Number(id !== siteId) + Number(!active);
   return (
     <Section icon="floor-plan" title={t('admin.sectors.title')}>
       <ShowMore
-        items={sortBy(byName(sectors), rankOf)}
+        items={sortBy(byName(sectors), getSortRank)}
         first={20}
         isDivided
         renderItem={({ id, name, tasks, active }) => (
@@ -58,7 +59,7 @@ export const SiteSetup = ({ site }) => {
   const { id } = site;
   const instructions = useRecord('site-instructions', id)?.text;
   const template = templateOf(useAll('checklist-templates'), id);
-  const opens =
+  const createOpenHandler =
     (screen, params = { id }) =>
     () =>
       navigation.navigate(screen, params);
@@ -75,7 +76,7 @@ export const SiteSetup = ({ site }) => {
             icon="key-outline"
             title={t('planning.instructions')}
             subtitle={instructions || t('admin.sites.instructionsHint')}
-            onPress={opens('InstructionsForm')}
+            onPress={createOpenHandler('InstructionsForm')}
           />
           <Divider />
           <Row
@@ -88,7 +89,7 @@ export const SiteSetup = ({ site }) => {
                   })
                 : t('admin.checklists.usesDefault')
             }
-            onPress={opens(
+            onPress={createOpenHandler(
               'ChecklistForm',
               template ? { id: template.id } : { siteId: id },
             )}

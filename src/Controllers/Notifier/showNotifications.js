@@ -11,21 +11,21 @@ import {
 } from '../../Redux/selectors.js';
 import { CACHE } from '../Storage/keyValueStorage.js';
 
-// Anything older, and any more at once, waits in the Notifications list.
-const NEWS_MINUTES = 7 * 24 * 60;
-const MOST_AT_ONCE = 20;
+// Notifications beyond either limit show only in the Notifications list.
+const MAX_AGE_MINUTES = 7 * 24 * 60;
+const MAX_SHOWN_COUNT = 20;
 
 const selectNotifications = state =>
   state.records.isFilled && selectRecords(state).all('notifications');
 
-const channelsIn = language =>
+const buildChannels = language =>
   CATEGORIES.map(id => ({
     id,
     name: translatorFor(language)(`phoneChannels.${id}`),
   }));
 
-/** Shows each new notification on the device once, and takes it back when it is read or gone. */
-export const announce = ({
+/** Shows each new notification on the device once, and withdraws it when it is read or gone. */
+export const showNotifications = ({
   services,
   notifier,
   store,
@@ -38,36 +38,42 @@ export const announce = ({
   if (!notifier) return;
   const key = keyOf(CACHE, 'announced');
   // Whether each recent notification was unread when last seen, by id.
-  let seen;
+  let isUnreadById;
 
-  const compare = notifications => {
+  const updateShownNotifications = notifications => {
     if (!notifications) return;
-    const since = addMinutes(now(), -NEWS_MINUTES);
+    const since = addMinutes(now(), -MAX_AGE_MINUTES);
     const recent = notifications.filter(({ createdAt }) => createdAt > since);
-    const before = seen;
-    seen = Object.fromEntries(recent.map(({ id, read }) => [id, !read]));
-    if (isEqual(seen, before)) return;
-    keyValueStorage.set([[key, seen]]).catch(reportError);
+    const previous = isUnreadById;
+    isUnreadById = Object.fromEntries(
+      recent.map(({ id, read }) => [id, !read]),
+    );
+    if (isEqual(isUnreadById, previous)) return;
+    keyValueStorage.set([[key, isUnreadById]]).catch(reportError);
 
-    // Just signed in: the user has their work before them, and none of it is news.
-    if (!before) {
+    // The first sync after a sign-in brings the whole history, so none of it is shown.
+    if (!previous) {
       notifier.askPermission();
       return;
     }
-    const news = recent.filter(({ id, read }) => !read && !(id in before));
-    sortBy(news, ({ createdAt }) => createdAt)
-      .slice(-MOST_AT_ONCE)
+    const newNotifications = recent.filter(
+      ({ id, read }) => !read && !(id in previous),
+    );
+    sortBy(newNotifications, ({ createdAt }) => createdAt)
+      .slice(-MAX_SHOWN_COUNT)
       .forEach(notification => notifier.show(notification));
-    Object.keys(before)
-      .filter(id => before[id] && !seen[id])
+    Object.keys(previous)
+      .filter(id => previous[id] && !isUnreadById[id])
       .forEach(id => notifier.withdraw(id));
   };
 
-  const nameChannels = language => notifier.nameChannels(channelsIn(language));
-  observeState(store, selectLanguage, nameChannels);
+  const setChannelNames = language =>
+    notifier.nameChannels(buildChannels(language));
+  observeState(store, selectLanguage, setChannelNames);
   observeState(store, selectUnreadCount, notifier.setBadge);
   keyValueStorage.get(key).then(stored => {
-    seen = stored;
-    if (!signal.aborted) observeState(store, selectNotifications, compare);
+    isUnreadById = stored;
+    if (!signal.aborted)
+      observeState(store, selectNotifications, updateShownNotifications);
   }, reportError);
 };

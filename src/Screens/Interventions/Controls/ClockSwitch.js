@@ -14,7 +14,7 @@ import { useMe, useRecordSelector } from '../../../Hooks/useRecords.js';
 import { buildTapWrite } from '../buildTapWrite.js';
 import { CompletionSummary } from './CompletionSummary.js';
 
-const HandoverSheet = ({ running, onChoose, onClose }) => {
+const ClockSwitchSheet = ({ running, onChoose, onClose }) => {
   const { t } = useTranslation();
   const { account } = useUserSession();
   const navigation = useNavigation();
@@ -53,11 +53,11 @@ const HandoverSheet = ({ running, onChoose, onClose }) => {
  * A user has at most one running clock. `begin` calls `onStart` with the writes
  * that stop the current one, which the user chooses in `sheet`.
  */
-export const useHandover = onStart => {
+export const useClockSwitch = onStart => {
   const [promptedId, setPromptedId] = useState(null);
   const running = useRecordSelector(findRunningIntervention, useMe().id);
   const sheet = running?.id === promptedId && (
-    <HandoverSheet
+    <ClockSwitchSheet
       running={running}
       onChoose={onStart}
       onClose={() => setPromptedId(null)}
