@@ -22,9 +22,11 @@ export const findIdempotencyKeys = async (db, orgId, requests) => {
   if (keys.length === 0) return new Map();
 
   // `limit 1` keeps the subquery as one index lookup per key, instead of a join.
+  // The sub-selects hide the arrays' length, so one plan serves every request.
   const { rows } = await db.query({
     name: 'find idempotency keys',
-    text: `select stored.* from unnest($2::uuid[], $3::text[]) as keys (user_id, key), lateral (
+    text: `select stored.*
+           from unnest((select $2::uuid[]), (select $3::text[])) as keys (user_id, key), lateral (
              select user_id as "userId", key, fingerprint, status,
                     error_code as "errorCode", record_id as "recordId"
              from idempotency_keys

@@ -38,8 +38,9 @@ const buildLookupSql = (table, { keyFields, nullFields, fields }) => {
   const selectSql = buildSelectSql(table, conditions.join(' and '), fields);
   if (keyFields.length === 0) return selectSql;
 
+  // A sub-select hides the array's length, or PostgreSQL would plan each short lookup anew.
   const arrays = keyColumns.map(
-    ({ type }, index) => `$${index + 2}::${type}[]`,
+    ({ type }, index) => `(select $${index + 2}::${type}[])`,
   );
   return `select matches.* from unnest(${arrays}) as keys (${keyNames}),
     lateral (${selectSql} offset 0) matches`;
