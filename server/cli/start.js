@@ -3,12 +3,15 @@ import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { builtApp } from '../http/builtApp.js';
 import { createFileSystemPhotoStore } from '../photos/fileSystemPhotoStore.js';
+import { ensureWorkerPool } from '../workers/workerPool.js';
 import { serve } from './serve.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { explainingSetup } from './setupProblems.js';
 
 await explainingSetup(async () => {
   const pool = createPool(databaseConnection());
+  // A thread takes longer to load than most jobs take to run.
+  ensureWorkerPool();
   await migrate(pool);
 
   const browserApp = builtApp();

@@ -12,11 +12,9 @@ const MAX_HEAP_MB = 512;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 const JOB_TIMEOUT_MS = 30 * 60_000;
 
-// The bounds are on the process's CPU and memory, so the process has one pool.
-// A thread starts with the first job that needs it.
-const threads = new Piscina({
+const createThreadPool = () => new Piscina({
   filename: new URL('./workerThread.js', import.meta.url).href,
-  minThreads: 0,
+  minThreads: 1,
   maxThreads: THREAD_COUNT,
   idleTimeout: IDLE_TIMEOUT_MS,
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
@@ -24,6 +22,12 @@ const threads = new Piscina({
   atomics: 'disabled',
   recordTiming: false,
 }).on('error', error => createLog().error({ err: error }, 'worker failed'));
+
+// The bounds are on the process's CPU and memory, so the process has one pool.
+let threadPool;
+
+/** Returns the pool. The first call starts one thread, and the others start when a job needs them. */
+export const ensureWorkerPool = () => (threadPool ??= createThreadPool());
 
 // One thread is always left for the other organisations.
 const runInTurn = createFairQueue({
@@ -45,7 +49,7 @@ const runOnThread = async (context, job, { signal, onProgress }) => {
   if (onProgress) mainPort.on('message', onProgress);
   signal?.addEventListener('abort', () => mainPort.close());
   try {
-    const { result, error, notified } = await threads.run(
+    const { result, error, notified } = await ensureWorkerPool().run(
       { ...job, port, contextDescription: describeContext(context) },
       { transferList: [port], signal: AbortSignal.timeout(JOB_TIMEOUT_MS) },
     );
