@@ -9,6 +9,7 @@ import { refuseFields } from '@tidyround/domain/records/refusal';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
 import { z } from 'zod';
+import { sendBytes } from '../http/sendBytes.js';
 import { cursorSchema, formatCursor } from './cursor.js';
 import { findCursorAt, recordListRead } from './listReads.js';
 import { stringifyPage } from './pageJson.js';
@@ -18,7 +19,6 @@ import {
   buildPageSql,
 } from './pageSql.js';
 import { pullPage } from './pull.js';
-import { sendPageJson } from './sendPageJson.js';
 
 const position = z.union([cursorSchema, anyInstant]);
 
@@ -96,8 +96,8 @@ const createListRoute = (context, entity) => {
       recordListRead(context, caller),
     ]);
 
-    await sendPageJson(
-      res,
+    await sendBytes(
+      res.type('json'),
       stringifyPage('items', page.changes[entity.name] ?? [], {
         removed: page.removed[entity.name] ?? [],
         updatedSince: formatCursor(page.cursor),

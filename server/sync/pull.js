@@ -1,4 +1,4 @@
-import { entities, getEntity } from '@tidyround/domain/commands/registry';
+import { entities } from '@tidyround/domain/commands/registry';
 import { isManager } from '@tidyround/domain/people/roles';
 import { getStartingPoint } from './cursor.js';
 import { PAGE_SIZE } from './pageSql.js';
@@ -120,8 +120,11 @@ const presentRows = async (reader, caller, entity, rows) => {
 /** Returns a page's `changes` as `caller` sees them. Only rows that may differ for them are parsed. */
 export const presentChanges = async (reader, caller, rowsByEntity) => {
   const changes = {};
-  for (const [name, rows] of Object.entries(rowsByEntity)) {
-    changes[name] = await presentRows(reader, caller, getEntity(name), rows);
+  // In this order, entities that share ids are adjacent, which compresses better.
+  for (const entity of entities) {
+    const rows = rowsByEntity[entity.name];
+    if (!rows) continue;
+    changes[entity.name] = await presentRows(reader, caller, entity, rows);
   }
   return changes;
 };

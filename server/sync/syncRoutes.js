@@ -1,19 +1,20 @@
 import { Semaphore } from 'async-mutex';
 import { z } from 'zod';
 import { authenticate } from '../auth/callers.js';
+import { sendBytes } from '../http/sendBytes.js';
 import { createRequestQuota } from '../limits/requestQuota.js';
 import { cursorSchema, formatCursor, getStartingPoint } from './cursor.js';
 import { stringifyPage } from './pageJson.js';
 import { createPublicPageReader } from './publicPages.js';
 import { createEmptyPage, pullPage } from './pull.js';
-import { sendPageJson } from './sendPageJson.js';
+import { addReadAhead } from './readAhead.js';
 import { createSyncQueries } from './syncQueries.js';
 
 const MAX_WAIT_SECONDS = 25;
 const MAX_LONG_POLLS_PER_USER = 50;
 
 // One commit can wake every device. Other requests are served between these batches.
-const WAKE_UP_BATCH_SIZE = 50;
+const WAKE_UP_BATCH_SIZE = 16;
 
 const isEmpty = ({ changes, removed, more, reset }) =>
   !reset && !more && Object.keys({ ...changes, ...removed }).length === 0;
@@ -48,6 +49,7 @@ export const createSyncRoutes = context => {
         ? buildInitialQuery(caller)
         : getIncrementalQueryForRole(caller.actor.role),
     );
+  const readPageWithReadAhead = addReadAhead(readPage);
 
   // Most long polls have missed nothing, or only what every other device also needs.
   const readLongPollPage = (caller, cursor) => {
@@ -82,15 +84,16 @@ export const createSyncRoutes = context => {
     const { changes, ...page } =
       query.wait > 0
         ? await waitForPage(req, query.cursor, createDeadline(res, query.wait))
-        : await readPage(caller, query.cursor);
+        : await readPageWithReadAhead(caller, query.cursor);
 
-    await sendPageJson(
-      res,
+    await sendBytes(
+      res.type('json'),
       stringifyPage('changes', changes, {
         ...page,
         cursor: formatCursor(page.cursor),
         serverTime: clock.now(),
       }),
+      { prefersSmallest: page.reset },
     );
   };
 

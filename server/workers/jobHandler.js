@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createCloseSignal } from '../http/closeSignal.js';
+import { sendBytes } from '../http/sendBytes.js';
 import { runJob } from './workerPool.js';
 
 const sendTemporaryFile = async (res, filePath) => {
@@ -30,7 +31,7 @@ export const respondWithJob = async (
     if (fileName) res.attachment(fileName);
     else res.type('json');
 
-    if (bytes) res.send(Buffer.from(bytes.buffer));
+    if (bytes) await sendBytes(res, Buffer.from(bytes.buffer));
     else await sendTemporaryFile(res, outputPath);
   } finally {
     await rm(outputPath, { force: true });

@@ -12,16 +12,17 @@ const MAX_HEAP_MB = 512;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 const JOB_TIMEOUT_MS = 30 * 60_000;
 
-const createThreadPool = () => new Piscina({
-  filename: new URL('./workerThread.js', import.meta.url).href,
-  minThreads: 1,
-  maxThreads: THREAD_COUNT,
-  idleTimeout: IDLE_TIMEOUT_MS,
-  resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
-  // An idle thread's event loop must run, to close its database connections.
-  atomics: 'disabled',
-  recordTiming: false,
-}).on('error', error => createLog().error({ err: error }, 'worker failed'));
+const createThreadPool = () =>
+  new Piscina({
+    filename: new URL('./workerThread.js', import.meta.url).href,
+    minThreads: 1,
+    maxThreads: THREAD_COUNT,
+    idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+    // An idle thread's event loop must run, to close its database connections.
+    atomics: 'disabled',
+    recordTiming: false,
+  }).on('error', error => createLog().error({ err: error }, 'worker failed'));
 
 // The bounds are on the process's CPU and memory, so the process has one pool.
 let threadPool;
