@@ -6,6 +6,7 @@ import { addDays } from '../time/dates.js';
 import { personKey } from './directory.js';
 import { lookupBy } from './matching.js';
 import { toRowValues } from './planChanges.js';
+import { TASK_SEPARATORS } from './sites.js';
 
 // The inverse of the importers: an organisation's current records as the cells of their files.
 
@@ -17,6 +18,9 @@ const formatHours = minutes =>
 const formatCents = cents => (cents / 100).toFixed(2);
 
 const isCurrentMember = ({ active, role }) => active && role !== null;
+
+const formatTasks = tasks =>
+  tasks.map(task => task.replace(TASK_SEPARATORS, ',')).join('\n');
 
 /** A login is unique on a server, so it is given only where nothing else tells namesakes apart. */
 const createLoginSelector = records => {
@@ -75,7 +79,7 @@ const listSiteRows = ({ records, today }) =>
         site: site.name,
         address: site.addressText,
         client: site.clientName,
-        tasks: records.get('sectors', site.id).tasks.join('\n'),
+        tasks: formatTasks(records.get('sectors', site.id).tasks),
         instructions: records.get('site-instructions', site.id)?.text,
         soldHours: terms && formatHours(terms.soldMinPerMonth),
         monthlyPrice: terms && formatCents(terms.monthlyPriceCents),
@@ -84,7 +88,7 @@ const listSiteRows = ({ records, today }) =>
       ...byName(sectors).map(({ name, tasks }) => ({
         site: site.name,
         sector: name,
-        tasks: tasks.join('\n'),
+        tasks: formatTasks(tasks),
       })),
     ];
   });

@@ -8,10 +8,12 @@ import { TERM_FIELDS, saveSiteTerms } from './contracts.js';
 import { createAgreement } from './matching.js';
 import { createPlaces } from './places.js';
 
+export const TASK_SEPARATORS = /[\n;؛|]/g;
+
 const parseTasks = text => [
   ...new Set(
     text
-      .split(/[\n;؛|]/)
+      .split(TASK_SEPARATORS)
       .map(task => task.trim())
       .filter(Boolean),
   ),

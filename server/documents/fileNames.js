@@ -12,16 +12,3 @@ export const toPathSegment = text =>
     .join('')
     .replace(/^[. ]+|[. ]+$/g, '')
     .replace(WINDOWS_DEVICE_NAME, '$&_') || '_';
-
-/** Returns a function that numbers each repeat of a path, whatever its letter case. */
-export const createPathDeduplicator = () => {
-  const usedPaths = new Set();
-  return path => {
-    let candidate = path;
-    for (let number = 2; usedPaths.has(candidate.toLowerCase()); number++) {
-      candidate = `${path} (${number})`;
-    }
-    usedPaths.add(candidate.toLowerCase());
-    return candidate;
-  };
-};

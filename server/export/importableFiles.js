@@ -1,3 +1,4 @@
+import { withDistinctNames } from '@tidyround/domain/imports/distinctNames';
 import { ROW_BUILDERS } from '@tidyround/domain/imports/importableRows';
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { dateAt } from '@tidyround/domain/time/zone';
@@ -9,9 +10,10 @@ import { listTemplateColumns } from '../imports/templateColumns.js';
 export async function* generateImportableFiles({ store, clock }, caller, t) {
   const today = dateAt(clock.now(), caller.timeZone);
   for (const [index, kind] of Object.keys(IMPORT_KINDS).entries()) {
-    const records = await store.read(caller, reader =>
+    const storedRecords = await store.read(caller, reader =>
       loadRecordsToMatch(reader, { kind, rows: [], today }),
     );
+    const records = withDistinctNames(storedRecords);
     const name = t(`imports.kinds.${kind}`);
     const columns = listTemplateColumns(kind, t);
     const { fileName, content } = await buildSpreadsheet({

@@ -86,6 +86,28 @@ test('people, sites, catalogue and planning import into an empty organisation', 
   ]);
 });
 
+test('two sites with one name import as two, each with its own tasks', async ({
+  server,
+  company: { manager, site },
+}) => {
+  const { id } = await manager.create('sites', {
+    name: site.name,
+    addressText: '9 Mill Lane',
+  });
+  await manager.edit('sectors', id, { tasks: ['Mop; then dry'] });
+  const files = await downloadExport(manager);
+  const owner = await createFirstManager(server);
+
+  await importFile(owner, 'sites', files['2 Sites.xlsx']);
+
+  const namesake = (await owner.list('sites')).find(
+    ({ name }) => name === 'Harbour Point (2)',
+  );
+  expect((await owner.read(`/sectors/${namesake.id}`)).tasks).toEqual([
+    'Mop, then dry',
+  ]);
+});
+
 test('photos are filed by the site of their report’s work, and by date', async ({
   company: { manager, agent, site },
 }) => {

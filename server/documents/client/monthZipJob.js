@@ -1,8 +1,9 @@
+import { createDeduplicator } from '@tidyround/domain/text/deduplicator';
 import { fold } from '@tidyround/domain/text/search';
 import { byName } from '@tidyround/domain/text/sorting';
 import { getMonthPeriod } from '@tidyround/domain/time/months';
 import { translatorFor } from '@tidyround/domain/translations/translator';
-import { createPathDeduplicator, toPathSegment } from '../fileNames.js';
+import { toPathSegment } from '../fileNames.js';
 import { streamZip } from '../zip.js';
 import { loadClientScope } from './loadSiteRecords.js';
 import { loadSiteSummary } from './loadSiteSummary.js';
@@ -16,7 +17,7 @@ const hasContent = ({ visits, extraJobs, complaints, checks, reports }) =>
 /** Returns a function from a site to its path. Spellings of one client share a directory. */
 const createPathBuilder = (month, t) => {
   const directories = new Map();
-  const deduplicatePath = createPathDeduplicator();
+  const deduplicatePath = createDeduplicator(path => path.toLowerCase());
   return ({ name, clientName }) => {
     const directory = toPathSegment(clientName || t('clientReports.noClient'));
     const key = fold(directory);
