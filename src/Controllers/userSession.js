@@ -66,8 +66,10 @@ export const createUserSession = options => {
   const pullChanges = createPuller(context, { api, cache, outbox, journal });
   const syncLoop = createSyncLoop(context, { api, sender, pullChanges });
   const uploads = createUploads(context, { api, outbox, journal });
-  const { submit, submitAll } = createSubmit(context, {
+  const { submit, submitAll, submitOnline } = createSubmit(context, {
+    api,
     outbox,
+    journal,
     rejectedWrites,
   });
   const photos = createPhotos(context, { api, outbox, journal, submit });
@@ -113,6 +115,7 @@ export const createUserSession = options => {
     ...context,
     submit,
     submitAll,
+    submitOnline,
     api,
     photos,
     rejectedWrites,

@@ -4,6 +4,7 @@ import { createAssignment } from '@tidyround/domain/planning/assignments';
 import { createReport, editReport } from '@tidyround/domain/reports/reports';
 import { createRequest } from '@tidyround/domain/requests/filing';
 import { commentOnRequest } from '@tidyround/domain/requests/processing';
+import { shareReport } from '@tidyround/domain/sharing/commands';
 import { expect } from 'vitest';
 import { takeBackup } from '../support/backups.js';
 import { offline, online } from '../support/device.js';
@@ -148,6 +149,27 @@ test('a resent report does not bring back an erased name', async ({
   expect(await manager.list('reports')).toMatchObject([
     { title: 'Former employee fell' },
   ]);
+});
+
+test('a report that was made private without the queue stays private after a restore', async ({
+  server,
+  company,
+  deviceOf,
+}) => {
+  const { manager, supervisor, agent } = company;
+  const { id } = await agent.create('reports', { title: 'Broken vase' });
+  await supervisor.edit('reports', id, { sharedWithClient: true });
+  const device = await deviceOf(supervisor);
+  const restore = await takeBackup(server);
+  await device
+    .userSession()
+    .submitOnline(shareReport, { id, sharedWithClient: false });
+  await device.sync();
+
+  await runRestore(restore, company, device);
+  await device.signIn(supervisor);
+
+  expect((await manager.read(`/reports/${id}`)).sharedWithClient).toBe(false);
 });
 
 test('an unsent photo that a restore has unlisted stays, and can be added again', async ({

@@ -1,8 +1,10 @@
 import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { buildWrite } from '@tidyround/domain/records/write';
+import { recordAnswer } from '../../API/answers.js';
 import { selectMe, selectRecords } from '../../Redux/selectors.js';
 import { buildEffect } from '../../Redux/view.js';
+import { toRequest } from './writeRequests.js';
 
 // One value, so that a lost sequence can never restart under the same device id.
 const TAP_COUNTER_KEY = 'tapCounter';
@@ -27,7 +29,10 @@ const markRemovedPhotos = (queuedPhotos, removedIds = []) =>
     .map(photo => ({ ...photo, mayBeUnlisted: true }));
 
 /** Checks commands against the records on this device, and queues them. */
-export const createSubmit = (context, { outbox, rejectedWrites }) => {
+export const createSubmit = (
+  context,
+  { api, outbox, journal, rejectedWrites },
+) => {
   const { services, store, keyValueStorage, device, account, keyOf } = context;
   let lastEditMs = 0;
 
@@ -152,6 +157,22 @@ export const createSubmit = (context, { outbox, rejectedWrites }) => {
     submit: async (command, fields, options) => {
       const [recordId] = await submitAll([[command, fields]], options);
       return recordId;
+    },
+
+    /**
+     * Edits a record that this device may not hold, without the queue, and resolves
+     * with the saved record. Like a queued write, it is resent after a restore.
+     */
+    submitOnline: async (command, fields) => {
+      const write = buildQueuedWrite(command, {
+        ...fields,
+        updatedAt: getEditTime(),
+      });
+      const record = await api({ ...toRequest(write), answer: recordAnswer });
+      await journal
+        .addWrites([{ ...write, recordId: record.id }], device.now())
+        .catch(context.reportError);
+      return record;
     },
   };
 };

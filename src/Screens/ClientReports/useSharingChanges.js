@@ -1,9 +1,7 @@
-import { buildWrite } from '@tidyround/domain/records/write';
 import { getShareCommand } from '@tidyround/domain/sharing/commands';
 import { buildSharingBody } from '@tidyround/domain/sharing/content';
 import { Mutex } from 'async-mutex';
 import { useState } from 'react';
-import { recordAnswer } from '../../API/answers.js';
 import { useUserSession } from '../../Context/Engine.js';
 import { useAttempt } from '../../Hooks/useFailure.js';
 
@@ -12,7 +10,7 @@ import { useAttempt } from '../../Hooks/useFailure.js';
  * come from the server and may be older than those that the device holds.
  */
 export const useSharingChanges = ({ onFailure }) => {
-  const { api } = useUserSession();
+  const { submitOnline } = useUserSession();
   const attempt = useAttempt();
   const [mutex] = useState(() => new Mutex());
   const [pendingChanges, setPendingChanges] = useState([]);
@@ -20,11 +18,10 @@ export const useSharingChanges = ({ onFailure }) => {
 
   const setShared = async (entity, record, value) => {
     const body = buildSharingBody(entity, record, value);
-    const write = buildWrite(getShareCommand(entity), record.id, body);
     setPendingChanges(changes => [...changes, body]);
     const isSaved = await attempt(async () => {
       const saved = await mutex.runExclusive(() =>
-        api({ ...write, answer: recordAnswer }),
+        submitOnline(getShareCommand(entity), body),
       );
       setSavedById(previous => ({ ...previous, [saved.id]: saved }));
     });
