@@ -1,5 +1,8 @@
 import { signCheck } from '@tidyround/domain/quality/checks';
-import { getSignedContent } from '@tidyround/domain/quality/signedVersion';
+import {
+  getSignedContent,
+  isSigned,
+} from '@tidyround/domain/quality/signedVersion';
 import { useState } from 'react';
 import { useUserSession } from '../../../Context/Engine.js';
 import { useTranslation } from '../../../Context/Language.js';
@@ -33,12 +36,14 @@ export const SignatureSheet = ({ check, onClose }) => {
 
   const footer = (
     <>
-      <Button
-        fill
-        kind="outline"
-        title={t('signatures.declined')}
-        onPress={() => form.submit({ declined: true })}
-      />
+      {!isSigned(shownCheck) && (
+        <Button
+          fill
+          kind="outline"
+          title={t('signatures.declined')}
+          onPress={() => form.submit({ declined: true })}
+        />
+      )}
       <Button
         fill
         icon="check"
