@@ -22,15 +22,18 @@ import { ZipProgress } from './ZipProgress.js';
 
 const INITIAL_SITE_COUNT = 30;
 
-const selectSitesByClient = records =>
-  sortBy(byName(records.where('sites', { active: true })), ({ clientName }) =>
-    fold(clientName ?? ''),
-  );
+// A site that was archived during or after `month` may still have a report for it.
+const selectSitesByClient = (records, month) => {
+  const sites = records
+    .all('sites')
+    .filter(({ active, updatedAt }) => active || updatedAt >= month);
+  return sortBy(byName(sites), ({ clientName }) => fold(clientName ?? ''));
+};
 
 export const MonthReportsScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const month = parseMonthOr(getLastMonth(useToday()), route.params?.month);
-  const sites = useRecordSelector(selectSitesByClient);
+  const sites = useRecordSelector(selectSitesByClient, month);
   const { progress, shareZip } = useMonthZip(month);
 
   const footer = progress ? (
