@@ -27,6 +27,8 @@ export default {
     confirmTitle: 'Erase the data of {{name}}?',
     confirmWarning:
       'This cannot be undone. Work that their phone has not sent yet will never arrive.',
+    noStaffNumber:
+      'This person has no staff number. If they are still to be paid, give them one first: nothing else will identify their hours.',
     confirm: 'Erase for good',
     done: 'Data erased',
     title: 'My data',

@@ -29,6 +29,8 @@ export default {
     confirmTitle: '¿Borrar los datos de {{name}}?',
     confirmWarning:
       'No se puede deshacer. El trabajo que su teléfono aún no haya enviado no llegará nunca.',
+    noStaffNumber:
+      'Esta persona no tiene número de empleado. Si aún hay que pagarle, asígnele uno antes: nada más identificará sus horas.',
     confirm: 'Borrar para siempre',
     done: 'Datos borrados',
     title: 'Mis datos',

@@ -29,6 +29,8 @@ export default {
     confirmTitle: 'Effacer les données de {{name}} ?',
     confirmWarning:
       'C’est irréversible. Le travail que son téléphone n’a pas encore envoyé n’arrivera jamais.',
+    noStaffNumber:
+      'Cette personne n’a pas de matricule. S’il reste des heures à lui payer, donnez-lui-en un d’abord\u00a0: rien d’autre ne les identifiera.',
     confirm: 'Effacer définitivement',
     done: 'Données effacées',
     title: 'Mes données',

@@ -29,6 +29,8 @@ export default {
     confirmTitle: 'Apagar os dados de {{name}}?',
     confirmWarning:
       'Não é possível anular. O trabalho que o telemóvel ainda não enviou nunca chegará.',
+    noStaffNumber:
+      'Esta pessoa não tem número de funcionário. Se ainda tiver horas por pagar, atribua-lhe um primeiro: nada mais as identificará.',
     confirm: 'Apagar de vez',
     done: 'Dados apagados',
     title: 'Os meus dados',

@@ -39,6 +39,9 @@ export const EraseSheet = ({ user, onClose }) => {
     >
       {form.failure && <Note tone="bad">{form.failure}</Note>}
       <Note tone="warning">{t('erasure.confirmWarning')}</Note>
+      {!user.staffNumber && (
+        <Note tone="warning">{t('erasure.noStaffNumber')}</Note>
+      )}
       <WhatGoesAndStays />
     </ConfirmSheet>
   );
