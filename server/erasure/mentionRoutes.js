@@ -52,7 +52,7 @@ const findMentions = async (reader, tables, patterns) => {
     reader,
     tables,
     patterns,
-    MAX_RECORD_COUNT + 1,
+    { limit: MAX_RECORD_COUNT + 1 },
   );
   refuseFields({ text: candidates.length > MAX_RECORD_COUNT && 'too_common' });
 

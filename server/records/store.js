@@ -1,4 +1,5 @@
 import { readTransaction } from '../db/transaction.js';
+import { listDeletionRequestIds, scanMentions } from '../erasure/mentionScans.js';
 import { createFairQueue } from '../limits/fairQueue.js';
 import { executeRequests } from './executeRequests.js';
 import { createGroupCommit } from './groupCommit.js';
@@ -53,6 +54,17 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
     );
   const commitRequest = createRequestCommit({ commitInGroup, transact, log });
 
+  const write = async (caller, incomingWrites) => {
+    const writes = incomingWrites.map(each => prepareWrite(each, tables));
+    const requestIds = listDeletionRequestIds(caller, writes);
+    if (requestIds.length === 0) return commitRequest({ caller, writes });
+
+    const mentionScans = await enqueueRead(caller.actor.orgId, () =>
+      scanMentions(services, caller, requestIds),
+    );
+    return commitRequest({ caller: { ...caller, mentionScans }, writes });
+  };
+
   return {
     /**
      * `work` gets `db`, the queries and the `openingRows` of `openingSql`, under the
@@ -65,11 +77,7 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
      * Runs `writes` in order, and returns `{ status, body, outcome }` for each that it
      * ran. It stops after a 5xx, and once the responses hold MAX_RESPONSE_BYTES.
      */
-    write: (caller, writes) =>
-      commitRequest({
-        caller,
-        writes: writes.map(write => prepareWrite(write, tables)),
-      }),
+    write,
 
     /** `work` gets a unit of work, for changes that are not commands: jobs, uploads, imports. */
     transact,

@@ -107,9 +107,10 @@ const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     }
     const lastStamp = Math.max(clockStamp, Date.parse(now));
     await saveRows({ db, tables, orgId, lastStamp }, changes);
+    const scans = callers.flatMap(({ mentionScans = [] }) => mentionScans);
     await replaceErasedMentions(
       { db, tables, orgId, now, today },
-      { cache, changeSet },
+      { cache, changeSet, scans },
     );
     const notifications = notificationOutcomes.flatMap(
       ({ save }) => save.notifications,
