@@ -7,7 +7,7 @@ import { mergeEdit, mergeSet } from '../records/mergeEdit.js';
 import { refuseFields } from '../records/refusal.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { getInstructionText } from './instructionReading.js';
-import { findDueUserIds } from './siteCrew.js';
+import { findDueUserIds, getAssignedIds } from './siteCrew.js';
 import { isRepeating } from './visits.js';
 
 export const INSTRUCTIONS_LENGTH = 2000;
@@ -17,6 +17,9 @@ export const INSTRUCTIONS_PHOTO_LIMIT = 5;
 const listSiteInstructions = ({ siteId }, records) => [
   records.get('site-instructions', siteId),
 ];
+
+const isAssignedAdHoc = intervention =>
+  intervention.adHoc && getAssignedIds(intervention).length > 0;
 
 const endsOneDayWork = (intervention, records) => {
   if (!isClosed(intervention)) return false;
@@ -34,7 +37,7 @@ export const siteInstructions = {
   audienceDependencies: {
     assignments: listSiteInstructions,
     interventions: (intervention, records) =>
-      intervention.adHoc || endsOneDayWork(intervention, records)
+      isAssignedAdHoc(intervention) || endsOneDayWork(intervention, records)
         ? listSiteInstructions(intervention, records)
         : [],
     // An upload gives the photo today's audience, and the two must not differ.

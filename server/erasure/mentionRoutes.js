@@ -48,12 +48,9 @@ const findFirstMatch = (entity, record, regex) => {
 };
 
 const findMentions = async (reader, tables, patterns) => {
-  const candidates = await findCandidates(
-    reader,
-    tables,
-    patterns,
-    { limit: MAX_RECORD_COUNT + 1 },
-  );
+  const candidates = await findCandidates(reader, tables, patterns, {
+    limit: MAX_RECORD_COUNT + 1,
+  });
   refuseFields({ text: candidates.length > MAX_RECORD_COUNT && 'too_common' });
 
   const regex = compilePatterns(patterns);

@@ -24,7 +24,7 @@ const IS_FINAL = '(settled_on is not null and worked_min > 0)';
 // Nothing was flagged, corrected or counted elsewhere, so its taps need no replay.
 const IS_ORDINARY = `(${IS_FINAL}
   and flags = '[]' and corrections = '[]' and excluded_intervals = '[]'
-  and events -> 0 ->> 'type' = 'start' and events -> -1 ->> 'type' = 'stop')`;
+  and events #>> '{0,type}' = 'start' and events #>> '{-1,type}' = 'stop')`;
 
 const IS_UNPAUSED = `(${IS_ORDINARY} and jsonb_array_length(events) = 2)`;
 
@@ -47,8 +47,8 @@ const FINAL_MINUTES = `
 const buildOrdinaryTimesSql = condition => `
   select ${SERIES_COLUMNS},
     array_agg(intervention_id) as "interventionIds",
-    array_agg(events -> 0 ->> 'at') as starts,
-    array_agg(events -> -1 ->> 'at') as ends,
+    array_agg(events #>> '{0,at}') as starts,
+    array_agg(events #>> '{-1,at}') as ends,
     array_agg(events @> '[{"isScanned": true}]') as "scanFlags"
   from (
     select * from work_times join scope using (org_id)

@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { createFairQueue } from './fairQueue.js';
 
 // A pull needs several turns of the event loop, so no company may make each of them long.
-const TIME_SLICE_MS = 3;
-const REQUESTS_PER_TURN = 12;
+const TIME_SLICE_MS = 2;
+const REQUESTS_PER_TURN = 8;
 
 const runInTurn = createFairQueue({
   concurrency: Infinity,
@@ -22,4 +22,15 @@ export const createTimeSlicer = () => {
     await setImmediate();
     sliceStartTime = performance.now();
   };
+};
+
+/** Like `items.map(transform)`, and lets other requests run after each time slice. */
+export const mapInSlices = async (items, transform) => {
+  const yieldIfDue = createTimeSlicer();
+  const results = [];
+  for (const item of items) {
+    results.push(transform(item));
+    await yieldIfDue();
+  }
+  return results;
 };

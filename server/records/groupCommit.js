@@ -2,8 +2,8 @@ import { toRefusal } from '../db/failures.js';
 import { createResponseMeter } from '../limits/responseSize.js';
 import { buildErrorResponse } from './responses.js';
 
-/** A group with this many writes takes no more requests. */
-const FULL_GROUP_WRITE_COUNT = 500;
+/** A group with this many writes takes no more requests, which bounds its time on the event loop. */
+const FULL_GROUP_WRITE_COUNT = 100;
 
 /**
  * Group commit. An organisation's transactions run one at a time, so the requests

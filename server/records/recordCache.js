@@ -1,6 +1,7 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { createTables } from '@tidyround/domain/records/table';
 import { hash } from 'node:crypto';
+import { mapInSlices } from '../limits/eventLoop.js';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -92,7 +93,7 @@ export const createRecordCache = ({ db, tables, orgId }) => {
       text: limitBytes(text),
       values: [orgId, ...values],
     });
-    return rows.map(({ record, ...syncMetadata }) => {
+    return mapInSlices(rows, ({ record, ...syncMetadata }) => {
       if (!record) throw new Refusal('too_large');
       getTable(tableKey).set(record.id, record);
       syncMetadataByRecord.set(record, syncMetadata);

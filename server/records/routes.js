@@ -3,7 +3,9 @@ import { parsePath } from '@tidyround/domain/commands/routing';
 import { parse, requiredText } from '@tidyround/domain/records/fields';
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { z } from 'zod';
-import { waitForLoopTurn } from '../limits/eventLoop.js';
+import { sendBytes } from '../http/sendBytes.js';
+import { mapInSlices, waitForLoopTurn } from '../limits/eventLoop.js';
+import { stringifyPage } from '../sync/pageJson.js';
 import { runAfterCommitStep } from './commandSteps.js';
 import { present } from './responses.js';
 import { BATCH_LIMIT } from './store.js';
@@ -63,7 +65,11 @@ export const createRecordRoutes = context => {
 
   const writeBatch = async ({ caller, body }, res) => {
     const results = await executeWrites(caller, parseBatch(body));
-    res.json({ results });
+    const resultTexts = await mapInSlices(results, JSON.stringify);
+    await sendBytes(
+      res.type('json'),
+      stringifyPage('results', resultTexts, {}),
+    );
   };
 
   const readOne = async ({ caller, req }, res) => {

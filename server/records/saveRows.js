@@ -1,6 +1,8 @@
 import { entities } from '@tidyround/domain/commands/registry';
 import { EVERYONE } from '@tidyround/domain/records/audience';
+import { groupBy } from '@tidyround/domain/records/groupBy';
 import { Refusal } from '@tidyround/domain/records/refusal';
+import { mapInSlices } from '../limits/eventLoop.js';
 import { CHANNEL, buildChangeEvent } from '../sync/changeEvents.js';
 
 // Parents are written before their children, and deleted after them.
@@ -37,10 +39,11 @@ const insertRemovals = ({ db, orgId }, removals) =>
 
 const runStatement = async ({ db, orgId }, table, action, rows) => {
   rows.forEach(row => assertStorable(table, row));
+  const rowTexts = await mapInSlices(rows, JSON.stringify);
   const { rowCount } = await db.query({
     name: `${action} ${table.name}`,
     text: table[action],
-    values: [orgId, JSON.stringify(rows)],
+    values: [orgId, `[${rowTexts.join()}]`],
   });
   // A policy skips a row that may not be deleted, and raises no error.
   if (rowCount < rows.length) throw new Refusal('forbidden');
@@ -91,12 +94,14 @@ export const saveRows = async (transaction, changes) => {
       changes.removals.map(removal => addStamp(removal.entity, removal)),
     );
   }
+  const changesByStatement = groupBy(changes.rows, ({ entity, action }) => [
+    `${action} ${entity}`,
+  ]);
   for (const [entity, action] of STATEMENT_ORDER) {
-    const rows = changes.rows
-      .filter(change => change.entity === entity && change.action === action)
-      .map(({ row }) => addStamp(entity, row));
-    if (rows.length === 0) continue;
+    const rowChanges = changesByStatement.get(`${action} ${entity}`);
+    if (!rowChanges) continue;
 
+    const rows = rowChanges.map(({ row }) => addStamp(entity, row));
     await runStatement(transaction, tables.get(entity), action, rows);
   }
   await advanceClock(transaction, { stamp, entityStamps }, changes);

@@ -1,5 +1,8 @@
 import { readTransaction } from '../db/transaction.js';
-import { listDeletionRequestIds, scanMentions } from '../erasure/mentionScans.js';
+import {
+  listDeletionRequestIds,
+  scanMentions,
+} from '../erasure/mentionScans.js';
 import { createFairQueue } from '../limits/fairQueue.js';
 import { executeRequests } from './executeRequests.js';
 import { createGroupCommit } from './groupCommit.js';

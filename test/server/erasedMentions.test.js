@@ -47,16 +47,24 @@ test('an erasure replaces the name and phone number in a check’s history', asy
 test('an erasure replaces the name in text that is saved after its search', async ({
   company: { manager, agent },
 }) => {
-  const { id } = await manager.create('deletion-requests', { userId: agent.id });
+  const { id } = await manager.create('deletion-requests', {
+    userId: agent.id,
+  });
 
   await manager.post('/batch', {
     writes: [
       { method: 'POST', path: '/reports', body: { title: 'Ask Awa Diallo' } },
-      { method: 'PATCH', path: `/deletion-requests/${id}`, body: { status: 'done' } },
+      {
+        method: 'PATCH',
+        path: `/deletion-requests/${id}`,
+        body: { status: 'done' },
+      },
     ],
   });
 
-  expect(await manager.list('reports')).toMatchObject([{ title: 'Ask Former employee' }]);
+  expect(await manager.list('reports')).toMatchObject([
+    { title: 'Ask Former employee' },
+  ]);
 });
 
 test('a colleague’s device receives the replaced text', async ({ company }) => {
