@@ -90,6 +90,7 @@ const fields = {
   phone: optionalText(40),
   email: optionalText(254).refine(isEmail, 'not_an_email'),
   locale: z.enum(LANGUAGES),
+  lastDay: date.nullable(),
 };
 
 export const MOST_PUSH_TOKENS = 20;
@@ -120,7 +121,8 @@ export const inviteUser = {
       staffNumber: null,
       phone: null,
       email: null,
-    },
+ lastDay: null,
+ },
   ),
   allows: managersOnly,
   apply: ({ records, actor, input }) => {
@@ -128,7 +130,6 @@ export const inviteUser = {
       ...addStaffNumberKey(input),
       locale: input.locale ?? actor.locale,
       formerTeams: [],
-      lastDay: null,
       pushTokens: [],
       mustChangePassword: true,
       erasedAt: null,
@@ -173,7 +174,7 @@ export const editUser = {
   name: 'editUser',
   method: 'PATCH',
   entity: 'users',
-  schema: someOf({ ...fields, pushTokens, lastDay: date.nullable() }),
+  schema: someOf({ ...fields, pushTokens }),
   allows: context => canEditUser(context) && requireNotErased(context.record),
   apply: context => {
     const { records, record, input, time, today, timeZone } = context;

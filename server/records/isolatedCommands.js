@@ -1,6 +1,7 @@
 import { approvePayroll } from '@tidyround/domain/payroll/approvals';
 import { closePayroll } from '@tidyround/domain/payroll/periods';
 import { toRefusal } from '../db/failures.js';
+import { createResponseMeter } from '../limits/responseSize.js';
 import {
   freezeFigures,
   loadFiguresToApprove,
@@ -78,7 +79,9 @@ export const createRequestCommit = ({ commitInGroup, transact, log }) => {
   return async request => {
     const responses = [];
     const segments = splitAtIsolatedWrites(request.writes);
+    const isFull = createResponseMeter();
     for (const { isolationKey, writes } of segments) {
+      if (isFull(responses)) break;
       const commit = isolationKey ? commitIsolated : commitInGroup;
       const segmentResponses = await commit({ ...request, writes });
       responses.push(...segmentResponses);

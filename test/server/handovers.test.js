@@ -219,6 +219,12 @@ describe('a leaving date', () => {
     ]);
   });
 
+  test('can be given with an invitation', async ({ company: { manager } }) => {
+    const fields = { login: randomUUID(), displayName: 'Ana Paz', lastDay: MARCH_11 };
+
+    expect((await manager.create('users', fields)).lastDay).toBe(MARCH_11);
+  });
+
   test('ends the person’s planned hours', async ({
     company: { plan, manager, agent },
   }) => {
