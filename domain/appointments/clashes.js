@@ -2,16 +2,13 @@ import { getClosedState } from '../planning/closedDays.js';
 import { findOverlaps } from '../planning/overlaps.js';
 import { endOf, getAppointmentSlot } from './appointments.js';
 
+/** Appointments that only touch the interval are excluded. */
 const findScheduledDuring = (records, match, { startsAt, endsAt }) =>
   records
     .where('appointments', { ...match, status: 'scheduled' })
     .filter(
       appointment => appointment.at < endsAt && startsAt < endOf(appointment),
     );
-
-/** Returns the agent's scheduled appointments in the interval. Adjacent ones are excluded. */
-export const findAppointmentsDuring = (records, agentId, interval) =>
-  findScheduledDuring(records, { agentId }, interval);
 
 /** Returns the organiser's appointments with other agents that overlap `appointment`. */
 export const findOrganiserClashes = (records, appointment) => {
@@ -34,9 +31,13 @@ export const findClashes = (appointment, { records, timeZone }) => {
     visits: overlaps
       .map(({ visit }) => visit)
       .filter(visit => !getClosedState(records, visit)),
-    appointments: findAppointmentsDuring(records, agentId, {
-      startsAt: at,
-      endsAt,
-    }).filter(other => other.id !== id),
+    appointments: findScheduledDuring(
+      records,
+      { agentId },
+      {
+        startsAt: at,
+        endsAt,
+      },
+    ).filter(other => other.id !== id),
   };
 };

@@ -1,4 +1,4 @@
-import { withPhotoRecords } from '../photos/attachments.js';
+import { addPhotoRecords } from '../photos/attachments.js';
 import { addLaterStarts } from '../planning/laterStarts.js';
 import { canRead } from '../records/audience.js';
 import { addAuditFields } from '../records/auditFields.js';
@@ -118,6 +118,6 @@ export const executeCommand = (
   return {
     command: command.name,
     entity: entity.name,
-    ...addAuditFields(withPhotoRecords(effects, context), context),
+    ...addAuditFields(addPhotoRecords(effects, context), context),
   };
 };

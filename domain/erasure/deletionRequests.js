@@ -7,7 +7,7 @@ import { activeManagers, isManager, managersOnly } from '../people/roles.js';
 import { isLastManager } from '../people/users.js';
 import { uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
-import { erasureOf } from './erasure.js';
+import { buildErasureEffects } from './erasure.js';
 
 export const deletionRequests = {
   name: 'deletion-requests',
@@ -98,7 +98,7 @@ export const completeDeletion = {
         fields: { status: 'last_manager' },
       });
     }
-    const { save, ...effects } = erasureOf(user, context);
+    const { save, ...effects } = buildErasureEffects(user, context);
     return {
       save: { ...save, 'deletion-requests': [{ ...record, ...input }] },
       ...effects,

@@ -49,7 +49,7 @@ const blankAppointment = appointment => ({
  * The effects of erasing a person. The transaction that saves them also closes the
  * account and, in `replaceErasedMentions`, replaces the name wherever it was typed.
  */
-export const erasureOf = (user, context) => {
+export const buildErasureEffects = (user, context) => {
   const findUserRecords = (entity, field) =>
     context.records.where(entity, { [field]: user.id });
 

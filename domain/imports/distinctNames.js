@@ -14,7 +14,7 @@ const numberRepeats = siblings => {
 };
 
 /** Returns a view of `storedRecords` that numbers the names which an import could not tell apart. */
-export const withDistinctNames = storedRecords => {
+export const numberRepeatedNames = storedRecords => {
   const { records, stage } = createOverlay(storedRecords);
   for (const entity of NAMED_ENTITIES) {
     const groups = groupBy(

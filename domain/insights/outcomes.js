@@ -11,7 +11,7 @@ export const getStartedOutcome = intervention =>
  * Returns missed, cancelled, closed, to_reschedule, open, or unrecorded for a visit
  * that was scheduled after its end. `context` is `{ records, now, timeZone }`.
  */
-export const getUnstartedOutcome = (visit, context) => {
+const getUnstartedOutcome = (visit, context) => {
   const state = getVisitState(visit, context);
   if (state === 'missed' || state === 'cancelled' || isClosedState(state))
     return state;

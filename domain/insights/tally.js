@@ -1,9 +1,14 @@
 const COUNTED_OUTCOMES = new Set(['done', 'missed', 'cancelled', 'unrecorded']);
 
 const COUNTERS = [
-  ...['planned', ...COUNTED_OUTCOMES],
-  ...['started', 'onTime', 'extra'],
-  ...['plannedMin', 'workedMin', 'differenceMin'],
+  'planned',
+  ...COUNTED_OUTCOMES,
+  'started',
+  'onTime',
+  'extra',
+  'plannedMin',
+  'workedMin',
+  'differenceMin',
 ];
 
 /** Counts of visits, extra jobs and minutes, which add up over days and sites. */

@@ -10,7 +10,7 @@ import { getOwnEvents, groupByDevice, isStop } from './events.js';
 import { roundToMinutes } from './intervals.js';
 
 /** In the order in which an entry lists them. */
-export const FLAGS = [
+const FLAGS = [
   'off_crew',
   'cancelled',
   'outside_times',

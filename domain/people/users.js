@@ -121,8 +121,8 @@ export const inviteUser = {
       staffNumber: null,
       phone: null,
       email: null,
- lastDay: null,
- },
+      lastDay: null,
+    },
   ),
   allows: managersOnly,
   apply: ({ records, actor, input }) => {

@@ -22,7 +22,7 @@ export const photoIdsOf = record =>
  * new id waits for its upload, and one that was taken out goes, as do
  * those of a removed record.
  */
-export const withPhotoRecords = (outcome, { records, actor }) => {
+export const addPhotoRecords = (outcome, { records, actor }) => {
   const added = [];
   const dropped = [];
 

@@ -84,9 +84,6 @@ export const revisePart = (part, changes, now) => {
   };
 };
 
-/** The place and times that a start sends as its `visitSnapshot`. */
-export const getVisitSnapshot = visit => getSnapshot(visit.assignment);
-
 /** Returns the current or former slot of `visit` that matches `snapshot`, if any. */
 export const findSlot = ({ assignment }, snapshot) =>
   [getSlot(assignment), ...assignment.formerSlots].find(slot =>

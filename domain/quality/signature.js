@@ -5,7 +5,7 @@ import { scoreOf } from './score.js';
 import { MAX_PATH_LENGTH, isDrawablePath } from './signaturePath.js';
 import { getSignedContent } from './signedVersion.js';
 
-export const SIGNER_NAME_LENGTH = 120;
+const SIGNER_NAME_LENGTH = 120;
 
 export const signatureField = z.object({
   name: requiredText(SIGNER_NAME_LENGTH),

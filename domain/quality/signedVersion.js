@@ -1,8 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 const SIGNED_FIELDS = [
-  ...['agentId', 'siteId', 'sectorId', 'date'],
-  ...['items', 'comment', 'photoIds'],
+  'agentId',
+  'siteId',
+  'sectorId',
+  'date',
+  'items',
+  'comment',
+  'photoIds',
 ];
 
 /** The part of a check that a signature covers. */

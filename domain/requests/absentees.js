@@ -98,7 +98,7 @@ export const findAbsentees = (from, to, context) => {
 
     const assignments = getAssignments(user.id);
     const isAssigned = visit => visit.assignment.agentIds.includes(user.id);
-    const visits = sortBy(
+    const visits = inTimeOrder(
       expandVisits(assignments, firstDate, to)
         .filter(({ date }) => isUnavailable(records, user.id, date))
         .filter(visit =>
@@ -108,7 +108,6 @@ export const findAbsentees = (from, to, context) => {
               visit.assignment.agentIds.length > 0 &&
               !getClosedState(records, visit),
         ),
-      ({ date, assignment }) => date + assignment.start,
     );
     const hasReturned = absences.every(({ lastDay }) => lastDay < from);
     if (hasReturned && visits.length === 0) return null;

@@ -1,6 +1,6 @@
 import { pendingDeletionOf } from '@tidyround/domain/erasure/deletionRequests';
-import { erasureOf } from '@tidyround/domain/erasure/erasure';
-import { withPhotoRecords } from '@tidyround/domain/photos/attachments';
+import { buildErasureEffects } from '@tidyround/domain/erasure/erasure';
+import { addPhotoRecords } from '@tidyround/domain/photos/attachments';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
 import { eraseFiles } from '../erasure/eraseFiles.js';
@@ -32,11 +32,14 @@ const eraseUser = ({ store }, caller, userId) =>
     const key = randomUUID();
     const outcome = await runWithRecords(records => {
       const context = { ...caller, records, key, now, time: now };
-      const { save, remove } = erasureOf(records.get('users', userId), context);
+      const { save, remove } = buildErasureEffects(
+        records.get('users', userId),
+        context,
+      );
       const request = pendingDeletionOf(records, userId);
       if (request) save['deletion-requests'] = [{ ...request, status: 'done' }];
       return addAuditFields(
-        withPhotoRecords({ save, remove }, context),
+        addPhotoRecords({ save, remove }, context),
         context,
       );
     });

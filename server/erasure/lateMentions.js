@@ -5,13 +5,11 @@ import {
 } from '@tidyround/domain/erasure/mentionKeys';
 import { buildPersonPatterns } from '@tidyround/domain/erasure/mentionPatterns';
 import { anyInstant } from '@tidyround/domain/records/fields';
-import { addMinutes } from '@tidyround/domain/time/dates';
+import { DAY_MINUTES, addMinutes } from '@tidyround/domain/time/dates';
 import { hash } from 'node:crypto';
 import { asOwner } from '../db/transaction.js';
 import { createTimeSlicer } from '../limits/eventLoop.js';
 import { createTextReplacer, mapTypedText } from './typedText.js';
-
-const DAY_MINUTES = 24 * 60;
 
 // An offline phone or a draft still holds the name for some days after the erasure.
 const GRACE_MINUTES = 7 * DAY_MINUTES;

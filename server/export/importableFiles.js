@@ -1,4 +1,4 @@
-import { withDistinctNames } from '@tidyround/domain/imports/distinctNames';
+import { numberRepeatedNames } from '@tidyround/domain/imports/distinctNames';
 import { ROW_BUILDERS } from '@tidyround/domain/imports/importableRows';
 import { IMPORT_KINDS } from '@tidyround/domain/imports/kinds';
 import { dateAt } from '@tidyround/domain/time/zone';
@@ -13,7 +13,7 @@ export async function* generateImportableFiles({ store, clock }, caller, t) {
     const storedRecords = await store.read(caller, reader =>
       loadRecordsToMatch(reader, { kind, rows: [], today }),
     );
-    const records = withDistinctNames(storedRecords);
+    const records = numberRepeatedNames(storedRecords);
     const name = t(`imports.kinds.${kind}`);
     const columns = listTemplateColumns(kind, t);
     const { fileName, content } = await buildSpreadsheet({

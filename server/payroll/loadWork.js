@@ -49,7 +49,10 @@ export const loadWork = async (reader, request, rules) => {
   const { timeZone } = caller;
   const buildScope = period => ({
     ...period,
-    ...{ caller, now, timeZone, isEveryone },
+    caller,
+    now,
+    timeZone,
+    isEveryone,
     periodsByUser: new Map(userIds.map(userId => [userId, [period]])),
   });
   const monthScope = buildScope(getMonthPeriod(month));

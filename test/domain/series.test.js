@@ -1,6 +1,6 @@
 import { executeCommand } from '@tidyround/domain/commands/executeCommand';
 import { inferCommandName } from '@tidyround/domain/commands/inferCommandName';
-import { findSlot, getVisitSnapshot } from '@tidyround/domain/planning/history';
+import { findSlot } from '@tidyround/domain/planning/history';
 import { expandVisits, findVisit } from '@tidyround/domain/planning/visits';
 import { createOverlay } from '@tidyround/domain/records/overlay';
 import { Refusal } from '@tidyround/domain/records/refusal';
@@ -217,7 +217,7 @@ test('every slot that a visit has had is still found', () =>
   afterEveryEdit(({ planner, seen }) => {
     const isForgotten = visit => {
       const found = findVisit(planner.records, visit.assignment.id, visit.date);
-      return !findSlot(found, getVisitSnapshot(visit));
+      return !findSlot(found, visit.assignment);
     };
     expect(seen.filter(isForgotten)).toEqual([]);
   }));

@@ -220,7 +220,11 @@ describe('a leaving date', () => {
   });
 
   test('can be given with an invitation', async ({ company: { manager } }) => {
-    const fields = { login: randomUUID(), displayName: 'Ana Paz', lastDay: MARCH_11 };
+    const fields = {
+      login: randomUUID(),
+      displayName: 'Ana Paz',
+      lastDay: MARCH_11,
+    };
 
     expect((await manager.create('users', fields)).lastDay).toBe(MARCH_11);
   });
