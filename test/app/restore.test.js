@@ -88,6 +88,9 @@ test('a resent start waits for the planner’s device, and holds up nothing else
   await runRestore(restore, company, tablet, phone);
   server.clock.advance(60);
   await phone.signIn(agent);
+  // A clock that jumps past the 7 days does not end the wait.
+  phone.clockErrorMs = 8 * DAY_MINUTES * 60_000;
+  await phone.sync();
   expect(phone.outbox().deferred).toMatchObject([{ key }]);
   expect(await manager.list('reports')).toHaveLength(1);
 

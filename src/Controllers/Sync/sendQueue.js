@@ -61,7 +61,7 @@ const applyResult = (
 
 /** Sends one user's queue. A deferred write is tried once a round, and holds up no other. */
 export const createSender = (
-  { services, device },
+  { services, store },
   { api, outbox, rejectedWrites },
 ) => {
   const serverErrorCounts = new Map();
@@ -125,8 +125,9 @@ export const createSender = (
   return {
     /** Sends the waiting writes in order. Throws at the first that gets no final response. */
     sendQueue: async () => {
-      const now = device.now();
-      const isProvisional = ({ provisionalUntil }) => provisionalUntil > now;
+      // By the server's time, since the device's clock may have jumped since the last pull.
+      const serverTime = store.getState().sync.lastSyncedAt ?? '';
+      const isProvisional = write => write.provisionalUntil > serverTime;
       const attemptedKeys = new Set();
       let maxWrites = MAX_BATCH_WRITES;
 
