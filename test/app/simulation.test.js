@@ -4,61 +4,46 @@ import { simulate } from '../simulation/simulate.js';
 import { test } from '../support/fixtures.js';
 import { startServer } from '../support/server.js';
 
-test.for([11, 12, 13])(
-  'ten devices, two of them shared, lose nothing through the faults of seed %i',
-  async (seed, { server }) => {
-    const totals = await simulate(server, { seed, operations: 150 });
-    expect(totals.writes).toBe(150);
-    expect(totals.userSwitches).toBeGreaterThan(0);
-    expect(totals.faults).toBeGreaterThan(0);
-    expect(totals.resentWrites).toBeGreaterThan(0);
-    expect(totals.ordinaryEntries).toBeGreaterThan(0);
-  },
-);
-
-test.for([
-  ['idempotency', 'A repeated write was run again', 20],
-  ['removals', 'A cache differs from a fresh pull', 150],
-])(
-  'the simulation fails without %s',
-  async ([safeguard, failure, writesPerDay]) => {
-    const server = await startServer();
-    onTestFinished(server.stop);
-    await SABOTAGE[safeguard].database(server.pool);
-
-    await expect(
-      simulate(server, {
-        seed: 11,
-        operations: 5000,
-        writesPerDay,
-        hasRestore: false,
-      }),
-    ).rejects.toThrow(failure);
-  },
-);
-
-test('the simulation fails when taps count in arrival order', async ({
+test('ten devices, two of them shared, lose nothing through three days of faults', async ({
   server,
 }) => {
-  const sabotage = SABOTAGE['tap-order'];
+  const totals = await simulate(server, {
+    seed: 11,
+    operations: 450,
+    writesPerDay: 150,
+  });
+
+  expect(totals.writes).toBe(450);
+  expect(totals.userSwitches).toBeGreaterThan(0);
+  expect(totals.faults).toBeGreaterThan(0);
+  expect(totals.resentWrites).toBeGreaterThan(0);
+  expect(totals.ordinaryEntries).toBeGreaterThan(0);
+});
+
+// Requests race, so one day may not expose a sabotage. Each run goes on until one does.
+const MAX_DAY_COUNT = 30;
+
+test.for([
+  ['idempotency', 'A repeated write was run again', { writesPerDay: 20 }],
+  ['removals', 'A cache differs from a fresh pull', { writesPerDay: 150 }],
+  // A wrong clock would flag the hours, which excuses any error in them.
+  ['tap-order', 'Hours differ from the real work', { faultRate: 0 }],
+  ['resending', 'A restore lost an acknowledged write', { hasRestore: true }],
+])('the simulation fails without %s', async ([safeguard, message, options]) => {
+  const { writesPerDay = 1, hasRestore = false, faultRate } = options;
+  const sabotage = SABOTAGE[safeguard];
+  const server = await startServer();
+  onTestFinished(server.stop);
+  await sabotage.database?.(server.pool);
 
   await expect(
     simulate(server, {
       seed: 11,
-      operations: 12,
-      writesPerDay: 1,
-      // A wrong clock would flag the hours, which excuses any error in them.
-      faultRate: 0,
-      hasRestore: false,
+      operations: MAX_DAY_COUNT * writesPerDay,
+      writesPerDay,
+      hasRestore,
+      faultRate,
       sabotage,
     }),
-  ).rejects.toThrow('Hours differ from the real work');
-});
-
-test('the simulation fails without resending', async ({ server }) => {
-  const sabotage = SABOTAGE.resending;
-
-  await expect(
-    simulate(server, { seed: 11, operations: 1, sabotage }),
-  ).rejects.toThrow('A restore lost an acknowledged write');
+  ).rejects.toThrow(message);
 });

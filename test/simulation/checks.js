@@ -44,17 +44,18 @@ const isIndependentFieldWork = ({ command, body }, { requests }) =>
  * field work. Another write may instead be refused, if its device shows that. Returns the
  * number that were accepted again.
  */
-export const checkResends = ({ witness, person, state }, { crew }) => {
+export const checkResends = ({ witness, person, state, outbox }, { crew }) => {
   let resentCount = 0;
   for (const [key, write] of witness.undoneWrites) {
     const [status] = witness.verdicts.get(key)?.statuses ?? [];
     const mustBeAccepted =
       (crew.people.includes(person) && write.body.deviceId) ||
       isIndependentFieldWork(write, state().records.snapshot);
-    assert.ok(
-      status < 300 || !mustBeAccepted,
-      `A restore lost an acknowledged write: ${JSON.stringify(write)}`,
-    );
+    if (mustBeAccepted && !(status < 300)) {
+      const { refused, deferred } = outbox();
+      const details = JSON.stringify({ write, status, refused, deferred });
+      assert.fail(`A restore lost an acknowledged write: ${details}`);
+    }
     if (status < 300) resentCount++;
   }
   return resentCount;

@@ -34,6 +34,9 @@ const USERS_BY_DEVICE = [
 const MAX_STEPS_PER_DAY = 10_000;
 const FULL_DISK = 'The disk refused the write';
 
+/** Returns a generator whose draws, however many a race causes, do not shift those of `random`. */
+const forkRandom = random => seededRandom(random.between(1, 1e9));
+
 // True when the screen would have said "saved".
 const tap = async (device, world) => {
   const { person } = world.random.oneOf(device.users);
@@ -139,26 +142,28 @@ const simulateDay = async (
   world,
   { writeCount, hasRestore, faultRate },
 ) => {
-  const { random, crew, totals } = world;
+  const { random: dayRandom, crew, totals } = world;
   const isCrewDevice = ({ person }) => crew.people.includes(person);
   const workDay = await planWorkDay(world);
   await Promise.all(devices.filter(isCrewDevice).map(syncAllUsers));
 
   const actionCount = writeCount + workDay.pendingActions.length;
   const getActionIndex = (minPercent, maxPercent) =>
-    (actionCount * random.between(minPercent, maxPercent)) / 100;
+    (actionCount * dayRandom.between(minPercent, maxPercent)) / 100;
   const operatorTasks = hasRestore
     ? [
         { actionIndex: getActionIndex(10, 30), run: backUpServer },
         { actionIndex: getActionIndex(50, 70), run: restoreServer },
       ]
     : [];
-  await FAULTS['a sign-out with unsent work'](random.oneOf(devices), world);
+  await FAULTS['a sign-out with unsent work'](dayRandom.oneOf(devices), world);
 
   let savedCount = 0;
   let stepCount = 0;
   while (savedCount < writeCount || workDay.pendingActions.length > 0) {
     assert.ok(++stepCount < MAX_STEPS_PER_DAY, 'Devices refuse every write');
+    const random = forkRandom(dayRandom);
+    world.random = random;
     const device = random.oneOf(devices);
     if (
       savedCount + workDay.pastActions.length >=
@@ -226,13 +231,13 @@ export const simulate = async (
     photos: 0,
     ordinaryEntries: 0,
   };
+  const random = seededRandom(seed);
   const world = {
     totals,
     sabotage,
     server,
     company,
     crew,
-    random: seededRandom(seed),
     servers: await openServers(server, sabotage),
     editRequest: sabotage?.createRequestEditor?.(),
   };
@@ -242,12 +247,15 @@ export const simulate = async (
     crew.people,
   ];
   const devices = await Promise.all(
-    peopleByDevice.map(people => openDevice(people, world)),
+    peopleByDevice.map(people =>
+      openDevice(people, { ...world, random: forkRandom(random) }),
+    ),
   );
 
   try {
     while (totals.writes < operations) {
       const writeCount = Math.min(writesPerDay, operations - totals.writes);
+      world.random = forkRandom(random);
       await simulateDay(devices, world, { writeCount, hasRestore, faultRate });
     }
     await simulateUnseenPlanChanges(devices, world);
