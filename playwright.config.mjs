@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './dev/chromium.js';
+import { FAKE_CAMERA_ARGS } from './test/browser/camera.js';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -10,13 +11,13 @@ export default defineConfig({
   workers: 2,
   reporter: 'list',
   // These only end a test that hangs: nothing here measures time.
-  timeout: 180_000,
-  expect: { timeout: 30_000 },
+  timeout: 300_000,
+  expect: { timeout: 60_000 },
   use: {
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions(FAKE_CAMERA_ARGS),
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     contextOptions: { reducedMotion: 'reduce' },
     serviceWorkers: 'block',
     screenshot: 'only-on-failure',

@@ -26,7 +26,7 @@ const DISABLED_FEATURES = [
 ];
 
 /** Playwright's options for the Chromium that is already on this machine. */
-export const launchOptions = () => {
+export const launchOptions = (extraArgs = []) => {
   const { CHROMIUM_PATH, PATH } = process.env;
   const onPath = PATH.split(path.delimiter).flatMap(folder =>
     NAMES.map(name => path.join(folder, name)),
@@ -46,6 +46,7 @@ export const launchOptions = () => {
       '--disable-component-update',
       '--disable-sync',
       `--disable-features=${DISABLED_FEATURES}`,
+      ...extraArgs,
     ],
   };
 };

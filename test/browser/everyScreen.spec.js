@@ -7,34 +7,36 @@ import {
   startDemoServer,
   tour,
 } from '../../dev/screens/tour.js';
-import { DESK, tab, test as base } from './support.js';
+import { DESK, tab, test } from './support.js';
 
 const AUDIT_TIMEOUT_MS = 600_000;
-
-const test = base.extend({
-  server: [
-    async ({}, provide) => {
-      const server = await startDemoServer();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-});
 
 // Runs in one worker, so that the demo data is loaded once.
 test.describe.configure({ mode: 'default' });
 
+let server;
+test.beforeAll(async () => {
+  server = await startDemoServer();
+});
+test.afterAll(() => server.stop());
+
 const findSeriousViolations = async () => {
-  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  const { violations } = await window.axe.run({
+    resultTypes: ['violations'],
+    selectors: false,
+    // Both are slow, and serve no default rule whose impact is serious.
+    preload: false,
+    rules: { region: { enabled: false } },
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 };
 
 /** Opens every route as `user` and returns the findings of all screens. */
-const auditScreens = async (page, user) => {
+const auditScreens = async (deviceOf, user, options) => {
   test.setTimeout(AUDIT_TIMEOUT_MS);
+  const page = await deviceOf(null, { baseURL: server.url, ...options });
   const audit = {
     user,
     screenNames: [],
@@ -86,7 +88,7 @@ const defineCommonTests = getAudit => {
     expect(getAudit().consoleErrors).toEqual([]);
   });
 
-  test('the app contacts only its own server', ({ server }) => {
+  test('the app contacts only its own server', () => {
     expect([...getAudit().origins]).toEqual([server.url]);
   });
 };
@@ -94,7 +96,7 @@ const defineCommonTests = getAudit => {
 test.describe('an agent on a phone', () => {
   let audit;
 
-  test.beforeAll(async ({ server, deviceOf }) => {
+  test.beforeAll(async ({ deviceOf }) => {
     const agent = await signInOverHttp(server, DEMO_LOGINS.agent);
     // The tour opens the largest order, which has to be a pending one here.
     const [{ siteId, lines }] = await agent.list('orders');
@@ -103,7 +105,7 @@ test.describe('an agent on a phone', () => {
       lines,
       note: 'Urgent. '.repeat(60),
     });
-    audit = await auditScreens(await deviceOf(), agent);
+    audit = await auditScreens(deviceOf, agent);
   });
 
   defineCommonTests(() => audit);
@@ -126,9 +128,9 @@ test.describe('an agent on a phone', () => {
 test.describe('a supervisor on a phone', () => {
   let audit;
 
-  test.beforeAll(async ({ server, deviceOf }) => {
+  test.beforeAll(async ({ deviceOf }) => {
     const supervisor = await signInOverHttp(server, DEMO_LOGINS.supervisor);
-    audit = await auditScreens(await deviceOf(), supervisor);
+    audit = await auditScreens(deviceOf, supervisor);
   });
 
   defineCommonTests(() => audit);
@@ -149,10 +151,12 @@ test.describe('a supervisor on a phone', () => {
 test.describe('a manager on a desktop in dark mode', () => {
   let audit;
 
-  test.beforeAll(async ({ server, deviceOf }) => {
+  test.beforeAll(async ({ deviceOf }) => {
     const manager = await signInOverHttp(server, DEMO_LOGINS.manager);
-    const page = await deviceOf(null, { ...DESK, colorScheme: 'dark' });
-    audit = await auditScreens(page, manager);
+    audit = await auditScreens(deviceOf, manager, {
+      ...DESK,
+      colorScheme: 'dark',
+    });
   });
 
   defineCommonTests(() => audit);

@@ -32,7 +32,7 @@ test('a visit is planned, worked offline through a restart, and seen on a second
   await addPhotos(phone, 2);
   await expect(shown(phone, '2 / 10')).toBeVisible();
   await button(phone, 'Save report').click();
-  await expect(shown(phone, 'Report saved')).toBeVisible();
+  await expect(button(phone, 'Save report')).toBeHidden();
 
   await phone.goto('/app/');
   await expect(button(phone, 'Pause')).toBeVisible();

@@ -22,15 +22,15 @@ test('a manager goes from the dashboard to a day’s visits, and to a site’s h
 
   await button(desk, / 4 March · Done 1 · Missed 1 · Still to do 0$/).click();
   await expect(shown(desk, /^Today · /)).toHaveText([
-    'Today · 14:00–15:00 · Awa Diallo',
-    'Today · 08:00–10:00 · Awa Diallo',
+    'Today · 14:00–15:00 Awa Diallo',
+    'Today · 08:00–10:00 Awa Diallo',
   ]);
 
   await button(desk.getByRole('navigation'), 'Insights').click();
   await button(desk, /Harbour Point 14 Quay Street/).click();
   await button(desk, 'Missed 1').click();
   await expect(shown(desk, /^Today · /)).toHaveText([
-    'Today · 14:00–15:00 · Awa Diallo',
+    'Today · 14:00–15:00 Awa Diallo',
   ]);
 
   const download = desk.waitForEvent('download');

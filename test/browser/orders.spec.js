@@ -16,6 +16,7 @@ test('an agent repeats the last order within 4 taps of Home, and a supervisor ap
   await button(phone, /^Repeat last order/).click();
   await expect(shown(phone, /no longer in the catalogue/)).toBeVisible();
   await button(phone, 'Send order').click();
+  await expect.poll(() => agent.list('orders')).toHaveLength(2);
 
   await order(company.colleague, { updatedAt: '2027-03-03T08:00:00.000Z' });
   const lead = await deviceOf(supervisor);

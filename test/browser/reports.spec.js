@@ -141,7 +141,7 @@ test('a report with one photo takes five taps from Home, two of them in the came
     mimeType: 'image/jpeg',
     buffer: await jpeg(),
   };
-  phone.on('filechooser', camera => camera.setFiles(shot));
+  phone.once('filechooser', camera => camera.setFiles(shot));
 
   await button(phone, 'New report').click();
   await button(phone, 'Take photo').click();

@@ -1,13 +1,11 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { expect } from '@playwright/test';
 import { rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import sharp from 'sharp';
-import { launchOptions } from '../../dev/chromium.js';
 import { accepted } from '../support/client.js';
 import { readClientPdfText } from '../support/figures.js';
 import { TODAY } from '../support/server.js';
+import { VIDEO_PATH } from './camera.js';
 import {
   button,
   goOffline,
@@ -16,21 +14,6 @@ import {
   test,
   textbox,
 } from './support.js';
-
-// Chromium reads this file each time a page opens the camera.
-const VIDEO_PATH = path.join(tmpdir(), `tidyround-camera-${process.pid}.mjpeg`);
-
-const { args, ...options } = launchOptions();
-test.use({
-  launchOptions: {
-    ...options,
-    args: [
-      ...args,
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
-    ],
-  },
-});
 
 test.afterEach(() => rm(VIDEO_PATH, { force: true }));
 

@@ -1,10 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'vite';
 import createViteConfig from '../../vite.config.mjs';
 import { buildSampleFiles, readImageMetadata } from '../support/samples.js';
 import { CONTRACT_CASES } from '../support/servicesContract.js';
+import { test } from './support.js';
 
 const PAGE_HTML = '<script type="module" src="/page.js"></script>';
 

@@ -3,6 +3,7 @@ import { builtApp } from '../../server/http/builtApp.js';
 import { PASSWORD, createCompany } from '../support/company.js';
 import { jpeg } from '../support/pictures.js';
 import { START, startServer } from '../support/server.js';
+import { createPagePool } from './pagePool.js';
 
 export const DESK = { viewport: { width: 1440, height: 900 } };
 
@@ -66,24 +67,26 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  pagePool: [
+    ({ browser, server }, provide) =>
+      provide(createPagePool(browser, server.url)),
+    { scope: 'worker' },
+  ],
+
   company: async ({ server }, provide) => {
     server.clock.set(START);
     await provide(await createCompany(server));
   },
 
   /** Gives a page, in a browser of its own, on which this person has signed in. */
-  deviceOf: async ({ server, browser }, provide) => {
-    const contexts = [];
+  deviceOf: async ({ pagePool, viewport }, provide) => {
+    const pages = [];
     const crashes = [];
+    const recordCrash = crash => crashes.push(crash.error());
     await provide(async (person, options) => {
-      const context = await browser.newContext({
-        baseURL: server.url,
-        ...options,
-      });
-      contexts.push(
-        context.on('weberror', crash => crashes.push(crash.error())),
-      );
-      const page = await context.newPage();
+      const page = await pagePool.acquire({ viewport, ...options });
+      pages.push(page);
+      page.context().on('weberror', recordCrash);
       await page.goto('/app/');
       if (person) {
         const isCaughtUp = page.waitForRequest(/\/sync\?.*wait=/);
@@ -92,7 +95,8 @@ export const test = base.extend({
       }
       return page;
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(pages.map(pagePool.release));
+    pages.forEach(page => page.context().off('weberror', recordCrash));
     expect(crashes).toEqual([]);
   },
 });

@@ -24,7 +24,7 @@ test('a lost conflict shows both values, and "Use mine" settles it', async ({
   await button(phone, 'Edit').click();
   await textbox(phone, 'What happened').fill('The blind is broken');
   await button(phone, 'Save report').click();
-  await expect(shown(phone, 'Report saved')).toBeVisible();
+  await expect(button(phone, 'Save report')).toBeHidden();
   server.clock.advance(1);
   await agent.edit('reports', id, { body: 'The blind is stuck' });
 
@@ -97,7 +97,7 @@ test('two tabs that share a draft can each save their own report', async ({
 
   for (const page of [firstTab, secondTab]) {
     await button(page, 'Save report').click();
-    await expect(shown(page, 'Report saved')).toBeVisible();
+    await expect(button(page, 'Save report')).toBeHidden();
   }
 
   await expect

@@ -14,19 +14,24 @@ import {
 
 // The server and every device share one stopped clock, so durations are exact.
 const test = baseTest.extend({
-  setTime: async ({ server, browser }, provide) => {
+  frozenPages: ({}, provide) => provide([]),
+
+  setTime: async ({ server, frozenPages }, provide) => {
     await provide(async time => {
-      for (const context of browser.contexts())
-        await context.clock.setFixedTime(at(time));
+      for (const page of frozenPages) await page.clock.setFixedTime(at(time));
       server.clock.freeze(at(time));
     });
     server.clock.set(START);
   },
 
   /** Signs each person in on a device of their own at 08:00, then disconnects them. */
-  openOfflineDevices: async ({ deviceOf, setTime }, provide) => {
+  openOfflineDevices: async ({ deviceOf, frozenPages, setTime }, provide) => {
     await provide(async (...people) => {
-      const pages = await Promise.all(people.map(() => deviceOf()));
+      // Playwright cannot give a page its real clock back.
+      const pages = await Promise.all(
+        people.map(() => deviceOf(null, { isReusable: false })),
+      );
+      frozenPages.push(...pages);
       await setTime('08:00');
       for (const [index, page] of pages.entries()) {
         await signIn(page, people[index]);
