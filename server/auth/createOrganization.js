@@ -22,8 +22,11 @@ const schema = z.object({
     .transform(findZoneName),
 });
 
-/** Creates an organisation with its first manager. */
-export const createOrganization = async ({ store }, options) => {
+/**
+ * Creates an organisation with its first manager. `credentials` are the `password`
+ * and `hash` of their temporary password, which is random by default.
+ */
+export const createOrganization = async ({ store }, options, credentials) => {
   const organization = {
     id: randomUUID(),
     ...parse(schema, options),
@@ -38,7 +41,7 @@ export const createOrganization = async ({ store }, options) => {
     locale,
     role: 'manager',
   };
-  const { password, hash } = await createTemporaryPassword();
+  const { password, hash } = credentials ?? (await createTemporaryPassword());
   const caller = serverCaller(organization);
 
   return store.transact(caller, async unitOfWork => {

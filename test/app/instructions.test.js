@@ -21,7 +21,7 @@ const planWithPhoto = async company => {
 };
 
 const pollFiles = device =>
-  expect.poll(() => [...device.disk.viewedPhotos.keys()], { timeout: 20_000 });
+  expect.poll(() => [...device.disk.viewedPhotos.keys()]);
 
 const isMarked = (device, { site, agent }) => {
   const records = device.records();

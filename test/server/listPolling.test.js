@@ -30,7 +30,7 @@ const readDuringWrite = async ({ pool }, table, { write, read }) => {
     );
     return rowCount;
   };
-  await expect.poll(countBlockedWrites, { timeout: 10_000 }).toBe(1);
+  await expect.poll(countBlockedWrites).toBe(1);
   await read();
   await blocker.query('commit');
   return pendingWrite;

@@ -1,8 +1,9 @@
-import { randomBytes } from 'node:crypto';
-import { setPassword } from '../../server/auth/accounts.js';
+import argon2 from 'argon2';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { storePassword } from '../../server/auth/accounts.js';
 import { createOrganization } from '../../server/auth/createOrganization.js';
-import { hashPassword } from '../../server/auth/passwords.js';
 import { openSignIn } from '../../server/auth/tokens.js';
+import { asOwner } from '../../server/db/transaction.js';
 import { serverCaller } from '../../server/records/store.js';
 import { accepted, clientFor } from './client.js';
 import { TODAY } from './server.js';
@@ -10,41 +11,81 @@ import { TODAY } from './server.js';
 export const PASSWORD = randomBytes(9).toString('base64url');
 
 export const TIME_ZONE = 'Europe/Paris';
-let hashing;
 
-// Skips the first-password step, whose hashing would be most of a test's time.
-const signIn = async (server, user) => {
-  const { context } = server;
-  const hash = await (hashing ??= hashPassword(PASSWORD));
-  const caller = serverCaller({ id: user.orgId, timeZone: TIME_ZONE });
-  await setPassword(context, caller, user.id, { hash, isTemporary: false });
-  const tokens = await openSignIn(context, { ...user, passwordHash: hash });
-  return clientFor(server, { user, ...tokens });
-};
+// A hash carries its own cost, so this one makes each sign-in cheap to verify.
+const passwordHash = argon2.hash(PASSWORD, {
+  memoryCost: 1024,
+  timeCost: 1,
+  parallelism: 1,
+});
+
+const issueTokens = async (context, { id, orgId }) =>
+  openSignIn(context, { id, orgId, passwordHash: await passwordHash });
 
 /** Gives the API `client` of a person new tokens, after their sign-in has ended. */
 export const signInAgain = async (context, client) => {
-  const account = { ...client, passwordHash: await hashing };
-  Object.assign(client.tokens, await openSignIn(context, account));
+  Object.assign(client.tokens, await issueTokens(context, client));
+};
+
+/** Sets PASSWORD as the chosen password of `users`, and returns their clients. */
+const signInAll = async (server, users) => {
+  const { context } = server;
+  const hash = await passwordHash;
+  const caller = serverCaller({ id: users[0].orgId, timeZone: TIME_ZONE });
+  await context.store.transact(caller, async unitOfWork => {
+    const { db, now, getRecords, saveRecord } = unitOfWork;
+    const userIds = users.map(({ id }) => id);
+    for (const user of (await getRecords('users', userIds)).values())
+      await saveRecord('users', { ...user, mustChangePassword: false });
+    await asOwner(db, async () => {
+      for (const user of users) await storePassword(db, user, { hash, now });
+    });
+  });
+
+  const clients = [];
+  for (const user of users) {
+    const tokens = await issueTokens(context, user);
+    clients.push(clientFor(server, { user, ...tokens }));
+  }
+  return clients;
+};
+
+/** Creates each `[entity, fields]` in one transaction, and returns the records. */
+const createRecords = async ({ context }, actor, entries) => {
+  const results = await context.store.write(
+    { actor, reach: [actor.id], timeZone: TIME_ZONE },
+    entries.map(([entity, fields]) => ({
+      method: 'POST',
+      path: `/${entity}`,
+      body: { id: randomUUID(), ...fields },
+    })),
+  );
+  // As over HTTP, which leaves out undefined fields.
+  return Promise.all(JSON.parse(JSON.stringify(results)).map(accepted));
 };
 
 const createSuffix = () => randomBytes(4).toString('hex');
 
+/** Creates an empty organisation, and returns its manager. */
+const createEmptyOrganization = async ({ context }, suffix) => {
+  const { orgId, userId, login } = await createOrganization(
+    context,
+    {
+      name: 'Brightside Cleaning',
+      timeZone: TIME_ZONE,
+      login: `elise.${suffix}`,
+      displayName: 'Elise Novak',
+    },
+    { password: PASSWORD, hash: await passwordHash },
+  );
+  return { id: userId, orgId, login, role: 'manager', locale: 'en' };
+};
+
 /** Creates an empty organisation, and returns the client of its manager. */
-export const createFirstManager = async (server, suffix = createSuffix()) => {
-  const { orgId, userId, login } = await createOrganization(server.context, {
-    name: 'Brightside Cleaning',
-    timeZone: TIME_ZONE,
-    login: `elise.${suffix}`,
-    displayName: 'Elise Novak',
-  });
-  return signIn(server, {
-    id: userId,
-    orgId,
-    login,
-    role: 'manager',
-    locale: 'en',
-  });
+export const createFirstManager = async server => {
+  const user = await createEmptyOrganization(server, createSuffix());
+  const [manager] = await signInAll(server, [user]);
+  return manager;
 };
 
 /**
@@ -53,53 +94,46 @@ export const createFirstManager = async (server, suffix = createSuffix()) => {
  */
 export const createCompany = async server => {
   const suffix = createSuffix();
-  const manager = await createFirstManager(server, suffix);
-  const { id, orgId, login } = manager;
-  const actor = { id, orgId, login, role: 'manager', locale: 'en' };
-  const managerCaller = { actor, reach: [id], timeZone: TIME_ZONE };
-
-  const hire = async (displayName, role, fields) => {
-    const name = `${displayName.split(' ')[0]}.${suffix}`;
-    const body = { login: name, displayName, role, ...fields };
-    // The route would also hash a temporary password, which no test here uses.
-    const [result] = await server.context.store.write(managerCaller, [
-      { method: 'POST', path: '/users', body },
-    ]);
-    return signIn(server, await accepted(result));
+  const actor = await createEmptyOrganization(server, suffix);
+  const buildUser = (displayName, role, fields) => {
+    const login = `${displayName.split(' ')[0]}.${suffix}`;
+    return ['users', { login, displayName, role, ...fields }];
+  };
+  const hire = async (...details) => {
+    const users = await createRecords(server, actor, [buildUser(...details)]);
+    const [client] = await signInAll(server, users);
+    return client;
   };
 
-  const [supervisor, otherSupervisor] = await Promise.all([
-    hire('Karim Meunier', 'supervisor', { phone: '06 39 98 00 01' }),
-    hire('Sofia Rossi', 'supervisor', { phone: '06 39 98 00 02' }),
-  ]);
-  const north = await manager.create('teams', {
-    name: 'North team',
-    supervisorId: supervisor.id,
-  });
-  const south = await manager.create('teams', {
-    name: 'South team',
-    supervisorId: otherSupervisor.id,
-  });
-  const [agent, colleague, outsider] = await Promise.all([
-    hire('Awa Diallo', 'agent', { teamId: north.id, phone: '06 39 98 00 03' }),
-    hire('Jo Okafor', 'agent', { teamId: north.id, phone: '06 39 98 00 04' }),
-    hire('Tom Baker', 'agent', { teamId: south.id, phone: '06 39 98 00 05' }),
-  ]);
-
-  const site = await manager.create('sites', {
-    name: 'Harbour Point',
-    addressText: '14 Quay Street',
-  });
-  const sector = await manager.create('sectors', {
-    siteId: site.id,
-    name: 'Floor 2 offices',
-    tasks: ['Empty the bins', 'Wipe desks and handles', 'Vacuum the carpets'],
-  });
+  const [karimId, sofiaId, northId, southId, siteId] = Array.from(
+    { length: 5 },
+    () => randomUUID(),
+  );
+  const tasks = [
+    'Empty the bins',
+    'Wipe desks and handles',
+    'Vacuum the carpets',
+  ];
+  // prettier-ignore
+  const [karim, sofia, north, south, awa, jo, tom, site, sector] =
+    await createRecords(server, actor, [
+      buildUser('Karim Meunier', 'supervisor', { id: karimId, phone: '06 39 98 00 01' }),
+      buildUser('Sofia Rossi', 'supervisor', { id: sofiaId, phone: '06 39 98 00 02' }),
+      ['teams', { id: northId, name: 'North team', supervisorId: karimId }],
+      ['teams', { id: southId, name: 'South team', supervisorId: sofiaId }],
+      buildUser('Awa Diallo', 'agent', { teamId: northId, phone: '06 39 98 00 03' }),
+      buildUser('Jo Okafor', 'agent', { teamId: northId, phone: '06 39 98 00 04' }),
+      buildUser('Tom Baker', 'agent', { teamId: southId, phone: '06 39 98 00 05' }),
+      ['sites', { id: siteId, name: 'Harbour Point', addressText: '14 Quay Street' }],
+      ['sectors', { siteId, name: 'Floor 2 offices', tasks }],
+    ]);
+  const [manager, supervisor, otherSupervisor, agent, colleague, outsider] =
+    await signInAll(server, [actor, karim, sofia, awa, jo, tom]);
   const place = { siteId: site.id, sectorId: sector.id };
 
   return {
     ...{
-      orgId,
+      orgId: actor.orgId,
       manager,
       supervisor,
       otherSupervisor,

@@ -23,8 +23,12 @@ import {
   groupBySubject,
 } from './permissionTable.js';
 
-// These change, or depend on, the state of the tenant's users, so each gets a tenant of its own.
-const DESTRUCTIVE_OPERATIONS = [
+// Each of these gets a tenant of its own.
+const ISOLATED_OPERATIONS = [
+  // They read every record, of which the shared tenant has thousands.
+  'GET /client-reports',
+  'GET /export',
+  // They change, or depend on, the state of the tenant's users.
   'PATCH /deletion-requests/:id',
   'DELETE /deletion-requests/:id',
   'PATCH /users/:id role',
@@ -76,7 +80,7 @@ test.for(Object.entries(READ_PERMISSIONS))(
 test.for(Object.entries(OPERATION_PERMISSIONS))(
   'permissions of %s hold, and a refusal reveals and changes nothing',
   async ([name, row], { server, tenant: sharedTenant, foreignTenant }) => {
-    const tenant = DESTRUCTIVE_OPERATIONS.includes(name)
+    const tenant = ISOLATED_OPERATIONS.includes(name)
       ? await createTenant(server)
       : sharedTenant;
 
