@@ -17,10 +17,21 @@ export const photoIds = setOf(uuid, { max: PHOTO_LIMIT });
 export const photoIdsOf = record =>
   record?.photoIds ?? (record?.photoId ? [record.photoId] : []);
 
+/** Returns the ids that `record` lists, and those in the versions of a check that a client signed. */
+export const listRetainedPhotoIds = record => {
+  const signedVersions = [
+    record?.signature,
+    ...(record?.earlierSignatures ?? []),
+  ]
+    .filter(signature => signature?.path)
+    .map(({ version }) => version);
+  return [...new Set([record, ...signedVersions].flatMap(photoIdsOf))];
+};
+
 /**
  * Keeps photo records in step with the ids that an outcome's records list: a
- * new id waits for its upload, and one that was taken out goes, as do
- * those of a removed record.
+ * new id gets a pending record, and one that is no longer retained is removed, as
+ * are those of a removed record.
  */
 export const addPhotoRecords = (outcome, { records, actor }) => {
   const added = [];
@@ -33,13 +44,19 @@ export const addPhotoRecords = (outcome, { records, actor }) => {
     for (const owner of outcome.save?.[entity] ?? []) {
       const before = photoIdsOf(records.get(entity, owner.id));
       const after = photoIdsOf(owner);
-      const fresh = after.filter(id => !before.includes(id));
+      // A signed photo keeps its record while it is unlisted, and can be listed again.
+      const isOwnPhoto = photo =>
+        photo?.ownerId === owner.id && photo.ownerType === ownerType;
+      const fresh = after.filter(
+        id => !before.includes(id) && !isOwnPhoto(records.get('photos', id)),
+      );
       const isTaken = fresh.map(id => records.get('photos', id)).some(Boolean);
       refuseFields({
         [owner.photoIds ? 'photoIds' : 'photoId']: isTaken && 'taken',
       });
 
-      dropped.push(...before.filter(id => !after.includes(id)));
+      const retainedIds = listRetainedPhotoIds(owner);
+      dropped.push(...before.filter(id => !retainedIds.includes(id)));
       added.push(
         ...fresh.map(id => ({
           id,

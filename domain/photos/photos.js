@@ -6,7 +6,7 @@ import { Refusal } from '../records/refusal.js';
 import { getRetentionDate } from '../records/window.js';
 import { entities as reportEntities } from '../reports/index.js';
 import { entities as requestEntities } from '../requests/index.js';
-import { OWNER_ENTITIES, photoIdsOf } from './attachments.js';
+import { OWNER_ENTITIES, listRetainedPhotoIds } from './attachments.js';
 
 const owners = [
   ...reportEntities,
@@ -25,7 +25,7 @@ const findOwner = (photo, records) => {
 };
 
 const listPhotos = (owner, records) =>
-  photoIdsOf(owner).map(id => records.get('photos', id));
+  listRetainedPhotoIds(owner).map(id => records.get('photos', id));
 
 /** A photo has the rights and the lifetime of the record that holds it. */
 export const photos = {
@@ -69,6 +69,9 @@ export const withdrawPhoto = {
     const rest = record.photoIds
       ? { photoIds: record.photoIds.filter(id => id !== photo.id) }
       : { photoId: null };
-    return { save: { [entity.name]: [{ ...record, ...rest }] } };
+    return {
+      save: { [entity.name]: [{ ...record, ...rest }] },
+      remove: { photos: [photo.id] },
+    };
   },
 };

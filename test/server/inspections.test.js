@@ -1,9 +1,11 @@
 import { isEditedSinceSigning } from '@tidyround/domain/quality/signedVersion';
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { completeWork, planRework } from '../support/complaints.js';
 import { test } from '../support/fixtures.js';
 import { csv, importFile } from '../support/imports.js';
 import { readPdf } from '../support/pdf.js';
+import { jpeg } from '../support/pictures.js';
 import { inspect, rated } from '../support/quality.js';
 
 const SIGNATURE = { name: 'Dana Whitlock', path: 'M10 40L60 10L90 45' };
@@ -185,4 +187,40 @@ test('a check’s PDF includes its rework and re-check', async ({ company }) => 
   expect(await readCheckPdf(company, check)).toMatch(
     /Rework 4 March 2027 .* Done Re-check 4 March 2027 93 \/ 100/,
   );
+});
+
+/** Creates a signed check with one uploaded photo, then removes that photo from it. */
+const removeSignedPhoto = async company => {
+  const photoId = randomUUID();
+  const check = await inspect(company, {
+    photoIds: [photoId],
+    signature: SIGNATURE,
+  });
+  await company.supervisor.upload(
+    '/photos',
+    { id: photoId, ownerType: 'quality', ownerId: check.id },
+    await jpeg(8, 8),
+  );
+  await editCheck(company, check, { photoIds: [] });
+  return { check, photoId };
+};
+
+test('a signed photo is kept when it is removed from the check', async ({
+  company,
+}) => {
+  const { photoId } = await removeSignedPhoto(company);
+
+  const response = await company.supervisor.get(`/photos/${photoId}/file`);
+
+  expect(response.status).toBe(200);
+});
+
+test('a removed signed photo can be listed again', async ({ company }) => {
+  const { check, photoId } = await removeSignedPhoto(company);
+
+  await editCheck(company, check, { photoIds: [photoId] });
+
+  expect(await company.supervisor.list('photos')).toMatchObject([
+    { id: photoId, status: 'uploaded' },
+  ]);
 });

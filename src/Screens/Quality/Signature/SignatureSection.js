@@ -13,6 +13,7 @@ import { Button } from '../../../Controls/Button.js';
 import { Section } from '../../../Controls/Card.js';
 import { StatusChip } from '../../../Controls/Chips.js';
 import { Note } from '../../../Controls/Note.js';
+import { PhotoSection } from '../../../Controls/Photos/PhotoSection.js';
 import { Row } from '../../../Controls/Row.js';
 import { Sheet } from '../../../Controls/Sheets/Sheet.js';
 import { Text } from '../../../Controls/Text.js';
@@ -50,6 +51,7 @@ const EditedNote = ({ version }) => {
           {Boolean(version.comment) && (
             <Text selectable>{version.comment}</Text>
           )}
+          <PhotoSection ids={version.photoIds} />
           <ItemResults items={version.items} />
         </Sheet>
       )}
