@@ -11,7 +11,8 @@ import { FigureTile } from '../../Controls/RecordPage/FigureTile.js';
 import { useMe } from '../../Hooks/useRecords.js';
 import { NO_FIGURE, wordPercent } from '../Insights/wording.js';
 import { useMonthName } from '../Payroll/useMonthName.js';
-import { getMarginPercent, getMarginTone, useMargins } from './useMargins.js';
+import { getMarginPercent, getMarginTone } from './marginRating.js';
+import { useMargins } from './useMargins.js';
 import { useMoney } from './useMoney.js';
 
 const Tiles = ({ siteId }) => {

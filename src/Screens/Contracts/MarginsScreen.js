@@ -18,9 +18,10 @@ import {
 import { LoadState } from '../../Controls/States.js';
 import { Text } from '../../Controls/Text.js';
 import { useLookup } from '../../Hooks/useRecords.js';
-import { GapNote } from '../Hours/Pages/Overview.js';
+import { GapNote } from '../Hours/Controls/GapNote.js';
 import { wordPercent } from '../Insights/wording.js';
-import { getMarginPercent, getMarginTone, useMargins } from './useMargins.js';
+import { getMarginPercent, getMarginTone } from './marginRating.js';
+import { useMargins } from './useMargins.js';
 import { useMoney } from './useMoney.js';
 
 const TONE_ICONS = {

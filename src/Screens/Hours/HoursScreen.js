@@ -16,11 +16,12 @@ import { MonthClose } from '../Payroll/MonthClose.js';
 import { OwnMonth } from '../Payroll/OwnMonth.js';
 import { useCorrection } from './Controls/Correction.js';
 import { ExportSheet } from './Controls/ExportSheet.js';
+import { GapNote } from './Controls/GapNote.js';
 import { HoursFilters } from './Controls/HoursFilters.js';
 import { ReviewNote } from './Controls/ReviewNote.js';
 import { useEntryList } from './Items/useEntryList.js';
 import { useTotalsList } from './Items/useTotalsList.js';
-import { GapNote, Overview } from './Pages/Overview.js';
+import { Overview } from './Pages/Overview.js';
 import { useHours, useReviewEntries } from './useHours.js';
 
 const AGENT_VIEWS = ['visits', 'sites', 'weeks', 'month'];

@@ -12,7 +12,7 @@ import { MonthBand } from '../../Controls/PeriodBand.js';
 import { LoadState } from '../../Controls/States.js';
 import { useIsWide } from '../../Hooks/useIsWide.js';
 import { useMe, useRecordSelector } from '../../Hooks/useRecords.js';
-import { GapNote } from '../Hours/Pages/Overview.js';
+import { GapNote } from '../Hours/Controls/GapNote.js';
 import { MonthStatus } from './Controls/MonthStatus.js';
 import { usePayrollList } from './Items/usePayrollList.js';
 import { Steps } from './Pages/Steps.js';
@@ -21,7 +21,8 @@ import { ApproveSheet } from './Sheets/ApproveSheet.js';
 import { CloseSheet } from './Sheets/CloseSheet.js';
 import { SendSheet } from './Sheets/SendSheet.js';
 import { useMonthName } from './useMonthName.js';
-import { usePayroll, usePayrollActions } from './usePayroll.js';
+import { usePayroll } from './usePayroll.js';
+import { usePayrollActions } from './usePayrollActions.js';
 
 /** The `{ step, icon, title }` of the user's main button, or undefined. */
 const useMainStep = (payroll, rows) => {

@@ -12,7 +12,8 @@ import { MonthStatus } from './Controls/MonthStatus.js';
 import { ReviewMarks } from './Controls/ReviewMarks.js';
 import { Statement } from './Pages/Statement.js';
 import { hasSomethingToReview, selectPayrollRows } from './selectors.js';
-import { usePayroll, usePayrollActions } from './usePayroll.js';
+import { usePayroll } from './usePayroll.js';
+import { usePayrollActions } from './usePayrollActions.js';
 
 export const PersonMonthScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { useMe } from '../../../Hooks/useRecords.js';
 import { selectRecords } from '../../../Redux/selectors.js';
 import { CorrectButton, ReviewButtons } from '../Controls/Correction.js';
 import { EntryItem, EntryMarks, EntryName } from './EntryItem.js';
-import { useAmountColumns } from './useTotalsList.js';
+import { useAmountColumns } from './useAmountColumns.js';
 
 const ICON_COLUMN_WIDTH = 60;
 const BUTTONS_COLUMN_WIDTH = 204;

@@ -1,46 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { weekOf } from '@tidyround/domain/time/period';
-import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Column } from '../../../Controls/Layout.js';
-import { Text } from '../../../Controls/Text.js';
 import { useRecordSelector } from '../../../Hooks/useRecords.js';
 import { selectTotals } from '../selectors.js';
-import { formatDifference } from '../wording.js';
 import { ReviewMark, TotalsBar, TotalsItem, TotalsName } from './TotalsItem.js';
+import { useAmountColumns } from './useAmountColumns.js';
 
 const weekWithin = (monday, { from, to }) => ({
   from: [monday, from].sort()[1],
   to: [weekOf(monday).to, to].sort()[0],
 });
-
-const formatAmount = (minutes, t) =>
-  minutes > 0 ? formatMinutes(minutes, t) : '–';
-
-/** The table columns of minutes, by name. */
-export const useAmountColumns = () => {
-  const { t } = useTranslation();
-  const buildColumn = (title, render) => ({
-    title,
-    render,
-    width: 96,
-    isNumeric: true,
-  });
-  return {
-    plannedMin: buildColumn(t('hours.planned'), row =>
-      formatAmount(row.plannedMin, t),
-    ),
-    absenceMin: buildColumn(t('hours.absence'), row =>
-      formatAmount(row.absenceMin, t),
-    ),
-    workedMin: buildColumn(t('hours.worked'), row => (
-      <Text variant="label">{formatMinutes(row.workedMin, t)}</Text>
-    )),
-    differenceMin: buildColumn(t('hours.difference'), row =>
-      formatDifference(row.differenceMin, t),
-    ),
-  };
-};
 
 /** A List's props for the totals by person, site or week. Each opens its visits. */
 export const useTotalsList = (entries, view, period) => {

@@ -5,23 +5,9 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { Card } from '../../../Controls/Card.js';
 import { Column, Divider, Line } from '../../../Controls/Layout.js';
-import { Note } from '../../../Controls/Note.js';
 import { ProgressBar } from '../../../Controls/ProgressBar.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
-import { useFormat } from '../../../Hooks/useFormat.js';
-import { useFirstDayHeld } from '../useHours.js';
 import { formatDifference } from '../wording.js';
-
-/** Says what the hours lack while the server cannot be reached. */
-export const GapNote = ({ gap }) => {
-  const { t } = useTranslation();
-  const day = useFormat().day(useFirstDayHeld());
-  return (
-    <Note tone="warning" icon="cloud-off-outline">
-      {t(`hours.gaps.${gap}`, { day })}
-    </Note>
-  );
-};
 
 const Figure = ({ value, label, variant = 'heading', style }) => (
   <Column style={style}>

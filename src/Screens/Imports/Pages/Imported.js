@@ -7,10 +7,10 @@ import { Screen } from '../../../Controls/Screen/Screen.js';
 import { Text } from '../../../Controls/Text.js';
 import { useGoBack } from '../../../Hooks/useGoBack.js';
 import { useOpen } from '../../../Navigation/useOpen.js';
+import { LostSlips } from '../../Admin/People/LostSlips.js';
 import { SlipsButton } from '../../Admin/People/Slips.js';
 import { SUBJECTS } from '../../Admin/subjects.js';
 import { ActionCounts } from '../Controls/ActionChip.js';
-import { LostSlips } from '../Controls/LostSlips.js';
 
 export const Imported = ({ kind, result: { rows, slips } }) => {
   const { t } = useTranslation();
@@ -53,7 +53,7 @@ export const Imported = ({ kind, result: { rows, slips } }) => {
           <SlipsButton slips={slips} />
         </Section>
       )}
-      {count === 0 && <LostSlips rows={rows} />}
+      {count === 0 && <LostSlips userIds={rows.map(row => row.invitedId)} />}
     </Screen>
   );
 };

@@ -10,11 +10,11 @@ import { Row } from '../../../Controls/Row.js';
 import { Frame } from '../../../Controls/Screen/Screen.js';
 import { Text } from '../../../Controls/Text.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { LostSlips } from '../../Admin/People/LostSlips.js';
 import { AccessChanges } from '../Controls/AccessChanges.js';
 import { ActionCounts } from '../Controls/ActionChip.js';
 import { ColumnMapping } from '../Controls/ColumnMapping.js';
 import { FileOptions } from '../Controls/FileOptions.js';
-import { LostSlips } from '../Controls/LostSlips.js';
 import { ErrorList } from './ErrorList.js';
 import { RowList } from './RowList.js';
 
@@ -128,7 +128,7 @@ export const Preview = ({ kind, job }) => {
               rows.length > 0 ? 'imports.nothingNew' : 'fieldErrors.empty_file',
             )}
           </Note>
-          <LostSlips rows={rows} />
+          <LostSlips userIds={rows.map(row => row.invitedId)} />
         </>
       )}
       <ColumnMapping

@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
+import { useScreenReaderMessage } from '../../../Hooks/useScreenReaderMessage.js';
 import { makeStyles } from '../../../Themes/makeStyles.js';
 import { RADIUS, READABLE_WIDTH } from '../../../Themes/metrics.js';
 
@@ -24,10 +25,7 @@ export const ActionBar = ({ message, warning, onClose, children }) => {
     </Line>
   );
 
-  // A browser reads an alert aloud by itself, and a phone does not.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinLabels(message, warning));
-  }, [message, warning]);
+  useScreenReaderMessage(joinLabels(message, warning));
 
   return (
     <View

@@ -3,13 +3,13 @@ import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import { Note } from '../../../Controls/Note.js';
 import { useAll } from '../../../Hooks/useRecords.js';
-import { ResetSheet } from '../../Admin/People/ResetSheet.js';
+import { ResetSheet } from './ResetSheet.js';
 
-/** Offers new slips for the people in `rows` who have an account and never signed in. */
-export const LostSlips = ({ rows }) => {
+/** Offers new slips for `userIds`, who have an account and never signed in. */
+export const LostSlips = ({ userIds }) => {
   const { t } = useTranslation();
   const [isResetting, setIsResetting] = useState(false);
-  const invitedIds = new Set(rows.map(({ invitedId }) => invitedId));
+  const invitedIds = new Set(userIds);
   const users = useAll('users').filter(({ id }) => invitedIds.has(id));
   if (users.length === 0) return null;
 
