@@ -1,3 +1,4 @@
+import { hasChanged } from '../records/hasChanged.js';
 import { buildAgentNotice, buildOrganiserNotice } from './appointments.js';
 
 /** A change to one of these needs a new confirmation. */
@@ -12,9 +13,6 @@ const ORGANISER_NOTICES = {
   followedUp: 'updatedByLead',
   updated: 'updatedByLead',
 };
-
-export const hasChanged = (before, after, fields) =>
-  fields.some(name => before[name] !== after[name]);
 
 const getNoticeName = (before, after) => {
   if (after.status === 'cancelled' && before.status !== 'cancelled') {

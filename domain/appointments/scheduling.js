@@ -9,6 +9,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { hasChanged } from '../records/hasChanged.js';
 import { linkProblem } from '../records/links.js';
 import { refuseFields } from '../records/refusal.js';
 import {
@@ -16,7 +17,7 @@ import {
   refuseUnlessScheduled,
   buildAgentNotice,
 } from './appointments.js';
-import { SLOT_FIELDS, hasChanged, saveChange } from './changeNotices.js';
+import { SLOT_FIELDS, saveChange } from './changeNotices.js';
 import { resultFields, withResults } from './followUp.js';
 import { canManageAppointment } from './permissions.js';
 

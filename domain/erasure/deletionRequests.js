@@ -3,7 +3,11 @@ import {
   buildRemovableTarget,
   findNotificationIds,
 } from '../notifications/targets.js';
-import { activeManagers, isManager, managersOnly } from '../people/roles.js';
+import {
+  listActiveManagerIds,
+  isManager,
+  managersOnly,
+} from '../people/roles.js';
 import { isLastManager } from '../people/users.js';
 import { uuid } from '../records/fields.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
@@ -32,7 +36,7 @@ export const requestDeletion = {
   apply: ({ records, actor, input: { id, userId = actor.id } }) => {
     const user = records.get('users', userId);
     const pending = pendingDeletionOf(records, userId);
-    const managerIds = activeManagers(records).map(manager => manager.id);
+    const managerIds = listActiveManagerIds(records);
     refuseFields({ userId: user ? user.erasedAt && 'erased' : 'unknown' });
     if (pending) return { id: pending.id };
 
@@ -70,7 +74,7 @@ export const withdrawDeletion = {
       },
       notices: [
         {
-          to: activeManagers(records).map(manager => manager.id),
+          to: listActiveManagerIds(records),
           code: 'request.deletionWithdrawn',
           params: { userId },
           target: ['users', userId],

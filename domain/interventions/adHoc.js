@@ -10,6 +10,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { hasChanged } from '../records/hasChanged.js';
 import { listSetChanges } from '../records/mergeEdit.js';
 import { refuseFields } from '../records/refusal.js';
 import { resetReportSharing, resetSharingOnEdit } from '../sharing/content.js';
@@ -164,10 +165,9 @@ export const editIntervention = {
       tasks: records.get('sectors', edited.sectorId).tasks,
       doneTasks: [],
     };
-    const hasChanged = NOTIFIED_FIELDS.some(
-      name => edited[name] !== record[name],
-    );
-    const affected = hasChanged ? excludeIds(edited.agentIds, added) : [];
+    const affected = hasChanged(record, edited, NOTIFIED_FIELDS)
+      ? excludeIds(edited.agentIds, added)
+      : [];
     return buildAdHocEffects(
       { ...edited, ...newTasks, formerAgentIds },
       {

@@ -4,7 +4,7 @@ import {
   findNotificationIds,
 } from '../notifications/targets.js';
 import {
-  activeManagers,
+  listActiveManagerIds,
   isMember,
   responsibleLeadIds,
 } from '../people/roles.js';
@@ -44,9 +44,7 @@ const requireStatus = (order, status) => {
 
 const buildDeliveryNotice = (order, { records, actor }) => ({
   ...buildOrderNotice('toDeliver', order, actor),
-  to: activeManagers(records)
-    .map(({ id }) => id)
-    .filter(id => id !== order.requesterId),
+  to: listActiveManagerIds(records).filter(id => id !== order.requesterId),
   bulk: true,
   summaryCode: 'order.severalToDeliver',
 });

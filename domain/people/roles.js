@@ -25,15 +25,15 @@ export const leads = (records, actor, userId) =>
 export const reaches = (records, actor, userId) =>
   actor.id === userId || leads(records, actor, userId);
 
-export const activeManagers = records =>
-  records.where('users', { role: 'manager', active: true });
+export const listActiveManagerIds = records =>
+  records.where('users', { role: 'manager', active: true }).map(({ id }) => id);
 
 /** Who hears of this person's work: their supervisor, or else the managers. */
 export const responsibleLeadIds = (records, userId) => {
   const supervisor = findSupervisor(records, records.get('users', userId));
   return supervisor?.active && leads(records, supervisor, userId)
     ? [supervisor.id]
-    : activeManagers(records).map(({ id }) => id);
+    : listActiveManagerIds(records);
 };
 
 /** Whether the user `leadId` is active and leads `userId`. */

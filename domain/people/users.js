@@ -10,6 +10,7 @@ import {
   uuid,
   withDefaults,
 } from '../records/fields.js';
+import { hasChanged } from '../records/hasChanged.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { dateAt } from '../time/zone.js';
 import { LANGUAGES } from '../translations/languages.js';
@@ -18,7 +19,7 @@ import { detachFromTeams, addReassignments } from './leadChanges.js';
 import { hasLeftBy } from './leaving.js';
 import {
   ROLES,
-  activeManagers,
+  listActiveManagerIds,
   isLead,
   isManager,
   leadsUser,
@@ -142,7 +143,7 @@ export const inviteUser = {
 const OWN_FIELDS = ['locale', 'pushTokens'];
 
 export const isLastManager = (records, user) =>
-  isManager(user) && user.active && activeManagers(records).length === 1;
+  isManager(user) && user.active && listActiveManagerIds(records).length === 1;
 
 /** Part of a permission rule: a write that was queued must not restore erased data. */
 export const requireNotErased = user => {
@@ -163,7 +164,7 @@ const LEADERSHIP_FIELDS = ['role', 'teamId', 'active'];
 /** Returns the effects of saving `user` over `context.record`, with what follows from the change. */
 export const buildUserEffects = (user, context) => {
   const { records, record } = context;
-  if (LEADERSHIP_FIELDS.every(name => user[name] === record[name])) {
+  if (!hasChanged(record, user, LEADERSHIP_FIELDS)) {
     return { save: { users: [user] } };
   }
   const teams = isLead(user) ? [] : detachFromTeams(records, user);

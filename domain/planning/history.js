@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { hasChanged } from '../records/hasChanged.js';
 import { getFormerAgentIds, hasEnded } from './visits.js';
 
 // An offline phone may still show a visit as it was before an edit, so each
@@ -42,9 +43,10 @@ const buildCrewHistory = (part, agentIds, now) => {
   const formerAgentIds = getFormerAgentIds([part], agentIds).slice(
     -MAX_FORMER_AGENTS,
   );
-  const hasChanged = id => agentIds.includes(id) !== part.agentIds.includes(id);
+  const hasJoinedOrLeft = id =>
+    agentIds.includes(id) !== part.agentIds.includes(id);
   const changeTimes = [...agentIds, ...formerAgentIds]
-    .map(id => [id, hasChanged(id) ? now : part.crewChangeTimes[id]])
+    .map(id => [id, hasJoinedOrLeft(id) ? now : part.crewChangeTimes[id]])
     .filter(([, time]) => time);
   return { formerAgentIds, crewChangeTimes: Object.fromEntries(changeTimes) };
 };
@@ -63,9 +65,7 @@ const RESCHEDULING_FIELDS = [
 /** Returns `part` with `changes` applied at `now`, and the replaced values in its history. */
 export const revisePart = (part, changes, now) => {
   const next = { ...part, ...changes };
-  const isRescheduled = RESCHEDULING_FIELDS.some(
-    name => !isEqual(part[name], next[name]),
-  );
+  const isRescheduled = hasChanged(part, next, RESCHEDULING_FIELDS);
   return {
     ...next,
     ...buildCrewHistory(part, next.agentIds, now),

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import { hasChanged } from '../records/hasChanged.js';
 
 const SIGNED_FIELDS = [
   'agentId',
@@ -17,8 +17,7 @@ export const getSignedContent = check =>
 export const isSigned = ({ signature }) => Boolean(signature?.path);
 
 export const isEditedSinceSigning = check =>
-  isSigned(check) &&
-  !isEqual(getSignedContent(check), getSignedContent(check.signature.version));
+  isSigned(check) && hasChanged(check.signature.version, check, SIGNED_FIELDS);
 
 /** Whether the client can sign `check` as it now stands. */
 export const awaitsSignature = check =>

@@ -76,7 +76,9 @@
  * @property {object} [replaced] The values of other writers that `input` overwrites.
  * @property {string} key The write's idempotency key. A history entry takes it as its
  *   id, so that a replay adds nothing.
- * @property {string} now The instant of this execution.
+ * @property {string} now The instant of this execution, or an earlier one if it `isRewound`.
+ * @property {boolean} isRewound Whether it is a change of the plan that is resent after a
+ *   restore: see domain/commands/restoreWindow.js.
  * @property {string} deviceTime The body's `updatedAt` as it was sent, or else `now`.
  * @property {string} claimedTime `deviceTime`, at most `now`. It settles conflicts.
  * @property {string} time When the user acted: `claimedTime`, unless that is over a year ago.

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import { hasChanged } from '../records/hasChanged.js';
 
 const CONTENT_FIELDS = ['title', 'body', 'photoIds'];
 
@@ -9,8 +9,7 @@ const MAX_REVISION_COUNT = 20;
  * that was replaced `at` that instant. Past the limit, the original and the latest stay.
  */
 export const addRevision = (before, after, at) => {
-  if (CONTENT_FIELDS.every(name => isEqual(before[name], after[name])))
-    return after;
+  if (!hasChanged(before, after, CONTENT_FIELDS)) return after;
 
   const { title, body, photoIds } = before;
   const revision = { at, title, body, photoCount: photoIds.length };

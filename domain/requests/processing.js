@@ -10,6 +10,7 @@ import {
   text,
   uuid,
 } from '../records/fields.js';
+import { hasChanged } from '../records/hasChanged.js';
 import { Refusal, refuseFields } from '../records/refusal.js';
 import { resetSharingOnEdit } from '../sharing/content.js';
 import {
@@ -69,9 +70,11 @@ const getOutcomeProblem = request =>
 /** Notifies the author's own leads, who plan the cover, when their days off change. */
 const buildAbsenceNotices = (before, after, records) => {
   const wasAccepted = before.outcome === 'accepted';
-  const hasDaysChanged = ['outcome', 'firstDay', 'lastDay'].some(
-    name => before[name] !== after[name],
-  );
+  const hasDaysChanged = hasChanged(before, after, [
+    'outcome',
+    'firstDay',
+    'lastDay',
+  ]);
   if (!hasDaysChanged || !(wasAccepted || after.outcome === 'accepted'))
     return [];
 

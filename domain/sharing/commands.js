@@ -6,7 +6,7 @@ import { Refusal } from '../records/refusal.js';
 import { isComplaint } from '../requests/requests.js';
 import { hasChangedSince } from './content.js';
 
-const createShareCommand = ({ name, entity, allows, checkRecord }) => ({
+const createShareCommand = ({ name, entity, allows }) => ({
   name,
   method: 'PATCH',
   entity,
@@ -17,7 +17,7 @@ const createShareCommand = ({ name, entity, allows, checkRecord }) => ({
     if (input.sharedWithClient === record.sharedWithClient) return {};
     // Making a record private is never refused.
     if (input.sharedWithClient) {
-      checkRecord?.(record);
+      requireNotVoided(record);
       if (hasChangedSince(entity, record, base)) {
         const reason = 'edited_before_sharing';
         throw new Refusal('changed', { reason, current: record });
@@ -37,7 +37,6 @@ export const shareCheck = createShareCommand({
   name: 'shareCheck',
   entity: 'quality-checks',
   allows: leadsItsAgent,
-  checkRecord: requireNotVoided,
 });
 
 export const shareComplaint = createShareCommand({

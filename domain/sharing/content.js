@@ -1,5 +1,5 @@
-import isEqual from 'fast-deep-equal';
 import { isLead } from '../people/roles.js';
+import { hasChanged } from '../records/hasChanged.js';
 
 /** By entity, the fields that a client can see of a shared record. */
 const CONTENT_FIELDS = {
@@ -15,9 +15,6 @@ const SITE_FIELDS = ['siteId', 'interventionId'];
 const listSharedFields = (entity, record) =>
   [...CONTENT_FIELDS[entity], ...SITE_FIELDS].filter(name => name in record);
 
-const hasDifference = (fields, first, second) =>
-  fields.some(name => !isEqual(first[name], second[name]));
-
 export const isShared = record => record.sharedWithClient && !record.voided;
 
 /** Returns the body of a share command. Its `base` is the content that the lead saw. */
@@ -30,13 +27,13 @@ export const buildSharingBody = (entity, record, sharedWithClient) => ({
 });
 
 export const hasChangedSince = (entity, record, base = {}) =>
-  hasDifference(listSharedFields(entity, base), record, base);
+  hasChanged(base, record, listSharedFields(entity, base));
 
 /** Returns `after`, made private if it changed site, or if its new content is not a lead's. */
 export const resetSharingOnEdit = (entity, before, after, actor) => {
   const isReviewed = isLead(actor) && actor.active;
   const fields = isReviewed ? SITE_FIELDS : listSharedFields(entity, before);
-  return hasDifference(fields, before, after)
+  return hasChanged(before, after, fields)
     ? { ...after, sharedWithClient: false }
     : after;
 };

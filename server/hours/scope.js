@@ -3,6 +3,7 @@ import { isManager } from '@tidyround/domain/people/roles';
 import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { addDays } from '@tidyround/domain/time/dates';
 import { instantOf } from '@tidyround/domain/time/zone';
+import { selectColumns } from '../db/selectColumns.js';
 
 const SCOPE = `
   with scope as not materialized (
@@ -66,21 +67,23 @@ export const createRecordScope = ({ clock }, caller, query) => ({
   timeZone: caller.timeZone,
 });
 
-const loadDirectory = async (db, orgId) => {
-  const selectAll = async (table, columns) => {
-    const sql = `select id, ${columns} from ${table} where org_id = $1`;
-    return (await db.query(sql, [orgId])).rows;
-  };
-  return indexRecords({
-    users: await selectAll(
+const loadDirectory = async (db, orgId) =>
+  indexRecords({
+    users: await selectColumns(
+      db,
+      orgId,
       'users',
       `role, display_name as "displayName", staff_number as "staffNumber",
        team_id as "teamId", former_teams as "formerTeams"`,
     ),
-    teams: await selectAll('teams', 'name, supervisor_id as "supervisorId"'),
-    sites: await selectAll('sites', 'name'),
+    teams: await selectColumns(
+      db,
+      orgId,
+      'teams',
+      'name, supervisor_id as "supervisorId"',
+    ),
+    sites: await selectColumns(db, orgId, 'sites', 'name'),
   });
-};
 
 /**
  * The scope of figures, for a `query` that may also hold `userId` and `teamId`.

@@ -3,6 +3,7 @@ import { listNonZeroAmounts } from '@tidyround/domain/payroll/amounts';
 import { getLatestClosedMonth } from '@tidyround/domain/payroll/closingOrder';
 import { buildRules } from '@tidyround/domain/payroll/rules';
 import { buildStatement } from '@tidyround/domain/payroll/statements';
+import { hasLeftBy } from '@tidyround/domain/people/leaving';
 import { getMonthPeriod, shiftMonth } from '@tidyround/domain/time/months';
 import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
@@ -80,7 +81,7 @@ const isUnderContract = (user, { contractsByMonday }) =>
   user.active &&
   Object.entries(contractsByMonday).some(
     ([monday, minutesByUser]) =>
-      minutesByUser[user.id] > 0 && !(user.lastDay && user.lastDay < monday),
+      minutesByUser[user.id] > 0 && !hasLeftBy(user, monday),
   );
 
 const hasFigures = ({ amounts, days, work }) =>

@@ -1,34 +1,36 @@
 import { indexRecords } from '@tidyround/domain/records/snapshot';
+import { selectColumns } from '../db/selectColumns.js';
 
 const IS_CLOSED = `(org_id, month) in (
   select org_id, month from payroll_periods where org_id = $1 and status = 'closed')`;
 
 /** A domain reader of the names, settings, contracts, holidays and periods. */
-export const loadReferenceRecords = async ({ db, findRecords }, orgId) => {
-  const selectAll = async (table, columns) => {
-    const sql = `select id, ${columns} from ${table} where org_id = $1`;
-    return (await db.query(sql, [orgId])).rows;
-  };
-  return indexRecords({
+export const loadReferenceRecords = async ({ db, findRecords }, orgId) =>
+  indexRecords({
     organizations: await findRecords('organizations'),
     'payroll-periods': await findRecords('payroll-periods'),
-    users: await selectAll(
+    users: await selectColumns(
+      db,
+      orgId,
       'users',
       `display_name as "displayName", staff_number as "staffNumber", active,
        last_day as "lastDay"`,
     ),
-    sites: await selectAll(
+    sites: await selectColumns(
+      db,
+      orgId,
       'sites',
       `closed_on_holidays as "closedOnHolidays",
        closed_on_holidays_until as "closedOnHolidaysUntil"`,
     ),
-    holidays: await selectAll('holidays', 'date'),
-    'work-contracts': await selectAll(
+    holidays: await selectColumns(db, orgId, 'holidays', 'date'),
+    'work-contracts': await selectColumns(
+      db,
+      orgId,
       'work_contracts',
       'user_id as "userId", "from", weekly_min as "weeklyMin"',
     ),
   });
-};
 
 /** The frozen `{ organizationName, rules }` of `month`, or undefined if it is open. */
 export const loadSnapshot = async (db, orgId, month) => {

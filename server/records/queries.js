@@ -21,6 +21,11 @@ export const createQueries = (cache, getView = records => records) => {
     );
   };
 
+  const findRecordsMatchingAny = async (entity, matches) => {
+    await cache.load(matches.map(match => ({ entity, match })));
+    return matches.flatMap(match => cachedRecords.where(entity, match));
+  };
+
   return {
     /** Returns the record with this `id`, or undefined. */
     getRecord: async (entity, id) => (await getRecords(entity, [id])).get(id),
@@ -29,10 +34,11 @@ export const createQueries = (cache, getView = records => records) => {
     getRecords,
 
     /** Returns the records whose fields equal those of `match`. */
-    findRecords: async (entity, match = {}) => {
-      await cache.load([{ entity, match }]);
-      return cachedRecords.where(entity, match);
-    },
+    findRecords: (entity, match = {}) =>
+      findRecordsMatchingAny(entity, [match]),
+
+    /** `findRecords` for each of `matches`, in one query. */
+    findRecordsMatchingAny,
 
     /** Returns stored records by an SQL `condition` on `t`, whose `values` start at `$2`. */
     selectRecords: cache.selectRecords,

@@ -4,10 +4,9 @@ import { isShared } from '@tidyround/domain/sharing/content';
 import { sortBy } from '@tidyround/domain/text/sorting';
 
 const findByInterventions = (reader, entity, interventions) =>
-  reader.runWithRecords(records =>
-    interventions.flatMap(({ id }) =>
-      records.where(entity, { interventionId: id }),
-    ),
+  reader.findRecordsMatchingAny(
+    entity,
+    interventions.map(({ id }) => ({ interventionId: id })),
   );
 
 /** Returns `describeWork` for each of `interventions`. */
