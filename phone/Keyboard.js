@@ -1,7 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,7 +31,10 @@ export const KeyboardArea = props => {
   );
 };
 
-/** A ScrollView that keeps the focused field visible above the keyboard. */
+/**
+ * A ScrollView that keeps the focused field visible above the keyboard. It adds the
+ * keyboard's height to its content, so it must not be inside a KeyboardArea.
+ */
 export const KeyboardScroll = props => {
   const footerHeight = useIsFooterRaised() ? FOOTER_HEIGHT : 0;
   return (
@@ -38,4 +43,26 @@ export const KeyboardScroll = props => {
       {...props}
     />
   );
+};
+
+/** The footer below a KeyboardScroll. It rises with the keyboard. */
+export const KeyboardFooter = props => {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      enabled={useIsFooterRaised()}
+      offset={{ opened: bottom }}
+      {...props}
+    />
+  );
+};
+
+const selectKeyboardHeight = ({ isVisible, height }) =>
+  isVisible ? height : 0;
+
+/** Fills the part of a bottom sheet that the keyboard covers, above the bottom inset. */
+export const KeyboardSpacer = () => {
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(selectKeyboardHeight);
+  return <View style={{ height: Math.max(keyboardHeight - bottom, 0) }} />;
 };

@@ -8,7 +8,12 @@ import { reportError } from './crashReports.js';
 import { DateTimeInput } from './DateTimeInput.js';
 import { files } from './files.js';
 import { appState } from './foreground.js';
-import { KeyboardArea, KeyboardScroll } from './Keyboard.js';
+import {
+  KeyboardArea,
+  KeyboardFooter,
+  KeyboardScroll,
+  KeyboardSpacer,
+} from './Keyboard.js';
 import { notifier } from './notifier.js';
 import { photoFiles } from './photoFiles.js';
 import { pickPhotos } from './pickPhotos.js';
@@ -35,5 +40,7 @@ export const services = {
   Scanner,
   hasTorch: true,
   KeyboardArea,
+  KeyboardFooter,
   KeyboardScroll,
+  KeyboardSpacer,
 };

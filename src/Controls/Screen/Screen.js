@@ -20,10 +20,19 @@ export const RootScreens = createContext([]);
 export const PanelFrameContext = createContext(null);
 
 /** The header, the sync banner and a fixed `footer`, around children that do not scroll. */
-export const Frame = ({ footer, hidesBanner, children, ...header }) => {
+export const Frame = ({
+  footer,
+  hidesBanner,
+  hasKeyboardScroll,
+  children,
+  ...header
+}) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { KeyboardArea = View } = useServices();
+  const { KeyboardArea = View, KeyboardFooter = View } = useServices();
+  // A KeyboardScroll makes its own room for the keyboard, so only the footer moves.
+  const Area = hasKeyboardScroll ? View : KeyboardArea;
+  const Footer = hasKeyboardScroll ? KeyboardFooter : View;
   const { bottom } = useSafeAreaInsets();
   const goBack = useGoBack();
   const isRoot = useContext(RootScreens).includes(useRoute().name);
@@ -35,19 +44,19 @@ export const Frame = ({ footer, hidesBanner, children, ...header }) => {
   };
 
   return (
-    <KeyboardArea role="main" style={styles.frame}>
+    <Area role="main" style={styles.frame}>
       <DocumentTitle title={header.title} />
       <Header leading={isRoot ? undefined : back} {...header} />
       {!hidesBanner && <SyncBanner />}
       {children}
       {Boolean(footer) && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
+        <Footer style={[styles.footer, { paddingBottom: bottom }]}>
           <Line gap={10} style={styles.readable}>
             {footer}
           </Line>
-        </View>
+        </Footer>
       )}
-    </KeyboardArea>
+    </Area>
   );
 };
 
@@ -65,9 +74,11 @@ export const Screen = ({
   const { bottom } = useSafeAreaInsets();
   const PanelFrame = useContext(PanelFrameContext);
   const Host = PanelFrame ?? Frame;
+  // A panel is inside the KeyboardArea of the screen that shows it.
+  const Scroll = PanelFrame ? ScrollView : KeyboardScroll;
   return (
-    <Host {...frame}>
-      <KeyboardScroll
+    <Host hasKeyboardScroll {...frame}>
+      <Scroll
         ref={scrollRef}
         // Lets a keyboard scroll a screen that has no button.
         tabIndex={0}
@@ -84,7 +95,7 @@ export const Screen = ({
         >
           {children}
         </View>
-      </KeyboardScroll>
+      </Scroll>
     </Host>
   );
 };

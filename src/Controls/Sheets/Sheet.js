@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
@@ -33,7 +34,10 @@ const Dialog = ({ title, onClose, onRequestClose, children }) => {
       onRequestClose={() => onRequestClose() && onClose()}
     >
       <KeyboardArea style={styles.scrim}>
-        <View style={[styles.dialog, margins]}>{children}</View>
+        {/* On Android a Modal is a window of its own, outside the app's gesture root. */}
+        <GestureHandlerRootView style={[styles.dialog, margins]}>
+          {children}
+        </GestureHandlerRootView>
       </KeyboardArea>
     </Modal>
   );
@@ -42,10 +46,10 @@ const Dialog = ({ title, onClose, onRequestClose, children }) => {
 const BottomSheet = ({ onClose, onRequestClose, children }) => {
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const { KeyboardSpacer } = useServices();
   const sheetRef = useRef(null);
 
   useEffect(() => {
-    // ActionSheet does not detect a keyboard that was open before it mounted.
     Keyboard.dismiss();
     sheetRef.current.show();
   }, [width]);
@@ -68,9 +72,12 @@ const BottomSheet = ({ onClose, onRequestClose, children }) => {
       onRequestClose={onRequestClose}
       backdropProps={backdropProps}
       defaultOverlayOpacity={0.5}
+      // It relies on React Native's keyboard events, which ignore a Modal's window on Android.
+      keyboardHandlerEnabled={false}
       containerStyle={styles.sheet}
     >
       {children}
+      {KeyboardSpacer && <KeyboardSpacer />}
     </ActionSheet>
   );
 };

@@ -1,10 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Gesture,
-  GestureDetector,
-  GestureHandlerRootView,
-} from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
 import {
@@ -52,7 +48,7 @@ export const SignatureField = ({ name }) => {
 
   return (
     <Field field={field}>
-      <GestureHandlerRootView style={styles.pad}>
+      <View style={styles.pad}>
         <View style={styles.baseline} />
         <GestureDetector gesture={gesture}>
           <View
@@ -65,7 +61,7 @@ export const SignatureField = ({ name }) => {
             {Boolean(field.value) && <SignatureInk path={field.value} />}
           </View>
         </GestureDetector>
-      </GestureHandlerRootView>
+      </View>
       <Line spread>
         <Text variant="secondary">{t('signatures.signHere')}</Text>
         <Button

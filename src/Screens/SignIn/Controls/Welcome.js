@@ -44,14 +44,14 @@ const LanguageButton = ({ style }) => {
 export const Welcome = ({ title, children }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { KeyboardArea = View, KeyboardScroll = ScrollView } = useServices();
+  const { KeyboardScroll = ScrollView } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const isCompact = useWindowDimensions().height < COMPACT_HEIGHT && !isWide;
   const phoneLogoSize = isCompact ? 56 : 84;
 
   return (
-    <KeyboardArea role="main" style={styles.page}>
+    <View role="main" style={styles.page}>
       <PageStatusBar />
       <KeyboardScroll
         keyboardShouldPersistTaps="handled"
@@ -98,7 +98,7 @@ export const Welcome = ({ title, children }) => {
           </Text>
         </View>
       </KeyboardScroll>
-    </KeyboardArea>
+    </View>
   );
 };
 
