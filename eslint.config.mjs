@@ -55,6 +55,7 @@ const onEveryDevice = Object.fromEntries(
   [
     'AbortController',
     'FormData',
+    'TextEncoder',
     'console',
     'setTimeout',
     'clearTimeout',

@@ -12,6 +12,7 @@ import {
 import Share from 'react-native-share';
 import uuid from 'react-native-uuid';
 import { pathOfUri, removeIfThere, uriOfPath, writeBytes } from './disk.js';
+import { createDownloadTransport } from './download.js';
 
 // Android lets other apps read from the cache only.
 const SHARED = `${CachesDirectoryPath}/shared`;
@@ -51,14 +52,25 @@ const pickFile = async acceptedTypes => {
   return { name, size: file.size, part: { uri, name, type } };
 };
 
-export const files = {
-  share: async ({ name, type, bytes }) => {
-    const path = `${SHARED}/${name}`;
-    await mkdir(SHARED);
+const shareFile = async ({ name, type }, writeFile) => {
+  const path = `${SHARED}/${name}`;
+  await mkdir(SHARED);
+  await removeIfThere(path);
+  await writeFile(path).catch(async error => {
     await removeIfThere(path);
-    await writeBytes(path, bytes);
-    await Share.open({ url: uriOfPath(path), type, failOnCancel: false });
-  },
+    // The API client wraps each error of a transport in a NetworkFault.
+    throw error.cause?.message.includes('ENOSPC') ? error.cause : error;
+  });
+  await Share.open({ url: uriOfPath(path), type, failOnCancel: false });
+};
+
+export const files = {
+  share: ({ bytes, ...file }) =>
+    shareFile(file, path => writeBytes(path, bytes)),
+
+  /** `fetchFile(transport)` must send a GET without `params` through `transport`. */
+  shareDownload: ({ fetchFile, ...file }) =>
+    shareFile(file, path => fetchFile(createDownloadTransport(path))),
 
   pickSpreadsheet: () => pickFile([types.csv, types.xlsx, types.plainText]),
 

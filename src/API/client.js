@@ -56,7 +56,7 @@ const parseJsonResponse = ({ status, data }, schema) => {
 /**
  * Returns a function that sends one request. It resolves with JSON that fits the
  * `answer` schema, or with the bytes of a `fileType`, and rejects with a Refusal
- * or a NetworkFault.
+ * or a NetworkFault. A `transport` replaces `http` for that request.
  */
 export const createClient =
   ({ http, appVersion }, baseURL) =>
@@ -69,15 +69,18 @@ export const createClient =
     command,
     answer,
     fileType,
+    transport = http,
     ...options
   }) => {
-    const response = await http
+    const response = await transport
       .request({
         baseURL,
         method,
         url: path,
         data: body,
         headers: {
+          // Shorter than axios's default, which every idle pull would carry.
+          Accept: '*/*',
           Authorization: token && `Bearer ${token}`,
           'Idempotency-Key': key,
           'Tidyround-Command': command,

@@ -12,21 +12,24 @@ const TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
-/** `share(title, extension, request)` fetches a file, then shares or downloads it. */
+/**
+ * `share(title, extension, request)` fetches a file, then shares or downloads it.
+ * With `request.isLarge`, a phone streams the file to its disk.
+ */
 export const useShareFile = () => {
   const { api } = useUserSession();
   const { files } = useServices();
   const attempt = useAttempt();
 
-  return (title, extension, request) =>
+  return (title, extension, { isLarge, ...request }) =>
     attempt(async () => {
       const type = TYPES[extension];
       const name = `${title.replace(/[\s\\/:*?"<>|#%]+/g, ' ').trim()}.${extension}`;
-      await files.share({
-        name,
-        type,
-        bytes: await api({ ...request, fileType: type }),
-      });
+      const fetchFile = transport =>
+        api({ ...request, fileType: type, transport });
+      return isLarge && files.shareDownload
+        ? files.shareDownload({ name, type, fetchFile })
+        : files.share({ name, type, bytes: await fetchFile() });
     });
 };
 

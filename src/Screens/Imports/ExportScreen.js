@@ -33,6 +33,7 @@ const useExport = () => {
       reportProgress =>
         shareFile(`Tidyround ${today}`, 'zip', {
           path: '/export',
+          isLarge: true,
           timeout: 0,
           onDownloadProgress: ({ loaded, total }) =>
             reportProgress({ step: 'downloading', done: loaded, total }),
