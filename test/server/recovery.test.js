@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { sendCode } from '../../server/auth/codes.js';
 import { request } from '../support/client.js';
 import { PASSWORD, createCompany } from '../support/company.js';
@@ -113,6 +113,44 @@ test('the answer does not wait for the channel', async ({ onTestFinished }) => {
 
   expect((await ask(server, agent.login)).status).toBe(202);
   await expect.poll(() => sms.isStuck).toBe(true);
+});
+
+describe('when the channel fails', () => {
+  const gatewayError = new Error('The gateway is down');
+
+  /** Returns the response, and the arguments with which the failure was logged. */
+  const askDuringOutage = async (server, { login }) => {
+    vi.spyOn(channels.sms, 'send').mockRejectedValueOnce(gatewayError);
+    const logCall = new Promise(resolve =>
+      vi
+        .spyOn(server.context.log, 'error')
+        .mockImplementationOnce((...args) => resolve(args)),
+    );
+    return { response: await ask(server, login), logArguments: await logCall };
+  };
+
+  test('the response does not reveal it', async ({ server, company }) => {
+    const { response } = await askDuringOutage(server, company.agent);
+    expect(response).toMatchObject({ status: 202, body: { sendsCodes: true } });
+  });
+
+  test('the error is logged, without the code', async ({ server, company }) => {
+    const { logArguments } = await askDuringOutage(server, company.agent);
+    expect(logArguments).toEqual([
+      { err: gatewayError },
+      'sending a code failed',
+    ]);
+  });
+
+  test('a code requested a minute later works', async ({
+    server,
+    company: { agent },
+  }) => {
+    await askDuringOutage(server, agent);
+    server.clock.advance(1);
+    const response = await reset(server, agent, await codeFor(server, agent));
+    expect(response.body.user).toMatchObject({ id: agent.id });
+  });
 });
 
 test('no code goes to a disabled account, nor two within a minute', async ({
