@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsNarrow } from '../Hooks/useIsNarrow.js';
 import { useIsWide } from '../Hooks/useIsWide.js';
 import { makeStyles } from '../Themes/makeStyles.js';
 import { RADIUS, TARGET } from '../Themes/metrics.js';
@@ -18,6 +19,7 @@ export const SegmentedControl = ({
 }) => {
   const styles = useStyles();
   const isWide = useIsWide();
+  const isCompact = useIsNarrow() && options.length > 3;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
@@ -34,10 +36,14 @@ export const SegmentedControl = ({
               style={[
                 styles.thumb,
                 isWide && styles.wideThumb,
+                isCompact && styles.compactThumb,
                 isSelected && styles.selectedThumb,
               ]}
             >
-              <Text variant="caption" tone={isSelected ? 'text' : 'muted'}>
+              <Text
+                variant={isCompact ? 'small' : 'caption'}
+                tone={isSelected ? 'text' : 'muted'}
+              >
                 {option.label}
               </Text>
             </View>
@@ -64,6 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: RADIUS.field,
   },
   wideThumb: { paddingHorizontal: 12 },
+  compactThumb: { paddingHorizontal: 1 },
   selectedThumb: {
     backgroundColor: colors.card,
     boxShadow: `0 1px 2px ${colors.shadow}`,

@@ -4,7 +4,7 @@ export default {
     week: 'Semaine',
     viewsLabel: 'Heures par',
     views: {
-      people: 'Personnes',
+      people: 'Personnel',
       sites: 'Sites',
       weeks: 'Semaines',
       visits: 'Passages',

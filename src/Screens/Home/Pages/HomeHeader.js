@@ -1,3 +1,4 @@
+import { isLead } from '@tidyround/domain/people/roles';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,7 @@ import { StatusButtons } from '../../../Controls/Screen/Header.js';
 import { Text, joinLabels } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
+import { useIsNarrow } from '../../../Hooks/useIsNarrow.js';
 import { useIsWide } from '../../../Hooks/useIsWide.js';
 import { useMe } from '../../../Hooks/useRecords.js';
 import { selectIsShared } from '../../../Redux/session.js';
@@ -24,10 +26,13 @@ export const HomeHeader = () => {
   const { t } = useTranslation();
   const { lock } = useEngine();
   const { top } = useSafeAreaInsets();
-  const { displayName } = useMe();
+  const me = useMe();
+  const { displayName } = me;
   const format = useFormat();
   const isWide = useIsWide();
   const isShared = useSelector(selectIsShared);
+  // A lead's search button leaves a small phone no room for both name and avatar.
+  const hidesAvatar = useIsNarrow() && isLead(me);
   const day = capitalise(format.date(useToday(), 'weekday'));
 
   const Identity = isShared ? Touchable : View;
@@ -41,12 +46,14 @@ export const HomeHeader = () => {
       style={[styles.header, { paddingTop: top + 12 }, isWide && styles.wide]}
     >
       <Identity style={styles.identity} {...buttonProps}>
-        <Avatar
-          name={displayName}
-          size={44}
-          tone="onHeader"
-          style={styles.avatar}
-        />
+        {!hidesAvatar && (
+          <Avatar
+            name={displayName}
+            size={44}
+            tone="onHeader"
+            style={styles.avatar}
+          />
+        )}
         <Column fill>
           <Line gap={2}>
             <Text
