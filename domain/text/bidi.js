@@ -9,7 +9,7 @@ const WORD_JOINER = '\u2060';
 const ARABIC_LETTER = /[\u0621-\u064a]/;
 const PARAGRAPHS = /.+/g;
 // Without a mark, a number after one of these joins a Latin name before it.
-const SEPARATORS = /[·،:] (?![\u0621-\u064a])/g;
+const SEPARATORS = /[·،:] (?![\u0621-\u064a])|, (?=\d)/g;
 
 // "22:00–02:00 +1"
 const TIME_RANGES = /\d\d:\d\d–\u2060?(\d\d:\d\d|…)(\s\+\d)?/g;
