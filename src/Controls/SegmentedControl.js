@@ -72,7 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
   wideThumb: { paddingHorizontal: 12 },
   compactThumb: { paddingHorizontal: 1 },
   selectedThumb: {
-    backgroundColor: colors.card,
+    backgroundColor: colors.selectedSegment,
     boxShadow: `0 1px 2px ${colors.shadow}`,
   },
 }));

@@ -12,7 +12,7 @@ const SwitchIndicator = ({ value }) => {
     <View aria-hidden inert style={styles.indicator}>
       <Switch
         value={Boolean(value)}
-        trackColor={{ false: colors.muted, true: colors.brand }}
+        trackColor={{ false: colors.switchTrack, true: colors.brand }}
         thumbColor={colors.onHeader}
         // react-native-web's name for the thumb colour when `value` is true.
         activeThumbColor={colors.onHeader}

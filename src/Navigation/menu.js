@@ -31,14 +31,15 @@ const SET_UP = [
   { name: 'Settings', icon: 'cog-outline' },
 ];
 
-/** The phone's sidebar. Each of these can be pinned. */
-export const MORE = [
-  ...DIRECTORY,
-  ...INBOX,
-  ...FIGURES,
-  { name: 'Sync', icon: 'cloud-sync-outline' },
-  ...SET_UP,
+/** The phone's sidebar. Each of its items can be pinned. */
+export const PHONE_GROUPS = [
+  DIRECTORY,
+  INBOX,
+  FIGURES,
+  [{ name: 'Sync', icon: 'cloud-sync-outline' }, ...SET_UP],
 ];
+
+export const MORE = PHONE_GROUPS.flat();
 
 /** The desk's sidebar, where Sync is in every header instead. */
 export const DESK_GROUPS = [TABS, DIRECTORY, INBOX, [...FIGURES, ...SET_UP]];

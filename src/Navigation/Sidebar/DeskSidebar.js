@@ -1,13 +1,7 @@
-import { Fragment } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-  useWindowDimensions,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
-import { Divider, Line } from '../../Controls/Layout.js';
+import { Line } from '../../Controls/Layout.js';
 import { Logo } from '../../Controls/Logo.js';
 import { Text } from '../../Controls/Text.js';
 import { useMe } from '../../Hooks/useRecords.js';
@@ -15,6 +9,7 @@ import { TARGET } from '../../Themes/metrics.js';
 import { DESK_GROUPS, openTo } from '../menu.js';
 import { getCurrentSection, openSection } from '../sections.js';
 import { Identity } from './Identity.js';
+import { SidebarGroups } from './SidebarGroups.js';
 import { SidebarItem } from './SidebarItem.js';
 
 // The logo, the dividers, Identity and the padding.
@@ -34,9 +29,7 @@ export const DeskSidebar = ({ state, navigation }) => {
   const { t } = useTranslation();
   const me = useMe();
   const current = getCurrentSection(state);
-  const groups = DESK_GROUPS.map(group => openTo(me, group)).filter(
-    group => group.length > 0,
-  );
+  const groups = DESK_GROUPS.map(group => openTo(me, group));
   const itemHeight = useItemHeight(groups.flat().length);
 
   return (
@@ -47,25 +40,21 @@ export const DeskSidebar = ({ state, navigation }) => {
           Tidyround
         </Text>
       </Line>
-      <ScrollView contentContainerStyle={styles.groups}>
-        {groups.map((group, index) => (
-          <Fragment key={index}>
-            {index > 0 && <Divider />}
-            <View>
-              {group.map(({ name, icon }) => (
-                <SidebarItem
-                  key={name}
-                  name={name}
-                  icon={icon}
-                  title={t(`menu.${name}`)}
-                  minHeight={itemHeight}
-                  isCurrent={name === current}
-                  onPress={() => navigation.dispatch(openSection(name))}
-                />
-              ))}
-            </View>
-          </Fragment>
-        ))}
+      <ScrollView>
+        <SidebarGroups
+          groups={groups}
+          renderItem={({ name, icon }) => (
+            <SidebarItem
+              key={name}
+              name={name}
+              icon={icon}
+              title={t(`menu.${name}`)}
+              minHeight={itemHeight}
+              isCurrent={name === current}
+              onPress={() => navigation.dispatch(openSection(name))}
+            />
+          )}
+        />
       </ScrollView>
       <Identity size={38} />
     </>
@@ -74,5 +63,4 @@ export const DeskSidebar = ({ state, navigation }) => {
 
 const styles = StyleSheet.create({
   brand: { paddingHorizontal: 10, paddingBottom: 12 },
-  groups: { gap: 4 },
 });

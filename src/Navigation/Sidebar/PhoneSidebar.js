@@ -8,9 +8,11 @@ import { Caption, Text } from '../../Controls/Text.js';
 import { RELEASE } from '../../release.js';
 import { SignOutSheet } from '../../Screens/SignIn/SignOutSheet.js';
 import { RADIUS } from '../../Themes/metrics.js';
+import { PHONE_GROUPS } from '../menu.js';
 import { useOpen } from '../useOpen.js';
 import { usePins } from '../usePins.js';
 import { Identity } from './Identity.js';
+import { SidebarGroups } from './SidebarGroups.js';
 import { SidebarItem } from './SidebarItem.js';
 
 export const PhoneSidebar = ({ navigation }) => {
@@ -18,6 +20,11 @@ export const PhoneSidebar = ({ navigation }) => {
   const open = useOpen();
   const { items, pinned, toggle } = usePins();
   const [isLeaving, setIsLeaving] = useState(false);
+  const unpinnedGroups = PHONE_GROUPS.map(group =>
+    items.filter(
+      item => !item.isPinned && group.some(({ name }) => name === item.name),
+    ),
+  );
 
   // In two steps, or a browser would record only the closing, and Back would leave the app.
   const go = name => {
@@ -33,7 +40,6 @@ export const PhoneSidebar = ({ navigation }) => {
         name={name}
         icon={icon}
         title={title}
-
         onPress={() => go(name)}
         action={
           <IconButton
@@ -64,7 +70,7 @@ export const PhoneSidebar = ({ navigation }) => {
             <Divider />
           </View>
         )}
-        {items.filter(({ isPinned }) => !isPinned).map(renderItem)}
+        <SidebarGroups groups={unpinnedGroups} renderItem={renderItem} />
       </ScrollView>
       <Divider />
       <SidebarItem

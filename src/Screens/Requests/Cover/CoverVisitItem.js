@@ -34,6 +34,7 @@ export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
   );
   if (!assignment) return null;
   const { id } = assignment;
+  const isAwaitingAnswer = answers.some(([, status]) => status === 'asked');
 
   return (
     <Card style={{ marginStart: 16 }}>
@@ -59,8 +60,8 @@ export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
         <Line wrap gap={4}>
           {names ? (
             <StatusChip
-              icon="check"
-              tone="good"
+              icon={isAwaitingAnswer ? 'clock-outline' : 'check'}
+              tone={isAwaitingAnswer ? 'muted' : 'good'}
               label={t('cover.coveredBy', { names })}
             />
           ) : (
