@@ -11,11 +11,8 @@ const DEFAULT_TONES = { secondary: 'muted', caption: 'muted' };
 const RTL_STYLE = {
   // Spacing disconnects Arabic letters.
   letterSpacing: 0,
-  ...Platform.select({
-    web: { textAlign: 'right' },
-    // React Native swaps 'left' and 'right' in a right-to-left view.
-    default: { textAlign: 'left' },
-  }),
+  // React Native itself swaps 'left' and 'right' in a right-to-left view.
+  ...Platform.select({ web: { textAlign: 'right' } }),
 };
 
 const isPrimitive = child => typeof child !== 'object';
@@ -32,6 +29,8 @@ const markChildren = children => {
 const getTextStyle = memoizeStyle(
   ({ colors, fontFamily }, variant, tone, isRtl) => ({
     ...TYPE[variant],
+    // The default follows the script, which would misalign an Arabic name in a French list.
+    textAlign: 'left',
     ...(isRtl && RTL_STYLE),
     fontFamily,
     flexShrink: 1,

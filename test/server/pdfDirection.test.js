@@ -63,11 +63,17 @@ test('an Arabic document starts a sentence on the right, even with a Latin name'
   expect(printLines(`Maria ${ROOM}`, { locale: 'ar' })).toEqual(['ROOM Maria']);
 });
 
-test.each([[' · ', ' · '], [', ', ' ,']])('a number after "%s" stays with its Arabic word', (separator, mirroredSeparator) => {
-  expect(printLines(`Maria${separator}12 ${ROOM}`, { locale: 'ar' })).toEqual([
-    `ROOM 12${mirroredSeparator}Maria`,
-  ]);
-});
+test.each([
+  [' · ', ' · '],
+  [', ', ' ,'],
+])(
+  'a number after "%s" stays with its Arabic word',
+  (separator, mirroredSeparator) => {
+    expect(printLines(`Maria${separator}12 ${ROOM}`, { locale: 'ar' })).toEqual(
+      [`ROOM 12${mirroredSeparator}Maria`],
+    );
+  },
+);
 
 test('wrapped text has its first words on the first line', () => {
   expect(

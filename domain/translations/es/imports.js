@@ -147,7 +147,7 @@ export default {
       update: 'Modificado',
       unchanged: 'Ya consta',
       error: 'Por corregir',
-      skipped: 'Omitida',
+      skipped: 'Omitido',
     },
     nothingNew: 'Este archivo no contiene nada nuevo.',
     whichDate: '¿Qué día es el {{text}}?',

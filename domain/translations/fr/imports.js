@@ -147,7 +147,7 @@ export default {
       update: 'Modifié',
       unchanged: 'Déjà présent',
       error: 'À corriger',
-      skipped: 'Ignorée',
+      skipped: 'Ignoré',
     },
     nothingNew: 'Ce fichier ne contient rien de nouveau.',
     whichDate: 'Quel jour est le {{text}} ?',
@@ -241,7 +241,7 @@ export default {
       'Rien n’a été enregistré. Ignorez ces lignes, ou corrigez-les dans votre fichier et choisissez-le à nouveau.',
   },
   dataExport: {
-    title: 'Exporter toutes les données',
+    title: 'Tout exporter',
     summary: 'Toutes les données et photos, dans un ZIP',
     lists: {
       title: 'Personnel, sites, catalogue et planning',

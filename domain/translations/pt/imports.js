@@ -144,7 +144,7 @@ export default {
       update: 'Alterado',
       unchanged: 'Já consta',
       error: 'Por corrigir',
-      skipped: 'Ignorada',
+      skipped: 'Ignorado',
     },
     nothingNew: 'Este ficheiro não tem nada de novo.',
     whichDate: 'Que dia é {{text}}?',

@@ -95,5 +95,5 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 6,
   },
-  numeric: { justifyContent: 'flex-end' },
+  numeric: { justifyContent: 'flex-end', paddingStart: 0 },
 }));

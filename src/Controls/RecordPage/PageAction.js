@@ -21,9 +21,10 @@ export const PageAction = ({ icon, title, ...pressProps }) =>
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 64,
+    minWidth: 52,
     alignItems: 'center',
     gap: 2,
-    padding: 7,
+    paddingHorizontal: 6,
+    paddingVertical: 7,
   },
 });

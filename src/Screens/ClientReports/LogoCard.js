@@ -74,6 +74,7 @@ export const LogoCard = () => {
           icon="file-upload-outline"
           title={t('clientReports.logo.choose')}
           onPress={() => changeLogo(uploadLogo)}
+          style={styles.button}
         />
         {Boolean(uri) && (
           <Button
@@ -82,6 +83,7 @@ export const LogoCard = () => {
             tone="bad"
             title={t('clientReports.logo.remove')}
             onPress={() => changeLogo(deleteLogo)}
+            style={styles.button}
           />
         )}
       </Line>
@@ -90,5 +92,6 @@ export const LogoCard = () => {
 };
 
 const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
   logo: { width: '100%', height: 64 },
 });

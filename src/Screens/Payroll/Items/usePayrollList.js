@@ -23,7 +23,10 @@ import { PayrollItem, PersonName } from './PayrollItem.js';
 
 // A narrower window has no room for the table beside the sidebar, and gets cards.
 const MIN_TABLE_WINDOW_WIDTH = 1280;
-const STATUS_COLUMN_WIDTH = 268;
+const STATUS_COLUMN_WIDTHS = { inline: 268, stacked: 164 };
+const MIN_CATEGORY_WIDTH = 72;
+// The sidebar, the margins and every column but the categories, with the status inline.
+const RESERVED_WIDTH = 910;
 
 const renderMinutes = (minutes, t) =>
   minutes === 0 ? <Text tone="muted">–</Text> : formatMinutes(minutes, t);
@@ -58,6 +61,10 @@ export const usePayrollList = (rows, month, onApprove) => {
     ...new Set(rows.flatMap(row => row.adjustments.map(each => each.month))),
   ];
 
+  const categoryColumns = listCategoryColumns(rows, t);
+  const fitsInlineStatus =
+    width >= RESERVED_WIDTH + categoryColumns.length * MIN_CATEGORY_WIDTH;
+
   const columns = [
     {
       title: t('hours.person'),
@@ -66,13 +73,13 @@ export const usePayrollList = (rows, month, onApprove) => {
     },
     {
       title: t('hours.worked'),
-      flex: 1.1,
+      flex: 1.2,
       isNumeric: true,
       render: row => (
         <Text variant="label">{formatMinutes(row.workedMin, t)}</Text>
       ),
     },
-    ...listCategoryColumns(rows, t).map(({ title, getMinutes }) => ({
+    ...categoryColumns.map(({ title, getMinutes }) => ({
       title,
       isNumeric: true,
       render: row => renderMinutes(getMinutes(row), t),
@@ -82,12 +89,12 @@ export const usePayrollList = (rows, month, onApprove) => {
         adjustedMonths.length === 1
           ? t('payroll.fromMonth', { month: getMonthName(adjustedMonths[0]) })
           : t('payroll.fromEarlierMonths'),
-      flex: 1.2,
+      flex: 1.3,
       isNumeric: true,
       render: row => <AdjustmentCell adjustments={row.adjustments} />,
     },
     {
-      width: STATUS_COLUMN_WIDTH,
+      width: STATUS_COLUMN_WIDTHS[fitsInlineStatus ? 'inline' : 'stacked'],
       hasButtons: true,
       render: row => (
         <Line fill wrap gap={6} style={styles.status}>

@@ -16,7 +16,6 @@ export const PersonOverview = ({ user }) => (
     <CardColumns>
       <CardColumn>
         <WeekCard user={user} />
-        <RecentScoresCard agentId={user.id} />
       </CardColumn>
       <CardColumn>
         <AbsencesCard user={user} />
@@ -25,5 +24,6 @@ export const PersonOverview = ({ user }) => (
         <AppointmentsCard user={user} />
       </CardColumn>
     </CardColumns>
+    <RecentScoresCard agentId={user.id} />
   </>
 );

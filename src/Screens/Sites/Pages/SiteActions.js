@@ -16,7 +16,8 @@ export const SiteActions = ({ site }) => {
       {site.active && (
         <PageAction
           icon="star-check-outline"
-          title={t('planning.newCheck')}
+          title={t('quality.checkShort')}
+          label={t('planning.newCheck')}
           onPress={() =>
             navigation.navigate('CheckForm', {
               siteId: site.id,
