@@ -7,6 +7,7 @@ import { createTimeSlicer } from '../limits/eventLoop.js';
 import { createResponseMeter } from '../limits/responseSize.js';
 import {
   findIdempotencyKeys,
+  getErrorDetails,
   getScopedKey,
   saveIdempotencyKeys,
 } from './idempotencyKeys.js';
@@ -18,6 +19,7 @@ const SUCCESS_STATUSES = { POST: 201, PATCH: 200, DELETE: 204 };
 const buildRefusedResult = refusal => ({
   status: refusal.status,
   errorCode: refusal.code,
+  errorDetails: getErrorDetails(refusal),
   recordId: refusal.current?.id,
   refusal,
 });
@@ -70,14 +72,14 @@ const executeRequest = async (request, round) => {
     }
 
     const result = executeWrite(write, context);
-    const { status, errorCode, recordId, outcome } = result;
+    const { outcome, refusal, ...storedResult } = result;
     if (outcome) {
       overlay.stage(outcome);
       outcomes.push(outcome);
     }
-    if (key && !(errorCode && write.isProvisional)) {
+    if (key && !(refusal && write.isProvisional)) {
       const userId = actor.id;
-      const newKey = { userId, key, fingerprint, status, errorCode, recordId };
+      const newKey = { userId, key, fingerprint, ...storedResult };
       usedKeys.set(scopedKey, newKey);
       newKeys.push(newKey);
     }

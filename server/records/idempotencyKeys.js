@@ -11,6 +11,19 @@ export const getFingerprint = ({ method, path, body }) => {
   return hash('sha256', text, 'base64url').slice(0, FINGERPRINT_LENGTH);
 };
 
+// An unknown field's name is the caller's own text, of any length.
+const STORABLE_FIELD_NAME = /^[\w.]{1,60}$/;
+
+/** What a key stores of `refusal` beside its code. */
+export const getErrorDetails = ({ reason, fields }) => ({
+  reason,
+  fields:
+    fields &&
+    Object.fromEntries(
+      Object.entries(fields).filter(([name]) => STORABLE_FIELD_NAME.test(name)),
+    ),
+});
+
 /** Each user has their own keys. */
 export const getScopedKey = (userId, key) => `${userId} ${key}`;
 
@@ -28,7 +41,8 @@ export const findIdempotencyKeys = async (db, orgId, requests) => {
     text: `select stored.*
            from unnest((select $2::uuid[]), (select $3::text[])) as keys (user_id, key), lateral (
              select user_id as "userId", key, fingerprint, status,
-                    error_code as "errorCode", record_id as "recordId"
+                    error_code as "errorCode", error_details as "errorDetails",
+                    record_id as "recordId"
              from idempotency_keys
              where (org_id, user_id, key) = ($1, keys.user_id, keys.key)
              limit 1) stored`,
@@ -42,9 +56,10 @@ export const saveIdempotencyKeys = async (db, orgId, keys) => {
   await db.query({
     name: 'save idempotency keys',
     text: `insert into idempotency_keys
-             (org_id, user_id, key, fingerprint, status, error_code, record_id)
+             (org_id, user_id, key, fingerprint, status, error_code, error_details, record_id)
            select $1, r.* from jsonb_to_recordset($2) as r ("userId" uuid, key text,
-             fingerprint text, status smallint, "errorCode" text, "recordId" text)`,
+             fingerprint text, status smallint, "errorCode" text, "errorDetails" jsonb,
+             "recordId" text)`,
     values: [orgId, JSON.stringify(keys)],
   });
 };

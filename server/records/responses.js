@@ -34,7 +34,8 @@ const pickVisibleFields = (values, presentedRecord) =>
  * its idempotency key. Only a new result has an `outcome`.
  */
 export const buildWriteResponse = (write, result, context) => {
-  const { status, errorCode, recordId, outcome, refusal } = result;
+  const { status, errorCode, errorDetails, recordId, outcome, refusal } =
+    result;
   const entity = recordId && parsePath(write.path).entity;
   const record = entity
     ? presentIfReadable(entity, recordId, context)
@@ -43,7 +44,7 @@ export const buildWriteResponse = (write, result, context) => {
   if (errorCode) {
     const { locale } = context.actor;
     return buildErrorResponse(
-      refusal ?? new Refusal(errorCode),
+      refusal ?? new Refusal(errorCode, errorDetails ?? {}),
       locale,
       record,
     );

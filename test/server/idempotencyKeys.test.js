@@ -49,6 +49,16 @@ test('a key that is reused for another record is refused', async ({
   expect(response).toMatchObject(KEY_REUSED);
 });
 
+test('a retry of a refused write names the fields at fault again', async ({
+  company: { agent },
+}) => {
+  await agent.post('/reports', { title: '' }, HEADERS);
+
+  const { body } = await agent.post('/reports', { title: '' }, HEADERS);
+
+  expect(body.error.fields).toEqual({ title: 'required' });
+});
+
 test('a write can be retried in a batch, with its command’s name and its fields in another order', async ({
   company: { agent },
 }) => {

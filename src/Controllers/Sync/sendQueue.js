@@ -19,7 +19,7 @@ const SERVER_ERRORS_BEFORE_DEFERRAL = 5;
 
 const isFinal = ({ status }) => status < 300 || isRefusalStatus(status);
 
-// The response to a retried conflict does not name the fields again.
+// The retry of a conflict that version 1.0 stored does not name the fields again.
 const findConflictingFields = ({ entity, body }, record) => {
   const { base, updatedAt, ...input } = body;
   if (!record || !base) return undefined;
