@@ -1,4 +1,9 @@
-import { OPEN_STATUSES, isClosed } from '../interventions/interventions.js';
+import { isClockOpen } from '../interventions/clock.js';
+import {
+  OPEN_STATUSES,
+  isClosed,
+  workTimesOf,
+} from '../interventions/interventions.js';
 import { audienceOf } from '../records/audience.js';
 import { expandVisits, isRepeating, lastDayOf } from './visits.js';
 
@@ -10,13 +15,22 @@ export const lastsUntil = (assignment, day) => {
   return !lastDate || lastDayOf({ date: lastDate, assignment }) >= day;
 };
 
-const hasWorkLeft = (assignment, records, today) => {
-  if (!lastsUntil(assignment, today)) return false;
-  if (isRepeating(assignment)) return true;
+// A colleague's Complete stops no other clock, and whoever stays must still lock up.
+const filterUnfinished = (records, intervention, userIds) =>
+  intervention && isClosed(intervention)
+    ? workTimesOf(records, intervention)
+        .filter(isClockOpen)
+        .map(({ userId }) => userId)
+        .filter(userId => userIds.includes(userId))
+    : userIds;
+
+const findDueCrewIds = (assignment, records, today) => {
+  if (!lastsUntil(assignment, today)) return [];
+  if (isRepeating(assignment)) return assignment.agentIds;
 
   const [visit] = expandVisits([assignment], assignment.date, assignment.date);
   const intervention = records.get('interventions', visit.id);
-  return !intervention || !isClosed(intervention);
+  return filterUnfinished(records, intervention, assignment.agentIds);
 };
 
 /** The crew of ad-hoc work without its creator, because self-assigned work grants no access. */
@@ -28,12 +42,14 @@ export const findDueUserIds = (records, siteId, today) =>
   audienceOf(
     records
       .where('assignments', { siteId, cancelled: false })
-      .filter(assignment => hasWorkLeft(assignment, records, today))
-      .flatMap(({ agentIds }) => agentIds),
-    OPEN_STATUSES.flatMap(status =>
-      records.where('interventions', { siteId, status, adHoc: true }, [
-        'agentIds',
-        'createdBy',
-      ]),
-    ).flatMap(getAssignedIds),
+      .flatMap(assignment => findDueCrewIds(assignment, records, today)),
+    [...OPEN_STATUSES.map(status => ({ status })), { date: today }]
+      .flatMap(match =>
+        records.where('interventions', { siteId, ...match, adHoc: true }, [
+          'agentIds',
+          'createdBy',
+          'status',
+        ]),
+      )
+      .flatMap(work => filterUnfinished(records, work, getAssignedIds(work))),
   );

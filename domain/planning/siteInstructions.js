@@ -27,6 +27,11 @@ const endsOneDayWork = (intervention, records) => {
   return Boolean(assignment) && !isRepeating(assignment);
 };
 
+const findAffectedByWork = (intervention, records) =>
+  isAssignedAdHoc(intervention) || endsOneDayWork(intervention, records)
+    ? listSiteInstructions(intervention, records)
+    : [];
+
 /** Door codes and the like. A site has one such record, under the site's own id. */
 export const siteInstructions = {
   name: 'site-instructions',
@@ -36,10 +41,11 @@ export const siteInstructions = {
     findDueUserIds(records, siteId, today),
   audienceDependencies: {
     assignments: listSiteInstructions,
-    interventions: (intervention, records) =>
-      isAssignedAdHoc(intervention) || endsOneDayWork(intervention, records)
-        ? listSiteInstructions(intervention, records)
-        : [],
+    interventions: findAffectedByWork,
+    'work-times': ({ interventionId }, records) => {
+      const intervention = records.get('interventions', interventionId);
+      return intervention ? findAffectedByWork(intervention, records) : [];
+    },
     // An upload gives the photo today's audience, and the two must not differ.
     photos: ({ ownerType, ownerId }, records) =>
       ownerType === 'instructions'

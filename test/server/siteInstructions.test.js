@@ -60,6 +60,47 @@ test('ad-hoc work opens them only when a lead gave it, and until it is closed', 
   expect(await textsFor(agent)).toEqual([]);
 });
 
+test.for([
+  [
+    'a visit',
+    async (company, agentIds) => {
+      const { id } = await company.plan({ agentIds });
+      return company.agent.create('interventions', {
+        assignmentId: id,
+        date: TODAY,
+      });
+    },
+  ],
+  [
+    'ad-hoc work',
+    async ({ supervisor, agent, place }, agentIds) => {
+      const { id } = await supervisor.create('interventions', {
+        ...place,
+        description: 'Spill',
+        agentIds,
+      });
+      return agent.edit('interventions', id, { status: 'in_progress' });
+    },
+  ],
+])(
+  'after a colleague completes %s, they stay until one’s own time ends',
+  async ([, startWork], { company }) => {
+    const { agent, colleague } = company;
+    await writeCode(company);
+    const { id } = await startWork(company, [agent.id, colleague.id]);
+    await colleague.edit('interventions', id, { status: 'in_progress' });
+
+    await agent.edit('interventions', id, { status: 'done' });
+    const textsWhileWorking = await textsFor(colleague);
+    await colleague.edit('interventions', id, { status: 'done' });
+
+    expect([textsWhileWorking, await textsFor(colleague)]).toEqual([
+      [CODE],
+      [],
+    ]);
+  },
+);
+
 test('the review takes them back once the last night shift is over', async ({
   server,
   company,
