@@ -72,6 +72,16 @@ const recoverPatterns = async (context, { orgId, digests }, texts) => {
   return [...patternsBySource.values()];
 };
 
+// `body` is not parsed yet. Text in an unknown field, or past its limit, is never stored.
+const collectStorableTexts = (entity, body) => {
+  const texts = new Set();
+  mapTypedText(entity, body, (text, maxLength) => {
+    if (maxLength < Infinity && text.trim().length <= maxLength)
+      texts.add(text);
+  });
+  return texts;
+};
+
 const replaceInWrite = async (context, write) => {
   const { now, erasesTypedBefore, getErasures } = context;
   if (write.refusal) return write;
@@ -80,8 +90,7 @@ const replaceInWrite = async (context, write) => {
   if (typedAt >= erasesTypedBefore) return write;
 
   const entity = getEntity(write.entity);
-  const texts = new Set();
-  mapTypedText(entity, body, text => texts.add(text));
+  const texts = collectStorableTexts(entity, body);
   if (texts.size === 0) return write;
 
   for (const erasure of await getErasures()) {
