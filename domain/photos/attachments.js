@@ -47,10 +47,10 @@ export const addPhotoRecords = (outcome, { records, actor }) => {
       // A signed photo keeps its record while it is unlisted, and can be listed again.
       const isOwnPhoto = photo =>
         photo?.ownerId === owner.id && photo.ownerType === ownerType;
-      const fresh = after.filter(
+      const newIds = after.filter(
         id => !before.includes(id) && !isOwnPhoto(records.get('photos', id)),
       );
-      const isTaken = fresh.map(id => records.get('photos', id)).some(Boolean);
+      const isTaken = newIds.map(id => records.get('photos', id)).some(Boolean);
       refuseFields({
         [owner.photoIds ? 'photoIds' : 'photoId']: isTaken && 'taken',
       });
@@ -58,7 +58,7 @@ export const addPhotoRecords = (outcome, { records, actor }) => {
       const retainedIds = listRetainedPhotoIds(owner);
       dropped.push(...before.filter(id => !retainedIds.includes(id)));
       added.push(
-        ...fresh.map(id => ({
+        ...newIds.map(id => ({
           id,
           ownerType,
           ownerId: owner.id,

@@ -31,7 +31,7 @@ let threadPool;
 export const ensureWorkerPool = () => (threadPool ??= createThreadPool());
 
 // One thread is always left for the other organisations.
-const runInTurn = createFairQueue({
+const enqueueJob = createFairQueue({
   concurrency: THREAD_COUNT,
   concurrencyPerKey: THREAD_COUNT - 1,
   maxQueuedPerKey: MAX_QUEUED_JOB_COUNT,
@@ -69,11 +69,11 @@ const runOnThread = async (context, job, { signal, onProgress }) => {
 };
 
 /**
- * Runs the default export of the module at `url` in a worker thread, in the turn
+ * Runs the default export of the module at `url` in a worker thread, through the queue
  * of `input.caller`'s organisation. See workerThread.js for what a job gets and returns.
  */
 export const runJob = (context, { url, input, outputPath }, options = {}) =>
-  runInTurn(
+  enqueueJob(
     input.caller.actor.orgId,
     () => runOnThread(context, { url: url.href, input, outputPath }, options),
     options.signal,
