@@ -4,15 +4,16 @@ import { createPool } from '../db/pool.js';
 import { builtApp } from '../http/builtApp.js';
 import { createFileSystemPhotoStore } from '../photos/fileSystemPhotoStore.js';
 import { ensureWorkerPool } from '../workers/workerPool.js';
-import { serve } from './serve.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { explainingSetup } from './setupProblems.js';
 
 await explainingSetup(async () => {
   const pool = createPool(databaseConnection());
+  await migrate(pool);
   // A thread takes longer to load than most jobs take to run.
   ensureWorkerPool();
-  await migrate(pool);
+  // Imported here, so that it loads beside that thread and delays no database error.
+  const { serve } = await import('./serve.js');
 
   const browserApp = builtApp();
   const photoStore = createFileSystemPhotoStore(photoDir());
