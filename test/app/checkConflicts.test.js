@@ -2,6 +2,7 @@ import { editCheck } from '@tidyround/domain/quality/checks';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
 import { expect } from 'vitest';
 import { offline, online } from '../support/device.js';
+import { YEAR_MS } from '../support/durations.js';
 import { test as base } from '../support/fixtures.js';
 import { inspect } from '../support/quality.js';
 import { START } from '../support/server.js';
@@ -61,7 +62,7 @@ test('a later comment that arrives first stands, and the other lead still has th
 
 test.for([
   ['right', 0],
-  ['a year ahead', 365 * 86_400_000],
+  ['a year ahead', YEAR_MS],
   ['in 1970', -Date.parse(START)],
 ])(
   'a later comment replaces one from a phone whose clock is %s, and the history keeps both',

@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { createJournal } from '../../src/Controllers/Storage/journal.js';
 import { offline } from '../support/device.js';
+import { DAY_MINUTES } from '../support/durations.js';
 import { test as base } from '../support/fixtures.js';
 import { START } from '../support/server.js';
-
-const DAY_MINUTES = 24 * 60;
 
 const test = base.extend({
   /** A device whose report and photo the server has acknowledged. */

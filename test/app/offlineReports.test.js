@@ -2,10 +2,9 @@ import { createReport, editReport } from '@tidyround/domain/reports/reports';
 import { expect } from 'vitest';
 import { accepted } from '../support/client.js';
 import { offline, online } from '../support/device.js';
+import { YEAR_MS } from '../support/durations.js';
 import { test } from '../support/fixtures.js';
 import { START } from '../support/server.js';
-
-const YEAR_MS = 365 * 86_400_000;
 
 test('5,000 long reports fit a store of 2 MB values, and a full disk refuses a save aloud', async ({
   company: { agent },

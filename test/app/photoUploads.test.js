@@ -3,22 +3,16 @@ import { createRequest } from '@tidyround/domain/requests/filing';
 import { afterEach, expect } from 'vitest';
 import { createLog } from '../../server/log.js';
 import { offline, online } from '../support/device.js';
+import { YEAR_MS } from '../support/durations.js';
 import { createFailingPhotoStore } from '../support/failingPhotoStore.js';
 import { test as base } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
-
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 const photoStore = createFailingPhotoStore();
 
 const test = base.extend({
-  server: [
-    async ({}, provide) => {
-      const log = createLog({ write: () => {} });
-      const server = await startServer({ photoStore, log });
-      await provide(server);
-      await server.stop();
-    },
+  serverOptions: [
+    ({}, provide) =>
+      provide({ photoStore, log: createLog({ write: () => {} }) }),
     { scope: 'file' },
   ],
 });

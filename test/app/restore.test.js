@@ -7,22 +7,18 @@ import { commentOnRequest } from '@tidyround/domain/requests/processing';
 import { shareReport } from '@tidyround/domain/sharing/commands';
 import { expect } from 'vitest';
 import { takeBackup } from '../support/backups.js';
+import { accepted } from '../support/client.js';
 import { offline, online } from '../support/device.js';
+import { DAY_MINUTES, YEAR_MS } from '../support/durations.js';
+import { erase } from '../support/erasure.js';
 import { test } from '../support/fixtures.js';
 import { TODAY } from '../support/server.js';
-
-const DAY_MINUTES = 24 * 60;
 
 /** Runs `restore` with `devices` offline, and lets each find that its sign-in has ended. */
 const runRestore = async (restore, { manager }, ...devices) => {
   for (const device of devices) await device.connect(offline);
   await restore([manager]);
   for (const device of devices) await device.connect(online);
-};
-
-const eraseUser = async (manager, { id: userId }) => {
-  const { id } = await manager.create('deletion-requests', { userId });
-  await manager.edit('deletion-requests', id, { status: 'done' });
 };
 
 const waitForUploads = device =>
@@ -89,7 +85,7 @@ test('a resent start waits for the planner’s device, and holds up nothing else
   server.clock.advance(60);
   await phone.signIn(agent);
   // A clock that jumps past the 7 days does not end the wait.
-  phone.clockErrorMs = 8 * DAY_MINUTES * 60_000;
+  phone.clockErrorMs = YEAR_MS;
   await phone.sync();
   expect(phone.outbox().deferred).toMatchObject([{ key }]);
   expect(await manager.list('reports')).toHaveLength(1);
@@ -122,7 +118,7 @@ test('no resent write changes an account or undoes an erasure', async ({
   await device.submit(commentOnRequest, { id, comment: 'Her back is worse' });
   await device.sync();
   expect(device.state().outbox.writes).toEqual([]);
-  await eraseUser(manager, agent);
+  await accepted(erase(manager, agent));
 
   await runRestore(restore, company, device);
   await device.signIn(manager);
@@ -144,7 +140,7 @@ test('a resent report does not bring back an erased name', async ({
   const restore = await takeBackup(server);
   await device.submit(createReport, { title: 'Awa Diallo fell' });
   await device.sync();
-  await eraseUser(manager, agent);
+  await accepted(erase(manager, agent));
 
   await runRestore(restore, company, device);
   await device.signIn(colleague);

@@ -3,18 +3,13 @@ import { expect } from 'vitest';
 import { createLog } from '../../server/log.js';
 import { offline, online } from '../support/device.js';
 import { test as base } from '../support/fixtures.js';
-import { startServer } from '../support/server.js';
 
 const repairServer = ({ pool }) =>
   pool.query('alter table reports drop constraint if exists fault');
 
 const test = base.extend({
-  server: [
-    async ({}, provide) => {
-      const server = await startServer({ log: createLog({ write: () => {} }) });
-      await provide(server);
-      await server.stop();
-    },
+  serverOptions: [
+    ({}, provide) => provide({ log: createLog({ write: () => {} }) }),
     { scope: 'file' },
   ],
 

@@ -4,6 +4,7 @@ import { createRequest } from '@tidyround/domain/requests/filing';
 import { describe, expect, vi } from 'vitest';
 import { selectLanguage } from '../../src/Redux/selectors.js';
 import { offline, online } from '../support/device.js';
+import { DAY_MINUTES } from '../support/durations.js';
 import { test as baseTest } from '../support/fixtures.js';
 import { TODAY } from '../support/server.js';
 import {
@@ -14,7 +15,6 @@ import {
 } from '../support/sharedDevice.js';
 
 const COLLEAGUE_PIN = '7391';
-const DAY_MINUTES = 24 * 60;
 
 const test = baseTest.extend({
   notifier: ({}, provide) =>

@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { WEEK } from '../support/figures.js';
 import { readPdf } from '../support/pdf.js';
-import { button, test } from './support.js';
+import { downloadFile, test } from './support.js';
 
 test('a supervisor ticks one report, and the client’s PDF has only that one', async ({
   company,
@@ -20,10 +19,8 @@ test('a supervisor ticks one report, and the client’s PDF has only that one', 
   await page.goto(`/app/sites/${site.id}/client-report?${WEEK}`);
 
   await page.getByRole('checkbox', { name: /Carpet cleaned/ }).click();
-  const download = page.waitForEvent('download');
-  await button(page, 'Share PDF').click();
 
-  const { text } = await readPdf(await readFile(await (await download).path()));
+  const { text } = await readPdf(await downloadFile(page, 'Share PDF'));
   expect(text).toContain('Carpet cleaned');
   expect(text).not.toContain('vase');
 });

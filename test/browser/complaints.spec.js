@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { logComplaint, planRework } from '../support/complaints.js';
 import { readPdf } from '../support/pdf.js';
 import { inspect } from '../support/quality.js';
@@ -7,6 +6,7 @@ import { TODAY } from '../support/server.js';
 import {
   addPhotos,
   button,
+  downloadFile,
   goOffline,
   goOnline,
   shown,
@@ -42,11 +42,9 @@ test('rework completed offline with a photo becomes a complaint’s proof', asyn
   await expect(shown(page, 'Before and after')).toBeVisible();
   await button(page, 'Mark resolved').click();
   await button(page, 'Share proof').click();
-  const download = page.waitForEvent('download');
-  await button(page, 'Share PDF').click();
 
   const { text, pictureSizes } = await readPdf(
-    await readFile(await (await download).path()),
+    await downloadFile(page, 'Share PDF'),
   );
   expect(text).toContain('Resolved on');
   expect(pictureSizes).toHaveLength(1);

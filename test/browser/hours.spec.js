@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
-import { text } from 'node:stream/consumers';
 import { accepted } from '../support/client.js';
 import { MONDAY, runBeforeWeek, workVisit } from '../support/figures.js';
 import { at, tapsOnVisit } from '../support/taps.js';
-import { DESK, button, shown, test, textbox } from './support.js';
+import { DESK, button, downloadFile, shown, test, textbox } from './support.js';
 
 const LAST_FRIDAY = '2027-02-26';
 
@@ -49,10 +48,8 @@ test('a supervisor reviews flags of any week, enters a forgotten visit and expor
   await button(page, 'Save').click();
   await expect(shown(page, '2 h 05')).toBeVisible();
 
-  const download = page.waitForEvent('download');
   await button(page, 'Export').click();
-  await button(page, /^CSV/).click();
-  const csv = await text(await (await download).createReadStream());
+  const csv = String(await downloadFile(page, /^CSV/));
   expect(csv.split('\r\n').slice(1, 3)).toEqual([
     '2027-03-01,,Awa Diallo,North team,Harbour Point,08:00,08:45,120,45,-75,0.7500,Under half the planned time,45,,,',
     '2027-03-01,,Jo Okafor,North team,Harbour Point,14:00,15:30,90,80,-10,1.3333,,0,Forgot to start,Karim Meunier,',

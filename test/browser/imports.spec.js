@@ -1,17 +1,8 @@
 import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
-import { readFile } from 'node:fs/promises';
 import { createFirstManager } from '../support/company.js';
 import { csv, importFile } from '../support/imports.js';
-import { button, shown, test } from './support.js';
-
-const chooseFile = async (page, name, buffer) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-};
+import { button, chooseFile, downloadFile, shown, test } from './support.js';
 
 const mapColumn = async (page, heading, field) => {
   await button(page, new RegExp(`^${heading}`)).click();
@@ -64,9 +55,7 @@ test('a company’s export imports into an empty organisation', async ({
   );
   const page = await deviceOf(manager);
   await page.goto('/app/admin/export');
-  const download = page.waitForEvent('download');
-  await button(page, 'Download the ZIP').click();
-  const files = unzipSync(await readFile(await (await download).path()));
+  const files = unzipSync(await downloadFile(page, 'Download the ZIP'));
 
   const owner = await createFirstManager(server);
   const ownerPage = await deviceOf(owner);

@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
-import { text } from 'node:stream/consumers';
 import { workVisit } from '../support/figures.js';
 import { planTuesdays } from '../support/payroll.js';
-import { button, shown, test } from './support.js';
+import { button, downloadFile, shown, test } from './support.js';
 
 test('a manager closes a month, and finds a visit that syncs late in the next', async ({
   server,
@@ -24,10 +23,8 @@ test('a manager closes a month, and finds a visit that syncs late in the next', 
   await expect(shown(page, /^1 visit has no hours/)).toBeVisible();
   await button(page, 'Close the month').click();
 
-  const download = page.waitForEvent('download');
   await button(page, 'Send').click();
-  await button(page, /^By person \(CSV\)/).click();
-  const csv = await text(await (await download).createReadStream());
+  const csv = String(await downloadFile(page, /^By person \(CSV\)/));
   expect(csv).toContain('Awa Diallo,2027-02,Final,,115,0,0,0,0,0,0,120,');
 
   await button(page, 'Close').click();

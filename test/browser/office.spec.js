@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import { csv } from '../support/imports.js';
 import { readPdf } from '../support/pdf.js';
 import { admin } from '../support/processes.js';
@@ -7,6 +6,8 @@ import { START } from '../support/server.js';
 import {
   DESK,
   button,
+  chooseFile,
+  downloadFile,
   goOffline,
   goOnline,
   shown,
@@ -34,19 +35,8 @@ const signInWithSlip = async (page, slip) => {
   await button(page, 'Save password').click();
 };
 
-const uploadCsv = async (page, ...lines) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'list.csv', mimeType: 'text/csv', buffer: csv(...lines) });
-};
-
-const downloadFile = async (page, buttonName) => {
-  const download = page.waitForEvent('download');
-  await button(page, buttonName).click();
-  return readFile(await (await download).path());
-};
+const uploadCsv = (page, ...lines) =>
+  chooseFile(page, 'list.csv', csv(...lines));
 
 test('a new organisation goes from its spreadsheets to a first visit and its hours', async ({
   server,

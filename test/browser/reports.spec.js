@@ -1,5 +1,4 @@
 import { expect } from '@playwright/test';
-import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { readPdf } from '../support/pdf.js';
 import { jpeg, picture } from '../support/pictures.js';
@@ -7,6 +6,7 @@ import { tapsOnVisit } from '../support/taps.js';
 import {
   addPhotos,
   button,
+  downloadFile,
   goOffline,
   goOnline,
   shown,
@@ -50,11 +50,7 @@ test('acceptance check 5: an offline report with 2 photos waits, then shows as s
   await expect(shown(tablet, '1 of 2')).toBeVisible();
   await tablet.keyboard.press('Escape');
 
-  const download = tablet.waitForEvent('download');
-  await button(tablet, 'Share PDF').click();
-  const pdf = await readPdf(
-    await buffer(await (await download).createReadStream()),
-  );
+  const pdf = await readPdf(await downloadFile(tablet, 'Share PDF'));
   expect(pdf.text).toContain('Leak under the sink');
   expect(pdf.pictureSizes).toHaveLength(2);
 });

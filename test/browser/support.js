@@ -1,4 +1,5 @@
 import { expect, test as base } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { builtApp } from '../../server/http/builtApp.js';
 import { PASSWORD, createCompany } from '../support/company.js';
 import { jpeg } from '../support/pictures.js';
@@ -39,6 +40,22 @@ export const addPhotos = async (page, countOrFiles) => {
   ).setFiles(
     Array.isArray(countOrFiles) ? countOrFiles : Array(countOrFiles).fill(file),
   );
+};
+
+/** Picks a file through the "Choose a file" button. */
+export const chooseFile = async (page, name, buffer) => {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+};
+
+/** Clicks a button, and returns the bytes that it downloads. */
+export const downloadFile = async (page, buttonName) => {
+  const download = page.waitForEvent('download');
+  await button(page, buttonName).click();
+  return readFile(await (await download).path());
 };
 
 const isApi = ({ protocol, pathname }) =>

@@ -17,11 +17,10 @@ import {
   thumbKeyOf,
 } from '../../server/photos/fileSystemPhotoStore.js';
 import { offline } from '../support/device.js';
+import { DAY_MINUTES } from '../support/durations.js';
 import { test } from '../support/fixtures.js';
 import { jpeg } from '../support/pictures.js';
 import { admin } from '../support/processes.js';
-
-const DAY_MINUTES = 24 * 60;
 
 const titlesOf = reports => reports.map(({ title }) => title);
 

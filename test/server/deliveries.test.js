@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { clientFor, request } from '../support/client.js';
+import { DAY_MINUTES } from '../support/durations.js';
 import { jpeg } from '../support/pictures.js';
 import { TODAY } from '../support/server.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 import { test, timeOf } from '../support/work.js';
-
-const DAY_MINUTES = 24 * 60;
 
 const createDeliveryClient = (server, { tokens }) =>
   clientFor(server, { accessToken: tokens.deliveryToken });

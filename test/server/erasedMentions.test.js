@@ -1,6 +1,7 @@
 import { entities } from '@tidyround/domain/commands/registry';
 import { expect } from 'vitest';
 import { accepted } from '../support/client.js';
+import { DAY_MINUTES } from '../support/durations.js';
 import { dumpEveryTable, erase } from '../support/erasure.js';
 import { test } from '../support/fixtures.js';
 import { inspect } from '../support/quality.js';
@@ -9,8 +10,6 @@ import {
   createRecord,
   createTenant,
 } from './security/factories.js';
-
-const DAY_MINUTES = 24 * 60;
 
 test('an erasure replaces the name in the text of every entity', async ({
   server,

@@ -4,14 +4,12 @@ import { readFileSync } from 'node:fs';
 import https from 'node:https';
 import { expect, onTestFinished } from 'vitest';
 import { createCertificate } from '../support/certificate.js';
-import { accepted, clientFor, request } from '../support/client.js';
+import { accepted, request } from '../support/client.js';
 import { PASSWORD } from '../support/company.js';
 import { test } from '../support/fixtures.js';
 import { picture } from '../support/pictures.js';
 import { startProcess } from '../support/processes.js';
-
-const signIn = (host, { login }, password = PASSWORD, headers) =>
-  request(host, 'POST', '/auth/login', { login, password }, headers);
+import { postLogin, signInClient } from '../support/signIn.js';
 
 const CHANGES_OF_RIGHTS = {
   disabling: [
@@ -48,22 +46,20 @@ for (const [name, [change, answer]] of Object.entries(CHANGES_OF_RIGHTS)) {
 }
 
 test('guesses are throttled, but not a refresh, a colleague or another address', async ({
-  server,
+  host,
   company,
 }) => {
   // On loopback, the default settings trust a local proxy's X-Forwarded-For.
-  const host = await startProcess(server);
-  onTestFinished(host.kill);
   const { agent, colleague } = company;
-  const tokens = await accepted(signIn(host, agent));
+  const tokens = await accepted(postLogin(host, agent.login));
 
   const guesses = await Promise.all(
-    Array.from({ length: 8 }, () => signIn(host, agent, 'a guess')),
+    Array.from({ length: 8 }, () => postLogin(host, agent.login, 'a guess')),
   );
   expect(guesses.map(({ status }) => status).sort()).toEqual([
     401, 401, 401, 401, 401, 429, 429, 429,
   ]);
-  expect((await signIn(host, agent)).status).toBe(429);
+  expect((await postLogin(host, agent.login)).status).toBe(429);
 
   expect(
     (
@@ -72,20 +68,21 @@ test('guesses are throttled, but not a refresh, a colleague or another address',
       })
     ).status,
   ).toBe(200);
-  expect((await signIn(host, colleague)).status).toBe(200);
+  expect((await postLogin(host, colleague.login)).status).toBe(200);
   expect(
-    (await signIn(host, agent, PASSWORD, { 'X-Forwarded-For': '127.0.0.2' }))
-      .status,
+    (
+      await postLogin(host, agent.login, PASSWORD, {
+        'X-Forwarded-For': '127.0.0.2',
+      })
+    ).status,
   ).toBe(200);
 });
 
 test('past each limit a server with a 512 MB heap refuses, and goes on', async ({
-  server,
+  host,
   company,
 }) => {
-  const host = await startProcess(server);
-  onTestFinished(host.kill);
-  const agent = clientFor(host, await accepted(signIn(host, company.agent)));
+  const agent = await signInClient(host, company.agent);
   const id = randomUUID();
   const { id: ownerId } = await agent.create('reports', {
     title: 'Leak',
@@ -140,10 +137,7 @@ test('no secret or record text reaches the log or a receipt', async ({
 }) => {
   const host = await startProcess(server);
   onTestFinished(host.kill);
-  const manager = clientFor(
-    host,
-    await accepted(signIn(host, company.manager)),
-  );
+  const manager = await signInClient(host, company.manager);
   const invite = () =>
     manager.post(
       '/users',

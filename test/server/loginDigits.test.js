@@ -1,10 +1,6 @@
 import { expect } from 'vitest';
-import { request } from '../support/client.js';
-import { PASSWORD } from '../support/company.js';
 import { test } from '../support/fixtures.js';
-
-const signIn = (server, login, password = PASSWORD) =>
-  request(server, 'POST', '/auth/login', { login, password });
+import { postLogin } from '../support/signIn.js';
 
 test.for([
   ['ali١', 'ali١'],
@@ -14,7 +10,7 @@ test.for([
   async ([login, typedLogin], { server, company: { manager, agent } }) => {
     await manager.edit('users', agent.id, { login });
 
-    expect((await signIn(server, typedLogin)).status).toBe(200);
+    expect((await postLogin(server, typedLogin)).status).toBe(200);
   },
 );
 
@@ -23,7 +19,8 @@ test('wrong passwords count against a login in either kind of digits', async ({
   company: { manager, agent },
 }) => {
   await manager.edit('users', agent.id, { login: 'ali3' });
-  for (let count = 0; count < 5; count++) await signIn(server, 'ali٣', 'wrong');
+  for (let count = 0; count < 5; count++)
+    await postLogin(server, 'ali٣', 'wrong');
 
-  expect((await signIn(server, 'ali3')).status).toBe(429);
+  expect((await postLogin(server, 'ali3')).status).toBe(429);
 });

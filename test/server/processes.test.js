@@ -2,26 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, vi } from 'vitest';
 import { createPool } from '../../server/db/pool.js';
 import { startJobs } from '../../server/jobs/schedule.js';
-import { accepted, clientFor, request } from '../support/client.js';
-import { PASSWORD } from '../support/company.js';
 import { test } from '../support/fixtures.js';
 import { jpeg } from '../support/pictures.js';
 import { startProcess } from '../support/processes.js';
+import { signInClient } from '../support/signIn.js';
 
 const start = async (server, env) => {
   const started = await startProcess(server, env);
   onTestFinished(started.kill);
   return started;
 };
-
-// A process runs on the real clock, so it issues its own tokens.
-const signIn = async (host, { login }) =>
-  clientFor(
-    host,
-    await accepted(
-      request(host, 'POST', '/auth/login', { login, password: PASSWORD }),
-    ),
-  );
 
 /** Eight writers send 25 reports each, retrying as a phone does; `fault` strikes midway. */
 const writeThrough = async (agent, fault) => {
@@ -54,7 +44,7 @@ test('killing the server in the middle of writes loses none that it acknowledged
   company,
 }) => {
   const host = await start(server);
-  const agent = await signIn(host, company.agent);
+  const agent = await signInClient(host, company.agent);
 
   const { acknowledged, failures } = await writeThrough(agent, async () => {
     await host.kill();
@@ -70,7 +60,7 @@ test('the server recovers by itself when its database connections are cut', asyn
   company,
 }) => {
   const host = await start(server, { PGAPPNAME: company.orgId });
-  const agent = await signIn(host, company.agent);
+  const agent = await signInClient(host, company.agent);
   let cut;
 
   const { acknowledged } = await writeThrough(agent, async () => {
@@ -97,7 +87,7 @@ test('two processes share receipts and photos, and wake each other’s pulls', a
 }) => {
   const hosts = await Promise.all([start(server), start(server)]);
   const [here, there] = await Promise.all(
-    hosts.map(host => signIn(host, company.agent)),
+    hosts.map(host => signInClient(host, company.agent)),
   );
   const waiting = there.read(
     `/sync?wait=25&cursor=${(await here.read('/sync')).cursor}`,

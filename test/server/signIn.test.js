@@ -1,10 +1,7 @@
 import { expect } from 'vitest';
 import { request } from '../support/client.js';
-import { PASSWORD } from '../support/company.js';
 import { test } from '../support/fixtures.js';
-
-const signIn = (server, login, password = PASSWORD) =>
-  request(server, 'POST', '/auth/login', { login, password });
+import { postLogin } from '../support/signIn.js';
 
 const refresh = (server, { refreshToken }) =>
   request(server, 'POST', '/auth/refresh', { refreshToken });
@@ -22,7 +19,7 @@ test('a login ignores case and outer spaces', async ({
   server,
   company: { agent },
 }) => {
-  const { body } = await signIn(server, `  ${agent.login.toUpperCase()} `);
+  const { body } = await postLogin(server, `  ${agent.login.toUpperCase()} `);
   expect(body.user).toMatchObject({ id: agent.id, role: 'agent' });
 });
 
@@ -35,16 +32,16 @@ test('only the right password learns that an account is not authorised', async (
   await manager.edit('users', colleague.id, { active: false });
 
   for (const { login } of [agent, colleague]) {
-    expect(await verdict(signIn(server, login))).toEqual([
+    expect(await verdict(postLogin(server, login))).toEqual([
       403,
       'not_authorised',
     ]);
-    expect(await verdict(signIn(server, login, 'wrong'))).toEqual([
+    expect(await verdict(postLogin(server, login, 'wrong'))).toEqual([
       401,
       'bad_credentials',
     ]);
   }
-  expect(await verdict(signIn(server, 'nobody'))).toEqual([
+  expect(await verdict(postLogin(server, 'nobody'))).toEqual([
     401,
     'bad_credentials',
   ]);
@@ -55,12 +52,12 @@ test('a password reset lifts a lock-out', async ({
   company: { manager, agent },
 }) => {
   for (let count = 0; count < 5; count++)
-    await signIn(server, agent.login, 'wrong');
-  expect((await signIn(server, agent.login)).status).toBe(429);
+    await postLogin(server, agent.login, 'wrong');
+  expect((await postLogin(server, agent.login)).status).toBe(429);
 
   const { body } = await manager.post(`/users/${agent.id}/reset-password`);
   expect(
-    (await signIn(server, agent.login, body.temporaryPassword)).status,
+    (await postLogin(server, agent.login, body.temporaryPassword)).status,
   ).toBe(200);
 });
 
@@ -73,7 +70,7 @@ test('a temporary password opens only the password step', async ({
     displayName: 'Lena Petit',
     role: 'agent',
   });
-  const { body: first } = await signIn(server, login, temporaryPassword);
+  const { body: first } = await postLogin(server, login, temporaryPassword);
   const sync = tokens =>
     verdict(request(server, 'GET', '/sync', undefined, bearer(tokens)));
   const choose = newPassword =>
@@ -103,11 +100,11 @@ test('a temporary password expires after 7 days', async ({
   const { body } = await manager.post(`/users/${agent.id}/reset-password`);
   server.clock.advance(7 * 24 * 60 - 5);
   expect(
-    (await signIn(server, agent.login, body.temporaryPassword)).status,
+    (await postLogin(server, agent.login, body.temporaryPassword)).status,
   ).toBe(200);
   server.clock.advance(10);
   expect(
-    (await signIn(server, agent.login, body.temporaryPassword)).status,
+    (await postLogin(server, agent.login, body.temporaryPassword)).status,
   ).toBe(401);
 });
 

@@ -1,11 +1,10 @@
 import { createReport } from '@tidyround/domain/reports/reports';
 import assert from 'node:assert/strict';
 import { signInAgain } from '../support/company.js';
+import { YEAR_MS } from '../support/durations.js';
 import { syncAllUsers } from '../support/sharedDevice.js';
 import { activateUser, signInMissingUsers } from './devices.js';
 import { recordSavedWrites } from './witness.js';
-
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 const anAgent = ({ random, company }) =>
   random.oneOf([company.agent, company.colleague, company.outsider]);

@@ -1,15 +1,28 @@
 import { test as base } from 'vitest';
 import { createCompany } from './company.js';
 import { createDevice } from './device.js';
+import { startProcess } from './processes.js';
 import { START, startServer } from './server.js';
 
 /** Vitest's `test`, with a `server` per file, and a `company` and devices per test. */
 export const test = base.extend({
+  serverOptions: [({}, provide) => provide({}), { scope: 'file' }],
+
   server: [
-    async ({}, provide) => {
-      const server = await startServer();
+    async ({ serverOptions }, provide) => {
+      const server = await startServer(serverOptions);
       await provide(server);
       await server.stop();
+    },
+    { scope: 'file' },
+  ],
+
+  /** The production entry point on the database of `server`, with a 512 MB heap. */
+  host: [
+    async ({ server }, provide) => {
+      const host = await startProcess(server);
+      await provide(host);
+      await host.kill();
     },
     { scope: 'file' },
   ],
