@@ -98,13 +98,17 @@ export const Sheet = ({
 }) => {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { labelDialog } = useServices();
   const { height } = useWindowDimensions();
   const Host = useIsWide() ? Dialog : BottomSheet;
   useScreenReaderMessage(title);
 
   return (
     <Host title={title} onClose={onClose} onRequestClose={onRequestClose}>
-      <View style={[styles.body, { maxHeight: height * 0.85 }]}>
+      <View
+        ref={view => view && labelDialog?.(view, title)}
+        style={[styles.body, { maxHeight: height * 0.85 }]}
+      >
         <Line>
           <Column fill>
             <Text variant="heading" role="heading" aria-level={2}>
