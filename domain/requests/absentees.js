@@ -22,12 +22,11 @@ export const MAX_PERIOD_DAYS = 62;
 export const getReplacedIds = (records, assignment) => {
   const { id, formerAgentIds, seriesId, originalDate } = assignment;
   if (isRepeating(assignment)) return [];
-  // Someone who left the series for good was not replaced on this day, unless they had
-  // been taken off the day first. Nor was a stand-in whose day went back to the series' crew.
-  const wasReplacedInRun = (run, userId) =>
-    run.formerAgentIds.includes(userId)
-      ? assignment.crewChangeTimes[userId] < run.crewChangeTimes[userId]
-      : assignment.overriddenFields.includes('agentIds');
+  // Someone who left the series for good was not replaced on this day, unless
+  // they had been taken off the day first.
+  const wasOnRun = (run, userId) =>
+    !run.formerAgentIds.includes(userId) ||
+    assignment.crewChangeTimes[userId] < run.crewChangeTimes[userId];
   const isReplacedForOneDay = userId =>
     isOneOff(assignment) ||
     records
@@ -36,7 +35,7 @@ export const getReplacedIds = (records, assignment) => {
         run =>
           isRepeating(run) &&
           isScheduledOn(run, originalDate) &&
-          wasReplacedInRun(run, userId),
+          wasOnRun(run, userId),
       );
   const hasDeclined = userId =>
     records

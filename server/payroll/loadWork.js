@@ -31,15 +31,6 @@ const loadDeclinedCovers = ({ selectRecords }, { from }) =>
     [from],
   );
 
-const loadAbsenteeHandovers = ({ selectRecords }, { from, to }, userIds) =>
-  selectRecords(
-    'handovers',
-    `t."from" <= $3 and t.user_id = any ($4) and t.user_id in (
-      select author_id from requests
-      where org_id = $1 and outcome = 'accepted' and first_day <= $3 and last_day >= $2)`,
-    [from, to, userIds],
-  );
-
 /**
  * Loads the work that decides `month`, by user. `request` is `{ caller, now, month,
  * userIds, isEveryone }`. `rules` say which sites were closed on which holidays.
@@ -69,14 +60,10 @@ export const loadWork = async (reader, request, rules) => {
     ...(await loadTimesWithIntervals(reader.db, workScope)),
   ];
   const adjacentTimes = await loadAdjacentTimes(reader.db, workScope);
-  const handovers = await loadAbsenteeHandovers(reader, monthScope, userIds);
-  // The absence that a handover began with may have been extended since.
-  const [from] = [workScope, ...handovers].map(each => each.from).sort();
-  const daysOff = await loadDaysOff(reader.db, { ...workScope, from });
+  const daysOff = await loadDaysOff(reader.db, workScope);
   const records = indexRecords({
     assignments: assignments.concat(await loadParentRuns(reader, assignments)),
     'cover-requests': await loadDeclinedCovers(reader, monthScope),
-    handovers,
     requests: daysOff.all('requests'),
     closures: daysOff.all('closures'),
     users: daysOff.all('users'),

@@ -1,5 +1,4 @@
 import { listAmounts } from '@tidyround/domain/payroll/amounts';
-import { addDays } from '@tidyround/domain/time/dates';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
@@ -25,14 +24,8 @@ import { at, tapsOnVisit } from '../support/taps.js';
 
 const SICK_DAY = { firstDay: '2027-02-09', absenceKind: 'sick' };
 
-const giveVisit = (
-  server,
-  { supervisor },
-  assignment,
-  person,
-  { scope = 'day', editDate = '2027-02-07' } = {},
-) =>
-  runOnDate(server, editDate, () =>
+const giveVisit = (server, { supervisor }, assignment, person, scope = 'day') =>
+  runOnDate(server, '2027-02-08', () =>
     supervisor.edit('assignments', assignment.id, {
       scope,
       on: '2027-02-09',
@@ -104,97 +97,12 @@ describe('absence', () => {
   }) => {
     const { agent, colleague, supervisor } = company;
     const round = await planTuesdays(server, company);
-    await giveVisit(server, company, round, colleague, { scope: 'following' });
+    await giveVisit(server, company, round, colleague, 'following');
     await markAbsent(supervisor, agent, SICK_DAY);
 
     expect(getNonZeroAmounts(await readItem(agent, FEBRUARY, agent))).toEqual({
       missedMin: 120,
     });
-  });
-
-  test('does not count a visit that was given to the person and taken back', async ({
-    server,
-    company,
-  }) => {
-    const { agent, colleague, supervisor } = company;
-    const round = await planTuesdays(server, company);
-    await markAbsent(supervisor, colleague, SICK_DAY);
-    await giveVisit(server, company, round, colleague);
-    await giveVisit(server, company, round, agent, { editDate: '2027-02-08' });
-
-    expect(await readItem(supervisor, FEBRUARY, colleague)).toBeUndefined();
-  });
-});
-
-describe('an absence whose series is handed over', () => {
-  const handOver = (server, { supervisor }, person, successor, from) =>
-    runOnDate(server, addDays(from, -1), () =>
-      supervisor.create('handovers', {
-        userId: person.id,
-        toUserId: successor.id,
-        from,
-      }),
-    );
-
-  /** Hands the agent's Tuesdays over from Saturday 23 January, with sick leave on `periods`. */
-  const handOverWithLeave = async (server, company, ...periods) => {
-    const { agent, colleague, supervisor } = company;
-    await planTuesdays(server, company);
-    await handOver(server, company, agent, colleague, '2027-01-23');
-    for (const [firstDay, lastDay] of periods) {
-      await markAbsent(supervisor, agent, { ...SICK_DAY, firstDay, lastDay });
-    }
-  };
-
-  const readSickMin = async ({ agent }) => {
-    const path = `/payroll?month=${FEBRUARY}&userId=${agent.id}`;
-    return (await agent.read(path)).items[0].absenceMin.sick;
-  };
-
-  test('counts its visits, through an extension', async ({
-    server,
-    company,
-  }) => {
-    await handOverWithLeave(
-      server,
-      company,
-      ['2027-01-25', '2027-01-29'],
-      ['2027-02-01', '2027-02-12'],
-    );
-
-    expect(await readSickMin(company)).toBe(240);
-  });
-
-  test('leaves them out of an absence after the person’s return', async ({
-    server,
-    company,
-  }) => {
-    await handOverWithLeave(
-      server,
-      company,
-      ['2027-01-25', '2027-02-02'],
-      ['2027-02-15', '2027-02-19'],
-    );
-
-    expect(await readSickMin(company)).toBe(120);
-  });
-
-  test('counts a new series in its place', async ({ server, company }) => {
-    await handOverWithLeave(server, company, ['2027-01-25', '2027-02-12']);
-    await runOnDate(server, '2027-02-03', () =>
-      company.plan({ date: '2027-02-08', end: '08:30', weeklyRepeat: true }),
-    );
-
-    expect(await readSickMin(company)).toBe(120 + 30);
-  });
-
-  test('counts a one-off visit once', async ({ server, company }) => {
-    await runOnDate(server, '2027-01-04', () =>
-      company.plan({ date: '2027-02-01', end: '08:30' }),
-    );
-    await handOverWithLeave(server, company, ['2027-01-25', '2027-02-01']);
-
-    expect(await readSickMin(company)).toBe(30);
   });
 });
 
