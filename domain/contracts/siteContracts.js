@@ -26,11 +26,25 @@ export const findTerms = (contracts, day) => {
   return terms?.until && terms.until < day ? undefined : terms;
 };
 
-/** The terms of `siteId` that outlast the month of `today`, each ended with that month. */
+/** The terms of `siteId` that are in force on some day after `day`. */
+export const listTermsAfter = (records, siteId, day) => {
+  const contracts = records.where(siteContracts.name, { siteId });
+  const current = findTerms(contracts, day);
+  return contracts.filter(terms =>
+    terms === current ? terms.until !== day : terms.from > day,
+  );
+};
+
+/** The effects that end the terms of `siteId` with the month of `today`. Those that start later are deleted. */
 export const endTermsWithMonth = (records, siteId, today) => {
   const { to: until } = getMonthPeriod(getMonth(today));
-  const terms = findTerms(records.where(siteContracts.name, { siteId }), until);
-  return terms && terms.until !== until ? [{ ...terms, until }] : [];
+  const outlasting = listTermsAfter(records, siteId, until);
+  const started = outlasting.filter(({ from }) => from <= until);
+  const later = outlasting.filter(({ from }) => from > until);
+  return {
+    save: { [siteContracts.name]: started.map(terms => ({ ...terms, until })) },
+    remove: { [siteContracts.name]: later.map(({ id }) => id) },
+  };
 };
 
 const saveContract = ({ records, record, input }) => {

@@ -1,3 +1,4 @@
+import { buildDisabledUser } from '../people/inactivePeriods.js';
 import { detachFromTeams, addReassignments } from '../people/leadChanges.js';
 import { formerName } from '../people/users.js';
 import { isComplaint, withEntry } from '../requests/requests.js';
@@ -5,14 +6,13 @@ import { translatorFor } from '../translations/translator.js';
 
 // The role and team stay, so that past work keeps its readers; payroll needs the staff number.
 const formerEmployee = (user, { actor, time }) => ({
-  ...user,
+  ...buildDisabledUser(user, time),
   displayName: formerName(actor.locale),
   login: null,
   phone: null,
   email: null,
   locale: actor.locale,
   pushTokens: [],
-  active: false,
   mustChangePassword: false,
   erasedAt: time,
 });

@@ -1,10 +1,10 @@
 import { plannedMinutes } from '../interventions/workTimes.js';
-import { hasLeftBy } from '../people/leaving.js';
+import { getInactiveReason } from '../people/inactivePeriods.js';
 import { getClosedState } from '../planning/closedDays.js';
 import { getAssignmentTime } from '../planning/history.js';
 import { visitTimes } from '../planning/visits.js';
 import { groupBy } from '../records/groupBy.js';
-import { findAbsence } from '../requests/absences.js';
+import { findAbsence, isAbsent } from '../requests/absences.js';
 import { compareValues } from '../text/sorting.js';
 import { findPeriod } from './people.js';
 import { NO_TIME } from './times.js';
@@ -85,6 +85,15 @@ export const buildUnworkedEntry = (
   );
 };
 
+// Nobody is expected on a visit that they were given after its end, or once they have
+// left. While an account is only disabled, an accepted absence still counts its visits.
+const isPlannedFor = (records, userId, { assignment, date }, slot) => {
+  if (getAssignmentTime(assignment, userId) >= slot.plannedEnd) return false;
+  const user = records.get('users', userId);
+  const reason = getInactiveReason(user, date, slot.plannedStart);
+  return !reason || (reason === 'disabled' && isAbsent(records, userId, date));
+};
+
 // The keys are the two parts of a visit's id, which repeat. Hashing each whole id
 // would be the largest cost of a year's figures.
 const indexTimes = times => {
@@ -106,7 +115,7 @@ const indexTimes = times => {
  * `differenceMin` is null for an absence, and for work to come or under way.
  *
  * `scope` is `{ from, to, siteId?, periodsByUser, records, now, timeZone }`,
- * where `records` holds the accepted absences, leaving dates and closed days.
+ * where `records` holds the accepted absences, inactive users and closed days.
  */
 export const createEntryEmitter = (scope, onEntry) => {
   const { from, to, siteId, periodsByUser, records, now, timeZone } = scope;
@@ -123,10 +132,8 @@ export const createEntryEmitter = (scope, onEntry) => {
   const addUnworked = (visit, userId, time) => {
     const period = findPeriod(periodsByUser, userId, visit.date);
     if (!period || !isAtSite(visit.assignment)) return;
-    if (hasLeftBy(records.get('users', userId), visit.date)) return;
     const slot = lookUpSlot(visit);
-    // Nobody is expected on a visit that they were given after its end.
-    if (getAssignmentTime(visit.assignment, userId) >= slot.plannedEnd) return;
+    if (!isPlannedFor(records, userId, visit, slot)) return;
     onEntry(
       buildUnworkedEntry(
         { visit, userId, teamId: period.teamId, time },

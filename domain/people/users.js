@@ -15,8 +15,8 @@ import { Refusal, refuseFields } from '../records/refusal.js';
 import { dateAt } from '../time/zone.js';
 import { LANGUAGES } from '../translations/languages.js';
 import { translatorFor } from '../translations/translator.js';
+import { buildDisabledUser, buildEnabledUser } from './inactivePeriods.js';
 import { detachFromTeams, addReassignments } from './leadChanges.js';
-import { hasLeftBy } from './leaving.js';
 import {
   ROLES,
   listActiveManagerIds,
@@ -32,8 +32,12 @@ import { buildFormerTeams } from './teamHistory.js';
 /** What stands in for an erased person's name. */
 export const formerName = locale => translatorFor(locale)('erasure.formerName');
 
+const omitEmptyPeriods = ({ inactivePeriods, ...user }) =>
+  inactivePeriods?.length > 0 ? { ...user, inactivePeriods } : user;
+
 /** The part of a user that this reader may see. */
-const presentUser = (user, { records, actor }) => {
+const presentUser = (storedUser, { records, actor }) => {
+  const user = omitEmptyPeriods(storedUser);
   if (user.id === actor.id) return user;
   const displayName = user.erasedAt
     ? formerName(actor.locale)
@@ -51,6 +55,7 @@ const presentUser = (user, { records, actor }) => {
     staffNumber,
     staffNumberKey,
     lastDay,
+    inactivePeriods,
     ...colleagueView
   } = supervisorView;
   return supervisorIdOf(records, actor) === user.id
@@ -131,6 +136,7 @@ export const inviteUser = {
       ...addStaffNumberKey(input),
       locale: input.locale ?? actor.locale,
       formerTeams: [],
+      inactivePeriods: [],
       pushTokens: [],
       mustChangePassword: true,
       erasedAt: null,
@@ -178,13 +184,12 @@ export const editUser = {
   schema: someOf({ ...fields, pushTokens }),
   allows: context => canEditUser(context) && requireNotErased(context.record),
   apply: context => {
-    const { records, record, input, time, today, timeZone } = context;
-    // A past leaving date would disable the account again.
-    const isRehired =
-      input.active && !record.active && hasLeftBy(record, today);
+    const { records, record, input, now, time, timeZone } = context;
+    const { active = record.active } = input;
     const user = addStaffNumberKey({
-      ...record,
-      ...(isRehired && { lastDay: null }),
+      ...(active
+        ? buildEnabledUser(record, context)
+        : buildDisabledUser(record, now)),
       ...input,
     });
     const mustStay = isLastManager(records, record);

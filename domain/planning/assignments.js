@@ -122,6 +122,7 @@ export const buildSeries = (plan, scheduledAt) => ({
   cancelled: false,
   cancelReason: null,
   formerAgentIds: [],
+  revertedAgentIds: [],
   formerSchedules: [],
   formerSlots: [],
   crewChangeTimes: {},

@@ -1,5 +1,6 @@
 import { hasWorked } from '../interventions/clock.js';
 import { workTimeId } from '../interventions/workTimes.js';
+import { getInactiveReason } from '../people/inactivePeriods.js';
 import { hasLeftBy } from '../people/leaving.js';
 import { indexAbsencesByUser } from '../requests/absences.js';
 import { minutesBetween } from '../time/dates.js';
@@ -59,8 +60,10 @@ export const getAttendanceState = (visit, userId, context) => {
 
   const { startsAt, endsAt } = visitTimes(visit, timeZone);
   if (endsAt <= now) {
-    const hasLeft = hasLeftBy(records.get('users', userId), date);
-    if (hasLeft || hasAbsence(records, userId, date)) return 'absent';
+    const isAway =
+      getInactiveReason(records.get('users', userId), date, startsAt) ||
+      hasAbsence(records, userId, date);
+    if (isAway) return 'absent';
     return getAssignmentTime(assignment, userId) < endsAt
       ? 'missed'
       : 'planned';

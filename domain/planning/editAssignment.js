@@ -9,6 +9,7 @@ import { assignmentFields, assignments, canAssign } from './assignments.js';
 import { changeDay } from './changeDay.js';
 import { changeFollowing } from './changeFollowing.js';
 import { buildEditNotices } from './crewNotices.js';
+import { markAsUndo } from './history.js';
 import { getLockReason, isToReschedule } from './locks.js';
 import { findRunsFrom, getSeriesFrom, isOneOff } from './parts.js';
 import { getChangedRecords } from './planEdits.js';
@@ -21,6 +22,7 @@ const schema = someOf({
   scope: z.enum(['day', 'following']),
   on: date,
   newId: uuid,
+  isUndo: z.boolean(),
 });
 
 /** Returns the `{ scope, on }` choices with which to `edit`, `cancel` and `restore` from `visit`. */
@@ -80,7 +82,7 @@ const canEditAssignment = context => {
 
 const buildPlanEdit = (context, target, fields) => {
   const { record, input } = context;
-  const { scope, on = record.date, newId, ...changes } = fields;
+  const { scope, on = record.date, newId, isUndo, ...changes } = fields;
   const { cancelled, cancelReason } = { ...target, ...changes };
   refuseFields({
     scope: isRepeating(record) && !scope && 'required',
@@ -92,7 +94,8 @@ const buildPlanEdit = (context, target, fields) => {
   }
   const visit = findTargetVisit(context);
   refuseFields({ on: !visit && 'no_visit' });
-  return changeDay(context, visit, changes);
+  const edit = changeDay(context, visit, changes);
+  return isUndo ? { ...edit, revisions: edit.revisions.map(markAsUndo) } : edit;
 };
 
 const buildOutcome = (planEdit, { records }) => {

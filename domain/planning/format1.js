@@ -40,6 +40,7 @@ export const upgradeAssignments = parts => {
     scheduledAt: getScheduledAt(part, table.where({ seriesId: part.seriesId })),
     overriddenFields: getOverriddenFields(part),
     formerSlots: [],
+    revertedAgentIds: [],
     monthlyRepeat: null,
     replacesMonthly: false,
     coverLeadIds: [],

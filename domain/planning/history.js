@@ -48,7 +48,13 @@ const buildCrewHistory = (part, agentIds, now) => {
   const changeTimes = [...agentIds, ...formerAgentIds]
     .map(id => [id, hasJoinedOrLeft(id) ? now : part.crewChangeTimes[id]])
     .filter(([, time]) => time);
-  return { formerAgentIds, crewChangeTimes: Object.fromEntries(changeTimes) };
+  return {
+    formerAgentIds,
+    revertedAgentIds: part.revertedAgentIds.filter(id =>
+      formerAgentIds.includes(id),
+    ),
+    crewChangeTimes: Object.fromEntries(changeTimes),
+  };
 };
 
 // A change to one of these can create a visit that has already ended.
@@ -83,6 +89,17 @@ export const revisePart = (part, changes, now) => {
     ),
   };
 };
+
+/** Marks a revision as an undo: those whom it takes off the visit are not replaced on it. */
+export const markAsUndo = ({ before, after }) => {
+  const removedIds = before.agentIds.filter(id => !after.agentIds.includes(id));
+  const revertedAgentIds = [...after.revertedAgentIds, ...removedIds];
+  return { before, after: { ...after, revertedAgentIds } };
+};
+
+/** The former agents of `assignment`, apart from those whom an undo took off it. */
+export const getRemovedAgentIds = ({ formerAgentIds, revertedAgentIds }) =>
+  formerAgentIds.filter(id => !revertedAgentIds.includes(id));
 
 /** Returns the current or former slot of `visit` that matches `snapshot`, if any. */
 export const findSlot = ({ assignment }, snapshot) =>

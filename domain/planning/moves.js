@@ -4,6 +4,7 @@ import { Refusal } from '../records/refusal.js';
 import { getWeekday, mondayOf } from '../time/dates.js';
 import { getWorkStatus, isUnavailable } from './attendance.js';
 import { findClosure } from './closedDays.js';
+import { getRemovedAgentIds } from './history.js';
 import { getLockReason, isCorrectable } from './locks.js';
 import { createPlan } from './overlaps.js';
 import { findRunsFrom } from './parts.js';
@@ -96,6 +97,8 @@ export const buildUndoEdit = (records, move) => {
     id: part.id,
     scope: 'day',
     on: part.date,
+    // Someone who had been replaced on the visit before the move stays replaced.
+    isUndo: !getRemovedAgentIds(move.visit.assignment).includes(move.toUserId),
     ...buildPatch(getValuesAfter(move), getValuesBefore(move)),
   };
 };

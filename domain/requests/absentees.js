@@ -3,6 +3,7 @@ import { reaches } from '../people/roles.js';
 import { getAttendanceState, isUnavailable } from '../planning/attendance.js';
 import { getClosedState } from '../planning/closedDays.js';
 import { indexAssignmentsByUser } from '../planning/conflicts.js';
+import { getRemovedAgentIds } from '../planning/history.js';
 import { isOneOff } from '../planning/parts.js';
 import {
   expandVisits,
@@ -20,7 +21,7 @@ export const MAX_PERIOD_DAYS = 62;
 
 /** Who was taken off the single visit of `assignment`, by Cover or by a one-day change. */
 export const getReplacedIds = (records, assignment) => {
-  const { id, formerAgentIds, seriesId, originalDate } = assignment;
+  const { id, seriesId, originalDate } = assignment;
   if (isRepeating(assignment)) return [];
   // Someone who left the series for good was not replaced on this day, unless
   // they had been taken off the day first.
@@ -41,7 +42,7 @@ export const getReplacedIds = (records, assignment) => {
     records
       .where('cover-requests', { userId, status: 'declined' })
       .some(({ assignmentIds }) => assignmentIds.includes(id));
-  return formerAgentIds.filter(
+  return getRemovedAgentIds(assignment).filter(
     userId => isReplacedForOneDay(userId) && !hasDeclined(userId),
   );
 };

@@ -1,5 +1,5 @@
 import { isUnavailable } from '../planning/attendance.js';
-import { getRemovalTime } from '../planning/history.js';
+import { getRemovalTime, getRemovedAgentIds } from '../planning/history.js';
 import { getLockReason } from '../planning/locks.js';
 import { findParentRun, isOneOff } from '../planning/parts.js';
 import { expandVisits, inTimeOrder, isRepeating } from '../planning/visits.js';
@@ -10,7 +10,7 @@ import { listPreviousDays } from './absences.js';
 const wasReplacedOn = (records, assignment, userId) =>
   !assignment.cancelled &&
   !isRepeating(assignment) &&
-  assignment.formerAgentIds.includes(userId) &&
+  getRemovedAgentIds(assignment).includes(userId) &&
   (isOneOff(assignment) ||
     findParentRun(records, assignment)?.agentIds.includes(userId));
 
@@ -59,6 +59,7 @@ export const buildReturnFields = (visit, absenteeId) => {
     id,
     scope: 'day',
     on: visit.date,
+    isUndo: true,
     agentIds: [
       ...agentIds.filter(userId => userId !== replacementId),
       absenteeId,

@@ -95,14 +95,12 @@ export const editSite = {
     const site = { ...record, ...input, ...getHolidayHistory(context) };
     const isArchiving = record.active && !site.active;
     const seriesEnds = isArchiving ? endSiteSeries(context, site.id) : {};
-    const save = {
-      ...seriesEnds.save,
-      ...(isArchiving && {
-        'site-contracts': endTermsWithMonth(records, site.id, today),
-      }),
-      sites: [site],
-    };
+    const termsEnds = isArchiving
+      ? endTermsWithMonth(records, site.id, today)
+      : {};
+    const save = { ...seriesEnds.save, ...termsEnds.save, sites: [site] };
     return {
+      remove: termsEnds.remove,
       // While a site has `inspectEveryDays`, its checks keep its inspection record current.
       save: record.inspectEveryDays
         ? save

@@ -1,5 +1,6 @@
 import { pendingDeletionOf } from '@tidyround/domain/erasure/deletionRequests';
 import { buildErasureEffects } from '@tidyround/domain/erasure/erasure';
+import { buildDisabledUser } from '@tidyround/domain/people/inactivePeriods';
 import { addPhotoRecords } from '@tidyround/domain/photos/attachments';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
@@ -47,11 +48,11 @@ const eraseUser = ({ store }, caller, userId) =>
   });
 
 const disableUser = ({ store }, caller, userId) =>
-  store.transact(caller, async ({ getRecord, saveRecord }) =>
-    saveRecord('users', {
-      ...(await getRecord('users', userId)),
-      active: false,
-    }),
+  store.transact(caller, async ({ now, getRecord, saveRecord }) =>
+    saveRecord(
+      'users',
+      buildDisabledUser(await getRecord('users', userId), now),
+    ),
   );
 
 const APPLY_CHANGE = { erased: eraseUser, disabled: disableUser };

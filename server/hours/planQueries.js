@@ -30,9 +30,10 @@ const ABSENCES = `
   where outcome = 'accepted' and first_day <= last_date and last_day >= first_date
   order by created_at desc, id`;
 
-const LEAVERS = `
-  select id, last_day as "lastDay" from users join scope using (org_id)
-  where last_day < last_date`;
+const INACTIVE_USERS = `
+  select id, last_day as "lastDay", inactive_periods as "inactivePeriods"
+  from users join scope using (org_id)
+  where last_day < last_date or inactive_periods <> '[]'`;
 
 /** The assignments that can have a visit in `scope`, or that had one at its site. */
 export const loadAssignments = async (db, scope, condition = 'true') => {
@@ -46,11 +47,11 @@ export const loadAssignments = async (db, scope, condition = 'true') => {
   return assignments;
 };
 
-/** A domain reader of the period's accepted absences, leaving dates and closed days. */
+/** A domain reader of the period's accepted absences, inactive users and closed days. */
 export const loadDaysOff = async (db, scope) =>
   indexRecords({
     requests: await queryInScope(db, scope, ABSENCES),
-    users: await queryInScope(db, scope, LEAVERS),
+    users: await queryInScope(db, scope, INACTIVE_USERS),
     ...(await loadClosedDays(db, scope.caller.actor.orgId, scope)),
   });
 

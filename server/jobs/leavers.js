@@ -1,3 +1,4 @@
+import { buildDisabledUser } from '@tidyround/domain/people/inactivePeriods';
 import { getLatestExpiredDay } from '@tidyround/domain/people/leaving';
 import {
   buildUserEffects,
@@ -17,7 +18,7 @@ const disableUser = async (
   const outcome = await runWithRecords(records => {
     const context = { records, actor, record: user, key, time: now };
     return addAuditFields(
-      buildUserEffects({ ...user, active: false }, context),
+      buildUserEffects(buildDisabledUser(user, now), context),
       context,
     );
   });

@@ -11,6 +11,7 @@ import {
   expandVisits,
   findPlannedVisit,
 } from '@tidyround/domain/planning/visits';
+import { getReplacedIds } from '@tidyround/domain/requests/absentees';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createPlanner } from '../support/planner.js';
@@ -54,6 +55,8 @@ const createBoard = fields => {
     },
     undo: move => runEdits([buildUndoEdit(records, move)]),
     applyToFollowing: move => runEdits(buildFollowingEdits(records, move)),
+    listReplacedNames: day =>
+      getReplacedIds(records, getVisit(day).assignment).map(id => NAMES[id]),
     listVisits: () =>
       expandVisits(records.all('assignments'), march(1), march(21)).map(
         ({ date, assignment }) =>
@@ -140,6 +143,35 @@ test('an undone visit is back, and follows its series again', () => {
   board.undo(board.move(10, { date: march(11), toUserId: jo }));
   board.edit(board.seriesId, 'following', march(3), { agentIds: [tom] });
   expect(board.listVisits()).toEqual(['3 Tom', '10 Tom', '17 Tom']);
+});
+
+describe.each([
+  ['a series', {}],
+  ['a one-off', { date: march(10), weeklyRepeat: false, weekdays: undefined }],
+])('undoing a move in %s', (_, fields) => {
+  test('leaves nobody replaced', () => {
+    const board = createBoard(fields);
+    board.undo(board.move(10, { toUserId: jo }));
+    expect(board.listReplacedNames(10)).toEqual([]);
+  });
+
+  test.each([
+    ['a third person', tom],
+    ['the first person', awa],
+  ])('to %s keeps an earlier replacement', (_name, toUserId) => {
+    const board = createBoard(fields);
+    board.move(10, { toUserId: jo });
+    board.undo(board.move(10, { fromUserId: jo, toUserId }));
+    expect(board.listReplacedNames(10)).toEqual(['Awa']);
+  });
+
+  test('does not hide a later replacement of the same person', () => {
+    const board = createBoard(fields);
+    board.undo(board.move(10, { toUserId: jo }));
+    board.move(10, { toUserId: jo });
+    board.move(10, { fromUserId: jo, toUserId: tom });
+    expect(board.listReplacedNames(10)).toEqual(['Awa', 'Jo']);
+  });
 });
 
 describe('applying a move to the following visits', () => {

@@ -333,16 +333,18 @@ describe('archiving a site', () => {
     expect(await listStates()).toEqual(['missed']);
   });
 
-  test('ends its terms with the month', async ({
+  test('ends its terms with the month, later ones included', async ({
     company: { manager, site },
   }) => {
-    await manager.create('site-contracts', {
-      siteId: site.id,
-      from: '2027-01-01',
-      soldMinPerMonth: 600,
-      monthlyPriceCents: 25_000,
-      hourlyCostCents: 2100,
-    });
+    for (const from of ['2027-01-01', '2027-07-01']) {
+      await manager.create('site-contracts', {
+        siteId: site.id,
+        from,
+        soldMinPerMonth: 600,
+        monthlyPriceCents: 25_000,
+        hourlyCostCents: 2100,
+      });
+    }
 
     await manager.edit('sites', site.id, { active: false });
 

@@ -106,6 +106,73 @@ describe('absence', () => {
   });
 });
 
+describe('an account that is disabled from 10 to 20 March', () => {
+  const disableAndEnable = async (server, { manager, agent }) => {
+    for (const [date, active] of [
+      ['2027-03-10', false],
+      ['2027-03-20', true],
+    ]) {
+      server.clock.set(at('12:00', date));
+      await manager.edit('users', agent.id, { active });
+    }
+  };
+
+  test('does not miss the visit of the 16th', async ({ server, company }) => {
+    const { manager, agent } = company;
+    await planTuesdays(server, company);
+    await disableAndEnable(server, company);
+
+    expect(getNonZeroAmounts(await readItem(manager, MARCH, agent))).toEqual({
+      missedMin: 240,
+    });
+  });
+
+  test('keeps an absence on the 16th', async ({ server, company }) => {
+    const { manager, agent } = company;
+    await planTuesdays(server, company);
+    await markAbsent(manager, agent, { ...SICK_DAY, firstDay: '2027-03-16' });
+    await disableAndEnable(server, company);
+
+    expect(getNonZeroAmounts(await readItem(manager, MARCH, agent))).toEqual({
+      sick: 120,
+      missedMin: 240,
+    });
+  });
+
+  test('shows that period to a lead and not to a colleague', async ({
+    server,
+    company,
+  }) => {
+    const { supervisor, colleague, agent } = company;
+    await disableAndEnable(server, company);
+
+    const path = `/users/${agent.id}`;
+    expect((await supervisor.read(path)).inactivePeriods).toHaveLength(1);
+    expect(await colleague.read(path)).not.toHaveProperty('inactivePeriods');
+  });
+});
+
+test('rehiring a leaver adds neither missed time nor an adjustment', async ({
+  server,
+  company,
+}) => {
+  const { manager, agent } = company;
+  await planTuesdays(server, company);
+  await markAbsent(manager, agent, SICK_DAY);
+  await manager.edit('users', agent.id, {
+    lastDay: '2027-02-05',
+    active: false,
+  });
+  await closeMonth(manager, FEBRUARY);
+
+  await manager.edit('users', agent.id, { active: true });
+
+  expect(await readItem(manager, MARCH, agent)).toMatchObject({
+    missedMin: 0,
+    adjustments: [],
+  });
+});
+
 test('the review lists flagged entries, missed visits and silent phones', async ({
   server,
   company,

@@ -55,6 +55,8 @@ export default {
     assignmentCount_few: '{{count}} تكليفات',
     assignmentCount_many: '{{count}} تكليفًا',
     assignmentCount_other: '{{count}} تكليف',
+    useCover:
+      'تسليم العمل نهائي. في حالة الإجازة أو المرض، استخدم «تعيين بديل» لتُحتسب الزيارات غيابًا في الرواتب.',
     nobody: 'لا أحد',
     nobodyHint: 'الزيارات التي تبقى بلا عامل تحتاج إلى بديل',
     hours: '{{name}} من {{before}} إلى {{after}}',

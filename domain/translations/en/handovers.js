@@ -39,6 +39,8 @@ export default {
     saved: 'Work handed over',
     assignmentCount_one: '{{count}} assignment',
     assignmentCount_other: '{{count}} assignments',
+    useCover:
+      'A handover is for good. For leave or sickness, use Cover: the visits then count as absence in payroll.',
     nobody: 'Nobody',
     nobodyHint: 'Visits left with no agent are to cover',
     hours: '{{name}} {{before}} → {{after}}',

@@ -40,6 +40,8 @@ export default {
     saved: 'Trabajo traspasado',
     assignmentCount_one: '{{count}} asignación',
     assignmentCount_other: '{{count}} asignaciones',
+    useCover:
+      'Un traspaso es definitivo. Para vacaciones o una baja, use «Cubrir»: así las visitas cuentan como ausencia en la nómina.',
     nobody: 'Nadie',
     nobodyHint: 'Las visitas sin agente quedan por cubrir',
     hours: '{{name}} {{before}} → {{after}}',

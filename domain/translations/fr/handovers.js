@@ -42,6 +42,8 @@ export default {
     saved: 'Travail transféré',
     assignmentCount_one: '{{count}} affectation',
     assignmentCount_other: '{{count}} affectations',
+    useCover:
+      'Un transfert est définitif. Pour un congé ou une maladie, choisissez « Remplacer » : les passages comptent alors comme absence pour la paie.',
     nobody: 'Personne',
     nobodyHint: 'Les passages sans agent sont à remplacer',
     hours: '{{name}} {{before}} → {{after}}',

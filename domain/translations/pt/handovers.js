@@ -40,6 +40,8 @@ export default {
     saved: 'Trabalho transferido',
     assignmentCount_one: '{{count}} atribuição',
     assignmentCount_other: '{{count}} atribuições',
+    useCover:
+      'Uma transferência é definitiva. Para férias ou baixa, use «Substituir»: as visitas contam então como ausência nos salários.',
     nobody: 'Ninguém',
     nobodyHint: 'As visitas sem agente ficam por cobrir',
     hours: '{{name}} {{before}} → {{after}}',

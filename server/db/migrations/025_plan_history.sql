@@ -5,6 +5,8 @@ alter table assignments
   add overridden_fields jsonb not null default '[]',
   -- The places and times that it had before, which an offline phone may still show.
   add former_slots jsonb not null default '[]',
+  -- The former agents whose assignment was undone, so that nobody replaced them.
+  add reverted_agent_ids jsonb not null default '[]',
   -- By user id, when an edit last added or removed that person.
   add crew_change_times jsonb not null default '{}';
 

@@ -1,7 +1,18 @@
-alter table users add last_day date;
+alter table users
+  add last_day date,
+  -- When the account was disabled or the person had left, as { reason, from, until }.
+  add inactive_periods jsonb not null default '[]';
+
+-- An account that is already disabled has been so since its last edit at the latest.
+update users set inactive_periods = jsonb_build_array(jsonb_build_object(
+  'reason', 'disabled',
+  'from', to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+  'until', null))
+where not active;
 
 create trigger only_managers_set_last_day before update on users for each row
-  when (request_role() <> 'manager' and old.last_day is distinct from new.last_day)
+  when (request_role() <> 'manager'
+    and (old.last_day, old.inactive_periods) is distinct from (new.last_day, new.inactive_periods))
   execute function refuse_change();
 
 create table handovers (

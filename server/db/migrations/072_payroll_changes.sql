@@ -53,9 +53,8 @@ create trigger marks_payroll_changes after insert or update on work_times
 create function mark_absence_change() returns trigger
 language plpgsql security definer set search_path from current as $$
 begin
-  -- It also decides whether a later absence counts the visits of a handover.
   call mark_payroll_changes(new.org_id, to_jsonb(new.author_id),
-    least(old.first_day, new.first_day), null);
+    least(old.first_day, new.first_day), greatest(old.last_day, new.last_day));
   return null;
 end $$;
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { createHandover } from '@tidyround/domain/planning/handovers';
 import { sumWeeklyMinutes } from '@tidyround/domain/planning/workload';
 import { addDays } from '@tidyround/domain/time/dates';
@@ -6,6 +7,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from '../../Context/Language.js';
 import { Avatar } from '../../Controls/Avatar.js';
+import { Button } from '../../Controls/Button.js';
 import { Card } from '../../Controls/Card.js';
 import { DateField } from '../../Controls/Forms/DateTimeField.js';
 import { Field, useField } from '../../Controls/Forms/Field.js';
@@ -52,6 +54,20 @@ const SuccessorSheet = props => {
     subtitle: t('handovers.nobodyHint'),
   };
   return <AgentPickerSheet extraOptions={[nobody]} {...props} />;
+};
+
+const CoverNote = ({ userId }) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const coverButton = (
+    <Button
+      small
+      kind="plain"
+      title={t('planning.cover')}
+      onPress={() => navigate('Cover', { agentId: userId })}
+    />
+  );
+  return <Note action={coverButton}>{t('handovers.useCover')}</Note>;
 };
 
 /** The form's `exceptions`, as one row for each series. */
@@ -144,6 +160,7 @@ const Handover = ({ user }) => {
       }
       summary={summary}
     >
+      {user.active && !user.lastDay && <CoverNote userId={user.id} />}
       <Card>
         <Row
           leading={<Avatar name={user.displayName} size={38} />}

@@ -12,6 +12,7 @@ import { formatMonthlyDay, formatWeekday } from '../Planning/dayNames.js';
 const HIDDEN_FIELDS = [
   ...[
     'id',
+    'isUndo',
     'newId',
     'base',
     'updatedAt',

@@ -1,5 +1,6 @@
-import { endTermsWithMonth } from '@tidyround/domain/contracts/siteContracts';
+import { listTermsAfter } from '@tidyround/domain/contracts/siteContracts';
 import { findSiteSeries } from '@tidyround/domain/planning/endSiteSeries';
+import { getMonth, getMonthPeriod } from '@tidyround/domain/time/months';
 import { useTranslation } from '../../../Context/Language.js';
 import { useField } from '../../../Controls/Forms/Field.js';
 import { FormWarning } from '../../../Controls/Forms/FormWarnings.js';
@@ -19,17 +20,18 @@ export const ArchiveWarning = ({ site }) => {
   const context = useRuleContext();
   const isArchiving = !useField('active').value && site.active;
   const count = useRecordSelector(selectSeriesCount, site.id, context);
-  const [terms] = useRecordSelector(endTermsWithMonth, site.id, context.today);
+  const { to: monthEnd } = getMonthPeriod(getMonth(context.today));
+  const terms = useRecordSelector(listTermsAfter, site.id, monthEnd);
   if (!isArchiving) return null;
   return (
     <>
       {count > 0 && (
         <FormWarning text={t('closures.archiveWarning', { count })} />
       )}
-      {terms && (
+      {terms.length > 0 && (
         <FormWarning
           text={t('closures.archiveEndsTerms', {
-            day: format.date(terms.until, 'day'),
+            day: format.date(monthEnd, 'day'),
           })}
         />
       )}
