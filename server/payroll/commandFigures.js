@@ -8,6 +8,12 @@ import { loadReferenceRecords, saveSnapshot } from './queries.js';
 // The two loaders get bodies that are not parsed yet, and that name one month.
 // They return nothing for a write that its command will refuse in any case.
 
+// Commands run on the main thread, which must keep serving other organisations.
+const PEOPLE_PER_BATCH = 25;
+
+const countInBatches = (unitOfWork, request, records) =>
+  countMonth(unitOfWork, { ...request, now: unitOfWork.now, batchSize: PEOPLE_PER_BATCH }, records);
+
 const parseMonth = ([body]) => monthField.safeParse(body?.month).data;
 
 export const loadFiguresToApprove = async (unitOfWork, caller, bodies) => {
@@ -16,8 +22,7 @@ export const loadFiguresToApprove = async (unitOfWork, caller, bodies) => {
   const records = await loadReferenceRecords(unitOfWork, caller.actor.orgId);
   const namedIds = bodies.map(body => uuid.safeParse(body.userId).data);
   const userIds = [...new Set(namedIds)].filter(id => records.get('users', id));
-  const request = { caller, now: unitOfWork.now, month, userIds };
-  return countMonth(unitOfWork, request, records);
+  return countInBatches(unitOfWork, { caller, month, userIds }, records);
 };
 
 export const loadFiguresToClose = async (unitOfWork, caller, bodies) => {
@@ -27,12 +32,8 @@ export const loadFiguresToClose = async (unitOfWork, caller, bodies) => {
   if (findOrderProblem(records.all('payroll-periods'), month)) return undefined;
 
   const userIds = records.all('users').map(({ id }) => id);
-  const request = { caller, now: unitOfWork.now, month, userIds };
-  const figures = await countMonth(
-    unitOfWork,
-    { ...request, isEveryone: true },
-    records,
-  );
+  const request = { caller, month, userIds, isEveryone: true };
+  const figures = await countInBatches(unitOfWork, request, records);
   const lines = figures.lines.filter(({ isListed }) => isListed);
   return { ...figures, month, lines };
 };

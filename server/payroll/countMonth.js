@@ -6,7 +6,7 @@ import { buildStatement } from '@tidyround/domain/payroll/statements';
 import { hasLeftBy } from '@tidyround/domain/people/leaving';
 import { getMonthPeriod, shiftMonth } from '@tidyround/domain/time/months';
 import { hash } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { mapInSlices } from '../limits/eventLoop.js';
 import { loadWork } from './loadWork.js';
 import {
   loadApprovedFingerprints,
@@ -15,10 +15,20 @@ import {
   loadSnapshot,
 } from './queries.js';
 
-const PEOPLE_PER_TICK = 25;
-
 // A `request` is `{ caller, now, month, userIds, isEveryone }`. Its reader must
 // see the whole organisation, so that every caller gets the same figures.
+// With a `batchSize`, the work of that many people is loaded at a time.
+
+const splitRequest = request => {
+  const { userIds, batchSize = Infinity } = request;
+  if (userIds.length <= batchSize) return [request];
+  const batches = [];
+  for (let start = 0; start < userIds.length; start += batchSize) {
+    const batchIds = userIds.slice(start, start + batchSize);
+    batches.push({ ...request, userIds: batchIds, isEveryone: false });
+  }
+  return batches;
+};
 
 const countStatements = async (reader, request, rules) => {
   const { caller, month } = request;
@@ -29,12 +39,11 @@ const countStatements = async (reader, request, rules) => {
   const getRules = date => (previous && date < from ? previous.rules : rules);
   const context = { month, getRules, timeZone: caller.timeZone };
 
-  const workByUser = await loadWork(reader, request, rules);
+  const countPerson = ([userId, work]) => ({ userId, work, ...buildStatement(work, context) });
   const statements = [];
-  for (const [userId, work] of workByUser) {
-    statements.push({ userId, work, ...buildStatement(work, context) });
-    // A close counts on the main thread, which must keep serving other organisations.
-    if (statements.length % PEOPLE_PER_TICK === 0) await setImmediate();
+  for (const batch of splitRequest(request)) {
+    const workByUser = await loadWork(reader, batch, rules);
+    statements.push(...(await mapInSlices(workByUser, countPerson)));
   }
   return statements;
 };
@@ -45,7 +54,7 @@ const countStatements = async (reader, request, rules) => {
  */
 const recountClosedMonths = async (reader, request, periods) => {
   const { db } = reader;
-  const { caller, now, month, userIds } = request;
+  const { caller, now, month, userIds, batchSize } = request;
   const { orgId } = caller.actor;
   const latest = getLatestClosedMonth(periods);
   if (latest !== shiftMonth(month, -1)) return [];
@@ -56,7 +65,7 @@ const recountClosedMonths = async (reader, request, periods) => {
     const settled = await loadSettledAmounts(db, orgId, change);
     const statements = await countStatements(
       reader,
-      { caller, now, ...change },
+      { caller, now, batchSize, ...change },
       rules,
     );
     for (const { userId, amounts, work } of statements) {
@@ -132,6 +141,6 @@ export const countMonth = async (reader, request, records) => {
   return {
     organizationName: records.get('organizations', orgId).name,
     rules,
-    lines: statements.map(buildLine),
+    lines: await mapInSlices(statements, buildLine),
   };
 };

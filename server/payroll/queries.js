@@ -1,5 +1,6 @@
 import { indexRecords } from '@tidyround/domain/records/snapshot';
 import { selectColumns } from '../db/selectColumns.js';
+import { mapInSlices } from '../limits/eventLoop.js';
 
 const IS_CLOSED = `(org_id, month) in (
   select org_id, month from payroll_periods where org_id = $1 and status = 'closed')`;
@@ -101,11 +102,12 @@ export const saveSnapshot = async (db, orgId, month, figures) => {
     organizationName,
     rules,
   ]);
+  const lineTexts = await mapInSlices(lines, line => JSON.stringify({ ...line, work: undefined }));
   await db.query(
     `insert into payroll_lines select $1, $2, r.* from jsonb_to_recordset($3) as r (
        "userId" uuid, "displayName" text, "staffNumber" text,
        amounts jsonb, adjustments jsonb, weeks jsonb, days jsonb)`,
-    [...key, JSON.stringify(lines.map(line => ({ ...line, work: undefined })))],
+    [...key, `[${lineTexts.join()}]`],
   );
 
   // A night visit on the last day can still become a missed one, with no write.

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
+import { readPayroll as countPayroll } from '../../server/payroll/readPayroll.js';
+import { TIME_ZONE } from '../support/company.js';
 import { workVisit } from '../support/figures.js';
 import { test as base } from '../support/fixtures.js';
 import {
@@ -39,6 +41,24 @@ const buildPost = (path, body) => ({
   method: 'POST',
   path,
   body,
+});
+
+test('a month that is counted in batches has the fingerprints of one count', async ({
+  server,
+  company,
+}) => {
+  const { manager, agent, colleague } = company;
+  const agentIds = [agent.id, colleague.id];
+  const series = await planTuesdays(server, company, { agentIds });
+  await enterHours(manager, series, '2027-01-05', 90);
+  const caller = { actor: manager, reach: [], timeZone: TIME_ZONE };
+  const listFingerprints = items => items.map(item => item.fingerprint);
+
+  const { lines } = await countPayroll(server.context, caller, { month: JANUARY, batchSize: 1 });
+
+  const { items } = await readPayroll(manager, JANUARY);
+  expect(items).toHaveLength(2);
+  expect(listFingerprints(lines)).toEqual(listFingerprints(items));
 });
 
 describe('approval', () => {
