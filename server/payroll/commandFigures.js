@@ -12,7 +12,11 @@ import { loadReferenceRecords, saveSnapshot } from './queries.js';
 const PEOPLE_PER_BATCH = 25;
 
 const countInBatches = (unitOfWork, request, records) =>
-  countMonth(unitOfWork, { ...request, now: unitOfWork.now, batchSize: PEOPLE_PER_BATCH }, records);
+  countMonth(
+    unitOfWork,
+    { ...request, now: unitOfWork.now, batchSize: PEOPLE_PER_BATCH },
+    records,
+  );
 
 const parseMonth = ([body]) => monthField.safeParse(body?.month).data;
 

@@ -39,7 +39,11 @@ const countStatements = async (reader, request, rules) => {
   const getRules = date => (previous && date < from ? previous.rules : rules);
   const context = { month, getRules, timeZone: caller.timeZone };
 
-  const countPerson = ([userId, work]) => ({ userId, work, ...buildStatement(work, context) });
+  const countPerson = ([userId, work]) => ({
+    userId,
+    work,
+    ...buildStatement(work, context),
+  });
   const statements = [];
   for (const batch of splitRequest(request)) {
     const workByUser = await loadWork(reader, batch, rules);

@@ -102,7 +102,9 @@ export const saveSnapshot = async (db, orgId, month, figures) => {
     organizationName,
     rules,
   ]);
-  const lineTexts = await mapInSlices(lines, line => JSON.stringify({ ...line, work: undefined }));
+  const lineTexts = await mapInSlices(lines, line =>
+    JSON.stringify({ ...line, work: undefined }),
+  );
   await db.query(
     `insert into payroll_lines select $1, $2, r.* from jsonb_to_recordset($3) as r (
        "userId" uuid, "displayName" text, "staffNumber" text,

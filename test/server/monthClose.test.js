@@ -54,7 +54,10 @@ test('a month that is counted in batches has the fingerprints of one count', asy
   const caller = { actor: manager, reach: [], timeZone: TIME_ZONE };
   const listFingerprints = items => items.map(item => item.fingerprint);
 
-  const { lines } = await countPayroll(server.context, caller, { month: JANUARY, batchSize: 1 });
+  const { lines } = await countPayroll(server.context, caller, {
+    month: JANUARY,
+    batchSize: 1,
+  });
 
   const { items } = await readPayroll(manager, JANUARY);
   expect(items).toHaveLength(2);
