@@ -4,7 +4,15 @@ import { isLead, leadsOnly } from '../people/roles.js';
 import { requireNotVoided } from '../quality/checks.js';
 import { Refusal } from '../records/refusal.js';
 import { isComplaint } from '../requests/requests.js';
+import { minutesBetween } from '../time/dates.js';
 import { hasChangedSince } from './content.js';
+
+// Corrected device clocks can still differ by some seconds.
+const CLOCK_TOLERANCE_MINUTES = 1;
+
+const hasLaterLeadWrite = ({ records, record, claimedTime }) =>
+  minutesBetween(claimedTime, record.updatedAt) >= CLOCK_TOLERANCE_MINUTES &&
+  isLead(records.get('users', record.updatedBy) ?? {});
 
 const createShareCommand = ({ name, entity, allows }) => ({
   name,
@@ -13,12 +21,13 @@ const createShareCommand = ({ name, entity, allows }) => ({
   schema: z.object({ sharedWithClient: z.boolean() }),
   skipsConflictCheck: true,
   allows,
-  apply: ({ record, input, base }) => {
-    if (input.sharedWithClient === record.sharedWithClient) return {};
-    // Making a record private is never refused.
+  apply: context => {
+    const { record, input, base } = context;
+    // Making a record private is always saved, so that it outranks a share that arrives late.
     if (input.sharedWithClient) {
+      if (record.sharedWithClient) return {};
       requireNotVoided(record);
-      if (hasChangedSince(entity, record, base)) {
+      if (hasChangedSince(entity, record, base) || hasLaterLeadWrite(context)) {
         const reason = 'edited_before_sharing';
         throw new Refusal('changed', { reason, current: record });
       }

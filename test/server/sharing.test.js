@@ -91,6 +91,23 @@ test('a lead cannot share a report that was edited after they read it', async ({
   expect(body.current.sharedWithClient).toBe(false);
 });
 
+test('a share that arrives after a later decision to keep it private is refused', async ({
+  server,
+  company: { agent, supervisor, manager },
+}) => {
+  const { id } = await agent.create('reports', { title: 'Leak' });
+  const tapTime = server.clock.now();
+  server.clock.advance(5);
+  await manager.edit('reports', id, { sharedWithClient: false });
+
+  const { status } = await supervisor.patch(`/reports/${id}`, {
+    sharedWithClient: true,
+    updatedAt: tapTime,
+  });
+
+  expect(status).toBe(409);
+});
+
 test('a lead’s edit keeps a check shared', async ({ company }) => {
   const { id } = await createSharedCheck(company);
   const check = await company.supervisor.edit('quality-checks', id, {
