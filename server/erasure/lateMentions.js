@@ -44,7 +44,7 @@ export const deleteExpiredErasureDigests = ({ pool, clock }) =>
 const loadErasures = async (db, orgId) => {
   const { rows } = await asOwner(db, () =>
     db.query(
-      `select org_id as "orgId", typed_before as "typedBefore", replacement, digests
+      `select typed_before as "typedBefore", replacement, digests
        from erasure_digests where org_id = $1`,
       [orgId],
     ),
@@ -56,20 +56,25 @@ const loadErasures = async (db, orgId) => {
 const isInUse = async ({ findRecords }, key) =>
   (await findRecords('users')).some(user => listPersonKeys(user).includes(key));
 
-/** Returns the patterns of the phrases of `texts` whose digests `erasure` holds. */
-const recoverPatterns = async (context, { orgId, digests }, texts) => {
-  const patternsBySource = new Map();
+/** Returns `{ digest, patterns }` for each distinct phrase of `texts` that one of `erasures` matches. */
+const findMentions = async (context, erasures, texts) => {
+  const erasedDigests = new Set(erasures.flatMap(({ digests }) => digests));
+  const matchesBySpelling = new Map();
   for (const text of texts) {
     for (const { key, person } of iteratePossibleMentions(text)) {
       await context.yieldIfDue();
-      if (!digests.includes(getDigest(orgId, key))) continue;
-      if (await isInUse(context, key)) continue;
-      for (const pattern of buildPersonPatterns(person)) {
-        patternsBySource.set(pattern.source, pattern);
-      }
+      const digest = getDigest(context.orgId, key);
+      if (erasedDigests.has(digest))
+        matchesBySpelling.set(JSON.stringify(person), { key, digest, person });
     }
   }
-  return [...patternsBySource.values()];
+
+  const mentions = [];
+  for (const { key, digest, person } of matchesBySpelling.values()) {
+    if (await isInUse(context, key)) continue;
+    mentions.push({ digest, patterns: buildPersonPatterns(person) });
+  }
+  return mentions;
 };
 
 // `body` is not parsed yet. Text in an unknown field, or past its limit, is never stored.
@@ -93,9 +98,14 @@ const replaceInWrite = async (context, write) => {
   const texts = collectStorableTexts(entity, body);
   if (texts.size === 0) return write;
 
-  for (const erasure of await getErasures()) {
-    if (typedAt >= erasure.typedBefore) continue;
-    const patterns = await recoverPatterns(context, erasure, texts);
+  const erasures = (await getErasures()).filter(
+    ({ typedBefore }) => typedAt < typedBefore,
+  );
+  const mentions = await findMentions(context, erasures, texts);
+  for (const erasure of erasures) {
+    const patterns = mentions
+      .filter(({ digest }) => erasure.digests.includes(digest))
+      .flatMap(mention => mention.patterns);
     if (patterns.length === 0) continue;
     body = mapTypedText(
       entity,
@@ -116,6 +126,7 @@ export const replaceLateMentions = async (unitOfWork, requests) => {
   let erasures;
   const context = {
     ...unitOfWork,
+    orgId,
     getErasures: () => (erasures ??= loadErasures(unitOfWork.db, orgId)),
     yieldIfDue: createTimeSlicer(),
   };
