@@ -62,7 +62,7 @@ export const reopenPayroll = {
     const periods = records.where(payrollPeriods.name, {});
     if (record.month !== getLatestClosedMonth(periods)) {
       throw new Refusal('changed', {
-        reason: 'not_latest_closed',
+        reason: record.status === 'open' ? 'month_open' : 'not_latest_closed',
         current: record,
       });
     }

@@ -3,7 +3,17 @@ import { workVisit } from '../support/figures.js';
 import { planTuesdays } from '../support/payroll.js';
 import { button, downloadFile, shown, test } from './support.js';
 
-test('a manager closes a month, and finds a visit that syncs late in the next', async ({
+const dropNextBatchResponse = page =>
+  page.context().route(
+    '**/batch',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+test('a manager closes a month despite a lost response, and finds a visit that syncs late in the next', async ({
   server,
   company,
   deviceOf,
@@ -21,6 +31,7 @@ test('a manager closes a month, and finds a visit that syncs late in the next', 
   await expect(shown(page, '1 h 55')).toBeVisible();
   await button(page, 'Close February').click();
   await expect(shown(page, /^1 visit has no hours/)).toBeVisible();
+  await dropNextBatchResponse(page);
   await button(page, 'Close the month').click();
 
   await button(page, 'Send').click();

@@ -444,4 +444,15 @@ describe('a closed month', () => {
       reopenings: [{ by: manager.id, reason: 'A visit was forgotten' }],
     });
   });
+
+  test('that is reopened twice says that it is already open', async ({
+    company: { manager },
+  }) => {
+    const period = await closeMonth(manager, FEBRUARY);
+    await reopenMonth(manager, period);
+
+    const { body } = await reopenMonth(manager, period);
+
+    expect(body.error.message).toBe('This month is already open.');
+  });
 });

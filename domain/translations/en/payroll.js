@@ -222,6 +222,7 @@ export default {
       'A clock is still running or paused. It must be stopped or corrected first.',
     figures_changed:
       'These hours have just changed. Check them, then approve again.',
+    month_open: 'This month is already open.',
     not_latest_closed: 'Only the latest closed month can be reopened.',
   },
   errorsByField: {

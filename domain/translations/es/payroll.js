@@ -225,6 +225,7 @@ export default {
       'Un reloj sigue en marcha o en pausa. Hay que detenerlo o corregirlo primero.',
     figures_changed:
       'Estas horas acaban de cambiar. Revíselas y apruebe de nuevo.',
+    month_open: 'Este mes ya está abierto.',
     not_latest_closed: 'Solo se puede reabrir el último mes cerrado.',
   },
   errorsByField: {

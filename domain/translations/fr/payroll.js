@@ -226,6 +226,7 @@ export default {
       'Un chrono tourne encore ou est en pause. Il faut d’abord l’arrêter ou le corriger.',
     figures_changed:
       'Ces heures viennent de changer. Vérifiez-les, puis validez de nouveau.',
+    month_open: 'Ce mois est déjà ouvert.',
     not_latest_closed: 'Seul le dernier mois clôturé peut être rouvert.',
   },
   errorsByField: {

@@ -224,6 +224,7 @@ export default {
       'Há um relógio a contar ou em pausa. É preciso pará-lo ou corrigi-lo primeiro.',
     figures_changed:
       'Estas horas acabaram de mudar. Verifique-as e aprove de novo.',
+    month_open: 'Este mês já está aberto.',
     not_latest_closed: 'Só é possível reabrir o último mês fechado.',
   },
   errorsByField: {

@@ -1,6 +1,7 @@
 import { Refusal } from '@tidyround/domain/records/refusal';
 import { batchAnswer } from '../../API/answers.js';
-import { useUserSession } from '../../Context/Engine.js';
+import { NetworkFault } from '../../API/client.js';
+import { useServices, useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { splitIntoChunks } from '../../Controllers/Storage/keyValueStorage.js';
 import { MAX_BATCH_WRITES } from '../../Controllers/Sync/writeRequests.js';
@@ -14,14 +15,20 @@ import { useAttempt } from '../../Hooks/useFailure.js';
 export const usePayrollActions = (month, onSettled) => {
   const { t } = useTranslation();
   const { api, syncNow } = useUserSession();
+  const { newId } = useServices();
   const attempt = useAttempt();
 
   const sendBatch = async writes => {
-    const { results } = await api({
+    const request = {
       method: 'POST',
       path: '/batch',
-      body: { writes },
+      body: { writes: writes.map(write => ({ ...write, key: newId() })) },
       answer: batchAnswer,
+    };
+    // If only the response was lost, one retry with the same keys gets its results.
+    const { results } = await api(request).catch(error => {
+      if (error instanceof NetworkFault) return api(request);
+      throw error;
     });
     return results;
   };
