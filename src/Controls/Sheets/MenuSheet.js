@@ -1,9 +1,6 @@
-import { Platform } from 'react-native';
 import { Row } from '../Row.js';
 import { Sheet } from './Sheet.js';
-
-// An item may open another modal, which iOS can drop while this one is being dismissed.
-const DISMISS_DELAY_MS = Platform.OS === 'ios' ? 100 : 0;
+import { DISMISS_DELAY_MS } from './useCanPresentModal.js';
 
 /** Each of `items` is a Row's props. Falsy items are skipped. */
 export const MenuSheet = ({ title, items, onClose }) => (
@@ -14,6 +11,7 @@ export const MenuSheet = ({ title, items, onClose }) => (
         {...row}
         onPress={() => {
           onClose();
+          // An item may open a native modal, such as the share sheet.
           setTimeout(onPress, DISMISS_DELAY_MS);
         }}
       />

@@ -20,6 +20,7 @@ import { doubleTapGuard } from '../doubleTapGuard.js';
 import { Column, Line } from '../Layout.js';
 import { Text } from '../Text.js';
 import { SheetToast } from '../Toasts.js';
+import { useCanPresentModal } from './useCanPresentModal.js';
 
 const Dialog = ({ title, onClose, onRequestClose, children }) => {
   const styles = useStyles();
@@ -101,8 +102,10 @@ export const Sheet = ({
   const { labelDialog } = useServices();
   const { height } = useWindowDimensions();
   const Host = useIsWide() ? Dialog : BottomSheet;
+  const canPresent = useCanPresentModal();
   useScreenReaderMessage(title);
 
+  if (!canPresent) return null;
   return (
     <Host title={title} onClose={onClose} onRequestClose={onRequestClose}>
       <View
