@@ -1,8 +1,10 @@
-// These packages ship ES modules, Flow or TypeScript, which Jest cannot load as is.
+// These packages ship ES modules, Flow or TypeScript, which Jest cannot load as is,
+// or hold state that each launch resets.
 const UNTRANSPILED_PACKAGES = [
   '@sindresorhus/transliterate',
   '@?react-native',
   '@noble',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   '@rneui',
@@ -21,6 +23,15 @@ const createProject = platform => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver.js',
   roots: ['test/phone'],
+  fakeTimers: {
+    doNotFake: [
+      'setImmediate',
+      'clearImmediate',
+      'nextTick',
+      'queueMicrotask',
+      'performance',
+    ],
+  },
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',

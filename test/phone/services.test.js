@@ -3,41 +3,39 @@ import { fileURLToPath } from 'node:url';
 import { buildSampleFiles, readImageMetadata } from '../support/samples.js';
 import { CONTRACT_CASES } from '../support/servicesContract.js';
 import { createNativeError } from './native/nativeError.js';
-import { isIos, setUpPhone } from './support/phone.js';
+import { createCompany } from './support/company.js';
+import { waitForIdle } from './support/eventLoop.js';
+import { SERVER_ORIGIN, isIos, phone } from './support/phone.js';
+import { instantiateModule } from './support/processModules.js';
 
-const loadServices = phone => {
-  phone.restartProcess();
-  return require('../../phone/services.js').services;
+const loadServices = async () => {
+  await phone.restartProcess();
+  return instantiateModule(require('../../phone/services.js')).services;
 };
 
 describe('the services contract', () => {
-  const phone = setUpPhone();
   const driver = {
     selectFiles: async names => {
       phone.selectedFiles = await buildSampleFiles(names);
     },
     readImageMetadata: uri => readImageMetadata(fileURLToPath(uri)),
-    getSharedFile: () => phone.sharedFiles[0],
+    getSharedFile: () => {
+      const [{ name, bytes }] = phone.sharedFiles;
+      return { name, text: bytes.toString() };
+    },
   };
-  let services;
-  beforeAll(() => {
-    services = loadServices(phone);
-  });
 
   test.each(CONTRACT_CASES)('$name', async ({ run, expected }) => {
-    expect(await run(services, driver)).toEqual(expected);
+    expect(await run(await loadServices(), driver)).toEqual(expected);
   });
 });
 
 describe('photos', () => {
-  const phone = setUpPhone();
   let photos;
   let newId;
   beforeEach(async () => {
-    ({ photos, newId } = loadServices(phone));
+    ({ photos, newId } = await loadServices());
     phone.selectedFiles = await buildSampleFiles(['small.png']);
-    phone.cameraPermission = 'granted';
-    phone.isResizerUnresponsive = false;
   });
 
   const takePhoto = () => photos.pick({ source: 'camera', limit: 10, newId });
@@ -53,10 +51,13 @@ describe('photos', () => {
     expect(results.map(({ ids }) => ids.length)).toEqual([1, 0]);
   });
 
-  test('the full-size temporary file is deleted', async () => {
-    await takePhoto();
-    expect(['temporary', 'caches'].flatMap(phone.listFiles)).toEqual([]);
-  });
+  test.each(['camera', 'gallery'])(
+    'every temporary copy from the %s is deleted',
+    async source => {
+      await photos.pick({ source, limit: 10, newId });
+      expect(['temporary', 'caches'].flatMap(phone.listFiles)).toEqual([]);
+    },
+  );
 
   test('a device without a camera reports "unavailable"', async () => {
     phone.cameraPermission = 'unavailable';
@@ -64,11 +65,10 @@ describe('photos', () => {
   });
 
   test('the original is kept when the resizer times out', async () => {
-    phone.isResizerUnresponsive = true;
-    jest.useFakeTimers();
+    phone.blockMethod('createResizedImage');
     const pendingPick = takePhoto();
-    await jest.runAllTimersAsync();
-    jest.useRealTimers();
+    await waitForIdle();
+    jest.advanceTimersByTime(20_000);
 
     const { ids } = await pendingPick;
     const { uri } = await photos.uploadPart(ids[0]);
@@ -92,31 +92,62 @@ describe('photos', () => {
       });
 
     // Eviction runs on the first write of a process.
-    ({ photos } = loadServices(phone));
+    ({ photos } = await loadServices());
     await photos.keepViewed('trigger', new ArrayBuffer(1));
     const uris = await Promise.all(allIds.map(photos.uriOf));
     expect(uris.map(Boolean)).toEqual([true, false, true, true]);
   });
 });
 
-describe('picked files', () => {
-  const phone = setUpPhone();
+describe('a streamed download', () => {
+  let manager;
+  beforeEach(async () => {
+    ({ manager } = await createCompany());
+  });
 
-  test('the copy is deleted with the shared files', async () => {
-    const { files } = loadServices(phone);
-    phone.selectedFiles = await buildSampleFiles(['small.png']);
-    await files.pickImage();
-    await require('../../phone/files.js').clearSharedFiles();
+  const shareDownload = async (token = manager.tokens.accessToken) => {
+    const services = await loadServices();
+    const { createClient } = require('../../src/API/client.js');
+    const { signal } = new AbortController();
+    const type = 'text/csv';
+    const path = '/imports/people/template?format=csv';
+    return services.files.shareDownload({
+      name: 'People.csv',
+      type,
+      fetchFile: transport =>
+        createClient(
+          services,
+          SERVER_ORIGIN,
+        )({ path, token, signal, fileType: type, transport }),
+    });
+  };
+
+  test('rejects with the server’s refusal', () =>
+    expect(shareDownload('expired')).rejects.toMatchObject({
+      code: 'unauthenticated',
+    }));
+
+  test('leaves no partial file when it is interrupted', async () => {
+    phone.interruptsDownloads = true;
+    await expect(shareDownload()).rejects.toMatchObject({
+      reason: 'no_connection',
+    });
     expect(phone.listFiles('caches')).toEqual([]);
   });
+
+  if (!isIos) {
+    test('does not report a full disk as a lost connection', async () => {
+      phone.isDiskFull = true;
+      await expect(shareDownload()).rejects.toMatchObject({ code: 'RNFS' });
+    });
+  }
 });
 
 describe('secrets', () => {
-  const phone = setUpPhone();
   let secrets;
   let entry;
-  beforeAll(async () => {
-    ({ secrets } = loadServices(phone));
+  beforeEach(async () => {
+    ({ secrets } = await loadServices());
     await secrets.set('tokens');
     [entry] = phone.keychainEntries.values();
   });
@@ -143,7 +174,6 @@ if (!isIos) {
   describe('reminder alarms', () => {
     const INEXACT_WHILE_IDLE = 1;
     const EXACT_WHILE_IDLE = 3;
-    const phone = setUpPhone({ hasNotificationPermission: true });
     const reminder = {
       id: 'visit',
       category: 'assignment',
@@ -155,9 +185,8 @@ if (!isIos) {
     let notifier;
 
     beforeEach(async () => {
-      phone.hasExactAlarmPermission = false;
-      phone.triggerNotifications.clear();
-      ({ notifier } = loadServices(phone));
+      phone.hasNotificationPermission = true;
+      ({ notifier } = await loadServices());
       await notifier.schedule([reminder]);
     });
 
@@ -196,24 +225,28 @@ if (!isIos) {
       const firstTrigger = getTrigger();
       await notifier.schedule([reminder]);
       expect(getTrigger()).toBe(firstTrigger);
-      await loadServices(phone).notifier.schedule([reminder]);
+      await (await loadServices()).notifier.schedule([reminder]);
       expect(getTrigger()).not.toBe(firstTrigger);
     });
   });
 }
 
+test('a suspension changes the count by which an upload detects it', async () => {
+  const { appState } = await loadServices();
+  const initialCount = appState.getChangeCount();
+  ['background', 'active'].forEach(phone.setAppState);
+  expect(appState.getChangeCount()).toBe(initialCount + 2);
+});
+
 describe('connectivity', () => {
-  const phone = setUpPhone();
-  const listener = jest.fn();
+  let listener;
   let unsubscribe;
-  const flushEvents = () => new Promise(setImmediate);
 
   beforeEach(async () => {
-    phone.isOnline = true;
-    unsubscribe = loadServices(phone).connectivity.subscribe(listener);
-    await flushEvents();
+    listener = jest.fn();
+    unsubscribe = (await loadServices()).connectivity.subscribe(listener);
+    await waitForIdle();
   });
-  afterEach(() => listener.mockClear());
 
   test('the listener is called on disconnecting and on reconnecting', () => {
     for (const isOnline of [false, true]) {
@@ -244,7 +277,7 @@ describe('connectivity', () => {
 
   test('NetInfo sends no reachability probe', async () => {
     [false, true].forEach(phone.setOnline);
-    await flushEvents();
+    await waitForIdle();
     expect([...phone.requestedOrigins]).toEqual([]);
   });
 });

@@ -34,17 +34,20 @@ export const createCameraModules = phone => {
     return { uri: writeCopy(buffer), originalPath: null };
   };
 
+  const buildResponse = () =>
+    phone.selectedFiles.length > 0
+      ? { assets: phone.selectedFiles.map(writeAsset) }
+      : { didCancel: true };
+
   // Ignores `options.selectionLimit`, as the pickers of older Android versions do.
-  const launchImageLibrary = (options, callback) =>
-    callback(
-      phone.selectedFiles.length > 0
-        ? { assets: phone.selectedFiles.map(writeAsset) }
-        : { didCancel: true },
-    );
+  const launchImageLibrary = (options, callback) => {
+    const errorCode = phone.galleryErrorCode;
+    callback(errorCode ? { errorCode } : buildResponse());
+  };
 
   // Without the permission, iOS never calls back and Android reports 'others'.
   const launchCamera = (options, callback) => {
-    if (isCameraGranted) launchImageLibrary(options, callback);
+    if (isCameraGranted) callback(buildResponse());
     else if (!phone.isIos) callback({ errorCode: 'others' });
   };
 
@@ -57,7 +60,6 @@ export const createCameraModules = phone => {
     ...options
   ) => {
     const [mode, onlyScaleDown, rotation, , keepMeta] = options;
-    if (phone.isResizerUnresponsive) await new Promise(() => {});
     const filePath = createFilePath('caches', format);
     const image = sharp(fileURLToPath(uri), { autoOrient: true })
       .rotate(rotation)
@@ -77,7 +79,7 @@ export const createCameraModules = phone => {
         return phone.cameraPermission;
       },
       openSettings: async () => {
-        phone.hasOpenedSettings = true;
+        phone.openedSettings = 'app';
       },
     },
     ImagePicker: { launchImageLibrary, launchCamera },

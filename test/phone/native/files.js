@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { createDownloadMethods } from './download.js';
 import { createNativeError } from './nativeError.js';
 
 const readDirectory = async directory => {
@@ -16,8 +17,9 @@ const readDirectory = async directory => {
   );
 };
 
-export const createFileModules = phone => ({
+export const createFileModules = (phone, bridge) => ({
   ReactNativeFs: {
+    ...createDownloadMethods(phone, bridge),
     getConstants: () => ({
       DocumentDirectoryPath: phone.getDirectory('documents'),
       CachesDirectoryPath: phone.getDirectory('caches'),
@@ -45,8 +47,8 @@ export const createFileModules = phone => ({
           'EUNSPECIFIED',
           `No content URI for ${filePath}`,
         );
-      const text = await fs.readFile(filePath, 'utf8');
-      phone.sharedFiles.push({ name: path.basename(filePath), text });
+      const bytes = await fs.readFile(filePath);
+      phone.sharedFiles.push({ name: path.basename(filePath), bytes });
       // The user dismisses the share sheet, which must not count as a failure.
       return { success: false, message: 'CANCELED' };
     },

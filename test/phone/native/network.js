@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
-// Node's implementations, captured before React Native's replace them.
-const { AbortController, Blob, FormData, fetch } = globalThis;
+// Node's implementation, captured before React Native's replaces it.
+const { FormData } = globalThis;
+
+let lastRequestId = 0;
 
 const buildRequestBody = async ({ string, formData }) => {
   if (!formData) return string;
@@ -19,56 +21,69 @@ const buildRequestBody = async ({ string, formData }) => {
   return form;
 };
 
+/** Sends a request to the test server that stands for the origin of `url`. */
+export const forwardRequest = async (phone, url, options) => {
+  const { origin } = new URL(url);
+  const serverUrl = phone.serverUrls[origin];
+  phone.requestedOrigins.add(origin);
+  if (!phone.isOnline || !serverUrl) throw new Error(`No route to ${origin}`);
+
+  const response = await fetch(url.replace(origin, serverUrl), options);
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    bytes: Buffer.from(await response.arrayBuffer()),
+  };
+};
+
 /** The native side of React Native's XMLHttpRequest, and NetInfo. */
-export const createNetworkModules = (phone, { emitEvent }) => {
-  const abortControllers = new Map();
-  let lastRequestId = 0;
-
-  const forwardRequest = async (id, request, signal) => {
+export const createNetworkModules = (phone, { emitEvent, runTask }) => {
+  const receiveResponse = async (id, request) => {
     const { method, url, headers, data, responseType } = request;
-    const { origin } = new URL(url);
-    const serverUrl = phone.serverUrls[origin];
-    phone.requestedOrigins.add(origin);
-    if (!phone.isOnline || !serverUrl) throw new Error(`No route to ${origin}`);
-
     const body = await buildRequestBody(data);
-    const response = await fetch(url.replace(origin, serverUrl), {
+    const response = await forwardRequest(phone, url, {
       method,
       headers,
       body,
-      signal,
     });
-    const bytes = Buffer.from(await response.arrayBuffer());
     const encoding = responseType === 'base64' ? 'base64' : 'utf8';
-    const responseHeaders = Object.fromEntries(response.headers);
     emitEvent('didReceiveNetworkResponse', [
       id,
       response.status,
-      responseHeaders,
+      response.headers,
       url,
     ]);
-    emitEvent('didReceiveNetworkData', [id, bytes.toString(encoding)]);
+    emitEvent('didReceiveNetworkData', [id, response.bytes.toString(encoding)]);
   };
 
-  const sendRequest = async (id, request) => {
-    const controller = new AbortController();
-    abortControllers.set(id, controller);
-    const errorMessage = await forwardRequest(
-      id,
-      request,
-      controller.signal,
-    ).then(
+  const completeRequest = async (id, request) => {
+    const errorMessage = await receiveResponse(id, request).then(
       () => null,
       error => error.message,
     );
-    abortControllers.delete(id);
     emitEvent('didCompleteNetworkResponse', [id, errorMessage, false]);
+  };
+
+  // A long poll waits here, on the fake clock, rather than in the server, on the real one.
+  const sendRequest = (id, request) => {
+    const url = new URL(request.url);
+    const waitSeconds = url.searchParams.get('wait');
+    if (!waitSeconds || !phone.isOnline) return completeRequest(id, request);
+
+    url.searchParams.delete('wait');
+    const endLongPoll = () => {
+      if (phone.longPolls.delete(id))
+        runTask(() => completeRequest(id, { ...request, url: url.href }));
+    };
+    phone.longPolls.set(id, endLongPoll);
+    setTimeout(endLongPoll, waitSeconds * 1000);
+    return undefined;
   };
 
   const sendIosRequest = (request, onRequestId) => {
     lastRequestId += 1;
     onRequestId(lastRequestId);
-    sendRequest(lastRequestId, request);
+    return sendRequest(lastRequestId, request);
   };
 
   const sendAndroidRequest = (method, url, id, headers, data, responseType) =>
@@ -81,23 +96,20 @@ export const createNetworkModules = (phone, { emitEvent }) => {
     ...(!phone.isIos && { isInternetReachable: phone.isOnline }),
   });
 
-  phone.abortRequests = () =>
-    abortControllers.forEach(controller => controller.abort());
-
   phone.setOnline = isOnline => {
     phone.isOnline = isOnline;
-    phone.abortRequests();
+    phone.endLongPolls();
     emitEvent('netInfo.networkStatusDidChange', getNetworkState());
   };
 
   return {
     Networking: {
       sendRequest: phone.isIos ? sendIosRequest : sendAndroidRequest,
-      abortRequest: id => abortControllers.get(id)?.abort(),
+      abortRequest: id => phone.longPolls.delete(id),
     },
     RNCNetInfo: {
       configure: () => {},
-      getCurrentState: async () => getNetworkState(),
+      getCurrentState: getNetworkState,
     },
   };
 };

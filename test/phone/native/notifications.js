@@ -65,7 +65,7 @@ export const createNotificationModules = (
       getTriggerNotifications: async () => [...triggerNotifications.values()],
       cancelTriggerNotification: async id => triggerNotifications.delete(id),
       openAlarmPermissionSettings: async () => {
-        phone.hasOpenedSettings = true;
+        phone.openedSettings = 'alarms';
       },
 
       cancelAllNotificationsWithIds: async (ids, type) => {

@@ -1,5 +1,3 @@
-const DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
-
 const createFirebaseModules = ({ tags, reports }) => ({
   NativeRNFBTurboApp: {
     getConstants: () => ({
@@ -36,29 +34,38 @@ const createDialogModule = (phone, confirmAction) => ({
       : { action: 'dismissedAction' },
 });
 
-export const createSystemModules = (phone, { emitEvent, runHeadlessTask }) => {
-  let onFetchFinished;
+export const createSystemModules = (
+  phone,
+  { emitEvent, runHeadlessTask, suspend },
+) => {
+  const window = {
+    width: phone.windowWidth,
+    height: 844,
+    scale: 3,
+    fontScale: 1,
+  };
 
   phone.setAppState = state => {
     phone.appState = state;
     emitEvent('appStateDidChange', { app_state: state });
   };
 
-  /** Resolves when the app calls `finish`, after which the system may suspend it. */
-  phone.runBackgroundFetch = () =>
-    new Promise(resolve => {
-      onFetchFinished = resolve;
-      const event = { taskId: 'fetch', timeout: false };
-      if (phone.isIos) emitEvent('fetch', event);
-      else runHeadlessTask('BackgroundFetch', event);
-    });
+  phone.startBackgroundFetch = () => {
+    const event = { taskId: 'fetch', timeout: false };
+    if (phone.isIos) emitEvent('fetch', event);
+    else runHeadlessTask('BackgroundFetch', event);
+  };
+
+  // Without React Native's `keyboardDidShow`, which Android may not send under a Modal.
+  phone.showKeyboard = height =>
+    emitEvent('KeyboardController::keyboardWillShow', { height });
 
   phone.pressBackButton = () => emitEvent('hardwareBackPress');
 
   return {
     DeviceInfo: {
       getConstants: () => ({
-        Dimensions: { window: DIMENSIONS, screen: DIMENSIONS },
+        Dimensions: { window, screen: window },
       }),
     },
     AppState: {
@@ -67,7 +74,11 @@ export const createSystemModules = (phone, { emitEvent, runHeadlessTask }) => {
     },
     RNBackgroundFetch: {
       configure: async () => 2, // STATUS_AVAILABLE
-      finish: () => onFetchFinished(),
+      // The system may suspend the app as soon as it calls this.
+      finish: () => {
+        phone.isFetchFinished = true;
+        suspend();
+      },
     },
     RNCDatePicker: createDialogModule(phone, 'dateSetAction'),
     RNCTimePicker: createDialogModule(phone, 'timeSetAction'),

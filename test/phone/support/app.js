@@ -1,54 +1,55 @@
+import {
+  act as actSync,
+  fireEvent as fireEventSync,
+  render,
+  screen,
+} from '@testing-library/react-native/pure';
 import { createElement } from 'react';
+import { AppRegistry, Linking } from 'react-native';
 import { createCompany } from './company.js';
+import { advanceTime, waitFor, waitForIdle } from './eventLoop.js';
+import { phone } from './phone.js';
+import { instantiateModule } from './processModules.js';
 
-// Drives the running app as a user would.
+// Drives the running app as a user would. Each action resolves once the app is idle.
 
-export const SERVER_ORIGIN = 'https://rounds.brightside.test';
+// React Native's mock ends every native animation within one frame.
+const ANIMATION_MS = 50;
 
-// Only ends a wait that would never succeed.
-const WAIT_TIMEOUT_MS = 120_000;
+export const act = callback => {
+  actSync(() => {
+    callback();
+  });
+  return waitForIdle();
+};
 
-// Each launch resets the module registry, so this cannot be a static import.
-const getLibrary = () => require('@testing-library/react-native/pure');
-
-export const getScreen = () => getLibrary().screen;
-
-export const act = callback => getLibrary().act(callback);
-
-export const fireEvent = (...args) => getLibrary().fireEvent(...args);
-
-export const waitFor = (assertion, options) =>
-  getLibrary().waitFor(assertion, { timeout: WAIT_TIMEOUT_MS, ...options });
+export const fireEvent = (...args) => act(() => fireEventSync(...args));
 
 const getTextContent = node =>
   node.children?.map(getTextContent).join('') ?? node;
 
 // A sheet may repeat a name from the screen below it, and it renders last.
 const findLastMatch = (description, queryAll) =>
-  waitFor(
-    () => {
-      const element = queryAll(getScreen()).at(-1);
-      if (!element) throw new Error(`No element matches ${description}`);
-      return element;
-    },
-    {
-      onTimeout: ({ message }) => {
-        const texts = getScreen().queryAllByText(/\w/).map(getTextContent);
-        return new Error(`${message}. Visible text: ${texts.join(' | ')}`);
-      },
-    },
-  );
+  waitFor(() => {
+    const element = queryAll().at(-1);
+    if (!element) throw new Error(`No element matches ${description}`);
+    return element;
+  }).catch(({ message }) => {
+    const texts = screen.queryAllByText(/\S/).map(getTextContent);
+    throw new Error(`${message}. Visible text: ${texts.join(' | ')}`);
+  });
 
 export const findText = text =>
-  findLastMatch(`text ${text}`, screen => screen.queryAllByText(text));
+  findLastMatch(`text ${text}`, () => screen.queryAllByText(text));
 
 export const findField = label =>
-  findLastMatch(`label ${label}`, screen => screen.queryAllByLabelText(label));
+  findLastMatch(`label ${label}`, () => screen.queryAllByLabelText(label));
 
 export const findRole = (role, name) =>
-  findLastMatch(`${role} ${name}`, screen =>
-    screen.queryAllByRole(role, { name }),
-  );
+  findLastMatch(`${role} ${name}`, () => screen.queryAllByRole(role, { name }));
+
+export const findNativeView = type =>
+  findLastMatch(`type ${type}`, () => screen.UNSAFE_queryAllByType(type));
 
 /** Waits until the screen with the heading `title` displays `text`. */
 export const findScreen = async (title, text) => {
@@ -62,68 +63,79 @@ export const pressControl = async (name, role = 'button') =>
 export const typeText = async (label, text) =>
   fireEvent(await findField(label), 'changeText', text);
 
-export const pressBackButton = phone => {
-  getLibrary().act(phone.pressBackButton);
+export const scanCode = async codeStringValue =>
+  fireEvent(await findNativeView('CKCamera'), 'readCode', {
+    nativeEvent: { codeStringValue, codeFormat: 'qr' },
+  });
+
+/** Android sends Back to the topmost Modal, and emits `hardwareBackPress` only if there is none. */
+export const pressBackButton = () => {
+  const modal = screen.UNSAFE_queryAllByType('Modal').at(-1);
+  return act(modal?.props.onRequestClose ?? phone.pressBackButton);
 };
 
-export const openLink = path => {
-  const { Linking } = require('react-native');
+export const openLink = async path => {
+  await waitForIdle();
   const [, listener] = Linking.addEventListener.mock.lastCall;
-  getLibrary().act(() => listener({ url: `tidyround://app/${path}` }));
+  return act(() => listener({ url: `tidyround://app/${path}` }));
+};
+
+/** Resolves once the closed screens have unmounted. */
+export const goHome = async () => {
+  await openLink('');
+  await advanceTime(ANIMATION_MS);
+};
+
+export const openSidebar = async () => {
+  await pressControl('More', 'tab');
+  await advanceTime(ANIMATION_MS);
+  screen.getByText('Settings', { includeHiddenElements: true });
 };
 
 /** Runs `entryPath` in a new process without rendering, as a background task does. */
-export const launchHeadless = (phone, entryPath = 'index.js') => {
-  phone.restartProcess();
-  const { AppRegistry } = require('react-native');
+export const launchHeadless = async (entryPath = 'index.js') => {
+  await phone.restartProcess();
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require(`../../../${entryPath}`);
+  instantiateModule(require(`../../../${entryPath}`));
   const [appName, getRootComponent] = registerComponent.mock.lastCall;
+  registerComponent.mockRestore();
   expect(appName).toBe('Tidyround');
   return getRootComponent();
 };
 
 /** `initialUrl` is the link that opens the app, delivered as each platform does. */
-export const launchApp = (phone, { entryPath, initialUrl } = {}) => {
-  const Root = launchHeadless(phone, entryPath);
-  const { Linking } = require('react-native');
+export const launchApp = async ({ entryPath, initialUrl } = {}) => {
+  const Root = await launchHeadless(entryPath);
   Linking.getInitialURL.mockResolvedValue(phone.isIos ? null : initialUrl);
   const root = createElement(Root, phone.isIos ? { initialUrl } : {});
-  phone.unmountApp = getLibrary().render(root).unmount;
+  phone.unmountApp = render(root).unmount;
+  return waitForIdle();
 };
 
-/** Signs in as `company[role]`, and waits for the first sync. */
-export const signIn = async (phone, company, role) => {
-  const requestCount = phone.notificationRequestCount;
+/** Resolves once the app has finished the fetch, and is suspended. */
+export const runBackgroundFetch = () => {
+  phone.startBackgroundFetch();
+  return waitFor(() => expect(phone.isFetchFinished).toBe(true));
+};
+
+export const signIn = async (company, role) => {
   await typeText('Username or e-mail', company[role].login);
   await typeText('Password', company.password);
   await pressControl('Sign in');
-  // The app requests the notification permission when the first sync completes.
-  await waitFor(() =>
-    expect(phone.notificationRequestCount).toBe(requestCount + 1),
-  );
-  await findRole('tab', 'Home');
-};
-
-export const openSignOutSheet = async () => {
-  openLink('settings');
-  await pressControl('Sign out');
-  await findText('Sign out?');
 };
 
 export const signOut = async () => {
-  await openSignOutSheet();
+  await openLink('settings');
+  await pressControl('Sign out');
+  await findText('Sign out?');
   await pressControl('Sign out');
   await findField('Password');
 };
 
 /** Launches a new install and signs in to a new company, which it returns. */
-export const installApp = async (phone, role = 'agent') => {
+export const installApp = async (role = 'agent') => {
   const company = await createCompany();
-  phone.serverUrls[SERVER_ORIGIN] = company.url;
-  launchApp(phone);
-  await typeText('Server address', SERVER_ORIGIN);
-  await pressControl('Use this server');
-  await signIn(phone, company, role);
+  await launchApp();
+  await signIn(company, role);
   return company;
 };

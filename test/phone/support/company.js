@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { clientFor } from '../../support/client.js';
 
-/** The test server's date. Its clock starts at 07:50 Europe/Paris. */
+/** The test server's date. Its clock is frozen at 07:50 Europe/Paris. */
 const TODAY = '2027-03-04';
 
 /** Creates the fixture of test/support/company.js in the server process. */
@@ -33,17 +33,32 @@ export const createAppointment = ({ supervisor, agent }) =>
     type: 'review',
   });
 
+export const createCheck = ({ supervisor, agent, place }) =>
+  supervisor.create('quality-checks', {
+    ...place,
+    agentId: agent.id,
+    date: TODAY,
+    items: [{ label: 'Floors', rating: 2 }],
+  });
+
+export const createOrder = async ({ manager, agent, site }) => {
+  const item = await manager.create('catalogue-items', {
+    name: 'Mop',
+    unit: 'piece',
+  });
+  return agent.create('orders', {
+    siteId: site.id,
+    lines: [{ itemId: item.id, qty: 2 }],
+  });
+};
+
 /** Creates one record per route that takes parameters, keyed by route name. */
 export const createRouteRecords = async company => {
-  const { manager, supervisor, agent, site, sector } = company;
+  const { supervisor, agent, site } = company;
   const assignment = await createAssignment(company);
   const intervention = await agent.create('interventions', {
     assignmentId: assignment.id,
     date: TODAY,
-  });
-  const item = await manager.create('catalogue-items', {
-    name: 'Mop',
-    unit: 'piece',
   });
 
   return {
@@ -74,17 +89,8 @@ export const createRouteRecords = async company => {
       interventionId: intervention.id,
       photoIds: [randomUUID()],
     }),
-    Check: await supervisor.create('quality-checks', {
-      siteId: site.id,
-      sectorId: sector.id,
-      agentId: agent.id,
-      date: TODAY,
-      items: [{ label: 'Floors', rating: 2 }],
-    }),
-    Order: await agent.create('orders', {
-      siteId: site.id,
-      lines: [{ itemId: item.id, qty: 2 }],
-    }),
+    Check: await createCheck(company),
+    Order: await createOrder(company),
     Request: await agent.create('requests', {
       type: 'other',
       subject: 'A new badge',

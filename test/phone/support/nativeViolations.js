@@ -18,7 +18,7 @@ const ALLOWED_STYLES = [
 const CSS_ONLY_VALUE =
   /^(fixed|sticky|grid|block|calc\(.*|[\d.]+(px|r?em|v[hw]))$/;
 
-/** Lists the text, roles and styles in a rendered `tree` that only a browser accepts. */
+/** Lists the text, roles, styles and nesting in a rendered `tree` that only a browser accepts. */
 export const findNativeViolations = tree => {
   const { StyleSheet } = require('react-native');
   const nativeStyles =
@@ -30,12 +30,14 @@ export const findNativeViolations = tree => {
     !Number.isNaN(value) &&
     !(typeof value === 'string' && CSS_ONLY_VALUE.test(value));
 
-  const checkNode = (node, parent) => {
+  const checkNode = (node, parent, isInKeyboardArea) => {
     if (typeof node === 'string') {
       if (parent?.type !== 'Text') violations.add(`"${node}" outside <Text>`);
       return;
     }
-    const { role, style } = node.props;
+    const { role, style, avoidsKeyboard } = node.props;
+    if (avoidsKeyboard && isInKeyboardArea)
+      violations.add('the keyboard’s height is added twice');
     if (role && !ROLE_TYPE.includes(`'${role}'`))
       violations.add(`role: ${role}`);
     for (const [name, value] of Object.entries(
@@ -43,7 +45,9 @@ export const findNativeViolations = tree => {
     )) {
       if (!isValidStyle(name, value)) violations.add(`${name}: ${value}`);
     }
-    node.children?.forEach(child => checkNode(child, node));
+    const isKeyboardArea =
+      node.type !== 'Modal' && (avoidsKeyboard || isInKeyboardArea);
+    node.children?.forEach(child => checkNode(child, node, isKeyboardArea));
   };
 
   [tree].flat().forEach(root => checkNode(root));

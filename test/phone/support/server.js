@@ -1,13 +1,14 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { PASSWORD, createCompany } from '../../support/company.js';
-import { startServer } from '../../support/server.js';
+import { START, startServer } from '../../support/server.js';
 import prepareTemplate from '../../support/template.js';
 
 // Runs the real server in a child process, because Jest's sandbox emulates the phone.
 
 const dropDatabases = await prepareTemplate();
 const server = await startServer();
+server.clock.freeze(START);
 
 // Responds to every request with a new company fixture.
 const fixtureServer = createServer(async (request, response) => {
@@ -17,7 +18,16 @@ const fixtureServer = createServer(async (request, response) => {
   );
 }).listen(0, '127.0.0.1');
 await once(fixtureServer, 'listening');
-process.send(`http://127.0.0.1:${fixtureServer.address().port}`);
+
+// While Babel blocks Jest's event loop, its client would not see a connection time out.
+server.server.keepAliveTimeout = 0;
+fixtureServer.keepAliveTimeout = 0;
+
+process.send({
+  FIXTURE_SERVER_URL: `http://127.0.0.1:${fixtureServer.address().port}`,
+  TEST_SERVER_URL: server.url,
+  TEST_SERVER_TIME: START,
+});
 
 await once(process, 'disconnect');
 fixtureServer.close();

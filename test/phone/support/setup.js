@@ -1,10 +1,10 @@
-// These two libraries are native views, so their official mocks replace them.
+// These two libraries are native views, so mocks replace them.
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  require('../native/keyboardController.js'),
 );
 // Metro loads this package's source, whereas Jest would load its build.
 jest.mock('react-native-camera-kit', () =>
@@ -15,8 +15,9 @@ jest.unmock('react-native/Libraries/AppState/AppState');
 // Responses from the real server update state outside `act`.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
-// react-native-drawer-layout triggers this warning at each launch.
-const IGNORED_WARNING = /^InteractionManager has been deprecated/;
+// react-native-drawer-layout triggers the first, and each launch after the first the second.
+const IGNORED_WARNING =
+  /^InteractionManager has been deprecated|^registerHeadlessTask .* multiple times/;
 const { warn } = console;
 console.warn = (message, ...args) => {
   if (!IGNORED_WARNING.test(message)) warn(message, ...args);
@@ -29,6 +30,7 @@ Error.stackTraceLimit = 10;
 delete Array.prototype.toSorted;
 delete Object.groupBy;
 delete globalThis.structuredClone;
+delete globalThis.crypto;
 delete globalThis.TextDecoder;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;

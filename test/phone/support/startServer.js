@@ -3,7 +3,7 @@ import { fork } from 'node:child_process';
 export default async function startServer({ rootDir }) {
   const serverProcess = fork('test/phone/support/server.js', { cwd: rootDir });
   globalThis.serverProcess = serverProcess;
-  process.env.FIXTURE_SERVER_URL = await new Promise((resolve, reject) => {
+  const environment = await new Promise((resolve, reject) => {
     serverProcess.once('message', resolve);
     serverProcess.once('exit', code =>
       reject(
@@ -11,4 +11,5 @@ export default async function startServer({ rootDir }) {
       ),
     );
   });
+  Object.assign(process.env, environment);
 }

@@ -1,9 +1,8 @@
+import { screen } from '@testing-library/react-native/pure';
 import { formatSlipCode } from '@tidyround/domain/people/slipCode';
-import * as app from './support/app.js';
-import { createAssignment } from './support/company.js';
-import { setUpPhone } from './support/phone.js';
-
-const phone = setUpPhone();
+import * as app from '../support/app.js';
+import { createAssignment } from '../support/company.js';
+import { SERVER_ORIGIN, phone } from '../support/phone.js';
 
 const enterDigits = async digits => {
   for (const digit of digits) await app.pressControl(digit);
@@ -18,14 +17,7 @@ const choosePin = async pin => {
 
 const signInWithSlip = async slip => {
   await app.pressControl('Scan my slip');
-  const camera = await app.waitFor(() =>
-    app.getScreen().UNSAFE_getByType('CKCamera'),
-  );
-  const codeStringValue = formatSlipCode({
-    ...slip,
-    address: app.SERVER_ORIGIN,
-  });
-  app.fireEvent(camera, 'readCode', { nativeEvent: { codeStringValue } });
+  await app.scanCode(formatSlipCode({ ...slip, address: SERVER_ORIGIN }));
   await app.pressControl('Yes, continue');
   await app.typeText('New password', 'a password of my own');
   await app.pressControl('Save password');
@@ -38,22 +30,20 @@ const unlock = async (name, pin) => {
 };
 
 // Awa, who has a visit, shares her phone with Jo, who joins with a slip.
-beforeAll(async () => {
-  const company = await app.installApp(phone);
+beforeEach(async () => {
+  const company = await app.installApp();
   const { manager, colleague } = company;
   await createAssignment(company);
   await app.findText('Harbour Point');
   const { body } = await manager.post(`/users/${colleague.id}/reset-password`);
-  app.openLink('settings');
+  await app.openLink('settings');
   await app.pressControl('Share this phone');
   await choosePin('2580');
   await signInWithSlip(body);
   await choosePin('7391');
   await app.findText(/^Nothing is planned for you/);
-});
 
-beforeEach(async () => {
-  app.launchApp(phone);
+  await app.launchApp();
   await unlock('Awa Diallo', '2580');
 });
 
@@ -65,19 +55,14 @@ test('switching shows the next person’s Home and nothing of the last', async (
 
   await app.findText(/^Nothing is planned for you/);
   expect(
-    app
-      .getScreen()
-      .queryByText('Harbour Point', { includeHiddenElements: true }),
+    screen.queryByText('Harbour Point', { includeHiddenElements: true }),
   ).toBeNull();
 });
 
 test('the phone is locked after five minutes in the background', async () => {
   phone.setAppState('background');
-  const nowSpy = jest
-    .spyOn(Date, 'now')
-    .mockReturnValue(new Date().getTime() + 5 * 60_000);
-  app.act(() => phone.setAppState('active'));
-  nowSpy.mockRestore();
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  phone.setAppState('active');
 
   await app.findScreen('Who is working?', 'Tap your name');
 });

@@ -1,6 +1,6 @@
-import * as app from './support/app.js';
-import { findNativeViolations } from './support/nativeViolations.js';
-import { setUpPhone } from './support/phone.js';
+import { screen } from '@testing-library/react-native/pure';
+import * as app from '../support/app.js';
+import { findNativeViolations } from '../support/nativeViolations.js';
 
 /** The `direction` style that `element` inherits. */
 const getDirection = element => {
@@ -11,11 +11,9 @@ const getDirection = element => {
   );
 };
 
-const phone = setUpPhone();
-
 test('a change to Arabic mirrors an open form and keeps its draft', async () => {
-  const { agent } = await app.installApp(phone);
-  app.openLink('reports/form');
+  const { agent } = await app.installApp();
+  await app.openLink('reports/form');
   await app.typeText('Title', 'Room ١٢');
   expect(getDirection(await app.findField('Title'))).toBe('ltr');
 
@@ -24,5 +22,5 @@ test('a change to Arabic mirrors an open form and keeps its draft', async () => 
   const field = await app.findField('العنوان');
   expect(getDirection(field)).toBe('rtl');
   expect(field.props.value).toBe('Room 12');
-  expect(findNativeViolations(app.getScreen().toJSON())).toEqual([]);
+  expect(findNativeViolations(screen.toJSON())).toEqual([]);
 });
