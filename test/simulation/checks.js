@@ -1,7 +1,9 @@
 import { isResendable } from '@tidyround/domain/commands/durability';
+import { reaches } from '@tidyround/domain/people/roles';
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { BATCH_LIMIT } from '../../server/records/store.js';
+import { selectMe, selectRecords } from '../../src/Redux/selectors.js';
 import { getExpectedEntries } from './workModel.js';
 
 const freshPull = async person => {
@@ -33,10 +35,18 @@ export const checkCache = async user => {
   }
 };
 
-// Field work that lacks no other device's record, and so can meet no conflict.
-const isIndependentFieldWork = ({ command, body }, { requests }) =>
-  (command === 'createAdHoc' &&
-    (!body.requestId || requests?.has(body.requestId))) ||
+// A restore undoes team moves for good, and an incident can be withdrawn before its rework is resent.
+const isStillPlannable = ({ agentIds = [], requestId }, state) => {
+  const records = selectRecords(state);
+  return (
+    agentIds.every(agentId => reaches(records, selectMe(state), agentId)) &&
+    (!requestId || Boolean(records.get('requests', requestId)))
+  );
+};
+
+// Work that lacks no other device's record, and so can meet no conflict.
+const isIndependentWork = ({ command, body }, state) =>
+  (command === 'createAdHoc' && isStillPlannable(body, state)) ||
   (command === 'createReport' && !body.interventionId);
 
 /**
@@ -50,7 +60,7 @@ export const checkResends = ({ witness, person, state, outbox }, { crew }) => {
     const [status] = witness.verdicts.get(key)?.statuses ?? [];
     const mustBeAccepted =
       (crew.people.includes(person) && write.body.deviceId) ||
-      isIndependentFieldWork(write, state().records.snapshot);
+      isIndependentWork(write, state());
     if (mustBeAccepted && !(status < 300)) {
       const { refused, deferred } = outbox();
       const details = JSON.stringify({ write, status, refused, deferred });
