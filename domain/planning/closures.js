@@ -6,9 +6,10 @@ import { groupBy } from '../records/groupBy.js';
 import { refuseFields } from '../records/refusal.js';
 import { indexRecords } from '../records/snapshot.js';
 import { getDayRangeProblems } from '../requests/absences.js';
+import { sortBy } from '../text/sorting.js';
 import { findClosure, getStateWhenClosed } from './closedDays.js';
 import { buildVisitsNotice } from './crewNotices.js';
-import { expandVisits, hasEnded, inTimeOrder } from './visits.js';
+import { expandVisits, hasEnded } from './visits.js';
 
 export const CLOSURE_REASON_LENGTH = 120;
 
@@ -34,13 +35,18 @@ const groupClosedVisits = (closure, context) => {
   const assignments = siteIds.flatMap(siteId =>
     records.where('assignments', { siteId, cancelled: false }),
   );
-  const visits = expandVisits(assignments, from, lastDay).filter(
+  // Each day's visits keep this order, so the far longer list needs no sorting.
+  const sortedAssignments = sortBy(
+    assignments,
+    ({ start, seriesId }) => start + seriesId,
+  );
+  const visits = expandVisits(sortedAssignments, from, lastDay).filter(
     visit =>
       getStateWhenClosed(visit) &&
       !findClosure(calendar, visit.assignment.siteId, visit.date) &&
-      !hasEnded(visit, context),
+      (visit.date > today || !hasEnded(visit, context)),
   );
-  return [...groupBy(inTimeOrder(visits), visit => visit.assignment.agentIds)];
+  return [...groupBy(visits, visit => visit.assignment.agentIds)];
 };
 
 const buildNotices = (code, closure, context) =>
