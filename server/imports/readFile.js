@@ -3,17 +3,20 @@ import { findHeader } from '@tidyround/domain/imports/header';
 import { MOST_ROWS } from '@tidyround/domain/imports/kinds';
 import { readTable } from '@tidyround/domain/imports/table';
 import { fileRefusal } from './fileRefusal.js';
-import { readText } from './readText.js';
 import { readWorkbook } from './readWorkbook.js';
 
 const ZIP_SIGNATURE = '504b0304';
+
+// Its tables of encodings take as long to load as a small workbook takes to read.
+const readText = async (...args) =>
+  (await import('./readText.js')).readText(...args);
 
 /** Returns the file's `header`, and the `source` fields that say where and how it was found. */
 export const openFile = async (kind, bytes, options) => {
   const isWorkbook = bytes.toString('hex', 0, 4) === ZIP_SIGNATURE;
   const { sheets, encoding = null } = isWorkbook
     ? await readWorkbook(bytes)
-    : readText(kind, bytes, options.encoding);
+    : await readText(kind, bytes, options.encoding);
   const sheetNames = sheets.flatMap(({ name }) => name ?? []);
   if (options.sheet && !sheetNames.includes(options.sheet)) {
     throw fileRefusal('unknown_sheet');

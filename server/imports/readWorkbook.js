@@ -21,10 +21,14 @@ const open = async bytes => {
     LIMITS,
   );
   // A process that dies is reported below, not by its broken pipe.
-  running.child.stdin.on('error', () => {}).end(bytes);
+  const input = running.child.stdin.on('error', () => {});
+  const sendWorkbook = async () => input.end(repackWorkbook(bytes));
   try {
-    return JSON.parse((await running).stdout);
+    // The workbook is repacked while the process starts.
+    const [{ stdout }] = await Promise.all([running, sendWorkbook()]);
+    return JSON.parse(stdout);
   } catch (error) {
+    running.child.kill();
     if (!error.signal && !(error instanceof RangeError)) throw error;
     return { problem: 'workbook_too_large' };
   }
@@ -35,9 +39,7 @@ const isTooWide = ({ rows }) =>
 
 /** Returns the visible `sheets` of a workbook that hold anything. */
 export const readWorkbook = async bytes => {
-  const { sheets, problem } = await runExclusive('workbook', () =>
-    open(repackWorkbook(bytes)),
-  );
+  const { sheets, problem } = await runExclusive('workbook', () => open(bytes));
   if (problem) throw fileRefusal(problem);
   if (sheets.some(isTooWide)) throw fileRefusal('workbook_too_large');
   return {

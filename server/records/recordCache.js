@@ -109,14 +109,14 @@ export const createRecordCache = ({ db, tables, orgId }) => {
       return column.type === 'uuid' ? UUID.test(value) : value !== undefined;
     });
 
-  const isLoaded = lookup =>
-    loadedLookupKeys.has(getLookupKey(lookup)) || !canMatch(lookup);
+  const isLoaded = (lookup, key = getLookupKey(lookup)) =>
+    loadedLookupKeys.has(key) || !canMatch(lookup);
 
   const load = async lookups => {
     const newLookups = new Map(
       lookups
-        .filter(lookup => !isLoaded(lookup))
-        .map(lookup => [getLookupKey(lookup), lookup]),
+        .map(lookup => [getLookupKey(lookup), lookup])
+        .filter(([key, lookup]) => !isLoaded(lookup, key)),
     );
     for (const group of groupByStatement(newLookups.values())) {
       const { key, entity, fields, keyFields, matches } = group;
