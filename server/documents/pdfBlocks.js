@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../limits/chunks.js';
 import { makeRoom } from './pdf.js';
 import { mirrorBox } from './pdfDirection.js';
 import { GAP, INK, START, WIDTH } from './pdfStyle.js';
@@ -6,11 +7,6 @@ import { measureTextHeight, writeText } from './pdfText.js';
 const PADDING = 12;
 const FIGURE_HEIGHT = 66;
 const MIN_ENTRY_HEIGHT = 50;
-
-export const inRowsOf = (length, items) =>
-  Array.from({ length: Math.ceil(items.length / length) }, (_, row) =>
-    items.slice(row * length, (row + 1) * length),
-  );
 
 /** Shares the page's width between `count` columns. Gives the place of one. */
 export const columnOf = (index, count) => {
@@ -73,9 +69,9 @@ export const drawInternalNotice = pdf =>
 export const drawFacts = (pdf, facts, { lines } = {}) => {
   const width = WIDTH / 2 - 2 * PADDING;
   const value = { variant: 'label', width, lines };
-  const rows = inRowsOf(
-    2,
+  const rows = splitIntoChunks(
     facts.filter(([, text]) => text),
+    2,
   );
   const heights = rows.map(
     row =>

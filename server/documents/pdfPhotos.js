@@ -1,6 +1,7 @@
 import { findPhotoFile } from '../photos/findPhotoFile.js';
+import { splitIntoChunks } from '../limits/chunks.js';
 import { makeRoom } from './pdf.js';
-import { columnOf, drawPanel, drawSection, inRowsOf } from './pdfBlocks.js';
+import { columnOf, drawPanel, drawSection } from './pdfBlocks.js';
 import { GAP } from './pdfStyle.js';
 import { writeText } from './pdfText.js';
 
@@ -50,7 +51,7 @@ const getCaptionHeight = pictures =>
 /** Draws `pictures` from `loadPictures`, each with an optional `caption`. */
 export const drawPictureRows = (pdf, pictures, perRow) => {
   const captionHeight = getCaptionHeight(pictures);
-  for (const row of inRowsOf(perRow, pictures)) {
+  for (const row of splitIntoChunks(pictures, perRow)) {
     const height = getFrameHeight(row, perRow);
     const y = makeRoom(pdf, height + captionHeight);
     row.forEach((picture, index) =>

@@ -1,7 +1,8 @@
 import { formatSlipCode } from '@tidyround/domain/people/slipCode';
 import { translatorFor } from '@tidyround/domain/translations/translator';
+import { splitIntoChunks } from '../limits/chunks.js';
 import { createPdf, finishPdf, makeRoom } from './pdf.js';
-import { columnOf, drawCutLine, drawPanel, inRowsOf } from './pdfBlocks.js';
+import { columnOf, drawCutLine, drawPanel } from './pdfBlocks.js';
 import { isRtlLocale } from './pdfDirection.js';
 import { drawQrCode } from './pdfQrCode.js';
 import { GAP, TYPE } from './pdfStyle.js';
@@ -100,7 +101,7 @@ export default async ({ store }, { caller, slips, address }) => {
     locale: actor.locale,
   });
 
-  for (const row of inRowsOf(PER_ROW, slips)) {
+  for (const row of splitIntoChunks(slips, PER_ROW)) {
     const y = makeRoom(pdf, HEIGHT);
     row.forEach((slip, index) =>
       drawSlip(pdf, { ...slip, address }, { ...columnOf(index, PER_ROW), y }),

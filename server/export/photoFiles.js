@@ -1,7 +1,10 @@
 import { dateAt } from '@tidyround/domain/time/zone';
 import { toPathSegment } from '../documents/fileNames.js';
+import { splitIntoChunks } from '../limits/chunks.js';
 import { findPhotoFile } from '../photos/findPhotoFile.js';
 import { generatePages } from './pages.js';
+
+const FILES_PER_READ = 16;
 
 const countPhotos = async db => {
   const { rows } = await db.query(
@@ -27,7 +30,7 @@ const findSiteNames = async (db, photos) => {
   return new Map(rows.map(({ id, name }) => [id, name]));
 };
 
-/** Yields the photos one at a time, then a list of those whose file is gone. */
+/** Yields the photos, of which a few are in memory at a time, then a list of those whose file is gone. */
 export async function* generatePhotoFiles(context, caller, t) {
   const { store, photoStore, reportProgress } = context;
   const total = await store.read(caller, ({ db }) => countPhotos(db));
@@ -38,8 +41,7 @@ export async function* generatePhotoFiles(context, caller, t) {
     const siteNames = await store.read(caller, ({ db }) =>
       findSiteNames(db, page),
     );
-    for (const photo of page.filter(row => row.object_key)) {
-      reportProgress({ step: 'photos', done: done++, total });
+    const readFile = async photo => {
       const site = toPathSegment(
         siteNames.get(photo.owner_id) ?? t('dataExport.noSite'),
       );
@@ -47,10 +49,19 @@ export async function* generatePhotoFiles(context, caller, t) {
         new Date(photo.created_at).toISOString(),
         caller.timeZone,
       );
-      const path = `photos/${site}/${date}/${photo.id}.jpg`;
-      const content = await findPhotoFile(photoStore, photo.object_key);
-      if (content) yield { path, content };
-      else missingPaths.push(path);
+      return {
+        path: `photos/${site}/${date}/${photo.id}.jpg`,
+        content: await findPhotoFile(photoStore, photo.object_key),
+      };
+    };
+    const uploadedPhotos = page.filter(row => row.object_key);
+    for (const photos of splitIntoChunks(uploadedPhotos, FILES_PER_READ)) {
+      reportProgress({ step: 'photos', done, total });
+      for (const file of await Promise.all(photos.map(readFile))) {
+        if (file.content) yield file;
+        else missingPaths.push(file.path);
+      }
+      done += photos.length;
     }
   }
   if (missingPaths.length > 0) {

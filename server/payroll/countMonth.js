@@ -6,6 +6,7 @@ import { buildStatement } from '@tidyround/domain/payroll/statements';
 import { hasLeftBy } from '@tidyround/domain/people/leaving';
 import { getMonthPeriod, shiftMonth } from '@tidyround/domain/time/months';
 import { hash } from 'node:crypto';
+import { splitIntoChunks } from '../limits/chunks.js';
 import { mapInSlices } from '../limits/eventLoop.js';
 import { loadWork } from './loadWork.js';
 import {
@@ -22,12 +23,11 @@ import {
 const splitRequest = request => {
   const { userIds, batchSize = Infinity } = request;
   if (userIds.length <= batchSize) return [request];
-  const batches = [];
-  for (let start = 0; start < userIds.length; start += batchSize) {
-    const batchIds = userIds.slice(start, start + batchSize);
-    batches.push({ ...request, userIds: batchIds, isEveryone: false });
-  }
-  return batches;
+  return splitIntoChunks(userIds, batchSize).map(batchIds => ({
+    ...request,
+    userIds: batchIds,
+    isEveryone: false,
+  }));
 };
 
 const countStatements = async (reader, request, rules) => {

@@ -5,10 +5,11 @@ import {
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { translatorFor } from '@tidyround/domain/translations/translator';
 import { createPdf, finishPdf, makeRoom } from '../documents/pdf.js';
-import { columnOf, drawCutLine, inRowsOf } from '../documents/pdfBlocks.js';
+import { columnOf, drawCutLine } from '../documents/pdfBlocks.js';
 import { drawQrCode } from '../documents/pdfQrCode.js';
 import { GAP } from '../documents/pdfStyle.js';
 import { writeText } from '../documents/pdfText.js';
+import { splitIntoChunks } from '../limits/chunks.js';
 
 const LABELS_PER_ROW = 3;
 const LABEL_HEIGHT = 216;
@@ -82,7 +83,7 @@ export default async ({ pool }, { caller: { actor }, query: { siteIds } }) => {
     organizationName: labels[0].organizationName,
     locale: actor.locale,
   });
-  for (const row of inRowsOf(LABELS_PER_ROW, labels)) {
+  for (const row of splitIntoChunks(labels, LABELS_PER_ROW)) {
     const y = makeRoom(pdf, LABEL_HEIGHT);
     row.forEach((label, index) =>
       drawLabel(pdf, label, { ...columnOf(index, LABELS_PER_ROW), y }),

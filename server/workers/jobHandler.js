@@ -8,9 +8,14 @@ import { createCloseSignal } from '../http/closeSignal.js';
 import { sendBytes } from '../http/sendBytes.js';
 import { runJob } from './workerPool.js';
 
+const READ_CHUNK_BYTES = 512 * 1024;
+
 const sendTemporaryFile = async (res, filePath) => {
   res.set('Content-Length', (await stat(filePath)).size);
-  await pipeline(createReadStream(filePath), res).catch(error => {
+  await pipeline(
+    createReadStream(filePath, { highWaterMark: READ_CHUNK_BYTES }),
+    res,
+  ).catch(error => {
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
   });
 };

@@ -22,6 +22,9 @@ import { serializeError } from './jobErrors.js';
  *   A stream goes through a temporary file, so it may be larger than memory.
  */
 
+// With the default of 16 kB, a job would wait for the disk after most chunks.
+const OUTPUT_BUFFER_BYTES = 1024 * 1024;
+
 const log = createLog();
 let currentPool;
 
@@ -62,7 +65,11 @@ const encodeOutput = async (
   { outputPath, notified },
 ) => {
   if (content?.[Symbol.asyncIterator]) {
-    const file = createWriteStream(outputPath, { flags: 'wx', mode: 0o600 });
+    const file = createWriteStream(outputPath, {
+      flags: 'wx',
+      mode: 0o600,
+      highWaterMark: OUTPUT_BUFFER_BYTES,
+    });
     await pipeline(content, file);
     return { result: { fileName }, notified };
   }
