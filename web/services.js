@@ -30,6 +30,9 @@ export const services = {
   focusScreen,
   Scanner,
   borrowFocus,
+  // ActionSheet passes no label to the Modal around `element`.
+  labelDialog: (element, label) =>
+    element.closest('[aria-modal]').setAttribute('aria-label', label),
   hasFinePointer: matchMedia('(pointer: fine)').matches,
   setDocumentLanguage: language => {
     document.documentElement.lang = language;

@@ -1,5 +1,5 @@
 import { useTheme } from '@rneui/themed';
-import { addBidiMarks } from '@tidyround/domain/text/bidi';
+import { RIGHT_TO_LEFT_MARK, addBidiMarks, hasArabicLetter } from '@tidyround/domain/text/bidi';
 import { Children, memo } from 'react';
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { useDirection } from '../Context/Direction.js';
@@ -17,13 +17,19 @@ const RTL_STYLE = {
 
 const isPrimitive = child => typeof child !== 'object';
 
+const hasArabicText = children =>
+  Children.toArray(children).some(child =>
+    isPrimitive(child) ? hasArabicLetter(child) : hasArabicText(child.props.children),
+  );
+
 const markChildren = children => {
   const parts = Children.toArray(children);
-  return parts.every(isPrimitive)
-    ? addBidiMarks(parts.join(''))
-    : parts.map(part =>
-        isPrimitive(part) ? addBidiMarks(String(part)) : part,
-      );
+  if (parts.every(isPrimitive)) return addBidiMarks(parts.join(''));
+  return [
+    // The parts form one paragraph, whose Arabic may all be in a nested Text.
+    hasArabicText(parts) && RIGHT_TO_LEFT_MARK,
+    ...parts.map(part => isPrimitive(part) ? addBidiMarks(String(part)) : part),
+  ];
 };
 
 const getTextStyle = memoizeStyle(

@@ -37,7 +37,7 @@ export const HomeHeader = () => {
 
   const Identity = isShared ? Touchable : View;
   const buttonProps = isShared && {
-    label: joinLabels(displayName, t('sharedPhone.switchPerson')),
+    label: joinLabels(displayName, day, t('sharedPhone.switchPerson')),
     onPress: lock,
   };
   return (

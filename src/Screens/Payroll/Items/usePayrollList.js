@@ -89,7 +89,7 @@ export const usePayrollList = (rows, month, onApprove) => {
         adjustedMonths.length === 1
           ? t('payroll.fromMonth', { month: getMonthName(adjustedMonths[0]) })
           : t('payroll.fromEarlierMonths'),
-      flex: 1.3,
+      flex: 1.45,
       isNumeric: true,
       render: row => <AdjustmentCell adjustments={row.adjustments} />,
     },
