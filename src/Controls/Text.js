@@ -1,5 +1,9 @@
 import { useTheme } from '@rneui/themed';
-import { RIGHT_TO_LEFT_MARK, addBidiMarks, hasArabicLetter } from '@tidyround/domain/text/bidi';
+import {
+  RIGHT_TO_LEFT_MARK,
+  addBidiMarks,
+  hasArabicLetter,
+} from '@tidyround/domain/text/bidi';
 import { Children, memo } from 'react';
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { useDirection } from '../Context/Direction.js';
@@ -19,7 +23,9 @@ const isPrimitive = child => typeof child !== 'object';
 
 const hasArabicText = children =>
   Children.toArray(children).some(child =>
-    isPrimitive(child) ? hasArabicLetter(child) : hasArabicText(child.props.children),
+    isPrimitive(child)
+      ? hasArabicLetter(child)
+      : hasArabicText(child.props.children),
   );
 
 const markChildren = children => {
@@ -28,7 +34,9 @@ const markChildren = children => {
   return [
     // The parts form one paragraph, whose Arabic may all be in a nested Text.
     hasArabicText(parts) && RIGHT_TO_LEFT_MARK,
-    ...parts.map(part => isPrimitive(part) ? addBidiMarks(String(part)) : part),
+    ...parts.map(part =>
+      isPrimitive(part) ? addBidiMarks(String(part)) : part,
+    ),
   ];
 };
 

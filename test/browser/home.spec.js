@@ -142,7 +142,10 @@ test('on a phone, Settings changes the language, and Back returns to Home', asyn
     await page.getByRole('tab').last().click();
     await button(page, /^(Settings|Réglages|Ajustes|Definições)$/).click();
     await shown(page, languages[at]).click();
-    await page.getByRole('radio', { name: language }).click();
+    await page
+      .getByRole('dialog', { name: /^(Language|Langue|Idioma)$/ })
+      .getByRole('radio', { name: language })
+      .click();
     await expect(button(page, new RegExp(language))).toBeVisible();
     await page.goBack();
     await expect(page.getByRole('tab')).toHaveCount(6);

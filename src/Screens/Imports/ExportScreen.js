@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { pollProgress } from '../../API/pollProgress.js';
 import { useToday } from '../../Context/Clock.js';
 import { useUserSession } from '../../Context/Engine.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Button } from '../../Controls/Button.js';
 import { Card } from '../../Controls/Card.js';
-import { Column } from '../../Controls/Layout.js';
+import { Column, Divider } from '../../Controls/Layout.js';
 import { Note } from '../../Controls/Note.js';
 import { ProgressBar } from '../../Controls/ProgressBar.js';
 import { Row } from '../../Controls/Row.js';
@@ -78,13 +78,15 @@ export const ExportScreen = () => {
   return (
     <Screen title={t('dataExport.title')} footer={footer}>
       <Card>
-        {Object.entries(CONTENT_ICONS).map(([name, icon]) => (
-          <Row
-            key={name}
-            icon={icon}
-            title={t(`dataExport.${name}.title`)}
-            subtitle={t(`dataExport.${name}.summary`)}
-          />
+        {Object.entries(CONTENT_ICONS).map(([name, icon], index) => (
+          <Fragment key={name}>
+            {index > 0 && <Divider />}
+            <Row
+              icon={icon}
+              title={t(`dataExport.${name}.title`)}
+              subtitle={t(`dataExport.${name}.summary`)}
+            />
+          </Fragment>
         ))}
       </Card>
       <Note tone="warning">{t('dataExport.privacy')}</Note>

@@ -10,7 +10,7 @@ import { Avatar } from '../../../Controls/Avatar.js';
 import { Icon } from '../../../Controls/Icon.js';
 import { Column, Line } from '../../../Controls/Layout.js';
 import { StatusButtons } from '../../../Controls/Screen/Header.js';
-import { Text, joinLabels } from '../../../Controls/Text.js';
+import { Text } from '../../../Controls/Text.js';
 import { Touchable } from '../../../Controls/Touchable.js';
 import { useFormat } from '../../../Hooks/useFormat.js';
 import { useIsNarrow } from '../../../Hooks/useIsNarrow.js';
@@ -36,16 +36,12 @@ export const HomeHeader = () => {
   const day = capitalise(format.date(useToday(), 'weekday'));
 
   const Identity = isShared ? Touchable : View;
-  const buttonProps = isShared && {
-    label: joinLabels(displayName, day, t('sharedPhone.switchPerson')),
-    onPress: lock,
-  };
   return (
     <Line
       gap={0}
       style={[styles.header, { paddingTop: top + 12 }, isWide && styles.wide]}
     >
-      <Identity style={styles.identity} {...buttonProps}>
+      <Identity style={styles.identity} {...(isShared && { onPress: lock })}>
         {!hidesAvatar && (
           <Avatar
             name={displayName}
@@ -65,7 +61,15 @@ export const HomeHeader = () => {
             >
               {displayName}
             </Text>
-            {isShared && <Icon name="chevron-down" size={20} tone="onHeader" />}
+            {isShared && (
+              <View
+                accessible
+                role="img"
+                aria-label={t('sharedPhone.switchPerson')}
+              >
+                <Icon name="chevron-down" size={20} tone="onHeader" />
+              </View>
+            )}
           </Line>
           <Text variant="secondary" tone="onHeader">
             {day}
