@@ -1,5 +1,6 @@
 import { truncateSync, utimesSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { DeviceEventEmitter } from 'react-native';
 import { buildSampleFiles, readImageMetadata } from '../support/samples.js';
 import { CONTRACT_CASES } from '../support/servicesContract.js';
 import { createNativeError } from './native/nativeError.js';
@@ -135,7 +136,15 @@ describe('a streamed download', () => {
     expect(phone.listFiles('caches')).toEqual([]);
   });
 
-  if (!isIos) {
+  if (isIos) {
+    test('rejects when iOS offers to resume it instead of settling', async () => {
+      phone.blockMethod('downloadFile');
+      const download = shareDownload();
+      await waitForIdle();
+      DeviceEventEmitter.emit('DownloadResumable', { jobId: 1 });
+      await expect(download).rejects.toMatchObject({ reason: 'no_connection' });
+    });
+  } else {
     test('does not report a full disk as a lost connection', async () => {
       phone.isDiskFull = true;
       await expect(shareDownload()).rejects.toMatchObject({ code: 'RNFS' });

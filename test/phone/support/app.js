@@ -118,7 +118,7 @@ export const runBackgroundFetch = () => {
   return waitFor(() => expect(phone.isFetchFinished).toBe(true));
 };
 
-export const signIn = async (company, role) => {
+const signIn = async (company, role) => {
   await typeText('Username or e-mail', company[role].login);
   await typeText('Password', company.password);
   await pressControl('Sign in');
