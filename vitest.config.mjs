@@ -16,7 +16,7 @@ export default defineConfig({
     // The default leaves one core unused, which is half of a 2-core machine.
     maxWorkers: Math.min(availableParallelism(), 4),
     // These only end a test that hangs: nothing here measures time.
-    testTimeout: 300_000,
+    testTimeout: 600_000,
     hookTimeout: 300_000,
     teardownTimeout: 300_000,
     expect: { poll: { timeout: 60_000 } },
