@@ -15,14 +15,15 @@ export const findSameName = (records, entity, { id, name }, match = {}) => {
     .find(other => other.id !== id && nameKey(other.name) === key);
 };
 
-/** Finds records by a key of their `field`. `add` takes those that the file makes. */
+/** Finds records by a key of their `field`. `add` takes and returns one that the file makes. */
 export const lookupBy = (records, field, keyOf = nameKey) => {
   const groups = new Map();
   const add = record => {
-    if (!record[field]) return;
+    if (!record[field]) return record;
     const key = keyOf(record[field]);
     if (!groups.has(key)) groups.set(key, []);
     groups.get(key).push(record);
+    return record;
   };
   records.forEach(add);
   return { add, find: text => (text && groups.get(keyOf(text))) || [] };
@@ -48,6 +49,7 @@ export const getChangedFields = (record, fields) =>
     Object.entries(fields).filter(
       ([name, value]) =>
         value !== undefined &&
+        value !== record[name] &&
         getComparisonKey(name, value) !== getComparisonKey(name, record[name]),
     ),
   );

@@ -26,19 +26,18 @@ const createRowSaver = context => {
 
   const saveSite = ({ site: name, address, client, instructions }) => {
     const fields = { addressText: address, clientName: client };
-    if (!places.siteNamed(name))
+    const site =
+      places.siteNamed(name) ??
       places.addSite(create(createSite, { name, ...fields }));
-    const site = places.siteNamed(name);
     agree(site.id, { address, client, instructions });
     return update(editSite, site, fields);
   };
 
   const saveSector = (site, { sector: name, tasks: text }) => {
     const tasks = text && parseTasks(text);
-    if (!places.sectorNamed(site, name)) {
+    const sector =
+      places.sectorNamed(site, name) ??
       places.addSector(create(createSector, { siteId: site.id, name, tasks }));
-    }
-    const sector = places.sectorNamed(site, name);
     agree(sector.id, { tasks });
     update(editSector, sector, { tasks });
   };

@@ -1,10 +1,13 @@
-import { commitRows, previewRows } from './importRows.js';
 import { openFile, parseTable } from './readFile.js';
 import { findSavedMapping } from './savedMappings.js';
 
 export default async (context, { caller, kind, query, options, bytes }) => {
   const { commit, dateOrder } = query;
-  const { header, source } = await openFile(kind, Buffer.from(bytes), options);
+  // The importers load while another process reads the workbook.
+  const [{ header, source }, { commitRows, previewRows }] = await Promise.all([
+    openFile(kind, Buffer.from(bytes), options),
+    import('./importRows.js'),
+  ]);
   const mapping =
     options.mapping ??
     (await context.store.read(caller, ({ db }) =>

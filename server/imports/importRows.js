@@ -78,6 +78,15 @@ const openAccounts = ({ db, now }, users, passwords) =>
     return slips;
   });
 
+// Nobody is planned at a new site, so its notices are left out before their recipients are looked up.
+const listNotices = ({ outcomes, created: { sites = [] } }) => {
+  const newSiteIds = new Set(sites.map(({ id }) => id));
+  return outcomes
+    .flatMap(({ notices = [] }) => notices)
+    .filter(({ params }) => !newSiteIds.has(params?.siteId))
+    .map(notice => ({ ...notice, bulk: true }));
+};
+
 const buildResponse = ({ rows, errors, created }) => ({
   rows,
   errors,
@@ -114,11 +123,7 @@ export const commitRows = async (context, job) => {
     job.reportProgress('saving', job.rows.length, job.rows.length);
     if (job.options.mapping) await saveMapping(unitOfWork.db, job);
     outcomes.forEach(unitOfWork.stage);
-    unitOfWork.notify(
-      outcomes
-        .flatMap(({ notices = [] }) => notices)
-        .map(notice => ({ ...notice, bulk: true })),
-    );
+    unitOfWork.notify(listNotices(result));
     return {
       ...buildResponse(result),
       saved: true,
