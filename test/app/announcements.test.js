@@ -13,18 +13,18 @@ const announceToTeam = ({ supervisor, north }) =>
     until: TODAY,
   });
 
-const countOnHome = (device, { id: userId }, today = TODAY) =>
+const countShownAnnouncements = (device, { id: userId }, today = TODAY) =>
   selectShownAnnouncements(device.records(), { userId, today }).length;
 
 test('“Understood” clears Home offline', async ({ company, deviceOf }) => {
   const { id } = await announceToTeam(company);
   const phone = await deviceOf(company.agent);
   phone.network = offline;
-  expect(countOnHome(phone, company.agent)).toBe(1);
+  expect(countShownAnnouncements(phone, company.agent)).toBe(1);
 
   await phone.submit(acknowledgeAnnouncement, { announcementId: id });
 
-  expect(countOnHome(phone, company.agent)).toBe(0);
+  expect(countShownAnnouncements(phone, company.agent)).toBe(0);
 });
 
 test('an unread announcement leaves Home after its last day', async ({
@@ -34,7 +34,7 @@ test('an unread announcement leaves Home after its last day', async ({
   await announceToTeam(company);
   const phone = await deviceOf(company.agent);
 
-  expect(countOnHome(phone, company.agent, '2027-03-05')).toBe(0);
+  expect(countShownAnnouncements(phone, company.agent, '2027-03-05')).toBe(0);
 });
 
 test('the author sees who has read it and who has not', async ({

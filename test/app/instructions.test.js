@@ -23,7 +23,7 @@ const planWithPhoto = async company => {
 const pollFiles = device =>
   expect.poll(() => [...device.disk.viewedPhotos.keys()]);
 
-const isMarked = (device, { site, agent }) => {
+const isMarkedUnread = (device, { site, agent }) => {
   const records = device.records();
   return hasUnreadChange(
     records,
@@ -35,7 +35,7 @@ const isMarked = (device, { site, agent }) => {
 const changeText = ({ supervisor, site }, text) =>
   supervisor.edit('site-instructions', site.id, { text });
 
-test('their photos are downloaded without being opened', async ({
+test('the photos of site instructions are downloaded without being opened', async ({
   company,
   deviceOf,
 }) => {
@@ -46,7 +46,7 @@ test('their photos are downloaded without being opened', async ({
   await pollFiles(phone).toEqual([photoId]);
 });
 
-test('their photo files leave the phone of someone who was taken off while the app was closed', async ({
+test('the photos of site instructions are deleted for an agent who was unassigned while the app was closed', async ({
   company,
   deviceOf,
 }) => {
@@ -66,20 +66,23 @@ test('their photo files leave the phone of someone who was taken off while the a
   await pollFiles(phone).toEqual(['unrelated']);
 });
 
-test('a change is marked until it is opened', async ({ company, deviceOf }) => {
+test('changed instructions are marked unread until they are opened', async ({
+  company,
+  deviceOf,
+}) => {
   await planWithPhoto(company);
   const phone = await deviceOf(company.agent);
-  expect(isMarked(phone, company)).toBe(false);
+  expect(isMarkedUnread(phone, company)).toBe(false);
 
   const { siteId, revision } = await changeText(company, 'Code 5150');
   await phone.sync();
-  expect(isMarked(phone, company)).toBe(true);
+  expect(isMarkedUnread(phone, company)).toBe(true);
 
   await phone.submit(markInstructionsRead, { siteId, revision });
-  expect(isMarked(phone, company)).toBe(false);
+  expect(isMarkedUnread(phone, company)).toBe(false);
 });
 
-test('opening them offline does not clear a later change', async ({
+test('opening instructions offline leaves a later change marked unread', async ({
   company,
   deviceOf,
 }) => {
@@ -92,5 +95,5 @@ test('opening them offline does not clear a later change', async ({
   await phone.submit(markInstructionsRead, { siteId, revision });
   await phone.connect(online);
 
-  expect(isMarked(phone, company)).toBe(true);
+  expect(isMarkedUnread(phone, company)).toBe(true);
 });

@@ -40,6 +40,7 @@ test.for([
 
 test('a sign-out deletes the journal and its photos', async ({ device }) => {
   const { values, keptPhotos, viewedPhotos } = device.disk;
+  expect([...values.keys()].some(isJournalKey)).toBe(true);
   await device.engine.signOut();
 
   expect([...values.keys()].filter(isJournalKey)).toEqual([]);

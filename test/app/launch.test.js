@@ -21,7 +21,7 @@ const test = baseTest.extend({
   },
 });
 
-const pullsOnly = (request, deliver) =>
+const deliverPullsOnly = (request, deliver) =>
   request.method === 'get' ? deliver() : offline();
 
 const spyOnCommand = command => {
@@ -91,7 +91,7 @@ test('a launch ignores effects that were stored before a pull', async ({
 }) => {
   const staleEffects = copyStoredEffects(device);
   await company.agent.edit('reports', report.id, { title: 'Flood' });
-  await device.connect(pullsOnly);
+  await device.connect(deliverPullsOnly);
 
   await restartWithEffects(device, staleEffects);
 

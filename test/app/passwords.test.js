@@ -46,7 +46,7 @@ test('a chosen password is not trimmed', async ({
   });
 });
 
-test('only the right temporary password is told that it has expired', async ({
+test('an expiry is reported only for the correct temporary password', async ({
   server,
   company,
   deviceOf,
@@ -78,7 +78,7 @@ test.for([NEW_PASSWORD, 'a different password'])(
   },
 );
 
-test('a session that a lost password change ends points to the new password', async ({
+test('a password change whose response is lost signs out, with the new password marked unconfirmed', async ({
   company,
   deviceOf,
 }) => {

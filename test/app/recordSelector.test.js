@@ -11,7 +11,7 @@ const SNAPSHOT = putRecord(
   { id: 'r1', title: 'Leak', siteId: null },
 );
 
-const readWith = (entity, record) =>
+const readSnapshotWith = (entity, record) =>
   readSnapshot(putRecord(SNAPSHOT, entity, record));
 
 const selectSiteNames = records => records.all('sites').map(({ name }) => name);
@@ -20,7 +20,7 @@ test('a change to an entity that was not read does not run the selector', () => 
   const select = vi.fn(selectSiteNames);
   const selectMemoized = createRecordSelector(select);
   selectMemoized(readSnapshot(SNAPSHOT));
-  selectMemoized(readWith('reports', { id: 'r2' }));
+  selectMemoized(readSnapshotWith('reports', { id: 'r2' }));
   expect(select).toHaveBeenCalledOnce();
 });
 
@@ -31,7 +31,10 @@ test.each([
 ])('a record that %s did not find appears once it is stored', (_, select) => {
   const selectMemoized = createRecordSelector(select);
   selectMemoized(readSnapshot(SNAPSHOT));
-  const records = readWith('sites', { id: 's2', name: 'Linden Clinic' });
+  const records = readSnapshotWith('sites', {
+    id: 's2',
+    name: 'Linden Clinic',
+  });
   expect(selectMemoized(records)).toBe('Linden Clinic');
 });
 
@@ -52,14 +55,17 @@ test('a selector depends on the reads of a nested one that was already cached', 
   const selectOuter = createRecordSelector(records => selectInner(records)[0]);
   selectInner(readSnapshot(SNAPSHOT));
   selectOuter(readSnapshot(SNAPSHOT));
-  const records = readWith('sites', { id: 's1', name: 'Quay' });
+  const records = readSnapshotWith('sites', { id: 's1', name: 'Quay' });
   expect(selectOuter(records)).toBe('Quay');
 });
 
 test('an equal result keeps its identity', () => {
   const selectMemoized = createRecordSelector(selectSiteNames);
   const names = selectMemoized(readSnapshot(SNAPSHOT));
-  const records = readWith('sites', { id: 's1', name: 'Harbour Point' });
+  const records = readSnapshotWith('sites', {
+    id: 's1',
+    name: 'Harbour Point',
+  });
   expect(selectMemoized(records)).toBe(names);
 });
 

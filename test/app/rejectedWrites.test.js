@@ -50,7 +50,7 @@ test('a refused report and its later edit make one entry, with the later text', 
   expect(phone.outbox().refused).toMatchObject([{ method: 'POST', body }]);
 });
 
-test('sending that entry again uploads the photo of the edit', async ({
+test('resending a refused report uploads the photo of its later edit', async ({
   company,
   deviceOf,
 }) => {

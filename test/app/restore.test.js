@@ -24,7 +24,7 @@ const runRestore = async (restore, { manager }, ...devices) => {
 const waitForUploads = device =>
   device.until(() => device.outbox().waitingCount === 0);
 
-const withoutUploads = (request, deliver) =>
+const blockPhotoUploads = (request, deliver) =>
   request.line === 'POST /photos' ? offline() : deliver();
 
 test('a device resends the report and the photos that a restore lost', async ({
@@ -42,7 +42,7 @@ test('a device resends the report and the photos that a restore lost', async ({
   });
   await waitForUploads(device);
   // The second photo's record syncs, and its file does not.
-  device.network = withoutUploads;
+  device.network = blockPhotoUploads;
   await device.submit(editReport, { id, photoIds });
   await device.sync();
 
@@ -58,7 +58,7 @@ test('a device resends the report and the photos that a restore lost', async ({
   ]);
 });
 
-test('a resent start waits for the planner’s device, and holds up nothing else', async ({
+test('a resent start waits for the planner’s device, and blocks no other write', async ({
   server,
   company,
   deviceOf,
@@ -84,7 +84,7 @@ test('a resent start waits for the planner’s device, and holds up nothing else
   await runRestore(restore, company, tablet, phone);
   server.clock.advance(60);
   await phone.signIn(agent);
-  // A clock that jumps past the 7 days does not end the wait.
+  // A device clock that jumps past the 7-day limit must not expire the deferred start.
   phone.clockErrorMs = YEAR_MS;
   await phone.sync();
   expect(phone.outbox().deferred).toMatchObject([{ key }]);
@@ -181,10 +181,10 @@ test('an unsent photo that a restore has unlisted stays, and can be added again'
   const device = await deviceOf(agent);
   const restore = await takeBackup(server);
   const photoId = await device.takePhoto();
-  device.network = withoutUploads;
+  device.network = blockPhotoUploads;
   await device.submit(editReport, { id, photoIds: [photoId] });
   await device.sync();
-  // The edit leaves the journal.
+  // The journal retains writes for 7 days, so the edit will not be resent.
   server.clock.advance(8 * DAY_MINUTES);
   await device.sync();
 

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { selectRecords } from '../../src/Redux/selectors.js';
 
 /** The name that a French reader sees for a site's first sector, stored as `name`. */
-const readInFrench = name => {
+const getFrenchSectorName = name => {
   const snapshot = {
     sectors: new Map([['site', { id: 'site', siteId: 'site', name }]]),
   };
@@ -19,12 +19,12 @@ const readInFrench = name => {
 test.each(LANGUAGES)(
   '"Whole site" written in %s shows in the reader’s language',
   language => {
-    expect(readInFrench(translatorFor(language)('common.wholeSite'))).toBe(
-      'Tout le site',
-    );
+    expect(
+      getFrenchSectorName(translatorFor(language)('common.wholeSite')),
+    ).toBe('Tout le site');
   },
 );
 
 test('a name that a manager typed is not translated', () => {
-  expect(readInFrench('Main building')).toBe('Main building');
+  expect(getFrenchSectorName('Main building')).toBe('Main building');
 });

@@ -76,7 +76,7 @@ describe('privacy', () => {
     expect(device.outbox().waitingCount).toBe(0);
   });
 
-  test('a draft waits for its own author', async ({ company, device }) => {
+  test('a draft is listed only for its author', async ({ company, device }) => {
     const listDrafts = () => device.userSession().drafts.list('reports');
     await device.userSession().drafts.keep('reports/new', { values: {} });
 
@@ -281,7 +281,7 @@ describe('leaving and joining', () => {
     expect(new Set(ownerIds)).toEqual(new Set([company.colleague.id]));
   });
 
-  test('the last user unlocks once, and is then alone', async ({
+  test('the device stops being shared once its last user has unlocked it', async ({
     company,
     device,
   }) => {

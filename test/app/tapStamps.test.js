@@ -25,7 +25,7 @@ const tapPause = device => {
 
 const getBodies = device => device.outbox().waiting.map(({ body }) => body);
 
-test('taps keep their device id and count on after a restart', async ({
+test('taps keep their device id and continue their sequence after a restart', async ({
   device,
 }) => {
   await device.restart();

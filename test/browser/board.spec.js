@@ -85,7 +85,7 @@ test('on a phone, selected visits are reassigned or cancelled together', async (
     ]);
 });
 
-test('a site’s former address opens its page, and the search leads on to a person', async ({
+test('a site’s former URL opens its page, from which the search opens a person', async ({
   company,
   deviceOf,
 }) => {

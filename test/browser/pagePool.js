@@ -18,7 +18,7 @@ const resetPage = async (page, origin) => {
 };
 
 /**
- * Lends pages that each have a context of their own, with empty storage and history.
+ * A pool of pages that each have a context of their own, with empty storage and history.
  * A reused page keeps the app's compiled script, which halves the CPU time of a test.
  */
 export const createPagePool = (browser, baseURL) => {

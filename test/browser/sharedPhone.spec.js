@@ -11,9 +11,9 @@ import {
   textbox,
 } from './support.js';
 
-const english = translatorFor('en');
+const translateToEnglish = translatorFor('en');
 const SECOND_LANGUAGE = 'ar';
-const translate = translatorFor(SECOND_LANGUAGE);
+const translateToSecondLanguage = translatorFor(SECOND_LANGUAGE);
 
 const enterDigits = async (page, digits) => {
   for (const digit of digits) await button(page, digit).click();
@@ -51,19 +51,19 @@ test('two agents work offline on one device, and both arrive with only one activ
   await tab(page, 'More').click();
   await button(page, 'Settings').click();
   await button(page, 'Share this phone').click();
-  await choosePin(page, english, '2580');
+  await choosePin(page, translateToEnglish, '2580');
   await signIn(page, colleague);
-  await choosePin(page, translate, '7391');
+  await choosePin(page, translateToSecondLanguage, '7391');
   await expect(
-    button(page, translate('interventions.steps.start')),
+    button(page, translateToSecondLanguage('interventions.steps.start')),
   ).toBeVisible();
 
-  await switchPerson(page, translate, 'Awa Diallo', '2580');
+  await switchPerson(page, translateToSecondLanguage, 'Awa Diallo', '2580');
   await goOffline(page);
-  await startAndReport(page, english, 'Leak');
-  await switchPerson(page, english, 'Jo Okafor', '7391');
-  await startAndReport(page, translate, 'Broken lock');
-  await tab(page, translate('menu.Reports')).click();
+  await startAndReport(page, translateToEnglish, 'Leak');
+  await switchPerson(page, translateToEnglish, 'Jo Okafor', '7391');
+  await startAndReport(page, translateToSecondLanguage, 'Broken lock');
+  await tab(page, translateToSecondLanguage('menu.Reports')).click();
   await expect(shown(page, 'Broken lock')).toBeVisible();
   await expect(page.getByText('Leak')).toHaveCount(0);
 

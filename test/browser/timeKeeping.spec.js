@@ -79,7 +79,7 @@ test('a start that syncs after the completion on another phone still counts', as
   await expect(firstPhone.getByRole('timer')).toHaveText('1:10:00');
 });
 
-test('a colleague’s offline cancellation leaves an agent their time and its button', async ({
+test('an agent can finish their time after a colleague’s offline cancellation', async ({
   company,
   openOfflineDevices,
   setTime,
@@ -127,7 +127,7 @@ test('an agent records time on a visit that a colleague has already completed', 
   await expect(shown(page, '08:00–09:15')).toBeVisible();
 });
 
-test('correcting a forgotten clock gives the agent’s Home today’s Start back', async ({
+test('after a forgotten clock is corrected, the agent’s Home offers to start today’s visit', async ({
   company,
   deviceOf,
 }) => {

@@ -15,7 +15,7 @@ const PERSON = {
   phone: '07 11 22 33 44',
 };
 
-const replaceIn = (text, fields) =>
+const replaceMentions = (text, fields) =>
   text.replace(
     compilePatterns(buildPersonPatterns({ ...PERSON, ...fields })),
     'X',
@@ -37,7 +37,7 @@ const MENTIONS = [
 ];
 
 test.for(MENTIONS)('%j is a mention', mention => {
-  expect(replaceIn(`Room 5 ${mention}.`)).toBe('Room 5 X.');
+  expect(replaceMentions(`Room 5 ${mention}.`)).toBe('Room 5 X.');
 });
 
 test.for(MENTIONS)('%j is recognised from the person’s keys alone', mention => {
@@ -53,16 +53,18 @@ test.for(MENTIONS)('%j is recognised from the person’s keys alone', mention =>
 test.for(['Zoé', 'Zoé Le Gallec', 'z.legall2', '07 11 22 33 445'])(
   '%j is no mention',
   text => {
-    expect(replaceIn(text)).toBe(text);
+    expect(replaceMentions(text)).toBe(text);
   },
 );
 
 test('a number stored with its country code matches its national form', () => {
-  expect(replaceIn('07 11 22 33 44', { phone: '+33711223344' })).toBe('X');
+  expect(replaceMentions('07 11 22 33 44', { phone: '+33711223344' })).toBe(
+    'X',
+  );
 });
 
 test('a login of letters alone does not match another person’s first name', () => {
-  expect(replaceIn('rose told Rose Martin', { login: 'rose' })).toBe(
+  expect(replaceMentions('rose told Rose Martin', { login: 'rose' })).toBe(
     'X told Rose Martin',
   );
 });

@@ -126,7 +126,7 @@ test('day 31 falls back to the last day of a shorter month', () => {
   ]);
 });
 
-test('the rhythm counts from the month of the first visit', () => {
+test('everyMonths counts from the month of the first visit', () => {
   const planner = createPlanner(TODAY);
   planner.plan({
     date: '2027-03-04',

@@ -17,14 +17,14 @@ import { describe, expect, test } from 'vitest';
 import { createPlanner } from '../support/planner.js';
 
 // 1 March 2027 is a Monday.
-const march = day => `2027-03-${String(day).padStart(2, '0')}`;
+const getMarchDate = day => `2027-03-${String(day).padStart(2, '0')}`;
 
 const [awa, jo, tom] = [randomUUID(), randomUUID(), randomUUID()];
 const NAMES = { [awa]: 'Awa', [jo]: 'Jo', [tom]: 'Tom' };
 
 /** Awa's Wednesday series, unless `fields` say otherwise, seen on 2 March. */
 const createBoard = fields => {
-  const planner = createPlanner(march(2));
+  const planner = createPlanner(getMarchDate(2));
   const { records } = planner.context;
   planner.stage({
     save: {
@@ -33,7 +33,7 @@ const createBoard = fields => {
   });
   const seriesId = planner.plan({
     agentIds: [awa],
-    date: march(1),
+    date: getMarchDate(1),
     weeklyRepeat: true,
     weekdays: [3],
     ...fields,
@@ -42,7 +42,8 @@ const createBoard = fields => {
     edits.forEach(edit =>
       planner.run(editAssignment, { ...edit, newId: randomUUID() }),
     );
-  const getVisit = day => findPlannedVisit(records, seriesId, march(day));
+  const getVisit = day =>
+    findPlannedVisit(records, seriesId, getMarchDate(day));
 
   return {
     ...planner,
@@ -58,12 +59,15 @@ const createBoard = fields => {
     listReplacedNames: day =>
       getReplacedIds(records, getVisit(day).assignment).map(id => NAMES[id]),
     listVisits: () =>
-      expandVisits(records.all('assignments'), march(1), march(21)).map(
-        ({ date, assignment }) =>
-          [
-            Number(date.slice(8)),
-            ...assignment.agentIds.map(id => NAMES[id]).sort(),
-          ].join(' '),
+      expandVisits(
+        records.all('assignments'),
+        getMarchDate(1),
+        getMarchDate(21),
+      ).map(({ date, assignment }) =>
+        [
+          Number(date.slice(8)),
+          ...assignment.agentIds.map(id => NAMES[id]).sort(),
+        ].join(' '),
       ),
   };
 };
@@ -71,7 +75,7 @@ const createBoard = fields => {
 describe('a move', () => {
   test('changes the day and the person of one visit', () => {
     const board = createBoard();
-    board.move(10, { date: march(11), toUserId: jo });
+    board.move(10, { date: getMarchDate(11), toUserId: jo });
     expect(board.listVisits()).toEqual(['3 Awa', '11 Jo', '17 Awa']);
   });
 
@@ -87,7 +91,7 @@ describe('a move', () => {
 
   test('warns when the new person is busy', () => {
     const board = createBoard();
-    board.plan({ agentIds: [jo], date: march(10), start: '09:00' });
+    board.plan({ agentIds: [jo], date: getMarchDate(10), start: '09:00' });
     const move = board.move(10, { toUserId: jo });
     const findConflicts = createConflictFinder(board.context);
     expect(
@@ -97,7 +101,7 @@ describe('a move', () => {
 
   test('does not clash with itself', () => {
     const board = createBoard();
-    const move = board.move(10, { date: march(11) });
+    const move = board.move(10, { date: getMarchDate(11) });
     const findConflicts = createConflictFinder(board.context);
     expect(
       findMoveWarning(move, { ...board.context, findConflicts }),
@@ -121,7 +125,7 @@ describe('a move is refused', () => {
     const board = createBoard({ start: '03:00', end: '04:00' });
     expect(
       getMoveProblem(
-        { visit: board.getVisit(3), date: march(2) },
+        { visit: board.getVisit(3), date: getMarchDate(2) },
         board.context,
       ),
     ).toBe('slot_past');
@@ -140,14 +144,17 @@ describe('a move is refused', () => {
 
 test('an undone visit is back, and follows its series again', () => {
   const board = createBoard();
-  board.undo(board.move(10, { date: march(11), toUserId: jo }));
-  board.edit(board.seriesId, 'following', march(3), { agentIds: [tom] });
+  board.undo(board.move(10, { date: getMarchDate(11), toUserId: jo }));
+  board.edit(board.seriesId, 'following', getMarchDate(3), { agentIds: [tom] });
   expect(board.listVisits()).toEqual(['3 Tom', '10 Tom', '17 Tom']);
 });
 
 describe.each([
   ['a series', {}],
-  ['a one-off', { date: march(10), weeklyRepeat: false, weekdays: undefined }],
+  [
+    'a one-off',
+    { date: getMarchDate(10), weeklyRepeat: false, weekdays: undefined },
+  ],
 ])('undoing a move in %s', (_, fields) => {
   test('leaves nobody replaced', () => {
     const board = createBoard(fields);
@@ -178,9 +185,21 @@ describe('applying a move to the following visits', () => {
   test.each([
     ['a new person', { toUserId: jo }, ['3 Awa', '10 Jo', '17 Jo']],
     ['nobody', { toUserId: null }, ['3 Awa', '10', '17']],
-    ['a later weekday', { date: march(12) }, ['3 Awa', '12 Awa', '19 Awa']],
-    ['an earlier weekday', { date: march(8) }, ['3 Awa', '8 Awa', '15 Awa']],
-    ['both', { date: march(11), toUserId: jo }, ['3 Awa', '11 Jo', '18 Jo']],
+    [
+      'a later weekday',
+      { date: getMarchDate(12) },
+      ['3 Awa', '12 Awa', '19 Awa'],
+    ],
+    [
+      'an earlier weekday',
+      { date: getMarchDate(8) },
+      ['3 Awa', '8 Awa', '15 Awa'],
+    ],
+    [
+      'both',
+      { date: getMarchDate(11), toUserId: jo },
+      ['3 Awa', '11 Jo', '18 Jo'],
+    ],
   ])('gives them %s', (_, destination, expectedVisits) => {
     const board = createBoard();
     board.applyToFollowing(board.move(10, destination));
@@ -197,18 +216,22 @@ describe('applying a move to the following visits', () => {
 
   test('can be reversed by the opposite move', () => {
     const board = createBoard();
-    board.applyToFollowing(board.move(10, { date: march(12) }));
-    board.applyToFollowing(board.move(12, { date: march(10) }));
+    board.applyToFollowing(board.move(10, { date: getMarchDate(12) }));
+    board.applyToFollowing(board.move(12, { date: getMarchDate(10) }));
     expect(board.listVisits()).toEqual(['3 Awa', '10 Awa', '17 Awa']);
   });
 
   test.each([
     ['the series already has that weekday', { weekdays: [3, 5] }, 12],
-    ['the series ends before the new day', { repeatUntil: march(10) }, 12],
+    [
+      'the series ends before the new day',
+      { repeatUntil: getMarchDate(10) },
+      12,
+    ],
     ['the new day is in another week', {}, 15],
   ])('is not offered when %s', (_, fields, day) => {
     const board = createBoard(fields);
-    const move = board.move(10, { date: march(day) });
+    const move = board.move(10, { date: getMarchDate(day) });
     expect(buildFollowingEdits(board.context.records, move)).toEqual([]);
   });
 });

@@ -122,10 +122,10 @@ describe('night, Sunday and holiday minutes', () => {
 
 describe('travel', () => {
   test.for([
-    ['a gap of exactly the limit', '10:30-12:00', 'depot', 30],
-    ['a longer gap', '10:31-12:00', 'depot', undefined],
-    ['a gap at one site', '10:20-12:00', 'quay', undefined],
-  ])('for %s', ([, stretch, siteId, expected]) => {
+    ['counts a gap of exactly the limit', '10:30-12:00', 'depot', 30],
+    ['excludes a gap over the limit', '10:31-12:00', 'depot', undefined],
+    ['excludes a gap at one site', '10:20-12:00', 'quay', undefined],
+  ])('%s', ([, stretch, siteId, expected]) => {
     const times = [
       buildTime('2027-03-02', '08:00-10:00'),
       buildTime('2027-03-02', stretch, siteId),
@@ -284,12 +284,16 @@ describe('margins', () => {
     ).toMatchObject([{ soldMin: 5100, priceCents: 226_250, costCents: 4500 }]);
   });
 
-  test('the worst site comes first, and one without terms in the month is left out', () => {
-    const contracts = [
-      { siteId: 'depot' },
-      {},
-      { siteId: 'hall', from: '2027-05-01' },
-    ];
+  test('a site without terms in the month is left out', () => {
+    const contracts = [{}, { siteId: 'hall', from: '2027-05-01' }];
+
+    expect(countMargins(contracts, { '2027-04-06': 7200 })).toMatchObject([
+      { siteId: 'quay' },
+    ]);
+  });
+
+  test('the site with the lowest margin comes first', () => {
+    const contracts = [{ siteId: 'depot' }, {}];
 
     expect(countMargins(contracts, { '2027-04-06': 7200 })).toMatchObject([
       { siteId: 'quay', marginCents: -39_500 },

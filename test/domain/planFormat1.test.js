@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 
 const seriesId = '10000000-aaaa-4bbb-8ccc-dddddddddddd';
 
-const run = {
+const weeklyPart = {
   id: seriesId,
   seriesId,
   date: '2027-03-04',
@@ -21,7 +21,7 @@ const run = {
 };
 
 const exception = {
-  ...run,
+  ...weeklyPart,
   id: 'exception',
   date: '2027-03-11',
   originalDate: '2027-03-11',
@@ -32,7 +32,7 @@ const exception = {
 };
 
 test('a stored one-day change keeps every value, and is cancelled with its series', () => {
-  const [, upgraded] = upgradeAssignments([run, exception]);
+  const [, upgraded] = upgradeAssignments([weeklyPart, exception]);
   const seriesChanges = { end: '11:00', agentIds: ['jo'], cancelled: true };
 
   expect(getInheritedChanges(upgraded, seriesChanges)).toEqual({
@@ -41,13 +41,13 @@ test('a stored one-day change keeps every value, and is cancelled with its serie
 });
 
 test('a part that was split off has been scheduled since its series was', () => {
-  const [, upgraded] = upgradeAssignments([run, exception]);
+  const [, upgraded] = upgradeAssignments([weeklyPart, exception]);
 
   expect(upgraded.scheduledAt).toBe('2027-03-01T09:00:00.000Z');
 });
 
 test('a queued XOR id becomes the id that the same part gets now', () => {
-  // 0x10000000 XOR 0x20270312
+  // The first group is that of `seriesId` XOR the date: 0x10000000 ^ 0x20270312.
   const queuedId = '30270312-aaaa-4bbb-8ccc-dddddddddddd';
 
   expect(upgradePartId(queuedId, [seriesId])).toBe(

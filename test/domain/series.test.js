@@ -215,9 +215,9 @@ test('a visit that any phone ever saw is still found, with its id and its crew',
 
 test('every slot that a visit has had is still found', () =>
   afterEveryEdit(({ planner, seen }) => {
-    const isForgotten = visit => {
+    const isSlotMissing = visit => {
       const found = findVisit(planner.records, visit.assignment.id, visit.date);
       return !findSlot(found, visit.assignment);
     };
-    expect(seen.filter(isForgotten)).toEqual([]);
+    expect(seen.filter(isSlotMissing)).toEqual([]);
   }));

@@ -21,7 +21,14 @@ const createScenario = () => {
   const visits = [planVisit('08:00', '10:00'), planVisit('10:00', '12:00')];
 
   /** Returns whether `tap` was accepted. */
-  const receive = ({ actor, key, status, minute, visitIndex = 0, device }) => {
+  const receiveTap = ({
+    actor,
+    key,
+    status,
+    minute,
+    visitIndex = 0,
+    device,
+  }) => {
     const { id, visitFields } = visits[visitIndex];
     const [method, path, fields] =
       status === 'start'
@@ -40,13 +47,13 @@ const createScenario = () => {
       throw error;
     }
   };
-  return { records, visits, receive };
+  return { records, visits, receiveTap };
 };
 
 /** Returns everything but the status, after `taps` arrive in this order. */
 const getResult = taps => {
-  const { records, visits, receive } = createScenario();
-  taps.forEach(receive);
+  const { records, visits, receiveTap } = createScenario();
+  taps.forEach(receiveTap);
   const workTimes = records.all('work-times');
   return {
     entries: Object.fromEntries(countWorkTimes(workTimes, EVENING)),
@@ -62,7 +69,7 @@ const getResult = taps => {
 };
 
 /** One phone's taps on one visit. A negative gap is a clock that went backwards. */
-const arbitraryShift = ({ minGap, endings }) =>
+const buildShiftArbitrary = ({ minGap, endings }) =>
   fc
     .record({
       start: fc.integer({ min: -30, max: 200 }),
@@ -83,7 +90,7 @@ const arbitraryShift = ({ minGap, endings }) =>
     });
 
 /** The queue of an offline phone, with a shift on each of the two visits. */
-const arbitraryQueue = (actor, deviceId, shift) =>
+const buildQueueArbitrary = (actor, deviceId, shift) =>
   fc.tuple(shift, shift).map(shifts =>
     shifts
       .flatMap((taps, visitIndex) => taps.map(tap => ({ ...tap, visitIndex })))
@@ -97,8 +104,8 @@ const arbitraryQueue = (actor, deviceId, shift) =>
 
 const arbitraryPicks = fc.array(fc.nat(), { minLength: 60, maxLength: 60 });
 
-/** Mixes `queues` as `picks` says, and keeps each in its own order. */
-const interleave = (queues, picks) => {
+/** Merges `queues`, each in its own order. `picks[n]` selects the queue of the nth tap. */
+const interleaveQueues = (queues, picks) => {
   const remaining = queues.map(queue => [...queue]);
   return queues.flat().map((_, index) => {
     const waiting = remaining.filter(queue => queue.length > 0);
@@ -107,21 +114,21 @@ const interleave = (queues, picks) => {
 };
 
 const ANY_ENDING = ['done', 'cancelled', null];
-const completedShift = arbitraryShift({ minGap: 1, endings: ['done'] });
+const completedShift = buildShiftArbitrary({ minGap: 1, endings: ['done'] });
 
 test('every order of arrival gives the same minutes, flags and outcomes', () => {
-  const agentShift = arbitraryShift({ minGap: -20, endings: ANY_ENDING });
-  const leadShift = arbitraryShift({ minGap: 1, endings: ANY_ENDING });
+  const agentShift = buildShiftArbitrary({ minGap: -20, endings: ANY_ENDING });
+  const leadShift = buildShiftArbitrary({ minGap: 1, endings: ANY_ENDING });
   const arbitraryQueues = fc.tuple(
-    arbitraryQueue(awa, 'awa-1', agentShift),
-    arbitraryQueue(awa, 'awa-2', agentShift),
-    arbitraryQueue(jo, 'jo', agentShift),
-    arbitraryQueue(supervisor, 'lead', leadShift),
+    buildQueueArbitrary(awa, 'awa-1', agentShift),
+    buildQueueArbitrary(awa, 'awa-2', agentShift),
+    buildQueueArbitrary(jo, 'jo', agentShift),
+    buildQueueArbitrary(supervisor, 'lead', leadShift),
   );
   fc.assert(
     fc.property(arbitraryQueues, arbitraryPicks, (queues, picks) => {
       const expected = getResult(queues.flat());
-      expect(getResult(interleave(queues, picks))).toEqual(expected);
+      expect(getResult(interleaveQueues(queues, picks))).toEqual(expected);
       expect(getResult(queues.toReversed().flat())).toEqual(expected);
     }),
     SETTINGS,
@@ -130,7 +137,7 @@ test('every order of arrival gives the same minutes, flags and outcomes', () => 
 
 test('a person’s total is the number of minutes in which any of their clocks ran', () => {
   fc.assert(
-    fc.property(arbitraryQueue(awa, 'awa', completedShift), taps => {
+    fc.property(buildQueueArbitrary(awa, 'awa', completedShift), taps => {
       const workedMinutes = new Set();
       taps.forEach(({ status, minute: start }, index) => {
         if (!['start', 'in_progress'].includes(status)) return;
@@ -147,18 +154,18 @@ test('a person’s total is the number of minutes in which any of their clocks r
 
 test('replaying a queue over records that already hold it adds nothing', () => {
   fc.assert(
-    fc.property(arbitraryQueue(awa, 'awa', completedShift), taps => {
-      const { receive, records } = createScenario();
-      taps.forEach(receive);
+    fc.property(buildQueueArbitrary(awa, 'awa', completedShift), taps => {
+      const { receiveTap, records } = createScenario();
+      taps.forEach(receiveTap);
       const expected = records.all('work-times');
-      expect(taps.every(receive)).toBe(true);
+      expect(taps.every(receiveTap)).toBe(true);
       expect(records.all('work-times')).toEqual(expected);
     }),
     SETTINGS,
   );
 });
 
-const arbitraryTaps = actors =>
+const buildTapsArbitrary = actors =>
   fc
     .array(
       fc.record({
@@ -191,16 +198,19 @@ test('alone, an agent or a lead moves only along the allowed statuses, whatever 
     'in_progress → cancelled',
     'paused → cancelled',
   ];
-  const soloTaps = fc.oneof(arbitraryTaps([awa]), arbitraryTaps([supervisor]));
+  const soloTaps = fc.oneof(
+    buildTapsArbitrary([awa]),
+    buildTapsArbitrary([supervisor]),
+  );
   fc.assert(
     fc.property(soloTaps, ([firstTap, ...taps]) => {
-      const { receive, visits } = createScenario();
+      const { receiveTap, visits } = createScenario();
       const getStatus = () => visits[0].getIntervention().status;
-      receive({ ...firstTap, status: 'start' });
+      receiveTap({ ...firstTap, status: 'start' });
       for (const tap of taps) {
         const previous = getStatus();
         const requested = tap.status === 'start' ? 'in_progress' : tap.status;
-        receive(tap);
+        receiveTap(tap);
         expect(getStatus()).toBe(
           ALLOWED.includes(`${previous} → ${requested}`) ? requested : previous,
         );
@@ -210,18 +220,29 @@ test('alone, an agent or a lead moves only along the allowed statuses, whatever 
   );
 });
 
-test('whatever arrives, closed work keeps its status and a lead records no time', () => {
+test('whatever arrives, closed work keeps its status', () => {
   fc.assert(
-    fc.property(arbitraryTaps([awa, jo, supervisor]), taps => {
-      const { receive, records, visits } = createScenario();
+    fc.property(buildTapsArbitrary([awa, jo, supervisor]), taps => {
+      const { receiveTap, visits } = createScenario();
       const getStatus = () => visits[0].getIntervention()?.status;
       for (const tap of taps) {
         const previous = getStatus();
-        receive(tap);
+        receiveTap(tap);
         if (['done', 'cancelled'].includes(previous)) {
           expect(getStatus()).toBe(previous);
         }
       }
+    }),
+    SETTINGS,
+  );
+});
+
+test('whatever arrives, a lead outside the crew records no time', () => {
+  fc.assert(
+    fc.property(buildTapsArbitrary([awa, jo, supervisor]), taps => {
+      const { receiveTap, records } = createScenario();
+      taps.forEach(receiveTap);
+
       expect(records.where('work-times', { userId: supervisor.id })).toEqual(
         [],
       );
@@ -232,17 +253,20 @@ test('whatever arrives, closed work keeps its status and a lead records no time'
 
 test('every step that is offered is accepted', () => {
   fc.assert(
-    fc.property(arbitraryTaps([awa, jo, supervisor]), ([firstTap, ...taps]) => {
-      const { receive, visits } = createScenario();
-      receive({ ...firstTap, status: 'start', minute: 0 });
-      taps.forEach((tap, index) => {
-        const steps = visits[0].getSteps(tap.actor);
-        if (steps.length === 0) return;
-        const step = steps[Math.abs(tap.minute) % steps.length];
-        const status = STEP_STATUSES[step];
-        expect(receive({ ...tap, status, minute: index + 1 })).toBe(true);
-      });
-    }),
+    fc.property(
+      buildTapsArbitrary([awa, jo, supervisor]),
+      ([firstTap, ...taps]) => {
+        const { receiveTap, visits } = createScenario();
+        receiveTap({ ...firstTap, status: 'start', minute: 0 });
+        taps.forEach((tap, index) => {
+          const steps = visits[0].getSteps(tap.actor);
+          if (steps.length === 0) return;
+          const step = steps[Math.abs(tap.minute) % steps.length];
+          const status = STEP_STATUSES[step];
+          expect(receiveTap({ ...tap, status, minute: index + 1 })).toBe(true);
+        });
+      },
+    ),
     SETTINGS,
   );
 });
