@@ -37,7 +37,9 @@ test('a team’s announcement notifies its members', async ({ company }) => {
   expect(await listNotifiedNames(company)).toEqual(['agent', 'colleague']);
 });
 
-test('one for everyone notifies all but its author', async ({ company }) => {
+test('an announcement for everyone notifies all but its author', async ({
+  company,
+}) => {
   await createAnnouncement(company.manager);
 
   expect(await listNotifiedNames(company)).toEqual(PEOPLE.slice(1));
@@ -47,7 +49,7 @@ test.for([
   ['supervisor', ['agent']],
   ['manager', ['agent', 'outsider']],
 ])(
-  'at a site with two teams, the %s reaches %j',
+  'at a site with two teams, the %s’s announcement notifies %j',
   async ([role, expected], { company }) => {
     const { manager, agent, outsider, site } = company;
     await company.plan({ agentIds: [agent.id, outsider.id] }, manager);
@@ -59,7 +61,7 @@ test.for([
 );
 
 test.for(['2027-03-03', '2027-03-12'])(
-  'a visit on %s is outside its days',
+  'a site’s announcement does not reach an agent whose visit on %s is outside its days',
   async (date, { company }) => {
     await company.plan({ date });
 
@@ -70,7 +72,7 @@ test.for(['2027-03-03', '2027-03-12'])(
 );
 
 test.for(['colleague', 'outsider'])(
-  'the %s who later replaces a recipient for a day gets it',
+  'the %s who later replaces a recipient for a day gets the site’s announcement',
   async (name, { company }) => {
     const { manager, supervisor, site } = company;
     const replacement = company[name];
@@ -90,7 +92,9 @@ test.for(['colleague', 'outsider'])(
   },
 );
 
-test('someone who joins the team later gets it', async ({ company }) => {
+test('someone who joins the team later gets its announcement', async ({
+  company,
+}) => {
   const { manager, supervisor, outsider, north } = company;
   const { id } = await createAnnouncement(supervisor, { teamId: north.id });
 
@@ -127,7 +131,9 @@ test('“Understood” is accepted from someone who has since left the visit', a
   expect((await postRead(agent, announcement)).status).toBe(201);
 });
 
-test('ending it early withdraws its notifications', async ({ company }) => {
+test('ending an announcement early withdraws its notifications', async ({
+  company,
+}) => {
   const { supervisor, north } = company;
   const { id } = await createAnnouncement(supervisor, { teamId: north.id });
 
@@ -149,7 +155,7 @@ test.for([
   expect(body.error.fields).toEqual({ until: code });
 });
 
-test('the job deactivates it once its last day is over in the organisation’s zone', async ({
+test('the job deactivates an announcement once its last day is over in the organisation’s zone', async ({
   server,
   company: { manager, agent },
 }) => {

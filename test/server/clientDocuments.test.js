@@ -224,7 +224,9 @@ describe('the month’s ZIP', () => {
     ]);
   });
 
-  test('takes no path from a name', async ({ company: { manager, site } }) => {
+  test('removes path separators and “..” from client and site names', async ({
+    company: { manager, site },
+  }) => {
     await manager.edit('sites', site.id, { name: '../a\\b', clientName: '..' });
     expect(await listPaths(manager)).toEqual(['_/a b 2027-03.pdf']);
   });

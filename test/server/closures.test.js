@@ -80,7 +80,7 @@ describe('on a closed day', () => {
     },
   );
 
-  test('one-off and moved visits stand', async ({
+  test('one-off and moved visits stay planned', async ({
     company: { plan },
     closeSite,
     editDay,

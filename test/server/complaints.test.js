@@ -30,7 +30,7 @@ test.for([
   },
 );
 
-test('a supervisor processes the complaint that they logged', async ({
+test('a supervisor can put their own complaint in progress, and becomes its assignee', async ({
   company,
 }) => {
   const { id } = await logComplaint(company);
@@ -175,7 +175,7 @@ test('an incident with linked work cannot be withdrawn', async ({
   expect((await agent.send('DELETE', `/requests/${id}`)).status).toBe(409);
 });
 
-test('completed rework takes the lead to its complaint', async ({
+test('completed rework notifies the lead, with a link to its complaint', async ({
   company,
 }) => {
   const { id } = await logComplaint(company);

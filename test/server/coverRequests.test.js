@@ -30,8 +30,9 @@ const test = base.extend({
       visits: [TODAY, FRIDAY].map(date => ({ assignmentId: series.id, date })),
     };
     const { id } = await supervisor.create('cover-requests', fields);
-    const answer = status => colleague.edit('cover-requests', id, { status });
-    await provide({ id, series, fields, answer });
+    const sendAnswer = status =>
+      colleague.edit('cover-requests', id, { status });
+    await provide({ id, series, fields, sendAnswer });
   },
 });
 
@@ -48,7 +49,7 @@ test('the replacement is asked once, and has the visits before answering', async
   ]);
 });
 
-test('a no, given offline, puts the visits back to cover', async ({
+test('declining offline puts the visits back to cover', async ({
   cover,
   company: { supervisor, colleague },
   deviceOf,
@@ -66,7 +67,7 @@ test('a no, given offline, puts the visits back to cover', async ({
   expect(phone.records().all('assignments')).toEqual([]);
 });
 
-test('a no also gives back a visit whose site is closed', async ({
+test('declining also gives back a visit whose site is closed', async ({
   cover,
   company: { manager, site, agent },
 }) => {
@@ -77,15 +78,18 @@ test('a no also gives back a visit whose site is closed', async ({
     reason: 'Building works',
   });
 
-  await cover.answer('declined');
+  await cover.sendAnswer('declined');
 
   expect(await listVisitField(manager, 'agentIds', FRIDAY)).toEqual([
     [agent.id],
   ]);
 });
 
-test('the lead is told of a no', async ({ cover, company: { supervisor } }) => {
-  await cover.answer('declined');
+test('the lead is notified when a cover request is declined', async ({
+  cover,
+  company: { supervisor },
+}) => {
+  await cover.sendAnswer('declined');
 
   expect(
     await listNoticeBodies(supervisor, 'assignment.coverDeclined'),
@@ -94,7 +98,7 @@ test('the lead is told of a no', async ({ cover, company: { supervisor } }) => {
   ]);
 });
 
-test('starting one of the visits accepts', async ({
+test('starting one of the visits accepts the cover request', async ({
   cover,
   company: { supervisor, colleague },
   deviceOf,
@@ -106,13 +110,13 @@ test('starting one of the visits accepts', async ({
   expect(getCoverStatus(records, records.get('cover-requests', cover.id))).toBe(
     'accepted',
   );
-  await expect(cover.answer('declined')).rejects.toThrow('cover_answered');
+  await expect(cover.sendAnswer('declined')).rejects.toThrow('cover_answered');
 });
 
-test('a yes cannot be taken back', async ({ cover }) => {
-  await cover.answer('accepted');
+test('an accepted cover request cannot be declined', async ({ cover }) => {
+  await cover.sendAnswer('accepted');
 
-  await expect(cover.answer('declined')).rejects.toThrow('cover_answered');
+  await expect(cover.sendAnswer('declined')).rejects.toThrow('cover_answered');
 });
 
 test('a second lead cannot cover the same visits again', async ({

@@ -11,7 +11,7 @@ const createDeliveryClient = (server, { tokens }) =>
   clientFor(server, { accessToken: tokens.deliveryToken });
 
 /** Returns the status of each write, or that of the request if it was refused. */
-const deliver = async (server, user, ...writes) => {
+const deliverWrites = async (server, user, ...writes) => {
   const client = createDeliveryClient(server, user);
   const { status, body } = await client.post('/deliveries', { writes });
   return body.statuses ?? status;
@@ -64,7 +64,7 @@ test('a delivery refuses whatever is not field work', async ({
   const adHoc = { ...place, adHoc: true, description: 'Spill' };
 
   expect(
-    await deliver(
+    await deliverWrites(
       server,
       manager,
       buildCreate('createSite', 'sites', { name: 'Bank' }),
@@ -94,7 +94,7 @@ test('a delivery takes the photo of a report, but not of a request', async ({
     photoId,
   });
   const client = createDeliveryClient(server, agent);
-  const upload = async (id, ownerType, ownerId) =>
+  const uploadPhoto = async (id, ownerType, ownerId) =>
     (
       await client.upload(
         '/deliveries/photos',
@@ -103,9 +103,9 @@ test('a delivery takes the photo of a report, but not of a request', async ({
       )
     ).status;
 
-  expect(await upload(reportPhotoId, 'report', report.id)).toBe(204);
-  expect(await upload(photoId, 'request', incident.id)).toBe(400);
-  expect(await upload(photoId, 'report', incident.id)).toBe(404);
+  expect(await uploadPhoto(reportPhotoId, 'report', report.id)).toBe(204);
+  expect(await uploadPhoto(photoId, 'request', incident.id)).toBe(400);
+  expect(await uploadPhoto(photoId, 'report', incident.id)).toBe(404);
 });
 
 test('a refused delivery does not use up its key', async ({
@@ -114,17 +114,17 @@ test('a refused delivery does not use up its key', async ({
 }) => {
   const assignment = { id: randomUUID() };
   const start = buildStart(assignment);
-  expect(await deliver(server, agent, start)).toEqual([404]);
+  expect(await deliverWrites(server, agent, start)).toEqual([404]);
 
   await plan(assignment);
-  expect(await deliver(server, agent, start)).toEqual([201]);
+  expect(await deliverWrites(server, agent, start)).toEqual([201]);
 });
 
 test('using a delivery token ends the other tokens of its sign-in', async ({
   server,
   company: { agent },
 }) => {
-  await deliver(server, agent);
+  await deliverWrites(server, agent);
 
   expect((await agent.get('/sites')).status).toBe(401);
 });
@@ -135,7 +135,7 @@ test('a revoked delivery token is refused', async ({
 }) => {
   await createDeliveryClient(server, agent).send('DELETE', '/deliveries');
 
-  expect(await deliver(server, agent, buildReport())).toBe(401);
+  expect(await deliverWrites(server, agent, buildReport())).toBe(401);
 });
 
 test('a delivery token survives a refresh whose response is lost', async ({
@@ -147,7 +147,7 @@ test('a delivery token survives a refresh whose response is lost', async ({
   const { refreshToken } = agent.tokens;
   await request(server, 'POST', '/auth/refresh', { refreshToken });
 
-  expect(await deliver(server, agent, buildReport())).toEqual([201]);
+  expect(await deliverWrites(server, agent, buildReport())).toEqual([201]);
 });
 
 test('enabling an account does not revive its tokens', async ({ company }) => {
@@ -167,7 +167,7 @@ test('a shift that is delivered after a disabling is stored and flagged', async 
   server.clock.advance(7 * DAY_MINUTES - 1);
   // The device first learns of the disabling from a refused refresh.
   await agent.get('/sync');
-  await deliver(
+  await deliverWrites(
     server,
     agent,
     buildStart(assignment),
@@ -189,7 +189,7 @@ test('after a disabling, only work that is dated before it is delivered', async 
   const times = [at('21:59'), at('22:30'), undefined, '1970-01-01T00:00:00Z'];
   const writes = times.map(updatedAt => buildReport({ updatedAt }));
 
-  expect(await deliver(server, company.agent, ...writes)).toEqual([
+  expect(await deliverWrites(server, company.agent, ...writes)).toEqual([
     201, 403, 403, 403,
   ]);
 });
@@ -203,7 +203,7 @@ test('after a disabling, no cancellation is delivered', async ({
   await setActive(company, false);
 
   expect(
-    await deliver(
+    await deliverWrites(
       server,
       company.agent,
       buildCreate('cancelVisit', 'interventions', {
@@ -237,7 +237,7 @@ test.for([
     await setActive(company, false);
     await endDeliveries({ server, ...company });
 
-    expect(await deliver(server, company.agent, buildReport())).toBe(401);
+    expect(await deliverWrites(server, company.agent, buildReport())).toBe(401);
   },
 );
 
@@ -256,6 +256,6 @@ test('a disabled lead’s delivery moves nobody else’s clock', async ({
     updatedAt: at('08:05'),
   });
 
-  expect(await deliver(server, supervisor, pause)).toEqual([409]);
+  expect(await deliverWrites(server, supervisor, pause)).toEqual([409]);
   expect(await manager.list('work-times')).toMatchObject([{ workedMin: 120 }]);
 });

@@ -2,26 +2,26 @@ import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { createFairQueue } from '../../server/limits/fairQueue.js';
 
-/** Each job is named after its key, as in `a1`, and runs until `finish(name)`. */
+/** Each job is named after its key, as in `a1`, and runs until `finishJob(name)`. */
 const createHarness = limits => {
-  const run = createFairQueue(limits);
-  const finishers = new Map();
-  const add = (name, signal) =>
-    run(
+  const runJob = createFairQueue(limits);
+  const resolversByName = new Map();
+  const addJob = (name, signal) =>
+    runJob(
       name[0],
-      () => new Promise(resolve => finishers.set(name, resolve)),
+      () => new Promise(resolve => resolversByName.set(name, resolve)),
       signal,
     );
   return {
-    add,
-    addAll: names => names.forEach(name => add(name)),
-    finish: async name => {
+    addJob,
+    addJobs: names => names.forEach(name => addJob(name)),
+    finishJob: async name => {
       await setImmediate();
-      finishers.get(name)();
+      resolversByName.get(name)();
     },
-    listStarted: async () => {
+    listStartedJobs: async () => {
       await setImmediate();
-      return [...finishers.keys()];
+      return [...resolversByName.keys()];
     },
   };
 };
@@ -29,54 +29,54 @@ const createHarness = limits => {
 test('one key cannot take every slot', async () => {
   const queue = createHarness({ concurrency: 3, concurrencyPerKey: 2 });
 
-  queue.addAll(['a1', 'a2', 'a3', 'b1', 'c1']);
+  queue.addJobs(['a1', 'a2', 'a3', 'b1', 'c1']);
 
-  expect(await queue.listStarted()).toEqual(['a1', 'a2', 'b1']);
+  expect(await queue.listStartedJobs()).toEqual(['a1', 'a2', 'b1']);
 });
 
-test('keys take turns, however long their queues are', async () => {
+test('keys are served round-robin, however long their queues are', async () => {
   const queue = createHarness({ concurrency: 1, concurrencyPerKey: 1 });
-  queue.addAll(['a1', 'a2', 'a3', 'b1', 'b2']);
+  queue.addJobs(['a1', 'a2', 'a3', 'b1', 'b2']);
 
-  for (const name of ['a1', 'b1', 'a2', 'b2']) await queue.finish(name);
+  for (const name of ['a1', 'b1', 'a2', 'b2']) await queue.finishJob(name);
 
-  expect(await queue.listStarted()).toEqual(['a1', 'b1', 'a2', 'b2', 'a3']);
+  expect(await queue.listStartedJobs()).toEqual(['a1', 'b1', 'a2', 'b2', 'a3']);
 });
 
-test('a full queue refuses its own key alone', async () => {
+test('a key whose queue is full gets a 429, while other keys still run', async () => {
   const queue = createHarness({
     concurrency: 2,
     concurrencyPerKey: 1,
     maxQueuedPerKey: 2,
   });
-  queue.addAll(['a1', 'a2', 'a3']);
+  queue.addJobs(['a1', 'a2', 'a3']);
 
-  await expect(queue.add('a4')).rejects.toMatchObject({ status: 429 });
-  queue.add('b1');
+  await expect(queue.addJob('a4')).rejects.toMatchObject({ status: 429 });
+  queue.addJob('b1');
 
-  expect(await queue.listStarted()).toEqual(['a1', 'b1']);
+  expect(await queue.listStartedJobs()).toEqual(['a1', 'b1']);
 });
 
 test('a job that is aborted while it waits never starts', async () => {
   const queue = createHarness({ concurrency: 1, concurrencyPerKey: 1 });
   const controller = new AbortController();
-  queue.add('a1');
-  const abortedJob = queue.add('a2', controller.signal);
-  queue.add('a3');
+  queue.addJob('a1');
+  const abortedJob = queue.addJob('a2', controller.signal);
+  queue.addJob('a3');
 
   controller.abort(new Error('disconnected'));
   await expect(abortedJob).rejects.toThrow('disconnected');
-  await queue.finish('a1');
+  await queue.finishJob('a1');
 
-  expect(await queue.listStarted()).toEqual(['a1', 'a3']);
+  expect(await queue.listStartedJobs()).toEqual(['a1', 'a3']);
 });
 
 test('a job that fails releases its slot', async () => {
-  const run = createFairQueue({ concurrency: 1, concurrencyPerKey: 1 });
+  const runJob = createFairQueue({ concurrency: 1, concurrencyPerKey: 1 });
 
   const results = await Promise.allSettled([
-    run('a', () => Promise.reject(new Error('failed'))),
-    run('a', () => 'done'),
+    runJob('a', () => Promise.reject(new Error('failed'))),
+    runJob('a', () => 'done'),
   ]);
 
   expect(results).toMatchObject([{ status: 'rejected' }, { value: 'done' }]);

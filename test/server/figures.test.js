@@ -28,20 +28,21 @@ const test = workTest.extend({
   },
 });
 
-const sum = numbers => numbers.reduce((total, value) => total + value, 0);
+const sumNumbers = numbers =>
+  numbers.reduce((total, value) => total + value, 0);
 
 /** The worked minutes of `query` in /hours, its CSV and /insights. */
 const readWorkedMinutes = async (reader, query = WEEK) => {
   const entries = await readEntries(reader, query);
   const rows = await readCsvRows(reader, query);
   return {
-    hours: sum(entries.map(({ workedMin }) => workedMin)),
-    csv: sum(rows.map(row => Number(row['Worked (min)']))),
+    hours: sumNumbers(entries.map(({ workedMin }) => workedMin)),
+    csv: sumNumbers(rows.map(row => Number(row['Worked (min)']))),
     insights: (await readTotals(reader, query)).workedMin,
   };
 };
 
-const inEveryView = minutes => ({
+const buildExpectedMinutes = minutes => ({
   hours: minutes,
   csv: minutes,
   insights: minutes,
@@ -77,7 +78,7 @@ describe('a clock that runs 08:00–11:30 through a visit entered as 10:00–11:
       await manager.read(`/hours?${WEEK}&format=xlsx`),
     );
 
-    expect(await readWorkedMinutes(manager)).toEqual(inEveryView(210));
+    expect(await readWorkedMinutes(manager)).toEqual(buildExpectedMinutes(210));
     expect(people.data.map(row => row[4])).toEqual(['Worked (min)', 210]);
   });
 
@@ -86,7 +87,7 @@ describe('a clock that runs 08:00–11:30 through a visit entered as 10:00–11:
   }) => {
     expect(
       await readWorkedMinutes(manager, `${WEEK}&siteId=${site.id}`),
-    ).toEqual(inEveryView(120));
+    ).toEqual(buildExpectedMinutes(120));
   });
 
   test('leaves only the tapped entry to review', async ({
@@ -137,7 +138,7 @@ test('a night that overlaps the next day’s visit counts once, day by day', asy
   expect([
     await readWorkedMinutes(manager, `from=${MONDAY}&to=${MONDAY}`),
     await readWorkedMinutes(manager, `from=${TUESDAY}&to=${TUESDAY}`),
-  ]).toEqual([inEveryView(180), inEveryView(120)]);
+  ]).toEqual([buildExpectedMinutes(180), buildExpectedMinutes(120)]);
 });
 
 test('a clock that is running at another site takes its minutes from a finished visit', async ({
@@ -153,7 +154,7 @@ test('a clock that is running at another site takes its minutes from a finished 
   expect([
     await readWorkedMinutes(manager, `${WEEK}&siteId=${site.id}`),
     await readWorkedMinutes(manager),
-  ]).toEqual([inEveryView(90), inEveryView(180)]);
+  ]).toEqual([buildExpectedMinutes(90), buildExpectedMinutes(180)]);
 });
 
 test('five simultaneous 10-hour jobs dated 40 days back count 10 hours, all to review', async ({
@@ -176,7 +177,9 @@ test('five simultaneous 10-hour jobs dated 40 days back count 10 hours, all to r
   }
 
   const query = `from=${date}&to=${date}`;
-  expect(await readWorkedMinutes(manager, query)).toEqual(inEveryView(600));
+  expect(await readWorkedMinutes(manager, query)).toEqual(
+    buildExpectedMinutes(600),
+  );
   expect(await readEntries(manager, query)).toMatchObject(
     Array(5).fill({ needsReview: true }),
   );
@@ -267,14 +270,18 @@ describe('an accepted absence, beside a colleague’s no-show', () => {
     ]);
   });
 
-  test('exports another row', async ({ company: { manager } }) => {
+  test('has its kind and no difference in the CSV', async ({
+    company: { manager },
+  }) => {
     expect(await readCsvRows(manager)).toMatchObject([
       { Person: 'Awa Diallo', Absence: 'Paid leave', 'Difference (min)': '' },
       { Person: 'Jo Okafor', Absence: '', 'Difference (min)': '-120' },
     ]);
   });
 
-  test('is told apart in Insights', async ({ company: { manager, agent } }) => {
+  test('is named in the missed visit’s absentIds in Insights', async ({
+    company: { manager, agent },
+  }) => {
     expect(await manager.read(`/insights?${WEEK}`)).toMatchObject({
       totals: { missed: 1, differenceMin: -120 },
       missedVisits: [{ absentIds: [agent.id] }],
@@ -337,7 +344,7 @@ describe('a visit that was changed before its offline start arrived', () => {
       tapsOn(agent, id).complete('10:00', { updatedAt: at('10:00', MONDAY) }),
     );
   };
-  const NOTHING = { planned: 0, missed: 0, plannedMin: 0, workedMin: 0 };
+  const ZERO_TOTALS = { planned: 0, missed: 0, plannedMin: 0, workedMin: 0 };
 
   test('counts at the site where it was done, and not at the new one', async ({
     server,
@@ -350,7 +357,10 @@ describe('a visit that was changed before its offline start arrived', () => {
     expect([
       await readTotals(manager, `${WEEK}&siteId=${site.id}`),
       await readTotals(manager, `${WEEK}&siteId=${depot.siteId}`),
-    ]).toMatchObject([{ done: 1, plannedMin: 120, workedMin: 120 }, NOTHING]);
+    ]).toMatchObject([
+      { done: 1, plannedMin: 120, workedMin: 120 },
+      ZERO_TOTALS,
+    ]);
   });
 
   test('counts on the day when it was done, and not on the new one', async ({
@@ -363,7 +373,7 @@ describe('a visit that was changed before its offline start arrived', () => {
     expect([
       await readTotals(manager, `from=${MONDAY}&to=${MONDAY}`),
       await readTotals(manager, `from=${TUESDAY}&to=${TUESDAY}`),
-    ]).toMatchObject([{ done: 1, workedMin: 120 }, NOTHING]);
+    ]).toMatchObject([{ done: 1, workedMin: 120 }, ZERO_TOTALS]);
   });
 });
 

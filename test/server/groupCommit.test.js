@@ -8,7 +8,7 @@ const INSUFFICIENT_PRIVILEGE = '42501';
 const buildCaller = actor => ({ actor, timeZone: 'UTC' });
 
 /** Sends each `[actor, method, path, body]` in the same tick, so that those of one role form a group. */
-const writeTogether = async (server, requests) => {
+const sendConcurrentWrites = async (server, requests) => {
   const responses = await Promise.all(
     requests.map(([actor, method, path, body]) =>
       server.context.store.write(buildCaller(actor), [{ method, path, body }]),
@@ -26,7 +26,7 @@ const countTransactions = async (server, table, responses) => {
 };
 
 /** Stages each `[actor, outcome]` in one transaction, as a command with a wrong rule would. */
-const stageTogether = (server, outcomes) =>
+const stageOutcomes = (server, outcomes) =>
   withUnitOfWork(
     server.context,
     outcomes.map(([actor]) => buildCaller(actor)),
@@ -40,7 +40,7 @@ test('concurrent writes of two agents share one transaction', async ({
   server,
   company: { agent, colleague },
 }) => {
-  const responses = await writeTogether(server, [
+  const responses = await sendConcurrentWrites(server, [
     [agent, 'POST', '/reports', { title: 'Leak' }],
     [colleague, 'POST', '/reports', { title: 'Broken lock' }],
   ]);
@@ -56,7 +56,7 @@ test('an agent does not share a transaction with a manager', async ({
   server,
   company: { agent, manager },
 }) => {
-  const responses = await writeTogether(server, [
+  const responses = await sendConcurrentWrites(server, [
     [manager, 'POST', '/reports', { title: 'Leak' }],
     [agent, 'POST', '/reports', { title: 'Broken lock' }],
   ]);
@@ -71,7 +71,7 @@ test('two authors edit their own reports in one transaction', async ({
   const first = await agent.create('reports', { title: 'Leak' });
   const second = await colleague.create('reports', { title: 'Lock' });
 
-  const responses = await writeTogether(server, [
+  const responses = await sendConcurrentWrites(server, [
     [agent, 'PATCH', `/reports/${first.id}`, { title: 'Big leak' }],
     [colleague, 'PATCH', `/reports/${second.id}`, { title: 'Broken lock' }],
   ]);
@@ -84,7 +84,7 @@ test('a write that the database refuses does not undo the rest of its group', as
   server,
   company: { agent, manager },
 }) => {
-  const responses = await writeTogether(server, [
+  const responses = await sendConcurrentWrites(server, [
     [
       manager,
       'POST',
@@ -106,7 +106,7 @@ test.for([
   async ([entity, change], { server, company: { agent, colleague } }) => {
     const record = await agent.read(`/${entity}/${agent.id}`);
 
-    const result = stageTogether(server, [
+    const result = stageOutcomes(server, [
       [agent, {}],
       [colleague, { save: { [entity]: [{ ...record, ...change }] } }],
     ]);
@@ -123,7 +123,7 @@ test('the database refuses a change to a colleague’s report, even with its aut
 }) => {
   const report = await agent.create('reports', { title: 'Leak' });
 
-  const result = stageTogether(server, [
+  const result = stageOutcomes(server, [
     [agent, {}],
     [colleague, { save: { reports: [{ ...report, title: 'Changed' }] } }],
   ]);
@@ -131,14 +131,14 @@ test('the database refuses a change to a colleague’s report, even with its aut
   await expect(result).rejects.toMatchObject({ code: INSUFFICIENT_PRIVILEGE });
 });
 
-test('an author’s later edit does not cover a colleague’s change to the same report', async ({
+test('the database refuses a change to a colleague’s report, even if its author edits it later in the transaction', async ({
   server,
   company: { agent, colleague },
 }) => {
   const report = await agent.create('reports', { title: 'Leak' });
   const changed = { ...report, title: 'Changed' };
 
-  const result = stageTogether(server, [
+  const result = stageOutcomes(server, [
     [colleague, { save: { reports: [changed] } }],
     [agent, { save: { reports: [{ ...changed, body: 'Under the sink' }] } }],
   ]);
@@ -152,7 +152,7 @@ test('the database refuses to delete a colleague’s order, even with its reques
 }) => {
   const order = await (await stockUp(company)).order();
 
-  const result = stageTogether(server, [
+  const result = stageOutcomes(server, [
     [company.agent, {}],
     [company.colleague, { remove: { orders: [order.id] } }],
   ]);

@@ -21,8 +21,8 @@ const importPlanning = (manager, lines, options = {}) =>
     options,
   );
 
-/** The visits of 15 to 21 March, as "day start". */
-const listWeek = async manager => {
+/** The visits of 15 to 21 March, as day of the month and start hour in Paris (UTC+1), such as "15 6h". */
+const listWeekVisits = async manager => {
   const { items } = await manager.read('/visits?from=2027-03-15&to=2027-03-21');
   return items.map(
     ({ startsAt }) =>
@@ -85,7 +85,7 @@ test.for([
     expect(listOutcomes(await importPlanning(manager, [line]))).toEqual([
       'unchanged',
     ]);
-    expect(await listWeek(manager)).toEqual(expected);
+    expect(await listWeekVisits(manager)).toEqual(expected);
   },
 );
 
@@ -96,7 +96,7 @@ test('a change applies from the chosen date', async ({
   await importPlanning(manager, [WEEKDAYS.replace('06:00', '07:00')], {
     applyFrom: '2027-03-18',
   });
-  expect(await listWeek(manager)).toEqual([
+  expect(await listWeekVisits(manager)).toEqual([
     '15 6h',
     '16 6h',
     '17 6h',
@@ -111,7 +111,7 @@ test('an earlier first day adds only the earlier visits', async ({
   await importPlanning(manager, [WEEKDAYS.replace('03-08', '03-18')]);
   await importPlanning(manager, [WEEKDAYS]);
   await importPlanning(manager, [WEEKDAYS]);
-  expect(await listWeek(manager)).toEqual(FIVE_MORNINGS);
+  expect(await listWeekVisits(manager)).toEqual(FIVE_MORNINGS);
 });
 
 test.for([
@@ -130,10 +130,14 @@ test.for([
     expect(listOutcomes(await importPlanning(manager, [WEEKDAYS]))).toEqual([
       'outdated',
     ]);
-    expect(await listWeek(manager)).toEqual(['15 6h', '16 6h', ...expected]);
+    expect(await listWeekVisits(manager)).toEqual([
+      '15 6h',
+      '16 6h',
+      ...expected,
+    ]);
 
     await importPlanning(manager, [WEEKDAYS], { includeLines: [2] });
-    expect(await listWeek(manager)).toEqual(FIVE_MORNINGS);
+    expect(await listWeekVisits(manager)).toEqual(FIVE_MORNINGS);
   },
 );
 
@@ -154,7 +158,12 @@ test('a one-off after a series has ended is added', async ({
   await importPlanning(manager, [WEEKDAYS]);
   await editSeries(manager, { repeatUntil: '2027-03-17' });
   await importPlanning(manager, ['Awa Diallo,2027-03-19,06:00,08:00,,']);
-  expect(await listWeek(manager)).toEqual(['15 6h', '16 6h', '17 6h', '19 6h']);
+  expect(await listWeekVisits(manager)).toEqual([
+    '15 6h',
+    '16 6h',
+    '17 6h',
+    '19 6h',
+  ]);
 });
 
 test('a one-off imported again with days becomes a series', async ({
@@ -162,7 +171,7 @@ test('a one-off imported again with days becomes a series', async ({
 }) => {
   await importPlanning(manager, ['Awa Diallo,2027-03-15,06:00,08:00,,']);
   await importPlanning(manager, ['Awa Diallo,2027-03-15,06:00,08:00,Mon-Fri,']);
-  expect(await listWeek(manager)).toEqual(FIVE_MORNINGS);
+  expect(await listWeekVisits(manager)).toEqual(FIVE_MORNINGS);
 });
 
 test('a later row for an agent who was taken off is skipped, with the reason', async ({

@@ -9,7 +9,7 @@ import { jpeg } from '../support/pictures.js';
 import { inspect, rated } from '../support/quality.js';
 
 const SIGNATURE = { name: 'Dana Whitlock', path: 'M10 40L60 10L90 45' };
-const REFUSAL = { name: 'Dana Whitlock', declined: true };
+const DECLINED_SIGNATURE = { name: 'Dana Whitlock', declined: true };
 
 const scheduleInspections = ({ manager, site }) =>
   manager.edit('sites', site.id, { inspectEveryDays: 30 });
@@ -104,7 +104,7 @@ test('signing an edited check again keeps the earlier signature', async ({
 });
 
 test('a client who declined can still sign', async ({ company }) => {
-  const check = await inspect(company, { signature: REFUSAL });
+  const check = await inspect(company, { signature: DECLINED_SIGNATURE });
   const { signature } = await editCheck(company, check, {
     signature: SIGNATURE,
   });
@@ -114,9 +114,12 @@ test('a client who declined can still sign', async ({ company }) => {
   ]);
 });
 
-test.for([SIGNATURE, REFUSAL])(
-  '%j does not replace a signature',
-  async (signature, { company }) => {
+test.for([
+  ['signing again', SIGNATURE],
+  ['declining', DECLINED_SIGNATURE],
+])(
+  '%s does not replace the signature of an unedited check',
+  async ([, signature], { company }) => {
     const { id } = await inspect(company, { signature: SIGNATURE });
     const response = await company.supervisor.patch(`/quality-checks/${id}`, {
       signature,

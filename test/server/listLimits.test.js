@@ -5,7 +5,7 @@ import { test } from '../support/work.js';
 
 const NOTE_TEXT = 'n'.repeat(2000);
 
-/** An appointment with `noteCount` stored notes, of about 2,100 characters of JSON each. */
+/** Stores an appointment with `noteCount` notes of about 2,100 characters of JSON each, and returns its path. */
 const storeNotes = async (server, company, noteCount) => {
   const { id } = await book(company);
   const notes = Array.from({ length: noteCount }, (_, index) => ({

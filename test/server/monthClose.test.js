@@ -21,11 +21,11 @@ import { readPdf } from '../support/pdf.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 
 const test = base.extend({
-  round: async ({ server, company }, provide) =>
+  series: async ({ server, company }, provide) =>
     provide(await planTuesdays(server, company)),
 });
 
-const tryToClose = async (manager, month) => {
+const tryToCloseMonth = async (manager, month) => {
   const { status, body } = await manager.post('/payroll-periods', { month });
   return [status, body.error?.reason ?? body.error?.fields.month];
 };
@@ -67,7 +67,7 @@ test('a month that is counted in batches has the fingerprints of one count', asy
 describe('approval', () => {
   test('shows to the agent, and a later change takes it back', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, supervisor } = company;
     await supervisor.create('payroll-approvals', {
@@ -76,7 +76,7 @@ describe('approval', () => {
     });
     expect((await readItem(agent, FEBRUARY, agent)).approved).toBe(true);
 
-    await enterHours(supervisor, round, '2027-02-02', 120);
+    await enterHours(supervisor, series, '2027-02-02', 120);
 
     expect(await readItem(agent, FEBRUARY, agent)).toMatchObject({
       approved: false,
@@ -84,25 +84,25 @@ describe('approval', () => {
     });
   });
 
-  test('outlasts work in the next month', async ({ company, round }) => {
+  test('outlasts work in the next month', async ({ company, series }) => {
     const { agent, supervisor } = company;
     await supervisor.create('payroll-approvals', {
       userId: agent.id,
       month: FEBRUARY,
     });
 
-    await enterHours(supervisor, round, '2027-03-02', 120);
+    await enterHours(supervisor, series, '2027-03-02', 120);
 
     expect((await readItem(agent, FEBRUARY, agent)).approved).toBe(true);
   });
 
   test('of figures that have changed since they were read is refused', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, supervisor } = company;
     const { userId, fingerprint } = await readItem(supervisor, FEBRUARY, agent);
-    await enterHours(supervisor, round, '2027-02-02', 120);
+    await enterHours(supervisor, series, '2027-02-02', 120);
 
     const { body } = await supervisor.post('/payroll-approvals', {
       userId,
@@ -127,7 +127,7 @@ describe('closing', () => {
       FEBRUARY,
       JANUARY,
     ]) {
-      results.push(await tryToClose(manager, month));
+      results.push(await tryToCloseMonth(manager, month));
     }
 
     expect(results).toEqual([
@@ -142,11 +142,11 @@ describe('closing', () => {
 
   test('waits for flagged entries, and then approves everyone', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager } = company;
-    const id = await workVisit(agent, round, '2027-02-02', '08:00', '08:10');
-    expect(await tryToClose(manager, FEBRUARY)).toEqual([
+    const id = await workVisit(agent, series, '2027-02-02', '08:00', '08:10');
+    expect(await tryToCloseMonth(manager, FEBRUARY)).toEqual([
       409,
       'entries_to_review',
     ]);
@@ -162,11 +162,11 @@ describe('closing', () => {
 
   test('does not wait for a clock left paused once it is accepted', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager } = company;
     const date = '2027-02-02';
-    const taps = tapsOnVisit(agent, round, date);
+    const taps = tapsOnVisit(agent, series, date);
     await taps.start('08:00');
     await taps.pause('09:30', { updatedAt: at('09:30', date) });
 
@@ -174,7 +174,7 @@ describe('closing', () => {
       reviewed: true,
     });
 
-    expect(await tryToClose(manager, FEBRUARY)).toEqual([201, undefined]);
+    expect(await tryToCloseMonth(manager, FEBRUARY)).toEqual([201, undefined]);
   });
 
   describe('during the month’s last night visit', () => {
@@ -193,7 +193,7 @@ describe('closing', () => {
       const visit = await planLastNight(server, company);
       await tapsOnVisit(company.agent, visit, '2027-02-28').start('22:00');
 
-      expect(await tryToClose(company.manager, FEBRUARY)).toEqual([
+      expect(await tryToCloseMonth(company.manager, FEBRUARY)).toEqual([
         409,
         'clocks_open',
       ]);
@@ -217,11 +217,11 @@ describe('closing', () => {
 
   test('counts the earlier writes of its batch, and adjusts for the later ones', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager } = company;
     const hours = {
-      assignmentId: round.id,
+      assignmentId: series.id,
       userId: agent.id,
       reason: 'Forgot',
     };
@@ -249,17 +249,18 @@ describe('closing', () => {
 
   test('counts each write that races it once, in the month or in the next', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager, supervisor } = company;
-    const enter = day => enterHours(supervisor, round, `2027-02-${day}`, 100);
+    const enterDayHours = day =>
+      enterHours(supervisor, series, `2027-02-${day}`, 100);
 
     await Promise.all([
-      enter('02'),
-      enter('09'),
+      enterDayHours('02'),
+      enterDayHours('09'),
       closeMonth(manager, FEBRUARY),
-      enter('16'),
-      enter('23'),
+      enterDayHours('16'),
+      enterDayHours('23'),
     ]);
 
     const { workedMin } = await readItem(manager, FEBRUARY, agent);
@@ -276,13 +277,13 @@ describe('a closed month', () => {
 
   test('keeps its files through late work and new names', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager, orgId } = company;
     await closeMonth(manager, JANUARY);
     const expected = await readFiles(manager);
 
-    await workVisit(agent, round, '2027-01-05', '08:00', '10:00');
+    await workVisit(agent, series, '2027-01-05', '08:00', '10:00');
     await manager.edit('users', agent.id, {
       displayName: 'Awa Sow',
       staffNumber: '7',
@@ -294,9 +295,9 @@ describe('a closed month', () => {
     );
   });
 
-  test('loses the name of an erased person', async ({ company, round }) => {
+  test('loses the name of an erased person', async ({ company, series }) => {
     const { agent, manager } = company;
-    await enterHours(manager, round, '2027-01-05', 120);
+    await enterHours(manager, series, '2027-01-05', 120);
     await closeMonth(manager, JANUARY);
 
     const request = await manager.create('deletion-requests', {
@@ -311,10 +312,10 @@ describe('a closed month', () => {
 
   test('is adjusted by its own settings, contracts and holidays', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager, orgId, site } = company;
-    await enterHours(manager, round, '2027-01-05', 120);
+    await enterHours(manager, series, '2027-01-05', 120);
     await closeMonth(manager, JANUARY);
 
     await manager.edit('organizations', orgId, {
@@ -330,7 +331,7 @@ describe('a closed month', () => {
     for (const date of ['2027-01-05', '2027-01-26']) {
       await manager.create('holidays', { date, name: 'Feast' });
     }
-    await enterHours(manager, round, '2027-01-12', 120);
+    await enterHours(manager, series, '2027-01-12', 120);
 
     expect(await listAdjustments(manager, FEBRUARY, agent)).toEqual([
       [JANUARY, { workedMin: 120, missedMin: -120 }],
@@ -339,15 +340,15 @@ describe('a closed month', () => {
 
   test('gives late work to the next open month, once', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager } = company;
     await closeMonth(manager, JANUARY);
-    await enterHours(manager, round, '2027-01-05', 120);
+    await enterHours(manager, series, '2027-01-05', 120);
     expect(await listAdjustments(manager, MARCH, agent)).toEqual([]);
 
     await closeMonth(manager, FEBRUARY);
-    await enterHours(manager, round, '2027-01-05', 105);
+    await enterHours(manager, series, '2027-01-05', 105);
 
     expect(await listAdjustments(manager, FEBRUARY, agent)).toEqual([
       [JANUARY, { workedMin: 120, missedMin: -120 }],
@@ -362,7 +363,7 @@ describe('a closed month', () => {
     company,
   }) => {
     const { agent, manager } = company;
-    const round = await planTuesdays(server, company, { date: '2026-12-29' });
+    const series = await planTuesdays(server, company, { date: '2026-12-29' });
     await manager.create('work-contracts', {
       userId: agent.id,
       from: '2026-01-01',
@@ -371,7 +372,7 @@ describe('a closed month', () => {
     await closeMonth(manager, '2026-12');
     await closeMonth(manager, JANUARY);
 
-    await enterHours(manager, round, '2026-12-29', 120);
+    await enterHours(manager, series, '2026-12-29', 120);
 
     expect(await listAdjustments(manager, FEBRUARY, agent)).toEqual([
       ['2026-12', { workedMin: 120, missedMin: -120 }],
@@ -383,8 +384,8 @@ describe('a closed month', () => {
   const LATE_CHANGES = {
     absence: ({ manager, agent }) =>
       markAbsent(manager, agent, { firstDay: LAST_TUESDAY }),
-    cancellation: ({ manager }, round) =>
-      manager.edit('assignments', round.id, {
+    cancellation: ({ manager }, series) =>
+      manager.edit('assignments', series.id, {
         scope: 'day',
         on: LAST_TUESDAY,
         newId: randomUUID(),
@@ -404,11 +405,11 @@ describe('a closed month', () => {
 
   test.for(Object.keys(LATE_CHANGES))(
     'is adjusted for a late %s',
-    async (name, { company, round }) => {
+    async (name, { company, series }) => {
       const { agent, manager } = company;
       await closeMonth(manager, JANUARY);
 
-      await LATE_CHANGES[name](company, round);
+      await LATE_CHANGES[name](company, series);
 
       expect(
         (await readItem(manager, FEBRUARY, agent)).adjustments,
@@ -418,14 +419,14 @@ describe('a closed month', () => {
 
   test('has its flagged late work reviewed before the next month closes', async ({
     company,
-    round,
+    series,
   }) => {
     const { agent, manager } = company;
     await closeMonth(manager, JANUARY);
 
-    await workVisit(agent, round, '2027-01-05', '08:00', '20:00');
+    await workVisit(agent, series, '2027-01-05', '08:00', '20:00');
 
-    expect(await tryToClose(manager, FEBRUARY)).toEqual([
+    expect(await tryToCloseMonth(manager, FEBRUARY)).toEqual([
       409,
       'entries_to_review',
     ]);

@@ -24,7 +24,13 @@ import { at, tapsOnVisit } from '../support/taps.js';
 
 const SICK_DAY = { firstDay: '2027-02-09', absenceKind: 'sick' };
 
-const giveVisit = (server, { supervisor }, assignment, person, scope = 'day') =>
+const reassignVisit = (
+  server,
+  { supervisor },
+  assignment,
+  person,
+  scope = 'day',
+) =>
   runOnDate(server, '2027-02-08', () =>
     supervisor.edit('assignments', assignment.id, {
       scope,
@@ -40,11 +46,11 @@ test('a pause is neither worked nor night time', async ({
 }) => {
   const { agent } = company;
   const date = '2027-03-02';
-  const round = await planTuesdays(server, company, {
+  const series = await planTuesdays(server, company, {
     start: '05:00',
     end: '07:00',
   });
-  const taps = tapsOnVisit(agent, round, date);
+  const taps = tapsOnVisit(agent, series, date);
   await taps.start('05:00');
   for (const [tap, time] of [
     ['pause', '05:30'],
@@ -66,8 +72,8 @@ describe('absence', () => {
     company,
   }) => {
     const { agent, supervisor } = company;
-    const round = await planTuesdays(server, company);
-    await enterHours(supervisor, round, '2027-02-02', 100);
+    const series = await planTuesdays(server, company);
+    await enterHours(supervisor, series, '2027-02-02', 100);
     await markAbsent(supervisor, agent, { ...SICK_DAY, lastDay: '2027-02-16' });
 
     expect(
@@ -79,11 +85,12 @@ describe('absence', () => {
     'counts a visit that was covered %s it was accepted',
     async (order, { server, company }) => {
       const { agent, colleague, supervisor } = company;
-      const round = await planTuesdays(server, company);
+      const series = await planTuesdays(server, company);
       if (order === 'before')
-        await giveVisit(server, company, round, colleague);
+        await reassignVisit(server, company, series, colleague);
       await markAbsent(supervisor, agent, SICK_DAY);
-      if (order === 'after') await giveVisit(server, company, round, colleague);
+      if (order === 'after')
+        await reassignVisit(server, company, series, colleague);
 
       expect(getNonZeroAmounts(await readItem(agent, FEBRUARY, agent))).toEqual(
         { sick: 120, missedMin: 360 },
@@ -96,8 +103,8 @@ describe('absence', () => {
     company,
   }) => {
     const { agent, colleague, supervisor } = company;
-    const round = await planTuesdays(server, company);
-    await giveVisit(server, company, round, colleague, 'following');
+    const series = await planTuesdays(server, company);
+    await reassignVisit(server, company, series, colleague, 'following');
     await markAbsent(supervisor, agent, SICK_DAY);
 
     expect(getNonZeroAmounts(await readItem(agent, FEBRUARY, agent))).toEqual({
@@ -178,11 +185,11 @@ test('the review lists flagged entries, missed visits and silent phones', async 
   company,
 }) => {
   const { agent, colleague, supervisor } = company;
-  const round = await planTuesdays(server, company, {
+  const series = await planTuesdays(server, company, {
     date: '2027-02-23',
     agentIds: [agent.id, colleague.id],
   });
-  await workVisit(agent, round, '2027-02-23', '08:00', '10:00');
+  await workVisit(agent, series, '2027-02-23', '08:00', '10:00');
 
   const { review } = await readPayroll(supervisor, FEBRUARY);
 
@@ -325,11 +332,11 @@ test('a margin costs each person’s time, and ad-hoc work too', async ({
     monthlyPriceCents: 10_000,
     hourlyCostCents: 2100,
   });
-  const round = await planTuesdays(server, company, {
+  const series = await planTuesdays(server, company, {
     agentIds: [agent.id, colleague.id],
   });
-  await enterHours(manager, round, '2027-03-02', 120);
-  await enterHours(manager, round, '2027-03-02', 120, colleague.id);
+  await enterHours(manager, series, '2027-03-02', 120);
+  await enterHours(manager, series, '2027-03-02', 120, colleague.id);
   const rework = await agent.create('interventions', {
     ...place,
     adHoc: true,
@@ -347,42 +354,70 @@ test('a margin costs each person’s time, and ad-hoc work too', async ({
   ]);
 });
 
-test('bad input gets an error on its field', async ({ company }) => {
-  const { agent, manager, site, orgId } = company;
-  const terms = {
+const postSiteContract = ({ manager, site }, fields) =>
+  manager.post('/site-contracts', {
     siteId: site.id,
     from: '2027-02-01',
     soldMinPerMonth: 60,
     monthlyPriceCents: 1,
     hourlyCostCents: 1,
-  };
-  const responses = [
-    await manager.post('/work-contracts', {
-      userId: agent.id,
-      from: '2027-02-01',
-      weeklyMin: -60,
-    }),
-    await manager.post('/site-contracts', { ...terms, until: '2027-01-31' }),
-    await manager.post('/site-contracts', { ...terms, hourlyCostCents: 21.5 }),
-    await manager.patch(`/organizations/${orgId}`, { nightEnd: '21:00' }),
-    await manager.post('/payroll-periods', { month: '2027-13' }),
-    await manager.post('/payroll-approvals', {
-      userId: agent.id,
-      month: '2027-04',
-    }),
-    await manager.get('/payroll?month=2027-02-01'),
-  ];
+    ...fields,
+  });
 
-  expect(responses.map(({ body }) => body.error.fields)).toEqual([
+test.for([
+  [
+    'a contract with negative hours',
+    ({ manager, agent }) =>
+      manager.post('/work-contracts', {
+        userId: agent.id,
+        from: '2027-02-01',
+        weeklyMin: -60,
+      }),
     { weeklyMin: 'out_of_range' },
+  ],
+  [
+    'a site contract that ends before it starts',
+    company => postSiteContract(company, { until: '2027-01-31' }),
     { until: 'before_first_day' },
+  ],
+  [
+    'a cost with a fraction of a cent',
+    company => postSiteContract(company, { hourlyCostCents: 21.5 }),
     { hourlyCostCents: 'not_whole' },
+  ],
+  [
+    'a night that ends when it starts',
+    ({ manager, orgId }) =>
+      manager.patch(`/organizations/${orgId}`, { nightEnd: '21:00' }),
     { nightEnd: 'same_as_start' },
+  ],
+  [
+    'closing a 13th month',
+    ({ manager }) => manager.post('/payroll-periods', { month: '2027-13' }),
     { month: 'not_a_month' },
+  ],
+  [
+    'approving a future month',
+    ({ manager, agent }) =>
+      manager.post('/payroll-approvals', {
+        userId: agent.id,
+        month: '2027-04',
+      }),
     { month: 'month_not_started' },
+  ],
+  [
+    'a date given as the payroll month',
+    ({ manager }) => manager.get('/payroll?month=2027-02-01'),
     { month: 'not_a_month' },
-  ]);
-});
+  ],
+])(
+  '%s gets an error on its field',
+  async ([, sendRequest, expected], { company }) => {
+    const { body } = await sendRequest(company);
+
+    expect(body.error.fields).toEqual(expected);
+  },
+);
 
 test('contract hours replace those that start on the same day', async ({
   company,

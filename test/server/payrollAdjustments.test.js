@@ -24,7 +24,7 @@ const DATES = ['2026-12-29', '2027-01-29', '2027-02-25'].flatMap(date =>
   [0, 1, 2, 3, 4].map(days => addDays(date, days)),
 );
 
-const planRounds = async (server, company) => {
+const planDailySeries = async (server, company) => {
   const { agent, colleague, manager, orgId } = company;
   await manager.edit('organizations', orgId, { fullTimeWeeklyMin: 600 });
   await manager.create('work-contracts', {
@@ -57,13 +57,13 @@ const planRounds = async (server, company) => {
 };
 
 /** Makes one change to a past day. The plan's rules may refuse it. */
-const changePast = (random, company, rounds) => {
+const changePastDay = (random, company, seriesList) => {
   const { agent, colleague, outsider, manager, site } = company;
   const person = random.oneOf([agent, colleague]);
-  const round = random.oneOf(rounds);
+  const series = random.oneOf(seriesList);
   const date = random.oneOf(DATES);
   const editVisit = fields =>
-    manager.patch(`/assignments/${round.id}`, {
+    manager.patch(`/assignments/${series.id}`, {
       scope: 'day',
       on: date,
       newId: randomUUID(),
@@ -72,19 +72,19 @@ const changePast = (random, company, rounds) => {
   const workNightAndMorning = async () => {
     await enterHours(
       manager,
-      rounds[1],
+      seriesList[1],
       date,
       random.between(455, 485),
       person.id,
     );
-    await enterHours(manager, rounds[0], addDays(date, 1), 110, person.id);
+    await enterHours(manager, seriesList[0], addDays(date, 1), 110, person.id);
   };
 
   return random.oneOf([
     workNightAndMorning,
     workNightAndMorning,
     () =>
-      enterHours(manager, round, date, random.oneOf([0, 90, 480]), person.id),
+      enterHours(manager, series, date, random.oneOf([0, 90, 480]), person.id),
     () =>
       markAbsent(manager, person, {
         firstDay: date,
@@ -92,7 +92,7 @@ const changePast = (random, company, rounds) => {
         absenceKind: random.oneOf(['sick', 'paid_leave']),
       }),
     () => editVisit({ cancelled: true, cancelReason: 'Site shut' }),
-    () => editVisit({ agentIds: [...round.agentIds, outsider.id] }),
+    () => editVisit({ agentIds: [...series.agentIds, outsider.id] }),
     () =>
       manager.post('/closures', {
         siteIds: [site.id],
@@ -140,10 +140,10 @@ test.for([20_270_301, 71_482_913, 903_117_245])(
   async (seed, { server, company }) => {
     const { manager } = company;
     const random = seededRandom(seed);
-    const rounds = await planRounds(server, company);
+    const seriesList = await planDailySeries(server, company);
     const makeChanges = async count => {
       for (let index = 0; index < count; index += 1)
-        await changePast(random, company, rounds);
+        await changePastDay(random, company, seriesList);
     };
 
     const periods = [];
@@ -157,15 +157,13 @@ test.for([20_270_301, 71_482_913, 903_117_245])(
       periods.unshift(await reviewAndClose(manager, month));
     }
     await makeChanges(3);
-    const settled = await readTotals(company);
+    const adjusted = await readTotals(company);
 
     for (const period of periods) await reopenMonth(manager, period);
-    const fresh = await readTotals(company);
+    const recounted = await readTotals(company);
 
-    expect([settled.adjustmentCount > 0, fresh.adjustmentCount]).toEqual([
-      true,
-      0,
-    ]);
-    expect(settled.totals).toEqual(fresh.totals);
+    expect(adjusted.adjustmentCount).toBeGreaterThan(0);
+    expect(recounted.adjustmentCount).toBe(0);
+    expect(adjusted.totals).toEqual(recounted.totals);
   },
 );

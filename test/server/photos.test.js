@@ -141,7 +141,7 @@ test('a photo uploads when its fields follow its file', async ({
   expect(body).toMatchObject({ status: 'uploaded' });
 });
 
-test('the full picture stands in for a lost thumbnail', async ({
+test('the full picture is served when its thumbnail is lost', async ({
   server,
   company: { agent },
 }) => {

@@ -14,7 +14,7 @@ const test = base.extend({
   planSeries: ({ company: { plan, manager, supervisor } }, provide) =>
     provide(async planFields => {
       const { id } = await plan({ weeklyRepeat: true, ...planFields }, manager);
-      const editIn =
+      const createEditor =
         scope =>
         (on, fields, editor = supervisor) =>
           editor.edit('assignments', id, {
@@ -28,14 +28,14 @@ const test = base.extend({
         return items.map(visit => visit[name]);
       };
       return {
-        editDay: editIn('day'),
-        editFollowing: editIn('following'),
+        editDay: createEditor('day'),
+        editFollowing: createEditor('following'),
         listField,
       };
     }),
 });
 
-describe('an edit is judged by the instant', () => {
+describe('an edit around the end of a visit', () => {
   test('a series reassigned at 16:10 leaves the morning’s missed visit with its agent', async ({
     server,
     planSeries,

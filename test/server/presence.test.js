@@ -73,7 +73,7 @@ visitTest(
 );
 
 visitTest(
-  'that flag also comes when the first scan syncs last',
+  'a start without the code is flagged when an earlier scan syncs after it',
   async ({ company: { agent, colleague }, visit }) => {
     await visit.start(colleague, '08:10');
     await visit.start(agent, '08:00', visit.code);

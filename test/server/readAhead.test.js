@@ -21,7 +21,7 @@ const pullSecondPage = async (first, second, readPage = readOneStamp) => {
   return pullPage(second, cursor);
 };
 
-test('the next page is read with the request before it', async () => {
+test('the next page is prefetched during the previous request', async () => {
   const firstCaller = buildCaller();
 
   const page = await pullSecondPage(firstCaller, buildCaller());

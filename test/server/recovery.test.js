@@ -119,7 +119,7 @@ describe('when the channel fails', () => {
   const gatewayError = new Error('The gateway is down');
 
   /** Returns the response, and the arguments with which the failure was logged. */
-  const askDuringOutage = async (server, { login }) => {
+  const requestCodeDuringOutage = async (server, { login }) => {
     vi.spyOn(channels.sms, 'send').mockRejectedValueOnce(gatewayError);
     const logCall = new Promise(resolve =>
       vi
@@ -129,13 +129,19 @@ describe('when the channel fails', () => {
     return { response: await ask(server, login), logArguments: await logCall };
   };
 
-  test('the response does not reveal it', async ({ server, company }) => {
-    const { response } = await askDuringOutage(server, company.agent);
+  test('the response does not reveal the failure', async ({
+    server,
+    company,
+  }) => {
+    const { response } = await requestCodeDuringOutage(server, company.agent);
     expect(response).toMatchObject({ status: 202, body: { sendsCodes: true } });
   });
 
   test('the error is logged, without the code', async ({ server, company }) => {
-    const { logArguments } = await askDuringOutage(server, company.agent);
+    const { logArguments } = await requestCodeDuringOutage(
+      server,
+      company.agent,
+    );
     expect(logArguments).toEqual([
       { err: gatewayError },
       'sending a code failed',
@@ -146,7 +152,7 @@ describe('when the channel fails', () => {
     server,
     company: { agent },
   }) => {
-    await askDuringOutage(server, agent);
+    await requestCodeDuringOutage(server, agent);
     server.clock.advance(1);
     const response = await reset(server, agent, await codeFor(server, agent));
     expect(response.body.user).toMatchObject({ id: agent.id });

@@ -35,7 +35,7 @@ const getFirstResponse = async (
   return response;
 };
 
-// The fifth takes the user past 64 MB.
+// The fifth 15 MB upload exceeds a user's 64 MB quota of open request bodies.
 const STALLED_UPLOADS = {
   count: 5,
   method: 'POST',
@@ -74,7 +74,7 @@ test("a user's stalled uploads do not block their small writes", async ({
   server,
   company: { agent },
 }) => {
-  // Eight of these fill the quota to the byte.
+  // Eight 8 MB uploads fill the 64 MB quota exactly, so the ninth is refused.
   const headers = { ...STALLED_UPLOADS.headers, 'Content-Length': 8 * 2 ** 20 };
   await getFirstResponse(server, agent, {
     ...STALLED_UPLOADS,

@@ -6,10 +6,10 @@ import { test as base } from '../support/fixtures.js';
 import { prepareLargeJob } from '../support/largeJob.js';
 import { TODAY } from '../support/server.js';
 
-// About 7.3 MB in all.
+// These jobs total about 7.3 MB of JSON, which exceeds the 6 MB limit of a response.
 const JOB_COUNT = 120;
 
-// It takes a transaction of its own, and must not run after writes that were left out.
+// Closing a month takes a transaction of its own, and must not run after writes that were left out.
 const ISOLATED_WRITE = { method: 'POST', path: '/payroll-periods' };
 
 const expectAbout6Megabytes = body => {

@@ -47,7 +47,7 @@ test('a faulty set-up ends with one sentence that says what to do', async ({
   }
 });
 
-test('a database certificate from a private authority says what to set', async ({
+test('a database certificate from a private authority stops the server, and the error names the setting', async ({
   server,
 }) => {
   const { keyPath, certificatePath } = createCertificate(server.photoDir);
@@ -55,7 +55,7 @@ test('a database certificate from a private authority says what to set', async (
     key: readFileSync(keyPath),
     cert: readFileSync(certificatePath),
   };
-  // PostgreSQL accepts a request for TLS with the byte S, and then shakes hands.
+  // PostgreSQL accepts a request for TLS with the byte S, and then starts the handshake.
   const database = net.createServer(socket =>
     socket.once('data', () => {
       socket.write('S');

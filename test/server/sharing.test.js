@@ -79,12 +79,12 @@ test('an agent’s new description makes shared ad-hoc work private', async ({
 test('a lead cannot share a report that was edited after they read it', async ({
   company: { agent, supervisor },
 }) => {
-  const seenReport = await agent.create('reports', { title: 'Leak' });
-  await agent.edit('reports', seenReport.id, { body: 'I broke the pipe' });
+  const baseReport = await agent.create('reports', { title: 'Leak' });
+  await agent.edit('reports', baseReport.id, { body: 'I broke the pipe' });
 
   const { body } = await supervisor.patch(
-    `/reports/${seenReport.id}`,
-    buildSharingBody('reports', seenReport, true),
+    `/reports/${baseReport.id}`,
+    buildSharingBody('reports', baseReport, true),
   );
 
   expect(body.error.reason).toBe('edited_before_sharing');

@@ -83,7 +83,7 @@ test.for([
     },
   ],
 ])(
-  'after a colleague completes %s, they stay until one’s own time ends',
+  'after a colleague completes %s, an agent reads the instructions until their own clock stops',
   async ([, startWork], { company }) => {
     const { agent, colleague } = company;
     await writeCode(company);
@@ -160,7 +160,9 @@ test('an import that changes the text notifies those who are due', async ({
   expect(await listChangeNotifications(company.agent)).toHaveLength(1);
 });
 
-test('saving the same text is no change', async ({ company }) => {
+test('saving the same text adds no revision and notifies nobody', async ({
+  company,
+}) => {
   const { manager, agent, site } = company;
   await writeCode(company);
   await company.plan();
@@ -173,7 +175,7 @@ test('saving the same text is no change', async ({ company }) => {
   expect(await listChangeNotifications(agent)).toEqual([]);
 });
 
-test('their photos leave with them when the work runs out', async ({
+test('instructions and their photos are removed from an agent’s sync after their last visit', async ({
   server,
   company,
 }) => {
@@ -205,14 +207,14 @@ test('a sixth photo is refused', async ({ company: { manager, site } }) => {
 
 const FRENCH = { language: 'fr', text: 'Porte latérale, code 4821' };
 
-const addFrench = ({ manager, site }) =>
+const addFrenchTranslation = ({ manager, site }) =>
   manager.edit('site-instructions', site.id, { translations: [FRENCH] });
 
 test('a reader gets their own language, or else the original', async ({
   company,
 }) => {
   await writeCode(company);
-  const instructions = await addFrench(company);
+  const instructions = await addFrenchTranslation(company);
 
   expect(getInstructionText(instructions, 'fr')).toEqual({ text: FRENCH.text });
   expect(getInstructionText(instructions, 'es')).toEqual({ text: CODE });
@@ -224,7 +226,7 @@ test('a new translation notifies only its readers', async ({ company }) => {
   await writeCode(company);
   await company.plan({ agentIds: [agent.id, colleague.id] });
 
-  await addFrench(company);
+  await addFrenchTranslation(company);
 
   expect(await listChangeNotifications(agent)).toHaveLength(1);
   expect(await listChangeNotifications(colleague)).toEqual([]);
@@ -238,7 +240,7 @@ test.for([
   'after a new original, a translation that was %s is outdated',
   async ([, translations], { company }) => {
     await writeCode(company);
-    await addFrench(company);
+    await addFrenchTranslation(company);
 
     const instructions = await company.manager.edit(
       'site-instructions',

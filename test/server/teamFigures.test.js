@@ -111,12 +111,13 @@ test('the current supervisor reviews the earlier days, and the former one cannot
     otherSupervisor,
     `${WEEK}&userId=${agent.id}`,
   );
-  const accept = async lead =>
+  const acceptEntry = async lead =>
     (await lead.patch(`/work-times/${entry.workTimeId}`, { reviewed: true }))
       .status;
 
   expect(entry).toMatchObject({ date: MONDAY, needsReview: true });
-  expect([await accept(supervisor), await accept(otherSupervisor)]).toEqual([
-    404, 200,
-  ]);
+  expect([
+    await acceptEntry(supervisor),
+    await acceptEntry(otherSupervisor),
+  ]).toEqual([404, 200]);
 });

@@ -17,7 +17,7 @@ const pullWorkTimes = async person =>
   (await person.read('/sync')).changes['work-times'] ?? [];
 
 /** Plans a daily series and edits it from today, both at 07:00. */
-const planAndEdit = async ({ server, company }, changes) => {
+const planAndEditSeries = async ({ server, company }, changes) => {
   server.clock.set(at('07:00'));
   const assignment = await company.plan({
     weeklyRepeat: true,
@@ -34,7 +34,7 @@ const planAndEdit = async ({ server, company }, changes) => {
 };
 
 describe('a start with a snapshot', () => {
-  const startAt = (agent, assignment, place) =>
+  const startVisitAt = (agent, assignment, place) =>
     agent.create('interventions', {
       assignmentId: assignment.id,
       date: TODAY,
@@ -49,9 +49,9 @@ describe('a start with a snapshot', () => {
     const { agent, manager, place } = company;
     const { id } = await manager.create('sites', { name: 'Depot' });
     const changes = { siteId: id, sectorId: id, end: '09:00' };
-    const assignment = await planAndEdit({ server, company }, changes);
+    const assignment = await planAndEditSeries({ server, company }, changes);
 
-    expect(await startAt(agent, assignment, place)).toMatchObject(place);
+    expect(await startVisitAt(agent, assignment, place)).toMatchObject(place);
     expect(await agent.list('work-times')).toMatchObject([
       { siteId: place.siteId, plannedMin: 120, flags: ['plan_changed'] },
     ]);
@@ -61,7 +61,7 @@ describe('a start with a snapshot', () => {
     company: { agent, manager, place, plan },
   }) => {
     const { id } = await manager.create('sites', { name: 'Depot' });
-    await startAt(agent, await plan(), { siteId: id, sectorId: id });
+    await startVisitAt(agent, await plan(), { siteId: id, sectorId: id });
     expect(await agent.list('work-times')).toMatchObject([
       { siteId: place.siteId, flags: [] },
     ]);
@@ -76,7 +76,7 @@ describe('an agent who was taken off a series', () => {
     'starts its visit %i days later with status %i',
     async ([days, expectedStatus], { server, company }) => {
       const { agent, colleague } = company;
-      const assignment = await planAndEdit(
+      const assignment = await planAndEditSeries(
         { server, company },
         { agentIds: [colleague.id] },
       );
@@ -95,7 +95,7 @@ describe('an agent who was taken off a series', () => {
     company,
   }) => {
     const { agent, colleague } = company;
-    const assignment = await planAndEdit(
+    const assignment = await planAndEditSeries(
       { server, company },
       { agentIds: [colleague.id] },
     );
@@ -115,7 +115,7 @@ describe('an agent who was taken off a series', () => {
     company,
   }) => {
     const { agent, colleague, supervisor } = company;
-    const assignment = await planAndEdit(
+    const assignment = await planAndEditSeries(
       { server, company },
       { agentIds: [colleague.id] },
     );

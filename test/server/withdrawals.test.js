@@ -78,20 +78,17 @@ test('a voided check is left out of the insights and the site’s history', asyn
   expect(checks).toMatchObject([{ id: kept.id }]);
 });
 
-test('a voided check takes no edit and has no PDF', async ({ company }) => {
+test.for([
+  ['an edit', (lead, path) => lead.patch(path, { comment: 'Edited' })],
+  ['the PDF', (lead, path) => lead.get(`${path}/pdf`)],
+])('%s of a voided check is refused', async ([, sendRequest], { company }) => {
   const { supervisor } = company;
   const { id } = await inspect(company);
   await supervisor.edit('quality-checks', id, VOID);
 
-  const responses = [
-    await supervisor.patch(`/quality-checks/${id}`, { comment: 'Edited' }),
-    await supervisor.get(`/quality-checks/${id}/pdf`),
-  ];
+  const { body } = await sendRequest(supervisor, `/quality-checks/${id}`);
 
-  expect(responses.map(({ body }) => body.error.reason)).toEqual([
-    'check_voided',
-    'check_voided',
-  ]);
+  expect(body.error.reason).toBe('check_voided');
 });
 
 test('a check cannot be dated tomorrow', async ({ company }) => {
