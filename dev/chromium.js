@@ -44,6 +44,7 @@ export const launchOptions = (extraArgs = []) => {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      '--disable-gpu',
       '--disable-sync',
       `--disable-features=${DISABLED_FEATURES}`,
       ...extraArgs,
