@@ -1,18 +1,16 @@
 import { openFile, parseTable } from './readFile.js';
-import { findSavedMapping } from './savedMappings.js';
+import { findSavedMapping, loadSavedMappings } from './savedMappings.js';
 
 export default async (context, { caller, kind, query, options, bytes }) => {
   const { commit, dateOrder } = query;
-  // The importers load while another process reads the workbook.
-  const [{ header, source }, { commitRows, previewRows }] = await Promise.all([
-    openFile(kind, Buffer.from(bytes), options),
-    import('./importRows.js'),
-  ]);
-  const mapping =
-    options.mapping ??
-    (await context.store.read(caller, ({ db }) =>
-      findSavedMapping(db, { kind, header }),
-    ));
+  // The mappings and the importers load while another process reads the workbook.
+  const [{ header, source }, savedMappings, { commitRows, previewRows }] =
+    await Promise.all([
+      openFile(kind, Buffer.from(bytes), options),
+      context.store.read(caller, ({ db }) => loadSavedMappings(db, kind)),
+      import('./importRows.js'),
+    ]);
+  const mapping = options.mapping ?? findSavedMapping(savedMappings, header);
   const { rows, ...table } = parseTable(kind, header, {
     ...options,
     mapping,

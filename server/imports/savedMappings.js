@@ -5,13 +5,19 @@ import { createHash } from 'node:crypto';
 const getDigest = ({ row }) =>
   createHash('sha256').update(row.cells.map(nameKey).join('\n')).digest();
 
-/** Returns the mapping last saved for the headings of `header`, or undefined. */
-export const findSavedMapping = async (db, { kind, header }) => {
+export const loadSavedMappings = async (db, kind) => {
   const { rows } = await db.query(
-    'select mapping from import_mappings where kind = $1 and headings_digest = $2',
-    [kind, getDigest(header)],
+    'select headings_digest as digest, mapping from import_mappings where kind = $1',
+    [kind],
   );
-  return rows[0]?.mapping;
+  return rows;
+};
+
+/** Returns the mapping last saved for the headings of `header`, or undefined. */
+export const findSavedMapping = (savedMappings, header) => {
+  const headerDigest = getDigest(header);
+  return savedMappings.find(({ digest }) => digest.equals(headerDigest))
+    ?.mapping;
 };
 
 export const saveMapping = (db, { caller, kind, header, options }) =>
