@@ -1,13 +1,14 @@
-import { openFile, parseTable } from './readFile.js';
+import { openFile } from './readFile.js';
 import { findSavedMapping, loadSavedMappings } from './savedMappings.js';
 
 export default async (context, { caller, kind, query, options, bytes }) => {
   const { commit, dateOrder } = query;
   // The mappings and the importers load while another process reads the workbook.
-  const [{ header, source }, savedMappings, { commitRows, previewRows }] =
+  const [{ header, source }, savedMappings, { parseTable }, importers] =
     await Promise.all([
       openFile(kind, Buffer.from(bytes), options),
       context.store.read(caller, ({ db }) => loadSavedMappings(db, kind)),
+      import('./parseTable.js'),
       import('./importRows.js'),
     ]);
   const mapping = options.mapping ?? findSavedMapping(savedMappings, header);
@@ -24,7 +25,7 @@ export default async (context, { caller, kind, query, options, bytes }) => {
     context.signal.throwIfAborted();
     context.reportProgress({ step, done, total });
   };
-  const run = commit ? commitRows : previewRows;
+  const run = commit ? importers.commitRows : importers.previewRows;
   const job = { caller, kind, header, options, rows, reportProgress };
   return { json: { ...response, ...(await run(context, job)) } };
 };

@@ -8,7 +8,12 @@ import { fileRefusal } from './fileRefusal.js';
 import { repackWorkbook } from './repackWorkbook.js';
 
 const SCRIPT = fileURLToPath(new URL('workbookProcess.js', import.meta.url));
-const LIMITS = { timeout: 30_000, maxBuffer: 32 * 1024 * 1024 };
+// The process parses untrusted bytes, so it gets none of the server's settings.
+const PROCESS_OPTIONS = {
+  env: {},
+  timeout: 30_000,
+  maxBuffer: 32 * 1024 * 1024,
+};
 
 const runExclusive = createKeyedMutex();
 
@@ -18,7 +23,7 @@ const open = async bytes => {
   const running = promisify(execFile)(
     process.execPath,
     ['--max-old-space-size=160', SCRIPT],
-    LIMITS,
+    PROCESS_OPTIONS,
   );
   // A process that dies is reported below, not by its broken pipe.
   const input = running.child.stdin.on('error', () => {});

@@ -40,9 +40,10 @@ const loadPlanning = async ({ selectRecords }, rows, today) => {
        where org_id = $1 and (settled_on is null or settled_on >= $2))`,
     [firstDate],
   );
+  // The condition on `stamp` lets PostgreSQL use its partial index of `settled_on`.
   const interventions = await selectRecords(
     'interventions',
-    '(t.settled_on is null or t.settled_on >= $2)',
+    't.stamp is not null and (t.settled_on is null or t.settled_on >= $2)',
     [addDays(today, -1)],
   );
   return { assignments, interventions };

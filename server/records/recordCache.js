@@ -102,7 +102,8 @@ export const createRecordCache = ({ db, tables, orgId }) => {
   };
 
   const canMatch = ({ entity, match }) =>
-    Object.entries(match).every(([field, value]) => {
+    Object.keys(match).every(field => {
+      const value = match[field];
       const column = tables.get(entity).byField.get(field);
       if (!column) throw new Error(`${entity} has no field ${field}`);
       if (value === null) return true;
@@ -113,11 +114,12 @@ export const createRecordCache = ({ db, tables, orgId }) => {
     loadedLookupKeys.has(key) || !canMatch(lookup);
 
   const load = async lookups => {
-    const newLookups = new Map(
-      lookups
-        .map(lookup => [getLookupKey(lookup), lookup])
-        .filter(([key, lookup]) => !isLoaded(lookup, key)),
-    );
+    const newLookups = new Map();
+    for (const lookup of lookups) {
+      const key = getLookupKey(lookup);
+      if (!newLookups.has(key) && !isLoaded(lookup, key))
+        newLookups.set(key, lookup);
+    }
     for (const group of groupByStatement(newLookups.values())) {
       const { key, entity, fields, keyFields, matches } = group;
       await fetchRecords(getTableKey(entity, fields), {

@@ -1,5 +1,6 @@
 import { entities, getEntity } from '@tidyround/domain/commands/registry';
 import { EVERYONE, getReaders } from '@tidyround/domain/records/audience';
+import { groupBy } from '@tidyround/domain/records/groupBy';
 import { getRetentionDate } from '@tidyround/domain/records/window';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -10,20 +11,22 @@ const getSyncMetadata = (entity, record, records, today) => ({
   settledOn: getRetentionDate(entity, record, records),
 });
 
-const dependentEntities = entities.filter(
-  ({ audienceDependencies }) => audienceDependencies,
+const dependentEntitiesByName = groupBy(
+  entities,
+  ({ audienceDependencies = {} }) => Object.keys(audienceDependencies),
 );
 
 /** Returns the records whose sync metadata depends on `record`. */
 const findDependents = (entityName, record, records) =>
-  dependentEntities.flatMap(({ name, audienceDependencies }) =>
-    (audienceDependencies[entityName]?.(record, records) ?? [])
-      .filter(Boolean)
-      .map(dependent => ({
-        entity: name,
-        id: dependent.id,
-        record: dependent,
-      })),
+  (dependentEntitiesByName.get(entityName) ?? []).flatMap(
+    ({ name, audienceDependencies }) =>
+      audienceDependencies[entityName](record, records)
+        .filter(Boolean)
+        .map(dependent => ({
+          entity: name,
+          id: dependent.id,
+          record: dependent,
+        })),
   );
 
 const hasLostReaders = (before, after) => {

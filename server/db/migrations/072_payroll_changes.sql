@@ -70,7 +70,8 @@ declare
     updated_at, updated_by, stamp, audience, lead_audience, settled_on}';
   day date;
 begin
-  if to_jsonb(old) - other_columns is distinct from to_jsonb(new) - other_columns then
+  if tg_op = 'INSERT'
+    or to_jsonb(old) - other_columns is distinct from to_jsonb(new) - other_columns then
     call mark_payroll_changes(new.org_id, user_ids,
       least(old.date, new.date, new.original_date), null);
     return null;
