@@ -84,8 +84,5 @@ export const createStore = ({ pool, tables, clock, log, onNotified }) => {
 
     /** `work` gets a unit of work, for changes that are not commands: jobs, uploads, imports. */
     transact,
-
-    /** Resolves once the organisation's running and queued transactions have ended. */
-    waitForWrites: orgId => runExclusive(orgId, () => {}),
   };
 };

@@ -1,5 +1,4 @@
 import { Semaphore } from 'async-mutex';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { authenticate } from '../auth/callers.js';
 import { sendBytes } from '../http/sendBytes.js';
@@ -15,10 +14,7 @@ const MAX_WAIT_SECONDS = 25;
 const MAX_LONG_POLLS_PER_USER = 50;
 
 // One commit can wake every device. Other requests are served between these batches.
-const WAKE_UP_BATCH_SIZE = 32;
-
-// A batch waits this long for a write, whose every query would otherwise wait for a batch.
-const MAX_WRITE_WAIT_MS = 30;
+const WAKE_UP_BATCH_SIZE = 16;
 
 const isEmpty = ({ changes, removed, more, reset }) =>
   !reset && !more && Object.keys({ ...changes, ...removed }).length === 0;
@@ -67,9 +63,6 @@ export const createSyncRoutes = context => {
       : readPublicPage(caller, cursor, events);
   };
 
-  const yieldToWrites = ({ actor }) =>
-    Promise.race([store.waitForWrites(actor.orgId), sleep(MAX_WRITE_WAIT_MS)]);
-
   const waitForPage = async (req, cursor, deadline) => {
     let { caller } = req;
     let page = await readLongPollPage(caller, cursor);
@@ -78,7 +71,6 @@ export const createSyncRoutes = context => {
       (await waitForChanges(caller, page.cursor.stamp, deadline))
     ) {
       await wakeUpSemaphore.runExclusive(async () => {
-        if (wakeUpSemaphore.isLocked()) await yieldToWrites(caller);
         // The change may have revoked this account's rights.
         caller = await authenticate(context, req);
         page = await readLongPollPage(caller, page.cursor);
