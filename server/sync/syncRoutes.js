@@ -14,7 +14,7 @@ const MAX_WAIT_SECONDS = 25;
 const MAX_LONG_POLLS_PER_USER = 50;
 
 // One commit can wake every device. Other requests are served between these batches.
-const WAKE_UP_BATCH_SIZE = 16;
+const WAKE_UP_BATCH_SIZE = 48;
 
 const isEmpty = ({ changes, removed, more, reset }) =>
   !reset && !more && Object.keys({ ...changes, ...removed }).length === 0;
