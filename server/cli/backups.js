@@ -13,9 +13,9 @@ const REQUEST_ROLE_SQL = new URL(
   import.meta.url,
 );
 
-const getBackupPaths = folder => ({
-  dump: path.resolve(folder, 'database.dump'),
-  photos: path.resolve(folder, 'photos'),
+const getBackupPaths = directory => ({
+  dump: path.resolve(directory, 'database.dump'),
+  photos: path.resolve(directory, 'photos'),
 });
 
 /** The TLS settings of `connection` as libpq's variables. libpq verifies a server only against a `sslrootcert`. */

@@ -17,8 +17,8 @@ const slot = (day, start, end, fields) => ({
 
 const morning = (day, fields) => slot(day, '08:00', '10:00', fields);
 
-const clashDays = (planned, wanted) =>
-  findOverlaps([{ ...buildSeries(planned), ...planned }], wanted).map(
+const clashDays = (planned, incoming) =>
+  findOverlaps([{ ...buildSeries(planned), ...planned }], incoming).map(
     ({ visit }) => visit.date,
   );
 
