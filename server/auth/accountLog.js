@@ -1,6 +1,7 @@
 import { appendFile, mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import { copyErasuresToLog, createErasureLog } from '../erasure/erasureLog.js';
 
 const eventFields = { at: z.iso.datetime(), orgId: z.guid() };
 
@@ -34,6 +35,7 @@ export const createAccountLog = photoDir => {
   const filePath = path.join(photoDir, 'account-log.jsonl');
   return {
     filePath,
+    erasureLog: createErasureLog(photoDir),
 
     append: async events => {
       await mkdir(photoDir, { recursive: true, mode: 0o700 });
@@ -56,7 +58,7 @@ export const createAccountLog = photoDir => {
   };
 };
 
-const moveEventsToLog = async ({ pool, accountLog }) => {
+const moveEventsToLog = async (pool, accountLog) => {
   const { rows } = await pool.query(
     `select id, at, type, org_id as "orgId", user_id as "userId" from account_events order by id`,
   );
@@ -70,12 +72,15 @@ const moveEventsToLog = async ({ pool, accountLog }) => {
   ]);
 };
 
-/** Appends the committed account events. If that fails, they wait for the next call. */
-export const flushAccountLog = async context => {
-  if (!context.accountLog) return;
-  await moveEventsToLog(context).catch(err =>
-    context.log.error({ err }, 'appending to the account log failed'),
-  );
+/** Logs the committed account events and erasures. If that fails, they wait for the next call. */
+export const flushAccountLog = async ({ pool, accountLog, log }) => {
+  if (!accountLog) return;
+  try {
+    await moveEventsToLog(pool, accountLog);
+    await copyErasuresToLog(pool, accountLog.erasureLog);
+  } catch (err) {
+    log.error({ err }, 'appending to the account log failed');
+  }
 };
 
 /** Covers the changes of imports and jobs, and those that a crash left unlogged. */

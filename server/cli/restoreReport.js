@@ -36,7 +36,7 @@ export const buildRestoreReport = async ({ pool, accountLog }, replay) =>
     ...(await listUnmanagedOrganizations(pool)).map(
       name => `"${name}" has no active manager: name one with promote <login>.`,
     ),
-    'Ask the managers to repeat what is never resent: changes to accounts and teams, approvals of hours, month closes, imports, replacements under Other mentions, a new logo and the labels of new sites.',
+    'Ask the managers to repeat what is never resent: changes to accounts and teams, approvals of hours, month closes, imports, a new logo and the labels of new sites.',
   ]
     .filter(Boolean)
     .join('\n');

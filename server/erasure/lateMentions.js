@@ -1,78 +1,18 @@
 import { getEntity } from '@tidyround/domain/commands/registry';
-import {
-  iteratePossibleMentions,
-  listPersonKeys,
-} from '@tidyround/domain/erasure/mentionKeys';
-import { buildPersonPatterns } from '@tidyround/domain/erasure/mentionPatterns';
+import { listPersonKeys } from '@tidyround/domain/erasure/mentionKeys';
 import { anyInstant } from '@tidyround/domain/records/fields';
-import { DAY_MINUTES, addMinutes } from '@tidyround/domain/time/dates';
-import { hash } from 'node:crypto';
-import { asOwner } from '../db/transaction.js';
 import { createTimeSlicer } from '../limits/eventLoop.js';
+import { findErasedPhrases, loadErasures } from './erasureDigests.js';
 import { createTextReplacer, mapTypedText } from './typedText.js';
-
-// An offline phone or a draft still holds the name for some days after the erasure.
-const GRACE_MINUTES = 7 * DAY_MINUTES;
-
-const RETENTION_MINUTES = 180 * DAY_MINUTES;
-
-const getDigest = (orgId, key) => hash('sha256', `${orgId} ${key}`, 'base64');
-
-const listDigests = user =>
-  listPersonKeys(user).map(key => getDigest(user.orgId, key));
-
-/** Stores what `replaceLateMentions` needs, in the transaction that erases `user`. */
-export const saveErasureDigests = ({ db, now }, user, replacement) =>
-  asOwner(db, () =>
-    db.query(
-      `with erasure as (insert into erasure_digests values ($1, $2, $3, $4))
-       update clocks set erases_typed_before = $2 where org_id = $1`,
-      [
-        user.orgId,
-        addMinutes(now, GRACE_MINUTES),
-        replacement,
-        listDigests(user),
-      ],
-    ),
-  );
-
-export const deleteExpiredErasureDigests = ({ pool, clock }) =>
-  pool.query('delete from erasure_digests where typed_before < $1', [
-    addMinutes(clock.now(), -RETENTION_MINUTES),
-  ]);
-
-const loadErasures = async (db, orgId) => {
-  const { rows } = await asOwner(db, () =>
-    db.query(
-      `select typed_before as "typedBefore", replacement, digests
-       from erasure_digests where org_id = $1`,
-      [orgId],
-    ),
-  );
-  return rows;
-};
 
 // A namesake has the name, or a successor the company's phone.
 const isInUse = async ({ findRecords }, key) =>
   (await findRecords('users')).some(user => listPersonKeys(user).includes(key));
 
-/** Returns `{ digest, patterns }` for each distinct phrase of `texts` that one of `erasures` matches. */
 const findMentions = async (context, erasures, texts) => {
-  const erasedDigests = new Set(erasures.flatMap(({ digests }) => digests));
-  const matchesBySpelling = new Map();
-  for (const text of texts) {
-    for (const { key, person } of iteratePossibleMentions(text)) {
-      await context.yieldIfDue();
-      const digest = getDigest(context.orgId, key);
-      if (erasedDigests.has(digest))
-        matchesBySpelling.set(JSON.stringify(person), { key, digest, person });
-    }
-  }
-
   const mentions = [];
-  for (const { key, digest, person } of matchesBySpelling.values()) {
-    if (await isInUse(context, key)) continue;
-    mentions.push({ digest, patterns: buildPersonPatterns(person) });
+  for (const phrase of await findErasedPhrases(context, erasures, texts)) {
+    if (!(await isInUse(context, phrase.key))) mentions.push(phrase);
   }
   return mentions;
 };
@@ -127,7 +67,8 @@ export const replaceLateMentions = async (unitOfWork, requests) => {
   const context = {
     ...unitOfWork,
     orgId,
-    getErasures: () => (erasures ??= loadErasures(unitOfWork.db, orgId)),
+    getErasures: () =>
+      (erasures ??= loadErasures(context, { isTargeted: false })),
     yieldIfDue: createTimeSlicer(),
   };
 

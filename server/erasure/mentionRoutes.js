@@ -1,6 +1,7 @@
 import { entities, getEntity } from '@tidyround/domain/commands/registry';
 import {
   buildNamePattern,
+  buildPersonPatterns,
   compilePatterns,
 } from '@tidyround/domain/erasure/mentionPatterns';
 import { isManager } from '@tidyround/domain/people/roles';
@@ -9,7 +10,8 @@ import { requiredText } from '@tidyround/domain/records/fields';
 import { refuseFields } from '@tidyround/domain/records/refusal';
 import { dateAt } from '@tidyround/domain/time/zone';
 import { z } from 'zod';
-import { findCandidates, replaceMentions } from './mentions.js';
+import { flushAccountLog } from '../auth/accountLog.js';
+import { eraseMentions, findCandidates } from './mentions.js';
 import { mapTypedText } from './typedText.js';
 
 const MAX_RECORD_COUNT = 200;
@@ -27,10 +29,9 @@ const target = z.strictObject({
   id: requiredText(100),
 });
 
-const parsePatterns = body => {
-  const pattern = buildNamePattern(body.text);
-  refuseFields({ text: !pattern && 'invalid' });
-  return [pattern];
+const parsePerson = body => {
+  refuseFields({ text: !buildNamePattern(body.text) && 'invalid' });
+  return { displayName: body.text };
 };
 
 const buildExcerpt = ({ input, index, 0: mention }) => {
@@ -72,7 +73,13 @@ const findMentions = async (reader, tables, patterns) => {
 };
 
 /** For what an erasure cannot recognise: a first name, a nickname or a misspelling. */
-export const createMentionRoutes = ({ store, tables }) => [
+export const createMentionRoutes = ({
+  store,
+  tables,
+  pool,
+  accountLog,
+  log,
+}) => [
   {
     // A POST keeps the name out of URLs, and so out of logs.
     method: 'POST',
@@ -80,7 +87,7 @@ export const createMentionRoutes = ({ store, tables }) => [
     allows: isManager,
     body: { text },
     handle: async ({ caller, body }, res) => {
-      const patterns = parsePatterns(body);
+      const patterns = buildPersonPatterns(parsePerson(body));
       const items = await store.read(caller, reader =>
         findMentions(reader, tables, patterns),
       );
@@ -94,18 +101,20 @@ export const createMentionRoutes = ({ store, tables }) => [
     body: { text, records: z.array(target).min(1).max(MAX_RECORD_COUNT) },
     handle: async ({ caller, body }, res) => {
       const options = {
+        person: parsePerson(body),
         targets: body.records,
-        patterns: parsePatterns(body),
         replacement: formerName(caller.actor.locale),
+        isTargeted: true,
       };
       const { orgId } = caller.actor;
-      const count = await store.transact(caller, ({ db, now }) =>
-        replaceMentions(
-          { db, tables, orgId, today: dateAt(now, caller.timeZone) },
+      const { targets } = await store.transact(caller, ({ db, now }) =>
+        eraseMentions(
+          { db, tables, orgId, now, today: dateAt(now, caller.timeZone) },
           options,
         ),
       );
-      res.json({ count });
+      await flushAccountLog({ pool, accountLog, log });
+      res.json({ count: targets.length });
     },
   },
 ];

@@ -8,7 +8,7 @@ import { createRecordCache } from '../records/recordCache.js';
 import { runWithRecords } from '../records/runWithRecords.js';
 import { lockClock, saveRows } from '../records/saveRows.js';
 import { buildRowChanges } from '../records/syncMetadata.js';
-import { saveErasureDigests } from './lateMentions.js';
+import { buildErasure, saveErasure } from './erasureDigests.js';
 import { createTextReplacer, isVerbatim, mapTypedText } from './typedText.js';
 
 const TEXT_TYPES = ['text', '_text', 'jsonb'];
@@ -60,8 +60,8 @@ const saveReplacements = async (transaction, cache, changeSet) => {
 };
 
 /**
- * Replaces `patterns` in the typed text of `targets`, and returns the count of
- * changed records. `updatedAt` stays, so that no queued edit conflicts.
+ * Replaces `patterns` in the typed text of `targets`, and returns those that
+ * changed. `updatedAt` stays, so that no queued edit conflicts.
  */
 export const replaceMentions = async (
   transaction,
@@ -80,7 +80,26 @@ export const replaceMentions = async (
     }
   }
   await saveReplacements(transaction, cache, changeSet);
-  return changeSet.changes().length;
+  return changeSet.changes().map(({ entity, id }) => ({ entity, id }));
+};
+
+/** Replaces the mentions of `person` in `targets`, and stores and returns the Erasure. */
+export const eraseMentions = async (
+  transaction,
+  { person, targets, replacement, isTargeted },
+) => {
+  const changedTargets = await replaceMentions(transaction, {
+    targets,
+    patterns: buildPersonPatterns(person),
+    replacement,
+  });
+  const erasure = buildErasure(transaction, person, {
+    targets: changedTargets,
+    replacement,
+    isTargeted,
+  });
+  await saveErasure(transaction.db, erasure);
+  return erasure;
 };
 
 /** Searches only the rows that no MentionScan in `scans` covers. */
@@ -109,11 +128,11 @@ export const replaceErasedMentions = async (
     const storedUser = cache.getTable('users').rows.get(id);
     const patterns = storedUser.erasedAt ? [] : buildPersonPatterns(storedUser);
     if (patterns.length === 0) continue;
-    await replaceMentions(transaction, {
+    await eraseMentions(transaction, {
+      person: storedUser,
       targets: await findTargets(transaction, patterns, scans),
-      patterns,
       replacement: user.displayName,
+      isTargeted: false,
     });
-    await saveErasureDigests(transaction, storedUser, user.displayName);
   }
 };

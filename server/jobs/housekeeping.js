@@ -1,5 +1,5 @@
 import { DAY_MINUTES, addMinutes } from '@tidyround/domain/time/dates';
-import { deleteExpiredErasureDigests } from '../erasure/lateMentions.js';
+import { deleteExpiredErasures } from '../erasure/erasureLog.js';
 import { thumbKeyOf } from '../photos/fileSystemPhotoStore.js';
 import { deleteListReadsBefore } from '../sync/listReads.js';
 import { forEachOrganization } from './organizations.js';
@@ -70,7 +70,7 @@ export const housekeeping = {
     await deleteRemovalsBefore(context, cutoff);
     await deleteListReadsBefore(context, cutoff);
     await deleteExpiredSignIns(context);
-    await deleteExpiredErasureDigests(context);
+    await deleteExpiredErasures(context);
     await forEachOrganization(context, async ({ actor }) => {
       await deleteNotificationsBefore(context, actor.orgId, cutoff);
       await sweepPhotoFiles(context, actor.orgId);

@@ -15,6 +15,7 @@ import {
   writeTransaction,
 } from '../db/transaction.js';
 import { replaceErasedMentions } from '../erasure/mentions.js';
+import { repeatTargetedErasures } from '../erasure/repeatErasure.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
 import { createRowWriters } from './rowWriters.js';
@@ -108,10 +109,9 @@ const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const lastStamp = Math.max(clockStamp, Date.parse(now));
     await saveRows({ db, tables, orgId, lastStamp }, changes);
     const scans = callers.flatMap(({ mentionScans = [] }) => mentionScans);
-    await replaceErasedMentions(
-      { db, tables, orgId, now, today },
-      { cache, changeSet, scans },
-    );
+    const transaction = { db, tables, orgId, now, today, erasesTypedBefore };
+    await replaceErasedMentions(transaction, { cache, changeSet, scans });
+    await repeatTargetedErasures(transaction, changeSet);
     const notifications = notificationOutcomes.flatMap(
       ({ save }) => save.notifications,
     );

@@ -1,5 +1,6 @@
 import { entities } from '@tidyround/domain/commands/registry';
 import { expect } from 'vitest';
+import { housekeeping } from '../../server/jobs/housekeeping.js';
 import { accepted } from '../support/client.js';
 import { DAY_MINUTES } from '../support/durations.js';
 import { dumpEveryTable, erase } from '../support/erasure.js';
@@ -218,4 +219,30 @@ test('a manager replaces a first name only in the chosen records', async ({
   expect(
     (await manager.list('reports')).map(({ title }) => title).sort(),
   ).toEqual(['Awa Street is closed', 'Former employee has the keys']);
+});
+
+const readLoggedErasures = async ({ context }, { orgId }) =>
+  (await context.accountLog.erasureLog.readAll()).filter(
+    erasure => erasure.orgId === orgId,
+  );
+
+test('the erasure log holds no name', async ({ server, company }) => {
+  await erase(company.manager, company.agent);
+
+  const erasures = await readLoggedErasures(server, company);
+
+  expect(erasures).toHaveLength(1);
+  expect(JSON.stringify(erasures)).not.toMatch(/diallo/i);
+});
+
+test('housekeeping deletes a logged erasure after six months', async ({
+  server,
+  company,
+}) => {
+  await erase(company.manager, company.agent);
+  server.clock.advance(190 * DAY_MINUTES);
+
+  await housekeeping.run(server.context);
+
+  expect(await readLoggedErasures(server, company)).toEqual([]);
 });

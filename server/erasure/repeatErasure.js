@@ -1,0 +1,53 @@
+import { getEntity } from '@tidyround/domain/commands/registry';
+import { createTimeSlicer } from '../limits/eventLoop.js';
+import { createQueries } from '../records/queries.js';
+import { createRecordCache } from '../records/recordCache.js';
+import { findErasedPhrases, loadErasures } from './erasureDigests.js';
+import { replaceMentions } from './mentions.js';
+import { mapTypedText } from './typedText.js';
+
+const getRecordKey = ({ entity, id }) => `${entity}/${id}`;
+
+/** Replaces, in the stored `erasure.targets`, the phrases that `erasure.digests` match. */
+export const repeatErasure = async (transaction, erasure) => {
+  const { orgId, targets, replacement } = erasure;
+  const { getRecord } = createQueries(createRecordCache(transaction));
+  const texts = new Set();
+  for (const { entity, id } of targets) {
+    const record = await getRecord(entity, id);
+    mapTypedText(getEntity(entity), record, text => texts.add(text));
+  }
+
+  const phrases = await findErasedPhrases(
+    { orgId, yieldIfDue: createTimeSlicer() },
+    [erasure],
+    texts,
+  );
+  const patterns = phrases.flatMap(phrase => phrase.patterns);
+  if (patterns.length === 0) return;
+  await replaceMentions(transaction, { targets, patterns, replacement });
+};
+
+/**
+ * Repeats each targeted erasure in those of its targets that `changeSet` saved, because a
+ * late or resent write can bring the text back. Only a command's outcome names its records.
+ */
+export const repeatTargetedErasures = async (transaction, changeSet) => {
+  const { erasesTypedBefore } = transaction;
+  const listChangesBefore = instant =>
+    changeSet
+      .changes()
+      .filter(({ record }) => record && new Date(record.updatedAt) < instant);
+  if (!erasesTypedBefore || listChangesBefore(erasesTypedBefore).length === 0)
+    return;
+
+  for (const erasure of await loadErasures(transaction, { isTargeted: true })) {
+    const changedKeys = new Set(
+      listChangesBefore(erasure.typedBefore).map(getRecordKey),
+    );
+    const targets = erasure.targets.filter(target =>
+      changedKeys.has(getRecordKey(target)),
+    );
+    await repeatErasure(transaction, { ...erasure, targets });
+  }
+};
