@@ -51,8 +51,12 @@ const loadPlanning = async ({ selectRecords }, rows, today) => {
 
 /** Returns a reader of the stored records that `rows` may match. */
 export const loadRecordsToMatch = async (reader, { kind, rows, today }) => {
-  const recordsByEntity =
-    kind === 'planning' ? await loadPlanning(reader, rows, today) : {};
+  // A site's first instructions are a change only if someone is planned there.
+  const readsPlanning =
+    kind === 'planning' || rows.some(({ values }) => values.instructions);
+  const recordsByEntity = readsPlanning
+    ? await loadPlanning(reader, rows, today)
+    : {};
   for (const entity of listEntitiesToRead(kind)) {
     recordsByEntity[entity] = await reader.selectRecords(
       entity,

@@ -160,6 +160,22 @@ test('an import that changes the text notifies those who are due', async ({
   expect(await listChangeNotifications(company.agent)).toHaveLength(1);
 });
 
+test('a site’s first instructions, if imported, count as a change for those who are due', async ({
+  company,
+}) => {
+  await company.plan();
+
+  await company.manager.upload(
+    '/imports/sites?commit=true',
+    {},
+    csv('Site,Instructions', 'Harbour Point,Code 5150'),
+  );
+
+  expect(await company.agent.list('site-instructions')).toMatchObject([
+    { revision: 1 },
+  ]);
+});
+
 test('saving the same text adds no revision and notifies nobody', async ({
   company,
 }) => {
