@@ -27,8 +27,9 @@ import { syncRoutes } from '../Screens/Sync/routes.js';
 
 /**
  * Each is `{ name, path, getComponent }`, and `isFor(user)` unless it is for
- * everyone. Metro evaluates an import on first use, so a screen's modules are
- * not evaluated until `getComponent` is called.
+ * everyone. `section` names its sidebar item, if `path` does not start with that
+ * item's. Metro evaluates an import on first use, so a screen's modules are not
+ * evaluated until `getComponent` is called.
  */
 export const ROUTES = [
   ...homeRoutes,

@@ -40,9 +40,10 @@ const focusedTabOf = ({ state, params }) =>
   state?.routes[state.index ?? 0].name ?? params?.screen ?? 'Home';
 
 // A screen opened by its URL or from Home has no section below it in the stack.
-const getSectionByPath = screenName => {
+const getRouteSection = screenName => {
   const route = ROUTES.find(({ name }) => name === screenName);
-  return ROUTES.find(({ path }) => path === route?.path.split('/')[0])?.name;
+  const rootPath = route?.path.split('/')[0];
+  return route?.section ?? ROUTES.find(({ path }) => path === rootPath)?.name;
 };
 
 /** Returns the sidebar item under which the open screen was reached. */
@@ -52,6 +53,6 @@ export const getCurrentSection = drawerState => {
   ).map(route => (route.name === 'Tabs' ? focusedTabOf(route) : route.name));
   const isAboveHome = index => screenNames[index - 1] === 'Home';
   return screenNames
-    .map((name, index) => (isAboveHome(index) ? getSectionByPath(name) : name))
+    .map((name, index) => (isAboveHome(index) ? getRouteSection(name) : name))
     .findLast(name => DESK_ROOTS.includes(name));
 };

@@ -120,6 +120,17 @@ test('on a desk, Back retraces the sidebar, whose screens do not pile up', async
   await expect(page.locator('[aria-current]')).toHaveText(/Settings/);
 });
 
+test('on a desk, a handover that is opened by its URL is under People', async ({
+  company,
+  deviceOf,
+}) => {
+  const page = await deviceOf(company.manager, DESK);
+
+  await page.goto(`/app/handover/${company.agent.id}`);
+
+  await expect(page.locator('[aria-current]')).toHaveText(/People/);
+});
+
 test('on a phone, Settings changes the language, and Back returns to Home', async ({
   company,
   deviceOf,

@@ -12,6 +12,7 @@ export const clientReportRoutes = [
   {
     name: 'MonthReports',
     path: 'client-reports',
+    section: 'Sites',
     getComponent: () => MonthReportsScreen,
     isFor: isManager,
   },

@@ -6,6 +6,7 @@ export const complaintRoutes = [
   {
     name: 'ComplaintForm',
     path: 'complaints/form',
+    section: 'Requests',
     getComponent: () => ComplaintFormScreen,
     isFor: isLead,
   },

@@ -6,12 +6,14 @@ export const handoverRoutes = [
   {
     name: 'Handover',
     path: 'handover/:userId',
+    section: 'People',
     getComponent: () => HandoverScreen,
     isFor: isLead,
   },
   {
     name: 'UnavailabilityForm',
     path: 'availability/:userId',
+    section: 'People',
     getComponent: () => UnavailabilityFormScreen,
     isFor: isLead,
   },

@@ -7,6 +7,7 @@ export const presenceRoutes = [
   {
     name: 'SiteLabels',
     path: 'site-labels',
+    section: 'Sites',
     isFor: isManager,
     getComponent: () => LabelsScreen,
   },
