@@ -205,3 +205,20 @@ test('a visit before the device’s window is not called missed until the server
   await goOnline(page);
   await expect(button(page, /Harbour Point/)).toHaveText([/Done/, /Missed/]);
 });
+
+test('a past visit says that its agent’s account was disabled at the time', async ({
+  server,
+  company,
+  deviceOf,
+}) => {
+  const { manager, supervisor, agent } = company;
+  const { id } = await company.plan();
+  await manager.edit('users', agent.id, { active: false });
+  server.clock.advance(180);
+  await manager.edit('users', agent.id, { active: true });
+  const page = await deviceOf(supervisor);
+
+  await page.goto(`/app/planning/${id}`);
+
+  await expect(shown(page, 'Account disabled')).toBeVisible();
+});

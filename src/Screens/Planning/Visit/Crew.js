@@ -1,9 +1,11 @@
 import { getStartTime } from '@tidyround/domain/interventions/clock';
 import { getUserWorkTime } from '@tidyround/domain/interventions/workTimes';
+import { getInactiveReason } from '@tidyround/domain/people/inactivePeriods';
 import { hasLeftBy } from '@tidyround/domain/people/leaving';
 import { findSupervisor, isLead } from '@tidyround/domain/people/roles';
 import { isClosedState } from '@tidyround/domain/planning/closedDays';
 import { getVisibleAttendance } from '@tidyround/domain/planning/visitState';
+import { visitTimes } from '@tidyround/domain/planning/visits';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
@@ -75,6 +77,7 @@ const CrewMember = ({ visit, userId, state, answer, formatLastContact }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const { timeZone } = useRuleContext();
   const user = useRecord('users', userId);
   const startedAt = useRecordSelector(selectStartTime, visit, userId);
   if (!user) return null;
@@ -96,7 +99,10 @@ const CrewMember = ({ visit, userId, state, answer, formatLastContact }) => {
       };
     }
     if (state === 'absent' || state === 'to_cover') {
-      const subtitle = t(user.active ? 'planning.absent' : 'planning.disabled');
+      const { startsAt } = visitTimes(visit, timeZone);
+      const isDisabled =
+        !user.active || getInactiveReason(user, visit.date, startsAt);
+      const subtitle = t(isDisabled ? 'planning.disabled' : 'planning.absent');
       return { subtitle, subtitleTone: 'warning' };
     }
     if (problem) {
