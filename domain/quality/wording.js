@@ -1,3 +1,4 @@
+import { joinList } from '../text/joinList.js';
 import { formatDate } from '../translations/formats.js';
 import { translatorFor } from '../translations/translator.js';
 import { TOP_RATING } from './score.js';
@@ -28,10 +29,7 @@ export const wordChanges = (changes, { records, locale }) => {
     if (labels.size === 0) return t('quality.itemsReordered');
     return [...labels].map(label => {
       const resultIn = items =>
-        items
-          .filter(item => item.label === label)
-          .map(wordResult)
-          .join(', ');
+        joinList(items.filter(item => item.label === label).map(wordResult));
       return line(label, resultIn(from), resultIn(to));
     });
   };

@@ -4,6 +4,7 @@ import {
   listCategoryColumns,
   preventLineBreaks,
 } from '@tidyround/domain/payroll/wording';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { timeAt } from '@tidyround/domain/time/zone';
 import {
   capitalise,
@@ -36,13 +37,13 @@ const describeDay = ({ shifts, amounts }, t, timeZone) => {
     kind => amounts.absenceMin[kind] > 0,
   );
   const missed = { time: formatMinutes(amounts.missedMin, t) };
-  return [
-    ...shifts.map(formatShift),
-    ...absenceKinds.map(kind => getAmountLabel(kind, t)),
-    ...(amounts.missedMin > 0 ? [t('payroll.missedTime', missed)] : []),
-  ]
-    .map(preventLineBreaks)
-    .join(', ');
+  return joinList(
+    [
+      ...shifts.map(formatShift),
+      ...absenceKinds.map(kind => getAmountLabel(kind, t)),
+      ...(amounts.missedMin > 0 ? [t('payroll.missedTime', missed)] : []),
+    ].map(preventLineBreaks),
+  );
 };
 
 const drawDays = (pdf, line, timeZone) => {

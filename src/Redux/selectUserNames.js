@@ -1,6 +1,8 @@
+import { joinList } from '@tidyround/domain/text/joinList';
+
 export const selectDisplayNames = (records, userIds) =>
   userIds.map(id => records.get('users', id)?.displayName);
 
 /** "Awa Diallo, Jo Okafor". */
 export const selectUserNames = (records, userIds) =>
-  selectDisplayNames(records, userIds).join(', ');
+  joinList(selectDisplayNames(records, userIds));

@@ -3,6 +3,7 @@ import { readWeekdays } from '@tidyround/domain/imports/weekdays';
 import { suggestLogin } from '@tidyround/domain/people/logins';
 import { addBidiMarks } from '@tidyround/domain/text/bidi';
 import { normalizeDigits } from '@tidyround/domain/text/digits';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { matcherFor } from '@tidyround/domain/text/search';
 import {
   formatDate,
@@ -89,3 +90,10 @@ test.each([
     expect(suggestLogin(name, staffNumber)).toBe(expected);
   },
 );
+
+test.for([
+  [['الاثنين', 'الخميس'], 'الاثنين، الخميس'],
+  [['Awa Diallo', 'Jo Okafor'], 'Awa Diallo, Jo Okafor'],
+])('a list of %j takes the comma of its script', ([items, expected]) => {
+  expect(joinList(items)).toBe(expected);
+});

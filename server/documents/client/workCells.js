@@ -1,4 +1,5 @@
 import { getTimeSpan } from '@tidyround/domain/sharing/clientWork';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { dateAt, timeAt } from '@tidyround/domain/time/zone';
 import { formatDate } from '@tidyround/domain/translations/formats';
 
@@ -24,9 +25,11 @@ export const formatTimeSpan = ({ locale }, { date, attendances }, timeZone) => {
 };
 
 export const formatPresence = ({ t }, { attendances }) =>
-  [...new Set(attendances.map(({ presence }) => presence))]
-    .map(presence => t(`presence.kinds.${presence}`))
-    .join(', ');
+  joinList(
+    [...new Set(attendances.map(({ presence }) => presence))].map(presence =>
+      t(`presence.kinds.${presence}`),
+    ),
+  );
 
 export const formatTaskCount = ({ attendances, tasks, doneTasks }) =>
   attendances.length > 0 && tasks.length > 0

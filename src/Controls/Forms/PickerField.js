@@ -1,3 +1,4 @@
+import { joinList } from '@tidyround/domain/text/joinList';
 import { byName } from '@tidyround/domain/text/sorting';
 import { useState } from 'react';
 import { useTranslation } from '../../Context/Language.js';
@@ -61,7 +62,7 @@ export const PickerField = ({ options, ...props }) => {
   const selected = options.filter(({ value }) => values.includes(value));
   return (
     <SheetField
-      text={selected.map(({ title }) => title).join(', ')}
+      text={joinList(selected.map(({ title }) => title))}
       renderSheet={sheetProps => (
         <PickerSheet options={options} {...sheetProps} />
       )}
@@ -87,7 +88,7 @@ export const RecordField = ({ records, noneTitle, getSubtitle, ...props }) => {
   );
   return (
     <SheetField
-      text={value === null ? noneTitle : selected.map(getRecordName).join(', ')}
+      text={value === null ? noneTitle : joinList(selected.map(getRecordName))}
       renderSheet={renderSheet}
       {...props}
     />

@@ -1,6 +1,7 @@
 import { getAddressedTeamIds } from '@tidyround/domain/announcements/announcements';
 import { findRecipientIds } from '@tidyround/domain/announcements/recipients';
 import { isManager } from '@tidyround/domain/people/roles';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { byName } from '@tidyround/domain/text/sorting';
 import { useToday } from '../../Context/Clock.js';
 import { useTranslation } from '../../Context/Language.js';
@@ -71,7 +72,7 @@ export const RecipientFields = ({ teams }) => {
         <FormWarning text={t('announcements.noRecipientsHint')} />
       )}
       {names.length > 0 && names.length <= MAX_NAMED_COUNT && (
-        <Text variant="secondary">{names.join(', ')}</Text>
+        <Text variant="secondary">{joinList(names)}</Text>
       )}
     </Section>
   );

@@ -1,4 +1,5 @@
 import { deleteClosure } from '@tidyround/domain/planning/closures';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useTranslation } from '../../Context/Language.js';
 import { Row } from '../../Controls/Row.js';
 import { SyncMark } from '../../Controls/Sync/SyncMark.js';
@@ -12,7 +13,7 @@ const MAX_NAMED_SITES = 3;
 const selectSitesText = (records, { siteIds }, t) =>
   siteIds.length > MAX_NAMED_SITES
     ? t('closures.siteCount', { count: siteIds.length })
-    : siteIds.map(id => records.get('sites', id)?.name).join(', ');
+    : joinList(siteIds.map(id => records.get('sites', id)?.name));
 
 export const ClosureRow = ({ closure, icon }) => {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { isOutdated } from '@tidyround/domain/planning/instructionReading';
 import { INSTRUCTIONS_LENGTH } from '@tidyround/domain/planning/siteInstructions';
+import { joinList } from '@tidyround/domain/text/joinList';
 import {
   LANGUAGES,
   LANGUAGE_NAMES,
@@ -113,7 +114,7 @@ export const TranslationsField = () => {
       {outdatedNames.length > 0 && (
         <FormWarning
           text={t('instructions.outdatedWarning', {
-            languageNames: outdatedNames.join(', '),
+            languageNames: joinList(outdatedNames),
           })}
         />
       )}

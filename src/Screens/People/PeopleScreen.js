@@ -1,4 +1,5 @@
 import { isManager } from '@tidyround/domain/people/roles';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useMemo } from 'react';
 import { useTranslation } from '../../Context/Language.js';
 import { RecordFilter, bindFilter } from '../../Controls/Lists/FilterChip.js';
@@ -27,7 +28,7 @@ const useRows = teamId => {
     () =>
       people.map(({ user, teams, sharesStaffNumber }) => {
         const role = user.role && t(`roles.${user.role}`);
-        const team = teams.map(({ name }) => name).join(', ');
+        const team = joinList(teams.map(({ name }) => name));
         const state = accountStateOf(user);
         return {
           id: user.id,

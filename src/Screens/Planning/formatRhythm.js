@@ -1,3 +1,4 @@
+import { joinList } from '@tidyround/domain/text/joinList';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { joinLabels } from '../../Controls/Text.js';
 import { formatMonthlyDay, formatWeekday } from './dayNames.js';
@@ -9,7 +10,7 @@ export const formatWeekdays = (weekdays, { t, format }) => {
   const isRange = days.length > 2 && days.at(-1) - days[0] === days.length - 1;
   return isRange
     ? t('planning.dayRange', { first: names[0], last: names.at(-1) })
-    : t('planning.everyOf', { days: names.join(', ') });
+    : t('planning.everyOf', { days: joinList(names) });
 };
 
 /** Describes how `assignment` repeats, or returns undefined if it does not. */

@@ -3,6 +3,7 @@ import {
   REQUEST_TYPES,
   isUnresolved,
 } from '@tidyround/domain/requests/requests';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useSelector } from 'react-redux';
 import { useTranslation } from '../../Context/Language.js';
 import { CountWidget } from '../../Controls/CountWidget.js';
@@ -28,7 +29,7 @@ export const RequestsWidget = () => {
       icon="message-alert-outline"
       title={t('home.widgets.requests')}
       subtitle={
-        [summary.join(', '), badgeLabel].filter(Boolean).join('\n') ||
+        [joinList(summary), badgeLabel].filter(Boolean).join('\n') ||
         t('requests.allAnswered')
       }
       count={unresolved.length}

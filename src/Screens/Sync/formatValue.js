@@ -1,5 +1,6 @@
 import { subjectOf } from '@tidyround/domain/preferences/layout';
 import { date, instant } from '@tidyround/domain/records/fields';
+import { joinList } from '@tidyround/domain/text/joinList';
 import {
   capitalise,
   formatMinutes,
@@ -103,10 +104,11 @@ const FORMATTERS_BY_FIELD = {
   sidebarPins: (name, { t }) =>
     t(`menu.${capitalise(subjectOf(name))}`, { defaultValue: name }),
   notifyCategories: (isEnabledByCategory, { t }) =>
-    Object.entries(CATEGORY_LISTS)
-      .filter(([category]) => isEnabledByCategory[category])
-      .map(([, listName]) => t(`menu.${listName}`))
-      .join(', '),
+    joinList(
+      Object.entries(CATEGORY_LISTS)
+        .filter(([category]) => isEnabledByCategory[category])
+        .map(([, listName]) => t(`menu.${listName}`)),
+    ),
   theme: (theme, { t }) => t(`settings.themes.${theme}`),
   translations: ({ language, text }) => `${LANGUAGE_NAMES[language]} · ${text}`,
   locale: language => LANGUAGE_NAMES[language],

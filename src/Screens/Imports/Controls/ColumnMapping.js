@@ -1,5 +1,6 @@
 import { FIELD_SEPARATORS, listFields } from '@tidyround/domain/imports/kinds';
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
@@ -82,7 +83,7 @@ export const ColumnMapping = ({ kind, job, isOpen, onToggle }) => {
       )}
       {!isOpen && ignoredColumns.length > 0 && (
         <Text variant="secondary" tone="warning" numberOfLines={3}>
-          {t('imports.ignoredColumns', { names: ignoredColumns.join(', ') })}
+          {t('imports.ignoredColumns', { names: joinList(ignoredColumns) })}
         </Text>
       )}
       {pickedColumn && (

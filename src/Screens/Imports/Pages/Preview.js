@@ -1,5 +1,6 @@
 import { DATE_ORDERS, readingsOf } from '@tidyround/domain/imports/dates';
 import { headingOf } from '@tidyround/domain/imports/vocabulary';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button, IconButton } from '../../../Controls/Button.js';
@@ -67,7 +68,7 @@ const FileCard = ({ job }) => {
       <FileOptions job={job} />
       {ignoredSheets.length > 0 && (
         <Text variant="secondary" tone="warning" numberOfLines={3}>
-          {t('imports.ignoredSheets', { names: ignoredSheets.join(', ') })}
+          {t('imports.ignoredSheets', { names: joinList(ignoredSheets) })}
         </Text>
       )}
     </Card>
@@ -95,10 +96,11 @@ const ErrorNotice = ({
   const [{ code }] = errors;
   if (!MAPPING_CODES.includes(code))
     return <Note tone="bad">{t('imports.correct')}</Note>;
-  const names = errors
-    .filter(error => error.code === code)
-    .map(({ column }) => headingOf(t, column))
-    .join(', ');
+  const names = joinList(
+    errors
+      .filter(error => error.code === code)
+      .map(({ column }) => headingOf(t, column)),
+  );
   return (
     <Note tone="bad">{t(`imports.mappingProblems.${code}`, { names })}</Note>
   );

@@ -1,4 +1,5 @@
 import { totalsOf } from '@tidyround/domain/orders/lines';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';
@@ -32,7 +33,7 @@ export const PickingList = ({ orders, onDeliver }) => {
       {pickedIds && (
         <ConfirmSheet
           title={t('orders.pickingList')}
-          message={[...siteNames].join(', ')}
+          message={joinList([...siteNames])}
           confirmTitle={t('orders.deliverCount', {
             count: pickedOrders.length,
           })}

@@ -1,6 +1,7 @@
 import { pendingDeletionOf } from '@tidyround/domain/erasure/deletionRequests';
 import { isManager } from '@tidyround/domain/people/roles';
 import { findStaffNumberDuplicates } from '@tidyround/domain/people/staffNumbers';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
@@ -38,10 +39,7 @@ export const PersonAccount = ({ user }) => {
           <Facts
             facts={[
               [t('fieldNames.role'), user.role && t(`roles.${user.role}`)],
-              [
-                t('fieldNames.teamId'),
-                teams.map(({ name }) => name).join(', '),
-              ],
+              [t('fieldNames.teamId'), joinList(teams.map(({ name }) => name))],
               [t('fieldNames.staffNumber'), user.staffNumber],
               [t('slips.login'), user.login],
               [t('fieldNames.phone'), user.phone],

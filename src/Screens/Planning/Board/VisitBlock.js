@@ -1,5 +1,6 @@
 import { useTheme } from '@rneui/themed';
 import { getStateWithoutProblems } from '@tidyround/domain/planning/visitState';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { useContext, useEffect, useRef } from 'react';
 import { Icon } from '../../../Controls/Icon.js';
 import { Line } from '../../../Controls/Layout.js';
@@ -53,9 +54,9 @@ export const VisitBlock = ({ visit, row, isCarriedOver, highlights }) => {
   const site = siteLooks.get(assignment.siteId);
   const title =
     row.kind === 'site'
-      ? assignment.agentIds
-          .map(userId => getUser(userId)?.displayName)
-          .join(', ') || label
+      ? joinList(
+          assignment.agentIds.map(userId => getUser(userId)?.displayName),
+        ) || label
       : site?.name;
   const time = isCarriedOver ? `–${assignment.end}` : assignment.start;
   const textTone = ORDINARY_STATES.includes(state) ? 'text' : tone;

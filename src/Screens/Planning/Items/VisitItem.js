@@ -2,6 +2,7 @@ import { getCountedTime } from '@tidyround/domain/interventions/countedTime';
 import { workTimesOf } from '@tidyround/domain/interventions/interventions';
 import { isLead } from '@tidyround/domain/people/roles';
 import { getStateWithoutProblems } from '@tidyround/domain/planning/visitState';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { formatMinutes } from '@tidyround/domain/translations/formats';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -51,7 +52,7 @@ const CrewLine = ({ userIds, state, detail }) => {
   const names = useRecordSelector(selectDisplayNames, userIds);
   const me = useMe();
   const isOnlyMe = !isLead(me) && userIds.every(id => id === me.id);
-  const lines = [!(isOnlyMe && detail) && names.join(', '), detail];
+  const lines = [!(isOnlyMe && detail) && joinList(names), detail];
   return (
     <Line wrap>
       <Line gap={4} style={styles.crew}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isUnavailable } from '@tidyround/domain/planning/attendance';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Button } from '../../../Controls/Button.js';

@@ -3,6 +3,7 @@ import { editUser } from '@tidyround/domain/people/users';
 import { WIDGETS, widgetsOf } from '@tidyround/domain/preferences/layout';
 import { THEMES } from '@tidyround/domain/preferences/preferences';
 import { buildPatch } from '@tidyround/domain/records/mergeEdit';
+import { joinList } from '@tidyround/domain/text/joinList';
 import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
 import { useState } from 'react';
 import { useTranslation } from '../../../Context/Language.js';
@@ -53,7 +54,7 @@ export const DisplaySettings = () => {
         <Row
           icon="pin-outline"
           title={t('fieldNames.sidebarPins')}
-          subtitle={pinTitles.join(', ') || t('common.none')}
+          subtitle={joinList(pinTitles) || t('common.none')}
           onPress={() => navigation.navigate('Pins')}
         />
       </Group>
