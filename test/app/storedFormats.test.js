@@ -9,6 +9,7 @@ import {
   onTestFinished,
   test as baseTest,
 } from 'vitest';
+import { FORMAT } from '../../src/Controllers/Storage/keyValueStorage.js';
 import { countRows } from '../formats/countRows.js';
 import {
   drainQueue,
@@ -26,6 +27,9 @@ import {
 import { clientFor } from '../support/client.js';
 import { START } from '../support/server.js';
 
+// The methods of the storage and of the keychain that write.
+const CHANGE_METHODS = ['setMany', 'removeMany', 'set'];
+
 const listReportTitles = device =>
   device
     .records()
@@ -40,6 +44,33 @@ const listCachedFields = device =>
       [...new Set([...rows.values()].flatMap(Object.keys))].sort(),
     ]),
   );
+
+/**
+ * Launches `device` on the storage of `version`, until its first sync attempt ends.
+ * With `crashChangeNumber`, it is killed instead of making that storage change, counted from 1.
+ */
+const runFirstLaunch = async (device, version, crashChangeNumber) => {
+  device.kill();
+  installStorage(device, version, 'device');
+  let changeCount = 0;
+  const crash = new Promise(resolve => {
+    device.onStep = methodName => {
+      if (!CHANGE_METHODS.includes(methodName)) return;
+      changeCount += 1;
+      if (changeCount !== crashChangeNumber) return;
+      device.kill();
+      resolve('crashed');
+    };
+  });
+  const launch = device
+    .restart()
+    .then(device.sync)
+    .then(() => 'completed');
+
+  const outcome = await Promise.race([crash, launch]);
+  device.onStep = () => {};
+  return { outcome, changeCount };
+};
 
 describe.for(listVersions())('format version %s', version => {
   const {
@@ -148,29 +179,34 @@ describe.for(listVersions())('format version %s', version => {
       expect(getCountedTime(workTime, START).clock).toBe('stopped');
     });
 
-    test.for([1, 2, 3])(
-      'the device opens the same after a crash at storage change %i of its first launch',
-      async (changeNumber, { device }) => {
+    // A launch on the current format converts nothing.
+    if (Number(version) < FORMAT) {
+      test('the device opens the same after a crash at any storage change of its first launch', async ({
+        device,
+      }) => {
         const { outbox, view } = device.state();
-        device.kill();
-        installStorage(device, version, 'device');
-        let changeCount = 0;
-        await new Promise(resolve => {
-          device.onStep = name => {
-            const isChange = ['setMany', 'removeMany'].includes(name);
-            if (isChange && ++changeCount === changeNumber)
-              resolve(device.kill());
-          };
-          device.restart().then(resolve);
-        });
+        const { changeCount } = await runFirstLaunch(device, version);
+        expect(changeCount).toBeGreaterThan(0);
 
-        device.onStep = () => {};
-        await device.restart();
+        for (
+          let changeNumber = 1;
+          changeNumber <= changeCount;
+          changeNumber++
+        ) {
+          const { outcome } = await runFirstLaunch(
+            device,
+            version,
+            changeNumber,
+          );
+          await device.restart();
 
-        expect(device.state().outbox).toEqual(outbox);
-        expect(device.state().view.snapshot).toEqual(view.snapshot);
-      },
-    );
+          const label = `change ${changeNumber} of ${changeCount}`;
+          expect(outcome, label).toBe('crashed');
+          expect(device.state().outbox, label).toEqual(outbox);
+          expect(device.state().view.snapshot, label).toEqual(view.snapshot);
+        }
+      });
+    }
 
     test('the device opens on a full disk', async ({ device }) => {
       const { view } = device.state();
