@@ -1,7 +1,8 @@
 import { createReport, editReport } from '@tidyround/domain/reports/reports';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { accepted } from '../support/client.js';
-import { offline, online } from '../support/device.js';
+import { createCompany } from '../support/company.js';
+import { createDevice, offline, online } from '../support/device.js';
 import { YEAR_MS } from '../support/durations.js';
 import { test } from '../support/fixtures.js';
 import { START } from '../support/server.js';
@@ -54,33 +55,54 @@ test.for([
   },
 );
 
-test('on a shared phone, an unsent report goes unseen, under its author’s name', async ({
-  company,
-  deviceOf,
-}) => {
-  const { agent, colleague, manager } = company;
-  await company.plan();
-  const phone = await deviceOf(agent);
-  expect(phone.records().all('notifications')).toHaveLength(1);
-  await phone.connect(offline);
-  const id = await phone.submit(createReport, {
-    title: 'Leak',
-    photoIds: [await phone.takePhoto()],
+describe('a shared phone with the unsent report of its last user', () => {
+  let agent, manager, reportId, nextUserOutbox, nextUserRecords;
+
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(START);
+    const company = await createCompany(server);
+    ({ agent, manager } = company);
+    await company.plan();
+    const phone = await createDevice(server);
+    await phone.signIn(agent);
+    expect(phone.records().all('notifications')).toHaveLength(1);
+    await phone.connect(offline);
+    reportId = await phone.submit(createReport, {
+      title: 'Leak',
+      photoIds: [await phone.takePhoto()],
+    });
+    await phone.engine.signOut();
+
+    phone.network = online;
+    await phone.signIn(company.colleague);
+    nextUserOutbox = phone.state().outbox;
+    nextUserRecords = [
+      'reports',
+      'photos',
+      'assignments',
+      'notifications',
+    ].flatMap(entity => phone.records().all(entity));
+
+    await phone.engine.deliverFieldWork();
+    return phone.kill;
   });
-  await phone.engine.signOut();
 
-  phone.network = online;
-  await phone.signIn(colleague);
-  expect(phone.state().outbox).toEqual({ writes: [], photos: [], damaged: [] });
-  for (const entity of ['reports', 'photos', 'assignments', 'notifications']) {
-    expect(phone.records().all(entity)).toEqual([]);
-  }
+  test('shows the next user nothing of the last one', () => {
+    expect(nextUserOutbox).toEqual({ writes: [], photos: [], damaged: [] });
+    expect(nextUserRecords).toEqual([]);
+  });
 
-  await phone.engine.deliverFieldWork();
-  expect(await manager.list('reports')).toMatchObject([
-    { id, authorId: agent.id },
-  ]);
-  expect(await manager.list('photos')).toMatchObject([{ status: 'uploaded' }]);
+  test('delivers the report under its author’s name', async () => {
+    expect(await manager.list('reports')).toMatchObject([
+      { id: reportId, authorId: agent.id },
+    ]);
+  });
+
+  test('delivers the report’s photo', async () => {
+    expect(await manager.list('photos')).toMatchObject([
+      { status: 'uploaded' },
+    ]);
+  });
 });
 
 test('a restart just after a save finds the write and not its draft', async ({
