@@ -1,7 +1,8 @@
 import { findClashes } from '@tidyround/domain/appointments/clashes';
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { writeTransaction } from '../../server/db/transaction.js';
+import { createCompany } from '../support/company.js';
 import { test } from '../support/fixtures.js';
 import {
   TOMORROW_AT_TWO,
@@ -9,6 +10,7 @@ import {
   book,
   noticesOf,
 } from '../support/quality.js';
+import { START } from '../support/server.js';
 
 const CONFIRMATION = { confirmed: true, confirmedFor: TOMORROW_AT_TWO };
 const MONDAY_AT_TEN = '2027-03-08T09:00:00.000Z';
@@ -42,27 +44,46 @@ test('a new appointment lasts 30 minutes and tells the agent, whose confirmation
   expect(await noticesOf(supervisor)).toEqual(['Appointment confirmed']);
 });
 
-test('a new time or place clears the confirmation, and other edits do not', async ({
-  company,
-}) => {
-  const { supervisor, agent } = company;
-  const { id } = await book(company);
-  const staysConfirmed = async change => {
-    await agent.edit('appointments', id, CONFIRMATION);
-    return (await supervisor.edit('appointments', id, change)).confirmed;
-  };
+describe('an edit of a confirmed appointment', () => {
+  let agent, isConfirmedAfter;
 
-  expect(
-    await staysConfirmed({ notes: 'Bring your badge', type: 'review' }),
-  ).toBe(true);
-  expect(await staysConfirmed({ place: 'Depot' })).toBe(false);
-  expect(await staysConfirmed({ at: MONDAY_AT_TEN })).toBe(false);
-  expect(await noticesOf(agent)).toEqual([
-    'New appointment',
-    'Appointment details updated',
-    'Appointment changed',
-    'Appointment changed',
-  ]);
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(START);
+    const company = await createCompany(server);
+    const { supervisor } = company;
+    agent = company.agent;
+    const { id } = await book(company);
+    const staysConfirmed = async change => {
+      await agent.edit('appointments', id, CONFIRMATION);
+      return (await supervisor.edit('appointments', id, change)).confirmed;
+    };
+
+    isConfirmedAfter = {
+      details: await staysConfirmed({
+        notes: 'Bring your badge',
+        type: 'review',
+      }),
+      place: await staysConfirmed({ place: 'Depot' }),
+      time: await staysConfirmed({ at: MONDAY_AT_TEN }),
+    };
+  });
+
+  test('clears the confirmation only for a new time or place', () => {
+    expect(isConfirmedAfter).toEqual({
+      details: true,
+      place: false,
+      time: false,
+    });
+  });
+
+  test('tells the agent which kind of change it is', async () => {
+    expect(await noticesOf(agent)).toEqual([
+      'New appointment',
+      'Appointment details updated',
+      'Appointment changed',
+      'Appointment changed',
+    ]);
+  });
 });
 
 test('a confirmation made for the old time does not count', async ({

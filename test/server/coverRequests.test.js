@@ -1,52 +1,66 @@
 import { answerCover } from '@tidyround/domain/requests/coverRequests';
 import { getCoverStatus } from '@tidyround/domain/requests/coverStatus';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
+import { createCompany } from '../support/company.js';
 import { offline, online } from '../support/device.js';
 import { test as base } from '../support/fixtures.js';
-import { TODAY } from '../support/server.js';
+import { START, TODAY } from '../support/server.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 import { listNoticeBodies, listVisitField } from '../support/visits.js';
 
 const FRIDAY = '2027-03-05';
 
+/** Marks `agent` absent today and on Friday, and asks `colleague` to cover. */
+const requestCover = async ({ plan, supervisor, agent, colleague }) => {
+  const series = await plan({ weeklyRepeat: true, weekdays: [4, 5] });
+  await supervisor.create('requests', {
+    type: 'absence',
+    outcome: 'accepted',
+    subject: 'Time off',
+    onBehalfOf: agent.id,
+    firstDay: TODAY,
+    lastDay: FRIDAY,
+  });
+  const fields = {
+    userId: colleague.id,
+    absenteeId: agent.id,
+    visits: [TODAY, FRIDAY].map(date => ({ assignmentId: series.id, date })),
+  };
+  const { id } = await supervisor.create('cover-requests', fields);
+  const sendAnswer = status => colleague.edit('cover-requests', id, { status });
+  return { id, series, fields, sendAnswer };
+};
+
 const test = base.extend({
-  /** `agent` is absent today and on Friday, and `colleague` has been asked to cover. */
-  cover: async (
-    { company: { plan, supervisor, agent, colleague } },
-    provide,
-  ) => {
-    const series = await plan({ weeklyRepeat: true, weekdays: [4, 5] });
-    await supervisor.create('requests', {
-      type: 'absence',
-      outcome: 'accepted',
-      subject: 'Time off',
-      onBehalfOf: agent.id,
-      firstDay: TODAY,
-      lastDay: FRIDAY,
-    });
-    const fields = {
-      userId: colleague.id,
-      absenteeId: agent.id,
-      visits: [TODAY, FRIDAY].map(date => ({ assignmentId: series.id, date })),
-    };
-    const { id } = await supervisor.create('cover-requests', fields);
-    const sendAnswer = status =>
-      colleague.edit('cover-requests', id, { status });
-    await provide({ id, series, fields, sendAnswer });
-  },
+  cover: async ({ company }, provide) => provide(await requestCover(company)),
 });
 
-test('the replacement is asked once, and has the visits before answering', async ({
-  cover,
-  company: { colleague },
-}) => {
-  expect(await colleague.list('cover-requests')).toMatchObject([
-    { id: cover.id, status: 'asked' },
-  ]);
-  expect(await listVisitField(colleague, 'state', TODAY, FRIDAY)).toEqual([
-    'planned',
-    'planned',
-  ]);
+describe('the replacement for two visits', () => {
+  let colleague, cover;
+
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(START);
+    const company = await createCompany(server);
+    colleague = company.colleague;
+    cover = await requestCover(company);
+  });
+
+  test('is asked once', async () => {
+    expect(await colleague.list('cover-requests')).toMatchObject([
+      { id: cover.id, status: 'asked' },
+    ]);
+  });
+
+  test('is notified once', async () => {
+    expect(await colleague.list('notifications')).toHaveLength(1);
+  });
+
+  test('has the visits before answering', async () => {
+    expect(await listVisitField(colleague, 'state', TODAY, FRIDAY)).toEqual([
+      'planned',
+      'planned',
+    ]);
+  });
 });
 
 test('declining offline puts the visits back to cover', async ({

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { clientFor, request } from '../support/client.js';
+import { createCompany } from '../support/company.js';
 import { DAY_MINUTES } from '../support/durations.js';
 import { jpeg } from '../support/pictures.js';
 import { TODAY } from '../support/server.js';
@@ -42,19 +43,26 @@ const buildStatusChange = ({ id }, fields) => ({
 const setActive = ({ manager, agent }, active) =>
   manager.edit('users', agent.id, { active });
 
-test('a delivery stores field work under its author, and returns only status codes', async ({
-  server,
-  company: { manager, agent },
-}) => {
-  const { body } = await createDeliveryClient(server, agent).post(
-    '/deliveries',
-    {
-      writes: [buildReport(), buildReport({ title: '' })],
-    },
-  );
+describe('a delivery of a valid and an invalid report', () => {
+  let manager, agent, response;
 
-  expect(body).toEqual({ statuses: [201, 400] });
-  expect(await manager.list('reports')).toMatchObject([{ authorId: agent.id }]);
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(at('22:00'));
+    ({ manager, agent } = await createCompany(server));
+    response = await createDeliveryClient(server, agent).post('/deliveries', {
+      writes: [buildReport(), buildReport({ title: '' })],
+    });
+  });
+
+  test('stores the valid one under its author', async () => {
+    expect(await manager.list('reports')).toMatchObject([
+      { authorId: agent.id },
+    ]);
+  });
+
+  test('returns only status codes', () => {
+    expect(response.body).toEqual({ statuses: [201, 400] });
+  });
 });
 
 test('a delivery refuses whatever is not field work', async ({

@@ -1,5 +1,6 @@
 import readExcelFile from 'read-excel-file/node';
 import { describe, expect } from 'vitest';
+import { createCompany } from '../support/company.js';
 import { MONDAY, runBeforeWeek } from '../support/figures.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 import { test, workNoticesOf } from '../support/work.js';
@@ -54,49 +55,67 @@ test('a night counts on its first day, by the clocks as they change', async ({
   ]);
 });
 
-test('a visit started on Monday and completed on Wednesday comes first, until it is corrected', async ({
-  server,
-  company,
-}) => {
-  const { agent, supervisor, plan } = company;
-  await runBeforeWeek(server, () =>
-    plan({ date: MONDAY, start: '05:00', end: '06:00' }),
-  );
-  const awa = tapsOnVisit(agent, await plan({ date: MONDAY }), MONDAY);
-  await awa.start('08:00');
-  expect((await hoursOf(supervisor))[0]).toMatchObject({
-    workedMin: 0,
-    flags: ['left_running'],
+describe('a visit started on Monday and completed on Wednesday', () => {
+  let agent, supervisor, runningEntries, completedEntries, correctedWorkTime;
+
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(at('22:00'));
+    const company = await createCompany(server);
+    const { plan } = company;
+    ({ agent, supervisor } = company);
+    await runBeforeWeek(server, () =>
+      plan({ date: MONDAY, start: '05:00', end: '06:00' }),
+    );
+    const awa = tapsOnVisit(agent, await plan({ date: MONDAY }), MONDAY);
+    await awa.start('08:00');
+    runningEntries = await hoursOf(supervisor);
+
+    await awa.complete('08:00', { updatedAt: at('08:00', '2027-03-03') });
+    completedEntries = await hoursOf(supervisor);
+
+    correctedWorkTime = await supervisor.edit(
+      'work-times',
+      `${awa.id}_${agent.id}`,
+      { workedMin: 120, reason: 'Forgot to complete' },
+    );
   });
 
-  await awa.complete('08:00', { updatedAt: at('08:00', '2027-03-03') });
-  expect(await hoursOf(supervisor)).toMatchObject([
-    {
-      date: MONDAY,
-      plannedMin: 120,
-      workedMin: 2880,
-      flags: ['over_plan', 'long_day'],
-    },
-    { plannedMin: 60, workedMin: 0, differenceMin: -60 },
-  ]);
+  test('comes first with no minutes while it is left running', () => {
+    expect(runningEntries[0]).toMatchObject({
+      workedMin: 0,
+      flags: ['left_running'],
+    });
+  });
 
-  const corrected = await supervisor.edit(
-    'work-times',
-    `${awa.id}_${agent.id}`,
-    {
+  test('comes first with its flags once it is completed', () => {
+    expect(completedEntries).toMatchObject([
+      {
+        date: MONDAY,
+        plannedMin: 120,
+        workedMin: 2880,
+        flags: ['over_plan', 'long_day'],
+      },
+      { plannedMin: 60, workedMin: 0, differenceMin: -60 },
+    ]);
+  });
+
+  test('keeps its recorded stop after a correction', () => {
+    expect(correctedWorkTime.events.at(-1).at).toBe('2027-03-03T07:00:00.000Z');
+  });
+
+  test('is listed in time order with its correction', async () => {
+    expect((await hoursOf(agent))[1]).toMatchObject({
       workedMin: 120,
-      reason: 'Forgot to complete',
-    },
-  );
-  expect(corrected.events.at(-1).at).toBe('2027-03-03T07:00:00.000Z');
-  expect((await hoursOf(agent))[1]).toMatchObject({
-    workedMin: 120,
-    recordedMin: 2880,
-    correction: { reason: 'Forgot to complete', by: supervisor.id },
+      recordedMin: 2880,
+      correction: { reason: 'Forgot to complete', by: supervisor.id },
+    });
   });
-  expect(await workNoticesOf(agent)).toEqual([
-    'Your hours were corrected: Harbour Point · Monday 1 March · by Karim Meunier',
-  ]);
+
+  test('notifies its agent of the correction', async () => {
+    expect(await workNoticesOf(agent)).toEqual([
+      'Your hours were corrected: Harbour Point · Monday 1 March · by Karim Meunier',
+    ]);
+  });
 });
 
 test('only a person’s lead corrects their hours, with a reason', async ({
@@ -161,21 +180,27 @@ test('a bad period or format names its field', async ({
 describe('an export', () => {
   const NAMES = ['=1+1', '@SUM(1,2)', '- annex', 'Hall\u0008 <Été> & "Co"'];
 
-  const exportOf = async ({ agent, manager, plan }, format) => {
+  let csvLines, frenchCsvLines, sheets;
+
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(at('22:00'));
+    const { agent, manager, plan } = await createCompany(server);
     for (const [index, name] of NAMES.entries()) {
       const { id } = await manager.create('sites', { name });
       const [start, end] = [`0${index}:00`, `0${index + 1}:00`];
       const assignment = await plan({ siteId: id, sectorId: id, start, end });
       await work(agent, assignment, start, `0${index}:45`);
     }
-    return manager.read(`${WEEK}&format=${format}`);
-  };
 
-  test('as CSV keeps names as text and differences as numbers', async ({
-    company,
-  }) => {
-    const lines = String(await exportOf(company, 'csv')).split('\r\n');
-    expect(lines.slice(0, 4)).toEqual([
+    const readExport = format => manager.read(`${WEEK}&format=${format}`);
+    csvLines = String(await readExport('csv')).split('\r\n');
+    sheets = await readExcelFile(await readExport('xlsx'));
+    await manager.edit('users', manager.id, { locale: 'fr' });
+    frenchCsvLines = String(await readExport('csv')).split('\r\n');
+  });
+
+  test('as CSV keeps names as text and differences as numbers', () => {
+    expect(csvLines.slice(0, 4)).toEqual([
       '\ufeffDate,Staff number,Person,Team,Site,Start,End,Planned (min),Worked (min),Difference (min),Worked (h),Flags,Recorded (min),Reason for correction,Corrected by,Absence',
       `2027-03-04,,Awa Diallo,North team,'=1+1,00:00,00:45,60,45,-15,0.7500,,45,,,`,
       `2027-03-04,,Awa Diallo,North team,"'@SUM(1,2)",01:00,01:45,60,45,-15,0.7500,,45,,,`,
@@ -183,29 +208,29 @@ describe('an export', () => {
     ]);
   });
 
-  test('as CSV takes semicolons and decimal commas in French', async ({
-    company,
-  }) => {
-    await company.manager.edit('users', company.manager.id, { locale: 'fr' });
-    const lines = String(await exportOf(company, 'csv')).split('\r\n');
-    expect(lines[0]).toContain('Prévu (min);Travaillé (min);Écart (min)');
-    expect(lines[2]).toBe(
+  test('as CSV takes semicolons and decimal commas in French', () => {
+    expect(frenchCsvLines[0]).toContain(
+      'Prévu (min);Travaillé (min);Écart (min)',
+    );
+    expect(frenchCsvLines[2]).toBe(
       `2027-03-04;;Awa Diallo;North team;'@SUM(1,2);01:00;01:45;60;45;-15;0,7500;;45;;;`,
     );
   });
 
-  test('as XLSX holds typed cells, and totals by person, site and week', async ({
-    company,
-  }) => {
-    const [visits, people, sites, weeks] = await readExcelFile(
-      await exportOf(company, 'xlsx'),
-    );
+  test('as XLSX holds typed cells', () => {
+    const [visits] = sheets;
+
     expect(visits.data.slice(1).map(row => [row[4], row[9]])).toEqual([
       ['=1+1', -15],
       ['@SUM(1,2)', -15],
       ['- annex', -15],
       ['Hall <Été> & "Co"', -15],
     ]);
+  });
+
+  test('as XLSX holds totals by person, site and week', () => {
+    const [, people, sites, weeks] = sheets;
+
     expect(people.data[1]).toEqual([
       null,
       'Awa Diallo',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { accepted } from '../support/client.js';
+import { createCompany } from '../support/company.js';
 import {
   MONDAY,
   THURSDAY,
@@ -13,7 +14,7 @@ import { readPdf } from '../support/pdf.js';
 import { jpeg } from '../support/pictures.js';
 import { stockUp } from '../support/supplies.js';
 import { at, tapsOn } from '../support/taps.js';
-import { test } from '../support/work.js';
+import { test as base } from '../support/work.js';
 
 const check = (lead, place, { id: agentId }, floors, bins) =>
   lead.create('quality-checks', {
@@ -77,6 +78,19 @@ const liveAWeek = async (server, company) => {
   const worst = await check(manager, depot, outsider, 3, 1);
   return { depotId, worst, interventionId };
 };
+
+const test = base.extend({
+  /** A company after `liveAWeek`, for tests that only read. */
+  companyAfterWeek: [
+    async ({ server }, provide) => {
+      server.clock.set(at('22:00'));
+      const company = await createCompany(server);
+      await liveAWeek(server, company);
+      await provide(company);
+    },
+    { scope: 'file' },
+  ],
+});
 
 test('a week’s visits, hours and quality match a count by hand', async ({
   server,
@@ -238,50 +252,71 @@ test('the time that orders and requests take is a median of those that got that 
   });
 });
 
-test('the client PDF holds the site’s visits, what a lead shared, and nothing about people', async ({
-  server,
-  company,
-}) => {
-  const { manager, supervisor, agent, site } = company;
-  const { interventionId } = await liveAWeek(server, company);
-  const [id, stillOnPhone] = [randomUUID(), randomUUID()];
-  const report = await agent.create('reports', {
-    title: 'Carpet cleaned',
-    interventionId,
-    photoIds: [id, stillOnPhone],
-  });
-  await accepted(
-    agent.upload(
-      '/photos',
-      { id, ownerType: 'report', ownerId: report.id },
-      await jpeg(),
-    ),
-  );
+describe('the client PDF', () => {
+  let unsharedPdf, sharedPdf, supervisorPdf;
 
-  const path = `/sites/${site.id}/pdf?${WEEK}`;
-  const unshared = await readPdf(await manager.read(path));
-  expect(unshared.text).not.toMatch(/Carpet|Spill|\/ 100/);
-  expect(unshared.pictureSizes).toEqual([]);
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(at('22:00'));
+    const company = await createCompany(server);
+    const { manager, supervisor, agent, site } = company;
+    const { interventionId } = await liveAWeek(server, company);
+    const [id, stillOnPhone] = [randomUUID(), randomUUID()];
+    const report = await agent.create('reports', {
+      title: 'Carpet cleaned',
+      interventionId,
+      photoIds: [id, stillOnPhone],
+    });
+    await accepted(
+      agent.upload(
+        '/photos',
+        { id, ownerType: 'report', ownerId: report.id },
+        await jpeg(),
+      ),
+    );
 
-  for (const entity of ['reports', 'quality-checks', 'interventions']) {
-    for (const record of await manager.list(entity)) {
-      if (record.adHoc === false) continue;
-      await manager.edit(entity, record.id, { sharedWithClient: true });
+    const path = `/sites/${site.id}/pdf?${WEEK}`;
+    unsharedPdf = await readPdf(await manager.read(path));
+
+    for (const entity of ['reports', 'quality-checks', 'interventions']) {
+      for (const record of await manager.list(entity)) {
+        if (record.adHoc === false) continue;
+        await manager.edit(entity, record.id, { sharedWithClient: true });
+      }
     }
-  }
-  const { text, pictureSizes } = await readPdf(await manager.read(path));
-  expect(text).toContain(
-    '5 Visits planned 3 Visits done 1 Visits missed 1 Extra work 80 Average score',
-  );
-  expect(text).toContain('Wed 3 Mar Floor 2 offices 08:00–10:00 Missed');
-  expect(text).toContain('Thu 4 Mar Floor 2 offices Spill in the lift');
-  expect(text).toContain('Tue 2 Mar Floor 2 offices 90 / 100');
-  expect(text).toContain('4 Mar · Carpet cleaned');
-  expect(text).not.toMatch(/Awa|leave|Depot|one supervisor/);
-  expect(pictureSizes).toHaveLength(1);
-  expect((await readPdf(await supervisor.read(path))).text).toContain(
-    'one supervisor',
-  );
+    sharedPdf = await readPdf(await manager.read(path));
+    supervisorPdf = await readPdf(await supervisor.read(path));
+  });
+
+  test('leaves out what no lead has shared', () => {
+    expect(unsharedPdf.text).not.toMatch(/Carpet|Spill|\/ 100/);
+    expect(unsharedPdf.pictureSizes).toEqual([]);
+  });
+
+  test.for([
+    [
+      'the site’s totals',
+      '5 Visits planned 3 Visits done 1 Visits missed 1 Extra work 80 Average score',
+    ],
+    ['a missed visit', 'Wed 3 Mar Floor 2 offices 08:00–10:00 Missed'],
+    ['shared extra work', 'Thu 4 Mar Floor 2 offices Spill in the lift'],
+    ['a shared check', 'Tue 2 Mar Floor 2 offices 90 / 100'],
+    ['a shared report', '4 Mar · Carpet cleaned'],
+  ])('holds %s', ([, expected]) => {
+    expect(sharedPdf.text).toContain(expected);
+  });
+
+  test('holds only the uploaded photo of a shared report', () => {
+    expect(sharedPdf.pictureSizes).toHaveLength(1);
+  });
+
+  test('holds nothing about people or other sites', () => {
+    expect(sharedPdf.text).not.toMatch(/Awa|leave|Depot/);
+  });
+
+  test('is marked as partial only when a supervisor makes it', () => {
+    expect(supervisorPdf.text).toContain('one supervisor');
+    expect(sharedPdf.text).not.toContain('one supervisor');
+  });
 });
 
 test('a site’s history holds only what its reader may see', async ({
@@ -334,12 +369,10 @@ const readFigureRecords = async (lead, query) =>
   (await lead.read(`/insights/records?${query}`)).items;
 
 test('a bar’s visits span its whole period, and leave out cancelled ones and other teams', async ({
-  server,
-  company,
+  companyAfterWeek: { manager, north },
 }) => {
-  await liveAWeek(server, company);
-  const query = `kind=visits&from=2027-03-02&to=2027-03-10&teamId=${company.north.id}`;
-  const visits = await readFigureRecords(company.manager, query);
+  const query = `kind=visits&from=2027-03-02&to=2027-03-10&teamId=${north.id}`;
+  const visits = await readFigureRecords(manager, query);
 
   expect(
     visits.map(({ date, outcome }) => `${date.slice(8)} ${outcome}`),
@@ -408,11 +441,8 @@ test('the requests filed come without their text', async ({
 });
 
 test('a site’s history keeps to the chosen team', async ({
-  server,
-  company,
+  companyAfterWeek: { manager, site, north, south },
 }) => {
-  const { manager, site, north, south } = company;
-  await liveAWeek(server, company);
   const countRecords = async team => {
     const { visits, checks } = await manager.read(
       `/sites/${site.id}/history?${WEEK}&teamId=${team.id}`,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
+import { createCompany } from '../support/company.js';
 import { TODAY } from '../support/server.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 import { test, timeOf, workNoticesOf } from '../support/work.js';
@@ -17,12 +18,15 @@ const EDITS = [
   ],
 ];
 
-test.for(EDITS)(
-  'time and a report are accepted and flagged after %s went to someone else',
-  async ([, planned, scope], { server, company }) => {
+describe.for(EDITS)('after %s went to someone else', ([, planned, scope]) => {
+  let agent, colleague, supervisor, completionResponse;
+
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(at('22:00'));
+    const company = await createCompany(server);
+    ({ agent, colleague, supervisor } = company);
     server.clock.set(at('07:00'));
-    const { agent, colleague, supervisor, plan } = company;
-    const assignment = await plan(planned);
+    const assignment = await company.plan(planned);
     await supervisor.edit('assignments', assignment.id, {
       ...scope,
       newId: randomUUID(),
@@ -32,31 +36,45 @@ test.for(EDITS)(
 
     const awa = tapsOnVisit(agent, assignment);
     await awa.start('08:00');
-    expect((await awa.complete('09:50')).body).toMatchObject({
+    completionResponse = await awa.complete('09:50');
+    await agent.create('reports', { title: 'Leak', interventionId: awa.id });
+  });
+
+  test('a completion is accepted without changing the crew', () => {
+    expect(completionResponse.body).toMatchObject({
       status: 'done',
       agentIds: [colleague.id],
     });
-    await agent.create('reports', { title: 'Leak', interventionId: awa.id });
+  });
 
+  test('a report is accepted and flagged', async () => {
     expect(await supervisor.list('reports')).toMatchObject([
       { flags: ['off_crew'] },
     ]);
+  });
+
+  test('time is accepted and flagged', async () => {
     expect(await hoursToday(supervisor)).toMatchObject([
       { userId: agent.id, plannedMin: 0, workedMin: 110, flags: ['off_crew'] },
       { userId: colleague.id, plannedMin: 120, workedMin: 0, flags: [] },
     ]);
+  });
+
+  test('the lead is asked to review the hours', async () => {
     expect(await workNoticesOf(supervisor)).toContain(
       'Hours to review: Awa Diallo · Harbour Point · Thursday 4 March',
     );
-  },
-);
+  });
+});
 
-test.for(EDITS)(
-  'time is accepted and flagged after %s was cancelled',
-  async (
-    [, planned, scope],
-    { server, company: { agent, supervisor, plan } },
-  ) => {
+describe.for(EDITS)('after %s was cancelled', ([, planned, scope]) => {
+  let agent, leadStartResponse, completionResponse;
+
+  test.beforeAll(async ({ server }) => {
+    server.clock.set(at('22:00'));
+    const company = await createCompany(server);
+    const { supervisor, plan } = company;
+    agent = company.agent;
     server.clock.set(at('07:00'));
     const assignment = await plan(planned);
     await supervisor.edit('assignments', assignment.id, {
@@ -66,21 +84,32 @@ test.for(EDITS)(
       cancelReason: 'Site closed',
     });
     server.clock.set(at('22:00'));
-    expect(
-      (await tapsOnVisit(supervisor, assignment).start('08:00')).status,
-    ).toBe(409);
+    leadStartResponse = await tapsOnVisit(supervisor, assignment).start(
+      '08:00',
+    );
 
     const awa = tapsOnVisit(agent, assignment);
     await awa.start('08:00');
-    expect((await awa.complete('10:00')).body).toMatchObject({
+    completionResponse = await awa.complete('10:00');
+  });
+
+  test('a lead cannot start it', () => {
+    expect(leadStartResponse.status).toBe(409);
+  });
+
+  test('a completion leaves it cancelled', () => {
+    expect(completionResponse.body).toMatchObject({
       status: 'cancelled',
       cancelReason: 'Site closed',
     });
+  });
+
+  test('time is accepted and flagged', async () => {
     expect(await hoursToday(agent)).toMatchObject([
       { plannedMin: 0, workedMin: 120, flags: ['cancelled'] },
     ]);
-  },
-);
+  });
+});
 
 test.for([
   ['08:00', '10:00', '2027-03-01', '23:59', ['outside_times']],

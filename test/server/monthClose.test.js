@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { readPayroll as countPayroll } from '../../server/payroll/readPayroll.js';
-import { TIME_ZONE } from '../support/company.js';
+import { TIME_ZONE, createCompany } from '../support/company.js';
 import { workVisit } from '../support/figures.js';
 import { test as base } from '../support/fixtures.js';
 import {
@@ -18,6 +18,7 @@ import {
   reopenMonth,
 } from '../support/payroll.js';
 import { readPdf } from '../support/pdf.js';
+import { START } from '../support/server.js';
 import { at, tapsOnVisit } from '../support/taps.js';
 
 const test = base.extend({
@@ -65,22 +66,33 @@ test('a month that is counted in batches has the fingerprints of one count', asy
 });
 
 describe('approval', () => {
-  test('shows to the agent, and a later change takes it back', async ({
-    company,
-    series,
-  }) => {
-    const { agent, supervisor } = company;
-    await supervisor.create('payroll-approvals', {
-      userId: agent.id,
-      month: FEBRUARY,
+  describe('of a month whose hours then change', () => {
+    let approvedItem, changedItem;
+
+    test.beforeAll(async ({ server }) => {
+      server.clock.set(START);
+      const company = await createCompany(server);
+      const series = await planTuesdays(server, company);
+      const { agent, supervisor } = company;
+      await supervisor.create('payroll-approvals', {
+        userId: agent.id,
+        month: FEBRUARY,
+      });
+      approvedItem = await readItem(agent, FEBRUARY, agent);
+
+      await enterHours(supervisor, series, '2027-02-02', 120);
+      changedItem = await readItem(agent, FEBRUARY, agent);
     });
-    expect((await readItem(agent, FEBRUARY, agent)).approved).toBe(true);
 
-    await enterHours(supervisor, series, '2027-02-02', 120);
+    test('shows to the agent before the change', () => {
+      expect(approvedItem.approved).toBe(true);
+    });
 
-    expect(await readItem(agent, FEBRUARY, agent)).toMatchObject({
-      approved: false,
-      changedSinceApproval: true,
+    test('is withdrawn by the change', () => {
+      expect(changedItem).toMatchObject({
+        approved: false,
+        changedSinceApproval: true,
+      });
     });
   });
 
@@ -140,23 +152,31 @@ describe('closing', () => {
     ]);
   });
 
-  test('waits for flagged entries, and then approves everyone', async ({
-    company,
-    series,
-  }) => {
-    const { agent, manager } = company;
-    const id = await workVisit(agent, series, '2027-02-02', '08:00', '08:10');
-    expect(await tryToCloseMonth(manager, FEBRUARY)).toEqual([
-      409,
-      'entries_to_review',
-    ]);
+  describe('a month with a flagged entry', () => {
+    let agent, resultBeforeReview;
 
-    await manager.edit('work-times', `${id}_${agent.id}`, { reviewed: true });
-    await closeMonth(manager, FEBRUARY);
+    test.beforeAll(async ({ server }) => {
+      server.clock.set(START);
+      const company = await createCompany(server);
+      const series = await planTuesdays(server, company);
+      const { manager } = company;
+      agent = company.agent;
+      const id = await workVisit(agent, series, '2027-02-02', '08:00', '08:10');
+      resultBeforeReview = await tryToCloseMonth(manager, FEBRUARY);
 
-    expect(await readPayroll(agent, FEBRUARY)).toMatchObject({
-      status: 'closed',
-      items: [{ workedMin: 10, missedMin: 360, approved: true }],
+      await manager.edit('work-times', `${id}_${agent.id}`, { reviewed: true });
+      await closeMonth(manager, FEBRUARY);
+    });
+
+    test('waits for its review', () => {
+      expect(resultBeforeReview).toEqual([409, 'entries_to_review']);
+    });
+
+    test('approves everyone', async () => {
+      expect(await readPayroll(agent, FEBRUARY)).toMatchObject({
+        status: 'closed',
+        items: [{ workedMin: 10, missedMin: 360, approved: true }],
+      });
     });
   });
 
@@ -432,17 +452,31 @@ describe('a closed month', () => {
     ]);
   });
 
-  test('reopens only if it is the latest, and keeps the reason', async ({
-    company: { manager },
-  }) => {
-    const january = await closeMonth(manager, JANUARY);
-    const february = await closeMonth(manager, FEBRUARY);
+  describe('that a manager reopens', () => {
+    let manager, february, reopenStatuses, closedAgain;
 
-    expect((await reopenMonth(manager, january)).status).toBe(409);
-    expect((await reopenMonth(manager, february)).status).toBe(200);
-    expect(await closeMonth(manager, FEBRUARY)).toMatchObject({
-      id: february.id,
-      reopenings: [{ by: manager.id, reason: 'A visit was forgotten' }],
+    test.beforeAll(async ({ server }) => {
+      server.clock.set(START);
+      ({ manager } = await createCompany(server));
+      const january = await closeMonth(manager, JANUARY);
+      february = await closeMonth(manager, FEBRUARY);
+
+      reopenStatuses = {
+        january: (await reopenMonth(manager, january)).status,
+        february: (await reopenMonth(manager, february)).status,
+      };
+      closedAgain = await closeMonth(manager, FEBRUARY);
+    });
+
+    test('must be the latest', () => {
+      expect(reopenStatuses).toEqual({ january: 409, february: 200 });
+    });
+
+    test('keeps the reason when it is closed again', () => {
+      expect(closedAgain).toMatchObject({
+        id: february.id,
+        reopenings: [{ by: manager.id, reason: 'A visit was forgotten' }],
+      });
     });
   });
 
