@@ -38,8 +38,12 @@ export const HomeHeader = () => {
   const Identity = isShared ? Touchable : View;
   return (
     <Line
-      gap={0}
-      style={[styles.header, { paddingTop: top + 12 }, isWide && styles.wide]}
+      gap={isWide ? 4 : 0}
+      style={[
+        styles.header,
+        { paddingTop: top + (isWide ? 7 : 12) },
+        isWide && styles.wide,
+      ]}
     >
       <Identity style={styles.identity} {...(isShared && { onPress: lock })}>
         {!hidesAvatar && (
@@ -90,9 +94,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomEndRadius: RADIUS.hero,
     backgroundColor: colors.header,
   },
+  // Matches Header's height, so that StatusButtons keep their position between screens.
   wide: {
     paddingStart: 24,
     paddingEnd: 16,
+    paddingBottom: 7,
     borderBottomStartRadius: 0,
     borderBottomEndRadius: 0,
   },
