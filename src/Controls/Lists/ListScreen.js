@@ -82,6 +82,7 @@ export const ListScreen = ({
   const isNarrowed = isFiltered || Boolean(search?.value);
   const emptyOffersCreate =
     list.items?.length === 0 && !isNarrowed && !children && !side;
+  const hasControls = Boolean(views || chips || search || create);
 
   const searchAction = search && {
     icon: showsSearch ? 'magnify-close' : 'magnify',
@@ -93,7 +94,7 @@ export const ListScreen = ({
   };
 
   const toolbar = isWide ? (
-    <Line style={styles.wideToolbar}>
+    <Line style={[styles.wideToolbar, !hasControls && styles.emptyToolbar]}>
       <Line fill wrap>
         {views && <View style={styles.wideViews}>{views}</View>}
         {chips}
@@ -167,8 +168,10 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingTop: 20,
     paddingBottom: 16,
   },
+  emptyToolbar: { paddingBottom: 0 },
   secondaryChips: { marginTop: -8, paddingHorizontal: 24, paddingBottom: 16 },
-  wideSearch: { width: 260 },
+  // Its border makes the pill 2 points taller than the buttons beside it.
+  wideSearch: { width: 260, marginVertical: -1 },
   panes: { flex: 1, flexDirection: 'row' },
   side: { width: 384, paddingStart: 24 },
   floating: {
