@@ -74,7 +74,7 @@ export const RequestsScreen = ({ navigation, route }) => {
     },
     {
       title: t('fieldNames.status'),
-      width: 160,
+      width: 184,
       render: request => <RequestStatus request={request} />,
     },
   ];

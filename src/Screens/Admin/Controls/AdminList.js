@@ -138,7 +138,7 @@ export const AdminList = ({
         },
         ...visibleHeadings.map((title, index) => ({
           title,
-          render: row => row.cells[index],
+          render: row => row.cells[index] || '–',
         })),
         { width: 160, render: row => <Marks row={row} /> },
       ]}

@@ -27,16 +27,18 @@ export const useInterventionColumns = () => {
     { title: t('fieldNames.date'), flex: 1.5, render: useWhen() },
     {
       title: t('fieldNames.agentIds'),
+      flex: 1.1,
       render: ({ id }) => <Cell id={id} Content={CrewNames} />,
     },
     {
       title: t('hours.worked'),
-      width: 100,
+      width: 88,
+      isNumeric: true,
       render: ({ id }) => <Cell id={id} Content={WorkedTime} />,
     },
     {
       title: t('fieldNames.status'),
-      flex: 1.3,
+      flex: 1.2,
       render: ({ id }) => <Cell id={id} Content={Marks} />,
     },
   ];

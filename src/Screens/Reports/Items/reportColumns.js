@@ -32,6 +32,7 @@ export const buildReportColumns = (t, format) => [
   {
     title: t('fieldNames.photoIds'),
     width: 80,
+    isNumeric: true,
     render: ({ photoIds }) => photoIds.length || '–',
   },
   { flex: 1.2, render: report => <ReportMarks report={report} /> },
