@@ -181,9 +181,12 @@ export const MarginsScreen = ({ navigation, route: { params = {} } }) => {
         {
           title: t('contracts.margin'),
           flex: 1.2,
-          isMain: true,
           isNumeric: true,
-          render: row => formatMoney(row.marginCents),
+          render: ({ marginCents }) => (
+            <Text variant="label" tone={marginCents < 0 ? 'bad' : 'text'}>
+              {formatMoney(marginCents)}
+            </Text>
+          ),
         },
         { width: 100, render: row => <MarginChip margin={row} /> },
       ]}
