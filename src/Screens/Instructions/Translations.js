@@ -1,5 +1,9 @@
 import { isOutdated } from '@tidyround/domain/planning/instructionReading';
-import { LANGUAGE_NAMES } from '@tidyround/domain/translations/languages';
+import {
+  LANGUAGE_NAMES,
+  getDirection,
+} from '@tidyround/domain/translations/languages';
+import { DirectionView } from '../../Context/Direction.js';
 import { useTranslation } from '../../Context/Language.js';
 import { Section } from '../../Controls/Card.js';
 import { StatusChip } from '../../Controls/Chips.js';
@@ -23,7 +27,9 @@ export const Translations = ({ instructions }) => {
         )
       }
     >
-      <Text selectable>{translation.text}</Text>
+      <DirectionView direction={getDirection(translation.language)}>
+        <Text selectable>{translation.text}</Text>
+      </DirectionView>
     </Section>
   ));
 };

@@ -31,6 +31,7 @@ export const Instructions = ({ site }) => {
       icon="pencil-outline"
       label={t('pages.editInstructions')}
       onPress={() => navigation.navigate('InstructionsForm', { id: site.id })}
+      style={{ margin: -8 }}
     />
   );
 
