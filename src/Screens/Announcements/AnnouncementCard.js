@@ -46,7 +46,7 @@ export const AnnouncementCard = ({ announcement, isWidget, children }) => {
           kind="outline"
           icon="check"
           title={t('announcements.understood')}
-          style={styles.onTint}
+          style={styles.button}
           onPress={() => run(acknowledgeAnnouncement, { announcementId: id })}
         />
       )}
@@ -60,5 +60,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.warningTint,
   },
   content: { alignItems: 'flex-start' },
+  button: { maxWidth: 400, backgroundColor: colors.card },
   onTint: { backgroundColor: colors.card },
 }));
