@@ -40,7 +40,7 @@ export default {
     assignmentCount_one: '{{count}} assignment',
     assignmentCount_other: '{{count}} assignments',
     useCover:
-      'A handover is for good. For leave or sickness, use Cover: the visits then count as absence in payroll.',
+      'A handover is permanent. For leave or sickness, use Cover: the visits then count as absence in payroll.',
     nobody: 'Nobody',
     nobodyHint: 'Visits left with no agent are to cover',
     hours: '{{name}} {{before}} → {{after}}',
@@ -63,8 +63,8 @@ export default {
     laterCount_other: '{{count}} assignments are still to hand over.',
   },
   availability: {
-    title: 'Never available',
-    none: 'No regular day or hours are ruled out.',
+    title: 'Unavailable times',
+    none: 'No days or hours ruled out',
     add: 'Add days or hours',
     allDay: 'All day',
     privacy: 'Only this person and their leads can see this.',

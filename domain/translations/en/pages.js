@@ -26,9 +26,9 @@ export default {
     workedOf: 'Worked, of {{time}} planned',
     absence: 'Absence',
     absences: 'Absences',
-    noAbsences: 'No recent or coming absence.',
+    noAbsences: 'No recent or upcoming absences',
     appointment: 'Appointment',
-    noAppointments: 'No recent or coming appointment.',
+    noAppointments: 'No recent or upcoming appointments',
     otherTeam:
       'This person is not in your teams. Their supervisor or a manager can see their week.',
     search: 'Search people, sites and clients',

@@ -35,7 +35,7 @@ export default {
     workedAgainstSold: 'Worked against sold',
     workedOfSold: '{{worked}} worked, {{sold}} sold',
     priceAndCost: 'Price {{price}}, cost {{cost}}',
-    marginAgainstSold: '{{margin}}, against {{sold}} as sold',
+    marginAgainstSold: '{{margin}} vs {{sold}} as sold',
     sitesAtLoss: 'Sites at a loss',
     monthUnderWay:
       'This month is not over: the prices are for all of it, and the costs are those so far.',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { TARGET_SCORE } from '@tidyround/domain/quality/score';
+import { capitalise } from '@tidyround/domain/translations/formats';
 import { useTranslation } from '../../../Context/Language.js';
 import { Section } from '../../../Controls/Card.js';
 import { ScoreChart } from '../../../Controls/ScoreChart.js';
@@ -34,7 +35,7 @@ export const RecentScoresCard = ({ siteId, agentId }) => {
     <Section
       icon="star-check-outline"
       title={t('menu.Quality')}
-      aside={t('common.target', { score: TARGET_SCORE })}
+      aside={capitalise(t('common.target', { score: TARGET_SCORE }))}
     >
       {points.length > 0 ? (
         <ScoreChart points={points} />
