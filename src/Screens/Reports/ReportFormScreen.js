@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { findRunningIntervention } from '@tidyround/domain/interventions/steps';
+import { isLead } from '@tidyround/domain/people/roles';
 import {
   BODY_LENGTH,
   TITLE_LENGTH,
@@ -104,7 +105,7 @@ const ReportForm = ({ record, route: { params = {} } }) => {
           name="needsAction"
           icon="alert-outline"
           title={t('fieldNames.needsAction')}
-          subtitle={t('reportActions.hint')}
+          subtitle={!isLead(account.user) && t('reportActions.hint')}
         />
       </Card>
       <ReportPlaceFields isNew={!record} />
