@@ -5,7 +5,6 @@ import { addPhotoRecords } from '@tidyround/domain/photos/attachments';
 import { addAuditFields } from '@tidyround/domain/records/auditFields';
 import { randomUUID } from 'node:crypto';
 import { eraseFiles } from '../erasure/eraseFiles.js';
-import { replayErasures } from '../erasure/replayErasures.js';
 import { replaySiteCodes } from '../presence/replaySiteCodes.js';
 import { serverCaller } from '../records/store.js';
 
@@ -81,7 +80,6 @@ export const replayAccountLog = async context => {
     if (user.hasOldPassword) await expirePassword(context, user);
     if (user.change) await APPLY_CHANGE[user.change](context, caller, user.id);
   }
-  await replayErasures(context);
   await eraseFiles(context);
   await replaySiteCodes(context, log.events);
 

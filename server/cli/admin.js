@@ -6,14 +6,14 @@ import { program } from 'commander';
 import { createAccountLog, flushAccountLog } from '../auth/accountLog.js';
 import { findAccount, resetPassword } from '../auth/accounts.js';
 import { createOrganization } from '../auth/createOrganization.js';
-import { replayAccountLog } from '../auth/replayAccountLog.js';
 import { createContext } from '../createContext.js';
 import { toRefusal } from '../db/failures.js';
 import { migrate } from '../db/migrate.js';
 import { createPool } from '../db/pool.js';
 import { createFileSystemPhotoStore } from '../photos/fileSystemPhotoStore.js';
 import { serverCaller } from '../records/store.js';
-import { backUp, restoreBackup, saveRestoreWindow } from './backups.js';
+import { backUp, restoreBackup } from './backups.js';
+import { finishRestore } from './finishRestore.js';
 import { buildRestoreReport } from './restoreReport.js';
 import { databaseConnection, photoDir } from './settings.js';
 import { SetupProblem, explainingSetup } from './setupProblems.js';
@@ -82,11 +82,10 @@ const promoteLogin = async (context, typed) => {
   console.log(`${login} is now an active manager.`);
 };
 
-const finishRestore = async (context, backupDirectory) => {
-  await saveRestoreWindow(context);
-  const replay = await replayAccountLog(context);
+const finishAndReportRestore = async (context, backupDirectory) => {
+  const replays = await finishRestore(context);
   console.log(`Restored ${backupDirectory}.`);
-  console.log(await buildRestoreReport(context, replay));
+  console.log(await buildRestoreReport(context, replays));
 };
 
 program.name('npm run -s admin --').description('Operator tasks for Tidyround');
@@ -137,7 +136,7 @@ program
   .description('load a backup into an empty database')
   .action(async backupDirectory => {
     await restoreBackup(databaseConnection(), photoDir(), backupDirectory);
-    await withDatabase(finishRestore)(backupDirectory);
+    await withDatabase(finishAndReportRestore)(backupDirectory);
   });
 
 await explainingSetup(() => program.parseAsync());

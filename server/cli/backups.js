@@ -137,7 +137,7 @@ export const loadBackup = (connection, photoDir, backupDirectory) =>
     ]);
   });
 
-/** Loads a backup, and ends its sign-ins. `saveRestoreWindow` and `replayAccountLog` must follow. */
+/** Loads a backup, and ends its sign-ins. `finishRestore` must follow. */
 export const restoreBackup = async (connection, photoDir, backupDirectory) => {
   await loadBackup(connection, photoDir, backupDirectory);
   // A new epoch makes each device resend its writes and reload its records.
@@ -147,13 +147,3 @@ export const restoreBackup = async (connection, photoDir, backupDirectory) => {
     ),
   );
 };
-
-/**
- * Records the period that a restore undid. It must precede any other write, because
- * it reads each organisation's stamp: the time of its last write, in milliseconds.
- */
-export const saveRestoreWindow = ({ pool, clock }) =>
-  pool.query(
-    'update clocks set restored_at = $1, backed_up_at = least(to_timestamp(stamp / 1000.0), $1)',
-    [clock.now()],
-  );

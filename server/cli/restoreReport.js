@@ -7,7 +7,7 @@ const listUnmanagedOrganizations = async pool => {
   return rows.map(({ name }) => name);
 };
 
-const describeReplay = (replay, logPath) => {
+const describeAccountReplay = (replay, logPath) => {
   if (!replay) {
     return [
       `The account log ${logPath} is missing. Accounts that were disabled or erased since the backup are back, and so are old passwords: disable, erase and reset them again before anyone else signs in. Site labels printed since the backup must be printed again.`,
@@ -28,11 +28,24 @@ const describeReplay = (replay, logPath) => {
   ];
 };
 
-/** What the operator must know after a restore. `replay` is the result of `replayAccountLog`. */
-export const buildRestoreReport = async ({ pool, accountLog }, replay) =>
+const describeErasureReplay = (
+  { replacementCount, damagedFileCount },
+  directory,
+) => [
+  `Replacements of names applied again from ${directory}: ${replacementCount}.`,
+  damagedFileCount > 0 &&
+    `Unreadable files in ${directory}: ${damagedFileCount}. Ask the managers to search Other mentions for the people erased since the backup.`,
+];
+
+/** What the operator must know after a restore, from the result of `finishRestore`. */
+export const buildRestoreReport = async (
+  { pool, accountLog },
+  { accountReplay, erasureReplay },
+) =>
   [
     'Every sign-in has ended. Each device sends its last 7 days of work again once its user signs in.',
-    ...describeReplay(replay, accountLog.filePath),
+    ...describeAccountReplay(accountReplay, accountLog.filePath),
+    ...describeErasureReplay(erasureReplay, accountLog.erasureLog.directory),
     ...(await listUnmanagedOrganizations(pool)).map(
       name => `"${name}" has no active manager: name one with promote <login>.`,
     ),

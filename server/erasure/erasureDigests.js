@@ -55,11 +55,11 @@ export const saveErasure = (db, erasure) =>
   );
 
 /** @returns {Promise<Erasure[]>} */
-export const loadErasures = async ({ db, orgId }, { isTargeted }) => {
+export const loadErasures = async ({ db, orgId }) => {
   const { rows } = await asOwner(db, () =>
     db.query(
-      `select ${ERASURE_COLUMNS} from erasure_digests where org_id = $1 and is_targeted = $2`,
-      [orgId, isTargeted],
+      `select ${ERASURE_COLUMNS} from erasure_digests where org_id = $1`,
+      [orgId],
     ),
   );
   return rows;

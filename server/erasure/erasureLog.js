@@ -1,17 +1,20 @@
 import { DAY_MINUTES, addMinutes } from '@tidyround/domain/time/dates';
-import { randomUUID } from 'node:crypto';
-import {
-  mkdir,
-  readFile,
-  readdir,
-  rename,
-  rm,
-  writeFile,
-} from 'node:fs/promises';
+import { mkdir, readFile, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { z } from 'zod';
 import { ERASURE_COLUMNS } from './erasureDigests.js';
 
 const RETENTION_MINUTES = 180 * DAY_MINUTES;
+
+const erasureSchema = z.object({
+  id: z.guid(),
+  orgId: z.guid(),
+  typedBefore: z.iso.datetime(),
+  replacement: z.string(),
+  digests: z.array(z.string()),
+  targets: z.array(z.object({ entity: z.string(), id: z.string() })),
+  isTargeted: z.boolean(),
+});
 
 /**
  * A copy of each Erasure in `photoDir`, which outlives the database. Unlike the
@@ -24,23 +27,30 @@ export const createErasureLog = photoDir => {
     mkdir(directory, { recursive: true, mode: 0o700 });
 
   return {
+    directory,
+
     write: async erasure => {
-      const temporaryPath = path.join(directory, `${randomUUID()}.part`);
       await createDirectory();
-      await writeFile(temporaryPath, JSON.stringify(erasure), { flush: true });
-      await rename(temporaryPath, getFilePath(erasure.id));
+      await writeFile(getFilePath(erasure.id), JSON.stringify(erasure), {
+        mode: 0o600,
+        flush: true,
+      });
     },
 
     remove: id => rm(getFilePath(id), { force: true }),
 
-    readAll: async () => {
+    /** Returns `{ erasures, damagedFileCount }`. */
+    read: async () => {
       await createDirectory();
+      const names = await readdir(directory);
       const erasures = [];
-      for (const name of await readdir(directory)) {
-        if (!name.endsWith('.json')) continue;
-        erasures.push(JSON.parse(await readFile(path.join(directory, name))));
+      for (const name of names) {
+        const erasure = await readFile(path.join(directory, name), 'utf8')
+          .then(text => erasureSchema.parse(JSON.parse(text)))
+          .catch(() => null);
+        if (erasure) erasures.push(erasure);
       }
-      return erasures;
+      return { erasures, damagedFileCount: names.length - erasures.length };
     },
   };
 };

@@ -27,6 +27,10 @@ const collectStorableTexts = (entity, body) => {
   return texts;
 };
 
+const coversRecord = ({ isTargeted, targets }, { entity, recordId }) =>
+  !isTargeted ||
+  targets.some(target => target.entity === entity && target.id === recordId);
+
 const replaceInWrite = async (context, write) => {
   const { now, erasesTypedBefore, getErasures } = context;
   if (write.refusal) return write;
@@ -39,7 +43,7 @@ const replaceInWrite = async (context, write) => {
   if (texts.size === 0) return write;
 
   const erasures = (await getErasures()).filter(
-    ({ typedBefore }) => typedAt < typedBefore,
+    erasure => typedAt < erasure.typedBefore && coversRecord(erasure, write),
   );
   const mentions = await findMentions(context, erasures, texts);
   for (const erasure of erasures) {
@@ -67,8 +71,7 @@ export const replaceLateMentions = async (unitOfWork, requests) => {
   const context = {
     ...unitOfWork,
     orgId,
-    getErasures: () =>
-      (erasures ??= loadErasures(context, { isTargeted: false })),
+    getErasures: () => (erasures ??= loadErasures(context)),
     yieldIfDue: createTimeSlicer(),
   };
 

@@ -1,7 +1,7 @@
 import { dateAt } from '@tidyround/domain/time/zone';
 import { serverCaller } from '../records/store.js';
+import { applyErasure } from './applyErasure.js';
 import { saveErasure } from './erasureDigests.js';
-import { repeatErasure } from './repeatErasure.js';
 
 // The logged erasures that the database lacks, of the organisations that it holds.
 const MISSING_ERASURES_SQL = `
@@ -13,8 +13,9 @@ const MISSING_ERASURES_SQL = `
 
 /** Repeats, in a restored database, the replacements of names that were made since its backup. */
 export const replayErasures = async ({ pool, store, tables, accountLog }) => {
+  const { erasures, damagedFileCount } = await accountLog.erasureLog.read();
   const { rows } = await pool.query(MISSING_ERASURES_SQL, [
-    JSON.stringify(await accountLog.erasureLog.readAll()),
+    JSON.stringify(erasures),
   ]);
 
   for (const { erasure, timeZone } of rows) {
@@ -23,7 +24,8 @@ export const replayErasures = async ({ pool, store, tables, accountLog }) => {
     await store.transact(caller, async ({ db, now }) => {
       const today = dateAt(now, timeZone);
       await saveErasure(db, erasure);
-      await repeatErasure({ db, tables, orgId, today }, erasure);
+      await applyErasure({ db, tables, orgId, today }, erasure);
     });
   }
+  return { replacementCount: rows.length, damagedFileCount };
 };

@@ -14,8 +14,8 @@ import {
   setRowWriters,
   writeTransaction,
 } from '../db/transaction.js';
+import { applyTargetedErasures } from '../erasure/applyErasure.js';
 import { replaceErasedMentions } from '../erasure/mentions.js';
-import { repeatTargetedErasures } from '../erasure/repeatErasure.js';
 import { createQueries } from './queries.js';
 import { createRecordCache } from './recordCache.js';
 import { createRowWriters } from './rowWriters.js';
@@ -111,7 +111,7 @@ const commitUnitOfWork = ({ pool, tables, clock }, callers, work) => {
     const scans = callers.flatMap(({ mentionScans = [] }) => mentionScans);
     const transaction = { db, tables, orgId, now, today, erasesTypedBefore };
     await replaceErasedMentions(transaction, { cache, changeSet, scans });
-    await repeatTargetedErasures(transaction, changeSet);
+    await applyTargetedErasures(transaction, changeSet);
     const notifications = notificationOutcomes.flatMap(
       ({ save }) => save.notifications,
     );

@@ -1,7 +1,7 @@
 import { setPassword } from '../../server/auth/accounts.js';
 import { hashPassword } from '../../server/auth/passwords.js';
-import { replayAccountLog } from '../../server/auth/replayAccountLog.js';
-import { restoreBackup, saveRestoreWindow } from '../../server/cli/backups.js';
+import { restoreBackup } from '../../server/cli/backups.js';
+import { finishRestore } from '../../server/cli/finishRestore.js';
 import { serverCaller } from '../../server/records/store.js';
 import { PASSWORD, TIME_ZONE } from '../support/company.js';
 import { createDevice, offline } from '../support/device.js';
@@ -28,8 +28,7 @@ export const startUpgradedServer = async (version, options) => {
 /** Starts a server on the backup of `version`, after the steps of the `restore` command. */
 export const startRestoredServer = async version => {
   const server = await startUpgradedServer(version, { load: restoreBackup });
-  await saveRestoreWindow(server.context);
-  await replayAccountLog(server.context);
+  await finishRestore(server.context);
   return server;
 };
 

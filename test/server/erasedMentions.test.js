@@ -221,8 +221,51 @@ test('a manager replaces a first name only in the chosen records', async ({
   ).toEqual(['Awa Street is closed', 'Former employee has the keys']);
 });
 
+test('a late edit of a chosen record reports no conflict with its replaced text', async ({
+  company,
+}) => {
+  const { manager, colleague } = company;
+  const base = { title: 'Awa has the keys' };
+  const { id } = await colleague.create('reports', base);
+  await manager.post('/mentions/replace', {
+    text: 'Awa',
+    records: [{ entity: 'reports', id }],
+  });
+
+  const { title, replaced } = await colleague.edit('reports', id, {
+    title: 'Awa has both keys',
+    base,
+  });
+
+  expect(title).toBe('Former employee has both keys');
+  expect(replaced).toBeUndefined();
+});
+
+test('late text is replaced in a chosen record whose id the write does not give', async ({
+  company,
+}) => {
+  const { manager, site } = company;
+  await manager.post('/site-instructions', {
+    siteId: site.id,
+    text: 'Ask Awa',
+  });
+  await manager.post('/mentions/replace', {
+    text: 'Awa',
+    records: [{ entity: 'site-instructions', id: site.id }],
+  });
+
+  await manager.post('/site-instructions', {
+    siteId: site.id,
+    text: 'Call Awa',
+  });
+
+  expect(await manager.list('site-instructions')).toMatchObject([
+    { text: 'Call Former employee' },
+  ]);
+});
+
 const readLoggedErasures = async ({ context }, { orgId }) =>
-  (await context.accountLog.erasureLog.readAll()).filter(
+  (await context.accountLog.erasureLog.read()).erasures.filter(
     erasure => erasure.orgId === orgId,
   );
 

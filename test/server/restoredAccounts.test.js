@@ -38,7 +38,7 @@ const test = base.extend({
         ...company,
         incident,
         siteCode,
-        replay: await restore([manager]),
+        ...(await restore([manager])),
       });
     },
     { scope: 'file' },
@@ -106,9 +106,9 @@ test('a label that was printed after the backup stays valid', async ({
 });
 
 test('the replay reports what it applied and what it could not read', ({
-  restored: { replay, supervisor },
+  restored: { accountReplay, supervisor },
 }) => {
-  expect(replay).toEqual({
+  expect(accountReplay).toEqual({
     erasedCount: 1,
     disabledCount: 1,
     loginsWithoutPassword: [supervisor.login],

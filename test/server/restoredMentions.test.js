@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { expect } from 'vitest';
 import { takeBackup } from '../support/backups.js';
 import { createCompany } from '../support/company.js';
@@ -27,9 +29,12 @@ const test = base.extend({
           id,
         })),
       });
-      await restore([manager, agent]);
+      const { directory } = server.context.accountLog.erasureLog;
+      await writeFile(path.join(directory, 'truncated.json'), '{"id":');
+      const { erasureReplay } = await restore([manager, agent]);
 
       await provide({
+        erasureReplay,
         chosenReport,
         otherReport,
         hiringReport,
@@ -81,4 +86,10 @@ test('resent text loses the name of an erased person whose account is newer than
   });
 
   expect(title).toBe('Ask Former employee');
+});
+
+test('the replay reports what it applied and what it could not read', ({
+  restored: { erasureReplay },
+}) => {
+  expect(erasureReplay).toEqual({ replacementCount: 2, damagedFileCount: 1 });
 });

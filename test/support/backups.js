@@ -1,11 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { replayAccountLog } from '../../server/auth/replayAccountLog.js';
-import {
-  backUp,
-  restoreBackup,
-  saveRestoreWindow,
-} from '../../server/cli/backups.js';
+import { backUp, restoreBackup } from '../../server/cli/backups.js';
+import { finishRestore } from '../../server/cli/finishRestore.js';
 import { signInAgain } from './company.js';
 
 /** Runs `work(client)` once every transaction of `pool` has ended, and lets no new one start. */
@@ -35,9 +31,8 @@ export const takeBackup = async ({ connection, photoDir, pool, context }) => {
         grant usage on schema public to public`);
       await restoreBackup(connection, photoDir, backupDirectory);
     });
-    await saveRestoreWindow(context);
-    const replay = await replayAccountLog(context);
+    const replays = await finishRestore(context);
     for (const client of clients) await signInAgain(context, client);
-    return replay;
+    return replays;
   };
 };

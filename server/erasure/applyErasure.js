@@ -9,7 +9,7 @@ import { mapTypedText } from './typedText.js';
 const getRecordKey = ({ entity, id }) => `${entity}/${id}`;
 
 /** Replaces, in the stored `erasure.targets`, the phrases that `erasure.digests` match. */
-export const repeatErasure = async (transaction, erasure) => {
+export const applyErasure = async (transaction, erasure) => {
   const { orgId, targets, replacement } = erasure;
   const { getRecord } = createQueries(createRecordCache(transaction));
   const texts = new Set();
@@ -29,10 +29,10 @@ export const repeatErasure = async (transaction, erasure) => {
 };
 
 /**
- * Repeats each targeted erasure in those of its targets that `changeSet` saved, because a
- * late or resent write can bring the text back. Only a command's outcome names its records.
+ * Applies each targeted erasure to those of its targets that `changeSet` saved. It covers
+ * what `replaceLateMentions` cannot: a write whose record gets its id from the command.
  */
-export const repeatTargetedErasures = async (transaction, changeSet) => {
+export const applyTargetedErasures = async (transaction, changeSet) => {
   const { erasesTypedBefore } = transaction;
   const listChangesBefore = instant =>
     changeSet
@@ -41,13 +41,14 @@ export const repeatTargetedErasures = async (transaction, changeSet) => {
   if (!erasesTypedBefore || listChangesBefore(erasesTypedBefore).length === 0)
     return;
 
-  for (const erasure of await loadErasures(transaction, { isTargeted: true })) {
+  const erasures = await loadErasures(transaction);
+  for (const erasure of erasures.filter(({ isTargeted }) => isTargeted)) {
     const changedKeys = new Set(
       listChangesBefore(erasure.typedBefore).map(getRecordKey),
     );
     const targets = erasure.targets.filter(target =>
       changedKeys.has(getRecordKey(target)),
     );
-    await repeatErasure(transaction, { ...erasure, targets });
+    await applyErasure(transaction, { ...erasure, targets });
   }
 };
