@@ -18,10 +18,11 @@ import { selectCoverAnswers } from './selectors.js';
 
 // The replacement may have become unavailable too.
 const selectAvailableNames = (records, assignment, date) =>
-  assignment?.agentIds
-    .filter(userId => !isUnavailable(records, userId, date))
-    .map(userId => records.get('users', userId)?.displayName)
-    .join(', ');
+  joinList(
+    (assignment?.agentIds ?? [])
+      .filter(userId => !isUnavailable(records, userId, date))
+      .map(userId => records.get('users', userId)?.displayName),
+  );
 
 export const CoverVisitItem = ({ assignmentId, date, isCovered, onChoose }) => {
   const { t } = useTranslation();
