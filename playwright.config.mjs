@@ -14,7 +14,10 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 60_000 },
   use: {
-    launchOptions: launchOptions(FAKE_CAMERA_ARGS),
+    launchOptions: launchOptions({
+      extraArgs: FAKE_CAMERA_ARGS,
+      prefersHeadlessShell: true,
+    }),
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 60_000,

@@ -9,5 +9,7 @@ export const VIDEO_PATH = path.join(
 
 export const FAKE_CAMERA_ARGS = [
   '--use-fake-device-for-media-stream',
+  // The headless shell has no prompt, and refuses the camera without this.
+  '--use-fake-ui-for-media-stream',
   `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
 ];

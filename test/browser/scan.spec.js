@@ -42,7 +42,7 @@ test('a printed label starts a visit offline, as scanned', async ({
   await createCode(manager, site);
   await showLabelToCamera(manager, site);
   await company.plan();
-  const page = await deviceOf(agent, { permissions: ['camera'] });
+  const page = await deviceOf(agent);
   await goOffline(page);
 
   await button(page, 'Scan to start').click();
@@ -65,7 +65,7 @@ test('another site’s label is named, and the typed code starts the visit', asy
   await createCode(manager, otherSite);
   await showLabelToCamera(manager, otherSite);
   await company.plan();
-  const page = await deviceOf(agent, { permissions: ['camera'] });
+  const page = await deviceOf(agent);
 
   await button(page, 'Scan to start').click();
   await expect(shown(page, 'This is the label of Maple School.')).toBeVisible();
