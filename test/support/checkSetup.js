@@ -3,7 +3,7 @@ import { explainingSetup } from '../../server/cli/setupProblems.js';
 import prepareTemplate from './template.js';
 
 await explainingSetup(async () => {
-  launchOptions();
+  launchOptions({ prefersHeadlessShell: true });
   const dropTemplate = await prepareTemplate();
   await dropTemplate();
 });
