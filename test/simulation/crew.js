@@ -55,7 +55,7 @@ export const planWorkDay = async ({ server, company, crew, random }) => {
   return { date, assignmentIds, pendingActions, pastActions: [] };
 };
 
-/** Taps the button for `action`, or else the first one offered. Returns whether it was the former. */
+/** Taps the button for `action`, or else one that leads to it. Returns whether it was the former. */
 const tapButton = async (device, action, { date, assignmentIds }, world) => {
   const context = {
     records: device.records(),
@@ -70,7 +70,9 @@ const tapButton = async (device, action, { date, assignmentIds }, world) => {
   const intendedStep = STEPS_BY_ACTION[action.type].find(step =>
     offeredSteps.includes(step),
   );
-  const step = intendedStep ?? offeredSteps[0];
+  const step =
+    intendedStep ??
+    offeredSteps.find(offered => !STEPS_BY_ACTION.leave.includes(offered));
   if (!step) {
     // A wrong clock, or a failed first pull after a sign-in, hides "Start" until the next sync.
     await heal(device, world);
